@@ -1,0 +1,56 @@
+import type { MessageState } from './message';
+import type { PageQuery } from './page';
+import type { DocumentStatus, TaxType } from './terms';
+
+export interface AllowanceRequest {
+  items: {
+    /** The invoice line that is refunded. */
+    seq: number;
+    quantity?: number | string | null;
+    /** The refund with tax, in whole dollars. */
+    amount: number;
+  }[];
+}
+
+export interface AllowanceLine {
+  seq: number;
+  description: string;
+  quantity: string;
+  /** Before tax. */
+  unitPrice: string;
+  /** The refund with tax. */
+  amount: number;
+  taxAmount: number;
+  taxType: TaxType;
+  unit: string | null;
+}
+
+/** A refund that has been checked and priced. */
+export interface Refund {
+  items: AllowanceLine[];
+  /** Before tax. */
+  salesAmount: number;
+  taxAmount: number;
+  /** What the buyer gets back. */
+  totalAmount: number;
+}
+
+export interface Allowance extends Refund {
+  id: string;
+  number: string;
+  invoiceId: string;
+  invoiceNumber: string;
+  /** The period in which it was given, which may be later than the invoice's. */
+  period: string;
+  issuedAt: string;
+  issuedBy: string;
+  status: DocumentStatus;
+  transmission: MessageState;
+  voidTransmission: MessageState | null;
+  voidReason: string | null;
+  voidedAt: string | null;
+}
+
+export interface AllowanceQuery extends PageQuery {
+  period?: string;
+}

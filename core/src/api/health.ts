@@ -1,0 +1,27 @@
+import type { Role } from './key';
+import type { Platform } from './terms';
+
+export interface Features {
+  /** Carrier with donation, and a business buyer with a mobile barcode. */
+  carrierCombinations: boolean;
+  /** Whether voiding a pending invoice withdraws it. */
+  withdrawal: boolean;
+  mail: boolean;
+  codeCheck: boolean;
+  /** With it, verdicts arrive within a poll. Without it, most arrive the next night. */
+  turnkeyDatabase: boolean;
+  printers: string[];
+}
+
+export interface Health {
+  sellerTaxId: string;
+  sellerName: string;
+  version: string;
+  serverTime: string;
+  currentPeriod: string;
+  platform: Platform;
+  /** The calling key's name and role. */
+  keyName: string;
+  role: Role;
+  features: Features;
+}

@@ -1,0 +1,166 @@
+import type { Allowance } from './allowance';
+import type { StatusEvent } from './event';
+import type { MessageState } from './message';
+import type { PageQuery } from './page';
+import type { DocumentStatus, TaxType } from './terms';
+
+export const INVOICE_TYPES = ['B2C', 'B2B'] as const;
+export type InvoiceType = (typeof INVOICE_TYPES)[number];
+
+export const CARRIER_TYPES = ['none', 'mobile', 'citizen', 'donation'] as const;
+export type CarrierType = (typeof CARRIER_TYPES)[number];
+
+/** Items 1 to 9 of article 7 of the Business Tax Act. */
+export const ZERO_TAX_REASONS = ['71', '72', '73', '74', '75', '76', '77', '78', '79'] as const;
+export type ZeroTaxReason = (typeof ZERO_TAX_REASONS)[number];
+
+export type InvoiceWarning = 'proof_required' | 'carrier_unverified';
+
+export interface LineRequest {
+  description: string;
+  quantity: number | string;
+  /** Negative for a discount. */
+  unitPrice: number | string;
+  /** The till's own figure, if it is less than NT$1 from quantity × price. */
+  amount?: number | null;
+  /** The invoice's tax type when left out. */
+  taxType?: TaxType | null;
+  unit?: string | null;
+}
+
+/** A sale as a caller states it. Null means left out. */
+export interface InvoiceRequest {
+  type: InvoiceType;
+  items: LineRequest[];
+  buyerTaxId?: string | null;
+  buyerName?: string | null;
+  buyerEmail?: string | null;
+  carrierType?: CarrierType | null;
+  carrierCode?: string | null;
+  donationCode?: string | null;
+  printProof?: boolean | null;
+  /** With `mixed`, each line states its own. */
+  taxType?: TaxType | 'mixed' | null;
+  /** B2B prices are net unless this is set. B2C prices always include tax. */
+  pricesIncludeTax?: boolean | null;
+  customsClearance?: boolean | null;
+  zeroTaxReason?: ZeroTaxReason | null;
+  orderId?: string | null;
+  remark?: string | null;
+}
+
+export interface Line {
+  seq: number;
+  description: string;
+  /** A decimal, as text. */
+  quantity: string;
+  /** A decimal, as text. */
+  unitPrice: string;
+  /** Whole dollars, with tax if the invoice's `pricesIncludeTax` is set. */
+  amount: number;
+  taxType: TaxType;
+  unit: string | null;
+}
+
+export interface Amounts {
+  /** Taxable sales before tax. */
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  /** Taxable, zero-rated and exempt sales together, before tax. */
+  salesAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+}
+
+/** A request that has been tidied, checked and priced, and lacks only its number. */
+export interface Sale extends Amounts {
+  type: InvoiceType;
+  items: Line[];
+  buyerTaxId: string | null;
+  buyerName: string | null;
+  buyerEmail: string | null;
+  carrierType: CarrierType;
+  carrierCode: string | null;
+  donationCode: string | null;
+  printProof: boolean;
+  taxType: TaxType | 'mixed';
+  pricesIncludeTax: boolean;
+  customsClearance: boolean | null;
+  zeroTaxReason: ZeroTaxReason | null;
+  orderId: string | null;
+  remark: string | null;
+}
+
+/** An invoice as lists give it. */
+export interface InvoiceSummary extends Omit<Sale, 'items'> {
+  id: string;
+  number: string;
+  /** Western year and the period's even month, such as `202702`. */
+  period: string;
+  issuedAt: string;
+  /** The name of the key that issued it. */
+  issuedBy: string;
+  idempotencyKey: string;
+  randomCode: string;
+  status: DocumentStatus;
+  /** The state of its issue message. */
+  transmission: MessageState;
+  /** The state of its void message, if it has one. */
+  voidTransmission: MessageState | null;
+  rejectCode: string | null;
+  rejectReason: string | null;
+  voidReason: string | null;
+  voidedAt: string | null;
+  /** Whether the original proof has been printed. */
+  printed: boolean;
+  warnings: InvoiceWarning[];
+}
+
+/** What the platform and the paper get. */
+export interface InvoiceDocument extends InvoiceSummary {
+  items: Line[];
+}
+
+export interface Invoice extends InvoiceDocument {
+  /** Oldest first. */
+  events: StatusEvent[];
+  /** Oldest first, voided ones included. */
+  allowances: Allowance[];
+}
+
+export interface InvoiceQuery extends PageQuery {
+  period?: string;
+  status?: DocumentStatus;
+  transmission?: MessageState;
+  type?: InvoiceType;
+  /** First day, `YYYY-MM-DD` in Taiwan. */
+  from?: string;
+  /** Last day, inclusive. */
+  to?: string;
+  issuedBy?: string;
+  q?: string;
+  idempotencyKey?: string;
+  /** Only live invoices that need paper and have had none. */
+  awaitingPrint?: boolean;
+}
+
+export interface TillTakings {
+  issuedBy: string;
+  /** Live invoices only. */
+  count: number;
+  totalAmount: number;
+  voidedCount: number;
+}
+
+/** One day's sales, for closing the drawer. */
+export interface Takings {
+  date: string;
+  count: number;
+  totalAmount: number;
+  tills: TillTakings[];
+}
+
+/** Something sold before, at its latest price. */
+export type SoldItem = Pick<Line, 'description' | 'unitPrice' | 'taxType'> &
+  Pick<Sale, 'pricesIncludeTax'>;

@@ -1,0 +1,88 @@
+import type { PageQuery } from './page';
+
+/** Issue, void, annulment, allowance, allowance void and blank-number report. */
+export const MESSAGE_TYPES = ['F0401', 'F0501', 'F0701', 'G0401', 'G0501', 'E0402'] as const;
+export type MessageType = (typeof MESSAGE_TYPES)[number];
+
+/**
+ * `pending`: Turnkey has not collected it. `taken`: collected, no verdict yet.
+ * `withdrawn`: taken back before Turnkey collected it. `abandoned`: given up by an administrator.
+ */
+export const MESSAGE_STATES = [
+  'pending',
+  'taken',
+  'uploaded',
+  'failed',
+  'withdrawn',
+  'abandoned',
+] as const;
+export type MessageState = (typeof MESSAGE_STATES)[number];
+
+/** One message to the platform. */
+export interface Message {
+  id: string;
+  type: MessageType;
+  state: MessageState;
+  /** The invoice or allowance number; for a blank report, the period and prefix (`202702AB`). */
+  reference: string;
+  invoiceId: string | null;
+  allowanceId: string | null;
+  createdAt: string;
+  updatedAt: string;
+  /** The legal deadline for reaching the platform. */
+  dueAt: string;
+  /** Whether it is held back until an earlier message is uploaded. */
+  waiting: boolean;
+  /** While it is `taken`: when its verdict should have arrived. */
+  verdictDueAt: string | null;
+  rejectCode: string | null;
+  rejectReason: string | null;
+  /** Who settled it by hand, and their note. */
+  settledBy: string | null;
+  note: string | null;
+}
+
+export interface MessageQuery extends PageQuery {
+  state?: MessageState;
+  type?: MessageType;
+  invoiceId?: string;
+}
+
+export interface Settlement {
+  as: 'uploaded' | 'abandoned';
+  note: string;
+}
+
+export interface ResendReport {
+  resent: number;
+  /** Duplicate-number errors, which need a look on the platform first. */
+  skipped: number;
+}
+
+export interface StateCounts {
+  pending: number;
+  taken: number;
+  /** In the current period only. */
+  uploaded: number;
+  failed: number;
+}
+
+/** The top-level counts are of invoices. */
+export interface TransmissionSummary extends StateCounts {
+  /** Voids, annulments, allowances and blank reports. */
+  others: StateCounts;
+}
+
+export interface DayCounts {
+  sent: number;
+  accepted: number;
+  failed: number;
+}
+
+/** One sending day by our records, against the platform's SummaryResult. */
+export interface ReconciledDay extends DayCounts {
+  date: string;
+  platform: DayCounts | null;
+  /** `awaiting` until the summary is due, the next night; `missing` after that. */
+  result: 'matches' | 'differs' | 'awaiting' | 'missing';
+}

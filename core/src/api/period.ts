@@ -1,0 +1,78 @@
+import type { MessageState } from './message';
+import type { NumberRange } from './track';
+
+/** The sales side of form 401, by box number. */
+export interface FilingFigures {
+  /** Taxable sales before tax. */
+  box5: number;
+  /** Their tax. Consumer tax is worked out once, on the period's total. */
+  box6: number;
+  /** Zero-rated, not through customs. */
+  box7: number;
+  /** Zero-rated, through customs. */
+  box15: number;
+  /** Allowances on taxable sales, before tax. */
+  box17: number;
+  /** Their tax. */
+  box18: number;
+  /** Allowances on zero-rated sales. */
+  box19: number;
+  box21: number;
+  box22: number;
+  box23: number;
+  box25: number;
+  invoicesUsed: number;
+  exemptSales: number;
+  exemptAllowances: number;
+  /** Any exempt sale moves the filer to form 403. */
+  form: '401' | '403';
+}
+
+/** Where the numbers of a track stand. The counts add up to its size. */
+export interface NumberCounts {
+  /** On the platform as issued. */
+  issued: number;
+  /** On the platform as voided. */
+  voided: number;
+  /** Issued or voided here, and not yet confirmed by the platform. */
+  unconfirmed: number;
+  /** Never drawn, withdrawn or abandoned. */
+  blank: number;
+  /** Used by another system, or lost with a restored backup. */
+  elsewhere: number;
+  /** The rest of a typed track that the platform never allocated. */
+  unallocated: number;
+}
+
+export interface TrackStanding extends NumberRange, NumberCounts {
+  prefix: string;
+}
+
+export interface DailySales {
+  date: string;
+  count: number;
+  totalAmount: number;
+}
+
+export interface PeriodReport {
+  period: string;
+  closedAt: string | null;
+  /** Whether an administrator may close it now. */
+  closable: boolean;
+  /** When the server closes it by itself. */
+  closesAt: string;
+  blankReportDueAt: string;
+  /** Live invoices. */
+  sales: { count: number; totalAmount: number; voidedCount: number; days: DailySales[] };
+  /** Live allowances given in this period. */
+  allowances: { count: number; totalAmount: number };
+  filing: FilingFigures;
+  numbers: NumberCounts;
+  tracks: TrackStanding[];
+  blankReports: { id: string; prefix: string; count: number; state: MessageState }[];
+  /** Closed, with every number confirmed by the platform as issued, voided or blank. */
+  accountedFor: boolean;
+}
+
+/** Under `/v1/periods/:period/`. */
+export type PeriodFile = 'media.txt' | 'invoices.csv' | 'allowances.csv';

@@ -1,0 +1,28 @@
+export interface PrintRequest {
+  /** A name from the server's `PRINTERS`. Without one, the caller fetches the proof and prints it. */
+  printer?: string | null;
+  /** Adds a consumer's transaction detail as a second slip. A business buyer always gets it. */
+  detail?: boolean | null;
+}
+
+export interface Print {
+  id: string;
+  copy: 'original' | 'reprint';
+  printer: string | null;
+  /** `recorded`: the caller prints. `unknown`: paper may or may not have come out. */
+  state: 'recorded' | 'sent' | 'unknown' | 'cancelled';
+  createdAt: string;
+}
+
+/** Under `/v1/invoices/:id/`. `a4.pdf` is for business buyers. */
+export type InvoiceFile =
+  | 'proof.pdf'
+  | 'proof.png'
+  | 'proof.escpos'
+  | 'detail.pdf'
+  | 'detail.png'
+  | 'detail.escpos'
+  | 'a4.pdf';
+
+/** Under `/v1/allowances/:id/`. */
+export type AllowanceFile = 'slip.pdf' | 'slip.png' | 'slip.escpos';

@@ -1,0 +1,89 @@
+/** Every problem's stable code, with its HTTP status. */
+export const PROBLEM_STATUS = {
+  malformed_request: 400,
+  idempotency_key_required: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  idempotency_key_reused: 409,
+  no_numbers_available: 409,
+  clock_behind: 409,
+  database_behind: 409,
+  void_not_allowed: 409,
+  annul_not_allowed: 409,
+  allowance_not_allowed: 409,
+  allowance_exceeds_remaining: 409,
+  track_overlap: 409,
+  track_in_use: 409,
+  period_closed: 409,
+  period_not_closable: 409,
+  resend_not_allowed: 409,
+  settle_not_allowed: 409,
+  print_not_allowed: 409,
+  key_name_taken: 409,
+  last_admin_key: 409,
+  setting_missing: 409,
+  too_large: 413,
+  unsupported_media_type: 415,
+  invalid_input: 422,
+  rate_limited: 429,
+  server_error: 500,
+  printer_unreachable: 502,
+  unavailable: 503,
+  print_outcome_unknown: 504,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+export type FieldCode =
+  | 'required'
+  | 'unknown_field'
+  | 'wrong_type'
+  | 'invalid_choice'
+  | 'invalid_format'
+  | 'invalid_character'
+  | 'invalid_checksum'
+  | 'too_long'
+  | 'too_many'
+  | 'too_small'
+  | 'too_large'
+  | 'not_allowed'
+  | 'duplicate'
+  | 'amount_mismatch'
+  | 'total_too_small'
+  | 'total_too_large'
+  | 'negative_subtotal'
+  | 'zero_with_exempt'
+  | 'code_not_found'
+  | 'period_ended'
+  | 'other_seller'
+  | 'outside_range';
+
+export interface FieldError {
+  /** A path such as `items.0.unitPrice`; in an imported file, `rows.3.startNo` (counted from 1). */
+  field: string;
+  code: FieldCode;
+  message: string;
+}
+
+/** Why an invoice or allowance cannot be voided, annulled or refunded. */
+export type Obstacle = 'voided' | 'period_over' | 'has_allowance' | 'not_uploaded';
+
+export interface ProblemExtras {
+  errors?: FieldError[];
+  obstacle?: Obstacle;
+  /** With `idempotency_key_reused`: the invoice that the key was first used for. */
+  invoiceId?: string;
+  invoiceNumber?: string;
+  /** With `print_outcome_unknown`: the print to cancel if nothing came out. */
+  printId?: string;
+}
+
+/** RFC 9457. */
+export interface Problem extends ProblemExtras {
+  type: string;
+  title: string;
+  status: number;
+  code: ProblemCode;
+  detail: string;
+}

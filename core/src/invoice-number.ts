@@ -1,0 +1,14 @@
+export const MAX_SERIAL = 99_999_999;
+
+export const eightDigits = (serial: number): string => String(serial).padStart(8, '0');
+
+export const invoiceNumber = (prefix: string, serial: number): string =>
+  prefix + eightDigits(serial);
+
+export const splitNumber = (number: string): { prefix: string; serial: number } => ({
+  prefix: number.slice(0, 2),
+  serial: Number(number.slice(2)),
+});
+
+/** As paper writes it: `AB-12345678`. */
+export const hyphenated = (number: string): string => `${number.slice(0, 2)}-${number.slice(2)}`;

@@ -1,0 +1,22 @@
+import type { FieldError, ProblemCode, ProblemExtras } from './api/problem';
+
+/** A rule's "no". The server sends it as a problem, and the app's backends throw it again. */
+export class Refusal extends Error {
+  readonly code: ProblemCode;
+  readonly extras: ProblemExtras;
+
+  constructor(code: ProblemCode, detail: string, extras: ProblemExtras = {}) {
+    super(detail);
+    this.name = 'Refusal';
+    this.code = code;
+    this.extras = extras;
+  }
+}
+
+// A request of 9,999 bad lines must not get a reply larger than itself.
+const MAX_ERRORS = 100;
+
+export function invalidInput(errors: FieldError[]): Refusal {
+  const detail = errors.slice(0, 3).map(({ field, message }) => `${field}: ${message}`);
+  return new Refusal('invalid_input', detail.join(' '), { errors: errors.slice(0, MAX_ERRORS) });
+}

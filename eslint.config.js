@@ -1,0 +1,65 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import imports from 'eslint-plugin-import-x';
+import hooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+// Each row imports only from the rows below it.
+const PROJECT_ROWS = [['dev', 'test', 'bench'], ['server/src', 'app/src'], ['core/src']];
+const SERVER_ROWS = [
+  ['main.ts', 'server.ts', 'cli', 'operations'],
+  ['transmission', 'periods', 'alerts', 'notices'],
+  ['proofs', 'allowances'],
+  ['invoices'],
+  ['tracks', 'keys'],
+  ['outbox', 'events', 'http', 'context.ts'],
+  ['mig', 'turnkey', 'db', 'settings.ts'],
+].map((row) => row.map((name) => `server/src/${name}`));
+
+const oneWay = (rows) =>
+  rows.slice(1).map((row, index) => ({ target: row, from: rows.slice(0, index + 1).flat() }));
+
+export default defineConfig(
+  globalIgnores(['**/dist', 'app/ios', 'test-results']),
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    plugins: { 'import-x': imports },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', '**/test/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...oneWay(PROJECT_ROWS),
+            ...oneWay(SERVER_ROWS),
+            { target: 'app', from: 'server' },
+            { target: 'server', from: 'app' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['app/**/*.{ts,tsx}'], extends: [hooks.configs.flat.recommended] },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
