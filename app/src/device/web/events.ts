@@ -1,0 +1,30 @@
+import type { KeyPress, Presence } from '../device';
+
+function currentPresence(): Presence {
+  if (document.visibilityState === 'hidden') return 'background';
+  // A phone's page loses focus in the app switcher. A desktop window without focus is still in use.
+  return matchMedia('(pointer: coarse)').matches && !document.hasFocus() ? 'inactive' : 'active';
+}
+
+export function onPresence(listener: (presence: Presence) => void): () => void {
+  const listening = new AbortController();
+  const options = { signal: listening.signal };
+  const report = (): void => listener(currentPresence());
+  document.addEventListener('visibilitychange', report, options);
+  window.addEventListener('focus', report, options);
+  window.addEventListener('blur', report, options);
+  return () => listening.abort();
+}
+
+export function onKey(listener: (press: KeyPress) => boolean): () => void {
+  function handle(event: KeyboardEvent): void {
+    // Keys that compose Chinese belong to the input method. Autofill sends events with no key.
+    if (event.isComposing || !event.key) return;
+    const command = event.ctrlKey || event.metaKey;
+    if (!listener({ key: event.key, command, at: event.timeStamp })) return;
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  }
+  window.addEventListener('keydown', handle, { capture: true });
+  return () => window.removeEventListener('keydown', handle, { capture: true });
+}

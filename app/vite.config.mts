@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
+
+// React Native libraries keep their browser code in `.web` files.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|dev)([/?]|$)/;
+
+// A new version waits until every window is closed, so it never reloads a till in mid-sale.
+const installable = VitePWA({
+  injectRegister: 'script-defer',
+  includeManifestIcons: false,
+  manifest: {
+    name: '電子發票 E-Invoice',
+    short_name: '電子發票',
+    description: '用自己的伺服器與 Turnkey 開立電子發票',
+    lang: 'zh-Hant-TW',
+    theme_color: '#FFFFFF',
+    background_color: '#FFFFFF',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,mjs,wasm,svg,png,pdf}'],
+    navigateFallbackDenylist: [SERVER_PATHS],
+    clientsClaim: true,
+  },
+});
+
+export default defineConfig({
+  root: join(import.meta.dirname, 'web'),
+  plugins: [react(), installable, compression({ include: /\.(html|m?js|wasm|svg)$/ })],
+  define: { global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 900 },
+});
