@@ -1,0 +1,67 @@
+import type { CarrierType, InvoiceRequest, Sale } from './api/invoice';
+import type { Faults } from './faults';
+import { tidyCode } from './text';
+
+export type CodeKind = Exclude<CarrierType, 'none'>;
+
+const CODES: Record<CodeKind, { pattern: RegExp; shape: string }> = {
+  mobile: { pattern: /^\/[0-9A-Z.+-]{7}$/, shape: 'a slash and 7 of 0-9, A-Z, ".", "+" and "-"' },
+  citizen: { pattern: /^[A-Z]{2}\d{14}$/, shape: '2 letters and 14 digits' },
+  donation: { pattern: /^\d{3,7}$/, shape: '3 to 7 digits' },
+};
+
+/** No two kinds share a shape, so a scanned code says what it is. */
+export const kindOfCode = (code: string): CodeKind | undefined =>
+  (['mobile', 'citizen', 'donation'] as const).find((kind) =>
+    CODES[kind].pattern.test(tidyCode(code)),
+  );
+
+type Delivery = Pick<Sale, 'carrierType' | 'carrierCode' | 'donationCode' | 'printProof'>;
+
+/** Where the invoice goes: to a carrier, to a charity, or on paper. */
+export function readDelivery(
+  request: InvoiceRequest,
+  combinations: boolean,
+  faults: Faults,
+): Delivery {
+  const carrierCode = tidyCode(request.carrierCode ?? '') || null;
+  const donationCode = tidyCode(request.donationCode ?? '') || null;
+  const carrierType = request.carrierType ?? impliedType(carrierCode, donationCode);
+  // Turnkey refuses an invoice that is neither carried, donated nor printed.
+  const printProof = carrierType === 'none' || (request.printProof ?? false);
+  const delivery = { carrierType, carrierCode, donationCode, printProof };
+
+  checkCodes(delivery, combinations && request.type === 'B2C', faults);
+  if (carrierType === 'none') return delivery;
+
+  if (request.type === 'B2B' && !(combinations && carrierType === 'mobile')) {
+    faults.add('carrierType', 'not_allowed', 'A business invoice cannot use this carrier type.');
+  }
+  if (request.type === 'B2C' && printProof) {
+    faults.add('printProof', 'not_allowed', 'A carried or donated invoice is not printed.');
+  }
+  return delivery;
+}
+
+function impliedType(carrierCode: string | null, donationCode: string | null): CarrierType {
+  if (carrierCode) return carrierCode.startsWith('/') ? 'mobile' : 'citizen';
+  return donationCode ? 'donation' : 'none';
+}
+
+function checkCodes(delivery: Delivery, mayCombine: boolean, faults: Faults): void {
+  const expect = (field: 'carrierCode' | 'donationCode', kind: CodeKind | null): void => {
+    const code = delivery[field];
+    if (!kind) {
+      if (code) faults.add(field, 'not_allowed', `Does not go with carrier type "${carrierType}".`);
+    } else if (!code) {
+      faults.add(field, 'required', `Is required with carrier type "${carrierType}".`);
+    } else if (!CODES[kind].pattern.test(code)) {
+      faults.add(field, 'invalid_format', `Must be ${CODES[kind].shape}.`);
+    }
+  };
+  const { carrierType, donationCode } = delivery;
+  const carried = carrierType === 'mobile' || carrierType === 'citizen';
+  const donated = carrierType === 'donation' || (carried && mayCombine && donationCode !== null);
+  expect('carrierCode', carried ? carrierType : null);
+  expect('donationCode', donated ? 'donation' : null);
+}

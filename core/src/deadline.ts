@@ -1,0 +1,23 @@
+import type { InvoiceType } from './api/invoice';
+import { periodEnd } from './period';
+import { DAY, dayStart, later, taiwanDate, type Instant } from './time';
+
+// Counted from the day after the event. Weekends and holidays extend nothing.
+const UPLOAD_DAYS: Record<InvoiceType, number> = { B2C: 2, B2B: 7 };
+
+const lastSecondOfDay = (start: Date): Date => later(start, DAY - 1000);
+
+const dayAfterPeriod = (period: string, dayOfMonth: number): Date =>
+  later(periodEnd(period), (dayOfMonth - 1) * DAY);
+
+/** When an issue, void or allowance made at `at` must have reached the platform. */
+export const uploadDueAt = (type: InvoiceType, at: Instant): Date =>
+  lastSecondOfDay(later(dayStart(taiwanDate(at)), UPLOAD_DAYS[type] * DAY));
+
+/** From the 3rd, when the last consumer invoice was due. */
+export const closableFrom = (period: string): Date => dayAfterPeriod(period, 3);
+
+export const closesAt = (period: string): Date => dayAfterPeriod(period, 5);
+
+export const blankReportDueAt = (period: string): Date =>
+  lastSecondOfDay(dayAfterPeriod(period, 10));

@@ -1,0 +1,32 @@
+import type { FieldCode, FieldError } from './api/problem';
+import { invalidInput } from './refusal';
+import { fitsXml, isLongerThan } from './text';
+
+/** Collects all that is wrong with an input, so that one reply can name every field. */
+export class Faults {
+  readonly errors: FieldError[] = [];
+
+  add(field: string, code: FieldCode, message: string): void {
+    this.errors.push({ field, code, message });
+  }
+
+  /** Free text stays as typed. Blank means left out. */
+  optionalText(field: string, text: string | null | undefined, limit: number): string | null {
+    if (!text?.trim()) return null;
+    if (isLongerThan(text, limit)) {
+      this.add(field, 'too_long', `Must be at most ${limit} characters.`);
+    } else if (!fitsXml(text)) {
+      this.add(field, 'invalid_character', 'Holds a control character that XML cannot carry.');
+    }
+    return text;
+  }
+
+  requiredText(field: string, text: string, limit: number): string {
+    if (this.optionalText(field, text, limit) === null) this.add(field, 'required', 'Is required.');
+    return text;
+  }
+
+  refuseAny(): void {
+    if (this.errors.length > 0) throw invalidInput(this.errors);
+  }
+}

@@ -1,0 +1,45 @@
+import type { InvoiceDocument } from './api/invoice';
+import { periodOf } from './period';
+import { Refusal } from './refusal';
+import type { AcceptedSale } from './sale';
+import { later, MINUTE } from './time';
+
+const CLOCK_TOLERANCE = 5 * MINUTE;
+
+export const isClockBehind = (now: Date, lastSaleAt: Date | null): boolean =>
+  lastSaleAt !== null && later(now, CLOCK_TOLERANCE) < lastSaleAt;
+
+/** A later number never has an earlier time, so a clock slightly behind takes the last sale's. */
+export function saleTime(now: Date, lastSaleAt: Date | null): Date {
+  if (isClockBehind(now, lastSaleAt)) {
+    throw new Refusal(
+      'clock_behind',
+      "The server's clock is more than 5 minutes behind the last sale. Set the clock right.",
+    );
+  }
+  return lastSaleAt && lastSaleAt > now ? lastSaleAt : now;
+}
+
+export const noNumbers = (period: string): Refusal =>
+  new Refusal('no_numbers_available', `No numbers available for period ${period}. Add a track.`);
+
+export type Stamp = Pick<
+  InvoiceDocument,
+  'id' | 'number' | 'issuedAt' | 'issuedBy' | 'idempotencyKey' | 'randomCode'
+>;
+
+/** An invoice as it stands the moment that it gets its number. */
+export const newInvoice = ({ sale, warnings }: AcceptedSale, stamp: Stamp): InvoiceDocument => ({
+  period: periodOf(stamp.issuedAt),
+  status: 'issued',
+  transmission: 'pending',
+  voidTransmission: null,
+  rejectCode: null,
+  rejectReason: null,
+  voidReason: null,
+  voidedAt: null,
+  printed: false,
+  warnings,
+  ...stamp,
+  ...sale,
+});

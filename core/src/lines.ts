@@ -1,0 +1,63 @@
+import type Big from 'big.js';
+import type { InvoiceRequest, Line, LineRequest } from './api/invoice';
+import type { TaxType } from './api/terms';
+import type { Faults } from './faults';
+import { readDecimal, readQuantity, toDollars } from './money';
+
+export const MAX_LINES = 9999;
+
+// Keeps the sum of all lines among the integers that a number holds exactly.
+const MAX_LINE_AMOUNT = 99_999_999_999;
+
+/** The lines that can be priced. The rest are in `faults`. */
+export function readLines({ items, taxType }: InvoiceRequest, faults: Faults): Line[] {
+  if (items.length === 0) faults.add('items', 'required', 'Needs at least one line.');
+  if (items.length > MAX_LINES) {
+    faults.add('items', 'too_many', `Must be at most ${MAX_LINES} lines.`);
+    return [];
+  }
+  const usual = taxType && taxType !== 'mixed' ? taxType : 'taxable';
+  return items.flatMap((item, index) => readLine(item, index, usual, faults) ?? []);
+}
+
+function readLine(item: LineRequest, index: number, usual: TaxType, faults: Faults): Line | null {
+  const path = `items.${index}`;
+  const description = faults.requiredText(`${path}.description`, item.description, 256);
+  const unit = faults.optionalText(`${path}.unit`, item.unit, 6);
+  const quantity = readQuantity(`${path}.quantity`, item.quantity, faults);
+  const unitPrice = readDecimal(`${path}.unitPrice`, item.unitPrice, faults);
+  if (!quantity || !unitPrice) return null;
+
+  const amount = lineAmount(path, quantity.times(unitPrice), item.amount ?? null, faults);
+  if (amount === null) return null;
+  return {
+    seq: index + 1,
+    description,
+    quantity: quantity.toFixed(),
+    unitPrice: unitPrice.toFixed(),
+    amount,
+    taxType: item.taxType ?? usual,
+    unit,
+  };
+}
+
+function lineAmount(
+  path: string,
+  exact: Big,
+  stated: number | null,
+  faults: Faults,
+): number | null {
+  const rounded = toDollars(exact);
+  if (Math.abs(rounded) > MAX_LINE_AMOUNT) {
+    faults.add(`${path}.unitPrice`, 'too_large', 'Quantity × price is too large for an invoice.');
+    return null;
+  }
+  if (stated === null) return rounded;
+  if (Number.isInteger(stated) && exact.minus(stated).abs().lt(1)) return stated;
+  faults.add(
+    `${path}.amount`,
+    'amount_mismatch',
+    `Must be whole dollars, less than 1 from quantity × price (${exact.toFixed()}).`,
+  );
+  return null;
+}

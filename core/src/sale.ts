@@ -1,0 +1,101 @@
+import type { Features } from './api/health';
+import type { InvoiceRequest, InvoiceWarning, Line, Sale } from './api/invoice';
+import type { FieldError } from './api/problem';
+import { TAX_TYPES } from './api/terms';
+import { readBuyer } from './buyer';
+import { readDelivery } from './carrier';
+import { Faults } from './faults';
+import { readLines } from './lines';
+import { MAX_TOTAL } from './money';
+import { price, subtotal } from './pricing';
+import { invalidInput } from './refusal';
+
+export type SaleRules = Pick<Features, 'carrierCombinations'>;
+
+export interface AcceptedSale {
+  sale: Sale;
+  warnings: InvoiceWarning[];
+}
+
+/** Tidies, checks and prices a request, or refuses it. */
+export function acceptSale(request: InvoiceRequest, rules: SaleRules): AcceptedSale {
+  const { sale, warnings, errors } = previewSale(request, rules);
+  if (errors.length > 0) throw invalidInput(errors);
+  return { sale, warnings };
+}
+
+/** For a form that is being filled in: prices the lines that it can, and lists what is wrong. */
+export function previewSale(
+  request: InvoiceRequest,
+  rules: SaleRules,
+): AcceptedSale & { errors: FieldError[] } {
+  const faults = new Faults();
+  const buyer = readBuyer(request, faults);
+  const delivery = readDelivery(request, rules.carrierCombinations, faults);
+  const items = readLines(request, faults);
+  const pricesIncludeTax = readPriceBasis(request, faults);
+  const sale: Sale = {
+    type: request.type,
+    items,
+    taxType: taxTypeOf(items, faults),
+    pricesIncludeTax,
+    orderId: faults.optionalText('orderId', request.orderId, 100),
+    remark: faults.optionalText('remark', request.remark, 200),
+    ...buyer,
+    ...delivery,
+    ...readZeroRating(request, items, faults),
+    ...price(items, pricesIncludeTax),
+  };
+  // A line that could not be priced has its own error, and would make the sums look wrong too.
+  if (items.length > 0 && items.length === request.items.length) checkSums(sale, faults);
+
+  const overruled = request.printProof === false && sale.printProof;
+  return { sale, warnings: overruled ? ['proof_required'] : [], errors: faults.errors };
+}
+
+function readPriceBasis({ type, pricesIncludeTax }: InvoiceRequest, faults: Faults): boolean {
+  if (type === 'B2B') return pricesIncludeTax ?? false;
+  if (pricesIncludeTax === false) {
+    faults.add('pricesIncludeTax', 'not_allowed', "A consumer's prices always include tax.");
+  }
+  return true;
+}
+
+function taxTypeOf(items: Line[], faults: Faults): Sale['taxType'] {
+  const types = new Set(items.map((line) => line.taxType));
+  if (types.has('zero') && types.has('exempt')) {
+    faults.add('items', 'zero_with_exempt', 'Zero-rated and exempt lines need separate invoices.');
+  }
+  return types.size > 1 ? 'mixed' : (items[0]?.taxType ?? 'taxable');
+}
+
+function readZeroRating(
+  request: InvoiceRequest,
+  items: Line[],
+  faults: Faults,
+): Pick<Sale, 'customsClearance' | 'zeroTaxReason'> {
+  const zeroRated = items.some((line) => line.taxType === 'zero');
+  const allPriced = items.length === request.items.length;
+  for (const field of ['customsClearance', 'zeroTaxReason'] as const) {
+    if (zeroRated && request[field] == null) {
+      faults.add(field, 'required', 'Is required for a zero-rated sale.');
+    } else if (!zeroRated && allPriced && request[field]) {
+      faults.add(field, 'not_allowed', 'Is only for a sale with tax type "zero".');
+    }
+  }
+  return {
+    customsClearance: zeroRated ? (request.customsClearance ?? null) : null,
+    zeroTaxReason: request.zeroTaxReason ?? null,
+  };
+}
+
+function checkSums({ items, totalAmount }: Sale, faults: Faults): void {
+  const negative = TAX_TYPES.find((taxType) => subtotal(items, taxType) < 0);
+  if (totalAmount < 1) {
+    faults.add('items', 'total_too_small', 'The total must be at least NT$1.');
+  } else if (totalAmount > MAX_TOTAL) {
+    faults.add('items', 'total_too_large', `The total must be at most NT$${MAX_TOTAL}.`);
+  } else if (negative) {
+    faults.add('items', 'negative_subtotal', `Discounts exceed the sales of type "${negative}".`);
+  }
+}

@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+const serverUrl =
+  process.env.DATABASE_URL ??
+  `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres`;
+
+async function administer(statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
+  try {
+    await client.connect();
+    await client.query(statement);
+  } catch (cause) {
+    throw new Error(
+      'Cannot make a database on PostgreSQL. Set DATABASE_URL to a user who may create ' +
+        'databases, such as DATABASE_URL=postgres://postgres:password@localhost:5432/postgres',
+      { cause },
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+/** A new, empty database on the server that `DATABASE_URL` names. */
+export async function createDatabase(label: string): Promise<ScratchDatabase> {
+  const name = `einvoice_${label}_${randomBytes(4).toString('hex')}`;
+  const quoted = pg.escapeIdentifier(name);
+  await administer(`create database ${quoted} template template0 encoding 'UTF8'`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${quoted} with (force)`) };
+}
