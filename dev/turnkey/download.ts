@@ -1,0 +1,68 @@
+import { faultOf } from './fault';
+import type { Installation } from './installation';
+import { Ledger } from './ledger';
+import { strike, type PlannedFault } from './planned-faults';
+import { store } from './platform';
+import type { Batch } from './records';
+import { allocationFile, processResult, summaryResults } from './results';
+import type { Allocation, Delivery } from './results';
+import { dayOf } from './time';
+import type { Shipment, SoundParcel } from './upload';
+
+/** Turnkey's download task: it brings back what the platform has to say. */
+export class Download {
+  readonly ledger = new Ledger();
+  readonly rejections: PlannedFault[] = [];
+  namesInvoices = true;
+  private readonly answered: Batch[] = [];
+  private readonly unsummarisedDays = new Set<string>();
+  private readonly site: Installation;
+
+  constructor(site: Installation) {
+    this.site = site;
+  }
+
+  /** A shipment leaves the queue only once it is reported, so a failed write is tried again. */
+  async answer(queue: Shipment[]): Promise<void> {
+    for (const { batch, parcels } of [...queue]) {
+      for (const parcel of parcels) if (parcel.entry.verdict === 'waiting') this.judge(parcel);
+      this.site.folders.unpack(processResult(this.delivery(), batch, this.namesInvoices));
+      await this.site.tables?.answered(batch, parcels);
+      this.answered.push(batch);
+      this.unsummarisedDays.add(dayOf(batch.stamp));
+      queue.shift();
+    }
+  }
+
+  /** Sending days, `yyyyMMdd`, with verdicts that no summary has listed yet. */
+  daysToSummarise(): string[] {
+    return [...this.unsummarisedDays];
+  }
+
+  summarise(day: string): void {
+    const batches = this.answered.filter(({ stamp }) => dayOf(stamp) === day);
+    for (const file of summaryResults(this.delivery(), day, batches)) {
+      this.site.folders.unpack(file);
+    }
+    this.unsummarisedDays.delete(day);
+  }
+
+  allocate(ranges: Allocation[]): void {
+    this.site.folders.unpack(allocationFile(this.delivery(), ranges));
+  }
+
+  private judge({ message, entry }: SoundParcel): void {
+    try {
+      strike(this.rejections, message);
+      store(this.ledger, message, this.site.clock());
+      entry.verdict = 'accepted';
+    } catch (error) {
+      entry.fault = faultOf(error);
+      entry.verdict = 'rejected';
+    }
+  }
+
+  private delivery(): Delivery {
+    return { sellerTaxId: this.site.sellerTaxId, stamp: this.site.stamp() };
+  }
+}

@@ -1,0 +1,28 @@
+import { Folders } from './folders';
+import { openTables, type Tables } from './tables';
+import { createStamper } from './time';
+
+export interface TurnkeyOptions {
+  dir: string;
+  sellerTaxId: string;
+  clock: () => Date;
+  /** A PostgreSQL database in which to keep Turnkey's tables. */
+  databaseUrl?: string;
+}
+
+/** What Turnkey's tasks share. */
+export interface Installation {
+  sellerTaxId: string;
+  clock: () => Date;
+  stamp: () => string;
+  folders: Folders;
+  tables: Tables | null;
+}
+
+export async function install(options: TurnkeyOptions): Promise<Installation> {
+  const { dir, sellerTaxId, clock, databaseUrl } = options;
+  const stamp = createStamper(clock);
+  const folders = new Folders(dir);
+  const tables = databaseUrl ? await openTables(databaseUrl, sellerTaxId, stamp) : null;
+  return { sellerTaxId, clock, stamp, folders, tables };
+}

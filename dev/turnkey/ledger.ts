@@ -1,0 +1,48 @@
+import type { NumberRange } from '@einvoice/core/api/track';
+import type { InvoiceAmounts } from './invoice-rules';
+import type { RefundLine } from './messages';
+
+export interface InvoiceEntry extends InvoiceAmounts {
+  state: 'issued' | 'voided' | 'annulled';
+  date: string;
+  buyerId: string;
+  /** Its live allowances, with tax. */
+  refunded: number;
+  /** Tells the same message sent twice from another sale under the same number. */
+  checksum: number;
+}
+
+/** The numbers of one reported range share one entry. */
+export interface BlankEntry extends NumberRange {
+  state: 'blank';
+}
+
+export type NumberEntry = InvoiceEntry | BlankEntry;
+
+export interface AllowanceEntry {
+  state: 'issued' | 'voided';
+  date: string;
+  buyerId: string;
+  lines: RefundLine[];
+  /** Before tax. */
+  salesAmount: number;
+  taxAmount: number;
+}
+
+/** What the platform has stored. */
+export class Ledger {
+  readonly allowances = new Map<string, AllowanceEntry>();
+  private readonly periods = new Map<string, Map<string, NumberEntry>>();
+
+  /** Every number of a period, such as `202702`, that the platform knows of. */
+  numbers(period: string): Map<string, NumberEntry> {
+    const numbers = this.periods.get(period) ?? new Map<string, NumberEntry>();
+    this.periods.set(period, numbers);
+    return numbers;
+  }
+
+  /** Looks a number up in whichever period has it. */
+  find(number: string): NumberEntry | undefined {
+    return [...this.periods.values()].findLast((numbers) => numbers.has(number))?.get(number);
+  }
+}

@@ -1,0 +1,155 @@
+import { crc32 } from 'node:zlib';
+import type { MessageType } from '@einvoice/core/api/message';
+import type { NumberRange } from '@einvoice/core/api/track';
+import { westernYear } from '@einvoice/core/time';
+import { parseXml, sumOf, type Element } from './element';
+import { demand, rule } from './fault';
+import { checkInvoice, type InvoiceAmounts } from './invoice-rules';
+
+interface Header {
+  /** The invoice or allowance number; for a blank report, the period and prefix (`202702AB`). */
+  reference: string;
+  sellerId: string;
+}
+
+interface Document extends Header {
+  /** The invoice's or allowance's own date, `yyyyMMdd`. */
+  date: string;
+  buyerId: string;
+}
+
+export interface Issue extends Document {
+  type: 'F0401';
+  amounts: InvoiceAmounts;
+  checksum: number;
+}
+
+export interface Cancellation extends Document {
+  type: 'F0501' | 'F0701' | 'G0501';
+  cancelDate: string;
+}
+
+export interface RefundLine {
+  invoiceNumber: string;
+  invoiceDate: string;
+  /** With tax. */
+  refund: number;
+}
+
+export interface Allowance extends Document {
+  type: 'G0401';
+  lines: RefundLine[];
+  salesAmount: number;
+  taxAmount: number;
+}
+
+export interface BlankReport extends Header {
+  type: 'E0402';
+  period: string;
+  prefix: string;
+  ranges: NumberRange[];
+}
+
+export type Message = Issue | Cancellation | Allowance | BlankReport;
+
+const ROOTS: Record<MessageType, string> = {
+  F0401: 'Invoice',
+  F0501: 'CancelInvoice',
+  F0701: 'VoidInvoice',
+  G0401: 'Allowance',
+  G0501: 'CancelAllowance',
+  E0402: 'BranchTrackBlank',
+};
+
+/** A shorter one would not fit a SummaryResult. */
+const ALLOWANCE_NUMBER = /^\S{10,16}$/;
+
+/** Reads a file from a type's folder, and throws the fault that Turnkey would refuse it with. */
+export function readMessage(type: MessageType, bytes: Buffer): Message {
+  demand(bytes.length, '-002', 'The source file is empty');
+  const root = parseXml(bytes, ROOTS[type], `urn:GEINV:eInvoiceMessage:${type}:4.1`);
+  switch (type) {
+    case 'F0401':
+      return readIssue(root, crc32(bytes));
+    case 'G0401':
+      return readAllowance(root);
+    case 'E0402':
+      return readBlankReport(root);
+    default:
+      return readCancellation(type, root);
+  }
+}
+
+function readParties(main: Element): Pick<Document, 'sellerId' | 'buyerId'> {
+  const seller = main.child('Seller');
+  const buyer = main.child('Buyer');
+  seller.text('Name');
+  seller.text('Address');
+  rule(!/^0{1,4}$/.test(buyer.text('Name')), "The buyer's Name is only zeros");
+  return { sellerId: seller.partyId('Identifier'), buyerId: buyer.partyId('Identifier') };
+}
+
+function readIssue(root: Element, checksum: number): Issue {
+  const main = root.child('Main');
+  return {
+    type: 'F0401',
+    reference: main.invoiceNumber('InvoiceNumber'),
+    date: main.date('InvoiceDate'),
+    ...readParties(main),
+    amounts: checkInvoice(root),
+    checksum,
+  };
+}
+
+function readCancellation(type: Cancellation['type'], root: Element): Cancellation {
+  const verb = type === 'F0701' ? 'Void' : 'Cancel';
+  const ofAllowance = type === 'G0501';
+  root.time(`${verb}Time`);
+  root.text(`${verb}Reason`, /^.{1,20}$/su);
+  return {
+    type,
+    reference: ofAllowance
+      ? root.text('CancelAllowanceNumber', ALLOWANCE_NUMBER)
+      : root.invoiceNumber(`${verb}InvoiceNumber`),
+    date: root.date(ofAllowance ? 'AllowanceDate' : 'InvoiceDate'),
+    sellerId: root.partyId('SellerId'),
+    buyerId: root.partyId('BuyerId'),
+    cancelDate: root.date(`${verb}Date`),
+  };
+}
+
+function readAllowance(root: Element): Allowance {
+  const main = root.child('Main');
+  const lines = root.child('Details').children;
+  const salesAmount = root.child('Amount').dollars('TotalAmount');
+  const taxAmount = root.child('Amount').dollars('TaxAmount');
+  rule(salesAmount === sumOf(lines, 'Amount'), 'TotalAmount is not the sum of its lines');
+  rule(taxAmount === sumOf(lines, 'Tax'), 'TaxAmount is not the sum of its lines');
+  return {
+    type: 'G0401',
+    reference: main.text('AllowanceNumber', ALLOWANCE_NUMBER),
+    date: main.date('AllowanceDate'),
+    ...readParties(main),
+    lines: lines.map((line) => ({
+      invoiceNumber: line.invoiceNumber('OriginalInvoiceNumber'),
+      invoiceDate: line.date('OriginalInvoiceDate'),
+      refund: line.dollars('Amount') + line.dollars('Tax'),
+    })),
+    salesAmount,
+    taxAmount,
+  };
+}
+
+function readBlankReport(root: Element): BlankReport {
+  const main = root.child('Main');
+  const rocPeriod = main.text('YearMonth', /^\d{3}(0[2468]|1[02])$/);
+  const period = westernYear(Number(rocPeriod.slice(0, 3))) + rocPeriod.slice(3);
+  const prefix = main.text('InvoiceTrack', /^[A-Z]{2}$/);
+  const ranges = root.child('Details').children.map((item) => ({
+    startNo: Number(item.text('InvoiceBeginNo', /^\d{8}$/)),
+    endNo: Number(item.text('InvoiceEndNo', /^\d{8}$/)),
+  }));
+  rule(ranges.length <= 10_000, 'More than 10,000 ranges');
+  const sellerId = main.partyId('BranchBan');
+  return { type: 'E0402', reference: period + prefix, sellerId, period, prefix, ranges };
+}
