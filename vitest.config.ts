@@ -1,10 +1,30 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const IN_CHROMIUM = 'test/acceptance/**/*.test.ts';
 
 export default defineConfig({
   test: {
-    include: ['{server,dev,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'node',
+          include: ['{server,dev,test}/**/*.test.ts'],
+          exclude: [...defaultExclude, IN_CHROMIUM],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'acceptance',
+          include: [IN_CHROMIUM],
+          globalSetup: 'test/support/web-build.ts',
+          testTimeout: 120_000,
+        },
+      },
+    ],
   },
 });

@@ -1,0 +1,77 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** `silence`: the reply never comes. `cut`: the connection breaks. */
+export type Loss = 'silence' | 'cut';
+
+const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+/**
+ * Stands in for the network between app and server. It passes requests on unchanged, and can lose
+ * a reply or go offline without either side being told.
+ */
+export class FrontDoor {
+  readonly http = createServer((incoming, outgoing) => this.receive(incoming, outgoing));
+  /** While set, no request reaches the server. */
+  offline = false;
+  /** The loss that has yet to strike. */
+  nextLoss: Loss | null = null;
+  private readonly mounts: { paths: RegExp; listener: RequestListener }[] = [];
+  private readonly serverUrl: () => string;
+
+  constructor(serverUrl: () => string) {
+    this.serverUrl = serverUrl;
+  }
+
+  /** Listens on loopback only, and gives the address. */
+  async open(port = 0): Promise<string> {
+    await once(this.http.listen(port, '127.0.0.1'), 'listening');
+    return `http://localhost:${(this.http.address() as AddressInfo).port}`;
+  }
+
+  /** Has some paths answered here instead of by the server. */
+  mount(paths: RegExp, listener: RequestListener): void {
+    this.mounts.push({ paths, listener });
+  }
+
+  /** The server carries out the next POST, and the caller never learns the outcome. */
+  loseNextReply(loss: Loss): void {
+    this.nextLoss = loss;
+  }
+
+  close(): void {
+    this.http.close().closeAllConnections();
+  }
+
+  private receive(incoming: IncomingMessage, outgoing: ServerResponse): void {
+    // Another site could point its own name at this machine.
+    if (!LOOPBACK_HOST.test(incoming.headers.host ?? '')) {
+      outgoing.writeHead(403).end('Use the localhost address.');
+      return;
+    }
+    const mount = this.mounts.find(({ paths }) => paths.test(incoming.url ?? ''));
+    if (mount) mount.listener(incoming, outgoing);
+    else if (this.offline) outgoing.destroy();
+    else this.forward(incoming, outgoing);
+  }
+
+  private forward(incoming: IncomingMessage, outgoing: ServerResponse): void {
+    const { method, url: path, headers } = incoming;
+    const loss = method === 'POST' ? this.nextLoss : null;
+    if (loss) this.nextLoss = null;
+
+    const onward = request(this.serverUrl(), { method, path, headers, agent: false }, (reply) => {
+      if (loss) reply.resume();
+      if (loss === 'silence') return;
+      outgoing.writeHead(reply.statusCode ?? 502, reply.headers);
+      // The cut comes after the headers. Any earlier, a browser would repeat the request unseen.
+      if (loss === 'cut') outgoing.write(' ', () => outgoing.destroy());
+      else pipeline(reply, outgoing, () => undefined);
+    });
+    onward.on('error', () => outgoing.destroy());
+    incoming.on('error', () => onward.destroy()).pipe(onward);
+  }
+}
