@@ -1,0 +1,71 @@
+import { NoAnswer } from './errors';
+import { exchange, type HttpRequest } from './exchange';
+import { errorOf } from './replies';
+
+const RETRY_PAUSES_MS = [300, 1_000];
+
+export interface Credentials {
+  serverUrl: string;
+  apiKey: string;
+}
+
+/** How the last call went. */
+export type Contact = 'answered' | 'key_refused' | 'silent';
+
+export interface Call {
+  method: HttpRequest['method'];
+  path: string;
+  query?: object;
+  content?: { type: string; body: string | Uint8Array };
+  idempotencyKey?: string;
+  responseType?: HttpRequest['responseType'];
+}
+
+// React Native's URLSearchParams would write a missing filter as the word "undefined".
+function queryString(query: object = {}): string {
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value != null && value !== '')
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+function requestFor({ serverUrl, apiKey }: Credentials, call: Call): HttpRequest {
+  return {
+    method: call.method,
+    url: `${serverUrl}/v1${call.path}${queryString(call.query)}`,
+    headers: {
+      Authorization: `Bearer ${apiKey}`,
+      ...(call.content && { 'Content-Type': call.content.type }),
+      ...(call.idempotencyKey && { 'Idempotency-Key': call.idempotencyKey }),
+    },
+    body: call.content?.body,
+    responseType: call.responseType ?? 'text',
+  };
+}
+
+async function exchangeWithRetries(request: HttpRequest): Promise<XMLHttpRequest> {
+  for (const pause of RETRY_PAUSES_MS) {
+    try {
+      return await exchange(request);
+    } catch {
+      await new Promise<void>((resolve) => setTimeout(resolve, pause));
+    }
+  }
+  return exchange(request);
+}
+
+/** Resolves with a successful reply. Only a call with an idempotency key is safe to repeat. */
+export async function callServer(
+  credentials: Credentials,
+  call: Call,
+  onContact?: (contact: Contact) => void,
+): Promise<XMLHttpRequest> {
+  const send = call.idempotencyKey ? exchangeWithRetries : exchange;
+  const reply = await send(requestFor(credentials, call)).catch((error: unknown) => {
+    onContact?.('silent');
+    throw call.method === 'GET' ? error : new NoAnswer('unknown_outcome');
+  });
+  onContact?.(reply.status === 401 ? 'key_refused' : 'answered');
+  if (reply.status >= 300) throw errorOf(reply);
+  return reply;
+}

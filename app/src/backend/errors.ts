@@ -1,0 +1,30 @@
+import { PROBLEM_STATUS, type FieldError } from '@einvoice/core/api/problem';
+import { Refusal } from '@einvoice/core/refusal';
+
+/**
+ * `unknown_outcome`: a write may or may not have happened.
+ * `not_our_server`: something answered, but not as an invoice server does.
+ */
+export type Silence = 'unreachable' | 'tls' | 'unknown_outcome' | 'not_our_server';
+
+export class NoAnswer extends Error {
+  readonly reason: Silence;
+
+  constructor(reason: Silence) {
+    super(reason);
+    this.name = 'NoAnswer';
+    this.reason = reason;
+  }
+}
+
+/** The demo's answer to whatever only a real server can do. */
+export class NeedsServer extends Error {
+  override name = 'NeedsServer';
+}
+
+/** Whether a failed write is known to have changed nothing. */
+export const isDefinite = (error: unknown): boolean =>
+  error instanceof NeedsServer || (error instanceof Refusal && PROBLEM_STATUS[error.code] < 500);
+
+export const fieldErrors = (error: unknown): FieldError[] =>
+  error instanceof Refusal ? (error.extras.errors ?? []) : [];

@@ -1,0 +1,56 @@
+import type { FieldCode } from '@einvoice/core/api/problem';
+import { useTexts, type Texts } from './texts';
+
+const fieldTexts: Texts<Record<FieldCode, string>> = {
+  en: {
+    required: 'Required',
+    unknown_field: 'The server does not know this field',
+    wrong_type: 'Not the right kind of value',
+    invalid_choice: 'Not one of the choices',
+    invalid_format: 'Not in the right format',
+    invalid_character: 'Has a character that an invoice cannot hold',
+    invalid_checksum: 'Fails the checksum. Check the digits.',
+    too_long: 'Too long',
+    too_many: 'Too many',
+    too_small: 'Too small',
+    too_large: 'Too large',
+    not_allowed: 'Not allowed with the other choices',
+    duplicate: 'Entered twice',
+    amount_mismatch: 'Does not match quantity × price',
+    total_too_small: 'The total must be at least NT$1',
+    total_too_large: 'The total is more than one invoice can hold',
+    negative_subtotal: 'A discount is larger than the sales of its tax type',
+    zero_with_exempt: 'Zero-rated and exempt items need separate invoices',
+    code_not_found: 'The platform does not know this code',
+    period_ended: 'This period has ended',
+    other_seller: 'Belongs to another seller',
+    outside_range: 'Outside the range',
+  },
+  zh: {
+    required: '必填',
+    unknown_field: '伺服器不認得這個欄位',
+    wrong_type: '資料類型不正確',
+    invalid_choice: '不是可選的項目',
+    invalid_format: '格式不正確',
+    invalid_character: '含有發票不能使用的字元',
+    invalid_checksum: '檢查碼不符，請核對號碼',
+    too_long: '字數太多',
+    too_many: '筆數太多',
+    too_small: '數字太小',
+    too_large: '數字太大',
+    not_allowed: '不能與其他選項同時使用',
+    duplicate: '重複了',
+    amount_mismatch: '與數量 × 單價不符',
+    total_too_small: '總計至少要 1 元',
+    total_too_large: '總計超過單張發票的上限',
+    negative_subtotal: '折扣超過同課稅別的銷售額',
+    zero_with_exempt: '零稅率與免稅品項請分開開立',
+    code_not_found: '財政部平台查無此代碼',
+    period_ended: '這一期已經結束',
+    other_seller: '屬於其他營業人',
+    outside_range: '不在範圍內',
+  },
+};
+
+/** What to show beside a field, by its error's code. */
+export const useFieldTexts = (): Record<FieldCode, string> => useTexts(fieldTexts);

@@ -1,0 +1,114 @@
+import { rocPeriodLabel } from '@einvoice/core/period';
+import { defineTexts, useTexts } from './texts';
+
+const MONTH_PAIRS = ['Jan–Feb', 'Mar–Apr', 'May–Jun', 'Jul–Aug', 'Sep–Oct', 'Nov–Dec'];
+
+const words = defineTexts({
+  en: {
+    appName: 'E-Invoice',
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    done: 'Done',
+    all: 'All',
+    reason: 'Reason',
+    refresh: 'Refresh',
+    tryAgain: 'Try again',
+    loading: 'Loading',
+    exitDemo: 'Exit demo',
+    unreachable: 'Server unreachable',
+    atMost: (length: number) => `Up to ${length} characters`,
+    period: (period: string) =>
+      `${MONTH_PAIRS[Number(period.slice(4)) / 2 - 1]} ${period.slice(0, 4)}`,
+    destination: {
+      Invoices: 'Invoices',
+      Issue: 'Issue',
+      Transmission: 'Transmission',
+      Alerts: 'Alerts',
+      Allowances: 'Allowances',
+      Tracks: 'Tracks',
+      Period: 'Period',
+      Settings: 'Settings',
+      More: 'More',
+    },
+    status: { issued: 'Issued', voided: 'Voided' },
+    state: {
+      pending: 'Pending',
+      taken: 'Taken',
+      uploaded: 'Uploaded',
+      failed: 'Failed',
+      withdrawn: 'Withdrawn',
+      abandoned: 'Abandoned',
+    },
+    messageType: {
+      F0401: 'Invoice',
+      F0501: 'Void notice',
+      F0701: 'Annulment',
+      G0401: 'Allowance',
+      G0501: 'Allowance void',
+      E0402: 'Blank-number report',
+    },
+    invoiceType: { B2C: 'B2C', B2B: 'B2B' },
+    taxType: { taxable: 'Taxable', zero: 'Zero-rated', exempt: 'Exempt', mixed: 'Mixed' },
+    carrier: {
+      none: 'No carrier',
+      mobile: 'Mobile barcode',
+      citizen: 'Citizen certificate',
+      donation: 'Donation',
+    },
+    role: { readonly: 'Read only', cashier: 'Cashier', admin: 'Administrator' },
+  },
+  zh: {
+    appName: '電子發票',
+    back: '返回',
+    cancel: '取消',
+    close: '關閉',
+    done: '完成',
+    all: '全部',
+    reason: '原因',
+    refresh: '重新整理',
+    tryAgain: '再試一次',
+    loading: '載入中',
+    exitDemo: '結束示範',
+    unreachable: '無法連線到伺服器',
+    atMost: (length) => `最多 ${length} 個字`,
+    period: rocPeriodLabel,
+    destination: {
+      Invoices: '發票',
+      Issue: '開立',
+      Transmission: '上傳狀態',
+      Alerts: '提醒',
+      Allowances: '折讓',
+      Tracks: '字軌',
+      Period: '期別報表',
+      Settings: '設定',
+      More: '更多',
+    },
+    status: { issued: '已開立', voided: '已作廢' },
+    state: {
+      pending: '待上傳',
+      taken: '傳送中',
+      uploaded: '已上傳',
+      failed: '上傳失敗',
+      withdrawn: '已撤回',
+      abandoned: '已放棄',
+    },
+    messageType: {
+      F0401: '開立發票',
+      F0501: '作廢發票',
+      F0701: '註銷發票',
+      G0401: '開立折讓',
+      G0501: '作廢折讓',
+      E0402: '空白未使用字軌',
+    },
+    invoiceType: { B2C: '一般消費者', B2B: '打統編' },
+    taxType: { taxable: '應稅', zero: '零稅率', exempt: '免稅', mixed: '混合稅率' },
+    carrier: { none: '無載具', mobile: '手機條碼', citizen: '自然人憑證', donation: '捐贈' },
+    role: { readonly: '僅供查詢', cashier: '收銀員', admin: '管理員' },
+  },
+});
+
+export type Words = typeof words.en;
+
+/** The vocabulary that screens share. Each screen's own texts lie in its folder. */
+export const useWords = (): Words => useTexts(words);

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCan, useHealth } from '../state';
+import { Figure, Rule, space, Text, useColors, useLayout } from '../ui';
+import { destinationOf, destinationsFor } from './destinations';
+import { MenuItem } from './MenuItem';
+import type { RouteName } from './routes';
+
+/** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop. */
+export function Menu({ route }: { route: RouteName }): ReactNode {
+  const colors = useColors();
+  const layout = useLayout();
+  const canIssue = useCan('cashier');
+  const items = destinationsFor(layout)
+    .filter((to) => to !== 'Issue' || canIssue)
+    .map((to) => <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />);
+
+  return (
+    <View role="navigation" style={[styles[layout], { borderColor: colors.rule }]}>
+      {layout === 'desktop' && <Shop />}
+      {layout === 'phone' ? items : <ScrollView>{items}</ScrollView>}
+    </View>
+  );
+}
+
+function Shop(): ReactNode {
+  const { sellerName, sellerTaxId } = useHealth();
+  return (
+    <View style={{ marginBottom: space.sm }}>
+      <View style={styles.shop}>
+        <Text bold numberOfLines={2}>
+          {sellerName}
+        </Text>
+        <Figure size="caption" color="faded">
+          {sellerTaxId}
+        </Figure>
+      </View>
+      <Rule heavy />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flexDirection: 'row', borderTopWidth: 1 },
+  tablet: { width: 92, borderRightWidth: 1 },
+  desktop: { width: 224, borderRightWidth: 1 },
+  shop: {
+    minHeight: 60,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+});

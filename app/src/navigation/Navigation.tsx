@@ -1,0 +1,68 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWords } from '../i18n';
+import { SessionContext, useHealthWatch } from '../state/server';
+import { useSessionStore } from '../state/session';
+import { useColors, useLayout } from '../ui';
+import { ToastHost } from '../ui/Toast';
+import { Banner } from './Banner';
+import { linking } from './linking';
+import { Menu } from './Menu';
+import { useAppNavigation, type RouteName, type Routes } from './routes';
+import { Screens } from './Screens';
+
+/** The one stack of screens, inside the banner and the menu. */
+export function Navigation(): ReactNode {
+  const colors = useColors();
+  const { appName } = useWords();
+  const phone = useLayout() === 'phone';
+  const session = useSessionStore((state) => state.session);
+  const container = useNavigationContainerRef<Routes>();
+  const [route, setRoute] = useState<RouteName>('Invoices');
+  const noteRoute = (): void => setRoute(container.getCurrentRoute()?.name as RouteName);
+
+  return (
+    <SessionContext value={session}>
+      <NavigationContainer
+        ref={container}
+        linking={linking}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+        documentTitle={{
+          formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName),
+        }}
+        onReady={noteRoute}
+        onStateChange={noteRoute}
+      >
+        <SafeAreaView style={{ flex: 1, backgroundColor: colors.paper }}>
+          {session && <Banner />}
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
+            {session && !phone && <Menu route={route} />}
+            <View role="main" style={{ flex: 1 }}>
+              <Screens inSession={session !== null} />
+              <ToastHost />
+            </View>
+          </KeyboardAvoidingView>
+          {session && phone && <Menu route={route} />}
+        </SafeAreaView>
+        {session && <ServerWatch />}
+      </NavigationContainer>
+    </SessionContext>
+  );
+}
+
+/** A refused key opens Connection Setup over the current screen, which keeps what was typed. */
+function ServerWatch(): null {
+  const navigation = useAppNavigation();
+  const keyRefused = useSessionStore(({ contact }) => contact === 'key_refused');
+  useHealthWatch();
+  useEffect(() => {
+    if (keyRefused) navigation.navigate('Connection');
+  }, [keyRefused, navigation]);
+  return null;
+}

@@ -1,0 +1,17 @@
+import { Component, Suspense, type ReactNode } from 'react';
+import { Failed, Loading } from '../ui';
+
+/** Waits for a screen's code, and keeps one screen's fault from blanking the whole app. */
+export class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
+  override state = { error: null };
+
+  static getDerivedStateFromError(error: unknown): { error: unknown } {
+    return { error };
+  }
+
+  override render(): ReactNode {
+    const { error } = this.state;
+    if (error) return <Failed error={error} onRetry={() => this.setState({ error: null })} />;
+    return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
+  }
+}

@@ -1,0 +1,23 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Hash from 'lucide-react-native/icons/hash';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Settings from 'lucide-react-native/icons/settings';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { Glyph } from '../ui';
+import type { Destination } from './destinations';
+
+export const DESTINATION_ICONS: Record<Destination, Glyph> = {
+  Invoices: ReceiptText,
+  Issue: SquarePlus,
+  Transmission: CloudUpload,
+  Alerts: Bell,
+  Allowances: Undo,
+  Tracks: Hash,
+  Period: ChartColumn,
+  Settings,
+  More: Ellipsis,
+};

@@ -1,0 +1,51 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { PARENTS } from './destinations';
+import type { RouteName, Routes } from './routes';
+
+const isTrue = (text: string): boolean => text === 'true';
+
+const screens = {
+  Welcome: 'welcome',
+  Connection: 'connect',
+  Invoices: { path: '', parse: { awaitingPrint: isTrue } },
+  Invoice: { path: 'invoices/:id', parse: { issued: isTrue } },
+  Issue: 'issue',
+  Proof: 'invoices/:id/proof',
+  Refund: 'invoices/:id/refund',
+  Allowances: 'allowances',
+  Allowance: 'allowances/:id',
+  Transmission: 'transmission',
+  Messages: 'transmission/messages',
+  Reconciliation: 'transmission/days',
+  Alerts: 'alerts',
+  Tracks: 'tracks',
+  AddTrack: 'tracks/new',
+  Period: 'periods/:period?',
+  Settings: 'settings',
+  Keys: 'settings/keys',
+  More: 'more',
+} satisfies Record<RouteName, unknown>;
+
+interface LinkedRoute {
+  name: string;
+  params?: { id?: string };
+}
+
+function withParents(route: LinkedRoute): LinkedRoute[] {
+  const name = PARENTS[route.name as RouteName];
+  if (!name) return route.name === 'Invoices' ? [route] : [{ name: 'Invoices' }, route];
+  const params = name === 'Invoice' ? { id: route.params?.id } : undefined;
+  return [...withParents({ name, params }), route];
+}
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: { screens },
+  // A link opens its screen on top of those that lead to it, so that Back has somewhere to go.
+  // The stack drops Welcome once there is a session, and all the rest while there is none.
+  getStateFromPath(path, config) {
+    const route = getStateFromPath(path, config)?.routes[0];
+    if (!route || route.name === 'Welcome') return undefined;
+    return { routes: [{ name: 'Welcome' }, ...withParents(route)] };
+  },
+};

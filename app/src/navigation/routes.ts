@@ -1,0 +1,39 @@
+import type { InvoiceQuery } from '@einvoice/core/api/invoice';
+import type { MessageQuery } from '@einvoice/core/api/message';
+import type { PageQuery } from '@einvoice/core/api/page';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type Routes = {
+  Welcome: undefined;
+  Connection: undefined;
+  /** `selected` is the invoice shown beside the list, where there is room. */
+  Invoices: (Omit<InvoiceQuery, keyof PageQuery> & { selected?: string }) | undefined;
+  Invoice: { id: string; issued?: boolean };
+  /** `from` is the invoice that fills the form in. */
+  Issue: { from?: string } | undefined;
+  Proof: { id: string };
+  Refund: { id: string };
+  Allowances: { period?: string; selected?: string } | undefined;
+  Allowance: { id: string };
+  Transmission: undefined;
+  Messages: Omit<MessageQuery, keyof PageQuery> | undefined;
+  Reconciliation: undefined;
+  Alerts: undefined;
+  Tracks: undefined;
+  AddTrack: undefined;
+  Period: { period?: string } | undefined;
+  Settings: undefined;
+  Keys: undefined;
+  More: undefined;
+};
+
+export type RouteName = keyof Routes;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

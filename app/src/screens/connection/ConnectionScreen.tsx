@@ -1,0 +1,1 @@
+export const ConnectionScreen = (): null => null;

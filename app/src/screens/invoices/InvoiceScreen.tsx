@@ -1,0 +1,1 @@
+export const InvoiceScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const KeysScreen = (): null => null;

@@ -1,0 +1,1 @@
+export { Fragment as LockGate } from 'react';

@@ -1,0 +1,1 @@
+export const MoreScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const PeriodScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const ProofScreen = (): null => null;

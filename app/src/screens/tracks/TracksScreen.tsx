@@ -1,0 +1,1 @@
+export const TracksScreen = (): null => null;

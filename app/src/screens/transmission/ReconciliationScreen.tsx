@@ -1,0 +1,1 @@
+export const ReconciliationScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const TransmissionScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const WelcomeScreen = (): null => null;

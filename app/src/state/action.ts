@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { v4 as uuid } from 'uuid';
+import { isDefinite } from '../backend/errors';
+import { queryClient } from './query-client';
+
+export interface Action<Input> {
+  run(input: Input): void;
+  busy: boolean;
+  error: Error | null;
+  reset(): void;
+}
+
+/**
+ * A write. A second tap is ignored while the first is under way, one idempotency key is kept until
+ * there is a definite answer, and every query is refreshed afterwards.
+ */
+export function useAction<Input = void, Result = unknown>(
+  perform: (input: Input, key: string) => Promise<Result>,
+  onDone?: (result: Result, input: Input) => void,
+): Action<Input> {
+  const key = useRef<string | null>(null);
+  const running = useRef(false);
+
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: (input: Input) => perform(input, (key.current ??= uuid())),
+    onSuccess: (result, input) => void onDone?.(result, input),
+    onSettled(_result, failure) {
+      running.current = false;
+      if (!failure || isDefinite(failure)) key.current = null;
+      void queryClient.invalidateQueries();
+    },
+  });
+
+  function run(input: Input): void {
+    if (running.current) return;
+    running.current = true;
+    mutate(input);
+  }
+
+  return { run, busy: isPending, error, reset };
+}

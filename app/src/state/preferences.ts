@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { readJson, useStores } from './stores';
+
+export type Language = 'en' | 'zh';
+
+export interface Preferences {
+  /** Null follows the device. */
+  language: Language | null;
+  /** One of the server's printers. Null is the system's print dialog. */
+  printer: string | null;
+}
+
+const STORED_AS = 'preferences';
+const DEFAULTS: Preferences = { language: null, printer: null };
+
+export const usePreferences = create<Preferences>(() => DEFAULTS);
+
+export async function loadPreferences(): Promise<void> {
+  const stored = await readJson<Preferences>(useStores.getState().storage, STORED_AS);
+  usePreferences.setState(stored ?? DEFAULTS);
+}
+
+export function savePreferences(change: Partial<Preferences>): Promise<void> {
+  usePreferences.setState(change);
+  return useStores.getState().storage.set(STORED_AS, JSON.stringify(usePreferences.getState()));
+}

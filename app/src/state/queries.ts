@@ -1,0 +1,47 @@
+import type { Page } from '@einvoice/core/api/page';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Backend } from '../backend/backend';
+import { useBackend } from './server';
+
+// Both rest while their screen is covered, and refresh when it comes back.
+
+export function useServerQuery<Data>(
+  queryKey: QueryKey,
+  read: (backend: Backend) => Promise<Data>,
+  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<Data> {
+  const backend = useBackend();
+  const subscribed = useIsFocused();
+  return useQuery({ queryKey, queryFn: () => read(backend), subscribed, ...options });
+}
+
+/** Its data is the items of all pages so far. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+const allItems = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
+  pages.flatMap((page) => page.items);
+
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  read: (backend: Backend, cursor: string | undefined) => Promise<Page<Item>>,
+  options?: { refetchInterval?: number | false; enabled?: boolean },
+): PagedQuery<Item> {
+  const backend = useBackend();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(backend, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems<Item>,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}

@@ -1,0 +1,88 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../i18n';
+import { IconButton } from './Button';
+import { Rule } from './Rule';
+import { Row, Stack } from './Stack';
+import { Heading } from './Text';
+import { sizes, space, useColors } from './theme';
+
+/** True under the lock. A dialog floats above every view, so it has to hide itself. */
+export const Covered = createContext(false);
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Only for dialogs in which nothing is typed. */
+  closeOnBackdrop?: boolean;
+  /** Buttons, which stay in view while the content scrolls. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  onClose,
+  closeOnBackdrop,
+  actions,
+  children,
+}: DialogProps): ReactNode {
+  const colors = useColors();
+  const words = useWords();
+  const insets = useSafeAreaInsets();
+  const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
+  return (
+    <Modal
+      transparent
+      visible={!use(Covered)}
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+        <View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          onStartShouldSetResponder={() => Boolean(closeOnBackdrop)}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            margins,
+            { backgroundColor: colors.paper, borderColor: colors.rule },
+          ]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Heading>{title}</Heading>
+            <IconButton label={words.close} icon={X} onPress={onClose} />
+          </Row>
+          <Rule heavy />
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <Stack padding="lg">{children}</Stack>
+          </ScrollView>
+          {actions ? (
+            <Row wrap align="stretch" justify="flex-end" style={styles.actions}>
+              {actions}
+            </Row>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    borderWidth: 1,
+    borderRadius: sizes.corner,
+  },
+  header: { padding: space.xs, paddingLeft: space.lg },
+  actions: { padding: space.lg, paddingTop: space.xs },
+});

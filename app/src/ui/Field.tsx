@@ -1,0 +1,108 @@
+import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { MONOSPACE, sizes, space, TEXT_SIZES, useColors } from './theme';
+
+const VERBATIM = { autoCorrect: false, spellCheck: false, autoCapitalize: 'none' } as const;
+
+const KEYPADS = {
+  text: {},
+  search: { ...VERBATIM, inputMode: 'search' },
+  email: { ...VERBATIM, inputMode: 'email' },
+  url: { ...VERBATIM, inputMode: 'url' },
+  secret: { ...VERBATIM, secureTextEntry: true },
+  code: { ...VERBATIM, autoCapitalize: 'characters', keyboardType: 'ascii-capable' },
+  digits: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  // A phone's decimal pad has no minus sign.
+  signed: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' },
+} satisfies Record<string, TextInputProps>;
+
+const FIGURES = ['code', 'digits', 'decimal', 'signed'];
+
+export type FieldRef = ComponentRef<typeof TextInput>;
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  keypad?: keyof typeof KEYPADS;
+  hint?: string;
+  error?: string;
+  /** A button beside the input. */
+  trailing?: ReactNode;
+  grow?: boolean;
+  ref?: Ref<FieldRef>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  keypad = 'text',
+  hint,
+  error,
+  trailing,
+  grow,
+  style,
+  ...input
+}: FieldProps): ReactNode {
+  const colors = useColors();
+  const noteId = useId();
+  const note = error || hint;
+  return (
+    <Stack gap="xs" grow={grow}>
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
+      <Row gap="xs">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={note ? noteId : undefined}
+          autoComplete="off"
+          placeholderTextColor={colors.faded}
+          style={[
+            styles.input,
+            { color: colors.ink, backgroundColor: colors.paper },
+            { borderColor: error ? colors.bad : colors.outline },
+            FIGURES.includes(keypad) && { fontFamily: MONOSPACE },
+            style,
+          ]}
+          {...KEYPADS[keypad]}
+          {...input}
+        />
+        {trailing}
+      </Row>
+      {note ? (
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          size="caption"
+          color={error ? 'bad' : 'faded'}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function FieldLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text size="caption" color="faded" bold>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: sizes.corner,
+    fontSize: TEXT_SIZES.body.fontSize,
+  },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldLabel } from './Field';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { sizes, space, useColors } from './theme';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** One of a few, all in view. Segments wrap onto further lines rather than clip. */
+export function Segmented<Value>({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  disabled,
+}: ChoiceProps<Value> & { hideLabel?: boolean }): ReactNode {
+  const colors = useColors();
+  return (
+    <Stack gap="xs">
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, { backgroundColor: colors.outline }]}
+      >
+        {options.map((option) => {
+          const checked = option.value === value;
+          return (
+            <Tappable
+              key={option.label}
+              role="radio"
+              aria-checked={checked}
+              disabled={disabled}
+              fill={checked ? 'ink' : undefined}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, { backgroundColor: colors.paper }]}
+            >
+              <Text color={checked ? 'paper' : 'ink'} align="center">
+                {option.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, padding: 1, borderRadius: sizes.corner },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: space.sm },
+});

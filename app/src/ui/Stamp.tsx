@@ -1,0 +1,57 @@
+import type { MessageState } from '@einvoice/core/api/message';
+import type { DocumentStatus } from '@einvoice/core/api/terms';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWords } from '../i18n';
+import { Icon, type Glyph } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { sizes, TONES, useColors, type Tone } from './theme';
+
+interface StampLook {
+  icon: Glyph;
+  tone?: Tone;
+}
+
+/** A status: always an icon and a word, never colour alone. */
+export function Stamp({ label, icon, tone = 'plain' }: StampLook & { label: string }): ReactNode {
+  const colors = useColors();
+  const { color, wash } = TONES[tone];
+  return (
+    <Row gap="xs" style={[styles.stamp, { backgroundColor: colors[wash] }]}>
+      <Icon glyph={icon} color={color} size={14} />
+      <Text size="caption" color={color} bold>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export const STATE_LOOKS: Record<MessageState, Required<StampLook>> = {
+  pending: { icon: Clock, tone: 'plain' },
+  taken: { icon: ArrowUp, tone: 'plain' },
+  uploaded: { icon: Check, tone: 'good' },
+  failed: { icon: TriangleAlert, tone: 'bad' },
+  withdrawn: { icon: Undo, tone: 'plain' },
+  abandoned: { icon: X, tone: 'plain' },
+};
+
+export function StateStamp({ state }: { state: MessageState }): ReactNode {
+  return <Stamp label={useWords().state[state]} {...STATE_LOOKS[state]} />;
+}
+
+export function StatusStamp({ status }: { status: DocumentStatus }): ReactNode {
+  return <Stamp label={useWords().status[status]} icon={status === 'voided' ? Ban : ReceiptText} />;
+}
+
+const styles = StyleSheet.create({
+  stamp: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: sizes.corner },
+});
