@@ -1,0 +1,19 @@
+import pg from 'pg';
+
+export const UNIQUE_VIOLATION = '23505';
+export const EXCLUSION_VIOLATION = '23P01';
+export const DEADLOCK = '40P01';
+
+export const hasSqlState = (error: unknown, ...states: string[]): boolean =>
+  error instanceof pg.DatabaseError && states.some((state) => error.code?.startsWith(state));
+
+// Connection faults, exhausted resources, shutdown, an idle timeout and a missing database.
+const OUTAGE_STATES = ['08', '53', '57', '25P03', '3D000'];
+// The driver and the pool give these no code.
+const LOST_CONNECTION = /connection|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN/i;
+
+/** Whether the database could not be reached, so that trying again later may work. */
+export const isOutage = (error: Error & { code?: string }): boolean =>
+  error instanceof pg.DatabaseError
+    ? hasSqlState(error, ...OUTAGE_STATES)
+    : LOST_CONNECTION.test(`${error.code} ${error.message}`);

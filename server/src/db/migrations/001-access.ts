@@ -1,0 +1,19 @@
+export const access = /* sql */ `
+  create table installation (
+    id uuid not null,
+    platform text not null,
+    seller_tax_id text not null
+  );
+  create unique index installation_is_one_row on installation ((true));
+
+  create table api_keys (
+    id uuid primary key default gen_random_uuid(),
+    position bigint generated always as identity,
+    name text not null unique,
+    role text not null,
+    secret_hash text not null unique,
+    created_at timestamptz not null,
+    last_used_at timestamptz,
+    revoked_at timestamptz
+  );
+`;

@@ -1,0 +1,1 @@
+export const allowances = /* sql */ `select 1`;

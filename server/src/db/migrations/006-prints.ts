@@ -1,0 +1,1 @@
+export const prints = /* sql */ `select 1`;

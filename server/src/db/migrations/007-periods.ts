@@ -1,0 +1,1 @@
+export const periods = /* sql */ `select 1`;

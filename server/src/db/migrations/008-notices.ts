@@ -1,0 +1,1 @@
+export const notices = /* sql */ `select 1`;

@@ -1,0 +1,19 @@
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
+import type { Knex } from 'knex';
+
+/** One page, newest first. The cursor is the last row's `position`, so any page costs the same. */
+export async function readPage<Item>(
+  query: Knex.QueryBuilder,
+  { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
+  position = 'position',
+): Promise<Page<Item>> {
+  if (cursor) query.where(position, '<', cursor);
+  const rows: { cursor: number }[] = await query
+    .select({ cursor: position })
+    .orderBy(position, 'desc')
+    .limit(limit + 1);
+  return {
+    items: rows.slice(0, limit).map(({ cursor, ...item }) => item as Item),
+    nextCursor: rows.length > limit ? String(rows[limit - 1]?.cursor) : null,
+  };
+}

@@ -1,0 +1,18 @@
+import type { Knex } from 'knex';
+import { DEADLOCK, hasSqlState, UNIQUE_VIOLATION } from './errors';
+
+const TRIES = 5;
+
+/** A transaction that starts over when it loses a race, and then sees what the winner wrote. */
+export async function transact<Result>(
+  db: Knex,
+  work: (trx: Knex.Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await db.transaction(work);
+    } catch (error) {
+      if (tries === TRIES || !hasSqlState(error, UNIQUE_VIOLATION, DEADLOCK)) throw error;
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { notFound, sendProblem } from './problems';
+import { MAX_BODY_BYTES, useValidation } from './validation';
+
+export function unknownRoute(): never {
+  throw notFound('route');
+}
+
+/** Fastify with this API's limits, validation and problem replies, and no routes yet. */
+export function createApp({ log, settings }: Context): FastifyInstance {
+  const app = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own request log holds the query string, and so what a cashier searched for.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  useValidation(app);
+  return app;
+}

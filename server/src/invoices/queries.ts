@@ -1,0 +1,43 @@
+import type { Invoice, InvoiceDocument, InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Knex } from 'knex';
+import { eventsOf } from '../events/history';
+import { notFound } from '../http/problems';
+import { allowancesOf } from './allowances';
+
+// prettier-ignore
+export const SUMMARY_COLUMNS: (keyof InvoiceSummary)[] = [
+  'id', 'number', 'period', 'issuedAt', 'issuedBy', 'idempotencyKey', 'randomCode', 'orderId',
+  'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'remark',
+  'carrierType', 'carrierCode', 'donationCode', 'printProof', 'printed',
+  'taxType', 'pricesIncludeTax', 'customsClearance', 'zeroTaxReason',
+  'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
+  'status', 'voidReason', 'voidedAt', 'warnings',
+  'transmission', 'voidTransmission', 'rejectCode', 'rejectReason',
+];
+
+export const documents = (db: Knex): Knex.QueryBuilder<InvoiceDocument, InvoiceDocument[]> =>
+  db('invoices').select([...SUMMARY_COLUMNS, 'items']);
+
+async function only(query: PromiseLike<InvoiceDocument[]>): Promise<InvoiceDocument> {
+  const [document] = await query;
+  if (!document) throw notFound('invoice');
+  return document;
+}
+
+async function withHistory(db: Knex, document: InvoiceDocument): Promise<Invoice> {
+  const [events, allowances] = await Promise.all([
+    eventsOf(db, document.id),
+    allowancesOf(db, document.id),
+  ]);
+  return { ...document, events, allowances };
+}
+
+export const getDocument = (db: Knex, id: string): Promise<InvoiceDocument> =>
+  only(documents(db).where({ id }));
+
+export const getInvoice = async (db: Knex, id: string): Promise<Invoice> =>
+  withHistory(db, await getDocument(db, id));
+
+/** Whatever changes an invoice, its allowances or its prints takes this lock first. */
+export const lockInvoice = async (trx: Knex.Transaction, id: string): Promise<Invoice> =>
+  withHistory(trx, await only(documents(trx).where({ id }).forNoKeyUpdate()));

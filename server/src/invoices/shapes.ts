@@ -1,0 +1,59 @@
+import { CARRIER_TYPES, INVOICE_TYPES, ZERO_TAX_REASONS } from '@einvoice/core/api/invoice';
+import { MESSAGE_STATES } from '@einvoice/core/api/message';
+import { DOCUMENT_STATUSES, TAX_TYPES } from '@einvoice/core/api/terms';
+import { MAX_LINES } from '@einvoice/core/lines';
+import type { preValidationHookHandler } from 'fastify';
+import Joi from 'joi';
+import { date, decimal, oneOf, pagedQuery, period, queryText, text } from '../http/shapes';
+import { shapeRefusal } from '../http/validation';
+
+const optionalText = text.allow(null);
+const optionalFlag = Joi.boolean().allow(null);
+
+const line = Joi.object({
+  description: text.required(),
+  quantity: decimal.required(),
+  unitPrice: decimal.required(),
+  amount: Joi.number().allow(null),
+  taxType: oneOf(TAX_TYPES).allow(null),
+  unit: optionalText,
+});
+
+export const invoiceBody = Joi.object({
+  type: oneOf(INVOICE_TYPES).required(),
+  items: Joi.array().items(line).max(MAX_LINES).required(),
+  buyerTaxId: optionalText,
+  buyerName: optionalText,
+  buyerEmail: optionalText,
+  carrierType: oneOf(CARRIER_TYPES).allow(null),
+  carrierCode: optionalText,
+  donationCode: optionalText,
+  printProof: optionalFlag,
+  taxType: oneOf([...TAX_TYPES, 'mixed']).allow(null),
+  pricesIncludeTax: optionalFlag,
+  customsClearance: optionalFlag,
+  zeroTaxReason: oneOf(ZERO_TAX_REASONS).allow(null),
+  orderId: optionalText,
+  remark: optionalText,
+});
+
+const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
+
+/** Joi counts a list only after checking every entry, which is too late to refuse it quickly. */
+export const limitLines: preValidationHookHandler = ({ body }, _reply, done) => {
+  const { error } = lineCount.validate(body);
+  done(error && shapeRefusal(error));
+};
+
+export const invoiceQuery = pagedQuery({
+  period,
+  status: oneOf(DOCUMENT_STATUSES),
+  transmission: oneOf(MESSAGE_STATES),
+  type: oneOf(INVOICE_TYPES),
+  from: date,
+  to: date,
+  issuedBy: queryText,
+  q: queryText,
+  idempotencyKey: queryText,
+  awaitingPrint: Joi.boolean(),
+});

@@ -1,0 +1,50 @@
+import type { Takings, TillTakings } from '@einvoice/core/api/invoice';
+import { sum } from '@einvoice/core/money';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+
+/** Folds the rows of differences that each write leaves, so that reading them stays quick. */
+export async function mergeTallies({ db }: Context): Promise<void> {
+  await db.raw(`
+    with parts as (
+      delete from invoice_tallies
+      where day = any (array(select distinct day from invoice_tallies where not merged))
+      returning *
+    )
+    insert into invoice_tallies
+    select period, day, issued_by, status, transmission, sum(count), sum(total_amount),
+      min(first_position), max(last_position), true
+    from parts group by 1, 2, 3, 4, 5 having sum(count) <> 0
+  `);
+}
+
+export async function takingsOf(db: Knex, date: string): Promise<Takings> {
+  const tills: TillTakings[] = await db.raw(
+    `select issued_by,
+       coalesce(sum(count) filter (where status = 'issued'), 0) as count,
+       coalesce(sum(total_amount) filter (where status = 'issued'), 0) as total_amount,
+       coalesce(sum(count) filter (where status = 'voided'), 0) as voided_count
+     from invoice_tallies where day = ? group by issued_by order by issued_by`,
+    [date],
+  );
+  return {
+    date,
+    count: sum(tills.map((till) => till.count)),
+    totalAmount: sum(tills.map((till) => till.totalAmount)),
+    tills,
+  };
+}
+
+/** Two positions between which all invoices of these days lie. */
+export async function positionsOfDays(
+  db: Knex,
+  from: string,
+  to: string,
+): Promise<[number, number]> {
+  const [{ first, last }] = await db.raw(
+    `select min(first_position) as first, max(last_position) as last
+     from invoice_tallies where day between ? and ?`,
+    [from, to],
+  );
+  return [first ?? 0, last ?? 0];
+}

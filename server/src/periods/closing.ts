@@ -1,0 +1,3 @@
+import type { Job } from '../context';
+
+export const closeDuePeriods: Job = async () => {};

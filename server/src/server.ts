@@ -1,0 +1,74 @@
+import type { FastifyInstance } from 'fastify';
+import { alertRoutes } from './alerts/routes';
+import { allowanceRoutes } from './allowances/routes';
+import { openContext, type Clock, type Context } from './context';
+import { createApp, unknownRoute } from './http/app';
+import { useLoadLimit } from './http/load-limit';
+import { serveWebApp } from './http/web-app';
+import { correctionRoutes } from './invoices/corrections-routes';
+import { invoiceRoutes } from './invoices/routes';
+import { mergeTallies } from './invoices/tallies';
+import { requireKey } from './keys/require-key';
+import { keyRoutes } from './keys/routes';
+import { useNotices } from './notices/notices';
+import { healthRoutes } from './operations/health';
+import { useOperations } from './operations/operations';
+import { closeDuePeriods } from './periods/closing';
+import { periodRoutes } from './periods/routes';
+import { proofRoutes } from './proofs/routes';
+import type { Settings } from './settings';
+import { trackRoutes } from './tracks/routes';
+import { createLoop, type Loop } from './transmission/loop';
+import { transmissionRoutes } from './transmission/routes';
+
+export interface ServerOptions {
+  settings: Settings;
+  clock: Clock;
+  /** The built browser app, to serve at `/`. */
+  webDir?: string;
+}
+
+export interface Server {
+  /** Listening starts the loop. Closing finishes what was accepted, then frees everything. */
+  app: FastifyInstance;
+  context: Context;
+  loop: Loop;
+}
+
+const API = [
+  healthRoutes,
+  invoiceRoutes,
+  correctionRoutes,
+  proofRoutes,
+  allowanceRoutes,
+  trackRoutes,
+  transmissionRoutes,
+  periodRoutes,
+  alertRoutes,
+  keyRoutes,
+];
+
+export async function createServer({ settings, clock, webDir }: ServerOptions): Promise<Server> {
+  const context = await openContext(settings, clock);
+  const app = createApp(context);
+  // These hooks run last to first, so the database outlasts all that uses it.
+  app.addHook('onClose', () => context.db.destroy());
+
+  await useOperations(app, context);
+  const noticeJobs = await useNotices(app, context);
+  const loop = createLoop(context, [mergeTallies, closeDuePeriods, ...noticeJobs]);
+  app.addHook('onListen', async () => loop.start());
+  app.addHook('onClose', () => loop.stop());
+
+  await app.register(
+    async (api) => {
+      await requireKey(api, context);
+      useLoadLimit(api);
+      for (const routes of API) routes(api, context);
+      api.all('/*', { config: { role: 'readonly' }, schema: { hide: true } }, unknownRoute);
+    },
+    { prefix: '/v1' },
+  );
+  if (webDir) await serveWebApp(app, webDir);
+  return { app, context, loop };
+}

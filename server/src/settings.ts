@@ -1,0 +1,147 @@
+import { resolve } from 'node:path';
+import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
+import { isTaxId } from '@einvoice/core/tax-id';
+import { fitsXml, isLongerThan } from '@einvoice/core/text';
+import Joi from 'joi';
+
+export interface Printer {
+  name: string;
+  host: string;
+  port: number;
+  paperWidth: 58 | 80;
+}
+
+export interface Settings {
+  databaseUrl: string;
+  seller: Seller;
+  /** The nine-digit 稅籍編號, which only the filing file needs. */
+  taxRegistration: string | null;
+  qrAesKey: string;
+  platform: Platform;
+  host: string;
+  port: number;
+  trustProxy: string;
+  logLevel: string;
+  stateDir: string;
+  turnkey: { dir: string; pollMs: number; databaseUrl: string | null };
+  carrierCombinations: boolean;
+  voidBeforePickup: 'withdraw' | 'report';
+  codeCheck: { url: string; appId: string } | null;
+  mail: { smtpUrl: string; from: string; alertsTo: string | null } | null;
+  webhook: { url: string; secret: string } | null;
+  printers: Printer[];
+}
+
+/** A fault of set-up, whose message tells the operator what to mend. */
+export class SetupError extends Error {}
+
+type Environment = Record<string, string | undefined>;
+
+const text = Joi.string().trim().empty('');
+const address = (...scheme: string[]): Joi.StringSchema => text.uri({ scheme });
+const passing = (test: (value: string) => boolean): Joi.StringSchema =>
+  text.custom((value, helpers) => (test(value) ? value : helpers.error('any.invalid')));
+const xmlText = (limit: number): Joi.StringSchema =>
+  passing((value) => fitsXml(value) && !isLongerThan(value, limit));
+const postgresUrl = text.pattern(/^postgres(ql)?:\/\//);
+const neededWith = (other: string, schema: Joi.Schema): Joi.Schema =>
+  schema.when(other, { is: Joi.exist(), then: Joi.required() });
+
+const PRINTER = /^([^=]+)=(?:tcp:\/\/)?([\w.-]+)(?::(\d{1,5}))?(?:\/(58|80))?$/;
+
+function readPrinter(entry: string): Printer {
+  const [, name, host, port = 9100, paper] = PRINTER.exec(entry.trim()) ?? [];
+  if (!name || !host || Number(port) > 65535) throw new Error('Not a printer');
+  return { name: name.trim(), host, port: Number(port), paperWidth: paper === '80' ? 80 : 58 };
+}
+
+/** Each variable's rule, and what it must be. Values are never echoed: some are secrets. */
+const VARIABLES: Record<string, [Joi.Schema, string]> = {
+  DATABASE_URL: [postgresUrl.required(), 'an address like postgres://user:password@host/einvoice'],
+  SELLER_TAX_ID: [passing(isTaxId).required(), 'your 8-digit tax ID, with a valid checksum'],
+  SELLER_NAME: [xmlText(60).required(), 'your name as in the tax register, up to 60 characters'],
+  SELLER_ADDRESS: [xmlText(100).required(), 'your registered address, up to 100 characters'],
+  SELLER_TAX_REGISTRATION: [text.pattern(/^\d{9}$/), 'your 9-digit tax registration number'],
+  QR_AES_KEY: [text.hex().length(32).required(), "the 32 hex digits from the authority's genKey"],
+  EINVOICE_PLATFORM: [text.valid(...PLATFORMS).default('production'), 'production or test'],
+  HOST: [text.hostname().default('127.0.0.1'), 'the host name or address to listen on'],
+  PORT: [Joi.number().port().empty('').default(3000), 'a port number'],
+  TRUST_PROXY: [text.default('loopback'), "your proxy's addresses or ranges"],
+  LOG_LEVEL: [
+    text.valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+    'debug, info, warn, error or silent',
+  ],
+  STATE_DIR: [text.default('state'), 'a folder'],
+  TURNKEY_DIR: [text.required(), "Turnkey's work folder, which holds UpCast and Unpack"],
+  TURNKEY_POLL_MS: [
+    Joi.number().integer().min(10).max(3_600_000).empty('').default(2000),
+    'milliseconds, from 10 to 3600000',
+  ],
+  TURNKEY_DATABASE_URL: [postgresUrl, 'an address like postgres://reader:password@host/turnkey'],
+  CARRIER_COMBINATIONS: [Joi.boolean().empty('').default(false), 'true or false'],
+  VOID_BEFORE_PICKUP: [text.valid('withdraw', 'report').default('withdraw'), 'withdraw or report'],
+  CODE_CHECK_URL: [address('http', 'https'), "the address of the authority's code check"],
+  CODE_CHECK_APP_ID: [neededWith('CODE_CHECK_URL', text), 'the app ID for CODE_CHECK_URL'],
+  SMTP_URL: [
+    neededWith('ALERT_EMAIL', address('smtp', 'smtps')),
+    'an address like smtps://user:password@mail.example.com',
+  ],
+  MAIL_FROM: [neededWith('SMTP_URL', text.pattern(/@/)), 'the address that mail is sent from'],
+  ALERT_EMAIL: [
+    text.email({ tlds: false, multiple: true, minDomainSegments: 1 }),
+    'e-mail addresses, separated by commas',
+  ],
+  WEBHOOK_URL: [address('http', 'https'), 'an http or https address'],
+  WEBHOOK_SECRET: [
+    neededWith('WEBHOOK_URL', text.pattern(/^(whsec_)?[A-Za-z\d+/]{32,}={0,2}$/)),
+    'whsec_ and at least 24 bytes in Base64, as from: openssl rand -base64 32',
+  ],
+  PRINTERS: [
+    text.custom((value: string) => value.split(',').map(readPrinter)),
+    'a list like counter=192.168.1.50:9100,kitchen=192.168.1.51:9100/80',
+  ],
+};
+
+const SCHEMA = Joi.object(
+  Object.fromEntries(Object.entries(VARIABLES).map(([name, [schema]]) => [name, schema])),
+).prefs({ abortEarly: false, stripUnknown: true });
+
+function listFaults({ details }: Joi.ValidationError): string {
+  const faults = details.map(({ path: [name = ''], type }) => {
+    const verdict = type === 'any.required' ? 'is missing' : 'is wrong';
+    return `- ${name} ${verdict}. It must be ${VARIABLES[name]?.[1]}.`;
+  });
+  return ['Fix these settings:', ...new Set(faults)].join('\n');
+}
+
+export function readSettings(environment: Environment): Settings {
+  const { value: env, error } = SCHEMA.validate({ ...environment });
+  if (error) throw new SetupError(listFaults(error));
+  return {
+    databaseUrl: env.DATABASE_URL,
+    seller: { taxId: env.SELLER_TAX_ID, name: env.SELLER_NAME, address: env.SELLER_ADDRESS },
+    taxRegistration: env.SELLER_TAX_REGISTRATION ?? null,
+    qrAesKey: env.QR_AES_KEY,
+    platform: env.EINVOICE_PLATFORM,
+    host: env.HOST,
+    port: env.PORT,
+    trustProxy: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+    stateDir: resolve(env.STATE_DIR),
+    turnkey: {
+      dir: resolve(env.TURNKEY_DIR),
+      pollMs: env.TURNKEY_POLL_MS,
+      databaseUrl: env.TURNKEY_DATABASE_URL ?? null,
+    },
+    carrierCombinations: env.CARRIER_COMBINATIONS,
+    voidBeforePickup: env.VOID_BEFORE_PICKUP,
+    codeCheck: env.CODE_CHECK_URL
+      ? { url: env.CODE_CHECK_URL, appId: env.CODE_CHECK_APP_ID }
+      : null,
+    mail: env.SMTP_URL
+      ? { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM, alertsTo: env.ALERT_EMAIL ?? null }
+      : null,
+    webhook: env.WEBHOOK_URL ? { url: env.WEBHOOK_URL, secret: env.WEBHOOK_SECRET } : null,
+    printers: env.PRINTERS ?? [],
+  };
+}

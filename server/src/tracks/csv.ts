@@ -1,0 +1,91 @@
+import { periodOfMonth } from '@einvoice/core/period';
+import { invalidInput } from '@einvoice/core/refusal';
+import { tidyCode } from '@einvoice/core/text';
+import { westernYear } from '@einvoice/core/time';
+import { CsvError, parse } from 'csv-parse/sync';
+import type { AllocationRow } from './import';
+
+export const MAX_CSV_BYTES = 1024 * 1024;
+const MAX_ROWS = 1000;
+
+interface CsvRow {
+  row: number;
+  cells: string[];
+}
+
+function refuseRow(row: number, message: string): never {
+  throw invalidInput([{ field: `rows.${row}`, code: 'invalid_format', message }]);
+}
+
+/** Every cell that matters is ASCII, so a Big5 file reads as well as a UTF-8 one. */
+function readRows(file: Buffer): CsvRow[] {
+  const rows: CsvRow[] = [];
+  try {
+    parse(file, {
+      bom: true,
+      delimiter: [',', ';', '\t', '|'],
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      to: MAX_ROWS + 1,
+      on_record: (cells, { lines }) => void rows.push({ row: lines, cells: cells.map(tidyCell) }),
+    });
+    return rows;
+  } catch (error) {
+    if (error instanceof CsvError) refuseRow(Number(error.lines), 'A quote is not closed.');
+    throw error;
+  }
+}
+
+/** Spreadsheets keep leading zeros by writing '0123 or ="0123". */
+const tidyCell = (cell: string): string => tidyCode(cell).replace(/^['="]{1,2}|"$/g, '');
+
+/** Also as a spreadsheet formats it, such as 42,519,550 or 42519550.0. NaN if it is no number. */
+function readNumber(cell: string): number {
+  const [, digits] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(cell) ?? [];
+  return Number(digits?.replaceAll(',', ''));
+}
+
+/** `116/01 ~ 116/02` is 202702. */
+function readPeriod(cell: string): string | null {
+  const [, year, odd, even] =
+    /^(\d{3})\/(\d\d?)\s*[~-]\s*\1\/(\d\d?)$/.exec(cell)?.map(Number) ?? [];
+  if (!year || !odd || odd % 2 === 0 || even !== odd + 1) return null;
+  return periodOfMonth(westernYear(year), even);
+}
+
+function readRange({ row, cells }: CsvRow): AllocationRow {
+  const [taxId = '', type = '', , months = '', prefix = '', start = '', end] = cells;
+  if (end === undefined) refuseRow(row, `Has ${cells.length} columns; the platform's file has 7.`);
+  return {
+    row,
+    sellerTaxId: String(readNumber(taxId)).padStart(8, '0'),
+    invoiceType: readNumber(type),
+    period: readPeriod(months) ?? refuseRow(row, 'Column 4 must be a period, as 116/01 ~ 116/02.'),
+    prefix,
+    startNo: readNumber(start),
+    endNo: readNumber(end),
+  };
+}
+
+// A title, the header or a note has at most one cell like these. A damaged range still has more.
+const isRange = ({ cells }: CsvRow): boolean =>
+  cells.filter((cell) => readNumber(cell) >= 0 || /^[A-Z]{2}$/.test(cell)).length > 1;
+
+/** The platform's `invnoapply` file, read by column position. */
+export function readTrackCsv(file: Buffer): AllocationRow[] {
+  const rows = readRows(file);
+  if (rows.length > MAX_ROWS) {
+    const message = `Must be at most ${MAX_ROWS} rows.`;
+    throw invalidInput([{ field: 'rows', code: 'too_many', message }]);
+  }
+  const ranges = rows.filter(isRange);
+  if (ranges.length === 0) {
+    const message = "Holds no range. Send the platform's invnoapply file, saved as CSV.";
+    throw invalidInput([{ field: 'rows', code: 'required', message }]);
+  }
+  const margin = Math.min(...ranges.map(({ cells }) => cells.findIndex(Boolean)));
+  return ranges.map(({ row, cells }) => readRange({ row, cells: cells.slice(margin) }));
+}

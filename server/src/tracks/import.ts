@@ -1,0 +1,69 @@
+import type { TrackImport } from '@einvoice/core/api/track';
+import { Faults } from '@einvoice/core/faults';
+import { periodOf } from '@einvoice/core/period';
+import { Refusal } from '@einvoice/core/refusal';
+import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/track';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { toTrack } from './queries';
+import { insertTrack, overlapping } from './tracks';
+
+/** A range as the platform states it, in its CSV or in an E0501. */
+export interface AllocationRow extends Allocation {
+  /** Its place in the file, counted from 1. */
+  row: number;
+  sellerTaxId: string;
+  /** 7 is general tax. */
+  invoiceType: number;
+}
+
+function checkRows(rows: AllocationRow[], taxId: string): (Allocation & { row: number })[] {
+  const faults = new Faults();
+  const ranges = rows.map(({ row, sellerTaxId, invoiceType, ...range }) => {
+    const path = `rows.${row}.`;
+    if (sellerTaxId !== taxId) {
+      faults.add(`${path}sellerTaxId`, 'other_seller', `Must be this seller's tax ID, ${taxId}.`);
+    }
+    if (invoiceType !== 7) {
+      faults.add(`${path}invoiceType`, 'not_allowed', 'Must be 07, for general tax.');
+    }
+    return { row, ...readAllocation(range, faults, path) };
+  });
+  faults.refuseAny();
+  return ranges;
+}
+
+/** Adds all of a file's ranges or none. A range that is there already stays as it is. */
+export async function importTracks(
+  { db, clock, settings }: Context,
+  rows: AllocationRow[],
+  source: 'csv' | 'e0501',
+): Promise<TrackImport> {
+  const ranges = checkRows(rows, settings.seller.taxId);
+  const now = clock();
+  return transact(db, async (trx) => {
+    await trx.raw("select pg_advisory_xact_lock(hashtext('track import'))");
+    const report: TrackImport = { added: [], unchanged: [], warnings: [] };
+    for (const { row, ...range } of ranges) {
+      const { period, prefix, startNo, endNo } = range;
+      if (period < periodOf(now)) {
+        report.warnings.push({ code: 'period_ended', row, period, prefix });
+        continue;
+      }
+      const [known] = await overlapping(trx, range).where({ deleted: false });
+      if (!known) {
+        // An E0501 arrives unasked, so nobody has yet said whether another system used part of it.
+        const state = source === 'e0501' && period === periodOf(now) ? 'waiting' : 'active';
+        report.added.push(
+          await insertTrack(trx, { ...range, firstNo: startNo, source, state }, now),
+        );
+      } else if (known.startNo === startNo && known.endNo === endNo) {
+        report.unchanged.push(toTrack(known, now));
+      } else {
+        const clash = `${rangeLabel(range)} overlaps ${rangeLabel(known)}`;
+        throw new Refusal('track_overlap', `Row ${row}: ${clash}. Nothing was added.`);
+      }
+    }
+    return report;
+  });
+}

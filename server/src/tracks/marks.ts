@@ -1,0 +1,47 @@
+import { appendFile, mkdir, open, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { eightDigits } from '@einvoice/core/invoice-number';
+import type { Allocation } from '@einvoice/core/track';
+import type { Context } from '../context';
+
+// Each track has a file in STATE_DIR that lists the highest numbers given out. Servers only ever
+// append to it, so several can share it and none can lower it.
+
+export interface Mark extends Allocation {
+  highestNo: number;
+}
+
+const FILE_NAME = /^(\d{6})-([A-Z]{2})-(\d+)-(\d+)$/;
+// Far more lines than servers can write out of order.
+const TAIL_BYTES = 4096;
+
+const marksDir = ({ settings, installation }: Context): string =>
+  join(settings.stateDir, installation.id);
+
+export async function writeMark(context: Context, mark: Mark): Promise<void> {
+  const name = [mark.period, mark.prefix, mark.startNo, mark.endNo].join('-');
+  const line = `\n${eightDigits(mark.highestNo)}`;
+  await appendFile(join(marksDir(context), name), line, { flag: 'as' });
+}
+
+async function readHighest(path: string): Promise<number> {
+  await using file = await open(path);
+  const position = Math.max(0, (await file.stat()).size - TAIL_BYTES);
+  const { buffer } = await file.read(Buffer.alloc(TAIL_BYTES), { position });
+  return Math.max(...(buffer.toString().match(/\d{8}/g) ?? []).map(Number));
+}
+
+export async function readMarks(context: Context): Promise<Mark[]> {
+  const dir = marksDir(context);
+  await mkdir(dir, { recursive: true });
+  const files = (await readdir(dir)).map((name) => FILE_NAME.exec(name)).filter((file) => !!file);
+  return Promise.all(
+    files.map(async ([name, period = '', prefix = '', startNo, endNo]) => ({
+      period,
+      prefix,
+      startNo: Number(startNo),
+      endNo: Number(endNo),
+      highestNo: await readHighest(join(dir, name)),
+    })),
+  );
+}

@@ -1,0 +1,38 @@
+import type { Page, PageQuery } from '@einvoice/core/api/page';
+import type { Track, TrackLevel } from '@einvoice/core/api/track';
+import { trackLevel } from '@einvoice/core/track';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { readPage } from '../db/paging';
+import { notFound } from '../http/problems';
+
+export interface TrackRow extends Omit<Track, keyof TrackLevel> {
+  position: number;
+  allocated: boolean;
+  deleted: boolean;
+  lastSaleAt: string | null;
+}
+
+export function toTrack(row: TrackRow, now: Date): Track {
+  const { position, allocated, deleted, lastSaleAt, ...track } = row;
+  return { ...track, ...trackLevel(track, now) };
+}
+
+export async function listTracks(
+  { db, clock }: Context,
+  { period, ...paging }: PageQuery & { period?: string },
+): Promise<Page<Track>> {
+  const query = db('tracks').select('*').where({ deleted: false });
+  const page = await readPage<TrackRow>(period ? query.where({ period }) : query, paging);
+  return { ...page, items: page.items.map((row) => toTrack(row, clock())) };
+}
+
+/** In the order of use, with the deleted ones whose numbers must still be reported. */
+export const tracksOf = (db: Knex, periods: string[]): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
+  db('tracks').whereIn('period', periods).orderBy('position');
+
+export async function lockTrack(trx: Knex.Transaction, id: string): Promise<TrackRow> {
+  const track = await trx('tracks').where({ id, deleted: false }).forUpdate().first();
+  if (!track) throw notFound('track');
+  return track;
+}

@@ -1,0 +1,70 @@
+import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { Refusal } from '@einvoice/core/refusal';
+import { overlaps } from '@einvoice/core/track';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { readMarks, writeMark, type Mark } from './marks';
+import { tracksOf, type TrackRow } from './queries';
+
+/** The marks of numbers that were given out, and that the database does not know. */
+export async function findMarksAhead(context: Context, db: Knex = context.db): Promise<Mark[]> {
+  // A mark is written after its commit, so reading the marks first can raise no false alarm.
+  const marks = await readMarks(context);
+  const tracks = await tracksOf(db, [...new Set(marks.map(({ period }) => period))]);
+  return marks.filter(({ period, prefix, highestNo }) => {
+    const highest = { period, prefix, startNo: highestNo, endNo: highestNo };
+    return !tracks.some((track) => overlaps(track, highest) && track.nextNo > highestNo);
+  });
+}
+
+/** Stops whatever could use or report a number twice after an old backup was restored. */
+export async function refuseIfBehind(context: Context, db: Knex = context.db): Promise<void> {
+  const [mark] = await findMarksAhead(context, db);
+  if (!mark) return;
+  throw new Refusal(
+    'database_behind',
+    `${invoiceNumber(mark.prefix, mark.highestNo)} was issued, but the database does not know it: ` +
+      'an old backup was probably restored. Run the command "restore reconcile".',
+  );
+}
+
+export interface RestoreGuard {
+  /** Call it with the tracks locked, before drawing. */
+  check(trx: Knex.Transaction): Promise<void>;
+  /** Call it after the commit, before replying. */
+  note(tracks: TrackRow[]): Promise<void>;
+}
+
+// No restore is quicker than this, so a burst of sales need not read the marks for each one.
+const TRUSTED_MS = 100;
+
+export function createRestoreGuard(context: Context): RestoreGuard {
+  const noted = new Map<string, number>();
+  let unnoted: TrackRow[] = [];
+  let checkedAt = -Infinity;
+
+  async function note(tracks: TrackRow[]): Promise<void> {
+    try {
+      for (const track of tracks) {
+        if (track.nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
+        await writeMark(context, { ...track, highestNo: track.nextNo - 1 });
+        noted.set(track.id, track.nextNo);
+      }
+    } catch (error) {
+      unnoted = tracks;
+      context.log.error({ err: error }, 'Cannot write to STATE_DIR');
+      throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
+    }
+  }
+
+  async function check(trx: Knex.Transaction): Promise<void> {
+    if (performance.now() - checkedAt > TRUSTED_MS) {
+      await refuseIfBehind(context, trx);
+      checkedAt = performance.now();
+    }
+    // No new number is drawn while an earlier one has no mark.
+    await note(unnoted);
+  }
+
+  return { check, note };
+}

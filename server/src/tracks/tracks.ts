@@ -1,0 +1,111 @@
+import type { Track, TrackRequest, TrackRetirement } from '@einvoice/core/api/track';
+import { Refusal } from '@einvoice/core/refusal';
+import { acceptTrack, checkFirstNo, rangeLabel, type Allocation } from '@einvoice/core/track';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { lockTrack, toTrack, type TrackRow } from './queries';
+
+export type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
+
+export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
+  db('tracks')
+    .where({ period: range.period, prefix: range.prefix })
+    .where('startNo', '<=', range.endNo)
+    .where('endNo', '>=', range.startNo);
+
+/** A deleted track makes way for a new one, and keeps the parts that must still be reported. */
+async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise<void> {
+  const deleted: TrackRow[] = await overlapping(trx, range).where({ deleted: true }).delete('*');
+  for (const { id, position, ...old } of deleted) {
+    const parts = [
+      { startNo: old.startNo, endNo: range.startNo - 1 },
+      { startNo: range.endNo + 1, endNo: old.endNo },
+    ];
+    for (const part of parts) {
+      const firstNo = Math.max(part.startNo, old.firstNo);
+      if (firstNo > part.endNo) continue;
+      await trx('tracks').insert({ ...old, ...part, firstNo, nextNo: firstNo });
+    }
+  }
+}
+
+export async function insertTrack(
+  trx: Knex.Transaction,
+  track: NewTrack,
+  now: Date,
+): Promise<Track> {
+  await reclaimDeleted(trx, track);
+  const [row] = await trx('tracks')
+    .insert({ ...track, nextNo: track.firstNo, createdAt: now }, '*')
+    .onConflict()
+    .ignore();
+  if (row) return toTrack(row, now);
+  throw new Refusal(
+    'track_overlap',
+    `${rangeLabel(track)} overlaps another track of period ${track.period}.`,
+  );
+}
+
+export function addTrack({ db, clock }: Context, request: TrackRequest): Promise<Track> {
+  const track = acceptTrack(request, clock());
+  return transact(db, (trx) =>
+    insertTrack(trx, { ...track, source: 'typed', state: 'active' }, clock()),
+  );
+}
+
+function refuseUsed(track: TrackRow): void {
+  if (track.nextNo === track.firstNo) return;
+  throw new Refusal(
+    'track_in_use',
+    'Numbers of this track have been used. It can only be stopped.',
+  );
+}
+
+function changeTrack(
+  { db, clock }: Context,
+  id: string,
+  change: (track: TrackRow) => Partial<TrackRow>,
+): Promise<Track> {
+  return transact(db, async (trx) => {
+    const track = await lockTrack(trx, id);
+    if (track.state === 'sealed') throw new Refusal('period_closed', 'Its period is closed.');
+    const changes = change(track);
+    const leavesNothing = changes.deleted && !changes.allocated;
+    const row = trx('tracks').where({ id });
+    await (leavesNothing ? row.delete() : row.update(changes));
+    return toTrack({ ...track, ...changes }, clock());
+  });
+}
+
+/** Says where this server's share of an unused track begins. */
+export const startTrack = (context: Context, id: string, firstNo: number): Promise<Track> =>
+  changeTrack(context, id, (track) => {
+    refuseUsed(track);
+    checkFirstNo(track, firstNo);
+    return { firstNo, nextNo: firstNo, state: 'active', allocated: true };
+  });
+
+// An imported track came from the platform, whatever the administrator says.
+const wasAllocated = (track: TrackRow, said: boolean): boolean => track.source !== 'typed' || said;
+
+export const stopTrack = (
+  context: Context,
+  id: string,
+  { allocated = true }: TrackRetirement,
+): Promise<Track> =>
+  changeTrack(context, id, (track) => ({
+    state: 'stopped',
+    allocated: wasAllocated(track, allocated),
+  }));
+
+/** A typed track that is deleted unused is taken for a typing mistake, unless `allocated` is set. */
+export const deleteTrack = (
+  context: Context,
+  id: string,
+  { allocated = false }: TrackRetirement,
+): Promise<Track> =>
+  changeTrack(context, id, (track) => {
+    refuseUsed(track);
+    return { state: 'stopped', deleted: true, allocated: wasAllocated(track, allocated) };
+  });

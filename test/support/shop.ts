@@ -1,0 +1,64 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { periodOf } from '@einvoice/core/period';
+import { onTestFinished } from 'vitest';
+import { createShop, type Shop, type ShopOptions } from '../../dev/shop';
+
+export const line = (unitPrice: unknown = 105, rest = {}) => ({
+  description: '拿鐵',
+  quantity: 1,
+  unitPrice,
+  ...rest,
+});
+
+/** A consumer's sale of 105, on paper. */
+export const sale = (rest = {}) => ({ type: 'B2C', items: [line()], ...rest });
+
+export interface TestShopOptions extends Omit<ShopOptions, 'clock'> {
+  now?: string;
+  /** Whether it starts with AB10000000 to AB10000499 for the current period. */
+  track?: boolean;
+}
+
+/**
+ * A shop for one test, closed after it. Its clock stands still until `setTime`, and its loop and
+ * Turnkey move only when told to.
+ */
+export async function openShop(options: TestShopOptions = {}) {
+  let now = new Date(options.now ?? '2027-01-15T10:00:00+08:00');
+  const shop = await createShop({ ...options, clock: () => now });
+  onTestFinished(() => shop.close());
+
+  /** The reply's body, from a call that has to succeed. */
+  async function ok(...call: Parameters<Shop['call']>) {
+    const reply = await shop.call(...call);
+    if (reply.statusCode >= 300) throw new Error(`${call[0]} ${call[1]}: ${reply.body}`);
+    return reply.json();
+  }
+
+  const addTrack = (track = {}) =>
+    ok('POST', '/v1/tracks', {
+      period: periodOf(now),
+      prefix: 'AB',
+      startNo: 10_000_000,
+      endNo: 10_000_499,
+      ...track,
+    });
+  if (options.track ?? true) await addTrack();
+
+  return Object.assign(shop, {
+    addTrack,
+    get: (url: string) => ok('GET', url),
+    post: (url: string, body?: object) => ok('POST', url, body),
+    issue: (rest = {}): Promise<Invoice> => ok('POST', '/v1/invoices', sale(rest)),
+    invoice: (id: string): Promise<Invoice> => ok('GET', `/v1/invoices/${id}`),
+    setTime: (time: string | Date) => void (now = new Date(time)),
+    /** One round trip: the server hands off, Turnkey answers, and the server reads the verdicts. */
+    async transmit() {
+      await shop.loop.run();
+      await shop.turnkey.run();
+      await shop.loop.run();
+    },
+  });
+}
+
+export type TestShop = Awaited<ReturnType<typeof openShop>>;
