@@ -6,6 +6,7 @@ export interface AllowanceRequest {
   items: {
     /** The invoice line that is refunded. */
     seq: number;
+    /** How many of the line's units it concerns. All of them when left out. */
     quantity?: number | string | null;
     /** The refund with tax, in whole dollars. */
     amount: number;
@@ -16,7 +17,7 @@ export interface AllowanceLine {
   seq: number;
   description: string;
   quantity: string;
-  /** Before tax. */
+  /** As the invoice declares its prices: with tax for a consumer, before tax for a business. */
   unitPrice: string;
   /** The refund with tax. */
   amount: number;

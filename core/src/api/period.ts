@@ -48,6 +48,13 @@ export interface TrackStanding extends NumberRange, NumberCounts {
   prefix: string;
 }
 
+/** What one blank report (E0402) says. */
+export interface BlankNumbers {
+  period: string;
+  prefix: string;
+  ranges: NumberRange[];
+}
+
 export interface DailySales {
   date: string;
   count: number;
