@@ -1,13 +1,9 @@
+import type { Credentials } from '@einvoice/core/connection';
 import { NoAnswer } from './errors';
 import { exchange, type HttpRequest } from './exchange';
 import { errorOf } from './replies';
 
 const RETRY_PAUSES_MS = [300, 1_000];
-
-export interface Credentials {
-  serverUrl: string;
-  apiKey: string;
-}
 
 /** How the last call went. */
 export type Contact = 'answered' | 'key_refused' | 'silent';

@@ -1,6 +1,7 @@
+import type { Credentials } from '@einvoice/core/connection';
 import type { NamedFile } from '../device/device';
 import type { Backend } from './backend';
-import { callServer, type Call, type Contact, type Credentials } from './client';
+import { callServer, type Call, type Contact } from './client';
 import { fileOf, jsonOf } from './replies';
 
 // An id may come from a link, and must stay one segment of the path.

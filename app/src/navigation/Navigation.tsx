@@ -44,7 +44,7 @@ export function Navigation(): ReactNode {
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
             {session && !phone && <Menu route={route} />}
             <View role="main" style={{ flex: 1 }}>
-              <Screens inSession={session !== null} />
+              <Screens session={session} />
               <ToastHost />
             </View>
           </KeyboardAvoidingView>

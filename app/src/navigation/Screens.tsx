@@ -4,6 +4,8 @@ import { ConnectionScreen } from '../screens/connection/ConnectionScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { IssueScreen } from '../screens/issue/IssueScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { useIsDemo } from '../state';
+import type { Session } from '../state/session';
 import { useLayout } from '../ui';
 import { isDestination } from './destinations';
 import type { RouteName, Routes, ScreenProps } from './routes';
@@ -44,8 +46,9 @@ const shopScreens = (
   </>
 );
 
-export function Screens({ inSession }: { inSession: boolean }): ReactNode {
+export function Screens({ session }: { session: Session | null }): ReactNode {
   const layout = useLayout();
+  const demo = useIsDemo();
   return (
     <Stack.Navigator
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
@@ -54,12 +57,14 @@ export function Screens({ inSession }: { inSession: boolean }): ReactNode {
         ...(isDestination(route.name, layout) && { animation: 'none', gestureEnabled: false }),
       })}
     >
-      {inSession ? shopScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-      <Stack.Screen
-        name="Connection"
-        component={ConnectionScreen}
-        navigationKey={inSession ? 'change' : 'first'}
-      />
+      {session ? shopScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {!demo && (
+        <Stack.Screen
+          name="Connection"
+          component={ConnectionScreen}
+          navigationKey={session ? 'change' : 'first'}
+        />
+      )}
     </Stack.Navigator>
   );
 }

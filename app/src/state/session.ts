@@ -1,7 +1,8 @@
 import type { Health } from '@einvoice/core/api/health';
+import type { Credentials } from '@einvoice/core/connection';
 import { create } from 'zustand';
 import type { Backend } from '../backend/backend';
-import type { Contact, Credentials } from '../backend/client';
+import type { Contact } from '../backend/client';
 import { httpBackend } from '../backend/http-backend';
 import type { Device } from '../device/device';
 import { loadPreferences, savePreferences } from './preferences';

@@ -1,1 +1,45 @@
-export const SettingsScreen = (): null => null;
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { version } from '../../../package.json';
+import { useTexts, useWords } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCan, useHealth } from '../../state';
+import { ListRow, Screen, Slip, Text, ValueRow } from '../../ui';
+import { LockSettings } from '../lock/LockSettings';
+import { ConnectionSlip } from './ConnectionSlip';
+import { PreferencesSlip } from './PreferencesSlip';
+import { texts } from './texts';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const health = useHealth();
+  const isAdmin = useCan('admin');
+  return (
+    <Screen title={words.destination.Settings} width="narrow">
+      <ConnectionSlip />
+      {isAdmin && (
+        <Slip rows>
+          <ListRow
+            chevron
+            icon={KeyRound}
+            title={t.keys}
+            detail={t.keysDetail}
+            onPress={() => navigation.navigate('Keys')}
+          />
+        </Slip>
+      )}
+      <PreferencesSlip />
+      <LockSettings />
+      <Slip title={t.about}>
+        <ValueRow figure label={t.appVersion} value={version} />
+        <ValueRow figure label={t.serverVersion} value={health.version} />
+        <ValueRow figure label={t.format} value="MIG 4.1" />
+        <ValueRow figure label={t.licence} value="MIT" />
+        <Text size="caption" color="faded">
+          {t.privacy}
+        </Text>
+      </Slip>
+    </Screen>
+  );
+}

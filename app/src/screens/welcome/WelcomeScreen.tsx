@@ -1,1 +1,53 @@
-export const WelcomeScreen = (): null => null;
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAction } from '../../state';
+import { startDemo } from '../../state/session';
+import { Button, ErrorNotice, Heading, space, Stack, Text, useColors, useLayout } from '../../ui';
+import { texts } from './texts';
+import { WelcomeSlip } from './WelcomeSlip';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const t = useTexts(texts);
+  const colors = useColors();
+  const phone = useLayout() === 'phone';
+  const demo = useAction(startDemo);
+
+  return (
+    <ScrollView
+      style={{ backgroundColor: colors.ground }}
+      contentContainerStyle={[styles.page, !phone && styles.sideBySide]}
+    >
+      <View style={styles.slip}>
+        <WelcomeSlip />
+      </View>
+      <Stack gap="xl" style={styles.words}>
+        <Stack gap="sm">
+          <Heading level={1} size={phone ? 'title' : 'total'}>
+            {t.title}
+          </Heading>
+          <Text color="faded">{t.promise}</Text>
+        </Stack>
+        <Stack>
+          <Button kind="main" label={t.connect} onPress={() => navigation.navigate('Connection')} />
+          <Button label={t.demo} busy={demo.busy} onPress={demo.run} />
+          <ErrorNotice error={demo.error} />
+        </Stack>
+      </Stack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxl,
+    padding: space.xl,
+  },
+  sideBySide: { flexDirection: 'row', gap: 2 * space.xxl },
+  slip: { width: 280, maxWidth: '100%' },
+  words: { width: '100%', maxWidth: 360 },
+});

@@ -1,0 +1,44 @@
+import type { Health } from '@einvoice/core/api/health';
+import { defineTexts } from '../../i18n';
+
+export const texts = defineTexts({
+  en: {
+    title: 'Connection Setup',
+    serverUrl: 'Server URL',
+    invalidUrl: 'Invalid URL. Enter an https address, such as https://invoice.example.com',
+    apiKey: 'API key',
+    keyHint:
+      'An administrator creates keys under Settings, or with the server’s “keys create” command.',
+    invalidKey: 'A key has no spaces or full-width characters. Paste it again.',
+    test: 'Test',
+    scan: 'Scan a key’s QR code',
+    privacy: 'The address and the key are stored on this device only.',
+    unreachable:
+      'Check the address and the network, and that the server’s TLS certificate is valid.',
+    keyRefused: 'The server no longer accepts this device’s key. Enter a new one to carry on.',
+    connected: ({ sellerName, sellerTaxId, version }: Health) =>
+      `Connected to ${sellerName}\nSeller tax ID ${sellerTaxId} · Server ${version}`,
+    disconnect: 'Disconnect',
+    disconnectTitle: 'Disconnect this device?',
+    disconnectText:
+      'This erases the address, the key, the lock and all else that the app keeps on this device. Your invoices stay on the server.',
+  },
+  zh: {
+    title: '連線設定',
+    serverUrl: '伺服器網址',
+    invalidUrl: '網址不正確。請輸入 https 網址，例如 https://invoice.example.com',
+    apiKey: 'API 金鑰',
+    keyHint: '管理員可以在「設定」建立金鑰，或在伺服器執行 keys create 指令。',
+    invalidKey: '金鑰不會有空格或全形字，請重新貼上。',
+    test: '測試連線',
+    scan: '掃描金鑰 QR Code',
+    privacy: '網址與金鑰只會存在這台裝置。',
+    unreachable: '請檢查網址與網路，並確認伺服器的 TLS 憑證有效。',
+    keyRefused: '伺服器已不接受這台裝置的金鑰，請輸入新的金鑰後繼續。',
+    connected: ({ sellerName, sellerTaxId, version }) =>
+      `已連接 ${sellerName}\n統一編號 ${sellerTaxId} · 伺服器 ${version}`,
+    disconnect: '中斷連線',
+    disconnectTitle: '要中斷這台裝置的連線嗎？',
+    disconnectText: '會清除這台裝置上的網址、金鑰、密碼鎖與其他設定。發票仍保留在伺服器。',
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useDevice, useHealth, useSession } from '../../state';
+import { restore } from '../../state/session';
+import { Button, Notice, Row, Slip, ValueRow } from '../../ui';
+import { DisconnectButton } from '../connection/DisconnectButton';
+import { texts } from './texts';
+
+export function ConnectionSlip(): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const device = useDevice();
+  const navigation = useAppNavigation();
+  const { credentials } = useSession();
+  const health = useHealth();
+  return (
+    <Slip title={t.connection}>
+      <ValueRow label={t.seller} value={health.sellerName} />
+      <ValueRow figure label={t.sellerTaxId} value={health.sellerTaxId} />
+      {credentials ? (
+        <>
+          <ValueRow label={t.server} value={credentials.serverUrl} />
+          <ValueRow label={t.key} value={`${health.keyName} · ${words.role[health.role]}`} />
+          <Row wrap>
+            <Button label={t.edit} onPress={() => navigation.navigate('Connection')} />
+            <DisconnectButton />
+          </Row>
+        </>
+      ) : (
+        <Notice text={t.demo}>
+          <Button label={words.exitDemo} onPress={() => restore(device)} />
+        </Notice>
+      )}
+    </Slip>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import {
+  savePreferences,
+  useAction,
+  useHealth,
+  usePreferences,
+  usePrinter,
+  type Language,
+} from '../../state';
+import { ErrorNotice, Segmented, Select, Slip, Text } from '../../ui';
+import { texts } from './texts';
+
+export function PreferencesSlip(): ReactNode {
+  const t = useTexts(texts);
+  const { language } = usePreferences();
+  const printer = usePrinter();
+  const { printers } = useHealth().features;
+  const save = useAction(savePreferences);
+  return (
+    <Slip title={t.thisDevice}>
+      <Segmented<Language | null>
+        label={t.language}
+        options={[
+          { value: null, label: t.automatic },
+          { value: 'zh', label: '繁體中文' },
+          { value: 'en', label: 'English' },
+        ]}
+        value={language}
+        onChange={(chosen) => save.run({ language: chosen })}
+      />
+      <Select
+        label={t.printer}
+        options={[
+          { value: null, label: t.printDialog },
+          ...printers.map((name) => ({ value: name, label: name })),
+        ]}
+        value={printer}
+        onChange={(chosen) => save.run({ printer: chosen })}
+      />
+      {printers.length === 0 && (
+        <Text size="caption" color="faded">
+          {t.noPrinters}
+        </Text>
+      )}
+      <ErrorNotice error={save.error} />
+    </Slip>
+  );
+}
