@@ -1,4 +1,6 @@
 export default {
   displayName: 'core',
-  transform: { '\\.ts$': ['ts-jest', { tsconfig: '<rootDir>/../tsconfig.jest.json' }] },
+  transform: { '\\.[jt]s$': ['ts-jest', { tsconfig: '<rootDir>/../tsconfig.jest.json' }] },
+  // These two ship only as ES modules.
+  transformIgnorePatterns: ['node_modules/(?!fast-check|pure-rand)'],
 };

@@ -23,7 +23,7 @@ function readRows(file: Buffer): CsvRow[] {
   try {
     parse(file, {
       bom: true,
-      delimiter: [',', ';', '\t', '|'],
+      delimiter: [',', ';', '\t'],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

@@ -1,0 +1,90 @@
+import { describe, expect, it } from 'vitest';
+import { authorityFile, hasAuthority } from '../../../test/support/authority';
+import { openShop } from '../../../test/support/shop';
+import { readTrackCsv } from './csv';
+
+const HEADER = '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號';
+const ROW = '04595257,07,一般稅額計算,116/01 ~ 116/02,AA,00001000,00001249';
+const NEXT = '04595257,07,一般稅額計算,116/03 ~ 116/04,BB,00002000,00002049';
+
+describe('the track file', () => {
+  it.each([
+    ['with a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
+    ['without its header', ROW],
+    ['with semicolons', `sep=;\n${HEADER}\n${ROW}`.replaceAll(',', ';')],
+    ['with tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+    ['with a title and empty rows', `116年字軌,,,\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
+    ['with an empty first column', `,${HEADER}\n,${ROW}`],
+    ['without leading zeros', '4595257,7,一般稅額計算,116/1~116/2,aa,1000,1249'],
+    ['with formatted numbers', `="04595257",'07,一般,116/01～116/02,AA,"1,000",1249.0`],
+    [
+      'in Big5',
+      Buffer.from(ROW.replace('一般稅額計算', '\xa4\x40\xaf\xeb\xb5\x7c\xc3\x42'), 'latin1'),
+    ],
+  ])('reads the same %s', (_, file) => {
+    expect(readTrackCsv(Buffer.from(file))).toMatchObject([
+      {
+        sellerTaxId: '04595257',
+        invoiceType: 7,
+        period: '202702',
+        prefix: 'AA',
+        startNo: 1000,
+        endNo: 1249,
+      },
+    ]);
+  });
+
+  it.skipIf(!hasAuthority)('reads the sample in both of its encodings', () => {
+    const rows = readTrackCsv(authorityFile('turnkey/invnoapply-big5.csv'));
+    expect(rows).toEqual(readTrackCsv(authorityFile('turnkey/invnoapply-utf8-bom.csv')));
+    expect(rows).toMatchObject([{ period: '202112', prefix: 'NQ' }, { endNo: 42_542_049 }]);
+  });
+});
+
+describe('importing', () => {
+  async function openImporter() {
+    const shop = await openShop({ track: false, env: { SELLER_TAX_ID: '04595257' } });
+    const csv = { 'content-type': 'text/csv' };
+    const send = async (...rows: string[]) =>
+      (await shop.call('POST', '/v1/tracks/import', [HEADER, ...rows].join('\n'), csv)).json();
+    return { shop, send };
+  }
+
+  it('adds ranges once, and skips ended periods with a warning', async () => {
+    const { shop, send } = await openImporter();
+    const ended = ROW.replace('116/01 ~ 116/02', '115/11 ~ 115/12');
+    expect(await send(ROW, NEXT, ended)).toMatchObject({
+      added: [{ prefix: 'AA', source: 'csv' }, { prefix: 'BB' }],
+      unchanged: [],
+      warnings: [{ code: 'period_ended', row: 4 }],
+    });
+    expect((await shop.issue()).number).toBe('AA00001000');
+    expect(await send(ROW, NEXT)).toMatchObject({
+      added: [],
+      unchanged: [{ used: 1 }, { used: 0 }],
+    });
+  });
+
+  it('adds nothing from a file with a bad row, and names the row', async () => {
+    const { shop, send } = await openImporter();
+    for (const [good, bad, field] of [
+      ['04595257', '12345675', 'rows.3.sellerTaxId'],
+      [',07,', ',08,', 'rows.3.invoiceType'],
+      ['116/03', '116/02', 'rows.3'],
+      ['00002000', '2.00E+03', 'rows.3.startNo'],
+      [',00002049', '', 'rows.3'],
+      ['BB', '"BB', 'rows.3'],
+    ]) {
+      expect(await send(ROW, NEXT.replace(good, bad))).toMatchObject({
+        status: 422,
+        errors: [{ field }],
+      });
+    }
+    expect(await send(ROW, ROW.replace('1249', '1299'))).toMatchObject({
+      code: 'track_overlap',
+      detail: expect.stringContaining('Row 3'),
+    });
+    expect(await send()).toMatchObject({ status: 422, errors: [{ field: 'rows' }] });
+    expect((await shop.get('/v1/tracks')).items).toEqual([]);
+  });
+});
