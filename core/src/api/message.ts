@@ -37,6 +37,8 @@ export interface Message {
   verdictDueAt: string | null;
   rejectCode: string | null;
   rejectReason: string | null;
+  /** What to do about a known `rejectCode`, in English. */
+  advice?: string;
   /** Who settled it by hand, and their note. */
   settledBy: string | null;
   note: string | null;

@@ -1,0 +1,49 @@
+/** What to do about a failure, in English. The app words each key in both its languages. */
+export const ADVICE = {
+  platform_fault:
+    'The platform had a fault of its own. Look the document up there: settle it as uploaded if it is there, and resend it if not.',
+  duplicate_message:
+    'The platform already has this message. Do not resend. If its copy matches yours, settle this as uploaded.',
+  duplicate_number:
+    'The platform already has an invoice with this number. Do not resend or void. Find out which system used the number.',
+  exchange_mode:
+    'Turnkey sent this in exchange mode. Set it to storage mode (B2SSTORAGE), then resend.',
+  void_allowance_instead: "A consumer's allowance cannot be annulled. Void the allowance instead.",
+  certificate:
+    'Register your certificate on this platform (test and production are separate), then resend.',
+  blank_range:
+    "The platform refused a range of blank numbers. Compare the report with the period's tracks and invoices there, then resend.",
+  dated_ahead: "The invoice is dated in the future. Check the server's clock, then resend.",
+  empty_file: "Turnkey found the file empty. Check the disk of Turnkey's folder, then resend.",
+  sender_missing: "Add the seller in Turnkey's sender management (送方管理), then resend.",
+  turnkey_network:
+    "Turnkey had trouble fetching the platform's reply. Check its network and registered IP address, and look on the platform before you resend.",
+  invalid_field:
+    "Turnkey refused a field, and sent nothing. Correct what the reason names, such as the seller's address, then resend.",
+} as const;
+
+export type AdviceKey = keyof typeof ADVICE;
+
+// Gathered from the reports of people who run Turnkey. The official list is much longer.
+const CODES: Record<AdviceKey, string[]> = {
+  platform_fault: ['E0001', 'E0002', 'E0003', 'E0004', 'E0005', 'E0007'],
+  duplicate_message: ['E0201'],
+  duplicate_number: ['E1003'],
+  exchange_mode: ['E0145', 'E0146'],
+  void_allowance_instead: ['E0230'],
+  certificate: ['E0301', 'E0310'],
+  blank_range: ['E0613'],
+  dated_ahead: ['E1002'],
+  empty_file: ['-002'],
+  sender_missing: ['-003'],
+  turnkey_network: ['-024', '-025'],
+  invalid_field: ['-008', '7001'],
+};
+
+/** Null for a code that we do not know, which is shown as it came. */
+export const adviceKey = (code: string | null): AdviceKey | null =>
+  (Object.keys(CODES) as AdviceKey[]).find((key) => code && CODES[key].includes(code)) ?? null;
+
+/** Sending these again cannot help, so "Resend all" leaves them out. */
+export const isDuplicate = (code: string | null): boolean =>
+  adviceKey(code) === 'duplicate_message' || adviceKey(code) === 'duplicate_number';

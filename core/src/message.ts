@@ -1,0 +1,67 @@
+import type { Message, MessageState, MessageType, Settlement } from './api/message';
+import { Faults } from './faults';
+import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from './time';
+
+export const MAX_NOTE_LENGTH = 200;
+
+/** The platform should have it, and does not yet. */
+export const OPEN_STATES: MessageState[] = ['pending', 'taken', 'failed'];
+/** It is no longer meant to reach the platform. */
+export const DROPPED_STATES: MessageState[] = ['withdrawn', 'abandoned'];
+
+const NEXT_STATES: Record<MessageState, MessageState[]> = {
+  // A verdict may come before the file is seen to leave.
+  pending: ['taken', 'uploaded', 'failed', 'withdrawn', 'abandoned'],
+  taken: ['uploaded', 'failed', 'abandoned'],
+  // The reason for a failure may come after the failure.
+  failed: ['pending', 'uploaded', 'failed', 'abandoned'],
+  // A verdict confirms or overrides a settlement by hand.
+  uploaded: ['uploaded', 'failed'],
+  withdrawn: ['uploaded'],
+  abandoned: ['uploaded'],
+};
+
+export const canBecome = (from: MessageState, to: MessageState): boolean =>
+  NEXT_STATES[from].includes(to);
+
+/** Whether it brings the platform a new invoice or allowance. */
+export const isIssue = (type: MessageType): boolean => type === 'F0401' || type === 'G0401';
+
+export const canResend = ({ state }: Pick<Message, 'state'>): boolean => state === 'failed';
+
+/** How an administrator may settle it by hand. */
+export function settlementsOf({
+  type,
+  state,
+}: Pick<Message, 'type' | 'state'>): Settlement['as'][] {
+  if (state !== 'failed' && state !== 'taken') return [];
+  return isIssue(type) ? ['uploaded', 'abandoned'] : ['uploaded'];
+}
+
+export function checkNote(note: string): void {
+  const faults = new Faults();
+  faults.requiredText('note', note, MAX_NOTE_LENGTH);
+  faults.refuseAny();
+}
+
+type Queued = Pick<Message, 'type' | 'state' | 'allowanceId'>;
+
+/** Whether a message is held back by an earlier one about the same invoice. */
+export function waitsFor(message: Queued, earlier: Queued): boolean {
+  if (!OPEN_STATES.includes(earlier.state)) return false;
+  // An allowance's void needs only its allowance. A failed invoice void may be waiting for it.
+  const ownAllowanceOnly = message.type === 'G0501' || (message.allowanceId && earlier.allowanceId);
+  return !ownAllowanceOnly || message.allowanceId === earlier.allowanceId;
+}
+
+/** A sending day's summary comes near 01:00 on the next, and Turnkey has yet to fetch it. */
+export const summaryDueAt = (date: string): Date => later(dayStart(addDays(date, 1)), 3 * HOUR);
+
+// What Turnkey collects just before midnight, it may send just after.
+const SENDING_DELAY = 30 * MINUTE;
+
+/** Without Turnkey's database, only the nightly summary is sure to name an accepted invoice. */
+export const verdictDueAt = (type: MessageType, takenAt: Instant, hasDatabase: boolean): Date =>
+  hasDatabase || type === 'E0402'
+    ? later(takenAt, 2 * HOUR)
+    : summaryDueAt(taiwanDate(later(takenAt, SENDING_DELAY)));
