@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // The server's worker threads inherit this, and run from source.
+    execArgv: ['--import', 'tsx'],
     expect: { poll: { timeout: 20_000 } },
     projects: [
       {
