@@ -10,7 +10,7 @@ async function setUp() {
     .get('/', () => sales)
     .post('/', (request) => ({ count: sales.push(request.body) }));
   const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
-  const door = new FrontDoor(() => serverUrl);
+  const door = new FrontDoor(serverUrl);
   const url = await door.open();
   onTestFinished(async () => {
     door.close();

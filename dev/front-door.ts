@@ -20,11 +20,8 @@ export class FrontDoor {
   /** The loss that has yet to strike. */
   nextLoss: Loss | null = null;
   private readonly mounts: { paths: RegExp; listener: RequestListener }[] = [];
-  private readonly serverUrl: () => string;
 
-  constructor(serverUrl: () => string) {
-    this.serverUrl = serverUrl;
-  }
+  constructor(public serverUrl = '') {}
 
   /** Listens on loopback only, and gives the address. */
   async open(port = 0): Promise<string> {
@@ -42,6 +39,11 @@ export class FrontDoor {
     this.nextLoss = loss;
   }
 
+  mend(): void {
+    this.offline = false;
+    this.nextLoss = null;
+  }
+
   close(): void {
     this.http.close().closeAllConnections();
   }
@@ -54,7 +56,7 @@ export class FrontDoor {
     }
     const mount = this.mounts.find(({ paths }) => paths.test(incoming.url ?? ''));
     if (mount) mount.listener(incoming, outgoing);
-    else if (this.offline) outgoing.destroy();
+    else if (this.offline || !this.serverUrl) outgoing.destroy();
     else this.forward(incoming, outgoing);
   }
 
@@ -63,7 +65,7 @@ export class FrontDoor {
     const loss = method === 'POST' ? this.nextLoss : null;
     if (loss) this.nextLoss = null;
 
-    const onward = request(this.serverUrl(), { method, path, headers, agent: false }, (reply) => {
+    const onward = request(this.serverUrl, { method, path, headers, agent: false }, (reply) => {
       if (loss) reply.resume();
       if (loss === 'silence') return;
       outgoing.writeHead(reply.statusCode ?? 502, reply.headers);

@@ -38,6 +38,12 @@ export interface Shop extends Premises, Server {
     body?: InjectOptions['body'],
     headers?: InjectOptions['headers'],
   ): Promise<LightMyRequestResponse>;
+  /** The reply's body, from a call that has to succeed. */
+  ask<Body>(...call: Parameters<Shop['call']>): Promise<Body>;
+  /** Opens a free port on loopback, which also starts the server's loop. */
+  listen(): Promise<string>;
+  /** One round trip: the server hands off, Turnkey answers, and the server reads the verdicts. */
+  transmit(): Promise<void>;
   /** Stops the server and builds a new one on the same premises, with these settings changed. */
   restart(env?: Record<string, string>): Promise<void>;
 }
@@ -95,6 +101,17 @@ export async function createShop(options: ShopOptions): Promise<Shop> {
           ...headers,
         },
       }),
+    async ask(...call) {
+      const reply = await shop.call(...call);
+      if (reply.statusCode >= 300) throw new Error(`${call[0]} ${call[1]}: ${reply.body}`);
+      return reply.json();
+    },
+    listen: () => shop.app.listen({ host: '127.0.0.1', port: 0 }),
+    async transmit() {
+      await shop.loop.run();
+      await shop.turnkey.run();
+      await shop.loop.run();
+    },
     async restart(env) {
       await shop.app.close();
       Object.assign(premises.env, env);

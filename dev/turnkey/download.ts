@@ -16,11 +16,8 @@ export class Download {
   namesInvoices = true;
   private readonly answered: Batch[] = [];
   private readonly unsummarisedDays = new Set<string>();
-  private readonly site: Installation;
 
-  constructor(site: Installation) {
-    this.site = site;
-  }
+  constructor(private readonly site: Installation) {}
 
   /** A shipment leaves the queue only once it is reported, so a failed write is tried again. */
   async answer(queue: Shipment[]): Promise<void> {

@@ -5,11 +5,8 @@ export interface Fault {
 }
 
 export class FaultError extends Error {
-  readonly fault: Fault;
-
-  constructor(fault: Fault) {
+  constructor(readonly fault: Fault) {
     super(fault.reason);
-    this.fault = fault;
   }
 }
 

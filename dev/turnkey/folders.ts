@@ -25,10 +25,7 @@ export interface ResultFile {
 
 /** Turnkey's work directory. */
 export class Folders {
-  private readonly dir: string;
-
-  constructor(dir: string) {
-    this.dir = dir;
+  constructor(private readonly dir: string) {
     const stages = MESSAGE_TYPES.flatMap((type) => [
       this.upCast(type),
       join(dir, 'Pack', groupOf(type)),

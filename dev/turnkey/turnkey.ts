@@ -17,14 +17,12 @@ export const createTurnkey = async (options: TurnkeyOptions): Promise<Turnkey> =
 export class Turnkey {
   paused = false;
   holdingVerdicts = false;
-  private readonly site: Installation;
   private readonly upload: Upload;
   private readonly download: Download;
   private work: Promise<unknown> = Promise.resolve();
   private timer?: NodeJS.Timeout;
 
-  constructor(site: Installation) {
-    this.site = site;
+  constructor(private readonly site: Installation) {
     this.upload = new Upload(site);
     this.download = new Download(site);
   }

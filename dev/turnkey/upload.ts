@@ -27,11 +27,8 @@ export class Upload {
   readonly refusals: PlannedFault[] = [];
   readonly unanswered: Shipment[] = [];
   private readonly alreadyRead = new Map<MessageType, Map<string, Buffer | undefined>>();
-  private readonly site: Installation;
 
-  constructor(site: Installation) {
-    this.site = site;
-  }
+  constructor(private readonly site: Installation) {}
 
   readAhead(): void {
     const { folders } = this.site;

@@ -1,0 +1,77 @@
+import { addPeriods, periodOf } from '@einvoice/core/period';
+import { expect, onTestFinished, test } from 'vitest';
+import { accessibilityFaults, openPage } from '../../test/support/browser';
+import { line, sale } from '../../test/support/shop';
+import { openPlayground } from '../playground';
+import { mountControlPage } from './routes';
+
+const MARKUP = '<img src=x onerror=alert(1)>';
+
+async function setUp() {
+  const playground = await openPlayground(0);
+  onTestFinished(() => playground.close());
+  await mountControlPage(playground);
+  return playground;
+}
+
+async function openControls(url: string) {
+  const page = await openPage(url, { size: 'desktop' });
+  await page.goto('/dev');
+  const press = (name: string) =>
+    Promise.all([page.waitForEvent('load'), page.getByRole('button', { name }).click()]);
+  return { page, press };
+}
+
+test('the sample shop has uploaded invoices, in the previous period only', async () => {
+  const { shop } = await setUp();
+  const { items } = await shop.ask('GET', '/v1/invoices?limit=200');
+
+  expect(new Set(items.map(({ period, transmission }) => `${period} ${transmission}`))).toEqual(
+    new Set([`${addPeriods(periodOf(new Date()), -1)} uploaded`]),
+  );
+});
+
+test('pauses Turnkey and rejects an invoice, and typed text stays text', async () => {
+  const { shop, url } = await setUp();
+  const { page, press } = await openControls(url);
+  const newest = page.locator('#outbox .row').first();
+  await shop.transmit();
+
+  await press('Pause Turnkey');
+  await shop.ask('POST', '/v1/invoices', sale({ items: [line(105, { description: MARKUP })] }));
+  await newest.getByText('pending').waitFor();
+  await page.getByLabel("The platform's reason").fill(MARKUP);
+  await press('Reject next');
+  await press('Resume Turnkey');
+
+  await newest.getByText(MARKUP).waitFor();
+  expect(await page.locator('img').count()).toBe(0);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await newest.getByRole('link', { name: 'XML' }).click();
+  await page.getByText('<TotalAmount>105</TotalAmount>').waitFor();
+});
+
+test('leaves two numbers, and a reset undoes it but keeps the key', async () => {
+  const playground = await setUp();
+  const { press } = await openControls(playground.url);
+  const headers = { authorization: `Bearer ${playground.shop.key}` };
+  const sell = async () => (await playground.shop.call('POST', '/v1/invoices', sale())).statusCode;
+
+  await press('Leave two');
+  expect([await sell(), await sell(), await sell()]).toEqual([201, 201, 409]);
+
+  await press('Reset');
+  const list = `${playground.url}/v1/invoices?period=${periodOf(new Date())}`;
+  expect(await (await fetch(list, { headers })).json()).toMatchObject({ items: [] });
+  expect(await sell()).toBe(201);
+});
+
+test("does not answer another site's page", async () => {
+  const { shop, url } = await setUp();
+  const pause = async (headers: Record<string, string>) =>
+    (await fetch(`${url}/dev/pause`, { method: 'POST', headers })).status;
+
+  expect(await pause({ origin: 'https://shop.example' })).toBe(403);
+  expect(await pause({ 'sec-fetch-site': 'same-site' })).toBe(403);
+  expect(shop.turnkey.paused).toBe(false);
+});

@@ -1,0 +1,79 @@
+import type { FrontDoor } from '../front-door';
+import type { Fault } from '../turnkey/fault';
+import type { Turnkey } from '../turnkey/turnkey';
+import type { Action } from './actions';
+import { html, type Html } from './html';
+
+const button = (action: Action, label: string): Html =>
+  html`<button formaction="/dev/${action}">${label}</button>`;
+
+const row = (title: string, hint: string, ...content: (Html | null)[]): Html =>
+  html`<form method="post" class="row">
+    <p class="wide">${title}<small>${hint}</small></p>
+    ${content}
+  </form>`;
+
+const trouble = (text: string): Html => html`<span class="stamp trouble">${text}</span>`;
+
+const faultForm = (action: Action, label: string, hint: string, example: Fault): Html =>
+  html`<form method="post" class="row">
+    <label>
+      <small>Code</small>
+      <input name="code" value="${example.code}" size="5" required />
+    </label>
+    <label class="wide">
+      <small>${hint}</small>
+      <input name="reason" value="${example.reason}" required />
+    </label>
+    ${button(action, label)}
+  </form>`;
+
+export function turnkeyControls({ paused, holdingVerdicts, plannedFaults }: Turnkey): Html {
+  const collecting = paused
+    ? [trouble('Paused'), button('resume', 'Resume Turnkey')]
+    : [button('pause', 'Pause Turnkey')];
+  const verdicts = holdingVerdicts
+    ? [trouble('Held'), button('release-verdicts', 'Release verdicts')]
+    : [button('hold-verdicts', 'Hold verdicts')];
+  const planned = plannedFaults.map(({ code, reason }) => trouble(`Next: ${code} ${reason}`));
+  const rows = [
+    row('Collecting', 'While paused, invoices stay pending.', ...collecting),
+    row('Verdicts', 'While held, invoices stay taken.', ...verdicts),
+    row('Daily summary', 'Otherwise due at 01:00 in Taiwan.', button('summarise', 'Write summary')),
+    faultForm('reject', 'Reject next', "The platform's reason", {
+      code: 'E0001',
+      reason: '系統錯誤',
+    }),
+    faultForm('refuse', 'Refuse next', "Turnkey's reason for not sending", {
+      code: '7001',
+      reason: '欄位格式錯誤',
+    }),
+  ];
+  return html`<section>
+    <h2>Turnkey and the platform</h2>
+    ${rows}
+    <p id="planned" data-live>${planned}</p>
+  </section>`;
+}
+
+export function networkControls({ nextLoss, offline }: FrontDoor): Html {
+  const losses = [button('time-out', 'Time out'), button('cut', 'Cut')];
+  const connection = offline
+    ? [trouble('Offline'), button('go-online', 'Go online')]
+    : [button('go-offline', 'Go offline')];
+  const planned = nextLoss && trouble(nextLoss === 'cut' ? 'Will be cut' : 'Will time out');
+  return html`<section id="network" data-live>
+    <h2>Network</h2>
+    ${row('Lose one reply', 'The server acts, and the app never hears.', planned, ...losses)}
+    ${row('Connection', 'Between the app and the server.', ...connection)}
+  </section>`;
+}
+
+export function shopControls(numbersLeft: number): Html {
+  const numbers = [button('leave-two-numbers', 'Leave two'), button('add-numbers', 'Add a track')];
+  return html`<section id="shop" data-live>
+    <h2>Sample shop</h2>
+    ${row('Numbers', `${numbersLeft} left in this period.`, ...numbers)}
+    ${row('Start over', 'A new database and folder. The key stays.', button('reset', 'Reset'))}
+  </section>`;
+}

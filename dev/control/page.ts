@@ -1,0 +1,95 @@
+import type { Message } from '@einvoice/core/api/message';
+import type { Page } from '@einvoice/core/api/page';
+import { taiwanDate, taiwanTime } from '@einvoice/core/time';
+import { numbersLeft } from '../numbers';
+import type { Playground } from '../playground';
+import { networkControls, shopControls, turnkeyControls } from './controls';
+import { html, type Html } from './html';
+
+const MESSAGES_SHOWN = 10;
+const SLIPS_SHOWN = 6;
+
+const MESSAGE_NAMES = {
+  F0401: 'Issue',
+  F0501: 'Void',
+  F0701: 'Annulment',
+  G0401: 'Allowance',
+  G0501: 'Allowance void',
+  E0402: 'Blank numbers',
+};
+
+const messageRow = (message: Message): Html =>
+  html`<div class="row">
+    <p class="wide">
+      ${MESSAGE_NAMES[message.type]} <code>${message.reference}</code>
+      <small
+        >${message.type} · ${taiwanDate(message.createdAt)} ${taiwanTime(message.createdAt)}</small
+      >
+      <small>${message.rejectCode} ${message.rejectReason}</small>
+    </p>
+    <span class="stamp ${message.state}">${message.state}</span>
+    <a href="/dev/messages/${message.id}">XML</a>
+  </div>`;
+
+function printedSlips(count: number): Html {
+  const newest = [...Array(count).keys()].slice(-SLIPS_SHOWN).reverse();
+  const pictures = newest.map(
+    (index) => html`<img src="/dev/slips/${index}" alt="Slip ${index + 1}" />`,
+  );
+  return html`<section id="printer" data-live>
+    <h2>Printer</h2>
+    <div class="row">
+      ${count ? pictures : "Choose the printer in the app's Settings, then print a proof."}
+    </div>
+  </section>`;
+}
+
+/** Keeps the marked parts up to date, and leaves what is being typed alone. */
+const keepLive = html`<script>
+  setInterval(async () => {
+    const text = await (await fetch('/dev')).text();
+    const fresh = new DOMParser().parseFromString(text, 'text/html');
+    for (const part of fresh.querySelectorAll('[data-live]')) {
+      const shown = document.getElementById(part.id);
+      if (!shown.isEqualNode(part)) shown.replaceWith(part);
+    }
+  }, 1000);
+</script>`;
+
+export async function controlPage({ shop, door, printer, url }: Playground): Promise<Html> {
+  const newest = `/v1/transmission/messages?limit=${MESSAGES_SHOWN}`;
+  const outbox = await shop.ask<Page<Message>>('GET', newest);
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Stand-in controls</title>
+        <link rel="icon" href="/icon.svg" />
+        <link rel="stylesheet" href="/dev/style.css" />
+      </head>
+      <body>
+        <header>
+          <h1>Stand-in controls</h1>
+          <p>
+            <a href="/" target="_blank">Open the app</a> and connect to <code>${url}</code> with the
+            key <code>${shop.key}</code>
+          </p>
+        </header>
+        <main>
+          <div class="column">
+            ${turnkeyControls(shop.turnkey)} ${networkControls(door)}
+            ${shopControls(await numbersLeft(shop))}
+          </div>
+          <div class="column">
+            <section id="outbox" data-live>
+              <h2>Outbox</h2>
+              ${outbox.items.map(messageRow)}
+            </section>
+            ${printedSlips(printer.slips.length)}
+          </div>
+        </main>
+        ${keepLive}
+      </body>
+    </html>`;
+}

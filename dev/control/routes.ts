@@ -1,0 +1,52 @@
+import { createReadStream } from 'node:fs';
+import type { IncomingHttpHeaders } from 'node:http';
+import { parse } from 'node:querystring';
+import fastify from 'fastify';
+import type { Playground } from '../playground';
+import type { Fault } from '../turnkey/fault';
+import { ACTIONS } from './actions';
+import { controlPage } from './page';
+
+/** The page shows the key and takes none, so no other site may read it or press its buttons. */
+function fromAnotherSite(headers: IncomingHttpHeaders): boolean {
+  const ownOrigin = `http://${headers.host}`;
+  const { origin = ownOrigin, 'sec-fetch-site': site = 'none' } = headers;
+  return origin !== ownOrigin || (site !== 'none' && site !== 'same-origin');
+}
+
+export async function mountControlPage(playground: Playground): Promise<void> {
+  const app = fastify({ routerOptions: { ignoreTrailingSlash: true } });
+  app.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, parse(body)),
+  );
+  app.addHook('onRequest', async ({ headers }, reply) => {
+    reply.headers({ 'x-frame-options': 'DENY', 'cache-control': 'no-store' });
+    if (fromAnotherSite(headers)) return reply.code(403).send('Open this page by its address.');
+  });
+
+  app.get('/dev', async (_request, reply) =>
+    reply.type('text/html').send((await controlPage(playground)).markup),
+  );
+  app.get('/dev/style.css', (_request, reply) =>
+    reply.type('text/css').send(createReadStream(new URL('style.css', import.meta.url))),
+  );
+  app.get<{ Params: { id: string } }>('/dev/messages/:id', async ({ params }) => {
+    const url = `/v1/transmission/messages/${encodeURIComponent(params.id)}/xml`;
+    return (await playground.shop.call('GET', url)).body;
+  });
+  app.get<{ Params: { index: string } }>('/dev/slips/:index', ({ params }, reply) => {
+    const slip = playground.printer.slips[Number(params.index)];
+    return slip ? reply.type('image/png').send(slip.png) : reply.callNotFound();
+  });
+  for (const [name, act] of Object.entries(ACTIONS)) {
+    app.post<{ Body: Fault }>(`/dev/${name}`, async ({ body }, reply) => {
+      await act(playground, body);
+      return reply.redirect('/dev', 303);
+    });
+  }
+
+  await app.ready();
+  playground.door.mount(/^\/dev\b/, app.routing);
+}

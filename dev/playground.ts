@@ -1,0 +1,60 @@
+import { hashSecret } from '@einvoice/server/keys/keys';
+import { FrontDoor } from './front-door';
+import { createPrinter, type StandInPrinter } from './printer/printer';
+import { createSampleShop } from './sample-shop';
+import type { Shop } from './shop';
+
+/** Slow enough to watch an invoice go from pending to uploaded. */
+const TURNKEY_EVERY_MS = 5000;
+
+/** The sample shop with every stand-in running around it, on one address. */
+export interface Playground {
+  url: string;
+  shop: Shop;
+  door: FrontDoor;
+  printer: StandInPrinter;
+  /** Starts over with a new shop. The key stays, so that a connected app carries on. */
+  reset(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openPlayground(port: number): Promise<Playground> {
+  // The port comes first, so that a taken one leaves no database behind.
+  const door = new FrontDoor();
+  const url = await door.open(port);
+  const printer = await createPrinter();
+
+  async function openShop(): Promise<Shop> {
+    const shop = await createSampleShop({ PRINTERS: `counter=${printer.address}` });
+    door.serverUrl = await shop.listen();
+    shop.turnkey.start(TURNKEY_EVERY_MS);
+    return shop;
+  }
+
+  async function replaceShop(): Promise<void> {
+    const former = playground.shop;
+    door.offline = true;
+    const shop = await openShop();
+    await shop.context.db('apiKeys').update({ secretHash: hashSecret(former.key) });
+    shop.key = former.key;
+    playground.shop = shop;
+    door.mend();
+    printer.slips.length = 0;
+    await former.close();
+  }
+
+  let resetting: Promise<void> | null = null;
+  const playground: Playground = {
+    url,
+    shop: await openShop(),
+    door,
+    printer,
+    reset: () => (resetting ??= replaceShop().finally(() => (resetting = null))),
+    async close() {
+      door.close();
+      await resetting;
+      await Promise.all([playground.shop.close(), printer.close()]);
+    },
+  };
+  return playground;
+}

@@ -1,0 +1,74 @@
+import axe from 'axe-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { inject, onTestFinished } from 'vitest';
+import { FrontDoor } from '../../dev/front-door';
+import { createPrinter } from '../../dev/printer/printer';
+import { launchChromium } from './chromium';
+import { openShop, type TestShopOptions } from './shop';
+
+export const SIZES = {
+  phone: { viewport: { width: 375, height: 667 }, hasTouch: true, isMobile: true },
+  tablet: { viewport: { width: 820, height: 1180 }, hasTouch: true, isMobile: true },
+  desktop: { viewport: { width: 1280, height: 800 } },
+};
+
+/** Also takes Playwright's own options, such as `locale`, `colorScheme` and `permissions`. */
+export interface PageOptions extends BrowserContextOptions {
+  size?: keyof typeof SIZES;
+  /** More flags for Chromium, as for a fake camera. */
+  args?: string[];
+}
+
+export interface AppOptions extends TestShopOptions, PageOptions {
+  path?: string;
+  /** Without it, the app is freshly installed. */
+  connected?: boolean;
+}
+
+/** A test shop with a printer, serving the production web build behind a front door. */
+export async function openSite(options: TestShopOptions = {}) {
+  const printer = await createPrinter();
+  onTestFinished(() => printer.close());
+  const env = { PRINTERS: `counter=${printer.address}`, ...options.env };
+  const shop = await openShop({ ...options, env, webDir: inject('webDir') });
+  const door = new FrontDoor(await shop.listen());
+  onTestFinished(() => door.close());
+  return { shop, door, printer, url: await door.open() };
+}
+
+/** A page on a device of its own. Its `goto` takes paths below `baseURL`. */
+export async function openPage(baseURL: string, options: PageOptions = {}) {
+  const { size = 'phone', args, ...rest } = options;
+  const browser = await launchChromium(args);
+  onTestFinished(() => browser.close());
+  const context = await browser.newContext({ baseURL, locale: 'en-US', ...SIZES[size], ...rest });
+  return context.newPage();
+}
+
+/** Goes through Connection Setup, in either language. */
+export async function connect(page: Page, key: string) {
+  await page.goto('/connect');
+  await page.getByLabel(/^API (key|金鑰)$/).fill(key);
+  await page.keyboard.press('Enter');
+  await page.getByText(/^(Connected to|已連接) /).waitFor();
+}
+
+/** The app in Chromium, on a shop of its own. All of it closes when the test ends. */
+export async function openApp(options: AppOptions = {}) {
+  const { path = '/', connected = true, env, now, track, turnkeyDatabase, ...device } = options;
+  const site = await openSite({ env, now, track, turnkeyDatabase });
+  const page = await openPage(site.url, device);
+  if (connected) await connect(page, site.shop.key);
+  await page.goto(path);
+  return { ...site, page };
+}
+
+/** What axe finds against WCAG 2.2 AA, one line an element. */
+export async function accessibilityFaults(page: Page) {
+  await page.evaluate(axe.source);
+  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run({ runOnly: ${JSON.stringify(tags)} })`,
+  );
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
