@@ -1,7 +1,7 @@
-import { Component, Suspense, type ReactNode } from 'react';
-import { Failed, Loading } from '../ui';
+import { Component, type ReactNode } from 'react';
+import { Failed } from '../ui';
 
-/** Waits for a screen's code, and keeps one screen's fault from blanking the whole app. */
+/** Keeps one screen's fault from blanking the whole app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
   override state = { error: null };
 
@@ -12,6 +12,6 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { error: 
   override render(): ReactNode {
     const { error } = this.state;
     if (error) return <Failed error={error} onRetry={() => this.setState({ error: null })} />;
-    return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
+    return this.props.children;
   }
 }

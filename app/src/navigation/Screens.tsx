@@ -1,48 +1,49 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ComponentType, type ReactNode } from 'react';
-import { ConnectionScreen } from '../screens/connection/ConnectionScreen';
+import type { ComponentType, ReactNode } from 'react';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
-import { IssueScreen } from '../screens/issue/IssueScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useIsDemo } from '../state';
 import type { Session } from '../state/session';
 import { useLayout } from '../ui';
 import { isDestination } from './destinations';
+import { onDemand } from './on-demand';
 import type { RouteName, Routes, ScreenProps } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** A screen whose code is loaded when it is first opened. */
-function onDemand<Name extends RouteName>(
+// Only the two screens that the app opens on are loaded at the start.
+function screen<Name extends RouteName>(
   name: Name,
   load: () => Promise<NoInfer<Record<`${Name}Screen`, ComponentType<ScreenProps<Name>>>>>,
 ): ReactNode {
-  const component = lazy<ComponentType<ScreenProps<Name>>>(async () => ({
-    default: (await load())[`${name}Screen`],
-  }));
+  const component = onDemand<ScreenProps<Name>>(async () => (await load())[`${name}Screen`]);
   return <Stack.Screen name={name} component={component} />;
 }
+
+const ConnectionScreen = onDemand(
+  async () => (await import('../screens/connection/ConnectionScreen')).ConnectionScreen,
+);
 
 const shopScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
-    <Stack.Screen name="Issue" component={IssueScreen} />
-    {onDemand('Invoice', () => import('../screens/invoices/InvoiceScreen'))}
-    {onDemand('Proof', () => import('../screens/proof/ProofScreen'))}
-    {onDemand('Refund', () => import('../screens/allowances/RefundScreen'))}
-    {onDemand('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
-    {onDemand('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
-    {onDemand('Transmission', () => import('../screens/transmission/TransmissionScreen'))}
-    {onDemand('Messages', () => import('../screens/transmission/MessagesScreen'))}
-    {onDemand('Reconciliation', () => import('../screens/transmission/ReconciliationScreen'))}
-    {onDemand('Alerts', () => import('../screens/alerts/AlertsScreen'))}
-    {onDemand('Tracks', () => import('../screens/tracks/TracksScreen'))}
-    {onDemand('AddTrack', () => import('../screens/tracks/AddTrackScreen'))}
-    {onDemand('Period', () => import('../screens/period/PeriodScreen'))}
-    {onDemand('Settings', () => import('../screens/settings/SettingsScreen'))}
-    {onDemand('Keys', () => import('../screens/keys/KeysScreen'))}
-    {onDemand('More', () => import('../screens/more/MoreScreen'))}
+    {screen('Issue', () => import('../screens/issue/IssueScreen'))}
+    {screen('Invoice', () => import('../screens/invoices/InvoiceScreen'))}
+    {screen('Proof', () => import('../screens/proof/ProofScreen'))}
+    {screen('Refund', () => import('../screens/allowances/RefundScreen'))}
+    {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
+    {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
+    {screen('Transmission', () => import('../screens/transmission/TransmissionScreen'))}
+    {screen('Messages', () => import('../screens/transmission/MessagesScreen'))}
+    {screen('Reconciliation', () => import('../screens/transmission/ReconciliationScreen'))}
+    {screen('Alerts', () => import('../screens/alerts/AlertsScreen'))}
+    {screen('Tracks', () => import('../screens/tracks/TracksScreen'))}
+    {screen('AddTrack', () => import('../screens/tracks/AddTrackScreen'))}
+    {screen('Period', () => import('../screens/period/PeriodScreen'))}
+    {screen('Settings', () => import('../screens/settings/SettingsScreen'))}
+    {screen('Keys', () => import('../screens/keys/KeysScreen'))}
+    {screen('More', () => import('../screens/more/MoreScreen'))}
   </>
 );
 
