@@ -1,12 +1,17 @@
 import { CommonActions, useLinkProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n';
 import { useAlerts } from '../state';
 import { Figure, Icon, sizes, space, Tappable, Text, useColors, useLayout } from '../ui';
 import type { Destination } from './destinations';
 import { DESTINATION_ICONS } from './icons';
 import type { Routes } from './routes';
+
+const MARKED_CURRENT = Platform.select<object>({
+  web: { 'aria-current': 'page' },
+  default: { 'aria-selected': true },
+});
 
 export function MenuItem({ to, current }: { to: Destination; current: boolean }): ReactNode {
   const words = useWords();
@@ -20,8 +25,7 @@ export function MenuItem({ to, current }: { to: Destination; current: boolean })
   return (
     <Tappable
       {...link}
-      aria-current={current ? 'page' : undefined}
-      accessibilityState={{ selected: current }}
+      {...(current && MARKED_CURRENT)}
       fill={current ? 'ink' : undefined}
       style={[styles.item, styles[layout]]}
     >

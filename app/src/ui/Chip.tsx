@@ -9,6 +9,7 @@ interface ChipProps extends Pick<TappableProps, 'aria-label' | 'disabled'> {
   label: string;
   onPress: () => void;
   selected?: boolean;
+  'aria-pressed'?: boolean;
   /** After the label. */
   icon?: Glyph;
 }

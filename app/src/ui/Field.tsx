@@ -49,7 +49,6 @@ export function Field({
 }: FieldProps): ReactNode {
   const colors = useColors();
   const noteId = useId();
-  const note = error || hint;
   return (
     <Stack gap="xs" grow={grow}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
@@ -57,7 +56,7 @@ export function Field({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={note ? noteId : undefined}
+          aria-describedby={error || hint ? noteId : undefined}
           autoComplete="off"
           placeholderTextColor={colors.faded}
           style={[
@@ -72,16 +71,7 @@ export function Field({
         />
         {trailing}
       </Row>
-      {note ? (
-        <Text
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          size="caption"
-          color={error ? 'bad' : 'faded'}
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldNote id={noteId} error={error} hint={hint} />
     </Stack>
   );
 }
@@ -90,6 +80,20 @@ export function FieldLabel({ children }: { children: string }): ReactNode {
   return (
     <Text size="caption" color="faded" bold>
       {children}
+    </Text>
+  );
+}
+
+/** The error under a control, or else its hint. */
+export function FieldNote({
+  id,
+  error,
+  hint,
+}: Pick<FieldProps, 'id' | 'error' | 'hint'>): ReactNode {
+  if (!error && !hint) return null;
+  return (
+    <Text id={id} role={error ? 'alert' : undefined} size="caption" color={error ? 'bad' : 'faded'}>
+      {error || hint}
     </Text>
   );
 }

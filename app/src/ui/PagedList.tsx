@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import type { PagedQuery } from '../state';
 import { ErrorNotice } from './Notice';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -7,7 +7,7 @@ import { Rule } from './Rule';
 import { Failed, Loading } from './states';
 import { useColors } from './theme';
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onViewableItemsChanged'> {
   query: PagedQuery<Item>;
   /** Shown in place of the query's items and error, such as a saved page while offline. */
   items?: Item[];
@@ -26,6 +26,7 @@ export function PagedList<Item>({
   renderItem,
   header,
   empty,
+  onViewableItemsChanged,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
   const refreshControl = usePullToRefresh(query.refetch);
@@ -58,6 +59,8 @@ export function PagedList<Item>({
       }
       ListEmptyComponent={shown ? empty : waiting}
       ListFooterComponent={query.hasNextPage && !query.error ? <Loading /> : undefined}
+      windowSize={7}
+      onViewableItemsChanged={onViewableItemsChanged}
       onEndReached={loadMore}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldLabel } from './Field';
+import { FieldLabel, FieldNote } from './Field';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -12,6 +12,8 @@ export interface ChoiceProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  hint?: string;
+  error?: string;
 }
 
 /** One of a few, all in view. Segments wrap onto further lines rather than clip. */
@@ -22,6 +24,8 @@ export function Segmented<Value>({
   value,
   onChange,
   disabled,
+  hint,
+  error,
 }: ChoiceProps<Value> & { hideLabel?: boolean }): ReactNode {
   const colors = useColors();
   return (
@@ -51,6 +55,7 @@ export function Segmented<Value>({
           );
         })}
       </View>
+      <FieldNote error={error} hint={hint} />
     </Stack>
   );
 }

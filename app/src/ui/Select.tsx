@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from './Chip';
 import { Dialog } from './Dialog';
-import { FieldLabel } from './Field';
+import { FieldLabel, FieldNote } from './Field';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './Segmented';
 import { Ruled } from './Slip';
@@ -23,6 +23,8 @@ export function Select<Value>({
   value,
   onChange,
   disabled,
+  hint,
+  error,
 }: ChoiceProps<Value> & { filter?: boolean }): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label ?? '—';
@@ -42,6 +44,7 @@ export function Select<Value>({
         disabled={disabled}
         onPress={() => setOpen(true)}
       />
+      <FieldNote error={error} hint={hint} />
       {open && (
         <Dialog title={label} onClose={() => setOpen(false)} closeOnBackdrop>
           <Options label={label} options={options} value={value} onChange={choose} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldNote } from './Field';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -29,11 +30,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
     >
       <Stack gap="none" grow>
         <Text>{label}</Text>
-        {hint ? (
-          <Text size="caption" color="faded">
-            {hint}
-          </Text>
-        ) : null}
+        <FieldNote hint={hint} />
       </Stack>
       <View style={[styles.track, track]}>
         <View style={[styles.thumb, { backgroundColor: value ? paper : outline }]} />

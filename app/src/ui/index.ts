@@ -2,7 +2,7 @@ export { Button, IconButton } from './Button';
 export { Chip } from './Chip';
 export { ConfirmDialog, ReasonDialog } from './ConfirmDialog';
 export { Covered, Dialog } from './Dialog';
-export { Field, FieldLabel, type FieldProps, type FieldRef } from './Field';
+export { Field, FieldLabel, FieldNote, type FieldProps, type FieldRef } from './Field';
 export * from './format';
 export { Icon, type Glyph } from './Icon';
 export { LevelBar } from './LevelBar';

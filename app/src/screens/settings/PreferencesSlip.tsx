@@ -8,7 +8,7 @@ import {
   usePrinter,
   type Language,
 } from '../../state';
-import { ErrorNotice, Segmented, Select, Slip, Text } from '../../ui';
+import { ErrorNotice, Segmented, Select, Slip } from '../../ui';
 import { texts } from './texts';
 
 export function PreferencesSlip(): ReactNode {
@@ -37,12 +37,8 @@ export function PreferencesSlip(): ReactNode {
         ]}
         value={printer}
         onChange={(chosen) => save.run({ printer: chosen })}
+        hint={printers.length === 0 ? t.noPrinters : undefined}
       />
-      {printers.length === 0 && (
-        <Text size="caption" color="faded">
-          {t.noPrinters}
-        </Text>
-      )}
       <ErrorNotice error={save.error} />
     </Slip>
   );
