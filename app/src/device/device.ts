@@ -70,6 +70,8 @@ export interface Device {
   share: ((file: NamedFile) => Promise<DialogOutcome>) | null;
   /** Null when the user picks none. */
   pickFile(): Promise<NamedFile | null>;
+  /** Takes a name for as long as this window lives. False while another window has it. */
+  claim(name: string): Promise<boolean>;
   /** Returns the function that stops listening. */
   onPresence(listener: (presence: Presence) => void): () => void;
   /**

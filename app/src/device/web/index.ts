@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { biometrics } from './biometrics';
+import { claim } from './claim';
 import { onKey, onPresence } from './events';
 import { pickFile, save, share } from './files';
 import { PdfView } from './PdfView';
@@ -20,6 +21,7 @@ export const webDevice: Device = {
   save,
   share: 'share' in navigator ? share : null,
   pickFile,
+  claim,
   onPresence,
   onKey,
 };

@@ -1,0 +1,35 @@
+import { AppState, Settings } from 'react-native';
+import type { Device, Presence } from '../device';
+import { biometrics } from './biometrics';
+import { pickFile, save, share } from './files';
+import { PdfView } from './PdfView';
+import { Scanner } from './Scanner';
+import { secrets, storage } from './stores';
+
+function onPresence(listener: (presence: Presence) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    listener(state === 'active' || state === 'background' ? state : 'inactive'),
+  );
+  return () => subscription.remove();
+}
+
+export const nativeDevice: Device = {
+  secrets,
+  storage,
+  biometrics,
+  language: (Settings.get('AppleLanguages') as string[] | undefined)?.[0] ?? 'zh-Hant-TW',
+  // iOS has no such setting for a running app.
+  declareLanguage: () => {},
+  suggestedServerUrl: null,
+  Scanner,
+  PdfView,
+  // The share sheet offers Print for a PDF.
+  print: share,
+  save,
+  share,
+  pickFile,
+  // The app has one window.
+  claim: async () => true,
+  onPresence,
+  onKey: null,
+};
