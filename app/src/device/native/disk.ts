@@ -2,7 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 import { v4 as uuid } from 'uuid';
 import type { NamedFile } from '../device';
 
-const { fs, base64 } = BlobUtil;
+const { fs } = BlobUtil;
 
 /** System sheets and the PDF view take files. This one lives until `task` ends. */
 export async function withTemporaryFile<T>(
@@ -12,7 +12,7 @@ export async function withTemporaryFile<T>(
   const folder = `${fs.dirs.CacheDir}/${uuid()}`;
   const path = `${folder}/${name}`;
   const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-  await fs.writeFile(path, base64.encode(binary), 'base64');
+  await fs.writeFile(path, btoa(binary), 'base64');
   try {
     return await task(encodeURI(`file://${path}`));
   } finally {
@@ -22,7 +22,7 @@ export async function withTemporaryFile<T>(
 
 export async function readAndDelete(url: string): Promise<Uint8Array<ArrayBuffer>> {
   const path = decodeURIComponent(url.replace('file://', ''));
-  const binary = base64.decode(await fs.readFile(path, 'base64'));
+  const binary = atob(await fs.readFile(path, 'base64'));
   await fs.unlink(path);
   return Uint8Array.from(binary, (character) => character.charCodeAt(0));
 }

@@ -1,1 +1,64 @@
-export { Fragment as LockGate } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWords } from '../../i18n';
+import { useDevice, useStores } from '../../state';
+import { Covered, Empty, Failed, useColors } from '../../ui';
+import { LockScreen } from './LockScreen';
+import { loadLock, returnAfter, useLock } from './store';
+
+/** Covers the app while it is locked or out of use. The app stays mounted, so no typing is lost. */
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const words = useWords();
+  const stores = useStores();
+  const { config, locked } = useLock();
+  const away = useAway();
+  const [ready, setReady] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const load = useCallback(() => void loadLock().then(() => setReady(true), setError), []);
+  useEffect(load, [load, stores]);
+
+  if (!ready) return error ? <Failed error={error} onRetry={load} /> : null;
+
+  const covered = locked || (away && config !== null);
+  return (
+    <>
+      <View aria-hidden={covered} collapsable={false} style={[styles.app, locked && styles.hidden]}>
+        <Covered value={covered}>{children}</Covered>
+      </View>
+      {covered && (
+        <SafeAreaView style={[StyleSheet.absoluteFill, { backgroundColor: colors.paper }]}>
+          {locked ? <LockScreen /> : <Empty icon={Lock} title={words.appName} />}
+        </SafeAreaView>
+      )}
+    </>
+  );
+}
+
+/** Only time in the background counts towards the limit: a Face ID prompt makes the app inactive. */
+function useAway(): boolean {
+  const device = useDevice();
+  const [away, setAway] = useState(false);
+
+  useEffect(() => {
+    let leftAt: number | null = null;
+    return device.onPresence((presence) => {
+      if (presence === 'background') leftAt ??= Date.now();
+      if (presence === 'active' && leftAt !== null) {
+        void returnAfter(Date.now() - leftAt);
+        leftAt = null;
+      }
+      setAway(presence !== 'active');
+    });
+  }, [device]);
+
+  return away;
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  // In a browser, Tab and Find reach whatever is displayed. On iOS, `none` destroys the native views.
+  hidden: Platform.OS === 'web' ? { display: 'none' } : { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,1 +1,108 @@
-export const LockSettings = (): null => null;
+import { useState, type ReactNode } from 'react';
+import { NeedsServer } from '../../backend/errors';
+import { useTexts } from '../../i18n';
+import { useAction, useDevice, useIsDemo } from '../../state';
+import { Button, Dialog, ErrorNotice, Notice, Segmented, Slip, SwitchRow, toast } from '../../ui';
+import { useBiometricsAvailable } from './biometrics';
+import { NewPasscode } from './NewPasscode';
+import { PasscodeCheck } from './PasscodeCheck';
+import { changeLock, removeLock, useLock } from './store';
+import { texts } from './texts';
+
+const LIMITS_IN_MINUTES = [0, 1, 5, 15];
+
+export function LockSettings(): ReactNode {
+  const t = useTexts(texts);
+  const { biometrics } = useDevice();
+  const { config } = useLock();
+  const [task, setTask] = useState<'enable' | 'change' | 'turnOff' | null>(null);
+  const change = useAction(changeLock);
+  const close = (): void => setTask(null);
+
+  async function turnOff(): Promise<void> {
+    if (config?.biometricEnabled) await biometrics.forget();
+    await removeLock();
+    close();
+  }
+
+  return (
+    <Slip title={t.title}>
+      <SwitchRow
+        label={t.enable}
+        hint={t.enableHint}
+        value={config !== null}
+        onChange={(on) => setTask(on ? 'enable' : 'turnOff')}
+      />
+      {config && (
+        <>
+          <BiometricSwitch enabled={config.biometricEnabled} />
+          <Segmented
+            label={t.limit}
+            options={LIMITS_IN_MINUTES.map((count) => ({
+              value: count * 60,
+              label: t.minutes(count),
+            }))}
+            value={config.backgroundLimitSec}
+            onChange={(backgroundLimitSec) => change.run({ backgroundLimitSec })}
+          />
+          <ErrorNotice error={change.error} />
+          <Button label={t.change} onPress={() => setTask('change')} />
+        </>
+      )}
+      {task && (
+        <Dialog title={t[task]} onClose={close}>
+          {task === 'enable' && <NewPasscode onSaved={close} />}
+          {task === 'change' && <ChangePasscode onDone={close} />}
+          {task === 'turnOff' && <PasscodeCheck onPass={turnOff} />}
+        </Dialog>
+      )}
+    </Slip>
+  );
+}
+
+function ChangePasscode({ onDone }: { onDone: () => void }): ReactNode {
+  const t = useTexts(texts);
+  const [checked, setChecked] = useState(false);
+
+  function finish(): void {
+    toast(t.changed);
+    onDone();
+  }
+
+  return checked ? (
+    <NewPasscode onSaved={finish} />
+  ) : (
+    <PasscodeCheck onPass={() => setChecked(true)} />
+  );
+}
+
+function BiometricSwitch({ enabled }: { enabled: boolean }): ReactNode {
+  const t = useTexts(texts);
+  const { biometrics } = useDevice();
+  const available = useBiometricsAvailable();
+  const demo = useIsDemo();
+  const [declined, setDeclined] = useState(false);
+
+  const toggle = useAction(async (wanted: boolean) => {
+    // An enrolment lives on the device, where the demo must leave nothing.
+    if (demo) throw new NeedsServer();
+    const biometricEnabled = wanted && (await biometrics.enrol(t.biometricPrompt));
+    if (!biometricEnabled) await biometrics.forget();
+    await changeLock({ biometricEnabled });
+    setDeclined(wanted && !biometricEnabled);
+  });
+
+  return (
+    <>
+      <SwitchRow
+        label={t.biometrics}
+        hint={available ? undefined : t.noBiometrics}
+        disabled={!available}
+        value={enabled && available}
+        onChange={toggle.run}
+      />
+      {declined && <Notice tone="warn" text={t.notEnrolled} />}
+      <ErrorNotice error={toggle.error} />
+    </>
+  );
+}

@@ -1,1 +1,64 @@
-export const ProofScreen = (): null => null;
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCan, useIsDemo, useServerQuery } from '../../state';
+import { Loaded, Notice, Screen, Segmented, Stack, useColors, useLayout } from '../../ui';
+import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
+import { Preview } from './Preview';
+import { ProofActions } from './ProofActions';
+import { texts } from './texts';
+
+export function ProofScreen({ route }: ScreenProps<'Proof'>): ReactNode {
+  const t = useTexts(texts);
+  const { id } = route.params;
+  const query = useServerQuery(['invoice', id], (backend) => backend.invoice(id));
+  return (
+    <Screen title={t.title} subtitle={query.data?.number} scroll={false}>
+      <Loaded query={query}>{(invoice) => <Proof key={id} invoice={invoice} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
+  const t = useTexts(texts);
+  const colors = useColors();
+  const phone = useLayout() === 'phone';
+  const canPrint = useCan('cashier');
+  const copy = useIsDemo() ? 'sample' : nextCopy(invoice);
+  const [document, setDocument] = useState<ProofDocument>('proof');
+
+  return (
+    <View style={{ flex: 1, flexDirection: phone ? 'column' : 'row' }}>
+      <Preview id={invoice.id} document={document} />
+      <ScrollView
+        style={[
+          phone ? styles.below : styles.beside,
+          { backgroundColor: colors.paper, borderColor: colors.rule },
+        ]}
+      >
+        <Stack gap={phone ? 'sm' : 'md'} padding={phone ? 'md' : 'lg'}>
+          <Segmented
+            hideLabel
+            label={t.document}
+            options={DOCUMENTS[invoice.type].map((value) => ({ value, label: t.documents[value] }))}
+            value={document}
+            onChange={setDocument}
+            hint={document === 'detail' ? undefined : t.nextCopy[copy]}
+          />
+          {canPrint ? (
+            <ProofActions invoice={invoice} document={document} />
+          ) : (
+            <Notice text={t.readOnly} />
+          )}
+        </Stack>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  below: { flexGrow: 0, maxHeight: '75%', borderTopWidth: 1 },
+  beside: { flexGrow: 0, width: 340, borderLeftWidth: 1 },
+});

@@ -1,0 +1,133 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTexts } from '../../i18n';
+import { useDevice } from '../../state';
+import {
+  Figure,
+  IconButton,
+  Row,
+  sizes,
+  Stack,
+  Tappable,
+  Text,
+  TEXT_SIZES,
+  useColors,
+} from '../../ui';
+import { PASSCODE_LENGTH } from './rules';
+import { texts } from './texts';
+
+interface KeypadProps {
+  prompt: string;
+  error?: string;
+  disabled?: boolean;
+  /** The key to the left of 0. */
+  corner?: ReactNode;
+  onComplete: (passcode: string) => void;
+}
+
+/** Takes six digits, from its own keys or a hardware keyboard. */
+export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadProps): ReactNode {
+  const t = useTexts(texts);
+  const colors = useColors();
+  const [digits, setDigits] = useState('');
+
+  function press(key: string): void {
+    if (disabled) return;
+    const typed = key === 'Backspace' ? digits.slice(0, -1) : digits + key;
+    const complete = typed.length === PASSCODE_LENGTH;
+    setDigits(complete ? '' : typed);
+    if (complete) onComplete(typed);
+  }
+
+  const digitKey = (digit: string): ReactNode => (
+    <View key={digit} style={styles.cell}>
+      <Tappable
+        disabled={disabled}
+        onPress={() => press(digit)}
+        style={[styles.key, { borderColor: colors.outline }]}
+      >
+        <Figure size="title">{digit}</Figure>
+      </Tappable>
+    </View>
+  );
+
+  return (
+    <Stack gap="sm" style={styles.pad}>
+      <Text align="center" aria-live="polite">
+        {prompt}
+      </Text>
+      <Progress count={digits.length} />
+      <Text role="alert" size="caption" color="bad" align="center" style={styles.error}>
+        {error}
+      </Text>
+      {['123', '456', '789'].map((row) => (
+        <Row key={row}>{[...row].map(digitKey)}</Row>
+      ))}
+      <Row>
+        <View style={styles.cell}>{corner}</View>
+        {digitKey('0')}
+        <View style={styles.cell}>
+          <IconButton
+            label={t.erase}
+            icon={Delete}
+            disabled={disabled}
+            onPress={() => press('Backspace')}
+          />
+        </View>
+      </Row>
+      <HardwareKeys onPress={press} />
+    </Stack>
+  );
+}
+
+function Progress({ count }: { count: number }): ReactNode {
+  const t = useTexts(texts);
+  const { ink } = useColors();
+  return (
+    <Row accessible role="img" aria-label={t.entered(count)} gap="lg" padding="sm" justify="center">
+      {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.mark, { borderColor: ink }, index < count && { backgroundColor: ink }]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function HardwareKeys({ onPress }: { onPress: (key: string) => void }): ReactNode {
+  const { onKey } = useDevice();
+
+  function take(key: string): boolean {
+    const ours = /^(\d|Backspace)$/.test(key);
+    if (ours) onPress(key);
+    return ours;
+  }
+  const hear = useEffectEvent(take);
+  useEffect(() => onKey?.(({ key, command }) => !command && hear(key)), [onKey]);
+
+  if (onKey) return null;
+  return (
+    <TextInput
+      aria-hidden
+      autoFocus
+      value=""
+      inputMode="numeric"
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      onKeyPress={({ nativeEvent }) => take(nativeEvent.key)}
+      style={styles.unseen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { width: '100%', maxWidth: 300, alignSelf: 'center' },
+  // Room for two lines, so that the keys stay under the thumb when an error appears.
+  error: { minHeight: 2 * TEXT_SIZES.caption.lineHeight },
+  cell: { flex: 1 },
+  key: { minHeight: 60, alignItems: 'center', borderWidth: 1, borderRadius: sizes.corner },
+  mark: { width: 16, height: 16, borderWidth: sizes.heavyRule },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

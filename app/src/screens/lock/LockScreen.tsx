@@ -1,0 +1,68 @@
+import Lock from 'lucide-react-native/icons/lock';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useTexts } from '../../i18n';
+import { disconnect, useAction, useDevice } from '../../state';
+import { Button, ConfirmDialog, Heading, Icon, IconButton, Stack, Text } from '../../ui';
+import { useBiometricsAvailable } from './biometrics';
+import { PasscodeCheck } from './PasscodeCheck';
+import { unlock, useLock } from './store';
+import { texts } from './texts';
+
+export function LockScreen(): ReactNode {
+  const t = useTexts(texts);
+  const enrolled = useLock(({ config }) => config?.biometricEnabled);
+  const withBiometrics = useBiometricsAvailable() && enrolled;
+  return (
+    <ScrollView
+      role="main"
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <Stack padding="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <Icon glyph={Lock} size={32} />
+        <Heading level={1}>{t.locked}</Heading>
+        <PasscodeCheck corner={withBiometrics && <BiometricKey />} onPass={unlock} />
+        <ForgotPasscode />
+      </Stack>
+    </ScrollView>
+  );
+}
+
+/** Asks once by itself, and again when it is pressed. */
+function BiometricKey(): ReactNode {
+  const t = useTexts(texts);
+  const { biometrics } = useDevice();
+  const verify = useAction(async () => {
+    if (await biometrics.verify(t.biometricPrompt)) await unlock();
+  });
+  const ask = useEffectEvent(verify.run);
+  useEffect(() => ask(), []);
+  return <IconButton label={t.useBiometrics} icon={ScanFace} onPress={verify.run} />;
+}
+
+function ForgotPasscode(): ReactNode {
+  const t = useTexts(texts);
+  const device = useDevice();
+  const [asking, setAsking] = useState(false);
+  const erase = useAction(() => disconnect(device));
+  return (
+    <>
+      <Button kind="plain" label={t.forgot} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          destructive
+          title={t.forgot}
+          confirmLabel={t.eraseDevice}
+          busy={erase.busy}
+          error={erase.error}
+          onConfirm={erase.run}
+          onClose={() => setAsking(false)}
+        >
+          <Text>{t.forgotText}</Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import Printer from 'lucide-react-native/icons/printer';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { usePrinter } from '../../state';
+import { Button, Notice } from '../../ui';
+import { PrintOutcome } from './PrintOutcome';
+import { usePrints } from './prints';
+import { texts } from './texts';
+
+/** Prints a just-issued invoice that needs paper on the chosen printer, and says how that went. */
+export function AutoPrint({ invoice }: { invoice: InvoiceSummary }): ReactNode {
+  const printer = usePrinter();
+  if (printer === null || !invoice.printProof || invoice.status !== 'issued') return null;
+  return <PrintOnce key={invoice.id} invoice={invoice} printer={printer} />;
+}
+
+function PrintOnce({ invoice, printer }: { invoice: InvoiceSummary; printer: string }): ReactNode {
+  const t = useTexts(texts);
+  const prints = usePrints(invoice);
+  const request = { printer };
+
+  const start = useEffectEvent(() => {
+    if (!invoice.printed) prints.job.run({ request, key: `print-on-issue-${invoice.id}` });
+  });
+  useEffect(() => start(), []);
+
+  if (prints.job.busy) return <Notice icon={Printer} text={t.printing(printer)} />;
+  const retry = <Button label={t.printOn(printer)} onPress={() => prints.job.run({ request })} />;
+  return <PrintOutcome prints={prints} retry={retry} />;
+}

@@ -1,0 +1,54 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useDevice, usePrinter } from '../../state';
+import { Button, Row, SwitchRow } from '../../ui';
+import type { ProofDocument } from './documents';
+import { PrintOutcome } from './PrintOutcome';
+import { usePrints, type DeviceJob } from './prints';
+import { texts } from './texts';
+
+interface ProofActionsProps {
+  invoice: InvoiceSummary;
+  document: ProofDocument;
+}
+
+export function ProofActions({ invoice, document }: ProofActionsProps): ReactNode {
+  const t = useTexts(texts);
+  const { print, save, share } = useDevice();
+  const prints = usePrints(invoice);
+  const { run, busy } = prints.job;
+  const [detail, setDetail] = useState(false);
+  const chosenPrinter = usePrinter();
+  // The server's printers take the roll only, and a detail only along with its proof.
+  const printer = document === 'proof' ? chosenPrinter : null;
+  const pdf = `${document}.pdf` as const;
+
+  const button = (label: string, job: DeviceJob): ReactNode => (
+    <Button grow label={label} disabled={busy} onPress={() => run(job)} />
+  );
+
+  return (
+    <>
+      <PrintOutcome prints={prints} />
+      {printer !== null && invoice.type === 'B2C' && (
+        <SwitchRow label={t.withDetail} value={detail} onChange={setDetail} />
+      )}
+      <Button
+        kind="main"
+        icon={Printer}
+        label={printer ? t.printOn(printer) : t.print}
+        busy={busy}
+        onPress={() =>
+          run(printer ? { request: { printer, detail } } : { file: pdf, deliver: print })
+        }
+      />
+      <Row wrap>
+        {button(t.savePdf, { file: pdf, deliver: save })}
+        {document !== 'a4' && button(t.savePng, { file: `${document}.png`, deliver: save })}
+        {share && button(t.share, { file: pdf, deliver: share })}
+      </Row>
+    </>
+  );
+}
