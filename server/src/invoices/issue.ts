@@ -9,6 +9,7 @@ import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { insertRows } from '../db/insert-rows';
+import { shareCommits } from '../db/shared-commits';
 import { transact } from '../db/transact';
 import { newEvent } from '../events/history';
 import {
@@ -22,7 +23,6 @@ import { queueIssues, type MessageDraft } from '../outbox/queue';
 import { lockNumbers, type NumberBook } from '../tracks/numbering';
 import { createRestoreGuard } from '../tracks/restore-guard';
 import { getInvoice } from './queries';
-import { shareCommits } from './shared-commits';
 
 const MAX_ORDERS_PER_COMMIT = 200;
 
