@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { spread, sum } from './money';
 import { declared, subtotal } from './pricing';
 import { acceptSale, previewSale } from './sale';

@@ -14,6 +14,9 @@ export type Allocation = Pick<Track, 'period' | 'prefix' | 'startNo' | 'endNo'>;
 
 export const rangeSize = ({ startNo, endNo }: NumberRange): number => endNo - startNo + 1;
 
+export const isWholeBooklets = (range: NumberRange): boolean =>
+  range.startNo % BOOKLET === 0 && rangeSize(range) % BOOKLET === 0;
+
 export const rangeLabel = ({ prefix, startNo, endNo }: Allocation): string =>
   `${invoiceNumber(prefix, startNo)}–${invoiceNumber(prefix, endNo)}`;
 
@@ -78,8 +81,6 @@ export function trackLevel(
   const warnings: TrackWarning[] = [];
   if (running && isLow({ remaining, total })) warnings.push('numbers_low');
   if (running && ending && remaining > 0) warnings.push('unused_near_period_end');
-  if (track.startNo % BOOKLET !== 0 || rangeSize(track) % BOOKLET !== 0) {
-    warnings.push('not_whole_booklets');
-  }
+  if (!isWholeBooklets(track)) warnings.push('not_whole_booklets');
   return { total, used, remaining, warnings };
 }

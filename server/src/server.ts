@@ -8,7 +8,7 @@ import { serveWebApp } from './http/web-app';
 import { correctionRoutes } from './invoices/corrections-routes';
 import { invoiceRoutes } from './invoices/routes';
 import { mergeTallies } from './invoices/tallies';
-import { requireKey } from './keys/require-key';
+import { createKeyCheck } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
 import { useNotices } from './notices/notices';
 import { healthRoutes } from './operations/health';
@@ -54,6 +54,7 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
   // These hooks run last to first, so the database outlasts all that uses it.
   app.addHook('onClose', () => context.db.destroy());
 
+  const requireKey = await createKeyCheck(app, context);
   await useOperations(app, context);
   const noticeJobs = await useNotices(app, context);
   const loop = createLoop(context, [mergeTallies, closeDuePeriods, ...noticeJobs]);
@@ -62,7 +63,7 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
 
   await app.register(
     async (api) => {
-      await requireKey(api, context);
+      api.addHook('onRequest', requireKey);
       useLoadLimit(api);
       for (const routes of API) routes(api, context);
       api.all('/*', { config: { role: 'readonly' }, schema: { hide: true } }, unknownRoute);

@@ -102,10 +102,6 @@ const VARIABLES: Record<string, [Joi.Schema, string]> = {
   ],
 };
 
-const SCHEMA = Joi.object(
-  Object.fromEntries(Object.entries(VARIABLES).map(([name, [schema]]) => [name, schema])),
-).prefs({ abortEarly: false, stripUnknown: true });
-
 function listFaults({ details }: Joi.ValidationError): string {
   const faults = details.map(({ path: [name = ''], type }) => {
     const verdict = type === 'any.required' ? 'is missing' : 'is wrong';
@@ -114,9 +110,22 @@ function listFaults({ details }: Joi.ValidationError): string {
   return ['Fix these settings:', ...new Set(faults)].join('\n');
 }
 
-export function readSettings(environment: Environment): Settings {
-  const { value: env, error } = SCHEMA.validate({ ...environment });
+function readVariables(environment: Environment, names: string[]): Joi.ValidationResult['value'] {
+  const schema = Joi.object(Object.fromEntries(names.map((name) => [name, VARIABLES[name]?.[0]])));
+  const { value, error } = schema.validate(
+    { ...environment },
+    { abortEarly: false, stripUnknown: true },
+  );
   if (error) throw new SetupError(listFaults(error));
+  return value;
+}
+
+/** For commands that need nothing else, and so work before the rest is set up. */
+export const readDatabaseUrl = (environment: Environment): string =>
+  readVariables(environment, ['DATABASE_URL']).DATABASE_URL;
+
+export function readSettings(environment: Environment): Settings {
+  const env = readVariables(environment, Object.keys(VARIABLES));
   return {
     databaseUrl: env.DATABASE_URL,
     seller: { taxId: env.SELLER_TAX_ID, name: env.SELLER_NAME, address: env.SELLER_ADDRESS },

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 export const UNIQUE_VIOLATION = '23505';
-export const EXCLUSION_VIOLATION = '23P01';
+export const LOGIN_REFUSED = '28';
 export const DEADLOCK = '40P01';
 
 export const hasSqlState = (error: unknown, ...states: string[]): boolean =>

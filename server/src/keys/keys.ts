@@ -1,12 +1,66 @@
 import { hash, randomBytes } from 'node:crypto';
-import type { KeyRequest, NewKey } from '@einvoice/core/api/key';
+import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
+import { Faults } from '@einvoice/core/faults';
+import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
+import { transact } from '../db/transact';
+import { notFound } from '../http/problems';
 
-// A key is 256 random bits, so a fast hash is as safe as a slow one.
+const MAX_NAME_LENGTH = 60;
+
+type Which = Pick<ApiKey, 'id'> | Pick<ApiKey, 'name'>;
+
+const newSecret = (): string => `einv_${randomBytes(24).toString('hex')}`;
+
+// A secret is 192 random bits, so a fast hash is as safe as a slow one.
 export const hashSecret = (key: string): string => hash('sha256', key);
 
-export async function createKey(db: Knex, { name, role }: KeyRequest, now: Date): Promise<NewKey> {
-  const key = `einv_${randomBytes(32).toString('base64url')}`;
-  await db('apiKeys').insert({ name, role, secretHash: hashSecret(key), createdAt: now });
-  return { name, role, key };
+export const liveKeys = (db: Knex): Knex.QueryBuilder => db('apiKeys').whereNull('revokedAt');
+
+export const allKeys = (db: Knex): Knex.QueryBuilder<ApiKey, ApiKey[]> =>
+  db('apiKeys').select('id', 'name', 'role', 'createdAt', 'lastUsedAt', 'revokedAt');
+
+export async function createKey(db: Knex, request: KeyRequest, now: Date): Promise<NewKey> {
+  const faults = new Faults();
+  const name = faults.requiredText('name', request.name.trim(), MAX_NAME_LENGTH);
+  faults.refuseAny();
+
+  const key = newSecret();
+  const [created] = await db('apiKeys')
+    .insert({ name, role: request.role, secretHash: hashSecret(key), createdAt: now }, [
+      'name',
+      'role',
+    ])
+    .onConflict()
+    .ignore();
+  if (!created)
+    throw new Refusal('key_name_taken', `A key named "${name}" exists. Rotate or revoke it.`);
+  return { ...created, key };
 }
+
+/** The name stays, and with it the key's idempotency keys. */
+export async function rotateKey(db: Knex, which: Which): Promise<NewKey> {
+  const key = newSecret();
+  const [rotated] = await liveKeys(db)
+    .where(which)
+    .update({ secretHash: hashSecret(key) }, ['name', 'role']);
+  if (!rotated) throw notFound('key');
+  return { ...rotated, key };
+}
+
+export async function revokeKey(db: Knex, which: Which, now: Date): Promise<void> {
+  if ((await liveKeys(db).where(which).update({ revokedAt: now })) === 0) throw notFound('key');
+}
+
+/** For the API, where nobody could make another administrator's key afterwards. */
+export const revokeUnlessLastAdmin = (db: Knex, id: string, now: Date): Promise<void> =>
+  transact(db, async (trx) => {
+    const admins = (): Knex.QueryBuilder => liveKeys(trx).where({ role: 'admin' }).orderBy('id');
+    await admins().forUpdate();
+    await revokeKey(trx, { id }, now);
+    if (await admins().first()) return;
+    throw new Refusal(
+      'last_admin_key',
+      "This is the last administrator's key. Make another first.",
+    );
+  });

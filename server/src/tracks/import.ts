@@ -60,8 +60,10 @@ export async function importTracks(
       } else if (known.startNo === startNo && known.endNo === endNo) {
         report.unchanged.push(toTrack(known, now));
       } else {
-        const clash = `${rangeLabel(range)} overlaps ${rangeLabel(known)}`;
-        throw new Refusal('track_overlap', `Row ${row}: ${clash}. Nothing was added.`);
+        const message = `${rangeLabel(range)} overlaps ${rangeLabel(known)}.`;
+        throw new Refusal('track_overlap', `Row ${row}: ${message} Nothing was added.`, {
+          errors: [{ field: `rows.${row}`, code: 'duplicate', message }],
+        });
       }
     }
     return report;

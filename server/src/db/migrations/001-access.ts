@@ -9,11 +9,12 @@ export const access = /* sql */ `
   create table api_keys (
     id uuid primary key default gen_random_uuid(),
     position bigint generated always as identity,
-    name text not null unique,
+    name text not null,
     role text not null,
     secret_hash text not null unique,
     created_at timestamptz not null,
     last_used_at timestamptz,
     revoked_at timestamptz
   );
+  create unique index on api_keys (name) where revoked_at is null;
 `;
