@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useIsDemo, useServerQuery } from '../../state';
+import { useCan, useIsDemo } from '../../state';
 import { Loaded, Notice, Screen, Segmented, Stack, useColors, useLayout } from '../../ui';
+import { useInvoice } from '../invoices/invoice-query';
 import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
 import { Preview } from './Preview';
 import { ProofActions } from './ProofActions';
@@ -13,7 +14,7 @@ import { texts } from './texts';
 export function ProofScreen({ route }: ScreenProps<'Proof'>): ReactNode {
   const t = useTexts(texts);
   const { id } = route.params;
-  const query = useServerQuery(['invoice', id], (backend) => backend.invoice(id));
+  const query = useInvoice(id);
   return (
     <Screen title={t.title} subtitle={query.data?.number} scroll={false}>
       <Loaded query={query}>{(invoice) => <Proof key={id} invoice={invoice} />}</Loaded>

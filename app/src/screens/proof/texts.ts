@@ -42,7 +42,7 @@ export const texts = defineTexts({
       sample: '這是樣張。連接自己的伺服器後，才會產生每張發票的證明聯。',
     },
     notShown: '無法顯示預覽',
-    readOnly: '這把金鑰是唯讀的，不能列印、儲存或分享證明聯。',
+    readOnly: '這組金鑰只能查詢，不能列印、儲存或分享證明聯。',
     withDetail: '一併列印交易明細',
     print: '列印',
     printOn: (printer) => `列印（${printer}）`,
