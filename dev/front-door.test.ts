@@ -42,6 +42,14 @@ test('leaves one request unanswered after the server has acted', async () => {
   await expect(unanswered).rejects.toThrow('aborted');
 });
 
+test('carries on when a caller leaves before its reply', async () => {
+  const { door, call, sell } = await setUp();
+  door.http.once('request', (incoming) => incoming.on('end', () => incoming.socket.destroy()));
+
+  await expect(sell()).rejects.toThrow('fetch failed');
+  await expect.poll(call).toEqual(['tea']);
+});
+
 test('passes nothing on while offline', async () => {
   const { door, sell } = await setUp();
   door.offline = true;

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { pipeline } from 'node:stream';
 
 /** `silence`: the reply never comes. `cut`: the connection breaks. */
 export type Loss = 'silence' | 'cut';
@@ -65,15 +64,21 @@ export class FrontDoor {
     const loss = method === 'POST' ? this.nextLoss : null;
     if (loss) this.nextLoss = null;
 
-    const onward = request(this.serverUrl, { method, path, headers, agent: false }, (reply) => {
-      if (loss) reply.resume();
-      if (loss === 'silence') return;
-      outgoing.writeHead(reply.statusCode ?? 502, reply.headers);
-      // The cut comes after the headers. Any earlier, a browser would repeat the request unseen.
-      if (loss === 'cut') outgoing.write(' ', () => outgoing.destroy());
-      else pipeline(reply, outgoing, () => undefined);
-    });
+    const onward = request(this.serverUrl, { method, path, headers, agent: false });
+    onward.on('response', (reply) => passBack(reply, outgoing, loss));
     onward.on('error', () => outgoing.destroy());
     incoming.on('error', () => onward.destroy()).pipe(onward);
   }
+}
+
+function passBack(reply: IncomingMessage, outgoing: ServerResponse, loss: Loss | null): void {
+  reply.on('error', () => outgoing.destroy());
+  if (loss === 'silence' || outgoing.destroyed) {
+    reply.resume();
+    return;
+  }
+  outgoing.on('close', () => reply.destroy()).writeHead(reply.statusCode ?? 502, reply.headers);
+  // The cut comes after the headers. Any earlier, a browser would repeat the request unseen.
+  if (loss === 'cut') outgoing.write(' ', () => outgoing.destroy());
+  else reply.pipe(outgoing);
 }

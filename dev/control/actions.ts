@@ -15,6 +15,8 @@ export const ACTIONS = {
   cut: ({ door }) => door.loseNextReply('cut'),
   'go-offline': ({ door }) => (door.offline = true),
   'go-online': ({ door }) => (door.offline = false),
+  'remove-paper': ({ printer }) => printer.setMode('out-of-paper'),
+  'load-paper': ({ printer }) => printer.setMode('on'),
   'leave-two-numbers': ({ shop }) => leaveTwoNumbers(shop),
   'add-numbers': ({ shop }) => addNumbers(shop),
   reset: (playground) => playground.reset(),

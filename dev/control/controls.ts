@@ -1,8 +1,11 @@
 import type { FrontDoor } from '../front-door';
+import type { StandInPrinter } from '../printer/printer';
 import type { Fault } from '../turnkey/fault';
 import type { Turnkey } from '../turnkey/turnkey';
 import type { Action } from './actions';
 import { html, type Html } from './html';
+
+const SLIPS_SHOWN = 6;
 
 const button = (action: Action, label: string): Html =>
   html`<button formaction="/dev/${action}">${label}</button>`;
@@ -75,5 +78,21 @@ export function shopControls(numbersLeft: number): Html {
     <h2>Sample shop</h2>
     ${row('Numbers', `${numbersLeft} left in this period.`, ...numbers)}
     ${row('Start over', 'A new database and folder. The key stays.', button('reset', 'Reset'))}
+  </section>`;
+}
+
+export function printerControls({ mode, slips }: StandInPrinter): Html {
+  const paper =
+    mode === 'on'
+      ? [button('remove-paper', 'Remove paper')]
+      : [trouble('Out of paper'), button('load-paper', 'Load paper')];
+  const pictures = [...slips.keys()]
+    .slice(-SLIPS_SHOWN)
+    .reverse()
+    .map((index) => html`<img src="/dev/slips/${index}" alt="Slip ${index + 1}" />`);
+  return html`<section id="printer" data-live>
+    <h2>Printer</h2>
+    ${row('Paper', "Choose the printer in the app's Settings.", ...paper)}
+    ${slips.length > 0 && html`<div class="row">${pictures}</div>`}
   </section>`;
 }

@@ -3,11 +3,10 @@ import type { Page } from '@einvoice/core/api/page';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import { numbersLeft } from '../numbers';
 import type { Playground } from '../playground';
-import { networkControls, shopControls, turnkeyControls } from './controls';
+import { networkControls, printerControls, shopControls, turnkeyControls } from './controls';
 import { html, type Html } from './html';
 
 const MESSAGES_SHOWN = 10;
-const SLIPS_SHOWN = 6;
 
 const MESSAGE_NAMES = {
   F0401: 'Issue',
@@ -30,19 +29,6 @@ const messageRow = (message: Message): Html =>
     <span class="stamp ${message.state}">${message.state}</span>
     <a href="/dev/messages/${message.id}">XML</a>
   </div>`;
-
-function printedSlips(count: number): Html {
-  const newest = [...Array(count).keys()].slice(-SLIPS_SHOWN).reverse();
-  const pictures = newest.map(
-    (index) => html`<img src="/dev/slips/${index}" alt="Slip ${index + 1}" />`,
-  );
-  return html`<section id="printer" data-live>
-    <h2>Printer</h2>
-    <div class="row">
-      ${count ? pictures : "Choose the printer in the app's Settings, then print a proof."}
-    </div>
-  </section>`;
-}
 
 /** Keeps the marked parts up to date, and leaves what is being typed alone. */
 const keepLive = html`<script>
@@ -86,7 +72,7 @@ export async function controlPage({ shop, door, printer, url }: Playground): Pro
               <h2>Outbox</h2>
               ${outbox.items.map(messageRow)}
             </section>
-            ${printedSlips(printer.slips.length)}
+            ${printerControls(printer)}
           </div>
         </main>
         ${keepLive}
