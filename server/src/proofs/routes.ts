@@ -1,4 +1,132 @@
+import type { AllowanceFile, InvoiceFile, Print, PrintRequest } from '@einvoice/core/api/print';
+import { Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import type { Knex } from 'knex';
 import type { Context } from '../context';
+import { submissionOf } from '../http/idempotency';
+import { idParams, query, text, uuid, type ById } from '../http/shapes';
+import { getAllowance } from '../invoices/allowances';
+import { paperOf, type Drawing, type Form, type Format } from './paper';
+import { createPrinting } from './printing';
+import { cancelPrint, subjectOf, type Target } from './prints';
+import { createRenderer } from './renderer';
 
-export const proofRoutes: (api: FastifyInstance, context: Context) => void = () => {};
+/** A kind of document that has paper. */
+interface Printable {
+  path: string;
+  paper: string;
+  files: (InvoiceFile | AllowanceFile)[];
+  target(db: Knex, id: string): Promise<Target>;
+}
+
+const FORM_NAMES: Record<Form, string> = {
+  proof: "an invoice's proof",
+  detail: "an invoice's transaction detail",
+  a4: "a business buyer's A4 proof",
+  slip: "an allowance's slip",
+};
+
+const PRINTABLES: Printable[] = [
+  {
+    path: '/invoices/:id',
+    paper: FORM_NAMES.proof,
+    // prettier-ignore
+    files: ['proof.pdf', 'proof.png', 'proof.escpos', 'detail.pdf', 'detail.png', 'detail.escpos', 'a4.pdf'],
+    target: async (_, id) => ({ invoiceId: id, allowanceId: null }),
+  },
+  {
+    path: '/allowances/:id',
+    paper: FORM_NAMES.slip,
+    files: ['slip.pdf', 'slip.png', 'slip.escpos'],
+    async target(db, id) {
+      const allowance = await getAllowance(db, id);
+      return { invoiceId: allowance.invoiceId, allowanceId: allowance.id };
+    },
+  },
+];
+
+const MEDIA_TYPES = {
+  pdf: 'application/pdf',
+  png: 'image/png',
+  escpos: 'application/octet-stream',
+};
+
+const fileQuery = query({ print: uuid, paperWidth: Joi.number().valid(58, 80) });
+const printBody = Joi.object({ printer: text.allow(null), detail: Joi.boolean().allow(null) });
+
+const shown = ({ id, copy, printer, state, createdAt }: Print): Print => ({
+  id,
+  copy,
+  printer,
+  state,
+  createdAt,
+});
+
+export function proofRoutes(api: FastifyInstance, context: Context): void {
+  const { db, settings } = context;
+  const renderer = createRenderer();
+  const printing = createPrinting(context, renderer);
+  api.addHook('onClose', () => renderer.close());
+
+  function fileRoute({ path, target }: Printable, file: string): void {
+    const [form, format] = file.split('.') as [Form, Format];
+    api.get<ById & { Querystring: Pick<Drawing, 'paperWidth'> & { print?: string } }>(
+      `${path}/${file}`,
+      {
+        config: { role: 'readonly' },
+        schema: {
+          summary: `Draw ${FORM_NAMES[form]} (${format})`,
+          params: idParams,
+          querystring: fileQuery,
+        },
+        handler: async ({ params, query: { print, paperWidth } }, reply) => {
+          let number = '';
+          const bytes = await renderer.render(async () => {
+            const subject = await subjectOf(db, await target(db, params.id), print);
+            if (form === 'a4' && subject.invoice.type !== 'B2B') {
+              throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
+            }
+            number = (subject.allowance ?? subject.invoice).number;
+            return { paper: paperOf(settings, subject), form, format, paperWidth };
+          });
+          reply.header('content-disposition', `inline; filename="${number}-${file}"`);
+          return reply.header('cache-control', 'no-store').type(MEDIA_TYPES[format]).send(bytes);
+        },
+      },
+    );
+  }
+
+  function printRoute({ path, paper, target }: Printable): void {
+    api.post<ById & { Body?: PrintRequest }>(`${path}/prints`, {
+      config: { role: 'cashier' },
+      schema: { summary: `Record or send a print of ${paper}`, params: idParams, body: printBody },
+      handler: async (request, reply) => {
+        const asked = {
+          printer: request.body?.printer ?? null,
+          detail: request.body?.detail ?? false,
+        };
+        const submission = submissionOf(request, asked);
+        const order = { ...(await target(db, request.params.id)), ...asked };
+        const { print, replayed } = await printing(order, submission);
+        reply.status(replayed ? 200 : 201);
+        return shown(print);
+      },
+    });
+  }
+
+  for (const printable of PRINTABLES) {
+    for (const file of printable.files) fileRoute(printable, file);
+    printRoute(printable);
+  }
+
+  api.post<{ Params: { id: string; printId: string } }>('/invoices/:id/prints/:printId/cancel', {
+    config: { role: 'cashier' },
+    schema: {
+      summary: 'Cancel a print of which no paper came out',
+      params: idParams.append({ printId: uuid.required() }),
+    },
+    handler: async ({ params, caller }) =>
+      shown(await cancelPrint(context, params.id, params.printId, caller.name)),
+  });
+}

@@ -1,1 +1,16 @@
-export const prints = /* sql */ `select 1`;
+export const prints = /* sql */ `
+  create table prints (
+    id uuid primary key,
+    invoice_id uuid not null references invoices,
+    -- Set when the paper is an allowance's slip.
+    allowance_id uuid references allowances,
+    copy text not null check (copy in ('original', 'reprint')),
+    detail boolean not null,
+    printer text,
+    state text not null check (state in ('recorded', 'sent', 'unknown', 'cancelled')),
+    created_at timestamptz not null
+  );
+  -- Two originals could claim one prize twice, at the seller's cost.
+  create unique index one_original on prints (invoice_id, allowance_id) nulls not distinct
+    where copy = 'original' and state <> 'cancelled';
+`;

@@ -1,0 +1,46 @@
+import type { Drawing, Paper } from '../paper';
+import { allowanceSlip } from './allowance';
+import { mm, type Page } from './block';
+import { attachedDetail, detailSlip } from './detail';
+import { proof } from './proof';
+import { LEADER, MARGIN, ROLL_WIDTH, type Slip } from './roll';
+
+// Viewers draw a page as one picture, and fail on very long ones.
+const MAX_PAGE_LENGTH = mm(1000);
+
+function* businessProof(paper: Paper): Slip {
+  yield* proof(paper);
+  yield* attachedDetail(paper);
+}
+
+/** The pieces of roll paper that a drawing comes to. */
+export function slipsOf({ paper, form }: Drawing): [Slip, ...Slip[]] {
+  if (paper.allowance) return [allowanceSlip(paper, paper.allowance)];
+  if (form === 'detail') return [detailSlip(paper)];
+  if (paper.invoice.type === 'B2B') return [businessProof(paper)];
+  return paper.detail ? [proof(paper), detailSlip(paper)] : [proof(paper)];
+}
+
+const emptyPage = (top: number): Page => ({
+  width: ROLL_WIDTH,
+  height: top,
+  left: MARGIN,
+  top,
+  blocks: [],
+});
+
+/** A page for each slip, as long as the slip. One of over a metre runs on without a gap. */
+export function* rollPages(slips: Slip[]): Iterable<Page> {
+  for (const slip of slips) {
+    let page = emptyPage(LEADER);
+    for (const block of slip) {
+      if (page.height + block.height > MAX_PAGE_LENGTH) {
+        yield page;
+        page = emptyPage(0);
+      }
+      page.blocks.push(block);
+      page.height += block.height;
+    }
+    yield page;
+  }
+}

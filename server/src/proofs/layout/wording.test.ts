@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { capitalNumerals, figure } from './wording';
+
+test.each([
+  [1, '壹'],
+  [10, '壹拾'],
+  [105, '壹佰零伍'],
+  [600, '陸佰'],
+  [1010, '壹仟零壹拾'],
+  [10_500, '壹萬零伍佰'],
+  [200_000, '貳拾萬'],
+  [100_000_001, '壹億零壹'],
+  [100_100_000, '壹億零壹拾萬'],
+  [4_294_967_295, '肆拾貳億玖仟肆佰玖拾陸萬柒仟貳佰玖拾伍'],
+])('%i is %s', (amount, numerals) => expect(capitalNumerals(amount)).toBe(numerals));
+
+test.each([
+  [999, '999'],
+  [-1000, '-1,000'],
+  ['123456789012.1234567', '123,456,789,012.1234567'],
+])('%s is written %s', (value, written) => expect(figure(value)).toBe(written));

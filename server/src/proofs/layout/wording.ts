@@ -1,0 +1,39 @@
+import type { Sale } from '@einvoice/core/api/invoice';
+import { taiwanDate, taiwanTime } from '@einvoice/core/time';
+
+export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
+  taxable: '應稅',
+  zero: '零稅率',
+  exempt: '免稅',
+  mixed: '混合稅率',
+};
+
+export const TITLES = { original: '電子發票證明聯', reprint: '電子發票證明聯補印' };
+
+/** The code under which a business buyer files the invoice. */
+export const BUYER_FORMAT = 25;
+
+export const dateAndTime = (at: string): string => `${taiwanDate(at)} ${taiwanTime(at)}`;
+
+/** With thousands separators. It works on the text, so a long decimal loses no digit. */
+export const figure = (value: number | string): string =>
+  String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+const DIGITS = '零壹貳參肆伍陸柒捌玖';
+const UNITS = [
+  [1e8, '億'],
+  [1e4, '萬'],
+  [1000, '仟'],
+  [100, '佰'],
+  [10, '拾'],
+] as const;
+
+/** A whole number in the capital numerals (中文大寫) that cannot be altered with a pen. */
+export function capitalNumerals(amount: number): string {
+  const [unit, name] = UNITS.find(([value]) => amount >= value) ?? [];
+  if (!unit) return DIGITS.charAt(amount);
+  const head = capitalNumerals(Math.floor(amount / unit)) + name;
+  const rest = amount % unit;
+  if (rest === 0) return head;
+  return head + (rest < unit / 10 ? '零' : '') + capitalNumerals(rest);
+}

@@ -1,0 +1,31 @@
+import type { Printer } from '../../settings';
+import { PRINT_WIDTH, type Slip } from '../layout/roll';
+import { rasterise } from './raster';
+
+// All is sent as bitmaps: printers' Chinese fonts differ, and their QR command cannot set two abreast.
+
+const RESET = Buffer.of(0x1b, 0x40);
+const FEED_AND_CUT = Buffer.of(0x1d, 0x56, 0x42, 0);
+const ROW_BYTES = PRINT_WIDTH / 8;
+// Printers with a small buffer garble taller bitmaps.
+const MAX_BITMAP_BYTES = 48 * ROW_BYTES;
+// An 80 mm printer reaches at least 408 dots of the 57 mm roll, at the left end of its head.
+const LEFT_MARGINS = { 58: 0, 80: (408 - PRINT_WIDTH) / 2 };
+
+const leftMargin = (dots: number): Buffer => Buffer.of(0x1d, 0x4c, dots, 0);
+const bitmapHeader = (rows: number): Buffer =>
+  Buffer.of(0x1d, 0x76, 0x30, 0, ROW_BYTES, 0, rows, 0);
+
+export function toEscPos(slips: Slip[], paperWidth: Printer['paperWidth'] = 58): Buffer {
+  const parts = [RESET, leftMargin(LEFT_MARGINS[paperWidth])];
+  for (const slip of slips) {
+    for (const band of rasterise(slip, PRINT_WIDTH)) {
+      for (let start = 0; start < band.length; start += MAX_BITMAP_BYTES) {
+        const bitmap = band.subarray(start, start + MAX_BITMAP_BYTES);
+        parts.push(bitmapHeader(bitmap.length / ROW_BYTES), bitmap);
+      }
+    }
+    parts.push(FEED_AND_CUT);
+  }
+  return Buffer.concat(parts);
+}

@@ -1,0 +1,29 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Printer } from '../settings';
+import { unreachable } from './printer';
+
+const MAX_WAIT_MS = 6000;
+
+export type PrinterQueue = <Result>(
+  printer: Printer,
+  job: () => Promise<Result>,
+) => Promise<Result>;
+
+/** A printer takes one connection at a time. A job that would wait long for it is refused. */
+export function createPrinterQueue(): PrinterQueue {
+  const lastInLine = new Map<string, Promise<unknown>>();
+
+  return (printer, job) => {
+    const ahead = lastInLine.get(printer.name);
+    const turn = Promise.race([ahead, setTimeout(MAX_WAIT_MS, 'too late', { ref: false })]);
+    const result = turn.then((outcome) => {
+      if (outcome === 'too late') throw unreachable(printer, 'is still busy with earlier jobs');
+      return job();
+    });
+    lastInLine.set(
+      printer.name,
+      Promise.allSettled([ahead, result]).then(() => 'free'),
+    );
+    return result;
+  };
+}

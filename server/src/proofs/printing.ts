@@ -1,0 +1,80 @@
+import { invalidInput, Refusal } from '@einvoice/core/refusal';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { findReceipts, type Submission } from '../http/idempotency';
+import type { Printer } from '../settings';
+import { paperOf } from './paper';
+import { openPrinter } from './printer';
+import { createPrinterQueue } from './printer-queue';
+import { markSent, recordPrint, subjectOf, type PrintOrder } from './prints';
+import type { Renderer } from './renderer';
+
+type Outcome = ReturnType<typeof recordPrint>;
+
+export type Printing = (order: PrintOrder, submission: Submission) => Outcome;
+
+function printerNamed(printers: Printer[], name: string): Printer {
+  const printer = printers.find((candidate) => candidate.name === name);
+  if (printer) return printer;
+  const message = "Must be a name from the server's PRINTERS setting.";
+  throw invalidInput([{ field: 'printer', code: 'invalid_choice', message }]);
+}
+
+/** Records prints, and sends those that name a printer, each at most once. */
+export function createPrinting(context: Context, renderer: Renderer): Printing {
+  const { db, settings } = context;
+  const inTurn = createPrinterQueue();
+
+  const recordOnly: Printing = (order, submission) =>
+    transact(db, (trx) => recordPrint(context, trx, order, submission));
+
+  /** Connects and draws before the commit, so that a failure of either leaves the original unused. */
+  async function printOn(printer: Printer, order: PrintOrder, submission: Submission): Outcome {
+    const link = await openPrinter(printer);
+    try {
+      const { print, job } = await transact(db, async (trx) => {
+        const { print, replayed } = await recordPrint(context, trx, order, submission);
+        if (replayed) return { print, job: null };
+        const job = await renderer.render(async () => ({
+          paper: paperOf(settings, await subjectOf(trx, order, print.id)),
+          form: order.allowanceId ? 'slip' : 'proof',
+          format: 'escpos',
+          paperWidth: printer.paperWidth,
+        }));
+        return { print, job };
+      });
+      const isSent = job && (await link.send(job));
+      return { print: isSent ? await markSent(db, print) : print, replayed: !job };
+    } finally {
+      link.close();
+    }
+  }
+
+  async function printOnce(printer: Printer, order: PrintOrder, submission: Submission): Outcome {
+    const isRepeat = async (): Promise<boolean> =>
+      (await findReceipts(db, [submission])).length > 0;
+    if (await isRepeat()) return recordOnly(order, submission);
+    try {
+      return await inTurn(printer, () => printOn(printer, order, submission));
+    } catch (error) {
+      // "Nothing was printed" would be untrue if the first of two equal requests got through.
+      if (await isRepeat()) return recordOnly(order, submission);
+      throw error;
+    }
+  }
+
+  return async (order, submission) => {
+    if (order.printer === null) return recordOnly(order, submission);
+    const outcome = await printOnce(
+      printerNamed(settings.printers, order.printer),
+      order,
+      submission,
+    );
+    if (outcome.print.state !== 'unknown') return outcome;
+    throw new Refusal(
+      'print_outcome_unknown',
+      `Printer "${order.printer}" did not confirm the job. If nothing came out, cancel this print.`,
+      { printId: outcome.print.id },
+    );
+  };
+}

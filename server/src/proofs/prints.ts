@@ -1,0 +1,119 @@
+import type { Print } from '@einvoice/core/api/print';
+import { Refusal } from '@einvoice/core/refusal';
+import type { Knex } from 'knex';
+import { v7 as uuid } from 'uuid';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { once, type Submission } from '../http/idempotency';
+import { notFound } from '../http/problems';
+import { getAllowance } from '../invoices/allowances';
+import { getDocument } from '../invoices/queries';
+import type { Subject } from './paper';
+
+/** An invoice's proof, or with `allowanceId` the slip of one of its allowances. */
+export interface Target {
+  invoiceId: string;
+  allowanceId: string | null;
+}
+
+export interface PrintOrder extends Target {
+  printer: string | null;
+  detail: boolean;
+}
+
+export type PrintRecord = Print & PrintOrder;
+
+export async function getPrint(db: Knex, invoiceId: string, id: string): Promise<PrintRecord> {
+  const print = await db('prints').where({ id, invoiceId }).first();
+  if (!print) throw notFound('print');
+  return print;
+}
+
+/** What the print `printId` shows, or without one, what the next print would. */
+export async function subjectOf(db: Knex, target: Target, printId?: string): Promise<Subject> {
+  const invoice = await getDocument(db, target.invoiceId);
+  const allowance = target.allowanceId ? await getAllowance(db, target.allowanceId) : undefined;
+  if (!printId) {
+    return { invoice, allowance, copy: invoice.printed ? 'reprint' : 'original', detail: false };
+  }
+  const { allowanceId, state, copy, detail } = await getPrint(db, invoice.id, printId);
+  if (allowanceId !== target.allowanceId) throw notFound('print');
+  if (state === 'cancelled') {
+    throw new Refusal('print_not_allowed', 'This print was cancelled. Record a new one.');
+  }
+  return { invoice, allowance, copy, detail };
+}
+
+/** The invoice's lock, without reading its lines and history. */
+async function lock(trx: Knex.Transaction, id: string): Promise<void> {
+  const invoice = await trx('invoices').where({ id }).forNoKeyUpdate().first('id');
+  if (!invoice) throw notFound('invoice');
+}
+
+/** Writes a new or cancelled print into the invoice and its history. */
+async function announce(
+  { history, clock }: Context,
+  trx: Knex.Transaction,
+  { invoiceId, allowanceId, copy, state, printer }: PrintRecord,
+  by: string,
+): Promise<void> {
+  const printed = state !== 'cancelled';
+  if (copy === 'original' && !allowanceId) {
+    await trx('invoices').where({ id: invoiceId }).update({ printed });
+  }
+  const step = printed ? { to: copy } : { from: copy, to: state };
+  const at = clock().toISOString();
+  await history.record(trx, [
+    { invoiceId, allowanceId, at, subject: 'print', ...step, note: printer, by },
+  ]);
+}
+
+/** The first live print is the original. One for a printer is `unknown` until it is `markSent`. */
+export async function recordPrint(
+  context: Context,
+  trx: Knex.Transaction,
+  order: PrintOrder,
+  submission: Submission,
+): Promise<{ print: PrintRecord; replayed: boolean }> {
+  const { invoiceId, allowanceId } = order;
+  await lock(trx, invoiceId);
+  const { resultId, replayed } = await once(trx, submission, invoiceId, async () => {
+    const original = await trx('prints')
+      .where({ invoiceId, allowanceId, copy: 'original' })
+      .whereNot({ state: 'cancelled' })
+      .first('id');
+    const print: PrintRecord = {
+      ...order,
+      id: uuid(),
+      copy: original ? 'reprint' : 'original',
+      state: order.printer ? 'unknown' : 'recorded',
+      createdAt: context.clock().toISOString(),
+    };
+    await trx('prints').insert(print);
+    await announce(context, trx, print, submission.caller);
+    return print.id;
+  });
+  return { print: await getPrint(trx, invoiceId, resultId), replayed };
+}
+
+export async function markSent(db: Knex, { id, invoiceId }: PrintRecord): Promise<PrintRecord> {
+  await db('prints').where({ id, state: 'unknown' }).update({ state: 'sent' });
+  return getPrint(db, invoiceId, id);
+}
+
+/** For when no paper came out. If it was the original, the next print is the original again. */
+export const cancelPrint = (
+  context: Context,
+  invoiceId: string,
+  id: string,
+  by: string,
+): Promise<PrintRecord> =>
+  transact(context.db, async (trx) => {
+    await lock(trx, invoiceId);
+    const print = await getPrint(trx, invoiceId, id);
+    if (print.state === 'cancelled') return print;
+    const cancelled: PrintRecord = { ...print, state: 'cancelled' };
+    await trx('prints').where({ id }).update({ state: cancelled.state });
+    await announce(context, trx, cancelled, by);
+    return cancelled;
+  });
