@@ -46,7 +46,8 @@ export interface Message {
 
 export interface MessageQuery extends PageQuery {
   state?: MessageState;
-  type?: MessageType;
+  /** `others`: every type but F0401, as in the summary. */
+  type?: MessageType | 'others';
   invoiceId?: string;
 }
 

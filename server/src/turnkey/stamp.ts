@@ -1,25 +1,38 @@
-import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { v4 as uuid } from 'uuid';
 import { checkStamp, type Installation } from '../db/installation';
-import type { Settings } from '../settings';
+import { SetupError, type Settings } from '../settings';
+import { ifMissing } from './fs-errors';
 
 const stampPath = ({ turnkey }: Settings): string => join(turnkey.dir, 'einvoice-stamp.json');
 
+function parseStamp(text: string, path: string): Installation {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new SetupError(`${path} is damaged. Delete it, and the server writes it again.`);
+  }
+}
+
 /** The folder's stamp, checked against the settings. Null if it is new, or not mounted. */
 export async function readFolderStamp(settings: Settings): Promise<Installation | null> {
-  if (!existsSync(stampPath(settings))) return null;
-  const stamp = JSON.parse(await readFile(stampPath(settings), 'utf8'));
+  const text = await readFile(stampPath(settings), 'utf8').catch(ifMissing);
+  if (text === null) return null;
+  const stamp = parseStamp(text, stampPath(settings));
   checkStamp("Turnkey's folder", stamp, settings);
   return stamp;
 }
 
-/** Stamps a new folder, and checks the stamp of a used one. A bare mount point is left alone. */
+/** Stamps a new folder, and checks the stamp of a used one. A bare mount point is refused. */
 export async function stampFolder(settings: Settings, installation: Installation): Promise<void> {
-  if ((await readFolderStamp(settings)) || !existsSync(join(settings.turnkey.dir, 'UpCast')))
-    return;
+  if (await readFolderStamp(settings)) return;
+  await stat(join(settings.turnkey.dir, 'UpCast'));
   const draft = `${stampPath(settings)}.${uuid()}`;
   await writeFile(draft, JSON.stringify(installation), { flush: true });
   await rename(draft, stampPath(settings));
 }
+
+/** When we began to use the folder, by the clock that dates its other files. */
+export const stampedAt = async (settings: Settings): Promise<Date> =>
+  (await stat(stampPath(settings))).mtime;

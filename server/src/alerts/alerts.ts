@@ -1,0 +1,51 @@
+import type { Alert } from '@einvoice/core/api/alert';
+import { periodEnd, periodOf } from '@einvoice/core/period';
+import { DAY, later } from '@einvoice/core/time';
+import type { Context } from '../context';
+import { newAlert, type Check } from './alert';
+import { messageAlerts } from './message-alerts';
+import { databaseBehind, trackAlerts } from './number-alerts';
+import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
+
+// A period's return is due by the 15th of the month after it.
+const FILING_TIME = 15 * DAY;
+
+/** From a period's first sale until its return is due. Nothing is filed from the test platform. */
+const filingSetting: Check = async ({ db, clock, settings }) => {
+  if (settings.taxRegistration || settings.platform === 'test') return [];
+  const unfiled: string[] = await db('invoiceTallies')
+    .where('period', '>=', periodOf(later(clock(), -FILING_TIME)))
+    .orderBy('period')
+    .limit(1)
+    .pluck('period');
+  return unfiled.map((period) =>
+    newAlert({
+      kind: 'filing_setting_missing',
+      severity: 'warning',
+      period,
+      subject: 'SELLER_TAX_REGISTRATION',
+      dueAt: later(periodEnd(period), FILING_TIME - 1000).toISOString(),
+      message: `The filing file for period ${period} needs your tax registration number (稅籍編號).`,
+      action: 'Set SELLER_TAX_REGISTRATION and restart the server.',
+    }),
+  );
+};
+
+const CHECKS = [
+  databaseBehind,
+  trackAlerts,
+  troubleAlerts,
+  messageAlerts,
+  unknownNumbers,
+  unreadableResults,
+  filingSetting,
+];
+
+/** All that needs attention now, the critical first. */
+export async function listAlerts(context: Context): Promise<Alert[]> {
+  const alerts: Alert[] = [];
+  // One after another, so that asking never takes the connections that sales need.
+  for (const check of CHECKS) alerts.push(...(await check(context)));
+  const { critical = [], warning = [] } = Object.groupBy(alerts, ({ severity }) => severity);
+  return [...critical, ...warning];
+}

@@ -1,0 +1,102 @@
+import type { Alert } from '@einvoice/core/api/alert';
+import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { isClockBehind } from '@einvoice/core/issuing';
+import { sum } from '@einvoice/core/money';
+import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
+import { DAY, later } from '@einvoice/core/time';
+import { isLow, rangeLabel, trackLevel } from '@einvoice/core/track';
+import { lastSaleAt } from '../tracks/numbering';
+import type { TrackRow } from '../tracks/queries';
+import { findMarksAhead } from '../tracks/restore-guard';
+import { counted, newAlert, type Check } from './alert';
+
+// The platform allocates a period's numbers on the 18th of the month before it.
+const NEXT_PERIOD_NOTICE = 10 * DAY;
+
+export const databaseBehind: Check = async (context) =>
+  (await findMarksAhead(context)).slice(0, 1).map(({ prefix, highestNo }) =>
+    newAlert({
+      kind: 'database_behind',
+      severity: 'critical',
+      subject: invoiceNumber(prefix, highestNo),
+      message: `${invoiceNumber(prefix, highestNo)} was issued, but the database does not know it. Issuing, hand-off and closing have stopped.`,
+      action: 'Restore the latest backup, or run the command "restore reconcile".',
+    }),
+  );
+
+const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
+  tracks.filter((track) => track.period === period && track.state === 'active');
+
+function clockBehind(tracks: TrackRow[], now: Date): Alert | [] {
+  if (!isClockBehind(now, lastSaleAt(tracks.filter(({ state }) => state === 'active')))) return [];
+  return newAlert({
+    kind: 'clock_behind',
+    severity: 'critical',
+    message: "The server's clock is more than 5 minutes behind the last sale.",
+    action: "Set the server's clock right.",
+  });
+}
+
+/** Judged over the whole period: a track that runs out is no trouble if another follows it. */
+function supply(tracks: TrackRow[], now: Date): Alert | [] {
+  const period = periodOf(now);
+  const levels = activeIn(tracks, period)
+    .map((track) => trackLevel(track, now))
+    .filter((level) => level.remaining > 0);
+  const remaining = sum(levels.map((level) => level.remaining));
+  const total = sum(levels.map((level) => level.total));
+  const action = 'Take more numbers on the platform and import them under Tracks.';
+  if (remaining === 0) {
+    const message = `There are no numbers for period ${period}, so no invoice can be issued.`;
+    return newAlert({ kind: 'no_numbers', severity: 'critical', period, message, action });
+  }
+  if (!isLow({ remaining, total })) return [];
+  const message = `Period ${period} has only ${counted(remaining, 'number')} left.`;
+  return newAlert({
+    kind: 'numbers_low',
+    severity: 'warning',
+    period,
+    count: remaining,
+    message,
+    action,
+  });
+}
+
+function nextPeriod(tracks: TrackRow[], now: Date): Alert | [] {
+  const period = addPeriods(periodOf(now), 1);
+  const beginsAt = periodEnd(periodOf(now));
+  const supplied = activeIn(tracks, period).some(({ nextNo, endNo }) => nextNo <= endNo);
+  if (supplied || later(now, NEXT_PERIOD_NOTICE) < beginsAt) return [];
+  return newAlert({
+    kind: 'no_track_next_period',
+    severity: 'warning',
+    period,
+    dueAt: beginsAt.toISOString(),
+    message: `Period ${period} begins soon and has no track.`,
+    action: 'Take its numbers on the platform and import them under Tracks.',
+  });
+}
+
+const waitingTracks = (tracks: TrackRow[]): Alert[] =>
+  tracks
+    .filter(({ state }) => state === 'waiting')
+    .map((track) =>
+      newAlert({
+        id: `track_needs_first_number:${track.id}`,
+        kind: 'track_needs_first_number',
+        severity: 'warning',
+        period: track.period,
+        subject: rangeLabel(track),
+        message: `${rangeLabel(track)} came during its period, so another system may have used part of it.`,
+        action: 'Give its first free number under Tracks.',
+      }),
+    );
+
+export const trackAlerts: Check = async ({ db, clock }) => {
+  const now = clock();
+  const tracks: TrackRow[] = await db('tracks')
+    .where({ deleted: false })
+    .whereIn('state', ['active', 'waiting'])
+    .orderBy('position');
+  return [clockBehind, supply, nextPeriod, waitingTracks].flatMap((check) => check(tracks, now));
+};

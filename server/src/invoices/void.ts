@@ -1,0 +1,44 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/voiding';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { once, type Submission } from '../http/idempotency';
+import { isReissued } from '../outbox/messages';
+import { markVoided, queueVoid } from '../outbox/voids';
+import { beginWithdrawal, finishWithdrawals } from '../outbox/withdrawal';
+import { getInvoice, lockInvoice } from './queries';
+
+/** A request to void or annul an invoice. */
+export interface Correction {
+  invoiceId: string;
+  reason: string;
+  by: string;
+  submission: Submission | null;
+}
+
+export async function voidInvoice(context: Context, correction: Correction): Promise<Invoice> {
+  const { db, clock, settings, log } = context;
+  const { invoiceId, reason, submission } = correction;
+  const document = { invoiceId, allowanceId: null };
+  checkReason(reason);
+
+  await transact(db, async (trx) => {
+    const invoice = await lockInvoice(trx, invoiceId);
+    await once(trx, submission, invoiceId, async () => {
+      refuseObstacle('void_not_allowed', voidObstacle(invoice, clock()));
+      const withdrawable =
+        settings.voidBeforePickup === 'withdraw' &&
+        invoice.transmission === 'pending' &&
+        !(await isReissued(trx, invoiceId));
+      await markVoided(context, trx, document, correction);
+      await (withdrawable ? beginWithdrawal(context, trx, invoiceId) : queueVoid(trx, document));
+      return invoiceId;
+    });
+  });
+
+  // The void stands even if the folder is away. The loop then finishes it, and raises the alert.
+  await finishWithdrawals(context, { invoiceId }).catch((err) =>
+    log.warn({ err }, 'Cannot withdraw yet'),
+  );
+  return getInvoice(db, invoiceId);
+}

@@ -1,0 +1,47 @@
+import type { MessageType } from '@einvoice/core/api/message';
+import { taiwanDate } from '@einvoice/core/time';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import type { OutboundFile } from '../turnkey/folders';
+import type { Fault, Outcome } from '../turnkey/verdict';
+import type { MessageRow } from './messages';
+import { changeStates } from './states';
+
+/** One file written for a message, and what became of it. */
+export interface Attempt extends Fault {
+  id: string;
+  messageId: string;
+  type: MessageType;
+  reference: string;
+  stagedAt: string;
+  /** The day of its batch, or until that is known, the day that it was seen to leave. */
+  sentOn: string | null;
+  batchId: string | null;
+  /** By Turnkey's clock, where `stagedAt` is by ours. */
+  batchSentAt: string | null;
+  outcome: Outcome | null;
+}
+
+export type StagedMessage = Pick<MessageRow, 'id' | 'type' | 'reference'> & { attemptId: string };
+
+export const fileOf = ({ attemptId, type, reference }: StagedMessage): OutboundFile => ({
+  id: attemptId,
+  type,
+  reference,
+});
+
+/** Notes that Turnkey has the files of these locked, pending messages. */
+export async function markTaken(
+  context: Context,
+  trx: Knex.Transaction,
+  messages: MessageRow[],
+): Promise<void> {
+  await changeStates(
+    context,
+    trx,
+    messages.map((message) => ({ message, to: 'taken' })),
+  );
+  await trx('attempts')
+    .whereRaw('id = any (?)', [messages.flatMap(({ attemptId }) => attemptId ?? [])])
+    .update({ sentOn: taiwanDate(context.clock()) });
+}

@@ -1,0 +1,114 @@
+import assert from 'node:assert';
+import type { StatusEvent } from '@einvoice/core/api/event';
+import type { MessageState } from '@einvoice/core/api/message';
+import { canBecome, DROPPED_STATES, isIssue } from '@einvoice/core/message';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { updateRows } from '../db/update-rows';
+import type { Fault } from '../turnkey/verdict';
+import { messagesAbout, type MessageRow } from './messages';
+import { refresh } from './refresh';
+import { markVoided, queueVoid, type Document } from './voids';
+
+// The platform gets this reason if it turns out to hold the document after all.
+const ABANDONED_REASON = '上傳未成功，作廢';
+
+export interface Change {
+  /** As read under `lockMessages`. */
+  message: MessageRow;
+  to: MessageState;
+  fault?: Fault;
+  /** The key's name, where a person acted. */
+  by?: string;
+  /** Given with a settlement by hand, and with nothing else. */
+  note?: string;
+}
+
+const isDropped = (state: MessageState): boolean => DROPPED_STATES.includes(state);
+
+/** The document that a message issues, if it issues one. */
+const issuedBy = ({ type, invoiceId, allowanceId }: MessageRow): Document | null =>
+  invoiceId && isIssue(type) ? { invoiceId, allowanceId } : null;
+
+/** It was voided in the hope that the platform would never see it, and that hope is gone. */
+const escapes = ({ message, to }: Change): boolean =>
+  (message.withdrawing || isDropped(message.state)) && !isDropped(to);
+
+function changedRow(
+  { message, to, fault, by, note }: Change,
+  at: string,
+): Partial<MessageRow> & { id: string } {
+  const kept = to === 'abandoned' ? message : null;
+  return {
+    id: message.id,
+    state: to,
+    updatedAt: at,
+    waiting: to === 'pending',
+    withdrawing: false,
+    attemptId: to === 'pending' ? null : message.attemptId,
+    rejectCode: fault?.code ?? kept?.rejectCode ?? null,
+    rejectReason: fault?.reason ?? kept?.rejectReason ?? null,
+    settledBy: note ? by : null,
+    note: note ?? null,
+  };
+}
+
+function eventsOf({ message, to, fault, by, note }: Change, at: string): StatusEvent[] {
+  const { invoiceId, allowanceId, type: subject, state: from } = message;
+  const text = note ?? [fault?.code, fault?.reason].filter(Boolean).join(' ');
+  return invoiceId
+    ? [{ invoiceId, allowanceId, at, subject, from, to, note: text || null, by: by ?? null }]
+    : [];
+}
+
+/** What depended on a document is dropped with it. */
+async function dependants(trx: Knex, { message, to, by }: Change): Promise<Change[]> {
+  const document = issuedBy(message);
+  if (!document) return [];
+  return (await messagesAbout(trx, [document.invoiceId]))
+    .filter(
+      ({ position, waiting, state }) =>
+        position > message.position && (waiting || state === 'failed'),
+    )
+    .filter(({ allowanceId }) => !document.allowanceId || allowanceId === document.allowanceId)
+    .map((later) => ({ message: later, to: later.waiting ? to : 'abandoned', by }));
+}
+
+/** Every change of a message's state goes through here, with all that follows from it. */
+export async function changeStates(
+  context: Context,
+  trx: Knex.Transaction,
+  asked: Change[],
+): Promise<void> {
+  if (asked.length === 0) return;
+  const at = context.clock().toISOString();
+  const changes = [...asked];
+  for (const change of asked) {
+    assert(
+      canBecome(change.message.state, change.to),
+      `${change.message.state} cannot become ${change.to}`,
+    );
+    if (isDropped(change.to)) changes.push(...(await dependants(trx, change)));
+  }
+
+  await updateRows(
+    trx,
+    'messages',
+    changes.map((change) => changedRow(change, at)),
+  );
+  await refresh(
+    trx,
+    changes.flatMap(({ message }) => message.invoiceId ?? []),
+  );
+  for (const change of changes) {
+    const document = issuedBy(change.message);
+    if (document && escapes(change)) await queueVoid(trx, document);
+    if (document && isDropped(change.to)) {
+      await markVoided(context, trx, document, { reason: ABANDONED_REASON, by: change.by ?? null });
+    }
+  }
+  await context.history.record(
+    trx,
+    changes.flatMap((change) => eventsOf(change, at)),
+  );
+}

@@ -1,0 +1,83 @@
+import { periodOf } from '@einvoice/core/period';
+import { DAY, dayStart, later, taiwanDate } from '@einvoice/core/time';
+import type { DayCounts } from '@einvoice/core/api/message';
+import type { Context } from '../context';
+import type { BatchResult } from '../turnkey/results';
+import type { Batch, BatchVerdict, Fault } from '../turnkey/verdict';
+import { applyVerdicts } from './verdicts';
+
+// A ProcessResult may give a batch's failure and name nobody, and a SummaryResult names those that
+// failed and gives no reason. Whichever is read second completes the first.
+
+async function recordFault(context: Context, batch: Batch, fault: Fault): Promise<void> {
+  const { db } = context;
+  await db('batches')
+    .insert({ id: batch.id, ...fault })
+    .onConflict('id')
+    .merge();
+  const struck: string[] = await db('attempts')
+    .where({ batchId: batch.id, outcome: 'rejected' })
+    .pluck('id');
+  await applyVerdicts(
+    context,
+    struck.map((attemptId) => ({ attemptId, outcome: 'rejected', batch, ...fault })),
+  );
+}
+
+async function explained(
+  { db }: Context,
+  { batch, verdicts }: BatchResult,
+): Promise<BatchVerdict[]> {
+  const fault: Fault | undefined = await db('batches')
+    .where({ id: batch.id })
+    .first('code', 'reason');
+  return verdicts.map((verdict) =>
+    verdict.outcome === 'rejected' && !verdict.code ? { ...verdict, ...fault } : verdict,
+  );
+}
+
+/** Counts are kept by batch, so that a summary which comes twice is counted once. */
+async function recordCounts(
+  { db, clock }: Context,
+  batch: Batch,
+  counts: DayCounts,
+): Promise<void> {
+  const sentOn = taiwanDate(batch.sentAt ?? later(clock(), -DAY));
+  await db('batches')
+    .insert({ id: batch.id, sentOn, ...counts })
+    .onConflict('id')
+    .merge();
+  await db.raw(
+    `insert into sending_days (date, platform)
+     select sent_on, json_build_object('sent', sum(sent), 'accepted', sum(accepted), 'failed', sum(failed))
+     from batches where sent_on = ? group by sent_on
+     on conflict (date) do update set platform = excluded.platform`,
+    [sentOn],
+  );
+}
+
+export async function recordResult(context: Context, result: BatchResult): Promise<void> {
+  await applyVerdicts(context, await explained(context, result));
+  if (result.fault) await recordFault(context, result.batch, result.fault);
+  if (result.counts) await recordCounts(context, result.batch, result.counts);
+}
+
+/** Keeps the invoice numbers in a result that we never issued, for the alert. */
+export async function noteStrayNumbers(
+  { db, clock }: Context,
+  { batch, verdicts }: BatchResult,
+): Promise<void> {
+  const named = verdicts.filter(
+    ({ type, reference }) => type.startsWith('F') && /^[A-Z]{2}\d{8}$/.test(reference ?? ''),
+  );
+  if (named.length === 0) return;
+  await db.raw(
+    `insert into stray_numbers select period, number, ? from unnest(?::text[], ?::text[]) as named (period, number)
+     where (select true from attempts where reference = number limit 1) is null on conflict do nothing`,
+    [
+      clock(),
+      named.map(({ date }) => periodOf(date ? dayStart(date) : (batch.sentAt ?? clock()))),
+      named.flatMap(({ reference }) => reference ?? []),
+    ],
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  MESSAGE_STATES,
+  MESSAGE_TYPES,
+  type Message,
+  type MessageQuery,
+  type MessageType,
+} from '@einvoice/core/api/message';
+import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
+import { ADVICE, adviceKey } from '@einvoice/core/error-advice';
+import { verdictDueAt } from '@einvoice/core/message';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { readPage } from '../db/paging';
+import { notFound } from '../http/problems';
+import type { MessageRow } from '../outbox/messages';
+import { xmlWriter } from './message-xml';
+
+export const OTHER_TYPES = MESSAGE_TYPES.filter((type) => type !== 'F0401');
+
+function toMessage({ settings }: Context, row: MessageRow): Message {
+  const { position, content, withdrawing, attemptId, stagingOrder, ...message } = row;
+  const advice = adviceKey(row.rejectCode);
+  const due = verdictDueAt(row.type, row.updatedAt, settings.turnkey.databaseUrl !== null);
+  return {
+    ...message,
+    verdictDueAt: row.state === 'taken' ? due.toISOString() : null,
+    ...(advice && { advice: ADVICE[advice] }),
+  };
+}
+
+function typesOf(type: MessageQuery['type']): MessageType[] {
+  if (type === 'others') return OTHER_TYPES;
+  return type ? [type] : [...MESSAGE_TYPES];
+}
+
+/** A page of each state and type that is asked for, so that one index serves every filter. */
+function newestOfEach(
+  db: Knex,
+  { state, type, cursor, limit = DEFAULT_PAGE_SIZE }: MessageQuery,
+): Knex.QueryBuilder {
+  const pages = db.raw(
+    `unnest(?::text[]) as states (name), unnest(?::text[]) as types (name),
+     lateral (select * from messages where state = states.name and type = types.name and position < ?
+       order by position desc limit ?) as messages`,
+    [
+      state ? [state] : [...MESSAGE_STATES],
+      typesOf(type),
+      cursor ?? Number.MAX_SAFE_INTEGER,
+      limit + 1,
+    ],
+  );
+  return db.from(pages);
+}
+
+export async function listMessages(context: Context, query: MessageQuery): Promise<Page<Message>> {
+  const { db } = context;
+  const { invoiceId, state, type } = query;
+  const messages = invoiceId
+    ? db('messages')
+        .where({ invoiceId, ...(state && { state }) })
+        .whereIn('type', typesOf(type))
+    : newestOfEach(db, query);
+  const page = await readPage<MessageRow>(messages.select('messages.*'), query);
+  return { ...page, items: page.items.map((row) => toMessage(context, row)) };
+}
+
+async function getRow(db: Knex, id: string): Promise<MessageRow> {
+  const row = await db('messages').where({ id }).first();
+  if (!row) throw notFound('message');
+  return row;
+}
+
+export const getMessage = async (context: Context, id: string): Promise<Message> =>
+  toMessage(context, await getRow(context.db, id));
+
+/** What Turnkey was given last, or until then, what it would be given now. */
+export async function getMessageXml({ db, settings }: Context, id: string): Promise<string> {
+  const message = await getRow(db, id);
+  const sent = await db('attemptFiles').where({ id: message.attemptId }).first('xml');
+  if (sent) return sent.xml;
+  const xmlOf = await xmlWriter(db, settings.seller, [message]);
+  return xmlOf(message);
+}

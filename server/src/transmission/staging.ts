@@ -1,0 +1,134 @@
+import type { MessageType } from '@einvoice/core/api/message';
+import type { Knex } from 'knex';
+import { v7 as uuid } from 'uuid';
+import type { Context } from '../context';
+import { insertRows } from '../db/insert-rows';
+import { fileOf, type StagedMessage } from '../outbox/attempts';
+import type { MessageRow } from '../outbox/messages';
+import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
+import { discardStaged, offerFiles, stagedNames, stageFiles } from '../turnkey/files';
+import { attemptIdIn } from '../turnkey/folders';
+import { xmlWriter } from './message-xml';
+import { BATCH_SIZE, inBatches } from './pass';
+
+// The hand-off has three steps: write and sync the file, commit its name, rename it into SRC. A file
+// whose name was never committed is thrown away, and one whose name was is never written again.
+
+type Site = Pick<Context, 'db' | 'settings'>;
+
+/** Of lines as stored, which for a long invoice is compressed. It keeps a batch's memory small. */
+const BATCH_BYTES = 300_000;
+
+/** While it is held, nobody else can commit a name, not even a server that has lost its turn. */
+const lockStaging = (trx: Knex.Transaction): Promise<unknown> =>
+  trx.raw("select pg_advisory_xact_lock(hashtext('staging'))");
+
+const lockUnstaged = (
+  trx: Knex.Transaction,
+  types: MessageType[],
+): Promise<(MessageDraft & { id: string; bytes: number })[]> =>
+  trx.raw(
+    `select id, type, reference, invoice_id, allowance_id, content, created_at, due_at,
+       coalesce((select pg_column_size(items) from invoices where id = invoice_id), 0) as bytes
+     from messages where state = 'pending' and attempt_id is null and not waiting and type = any (?)
+     order by position limit ? for no key update skip locked`,
+    [types, BATCH_SIZE],
+  );
+
+async function stage(
+  { db, settings }: Site,
+  types: MessageType[],
+  stagedAt: Date,
+): Promise<{ ids: string[]; more: boolean }> {
+  return db.transaction(async (trx) => {
+    await lockStaging(trx);
+    await releaseBlankReport(trx);
+    const unstaged = await lockUnstaged(trx, types);
+    if (unstaged.length === 0) return { ids: [], more: false };
+    let total = 0;
+    const messages = unstaged.filter(
+      ({ bytes }, index) => (total += bytes) <= BATCH_BYTES || index === 0,
+    );
+
+    const xmlOf = await xmlWriter(trx, settings.seller, messages);
+    const files = messages.map((message) => {
+      const { id: messageId, type, reference } = message;
+      return { id: uuid(), messageId, type, reference, stagedAt, xml: xmlOf(message) };
+    });
+    const ids = files.map(({ id }) => id);
+    await stageFiles(settings.turnkey.dir, files);
+    await insertRows(
+      trx,
+      'attempts',
+      files.map(({ xml, ...attempt }) => attempt),
+    );
+    await insertRows(
+      trx,
+      'attempt_files',
+      files.map(({ id, xml }) => ({ id, xml })),
+    );
+    await trx.raw(
+      `update messages
+       set attempt_id = staged.attempt_id, staging_order = nextval('staging_order'), updated_at = ?
+       from unnest(?::uuid[], ?::uuid[]) as staged (id, attempt_id) where messages.id = staged.id`,
+      [stagedAt, messages.map(({ id }) => id), ids],
+    );
+    return { ids, more: unstaged.length === BATCH_SIZE || messages.length < unstaged.length };
+  });
+}
+
+/** The messages that still want these attempts sent. A file's place overrules a wrong "taken". */
+const wanting = (trx: Knex, attemptIds: string[]): Knex.QueryBuilder<MessageRow, StagedMessage[]> =>
+  trx('messages')
+    .select('id', 'type', 'reference', 'attemptId')
+    .whereRaw('id = any (array(select message_id from attempts where id = any (?)))', [attemptIds])
+    .whereRaw('attempt_id = any (?)', [attemptIds])
+    .whereNotIn('state', ['uploaded', 'failed', 'withdrawn', 'abandoned']);
+
+/** Under the messages' locks. One that is busy stays staged until the next pass. */
+async function offer(
+  { db, settings }: Site,
+  attemptIds: string[],
+  types: MessageType[],
+): Promise<void> {
+  for (const ids of inBatches(attemptIds)) {
+    await db.transaction(async (trx) => {
+      const messages = await wanting(trx, ids)
+        .where({ withdrawing: false })
+        .orderBy('position')
+        .forNoKeyUpdate()
+        .skipLocked();
+      await offerFiles(
+        settings.turnkey.dir,
+        messages.filter(({ type }) => types.includes(type)).map(fileOf),
+      );
+    });
+  }
+}
+
+/** Hands the oldest messages of these types to Turnkey. True if there may be more. */
+export async function handOffBatch(site: Site, types: MessageType[], now: Date): Promise<boolean> {
+  const { ids, more } = await stage(site, types, now);
+  await offer(site, ids, types);
+  return more;
+}
+
+/** Finishes what a crash, a full disk or a commit without a reply left in the staging folder. */
+export async function recoverStaged(site: Site, types: MessageType[]): Promise<void> {
+  const { dir } = site.settings.turnkey;
+  const names = await stagedNames(dir);
+  const ids = names.flatMap((name) => attemptIdIn(name) ?? []);
+  if (ids.length === 0) return;
+
+  const wanted = await site.db.transaction(async (trx) => {
+    // Whoever wrote these files has committed by the time we get the lock, or never will.
+    await lockStaging(trx);
+    return (await wanting(trx, ids)).map(({ attemptId }) => attemptId);
+  });
+  const unwanted = new Set<string | null>(ids).difference(new Set(wanted));
+  await discardStaged(
+    dir,
+    names.filter((name) => unwanted.has(attemptIdIn(name))),
+  );
+  await offer(site, wanted, types);
+}

@@ -1,0 +1,59 @@
+import type {
+  DayCounts,
+  ReconciledDay,
+  StateCounts,
+  TransmissionSummary,
+} from '@einvoice/core/api/message';
+import type { Page, PageQuery } from '@einvoice/core/api/page';
+import { OPEN_STATES, summaryDueAt } from '@einvoice/core/message';
+import { periodEnd, periodOf, periodStart } from '@einvoice/core/period';
+import { taiwanDate } from '@einvoice/core/time';
+import type { Context } from '../context';
+import { readPage } from '../db/paging';
+import { OTHER_TYPES } from './queries';
+
+const toCounts = (rows: { state: string; count: number | null }[]): StateCounts => ({
+  pending: 0,
+  taken: 0,
+  uploaded: 0,
+  failed: 0,
+  ...Object.fromEntries(rows.map(({ state, count }) => [state, count ?? 0])),
+});
+
+export async function summarise({ db, clock }: Context): Promise<TransmissionSummary> {
+  const period = periodOf(clock());
+  const [invoices, others] = await Promise.all([
+    db.raw(
+      `select transmission as state, sum(count) as count from invoice_tallies
+       where transmission = any (?) or (transmission = 'uploaded' and period = ?) group by 1`,
+      [OPEN_STATES, period],
+    ),
+    db.raw(
+      `select state, count(*) from messages where state = any (?) and type = any (?) group by 1
+       union all select 'uploaded', sum(count) from upload_tallies where day >= ? and day < ?`,
+      [OPEN_STATES, OTHER_TYPES, taiwanDate(periodStart(period)), taiwanDate(periodEnd(period))],
+    ),
+  ]);
+  return { ...toCounts(invoices), others: toCounts(others) };
+}
+
+type Day = Omit<ReconciledDay, 'result'>;
+
+const COUNTS: (keyof DayCounts)[] = ['sent', 'accepted', 'failed'];
+
+function resultOf(day: Day, now: Date): ReconciledDay['result'] {
+  const { platform } = day;
+  if (!platform) return now < summaryDueAt(day.date) ? 'awaiting' : 'missing';
+  return COUNTS.every((count) => day[count] === platform[count]) ? 'matches' : 'differs';
+}
+
+export async function reconcileDays(
+  { db, clock }: Context,
+  paging: PageQuery,
+): Promise<Page<ReconciledDay>> {
+  const days = db('sendingDays')
+    .whereRaw('(sent > 0 or platform is not null)')
+    .select('date', ...COUNTS, 'platform');
+  const page = await readPage<Day>(days, paging);
+  return { ...page, items: page.items.map((day) => ({ ...day, result: resultOf(day, clock()) })) };
+}

@@ -1,0 +1,36 @@
+import type { AlertKind } from '@einvoice/core/api/alert';
+import type { Context } from '../context';
+import { SetupError } from '../settings';
+import { isFileError } from '../turnkey/fs-errors';
+import { TablesError } from '../turnkey/tables';
+import type { Step } from './pass';
+
+export interface Trouble {
+  kind: Extract<AlertKind, 'turnkey_folder_unusable' | 'turnkey_database_unreachable'>;
+  detail: string;
+}
+
+function troubleOf(error: Error): Trouble {
+  if (error instanceof TablesError)
+    return { kind: 'turnkey_database_unreachable', detail: error.message };
+  if (error instanceof SetupError || isFileError(error))
+    return { kind: 'turnkey_folder_unusable', detail: error.message };
+  throw error;
+}
+
+/** Keeps what is wrong with Turnkey's folder or database for the alerts, until the step works again. */
+export const notingTrouble =
+  ({ db, log }: Context, name: string, step: Step): Step =>
+  async (pass) => {
+    const trouble = await step(pass).then(() => null, troubleOf);
+    const noted = await db('troubles').where({ step: name }).first();
+    if (trouble) {
+      if (!noted) log.error({ step: name, ...trouble }, 'Cannot work with Turnkey');
+      await db('troubles')
+        .insert({ step: name, ...trouble })
+        .onConflict('step')
+        .merge();
+    } else if (noted) {
+      await db('troubles').where({ step: name }).delete();
+    }
+  };

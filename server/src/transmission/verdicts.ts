@@ -1,0 +1,141 @@
+import { taiwanDate } from '@einvoice/core/time';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { transact } from '../db/transact';
+import { updateRows } from '../db/update-rows';
+import type { Attempt } from '../outbox/attempts';
+import { lockMessages, type MessageRow } from '../outbox/messages';
+import { changeStates, type Change } from '../outbox/states';
+import type { BatchVerdict, FileVerdict, Verdict } from '../turnkey/verdict';
+import { matchAttempt } from './matching';
+import { inBatches } from './pass';
+
+type AnyVerdict = FileVerdict | BatchVerdict;
+
+const UNEXPLAINED = {
+  refused: "Turnkey refused the file and moved it to ERR. Turnkey's log has the reason.",
+  rejected: "The platform rejected it. Turnkey's log has the reason.",
+};
+
+/** Loads the attempts that these verdicts may be about, and gives a function that finds each one's. */
+async function attemptFinder(
+  db: Knex,
+  verdicts: AnyVerdict[],
+): Promise<(verdict: AnyVerdict) => Attempt | undefined> {
+  const named = verdicts.filter((verdict) => 'reference' in verdict);
+  const query = db('attempts')
+    .whereRaw('id = any (?)', [
+      verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : [])),
+    ])
+    .orWhereRaw('reference = any (?)', [named.flatMap(({ reference }) => reference ?? [])]);
+  if (named.some(({ type }) => type === 'E0402')) query.orWhere({ type: 'E0402' });
+  const attempts: Attempt[] = await query.orderBy('position');
+
+  const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
+    type === 'E0402' ? type : type + reference;
+  const byId = new Map(attempts.map((attempt) => [attempt.id, attempt]));
+  const byDocument = Map.groupBy(attempts, documentOf);
+  return (verdict) =>
+    'attemptId' in verdict
+      ? byId.get(verdict.attemptId)
+      : matchAttempt(verdict, byDocument.get(documentOf(verdict)) ?? []);
+}
+
+/** What a verdict adds to an attempt. Acceptance is final, and a failure may yet be explained. */
+function additionsTo(
+  attempt: Attempt,
+  { outcome, batch, code, reason }: Verdict,
+  now: Date,
+): Partial<Attempt> | null {
+  if (attempt.outcome === 'accepted') return null;
+  const explains = code ? !attempt.code : !!reason && !attempt.code && !attempt.reason;
+  const fault = outcome === 'accepted' || explains ? { code, reason } : null;
+  if (attempt.outcome && outcome !== 'accepted' && (attempt.batchId || !batch)) return fault;
+
+  const sentOn = batch?.sentAt ? taiwanDate(batch.sentAt) : (attempt.sentOn ?? taiwanDate(now));
+  return {
+    outcome,
+    batchId: batch?.id ?? null,
+    batchSentAt: batch?.sentAt?.toISOString() ?? null,
+    sentOn: outcome === 'refused' ? null : sentOn,
+    ...fault,
+  };
+}
+
+interface News {
+  attempt: Attempt;
+  /** Whether the attempt had no verdict before. Only then does a failure undo a hand settlement. */
+  first: boolean;
+}
+
+function changeOf(message: MessageRow, news: News[]): Change | [] {
+  // The platform holds it, whichever attempt brought it there and whatever we made of it since.
+  if (news.some(({ attempt }) => attempt.outcome === 'accepted')) {
+    return message.state === 'uploaded' && !message.settledBy ? [] : { message, to: 'uploaded' };
+  }
+  const latest = news.find(({ attempt }) => attempt.id === message.attemptId);
+  if (!latest) return [];
+  const { outcome, code, reason } = latest.attempt;
+  const fault = {
+    code,
+    reason: reason ?? UNEXPLAINED[outcome === 'refused' ? outcome : 'rejected'],
+  };
+  const fails = {
+    pending: true,
+    taken: true,
+    failed: fault.code !== message.rejectCode || fault.reason !== message.rejectReason,
+    uploaded: latest.first && !!message.settledBy,
+    withdrawn: false,
+    abandoned: false,
+  };
+  return fails[message.state] ? { message, to: 'failed', fault } : [];
+}
+
+async function applyBatch(
+  context: Context,
+  trx: Knex.Transaction,
+  verdicts: AnyVerdict[],
+): Promise<number> {
+  // Even a server that has lost its turn sees all earlier verdicts before it adds its own.
+  await trx.raw("select pg_advisory_xact_lock(hashtext('verdicts'))");
+  const attemptOf = await attemptFinder(trx, verdicts);
+  const news = new Map<Attempt, News>();
+  for (const verdict of verdicts) {
+    const attempt = attemptOf(verdict);
+    const additions = attempt && additionsTo(attempt, verdict, context.clock());
+    if (!additions) continue;
+    if (!news.has(attempt)) news.set(attempt, { attempt, first: !attempt.outcome });
+    Object.assign(attempt, additions);
+  }
+  if (news.size === 0) return 0;
+
+  const byMessage = Map.groupBy(news.values(), ({ attempt }) => attempt.messageId);
+  const messages = await lockMessages(trx, [...byMessage.keys()]);
+  await changeStates(
+    context,
+    trx,
+    messages.flatMap((message) => changeOf(message, byMessage.get(message.id) ?? [])),
+  );
+  const rows = [...news.keys()].map(
+    ({ id, outcome, code, reason, batchId, batchSentAt, sentOn }) => ({
+      id,
+      outcome,
+      code,
+      reason,
+      batchId,
+      batchSentAt,
+      sentOn,
+    }),
+  );
+  await updateRows(trx, 'attempts', rows);
+  return news.size;
+}
+
+/** Records verdicts from any source, in any order and any number of times. Counts those that were news. */
+export async function applyVerdicts(context: Context, verdicts: AnyVerdict[]): Promise<number> {
+  let count = 0;
+  for (const batch of inBatches(verdicts)) {
+    count += await transact(context.db, (trx) => applyBatch(context, trx, batch));
+  }
+  return count;
+}

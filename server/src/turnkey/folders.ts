@@ -1,0 +1,49 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { join, sep } from 'node:path';
+import { MESSAGE_TYPES, type MessageType } from '@einvoice/core/api/message';
+import type { Installation } from '../db/installation';
+import type { Settings } from '../settings';
+import { ignoring } from './fs-errors';
+import { stampFolder } from './stamp';
+import { UUID } from './verdict';
+
+/** The file of one attempt. */
+export interface OutboundFile {
+  id: string;
+  type: MessageType;
+  reference: string;
+}
+
+export const fileName = ({ id, type, reference }: OutboundFile): string =>
+  `${type}-${reference}-${id}.xml`;
+
+const OUR_NAME = new RegExp(`[EFG]\\d{4}-\\w+-(${UUID.source})\\.xml`);
+
+/** From the name of one of our files, whatever Turnkey has put before or after it. */
+export const attemptIdIn = (path: string): string | null => OUR_NAME.exec(path)?.[1] ?? null;
+
+// Ours lie beside Turnkey's own, since a rename is atomic only within one file system.
+export const stagingDir = (dir: string): string => join(dir, 'einvoice-staging');
+export const withdrawnDir = (dir: string): string => join(dir, 'einvoice-withdrawn');
+
+export const sourceDir = (dir: string, type: MessageType): string =>
+  join(dir, 'UpCast', type === 'E0402' ? 'B2PMESSAGE' : 'B2SSTORAGE', type, 'SRC');
+
+/** Throws unless Turnkey's folder is there, is stamped as ours and has our two folders. */
+export async function checkFolder(settings: Settings, installation: Installation): Promise<void> {
+  await stampFolder(settings, installation);
+  for (const ours of [stagingDir, withdrawnDir]) {
+    await mkdir(ours(settings.turnkey.dir)).catch(ignoring('EEXIST'));
+  }
+}
+
+/** The types whose SRC is missing or closed to us, with the cause. Only Turnkey makes them. */
+export async function unusableSources(dir: string): Promise<Map<MessageType, Error>> {
+  const unusable = new Map<MessageType, Error>();
+  for (const type of MESSAGE_TYPES) {
+    await access(sourceDir(dir, type) + sep, constants.R_OK | constants.W_OK).catch((error) =>
+      unusable.set(type, error),
+    );
+  }
+  return unusable;
+}

@@ -1,0 +1,110 @@
+import { MESSAGE_TYPES, type DayCounts, type MessageType } from '@einvoice/core/api/message';
+import {
+  batchIdOf,
+  NO_FAULT,
+  readDate,
+  readTime,
+  type Batch,
+  type BatchVerdict,
+  type Fault,
+  type Outcome,
+} from './verdict';
+import { find, findAll, textOf, Unreadable, type Element } from './xml';
+
+const SUCCESS = '00000';
+const MAX_JOINED_FAULTS = 5;
+
+/** What a result file says of one batch. */
+export interface BatchResult {
+  batch: Batch;
+  verdicts: BatchVerdict[];
+  /** A ProcessResult's failure that names no document. The summary will say which it struck. */
+  fault: Fault | null;
+  /** A SummaryResult's counts. */
+  counts: DayCounts | null;
+}
+
+/** Null for a type that we never send. */
+function readHeading(info: Element | undefined): { batch: Batch; type: MessageType } | null {
+  const name = textOf(info, 'Id');
+  if (!name) throw new Unreadable('It names no batch.');
+  const type = MESSAGE_TYPES.find((known) => (textOf(info, 'MessageType') || name).includes(known));
+  return type ? { type, batch: { id: batchIdOf(name), sentAt: readTime(name) } } : null;
+}
+
+/** That Parameter0 is the document's number and Parameter1 its date is a guess, so we look wider. */
+function namedIn(info: Element, type: MessageType): Pick<BatchVerdict, 'reference' | 'date'> {
+  const parameters = info.children
+    .filter(({ name }) => name.startsWith('Parameter'))
+    .map(({ text }) => text);
+  const reference = type.startsWith('F')
+    ? /\b[A-Z]{2}\d{8}\b/.exec([...parameters, textOf(info, 'Description')].join(' '))?.[0]
+    : parameters.find((text) => type !== 'E0402' && /^\w{10,16}$/.test(text));
+  return { reference: reference ?? null, date: readDate(textOf(info, 'Parameter1')) };
+}
+
+/** Which document had which failure cannot be known, so each gets them all. */
+function joinFaults(faults: Fault[]): Fault | null {
+  const distinct = [...new Map(faults.map((fault) => [fault.code, fault])).values()];
+  if (!distinct[0]) return null;
+  if (distinct.length === 1) return { code: distinct[0].code, reason: distinct[0].reason };
+  const texts = distinct
+    .slice(0, MAX_JOINED_FAULTS)
+    .map(({ code, reason }) => `[${code}] ${reason ?? ''}`);
+  return { code: null, reason: texts.join(' ') };
+}
+
+export function readProcessResult(root: Element): BatchResult | null {
+  const heading = readHeading(find(root, 'MessageInfo'));
+  if (!heading) return null;
+  const all = findAll(find(root, 'Result'), 'Info').map((info): BatchVerdict => {
+    const code = textOf(info, 'Code');
+    if (!code) throw new Unreadable('One of its results has no code.');
+    const verdict =
+      code === SUCCESS
+        ? { outcome: 'accepted' as const, ...NO_FAULT }
+        : { outcome: 'rejected' as const, code, reason: textOf(info, 'Description') || null };
+    return { ...heading, ...namedIn(info, heading.type), ...verdict };
+  });
+  const unnamedFailures = all.filter(
+    ({ reference, outcome }) => !reference && outcome === 'rejected',
+  );
+  // A blank report is alone in its batch. Of any other batch, a bare success settles nothing.
+  const verdicts =
+    heading.type === 'E0402'
+      ? [...unnamedFailures, ...all].slice(0, 1)
+      : all.filter(({ reference }) => reference);
+  return { batch: heading.batch, verdicts, fault: joinFaults(unnamedFailures), counts: null };
+}
+
+function countIn(list: Element | undefined): number {
+  const count = textOf(list, 'Count');
+  if (!/^\d{0,9}$/.test(count)) throw new Unreadable('One of its counts is not a number.');
+  return Number(count);
+}
+
+/** One `Message` of a SummaryResult. It has no error codes, and need not list a blank report. */
+export function readSummaryMessage(message: Element): BatchResult | null {
+  const heading = readHeading(find(message, 'Info'));
+  if (!heading) return null;
+  const [total, good, failed] = ['Total', 'Good', 'Failed'].map((name) => find(message, name));
+  const isBlankReport = heading.type === 'E0402';
+
+  const listed = (list: Element | undefined, outcome: Outcome): BatchVerdict[] => {
+    const verdict = { ...heading, ...NO_FAULT, outcome, reference: null, date: null };
+    if (isBlankReport) return countIn(list) > 0 ? [verdict] : [];
+    return findAll(list, 'Invoice').map((entry) => ({
+      ...verdict,
+      reference: textOf(entry, 'ReferenceNumber'),
+      date: readDate(textOf(entry, 'InvoiceDate')),
+    }));
+  };
+  return {
+    batch: heading.batch,
+    verdicts: [...listed(good, 'accepted'), ...listed(failed, 'rejected')],
+    fault: null,
+    counts: isBlankReport
+      ? null
+      : { sent: countIn(total), accepted: countIn(good), failed: countIn(failed) },
+  };
+}

@@ -1,0 +1,58 @@
+import type { MessageType } from '@einvoice/core/api/message';
+import { isDate } from '@einvoice/core/time';
+
+/** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
+export type Outcome = 'accepted' | 'rejected' | 'refused';
+
+export interface Fault {
+  code: string | null;
+  reason: string | null;
+}
+
+export const NO_FAULT: Fault = { code: null, reason: null };
+
+/** Messages of one type that Turnkey sent together. */
+export interface Batch {
+  id: string;
+  /** By Turnkey's clock. */
+  sentAt: Date | null;
+}
+
+export interface Verdict extends Fault {
+  outcome: Outcome;
+  batch: Batch | null;
+}
+
+/** A verdict on one of our files. */
+export interface FileVerdict extends Verdict {
+  attemptId: string;
+}
+
+/** A verdict that names a document at most, and must be matched to an attempt. */
+export interface BatchVerdict extends Verdict {
+  batch: Batch;
+  type: MessageType;
+  /** The invoice or allowance number. A blank report has none. */
+  reference: string | null;
+  /** The document's date, if it is given. */
+  date: string | null;
+}
+
+export const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
+
+/** Result files give a batch a long name, and Turnkey's database only the UUID in it. */
+export const batchIdOf = (name: string): string => UUID.exec(name)?.[0].toLowerCase() ?? name;
+
+/** From Turnkey's `yyyyMMdd`. */
+export function readDate(digits = ''): string | null {
+  const date = digits.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  return isDate(date) ? date : null;
+}
+
+/** Finds Turnkey's `yyyyMMddHHmmssSSS`, which a batch's name splits with a hyphen. */
+export function readTime(text: string): Date | null {
+  const [, day, hour, minute, second, milli] =
+    /(\d{8})-?([01]\d|2[0-3])([0-5]\d)([0-5]\d)(\d{3})/.exec(text) ?? [];
+  const date = readDate(day);
+  return date ? new Date(`${date}T${hour}:${minute}:${second}.${milli}+08:00`) : null;
+}
