@@ -109,5 +109,13 @@ function priceRefund(sale: RefundedSale, lines: UntaxedLine[]): Refund {
     return { ...line, unitPrice: unitPriceOf(priced, line.quantity), taxAmount: tax };
   });
   const totalAmount = sum(lines.map((line) => line.amount));
-  return { items, salesAmount: totalAmount - taxAmount, taxAmount, totalAmount };
+  return {
+    items,
+    taxableAmount: sum(taxable) - taxAmount,
+    zeroRatedAmount: subtotal(lines, 'zero'),
+    exemptAmount: subtotal(lines, 'exempt'),
+    salesAmount: totalAmount - taxAmount,
+    taxAmount,
+    totalAmount,
+  };
 }

@@ -1,3 +1,4 @@
+import type { Amounts } from './invoice';
 import type { MessageState } from './message';
 import type { PageQuery } from './page';
 import type { DocumentStatus, TaxType } from './terms';
@@ -26,14 +27,9 @@ export interface AllowanceLine {
   unit: string | null;
 }
 
-/** A refund that has been checked and priced. */
-export interface Refund {
+/** A refund that has been checked and priced. The buyer gets `totalAmount` back. */
+export interface Refund extends Amounts {
   items: AllowanceLine[];
-  /** Before tax. */
-  salesAmount: number;
-  taxAmount: number;
-  /** What the buyer gets back. */
-  totalAmount: number;
 }
 
 export interface Allowance extends Refund {

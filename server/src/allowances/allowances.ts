@@ -14,6 +14,7 @@ import { once, type Submission } from '../http/idempotency';
 import { getAllowance } from '../invoices/allowances';
 import { lockInvoice } from '../invoices/queries';
 import { queueMessage } from '../outbox/queue';
+import { markVoided, queueVoid } from '../outbox/voids';
 import { allowanceNumber } from './number';
 
 function newAllowance(
@@ -41,25 +42,21 @@ function newAllowance(
   };
 }
 
-/** Tells the invoice's history and the platform that an allowance was given, or voided. */
-async function announce(
+async function store(
   { history }: Context,
   trx: Knex.Transaction,
   invoice: Invoice,
-  { id, number, status, issuedAt, voidedAt, voidReason: reason }: Allowance,
-  by: string,
+  allowance: Allowance,
 ): Promise<void> {
+  const { id, number, issuedAt: at, issuedBy: by } = allowance;
   const about = { invoiceId: invoice.id, allowanceId: id };
-  const at = voidedAt ?? issuedAt;
-  const from = status === 'voided' ? 'issued' : null;
-  await history.record(trx, [
-    { ...about, at, subject: 'allowance', from, to: status, note: reason, by },
-  ]);
+  await insertRows(trx, 'allowances', [allowance]);
+  await history.record(trx, [{ ...about, at, subject: 'allowance', to: 'issued', by }]);
   await queueMessage(trx, {
     ...about,
-    type: status === 'voided' ? 'G0501' : 'G0401',
+    type: 'G0401',
     reference: number,
-    content: reason === null ? null : { reason },
+    content: null,
     createdAt: at,
     dueAt: uploadDueAt(invoice.type, at).toISOString(),
   });
@@ -75,8 +72,7 @@ export const giveAllowance = (
     const invoice = await lockInvoice(trx, invoiceId);
     const { resultId, replayed } = await once(trx, submission, invoice.id, async () => {
       const allowance = newAllowance(invoice, request, submission.caller, context.clock());
-      await insertRows(trx, 'allowances', [allowance]);
-      await announce(context, trx, invoice, allowance, submission.caller);
+      await store(context, trx, invoice, allowance);
       return allowance.id;
     });
     return { allowance: await getAllowance(trx, resultId), replayed };
@@ -85,25 +81,18 @@ export const giveAllowance = (
 export async function voidAllowance(
   context: Context,
   id: string,
-  { reason, by }: { reason: string; by: string },
+  order: { reason: string; by: string },
   submission: Submission | null,
 ): Promise<Allowance> {
-  checkReason(reason);
-  const { invoiceId } = await getAllowance(context.db, id);
+  checkReason(order.reason);
+  const { invoiceId, id: allowanceId } = await getAllowance(context.db, id);
   return transact(context.db, async (trx) => {
-    const invoice = await lockInvoice(trx, invoiceId);
+    await lockInvoice(trx, invoiceId);
     await once(trx, submission, invoiceId, async () => {
-      const allowance = await getAllowance(trx, id);
-      refuseObstacle('void_not_allowed', allowanceObstacle(allowance));
-      const changes = {
-        status: 'voided',
-        voidReason: reason,
-        voidedAt: saleTime(context.clock(), new Date(allowance.issuedAt)).toISOString(),
-        voidTransmission: 'pending',
-      } as const;
-      await trx('allowances').where({ id }).update(changes);
-      await announce(context, trx, invoice, { ...allowance, ...changes }, by);
-      return id;
+      refuseObstacle('void_not_allowed', allowanceObstacle(await getAllowance(trx, id)));
+      await markVoided(context, trx, { invoiceId, allowanceId }, order);
+      await queueVoid(trx, { invoiceId, allowanceId });
+      return allowanceId;
     });
     return getAllowance(trx, id);
   });

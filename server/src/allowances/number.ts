@@ -6,9 +6,10 @@ import { migDate } from '../mig/elements';
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 /**
- * The day as YYMMDD, and 50 random bits. The platform refuses a number that it has ever seen, and a
- * counter or a timestamp would repeat after a restored backup or a clock set back.
+ * A, the day as YYMMDD, and 45 random bits. The platform refuses a number that it has ever seen,
+ * and a counter or a timestamp would repeat after a restored backup or a clock set back.
  */
-export const allowanceNumber = (at: Instant): string =>
-  migDate(at).slice(2) +
-  Array.from({ length: 10 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+export function allowanceNumber(at: Instant): string {
+  const random = Array.from({ length: 9 }, () => ALPHABET[randomInt(ALPHABET.length)]);
+  return `A${migDate(at).slice(2)}${random.join('')}`;
+}

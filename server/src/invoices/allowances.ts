@@ -4,8 +4,8 @@ import { notFound } from '../http/problems';
 
 // prettier-ignore
 const COLUMNS: (keyof Allowance)[] = [
-  'id', 'number', 'invoiceId', 'invoiceNumber', 'period', 'issuedAt', 'issuedBy',
-  'items', 'salesAmount', 'taxAmount', 'totalAmount',
+  'id', 'number', 'invoiceId', 'invoiceNumber', 'period', 'issuedAt', 'issuedBy', 'items',
+  'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
   'status', 'voidReason', 'voidedAt', 'transmission', 'voidTransmission',
 ];
 

@@ -12,9 +12,11 @@ export async function mergeTallies({ db }: Context): Promise<void> {
       returning *
     )
     insert into invoice_tallies
-    select period, day, issued_by, status, transmission, sum(count), sum(total_amount),
-      min(first_position), max(last_position), true
-    from parts group by 1, 2, 3, 4, 5 having sum(count) <> 0
+    select period, day, issued_by, track_id, type, customs_clearance, status, transmission,
+      void_transmission, sum(count), sum(taxable_amount), sum(zero_rated_amount),
+      sum(exempt_amount), sum(tax_amount), sum(total_amount), min(first_position),
+      max(last_position), true
+    from parts group by 1, 2, 3, 4, 5, 6, 7, 8, 9 having sum(count) <> 0
   `);
 }
 

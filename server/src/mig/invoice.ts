@@ -8,7 +8,7 @@ import { messageXml } from './xml';
 const CARRIER_CODES = { mobile: '3J0002', citizen: 'CQ0001', donation: undefined, none: undefined };
 const TAX_RATES = { taxable: '0.05', mixed: '0.05', zero: '0', exempt: '0' };
 
-export const customsMark = (throughCustoms: boolean): number => (throughCustoms ? 2 : 1);
+const customsMark = (throughCustoms: boolean): number => (throughCustoms ? 2 : 1);
 
 const main = (seller: Seller, invoice: InvoiceDocument): object => ({
   InvoiceNumber: invoice.number,

@@ -60,9 +60,17 @@ export const invoices = /* sql */ `
     period text not null,
     day date not null,
     issued_by text not null,
+    track_id uuid,
+    type text not null,
+    customs_clearance boolean,
     status text not null,
     transmission text not null,
+    void_transmission text,
     count bigint not null,
+    taxable_amount bigint not null,
+    zero_rated_amount bigint not null,
+    exempt_amount bigint not null,
+    tax_amount bigint not null,
     total_amount bigint not null,
     -- All the invoices counted lie between these, which turns a range of days into one of positions.
     first_position bigint not null,
@@ -78,10 +86,19 @@ export const invoices = /* sql */ `
   declare
     sign integer := tg_argv[0];
   begin
+    -- Materialized, so that the busy track rows are read once and not for each invoice.
+    with ranges as materialized (
+      select id as track_id, period as track_period, prefix, start_no, end_no
+      from tracks where period = any (array(select distinct period from changed))
+    )
     insert into invoice_tallies
-    select period, (issued_at at time zone interval '+08:00')::date, issued_by, status,
-      transmission, sign * count(*), sign * sum(total_amount), min(position), max(position)
-    from changed group by 1, 2, 3, 4, 5;
+    select period, (issued_at at time zone interval '+08:00')::date, issued_by, track_id, type,
+      customs_clearance, status, transmission, void_transmission, sign * count(*),
+      sign * sum(taxable_amount), sign * sum(zero_rated_amount), sign * sum(exempt_amount),
+      sign * sum(tax_amount), sign * sum(total_amount), min(position), max(position)
+    from changed left join ranges on track_period = period and prefix = left(number, 2)
+      and right(number, 8)::integer between start_no and end_no
+    group by 1, 2, 3, 4, 5, 6, 7, 8, 9;
     return null;
   end $$;
   create trigger tally_inserted after insert on invoices referencing new table as changed

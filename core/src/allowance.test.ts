@@ -1,0 +1,123 @@
+import * as fc from 'fast-check';
+import { acceptRefund, previewRefund } from './allowance';
+import { sum } from './money';
+import { liveRefunds, refundableLines } from './refundable';
+import { acceptSale } from './sale';
+
+const line = (unitPrice, rest = {}) => ({ description: '拿鐵', quantity: 1, unitPrice, ...rest });
+const business = { type: 'B2B', buyerTaxId: '04595252' };
+
+const sold = (items, rest = {}) => ({
+  ...acceptSale({ type: 'B2C', items, ...rest }, { carrierCombinations: false }).sale,
+  allowances: [],
+});
+
+function refund(sale, ...items) {
+  const allowance = { ...acceptRefund(sale, { items }), status: 'issued' };
+  sale.allowances.push(allowance);
+  return allowance;
+}
+
+const remaining = (sale) => refundableLines(sale).map((line) => line.remaining);
+
+describe('what can be refunded', () => {
+  it("adds a business buyer's tax to the lines, by largest remainder", () => {
+    expect(remaining(sold([line(10), line(15), line(100)], business))).toEqual([10, 16, 105]);
+  });
+
+  it('takes a discount off the lines of its own tax type', () => {
+    const sale = sold([line(200), line(50, { taxType: 'exempt' }), line(100), line(-100), line(0)]);
+    expect(remaining(sale)).toEqual([133, 50, 67]);
+  });
+
+  it('counts a live allowance, and not a voided one', () => {
+    const sale = sold([line(1000)]);
+    const allowance = refund(sale, { seq: 1, amount: 300 });
+    expect(remaining(sale)).toEqual([700]);
+    allowance.status = 'voided';
+    expect(refund(sale, { seq: 1, amount: 1000 }).taxAmount).toBe(48);
+  });
+});
+
+describe('pricing a refund', () => {
+  it('splits the tax out for a consumer too', () => {
+    expect(refund(sold([line(20)]), { seq: 1, amount: 20 })).toMatchObject({
+      salesAmount: 19,
+      taxAmount: 1,
+      totalAmount: 20,
+      items: [{ seq: 1, quantity: '1', unitPrice: '20', amount: 20, taxAmount: 1 }],
+    });
+  });
+
+  it('concerns the whole line unless a quantity is given', () => {
+    const sale = sold([line(25, { quantity: 100 })], business);
+    expect(refund(sale, { seq: 1, amount: 210 }).items).toMatchObject([
+      { quantity: '100', unitPrice: '2' },
+    ]);
+    expect(refund(sale, { seq: 1, amount: 105, quantity: 4 }).items).toMatchObject([
+      { quantity: '4', unitPrice: '25' },
+    ]);
+  });
+
+  it('rounds the running total, not each part', () => {
+    const sale = sold([line(50)]);
+    const taxes = [10, 10, 10, 10, 10].map((amount) => refund(sale, { seq: 1, amount }).taxAmount);
+    expect(taxes).toEqual([0, 1, 0, 1, 0]);
+  });
+
+  it.each([
+    [{ seq: 9 }, 'seq', 'invalid_choice'],
+    [{ seq: 3 }, 'seq', 'invalid_choice'],
+    [{ seq: 1 }, 'seq', 'duplicate'],
+    [{ amount: 0 }, 'amount', 'too_small'],
+    [{ amount: 1.5 }, 'amount', 'invalid_format'],
+    [{ amount: NaN }, 'amount', 'invalid_format'],
+    [{ amount: 1e30 }, 'amount', 'too_large'],
+    [{ quantity: 0 }, 'quantity', 'too_small'],
+    [{ quantity: 1.1 }, 'quantity', 'too_large'],
+    [{ quantity: 1e-7, amount: 1e7 }, 'quantity', 'too_small'],
+    [{ quantity: 'one' }, 'quantity', 'invalid_format'],
+  ])('names the fault in %j, and still prices the rest', (item, field, code) => {
+    const sale = sold([line(1e8), line(1e8), line(-5)]);
+    const items = [
+      { seq: 1, amount: 21 },
+      { seq: 2, amount: 1, ...item },
+    ];
+    expect(previewRefund(sale, { items })).toMatchObject({
+      refund: { totalAmount: 21, taxAmount: 1 },
+      errors: [{ field: `items.1.${field}`, code }],
+    });
+  });
+
+  it('returns exactly what was paid and its tax, however it is split and whatever is voided', () => {
+    const anySale = fc.record({
+      buyer: fc.constantFrom({}, business, { ...business, pricesIncludeTax: true }),
+      prices: fc.array(fc.integer({ min: 1, max: 400 }), { maxLength: 5 }),
+      discount: fc.nat(30),
+    });
+    const anyStep = fc.record({ pick: fc.nat(), amount: fc.integer({ min: 1, max: 25 }) });
+
+    const exact = ({ buyer, prices, discount }, steps) => {
+      const others = prices.map((price) => line(price, { taxType: price % 4 ? null : 'exempt' }));
+      const sale = sold([line(31), line(-discount), ...others], buyer);
+      const open = () => refundableLines(sale).filter((line) => line.remaining > 0);
+      for (const { pick, amount } of steps) {
+        const target = open()[pick % open().length];
+        if (target) refund(sale, { seq: target.seq, amount: Math.min(amount, target.remaining) });
+        if (pick % 3 === 0) sale.allowances[pick % sale.allowances.length].status = 'voided';
+      }
+      const rest = open().map(({ seq, remaining }) => ({ seq, amount: remaining }));
+      if (rest.length > 0) refund(sale, ...rest);
+
+      for (const key of ['taxableAmount', 'exemptAmount', 'taxAmount', 'totalAmount']) {
+        expect(sum(liveRefunds(sale).map((allowance) => allowance[key]))).toBe(sale[key]);
+      }
+      for (const { items, taxAmount } of sale.allowances) {
+        expect(sum(items.map((item) => item.taxAmount))).toBe(taxAmount);
+        expect(items.filter(({ taxAmount: tax, amount }) => tax < 0 || tax > amount)).toEqual([]);
+      }
+    };
+    const steps = fc.array(anyStep, { size: 'medium' });
+    fc.assert(fc.property(anySale, steps, exact), { seed: 5, numRuns: 100 });
+  });
+});

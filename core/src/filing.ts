@@ -1,0 +1,41 @@
+import type { Amounts, Sale } from './api/invoice';
+import type { FilingFigures } from './api/period';
+import { sum, taxInGross } from './money';
+
+/** The amounts of one document, or of many added up. */
+export type FiledAmounts = Omit<Amounts, 'salesAmount'>;
+export type FiledSales = FiledAmounts & Pick<Sale, 'type' | 'customsClearance'> & { count: number };
+
+export const total = <Key extends string>(rows: Record<NoInfer<Key>, number>[], key: Key): number =>
+  sum(rows.map((row) => row[key]));
+
+/** From a period's live invoices and the live allowances given in it. */
+export function filingFigures(sales: FiledSales[], refunds: FiledAmounts[]): FilingFigures {
+  const business = sales.filter(({ type }) => type === 'B2B');
+  const consumer = sales.filter(({ type }) => type === 'B2C');
+  const cleared = sales.filter(({ customsClearance }) => customsClearance);
+  // Rounding each invoice's tax would understate it: 100 sales of NT$30 owe 143, not 100.
+  const consumerGross = total(consumer, 'taxableAmount') + total(consumer, 'taxAmount');
+  const consumerTax = taxInGross(consumerGross);
+
+  const box5 = total(business, 'taxableAmount') + consumerGross - consumerTax;
+  const box6 = total(business, 'taxAmount') + consumerTax;
+  const box15 = total(cleared, 'zeroRatedAmount');
+  const box7 = total(sales, 'zeroRatedAmount') - box15;
+  const box17 = total(refunds, 'taxableAmount');
+  const box18 = total(refunds, 'taxAmount');
+  const box19 = total(refunds, 'zeroRatedAmount');
+  const box21 = box5 - box17;
+  const box22 = box6 - box18;
+  const box23 = box7 + box15 - box19;
+  const box25 = box21 + box23;
+  const boxes = { box5, box6, box7, box15, box17, box18, box19, box21, box22, box23, box25 };
+  const exemptSales = total(sales, 'exemptAmount');
+  return {
+    ...boxes,
+    invoicesUsed: total(sales, 'count'),
+    exemptSales,
+    exemptAllowances: total(refunds, 'exemptAmount'),
+    form: exemptSales > 0 ? '403' : '401',
+  };
+}

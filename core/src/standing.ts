@@ -1,0 +1,40 @@
+import type { InvoiceSummary } from './api/invoice';
+import type { NumberCounts, TrackStanding } from './api/period';
+import type { NumberRange, Track } from './api/track';
+import { total } from './filing';
+import { DROPPED_STATES } from './message';
+import { countNumbers } from './ranges';
+
+export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'voidTransmission'>;
+
+/** Where an invoice's number stands on the platform. */
+export function standingOf(invoice: Transmitted): keyof NumberCounts {
+  const { status, transmission, voidTransmission } = invoice;
+  if (DROPPED_STATES.includes(transmission)) return 'blank';
+  const latest = status === 'voided' ? voidTransmission : transmission;
+  return latest === 'uploaded' ? status : 'unconfirmed';
+}
+
+export function trackStanding(
+  track: Pick<Track, 'prefix' | 'startNo' | 'endNo' | 'firstNo' | 'nextNo'> & {
+    allocated: boolean;
+  },
+  invoices: (Transmitted & { count: number })[],
+  lost: NumberRange[],
+): TrackStanding {
+  const { prefix, startNo, endNo, firstNo, nextNo, allocated } = track;
+  const counts = addCounts([]);
+  counts.elsewhere = firstNo - startNo + countNumbers(lost);
+  counts[allocated ? 'blank' : 'unallocated'] = endNo - nextNo + 1;
+  for (const group of invoices) counts[standingOf(group)] += group.count;
+  return { prefix, startNo, endNo, ...counts };
+}
+
+export const addCounts = (counts: NumberCounts[]): NumberCounts => ({
+  issued: total(counts, 'issued'),
+  voided: total(counts, 'voided'),
+  unconfirmed: total(counts, 'unconfirmed'),
+  blank: total(counts, 'blank'),
+  elsewhere: total(counts, 'elsewhere'),
+  unallocated: total(counts, 'unallocated'),
+});

@@ -1,0 +1,108 @@
+import type { BlankNumbers } from '@einvoice/core/api/period';
+import type { NumberRange } from '@einvoice/core/api/track';
+import { blankReportDueAt } from '@einvoice/core/deadline';
+import {
+  countNumbers,
+  merge,
+  splitAtBooklets,
+  subtract,
+  wholeBooklets,
+} from '@einvoice/core/ranges';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { lockMessages, type MessageRow } from '../outbox/messages';
+import { queueMessage } from '../outbox/queue';
+import { changeStates } from '../outbox/states';
+import { blankNumbers } from './blank-numbers';
+
+const MAX_RANGES = 10_000;
+
+const rangesOf = (prefix: string, blanks: BlankNumbers[]): NumberRange[] =>
+  blanks.flatMap((blank) => (blank.prefix === prefix ? blank.ranges : []));
+
+const coverage = (ranges: NumberRange[]): object => ({
+  ranges: JSON.stringify(merge(ranges)),
+  count: countNumbers(ranges),
+});
+
+/** The platform has rejected a range that crosses booklets. */
+function* inMessages(ranges: NumberRange[]): Generator<NumberRange[]> {
+  const message: NumberRange[] = [];
+  for (const range of splitAtBooklets(ranges)) {
+    if (message.push(range) === MAX_RANGES) yield message.splice(0);
+  }
+  if (message.length > 0) yield message;
+}
+
+async function queueReport(
+  { clock }: Context,
+  trx: Knex.Transaction,
+  content: BlankNumbers,
+): Promise<void> {
+  const { period, prefix, ranges } = content;
+  const messageId = await queueMessage(trx, {
+    type: 'E0402',
+    reference: period + prefix,
+    invoiceId: null,
+    allowanceId: null,
+    content,
+    createdAt: clock().toISOString(),
+    dueAt: blankReportDueAt(period).toISOString(),
+  });
+  await trx('blankReports').insert({ messageId, period, prefix, ...coverage(ranges) });
+}
+
+/**
+ * A report goes wrong when an invoice that was withdrawn or abandoned turns up on the platform after
+ * all. If the platform has stored the report, it no longer stands for that booklet, whose next report
+ * replaces the ranges that it overlaps. Otherwise it is given up whole.
+ */
+async function revise(
+  context: Context,
+  trx: Knex.Transaction,
+  message: MessageRow,
+  blanks: BlankNumbers[],
+): Promise<void> {
+  const { state, attemptId } = message;
+  // It is on its way, and its verdict brings us back here.
+  if (state === 'taken' || (state === 'pending' && attemptId)) return;
+  const row = (): Knex.QueryBuilder => trx('blankReports').where({ messageId: message.id });
+  const { prefix, ranges }: BlankNumbers = await row().first();
+  const wrong = subtract(ranges, rangesOf(prefix, blanks));
+  if (wrong.length === 0) return;
+
+  const stored = state === 'uploaded';
+  const sound = stored ? subtract(ranges, wrong.map(wholeBooklets)) : [];
+  await (sound.length > 0 ? row().update(coverage(sound)) : row().delete());
+  if (!stored) await changeStates(context, trx, [{ message, to: 'abandoned' }]);
+}
+
+/**
+ * Reports those of the numbers that no report stands for yet. Reports therefore do not overlap, and
+ * one that failed can be resent at any time without undoing a later one.
+ */
+export async function reportNumbers(
+  context: Context,
+  trx: Knex.Transaction,
+  { period, prefix, ranges: blank }: BlankNumbers,
+): Promise<void> {
+  const reported = rangesOf(prefix, await trx('blankReports').where({ period }));
+  for (const ranges of inMessages(subtract(blank, reported))) {
+    await queueReport(context, trx, { period, prefix, ranges });
+  }
+}
+
+/** Brings a closed period's reports into line with the numbers that are blank now. */
+export async function reportBlanks(
+  context: Context,
+  trx: Knex.Transaction,
+  period: string,
+): Promise<void> {
+  const blanks = await blankNumbers(trx, period, ['sealed']);
+  const earlier = await trx('blankReports').where({ period }).select('messageId');
+  const ids = earlier.map(({ messageId }) => messageId);
+  for (const message of await lockMessages(trx, ids)) {
+    await revise(context, trx, message, blanks);
+  }
+  for (const blank of blanks) await reportNumbers(context, trx, blank);
+}

@@ -1,0 +1,36 @@
+import {
+  allowanceRecords,
+  blankRecords,
+  filingLine,
+  invoiceRecords,
+  type Filer,
+  type FilingRecord,
+} from '@einvoice/core/filing-record';
+import { Refusal } from '@einvoice/core/refusal';
+import type { Knex } from 'knex';
+import type { Settings } from '../../settings';
+import { blankNumbers } from '../blank-numbers';
+import { allowanceRows, invoiceRows } from './rows';
+
+export function filerOf({ seller, taxRegistration }: Settings): Filer {
+  if (taxRegistration) return { taxId: seller.taxId, taxRegistration };
+  throw new Refusal(
+    'setting_missing',
+    'The filing file needs SELLER_TAX_REGISTRATION, your 9-digit tax registration number.',
+  );
+}
+
+export async function* filingFile(
+  trx: Knex.Transaction,
+  period: string,
+  filer: Filer,
+): AsyncGenerator<string> {
+  let serial = 0;
+  const lines = (records: FilingRecord[]): string =>
+    records.map((record) => filingLine(filer, ++serial, record)).join('');
+
+  for await (const rows of allowanceRows(trx, period)) yield lines(rows.flatMap(allowanceRecords));
+  for await (const rows of invoiceRows(trx, period)) yield lines(rows.flatMap(invoiceRecords));
+  const blanks = await blankNumbers(trx, period, ['active', 'stopped', 'sealed']);
+  yield lines(blanks.flatMap(blankRecords));
+}

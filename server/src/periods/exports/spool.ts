@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink, type FileHandle } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Duplex } from 'node:stream';
+
+type Done = (error?: Error | null) => void;
+
+/** Passes bytes through a temporary file, so that the writer never waits for a slow reader. */
+export class Spool extends Duplex {
+  private readonly file: FileHandle;
+  private written = 0;
+  private sent = 0;
+  private complete = false;
+  private readerWaits = false;
+
+  static async open(): Promise<Spool> {
+    const path = join(tmpdir(), `einvoice-export-${randomUUID()}`);
+    const file = await open(path, 'ax+', 0o600);
+    // A file without a name goes when it is closed, even by a crash.
+    await unlink(path);
+    return new Spool(file);
+  }
+
+  private constructor(file: FileHandle) {
+    super();
+    this.file = file;
+  }
+
+  override _write(chunk: Buffer, _encoding: string, done: Done): void {
+    this.file.appendFile(chunk).then(() => {
+      this.written += chunk.length;
+      if (this.readerWaits) this._read();
+      done();
+    }, done);
+  }
+
+  override _final(done: Done): void {
+    this.complete = true;
+    if (this.readerWaits) this._read();
+    done();
+  }
+
+  override _read(): void {
+    const size = Math.min(this.written - this.sent, this.readableHighWaterMark);
+    this.readerWaits = size === 0 && !this.complete;
+    if (size > 0) this.send(size).catch((error) => this.destroy(error));
+    else if (this.complete) this.push(null);
+  }
+
+  override _destroy(error: Error | null, done: Done): void {
+    this.file.close().then(() => done(error), done);
+  }
+
+  private async send(size: number): Promise<void> {
+    const { buffer, bytesRead } = await this.file.read(Buffer.alloc(size), { position: this.sent });
+    this.sent += bytesRead;
+    this.push(buffer.subarray(0, bytesRead));
+  }
+}

@@ -1,0 +1,68 @@
+import type { Amounts } from '@einvoice/core/api/invoice';
+import type { MessageState } from '@einvoice/core/api/message';
+import { declaredAmounts } from '@einvoice/core/pricing';
+import { taiwanDate, taiwanTime } from '@einvoice/core/time';
+import type { Knex } from 'knex';
+import { asText, csv, type Columns } from './csv';
+import {
+  allowanceRows,
+  invoiceRows,
+  type AllowanceRow,
+  type DocumentRow,
+  type InvoiceRow,
+} from './rows';
+
+const STATUSES = { issued: '開立 issued', voided: '作廢 voided' };
+
+const UPLOADS: Record<MessageState, string> = {
+  pending: '待上傳 pending',
+  taken: '傳輸中 taken',
+  uploaded: '已上傳 uploaded',
+  failed: '失敗 failed',
+  withdrawn: '已撤回 withdrawn',
+  abandoned: '已放棄 abandoned',
+};
+
+function documentColumns(amountsOf: (row: DocumentRow) => Amounts): Columns<DocumentRow> {
+  // A voided document counts as 0, so that each column adds up to the period's figure.
+  const live = (amount: keyof Amounts) => (row: DocumentRow) =>
+    row.status === 'issued' ? amountsOf(row)[amount] : 0;
+  return {
+    '日期 Date': (row) => taiwanDate(row.issuedAt),
+    '時間 Time': (row) => taiwanTime(row.issuedAt),
+    '狀態 Status': (row) => STATUSES[row.status],
+    '上傳 Upload': (row) => UPLOADS[row.voidTransmission ?? row.transmission],
+    '類型 Type': (row) => row.type,
+    '買方統編 Buyer tax ID': (row) => asText(row.buyerTaxId),
+    '買方名稱 Buyer name': (row) => asText(row.buyerName),
+    '應稅 Taxable': live('taxableAmount'),
+    '零稅率 Zero-rated': live('zeroRatedAmount'),
+    '免稅 Exempt': live('exemptAmount'),
+    '稅額 Tax': live('taxAmount'),
+    '總計 Total': live('totalAmount'),
+    '作廢金額 Voided amount': (row) => (row.status === 'voided' ? row.totalAmount : null),
+    '作廢原因 Void reason': (row) => asText(row.voidReason),
+    '首項品名 First item': (row) => asText(row.firstItem),
+    '訂單編號 Order ID': (row) => asText(row.orderId),
+    '開立者 Issued by': (row) => asText(row.issuedBy),
+  };
+}
+
+const INVOICE_COLUMNS: Columns<InvoiceRow> = {
+  '發票號碼 Invoice number': (row) => row.number,
+  ...documentColumns(declaredAmounts),
+  '備註 Remark': (row) => asText(row.remark),
+};
+
+const ALLOWANCE_COLUMNS: Columns<AllowanceRow> = {
+  '折讓單號 Allowance number': (row) => row.number,
+  '發票號碼 Invoice number': (row) => row.invoiceNumber,
+  '發票日期 Invoice date': (row) => taiwanDate(row.invoiceIssuedAt),
+  ...documentColumns((row) => row),
+};
+
+export const invoicesCsv = (trx: Knex.Transaction, period: string): AsyncIterable<string> =>
+  csv(INVOICE_COLUMNS, invoiceRows(trx, period));
+
+export const allowancesCsv = (trx: Knex.Transaction, period: string): AsyncIterable<string> =>
+  csv(ALLOWANCE_COLUMNS, allowanceRows(trx, period));

@@ -1,0 +1,106 @@
+import type { DailySales, PeriodReport, TrackStanding } from '@einvoice/core/api/period';
+import type { NumberRange } from '@einvoice/core/api/track';
+import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
+import { filingFigures, total, type FiledAmounts, type FiledSales } from '@einvoice/core/filing';
+import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/standing';
+import type { Knex } from 'knex';
+import type { Context } from '../context';
+import { tracksOf, type TrackRow } from '../tracks/queries';
+import { mayClose } from './closing';
+import { inSnapshot } from './snapshot';
+
+type Tally = FiledSales & Transmitted & { day: string; trackId: string };
+
+interface Books {
+  tallies: Tally[];
+  refunds: (FiledAmounts & { count: number })[];
+  tracks: TrackRow[];
+  lost: (NumberRange & { trackId: string })[];
+  reports: PeriodReport['blankReports'];
+  closing?: { closedAt: string };
+}
+
+const SUMS = `sum(taxable_amount) as taxable_amount, sum(zero_rated_amount) as zero_rated_amount,
+  sum(exempt_amount) as exempt_amount, sum(tax_amount) as tax_amount,
+  sum(total_amount) as total_amount`;
+
+async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> {
+  const [tallies, refunds, tracks, lost, reports, closing] = await Promise.all([
+    trx.raw(
+      `select day, track_id, type, customs_clearance, status, transmission, void_transmission,
+         sum(count) as count, ${SUMS}
+       from invoice_tallies where period = ?
+       group by 1, 2, 3, 4, 5, 6, 7 having sum(count) > 0 order by day`,
+      [period],
+    ),
+    trx.raw(
+      `select count(*), ${SUMS} from allowances
+       where period = ? and status = 'issued' group by period`,
+      [period],
+    ),
+    tracksOf(trx, [period]),
+    trx('lostNumbers').whereIn('trackId', tracksOf(trx, [period]).select('id')),
+    trx('blankReports')
+      .join('messages', 'id', 'messageId')
+      .where({ period })
+      .orderBy('position')
+      .select('id', 'prefix', 'count', 'state'),
+    trx('closedPeriods').where({ period }).first(),
+  ]);
+  return { tallies, refunds, tracks, lost, reports, closing };
+}
+
+const dailySales = (live: Tally[]): DailySales[] =>
+  [...Map.groupBy(live, ({ day }) => day)].map(([date, tallies]) => ({
+    date,
+    count: total(tallies, 'count'),
+    totalAmount: total(tallies, 'totalAmount'),
+  }));
+
+function standings({ tracks, tallies, lost }: Books): TrackStanding[] {
+  const talliesOf = Map.groupBy(tallies, ({ trackId }) => trackId);
+  const lostOf = Map.groupBy(lost, ({ trackId }) => trackId);
+  return tracks.map((track) =>
+    trackStanding(track, talliesOf.get(track.id) ?? [], lostOf.get(track.id) ?? []),
+  );
+}
+
+/** A period without tracks gives closing nothing to do, so it is closed once its day has come. */
+function closedAt({ closing, tracks }: Books, period: string, now: Date): string | null {
+  const lapsed = tracks.length === 0 && now >= closesAt(period);
+  return closing?.closedAt ?? (lapsed ? closesAt(period).toISOString() : null);
+}
+
+export async function periodReport(context: Context, period: string): Promise<PeriodReport> {
+  const books = await inSnapshot(context.db, (trx) => readBooks(trx, period));
+  const { tallies, refunds, reports } = books;
+  const live = tallies.filter(({ status }) => status === 'issued');
+  const tracks = standings(books);
+  const numbers = addCounts(tracks);
+  const closed = closedAt(books, period, context.clock());
+  const unsealed = books.tracks.filter(({ state }) => state !== 'sealed');
+  const blanksConfirmed =
+    reports.every(({ state }) => state === 'uploaded') && total(reports, 'count') === numbers.blank;
+
+  return {
+    period,
+    closedAt: closed,
+    closable:
+      mayClose(context, period) && (!closed || unsealed.some(({ state }) => state !== 'waiting')),
+    closesAt: closesAt(period).toISOString(),
+    blankReportDueAt: blankReportDueAt(period).toISOString(),
+    sales: {
+      count: total(live, 'count'),
+      totalAmount: total(live, 'totalAmount'),
+      voidedCount: total(tallies, 'count') - total(live, 'count'),
+      days: dailySales(live),
+    },
+    allowances: { count: total(refunds, 'count'), totalAmount: total(refunds, 'totalAmount') },
+    filing: filingFigures(live, refunds),
+    numbers,
+    tracks,
+    blankReports: reports,
+    accountedFor:
+      closed !== null && unsealed.length === 0 && numbers.unconfirmed === 0 && blanksConfirmed,
+  };
+}
