@@ -1,0 +1,69 @@
+import { DROPPED_STATES } from '@einvoice/core/message';
+import type { MessageRow } from '../../outbox/messages';
+import { isUploaded, type Check } from './checks';
+
+export type Outcome = 'passed' | 'waiting' | 'failed';
+
+const isDropped = ({ state }: MessageRow): boolean => DROPPED_STATES.includes(state);
+const hasFailed = ({ state }: MessageRow): boolean => state === 'failed';
+
+export function outcomeOf({ messages }: Pick<Check, 'messages'>): Outcome {
+  if (messages.some(hasFailed) || messages.some(isDropped)) return 'failed';
+  return messages.every(isUploaded) ? 'passed' : 'waiting';
+}
+
+const messagesOf = (checks: Check[]): MessageRow[] => checks.flatMap(({ messages }) => messages);
+
+export const overallOutcome = (checks: Check[]): Outcome =>
+  outcomeOf({ messages: messagesOf(checks) });
+
+export function progress(checks: Check[]): string {
+  const passed = checks.filter((check) => outcomeOf(check) === 'passed');
+  const inState = Object.groupBy(messagesOf(checks), ({ state }) => state);
+  const counts = (['pending', 'taken', 'uploaded', 'failed'] as const).map(
+    (state) => `${inState[state]?.length ?? 0} ${state}`,
+  );
+  return `${passed.length} of ${checks.length} passed. Messages: ${counts.join(', ')}.`;
+}
+
+const row = (id: string, title: string, outcome: string, rest: string): string =>
+  id.padEnd(8) + title.padEnd(32) + outcome.padEnd(9) + rest;
+
+function rowsOf(check: Check): string[] {
+  const rows = [row(check.id, check.title, outcomeOf(check), check.numbers)];
+  const failure = check.messages.find(hasFailed);
+  if (!failure) return rows;
+  const { type, reference, rejectCode, rejectReason } = failure;
+  const cause = [rejectCode, rejectReason].filter(Boolean).join(' ');
+  return [...rows, `        ${type} ${reference}: ${cause}`];
+}
+
+export const table = (checks: Check[]): string[] => [
+  row('Item', 'Scenario', 'Result', 'Number to enter'),
+  ...checks.flatMap(rowsOf),
+];
+
+const ADVICE: [applies: (message: MessageRow) => boolean, advice: string][] = [
+  [hasFailed, "Mend what failed, resend it on the app's Transmission screen, and run this again."],
+  [
+    (message) => hasFailed(message) && message.type === 'E0402',
+    'The platform may refuse a blank report until its period has ended. The other results stand.',
+  ],
+  [isDropped, 'A test invoice was withdrawn or abandoned. Start afresh with a new --round.'],
+  [
+    ({ state, waiting }) => state === 'pending' && !waiting,
+    'Files await Turnkey. Check that its upload task is running, and run this again.',
+  ],
+  [({ state }) => state === 'taken', 'Verdicts are still to come. Run this again later.'],
+];
+
+export function nextSteps(checks: Check[]): string[] {
+  if (overallOutcome(checks) === 'passed') {
+    return [
+      'All passed. Enter these numbers on the test platform.',
+      'Skip scenarios 11 and 12, with the reason that you use no member carrier.',
+    ];
+  }
+  const messages = messagesOf(checks);
+  return ADVICE.filter(([applies]) => messages.some(applies)).map(([, advice]) => advice);
+}

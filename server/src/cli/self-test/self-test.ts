@@ -1,0 +1,108 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { total } from '@einvoice/core/filing';
+import { rocPeriodLabel } from '@einvoice/core/period';
+import { MINUTE, taiwanTime } from '@einvoice/core/time';
+import { BOOKLET } from '@einvoice/core/track';
+import { listAlerts } from '../../alerts/alerts';
+import type { Context } from '../../context';
+import { createServer, type Server, type ServerOptions } from '../../server';
+import { SetupError, type Settings } from '../../settings';
+import { toTrack, tracksOf } from '../../tracks/queries';
+import { advance, numbersNeeded, type Check } from './checks';
+import { nextSteps, outcomeOf, overallOutcome, progress, table, type Outcome } from './results';
+import { openRound, type Round } from './round';
+import { scenariosWith, type BuyerCodes } from './scenarios';
+
+export interface SelfTestOptions extends BuyerCodes {
+  round: number;
+  /** Minutes without news, after which it stops. */
+  wait: number;
+}
+
+type Print = (line: string) => void;
+
+const FILES_ONLY =
+  'TURNKEY_DATABASE_URL is not set, so a verdict may come only near 01:00 the next night.\n' +
+  'If none comes now, run this again each morning: scenario 4-1 then takes four nights.';
+
+function refuseProduction({ platform }: Settings): void {
+  if (platform === 'test') return;
+  throw new SetupError(
+    'The self-test issues made-up invoices, so it needs EINVOICE_PLATFORM=test.',
+  );
+}
+
+async function refuseTooFewNumbers({ context, period }: Round, needed: number): Promise<void> {
+  const tracks = await tracksOf(context.db, [period]).where({ state: 'active' });
+  const levels = tracks.map((track) => toTrack(track, context.clock()));
+  const left = total(levels, 'remaining');
+  if (left >= needed) return;
+  throw new SetupError(
+    `The self-test needs ${needed} numbers for ${rocPeriodLabel(period)}, and ${left} are free. ` +
+      `Take ${Math.ceil((needed - left) / BOOKLET)} more booklet(s) on the test platform, add or ` +
+      "start them on the app's Tracks screen, and run this again.",
+  );
+}
+
+async function turnkeyTroubles(context: Context): Promise<string[]> {
+  const alerts = await listAlerts(context);
+  return alerts
+    .filter(({ kind }) => kind.startsWith('turnkey_'))
+    .map(({ message, action }) => `${message} ${action}`);
+}
+
+/** Runs the loop itself, so that no server is needed. Beside one, the two take turns. */
+async function follow(
+  { context, loop }: Server,
+  step: () => Promise<Check[]>,
+  patience: number,
+  print: Print,
+): Promise<Check[]> {
+  let shown = { news: '', at: 0 };
+  await step();
+  for (;;) {
+    await loop.run();
+    const checks = await step();
+    const news = [progress(checks), ...(await turnkeyTroubles(context))].join('\n');
+    if (news !== shown.news) {
+      print(`${taiwanTime(context.clock())}  ${news}`);
+      shown = { news, at: performance.now() };
+    } else if (performance.now() - shown.at >= patience) {
+      return checks;
+    }
+    if (checks.every((check) => outcomeOf(check) !== 'waiting')) return checks;
+    await sleep(context.settings.turnkey.pollMs);
+  }
+}
+
+async function run(server: Server, options: SelfTestOptions, print: Print): Promise<Outcome> {
+  const round = openRound(server.context, options.round);
+  const scenarios = scenariosWith(options);
+  await refuseTooFewNumbers(round, await numbersNeeded(round, scenarios));
+
+  print('You can stop this at any time. Run again, it carries on where it was.');
+  if (!server.context.settings.turnkey.databaseUrl) print(FILES_ONLY);
+  const checks = await follow(
+    server,
+    () => advance(round, scenarios),
+    options.wait * MINUTE,
+    print,
+  );
+  print(['', ...table(checks), '', ...nextSteps(checks)].join('\n'));
+  return overallOutcome(checks);
+}
+
+export async function selfTest(
+  setup: ServerOptions,
+  options: SelfTestOptions,
+  print: Print,
+): Promise<Outcome> {
+  // Before the database is opened, which would stamp a new one for production.
+  refuseProduction(setup.settings);
+  const server = await createServer(setup);
+  try {
+    return await run(server, options, print);
+  } finally {
+    await server.app.close();
+  }
+}
