@@ -27,11 +27,14 @@ async function administer(statement: string): Promise<void> {
   }
 }
 
-/** A new, empty database on the server that `DATABASE_URL` names. */
-export async function createDatabase(label: string): Promise<ScratchDatabase> {
+/** A new database on the server that `DATABASE_URL` names: empty, or a copy of an unused one. */
+export async function createDatabase(label: string, copyOfUrl?: string): Promise<ScratchDatabase> {
   const name = `einvoice_${label}_${randomBytes(4).toString('hex')}`;
   const quoted = pg.escapeIdentifier(name);
-  await administer(`create database ${quoted} template template0 encoding 'UTF8'`);
+  const template = copyOfUrl ? new URL(copyOfUrl).pathname.slice(1) : 'template0';
+  await administer(
+    `create database ${quoted} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
   const url = new URL(serverUrl);
   url.pathname = name;
   return { url: url.href, drop: () => administer(`drop database ${quoted} with (force)`) };

@@ -2,11 +2,13 @@
 import { Command } from 'commander';
 import { exitWith } from './exit';
 import { keysCommand } from './keys';
+import { restoreCommand } from './restore/command';
 import { selfTestCommand } from './self-test/command';
 
 new Command('cli')
   .description('Administer the e-invoice server. Settings come from the environment.')
   .addCommand(keysCommand)
+  .addCommand(restoreCommand)
   .addCommand(selfTestCommand)
   .parseAsync()
   .catch(exitWith);

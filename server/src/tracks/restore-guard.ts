@@ -40,30 +40,31 @@ const TRUSTED_MS = 100;
 
 export function createRestoreGuard(context: Context): RestoreGuard {
   const noted = new Map<string, number>();
-  let unnoted: TrackRow[] = [];
+  let latest: TrackRow[] = [];
   let checkedAt = -Infinity;
 
+  function refuseUnusable(error: NodeJS.ErrnoException): never {
+    if (!error.path) throw error;
+    checkedAt = -Infinity;
+    context.log.error({ err: error }, 'Cannot use STATE_DIR');
+    throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
+  }
+
   async function note(tracks: TrackRow[]): Promise<void> {
-    try {
-      for (const track of tracks) {
-        if (track.nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
-        await writeMark(context, { ...track, highestNo: track.nextNo - 1 });
-        noted.set(track.id, track.nextNo);
-      }
-    } catch (error) {
-      unnoted = tracks;
-      context.log.error({ err: error }, 'Cannot write to STATE_DIR');
-      throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
+    latest = tracks;
+    for (const track of tracks) {
+      if (track.nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
+      await writeMark(context, { ...track, highestNo: track.nextNo - 1 }).catch(refuseUnusable);
+      noted.set(track.id, track.nextNo);
     }
   }
 
   async function check(trx: Knex.Transaction): Promise<void> {
-    if (performance.now() - checkedAt > TRUSTED_MS) {
-      await refuseIfBehind(context, trx);
-      checkedAt = performance.now();
-    }
+    if (performance.now() - checkedAt < TRUSTED_MS) return;
+    await refuseIfBehind(context, trx).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.
-    await note(unnoted);
+    await note(latest);
+    checkedAt = performance.now();
   }
 
   return { check, note };

@@ -1,0 +1,37 @@
+import { appendFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { rangeLabel } from '@einvoice/core/track';
+import { Command } from 'commander';
+import { openContext } from '../../context';
+import { readSettings } from '../../settings';
+import { reconcile, type Reconciliation } from './reconcile';
+import { recoveredDir } from './unknown-files';
+
+const section = (title: string, lines: string[]): string =>
+  lines.length > 0 ? `${title}\n${lines.map((line) => `  ${line}\n`).join('')}\n` : '';
+
+const describe = ({ skipped, files, untraced }: Reconciliation): string =>
+  section(
+    'Skipped. These are never issued again, nor reported as blank:',
+    skipped.map(rangeLabel),
+  ) +
+  section(
+    'Written after the backup, and missing from your figures. Give them to your bookkeeper:',
+    files.map(({ type, reference, fate }) => `${type} ${reference}: ${fate}`),
+  ) +
+  section("Given out, with no file in Turnkey's folders. Look these up on the platform:", untraced);
+
+export const restoreCommand = new Command('restore').description('recover from a restored backup');
+
+restoreCommand
+  .command('reconcile')
+  .description('skip the numbers that were issued after the backup, so that issuing can go on')
+  .action(async () => {
+    const context = await openContext(readSettings(process.env), () => new Date());
+    const report = describe(await reconcile(context).finally(() => context.db.destroy()));
+    if (!report) return console.log('The database knows every number and message. Nothing to do.');
+    await appendFile(join(recoveredDir(context), 'report.txt'), report);
+    console.log(
+      `${report}This report and the files are in ${recoveredDir(context)}. Issuing can go on.`,
+    );
+  });

@@ -1,0 +1,56 @@
+import { readFile } from 'node:fs/promises';
+import { invoiceNumber, splitNumber } from '@einvoice/core/invoice-number';
+import { periodOfMonth } from '@einvoice/core/period';
+import { BOOKLET, rangeSize, type Allocation } from '@einvoice/core/track';
+import type { Context } from '../../context';
+import { SetupError } from '../../settings';
+import { skipLostNumbers } from '../../tracks/lost-numbers';
+import type { Mark } from '../../tracks/marks';
+import { findMarksAhead } from '../../tracks/restore-guard';
+import { unusableSources } from '../../turnkey/folders';
+import { recoverUnknownFiles, type UnknownFile } from './unknown-files';
+
+export interface Reconciliation {
+  skipped: Allocation[];
+  files: UnknownFile[];
+  /** Skipped numbers of which Turnkey's folders hold no file. */
+  untraced: string[];
+}
+
+/** Turnkey's files are the second witness, for when STATE_DIR was lost or restored too. */
+async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
+  const marks = new Map<string, Mark>();
+  for (const { reference, copy } of invoices) {
+    const [, year, month] = /<InvoiceDate>(\d{4})(\d\d)/.exec(await readFile(copy, 'utf8')) ?? [];
+    if (!year) continue;
+    const period = periodOfMonth(Number(year), Number(month));
+    const { prefix, serial: highestNo } = splitNumber(reference);
+    // A file does not name its track, but the platform allocates only whole booklets.
+    const startNo = highestNo - (highestNo % BOOKLET);
+    const mark = { period, prefix, startNo, endNo: startNo + BOOKLET - 1, highestNo };
+    marks.set(period + prefix + startNo, mark);
+  }
+  return [...marks.values()];
+}
+
+const numbersOf = (range: Allocation): string[] =>
+  Array.from({ length: rangeSize(range) }, (_, index) =>
+    invoiceNumber(range.prefix, range.startNo + index),
+  );
+
+/** Brings a restored database past every number that was given out after its backup. */
+export async function reconcile(context: Context): Promise<Reconciliation> {
+  if ((await unusableSources(context.settings.turnkey.dir)).has('F0401')) {
+    throw new SetupError("Turnkey's folder is not usable. Mount it, or check TURNKEY_DIR.");
+  }
+  const files = await recoverUnknownFiles(context);
+  const invoices = files.filter(({ type }) => type === 'F0401');
+  const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices))];
+  const skipped = await skipLostNumbers(context, marks);
+  const traced = new Set(invoices.map(({ reference }) => reference));
+  return {
+    skipped,
+    files,
+    untraced: skipped.flatMap(numbersOf).filter((number) => !traced.has(number)),
+  };
+}

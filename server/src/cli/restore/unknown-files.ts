@@ -1,0 +1,49 @@
+import { copyFile, glob, mkdir } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import type { Context } from '../../context';
+import { attemptIdIn, stagingDir, withdrawnDir } from '../../turnkey/folders';
+import { isInErrorFolder } from '../../turnkey/inbound';
+
+/** A message that this server wrote after the backup was made. */
+export interface UnknownFile {
+  type: string;
+  reference: string;
+  fate: 'handed to Turnkey' | 'refused by Turnkey' | 'withdrawn' | 'never sent';
+  /** Our copy of it, since Turnkey clears its own out. */
+  copy: string;
+}
+
+export const recoveredDir = ({ settings }: Context): string => join(settings.stateDir, 'recovered');
+
+function fateOf(dir: string, path: string): UnknownFile['fate'] {
+  if (dirname(path) === stagingDir(dir)) return 'never sent';
+  if (dirname(path) === withdrawnDir(dir)) return 'withdrawn';
+  return isInErrorFolder(path) ? 'refused by Turnkey' : 'handed to Turnkey';
+}
+
+/** Finds, and keeps copies of, our files in Turnkey's folders that the database does not know. */
+export async function recoverUnknownFiles(context: Context): Promise<UnknownFile[]> {
+  const { dir } = context.settings.turnkey;
+  const paths = new Map<string, string>();
+  for (const cwd of [stagingDir(dir), withdrawnDir(dir), join(dir, 'UpCast')]) {
+    for await (const path of glob('**/*.xml', { cwd })) {
+      const id = attemptIdIn(path);
+      if (id) paths.set(id, join(cwd, path));
+    }
+  }
+  const known = await context
+    .db('attempts')
+    .select('id')
+    .whereRaw('id = any (?)', [[...paths.keys()]]);
+  for (const { id } of known) paths.delete(id);
+
+  await mkdir(recoveredDir(context), { recursive: true });
+  const files: UnknownFile[] = [];
+  for (const path of paths.values()) {
+    const [type = '', reference = ''] = basename(path).split('-');
+    const copy = join(recoveredDir(context), basename(path));
+    await copyFile(path, copy);
+    files.push({ type, reference, fate: fateOf(dir, path), copy });
+  }
+  return files.sort((a, b) => a.copy.localeCompare(b.copy));
+}
