@@ -8,6 +8,9 @@ import type { AllocationRow } from './import';
 export const MAX_CSV_BYTES = 1024 * 1024;
 const MAX_ROWS = 1000;
 
+// prettier-ignore
+const HEADER = ['營業人統編', '發票類別代號', '發票類別', '發票期別', '發票字軌名稱', '發票起號', '發票迄號'];
+
 interface CsvRow {
   row: number;
   cells: string[];
@@ -56,8 +59,10 @@ function readPeriod(cell: string): string | null {
   return periodOfMonth(westernYear(year), even);
 }
 
-function readRange({ row, cells }: CsvRow): AllocationRow {
-  const [taxId = '', type = '', , months = '', prefix = '', start = '', end] = cells;
+function readRange({ row, cells }: CsvRow, columns: number[]): AllocationRow {
+  const [taxId = '', type = '', , months = '', prefix = '', start = '', end] = columns.map(
+    (column) => cells[column],
+  );
   if (end === undefined) refuseRow(row, `Has ${cells.length} columns; the platform's file has 7.`);
   return {
     row,
@@ -70,11 +75,21 @@ function readRange({ row, cells }: CsvRow): AllocationRow {
   };
 }
 
-// A title, the header or a note has at most one cell like these. A damaged range still has more.
+// A title, the header or a note has at most one cell like these. A damaged range still has more,
+// even when it was pasted whole into one cell.
 const isRange = ({ cells }: CsvRow): boolean =>
-  cells.filter((cell) => readNumber(cell) >= 0 || /^[A-Z]{2}$/.test(cell)).length > 1;
+  cells
+    .flatMap((cell) => cell.split(','))
+    .filter((cell) => readNumber(cell) >= 0 || /^[A-Z]{2}$/.test(cell)).length > 1;
 
-/** The platform's `invnoapply` file, read by column position. */
+/** Where each column is: by the header if it can be read, or else in the platform's order. */
+function findColumns(rows: CsvRow[]): number[] {
+  const header = rows.find(({ cells }) => HEADER.every((name) => cells.includes(name)));
+  const margin = Math.min(...rows.filter(isRange).map(({ cells }) => cells.findIndex(Boolean)));
+  return HEADER.map((name, index) => header?.cells.indexOf(name) ?? margin + index);
+}
+
+/** The ranges in the platform's `invnoapply` file. */
 export function readTrackCsv(file: Buffer): AllocationRow[] {
   const rows = readRows(file);
   if (rows.length > MAX_ROWS) {
@@ -86,6 +101,6 @@ export function readTrackCsv(file: Buffer): AllocationRow[] {
     const message = "Holds no range. Send the platform's invnoapply file, saved as CSV.";
     throw invalidInput([{ field: 'rows', code: 'required', message }]);
   }
-  const margin = Math.min(...ranges.map(({ cells }) => cells.findIndex(Boolean)));
-  return ranges.map(({ row, cells }) => readRange({ row, cells: cells.slice(margin) }));
+  const columns = findColumns(rows);
+  return ranges.map((range) => readRange(range, columns));
 }

@@ -15,6 +15,7 @@ describe('the track file', () => {
     ['with tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
     ['with a title and empty rows', `116年字軌,,,\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
     ['with an empty first column', `,${HEADER}\n,${ROW}`],
+    ['with its columns moved', [HEADER, ROW].map((row) => row.split(',').reverse()).join('\n')],
     ['without leading zeros', '4595257,7,一般稅額計算,116/1~116/2,aa,1000,1249'],
     ['with formatted numbers', `="04595257",'07,一般,116/01～116/02,AA,"1,000",1249.0`],
     [
@@ -74,6 +75,7 @@ describe('importing', () => {
       ['00002000', '2.00E+03', 'rows.3.startNo'],
       [',00002049', '', 'rows.3'],
       ['BB', '"BB', 'rows.3'],
+      [NEXT, `"${NEXT}"`, 'rows.3'],
     ]) {
       expect(await send(ROW, NEXT.replace(good, bad))).toMatchObject({
         status: 422,
