@@ -1,1 +1,73 @@
-export const TracksScreen = (): null => null;
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import type { Track } from '@einvoice/core/api/track';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCan, useHealth, usePagedQuery, type PagedQuery } from '../../state';
+import { Button, Loaded, Row, Screen } from '../../ui';
+import { addTexts } from './add-texts';
+import { ImportButton } from './ImportButton';
+import { PeriodTracks } from './PeriodTracks';
+import { texts } from './texts';
+
+const POLL_MS = 15_000;
+
+export function TracksScreen({ navigation }: ScreenProps<'Tracks'>): ReactNode {
+  const add = useTexts(addTexts);
+  const words = useWords();
+  const isAdmin = useCan('admin');
+  const query = usePagedQuery(
+    ['tracks'],
+    (backend, cursor) => backend.tracks({ cursor, limit: MAX_PAGE_SIZE }),
+    { refetchInterval: POLL_MS },
+  );
+  const footer = isAdmin && (
+    <Row wrap align="stretch">
+      <Button grow label={add.title} onPress={() => navigation.navigate('AddTrack')} />
+      <ImportButton />
+    </Row>
+  );
+  return (
+    <Screen
+      title={words.destination.Tracks}
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={footer}
+    >
+      <Loaded query={query}>{(tracks) => <Periods tracks={tracks} query={query} />}</Loaded>
+    </Screen>
+  );
+}
+
+/** This period and those to come, then on request the past ones, latest first. */
+function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> }): ReactNode {
+  const t = useTexts(texts);
+  const { currentPeriod } = useHealth();
+  const [withPast, setWithPast] = useState(false);
+  const periods = [...new Set([currentPeriod, ...tracks.map(({ period }) => period)])].sort();
+  const coming = periods.filter((period) => period >= currentPeriod);
+  const past = periods.filter((period) => period < currentPeriod).reverse();
+  const inOrderOfUse = (period: string): Track[] =>
+    tracks.filter((track) => track.period === period).reverse();
+
+  function showEarlier(): void {
+    if (withPast) void query.fetchNextPage();
+    setWithPast(true);
+  }
+
+  return (
+    <>
+      {(withPast ? [...coming, ...past] : coming).map((period) => (
+        <PeriodTracks key={period} period={period} tracks={inOrderOfUse(period)} />
+      ))}
+      {(query.hasNextPage || (!withPast && past.length > 0)) && (
+        <Button
+          kind="plain"
+          label={t.earlier}
+          busy={query.isFetchingNextPage}
+          onPress={showEarlier}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { FieldError } from '@einvoice/core/api/problem';
+import type { ReactNode } from 'react';
+import { fieldErrors } from '../../backend/errors';
+import { useFieldTexts, useTexts } from '../../i18n';
+import { ErrorNotice, Notice, Text } from '../../ui';
+import { addTexts } from './add-texts';
+
+/** Names each bad row of the file, and its column. */
+export function ImportFailure({ error }: { error: Error }): ReactNode {
+  const t = useTexts(addTexts);
+  const causes = { ...useFieldTexts(), not_allowed: t.generalTaxOnly, duplicate: t.overlap };
+  const columns: Record<string, string> = t.field;
+  const faults = fieldErrors(error);
+  if (faults.length === 0) return <ErrorNotice error={error} />;
+
+  function describe({ field, code }: FieldError): string {
+    const [, row, column = ''] = field.split('.');
+    if (!row) return t.notTrackFile;
+    return [t.row(row), columns[column], causes[code]].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <>
+      <Notice tone="bad" title={t.notImported} text={faults.map(describe).join('\n')} />
+      <Text>{t.importAdvice}</Text>
+    </>
+  );
+}

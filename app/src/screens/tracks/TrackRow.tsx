@@ -1,0 +1,71 @@
+import type { Track } from '@einvoice/core/api/track';
+import { eightDigits, invoiceNumber } from '@einvoice/core/invoice-number';
+import { rangeLabel } from '@einvoice/core/track';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useCan } from '../../state';
+import {
+  Figure,
+  formatDateTime,
+  formatNumber,
+  LevelBar,
+  Row,
+  Stack,
+  Stamp,
+  Text,
+  ValueRow,
+} from '../../ui';
+import { texts } from './texts';
+import { TrackActions } from './TrackActions';
+
+const WARNING = { icon: CircleAlert, tone: 'warn' } as const;
+const LOOKS = { waiting: WARNING, stopped: { icon: Ban }, sealed: { icon: Lock } };
+
+export function TrackRow({ track }: { track: Track }): ReactNode {
+  const t = useTexts(texts);
+  const isAdmin = useCan('admin');
+  const { prefix, startNo, endNo, firstNo, nextNo, state, used, total, remaining } = track;
+  const drawing = state === 'active' && remaining > 0;
+  const low = track.warnings.includes('numbers_low');
+  const origin = `${t.source[track.source]} · ${formatDateTime(track.createdAt)}`;
+  return (
+    <Stack role="group" aria-label={rangeLabel(track)} gap="sm" padding="lg">
+      <Row wrap>
+        <Figure size="heading" style={{ flexGrow: 1 }}>
+          {prefix} {eightDigits(startNo)}–{eightDigits(endNo)}
+        </Figure>
+        <Stamps track={track} />
+      </Row>
+      <LevelBar label={t.used} value={used} max={total} color={low && drawing ? 'warn' : 'ink'} />
+      <Stack gap="none">
+        <ValueRow figure label={t.used} value={`${formatNumber(used)} / ${formatNumber(total)}`} />
+        {drawing && <ValueRow figure label={t.next} value={invoiceNumber(prefix, nextNo)} />}
+        {firstNo > startNo && (
+          <ValueRow figure label={t.elsewhere} value={formatNumber(firstNo - startNo)} />
+        )}
+      </Stack>
+      <Row wrap>
+        <Text size="caption" color="faded">
+          {origin}
+        </Text>
+        {isAdmin && state !== 'sealed' && <TrackActions track={track} />}
+      </Row>
+    </Stack>
+  );
+}
+
+function Stamps({ track: { state, remaining, warnings } }: { track: Track }): ReactNode {
+  const t = useTexts(texts);
+  if (state === 'active' && remaining === 0) return <Stamp label={t.usedUp} icon={Ban} />;
+  return (
+    <>
+      {state !== 'active' && <Stamp label={t.state[state]} {...LOOKS[state]} />}
+      {warnings.map((warning) => (
+        <Stamp key={warning} label={t.warning[warning]} {...WARNING} />
+      ))}
+    </>
+  );
+}
