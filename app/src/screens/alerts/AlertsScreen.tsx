@@ -1,1 +1,52 @@
-export const AlertsScreen = (): null => null;
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAlerts, useHealth } from '../../state';
+import { Figure, formatTime, Heading, Icon, Loaded, Screen, Slip, Stack, Text } from '../../ui';
+import { AlertSlip } from './AlertSlip';
+import { texts } from './texts';
+
+export function AlertsScreen(): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const query = useAlerts();
+  return (
+    <Screen title={words.destination.Alerts} width="narrow" onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {(alerts) => {
+          // An old all-clear says nothing about a server that no longer answers.
+          if (alerts.length === 0) return !query.error && <AllClear />;
+          return (
+            <>
+              {alerts.map((alert) => (
+                <AlertSlip key={alert.id} alert={alert} />
+              ))}
+              <Text size="caption" color="faded" align="center">
+                {t.clearsItself}
+              </Text>
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function AllClear(): ReactNode {
+  const t = useTexts(texts);
+  const { serverTime } = useHealth();
+  return (
+    <Slip>
+      <Stack align="center" padding="xl">
+        <Icon glyph={CircleCheck} color="good" size={56} />
+        <Heading size="title">{t.allClear}</Heading>
+        <Text color="faded" align="center">
+          {t.allClearText}
+        </Text>
+        <Figure size="caption" color="faded">
+          {t.checkedAt(formatTime(serverTime))}
+        </Figure>
+      </Stack>
+    </Slip>
+  );
+}

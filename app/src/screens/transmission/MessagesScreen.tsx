@@ -1,1 +1,65 @@
-export const MessagesScreen = (): null => null;
+import { MESSAGE_STATES, MESSAGE_TYPES } from '@einvoice/core/api/message';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePagedQuery } from '../../state';
+import { Button, Empty, PagedList, Row, Rule, Screen, Select } from '../../ui';
+import { MessageRow } from './MessageRow';
+import { texts } from './texts';
+
+export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const { state, type, invoiceId } = route.params ?? {};
+  const filters = { state, type, invoiceId };
+  const query = usePagedQuery(['messages', filters], (backend, cursor) =>
+    backend.messages({ ...filters, cursor }),
+  );
+  const all = { value: undefined, label: words.all };
+
+  const header = (
+    <>
+      <Row wrap padding="lg">
+        <Select
+          filter
+          label={t.state}
+          options={[all, ...MESSAGE_STATES.map((value) => ({ value, label: words.state[value] }))]}
+          value={state}
+          onChange={(state) => navigation.setParams({ state })}
+        />
+        <Select
+          filter
+          label={t.type}
+          options={[
+            all,
+            ...MESSAGE_TYPES.map((value) => ({ value, label: words.messageType[value] })),
+            { value: 'others' as const, label: t.allButInvoices },
+          ]}
+          value={type}
+          onChange={(type) => navigation.setParams({ type })}
+        />
+        {Object.values(filters).some(Boolean) && (
+          <Button
+            kind="plain"
+            label={t.clearFilters}
+            onPress={() => navigation.replaceParams({})}
+          />
+        )}
+      </Row>
+      <Rule />
+    </>
+  );
+
+  return (
+    <Screen title={t.messages} scroll={false} onRefresh={query.refetch}>
+      <PagedList
+        query={query}
+        header={header}
+        keyOf={({ id }) => id}
+        renderItem={(message) => <MessageRow message={message} />}
+        empty={<Empty icon={Send} title={t.noMessages} text={t.noMessagesHint} />}
+      />
+    </Screen>
+  );
+}

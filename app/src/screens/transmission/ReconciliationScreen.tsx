@@ -1,1 +1,22 @@
-export const ReconciliationScreen = (): null => null;
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { usePagedQuery } from '../../state';
+import { Empty, PagedList, Screen } from '../../ui';
+import { DayRow } from './DayRow';
+import { reconciliationTexts } from './texts';
+
+export function ReconciliationScreen(): ReactNode {
+  const t = useTexts(reconciliationTexts);
+  const query = usePagedQuery(['days'], (backend, cursor) => backend.reconciledDays({ cursor }));
+  return (
+    <Screen title={t.title} scroll={false} onRefresh={query.refetch}>
+      <PagedList
+        query={query}
+        keyOf={({ date }) => date}
+        renderItem={(day) => <DayRow day={day} />}
+        empty={<Empty icon={ListChecks} title={t.empty} text={t.emptyHint} />}
+      />
+    </Screen>
+  );
+}

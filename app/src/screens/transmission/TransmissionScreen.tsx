@@ -1,1 +1,123 @@
-export const TransmissionScreen = (): null => null;
+import type { Message, TransmissionSummary } from '@einvoice/core/api/message';
+import type { Page } from '@einvoice/core/api/page';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import type { Backend } from '../../backend/backend';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useCan, useHealth, useServerQuery } from '../../state';
+import { ListRow, Loaded, Screen, Slip, Text } from '../../ui';
+import { Counts } from './Counts';
+import { MessageRow } from './MessageRow';
+import { ResendAll } from './ResendAll';
+import { reconciliationTexts, texts } from './texts';
+
+const POLL_MS = 5_000;
+const FAILURES_SHOWN = 10;
+
+interface Overview {
+  summary: TransmissionSummary;
+  failures: Page<Message>;
+}
+
+async function readOverview(backend: Backend): Promise<Overview> {
+  const [summary, failures] = await Promise.all([
+    backend.transmissionSummary(),
+    backend.messages({ state: 'failed', limit: FAILURES_SHOWN }),
+  ]);
+  return { summary, failures };
+}
+
+export function TransmissionScreen({ navigation }: ScreenProps<'Transmission'>): ReactNode {
+  const t = useTexts(texts);
+  const reconciliation = useTexts(reconciliationTexts);
+  const words = useWords();
+  const isAdmin = useCan('admin');
+  const query = useServerQuery(['transmission'], readOverview, { refetchInterval: POLL_MS });
+  const hasFailures = Boolean(query.data?.failures.items.length);
+  return (
+    <Screen
+      title={words.destination.Transmission}
+      onRefresh={query.refetch}
+      footer={isAdmin && hasFailures && <ResendAll />}
+    >
+      <Loaded query={query}>
+        {({ summary, failures }) => (
+          <>
+            <InvoiceCounts summary={summary} />
+            {hasFailures && <Failures failures={failures} />}
+            <Slip title={t.others}>
+              <Counts
+                label={t.others}
+                counts={summary.others}
+                onOpen={(state) => navigation.navigate('Messages', { state, type: 'others' })}
+              />
+              <Text size="caption" color="faded">
+                {t.othersDetail}
+              </Text>
+            </Slip>
+            <Slip rows>
+              <ListRow
+                chevron
+                icon={Send}
+                title={t.messages}
+                detail={t.messagesDetail}
+                onPress={() => navigation.navigate('Messages')}
+              />
+              <ListRow
+                chevron
+                icon={ListChecks}
+                title={reconciliation.title}
+                detail={reconciliation.detail}
+                onPress={() => navigation.navigate('Reconciliation')}
+              />
+            </Slip>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function InvoiceCounts({ summary }: Pick<Overview, 'summary'>): ReactNode {
+  const t = useTexts(texts);
+  const navigation = useAppNavigation();
+  const { currentPeriod, features } = useHealth();
+  return (
+    <Slip title={t.invoices}>
+      <Counts
+        label={t.invoices}
+        counts={summary}
+        onOpen={(transmission) =>
+          navigation.navigate('Invoices', {
+            transmission,
+            ...(transmission === 'uploaded' && { period: currentPeriod }),
+          })
+        }
+      />
+      <Text size="caption" color="faded">
+        {t.countsDetail} {!features.turnkeyDatabase && t.nightly}
+      </Text>
+    </Slip>
+  );
+}
+
+function Failures({ failures }: Pick<Overview, 'failures'>): ReactNode {
+  const t = useTexts(texts);
+  const navigation = useAppNavigation();
+  return (
+    <Slip rows title={t.failures}>
+      {failures.items.map((message) => (
+        <MessageRow key={message.id} message={message} />
+      ))}
+      {failures.nextCursor !== null && (
+        <ListRow
+          chevron
+          title={t.allFailures}
+          onPress={() => navigation.navigate('Messages', { state: 'failed' })}
+        />
+      )}
+    </Slip>
+  );
+}

@@ -1,0 +1,32 @@
+import { defineTexts } from '../../i18n';
+
+export const texts = defineTexts({
+  en: {
+    severity: { critical: 'Act now', warning: 'Needs attention' },
+    allClear: 'All is well',
+    allClearText: 'Nothing has failed, no deadline is near, and there are numbers to issue.',
+    checkedAt: (time: string) => `Checked at ${time}`,
+    clearsItself: 'An alert clears by itself once its cause is gone.',
+    go: {
+      failures: 'See what failed',
+      transmission: 'Open Transmission',
+      unconfirmed: 'See what is unconfirmed',
+      waiting: 'See what is waiting',
+      tracks: 'Open Tracks',
+    },
+  },
+  zh: {
+    severity: { critical: '請立即處理', warning: '請留意' },
+    allClear: '一切正常',
+    allClearText: '沒有上傳失敗或即將逾期的資料，發票號碼也足夠。',
+    checkedAt: (time) => `${time} 檢查`,
+    clearsItself: '問題排除後，提醒會自動消失。',
+    go: {
+      failures: '查看失敗資料',
+      transmission: '查看上傳狀態',
+      unconfirmed: '查看未確認的資料',
+      waiting: '查看待上傳的資料',
+      tracks: '前往字軌',
+    },
+  },
+});

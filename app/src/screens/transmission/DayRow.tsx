@@ -1,0 +1,94 @@
+import type { DayCounts, ReconciledDay } from '@einvoice/core/api/message';
+import { summaryDueAt } from '@einvoice/core/message';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTexts } from '../../i18n';
+import {
+  Figure,
+  formatDateTime,
+  formatNumber,
+  Row,
+  sizes,
+  Stack,
+  Stamp,
+  STATE_LOOKS,
+  Text,
+} from '../../ui';
+import { reconciliationTexts } from './texts';
+
+const COLUMNS = ['sent', 'accepted', 'failed'] as const;
+
+const LOOKS = {
+  matches: STATE_LOOKS.uploaded,
+  differs: STATE_LOOKS.failed,
+  awaiting: STATE_LOOKS.pending,
+  missing: { icon: CircleAlert, tone: 'warn' },
+} as const;
+
+export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
+  const t = useTexts(reconciliationTexts);
+  const { date, result, platform } = day;
+  return (
+    <Stack gap="sm" padding="lg" style={styles.day}>
+      <Row wrap justify="space-between">
+        <Figure bold>{date}</Figure>
+        <Stamp label={t.result[result]} {...LOOKS[result]} />
+      </Row>
+      <Stack role="table" aria-label={date} gap="none">
+        <Row role="row">
+          <Stack role="cell" style={styles.name} />
+          {COLUMNS.map((column) => (
+            <Text key={column} role="columnheader" size="caption" color="faded" style={styles.cell}>
+              {t.count[column]}
+            </Text>
+          ))}
+        </Row>
+        <CountsRow name={t.ours} counts={day} ours={day} />
+        {platform && <CountsRow name={t.platform} counts={platform} ours={day} />}
+      </Stack>
+      {result !== 'matches' && (
+        <Text size="caption" color="faded">
+          {result === 'awaiting' ? t.awaiting(formatDateTime(summaryDueAt(date))) : t[result]}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface CountsRowProps {
+  name: string;
+  counts: DayCounts;
+  /** A figure that differs from these stands out. */
+  ours: DayCounts;
+}
+
+function CountsRow({ name, counts, ours }: CountsRowProps): ReactNode {
+  return (
+    <Row role="row">
+      <Text role="rowheader" color="faded" style={styles.name}>
+        {name}
+      </Text>
+      {COLUMNS.map((column) => {
+        const differs = counts[column] !== ours[column];
+        return (
+          <Figure
+            key={column}
+            role="cell"
+            bold={differs}
+            color={differs ? 'bad' : 'ink'}
+            style={styles.cell}
+          >
+            {formatNumber(counts[column])}
+          </Figure>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { width: '100%', maxWidth: sizes.narrow, alignSelf: 'center' },
+  name: { flex: 3 },
+  cell: { flex: 2, textAlign: 'right' },
+});

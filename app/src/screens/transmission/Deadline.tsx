@@ -1,0 +1,16 @@
+import { DAY, later } from '@einvoice/core/time';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useHealth } from '../../state';
+import { formatDateTime, Stamp } from '../../ui';
+import { texts } from './texts';
+
+export function Deadline({ dueAt }: { dueAt: string }): ReactNode {
+  const t = useTexts(texts);
+  const { serverTime } = useHealth();
+  const time = formatDateTime(dueAt);
+  if (dueAt < serverTime) return <Stamp icon={CalendarClock} tone="bad" label={t.overdue(time)} />;
+  const near = new Date(dueAt) < later(serverTime, DAY);
+  return <Stamp icon={CalendarClock} tone={near ? 'warn' : 'plain'} label={t.due(time)} />;
+}
