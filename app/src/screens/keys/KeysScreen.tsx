@@ -1,1 +1,72 @@
-export const KeysScreen = (): null => null;
+import type { ApiKey, NewKey } from '@einvoice/core/api/key';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useCan, useServerQuery } from '../../state';
+import { Button, ListRow, Loaded, Screen, Slip } from '../../ui';
+import { CreateKeyDialog } from './CreateKeyDialog';
+import { RevokeDialog, RotateDialog } from './KeyDialogs';
+import { KeyRow } from './KeyRow';
+import { NewKeyDialog } from './NewKeyDialog';
+import { texts } from './texts';
+
+type Open =
+  | { dialog: 'create' }
+  | { dialog: 'rotate' | 'revoke'; apiKey: ApiKey }
+  | { dialog: 'show'; newKey: NewKey };
+
+export function KeysScreen(): ReactNode {
+  const t = useTexts(texts);
+  const isAdmin = useCan('admin');
+  const query = useServerQuery(['keys'], (backend) => backend.keys());
+  const [open, setOpen] = useState<Open | null>(null);
+  const close = (): void => setOpen(null);
+  const show = (newKey: NewKey): void => setOpen({ dialog: 'show', newKey });
+
+  const row = (apiKey: ApiKey): ReactNode => (
+    <KeyRow key={apiKey.id} apiKey={apiKey} onAsk={(dialog) => setOpen({ dialog, apiKey })} />
+  );
+
+  return (
+    <Screen
+      title={t.title}
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={
+        isAdmin && (
+          <Button
+            kind="main"
+            icon={KeyRound}
+            label={t.create}
+            onPress={() => setOpen({ dialog: 'create' })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {({ items }) => {
+          const revoked = items.filter(({ revokedAt }) => revokedAt);
+          return (
+            <>
+              <Slip rows>
+                <ListRow detail={t.intro} />
+                {items.filter(({ revokedAt }) => !revokedAt).map(row)}
+              </Slip>
+              {revoked.length > 0 && (
+                <Slip rows title={t.revokedKeys}>
+                  {revoked.map(row)}
+                </Slip>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+      {open?.dialog === 'create' && <CreateKeyDialog onCreated={show} onClose={close} />}
+      {open?.dialog === 'rotate' && (
+        <RotateDialog apiKey={open.apiKey} onRotated={show} onClose={close} />
+      )}
+      {open?.dialog === 'revoke' && <RevokeDialog apiKey={open.apiKey} onClose={close} />}
+      {open?.dialog === 'show' && <NewKeyDialog newKey={open.newKey} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,1 +1,103 @@
-export const PeriodScreen = (): null => null;
+import type { PeriodReport } from '@einvoice/core/api/period';
+import { addPeriods, isPeriod } from '@einvoice/core/period';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useHealth, useServerQuery } from '../../state';
+import {
+  Button,
+  IconButton,
+  Loaded,
+  Row,
+  Screen,
+  Select,
+  Stack,
+  useColors,
+  useLayout,
+} from '../../ui';
+import { ClosingSlip } from './ClosingSlip';
+import { ExportDialog } from './ExportDialog';
+import { FilingSlip } from './FilingSlip';
+import { NumbersSlip } from './NumbersSlip';
+import { usePeriodOptions } from './options';
+import { SalesSlip } from './SalesSlip';
+import { texts } from './texts';
+
+export function PeriodScreen({ route, navigation }: ScreenProps<'Period'>): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const { currentPeriod } = useHealth();
+  const asked = route.params?.period ?? '';
+  const period = isPeriod(asked) ? asked : currentPeriod;
+  const query = useServerQuery(['period', period], (backend) => backend.period(period));
+  const [exporting, setExporting] = useState(false);
+  return (
+    <Screen
+      title={words.destination.Period}
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          kind="main"
+          icon={Download}
+          label={t.export}
+          disabled={!query.data}
+          onPress={() => setExporting(true)}
+        />
+      }
+    >
+      <PeriodPicker period={period} onChange={(period) => navigation.setParams({ period })} />
+      <Loaded query={query}>{(report) => <Report report={report} />}</Loaded>
+      {exporting && query.data && (
+        <ExportDialog report={query.data} onClose={() => setExporting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+interface PeriodPickerProps {
+  period: string;
+  onChange: (period: string) => void;
+}
+
+function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
+  const t = useTexts(texts);
+  const colors = useColors();
+  const options = usePeriodOptions();
+
+  function step(count: number): { disabled: boolean; onPress: () => void } {
+    const target = addPeriods(period, count);
+    return {
+      disabled: !options.some(({ value }) => value === target),
+      onPress: () => onChange(target),
+    };
+  }
+
+  return (
+    <Row padding="sm" justify="space-between" style={{ backgroundColor: colors.paper }}>
+      <IconButton label={t.previous} icon={ChevronLeft} {...step(-1)} />
+      <Select filter label={t.period} options={options} value={period} onChange={onChange} />
+      <IconButton label={t.next} icon={ChevronRight} {...step(1)} />
+    </Row>
+  );
+}
+
+function Report({ report }: { report: PeriodReport }): ReactNode {
+  const sideBySide = useLayout() !== 'phone';
+  return (
+    <>
+      <SalesSlip report={report} />
+      <Stack style={sideBySide && { flexDirection: 'row' }}>
+        <Stack grow={sideBySide}>
+          <FilingSlip filing={report.filing} />
+        </Stack>
+        <Stack grow={sideBySide}>
+          <NumbersSlip report={report} />
+          <ClosingSlip report={report} />
+        </Stack>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
+import { useState, type ReactNode } from 'react';
+import { fieldErrors } from '../../backend/errors';
+import { useFieldTexts, useTexts, useWords } from '../../i18n';
+import { useAction, useBackend } from '../../state';
+import { ConfirmDialog, Field, Segmented } from '../../ui';
+import { texts } from './texts';
+
+interface CreateKeyDialogProps {
+  onCreated: (key: NewKey) => void;
+  onClose: () => void;
+}
+
+export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const fieldTexts = useFieldTexts();
+  const backend = useBackend();
+  const [name, setName] = useState('');
+  const [role, setRole] = useState<Role>('cashier');
+  const create = useAction(() => backend.createKey({ name: name.trim(), role }), onCreated);
+  const [fault] = fieldErrors(create.error);
+  return (
+    <ConfirmDialog
+      title={t.create}
+      confirmLabel={t.createConfirm}
+      busy={create.busy}
+      error={!fault && create.error}
+      onConfirm={create.run}
+      onClose={onClose}
+    >
+      <Field
+        autoFocus
+        label={t.name}
+        hint={t.nameHint}
+        error={fault && fieldTexts[fault.code]}
+        value={name}
+        onChangeText={setName}
+      />
+      <Segmented
+        label={t.role}
+        hint={t.roleHint[role]}
+        options={ROLES.map((value) => ({ value, label: words.role[value] }))}
+        value={role}
+        onChange={setRole}
+      />
+    </ConfirmDialog>
+  );
+}

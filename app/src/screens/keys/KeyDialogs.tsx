@@ -1,0 +1,70 @@
+import type { ApiKey, NewKey } from '@einvoice/core/api/key';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useAction, useBackend, useHealth, useSession } from '../../state';
+import { connect } from '../../state/session';
+import { ConfirmDialog, Notice, Text, toast } from '../../ui';
+import { texts } from './texts';
+
+interface RevokeDialogProps {
+  apiKey: ApiKey;
+  onClose: () => void;
+}
+
+interface RotateDialogProps extends RevokeDialogProps {
+  onRotated: (key: NewKey) => void;
+}
+
+export function RotateDialog({
+  apiKey: { id, name },
+  onRotated,
+  onClose,
+}: RotateDialogProps): ReactNode {
+  const t = useTexts(texts);
+  const { backend, credentials } = useSession();
+  const health = useHealth();
+  const own = name === health.keyName;
+  const rotate = useAction(async () => {
+    const rotated = await backend.rotateKey(id);
+    onRotated(rotated);
+    if (own && credentials) await connect({ ...credentials, apiKey: rotated.key, health });
+  });
+  return (
+    <ConfirmDialog
+      title={t.rotateTitle(name)}
+      confirmLabel={t.rotate}
+      busy={rotate.busy}
+      error={rotate.error}
+      onConfirm={rotate.run}
+      onClose={onClose}
+    >
+      <Text>{t.rotateText}</Text>
+      {own && <Notice text={t.rotateOwn} />}
+    </ConfirmDialog>
+  );
+}
+
+export function RevokeDialog({ apiKey: { id, name }, onClose }: RevokeDialogProps): ReactNode {
+  const t = useTexts(texts);
+  const backend = useBackend();
+  const revoke = useAction(
+    () => backend.revokeKey(id),
+    () => {
+      toast(t.revoked);
+      onClose();
+    },
+  );
+  return (
+    <ConfirmDialog
+      destructive
+      title={t.revokeTitle(name)}
+      confirmLabel={t.revoke}
+      busy={revoke.busy}
+      error={revoke.error}
+      onConfirm={revoke.run}
+      onClose={onClose}
+    >
+      <Text>{t.revokeText}</Text>
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,42 @@
+import type { PeriodReport } from '@einvoice/core/api/period';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAction, useBackend, useHealth } from '../../state';
+import { ConfirmDialog, formatNumber, Notice, Text, toast } from '../../ui';
+import { numberTexts } from './number-texts';
+
+interface CloseDialogProps {
+  report: PeriodReport;
+  onClose: () => void;
+}
+
+export function CloseDialog({ report: { period, numbers }, onClose }: CloseDialogProps): ReactNode {
+  const t = useTexts(numberTexts);
+  const words = useWords();
+  const backend = useBackend();
+  const { currentPeriod } = useHealth();
+  const closePeriod = useAction(
+    () => backend.closePeriod(period),
+    () => {
+      toast(t.done);
+      onClose();
+    },
+  );
+  return (
+    <ConfirmDialog
+      destructive
+      title={t.closeTitle(words.period(period))}
+      confirmLabel={t.close}
+      busy={closePeriod.busy}
+      error={closePeriod.error}
+      onConfirm={closePeriod.run}
+      onClose={onClose}
+    >
+      <Text>{t.closeText(formatNumber(numbers.blank))}</Text>
+      {period >= currentPeriod && <Notice tone="warn" text={t.stillRunning} />}
+      {numbers.unconfirmed > 0 && (
+        <Notice tone="warn" text={t.stillUnconfirmed(formatNumber(numbers.unconfirmed))} />
+      )}
+    </ConfirmDialog>
+  );
+}

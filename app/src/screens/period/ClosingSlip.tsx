@@ -1,0 +1,56 @@
+import type { PeriodReport } from '@einvoice/core/api/period';
+import { closableFrom } from '@einvoice/core/deadline';
+import { taiwanDate } from '@einvoice/core/time';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState, type ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCan } from '../../state';
+import { Button, formatNumber, Notice, Slip, Stack, Stamp, StateStamp, ValueRow } from '../../ui';
+import { CloseDialog } from './CloseDialog';
+import { numberTexts } from './number-texts';
+
+export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
+  const t = useTexts(numberTexts);
+  const navigation = useAppNavigation();
+  const isAdmin = useCan('admin');
+  const [asking, setAsking] = useState(false);
+  const { period, closedAt, closable, accountedFor } = report;
+  const closed = closedAt !== null;
+  return (
+    <Slip
+      title={t.closing}
+      aside={<Stamp icon={closed ? Lock : LockOpen} label={closed ? t.closed : t.open} />}
+    >
+      {accountedFor && <Notice tone="good" title={t.accountedFor} />}
+      {closed && !accountedFor && (
+        <Notice tone="warn" text={t.notYetAccountedFor}>
+          <Button label={t.seeTransmission} onPress={() => navigation.navigate('Transmission')} />
+        </Notice>
+      )}
+      <Stack gap="xs">
+        {!closed && !closable && (
+          <ValueRow figure label={t.closableFrom} value={taiwanDate(closableFrom(period))} />
+        )}
+        <ValueRow
+          figure
+          label={closed ? t.closedAt : t.closesAt}
+          value={taiwanDate(closedAt ?? report.closesAt)}
+        />
+        <ValueRow figure label={t.blankReportDue} value={taiwanDate(report.blankReportDueAt)} />
+        {report.blankReports.map(({ id, prefix, count, state }) => (
+          <ValueRow
+            key={id}
+            label={t.blankReport(prefix, formatNumber(count))}
+            value={<StateStamp state={state} />}
+          />
+        ))}
+      </Stack>
+      {isAdmin && closable && (
+        <Button icon={Lock} label={t.close} onPress={() => setAsking(true)} />
+      )}
+      {asking && <CloseDialog report={report} onClose={() => setAsking(false)} />}
+    </Slip>
+  );
+}

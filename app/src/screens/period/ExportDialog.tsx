@@ -1,0 +1,43 @@
+import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTexts } from '../../i18n';
+import { useAction, useBackend, useDevice } from '../../state';
+import { Dialog, ErrorNotice, ListRow, Loading, Notice, Ruled, space } from '../../ui';
+import { texts } from './texts';
+
+const FILES: PeriodFile[] = ['media.txt', 'invoices.csv', 'allowances.csv'];
+
+interface ExportDialogProps {
+  report: PeriodReport;
+  onClose: () => void;
+}
+
+export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode {
+  const t = useTexts(texts);
+  const backend = useBackend();
+  const device = useDevice();
+  const [savedAs, setSavedAs] = useState<string | null>(null);
+  const save = useAction(async (name: PeriodFile) => {
+    setSavedAs(null);
+    const file = await backend.periodFile(report.period, name);
+    if ((await device.save(file)) === 'done') setSavedAs(file.name);
+  });
+
+  return (
+    <Dialog title={t.export} onClose={onClose} closeOnBackdrop>
+      {report.closedAt === null && <Notice text={t.provisional} />}
+      <View style={{ marginHorizontal: -space.lg }}>
+        <Ruled>
+          {FILES.map((name) => (
+            <ListRow key={name} icon={Download} {...t.file[name]} onPress={() => save.run(name)} />
+          ))}
+        </Ruled>
+      </View>
+      {save.busy && <Loading />}
+      {savedAs !== null && <Notice tone="good" text={t.saved(savedAs)} />}
+      <ErrorNotice error={save.error} />
+    </Dialog>
+  );
+}

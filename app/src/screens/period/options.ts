@@ -1,0 +1,16 @@
+import { addPeriods } from '@einvoice/core/period';
+import { useWords } from '../../i18n';
+import { useHealth } from '../../state';
+
+// Vouchers are kept for five years from the year's closing.
+const PERIODS_KEPT = 6 * 6;
+
+/** For a period picker: this period and those before it. */
+export function usePeriodOptions(): { value: string; label: string }[] {
+  const words = useWords();
+  const { currentPeriod } = useHealth();
+  return Array.from({ length: PERIODS_KEPT }, (_, back) => {
+    const value = addPeriods(currentPeriod, -back);
+    return { value, label: words.period(value) };
+  });
+}
