@@ -1,1 +1,68 @@
-export const AllowancesScreen = (): null => null;
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePagedQuery } from '../../state';
+import { Button, Empty, PagedList, Row, Rule, Screen, Select, Split, useLayout } from '../../ui';
+import { usePeriodOptions } from '../period/options';
+import { AllowanceDetail } from './AllowanceDetail';
+import { AllowanceRow } from './AllowanceRow';
+import { texts } from './texts';
+
+export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'>): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const phone = useLayout() === 'phone';
+  const periods = usePeriodOptions();
+  const { period, selected } = route.params ?? {};
+  const query = usePagedQuery(['allowances', period], (backend, cursor) =>
+    backend.allowances({ period, cursor }),
+  );
+
+  function open(id: string): void {
+    if (phone) navigation.navigate('Allowance', { id });
+    else navigation.setParams({ selected: id });
+  }
+
+  const header = (
+    <>
+      <Row padding="lg">
+        <Select
+          filter
+          label={t.period}
+          options={[{ value: undefined, label: words.all }, ...periods]}
+          value={period}
+          onChange={(period) => navigation.setParams({ period })}
+        />
+      </Row>
+      <Rule />
+    </>
+  );
+  const list = (
+    <Screen title={words.destination.Allowances} scroll={false} onRefresh={query.refetch}>
+      <PagedList
+        query={query}
+        header={header}
+        keyOf={({ id }) => id}
+        renderItem={(allowance) => (
+          <AllowanceRow
+            allowance={allowance}
+            selected={!phone && allowance.id === selected}
+            onPress={() => open(allowance.id)}
+          />
+        )}
+        empty={
+          <Empty icon={Undo} title={t.empty} text={t.emptyHint}>
+            <Button label={t.findInvoice} onPress={() => navigation.popTo('Invoices')} />
+          </Empty>
+        }
+      />
+    </Screen>
+  );
+  const detail = selected ? (
+    <AllowanceDetail pane key={selected} id={selected} />
+  ) : (
+    Boolean(query.data?.length) && <Empty icon={Undo} title={t.choose} />
+  );
+  return <Split list={list} detail={detail} />;
+}

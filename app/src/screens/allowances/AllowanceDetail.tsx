@@ -1,0 +1,98 @@
+import { allowanceObstacle } from '@einvoice/core/allowance';
+import type { Allowance } from '@einvoice/core/api/allowance';
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCan, useReachable, useServerQuery } from '../../state';
+import { Button, Figure, ListRow, Loaded, Row, Ruled, Screen, Slip } from '../../ui';
+import { MessageRow } from '../transmission/MessageRow';
+import { AllowanceSlip } from './AllowanceSlip';
+import { PrintSlip } from './PrintSlip';
+import { SlipDialog } from './SlipDialog';
+import { texts } from './texts';
+import { VoidAllowanceDialog } from './VoidAllowanceDialog';
+
+const POLLED = { refetchInterval: 5_000 };
+
+export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): ReactNode {
+  const t = useTexts(texts);
+  const navigation = useAppNavigation();
+  const query = useServerQuery(['allowance', id], (backend) => backend.allowance(id), POLLED);
+  return (
+    <Screen
+      pane={pane}
+      title={t.allowance}
+      width="narrow"
+      footer={query.data && <Actions allowance={query.data} />}
+    >
+      <Loaded query={query}>
+        {(allowance) => (
+          <>
+            <AllowanceSlip allowance={allowance} />
+            <Slip rows>
+              <ListRow
+                chevron
+                title={t.forInvoice}
+                trailing={<Figure>{allowance.invoiceNumber}</Figure>}
+                onPress={() => navigation.navigate('Invoice', { id: allowance.invoiceId })}
+              />
+            </Slip>
+            <Messages allowance={allowance} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Messages({ allowance: { id, invoiceId } }: { allowance: Allowance }): ReactNode {
+  const words = useWords();
+  const query = useServerQuery(
+    ['invoice-messages', invoiceId],
+    (backend) => backend.messages({ invoiceId, limit: MAX_PAGE_SIZE }),
+    POLLED,
+  );
+  return (
+    <Slip rows title={words.destination.Transmission}>
+      <Loaded query={query}>
+        {({ items }) => (
+          <Ruled>
+            {items
+              .filter(({ allowanceId }) => allowanceId === id)
+              .map((message) => (
+                <MessageRow key={message.id} message={message} />
+              ))}
+          </Ruled>
+        )}
+      </Loaded>
+    </Slip>
+  );
+}
+
+function Actions({ allowance }: { allowance: Allowance }): ReactNode {
+  const t = useTexts(texts);
+  const reachable = useReachable();
+  const canVoid = useCan('cashier') && !allowanceObstacle(allowance);
+  const [open, setOpen] = useState<'slip' | 'void' | null>(null);
+  const close = (): void => setOpen(null);
+  return (
+    <>
+      <PrintSlip id={allowance.id} />
+      <Row wrap>
+        <Button grow label={t.view} onPress={() => setOpen('slip')} />
+        {canVoid && (
+          <Button
+            grow
+            destructive
+            label={t.void}
+            disabled={!reachable}
+            onPress={() => setOpen('void')}
+          />
+        )}
+      </Row>
+      {open === 'slip' && <SlipDialog allowance={allowance} onClose={close} />}
+      {open === 'void' && <VoidAllowanceDialog allowance={allowance} onClose={close} />}
+    </>
+  );
+}

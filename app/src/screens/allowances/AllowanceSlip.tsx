@@ -1,0 +1,69 @@
+import type { Allowance, Refund } from '@einvoice/core/api/allowance';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import {
+  Figure,
+  formatDateTime,
+  formatNumber,
+  Row,
+  Rule,
+  Slip,
+  Stack,
+  Text,
+  TotalRow,
+  ValueRow,
+} from '../../ui';
+import { AllowanceStamps } from './AllowanceRow';
+import { texts } from './texts';
+
+export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const { voidedAt, voidReason } = allowance;
+  return (
+    <Slip>
+      <Row wrap justify="space-between">
+        <Figure selectable size="title">
+          {allowance.number}
+        </Figure>
+        <AllowanceStamps allowance={allowance} />
+      </Row>
+      <Stack gap="xs">
+        <ValueRow figure label={t.issuedAt} value={formatDateTime(allowance.issuedAt)} />
+        <ValueRow label={t.period} value={words.period(allowance.period)} />
+        <ValueRow label={t.issuedBy} value={allowance.issuedBy} />
+        {voidedAt !== null && (
+          <ValueRow figure label={t.voidedAt} value={formatDateTime(voidedAt)} />
+        )}
+        {voidReason !== null && <ValueRow label={words.reason} value={voidReason} />}
+      </Stack>
+      <Rule />
+      {allowance.items.map(({ seq, description, quantity, amount, taxType }) => (
+        <Row key={seq} align="flex-start">
+          <Stack gap="none" grow>
+            <Text>{description}</Text>
+            <Text size="caption" color="faded">
+              × {formatNumber(quantity)} · {words.taxType[taxType]}
+            </Text>
+          </Stack>
+          <Figure>{formatNumber(amount)}</Figure>
+        </Row>
+      ))}
+      <Rule />
+      <RefundTotals refund={allowance} />
+    </Slip>
+  );
+}
+
+export function RefundTotals({ refund }: { refund: Refund }): ReactNode {
+  const t = useTexts(texts);
+  return (
+    <>
+      <Stack gap="xs">
+        <ValueRow figure label={t.beforeTax} value={formatNumber(refund.salesAmount)} />
+        <ValueRow figure label={t.tax} value={formatNumber(refund.taxAmount)} />
+      </Stack>
+      <TotalRow label={t.total} amount={refund.totalAmount} />
+    </>
+  );
+}

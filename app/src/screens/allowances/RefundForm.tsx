@@ -1,0 +1,75 @@
+import { previewRefund } from '@einvoice/core/allowance';
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { refundableLines } from '@einvoice/core/refundable';
+import { useState, type ReactNode } from 'react';
+import { isDefinite } from '../../backend/errors';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAction, useBackend, useReachable } from '../../state';
+import {
+  Button,
+  ErrorNotice,
+  formatMoney,
+  Notice,
+  Rule,
+  Screen,
+  Slip,
+  Text,
+  toast,
+} from '../../ui';
+import { RefundTotals } from './AllowanceSlip';
+import { EarlierAllowances } from './EarlierAllowances';
+import { fullEntry, refundKey, toRequest, type Entry } from './refund-entries';
+import { RefundLines } from './RefundLines';
+import { refundTexts } from './texts';
+
+export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(refundTexts);
+  const words = useWords();
+  const navigation = useAppNavigation();
+  const backend = useBackend();
+  const reachable = useReachable();
+  const [chosen, setChosen] = useState<Entry[] | null>(null);
+  const lines = refundableLines(invoice);
+  const request = toRequest(
+    chosen ?? lines.filter(({ remaining }) => remaining > 0).map(fullEntry),
+  );
+  const { refund, errors } = previewRefund(invoice, request);
+
+  const give = useAction(
+    () => backend.giveAllowance(invoice.id, request, refundKey(invoice)),
+    ({ id }) => {
+      toast(t.given);
+      navigation.replace('Allowance', { id });
+    },
+  );
+
+  const footer = (
+    <>
+      {!reachable && !give.error && <Notice tone="warn" text={words.unreachable} />}
+      <ErrorNotice error={give.error}>
+        {!isDefinite(give.error) && <Text>{t.safeToRetry}</Text>}
+      </ErrorNotice>
+      <Button
+        kind="main"
+        label={`${t.title} · ${formatMoney(refund.totalAmount)}`}
+        disabled={errors.length > 0 || !reachable}
+        busy={give.busy}
+        onPress={give.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={t.title} subtitle={invoice.number} width="narrow" footer={footer}>
+      <EarlierAllowances allowances={invoice.allowances} />
+      <Slip>
+        <RefundLines lines={lines} chosen={chosen} errors={errors} onChange={setChosen} />
+        <Rule />
+        <RefundTotals refund={refund} />
+        <Text size="caption" color="faded">
+          {t.consent}
+        </Text>
+      </Slip>
+    </Screen>
+  );
+}

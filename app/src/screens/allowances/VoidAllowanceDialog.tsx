@@ -1,0 +1,44 @@
+import type { Allowance } from '@einvoice/core/api/allowance';
+import { MAX_REASON_LENGTH } from '@einvoice/core/voiding';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAction, useBackend, useHealth } from '../../state';
+import { Notice, ReasonDialog, Text, toast } from '../../ui';
+import { texts } from './texts';
+
+interface VoidAllowanceDialogProps {
+  allowance: Allowance;
+  onClose: () => void;
+}
+
+export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogProps): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const backend = useBackend();
+  const { currentPeriod } = useHealth();
+  const { id, period } = allowance;
+  const voiding = useAction(
+    (reason: string, key) => backend.voidAllowance(id, reason, key),
+    () => {
+      toast(t.voided);
+      onClose();
+    },
+  );
+  return (
+    <ReasonDialog
+      destructive
+      title={t.voidTitle}
+      confirmLabel={t.voidTitle}
+      maxLength={MAX_REASON_LENGTH}
+      busy={voiding.busy}
+      error={voiding.error}
+      onConfirm={voiding.run}
+      onClose={onClose}
+    >
+      <Text>{t.voidText}</Text>
+      {period < currentPeriod && (
+        <Notice tone="warn" text={t.voidChangesReturn(words.period(period))} />
+      )}
+    </ReasonDialog>
+  );
+}
