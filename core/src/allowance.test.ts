@@ -89,7 +89,7 @@ describe('pricing a refund', () => {
     });
   });
 
-  it('returns exactly what was paid and its tax, however it is split and whatever is voided', () => {
+  it('returns exactly what was paid and its tax, however it is split and whatever is voided', async () => {
     const anySale = fc.record({
       buyer: fc.constantFrom({}, business, { ...business, pricesIncludeTax: true }),
       prices: fc.array(fc.integer({ min: 1, max: 400 }), { maxLength: 5 }),
@@ -118,6 +118,6 @@ describe('pricing a refund', () => {
       }
     };
     const steps = fc.array(anyStep, { size: 'medium' });
-    fc.assert(fc.property(anySale, steps, exact), { seed: 5, numRuns: 100 });
+    await fc.assert(fc.property(anySale, steps, exact), { seed: 5, numRuns: 100 });
   });
 });

@@ -21,13 +21,13 @@ describe('ranges of numbers', () => {
     expect(parts).toEqual([range(49, 49), range(50, 99), range(100, 100)]);
   });
 
-  it('subtracts as sets do, naming each number once and in order', () => {
+  it('subtracts as sets do, naming each number once and in order', async () => {
     const likeSets = (ranges, others) => {
       const cut = new Set(numbersIn(others));
       const left = [...new Set(numbersIn(ranges))].filter((number) => !cut.has(number));
       const parts = [...splitAtBooklets(subtract(ranges, others))];
       expect(numbersIn(parts)).toEqual(left.sort((a, b) => a - b));
     };
-    fc.assert(fc.property(anyRanges, anyRanges, likeSets), { seed: 50, numRuns: 500 });
+    await fc.assert(fc.property(anyRanges, anyRanges, likeSets), { seed: 50, numRuns: 500 });
   });
 });

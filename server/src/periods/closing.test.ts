@@ -189,6 +189,7 @@ describe('the blank report', () => {
       await shop.post(`${PERIOD}/close`);
       if (state === 'rejected') await shop.transmit();
       shop.turnkey.summarise();
+      shop.turnkey.nameInvoices(true);
 
       expect(await settled(shop)).toMatchObject({
         numbers: { voided: 1, blank: 99 },

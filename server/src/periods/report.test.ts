@@ -61,6 +61,6 @@ describe('the period report', () => {
 
   it('refuses what is not a period', async () => {
     const shop = await openShop();
-    expect((await shop.call('GET', '/v1/periods/202701')).json().status).toBeOneOf([404, 422]);
+    expect((await shop.call('GET', '/v1/periods/202701')).json().status).toBe(404);
   });
 });

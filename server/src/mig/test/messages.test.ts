@@ -86,7 +86,7 @@ describe('MIG messages', () => {
     });
   });
 
-  it('gives a parser back any text as it was typed', () => {
+  it('gives a parser back any text as it was typed', async () => {
     const texts = fc.string({ unit: 'binary', maxLength: 20 });
     const awkward = [
       '堃 𩸽定食 ☕',
@@ -107,10 +107,13 @@ describe('MIG messages', () => {
       const why = { reason: text, at: new Date(0) };
       expect(leaves(voidXml(seller, invoiceOf(), why)).CancelReason).toBe(text);
     };
-    fc.assert(fc.property(texts, unchanged), { seed: 41, examples: awkward.map((text) => [text]) });
+    await fc.assert(fc.property(texts, unchanged), {
+      seed: 41,
+      examples: awkward.map((text) => [text]),
+    });
   });
 
-  it('has lines and tax that add up to what was paid', () => {
+  it('has lines and tax that add up to what was paid', async () => {
     const addsUp = (request) => {
       const elements = issued(request);
       const parts = Object.keys(elements).filter((path) => /(\d\.|\.Tax)Amount$/.test(path));
@@ -118,7 +121,7 @@ describe('MIG messages', () => {
         invoiceOf(request).totalAmount,
       );
     };
-    fc.assert(fc.property(anySale, addsUp), { seed: 41 });
+    await fc.assert(fc.property(anySale, addsUp), { seed: 41 });
   });
 
   it("numbers an allowance's lines apart from the invoice's", () => {
@@ -140,9 +143,9 @@ describe.skipIf(!hasAuthority)("against the authority's schemas", () => {
     expect(allSchemaErrors(invoiceOf(request))).toEqual([]);
   });
 
-  it('every message about a generated sale is valid', () => {
+  it('every message about a generated sale is valid', async () => {
     const valid = (request) => void expect(allSchemaErrors(invoiceOf(request))).toEqual([]);
-    fc.assert(fc.property(anySale, valid), { seed: 41 });
+    await fc.assert(fc.property(anySale, valid), { seed: 41 });
   });
 
   it('an invoice of 9,999 lines and its full refund are valid', () => {
