@@ -1,1 +1,38 @@
-export const InvoiceScreen = (): null => null;
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { KeyCatcher } from '../../keyboard/relays';
+import { useKeyboardScanner } from '../../keyboard/scanner';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCan } from '../../state';
+import { Button, type TappableRef } from '../../ui';
+import { useCounterKeys } from './counter-keys';
+import { detailTexts } from './detail-texts';
+import { InvoiceDetail } from './InvoiceDetail';
+
+export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): ReactNode {
+  const { id } = route.params;
+  const issued = useCan('cashier') && route.params.issued;
+  const startSale = (): void => navigation.popTo('Issue');
+  const onCode = useCounterKeys({
+    startSale,
+    openInvoice: (found) => navigation.replace('Invoice', { id: found }),
+  });
+  useKeyboardScanner({ snapshot: () => null, onCode });
+
+  return (
+    <>
+      <KeyCatcher />
+      <InvoiceDetail key={id} id={id} nextSale={issued && <NextSaleButton onPress={startSale} />} />
+    </>
+  );
+}
+
+function NextSaleButton({ onPress }: { onPress: () => void }): ReactNode {
+  const t = useTexts(detailTexts);
+  const button = useRef<TappableRef>(null);
+  useEffect(() => button.current?.focus(), []);
+  return (
+    <Button ref={button} grow kind="main" icon={ArrowRight} label={t.nextSale} onPress={onPress} />
+  );
+}

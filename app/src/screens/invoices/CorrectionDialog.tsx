@@ -1,0 +1,67 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { MAX_REASON_LENGTH } from '@einvoice/core/voiding';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAction, useBackend, useReachable } from '../../state';
+import { formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
+import { detailTexts } from './detail-texts';
+
+export type Correction = 'void' | 'reissue' | 'annul';
+
+interface CorrectionDialogProps {
+  kind: Correction;
+  invoice: Invoice;
+  onClose: () => void;
+}
+
+export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogProps): ReactNode {
+  const t = useTexts(detailTexts);
+  const words = useWords();
+  const navigation = useAppNavigation();
+  const queries = useQueryClient();
+  const backend = useBackend();
+  const offline = !useReachable();
+  const { id } = invoice;
+
+  function resultOf({ transmission, voidTransmission }: Invoice): string {
+    if (kind === 'annul') return t.annulQueued;
+    if (transmission === 'withdrawn') return t.withdrawn;
+    // While Turnkey's folder is away, the server cannot tell yet which of the two it will be.
+    return voidTransmission ? t.voidQueued : t.events.invoice.voided;
+  }
+
+  const correct = useAction(
+    (reason: string, key) =>
+      kind === 'annul'
+        ? backend.annulInvoice(id, reason, key)
+        : backend.voidInvoice(id, reason, key),
+    (corrected) => {
+      queries.setQueryData(['invoice', id], corrected);
+      toast(resultOf(corrected));
+      onClose();
+      if (kind === 'reissue') navigation.navigate('Issue', { from: id }, { pop: true });
+    },
+  );
+
+  return (
+    <ReasonDialog
+      destructive
+      title={t.corrections[kind]}
+      confirmLabel={t.corrections[kind]}
+      initialReason={kind === 'reissue' ? t.reissueReason : undefined}
+      maxLength={MAX_REASON_LENGTH}
+      disabled={offline}
+      busy={correct.busy}
+      error={correct.error}
+      onConfirm={correct.run}
+      onClose={onClose}
+    >
+      <ValueRow bold figure label={invoice.number} value={formatMoney(invoice.totalAmount)} />
+      <Text>{t.consequences[kind]}</Text>
+      {kind !== 'annul' && invoice.printProof && <Notice tone="warn" text={t.takePaperBack} />}
+      {offline && <Notice tone="bad" text={words.unreachable} />}
+    </ReasonDialog>
+  );
+}

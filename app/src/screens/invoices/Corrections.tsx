@@ -1,0 +1,62 @@
+import { allowanceObstacle } from '@einvoice/core/allowance';
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { refundableLines } from '@einvoice/core/refundable';
+import { annulObstacle, voidObstacle } from '@einvoice/core/voiding';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCan, useHealth, useReachable } from '../../state';
+import { Button, FieldNote, Row, Slip } from '../../ui';
+import { CorrectionDialog, type Correction } from './CorrectionDialog';
+import { detailTexts } from './detail-texts';
+
+const isRefundable = (invoice: Invoice): boolean =>
+  !allowanceObstacle(invoice) && refundableLines(invoice).some(({ remaining }) => remaining > 0);
+
+/** Only what the rules and the key's role allow. */
+export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(detailTexts);
+  const words = useWords();
+  const navigation = useAppNavigation();
+  const { serverTime } = useHealth();
+  const offline = !useReachable();
+  const [open, setOpen] = useState<Correction | null>(null);
+  const cashier = useCan('cashier');
+  const canVoid = cashier && !voidObstacle(invoice, serverTime);
+  const canRefund = cashier && isRefundable(invoice);
+  const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);
+
+  const button = (kind: Correction): ReactNode => (
+    <Button
+      grow
+      destructive={kind === 'void'}
+      label={t.corrections[kind]}
+      disabled={offline}
+      onPress={() => setOpen(kind)}
+    />
+  );
+
+  return (
+    <>
+      {(canVoid || canRefund || canAnnul) && (
+        <Slip>
+          <Row wrap>
+            {canVoid && button('void')}
+            {canVoid && button('reissue')}
+            {canRefund && (
+              <Button
+                grow
+                label={t.refund}
+                disabled={offline}
+                onPress={() => navigation.navigate('Refund', { id: invoice.id })}
+              />
+            )}
+            {canAnnul && button('annul')}
+          </Row>
+          {offline && <FieldNote hint={words.unreachable} />}
+        </Slip>
+      )}
+      {open && <CorrectionDialog kind={open} invoice={invoice} onClose={() => setOpen(null)} />}
+    </>
+  );
+}

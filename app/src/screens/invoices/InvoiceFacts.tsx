@@ -1,0 +1,54 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { formatDateTime, Stack, ValueRow } from '../../ui';
+import { detailTexts } from './detail-texts';
+import { terms } from './terms';
+
+function paperState({ printed, printProof, status }: Invoice): 'printed' | 'waiting' | 'none' {
+  if (printed) return 'printed';
+  return printProof && status === 'issued' ? 'waiting' : 'none';
+}
+
+export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(detailTexts);
+  const term = useTexts(terms);
+  const words = useWords();
+  const { customsClearance, zeroTaxReason } = invoice;
+  return (
+    <Stack gap="xs">
+      <Fact label={t.voidReason} value={invoice.voidReason} />
+      <Fact figure label={t.issuedAt} value={formatDateTime(invoice.issuedAt)} />
+      <Fact figure label={t.randomCode} value={invoice.randomCode} />
+      <Fact label={t.type} value={words.invoiceType[invoice.type]} />
+      <Fact figure label={term.buyerTaxId} value={invoice.buyerTaxId} />
+      <Fact label={term.buyerName} value={invoice.buyerName} />
+      <Fact label={term.buyerEmail} value={invoice.buyerEmail} />
+      <Fact label={t.carrier} value={words.carrier[invoice.carrierType]} />
+      <Fact figure label={term.carrierCode} value={invoice.carrierCode} />
+      <Fact figure label={term.donationCode} value={invoice.donationCode} />
+      <Fact label={t.paper} value={t.paperStates[paperState(invoice)]} />
+      <Fact label={term.taxType} value={words.taxType[invoice.taxType]} />
+      <Fact
+        label={term.pricesIncludeTax}
+        value={invoice.type === 'B2B' && term.priceBasis(invoice.pricesIncludeTax)}
+      />
+      <Fact
+        label={term.customsClearance}
+        value={customsClearance !== null && term.customs(customsClearance)}
+      />
+      <Fact
+        label={term.zeroTaxReason}
+        value={zeroTaxReason && term.zeroTaxReasons[zeroTaxReason]}
+      />
+      <Fact figure label={t.orderId} value={invoice.orderId} />
+      <Fact label={term.remark} value={invoice.remark} />
+      <Fact label={t.issuedBy} value={invoice.issuedBy} />
+    </Stack>
+  );
+}
+
+/** Left out when the invoice has no such value. */
+function Fact(row: { label: string; value: string | false | null; figure?: boolean }): ReactNode {
+  return row.value ? <ValueRow {...row} /> : null;
+}

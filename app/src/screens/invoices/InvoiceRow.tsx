@@ -1,0 +1,44 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import { memo, type ReactNode } from 'react';
+import { useWords } from '../../i18n';
+import { Figure, formatDateTime, formatMoney, ListRow, Row, Text } from '../../ui';
+import { InvoiceStamps } from './InvoiceStamps';
+
+interface InvoiceRowProps {
+  invoice: InvoiceSummary;
+  selected: boolean;
+  /** Saved before the server went away. */
+  stale: boolean;
+  onOpen: (id: string) => void;
+}
+
+export const InvoiceRow = memo(function InvoiceRow({
+  invoice,
+  selected,
+  stale,
+  onOpen,
+}: InvoiceRowProps): ReactNode {
+  const words = useWords();
+  const voided = invoice.status === 'voided';
+  const color = stale || voided ? 'faded' : 'ink';
+  const buyer = [invoice.buyerTaxId, invoice.buyerName].filter(Boolean).join(' ');
+  return (
+    <ListRow selected={selected} onPress={() => onOpen(invoice.id)}>
+      <Row wrap justify="space-between">
+        <Figure bold color={color}>
+          {invoice.number}
+        </Figure>
+        <Figure bold color={color} style={voided && { textDecorationLine: 'line-through' }}>
+          {formatMoney(invoice.totalAmount)}
+        </Figure>
+      </Row>
+      <Text size="caption" color="faded" numberOfLines={1}>
+        <Figure size="caption" color="faded">
+          {formatDateTime(invoice.issuedAt)}
+        </Figure>
+        {` · ${buyer || words.carrier[invoice.carrierType]}`}
+      </Text>
+      <InvoiceStamps invoice={invoice} stale={stale} />
+    </ListRow>
+  );
+});

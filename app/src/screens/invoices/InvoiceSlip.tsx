@@ -1,0 +1,63 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { TAX_TYPES } from '@einvoice/core/api/terms';
+import type { ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useHealth } from '../../state';
+import { Figure, formatMoney, Ruled, Slip, Stack, Text, TotalRow, ValueRow } from '../../ui';
+import { detailTexts } from './detail-texts';
+import { InvoiceFacts } from './InvoiceFacts';
+import { InvoiceLines } from './InvoiceLines';
+import { InvoiceStamps } from './InvoiceStamps';
+import { terms } from './terms';
+
+export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
+  const words = useWords();
+  const { sellerName } = useHealth();
+  return (
+    <Slip torn>
+      <Ruled>
+        <Stack gap="xs" align="center">
+          <Text size="caption" color="faded" align="center">
+            {sellerName} · {words.period(invoice.period)}
+          </Text>
+          <Figure selectable size="title">
+            {invoice.number}
+          </Figure>
+          <InvoiceStamps invoice={invoice} />
+        </Stack>
+        <InvoiceLines invoice={invoice} />
+        <Sums invoice={invoice} />
+        <InvoiceFacts invoice={invoice} />
+      </Ruled>
+    </Slip>
+  );
+}
+
+function Sums({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(detailTexts);
+  const term = useTexts(terms);
+  const words = useWords();
+  const sales = {
+    taxable: invoice.taxableAmount,
+    zero: invoice.zeroRatedAmount,
+    exempt: invoice.exemptAmount,
+  };
+  const parts = invoice.taxType === 'mixed' ? TAX_TYPES.filter((type) => sales[type] > 0) : [];
+  return (
+    <Stack gap="sm">
+      <Stack gap="none">
+        {parts.map((type) => (
+          <ValueRow
+            key={type}
+            figure
+            label={words.taxType[type]}
+            value={formatMoney(sales[type])}
+          />
+        ))}
+        <ValueRow figure label={t.sales} value={formatMoney(invoice.salesAmount)} />
+        <ValueRow figure label={t.tax} value={formatMoney(invoice.taxAmount)} />
+      </Stack>
+      <TotalRow label={term.total} amount={invoice.totalAmount} />
+    </Stack>
+  );
+}

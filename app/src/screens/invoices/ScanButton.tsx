@@ -1,0 +1,20 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState, type ReactNode } from 'react';
+import { IconButton, ScanDialog } from '../../ui';
+
+interface ScanButtonProps {
+  label: string;
+  /** Returns whether the code was taken. */
+  onCode: (code: string) => boolean;
+}
+
+/** Opens the camera. */
+export function ScanButton({ label, onCode }: ScanButtonProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={label} icon={ScanBarcode} onPress={() => setOpen(true)} />
+      {open && <ScanDialog title={label} onCode={onCode} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { kindOfCode } from '@einvoice/core/carrier';
+import { readProofBarcode, type ScannedProof } from '@einvoice/core/proof-barcode';
+import { useErrorText, useTexts } from '../../i18n';
+import { useShortcut } from '../../keyboard/keys';
+import { useBackend, useCan } from '../../state';
+import { toast } from '../../ui';
+import { useTill } from '../issue/till';
+import { listTexts } from './list-texts';
+
+interface Destinations {
+  openInvoice(id: string): void;
+  startSale(): void;
+}
+
+/**
+ * Between sales: F2 starts the next one. Gives the function that takes a scanned code, where a
+ * proof's opens its invoice and a carrier's starts a sale for that carrier.
+ */
+export function useCounterKeys({
+  openInvoice,
+  startSale,
+}: Destinations): (code: string) => boolean {
+  const t = useTexts(listTexts);
+  const errorText = useErrorText();
+  const backend = useBackend();
+  const canIssue = useCan('cashier');
+  useShortcut('F2', () => canIssue && startSale());
+
+  async function find({ number, period }: ScannedProof): Promise<void> {
+    const { items } = await backend.invoices({ q: number, period });
+    const found = items.find((invoice) => invoice.number === number);
+    if (found) openInvoice(found.id);
+    else toast(t.notOurs(number));
+  }
+
+  return (code) => {
+    const proof = readProofBarcode(code);
+    if (proof) {
+      find(proof).catch((error: unknown) => toast(errorText(error)));
+      return true;
+    }
+    // A donation code is only digits, which are more likely to be a search.
+    if (!canIssue || (kindOfCode(code) ?? 'donation') === 'donation') return false;
+    useTill.setState({ scanned: code });
+    startSale();
+    return true;
+  };
+}

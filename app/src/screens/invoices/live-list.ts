@@ -1,0 +1,82 @@
+import type { InvoiceQuery, InvoiceSummary } from '@einvoice/core/api/invoice';
+import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { usePagedQuery, useServerQuery, type PagedQuery } from '../../state';
+
+const POLL_MS = 3_000;
+
+type Pages = InfiniteData<Page<InvoiceSummary>, string | undefined>;
+
+export interface LiveList {
+  query: PagedQuery<InvoiceSummary>;
+  onViewableItemsChanged(change: { viewableItems: { index?: number }[] }): void;
+}
+
+const firstPages = ({ pages, pageParams }: Pages): Pages => ({
+  pages: pages.slice(0, 2),
+  pageParams: pageParams.slice(0, 2),
+});
+
+function withFreshRows(loaded: Pages, rows: InvoiceSummary[]): Pages {
+  const fresh = new Map(rows.map((row) => [row.id, row]));
+  const pages = loaded.pages.map((page) =>
+    page.items.some(({ id }) => fresh.has(id))
+      ? { ...page, items: page.items.map((row) => fresh.get(row.id) ?? row) }
+      : page,
+  );
+  return { ...loaded, pages };
+}
+
+/**
+ * A list that stays current at the same cost however far it is scrolled. Near the top it keeps and
+ * polls two pages. Further down the pages stay put, and only the rows in view are read again.
+ */
+export function useLiveList(filter: InvoiceQuery): LiveList {
+  const queries = useQueryClient();
+  const [pageInView, setPageInView] = useState(0);
+  const queryKey = ['invoices', filter];
+  const cursor = queries.getQueryData<Pages>(queryKey)?.pageParams[pageInView];
+  const nearTop = !cursor;
+  const update = (change: (loaded: Pages) => Pages): unknown =>
+    queries.setQueryData<Pages>(queryKey, (loaded) => loaded && change(loaded));
+
+  const dropFarPages = useEffectEvent(() => update(firstPages));
+  useEffect(() => {
+    if (nearTop) dropFarPages();
+  }, [nearTop]);
+
+  const query = usePagedQuery(
+    queryKey,
+    (backend, from) => backend.invoices({ ...filter, cursor: from }),
+    {
+      gcTime: 0,
+      refetchInterval: nearTop && POLL_MS,
+      staleTime: nearTop ? 0 : 'static',
+    },
+  );
+
+  const inView = useServerQuery(
+    ['invoices-in-view', filter, cursor],
+    async (backend) => {
+      const { items } = await backend.invoices({ ...filter, cursor, limit: 2 * DEFAULT_PAGE_SIZE });
+      update((loaded) => withFreshRows(loaded, items));
+      return null;
+    },
+    // Fresh to begin with, so that pages which are only scrolled past cost nothing.
+    {
+      enabled: !nearTop,
+      initialData: null,
+      staleTime: POLL_MS,
+      refetchInterval: POLL_MS,
+      gcTime: 0,
+    },
+  );
+
+  return {
+    query: nearTop ? query : { ...query, refetch: () => inView.refetch().then(() => query) },
+    onViewableItemsChanged: useCallback(({ viewableItems: [first] }) => {
+      if (first) setPageInView(Math.floor((first.index ?? 0) / DEFAULT_PAGE_SIZE));
+    }, []),
+  };
+}

@@ -1,0 +1,114 @@
+import { previewSale, type SaleRules } from '@einvoice/core/sale';
+import type { FieldCode } from '@einvoice/core/api/problem';
+import type { Sale } from '@einvoice/core/api/invoice';
+import type { ReactNode, Ref } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useFieldTexts, useTexts, useWords } from '../../i18n';
+import { useShortcut } from '../../keyboard/keys';
+import {
+  Button,
+  Figure,
+  formatMoney,
+  formatNumber,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  useLayout,
+  type TappableRef,
+} from '../../ui';
+import { terms } from '../invoices/terms';
+import { requestOf, type Draft } from './draft';
+import { useSaleRules } from './form';
+import { useSubmission } from './submission';
+import { SubmissionNotice } from './SubmissionNotice';
+import { texts } from './texts';
+
+interface Preview {
+  sale: Omit<Sale, 'items'>;
+  faulty: boolean;
+  badChecksum: boolean;
+  /** What is wrong with the lines together, which no one field can show. */
+  sumFault?: FieldCode;
+}
+
+function previewOf(draft: Draft, rules: SaleRules): Preview {
+  const {
+    sale: { items, ...sale },
+    errors,
+  } = previewSale(requestOf(draft), rules);
+  return {
+    sale,
+    faulty: errors.length > 0,
+    badChecksum: errors.some(({ code }) => code === 'invalid_checksum'),
+    sumFault: errors.find(({ field }) => field === 'items')?.code,
+  };
+}
+
+interface CheckoutProps {
+  draftName: string;
+  submitRef: Ref<TappableRef>;
+}
+
+/** The live total and Submit, with whatever stands in the way. */
+export function Checkout({ draftName, submitRef }: CheckoutProps): ReactNode {
+  const t = useTexts(texts);
+  const fieldTexts = useFieldTexts();
+  const rules = useSaleRules();
+  const phone = useLayout() === 'phone';
+  const submission = useSubmission(draftName);
+  const { isSubmitted } = useFormState();
+  const { sale, faulty, badChecksum, sumFault } = useWatch({
+    compute: (draft: Draft) => previewOf(draft, rules),
+  });
+  useShortcut('Command+Enter', submission.submit);
+
+  return (
+    <>
+      <SubmissionNotice submission={submission} />
+      {isSubmitted && faulty && (
+        <Notice tone="bad" text={sumFault ? fieldTexts[sumFault] : t.needsCorrecting} />
+      )}
+      <Row wrap gap="md" justify="space-between">
+        <LiveTotal sale={sale} />
+        <View style={phone ? styles.submit : styles.wideSubmit}>
+          <Button
+            ref={submitRef}
+            kind="main"
+            label={t.submit}
+            busy={submission.busy}
+            disabled={!submission.busy && (badChecksum || !submission.ready)}
+            onPress={submission.submit}
+          />
+        </View>
+      </Row>
+    </>
+  );
+}
+
+function LiveTotal({ sale }: Pick<Preview, 'sale'>): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const codes = [sale.carrierCode, sale.donationCode].filter(Boolean).join(' + ');
+  return (
+    <Stack gap="none" role="group" aria-label={useTexts(terms).total} style={styles.total}>
+      {/* A scanned code's own field may be out of view. */}
+      {codes ? (
+        <Text size="caption" bold numberOfLines={1}>
+          {words.carrier[sale.carrierType]} {codes}
+        </Text>
+      ) : null}
+      <Figure size="total">{formatMoney(sale.totalAmount)}</Figure>
+      <Text size="caption" color="faded">
+        {t.sums(formatNumber(sale.salesAmount), formatNumber(sale.taxAmount))}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 100, maxWidth: '100%' },
+  submit: { flexGrow: 1, minWidth: 128 },
+  wideSubmit: { minWidth: 280 },
+});

@@ -1,0 +1,112 @@
+import { TAX_TYPES } from '@einvoice/core/api/terms';
+import { Faults } from '@einvoice/core/faults';
+import { readLines } from '@einvoice/core/lines';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useTexts, useWords } from '../../i18n';
+import { Figure, formatNumber, IconButton, Row, sizes, space, Stack, TEXT_SIZES } from '../../ui';
+import { terms } from '../invoices/terms';
+import { GOODS, lineRequest, type Draft } from './draft';
+import { SaleChoice, SaleField } from './fields';
+import { useSaleForm } from './form';
+import { texts } from './texts';
+
+interface LineFieldsProps {
+  index: number;
+  ownTaxType: boolean;
+  /** Left out for the only line. */
+  onRemove?: (index: number) => void;
+  onPriced: (index: number) => void;
+}
+
+export const LineFields = memo(function LineFields({
+  index,
+  ownTaxType,
+  onRemove,
+  onPriced,
+}: LineFieldsProps): ReactNode {
+  const t = useTexts(texts);
+  const { setFocus } = useSaleForm();
+  const toPrice = (): void => setFocus(`items.${index}.unitPrice`);
+  return (
+    <Stack gap="sm" role="group" aria-label={t.line(index + 1)}>
+      <Row wrap align="flex-start">
+        <View style={styles.description}>
+          <SaleField
+            name={`items.${index}.description`}
+            label={t.description}
+            placeholder={GOODS}
+            enterKeyHint="next"
+            onSubmitEditing={toPrice}
+          />
+        </View>
+        <Row align="flex-start" style={styles.figures}>
+          <View style={styles.quantity}>
+            <SaleField
+              name={`items.${index}.quantity`}
+              label={t.quantity}
+              keypad="decimal"
+              textAlign="right"
+              selectTextOnFocus
+              onSubmitEditing={toPrice}
+            />
+          </View>
+          <View style={styles.price}>
+            <SaleField
+              name={`items.${index}.unitPrice`}
+              label={t.unitPrice}
+              // A sale opens with something sold, so its first price can have the large keys.
+              keypad={index === 0 ? 'decimal' : 'signed'}
+              textAlign="right"
+              onSubmitEditing={() => onPriced(index)}
+            />
+          </View>
+          {onRemove && (
+            <Row gap="none" style={styles.end}>
+              <LineAmount index={index} />
+              <IconButton
+                label={t.removeLine(index + 1)}
+                icon={X}
+                onPress={() => onRemove(index)}
+              />
+            </Row>
+          )}
+        </Row>
+      </Row>
+      {ownTaxType && <LineTaxType index={index} />}
+    </Stack>
+  );
+});
+
+function LineAmount({ index }: { index: number }): ReactNode {
+  const line = useWatch<Draft, `items.${number}`>({ name: `items.${index}` });
+  const [priced] = line ? readLines({ type: 'B2C', items: [lineRequest(line)] }, new Faults()) : [];
+  return (
+    <Figure bold align="right" style={styles.amount}>
+      {priced ? formatNumber(priced.amount) : ''}
+    </Figure>
+  );
+}
+
+function LineTaxType({ index }: { index: number }): ReactNode {
+  const words = useWords();
+  return (
+    <SaleChoice
+      name={`items.${index}.taxType`}
+      label={useTexts(terms).taxType}
+      hideLabel
+      options={TAX_TYPES.map((value) => ({ value, label: words.taxType[value] }))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { flexGrow: 100, flexBasis: 160 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 310 },
+  quantity: { flex: 2 },
+  price: { flex: 3 },
+  end: { marginTop: TEXT_SIZES.caption.lineHeight + space.xs, marginRight: -space.sm },
+  amount: { minWidth: sizes.mainButton },
+});

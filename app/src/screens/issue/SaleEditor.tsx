@@ -1,0 +1,84 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useTexts } from '../../i18n';
+import { useDevice } from '../../state';
+import { formatMoney, Row, Screen, Slip, Stack, Text, useLayout, type TappableRef } from '../../ui';
+import { BuyerFields } from './BuyerFields';
+import { CarrierFields } from './CarrierFields';
+import { Checkout } from './Checkout';
+import { blankDraft, draftOf } from './draft';
+import { saleResolver, useSaleRules } from './form';
+import { HeaderActions } from './HeaderActions';
+import { LinesSlip } from './LinesSlip';
+import { TaxSlip } from './TaxSlip';
+import { texts } from './texts';
+import { keepDraft, NEW_SALE, useTill } from './till';
+
+/** `original` is the voided invoice that is being reissued. */
+export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
+  const t = useTexts(texts);
+  const desktop = useLayout() === 'desktop';
+  const hasShortcuts = useDevice().onKey !== null;
+  const last = useTill(({ lastIssued }) => lastIssued);
+  const draftName = original?.id ?? NEW_SALE;
+  const [defaultValues] = useState(
+    () => useTill.getState().drafts[draftName] ?? (original ? draftOf(original) : blankDraft()),
+  );
+  const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
+  const { subscribe, setFocus } = form;
+  const submit = useRef<TappableRef>(null);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => keepDraft(draftName, values),
+      }),
+    [subscribe, draftName],
+  );
+  useEffect(() => {
+    if (draftName === NEW_SALE) setFocus('items.0.unitPrice');
+  }, [draftName, setFocus]);
+
+  // Enter leads to Submit and does not press it, so one stray key cannot issue an invoice.
+  const toSubmit = useCallback(() => {
+    Keyboard.dismiss();
+    submit.current?.focus();
+  }, []);
+
+  const Columns = desktop ? Row : Stack;
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={t.title}
+        subtitle={
+          original
+            ? t.replaces(original.number)
+            : last && t.last(last.number, formatMoney(last.totalAmount))
+        }
+        actions={<HeaderActions />}
+        footer={<Checkout draftName={draftName} submitRef={submit} />}
+      >
+        <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
+          <Stack grow={desktop}>
+            <LinesSlip onDone={toSubmit} />
+            {desktop && hasShortcuts && (
+              <Text size="caption" color="faded" align="center">
+                {t.shortcuts}
+              </Text>
+            )}
+          </Stack>
+          <Stack style={desktop && { width: '42%' }}>
+            <Slip>
+              <BuyerFields onDone={toSubmit} />
+              <CarrierFields onDone={toSubmit} />
+            </Slip>
+            <TaxSlip onDone={toSubmit} />
+          </Stack>
+        </Columns>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { NoAnswer } from '../../backend/errors';
+import { useTexts, useWords } from '../../i18n';
+import { useReachable } from '../../state';
+import { Button, ErrorNotice, formatMoney, Notice } from '../../ui';
+import type { Submission } from './submission';
+import { texts } from './texts';
+
+/** Says what became of the last submit, and never calls an unknown outcome a failure. */
+export function SubmissionNotice({ submission }: { submission: Submission }): ReactNode {
+  const t = useTexts(texts);
+  const words = useWords();
+  const reachable = useReachable();
+  const { lastSale, error, busy, openLastSale, startAnother } = submission;
+
+  if (lastSale?.outcome === 'issued') {
+    const { invoice } = lastSale;
+    return (
+      <Notice
+        tone="warn"
+        title={t.wasIssued(invoice.number, formatMoney(invoice.totalAmount))}
+        text={t.wasIssuedHint}
+      >
+        <Button grow label={t.openLastSale} onPress={() => openLastSale(invoice)} />
+        <Button grow label={t.startAnother} onPress={() => startAnother(invoice)} />
+      </Notice>
+    );
+  }
+  return (
+    <>
+      {!reachable && !busy && <Notice tone="bad" icon={CloudOff} text={words.unreachable} />}
+      {!(error instanceof NoAnswer) && <ErrorNotice error={error} />}
+      {lastSale?.outcome === 'unknown' && (
+        <Notice tone="warn" title={t.unknown} text={t.unknownHint} />
+      )}
+      {lastSale?.outcome === 'not_issued' && <Notice text={t.notIssued} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { ZERO_TAX_REASONS } from '@einvoice/core/api/invoice';
+import { TAX_TYPES } from '@einvoice/core/api/terms';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTexts, useWords } from '../../i18n';
+import { useHealth } from '../../state';
+import { Slip } from '../../ui';
+import { terms } from '../invoices/terms';
+import { hasZeroRated } from './draft';
+import { SaleChoice, SaleField } from './fields';
+import { texts } from './texts';
+
+/** What most sales leave alone. */
+export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
+  const t = useTexts(texts);
+  const term = useTexts(terms);
+  const words = useWords();
+  const { mail } = useHealth().features;
+  const zeroRated = useWatch({ compute: hasZeroRated });
+  return (
+    <Slip>
+      <SaleChoice
+        name="taxType"
+        label={term.taxType}
+        options={[
+          ...TAX_TYPES.map((value) => ({ value, label: words.taxType[value] })),
+          { value: 'mixed', label: t.byLine },
+        ]}
+      />
+      {zeroRated && (
+        <>
+          <SaleChoice
+            name="customsClearance"
+            label={term.customsClearance}
+            options={[false, true].map((value) => ({ value, label: term.customs(value) }))}
+          />
+          <SaleChoice
+            inDialog
+            name="zeroTaxReason"
+            label={term.zeroTaxReason}
+            options={ZERO_TAX_REASONS.map((value) => ({
+              value,
+              label: term.zeroTaxReasons[value],
+            }))}
+          />
+        </>
+      )}
+      <SaleField
+        name="buyerEmail"
+        label={term.buyerEmail}
+        keypad="email"
+        placeholder={mail ? t.mailed : t.optional}
+        onSubmitEditing={onDone}
+      />
+      <SaleField
+        name="remark"
+        label={term.remark}
+        placeholder={t.optional}
+        onSubmitEditing={onDone}
+      />
+    </Slip>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import { v4 as uuid } from 'uuid';
+import type { Backend } from '../../backend/backend';
+import { isDefinite } from '../../backend/errors';
+import type { Slot } from './slot';
+
+/**
+ * The idempotency key of the sale in hand. It is stored before it is first sent, and given up only
+ * when the cashier has been shown its invoice. Until then every submit carries it, whatever was
+ * edited, so the server makes one invoice at most.
+ */
+export interface SaleKey {
+  key: string;
+  /** The API key's name, within which the server knows the key. */
+  issuedBy: string;
+  /** Whether any submit has gone without a definite answer. */
+  inDoubt: boolean;
+}
+
+export type LastSale =
+  { outcome: 'answered' | 'unknown' | 'not_issued' } | { outcome: 'issued'; invoice: Invoice };
+
+export async function submitSale(
+  backend: Backend,
+  slot: Slot<SaleKey>,
+  request: InvoiceRequest,
+  issuedBy: string,
+): Promise<Invoice> {
+  const { key, inDoubt } = (await slot.read()) ?? { key: uuid(), inDoubt: false };
+  await slot.write({ key, issuedBy, inDoubt: true });
+  try {
+    return await backend.issue(request, key);
+  } catch (error) {
+    // A refusal answers this submit, and says nothing about an earlier one.
+    if (isDefinite(error)) await slot.write({ key, issuedBy, inDoubt });
+    throw error;
+  }
+}
+
+export async function lookUpLastSale(
+  backend: Backend,
+  slot: Slot<SaleKey>,
+  caller: string,
+): Promise<LastSale> {
+  const held = await slot.read();
+  if (!held) return { outcome: 'answered' };
+  try {
+    const invoice = await findInvoice(backend, held, caller);
+    if (invoice) return { outcome: 'issued', invoice };
+    return { outcome: held.inDoubt ? 'not_issued' : 'answered' };
+  } catch {
+    return { outcome: held.inDoubt ? 'unknown' : 'answered' };
+  }
+}
+
+async function findInvoice(
+  backend: Backend,
+  { key, issuedBy }: SaleKey,
+  caller: string,
+): Promise<Invoice | undefined> {
+  // After a change of API key, only the former key's own invoices can tell.
+  const query = issuedBy === caller ? { idempotencyKey: key } : { issuedBy, limit: MAX_PAGE_SIZE };
+  const { items } = await backend.invoices(query);
+  const found = items.find(({ idempotencyKey }) => idempotencyKey === key);
+  return found && backend.invoice(found.id);
+}

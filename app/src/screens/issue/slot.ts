@@ -1,0 +1,36 @@
+import { v4 as uuid } from 'uuid';
+import type { Device, Store } from '../../device/device';
+import { readJson } from '../../state/stores';
+
+/** A place in storage that no other open window uses, and that a restart finds again. */
+export interface Slot<Value> {
+  read(): Promise<Value | null>;
+  write(value: Value): Promise<void>;
+  clear(): Promise<void>;
+}
+
+const MAX_WINDOWS = 16;
+
+export function windowSlot<Value>(
+  prefix: string,
+  storage: Store,
+  claim: Device['claim'],
+): Slot<Value> {
+  let claimed: Promise<string> | undefined;
+  const name = (): Promise<string> => (claimed ??= claimName(prefix, storage, claim));
+  return {
+    read: async () => readJson<Value>(storage, await name()),
+    write: async (value) => storage.set(await name(), JSON.stringify(value)),
+    clear: async () => storage.remove(await name()),
+  };
+}
+
+/** Prefers a name under which a closed window has left something. */
+async function claimName(prefix: string, storage: Store, claim: Device['claim']): Promise<string> {
+  const names = Array.from({ length: MAX_WINDOWS }, (_, index) => `${prefix}-${index}`);
+  const values = await Promise.all(names.map((name) => storage.get(name)));
+  for (const name of [...names.filter((_, index) => values[index]), ...names]) {
+    if (await claim(name)) return name;
+  }
+  return `${prefix}-${uuid()}`;
+}
