@@ -49,9 +49,10 @@ type Queued = Pick<Message, 'type' | 'state' | 'allowanceId'>;
 /** Whether a message is held back by an earlier one about the same invoice. */
 export function waitsFor(message: Queued, earlier: Queued): boolean {
   if (!OPEN_STATES.includes(earlier.state)) return false;
-  // An allowance's void needs only its allowance. A failed invoice void may be waiting for it.
-  const ownAllowanceOnly = message.type === 'G0501' || (message.allowanceId && earlier.allowanceId);
-  return !ownAllowanceOnly || message.allowanceId === earlier.allowanceId;
+  // An allowance's void needs only its allowance: an invoice's void may have failed for want of it.
+  if (message.type === 'G0501') return message.allowanceId === earlier.allowanceId;
+  // Allowances go side by side, but not ahead of a void that frees the amount which they refund.
+  return message.type !== 'G0401' || earlier.type !== 'G0401';
 }
 
 /** A sending day's summary comes near 01:00 on the next, and Turnkey has yet to fetch it. */

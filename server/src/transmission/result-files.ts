@@ -1,8 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Refusal } from '@einvoice/core/refusal';
-import { DAY, later } from '@einvoice/core/time';
-import type { Knex } from 'knex';
+import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import { importTracks } from '../tracks/import';
 import type { AssignedRange } from '../turnkey/allocations';
@@ -12,7 +11,9 @@ import { mayBeResult, readInbound, watchInbound } from '../turnkey/inbound';
 import { stampedAt } from '../turnkey/stamp';
 import { Unreadable } from '../turnkey/xml';
 import { noteStrayNumbers, recordResult } from './batch-results';
-import { inBatches, type Step } from './pass';
+import { inBatches, type Pass, type Step } from './pass';
+
+const SPECIAL_TAX = 8;
 
 interface ResultFile {
   /** Below Turnkey's folder. */
@@ -22,67 +23,67 @@ interface ResultFile {
   stuck: boolean;
 }
 
-/** Those of the last week. Whatever an older one left unsettled has long had an alert of its own. */
-export const unreadableFiles = ({
-  db,
-  clock,
-}: Context): Knex.QueryBuilder<ResultFile, ResultFile[]> =>
+/** Whatever a file of more than a week ago left unsettled has long had an alert of its own. */
+export const unreadableFiles = ({ db, clock }: Context, within = 7 * DAY): Promise<ResultFile[]> =>
   db('resultFiles')
     .whereNotNull('problem')
-    .where('readAt', '>', later(clock(), -7 * DAY))
+    .where('readAt', '>', later(clock(), -within))
     .orderBy('path');
 
 /** One Turnkey may serve several sellers, and ours may have special-tax numbers for another system. */
 async function importRanges(context: Context, ranges: AssignedRange[]): Promise<void> {
   const rows = ranges
     .map((range, index) => ({ ...range, row: index + 1 }))
-    .filter(
-      ({ sellerTaxId, invoiceType }) =>
-        sellerTaxId === context.settings.seller.taxId && invoiceType !== 8,
-    );
+    .filter(({ sellerTaxId }) => sellerTaxId === context.settings.seller.taxId)
+    .filter(({ invoiceType }) => invoiceType !== SPECIAL_TAX);
   await importTracks(context, rows, 'e0501');
 }
 
-/** `earlier` is what the last look found. Reading is harmless to repeat, so it is noted last. */
+/** `isHistory`: it is from before we used the folder, so its unknown numbers are no surprise. */
+async function takeIn(
+  context: Context,
+  fullPath: string,
+  isHistory: boolean,
+  { signal }: Pass,
+): Promise<void> {
+  for await (const inbound of readInbound(fullPath)) {
+    signal.throwIfAborted();
+    if ('ranges' in inbound) {
+      await importRanges(context, inbound.ranges);
+    } else {
+      await recordResult(context, inbound.result);
+      if (!isHistory) await noteStrayNumbers(context, inbound.result);
+    }
+  }
+}
+
+/** What is wrong with the file. Any other error is not its fault, and it is simply read again. */
+function problemOf(error: Error): string {
+  if (error instanceof Unreadable || error instanceof Refusal || isFileError(error))
+    return error.message;
+  throw error;
+}
+
+/** Reading is harmless to repeat, so a file is noted as read only afterwards. */
 async function readFile(
   context: Context,
   path: string,
-  signal: AbortSignal,
+  pass: Pass,
   earlier?: ResultFile,
 ): Promise<void> {
   const { db, clock, settings } = context;
-  const stats = await stat(join(settings.turnkey.dir, path)).catch(ifMissing);
-  // This fails if it is the whole folder that has gone. What came before the stamp was not for us.
-  const since = await stampedAt(settings);
-  if (!stats) return void (await db('resultFiles').where({ path }).delete());
-  const isRecent = stats.mtime >= since;
-  const noted = { path, version: `${stats.size} ${stats.mtimeMs}`, problem: null as string | null };
-  const unchanged = noted.version === earlier?.version;
-  if (
-    unchanged &&
-    !(earlier.problem && (!earlier.stuck || isFileError(new Error(earlier.problem))))
-  )
-    return;
+  const fullPath = join(settings.turnkey.dir, path);
+  const stats = await stat(fullPath);
+  const version = `${stats.size} ${stats.mtimeMs}`;
+  const stuck = version === earlier?.version;
+  if (stuck && earlier.stuck && !pass.thorough) return;
 
-  try {
-    for await (const inbound of readInbound(join(settings.turnkey.dir, path))) {
-      signal.throwIfAborted();
-      if ('ranges' in inbound) {
-        await importRanges(context, inbound.ranges);
-      } else {
-        await recordResult(context, inbound.result);
-        if (isRecent) await noteStrayNumbers(context, inbound.result);
-      }
-    }
-  } catch (error) {
-    if (!(error instanceof Unreadable || error instanceof Refusal || isFileError(error as Error)))
-      throw error;
-    if (isRecent) noted.problem = (error as Error).message;
-  }
+  const isHistory = stats.mtime < (await stampedAt(settings));
+  const problem = await takeIn(context, fullPath, isHistory, pass).then(() => null, problemOf);
   await db('resultFiles')
-    .insert({ ...noted, stuck: unchanged, readAt: clock() })
+    .insert({ path, version, problem: isHistory ? null : problem, stuck, readAt: clock() })
     .onConflict('path')
-    .merge(unchanged ? ['problem', 'stuck'] : undefined);
+    .merge(stuck ? ['problem', 'stuck'] : undefined);
 }
 
 /** Reads Turnkey's new result files and allocations, and those again that could not be read. */
@@ -90,19 +91,27 @@ export function createResultReader(context: Context): Step {
   const { db, settings, installation } = context;
   const watcher = watchInbound(settings.turnkey.dir);
 
-  async function readNew(paths: string[], signal: AbortSignal): Promise<void> {
+  async function readNew(paths: string[], pass: Pass): Promise<void> {
     for (const batch of inBatches(paths.filter(mayBeResult))) {
       const known = new Set(
         await db('resultFiles').whereRaw('path = any (?)', [batch]).pluck('path'),
       );
-      for (const path of batch) if (!known.has(path)) await readFile(context, path, signal);
+      for (const path of batch) if (!known.has(path)) await readFile(context, path, pass);
     }
   }
 
-  return async ({ signal }) => {
+  async function readAgain(file: ResultFile, pass: Pass): Promise<void> {
+    const isGone = (await readFile(context, file.path, pass, file).catch(ifMissing)) === null;
+    if (!isGone) return;
+    // This fails if it is the whole folder that has gone.
     await checkFolder(settings, installation);
-    for (const file of await unreadableFiles(context))
-      await readFile(context, file.path, signal, file);
-    await watcher.scan((paths) => readNew(paths, signal), signal);
+    await db('resultFiles').where({ path: file.path }).delete();
+  }
+
+  return async (pass) => {
+    await checkFolder(settings, installation);
+    for (const file of await unreadableFiles(context, pass.thorough ? undefined : HOUR))
+      await readAgain(file, pass);
+    await watcher.scan((paths) => readNew(paths, pass), pass.signal);
   };
 }

@@ -4,7 +4,6 @@ import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { insertRows } from '../db/insert-rows';
 import { fileOf, type StagedMessage } from '../outbox/attempts';
-import type { MessageRow } from '../outbox/messages';
 import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
 import { discardStaged, offerFiles, stagedNames, stageFiles } from '../turnkey/files';
 import { attemptIdIn } from '../turnkey/folders';
@@ -78,7 +77,7 @@ async function stage(
 }
 
 /** The messages that still want these attempts sent. A file's place overrules a wrong "taken". */
-const wanting = (trx: Knex, attemptIds: string[]): Knex.QueryBuilder<MessageRow, StagedMessage[]> =>
+const wanting = (trx: Knex, attemptIds: string[]): Knex.QueryBuilder =>
   trx('messages')
     .select('id', 'type', 'reference', 'attemptId')
     .whereRaw('id = any (array(select message_id from attempts where id = any (?)))', [attemptIds])
@@ -93,7 +92,7 @@ async function offer(
 ): Promise<void> {
   for (const ids of inBatches(attemptIds)) {
     await db.transaction(async (trx) => {
-      const messages = await wanting(trx, ids)
+      const messages: StagedMessage[] = await wanting(trx, ids)
         .where({ withdrawing: false })
         .orderBy('position')
         .forNoKeyUpdate()
@@ -123,7 +122,8 @@ export async function recoverStaged(site: Site, types: MessageType[]): Promise<v
   const wanted = await site.db.transaction(async (trx) => {
     // Whoever wrote these files has committed by the time we get the lock, or never will.
     await lockStaging(trx);
-    return (await wanting(trx, ids)).map(({ attemptId }) => attemptId);
+    const messages: StagedMessage[] = await wanting(trx, ids);
+    return messages.map(({ attemptId }) => attemptId);
   });
   const unwanted = new Set<string | null>(ids).difference(new Set(wanted));
   await discardStaged(

@@ -82,5 +82,6 @@ export async function* readInbound(path: string): AsyncGenerator<Inbound> {
   } else {
     const ranges = readAllocations(root);
     if (ranges.length > 0) yield { ranges };
+    else if (isNamedAsResult(path)) throw new Unreadable('It holds no result.');
   }
 }

@@ -9,7 +9,7 @@ import {
   type BatchVerdict,
   type Fault,
   type FileVerdict,
-  type Verdict,
+  type Outcome,
 } from './verdict';
 
 /** Turnkey's database cannot be reached or read. */
@@ -71,12 +71,16 @@ function faultOf({ status, errorcode, text }: LogRow): Fault {
   };
 }
 
+/** Turnkey's own codes are negative, and of those only -022 passes on the platform's answer. */
+function outcomeOf({ status, uuid }: LogRow, { code }: Fault): Outcome {
+  if (status === 'C') return 'accepted';
+  return uuid && (!code?.startsWith('-') || code === '-022') ? 'rejected' : 'refused';
+}
+
 function verdictOf(row: LogRow): FileVerdict | BatchVerdict | [] {
   const batch = { id: batchIdOf(row.uuid || row.key), sentAt: readTime(row.time) };
-  const verdict: Verdict =
-    row.status === 'C'
-      ? { outcome: 'accepted', batch, ...NO_FAULT }
-      : { outcome: row.uuid ? 'rejected' : 'refused', batch, ...faultOf(row) };
+  const fault = row.status === 'C' ? NO_FAULT : faultOf(row);
+  const verdict = { outcome: outcomeOf(row, fault), batch, ...fault };
 
   if (row.filename) {
     const attemptId = attemptIdIn(row.filename);
@@ -84,7 +88,7 @@ function verdictOf(row: LogRow): FileVerdict | BatchVerdict | [] {
   }
   const type = MESSAGE_TYPES.find((known) => known === row.type);
   const reference = type === 'E0402' ? null : (row.identifier ?? '').slice(5, -8);
-  return type ? { ...verdict, batch, type, reference, date: null } : [];
+  return type ? { ...verdict, type, reference, date: null } : [];
 }
 
 export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTables {

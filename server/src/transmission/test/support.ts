@@ -6,6 +6,9 @@ import type { TestShop } from '../../../../test/support/shop';
 
 export const CERTIFICATE = { code: 'E0310', reason: '憑證未註冊' };
 
+/** For a test that causes faults, which the server would log. */
+export const QUIET = { env: { LOG_LEVEL: 'silent' } };
+
 export const inFolder = (shop: TestShop, ...path: string[]) =>
   join(shop.context.settings.turnkey.dir, ...path);
 
