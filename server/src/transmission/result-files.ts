@@ -4,6 +4,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import { importTracks } from '../tracks/import';
+import { findMarksAhead } from '../tracks/restore-guard';
 import type { AssignedRange } from '../turnkey/allocations';
 import { checkFolder } from '../turnkey/folders';
 import { ifMissing, isFileError } from '../turnkey/fs-errors';
@@ -110,6 +111,8 @@ export function createResultReader(context: Context): Step {
 
   return async (pass) => {
     await checkFolder(settings, installation);
+    // A file is read once, so it must wait until a restored database knows what was sent.
+    if ((await findMarksAhead(context)).length > 0) return;
     for (const file of await unreadableFiles(context, pass.thorough ? undefined : HOUR))
       await readAgain(file, pass);
     await watcher.scan((paths) => readNew(paths, pass), pass.signal);

@@ -4,6 +4,7 @@ import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { hasAuthority, schemaErrors } from '../../../../test/support/authority';
 import { line, openShop } from '../../../../test/support/shop';
+import { adoptFile } from '../../outbox/adoption';
 import { createServer } from '../../server';
 import { createLoop } from '../loop';
 import { handOffBatch, recoverStaged } from '../staging';
@@ -210,6 +211,38 @@ describe('exactly once', () => {
         transmission === 'withdrawn' ? undefined : status,
       );
     }
+  });
+
+  it('does not send again what a restored database has adopted', async () => {
+    const shop = await openShop();
+    const { db } = shop.context;
+    const [kept, voided] = [await shop.issue(), await shop.issue()];
+    await shop.loop.run();
+    await shop.turnkey.run();
+    const files = await db('attempts').join('attemptFiles', 'attempts.id', 'attemptFiles.id');
+    await db.raw('truncate attempts, attempt_files');
+    await db('messages').update({ attemptId: null });
+    await db('tracks').decrement('nextNo');
+    await shop.loop.run();
+    expect(await voidIt(shop, voided.id)).toMatchObject({ transmission: 'withdrawn' });
+
+    for (const file of files) await adoptFile(shop.context, file, file.xml);
+    await db('tracks').increment('nextNo');
+    await shop.transmit();
+    expect(collected(shop)).toEqual(['F0401 accepted', 'F0401 accepted', 'F0501 accepted']);
+    expect(await shop.invoice(kept.id)).toMatchObject({ transmission: 'uploaded' });
+  });
+
+  it('fails a message whose file was withdrawn by a void that the database has lost', async () => {
+    const shop = await openShop();
+    await shop.issue();
+    await shop.loop.run();
+    const [name] = offered(shop);
+    renameSync(join(source(shop), name), inFolder(shop, 'einvoice-withdrawn', name));
+    await shop.loop.run();
+    expect(await messages(shop)).toMatchObject([
+      { state: 'failed', rejectReason: expect.stringContaining('backup') },
+    ]);
   });
 
   it('stops while the database is behind the numbers that were given out', async () => {
