@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useIsDemo } from '../../state';
+import { useCan, useIsDemo, useServerQuery } from '../../state';
 import { Loaded, Notice, Screen, Segmented, Stack, useColors, useLayout } from '../../ui';
 import { useInvoice } from '../invoices/invoice-query';
 import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
-import { Preview } from './Preview';
+import { PdfPreview } from './PdfPreview';
 import { ProofActions } from './ProofActions';
 import { texts } from './texts';
 
@@ -29,10 +29,16 @@ function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const canPrint = useCan('cashier');
   const copy = useIsDemo() ? 'sample' : nextCopy(invoice);
   const [document, setDocument] = useState<ProofDocument>('proof');
+  // The server draws what the next print would be, and records nothing.
+  const pdf = useServerQuery(
+    ['proof', invoice.id, document],
+    (backend) => backend.invoiceFile(invoice.id, `${document}.pdf`),
+    { gcTime: 0 },
+  );
 
   return (
     <View style={{ flex: 1, flexDirection: phone ? 'column' : 'row' }}>
-      <Preview id={invoice.id} document={document} />
+      <PdfPreview query={pdf} label={t.documents[document]} wide={document === 'a4'} />
       <ScrollView
         style={[
           phone ? styles.below : styles.beside,

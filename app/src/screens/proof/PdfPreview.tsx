@@ -1,28 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { NamedFile } from '../../device/device';
 import { useTexts, useWords } from '../../i18n';
-import { useDevice, useServerQuery } from '../../state';
+import { useDevice } from '../../state';
 import { Button, Empty, Loaded, sizes, Stack, useLayout } from '../../ui';
-import type { ProofDocument } from './documents';
 import { texts } from './texts';
 
 const ROLL_WIDTH = { phone: 228, tablet: 342, desktop: 342 };
 
-/** The server's PDF of what the next print would be. Looking records nothing. */
-export function Preview({ id, document }: { id: string; document: ProofDocument }): ReactNode {
+interface PdfPreviewProps {
+  query: UseQueryResult<NamedFile>;
+  label: string;
+  /** For A4 rather than the roll. */
+  wide?: boolean;
+}
+
+/** A PDF from the server, in the room that its siblings leave. */
+export function PdfPreview({ query, label, wide }: PdfPreviewProps): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const { PdfView } = useDevice();
-  const rollWidth = ROLL_WIDTH[useLayout()];
-  const maxWidth = document === 'a4' ? sizes.wide : rollWidth;
+  const layout = useLayout();
   const [unreadable, setUnreadable] = useState<NamedFile | null>(null);
-  const query = useServerQuery(
-    ['proof', id, document],
-    (backend) => backend.invoiceFile(id, `${document}.pdf`),
-    { gcTime: 0 },
-  );
+  const maxWidth = wide ? sizes.wide : ROLL_WIDTH[layout];
 
   return (
     <Stack grow padding="md" align="center">
@@ -34,11 +36,7 @@ export function Preview({ id, document }: { id: string; document: ProofDocument 
             </Empty>
           ) : (
             <View style={{ flex: 1, width: '100%', maxWidth }}>
-              <PdfView
-                file={file}
-                label={t.documents[document]}
-                onError={() => setUnreadable(file)}
-              />
+              <PdfView file={file} label={label} onError={() => setUnreadable(file)} />
             </View>
           )
         }
