@@ -7,7 +7,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 // React Native libraries keep their browser code in `.web` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|dev)([/?]|$)/;
+const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
 
 // A new version waits until every window is closed, so it never reloads a till in mid-sale.
 const installable = VitePWA({

@@ -56,6 +56,7 @@ test('the server’s own paths are never answered with the app, nor cached', asy
     '/healthz?from=monitor',
     '/metrics',
     '/docs',
+    '/openapi.json',
     '/dev',
   ]) {
     expect((await page.goto(path))?.fromServiceWorker(), path).toBe(false);

@@ -91,6 +91,21 @@ test('nothing shows behind the lock or in the app switcher, and an open dialog k
   expect(await page.getByLabel('Reason', { exact: true }).inputValue()).toBe('half typed');
 });
 
+test('a half-typed sale survives the lock, and takes none of the passcode’s keys', async () => {
+  const { page, shop } = await openWithLock({ size: 'desktop' });
+  const price = page.getByRole('textbox', { name: 'Unit price' });
+  await page.getByRole('link', { name: 'Issue' }).click();
+  await price.fill('105');
+
+  await leaveFor(page, 61);
+  await lockScreen(page).waitFor();
+  await page.keyboard.press('Control+Enter');
+  await page.keyboard.type(PASSCODE);
+
+  expect(await price.inputValue()).toBe('105');
+  expect((await shop.get('/v1/invoices')).items).toEqual([]);
+});
+
 test('a forgotten passcode erases the connection', async () => {
   const { page } = await openWithLock();
   await page.reload();

@@ -21,7 +21,8 @@ beforeAll(async () => {
 }, 300_000);
 
 test('the iOS bundle has the native Device, and nothing of the browser’s, dev/ or test/', async () => {
-  const sources = ownSources(folder, (await readJson(`${bundle}.map`)).sources);
+  const { sections } = await readJson(`${bundle}.map`);
+  const sources = sections.flatMap(({ map }) => ownSources(folder, map.sources));
 
   expect(sources).toContain('app/src/device/native/index.ts');
   expect(sources).toContain('app/src/screens/proof/ProofScreen.tsx');

@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useDevice, usePrinter } from '../../state';
-import { Button, Row, SwitchRow } from '../../ui';
+import { Button, Row, SwitchRow, useLayout } from '../../ui';
 import type { ProofDocument } from './documents';
 import { PrintOutcome } from './PrintOutcome';
 import { usePrints, type DeviceJob } from './prints';
@@ -24,6 +24,9 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
   // The server's printers take the roll only, and a detail only along with its proof.
   const printer = document === 'proof' ? chosenPrinter : null;
   const pdf = `${document}.pdf` as const;
+  // The outcome must not push the buttons away, or a double tap would land on "Nothing came out".
+  const atBottom = useLayout() === 'phone';
+  const outcome = <PrintOutcome prints={prints} />;
 
   const button = (label: string, job: DeviceJob): ReactNode => (
     <Button grow label={label} disabled={busy} onPress={() => run(job)} />
@@ -31,7 +34,7 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
 
   return (
     <>
-      <PrintOutcome prints={prints} />
+      {atBottom && outcome}
       {printer !== null && invoice.type === 'B2C' && (
         <SwitchRow label={t.withDetail} value={detail} onChange={setDetail} />
       )}
@@ -49,6 +52,7 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
         {document !== 'a4' && button(t.savePng, { file: `${document}.png`, deliver: save })}
         {share && button(t.share, { file: pdf, deliver: share })}
       </Row>
+      {!atBottom && outcome}
     </>
   );
 }

@@ -1,0 +1,28 @@
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import type { Device } from '../src/device/device';
+import { queryClient } from '../src/state/query-client';
+
+// A screen is compiled when it is first opened.
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 20_000 });
+
+// Cached replies hold timers, which would keep Jest from ending.
+afterEach(async () => {
+  await cleanup();
+  queryClient.clear();
+});
+
+/** Starts the app as iOS would, which includes reporting the safe area. */
+export async function launch(device: Device) {
+  await render(<App device={device} />);
+  const insets = { top: 47, right: 0, bottom: 34, left: 0 };
+  const frame = { x: 0, y: 0, width: 390, height: 844 };
+  await act(() => screen.root?.props.onInsetsChange({ nativeEvent: { insets, frame } }));
+}
+
+export async function press(role: string, name: string | RegExp) {
+  await fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
+}
+
+export const heading = (name: string | RegExp) => screen.findByRole('heading', { name });
