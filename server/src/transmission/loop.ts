@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { Context, Job } from '../context';
 import { finishWithdrawals } from '../outbox/withdrawal';
 import { openTurnkeyTables } from '../turnkey/tables';
-import { handOff } from './hand-off';
+import { createBacklogWorker, handOff } from './hand-off';
 import type { Pass, Step } from './pass';
 import { createPickupTracker } from './pickups';
 import { createResultReader } from './result-files';
@@ -42,6 +42,7 @@ function createLane({ log }: Context, turns: Turns, name: string, steps: Step[])
 export function createLoop(context: Context, jobs: Job[]): Loop {
   const { databaseUrl, turnkey, seller } = context.settings;
   const turns = openTurns(databaseUrl);
+  const worker = createBacklogWorker(context.settings);
   const tables = turnkey.databaseUrl ? openTurnkeyTables(turnkey.databaseUrl, seller.taxId) : null;
   const withTurnkey = (steps: Record<string, Step>): Step[] =>
     Object.entries(steps).map(([name, step]) => notingTrouble(context, name, step));
@@ -54,7 +55,7 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
       tables: async (pass) => void (tables && (await readTables(context, tables, pass))),
     }),
     jobs: jobs.map((job) => async () => job(context)),
-    outbound: withTurnkey({ handOff: (pass) => handOff(context, pass) }),
+    outbound: withTurnkey({ handOff: (pass) => handOff(context, worker, pass) }),
   }).map(([name, steps]) => createLane(context, turns, name, steps));
 
   const stopping = new AbortController();
@@ -83,7 +84,7 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
       if (signal.aborted) return;
       stopping.abort();
       await Promise.all(running);
-      await Promise.all([turns.close(), tables?.close()]);
+      await Promise.all([turns.close(), tables?.close(), worker.destroy()]);
     },
   };
 }

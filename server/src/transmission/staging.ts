@@ -8,12 +8,19 @@ import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
 import { discardStaged, offerFiles, stagedNames, stageFiles } from '../turnkey/files';
 import { attemptIdIn } from '../turnkey/folders';
 import { xmlWriter } from './message-xml';
-import { BATCH_SIZE, inBatches } from './pass';
+import { inBatches } from './pass';
 
 // The hand-off has three steps: write and sync the file, commit its name, rename it into SRC. A file
 // whose name was never committed is thrown away, and one whose name was is never written again.
 
 type Site = Pick<Context, 'db' | 'settings'>;
+
+export interface BatchOrder {
+  /** Those whose SRC can be used. */
+  types: MessageType[];
+  size: number;
+  now: Date;
+}
 
 /** Of lines as stored, which for a long invoice is compressed. It keeps a batch's memory small. */
 const BATCH_BYTES = 300_000;
@@ -24,25 +31,24 @@ const lockStaging = (trx: Knex.Transaction): Promise<unknown> =>
 
 const lockUnstaged = (
   trx: Knex.Transaction,
-  types: MessageType[],
+  { types, size }: BatchOrder,
 ): Promise<(MessageDraft & { id: string; bytes: number })[]> =>
   trx.raw(
     `select id, type, reference, invoice_id, allowance_id, content, created_at, due_at,
        coalesce((select pg_column_size(items) from invoices where id = invoice_id), 0) as bytes
      from messages where state = 'pending' and attempt_id is null and not waiting and type = any (?)
      order by position limit ? for no key update skip locked`,
-    [types, BATCH_SIZE],
+    [types, size],
   );
 
 async function stage(
   { db, settings }: Site,
-  types: MessageType[],
-  stagedAt: Date,
+  order: BatchOrder,
 ): Promise<{ ids: string[]; more: boolean }> {
   return db.transaction(async (trx) => {
     await lockStaging(trx);
     await releaseBlankReport(trx);
-    const unstaged = await lockUnstaged(trx, types);
+    const unstaged = await lockUnstaged(trx, order);
     if (unstaged.length === 0) return { ids: [], more: false };
     let total = 0;
     const messages = unstaged.filter(
@@ -52,7 +58,7 @@ async function stage(
     const xmlOf = await xmlWriter(trx, settings.seller, messages);
     const files = messages.map((message) => {
       const { id: messageId, type, reference } = message;
-      return { id: uuid(), messageId, type, reference, stagedAt, xml: xmlOf(message) };
+      return { id: uuid(), messageId, type, reference, stagedAt: order.now, xml: xmlOf(message) };
     });
     const ids = files.map(({ id }) => id);
     await stageFiles(settings.turnkey.dir, files);
@@ -70,9 +76,9 @@ async function stage(
       `update messages
        set attempt_id = staged.attempt_id, staging_order = nextval('staging_order'), updated_at = ?
        from unnest(?::uuid[], ?::uuid[]) as staged (id, attempt_id) where messages.id = staged.id`,
-      [stagedAt, messages.map(({ id }) => id), ids],
+      [order.now, messages.map(({ id }) => id), ids],
     );
-    return { ids, more: unstaged.length === BATCH_SIZE || messages.length < unstaged.length };
+    return { ids, more: unstaged.length === order.size || messages.length < unstaged.length };
   });
 }
 
@@ -106,9 +112,9 @@ async function offer(
 }
 
 /** Hands the oldest messages of these types to Turnkey. True if there may be more. */
-export async function handOffBatch(site: Site, types: MessageType[], now: Date): Promise<boolean> {
-  const { ids, more } = await stage(site, types, now);
-  await offer(site, ids, types);
+export async function handOffBatch(site: Site, order: BatchOrder): Promise<boolean> {
+  const { ids, more } = await stage(site, order);
+  await offer(site, ids, order.types);
   return more;
 }
 

@@ -124,6 +124,15 @@ describe('the hand-off', () => {
     expect(await states(shop)).toEqual(['E0402 uploaded', 'E0402 uploaded']);
   });
 
+  it('hands off a backlog of several batches in one pass', async () => {
+    const shop = await openShop();
+    await shop.addTrack({ prefix: 'CD' });
+    for (let burst = 0; burst < 6; burst += 1) await issueMany(shop, 100);
+    await shop.transmit();
+    expect(collected(shop)).toEqual(Array(600).fill('F0401 accepted'));
+    expect(await shop.get('/v1/transmission/summary')).toMatchObject({ pending: 0, uploaded: 600 });
+  });
+
   it('pages and filters the list of messages', async () => {
     const shop = await openShop();
     const [{ id }] = await issueMany(shop, 3);
@@ -183,7 +192,12 @@ describe('exactly once', () => {
     const racers = [
       () => shop.loop.run(),
       () => other.loop.run(),
-      () => handOffBatch(other.context, [...MESSAGE_TYPES], other.context.clock()),
+      () =>
+        handOffBatch(other.context, {
+          types: [...MESSAGE_TYPES],
+          size: 5,
+          now: other.context.clock(),
+        }),
       () => recoverStaged(other.context, [...MESSAGE_TYPES]),
       () =>
         shop.turnkey
