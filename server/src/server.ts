@@ -12,6 +12,7 @@ import { createKeyCheck } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
 import { useNotices } from './notices/notices';
 import { healthRoutes } from './operations/health';
+import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
 import { closeDuePeriods } from './periods/closing';
 import { periodRoutes } from './periods/routes';
@@ -55,7 +56,8 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
   app.addHook('onClose', () => context.db.destroy());
 
   const requireKey = await createKeyCheck(app, context);
-  await useOperations(app, context);
+  useOperations(app, context, requireKey);
+  await useOpenApi(app);
   const noticeJobs = await useNotices(app, context);
   const loop = createLoop(context, [mergeTallies, closeDuePeriods, ...noticeJobs]);
   app.addHook('onListen', async () => loop.start());

@@ -1,0 +1,14 @@
+import type { StatusEvent } from './event';
+
+export interface WebhookEvent extends StatusEvent {
+  invoiceNumber: string;
+  orderId: string | null;
+}
+
+/** What the server posts to `WEBHOOK_URL`, for each step in an invoice's history. */
+export interface WebhookPayload {
+  /** The event's `subject` and `to`, such as `invoice.voided` or `F0401.uploaded`. */
+  type: string;
+  timestamp: string;
+  data: WebhookEvent;
+}

@@ -1,0 +1,96 @@
+import { sum } from '@einvoice/core/money';
+import { addPeriods, periodOf } from '@einvoice/core/period';
+import { trackLevel } from '@einvoice/core/track';
+import { Counter, Gauge, Histogram, Registry } from '@prometheus-io/client';
+import { listAlerts } from '../alerts/alerts';
+import type { Context } from '../context';
+import { tracksOf } from '../tracks/queries';
+import { summarise } from '../transmission/summary';
+import type { Visit } from './request-log';
+
+type Sample = [labels: Record<string, string>, value: number];
+
+export interface Metrics {
+  registry: Registry;
+  count(visit: Visit): void;
+}
+
+async function messageSamples(context: Context): Promise<Sample[]> {
+  const { others: other, ...invoice } = await summarise(context);
+  return Object.entries({ invoice, other }).flatMap(([kind, counts]) =>
+    Object.entries(counts).map(([state, count]): Sample => [{ kind, state }, count]),
+  );
+}
+
+const alertSamples = async (context: Context): Promise<Sample[]> =>
+  (await listAlerts(context)).map(({ kind, severity }) => [{ kind, severity }, 1]);
+
+export async function numbersLeft({ db, clock }: Context, period: string): Promise<number> {
+  const tracks = await tracksOf(db, [period]).where({ state: 'active', deleted: false });
+  return sum(tracks.map((track) => trackLevel(track, clock()).remaining));
+}
+
+async function numberSamples(context: Context): Promise<Sample[]> {
+  const current = periodOf(context.clock());
+  return [
+    [{ period: 'current' }, await numbersLeft(context, current)],
+    [{ period: 'next' }, await numbersLeft(context, addPeriods(current, 1))],
+  ];
+}
+
+// Read from the database at each scrape, so every server tells the same.
+const GAUGES = [
+  {
+    name: 'einvoice_messages',
+    help: 'Messages to the platform. Uploaded ones are counted for the current period only.',
+    labelNames: ['kind', 'state'],
+    read: messageSamples,
+  },
+  {
+    name: 'einvoice_alerts',
+    help: 'Alerts that stand now.',
+    labelNames: ['kind', 'severity'],
+    read: alertSamples,
+  },
+  {
+    name: 'einvoice_numbers_left',
+    help: 'Invoice numbers that can still be drawn.',
+    labelNames: ['period'],
+    read: numberSamples,
+  },
+];
+
+export function createMetrics(context: Context): Metrics {
+  const registry = new Registry();
+  const registers = [registry];
+  for (const { read, ...gauge } of GAUGES) {
+    new Gauge({
+      ...gauge,
+      registers,
+      async collect() {
+        const samples = await read(context);
+        this.reset();
+        for (const [labels, value] of samples) this.inc(labels, value);
+      },
+    });
+  }
+  const requests = new Counter({
+    name: 'einvoice_requests_total',
+    help: 'Requests since this server started.',
+    labelNames: ['method', 'route', 'status'],
+    registers,
+  });
+  const durations = new Histogram({
+    name: 'einvoice_request_duration_seconds',
+    help: 'How long requests took.',
+    labelNames: ['method', 'route'],
+    registers,
+  });
+  return {
+    registry,
+    count({ method, route, status, ms }) {
+      requests.inc({ method, route, status });
+      durations.observe({ method, route }, ms / 1000);
+    },
+  };
+}
