@@ -11,6 +11,17 @@ export interface Printer {
   paperWidth: 58 | 80;
 }
 
+export interface MailSettings {
+  smtpUrl: string;
+  from: string;
+  alertsTo: string | null;
+}
+
+export interface WebhookSettings {
+  url: string;
+  secret: string;
+}
+
 export interface Settings {
   databaseUrl: string;
   seller: Seller;
@@ -27,15 +38,15 @@ export interface Settings {
   carrierCombinations: boolean;
   voidBeforePickup: 'withdraw' | 'report';
   codeCheck: { url: string; appId: string } | null;
-  mail: { smtpUrl: string; from: string; alertsTo: string | null } | null;
-  webhook: { url: string; secret: string } | null;
+  mail: MailSettings | null;
+  webhook: WebhookSettings | null;
   printers: Printer[];
 }
 
 /** A fault of set-up, whose message tells the operator what to mend. */
 export class SetupError extends Error {}
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 const text = Joi.string().trim().empty('');
 const address = (...scheme: string[]): Joi.StringSchema => text.uri({ scheme });
@@ -47,6 +58,16 @@ const postgresUrl = text.pattern(/^postgres(ql)?:\/\//);
 const neededWith = (other: string, schema: Joi.Schema): Joi.Schema =>
   schema.when(other, { is: Joi.exist(), then: Joi.required() });
 
+const proxy = Joi.string().ip().allow('loopback', 'linklocal', 'uniquelocal');
+const isProxyList = (list: string): boolean =>
+  list.split(',').every((entry) => !proxy.validate(entry.trim()).error && !entry.endsWith('/0'));
+
+const isWebhookSecret = (secret: string): boolean =>
+  !Joi.string()
+    .base64()
+    .min(32)
+    .validate(secret.replace(/^whsec_/, '')).error;
+
 const PRINTER = /^([^=]+)=(?:tcp:\/\/)?([\w.-]+)(?::(\d{1,5}))?(?:\/(58|80))?$/;
 
 function readPrinter(entry: string): Printer {
@@ -56,7 +77,7 @@ function readPrinter(entry: string): Printer {
 }
 
 /** Each variable's rule, and what it must be. Values are never echoed: some are secrets. */
-const VARIABLES: Record<string, [Joi.Schema, string]> = {
+export const VARIABLES: Record<string, [Joi.Schema, string]> = {
   DATABASE_URL: [postgresUrl.required(), 'an address like postgres://user:password@host/einvoice'],
   SELLER_TAX_ID: [passing(isTaxId).required(), 'your 8-digit tax ID, with a valid checksum'],
   SELLER_NAME: [xmlText(60).required(), 'your name as in the tax register, up to 60 characters'],
@@ -66,7 +87,10 @@ const VARIABLES: Record<string, [Joi.Schema, string]> = {
   EINVOICE_PLATFORM: [text.valid(...PLATFORMS).default('production'), 'production or test'],
   HOST: [text.hostname().default('127.0.0.1'), 'the host name or address to listen on'],
   PORT: [Joi.number().port().empty('').default(3000), 'a port number'],
-  TRUST_PROXY: [text.default('loopback'), "your proxy's addresses or ranges"],
+  TRUST_PROXY: [
+    passing(isProxyList).default('loopback'),
+    "your proxy's addresses or ranges, loopback or uniquelocal, separated by commas",
+  ],
   LOG_LEVEL: [
     text.valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
     'debug, info, warn, error or silent',
@@ -91,9 +115,12 @@ const VARIABLES: Record<string, [Joi.Schema, string]> = {
     text.email({ tlds: false, multiple: true, minDomainSegments: 1 }),
     'e-mail addresses, separated by commas',
   ],
-  WEBHOOK_URL: [address('http', 'https'), 'an http or https address'],
+  WEBHOOK_URL: [
+    address('http', 'https').pattern(/^\w+:\/\/[^/]*@/, { invert: true }),
+    'an http or https address, with no user or password in it',
+  ],
   WEBHOOK_SECRET: [
-    neededWith('WEBHOOK_URL', text.pattern(/^(whsec_)?[A-Za-z\d+/]{32,}={0,2}$/)),
+    neededWith('WEBHOOK_URL', passing(isWebhookSecret)),
     'whsec_ and at least 24 bytes in Base64, as from: openssl rand -base64 32',
   ],
   PRINTERS: [

@@ -1,7 +1,19 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context';
+import type { Context, Job } from '../context';
 
-export const useNotices: (
-  api: FastifyInstance,
-  context: Context,
-) => Promise<import('../context').Job[]> = async () => [];
+/**
+ * Mail and webhooks, for those who have set them up: nobody else loads their libraries.
+ * Gives the jobs that the loop must run for them.
+ */
+export async function useNotices(app: FastifyInstance, context: Context): Promise<Job[]> {
+  const { mail, webhook } = context.settings;
+  if (!mail && !webhook) return [];
+
+  const { openPost } = await import('./post');
+  const post = await openPost(context);
+  app.addHook('onListen', () => post.start());
+  app.addHook('onClose', () => post.stop());
+
+  if (webhook) await (await import('./webhooks')).useWebhooks(context, post, webhook);
+  return mail ? (await import('./mail')).useMail(context, post, mail) : [];
+}

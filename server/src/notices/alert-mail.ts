@@ -1,0 +1,63 @@
+import type { Alert, AlertKind } from '@einvoice/core/api/alert';
+import type { Seller } from '@einvoice/core/api/terms';
+import { listAlerts } from '../alerts/alerts';
+import type { Job } from '../context';
+import { transact } from '../db/transact';
+import { dateAndTime } from '../proofs/layout/wording';
+import { paragraphs, type Letter } from './letter';
+import type { Send } from './post';
+
+const LOOK_EVERY_MS = 10_000;
+
+const HEADLINES: Record<AlertKind, string> = {
+  database_behind: '資料庫缺少已開立的發票，已停止開立',
+  clock_behind: '伺服器時間落後，已停止開立',
+  messages_failed: '有資料上傳失敗',
+  deadline_missed: '有資料已超過上傳期限',
+  deadline_near: '上傳期限將在 24 小時內到期',
+  verdict_overdue: '平台遲未回覆上傳結果',
+  turnkey_not_collecting: 'Turnkey 超過一小時未取件',
+  turnkey_folder_unusable: '無法使用 Turnkey 資料夾',
+  turnkey_database_unreachable: '無法讀取 Turnkey 資料庫',
+  result_unreadable: '無法讀取 Turnkey 的結果檔',
+  unknown_number: '平台上有非本系統開立的號碼',
+  no_numbers: '本期沒有可用的發票號碼',
+  numbers_low: '發票號碼即將用完',
+  no_track_next_period: '下一期還沒有字軌',
+  track_needs_first_number: '新字軌需要確認起始號碼',
+  filing_setting_missing: '尚未設定稅籍編號',
+};
+
+export const alertLetter = (seller: Seller, { kind, dueAt, message, action }: Alert): Letter => ({
+  subject: `${seller.name} 電子發票警示：${HEADLINES[kind]}`,
+  text: paragraphs(
+    [
+      `${HEADLINES[kind]}。`,
+      dueAt && `期限：${dateAndTime(dueAt)}`,
+      '請開啟電子發票 App，查看詳情與處理方式。',
+    ],
+    [message, action],
+  ),
+});
+
+/** Sends each alert when it appears. One that has cleared is news again if it comes back. */
+export function watchAlerts(send: Send<Alert>): Job {
+  let lookedAt = 0;
+  return async (context) => {
+    const now = context.clock().getTime();
+    if (Math.abs(now - lookedAt) < LOOK_EVERY_MS) return;
+    lookedAt = now;
+
+    const alerts = await listAlerts(context);
+    await transact(context.db, async (trx) => {
+      const added: Pick<Alert, 'id'>[] = await trx.raw(
+        `with cleared as (delete from mailed_alerts where id <> all (:ids))
+         insert into mailed_alerts select unnest(cast(:ids as text[]))
+         on conflict do nothing returning id`,
+        { ids: alerts.map(({ id }) => id) },
+      );
+      const appeared = alerts.filter((alert) => added.some(({ id }) => id === alert.id));
+      await send(trx, appeared);
+    });
+  };
+}

@@ -1,0 +1,57 @@
+import type { StatusEvent } from '@einvoice/core/api/event';
+import type { WebhookPayload } from '@einvoice/core/api/webhook';
+import type { Knex } from 'knex';
+import pLimit from 'p-limit';
+import { Webhook } from 'standardwebhooks';
+import type { Context } from '../context';
+import type { WebhookSettings } from '../settings';
+import { Undelivered, type Post } from './post';
+
+const PATIENCE_MS = 10_000;
+
+async function payloadOf(db: Knex, event: StatusEvent): Promise<WebhookPayload> {
+  const invoice = await db('invoices').where({ id: event.invoiceId }).first('number', 'orderId');
+  return {
+    type: `${event.subject}.${event.to}`,
+    timestamp: event.at,
+    data: { ...event, invoiceNumber: invoice.number, orderId: invoice.orderId },
+  };
+}
+
+async function call(url: string, headers: Record<string, string>, body: string): Promise<void> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body,
+    redirect: 'manual',
+    signal: AbortSignal.timeout(PATIENCE_MS),
+  }).catch((error) => {
+    throw new Undelivered(`WEBHOOK_URL does not answer: ${error.cause?.code ?? error.name}`);
+  });
+  await response.body?.cancel();
+  if (!response.ok) throw new Undelivered(`WEBHOOK_URL answered ${response.status}`);
+}
+
+/** Posts every step in an invoice's history, signed as standardwebhooks.com describes. */
+export async function useWebhooks(
+  { db, clock, history }: Context,
+  post: Post,
+  { url, secret }: WebhookSettings,
+): Promise<void> {
+  const signer = new Webhook(secret);
+  // So that a backlog takes only one of the connections that sales need.
+  const inTurn = pLimit(1);
+
+  async function deliver(event: StatusEvent, id: string): Promise<void> {
+    const body = JSON.stringify(await inTurn(payloadOf, db, event));
+    const now = clock();
+    const headers = {
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
+      'webhook-signature': signer.sign(id, now, body),
+    };
+    await call(url, headers, body);
+  }
+
+  history.listen(await post.open({ name: 'webhooks', atOnce: 16, deliver }));
+}
