@@ -1,5 +1,5 @@
 import { createDecipheriv } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { XmlDocument } from 'libxml2-wasm';
 import { expect, test } from 'vitest';
 import { pdfPicture, pngPicture, scan } from '../../../test/support/paper';
@@ -122,7 +122,7 @@ test('generated product names scan byte for byte', async () => {
     fc.constantFrom(':', '*', '𩸽', '😀', '한', 'é', 'ア'),
   );
   const name = fc.string({ unit: character, maxLength: 30 }).map((text) => `品${text}名`);
-  const sales = fc.sample(fc.array(name, { minLength: 1, maxLength: 12 }), {
+  const sales = await fc.sample(fc.array(name, { minLength: 1, maxLength: 12 }), {
     seed: 3,
     numRuns: 20,
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { authorityFile, hasAuthority } from '../../../../test/support/authority';
 import { qrHead, qrTexts } from './qr-text';

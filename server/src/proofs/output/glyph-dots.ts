@@ -2,26 +2,25 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { LRUCache } from 'lru-cache';
 import type { Glyph } from '../layout/fonts';
 
-// Room for the largest type on the roll, around a pen at this point.
-const SIDE = 96;
-const PEN = { x: 16, y: 68 };
 // A little under half, so that the thin strokes of a dense character do not drop out.
 const INK_THRESHOLD = 112;
 
-const canvas = createCanvas(SIDE, SIDE);
-const context = canvas.getContext('2d');
+const context = createCanvas(96, 96).getContext('2d');
 const drawn = new LRUCache<string, Int8Array>({ max: 30_000 });
 
 function draw({ character, face }: Glyph, size: number): Int8Array {
   if (!GlobalFonts.has(face.name)) GlobalFonts.registerFromPath(face.path, face.name);
+  // The em square, with room for strokes that reach outside it.
+  const side = Math.ceil(size * 1.4);
+  const pen = { x: Math.ceil(size * 0.2), y: Math.ceil(size * 1.05) };
   context.reset();
   context.font = `${size}px ${face.name}`;
-  context.fillText(character, PEN.x, PEN.y);
-  const rgba = canvas.data();
+  context.fillText(character, pen.x, pen.y);
+  const { data: rgba } = context.getImageData(0, 0, side, side);
   const dots: number[] = [];
-  for (let pixel = 0; pixel < SIDE * SIDE; pixel++) {
+  for (let pixel = 0; pixel < side * side; pixel++) {
     if ((rgba[pixel * 4 + 3] ?? 0) < INK_THRESHOLD) continue;
-    dots.push((pixel % SIDE) - PEN.x, Math.floor(pixel / SIDE) - PEN.y);
+    dots.push((pixel % side) - pen.x, Math.floor(pixel / side) - pen.y);
   }
   return Int8Array.from(dots);
 }

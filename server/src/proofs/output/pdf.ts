@@ -4,6 +4,12 @@ import { DOTS_PER_MM, type Box, type Page, type Text } from '../layout/block';
 import { glyphsOf, type Face } from '../layout/fonts';
 
 const POINTS_PER_DOT = 72 / 25.4 / DOTS_PER_MM;
+// With a list of features, pdfkit shapes a text at once instead of word by word.
+const ONE_RUN: PDFKit.Mixins.TextOptions = {
+  baseline: 'alphabetic',
+  lineBreak: false,
+  features: [],
+};
 
 interface Run {
   face: Face;
@@ -28,14 +34,20 @@ function drawText(pdf: PDFKit.PDFDocument, line: Text, top: number): void {
     // Parsing a font is most of the cost of a PDF. pdfkit takes a parsed one; its types lag behind.
     pdf.registerFont(face.name, face.font as unknown as Buffer);
     pdf.font(face.name, line.size);
-    pdf.text(text, x, top + line.baseline, { baseline: 'alphabetic', lineBreak: false });
+    pdf.text(text, x, top + line.baseline, ONE_RUN);
   }
 }
 
-/** As one path, so that no viewer shows seams between the modules of a QR code. */
 function drawBoxes(pdf: PDFKit.PDFDocument, boxes: Box[], top: number): void {
-  for (const { x, y, width, height } of boxes) pdf.rect(x, top + y, width, height);
-  if (boxes.length > 0) pdf.fill();
+  const { bars = [], rows } = Object.groupBy(boxes, (box) =>
+    box.height > box.width ? 'bars' : 'rows',
+  );
+  // A bar that is filled alone gets snapped to whole dots; in a shared path, a printer's rasteriser
+  // may widen it into its neighbours. A QR code's rows share one, so that no seams show between them.
+  for (const path of [...bars.map((bar) => [bar]), ...(rows ? [rows] : [])]) {
+    for (const { x, y, width, height } of path) pdf.rect(x, top + y, width, height);
+    pdf.fill();
+  }
 }
 
 export function toPdf(pages: Iterable<Page>, title: string, date: Date): Promise<Buffer> {

@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { crc32, createDeflate } from 'node:zlib';
-import { mm } from '../layout/block';
+import { heightOf, mm } from '../layout/block';
 import { LEADER, ROLL_WIDTH, type Slip } from '../layout/roll';
-import { rasterise } from './raster';
+import { blocksOf, rasterise } from './raster';
 
 // Written here because encoders want the whole picture in memory, and leave out its resolution.
 
@@ -35,13 +35,11 @@ function scanlines(band: Buffer): Buffer {
 }
 
 export async function toPng(slip: Slip): Promise<Buffer> {
-  let height = LEADER;
-  function* lines(): Iterable<Buffer> {
+  const blocks = blocksOf(slip);
+  const height = LEADER + heightOf(blocks);
+  async function* lines(): AsyncIterable<Buffer> {
     yield scanlines(Buffer.alloc(LEADER * ROW_BYTES));
-    for (const band of rasterise(slip, ROLL_WIDTH)) {
-      height += band.length / ROW_BYTES;
-      yield scanlines(band);
-    }
+    for await (const band of rasterise(blocks, ROLL_WIDTH)) yield scanlines(band);
   }
   const pixels = await pipeline(lines(), createDeflate({ level: 3 }), buffer);
   return Buffer.concat([

@@ -1,22 +1,26 @@
-import { mm, type Block } from '../layout/block';
+import { setImmediate } from 'node:timers/promises';
+import { heightOf, mm, type Block } from '../layout/block';
 import { glyphsOf } from '../layout/fonts';
 import { PRINT_WIDTH, type Slip } from '../layout/roll';
 import { glyphDots } from './glyph-dots';
 
-/** More than a roll holds, and enough for 9,999 lines with names of 32 Chinese characters. */
-const MAX_METRES = 110;
+// More than a roll holds, and enough for 9,999 lines with names of 32 Chinese characters.
+const MAX_LENGTH = mm(110_000);
+const BLOCKS_PER_BAND = 32;
 
 export class StripTooLong extends Error {}
 
-function drawBand({ height, texts, boxes }: Block, bandWidth: number): Buffer {
-  const band = Buffer.alloc((bandWidth * height) / 8);
-  const margin = (bandWidth - PRINT_WIDTH) / 2;
-  const ink = (x: number, y: number): void => {
-    if (x < 0 || x >= PRINT_WIDTH || y < 0 || y >= height) return;
-    const dot = y * bandWidth + margin + x;
-    band[dot >> 3] = (band[dot >> 3] ?? 0) | (0x80 >> (dot % 8));
-  };
+/** Lays a slip out, and gives up as soon as it is too long to draw. */
+export function blocksOf(slip: Slip): Block[] {
+  let length = 0;
+  return Array.from(slip, (block) => {
+    length += block.height;
+    if (length > MAX_LENGTH) throw new StripTooLong();
+    return block;
+  });
+}
 
+function forEachDot({ texts, boxes }: Block, ink: (x: number, y: number) => void): void {
   for (const box of boxes) {
     for (let y = box.y; y < box.y + box.height; y++) {
       for (let x = box.x; x < box.x + box.width; x++) ink(x, y);
@@ -32,15 +36,27 @@ function drawBand({ height, texts, boxes }: Block, bandWidth: number): Buffer {
       pen += glyph.advance * size;
     }
   }
+}
+
+function drawBand(blocks: Block[], width: number): Buffer {
+  const band = Buffer.alloc((width * heightOf(blocks)) / 8);
+  let corner = (width - PRINT_WIDTH) / 2;
+  for (const block of blocks) {
+    forEachDot(block, (x, y) => {
+      if (x < 0 || x >= PRINT_WIDTH || y < 0 || y >= block.height) return;
+      const dot = corner + y * width + x;
+      band[dot >> 3] = (band[dot >> 3] ?? 0) | (0x80 >> (dot % 8));
+    });
+    corner += block.height * width;
+  }
   return band;
 }
 
-/** A slip as bands of one bit a dot (1 is black, top bit leftmost), centred in `width` dots. */
-export function* rasterise(slip: Slip, width: number): Iterable<Buffer> {
-  let length = 0;
-  for (const block of slip) {
-    length += block.height;
-    if (length > mm(MAX_METRES * 1000)) throw new StripTooLong();
-    yield drawBand(block, width);
+/** Bands of one bit a dot (1 is black, top bit leftmost), with the print centred in `width` dots. */
+export async function* rasterise(blocks: Block[], width: number): AsyncIterable<Buffer> {
+  for (let start = 0; start < blocks.length; start += BLOCKS_PER_BAND) {
+    yield drawBand(blocks.slice(start, start + BLOCKS_PER_BAND), width);
+    // The canvas frees the pixels that it handed out only when the event loop turns.
+    await setImmediate();
   }
 }
