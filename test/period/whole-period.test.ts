@@ -9,6 +9,7 @@ import { anyHappening, trading } from './trading';
 
 const PERIOD = '202702';
 const HAPPENINGS = 400;
+// For a longer search, set PERIOD_SEEDS to how many seeds to try.
 const SEEDS = Array.from({ length: Number(process.env.PERIOD_SEEDS ?? 3) }, (_, seed) => seed);
 const TRACKS = [
   { prefix: 'AB', startNo: 0, endNo: 49 },

@@ -61,6 +61,9 @@ describe('the period report', () => {
 
   it('refuses what is not a period', async () => {
     const shop = await openShop();
-    expect((await shop.call('GET', '/v1/periods/202701')).json().status).toBe(404);
+    expect((await shop.call('GET', '/v1/periods/202701')).json()).toMatchObject({
+      status: 422,
+      errors: [{ field: 'period' }],
+    });
   });
 });

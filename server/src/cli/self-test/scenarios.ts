@@ -41,8 +41,8 @@ const scenario = (
 /** All of the authority's upload scenarios but 11 and 12, which need a member carrier. */
 export function scenariosWith(codes: BuyerCodes): Scenario[] {
   const business = { type: 'B2B', buyerTaxId: codes.buyerTaxId } as const;
-  const mobile = { carrierCode: codes.mobileBarcode };
-  const citizen = { carrierCode: codes.citizenCertificate };
+  const mobile = { carrierType: 'mobile', carrierCode: codes.mobileBarcode } as const;
+  const citizen = { carrierType: 'citizen', carrierCode: codes.citizenCertificate } as const;
   const donation = { donationCode: codes.donationCode };
   return [
     scenario('1-1', 'Consumer buyer'),
