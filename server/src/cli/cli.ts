@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { doctorCommand } from './doctor/command';
 import { exitWith } from './exit';
 import { keysCommand } from './keys';
 import { restoreCommand } from './restore/command';
@@ -8,6 +9,7 @@ import { selfTestCommand } from './self-test/command';
 new Command('cli')
   .description('Administer the e-invoice server. Settings come from the environment.')
   .addCommand(keysCommand)
+  .addCommand(doctorCommand)
   .addCommand(restoreCommand)
   .addCommand(selfTestCommand)
   .parseAsync()

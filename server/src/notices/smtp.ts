@@ -9,9 +9,14 @@ interface SmtpError {
   responseCode?: number;
 }
 
+/** Otherwise a password would go out in clear to a server that offers no STARTTLS. */
+const needsTls = ({ password, hostname }: URL): boolean =>
+  password !== '' && !['localhost', '127.0.0.1', '[::1]'].includes(hostname);
+
 export const openSmtp = (url: string): Transporter =>
   createTransport({
     url,
+    requireTLS: needsTls(new URL(url)),
     pool: true,
     maxConnections: SMTP_CONNECTIONS,
     connectionTimeout: 10_000,

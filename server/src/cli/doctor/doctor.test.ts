@@ -1,0 +1,106 @@
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { HOUR, later } from '@einvoice/core/time';
+import { expect, it, onTestFinished } from 'vitest';
+import { createPrinter } from '../../../../dev/printer/printer';
+import { openPremises, runCli } from '../../../../test/support/processes';
+import { openMailSink } from '../../../../test/support/receivers';
+import { openShop } from '../../../../test/support/shop';
+import { openDatabase } from '../../db/database';
+import { readSettings } from '../../settings';
+import { sourceDir } from '../../turnkey/folders';
+import { examine } from './doctor';
+
+async function setUp() {
+  const [sink, printer] = [await openMailSink(), await createPrinter()];
+  onTestFinished(() => printer.close());
+  const shop = await openShop({
+    now: new Date().toISOString(),
+    turnkeyDatabase: true,
+    env: { ...sink.env, ALERT_EMAIL: 'owner@example.com', PRINTERS: `counter=${printer.address}` },
+  });
+  async function faults(env = {}, now = new Date()) {
+    const report = await examine(readSettings({ ...shop.env, ...env }), () => now);
+    return Object.entries(report).flatMap(([topic, findings]) =>
+      findings
+        .filter(({ verdict }) => verdict === 'fault')
+        .map(({ text, remedy }) => `${topic}: ${text} ${remedy}`),
+    );
+  }
+  return { shop, sink, printer, faults };
+}
+
+const matching = (...patterns: RegExp[]) => patterns.map((each) => expect.stringMatching(each));
+
+it('passes a sound shop, and mails and prints nothing', async () => {
+  const { shop, sink, printer } = await setUp();
+
+  const { exitCode, output } = await runCli(shop.env, 'doctor');
+  expect(output).toMatch(/ok +Tracks +Period \d{6} has 500|warning +Tracks/);
+  expect(output).toMatch(/ok +Turnkey's database.*ok +Mail.*ok +Printers/s);
+  expect([exitCode, sink.mails, printer.slips]).toEqual([0, [], []]);
+});
+
+it('changes nothing before the first start', async () => {
+  const { env } = await openPremises();
+  const files = () => readdir(dirname(env.STATE_DIR), { recursive: true });
+  const before = await files();
+
+  expect(await runCli(env, 'doctor')).toMatchObject({ exitCode: 0 });
+  expect(await files()).toEqual(before);
+  const db = openDatabase(env.DATABASE_URL);
+  onTestFinished(() => db.destroy());
+  expect(await db('pgTables').where({ schemaname: 'public' })).toEqual([]);
+});
+
+it('fails on bad settings, and on a fault', async () => {
+  const { env } = await openPremises();
+
+  expect(await runCli({ ...env, QR_AES_KEY: '' }, 'doctor')).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('QR_AES_KEY is missing'),
+  });
+  expect(await runCli({ ...env, TURNKEY_DIR: env.STATE_DIR }, 'doctor')).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/FAULT +Turnkey's folder.*\n +→ Set TURNKEY_DIR/),
+  });
+});
+
+it('names every fault at once, each with its remedy', async () => {
+  const { shop, sink, printer, faults } = await setUp();
+  const notAFolder = join(shop.env.TURNKEY_DIR, 'file');
+  await writeFile(notAFolder, '');
+  await rm(sourceDir(shop.env.TURNKEY_DIR, 'E0402'), { recursive: true });
+  await sink.close();
+  await printer.setMode('out-of-paper');
+
+  expect(
+    await faults({ STATE_DIR: notAFolder, TURNKEY_DATABASE_URL: shop.env.DATABASE_URL }),
+  ).toEqual(
+    matching(
+      /^Own folders: Cannot write.*Make it a folder/,
+      /^Turnkey's folder: .*E0402.SRC is missing.*version 4\.1/,
+      /^Turnkey's database: .*turnkey_message_log.*TURNKEY_DATABASE_URL/,
+      /^Mail: .*ECONNREFUSED.*SMTP_URL/,
+      /^Printers: .*check its paper/,
+    ),
+  );
+});
+
+it('finds a missing database, wrong stamps, a wrong clock and a restored backup', async () => {
+  const { shop, faults } = await setUp();
+
+  expect(await faults({ DATABASE_URL: `${shop.env.DATABASE_URL}_gone` })).toEqual(
+    matching(/^Database: Cannot connect.*DATABASE_URL/),
+  );
+  expect(await faults({ EINVOICE_PLATFORM: 'test' })).toEqual(
+    matching(/^Database: .*stamped for the production/, /^Turnkey's folder: .*stamped/),
+  );
+  expect(await faults({}, later(new Date(), HOUR))).toContainEqual(
+    expect.stringMatching(/^Clock: .*60 min apart/),
+  );
+
+  await shop.issue();
+  await shop.context.db('tracks').decrement('nextNo');
+  expect(await faults()).toEqual(matching(/^Tracks: AB10000000 was issued.*restore reconcile/));
+});

@@ -1,0 +1,41 @@
+import type { Clock } from '../../context';
+import { openDatabase } from '../../db/database';
+import type { Settings } from '../../settings';
+import { checkClock, checkDatabase, checkTracks } from './database';
+import { fault, ok, warning, type Check, type Finding } from './finding';
+import { checkOwnFolders, checkTurnkeyFolder } from './folders';
+import { checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
+
+const checkSettings: Check = async function* ({ settings: { seller, platform, taxRegistration } }) {
+  yield ok(`${seller.name} (${seller.taxId}), on the ${platform} platform.`);
+  if (!taxRegistration && platform === 'production') {
+    yield warning('The filing file needs your 稅籍編號.', 'Set SELLER_TAX_REGISTRATION.');
+  }
+};
+
+/** What each check finds, by topic. */
+export async function examine(
+  settings: Settings,
+  clock: Clock,
+): Promise<Record<string, Finding[]>> {
+  const db = openDatabase(settings.databaseUrl);
+  // One check that breaks off must not hide what the others find.
+  const run = (check: Check): Promise<Finding[]> =>
+    Array.fromAsync(check({ settings, clock, db })).catch((error) => [fault(error.message)]);
+  try {
+    const database = await run(checkDatabase);
+    const usable = database.every(({ verdict }) => verdict !== 'fault');
+    return {
+      Settings: await run(checkSettings),
+      Database: database,
+      ...(usable && { Clock: await run(checkClock), Tracks: await run(checkTracks) }),
+      'Own folders': await run(checkOwnFolders),
+      "Turnkey's folder": await run(checkTurnkeyFolder),
+      "Turnkey's database": await run(checkTurnkeyDatabase),
+      Mail: await run(checkMail),
+      Printers: await run(checkPrinters),
+    };
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,35 @@
+import type { Context } from '../../context';
+
+export interface Finding {
+  /** A warning needs a look, but stops nothing now. */
+  verdict: 'ok' | 'warning' | 'fault';
+  text: string;
+  remedy?: string;
+}
+
+/** Less than a `Context`, since opening one migrates and stamps. */
+export type Patient = Pick<Context, 'settings' | 'clock' | 'db'>;
+
+/** Looks, and changes nothing. */
+export type Check = (patient: Patient) => AsyncIterable<Finding>;
+
+export const ok = (text: string): Finding => ({ verdict: 'ok', text });
+
+export const warning = (text: string, remedy: string): Finding => ({
+  verdict: 'warning',
+  text,
+  remedy,
+});
+
+export const fault = (text: string, remedy?: string): Finding => ({
+  verdict: 'fault',
+  text,
+  remedy,
+});
+
+/** Why the attempt failed, or null if it did not. */
+export const failureOf = (attempt: PromiseLike<unknown>): PromiseLike<string | null> =>
+  attempt.then(
+    () => null,
+    (error) => error.message || error.code,
+  );

@@ -1,0 +1,44 @@
+import { openSmtp } from '../../notices/smtp';
+import { openPrinter } from '../../proofs/printer';
+import { openTurnkeyTables } from '../../turnkey/tables';
+import { failureOf, fault, ok, warning, type Check } from './finding';
+
+export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnkey, seller } }) {
+  if (!turnkey.databaseUrl) {
+    return yield warning(
+      'Not set up, so most verdicts come only the next night.',
+      'Set TURNKEY_DATABASE_URL, as docs/turnkey.md describes.',
+    );
+  }
+  const tables = openTurnkeyTables(turnkey.databaseUrl, seller.taxId);
+  const failure = await failureOf(tables.check().finally(tables.close));
+  yield failure
+    ? fault(failure, 'Check TURNKEY_DATABASE_URL, and that its user may read the three log tables.')
+    : ok('Its three log tables can be read.');
+};
+
+export const checkMail: Check = async function* ({ settings: { mail } }) {
+  if (mail) {
+    const smtp = openSmtp(mail.smtpUrl);
+    const failure = await failureOf(smtp.verify().finally(() => smtp.close()));
+    yield failure
+      ? fault(
+          failure,
+          "Check SMTP_URL's host, user and password. Port 465 takes smtps://, and 587 smtp://.",
+        )
+      : ok('The mail server lets us in. Nothing was sent.');
+  }
+  if (!mail?.alertsTo) {
+    yield warning('Alerts show only in the app.', 'Set SMTP_URL, MAIL_FROM and ALERT_EMAIL.');
+  }
+};
+
+export const checkPrinters: Check = async function* ({ settings: { printers } }) {
+  if (printers.length === 0) yield ok('None is set up.');
+  for (const printer of printers) {
+    const failure = await failureOf(openPrinter(printer).then((link) => link.close()));
+    yield failure
+      ? fault(failure, `If it is not at ${printer.host}:${printer.port}, correct PRINTERS.`)
+      : ok(`Printer "${printer.name}" answers.`);
+  }
+};
