@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
+import { ROLES } from '@einvoice/core/api/key';
+import { expect, it } from 'vitest';
+import { openShop } from '../../../test/support/shop';
+
+const WHO_MAY = {
+  'anybody readonly cashier admin': `
+    GET /healthz
+    GET /openapi.json`,
+  'readonly cashier admin': `
+    GET /metrics
+    GET /v1/health
+    GET /v1/alerts
+    GET /v1/takings
+    GET /v1/items
+    GET /v1/invoices
+    GET /v1/invoices/:id
+    GET /v1/invoices/:id/proof.pdf
+    GET /v1/invoices/:id/proof.png
+    GET /v1/invoices/:id/proof.escpos
+    GET /v1/invoices/:id/detail.pdf
+    GET /v1/invoices/:id/detail.png
+    GET /v1/invoices/:id/detail.escpos
+    GET /v1/invoices/:id/a4.pdf
+    GET /v1/allowances
+    GET /v1/allowances/:id
+    GET /v1/allowances/:id/slip.pdf
+    GET /v1/allowances/:id/slip.png
+    GET /v1/allowances/:id/slip.escpos
+    GET /v1/tracks
+    GET /v1/transmission/summary
+    GET /v1/transmission/days
+    GET /v1/transmission/messages
+    GET /v1/transmission/messages/:id/xml
+    GET /v1/periods/:period
+    GET /v1/periods/:period/media.txt
+    GET /v1/periods/:period/invoices.csv
+    GET /v1/periods/:period/allowances.csv`,
+  'cashier admin': `
+    POST /v1/invoices
+    POST /v1/invoices/:id/void
+    POST /v1/invoices/:id/prints
+    POST /v1/invoices/:id/prints/:printId/cancel
+    POST /v1/invoices/:id/allowances
+    POST /v1/allowances/:id/void
+    POST /v1/allowances/:id/prints`,
+  admin: `
+    POST /v1/invoices/:id/annul
+    POST /v1/tracks
+    POST /v1/tracks/import
+    POST /v1/tracks/:id/start
+    POST /v1/tracks/:id/stop
+    DELETE /v1/tracks/:id
+    POST /v1/transmission/resend
+    POST /v1/transmission/messages/:id/resend
+    POST /v1/transmission/messages/:id/settle
+    POST /v1/periods/:period/close
+    GET /v1/keys
+    POST /v1/keys
+    POST /v1/keys/:id/rotate
+    DELETE /v1/keys/:id`,
+};
+
+const expected = Object.fromEntries(
+  Object.entries(WHO_MAY).flatMap(([who, routes]) =>
+    routes
+      .trim()
+      .split(/\n\s*/)
+      .map((route) => [route, who]),
+  ),
+);
+
+const routes: string[] = [];
+subscribe('fastify.initialization', ({ fastify }) =>
+  fastify.addHook('onRoute', ({ method, url }) => {
+    // The reference page's files, and the answer to unknown addresses.
+    if (!url.startsWith('/docs') && url !== '/v1/*') routes.push(`${method} ${url}`);
+  }),
+);
+
+it('admits to each route exactly the roles that the table names', async () => {
+  const shop = await openShop();
+  const callers = { anybody: {} };
+  for (const role of ROLES) {
+    callers[role] = { authorization: `Bearer ${await shop.addKey(role, role)}` };
+  }
+
+  async function admittedTo(route: string) {
+    const [method, pattern] = route.split(' ');
+    const url = pattern.replace(':period', '202702').replace(/:\w+/g, randomUUID());
+    const admitted = [];
+    for (const [who, headers] of Object.entries(callers)) {
+      const { statusCode } = await shop.app.inject({ method, url, headers });
+      expect(statusCode, route).toBeLessThan(500);
+      if (statusCode !== (who === 'anybody' ? 401 : 403)) admitted.push(who);
+    }
+    return admitted.join(' ');
+  }
+
+  expect(routes).toEqual(expect.arrayContaining(Object.keys(expected)));
+  for (const route of routes) {
+    expect(await admittedTo(route), route).toBe(expected[route.replace('HEAD', 'GET')]);
+  }
+  expect(await admittedTo('GET /v1/unknown')).toBe('readonly cashier admin');
+});
