@@ -1,5 +1,7 @@
 import { hashSecret } from '@einvoice/server/keys/keys';
+import { startCodeCheck, type CodeCheck } from './code-check';
 import { FrontDoor } from './front-door';
+import { startMailSink, type MailSink } from './mail-sink';
 import { createPrinter, type StandInPrinter } from './printer/printer';
 import { createSampleShop } from './sample-shop';
 import type { Shop } from './shop';
@@ -13,6 +15,8 @@ export interface Playground {
   shop: Shop;
   door: FrontDoor;
   printer: StandInPrinter;
+  mailSink: MailSink;
+  codeCheck: CodeCheck;
   /** Starts over with a new shop. The key stays, so that a connected app carries on. */
   reset(): Promise<void>;
   close(): Promise<void>;
@@ -23,9 +27,16 @@ export async function openPlayground(port: number): Promise<Playground> {
   const door = new FrontDoor();
   const url = await door.open(port);
   const printer = await createPrinter();
+  const mailSink = await startMailSink();
+  const codeCheck = await startCodeCheck();
 
   async function openShop(): Promise<Shop> {
-    const shop = await createSampleShop({ PRINTERS: `counter=${printer.address}` });
+    const shop = await createSampleShop({
+      ...mailSink.env,
+      ...codeCheck.env,
+      ALERT_EMAIL: 'owner@example.com',
+      PRINTERS: `counter=${printer.address}`,
+    });
     door.serverUrl = await shop.listen();
     shop.turnkey.start(TURNKEY_EVERY_MS);
     return shop;
@@ -34,12 +45,14 @@ export async function openPlayground(port: number): Promise<Playground> {
   async function replaceShop(): Promise<void> {
     const former = playground.shop;
     door.offline = true;
+    codeCheck.mood = 'answering';
     const shop = await openShop();
     await shop.context.db('apiKeys').update({ secretHash: hashSecret(former.key) });
     shop.key = former.key;
     playground.shop = shop;
     door.mend();
     printer.slips.length = 0;
+    mailSink.mails.length = 0;
     await former.close();
   }
 
@@ -49,11 +62,14 @@ export async function openPlayground(port: number): Promise<Playground> {
     shop: await openShop(),
     door,
     printer,
+    mailSink,
+    codeCheck,
     reset: () => (resetting ??= replaceShop().finally(() => (resetting = null))),
     async close() {
       door.close();
       await resetting;
-      await Promise.all([playground.shop.close(), printer.close()]);
+      await playground.shop.close();
+      await Promise.all([printer.close(), mailSink.close(), codeCheck.close()]);
     },
   };
   return playground;

@@ -66,6 +66,22 @@ test('leaves two numbers, and a reset undoes it but keeps the key', async () => 
   expect(await sell()).toBe(201);
 });
 
+test('shows the mail that was sent, and checks codes', async () => {
+  const { shop, url } = await setUp();
+  const { page } = await openControls(url);
+  const sell = (carrierCode: string) =>
+    shop.call(
+      'POST',
+      '/v1/invoices',
+      sale({ carrierType: 'mobile', carrierCode, buyerEmail: 'buyer@example.com' }),
+    );
+
+  expect((await sell('/NOTREAL')).json().errors).toMatchObject([{ code: 'code_not_found' }]);
+  await sell('/ABC+123');
+  await page.locator('#mail .row', { hasText: 'buyer@example.com' }).getByText('Read').click();
+  await page.getByText('已存入您的手機條碼載具').waitFor();
+});
+
 test("does not answer another site's page", async () => {
   const { shop, url } = await setUp();
   const pause = async (headers: Record<string, string>) =>

@@ -1,4 +1,6 @@
+import { UNKNOWN_CODES, type CodeCheck } from '../code-check';
 import type { FrontDoor } from '../front-door';
+import type { MailSink, ReceivedMail } from '../mail-sink';
 import type { StandInPrinter } from '../printer/printer';
 import type { Fault } from '../turnkey/fault';
 import type { Turnkey } from '../turnkey/turnkey';
@@ -6,6 +8,7 @@ import type { Action } from './actions';
 import { html, type Html } from './html';
 
 const SLIPS_SHOWN = 6;
+const MAILS_SHOWN = 6;
 
 const button = (action: Action, label: string): Html =>
   html`<button formaction="/dev/${action}">${label}</button>`;
@@ -94,5 +97,35 @@ export function printerControls({ mode, slips }: StandInPrinter): Html {
     <h2>Printer</h2>
     ${row('Paper', "Choose the printer in the app's Settings.", ...paper)}
     ${slips.length > 0 && html`<div class="row">${pictures}</div>`}
+  </section>`;
+}
+
+export function codeCheckControls({ mood }: CodeCheck): Html {
+  const answers =
+    mood === 'answering'
+      ? [button('silence-check', 'Go silent')]
+      : [trouble('Silent'), button('answer-check', 'Answer again')];
+  return html`<section id="code-check" data-live>
+    <h2>The authority's code check</h2>
+    ${row('Answers', `Every code exists but ${UNKNOWN_CODES.join(' and ')}.`, ...answers)}
+  </section>`;
+}
+
+const mailRow = ({ subject, recipients, attachments }: ReceivedMail, index: number): Html =>
+  html`<div class="row">
+    <p class="wide">${subject}<small>${recipients.join(', ')}</small></p>
+    ${attachments.length > 0 && html`<a href="/dev/mails/${index}/attachment">PDF</a>`}
+    <a href="/dev/mails/${index}">Read</a>
+  </div>`;
+
+export function mailControls({ mood, mails }: MailSink): Html {
+  const server =
+    mood === 'accepting'
+      ? [button('defer-mail', 'Turn mail away')]
+      : [trouble('Busy'), button('accept-mail', 'Accept mail')];
+  return html`<section id="mail" data-live>
+    <h2>Mail</h2>
+    ${row('Mail server', "Buyers' notices and alerts end here.", ...server)}
+    ${mails.map(mailRow).slice(-MAILS_SHOWN).reverse()}
   </section>`;
 }

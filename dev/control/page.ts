@@ -3,7 +3,14 @@ import type { Page } from '@einvoice/core/api/page';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import { numbersLeft } from '../numbers';
 import type { Playground } from '../playground';
-import { networkControls, printerControls, shopControls, turnkeyControls } from './controls';
+import {
+  codeCheckControls,
+  mailControls,
+  networkControls,
+  printerControls,
+  shopControls,
+  turnkeyControls,
+} from './controls';
 import { html, type Html } from './html';
 
 const MESSAGES_SHOWN = 10;
@@ -42,7 +49,8 @@ const keepLive = html`<script>
   }, 1000);
 </script>`;
 
-export async function controlPage({ shop, door, printer, url }: Playground): Promise<Html> {
+export async function controlPage(playground: Playground): Promise<Html> {
+  const { shop, door, printer, mailSink, codeCheck, url } = playground;
   const newest = `/v1/transmission/messages?limit=${MESSAGES_SHOWN}`;
   const outbox = await shop.ask<Page<Message>>('GET', newest);
   return html`<!doctype html>
@@ -65,14 +73,14 @@ export async function controlPage({ shop, door, printer, url }: Playground): Pro
         <main>
           <div class="column">
             ${turnkeyControls(shop.turnkey)} ${networkControls(door)}
-            ${shopControls(await numbersLeft(shop))}
+            ${codeCheckControls(codeCheck)} ${shopControls(await numbersLeft(shop))}
           </div>
           <div class="column">
             <section id="outbox" data-live>
               <h2>Outbox</h2>
               ${outbox.items.map(messageRow)}
             </section>
-            ${printerControls(printer)}
+            ${mailControls(mailSink)} ${printerControls(printer)}
           </div>
         </main>
         ${keepLive}

@@ -7,6 +7,10 @@ import type { Fault } from '../turnkey/fault';
 import { ACTIONS } from './actions';
 import { controlPage } from './page';
 
+interface ByIndex {
+  Params: { index: string };
+}
+
 /** The page shows the key and takes none, so no other site may read it or press its buttons. */
 function fromAnotherSite(headers: IncomingHttpHeaders): boolean {
   const ownOrigin = `http://${headers.host}`;
@@ -36,9 +40,17 @@ export async function mountControlPage(playground: Playground): Promise<void> {
     const url = `/v1/transmission/messages/${encodeURIComponent(params.id)}/xml`;
     return (await playground.shop.call('GET', url)).body;
   });
-  app.get<{ Params: { index: string } }>('/dev/slips/:index', ({ params }, reply) => {
+  app.get<ByIndex>('/dev/slips/:index', ({ params }, reply) => {
     const slip = playground.printer.slips[Number(params.index)];
     return slip ? reply.type('image/png').send(slip.png) : reply.callNotFound();
+  });
+  app.get<ByIndex>('/dev/mails/:index', ({ params }, reply) => {
+    const mail = playground.mailSink.mails[Number(params.index)];
+    return mail ? reply.send(mail.text) : reply.callNotFound();
+  });
+  app.get<ByIndex>('/dev/mails/:index/attachment', ({ params }, reply) => {
+    const file = playground.mailSink.mails[Number(params.index)]?.attachments[0];
+    return file ? reply.type('application/pdf').send(file.content) : reply.callNotFound();
   });
   for (const [name, act] of Object.entries(ACTIONS)) {
     app.post<{ Body: Fault }>(`/dev/${name}`, async ({ body }, reply) => {
