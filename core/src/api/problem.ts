@@ -15,6 +15,7 @@ export const PROBLEM_STATUS = {
   allowance_exceeds_remaining: 409,
   track_overlap: 409,
   track_in_use: 409,
+  track_waiting: 409,
   period_closed: 409,
   period_not_closable: 409,
   resend_not_allowed: 409,

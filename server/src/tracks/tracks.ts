@@ -86,18 +86,20 @@ export const startTrack = (context: Context, id: string, firstNo: number): Promi
     return { firstNo, nextNo: firstNo, state: 'active', allocated: true };
   });
 
-// An imported track came from the platform, whatever the administrator says.
-const wasAllocated = (track: TrackRow, said: boolean): boolean => track.source !== 'typed' || said;
+function retire(track: TrackRow, allocated: boolean): Partial<TrackRow> {
+  // Its rest is reported as blank, which must leave out what another system has used.
+  if (track.state === 'waiting') {
+    throw new Refusal('track_waiting', "Give the track's first free number before you retire it.");
+  }
+  // An imported track came from the platform, whatever the administrator says.
+  return { state: 'stopped', allocated: allocated || track.source !== 'typed' };
+}
 
 export const stopTrack = (
   context: Context,
   id: string,
   { allocated = true }: TrackRetirement,
-): Promise<Track> =>
-  changeTrack(context, id, (track) => ({
-    state: 'stopped',
-    allocated: wasAllocated(track, allocated),
-  }));
+): Promise<Track> => changeTrack(context, id, (track) => retire(track, allocated));
 
 /** A typed track that is deleted unused is taken for a typing mistake, unless `allocated` is set. */
 export const deleteTrack = (
@@ -107,5 +109,5 @@ export const deleteTrack = (
 ): Promise<Track> =>
   changeTrack(context, id, (track) => {
     refuseUsed(track);
-    return { state: 'stopped', deleted: true, allocated: wasAllocated(track, allocated) };
+    return { ...retire(track, allocated), deleted: true };
   });
