@@ -1,13 +1,10 @@
 import type { Amounts, Sale } from './api/invoice';
 import type { FilingFigures } from './api/period';
-import { sum, taxInGross } from './money';
+import { taxInGross, total } from './money';
 
 /** The amounts of one document, or of many added up. */
 export type FiledAmounts = Omit<Amounts, 'salesAmount'>;
 export type FiledSales = FiledAmounts & Pick<Sale, 'type' | 'customsClearance'> & { count: number };
-
-export const total = <Key extends string>(rows: Record<NoInfer<Key>, number>[], key: Key): number =>
-  sum(rows.map((row) => row[key]));
 
 /** From a period's live invoices and the live allowances given in it. */
 export function filingFigures(sales: FiledSales[], refunds: FiledAmounts[]): FilingFigures {

@@ -40,6 +40,9 @@ export const unitPriceOf = (amount: number, quantity: string): string =>
 
 export const sum = (amounts: number[]): number => amounts.reduce((total, next) => total + next, 0);
 
+export const total = <Key extends string>(rows: Record<NoInfer<Key>, number>[], key: Key): number =>
+  sum(rows.map((row) => row[key]));
+
 /** The 5% on top of a net amount. */
 export const taxOnNet = (net: number): number => toDollars(new Big(net).times('0.05'));
 

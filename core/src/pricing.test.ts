@@ -51,7 +51,7 @@ test("a consumer's 105 is declared as 105 with no tax", () => {
   expect(declared(priced(B2C, [line(105)]))).toMatchObject({ salesAmount: 105, taxAmount: 0 });
 });
 
-test('declared lines add up to the declared amounts, and those to the total', () => {
+test('declared lines add up to the declared amounts, and those to the total', async () => {
   const lines = fc.array(
     fc.record({
       description: fc.constant('茶'),
@@ -61,7 +61,7 @@ test('declared lines add up to the declared amounts, and those to the total', ()
     }),
     { minLength: 1 },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(B2C, B2B, GROSS), lines, (buyer, items) => {
       const { sale, errors } = previewSale({ ...buyer, items }, RULES);
       fc.pre(errors.length === 0);
@@ -75,9 +75,9 @@ test('declared lines add up to the declared amounts, and those to the total', ()
   );
 });
 
-test('a spread adds up, and no share is a dollar from its exact part', () => {
+test('a spread adds up, and no share is a dollar from its exact part', async () => {
   const weights = fc.array(fc.integer({ min: 1, max: 4e9 }), { minLength: 1 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(4e9), weights, (total, amounts) => {
       const shares = spread(total, amounts);
       expect(sum(shares)).toBe(total);

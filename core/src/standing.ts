@@ -1,7 +1,7 @@
 import type { InvoiceSummary } from './api/invoice';
 import type { NumberCounts, TrackStanding } from './api/period';
 import type { NumberRange, Track } from './api/track';
-import { total } from './filing';
+import { total } from './money';
 import { DROPPED_STATES } from './message';
 import { countNumbers } from './ranges';
 

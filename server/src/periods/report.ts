@@ -1,7 +1,8 @@
 import type { DailySales, PeriodReport, TrackStanding } from '@einvoice/core/api/period';
 import type { NumberRange } from '@einvoice/core/api/track';
 import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
-import { filingFigures, total, type FiledAmounts, type FiledSales } from '@einvoice/core/filing';
+import { filingFigures, type FiledAmounts, type FiledSales } from '@einvoice/core/filing';
+import { total } from '@einvoice/core/money';
 import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/standing';
 import type { Knex } from 'knex';
 import type { Context } from '../context';

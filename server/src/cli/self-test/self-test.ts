@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { total } from '@einvoice/core/filing';
+import { total } from '@einvoice/core/money';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { MINUTE, taiwanTime } from '@einvoice/core/time';
 import { BOOKLET } from '@einvoice/core/track';

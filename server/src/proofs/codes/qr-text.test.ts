@@ -59,13 +59,13 @@ test('leaves out a line that no code can hold, and says so in the counts', () =>
   });
 });
 
-test('the halves always fit, and join into as many whole lines as they say', () => {
+test('the halves always fit, and join into as many whole lines as they say', async () => {
   const names = fc.array(fc.string({ unit: 'grapheme', minLength: 1 }), {
     minLength: 1,
     maxLength: 120,
     size: 'max',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(names, fc.constantFrom(134, 230), (descriptions, capacity) => {
       const { left, right } = qrTexts(
         HEAD,
