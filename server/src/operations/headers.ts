@@ -11,7 +11,9 @@ const pageHeaders = helmet({
       scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'blob:', 'data:'],
+      // A proof is printed from a frame, in which the browser embeds the PDF as an object.
       frameSrc: ["'self'", 'blob:'],
+      objectSrc: ['blob:'],
       workerSrc: ["'self'", 'blob:'],
       // Connection Setup takes any server's address.
       connectSrc: ["'self'", 'https:', 'http://localhost:*', 'http://127.0.0.1:*'],

@@ -1,0 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from './processes';
+
+export const manualPage = (name: string) => readFileSync(join(ROOT, 'docs', name), 'utf8');
+
+/** A page's code blocks in one language, in order. */
+export const examplesIn = (name: string, language: string) =>
+  [...manualPage(name).matchAll(RegExp(`^\`\`\`${language}\n(.*?)^\`\`\``, 'gms'))].map(
+    ([, code]) => code,
+  );
