@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { openShop } from '../../test/support/shop';
 import { createServer } from './server';
-import { readSettings } from './settings';
+import { readSettings, VARIABLES } from './settings';
 
 const REQUIRED = {
   DATABASE_URL: 'postgres://localhost/einvoice',
@@ -31,6 +32,20 @@ describe('settings', () => {
       { name: '櫃台', host: 'till.local', port: 9100, paperWidth: 58 },
       { name: 'bar', host: '10.0.0.9', port: 9101, paperWidth: 80 },
     ]);
+  });
+
+  it.each([
+    { TRUST_PROXY: 'caddy' },
+    { WEBHOOK_SECRET: `whsec_${'A'.repeat(33)}` },
+    { WEBHOOK_URL: 'https://user:password@pos.example.com/' },
+  ])('refuse %o, which would fail only later', (bad) => {
+    expect(() => readSettings({ ...REQUIRED, ...bad })).toThrow(`${Object.keys(bad)} is wrong`);
+  });
+
+  it('are each in the manual, once', async () => {
+    const manual = await readFile(new URL('../../docs/settings.md', import.meta.url), 'utf8');
+    const listed = manual.match(/(?<=^\| `)\w+/gm)?.filter((name) => name in VARIABLES);
+    expect(listed?.sort()).toEqual(Object.keys(VARIABLES).sort());
   });
 
   it('are refused with one list of what to fix, which repeats no value', () => {

@@ -49,9 +49,9 @@ export class SetupError extends Error {}
 export type Environment = Record<string, string | undefined>;
 
 const text = Joi.string().trim().empty('');
-const address = (...scheme: string[]): Joi.StringSchema => text.uri({ scheme });
 const passing = (test: (value: string) => boolean): Joi.StringSchema =>
   text.custom((value, helpers) => (test(value) ? value : helpers.error('any.invalid')));
+const address = (...scheme: string[]): Joi.StringSchema => passing(URL.canParse).uri({ scheme });
 const xmlText = (limit: number): Joi.StringSchema =>
   passing((value) => fitsXml(value) && !isLongerThan(value, limit));
 const postgresUrl = text.pattern(/^postgres(ql)?:\/\//);
