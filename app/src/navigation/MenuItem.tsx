@@ -17,7 +17,8 @@ export function MenuItem({ to, current }: { to: Destination; current: boolean })
   const words = useWords();
   const layout = useLayout();
   // Returning to a screen that is already open keeps the stack short, and a list's filters.
-  const action = CommonActions.navigate(to, undefined, { pop: true, merge: true });
+  // Tapping the current item clears them.
+  const action = CommonActions.navigate(to, undefined, { pop: true, merge: !current });
   const link = useLinkProps<Pick<Routes, Destination>>({ screen: to, action });
   const color = current ? 'paper' : 'ink';
   const compact = layout !== 'desktop';

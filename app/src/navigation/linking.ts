@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { useSessionStore } from '../state/session';
 import { PARENTS } from './destinations';
 import type { RouteName, Routes } from './routes';
 
@@ -42,10 +43,13 @@ export const linking: LinkingOptions<Routes> = {
   prefixes: [],
   config: { screens },
   // A link opens its screen on top of those that lead to it, so that Back has somewhere to go.
-  // The stack drops Welcome once there is a session, and all the rest while there is none.
   getStateFromPath(path, config) {
     const route = getStateFromPath(path, config)?.routes[0];
-    if (!route || route.name === 'Welcome') return undefined;
-    return { routes: [{ name: 'Welcome' }, ...withParents(route)] };
+    if (!useSessionStore.getState().session) {
+      return { routes: [{ name: 'Welcome' }, ...(route?.name === 'Connection' ? [route] : [])] };
+    }
+    return {
+      routes: withParents(route && route.name !== 'Welcome' ? route : { name: 'Invoices' }),
+    };
   },
 };
