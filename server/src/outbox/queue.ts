@@ -16,7 +16,7 @@ const newRow = (draft: MessageDraft): Pick<MessageRow, 'id' | 'updatedAt'> => ({
 });
 
 /** Queues the first messages of new invoices, which have nothing to wait for. */
-export const queueIssues = (trx: Knex, drafts: MessageDraft[]): Promise<void> =>
+export const queueIssues = (trx: Knex, drafts: MessageDraft[]): Knex.Raw<void> =>
   insertRows(trx, 'messages', drafts.map(newRow));
 
 /** Queues a message behind the earlier ones about its invoice, whose row the caller has locked. */
