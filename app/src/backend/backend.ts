@@ -42,6 +42,7 @@ export interface Backend {
   soldItems(q: string): Promise<Page<SoldItem>>;
 
   invoiceFile(id: string, file: InvoiceFile, printId?: string): Promise<NamedFile>;
+  prints(invoiceId: string): Promise<Page<Print>>;
   printInvoice(id: string, request: PrintRequest, key: string): Promise<Print>;
   cancelPrint(invoiceId: string, printId: string): Promise<Print>;
 

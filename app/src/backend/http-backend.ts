@@ -49,6 +49,7 @@ export function httpBackend(
     soldItems: (q) => get('/items', { q }),
 
     invoiceFile: (id, file, print) => download(path`/invoices/${id}/${file}`, file, { print }),
+    prints: (id) => get(path`/invoices/${id}/prints`),
     printInvoice: (id, request, key) => post(path`/invoices/${id}/prints`, request, key),
     cancelPrint: (id, printId) => post(path`/invoices/${id}/prints/${printId}/cancel`),
 

@@ -26,13 +26,20 @@ export function useServerQuery<Data>(
 /** Its data is the items of all pages so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+interface PagedOptions {
+  refetchInterval?: number | false;
+  enabled?: boolean;
+  gcTime?: number;
+  staleTime?: number | 'static';
+}
+
 const allItems = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
   pages.flatMap((page) => page.items);
 
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   read: (backend: Backend, cursor: string | undefined) => Promise<Page<Item>>,
-  options?: { refetchInterval?: number | false; enabled?: boolean },
+  options?: PagedOptions,
 ): PagedQuery<Item> {
   const backend = useBackend();
   return useInfiniteQuery({

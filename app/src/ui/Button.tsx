@@ -19,6 +19,8 @@ interface ButtonProps extends PressProps {
   icon?: Glyph;
   destructive?: boolean;
   busy?: boolean;
+  /** No taller than other buttons, for a main button in a header. */
+  compact?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
 }
@@ -30,6 +32,7 @@ export function Button({
   icon,
   destructive,
   busy,
+  compact,
   grow,
   ...rest
 }: ButtonProps): ReactNode {
@@ -42,7 +45,12 @@ export function Button({
       // A busy button is not disabled, which would take the keyboard's focus from it.
       onPress={busy ? undefined : () => onPress()}
       fill={kind === 'main' ? ink : undefined}
-      style={[styles.button, styles[kind], { borderColor: colors[ink] }, grow && styles.grow]}
+      style={[
+        styles.button,
+        !compact && styles[kind],
+        { borderColor: colors[ink] },
+        grow && styles.grow,
+      ]}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}

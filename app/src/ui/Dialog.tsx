@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
@@ -11,6 +11,16 @@ import { sizes, space, useColors } from './theme';
 
 /** True under the lock. A dialog floats above every view, so it has to hide itself. */
 export const Covered = createContext(false);
+
+let openDialogs = 0;
+
+/** Keyboard shortcuts rest while a dialog is open. */
+export const isDialogOpen = (): boolean => openDialogs > 0;
+
+function countAsOpen(): () => void {
+  openDialogs += 1;
+  return () => void (openDialogs -= 1);
+}
 
 interface DialogProps {
   title: string;
@@ -33,6 +43,7 @@ export function Dialog({
   const colors = useColors();
   const words = useWords();
   const insets = useSafeAreaInsets();
+  useEffect(() => countAsOpen(), []);
   const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
   return (
     <Modal

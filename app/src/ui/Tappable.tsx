@@ -14,7 +14,7 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 /** The base of all that can be tapped: large enough for a thumb, and showing that it was pressed. */
 export function Tappable({ fill, style, ...rest }: TappableProps): ReactNode {
   const colors = useColors();
-  const touched = fill ? { opacity: 0.85 } : { backgroundColor: colors.pressed };
+  const touched = fill ? { opacity: 0.92 } : { backgroundColor: colors.pressed };
   return (
     <Pressable
       role="button"

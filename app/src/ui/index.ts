@@ -1,7 +1,7 @@
 export { Button, IconButton } from './Button';
 export { Chip } from './Chip';
 export { ConfirmDialog, ReasonDialog } from './ConfirmDialog';
-export { Covered, Dialog } from './Dialog';
+export { Covered, Dialog, isDialogOpen } from './Dialog';
 export { Field, FieldLabel, FieldNote, type FieldProps, type FieldRef } from './Field';
 export * from './format';
 export { Icon, type Glyph } from './Icon';

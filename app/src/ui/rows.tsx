@@ -29,7 +29,7 @@ export function ValueRow({ label, value, figure, bold }: ValueRowProps): ReactNo
         {typeof value === 'object' ? (
           value
         ) : (
-          <Value selectable align="right" bold={bold}>
+          <Value style={styles.wrapping} selectable align="right" bold={bold}>
             {value}
           </Value>
         )}
@@ -102,5 +102,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   line: { columnGap: space.lg, rowGap: 0 },
   value: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  wrapping: { maxWidth: '100%' },
   listRow: { minHeight: sizes.mainButton, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,0 +1,131 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { connect, openApp } from '../support/browser';
+import { button } from '../support/counter';
+import { storedNames } from '../support/device-contents';
+
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+async function tryConnection(page: Page, url: string, key: string) {
+  await page.getByLabel('Server URL').fill(url);
+  await page.getByLabel('API key').fill(key);
+  await button(page, 'Test').click();
+}
+
+test.for(['phone', 'desktop'] as const)(
+  'check 1 on a %s: a fresh install connects',
+  async (size) => {
+    const { page, shop, url } = await openApp({ size, connected: false });
+    const { sellerTaxId, version } = await shop.get('/v1/health');
+
+    await button(page, 'Connect my server').click();
+    await tryConnection(page, ` ${url}/ `, ` ${shop.key} `);
+
+    await page.getByText(`Seller tax ID ${sellerTaxId} · Server ${version}`).waitFor();
+    await page.getByText('No invoices this period').waitFor();
+    expect(await button(page, 'Issue').first().isVisible()).toBe(true);
+
+    await page.reload();
+    await page.getByText('No invoices this period').waitFor();
+  },
+);
+
+test('each way of failing to connect has its own words, and saves nothing', async () => {
+  const { page, shop, door, url } = await openApp({ connected: false, path: '/connect' });
+  const alert = (text: string) => page.getByRole('alert').filter({ hasText: text }).waitFor();
+
+  await tryConnection(page, 'not a url', shop.key);
+  await alert('Invalid URL');
+
+  await tryConnection(page, url, '金鑰');
+  await alert('Paste it again');
+
+  // The door speaks plain HTTP, so a TLS handshake with it fails.
+  await tryConnection(page, url.replace('http:', 'https:'), shop.key);
+  await alert('TLS certificate');
+
+  await tryConnection(page, url, 'not-the-key');
+  await alert('does not accept this API key');
+
+  door.offline = true;
+  await tryConnection(page, url, shop.key);
+  await alert('Server unreachable');
+
+  expect(await page.getByLabel('API key').inputValue()).toBe(shop.key);
+  expect(await storedNames(page)).toEqual([]);
+});
+
+test('a page that is no invoice server is not taken for one', async () => {
+  const { page, shop, door, url } = await openApp({ connected: false, path: '/connect' });
+  door.mount(/^\/v1\//, (_request, reply) => reply.end('<h1>Sign in to the guest Wi-Fi</h1>'));
+
+  await tryConnection(page, url, shop.key);
+
+  await page.getByText('it is not an invoice server').waitFor();
+  expect(await storedNames(page)).toEqual([]);
+});
+
+test('a revoked key opens Connection Setup, and a new key leads back', async () => {
+  const { page, shop } = await openApp({ connected: false, size: 'desktop' });
+  await connect(page, await shop.addKey('till', 'cashier'));
+  const { items } = await shop.get('/v1/keys');
+  const { key } = await shop.post(
+    `/v1/keys/${items.find(({ name }) => name === 'till').id}/rotate`,
+  );
+
+  await page.getByRole('link', { name: 'Tracks' }).click();
+  await heading(page, 'Connection Setup').waitFor();
+  await page.getByText('no longer accepts this device’s key').waitFor();
+
+  await page.getByLabel('API key').fill(key);
+  await button(page, 'Test').click();
+  await heading(page, 'Tracks').waitFor();
+  await page.getByText('10000499').first().waitFor();
+  expect(new URL(page.url()).pathname).toBe('/tracks');
+});
+
+test('a 5xx says so, and trying again recovers', async () => {
+  const { page, door, shop } = await openApp();
+  const tracks = JSON.stringify(await shop.get('/v1/tracks'));
+  let broken = true;
+  door.mount(/^\/v1\/tracks/, (_request, reply) =>
+    broken ? reply.writeHead(502).end('Bad Gateway') : reply.end(tracks),
+  );
+
+  await page.goto('/tracks');
+  await page.getByText('Server error, try again').waitFor();
+  broken = false;
+  await button(page, 'Try again').click();
+  await page.getByText('10000499').first().waitFor();
+});
+
+test('without the camera, the key can still be typed', async () => {
+  const args = ['--use-fake-device-for-media-stream'];
+  const { page } = await openApp({ connected: false, path: '/connect', args });
+
+  await page.getByRole('button', { name: 'Scan' }).click();
+  await page.getByRole('dialog').getByText('Enable the camera in settings').waitFor();
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  expect(await page.getByLabel('API key').isEditable()).toBe(true);
+});
+
+test('Disconnect erases all that the device holds', async () => {
+  const { page } = await openApp({ path: '/settings', locale: 'zh-TW' });
+  await page.getByRole('radio', { name: 'English' }).click();
+  await expect
+    .poll(() => storedNames(page))
+    .toEqual(expect.arrayContaining(['connection', 'preferences']));
+
+  await button(page, 'Disconnect').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Disconnect' }).click();
+
+  await button(page, '連接我的伺服器').waitFor();
+  expect(await storedNames(page)).toEqual([]);
+});
+
+test('the test platform has its banner', async () => {
+  const { page } = await openApp({ env: { EINVOICE_PLATFORM: 'test' } });
+  expect(await page.getByRole('banner').innerText()).toContain('These invoices are not real');
+});
