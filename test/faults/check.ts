@@ -1,0 +1,92 @@
+import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { periodOf } from '@einvoice/core/period';
+import type { Ledger } from '../../dev/turnkey/ledger';
+import type { LogEntry } from '../../dev/turnkey/records';
+import type { Journal, Sale } from './journal';
+
+/** What the stand-in Turnkey collected, and what its platform holds. */
+export interface Records {
+  log: readonly LogEntry[];
+  ledger: Ledger;
+}
+
+function* checkUnique(sales: Sale[]) {
+  const [numbers, totals] = [new Set<string>(), new Set<number>()];
+  for (const { number, total } of sales) {
+    if (numbers.has(number)) yield `${number} was given to two sales`;
+    if (totals.has(total)) yield `${number} is a second invoice for one request`;
+    numbers.add(number);
+    totals.add(total);
+  }
+}
+
+function* checkTracks({ tracks, sales }: Journal, ledger: Ledger) {
+  const unplaced = new Map(sales.map((sale) => [sale.number, sale]));
+  for (const [period, ranges] of Map.groupBy(tracks, (track) => track.period)) {
+    const numbers = ranges.flatMap(({ prefix, startNo, endNo }) =>
+      Array.from({ length: endNo - startNo + 1 }, (_, at) => invoiceNumber(prefix, startNo + at)),
+    );
+    const lastSold = numbers.findLastIndex((number) => unplaced.has(number));
+    let latest = 0;
+    for (const [index, number] of numbers.entries()) {
+      const sale = unplaced.get(number);
+      const state = ledger.numbers(period).get(number)?.state ?? 'missing';
+      unplaced.delete(number);
+      if (sale) {
+        if (periodOf(new Date(sale.issuedAt)) !== period) yield `${number} is outside its period`;
+        if (sale.issuedAt < latest) yield `${number} is dated before the number below it`;
+        latest = sale.issuedAt;
+      } else {
+        if (index < lastSold) yield `${number} was skipped`;
+        if (state !== 'blank') yield `${number} went to no client, and is ${state} on the platform`;
+      }
+    }
+  }
+  for (const number of unplaced.keys()) yield `${number} is in no track`;
+}
+
+/** The types of the messages that Turnkey collected about each invoice, in order. */
+function collectedChains(sales: Sale[], log: Records['log']) {
+  const refunded = sales.filter(({ allowanceNumber }) => allowanceNumber);
+  const invoiceOf = new Map(refunded.map((sale) => [sale.allowanceNumber, sale.number]));
+  const chains = new Map<string, string>();
+  for (const { type, reference } of log.filter(({ type }) => type !== 'E0402')) {
+    const number = invoiceOf.get(reference) ?? reference;
+    chains.set(number, chains.has(number) ? `${chains.get(number)} ${type}` : type);
+  }
+  return chains;
+}
+
+/** Each way that a sale may end: the messages that Turnkey got, and its state on the platform. */
+function soundEndings({ corrections = [], withdrawn }: Sale) {
+  const state = corrections.at(-1) === 'F0501' ? 'voided' : 'issued';
+  const whole = `${state} after ${['F0401', ...corrections].join(' ')}`;
+  return withdrawn && state === 'voided'
+    ? [whole, 'blank after nothing', 'voided after F0401 F0501']
+    : [whole];
+}
+
+function* checkMessages(sales: Sale[], { log, ledger }: Records) {
+  for (const { file, verdict, fault } of log) {
+    if (verdict !== 'accepted') yield `${file} was ${verdict}: ${fault?.reason}`;
+  }
+  const chains = collectedChains(sales, log);
+  for (const sale of sales) {
+    const { number, total } = sale;
+    const held = ledger.find(number);
+    const ending = `${held?.state ?? 'missing'} after ${chains.get(number) ?? 'nothing'}`;
+    const sound = soundEndings(sale);
+    if (!sound.includes(ending)) yield `${number} is ${ending}, and should be ${sound[0]}`;
+    if (held && held.state !== 'blank' && held.totalAmount !== total)
+      yield `${number} holds another sale on the platform`;
+    chains.delete(number);
+  }
+  for (const [reference, chain] of chains) yield `No client asked for ${chain} about ${reference}`;
+}
+
+/** Whatever was lost, repeated or out of order, once every period is closed. It asks no server. */
+export const check = (journal: Journal, records: Records) => [
+  ...checkUnique(journal.sales),
+  ...checkMessages(journal.sales, records),
+  ...checkTracks(journal, records.ledger),
+];
