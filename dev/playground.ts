@@ -34,9 +34,10 @@ export async function openPlayground(port: number): Promise<Playground> {
     const shop = await createSampleShop({
       ...mailSink.env,
       ...codeCheck.env,
-      ALERT_EMAIL: 'owner@example.com',
       PRINTERS: `counter=${printer.address}`,
     });
+    // Only now, or the alerts of the sample shop's past would be mailed too.
+    await shop.restart({ ALERT_EMAIL: 'owner@example.com' });
     door.serverUrl = await shop.listen();
     shop.turnkey.start(TURNKEY_EVERY_MS);
     return shop;

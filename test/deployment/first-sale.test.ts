@@ -3,7 +3,7 @@ import { expect, inject, test } from 'vitest';
 import { pdfText } from '../support/paper';
 import { currentTrack } from '../support/processes';
 import { openMailSink, openWebhookReceiver } from '../support/receivers';
-import { line, sale } from '../support/shop';
+import { line } from '../support/shop';
 import { openSite } from './site';
 
 const image = inject('image');
@@ -20,7 +20,10 @@ test('the image holds no source, stand-in, tool or unused font', () => {
 
 test('goes from an empty database to an uploaded invoice, with its mail and its webhook', async () => {
   const [sink, receiver] = [await openMailSink(), await openWebhookReceiver()];
-  const { call, exec, turnkey, server } = await openSite({ ...sink.env, ...receiver.env });
+  const { call, exec, turnkey, server, sellAndUpload } = await openSite({
+    ...sink.env,
+    ...receiver.env,
+  });
   turnkey.start(200);
   expect(await exec(...image.healthCheck)).toMatchObject({ exitCode: 0 });
   expect(String((await call('GET', '/')).bytes)).toContain('<div id="root">');
@@ -35,10 +38,8 @@ test('goes from an empty database to an uploaded invoice, with its mail and its 
   // One word for each font.
   const items = [line(100, { description: '拿鐵 鸡 焼 김치' })];
   const buyer = { type: 'B2B', buyerTaxId: '04595252', buyerEmail: 'buyer@example.com' };
-  const { id, number } = (await call('POST', '/v1/invoices', sale({ ...buyer, items }))).json;
+  const number = await sellAndUpload({ ...buyer, items });
 
-  const transmission = async () => (await call('GET', `/v1/invoices/${id}`)).json.transmission;
-  await expect.poll(transmission).toBe('uploaded');
   expect(turnkey.ledger.find(number)).toMatchObject({ state: 'issued', totalAmount: 105 });
   await expect.poll(() => receiver.calls.map(({ type }) => type)).toContain('F0401.uploaded');
   await expect.poll(() => sink.mails).toMatchObject([{ subject: expect.stringContaining(number) }]);

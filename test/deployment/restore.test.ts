@@ -25,15 +25,9 @@ function postgresVariables(url: string) {
 test("the manual's backup and restore issue no number twice", async () => {
   // With webhooks, so that the queue's tables are in the backup too.
   const receiver = await openWebhookReceiver();
-  const { call, env, home, server, startServer, turnkey } = await openSite(receiver.env);
-  const sell = async () => (await call('POST', '/v1/invoices', sale())).json;
-  async function sellAndUpload() {
-    const { id, number } = await sell();
-    await expect
-      .poll(async () => (await call('GET', `/v1/invoices/${id}`)).json.transmission)
-      .toBe('uploaded');
-    return number;
-  }
+  const { call, env, home, server, startServer, turnkey, sellAndUpload } = await openSite(
+    receiver.env,
+  );
   async function run(commands: string) {
     const options = { cwd: home, env: { ...env, ...postgresVariables(env.DATABASE_URL) } };
     const { exitCode, output } = await finished(launch('sh', ['-ec', commands], options));
@@ -52,7 +46,10 @@ test("the manual's backup and restore issue no number twice", async () => {
   await run(restore);
   await startServer();
   expect((await call('GET', '/v1/invoices')).json.items).toMatchObject([{ number: kept }]);
-  expect(await sell()).toMatchObject({ status: 409, code: 'database_behind' });
+  expect((await call('POST', '/v1/invoices', sale())).json).toMatchObject({
+    status: 409,
+    code: 'database_behind',
+  });
 
   expect(await run(reconcile)).toContain(`F0401 ${lost}: handed to Turnkey`);
   const next = await sellAndUpload();

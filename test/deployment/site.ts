@@ -13,6 +13,7 @@ import {
   openPremises,
   ROOT,
 } from '../support/processes';
+import { sale } from '../support/shop';
 
 /** Our Caddyfile, as for a shop with no domain name, but kept to loopback and to Caddy's own authority. */
 async function startCaddy(home: string, serverPort: string) {
@@ -64,5 +65,13 @@ export async function openSite(settings = {}) {
     const json = reply.headers['content-type']?.includes('json') && JSON.parse(String(bytes));
     return { status: reply.statusCode, headers: reply.headers, bytes, json };
   }
-  return { env, home, turnkey, server, caddy, key, exec, startServer, call };
+
+  async function sellAndUpload(rest = {}): Promise<string> {
+    const { status, json } = await call('POST', '/v1/invoices', sale(rest));
+    expect(status, `${json.detail}\n${server.output}`).toBe(201);
+    const read = async () => (await call('GET', `/v1/invoices/${json.id}`)).json;
+    await expect.poll(read).toMatchObject({ transmission: 'uploaded' });
+    return json.number;
+  }
+  return { env, home, turnkey, server, caddy, key, exec, startServer, call, sellAndUpload };
 }
