@@ -1,11 +1,12 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { AllowanceFile } from '@einvoice/core/api/print';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Device } from '../../device/device';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend, useDevice, useServerQuery } from '../../state';
-import { Button, Dialog, ErrorNotice, Loaded, Notice, useColors } from '../../ui';
+import { Button, Dialog, ErrorNotice, useColors } from '../../ui';
+import { PdfPreview } from '../proof/PdfPreview';
 import { texts } from './texts';
 
 interface SlipDialogProps {
@@ -17,8 +18,7 @@ export function SlipDialog({ allowance: { id, number }, onClose }: SlipDialogPro
   const t = useTexts(texts);
   const colors = useColors();
   const backend = useBackend();
-  const { save, share, PdfView } = useDevice();
-  const [unreadable, setUnreadable] = useState(false);
+  const { save, share } = useDevice();
   const height = useWindowDimensions().height * 0.55;
   const query = useServerQuery(['slip', id], () => backend.allowanceFile(id, 'slip.pdf'), {
     gcTime: 0,
@@ -39,15 +39,7 @@ export function SlipDialog({ allowance: { id, number }, onClose }: SlipDialogPro
     <Dialog title={t.slip} onClose={onClose} closeOnBackdrop actions={actions}>
       <ErrorNotice error={handOver.error} />
       <View style={{ height, backgroundColor: colors.ground }}>
-        <Loaded query={query}>
-          {(file) =>
-            unreadable ? (
-              <Notice text={t.notShown} />
-            ) : (
-              <PdfView file={file} label={t.slip} onError={() => setUnreadable(true)} />
-            )
-          }
-        </Loaded>
+        <PdfPreview query={query} label={t.slip} />
       </View>
     </Dialog>
   );

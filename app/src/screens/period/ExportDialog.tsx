@@ -1,4 +1,5 @@
 import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
+import { Refusal } from '@einvoice/core/refusal';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,6 +25,7 @@ export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode 
     const file = await backend.periodFile(report.period, name);
     if ((await device.save(file)) === 'done') setSavedAs(file.name);
   });
+  const unconfigured = save.error instanceof Refusal && save.error.code === 'setting_missing';
 
   return (
     <Dialog title={t.export} onClose={onClose} closeOnBackdrop>
@@ -37,7 +39,11 @@ export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode 
       </View>
       {save.busy && <Loading />}
       {savedAs !== null && <Notice tone="good" text={t.saved(savedAs)} />}
-      <ErrorNotice error={save.error} />
+      {unconfigured ? (
+        <Notice tone="bad" text={t.needsRegistration} />
+      ) : (
+        <ErrorNotice error={save.error} />
+      )}
     </Dialog>
   );
 }

@@ -36,8 +36,7 @@ export const addTexts = defineTexts({
     generalTaxOnly: 'Only general tax (07) is supported',
     overlap: 'Overlaps another track',
     notTrackFile: 'This is not the platform’s track file.',
-    importAdvice:
-      'Download the track file (invnoapply….csv) from the platform again, and import it unchanged.',
+    importAdvice: 'Download the track file (CSV) from the platform again, and import it unchanged.',
   },
   zh: {
     title: '新增字軌',
@@ -72,6 +71,6 @@ export const addTexts = defineTexts({
     generalTaxOnly: '只支援一般稅額（07）',
     overlap: '與其他字軌重疊',
     notTrackFile: '這不是平台的字軌檔。',
-    importAdvice: '請重新從平台下載字軌檔（invnoapply….csv），不要修改，直接匯入。',
+    importAdvice: '請重新從平台下載字軌檔（CSV），不要修改，直接匯入。',
   },
 });

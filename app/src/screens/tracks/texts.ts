@@ -8,7 +8,7 @@ export const texts = defineTexts({
     current: 'This period',
     empty: 'No numbers for this period',
     emptyHint:
-      'Take numbers on the e-invoice platform, download its track file (invnoapply….csv) and import it here.',
+      'Take numbers on the e-invoice platform, download its track file (CSV) and import it here.',
     askAdmin: 'Ask an administrator to import the platform’s track file.',
     earlier: 'Show earlier periods',
     next: 'Next number',
@@ -51,10 +51,10 @@ export const texts = defineTexts({
     voidMistyped: 'Void the invoices that were issued from it, and issue them again.',
   },
   zh: {
-    otherCalendar: (period) => `${period.slice(0, 4)}/${periodMonths(period).join('-')}`,
+    otherCalendar: (period) => `西元 ${period.slice(0, 4)} 年`,
     current: '本期',
     empty: '本期還沒有發票號碼',
-    emptyHint: '請到電子發票整合服務平台取號，下載字軌檔（invnoapply….csv）後在這裡匯入。',
+    emptyHint: '請到電子發票整合服務平台取號，下載字軌檔（CSV）後在這裡匯入。',
     askAdmin: '請管理員匯入平台的字軌檔。',
     earlier: '顯示更早的期別',
     next: '下一個號碼',

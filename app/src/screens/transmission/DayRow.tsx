@@ -9,7 +9,6 @@ import {
   formatDateTime,
   formatNumber,
   Row,
-  sizes,
   Stack,
   Stamp,
   STATE_LOOKS,
@@ -30,12 +29,20 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
   const t = useTexts(reconciliationTexts);
   const { date, result, platform } = day;
   return (
-    <Stack gap="sm" padding="lg" style={styles.day}>
-      <Row wrap justify="space-between">
-        <Figure bold>{date}</Figure>
-        <Stamp label={t.result[result]} {...LOOKS[result]} />
-      </Row>
-      <Stack role="table" aria-label={date} gap="none">
+    // Nothing here can be tapped, so the keyboard scrolls the list by its days.
+    <Row role="group" aria-label={date} tabIndex={0} wrap padding="lg" align="flex-start">
+      <Stack gap="xs" style={styles.half}>
+        <Row wrap>
+          <Figure bold>{date}</Figure>
+          <Stamp label={t.result[result]} {...LOOKS[result]} />
+        </Row>
+        {result !== 'matches' && (
+          <Text size="caption" color="faded">
+            {result === 'awaiting' ? t.awaiting(formatDateTime(summaryDueAt(date))) : t[result]}
+          </Text>
+        )}
+      </Stack>
+      <Stack role="table" gap="none" style={styles.half}>
         <Row role="row">
           <Stack role="cell" style={styles.name} />
           {COLUMNS.map((column) => (
@@ -47,12 +54,7 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
         <CountsRow name={t.ours} counts={day} ours={day} />
         {platform && <CountsRow name={t.platform} counts={platform} ours={day} />}
       </Stack>
-      {result !== 'matches' && (
-        <Text size="caption" color="faded">
-          {result === 'awaiting' ? t.awaiting(formatDateTime(summaryDueAt(date))) : t[result]}
-        </Text>
-      )}
-    </Stack>
+    </Row>
   );
 }
 
@@ -88,7 +90,7 @@ function CountsRow({ name, counts, ours }: CountsRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  day: { width: '100%', maxWidth: sizes.narrow, alignSelf: 'center' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   name: { flex: 3 },
   cell: { flex: 2, textAlign: 'right' },
 });

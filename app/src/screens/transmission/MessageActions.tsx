@@ -1,11 +1,12 @@
 import type { Message } from '@einvoice/core/api/message';
 import { isDuplicate } from '@einvoice/core/error-advice';
 import { canResend, settlementsOf } from '@einvoice/core/message';
+import FileCode from 'lucide-react-native/icons/file-code';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useBackend, useCan, useDevice } from '../../state';
-import { Button, ConfirmDialog, ErrorNotice, Row, Text, toast } from '../../ui';
+import { Button, ConfirmDialog, ErrorNotice, IconButton, Row, Text, toast } from '../../ui';
 import { SettleDialog } from './SettleDialog';
 import { texts } from './texts';
 
@@ -36,9 +37,9 @@ export function MessageActions({ message }: { message: Message }): ReactNode {
 
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap gap="none" justify="flex-end">
         {isAdmin && settlementsOf(message).length > 0 && (
-          <Row wrap style={{ maxWidth: '100%' }}>
+          <Row wrap style={{ flexGrow: 1, maxWidth: '100%' }}>
             {canResend(message) && (
               <Button
                 label={t.resend}
@@ -49,9 +50,9 @@ export function MessageActions({ message }: { message: Message }): ReactNode {
             <Button label={t.settle} onPress={() => setAsking('settle')} />
           </Row>
         )}
-        <Row wrap style={{ maxWidth: '100%' }}>
+        <Row gap="none">
+          <IconButton icon={FileCode} label={t.saveXml} onPress={saveXml.run} />
           <Button kind="plain" label={t.open} onPress={open} />
-          <Button kind="plain" label={t.saveXml} busy={saveXml.busy} onPress={saveXml.run} />
         </Row>
       </Row>
       {!asking && <ErrorNotice error={resend.error ?? saveXml.error} />}

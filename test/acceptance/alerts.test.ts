@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { accessibilityFaults, openApp } from '../support/browser';
+import { button, see, text } from '../support/counter';
+import { confirm } from '../support/office';
+
+const openAlerts = (page) => page.getByRole('link', { name: 'Alerts' }).click();
+
+test('a failure’s alert shows its deadline, leads to the resend and then clears', async () => {
+  const { page, shop } = await openApp();
+  shop.turnkey.rejectNext({ code: 'E0001', reason: '系統錯誤' });
+  await shop.issue();
+  await shop.transmit();
+  await page.goto('/alerts');
+  await see(page, '1 failed to upload');
+  await see(page, 'Deadline 2027-01-17 23:59');
+  await see(page, 'SELLER_TAX_REGISTRATION');
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await button(page, 'See what failed').click();
+  await button(page, 'Resend').click();
+  await openAlerts(page);
+  await see(page, 'SELLER_TAX_REGISTRATION');
+  await text(page, '1 failed to upload').waitFor({ state: 'detached' });
+});
+
+test('a track from Turnkey waits for its first free number, and then all is well', async () => {
+  const { page, shop } = await openApp({ track: false });
+  await shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
+  await shop.transmit();
+  await page.goto('/alerts');
+  await see(page, 'No numbers for Jan–Feb 2027');
+  await see(page, 'A track for Jan–Feb 2027 needs its first free number');
+
+  await button(page, 'Open Tracks').last().click();
+  await button(page, 'Set first free number').click();
+  await confirm(page, 'Confirm');
+  await see(page, 'The track starts at CD00000000');
+  await openAlerts(page);
+  await see(page, 'All is well');
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('the all-clear is withdrawn while the server cannot be reached', async () => {
+  const { page, door } = await openApp({ path: '/alerts', locale: 'zh-TW' });
+  await see(page, '一切正常');
+  door.offline = true;
+  await button(page, '重新整理').click();
+  await see(page, '無法連線到伺服器');
+  await text(page, '一切正常').waitFor({ state: 'detached' });
+});

@@ -1,0 +1,71 @@
+import { readKeyLink } from '@einvoice/core/connection';
+import { expect, test } from 'vitest';
+import { accessibilityFaults, openApp } from '../support/browser';
+import { button, choose, field, see } from '../support/counter';
+import { confirm, expectText, group, openAppAs, press } from '../support/office';
+import { pngPicture, scan } from '../support/paper';
+
+async function scanKey(page) {
+  const picture = await page.getByRole('img', { name: 'QR code' }).screenshot();
+  return readKeyLink((await scan(pngPicture(picture))).qrCodes[0]);
+}
+
+const health = (shop, key: string) =>
+  shop.call('GET', '/v1/health', undefined, { authorization: `Bearer ${key}` });
+
+const expectRefused = (shop, key: string) =>
+  expect.poll(async () => (await health(shop, key)).statusCode).toBe(401);
+
+test('a key is created, shown once as a QR code, used and revoked', async () => {
+  const { page, shop, url } = await openApp({ path: '/settings/keys', colorScheme: 'dark' });
+  await button(page, 'Create a key').click();
+  await confirm(page, 'Create');
+  await see(page, 'Required');
+  await field(page, 'Name').fill('owner');
+  await confirm(page, 'Create');
+  await see(page, 'A key with this name already exists.');
+  await field(page, 'Name').fill('記帳士');
+  await choose(page, 'Read only');
+  await confirm(page, 'Create');
+
+  const { serverUrl, apiKey } = await scanKey(page);
+  await see(page, apiKey);
+  expect(serverUrl).toBe(url);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await confirm(page, 'Done');
+  await expectText(group(page, '記帳士')).toContain('Read only Never used');
+  expect(await page.content()).not.toContain(apiKey);
+
+  expect((await health(shop, apiKey)).json()).toMatchObject({ role: 'readonly' });
+  await button(page, 'Refresh').click();
+  await expectText(group(page, '記帳士')).toContain('Last used 2027-01-15 10:00');
+
+  await press(group(page, '記帳士'), 'Revoke');
+  await confirm(page, 'Revoke');
+  await see(page, 'Revoked 2027-01-15');
+  await expectRefused(shop, apiKey);
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('rotating this device’s own key does not lock it out', async () => {
+  const { page, shop } = await openApp({ path: '/settings/keys', size: 'desktop' });
+  await press(group(page, 'owner'), 'Rotate');
+  await confirm(page, 'Rotate');
+  expect((await scanKey(page)).apiKey).not.toBe(shop.key);
+  await confirm(page, 'Done');
+  await expectRefused(shop, shop.key);
+
+  await shop.addKey('till', 'cashier');
+  await button(page, 'Refresh').click();
+  await group(page, 'till').waitFor();
+  await page.reload();
+  await expectText(group(page, 'owner')).toContain('This device');
+  expect(await group(page, 'owner').getByRole('button').allInnerTexts()).toEqual(['Rotate']);
+});
+
+test('a cashier who follows a link to the keys is turned away', async () => {
+  const { page } = await openAppAs('cashier');
+  await page.goto('/settings/keys');
+  await see(page, 'This key may not do that. Ask an administrator.');
+  expect(await button(page, 'Create a key').count()).toBe(0);
+});

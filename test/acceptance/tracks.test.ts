@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+import { accessibilityFaults, openApp } from '../support/browser';
+import { button, choose, field, see } from '../support/counter';
+import { confirm, expectText, group, openAppAs, press } from '../support/office';
+
+const HEADER = '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號';
+
+const row = (months: string, prefix: string, { taxId = '12345675', endNo = 20000099 } = {}) =>
+  `${taxId},07,一般稅額計算,${months},${prefix},20000000,${endNo}`;
+
+async function importRows(page, rows: string[]) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Import CSV').click(),
+  ]);
+  const buffer = Buffer.from([HEADER, ...rows].join('\r\n'));
+  await chooser.setFiles({ name: 'invnoapply.csv', mimeType: 'text/csv', buffer });
+}
+
+const numbersOf = async (shop) => (await shop.get('/v1/periods/202702')).numbers;
+
+test('an import reports each row, and asks where a running track begins', async () => {
+  const { page, shop } = await openApp({ path: '/tracks', track: false });
+  await see(page, 'No numbers for this period');
+  const rows = [
+    row('115/11 ~ 115/12', 'ZZ'),
+    row('116/01 ~ 116/02', 'CD'),
+    row('116/03 ~ 116/04', 'EF'),
+  ];
+
+  await importRows(page, rows);
+  await expectText(group(page, 'Added')).toMatch(/^Added 2 CD.* EF/);
+  await expectText(group(page, 'Skipped')).toContain('1 Row 2 · ZZ · Nov–Dec 2026');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await confirm(page, 'Continue');
+  await field(page, 'First free number').fill('30000000');
+  await confirm(page, 'Confirm');
+  await see(page, 'Outside the range');
+  await field(page, 'First free number').fill('20000030');
+  await confirm(page, 'Confirm');
+
+  await expectText(group(page, 'CD20000000–CD20000099')).toContain(
+    'Used 0 / 70 Next number CD20000030 Used elsewhere 30 Imported from CSV · 2027-01-15 10:00',
+  );
+  await see(page, 'This period · ROC 116/01-02');
+  expect((await shop.issue()).number).toBe('CD20000030');
+
+  await importRows(page, rows);
+  await expectText(group(page, 'Already here')).toMatch(/^Already here 2/);
+  await confirm(page, 'Done');
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('a file with a bad row adds nothing and names the row', async () => {
+  const { page, shop } = await openApp({ path: '/tracks', size: 'desktop' });
+  const good = row('116/01 ~ 116/02', 'CD');
+
+  await importRows(page, [good, row('116/01 ~ 116/02', 'EF', { taxId: '04595252' })]);
+  await see(page, 'Row 3 · Seller tax ID · Belongs to another seller');
+  await confirm(page, 'Done');
+  await importRows(page, [good, row('116/01 ~ 116/02', 'CD', { endNo: 20000049 })]);
+  await see(page, 'Row 3 · Overlaps another track');
+  await confirm(page, 'Done');
+  await importRows(page, ['a shopping list']);
+  await see(page, 'This is not the platform’s track file.');
+
+  expect((await shop.get('/v1/tracks')).items).toHaveLength(1);
+});
+
+test('a typed track is checked, confirmed, and warned of broken booklets', async () => {
+  const { page, shop } = await openApp({ path: '/tracks', track: false });
+  await button(page, 'Add track').click();
+  await field(page, 'Prefix').fill('ｃｄ');
+  await field(page, 'Start number').fill('2000000');
+  await field(page, 'End number').fill('20000060');
+  await button(page, 'Review').click();
+  await see(page, 'Must be eight digits');
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await field(page, 'Start number').fill('20000000');
+  await field(page, 'First free number').fill('20000010');
+  await button(page, 'Review').click();
+  await expectText(page.getByRole('dialog')).toContain('Numbers 61 Not whole booklets');
+  expect((await shop.get('/v1/tracks')).items).toEqual([]);
+  await confirm(page, 'Add track');
+
+  await expectText(group(page, 'CD20000000–CD20000060')).toContain(
+    'Not whole booklets Used 0 / 51 Next number CD20000010',
+  );
+});
+
+test('a track warns when it is low, and when its period is ending', async () => {
+  const { page, shop } = await openApp({ track: false, now: '2027-02-25T10:00:00+08:00' });
+  await shop.addTrack({ endNo: 10_000_049 });
+  await Promise.all(Array.from({ length: 46 }, () => shop.issue()));
+  await page.goto('/tracks');
+  await expectText(group(page, 'AB10000000–AB10000049')).toContain(
+    'Under 10% left Unused numbers, period ending Used 46 / 50',
+  );
+});
+
+test('stopping or deleting a typed track asks whether it was allocated', async () => {
+  const { page, shop } = await openApp();
+  await shop.addTrack({ prefix: 'CD' });
+  await shop.issue();
+  await page.goto('/tracks');
+
+  await press(group(page, 'AB10000000–AB10000499'), 'Stop');
+  expect(await button(page, 'Stop track').isDisabled()).toBe(true);
+  await choose(page, 'No, it was mistyped');
+  await confirm(page, 'Stop track');
+  await see(page, 'Stopped');
+  expect(await numbersOf(shop)).toMatchObject({ unallocated: 499, blank: 500 });
+
+  await press(group(page, 'CD10000000–CD10000499'), 'Delete');
+  await choose(page, 'Yes');
+  await confirm(page, 'Delete track');
+  await see(page, 'Track deleted');
+  await group(page, 'CD10000000–CD10000499').waitFor({ state: 'detached' });
+  expect(await numbersOf(shop)).toMatchObject({ blank: 500 });
+});
+
+test('a cashier sees the tracks and cannot change them', async () => {
+  const { page } = await openAppAs('cashier');
+  await page.goto('/tracks');
+  await group(page, 'AB10000000–AB10000499').waitFor();
+  expect(await button(page, /Import|Add track|Delete|Set first/).count()).toBe(0);
+});
