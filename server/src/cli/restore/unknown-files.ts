@@ -1,12 +1,14 @@
-import { copyFile, glob, mkdir } from 'node:fs/promises';
+import { copyFile, glob, mkdir, readFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import type { MessageType } from '@einvoice/core/api/message';
 import type { Context } from '../../context';
+import { adoptFile } from '../../outbox/adoption';
 import { attemptIdIn, stagingDir, withdrawnDir } from '../../turnkey/folders';
 import { isInErrorFolder } from '../../turnkey/inbound';
 
 /** A message that this server wrote after the backup was made. */
 export interface UnknownFile {
-  type: string;
+  type: MessageType;
   reference: string;
   fate: 'handed to Turnkey' | 'refused by Turnkey' | 'withdrawn' | 'never sent';
   /** Our copy of it, since Turnkey clears its own out. */
@@ -39,8 +41,9 @@ export async function recoverUnknownFiles(context: Context): Promise<UnknownFile
 
   await mkdir(recoveredDir(context), { recursive: true });
   const files: UnknownFile[] = [];
-  for (const path of paths.values()) {
-    const [type = '', reference = ''] = basename(path).split('-');
+  for (const [id, path] of paths) {
+    const [type, reference] = basename(path).split('-') as [MessageType, string];
+    if (await adoptFile(context, { id, type, reference }, await readFile(path, 'utf8'))) continue;
     const copy = join(recoveredDir(context), basename(path));
     await copyFile(path, copy);
     files.push({ type, reference, fate: fateOf(dir, path), copy });
