@@ -17,7 +17,6 @@ export interface Call {
   responseType?: HttpRequest['responseType'];
 }
 
-// React Native's URLSearchParams would write a missing filter as the word "undefined".
 function queryString(query: object = {}): string {
   const pairs = Object.entries(query)
     .filter(([, value]) => value != null && value !== '')

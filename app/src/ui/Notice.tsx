@@ -9,7 +9,7 @@ import { useErrorText } from '../i18n';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { TONES, useColors, type Tone } from './theme';
+import { space, TONES, useColors, type Tone } from './theme';
 
 const ICONS: Record<Tone, Glyph> = {
   plain: Info,
@@ -47,7 +47,11 @@ export function Notice({ tone = 'plain', icon, title, text, children }: NoticePr
           </Text>
         ) : null}
         {text ? <Text color={title ? 'ink' : color}>{text}</Text> : null}
-        {children ? <Row wrap>{children}</Row> : null}
+        {children ? (
+          <Row wrap style={{ marginTop: space.xs }}>
+            {children}
+          </Row>
+        ) : null}
       </Stack>
     </Row>
   );

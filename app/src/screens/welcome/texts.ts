@@ -15,7 +15,7 @@ export const texts = defineTexts({
     },
   },
   zh: {
-    title: '用自己的伺服器開電子發票',
+    title: '用自己的伺服器\n開電子發票',
     promise: '不經加值中心，也不用註冊帳號。發票由您自己的 Turnkey 上傳，每個號碼都有交代。',
     connect: '連接我的伺服器',
     demo: '先逛逛（示範資料）',

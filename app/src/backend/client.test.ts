@@ -1,0 +1,57 @@
+import { callServer, type Call } from './client';
+
+const credentials = { serverUrl: 'https://shop.test', apiKey: 'key' };
+const sale: Call = { method: 'POST', path: '/invoices', idempotencyKey: 'sale-1' };
+
+/** A network that fails with a phone's words, or else stays silent. Gives each request's headers. */
+function failingNetwork(systemText?: string) {
+  const sent: Record<string, string>[] = [];
+  function XMLHttpRequest() {
+    const headers = {};
+    const xhr = {
+      response: systemText,
+      open: jest.fn(),
+      setRequestHeader: (name, value) => (headers[name] = value),
+      abort: () => xhr.onabort(),
+      send: () => sent.push(headers) && systemText && xhr.onerror(),
+    };
+    return xhr;
+  }
+  Object.assign(globalThis, { XMLHttpRequest });
+  return sent;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  ['The certificate for this server is invalid.', 'tls'],
+  ['此伺服器的憑證無效。', 'tls'],
+  ['Could not connect to the server.', 'unreachable'],
+])('"%s" means %s', async (systemText, reason) => {
+  failingNetwork(systemText);
+  await expect(callServer(credentials, { method: 'GET', path: '/health' })).rejects.toMatchObject({
+    reason,
+  });
+});
+
+test('after 15 s of silence a sale is repeated with its key, and is never called failed', async () => {
+  const sent = failingNetwork();
+  const outcome = callServer(credentials, sale).catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(14_900);
+  expect(sent).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(sent).toHaveLength(2);
+  await jest.runAllTimersAsync();
+
+  expect(sent.map((headers) => headers['Idempotency-Key'])).toEqual(['sale-1', 'sale-1', 'sale-1']);
+  expect(await outcome).toMatchObject({ reason: 'unknown_outcome' });
+});
+
+test('a write without a key is not repeated', async () => {
+  const sent = failingNetwork('The network connection was lost.');
+  await expect(callServer(credentials, { method: 'POST', path: '/keys' })).rejects.toMatchObject({
+    reason: 'unknown_outcome',
+  });
+  expect(sent).toHaveLength(1);
+});

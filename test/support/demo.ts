@@ -1,0 +1,42 @@
+import type { Page } from 'playwright-core';
+import { button } from './counter';
+
+/** An address for each screen of a shop, with ids from the demo's dataset. */
+export const DEMO_SCREENS = [
+  '/',
+  '/invoices/sample-10',
+  '/invoices/sample-5/proof',
+  '/invoices/sample-5/refund',
+  '/allowances',
+  '/allowances/sample-5-allowance',
+  '/transmission',
+  '/transmission/messages',
+  '/transmission/days',
+  '/alerts',
+  '/tracks',
+  '/tracks/new',
+  '/periods',
+  '/settings',
+  '/settings/keys',
+  '/more',
+  '/issue',
+];
+
+export async function startDemo(page: Page) {
+  await button(page, /^(Look around|先逛逛)/).click();
+  await page.getByRole('banner').waitFor();
+}
+
+/** Moves as the browser's history does, since loading a page would end the demo. */
+export async function visit(page: Page, path: string) {
+  await page.evaluate(async (address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+  }, path);
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  await page
+    .getByRole('progressbar', { name: /^(Loading|載入中)$/ })
+    .first()
+    .waitFor({ state: 'hidden' });
+}
