@@ -1,5 +1,5 @@
 import type { Knex } from 'knex';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { openDatabase } from './db/database';
 import { stampDatabase, type Installation } from './db/installation';
 import { migrate } from './db/migrate';
@@ -33,7 +33,11 @@ const loggedError = ({ name, message, stack, code }: NodeJS.ErrnoException): obj
 
 /** Connects, migrates and checks the stamps. The caller ends it with `db.destroy()`. */
 export async function openContext(settings: Settings, clock: Clock): Promise<Context> {
-  const log = pino({ level: settings.logLevel, serializers: { err: loggedError } });
+  const log = pino(
+    { level: settings.logLevel, serializers: { err: loggedError } },
+    // Lines go out in blocks, since a write for each slows a burst of sales.
+    destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
+  );
   const db = openDatabase(settings.databaseUrl, (message) => log.warn(message));
   try {
     const folder = await readFolderStamp(settings);

@@ -1,11 +1,17 @@
 import pg from 'pg';
 
-export const UNIQUE_VIOLATION = '23505';
+const UNIQUE_VIOLATION = '23505';
 export const LOGIN_REFUSED = '28';
-export const DEADLOCK = '40P01';
+const DEADLOCK = '40P01';
 
 export const hasSqlState = (error: unknown, ...states: string[]): boolean =>
   error instanceof pg.DatabaseError && states.some((state) => error.code?.startsWith(state));
+
+/** What a transaction had read was changed by another. */
+export class LostRace extends Error {}
+
+export const isLostRace = (error: unknown): boolean =>
+  error instanceof LostRace || hasSqlState(error, UNIQUE_VIOLATION, DEADLOCK);
 
 // Connection faults, exhausted resources, shutdown, an idle timeout and a missing database.
 const OUTAGE_STATES = ['08', '53', '57', '25P03', '3D000'];

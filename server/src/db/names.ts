@@ -19,6 +19,6 @@ export const camelCase = remembered((name) =>
 
 export function renameKeys(row: object, rename: (name: string) => string): object {
   const renamed: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(row)) renamed[rename(name)] = value;
+  for (const name in row) renamed[rename(name)] = row[name as keyof object];
   return renamed;
 }

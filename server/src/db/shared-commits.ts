@@ -13,11 +13,15 @@ export function shareCommits<Order, Result>(
 ): (order: Order) => Promise<Result> {
   const queue: Waiting<Order, Result>[] = [];
   let draining = false;
+  let lastSize = 0;
 
   async function drain(): Promise<void> {
     draining = true;
     while (queue.length > 0) {
-      const batch = queue.splice(0, maxOrders);
+      // Two commits share the callers evenly, so we work for one half while the database has the other.
+      const half = Math.ceil((lastSize + queue.length) / 2);
+      const batch = queue.splice(0, Math.min(half, maxOrders));
+      lastSize = batch.length;
       const committed = commit(batch.map(({ order }) => order));
       for (const { order, resolve } of batch) resolve(committed.then((answer) => answer(order)));
       await Promise.allSettled([committed]);

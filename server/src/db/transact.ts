@@ -1,5 +1,5 @@
 import type { Knex } from 'knex';
-import { DEADLOCK, hasSqlState, UNIQUE_VIOLATION } from './errors';
+import { isLostRace } from './errors';
 
 const TRIES = 5;
 
@@ -12,7 +12,7 @@ export async function transact<Result>(
     try {
       return await db.transaction(work);
     } catch (error) {
-      if (tries === TRIES || !hasSqlState(error, UNIQUE_VIOLATION, DEADLOCK)) throw error;
+      if (tries === TRIES || !isLostRace(error)) throw error;
     }
   }
 }

@@ -9,7 +9,10 @@ export type EventListener = (trx: Knex.Transaction, events: StatusEvent[]) => Pr
 
 export interface History {
   record(trx: Knex.Transaction, drafts: EventDraft[]): Promise<void>;
+  /** Tells the listeners of events that the transaction has inserted by itself. */
+  announce: EventListener;
   listen(listener: EventListener): void;
+  hasListeners(): boolean;
 }
 
 export const newEvent = (draft: EventDraft): StatusEvent => ({
@@ -22,13 +25,19 @@ export const newEvent = (draft: EventDraft): StatusEvent => ({
 
 export function createHistory(): History {
   const listeners: EventListener[] = [];
+  const announce: EventListener = async (trx, events) => {
+    if (events.length === 0) return;
+    for (const listener of listeners) await listener(trx, events);
+  };
   return {
+    announce,
     listen: (listener) => void listeners.push(listener),
+    hasListeners: () => listeners.length > 0,
     async record(trx, drafts) {
       if (drafts.length === 0) return;
       const events = drafts.map(newEvent);
       await insertRows(trx, 'events', events);
-      for (const listener of listeners) await listener(trx, events);
+      await announce(trx, events);
     },
   };
 }

@@ -4,7 +4,7 @@ import { Faults } from '@einvoice/core/faults';
 import type { Context } from '../context';
 import { findReceipts } from '../http/idempotency';
 import type { Settings } from '../settings';
-import type { Order } from './issue';
+import type { Order } from './batch';
 
 const PATIENCE_MS = 2000;
 

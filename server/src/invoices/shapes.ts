@@ -41,7 +41,8 @@ const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
 
 /** Joi counts a list only after checking every entry, which is too late to refuse it quickly. */
 export const limitLines: preValidationHookHandler = ({ body }, _reply, done) => {
-  const { error } = lineCount.validate(body);
+  const { items } = Object(body);
+  const error = items?.length > MAX_LINES ? lineCount.validate(body).error : undefined;
   done(error && shapeRefusal(error));
 };
 

@@ -1,5 +1,7 @@
-import { appendFile, mkdir, open, readdir } from 'node:fs/promises';
+import { appendFile, closeSync, openSync } from 'node:fs';
+import { mkdir, open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { eightDigits } from '@einvoice/core/invoice-number';
 import type { Allocation } from '@einvoice/core/track';
 import type { Context } from '../context';
@@ -15,13 +17,16 @@ const FILE_NAME = /^(\d{6})-([A-Z]{2})-(\d+)-(\d+)$/;
 // Far more lines than servers can write out of order.
 const TAIL_BYTES = 4096;
 
+const append = promisify(appendFile);
+
 const marksDir = ({ settings, installation }: Context): string =>
   join(settings.stateDir, installation.id);
 
 export async function writeMark(context: Context, mark: Mark): Promise<void> {
   const name = [mark.period, mark.prefix, mark.startNo, mark.endNo].join('-');
-  const line = `\n${eightDigits(mark.highestNo)}`;
-  await appendFile(join(marksDir(context), name), line, { flag: 'as' });
+  // Only the write waits for the disk, so only the write is worth waking a thread for.
+  const file = openSync(join(marksDir(context), name), 'as');
+  await append(file, `\n${eightDigits(mark.highestNo)}`).finally(() => closeSync(file));
 }
 
 async function readHighest(path: string): Promise<number> {

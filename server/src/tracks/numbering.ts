@@ -5,14 +5,27 @@ import type { Knex } from 'knex';
 import type { Clock } from '../context';
 import { tracksOf, type TrackRow } from './queries';
 
-/** The current period's tracks, locked until the transaction ends. */
+/** The current period's active tracks, drawn on in memory. */
 export interface NumberBook {
   /** The next number and its time. Refuses when there is none. */
   draw(): { number: string; issuedAt: string };
-  /** Stores how far the tracks were drawn. */
-  save(): Promise<unknown>;
+  /**
+   * Takes the numbering lock and stores how far the tracks were drawn. It does nothing, and gives
+   * no row, if they no longer stand as the book found them, or if `obstacles` gives a row.
+   */
+  save(db: Knex, obstacles: Knex.Raw): Knex.Raw;
   tracks: TrackRow[];
 }
+
+const SAVE = /* sql */ `
+  update tracks set next_no = drawn.next_no, last_sale_at = :issuedAt
+  from unnest(cast(:ids as uuid[]), cast(:nextNos as integer[])) as drawn (id, next_no)
+  where tracks.id = drawn.id and not exists (:obstacles) and :found = array(
+    select concat(id, next_no) from tracks where period = :period and state = 'active'
+    order by position for no key update
+  )
+  returning tracks.id
+`;
 
 export function lastSaleAt(tracks: TrackRow[]): Date | null {
   const latest = tracks
@@ -22,19 +35,12 @@ export function lastSaleAt(tracks: TrackRow[]): Date | null {
   return latest ? new Date(latest) : null;
 }
 
-export async function lockNumbers(trx: Knex.Transaction, clock: Clock): Promise<NumberBook> {
-  // Midnight may pass while we wait for the lock, so the next period's tracks are locked too.
-  const expected = periodOf(clock());
-  const locked = await tracksOf(trx, [expected, addPeriods(expected, 1)])
-    .where({ state: 'active' })
-    .forNoKeyUpdate()
-    .options({ name: 'lock-numbers' });
-
-  const now = clock();
+export function openBook(active: TrackRow[], now: Date): NumberBook {
   const period = periodOf(now);
-  const tracks = locked.filter((track) => track.period === period);
-  const drawn = new Set<TrackRow>();
-  let issuedAt: string | undefined;
+  const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
+  const found = tracks.map(({ id, nextNo }) => id + nextNo);
+  const drawn = new Map<string, number>();
+  let issuedAt: string | null = null;
 
   return {
     tracks,
@@ -42,19 +48,27 @@ export async function lockNumbers(trx: Knex.Transaction, clock: Clock): Promise<
       const track = tracks.find(({ nextNo, endNo }) => nextNo <= endNo);
       if (!track) throw noNumbers(period);
       issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();
-      drawn.add(track);
-      return { number: invoiceNumber(track.prefix, track.nextNo++), issuedAt };
+      const number = invoiceNumber(track.prefix, track.nextNo++);
+      track.lastSaleAt = issuedAt;
+      drawn.set(track.id, track.nextNo);
+      return { number, issuedAt };
     },
-    save: () =>
-      Promise.all(
-        [...drawn].map(({ id, nextNo }) =>
-          trx('tracks')
-            .where({ id })
-            .update({ nextNo, lastSaleAt: issuedAt })
-            .options({ name: 'save-numbers' }),
-        ),
-      ),
+    save(db, obstacles) {
+      const [ids, nextNos] = [[...drawn.keys()], [...drawn.values()]];
+      return db.raw(SAVE, { ids, nextNos, issuedAt, period, found, obstacles });
+    },
   };
+}
+
+/** A book whose tracks stay locked until the transaction ends. */
+export async function lockNumbers(trx: Knex.Transaction, clock: Clock): Promise<NumberBook> {
+  // Midnight may pass while we wait for the lock, so the next period's tracks are locked too.
+  const expected = periodOf(clock());
+  const locked = await tracksOf(trx, [expected, addPeriods(expected, 1)])
+    .where({ state: 'active' })
+    .forNoKeyUpdate()
+    .options({ name: 'lock-numbers' });
+  return openBook(locked, clock());
 }
 
 /** Takes the numbering lock, so that no sale of the period is under way or can follow. */

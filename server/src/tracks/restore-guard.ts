@@ -3,6 +3,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { overlaps } from '@einvoice/core/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
+import { isFileError } from '../turnkey/fs-errors';
 import { readMarks, writeMark, type Mark } from './marks';
 import { tracksOf, type TrackRow } from './queries';
 
@@ -29,8 +30,8 @@ export async function refuseIfBehind(context: Context, db: Knex = context.db): P
 }
 
 export interface RestoreGuard {
-  /** Call it with the tracks locked, before drawing. */
-  check(trx: Knex.Transaction): Promise<void>;
+  /** Call it just before drawing. */
+  check(db: Knex): Promise<void>;
   /** Call it after the commit, before replying. */
   note(tracks: TrackRow[]): Promise<void>;
 }
@@ -43,8 +44,8 @@ export function createRestoreGuard(context: Context): RestoreGuard {
   let latest: TrackRow[] = [];
   let checkedAt = -Infinity;
 
-  function refuseUnusable(error: NodeJS.ErrnoException): never {
-    if (!error.path) throw error;
+  function refuseUnusable(error: Error): never {
+    if (!isFileError(error)) throw error;
     checkedAt = -Infinity;
     context.log.error({ err: error }, 'Cannot use STATE_DIR');
     throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
@@ -59,9 +60,9 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     }
   }
 
-  async function check(trx: Knex.Transaction): Promise<void> {
+  async function check(db: Knex): Promise<void> {
     if (performance.now() - checkedAt < TRUSTED_MS) return;
-    await refuseIfBehind(context, trx).catch(refuseUnusable);
+    await refuseIfBehind(context, db).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.
     await note(latest);
     checkedAt = performance.now();
