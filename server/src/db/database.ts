@@ -30,6 +30,8 @@ export const openDatabase = (url: string, warn: (message: string) => void = () =
       // Queries of one transaction that start together share one round trip.
       pipeline: true,
       keepAlive: true,
+      // Compiling a query takes far longer than any of ours runs.
+      options: '-c jit=off',
       // A server that hangs must not keep the others from numbering.
       idle_in_transaction_session_timeout: 60_000,
     } as Knex.PgConnectionConfig,

@@ -1,78 +1,96 @@
-import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { periodOf } from '@einvoice/core/period';
 import { tidyCode } from '@einvoice/core/text';
+import { dayStart } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { TrackRow } from '../tracks/queries';
+import { searchNumbers, type Fragment } from './number-search';
+import type { Days } from './tallies';
 
-// Three digits are in one number of every few hundred, so reading newest first soon fills a page.
-const COMMON_DIGITS = 3;
+// A common text fills its page from the newest invoices. The indexes are quick for a rarer one.
+const NEWEST = 5000;
 
-interface Run {
-  period: string;
-  first: string;
-  last: string;
+interface Sought {
+  text: string;
+  /** Null if the text cannot be part of a number. */
+  fragment: Fragment | null;
 }
 
-/**
- * The runs of a track's used numbers that hold the fragment. Numbers are consecutive, so these
- * can be worked out, which spares every sale the upkeep of a text index.
- */
-function* runsHolding(track: TrackRow, letters: string, digits: string): Generator<Run> {
-  if (!(digits ? track.prefix.endsWith(letters) : track.prefix.includes(letters))) return;
-  const spareDigits = 8 - digits.length;
-  for (let after = letters ? spareDigits : 0; after <= spareDigits; after += 1) {
-    const length = 10 ** after;
-    const step = 10 ** (after + digits.length);
-    const base = track.firstNo - (track.firstNo % step);
-    for (let start = base + Number(digits) * length; start < track.nextNo; start += step) {
-      const first = invoiceNumber(track.prefix, Math.max(start, track.firstNo));
-      const last = invoiceNumber(track.prefix, Math.min(start + length, track.nextNo) - 1);
-      if (first <= last) yield { period: track.period, first, last };
-    }
-  }
+type Found = { position: number }[];
+
+function readSought(q: string): Sought {
+  const code = tidyCode(q).replace(/(?<=^[A-Z]{2})[- ]/, '');
+  const [isPart, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
+  return { text: q.trim(), fragment: isPart ? { letters, digits } : null };
 }
 
-async function byNumber(
+const codeOf = ({ fragment }: Sought): string | null =>
+  fragment && fragment.letters + fragment.digits;
+
+const matching = (db: Knex, sought: Sought): Knex.Raw =>
+  db.raw(
+    `(strpos(number, :code) > 0 or strpos(buyer_tax_id, :code) > 0
+      or strpos(lower(order_id), lower(:text)) > 0)`,
+    { code: codeOf(sought), text: sought.text },
+  );
+
+/** Null if the newest invoices do not fill the page, and there are more. */
+async function searchNewest(
   db: Knex,
-  newest: Knex.QueryBuilder,
-  letters: string,
-  digits: string,
-): Promise<Knex.QueryBuilder> {
-  if (!letters && digits.length <= COMMON_DIGITS) return newest.whereLike('number', `%${digits}%`);
-  const tracks: TrackRow[] = await db('tracks').whereRaw('next_no > first_no');
-  const runs = tracks.flatMap((track) => [...runsHolding(track, letters, digits)]);
-  const newestOfRun = newest
-    .whereRaw('period = run.period and number between run.first and run.last')
-    .clearOrder()
-    .orderBy('number', 'desc');
-  return db
-    .select('found.position')
-    .from(
-      db.raw('json_to_recordset(?) as run (period text, first text, last text), lateral ? found', [
-        JSON.stringify(runs),
-        newestOfRun,
-      ]),
-    );
+  filtered: Knex.QueryBuilder,
+  sought: Sought,
+  limit: number,
+): Promise<Found | null> {
+  const newest = filtered
+    .clone()
+    .select('position', 'number', 'buyerTaxId', 'orderId')
+    .select(db.raw('row_number() over (order by position desc rows current row) as place'));
+  const rows: { position: number; place: number }[] = await db.raw(
+    'select position, place from ? as newest where ? or place = ? limit ?',
+    [newest.orderBy('position', 'desc').limit(NEWEST), matching(db, sought), NEWEST, limit],
+  );
+  return rows.at(-1)?.place === NEWEST ? null : rows;
 }
+
+// It repeats the index invoices_by_text. "offset 0" keeps the filters from leading to another.
+const NEWEST_BY_TEXT = /* sql */ `
+  generate_series((select max(position) / 50000 from invoices), 0, -1) as block,
+  lateral (
+    select * from (
+      select * from invoices where (buyer_tax_id is not null or order_id is not null)
+        and trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(order_id, ''))
+          @@ (trigrams_holding(block, ?) || trigrams_holding(block, ?))
+      offset 0
+    ) as held order by position desc offset 0
+  ) as invoices
+`;
+
+const searchTexts = (db: Knex, page: Knex.QueryBuilder, sought: Sought): Promise<Found> =>
+  page
+    .clone()
+    .where(matching(db, sought))
+    .fromRaw(NEWEST_BY_TEXT, [sought.text, codeOf(sought) ?? sought.text]);
+
+const tracksUsedIn = (db: Knex, [from, to]: Days): Promise<TrackRow[]> =>
+  db('tracks')
+    .whereBetween('period', [periodOf(dayStart(from)), periodOf(dayStart(to))])
+    .whereRaw('next_no > first_no');
 
 /** The positions of the newest `filtered` invoices with `q` in their number, tax ID or order ID. */
 export async function search(
   db: Knex,
   filtered: Knex.QueryBuilder,
-  q: string,
-  limit: number,
+  { q, days, limit }: { q: string; days: Days; limit: number },
 ): Promise<number[]> {
-  const newest = (): Knex.QueryBuilder =>
-    filtered.clone().select('position').orderBy('position', 'desc').limit(limit);
-  const code = tidyCode(q).replace(/(?<=^[A-Z]{2})[- ]/, '');
-  const [fragment, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
-
-  const found: { position: number }[][] = await Promise.all([
-    newest().whereILike('orderId', `%${q.trim().replace(/[\\%_]/g, '\\$&')}%`),
-    fragment ? byNumber(db, newest(), letters, digits) : [],
-    digits && !letters
-      ? newest().where({ type: 'B2B' }).whereLike('buyerTaxId', `%${digits}%`)
-      : [],
-  ]);
-  const positions = new Set(found.flat().map(({ position }) => position));
+  const sought = readSought(q);
+  let found = await searchNewest(db, filtered, sought, limit);
+  if (!found) {
+    const page = filtered.clone().select('position').limit(limit);
+    found = await searchTexts(db, page, sought);
+    if (sought.fragment) {
+      const tracks = await tracksUsedIn(db, days);
+      found = found.concat(await searchNumbers(db, page, tracks, sought.fragment));
+    }
+  }
+  const positions = new Set(found.map(({ position }) => position));
   return [...positions].sort((a, b) => b - a).slice(0, limit);
 }

@@ -37,16 +37,13 @@ export async function takingsOf(db: Knex, date: string): Promise<Takings> {
   };
 }
 
-/** Two positions between which all invoices of these days lie. */
-export async function positionsOfDays(
-  db: Knex,
-  from: string,
-  to: string,
-): Promise<[number, number]> {
-  const [{ first, last }] = await db.raw(
-    `select min(first_position) as first, max(last_position) as last
-     from invoice_tallies where day between ? and ?`,
-    [from, to],
-  );
+export type Days = [from: string, to: string];
+
+/** Two positions between which all invoices of these days and with these values lie. */
+export async function positionsOf(db: Knex, days: Days, values: object): Promise<[number, number]> {
+  const { first, last } = await db('invoiceTallies')
+    .whereBetween('day', days)
+    .where(values)
+    .first(db.raw('min(first_position) as first, max(last_position) as last'));
   return [first ?? 0, last ?? 0];
 }

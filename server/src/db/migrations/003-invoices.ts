@@ -1,6 +1,4 @@
 export const invoices = /* sql */ `
-  create extension if not exists pg_trgm;
-
   create table invoices (
     id uuid primary key,
     position bigint generated always as identity unique,
@@ -49,10 +47,29 @@ export const invoices = /* sql */ `
   create index on invoices (position) where status = 'voided';
   create index on invoices (position) where type = 'B2B';
   create index on invoices (position) where print_proof and not printed and status = 'issued';
-  create index on invoices using gin (buyer_tax_id gin_trgm_ops)
-    with (gin_pending_list_limit = 256) where buyer_tax_id is not null;
-  create index on invoices using gin (order_id gin_trgm_ops)
-    with (gin_pending_list_limit = 256) where order_id is not null;
+
+  -- The three characters from each place in a text, marked with the invoice's block of positions.
+  -- Unlike pg_trgm's, an index of these is read newest block first, and also finds punctuation and
+  -- one or two characters. The cost keeps the planner from computing them row by row.
+  create function trigrams(block bigint, whole text) returns tsvector
+  language plpgsql immutable cost 10000 as $$
+  begin
+    whole := lower(whole);
+    return array_to_tsvector(array(
+      select block || ' ' || substr(whole, generate_series(1, length(whole)), 3)
+    ));
+  end $$;
+  create function trigrams_holding(block bigint, part text) returns tsquery
+  language plpgsql immutable as $$
+  begin
+    return string_agg(
+      array_to_tsvector(array[block || ' ' || substr(lower(part), place, 3)])::text, '&'
+    ) || case when length(part) < 3 then ':*' else '' end
+    from generate_series(1, greatest(1, length(part) - 2)) as place;
+  end $$;
+  create index invoices_by_text on invoices
+    using gin (trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(order_id, '')))
+    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
 
   -- Counts and sums by day, so that no screen has to count invoices. Each statement adds rows of
   -- differences rather than updating shared ones, so writers never wait for each other here.
