@@ -1,31 +1,44 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { keyLink } from '@einvoice/core/connection';
 import bwip from 'bwip-js';
 import { expect, onTestFinished, test } from 'vitest';
-import { openApp } from '../support/browser';
+import { openApp, openPage, openSite } from '../support/browser';
 
 const [WIDTH, HEIGHT] = [640, 480];
 
-/** Flags for a camera that always sees this Code 39. Its video is one frame of raw YUV. */
-async function cameraShowing(text: string) {
+function code39(text: string) {
   const [{ sbs: widths }] = bwip.raw('code39', text);
   const bars = widths.flatMap((width, index) => Array(width * 3).fill(index % 2 ? 255 : 0));
   const row = Buffer.alloc(WIDTH, 255);
   row.set(bars, Math.floor((WIDTH - bars.length) / 2));
+  return Buffer.alloc(WIDTH * HEIGHT, row);
+}
+
+function qrCode(text: string) {
+  const [{ pixs: modules, pixx: size }] = bwip.raw('qrcode', text);
+  return Buffer.alloc(WIDTH * HEIGHT).map((_, pixel) => {
+    const [x, y] = [pixel % WIDTH, pixel / WIDTH].map((at) => Math.floor((at - 60) / 8));
+    return x >= 0 && x < size && modules[y * size + x] ? 0 : 255;
+  });
+}
+
+/** Flags for a camera that always sees this picture. Its video is one frame of raw YUV. */
+async function cameraShowing(picture: Uint8Array) {
   const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 
   const folder = await mkdtemp(join(tmpdir(), 'einvoice-camera-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const video = join(folder, 'barcode.y4m');
   const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
-  await writeFile(video, [header, Buffer.alloc(WIDTH * HEIGHT, row), noColour]);
+  await writeFile(video, [header, picture, noColour]);
   return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`];
 }
 
 // A reader that expands Full ASCII pairs spoils both.
 test.each(['/ABCDEFG', '/AB+C.-1'])('the camera reads the mobile barcode %s', async (code) => {
-  const args = await cameraShowing(code);
+  const args = await cameraShowing(code39(code));
   const { page, url } = await openApp({ path: '/issue', args, permissions: ['camera'] });
   const fetched: string[] = [];
   page.on('request', (request) => fetched.push(request.url()));
@@ -39,11 +52,23 @@ test.each(['/ABCDEFG', '/AB+C.-1'])('the camera reads the mobile barcode %s', as
 });
 
 test('with the camera denied, a hint points to settings and the code can be typed', async () => {
-  const { page } = await openApp({ path: '/issue', args: await cameraShowing('/ABCDEFG') });
+  const { page } = await openApp({ path: '/issue', args: await cameraShowing(code39('/ABCDEFG')) });
   await page.getByRole('radio', { name: 'Mobile barcode' }).click();
   await page.getByRole('button', { name: 'Use the camera' }).click();
 
   await page.getByText('Enable the camera in settings').waitFor();
   await page.getByRole('button', { name: 'Type it instead' }).click();
   expect(await page.getByRole('textbox', { name: 'Carrier code' }).isEditable()).toBe(true);
+});
+
+test('a new device connects by scanning a key', async () => {
+  const { url, shop } = await openSite();
+  const args = await cameraShowing(qrCode(keyLink({ serverUrl: url, apiKey: shop.key })));
+  const page = await openPage(url, { args, permissions: ['camera'] });
+  await page.goto('/connect');
+
+  await page.getByRole('button', { name: 'Scan' }).click();
+
+  await page.getByText('No invoices this period').waitFor();
+  expect(await page.getByRole('dialog').count()).toBe(0);
 });
