@@ -38,7 +38,7 @@ export const optionalSubmissionOf = (request: FastifyRequest, body: unknown): Su
 export const findReceipts = (
   db: Knex,
   submissions: Pick<Submission, 'caller' | 'key'>[],
-): Promise<Receipt[]> =>
+): Knex.Raw<Receipt[]> =>
   db
     .raw(
       // The limit keeps this one index probe a key, whatever the planner believes of the table.
@@ -48,7 +48,7 @@ export const findReceipts = (
     )
     .options({ name: 'find-receipts' });
 
-export const keepReceipts = (trx: Knex, receipts: Receipt[]): Promise<void> =>
+export const keepReceipts = (trx: Knex, receipts: Receipt[]): Knex.Raw<void> =>
   insertRows(trx, 'submissions', receipts);
 
 /** Refuses a key that was first used for something else. */
