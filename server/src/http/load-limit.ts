@@ -1,27 +1,75 @@
+import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { busy } from './problems';
 import { MAX_BODY_BYTES } from './validation';
 
-const BUDGET_BYTES = 3 * MAX_BODY_BYTES;
+// A sale in hand takes many times its body's size, so the largest go one at a time.
+const BUDGET_BYTES = 1.5 * MAX_BODY_BYTES;
 const MAX_REQUESTS = 1000;
-// A chunked body does not say how long it is.
-const CHUNKED_BYTES = MAX_BODY_BYTES / 20;
+const LEAST_BYTES = Math.floor(BUDGET_BYTES / MAX_REQUESTS);
 
-function costOf({ headers }: FastifyRequest): number {
-  const bytes = headers['transfer-encoding']
-    ? CHUNKED_BYTES
-    : Number(headers['content-length'] ?? 0);
-  return Math.max(Math.min(bytes, MAX_BODY_BYTES), Math.floor(BUDGET_BYTES / MAX_REQUESTS));
+/** One request's part of the budget. */
+interface Share {
+  bytes: number;
+  /** What its handler returned. The work goes on, and holds its memory, if the caller hangs up. */
+  work?: unknown;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    share: Share;
+  }
+}
+
+function declaredBytes({ headers }: FastifyRequest): number {
+  const bytes = Number(headers['content-length'] ?? 0);
+  // A body past the limit is never read.
+  return bytes > MAX_BODY_BYTES ? 0 : bytes;
 }
 
 /** Bounds memory: past what can be in hand at once, a request gets 503 before its body is read. */
 export function useLoadLimit(app: FastifyInstance): void {
   let inHand = 0;
+  app.decorateRequest('share');
+
+  /** False if there is no room. */
+  function grow(share: Share, bytes: number): boolean {
+    const more = Math.max(bytes, LEAST_BYTES) - share.bytes;
+    if (inHand + more > BUDGET_BYTES) return false;
+    inHand += more;
+    share.bytes += more;
+    return true;
+  }
+
   app.addHook('onRequest', (request, reply, done) => {
-    const cost = costOf(request);
-    if (inHand + cost > BUDGET_BYTES || reply.raw.closed) return done(busy());
-    inHand += cost;
-    reply.raw.once('close', () => (inHand -= cost));
-    done();
+    if (reply.raw.closed) return done(busy());
+    const share: Share = (request.share = { bytes: 0 });
+    const release = (): void => void (inHand -= share.bytes);
+    reply.raw.once('close', () => Promise.resolve(share.work).then(release, release));
+    done(grow(share, declaredBytes(request)) ? undefined : busy());
+  });
+
+  // A chunked body does not say how long it is, so it is counted as it is read.
+  app.addHook('preParsing', ({ headers, share }, reply, body, done) => {
+    if (!headers['transfer-encoding']) return done(null, body);
+    async function* counted(): AsyncGenerator<Buffer> {
+      let received = 0;
+      for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+        if (reply.raw.closed || !grow(share, (received += chunk.length))) throw busy();
+        yield chunk;
+      }
+    }
+    // Fastify stops listening for errors once a body is too large.
+    done(
+      null,
+      Readable.from(counted()).on('error', () => {}),
+    );
+  });
+
+  app.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = function (request, reply) {
+      return (request.share.work = handler.call(this, request, reply));
+    };
   });
 }

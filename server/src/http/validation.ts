@@ -1,7 +1,8 @@
 import type { FieldCode } from '@einvoice/core/api/problem';
-import { invalidInput, Refusal } from '@einvoice/core/refusal';
+import { invalidInput, type Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
+import { parseJson } from './json';
 import { notFound } from './problems';
 
 export const MAX_BODY_BYTES = 10 * 1024 * 1024;
@@ -26,18 +27,6 @@ export const shapeRefusal = ({ details }: Joi.ValidationError): Refusal =>
       message: `${message.slice(-200)}.`,
     })),
   );
-
-const utf8 = new TextDecoder('utf-8', { fatal: true });
-
-/** Strict, since a Big5 body read loosely would put garbled names on an invoice. */
-async function parseJson(_request: unknown, body: Buffer): Promise<unknown> {
-  try {
-    return body.length === 0 ? undefined : JSON.parse(utf8.decode(body));
-  } catch (error) {
-    const cause = error instanceof SyntaxError ? error.message : 'it is not UTF-8';
-    throw new Refusal('malformed_request', `The body is not valid JSON: ${cause}.`);
-  }
-}
 
 /** Joi checks shapes only, and stops at the first fault. The rules in core check the values. */
 export function useValidation(app: FastifyInstance): void {
