@@ -7,7 +7,8 @@ export async function readPage<Item>(
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
   position = 'position',
 ): Promise<Page<Item>> {
-  if (cursor) query.where(position, '<', cursor);
+  // Without the cast, a cursor too large for an integer column would be an error.
+  if (cursor) query.whereRaw('?? < ?::bigint', [position, cursor]);
   const rows: { cursor: number }[] = await query
     .select({ cursor: position })
     .orderBy(position, 'desc')
