@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { openShop } from '../../../test/support/shop';
 
-it('finds every part of a number, tax ID or order ID behind 5,000 newer invoices', async () => {
+it('finds every part of a number, tax ID or order ID behind 1,000 newer invoices', async () => {
   const shop = await openShop({ track: false });
   await shop.addTrack({ startNo: 9985, endNo: 10_014 });
   await shop.addTrack({ prefix: 'BA', startNo: 99_999_970, endNo: 99_999_999 });
@@ -12,7 +12,7 @@ it('finds every part of a number, tax ID or order ID behind 5,000 newer invoices
   const orderIds = ["O'Neil\\&茶:*", 'Web_100%', 'web-9989', 'x'];
   for (const orderId of orderIds) await shop.issue({ orderId });
   await shop.issue({ type: 'B2B', buyerTaxId: '04595257', orderId: 'x' });
-  for (const length of [55, ...Array(10).fill(500)]) {
+  for (const length of [55, 500, 500]) {
     await Promise.all(Array.from({ length }, () => shop.issue()));
   }
   const all = await db('invoices').orderBy('position', 'desc');

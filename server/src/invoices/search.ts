@@ -7,7 +7,7 @@ import { searchNumbers, type Fragment } from './number-search';
 import type { Days } from './tallies';
 
 // A common text fills its page from the newest invoices. The indexes are quick for a rarer one.
-const NEWEST = 5000;
+const NEWEST = 1000;
 
 interface Sought {
   text: string;
@@ -57,23 +57,35 @@ const NEWEST_BY_TEXT = /* sql */ `
   lateral (
     select * from (
       select * from invoices where (buyer_tax_id is not null or order_id is not null)
-        and trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(order_id, ''))
-          @@ (trigrams_holding(block, ?) || trigrams_holding(block, ?))
+        and trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(lower(order_id), ''))
+          @@ trigrams_holding(block, lower(?))
       offset 0
     ) as held order by position desc offset 0
   ) as invoices
 `;
 
-const searchTexts = (db: Knex, page: Knex.QueryBuilder, sought: Sought): Promise<Found> =>
-  page
-    .clone()
-    .where(matching(db, sought))
-    .fromRaw(NEWEST_BY_TEXT, [sought.text, codeOf(sought) ?? sought.text]);
-
 const tracksUsedIn = (db: Knex, [from, to]: Days): Promise<TrackRow[]> =>
   db('tracks')
     .whereBetween('period', [periodOf(dayStart(from)), periodOf(dayStart(to))])
     .whereRaw('next_no > first_no');
+
+/** Gives `page`, a query with filters and a limit, each index's matches, newest first. */
+async function searchIndexes(
+  db: Knex,
+  page: Knex.QueryBuilder,
+  sought: Sought,
+  days: Days,
+): Promise<Found> {
+  const { text, fragment } = sought;
+  const spellings = new Set([text, fragment && !fragment.letters ? fragment.digits : text]);
+  const found: Found[] = await Promise.all([
+    fragment ? searchNumbers(db, page, await tracksUsedIn(db, days), fragment) : [],
+    ...[...spellings].map((spelling) =>
+      page.clone().fromRaw(NEWEST_BY_TEXT, [spelling]).where(matching(db, sought)),
+    ),
+  ]);
+  return found.flat();
+}
 
 /** The positions of the newest `filtered` invoices with `q` in their number, tax ID or order ID. */
 export async function search(
@@ -82,15 +94,9 @@ export async function search(
   { q, days, limit }: { q: string; days: Days; limit: number },
 ): Promise<number[]> {
   const sought = readSought(q);
-  let found = await searchNewest(db, filtered, sought, limit);
-  if (!found) {
-    const page = filtered.clone().select('position').limit(limit);
-    found = await searchTexts(db, page, sought);
-    if (sought.fragment) {
-      const tracks = await tracksUsedIn(db, days);
-      found = found.concat(await searchNumbers(db, page, tracks, sought.fragment));
-    }
-  }
+  const found =
+    (await searchNewest(db, filtered, sought, limit)) ??
+    (await searchIndexes(db, filtered.clone().select('position').limit(limit), sought, days));
   const positions = new Set(found.map(({ position }) => position));
   return [...positions].sort((a, b) => b - a).slice(0, limit);
 }

@@ -53,23 +53,27 @@ export const invoices = /* sql */ `
   -- one or two characters. The cost keeps the planner from computing them row by row.
   create function trigrams(block bigint, whole text) returns tsvector
   language plpgsql immutable cost 10000 as $$
+  declare
+    grams text[] := '{}';
   begin
-    whole := lower(whole);
-    return array_to_tsvector(array(
-      select block || ' ' || substr(whole, generate_series(1, length(whole)), 3)
-    ));
+    for place in 1 .. length(whole) loop
+      grams[place] := block || ' ' || substr(whole, place, 3);
+    end loop;
+    return array_to_tsvector(grams);
   end $$;
   create function trigrams_holding(block bigint, part text) returns tsquery
   language plpgsql immutable as $$
+  declare
+    quoted text[];
   begin
-    return string_agg(
-      array_to_tsvector(array[block || ' ' || substr(lower(part), place, 3)])::text, '&'
-    ) || case when length(part) < 3 then ':*' else '' end
-    from generate_series(1, greatest(1, length(part) - 2)) as place;
+    for piece in 1 .. (length(part) + 2) / 3 loop
+      quoted[piece] := array_to_tsvector(array[block || ' ' || right(left(part, 3 * piece), 3)]);
+    end loop;
+    return array_to_string(quoted, '&') || case when length(part) < 3 then ':*' else '' end;
   end $$;
-  create index invoices_by_text on invoices
-    using gin (trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(order_id, '')))
-    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
+  create index invoices_by_text on invoices using gin (
+    trigrams(position / 50000, coalesce(buyer_tax_id, '') || coalesce(lower(order_id), ''))
+  ) with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
 
   -- Counts and sums by day, so that no screen has to count invoices. Each statement adds rows of
   -- differences rather than updating shared ones, so writers never wait for each other here.
