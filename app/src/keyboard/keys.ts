@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 import type { KeyPress } from '../device/device';
 import { useDevice } from '../state';
-import { Covered } from '../ui';
+import { Covered, isDialogOpen } from '../ui';
 
 /** Returns true to swallow the key. */
 type KeyListener = (press: KeyPress) => boolean;
@@ -24,11 +24,11 @@ export function useInFront(): boolean {
   return useIsFocused() && !covered;
 }
 
-/** Hears hardware keys while the screen is in front. */
+/** Hears hardware keys while the screen is in front, with no dialog over it. */
 export function useKeys(listener: KeyListener): void {
   const onKey = useDevice().onKey ?? onRelayedKey;
   const inFront = useInFront();
-  const hear = useEffectEvent(listener);
+  const hear = useEffectEvent((press: KeyPress) => !isDialogOpen() && listener(press));
   useEffect(() => (inFront ? onKey((press) => hear(press)) : undefined), [inFront, onKey]);
 }
 

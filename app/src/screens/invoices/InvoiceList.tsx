@@ -38,7 +38,7 @@ export function InvoiceList({ filter, onFilter, selected, onOpen }: InvoiceListP
   const startSale = (): void => navigation.navigate('Issue');
   const takeCode = useCounterKeys({ openInvoice: onOpen, startSale });
   const issueButton = useCan('cashier') && (
-    <Button kind="main" icon={Plus} label={words.destination.Issue} onPress={startSale} />
+    <Button compact kind="main" icon={Plus} label={words.destination.Issue} onPress={startSale} />
   );
   const periodIsEmpty = !narrowed && (offlineRows ?? list.query.data)?.length === 0;
 

@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
@@ -9,6 +10,8 @@ import { Button, type TappableRef } from '../../ui';
 import { useCounterKeys } from './counter-keys';
 import { detailTexts } from './detail-texts';
 import { InvoiceDetail } from './InvoiceDetail';
+
+const DOUBLE_TAP_MS = 350;
 
 export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): ReactNode {
   const { id } = route.params;
@@ -31,8 +34,18 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
 function NextSaleButton({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTexts(detailTexts);
   const button = useRef<TappableRef>(null);
-  useEffect(() => button.current?.focus(), []);
+  // It appears where Submit was, and the second half of a double tap must not skip the result.
+  const [tappable, setTappable] = useState(false);
+
+  useEffect(() => {
+    button.current?.focus();
+    const timer = setTimeout(() => setTappable(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Button ref={button} grow kind="main" icon={ArrowRight} label={t.nextSale} onPress={onPress} />
+    <View style={{ flexGrow: 1, pointerEvents: tappable ? 'auto' : 'none' }}>
+      <Button ref={button} kind="main" icon={ArrowRight} label={t.nextSale} onPress={onPress} />
+    </View>
   );
 }

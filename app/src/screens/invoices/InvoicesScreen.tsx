@@ -1,14 +1,13 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { lazy, Suspense, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
+import { onDemand } from '../../navigation/on-demand';
 import type { ScreenProps } from '../../navigation/routes';
-import { Empty, Loading, Split, useLayout } from '../../ui';
+import { Empty, Split, useLayout } from '../../ui';
 import { InvoiceList } from './InvoiceList';
 import { listTexts } from './list-texts';
 
-const InvoiceDetail = lazy(async () => ({
-  default: (await import('./InvoiceDetail')).InvoiceDetail,
-}));
+const InvoiceDetail = onDemand(async () => (await import('./InvoiceDetail')).InvoiceDetail);
 
 export function InvoicesScreen({ route, navigation }: ScreenProps<'Invoices'>): ReactNode {
   const t = useTexts(listTexts);
@@ -33,9 +32,7 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<'Invoices'>): 
       }
       detail={
         selected ? (
-          <Suspense fallback={<Loading />}>
-            <InvoiceDetail pane key={selected} id={selected} />
-          </Suspense>
+          <InvoiceDetail pane key={selected} id={selected} />
         ) : (
           <Empty icon={ReceiptText} title={t.noneSelected} text={t.noneSelectedHint} />
         )

@@ -4,23 +4,12 @@ import type { Sale } from '@einvoice/core/api/invoice';
 import type { ReactNode, Ref } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useFieldTexts, useTexts, useWords } from '../../i18n';
+import { useFieldTexts, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import {
-  Button,
-  Figure,
-  formatMoney,
-  formatNumber,
-  Notice,
-  Row,
-  Stack,
-  Text,
-  useLayout,
-  type TappableRef,
-} from '../../ui';
-import { terms } from '../invoices/terms';
+import { Button, Notice, Row, useLayout, type TappableRef } from '../../ui';
 import { requestOf, type Draft } from './draft';
 import { useSaleRules } from './form';
+import { LiveTotal } from './LiveTotal';
 import { useSubmission } from './submission';
 import { SubmissionNotice } from './SubmissionNotice';
 import { texts } from './texts';
@@ -71,7 +60,7 @@ export function Checkout({ draftName, submitRef }: CheckoutProps): ReactNode {
         <Notice tone="bad" text={sumFault ? fieldTexts[sumFault] : t.needsCorrecting} />
       )}
       <Row wrap gap="md" justify="space-between">
-        <LiveTotal sale={sale} />
+        <LiveTotal sale={sale} badTaxId={badChecksum} />
         <View style={phone ? styles.submit : styles.wideSubmit}>
           <Button
             ref={submitRef}
@@ -87,28 +76,7 @@ export function Checkout({ draftName, submitRef }: CheckoutProps): ReactNode {
   );
 }
 
-function LiveTotal({ sale }: Pick<Preview, 'sale'>): ReactNode {
-  const t = useTexts(texts);
-  const words = useWords();
-  const codes = [sale.carrierCode, sale.donationCode].filter(Boolean).join(' + ');
-  return (
-    <Stack gap="none" role="group" aria-label={useTexts(terms).total} style={styles.total}>
-      {/* A scanned code's own field may be out of view. */}
-      {codes ? (
-        <Text size="caption" bold numberOfLines={1}>
-          {words.carrier[sale.carrierType]} {codes}
-        </Text>
-      ) : null}
-      <Figure size="total">{formatMoney(sale.totalAmount)}</Figure>
-      <Text size="caption" color="faded">
-        {t.sums(formatNumber(sale.salesAmount), formatNumber(sale.taxAmount))}
-      </Text>
-    </Stack>
-  );
-}
-
 const styles = StyleSheet.create({
-  total: { flexGrow: 100, maxWidth: '100%' },
   submit: { flexGrow: 1, minWidth: 128 },
   wideSubmit: { minWidth: 280 },
 });

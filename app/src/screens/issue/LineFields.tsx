@@ -6,7 +6,17 @@ import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
-import { Figure, formatNumber, IconButton, Row, sizes, space, Stack, TEXT_SIZES } from '../../ui';
+import {
+  Figure,
+  formatNumber,
+  IconButton,
+  Row,
+  Rule,
+  sizes,
+  space,
+  Stack,
+  TEXT_SIZES,
+} from '../../ui';
 import { terms } from '../invoices/terms';
 import { GOODS, lineRequest, type Draft } from './draft';
 import { SaleChoice, SaleField } from './fields';
@@ -31,7 +41,8 @@ export const LineFields = memo(function LineFields({
   const { setFocus } = useSaleForm();
   const toPrice = (): void => setFocus(`items.${index}.unitPrice`);
   return (
-    <Stack gap="sm" role="group" aria-label={t.line(index + 1)}>
+    <Stack gap="sm" role="group" aria-label={t.line(index + 1)} style={styles.line}>
+      {index > 0 && <Rule />}
       <Row wrap align="flex-start">
         <View style={styles.description}>
           <SaleField
@@ -103,6 +114,7 @@ function LineTaxType({ index }: { index: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  line: { width: '100%' },
   description: { flexGrow: 100, flexBasis: 160 },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 310 },
   quantity: { flex: 2 },

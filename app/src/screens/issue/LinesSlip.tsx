@@ -4,11 +4,11 @@ import { useCallback, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { Button, Row, Ruled, Slip } from '../../ui';
+import { Button, Row, Slip } from '../../ui';
 import { blankLine, DISCOUNT, type Draft } from './draft';
 import { useSaleForm } from './form';
 import { LineFields } from './LineFields';
-import { Suggestions } from './Suggestions';
+import { BestSellers, Completions } from './Suggestions';
 import { texts } from './texts';
 
 export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
@@ -36,7 +36,9 @@ export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
 
   return (
     <Slip>
-      <Ruled>
+      <BestSellers />
+      {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
+      <Row wrap gap="md">
         {fields.map(({ id }, index) => (
           <LineFields
             key={id}
@@ -46,8 +48,8 @@ export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
             onPriced={moveOn}
           />
         ))}
-      </Ruled>
-      <Suggestions />
+      </Row>
+      <Completions />
       <Row wrap>
         <Button grow icon={Plus} label={t.addLine} onPress={addLine} />
         <Button grow icon={Minus} label={t.addDiscount} onPress={addDiscount} />

@@ -70,7 +70,7 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
               </Text>
             )}
           </Stack>
-          <Stack style={desktop && { width: '42%' }}>
+          <Stack style={desktop && { width: '38%' }}>
             <Slip>
               <BuyerFields onDone={toSubmit} />
               <CarrierFields onDone={toSubmit} />

@@ -39,12 +39,21 @@ function useNaming(): { index: number; text: string } | undefined {
   return naming;
 }
 
-/** The best sellers, narrowed down as a description is typed. */
-export function Suggestions(): ReactNode {
+/** Above the lines, where they stay under the finger as lines are added. */
+export function BestSellers(): ReactNode {
+  return <SoldItems label={useTexts(texts).bestSellers} q="" />;
+}
+
+/** Completes the description that is being typed. */
+export function Completions(): ReactNode {
   const t = useTexts(texts);
-  const form = useSaleForm();
   const naming = useNaming();
   const q = useSettled(naming?.text ?? '');
+  return naming && q ? <SoldItems label={t.soldBefore} q={q} line={naming.index} /> : null;
+}
+
+function SoldItems({ label, q, line }: { label: string; q: string; line?: number }): ReactNode {
+  const form = useSaleForm();
   const { data } = useServerQuery(['sold-items', q], (backend) => backend.soldItems(q), {
     placeholderData: keepPreviousData,
   });
@@ -52,12 +61,12 @@ export function Suggestions(): ReactNode {
   if (!items?.length) return null;
 
   return (
-    <ChipRow label={t.soldBefore}>
+    <ChipRow label={label}>
       {items.slice(0, MAX_CHIPS).map((item) => (
         <Chip
           key={item.description}
           label={labelOf(item)}
-          onPress={() => applyEdit(form, takeItem(form.getValues(), item, naming?.index))}
+          onPress={() => applyEdit(form, takeItem(form.getValues(), item, line))}
         />
       ))}
     </ChipRow>

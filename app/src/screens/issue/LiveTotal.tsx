@@ -1,0 +1,43 @@
+import type { Sale } from '@einvoice/core/api/invoice';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { Figure, formatMoney, formatNumber, Stack, Text } from '../../ui';
+import { terms } from '../invoices/terms';
+import { texts } from './texts';
+
+const CODES = ['buyerTaxId', 'carrierCode', 'donationCode'] as const;
+
+interface LiveTotalProps {
+  sale: Omit<Sale, 'items'>;
+  badTaxId: boolean;
+}
+
+/** Repeats the buyer's codes, since their own fields may be out of view. */
+export function LiveTotal({ sale, badTaxId }: LiveTotalProps): ReactNode {
+  const t = useTexts(texts);
+  const term = useTexts(terms);
+  return (
+    <Stack
+      gap="none"
+      role="group"
+      aria-label={term.total}
+      style={{ flexGrow: 100, maxWidth: '100%' }}
+    >
+      {CODES.filter((name) => sale[name]).map((name) => (
+        <Text
+          key={name}
+          size="caption"
+          bold
+          numberOfLines={1}
+          color={name === 'buyerTaxId' && badTaxId ? 'bad' : 'ink'}
+        >
+          {term[name]} {sale[name]}
+        </Text>
+      ))}
+      <Figure size="total">{formatMoney(sale.totalAmount)}</Figure>
+      <Text size="caption" color="faded">
+        {t.sums(formatNumber(sale.salesAmount), formatNumber(sale.taxAmount))}
+      </Text>
+    </Stack>
+  );
+}
