@@ -1,0 +1,105 @@
+import { expect, test } from 'vitest';
+import { accessibilityFaults, openApp } from '../support/browser';
+import { button, choose, see, seeValue } from '../support/counter';
+import { line, sale } from '../support/shop';
+
+const numbers = async (page) =>
+  (await button(page, /^[A-Z]{2}\d{8}/).allInnerTexts()).map((row) => row.slice(0, 10));
+
+const expectRows = (page, expected: string[]) => expect.poll(() => numbers(page)).toEqual(expected);
+
+test('filters and search narrow the list, and survive a reload', async () => {
+  const { page, shop } = await openApp({ size: 'desktop' });
+  await shop.issue({ orderId: 'web-42' });
+  await shop.transmit();
+  shop.setTime('2027-03-01T10:00:00+08:00');
+  await shop.addTrack({ prefix: 'CD' });
+  await shop.issue({ type: 'B2B', buyerTaxId: '04595252' });
+  const { id } = await shop.issue({ carrierCode: '/ABC+123' });
+  await shop.post(`/v1/invoices/${id}/void`, { reason: '打錯' });
+
+  for (const [filter, choice, expected] of [
+    ['Period', 'Jan–Feb 2027', ['AB10000000']],
+    ['Status', 'Voided', ['CD10000001']],
+    ['Type', 'B2B', ['CD10000000']],
+    ['Transmission', 'Uploaded', ['AB10000000']],
+  ] as const) {
+    await page.goto('/');
+    await expectRows(page, ['CD10000001', 'CD10000000']);
+    await button(page, new RegExp(`^${filter}:`)).click();
+    await choose(page, choice);
+    await expectRows(page, [...expected]);
+  }
+  await page.getByRole('searchbox').fill('5952');
+  await button(page, 'Clear filters').click();
+  await expectRows(page, ['CD10000001', 'CD10000000']);
+  expect(await page.getByRole('searchbox').inputValue()).toBe('');
+
+  await button(page, 'Waiting for paper').click();
+  await expectRows(page, ['CD10000000', 'AB10000000']);
+  await page.getByRole('searchbox').fill('WEB');
+  await expectRows(page, ['AB10000000']);
+  await page.reload();
+  await button(page, /^AB10000000/).click();
+  await seeValue(page, 'Order ID', 'web-42');
+  await expectRows(page, ['AB10000000']);
+  expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test("another till's sales and verdicts appear by themselves, with today's total by till", async () => {
+  const { page, shop } = await openApp();
+  await see(page, 'No invoices this period');
+  const till = { authorization: `Bearer ${await shop.addKey('kiosk', 'cashier')}` };
+  await shop.call('POST', '/v1/invoices', sale({ items: [line(30)] }), till);
+  await shop.issue();
+  await button(page, /^AB10000000.*Pending/).waitFor();
+  await shop.transmit();
+  await button(page, /^AB10000000.*Uploaded/).waitFor();
+
+  await button(page, /^Today.*2 invoices.*NT\$135/).click();
+  await seeValue(page, 'kiosk', 'NT$30');
+  await seeValue(page, 'owner', 'NT$105');
+});
+
+test('far down a long list, only the rows in view are read again', async () => {
+  const { page, shop } = await openApp({ size: 'desktop' });
+  await Promise.all(Array.from({ length: 160 }, () => shop.issue()));
+  await button(page, /^AB10000159/).hover();
+  const oldest = button(page, /^AB10000000/);
+  while ((await oldest.count()) === 0) await page.mouse.wheel(0, 1500);
+  await oldest.scrollIntoViewIfNeeded();
+  await page.waitForRequest(/limit=100/);
+
+  const read = new Set<string>();
+  page.on(
+    'request',
+    (request) => request.url().includes('/v1/invoices') && read.add(request.url()),
+  );
+  await shop.transmit();
+  await button(page, /^AB10000000.*Uploaded/).waitFor();
+  expect(read.size).toBeLessThanOrEqual(1);
+
+  await shop.issue();
+  await page.mouse.wheel(0, -100_000);
+  await button(page, /^AB10000160/).waitFor();
+  await button(page, /^AB10000159.*Uploaded/).waitFor();
+});
+
+test('offline, the last page shows with its time, also after a restart', async () => {
+  const { page, shop, door } = await openApp();
+  await shop.issue();
+  await expectRows(page, ['AB10000000']);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  door.offline = true;
+  await button(page, 'Refresh').click();
+  await see(page, 'Offline, as of 10:00');
+
+  await page.reload();
+  await see(page, 'Offline, as of 10:00');
+  await expectRows(page, ['AB10000000']);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await shop.issue();
+  door.offline = false;
+  await expectRows(page, ['AB10000001', 'AB10000000']);
+});

@@ -1,0 +1,46 @@
+import type { Page } from 'playwright-core';
+import type { TestShop } from './shop';
+
+// Screens that are covered stay in the page, hidden.
+export const text = (page: Page, shown: string | RegExp) =>
+  page.getByText(shown, { exact: true }).filter({ visible: true }).first();
+
+export const see = (page: Page, shown: string | RegExp) => text(page, shown).waitFor();
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string, line = 0) =>
+  page.getByRole('textbox', { name, exact: true }).nth(line);
+
+export const choose = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).last().click();
+
+/** A label and its value, on one line of a slip. */
+export const seeValue = (page: Page, label: string, value: string) => see(page, label + value);
+
+export async function sell(page: Page, price: string) {
+  await field(page, 'Unit price').fill(price);
+  await button(page, 'Submit').click();
+}
+
+/** Newest first. */
+export const invoicesOf = async (shop: TestShop) => (await shop.get('/v1/invoices')).items;
+
+export const lastInvoice = async (shop: TestShop) => shop.invoice((await invoicesOf(shop))[0].id);
+
+/** Types as a barcode scanner does. The keys carry their own times, however busy the machine is. */
+export async function scan(page: Page, code: string, endings = ['Enter']) {
+  const session = await page.context().newCDPSession(page);
+  const started = Date.now() + 100;
+  for (const [index, key] of [...code, ...endings].entries()) {
+    const enter = key === 'Enter' && { text: '\r', windowsVirtualKeyCode: 13 };
+    const press = { key, text: key, timestamp: (started + index) / 1000, ...enter };
+    await session.send('Input.dispatchKeyEvent', { ...press, type: 'keyDown' });
+    await session.send('Input.dispatchKeyEvent', { ...press, type: 'keyUp' });
+  }
+  await page.waitForTimeout(200);
+}
+
+/** Types at a quick cashier's pace. A line break is Enter. */
+export const type = (page: Page, keys: string) => page.keyboard.type(keys, { delay: 80 });
