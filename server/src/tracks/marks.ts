@@ -40,7 +40,7 @@ export async function readMarks(context: Context): Promise<Mark[]> {
   const dir = marksDir(context);
   await mkdir(dir, { recursive: true });
   const files = (await readdir(dir)).map((name) => FILE_NAME.exec(name)).filter((file) => !!file);
-  return Promise.all(
+  const marks = await Promise.all(
     files.map(async ([name, period = '', prefix = '', startNo, endNo]) => ({
       period,
       prefix,
@@ -49,4 +49,6 @@ export async function readMarks(context: Context): Promise<Mark[]> {
       highestNo: await readHighest(join(dir, name)),
     })),
   );
+  // A file is empty between its creation and its first line.
+  return marks.filter(({ highestNo }) => highestNo >= 0);
 }
