@@ -26,9 +26,10 @@ export const restoreCommand = new Command('restore').description('recover from a
 restoreCommand
   .command('reconcile')
   .description('skip the numbers that were issued after the backup, so that issuing can go on')
-  .action(async () => {
+  .option('--through <numbers...>', "each track's last used number, where no file shows it")
+  .action(async ({ through }: { through?: string[] }) => {
     const context = await openContext(readSettings(process.env), () => new Date());
-    const report = describe(await reconcile(context).finally(() => context.db.destroy()));
+    const report = describe(await reconcile(context, through).finally(() => context.db.destroy()));
     if (!report) return console.log('The database knows every number and message. Nothing to do.');
     await appendFile(join(recoveredDir(context), 'report.txt'), report);
     console.log(

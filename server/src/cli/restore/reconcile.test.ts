@@ -85,6 +85,13 @@ it("goes by Turnkey's files when STATE_DIR is gone as well", async () => {
   expect((await shop.issue()).number).toBe('AB10000060');
 });
 
+it("takes the operator's word when nothing else is left", async () => {
+  const shop = await openShop();
+  await expect(reconcile(shop.context, ['AB20000000'])).rejects.toThrow('No track holds');
+  await reconcile(shop.context, ['ab10000122']);
+  expect((await shop.issue()).number).toBe('AB10000123');
+});
+
 it('acknowledges no sale while STATE_DIR cannot be written, and loses none', async () => {
   const shop = await openShop({ env: { LOG_LEVEL: 'silent' } });
   await shop.issue();

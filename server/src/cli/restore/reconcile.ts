@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { invoiceNumber, splitNumber } from '@einvoice/core/invoice-number';
 import { periodOfMonth } from '@einvoice/core/period';
+import { tidyCode } from '@einvoice/core/text';
 import { BOOKLET, rangeSize, type Allocation } from '@einvoice/core/track';
 import type { Context } from '../../context';
 import { SetupError } from '../../settings';
@@ -33,19 +34,35 @@ async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
   return [...marks.values()];
 }
 
+/** The operator is the last witness, for when the whole machine was lost. */
+async function markAt({ db }: Context, number: string): Promise<Mark> {
+  const { prefix, serial: highestNo } = splitNumber(tidyCode(number));
+  const tracks: Allocation[] = await db('tracks')
+    .where({ prefix })
+    .orderBy('period', 'desc')
+    .select('period', 'prefix', 'startNo', 'endNo');
+  const track = tracks.find(({ startNo, endNo }) => startNo <= highestNo && highestNo <= endNo);
+  if (!track) throw new SetupError(`No track holds ${number}. Import its track first.`);
+  return { ...track, highestNo };
+}
+
 const numbersOf = (range: Allocation): string[] =>
   Array.from({ length: rangeSize(range) }, (_, index) =>
     invoiceNumber(range.prefix, range.startNo + index),
   );
 
 /** Brings a restored database past every number that was given out after its backup. */
-export async function reconcile(context: Context): Promise<Reconciliation> {
+export async function reconcile(
+  context: Context,
+  lastUsed: string[] = [],
+): Promise<Reconciliation> {
   if ((await unusableSources(context.settings.turnkey.dir)).has('F0401')) {
     throw new SetupError("Turnkey's folder is not usable. Mount it, or check TURNKEY_DIR.");
   }
+  const stated = await Promise.all(lastUsed.map((number) => markAt(context, number)));
   const files = await recoverUnknownFiles(context);
   const invoices = files.filter(({ type }) => type === 'F0401');
-  const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices))];
+  const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices)), ...stated];
   const skipped = await skipLostNumbers(context, marks);
   const traced = new Set(invoices.map(({ reference }) => reference));
   return {
