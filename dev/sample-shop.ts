@@ -12,7 +12,7 @@ const line = (description: string, quantity: number, unitPrice: number): LineReq
   unitPrice,
 });
 
-const SALES: InvoiceRequest[] = [
+export const SALES: InvoiceRequest[] = [
   { type: 'B2C', printProof: true, items: [line('拿鐵', 1, 105)] },
   {
     type: 'B2C',

@@ -1,0 +1,110 @@
+// Makes the manual's pictures: npm run build && npx tsx dev/screenshots.ts
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { DAY, later, MINUTE } from '@einvoice/core/time';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { launchChromium } from '../test/support/chromium';
+import { SALES } from './sample-shop';
+import { createShop } from './shop';
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+const PHONE = { viewport: { width: 390, height: 800 }, deviceScaleFactor: 2 };
+const OPENING = '2027-01-01T08:00:00+08:00';
+const DAYS = 21;
+const SETTLING_MS = 1500;
+const TRACK_FILE = `12345675,07,一般稅額計算,116/01 ~ 116/02,AB,10000000,10000499
+12345675,07,一般稅額計算,116/03 ~ 116/04,CD,20000000,20000499`;
+
+const image = (name: string): string => join(import.meta.dirname, `../docs/images/${name}.png`);
+
+let now = new Date(OPENING);
+const shop = await createShop({
+  clock: () => now,
+  env: { SELLER_TAX_REGISTRATION: '123456789' },
+  webDir: join(import.meta.dirname, '../app/dist'),
+  turnkeyDatabase: true,
+});
+const browser = await launchChromium();
+
+/** Three weeks of sales, with one rejection on the last day. */
+async function trade(): Promise<Invoice[]> {
+  await shop.ask('POST', '/v1/tracks/import', TRACK_FILE, { 'content-type': 'text/csv' });
+  const invoices: Invoice[] = [];
+  for (let day = 0; day < DAYS; day += 1) {
+    now = later(OPENING, day * DAY);
+    for (const sale of [...SALES, ...SALES, ...SALES].slice((day * 5) % 7)) {
+      now = later(now, 37 * MINUTE);
+      invoices.unshift(await shop.ask('POST', '/v1/invoices', sale));
+    }
+    if (day === DAYS - 1) {
+      shop.turnkey.rejectNext({
+        code: 'E0001',
+        reason: '系統錯誤',
+        reference: invoices[2]?.number,
+      });
+    }
+    await shop.transmit();
+  }
+  return invoices;
+}
+
+async function connect(baseURL: string, options: BrowserContextOptions): Promise<Page> {
+  const page = await browser.newPage({ baseURL, locale: 'zh-TW', ...options });
+  await page.goto('/connect');
+  await page.getByLabel(/^API (key|金鑰)$/).fill(shop.key);
+  await page.keyboard.press('Enter');
+  await page.waitForURL('/');
+  return page;
+}
+
+async function shoot(
+  page: Page,
+  name: string,
+  path: string,
+  act?: () => Promise<void>,
+): Promise<void> {
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await act?.();
+  await page.waitForTimeout(SETTLING_MS);
+  await page.screenshot({ path: image(name), animations: 'disabled' });
+}
+
+async function ringUp(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /手沖咖啡/ }).click();
+  await page.getByRole('button', { name: /檸檬塔/ }).click();
+  await page.keyboard.type('/ABC+123\n');
+}
+
+try {
+  const [, business, , carried, printed] = await trade();
+  const url = await shop.listen();
+  const desktop = await connect(url, DESKTOP);
+  for (const [name, path] of Object.entries({
+    invoice: `/?selected=${business?.id}`,
+    tracks: '/tracks',
+    'add-track': '/tracks/new',
+    alerts: '/alerts',
+    transmission: '/transmission',
+    reconciliation: '/transmission/days',
+    period: '/periods',
+  })) {
+    await shoot(desktop, name, path);
+  }
+  await shoot(desktop, 'issue', '/issue', () => ringUp(desktop));
+  await shoot(
+    await connect(url, { ...DESKTOP, locale: 'en' }),
+    'invoice-en',
+    `/?selected=${carried?.id}`,
+  );
+
+  const phone = await connect(url, PHONE);
+  await shoot(phone, 'phone-issue', '/issue', () => ringUp(phone));
+  await phone.emulateMedia({ colorScheme: 'dark' });
+  await shoot(phone, 'phone-list', '/');
+  const proof = await shop.call('GET', `/v1/invoices/${printed?.id}/proof.png`);
+  await writeFile(image('proof'), proof.rawPayload);
+} finally {
+  await browser.close();
+  await shop.close();
+}
