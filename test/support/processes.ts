@@ -1,45 +1,30 @@
-import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
+import type { SpawnOptionsWithoutStdio } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { periodOf } from '@einvoice/core/period';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
+import { listening, ROOT, startProcess, type Running } from '../../dev/processes';
 import { preparePremises, type ShopOptions } from '../../dev/shop';
 
 type Env = Record<string, string>;
 
-export const ROOT = join(import.meta.dirname, '../..');
+export { listening, ROOT, type Running };
 
 /** A process that is killed when the test ends, with all that it has printed. */
 export function launch(command: string, args: string[], options: SpawnOptionsWithoutStdio) {
-  const child = spawn(command, args, { cwd: ROOT, ...options });
-  const running = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (text) => (running.output += text));
-  }
+  const running = startProcess(command, args, options);
   onTestFinished(async () => {
-    child.kill('SIGKILL');
+    running.child.kill('SIGKILL');
     await running.exitCode;
   });
   return running;
 }
 
-export type Running = ReturnType<typeof launch>;
-
 export const finished = async (running: Running) => ({
   exitCode: await running.exitCode,
   output: running.output,
 });
-
-/** Waits until a server says where it listens. */
-export async function listening(running: Running) {
-  const address = () => /listening at (http:[^"]+)/.exec(running.output)?.[1];
-  await vi.waitUntil(() => address() ?? running.child.exitCode !== null, 50_000);
-  const url = address();
-  if (!url) throw new Error(`The server did not start: ${running.output}`);
-  return Object.assign(running, { url });
-}
 
 /** For programs that cannot be given port 0. */
 export async function freePort() {

@@ -81,7 +81,10 @@ async function searchIndexes(
   const found: Found[] = await Promise.all([
     fragment ? searchNumbers(db, page, await tracksUsedIn(db, days), fragment) : [],
     ...[...spellings].map((spelling) =>
-      page.clone().fromRaw(NEWEST_BY_TEXT, [spelling]).where(matching(db, sought)),
+      page
+        .clone()
+        .fromRaw(db.raw(NEWEST_BY_TEXT, [spelling]))
+        .where(matching(db, sought)),
     ),
   ]);
   return found.flat();
