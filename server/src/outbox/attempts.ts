@@ -10,6 +10,7 @@ import { changeStates } from './states';
 /** One file written for a message, and what became of it. */
 export interface Attempt extends Fault {
   id: string;
+  position: number;
   messageId: string;
   type: MessageType;
   reference: string;

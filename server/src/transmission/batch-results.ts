@@ -57,12 +57,13 @@ async function recordCounts(
 }
 
 export async function recordResult(context: Context, result: BatchResult): Promise<void> {
+  await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
   await applyVerdicts(context, await explained(context, result));
   if (result.fault) await recordFault(context, result.batch, result.fault);
   if (result.counts) await recordCounts(context, result.batch, result.counts);
 }
 
-/** Keeps the invoice numbers in a result that we never issued, for the alert. */
+/** Keeps the invoice numbers in a result that we never issued, for the alert and the blank report. */
 export async function noteStrayNumbers(
   { db, clock }: Context,
   { batch, verdicts }: BatchResult,
@@ -72,12 +73,15 @@ export async function noteStrayNumbers(
   );
   if (named.length === 0) return;
   await db.raw(
-    `insert into stray_numbers select period, number, ? from unnest(?::text[], ?::text[]) as named (period, number)
-     where (select true from attempts where reference = number limit 1) is null on conflict do nothing`,
+    `insert into stray_numbers select period, number, ?, bool_or(accepted)
+     from unnest(?::text[], ?::text[], ?::boolean[]) as named (period, number, accepted)
+     where (select true from attempts where reference = number limit 1) is null group by 1, 2
+     on conflict (period, number) do update set accepted = true where excluded.accepted`,
     [
       clock(),
       named.map(({ date }) => periodOf(date ? dayStart(date) : (batch.sentAt ?? clock()))),
       named.flatMap(({ reference }) => reference ?? []),
+      named.map(({ outcome }) => outcome === 'accepted'),
     ],
   );
 }

@@ -9,6 +9,7 @@ import type { AssignedRange } from '../turnkey/allocations';
 import { checkFolder } from '../turnkey/folders';
 import { ifMissing, isFileError } from '../turnkey/fs-errors';
 import { mayBeResult, readInbound, watchInbound } from '../turnkey/inbound';
+import type { BatchResult } from '../turnkey/results';
 import { stampedAt } from '../turnkey/stamp';
 import { Unreadable } from '../turnkey/xml';
 import { noteStrayNumbers, recordResult } from './batch-results';
@@ -40,6 +41,16 @@ async function importRanges(context: Context, ranges: AssignedRange[]): Promise<
   await importTracks(context, rows, 'e0501');
 }
 
+const isForOthers = ({ settings }: Context, taxIds: string[]): boolean =>
+  taxIds.length > 0 && !taxIds.includes(settings.seller.taxId);
+
+/** Another seller's counts and blank reports are not ours, but a head office may send our documents. */
+const namedOnly = (result: BatchResult): BatchResult => ({
+  ...result,
+  verdicts: result.verdicts.filter(({ reference }) => reference),
+  counts: null,
+});
+
 /** `isHistory`: it is from before we used the folder, so its unknown numbers are no surprise. */
 async function takeIn(
   context: Context,
@@ -51,6 +62,8 @@ async function takeIn(
     signal.throwIfAborted();
     if ('ranges' in inbound) {
       await importRanges(context, inbound.ranges);
+    } else if (isForOthers(context, inbound.taxIds)) {
+      await recordResult(context, namedOnly(inbound.result));
     } else {
       await recordResult(context, inbound.result);
       if (!isHistory) await noteStrayNumbers(context, inbound.result);

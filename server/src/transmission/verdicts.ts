@@ -17,6 +17,15 @@ const UNEXPLAINED = {
   rejected: "The platform rejected it. Turnkey's log has the reason.",
 };
 
+/** Whatever the clocks say, a batch cannot hold a file that we wrote after hearing of it. */
+async function batchPositions(db: Knex, verdicts: BatchVerdict[]): Promise<Map<string, number>> {
+  const ids = new Set(verdicts.map(({ batch }) => batch.id));
+  const batches = await db('batches')
+    .whereIn('id', [...ids])
+    .select('id', 'position');
+  return new Map(batches.map(({ id, position }) => [id, position]));
+}
+
 /** Loads the attempts that these verdicts may be about, and gives a function that finds each one's. */
 async function attemptFinder(
   db: Knex,
@@ -35,10 +44,13 @@ async function attemptFinder(
     type === 'E0402' ? type : type + reference;
   const byId = new Map(attempts.map((attempt) => [attempt.id, attempt]));
   const byDocument = Map.groupBy(attempts, documentOf);
-  return (verdict) =>
-    'attemptId' in verdict
-      ? byId.get(verdict.attemptId)
-      : matchAttempt(verdict, byDocument.get(documentOf(verdict)) ?? []);
+  const heardOf = await batchPositions(db, named);
+  return (verdict) => {
+    if ('attemptId' in verdict) return byId.get(verdict.attemptId);
+    const limit = heardOf.get(verdict.batch.id) ?? Infinity;
+    const earlier = byDocument.get(documentOf(verdict))?.filter(({ position }) => position < limit);
+    return matchAttempt(verdict, earlier ?? []);
+  };
 }
 
 /** What a verdict adds to an attempt. Acceptance is final, and a failure may yet be explained. */

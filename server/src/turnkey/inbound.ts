@@ -1,9 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
+import { isTaxId } from '@einvoice/core/tax-id';
 import { readAllocations, type AssignedRange } from './allocations';
 import { readProcessResult, readSummaryMessage, type BatchResult } from './results';
 import { createWatcher, type Watcher } from './watcher';
-import { parseXml, Unreadable } from './xml';
+import { findAll, parseXml, Unreadable } from './xml';
 
 /** Of a file, or of one batch in a summary: twice the largest ProcessResult that the schema allows. */
 const MAX_MEGABYTES = 8;
@@ -63,21 +64,25 @@ async function* split(path: string): AsyncGenerator<{ text: string; isMessage: b
 const withoutPrefixes = (xml: string): string =>
   xml.replace(/(<\/?|\s)[\w.-]{1,40}:(?=[\w.-]+[\s/>=])/g, '$1');
 
-export type Inbound = { result: BatchResult } | { ranges: AssignedRange[] };
+/** `taxIds` are the businesses between which a result was routed. */
+export type Inbound = { result: BatchResult; taxIds: string[] } | { ranges: AssignedRange[] };
 
 /** What a file holds for us, going by its root element. One that is cut short gives nothing. */
 export async function* readInbound(path: string): AsyncGenerator<Inbound> {
   let frame = '';
   for await (const { text } of split(path)) frame = text;
   const root = parseXml(Buffer.from(frame, 'latin1'));
+  const taxIds = findAll(root, 'PartyId')
+    .map(({ text }) => text)
+    .filter(isTaxId);
 
   if (root.name === 'ProcessResult') {
     const result = readProcessResult(root);
-    if (result) yield { result };
+    if (result) yield { result, taxIds };
   } else if (root.name === 'SummaryResult') {
     for await (const { text, isMessage } of split(path)) {
       const result = isMessage && readSummaryMessage(parseXml(Buffer.from(withoutPrefixes(text))));
-      if (result) yield { result };
+      if (result) yield { result, taxIds };
     }
   } else {
     const ranges = readAllocations(root);

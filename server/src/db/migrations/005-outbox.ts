@@ -63,6 +63,8 @@ export const outbox = /* sql */ `
   -- What Turnkey sent together: the failure that named no message, and the platform's counts.
   create table batches (
     id text primary key,
+    -- Its place among the attempts when we first heard of it. No later one can have been in it.
+    position bigint not null default nextval('attempts_position_seq'),
     code text,
     reason text,
     sent_on date,
@@ -88,6 +90,7 @@ export const outbox = /* sql */ `
     period text collate "C" not null,
     number text collate "C" not null,
     seen_at timestamptz not null,
+    accepted boolean not null,
     primary key (period, number)
   );
   create index on stray_numbers (seen_at);

@@ -1,5 +1,4 @@
 import { readdirSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { authorityFile, authorityPath, hasAuthority } from '../../../../test/support/authority';
 import { openShop } from '../../../../test/support/shop';
@@ -9,25 +8,15 @@ import {
   CERTIFICATE,
   inFolder,
   messages,
-  offered,
   processResult,
   put,
-  source,
   states,
   summaryMessage,
   summaryResult,
+  takeFiles,
 } from './support';
 
 const FIRST = 'AB10000000';
-
-/** Plays a Turnkey that deletes what it collects, and answers only when the test does. */
-async function takeFiles(shop) {
-  await shop.loop.run();
-  const names = offered(shop);
-  for (const name of names) rmSync(join(source(shop), name));
-  await shop.loop.run();
-  return names;
-}
 
 async function deliver(shop, name: string, content: string | Buffer) {
   put(shop, `Unpack/B2BEXCHANGE/BAK/${name}`, content);
@@ -169,6 +158,38 @@ describe('verdicts from files', () => {
       processResult(batchName('20270115-105900000'), '00000', FIRST),
     );
     expect(await states(shop)).toEqual(['F0401 uploaded']);
+  });
+
+  it("does not take the old system's acceptance of the same morning for that of our duplicate", async () => {
+    const shop = await openShop();
+    const theirs = batchName('20270115-090000000');
+    put(shop, `Unpack/${theirs}.ProcessResult`, processResult(theirs, '00000'));
+    await shop.loop.run();
+    await shop.issue();
+    await takeFiles(shop);
+
+    const batches = summaryMessage(theirs, [FIRST]) + summaryMessage(batchName(), [], [FIRST]);
+    put(shop, 'Unpack/day.SummaryResult', summaryResult(batches));
+    await shop.loop.run();
+    expect(await states(shop)).toEqual(['F0401 failed']);
+  });
+
+  it("takes nothing from another seller's results but what names our documents", async () => {
+    const shop = await openShop({ env: { EINVOICE_PLATFORM: 'test' } });
+    await shop.issue();
+    await shop.post('/v1/periods/202702/close');
+    await takeFiles(shop);
+
+    const theirs = [
+      '<RoutingInfo><From><PartyId>04595257</PartyId></From></RoutingInfo>',
+      summaryMessage(batchName(), [FIRST, 'ZZ00000001']),
+      summaryMessage(batchName(undefined, 'E0402'), ['ZZ00000002']),
+    ];
+    put(shop, 'Unpack/theirs.SummaryResult', summaryResult(theirs.join('')));
+    await shop.loop.run();
+    expect(await states(shop)).toEqual(['F0401 uploaded', 'E0402 pending']);
+    expect(await alertOf(shop, 'unknown_number')).toBeUndefined();
+    expect((await shop.get('/v1/transmission/days')).items).toMatchObject([{ platform: null }]);
   });
 
   it("does not take another year's result for the same number", async () => {

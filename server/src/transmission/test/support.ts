@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Message, MessageType } from '@einvoice/core/api/message';
@@ -50,6 +50,15 @@ export async function settle(shop: TestShop, state: string, as: string) {
 
 export async function transmitTimes(shop: TestShop, times: number) {
   for (let round = 0; round < times; round += 1) await shop.transmit();
+}
+
+/** Plays a Turnkey that deletes what it collects, and answers only when the test does. */
+export async function takeFiles(shop: TestShop) {
+  await shop.loop.run();
+  const names = offered(shop);
+  for (const name of names) rmSync(join(source(shop), name));
+  await shop.loop.run();
+  return names;
 }
 
 /** Takes a folder away for as long as `work` runs. */
