@@ -44,6 +44,7 @@ const CODES: Record<AdviceKey, string[]> = {
 export const adviceKey = (code: string | null): AdviceKey | null =>
   (Object.keys(CODES) as AdviceKey[]).find((key) => code && CODES[key].includes(code)) ?? null;
 
-/** Sending these again cannot help, so "Resend all" leaves them out. */
-export const isDuplicate = (code: string | null): boolean =>
-  adviceKey(code) === 'duplicate_message' || adviceKey(code) === 'duplicate_number';
+/** The platform has the number already. Sending it again cannot help. */
+export const DUPLICATE_CODES = [...CODES.duplicate_message, ...CODES.duplicate_number];
+
+export const isDuplicate = (code: string | null): boolean => DUPLICATE_CODES.includes(code ?? '');

@@ -79,7 +79,7 @@ export const unknownNumbers: Check = async ({ db, clock }) => {
       subject: number,
       message: `The platform answered for ${counted(count, 'number')} that this server never issued, beginning with ${number}.`,
       action:
-        "Find the system that sent it. Then give the track's first free number, or stop the track, so that no number is used twice.",
+        "Find the system that sent it. Then give the track's first free number, so that no number is used twice or reported as blank.",
     }),
   );
 };

@@ -1,10 +1,39 @@
 import type { BlankNumbers } from '@einvoice/core/api/period';
-import type { TrackState } from '@einvoice/core/api/track';
+import type { NumberRange, TrackState } from '@einvoice/core/api/track';
+import { DUPLICATE_CODES } from '@einvoice/core/error-advice';
 import { splitNumber } from '@einvoice/core/invoice-number';
 import { DROPPED_STATES } from '@einvoice/core/message';
-import { merge } from '@einvoice/core/ranges';
+import { subtract } from '@einvoice/core/ranges';
 import type { Knex } from 'knex';
 import { tracksOf } from '../tracks/queries';
+
+const USED_BY_OTHERS = /* sql */ `
+  with dropped as (
+    select id, number from invoices where period = :period and transmission = any (:dropped)
+  ), used as (
+    select number from stray_numbers where period = :period and accepted
+    union
+    select number from dropped join messages on invoice_id = dropped.id
+      join attempts on attempts.reference = number and message_id = messages.id
+    where code = any (:duplicates)
+  )
+  select tracks.id as track_id, prefix, serial as start_no, serial as end_no
+  from used cross join lateral (select right(number, 8)::integer as serial) parsed
+    join tracks on period = :period and prefix = left(number, 2) and serial between first_no and end_no
+  where (serial >= next_no and allocated) or number in (select number from dropped)
+`;
+
+export type TrackRange = NumberRange & { trackId: string };
+
+/**
+ * Numbers that are blank in our books, but not on the platform: it accepted them from another
+ * system, or rejected ours as duplicates.
+ */
+export const usedByOthers = (
+  db: Knex,
+  period: string,
+): Promise<(TrackRange & { prefix: string })[]> =>
+  db.raw(USED_BY_OTHERS, { period, dropped: DROPPED_STATES, duplicates: DUPLICATE_CODES });
 
 /** By prefix: what allocated tracks in these states have left, and invoices that were never sent. */
 export async function blankNumbers(
@@ -24,5 +53,10 @@ export async function blankNumbers(
       .map(({ prefix, serial }) => ({ prefix, startNo: serial, endNo: serial })),
   ];
   const byPrefix = Map.groupBy(blanks, ({ prefix }) => prefix);
-  return [...byPrefix].map(([prefix, ranges]) => ({ period, prefix, ranges: merge(ranges) }));
+  const used = Map.groupBy(await usedByOthers(db, period), ({ prefix }) => prefix);
+  return [...byPrefix].map(([prefix, ranges]) => ({
+    period,
+    prefix,
+    ranges: subtract(ranges, used.get(prefix) ?? []),
+  }));
 }

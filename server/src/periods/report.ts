@@ -1,5 +1,4 @@
 import type { DailySales, PeriodReport, TrackStanding } from '@einvoice/core/api/period';
-import type { NumberRange } from '@einvoice/core/api/track';
 import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
 import { filingFigures, type FiledAmounts, type FiledSales } from '@einvoice/core/filing';
 import { total } from '@einvoice/core/money';
@@ -7,6 +6,7 @@ import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/stand
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { tracksOf, type TrackRow } from '../tracks/queries';
+import { usedByOthers, type TrackRange } from './blank-numbers';
 import { mayClose } from './closing';
 import { inSnapshot } from './snapshot';
 
@@ -16,7 +16,8 @@ interface Books {
   tallies: Tally[];
   refunds: (FiledAmounts & { count: number })[];
   tracks: TrackRow[];
-  lost: (NumberRange & { trackId: string })[];
+  lost: TrackRange[];
+  used: TrackRange[];
   reports: PeriodReport['blankReports'];
   closing?: { closedAt: string };
 }
@@ -26,7 +27,7 @@ const SUMS = `sum(taxable_amount) as taxable_amount, sum(zero_rated_amount) as z
   sum(total_amount) as total_amount`;
 
 async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> {
-  const [tallies, refunds, tracks, lost, reports, closing] = await Promise.all([
+  const [tallies, refunds, tracks, lost, used, reports, closing] = await Promise.all([
     trx.raw(
       `select day, track_id, type, customs_clearance, status, transmission, void_transmission,
          sum(count) as count, ${SUMS}
@@ -41,6 +42,7 @@ async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> 
     ),
     tracksOf(trx, [period]),
     trx('lostNumbers').whereIn('trackId', tracksOf(trx, [period]).select('id')),
+    usedByOthers(trx, period),
     trx('blankReports')
       .join('messages', 'id', 'messageId')
       .where({ period })
@@ -48,7 +50,7 @@ async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> 
       .select('id', 'prefix', 'count', 'state'),
     trx('closedPeriods').where({ period }).first(),
   ]);
-  return { tallies, refunds, tracks, lost, reports, closing };
+  return { tallies, refunds, tracks, lost, used, reports, closing };
 }
 
 const dailySales = (live: Tally[]): DailySales[] =>
@@ -58,12 +60,11 @@ const dailySales = (live: Tally[]): DailySales[] =>
     totalAmount: total(tallies, 'totalAmount'),
   }));
 
-function standings({ tracks, tallies, lost }: Books): TrackStanding[] {
-  const talliesOf = Map.groupBy(tallies, ({ trackId }) => trackId);
-  const lostOf = Map.groupBy(lost, ({ trackId }) => trackId);
-  return tracks.map((track) =>
-    trackStanding(track, talliesOf.get(track.id) ?? [], lostOf.get(track.id) ?? []),
-  );
+function standings({ tracks, tallies, lost, used }: Books): TrackStanding[] {
+  return tracks.map((track) => {
+    const isOwn = ({ trackId }: { trackId: string }): boolean => trackId === track.id;
+    return trackStanding(track, tallies.filter(isOwn), lost.filter(isOwn), used.filter(isOwn));
+  });
 }
 
 /** A period without tracks gives closing nothing to do, so it is closed once its day has come. */

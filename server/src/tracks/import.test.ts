@@ -89,4 +89,21 @@ describe('importing', () => {
     expect(await send()).toMatchObject({ status: 422, errors: [{ field: 'rows' }] });
     expect((await shop.get('/v1/tracks')).items).toEqual([]);
   });
+
+  it('remembers what another system used of a deleted track that comes back', async () => {
+    const { shop, send } = await openImporter();
+    const [{ id }] = (await send(ROW)).added;
+    await shop.post(`/v1/tracks/${id}/start`, { firstNo: 1100 });
+    await shop.call('DELETE', `/v1/tracks/${id}`);
+    await send(ROW);
+    expect((await shop.issue()).number).toBe('AA00001100');
+  });
+
+  it('counts a typed track as allocated once the file lists it', async () => {
+    const { shop, send } = await openImporter();
+    const { id } = await shop.addTrack({ prefix: 'AA', startNo: 1000, endNo: 1249 });
+    expect(await send(ROW)).toMatchObject({ added: [], unchanged: [{ id }] });
+    await shop.call('DELETE', `/v1/tracks/${id}`);
+    expect((await shop.get('/v1/periods/202702')).numbers.blank).toBe(250);
+  });
 });

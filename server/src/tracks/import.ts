@@ -3,9 +3,10 @@ import { Faults } from '@einvoice/core/faults';
 import { periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
 import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/track';
+import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
-import { toTrack } from './queries';
+import { toTrack, type TrackRow } from './queries';
 import { insertTrack, overlapping } from './tracks';
 
 /** A range as the platform states it, in its CSV or in an E0501. */
@@ -33,11 +34,25 @@ function checkRows(rows: AllocationRow[], taxId: string): (Allocation & { row: n
   return ranges;
 }
 
-/** Adds all of a file's ranges or none. A range that is there already stays as it is. */
+type ImportSource = 'csv' | 'e0501';
+
+/** A typed track that the platform lists was really allocated, so its rest must be reported. */
+async function confirm(
+  trx: Knex.Transaction,
+  track: TrackRow,
+  source: ImportSource,
+): Promise<TrackRow> {
+  if (track.source !== 'typed') return track;
+  const changes = { source, allocated: true };
+  await trx('tracks').where({ id: track.id }).update(changes);
+  return { ...track, ...changes };
+}
+
+/** Adds all of a file's ranges or none. A range that is there already keeps its numbers and state. */
 export async function importTracks(
   { db, clock, settings }: Context,
   rows: AllocationRow[],
-  source: 'csv' | 'e0501',
+  source: ImportSource,
 ): Promise<TrackImport> {
   const ranges = checkRows(rows, settings.seller.taxId);
   const now = clock();
@@ -58,7 +73,7 @@ export async function importTracks(
           await insertTrack(trx, { ...range, firstNo: startNo, source, state }, now),
         );
       } else if (known.startNo === startNo && known.endNo === endNo) {
-        report.unchanged.push(toTrack(known, now));
+        report.unchanged.push(toTrack(await confirm(trx, known, source), now));
       } else {
         const message = `${rangeLabel(range)} overlaps ${rangeLabel(known)}.`;
         throw new Refusal('track_overlap', `Row ${row}: ${message} Nothing was added.`, {

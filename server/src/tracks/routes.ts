@@ -35,7 +35,7 @@ export function trackRoutes(api: FastifyInstance, context: Context): void {
   api.post<ById & { Body: { firstNo: number } }>('/tracks/:id/start', {
     config: { role: 'admin' },
     schema: {
-      summary: "Give an unused track's first free number",
+      summary: "Give a track's first free number",
       params: idParams,
       body: startBody,
     },

@@ -1,4 +1,5 @@
 import type { Track, TrackRequest, TrackRetirement } from '@einvoice/core/api/track';
+import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
 import { acceptTrack, checkFirstNo, rangeLabel, type Allocation } from '@einvoice/core/track';
 import type { Knex } from 'knex';
@@ -8,6 +9,8 @@ import { lockTrack, toTrack, type TrackRow } from './queries';
 
 export type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
 
+type Changes = Partial<TrackRow>;
+
 export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
   db('tracks')
     .where({ period: range.period, prefix: range.prefix })
@@ -15,7 +18,7 @@ export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<Trac
     .where('endNo', '>=', range.startNo);
 
 /** A deleted track makes way for a new one, and keeps the parts that must still be reported. */
-async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise<void> {
+async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise<TrackRow[]> {
   const deleted: TrackRow[] = await overlapping(trx, range).where({ deleted: true }).delete('*');
   for (const { id, position, ...old } of deleted) {
     const parts = [
@@ -28,6 +31,7 @@ async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise
       await trx('tracks').insert({ ...old, ...part, firstNo, nextNo: firstNo });
     }
   }
+  return deleted;
 }
 
 export async function insertTrack(
@@ -35,9 +39,11 @@ export async function insertTrack(
   track: NewTrack,
   now: Date,
 ): Promise<Track> {
-  await reclaimDeleted(trx, track);
+  const before = (await reclaimDeleted(trx, track)).find(({ startNo }) => startNo <= track.startNo);
+  // What another system used of a deleted track is still used when the track comes back.
+  const firstNo = Math.min(Math.max(track.firstNo, before?.firstNo ?? 0), track.endNo + 1);
   const [row] = await trx('tracks')
-    .insert({ ...track, nextNo: track.firstNo, createdAt: now }, '*')
+    .insert({ ...track, firstNo, nextNo: firstNo, createdAt: now }, '*')
     .onConflict()
     .ignore();
   if (row) return toTrack(row, now);
@@ -54,23 +60,17 @@ export function addTrack({ db, clock }: Context, request: TrackRequest): Promise
   );
 }
 
-function refuseUsed(track: TrackRow): void {
-  if (track.nextNo === track.firstNo) return;
-  throw new Refusal(
-    'track_in_use',
-    'Numbers of this track have been used. It can only be stopped.',
-  );
-}
+const isUsed = ({ firstNo, nextNo }: TrackRow): boolean => nextNo > firstNo;
 
 function changeTrack(
   { db, clock }: Context,
   id: string,
-  change: (track: TrackRow) => Partial<TrackRow>,
+  change: (track: TrackRow, trx: Knex.Transaction) => Changes | Promise<Changes>,
 ): Promise<Track> {
   return transact(db, async (trx) => {
     const track = await lockTrack(trx, id);
     if (track.state === 'sealed') throw new Refusal('period_closed', 'Its period is closed.');
-    const changes = change(track);
+    const changes = await change(track, trx);
     const leavesNothing = changes.deleted && !changes.allocated;
     const row = trx('tracks').where({ id });
     await (leavesNothing ? row.delete() : row.update(changes));
@@ -78,15 +78,31 @@ function changeTrack(
   });
 }
 
-/** Says where this server's share of an unused track begins. */
+/** A used track can only move forward. The numbers passed are never drawn, nor reported as blank. */
+async function skipAhead(trx: Knex.Transaction, track: TrackRow, freeNo: number): Promise<Changes> {
+  if (freeNo < track.nextNo) {
+    const next = invoiceNumber(track.prefix, track.nextNo);
+    throw new Refusal('track_in_use', `The numbers before ${next} have been used.`);
+  }
+  if (freeNo > track.nextNo) {
+    await trx('lostNumbers').insert({
+      trackId: track.id,
+      startNo: track.nextNo,
+      endNo: freeNo - 1,
+    });
+  }
+  return { nextNo: freeNo };
+}
+
+/** Says that the track's undrawn numbers before `firstNo` were used elsewhere. */
 export const startTrack = (context: Context, id: string, firstNo: number): Promise<Track> =>
-  changeTrack(context, id, (track) => {
-    refuseUsed(track);
+  changeTrack(context, id, (track, trx) => {
     checkFirstNo(track, firstNo);
+    if (isUsed(track)) return skipAhead(trx, track, firstNo);
     return { firstNo, nextNo: firstNo, state: 'active', allocated: true };
   });
 
-function retire(track: TrackRow, allocated: boolean): Partial<TrackRow> {
+function retire(track: TrackRow, allocated: boolean): Changes {
   // Its rest is reported as blank, which must leave out what another system has used.
   if (track.state === 'waiting') {
     throw new Refusal('track_waiting', "Give the track's first free number before you retire it.");
@@ -108,6 +124,11 @@ export const deleteTrack = (
   { allocated = false }: TrackRetirement,
 ): Promise<Track> =>
   changeTrack(context, id, (track) => {
-    refuseUsed(track);
+    if (isUsed(track)) {
+      throw new Refusal(
+        'track_in_use',
+        'Numbers of this track have been used. It can only be stopped.',
+      );
+    }
     return { ...retire(track, allocated), deleted: true };
   });

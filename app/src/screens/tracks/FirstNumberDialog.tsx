@@ -18,12 +18,12 @@ export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): R
   const t = useTexts(texts);
   const fieldTexts = useFieldTexts();
   const backend = useBackend();
-  const [typed, setTyped] = useState(eightDigits(track.firstNo));
+  const [typed, setTyped] = useState(eightDigits(track.nextNo));
 
   async function startAt(firstNo: number): Promise<void> {
-    checkFirstNo(track, firstNo);
-    // A till may already be drawing from an active track, and then the server refuses any answer.
-    const unchanged = track.state === 'active' && firstNo === track.firstNo;
+    checkFirstNo(track.used > 0 ? { ...track, startNo: track.nextNo } : track, firstNo);
+    // A till may already be drawing from an active track, and then the server refuses to go back.
+    const unchanged = track.state === 'active' && firstNo === track.nextNo;
     if (!unchanged) await backend.startTrack(track.id, firstNo);
   }
 

@@ -13,8 +13,8 @@ export function TrackActions({ track }: { track: Track }): ReactNode {
   const [asking, setAsking] = useState<Retirement | 'firstNo' | null>(null);
   const close = (): void => setAsking(null);
   const { state, period, used, remaining } = track;
-  const canStart = used === 0 && state !== 'stopped' && period <= currentPeriod;
-  const canRetire = used === 0 || (state === 'active' && remaining > 0);
+  const canStart = (used === 0 || remaining > 0) && state !== 'stopped' && period <= currentPeriod;
+  const canRetire = used === 0 ? state !== 'waiting' : state === 'active' && remaining > 0;
   const how = used === 0 ? 'delete' : 'stop';
 
   return (

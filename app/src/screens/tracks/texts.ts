@@ -25,7 +25,7 @@ export const texts = defineTexts({
     firstNo: 'First free number',
     setFirstNo: 'Set first free number',
     firstNoText:
-      'This period has begun. If another system has issued from this range, enter the first number that it has not used. Otherwise keep the start.',
+      'This period has begun. If another system has issued from this range, enter the first number that it has not used. Otherwise leave it as it is.',
     firstNoHint: 'Numbers before it are never issued here, nor reported blank.',
     confirm: 'Confirm',
     startsAt: (number: string) => `The track starts at ${number}`,
@@ -71,7 +71,7 @@ export const texts = defineTexts({
     firstNo: '起用號碼',
     setFirstNo: '設定起用號碼',
     firstNoText:
-      '這一期已經開始。其他系統若用這段號碼開過發票，請輸入第一個還沒用過的號碼；沒用過就保留起號。',
+      '這一期已經開始。其他系統若用這段號碼開過發票，請輸入第一個還沒用過的號碼；沒用過就不必更改。',
     firstNoHint: '在這之前的號碼，本系統不會開立，也不會申報為空白。',
     confirm: '確定',
     startsAt: (number) => `這組字軌從 ${number} 起用`,

@@ -23,7 +23,7 @@ export const tracks = /* sql */ `
     exclude using gist (period with =, prefix with =, int4range(start_no, end_no, '[]') with &&)
   );
 
-  -- Numbers that were issued after the backup from which this database was restored.
+  -- Numbers that a used track has passed: another system's, or those lost with a restored backup.
   create table lost_numbers (
     track_id uuid not null references tracks,
     start_no integer not null,

@@ -18,7 +18,7 @@ export const periods = /* sql */ `
   -- Periods whose blank reports need another look, so that closed ones need not be polled.
   create table blank_changes (period text not null);
 
-  create function note_blank_invoice() returns trigger language plpgsql as $$
+  create function note_blank_number() returns trigger language plpgsql as $$
   begin
     insert into blank_changes values (new.period);
     return null;
@@ -26,7 +26,18 @@ export const periods = /* sql */ `
   create trigger note_blank_invoice after update of transmission on invoices for each row
     when ((old.transmission in ('withdrawn', 'abandoned'))
        <> (new.transmission in ('withdrawn', 'abandoned')))
-    execute function note_blank_invoice();
+    execute function note_blank_number();
+  create trigger note_blank_stray after insert or update on stray_numbers for each row
+    when (new.accepted) execute function note_blank_number();
+
+  create function note_blank_failure() returns trigger language plpgsql as $$
+  begin
+    insert into blank_changes select period from invoices
+    where id = (select invoice_id from messages where id = new.message_id);
+    return null;
+  end $$;
+  create trigger note_blank_failure after update of code on attempts for each row
+    when (new.code is distinct from old.code) execute function note_blank_failure();
 
   create function note_blank_verdict() returns trigger language plpgsql as $$
   begin
