@@ -12,7 +12,7 @@ export const DROPPED_STATES: MessageState[] = ['withdrawn', 'abandoned'];
 const NEXT_STATES: Record<MessageState, MessageState[]> = {
   // A verdict may come before the file is seen to leave.
   pending: ['taken', 'uploaded', 'failed', 'withdrawn', 'abandoned'],
-  taken: ['uploaded', 'failed', 'abandoned'],
+  taken: ['pending', 'uploaded', 'failed', 'abandoned'],
   // The reason for a failure may come after the failure.
   failed: ['pending', 'uploaded', 'failed', 'abandoned'],
   // A verdict confirms or overrides a settlement by hand.
@@ -27,7 +27,12 @@ export const canBecome = (from: MessageState, to: MessageState): boolean =>
 /** Whether it brings the platform a new invoice or allowance. */
 export const isIssue = (type: MessageType): boolean => type === 'F0401' || type === 'G0401';
 
-export const canResend = ({ state }: Pick<Message, 'state'>): boolean => state === 'failed';
+/** Turnkey can lose a file without a word, so an overdue verdict counts like a failure. */
+export const canResend = (
+  { state, verdictDueAt }: Pick<Message, 'state' | 'verdictDueAt'>,
+  now: Instant,
+): boolean =>
+  state === 'failed' || (verdictDueAt !== null && new Date(verdictDueAt) < new Date(now));
 
 /** How an administrator may settle it by hand. */
 export function settlementsOf({

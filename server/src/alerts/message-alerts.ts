@@ -75,7 +75,7 @@ export const messageAlerts: Check = async ({ db, clock, settings }) => {
       ),
       message: (messages) => `The verdict on ${messages} is overdue.`,
       action:
-        "Check Turnkey's upload, download and unpack schedules. If no verdict comes, look on the platform and settle by hand.",
+        "Check Turnkey's upload, download and unpack schedules. If no verdict comes, look on the platform: settle what is there, and resend what is not.",
     },
     {
       kind: 'turnkey_not_collecting',

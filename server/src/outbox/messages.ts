@@ -28,6 +28,16 @@ export const messagesAbout = (
 ): Knex.QueryBuilder<MessageRow, MessageRow[]> =>
   db('messages').whereRaw('invoice_id = any (?)', [invoiceIds]).orderBy('position');
 
+/** The later messages that rest on the invoice or allowance that this one issues. */
+export const sequelsOf = async (
+  db: Knex,
+  { invoiceId, allowanceId, position }: MessageRow,
+): Promise<MessageRow[]> =>
+  db('messages')
+    .where({ invoiceId, ...(allowanceId && { allowanceId }) })
+    .where('position', '>', position)
+    .orderBy('position');
+
 /** Whether it was annulled, so that the platform knows its number whatever becomes of the reissue. */
 export const isReissued = async (db: Knex, invoiceId: string): Promise<boolean> =>
   (await messagesAbout(db, [invoiceId])).some(({ type }) => type === 'F0701');

@@ -6,7 +6,7 @@ import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { updateRows } from '../db/update-rows';
 import type { Fault } from '../turnkey/verdict';
-import { messagesAbout, type MessageRow } from './messages';
+import { sequelsOf, type MessageRow } from './messages';
 import { refresh } from './refresh';
 import { markVoided, queueVoid, type Document } from './voids';
 
@@ -63,14 +63,9 @@ function eventsOf({ message, to, fault, by, note }: Change, at: string): StatusE
 
 /** What depended on a document is dropped with it. */
 async function dependants(trx: Knex, { message, to, by }: Change): Promise<Change[]> {
-  const document = issuedBy(message);
-  if (!document) return [];
-  return (await messagesAbout(trx, [document.invoiceId]))
-    .filter(
-      ({ position, waiting, state }) =>
-        position > message.position && (waiting || state === 'failed'),
-    )
-    .filter(({ allowanceId }) => !document.allowanceId || allowanceId === document.allowanceId)
+  if (!isIssue(message.type)) return [];
+  return (await sequelsOf(trx, message))
+    .filter(({ waiting, state }) => waiting || state === 'failed')
     .map((later) => ({ message: later, to: later.waiting ? to : 'abandoned', by }));
 }
 

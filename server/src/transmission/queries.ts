@@ -17,7 +17,7 @@ import { xmlWriter } from './message-xml';
 
 export const OTHER_TYPES = MESSAGE_TYPES.filter((type) => type !== 'F0401');
 
-function toMessage({ settings }: Context, row: MessageRow): Message {
+export function toMessage({ settings }: Context, row: MessageRow): Message {
   const { position, content, withdrawing, attemptId, stagingOrder, ...message } = row;
   const advice = adviceKey(row.rejectCode);
   const due = verdictDueAt(row.type, row.updatedAt, settings.turnkey.databaseUrl !== null);

@@ -6,9 +6,10 @@ import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { notFound } from '../http/problems';
-import { isReissued, lockMessages, type MessageRow } from '../outbox/messages';
+import { isReissued, lockMessages, sequelsOf, type MessageRow } from '../outbox/messages';
 import { changeStates } from '../outbox/states';
 import { inBatches } from './pass';
+import { toMessage } from './queries';
 
 async function lockMessage(trx: Knex.Transaction, id: string): Promise<MessageRow> {
   const [message] = await lockMessages(trx, [id]);
@@ -20,10 +21,10 @@ async function lockMessage(trx: Knex.Transaction, id: string): Promise<MessageRo
 export async function resendMessage(context: Context, id: string, by: string): Promise<void> {
   await transact(context.db, async (trx) => {
     const message = await lockMessage(trx, id);
-    if (!canResend(message)) {
+    if (!canResend(toMessage(context, message), context.clock())) {
       throw new Refusal(
         'resend_not_allowed',
-        `Only a failed message can be resent, and this one is ${message.state}.`,
+        `A message can be resent once it has failed or its verdict is overdue. This one is ${message.state}.`,
       );
     }
     await changeStates(context, trx, [{ message, to: 'pending', by }]);
@@ -36,7 +37,7 @@ export async function resendAll(context: Context, by: string): Promise<ResendRep
   const ids: string[] = await context.db('messages').where({ state: 'failed' }).pluck('id');
   for (const batch of inBatches(ids)) {
     const { failed, resent } = await transact(context.db, async (trx) => {
-      const failed = (await lockMessages(trx, batch)).filter(canResend);
+      const failed = (await lockMessages(trx, batch)).filter(({ state }) => state === 'failed');
       const resent = failed.filter(({ rejectCode }) => !isDuplicate(rejectCode));
       await changeStates(
         context,
@@ -60,11 +61,17 @@ async function settleObstacle(
   if (allowed.length === 0)
     return `Only a failed or unanswered message can be settled, and this one is ${message.state}.`;
   if (!allowed.includes(as)) return 'Only an invoice or an allowance can be abandoned.';
+  if (as === 'uploaded') return null;
+
   const { type, invoiceId } = message;
-  const wasAccepted =
-    as === 'abandoned' && type === 'F0401' && invoiceId && (await isReissued(trx, invoiceId));
-  return wasAccepted
-    ? 'The platform had this invoice before it was annulled, so it must get it again. Resend it, then void it.'
+  if (type === 'F0401' && invoiceId && (await isReissued(trx, invoiceId)))
+    return 'The platform had this invoice before it was annulled, so it must get it again. Resend it, then void it.';
+  // It can have left while this one was settled as uploaded, before a verdict said otherwise.
+  const sent = (await sequelsOf(trx, message)).find(
+    ({ attemptId, state }) => attemptId && state !== 'failed' && state !== 'abandoned',
+  );
+  return sent
+    ? `Its ${sent.type} has gone to Turnkey since, and has not failed. Resend this one instead.`
     : null;
 }
 

@@ -35,7 +35,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     verdict_overdue: {
       title: ({ count }) => `${count} still not confirmed by the platform`,
       action:
-        'Check Turnkey’s upload and download schedules, or look on the platform and settle by hand.',
+        'Check Turnkey’s upload and download schedules, or look on the platform, then resend or settle by hand.',
     },
     turnkey_not_collecting: {
       title: ({ count }) => `Turnkey is not collecting: ${count} waiting`,
@@ -58,7 +58,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     unknown_number: {
       title: ({ count }) => `The platform answered for numbers not issued here: ${count}`,
       action:
-        'Another system may be using your numbers. Find it, then set the track’s first free number or stop the track.',
+        'Another system may be using your numbers. Find it, then set the track’s first free number.',
     },
     no_numbers: {
       title: ({ period }) => `No numbers for ${period}`,
@@ -107,7 +107,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     verdict_overdue: {
       title: ({ count }) => `${count} 筆資料遲遲沒有收到平台確認`,
-      action: '請檢查 Turnkey 的上傳與下載排程，或到平台查詢後手動結案。',
+      action: '請檢查 Turnkey 的上傳與下載排程，或到平台查詢後重送或手動結案。',
     },
     turnkey_not_collecting: {
       title: ({ count }) => `Turnkey 沒有取件，${count} 筆資料等候中`,
@@ -129,7 +129,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     unknown_number: {
       title: ({ count }) => `平台回覆了 ${count} 個不是本系統開立的號碼`,
-      action: '可能有其他系統在使用您的號碼。請查明後設定字軌的起用號碼，或停用該字軌。',
+      action: '可能有其他系統在使用您的號碼。請查明後設定字軌的起用號碼。',
     },
     no_numbers: {
       title: ({ period }) => `${period}沒有可用的發票號碼`,

@@ -5,7 +5,7 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useCan, useDevice } from '../../state';
+import { useAction, useBackend, useCan, useDevice, useHealth } from '../../state';
 import { Button, ConfirmDialog, ErrorNotice, IconButton, Row, Text, toast } from '../../ui';
 import { SettleDialog } from './SettleDialog';
 import { texts } from './texts';
@@ -15,6 +15,7 @@ export function MessageActions({ message }: { message: Message }): ReactNode {
   const navigation = useAppNavigation();
   const backend = useBackend();
   const device = useDevice();
+  const { serverTime } = useHealth();
   const isAdmin = useCan('admin');
   const [asking, setAsking] = useState<'resend' | 'settle' | null>(null);
   const close = (): void => setAsking(null);
@@ -40,7 +41,7 @@ export function MessageActions({ message }: { message: Message }): ReactNode {
       <Row wrap gap="none" justify="flex-end">
         {isAdmin && settlementsOf(message).length > 0 && (
           <Row wrap style={{ flexGrow: 1, maxWidth: '100%' }}>
-            {canResend(message) && (
+            {canResend(message, serverTime) && (
               <Button
                 label={t.resend}
                 busy={resend.busy}

@@ -8,9 +8,12 @@ import {
   refund,
   settle,
   states,
+  takeFiles,
   transmitTimes,
   voidIt,
 } from './support';
+
+const OVERDUE = '2027-01-16T09:00:00+08:00';
 
 async function shopWith(verdict: 'held' | 'rejected') {
   const shop = await openShop();
@@ -33,6 +36,30 @@ describe('resending', () => {
     expect(await shop.invoice(id)).toMatchObject({ transmission: 'uploaded', rejectReason: null });
     expect(new Set(shop.turnkey.log.map(({ file }) => file)).size).toBe(2);
     expect((await shop.call('GET', `${url}/xml`)).body).toContain('改名有限公司');
+  });
+
+  it('brings a file that Turnkey lost to the platform, once its verdict is overdue', async () => {
+    const shop = await openShop();
+    await shop.issue();
+    await takeFiles(shop);
+    const url = `/v1/transmission/messages/${(await messages(shop))[0].id}/resend`;
+    await expect(shop.post(url)).rejects.toThrow('resend_not_allowed');
+
+    shop.setTime(OVERDUE);
+    await shop.post(url);
+    await shop.transmit();
+    expect(await states(shop)).toEqual(['F0401 uploaded']);
+  });
+
+  it('does no harm if the overdue verdict was only late', async () => {
+    const { shop } = await shopWith('held');
+    shop.setTime(OVERDUE);
+    await shop.post(`/v1/transmission/messages/${(await messages(shop))[0].id}/resend`);
+    await shop.transmit();
+    await shop.turnkey.releaseVerdicts();
+    await shop.transmit();
+    expect(collected(shop)).toEqual(['F0401 accepted', 'F0401 rejected']);
+    expect(await messages(shop)).toMatchObject([{ state: 'uploaded', rejectCode: null }]);
   });
 
   it('leaves duplicate numbers out of "Resend all"', async () => {
@@ -126,6 +153,24 @@ describe('abandoning', () => {
     await shop.turnkey.releaseVerdicts();
     await shop.transmit();
     expect(shop.turnkey.ledger.allowances.get(number)).toMatchObject({ state: 'voided' });
+  });
+
+  it('is refused while an allowance that left after a wrong settlement may still count', async () => {
+    const { shop, id } = await shopWith('held');
+    await settle(shop, 'taken', 'uploaded');
+    await refund(shop, id);
+    await shop.loop.run();
+    shop.turnkey.rejectNext(CERTIFICATE);
+    await shop.turnkey.releaseVerdicts();
+    await shop.loop.run();
+    expect((await settle(shop, 'failed', 'abandoned')).json().code).toBe('settle_not_allowed');
+
+    await shop.transmit();
+    await settle(shop, 'failed', 'abandoned');
+    expect(await shop.invoice(id)).toMatchObject({
+      status: 'voided',
+      allowances: [{ status: 'voided' }],
+    });
   });
 
   it.each([
