@@ -31,10 +31,13 @@ export const sourceDir = (dir: string, type: MessageType): string =>
 
 /** Throws unless Turnkey's folder is there, is stamped as ours and has our two folders. */
 export async function checkFolder(settings: Settings, installation: Installation): Promise<void> {
-  await stampFolder(settings, installation);
-  for (const ours of [stagingDir, withdrawnDir]) {
-    await mkdir(ours(settings.turnkey.dir)).catch(ignoring('EEXIST'));
+  const missing: string[] = [];
+  for (const path of [stagingDir(settings.turnkey.dir), withdrawnDir(settings.turnkey.dir)]) {
+    await access(path).catch(() => missing.push(path));
   }
+  // The stamp comes second, or a folder unmounted just after it would get ours in its mount point.
+  await stampFolder(settings, installation);
+  for (const path of missing) await mkdir(path).catch(ignoring('EEXIST'));
 }
 
 /** The types whose SRC is missing or closed to us, with the cause. Only Turnkey makes them. */

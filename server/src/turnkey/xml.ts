@@ -3,6 +3,9 @@ import { ParseOption, XmlDocument, XmlElement, XmlParseError } from 'libxml2-was
 // No field of ours is longer, and a reason that is can be cut.
 const MAX_TEXT_LENGTH = 600;
 
+// The largest ProcessResult that the schema allows has 160,000. Millions would hold up the sales.
+const MAX_TAGS = 200_000;
+
 /** Why a file cannot be read. It may still be being written. */
 export class Unreadable extends Error {}
 
@@ -23,7 +26,18 @@ function toElement(source: XmlElement): Element {
   return { name: source.name, text, children };
 }
 
+const [TAG, ATTRIBUTE] = Buffer.from('<=');
+
+function countTags(bytes: Uint8Array): number {
+  let count = 0;
+  for (const byte of bytes) if (byte === TAG || byte === ATTRIBUTE) count += 1;
+  return count;
+}
+
 export function parseXml(bytes: Uint8Array): Element {
+  if (countTags(bytes) > MAX_TAGS) {
+    throw new Unreadable(`It has more than ${MAX_TAGS} tags and attributes.`);
+  }
   try {
     using document = XmlDocument.fromBuffer(bytes, {
       option: ParseOption.XML_PARSE_NOBLANKS | ParseOption.XML_PARSE_NO_XXE,

@@ -1,0 +1,21 @@
+import { mkdir, readdir, rename } from 'node:fs/promises';
+import { expect, it, vi } from 'vitest';
+import { openShop } from '../../../test/support/shop';
+import { checkFolder } from './folders';
+import { stampFolder } from './stamp';
+
+vi.mock('./stamp', { spy: true });
+
+// Files staged there would vanish at the next mount, and so be thought taken by Turnkey.
+it('makes nothing in a mount point that goes bare just after its stamp is read', async () => {
+  const shop = await openShop();
+  const dir = shop.env.TURNKEY_DIR;
+  await shop.loop.run();
+  vi.mocked(stampFolder).mockImplementationOnce(async () => {
+    await rename(dir, `${dir}.away`);
+    await mkdir(dir);
+  });
+
+  await checkFolder(shop.context.settings, shop.context.installation);
+  expect(await readdir(dir)).toEqual([]);
+});
