@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { addPeriods } from '@einvoice/core/period';
+import { SECTIONS } from '@einvoice/server/operations/openapi/operation';
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { openShop, type TestShop } from '../support/shop';
+import { endpointsOf, send, type Endpoint, type Place } from './requests';
+import { BAD_VALUES, badValue, search } from './values';
+
+const PLANNED = { code: 'E0101', reason: '系統忙碌' };
+
+/** Makes the records that a path names, in a state that lets its call go all the way. */
+async function idsFor(shop: TestShop, path: string) {
+  if (!path.includes('{id}')) return {};
+  if (path.includes('keys')) {
+    await shop.addKey(randomUUID(), 'cashier');
+    return (await shop.get('/v1/keys')).items[0];
+  }
+  if (path.includes('tracks')) {
+    const { count } = await shop.context.db('tracks').count().first();
+    return shop.addTrack({ period: addPeriods('202702', count), startNo: 0, endNo: 49 });
+  }
+  const { id, number } = await shop.issue({ type: 'B2B', buyerTaxId: '04595252' });
+  if (path.startsWith('/v1/allowances')) {
+    return shop.post(`/v1/invoices/${id}/allowances`, { items: [{ seq: 1, amount: 1 }] });
+  }
+  if (path.includes('messages')) {
+    shop.turnkey.rejectNext({ ...PLANNED, reference: number });
+    await shop.transmit();
+    return (await shop.get(`/v1/transmission/messages?invoiceId=${id}`)).items[0];
+  }
+  if (path.includes('annul')) await shop.transmit();
+  return { id, printId: (await shop.post(`/v1/invoices/${id}/prints`)).id };
+}
+
+const numbersDrawn = (shop: TestShop) =>
+  shop.context.db.raw('select sum(next_no - first_no) from tracks');
+
+/** Tries each listed bad value in each place, and then generated ones in several places at once. */
+async function assail(shop: TestShop, endpoint: Endpoint) {
+  const { method, path, places } = endpoint;
+  let ids = await idsFor(shop, path);
+
+  async function attempt(changes: [Place, unknown][]) {
+    const drawn = method !== 'GET' && (await numbersDrawn(shop));
+    const reply = await send(shop, endpoint, ids, changes);
+    const call = `${method} ${path} with ${JSON.stringify(changes).slice(0, 300)}`;
+    expect(reply.statusCode, call).toBeLessThan(500);
+    if (reply.statusCode >= 400) {
+      expect(reply.headers['content-type'], call).toContain('application/problem+json');
+      if (drawn) expect(await numbersDrawn(shop), call).toEqual(drawn);
+    } else if (method !== 'GET') {
+      ids = await idsFor(shop, path);
+    }
+    return reply;
+  }
+
+  // Otherwise every bad request would be turned away at the door, for another reason.
+  const sound = await attempt(places.filter((at) => at[1] === 'allocated').map((at) => [at, true]));
+  expect(sound.statusCode, `${path}: ${sound.body}`).toBeOneOf([200, 201, 204, 409]);
+  if (places.length === 0) return;
+
+  for (const place of places) for (const value of BAD_VALUES) await attempt([[place, value]]);
+  const changes = fc.array(fc.tuple(fc.constantFrom(...places), badValue), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  for (const some of await fc.sample(changes, search(10 * places.length))) await attempt(some);
+}
+
+describe('bad input at every endpoint', { timeout: 300_000 }, () => {
+  it.each(SECTIONS)('gets no 5xx and uses no number: %s', async (name) => {
+    const shop = await openShop({ track: false, env: { SELLER_TAX_REGISTRATION: '123456789' } });
+    await shop.addTrack({ endNo: 10_099_999 });
+    const all = endpointsOf(await shop.get('/openapi.json'));
+    const endpoints = all.filter(({ section }) => section === name);
+    expect(endpoints).not.toEqual([]);
+
+    for (const endpoint of endpoints) await assail(shop, endpoint);
+
+    // What was odd but allowed must make messages that Turnkey takes.
+    await shop.transmit();
+    const faulted = shop.turnkey.log.filter(({ fault }) => fault && fault.code !== PLANNED.code);
+    expect(faulted).toEqual([]);
+    expect(await shop.get('/v1/transmission/summary')).toMatchObject({ pending: 0, taken: 0 });
+  });
+});

@@ -1,0 +1,138 @@
+import { once } from 'node:events';
+import { request, type ClientRequest } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { openRig } from '../faults/rig/rig';
+import { MAX_MEGABYTES } from '../faults/run';
+import { createStaff } from '../faults/staff';
+import { jsonHeaders } from '../support/processes';
+import { line, sale } from '../support/shop';
+
+const LIMIT = 10 * 2 ** 20;
+const SMALL = JSON.stringify(sale());
+const listOf = (entry: string) => `[${`${entry},`.repeat(LIMIT / (entry.length + 1) - 9)}0]`;
+
+const LARGE_BODIES = {
+  'padded sales': () => SMALL.padEnd(LIMIT - 9),
+  'the longest sales': () =>
+    JSON.stringify(sale({ items: Array(9999).fill(line(1, { description: '鐵'.repeat(256) })) })),
+  'millions of objects': () => listOf('{}'),
+  'millions of nested lists': () => '['.repeat(LIMIT / 2) + ']'.repeat(LIMIT / 2),
+  'a million fields': () => `{${Array.from({ length: 800_000 }, (_, at) => `"k${at}":0`)}}`,
+  'codes that swell when tidied': () =>
+    JSON.stringify(sale({ carrierCode: 'ﷺ'.repeat(LIMIT / 3 - 99) })),
+};
+
+const DENSE_XML = {
+  'millions of elements': () => '<a/>'.repeat(2_000_000),
+  'a million attributes': () =>
+    `<a ${[...'abcdefghijklmnopqrst'].join('="" ')}=""/>`.repeat(75_000),
+};
+
+/** One real server process. */
+async function openServer() {
+  const rig = await openRig(1);
+  onTestFinished(() => rig[Symbol.asyncDispose]());
+  const staff = createStaff(rig, 10_000);
+  await staff.restock();
+
+  /** A sale whose headers are sent. Without a length, its body is chunked. */
+  function begin(length?: number) {
+    const headers = { ...jsonHeaders(rig.key), ...(length && { 'content-length': length }) };
+    const sent = request(`${rig.fleet.urlOf(0)}/v1/invoices`, { method: 'POST', headers });
+    sent.on('error', () => {}).flushHeaders();
+    return sent;
+  }
+
+  async function expectUnharmed() {
+    await staff.sell();
+    await expect
+      .poll(() => rig.db('messages').where({ attemptId: null }), { timeout: 90_000 })
+      .toEqual([]);
+    expect(rig.fleet.seen).toMatchObject({ crashes: [], kills: 0 });
+    expect([...rig.fleet.seen.errors.keys()]).toEqual([]);
+    expect(rig.fleet.seen.peakMegabytes).toBeLessThan(MAX_MEGABYTES);
+  }
+  return { ...rig, begin, expectUnharmed };
+}
+
+async function answerTo(sent: ClientRequest) {
+  const [reply] = await once(sent, 'response');
+  await once(reply.resume(), 'close');
+  sent.destroy();
+  const retryAfter = reply.headers['retry-after'];
+  return retryAfter ? `${reply.statusCode}, retry after ${retryAfter}` : `${reply.statusCode}`;
+}
+
+const BUSY = '503, retry after 1';
+
+describe('more load than the server can take', { timeout: 180_000 }, () => {
+  it('turns sales away while others wait for the database, and then serves those', async () => {
+    const { db, begin, expectUnharmed } = await openServer();
+    const answers = await db.transaction(async (trx) => {
+      await trx('tracks').forUpdate();
+      const answers = Array.from({ length: 1200 }, () =>
+        answerTo(begin(Buffer.byteLength(SMALL)).end(SMALL)),
+      );
+      expect(await Promise.race(answers)).toBe(BUSY);
+      return answers;
+    });
+    expect(new Set(await Promise.all(answers))).toEqual(new Set(['201', BUSY]));
+    await expectUnharmed();
+  });
+
+  it('refuses by the headers, without waiting for a body', async () => {
+    const { begin } = await openServer();
+    expect(await answerTo(begin(LIMIT + 1))).toBe('413');
+    const stalled = Array.from({ length: 5 }, () => begin(LIMIT));
+    expect(await Promise.any(stalled.map(answerTo))).toBe(BUSY);
+  });
+
+  it.each(Object.entries(LARGE_BODIES))('stays small under 10 MB bodies: %s', async (_, make) => {
+    const { begin, expectUnharmed } = await openServer();
+    const body = Buffer.from(make());
+    for (let round = 0; round < 4; round += 1) {
+      const sent = Array.from({ length: 10 }, () => begin(body.length).end(body));
+      for (const answer of await Promise.all(sent.map(answerTo))) {
+        expect(answer).toBeOneOf(['201', '413', '422', BUSY]);
+      }
+    }
+    await expectUnharmed();
+  });
+
+  it('stays small under chunked bodies that never end', async () => {
+    const { begin, expectUnharmed } = await openServer();
+    const body = Buffer.alloc(LIMIT - 9, ' ');
+    const sent = Array.from({ length: 60 }, () => begin());
+    const first = Promise.any(sent.map(answerTo));
+    await Promise.all(sent.map((one) => new Promise((resolve) => one.write(body, resolve))));
+    await sleep(500);
+    for (const one of sent) one.destroy();
+    await expectUnharmed();
+    expect(await first).toBe(BUSY);
+  });
+
+  it.each(Object.entries(DENSE_XML))('stays small reading a result file of %s', async (_, make) => {
+    const { db, folders, expectUnharmed } = await openServer();
+    folders.unpack({
+      path: 'dense.ProcessResult',
+      text: `<ProcessResult>${make()}</ProcessResult>`,
+    });
+    await expect.poll(() => db('resultFiles').where({ stuck: true })).toHaveLength(1);
+    await expectUnharmed();
+  });
+
+  it('stays small when callers hang up on sales that wait for the database', async () => {
+    const { db, begin, expectUnharmed } = await openServer();
+    const body = Buffer.from(LARGE_BODIES['the longest sales']());
+    await db.transaction(async (trx) => {
+      await trx('tracks').forUpdate();
+      for (let caller = 0; caller < 20; caller += 1) {
+        const sent = begin(body.length).end(body);
+        await sleep(300);
+        sent.destroy();
+      }
+    });
+    await expectUnharmed();
+  });
+});

@@ -1,0 +1,83 @@
+import type { TestShop } from '../support/shop';
+
+/** A value in a request, such as `['body', 'items', 0, 'quantity']`. */
+export type Place = (string | number)[];
+
+/** Sound values for the fields that some call requires. */
+const SOUND = {
+  description: '拿鐵',
+  quantity: 1,
+  unitPrice: 105,
+  seq: 1,
+  amount: 1,
+  reason: '打錯',
+  note: '平台查無',
+  name: 'till',
+  period: '202702',
+  prefix: 'CD',
+  startNo: 0,
+  endNo: 49,
+  firstNo: 0,
+};
+
+export const TRACK_FILE =
+  '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號\r\n' +
+  '12345675,07,一般稅額計算,116/03 ~ 116/04,NQ,42519550,42522049\r\n';
+
+function soundValue(schema, name = '') {
+  if (schema.items) return [soundValue(schema.items)];
+  if (!schema.properties) return schema.enum?.[0] ?? SOUND[name];
+  const { required = [], properties } = schema;
+  return Object.fromEntries(required.map((key) => [key, soundValue(properties[key], key)]));
+}
+
+function placesIn(schema, place: Place): Place[] {
+  const parts = schema.items ? [[0, schema.items]] : Object.entries(schema.properties ?? {});
+  return [place, ...parts.flatMap(([key, part]) => placesIn(part, [...place, key]))];
+}
+
+/** Every call in the server's own description of its API. */
+export const endpointsOf = ({ paths }) =>
+  Object.keys(paths).flatMap((path) =>
+    Object.keys(paths[path]).map((method) => {
+      const { parameters = [], requestBody, tags } = paths[path][method];
+      const json = requestBody?.content['application/json']?.schema;
+      const places: Place[] = [
+        ...parameters.map((parameter) => [parameter.in, parameter.name]),
+        ...(requestBody ? placesIn(json ?? {}, ['body']) : []),
+      ];
+      const body = json ? soundValue(json) : requestBody && TRACK_FILE;
+      return { method: method.toUpperCase(), path, section: tags[0], places, body };
+    }),
+  );
+
+export type Endpoint = ReturnType<typeof endpointsOf>[number];
+
+function withValue(whole, [key, ...below]: Place, value: unknown) {
+  if (key === undefined) return value;
+  const copy = typeof key === 'number' ? [] : { ...(whole instanceof Object && whole) };
+  return Object.assign(copy, { [key]: withValue(whole?.[key], below, value) });
+}
+
+const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
+const inUrl = (value: unknown) => encodeURIComponent(asText(value).toWellFormed());
+
+/** Sends the endpoint's sound request, with these values put in. */
+export function send(shop: TestShop, endpoint: Endpoint, ids: object, changes: [Place, unknown][]) {
+  const { path, query, header, body } = changes.reduce(
+    (request, [place, value]) => withValue(request, place, value),
+    { path: { period: SOUND.period, ...ids }, query: {}, header: {}, body: endpoint.body },
+  );
+  const url = endpoint.path.replace(/\{(\w+)\}/g, (_, name) => inUrl(path[name]));
+  const search = Object.entries(query).map(([name, value]) => `${name}=${inUrl(value)}`);
+  const headers = Object.entries(header).map(([name, value]) => [
+    name.toLowerCase(),
+    asText(value),
+  ]);
+  const [type, encode] =
+    endpoint.body === TRACK_FILE ? ['text/csv', asText] : ['application/json', JSON.stringify];
+  return shop.call(endpoint.method, `${url}?${search.join('&')}`, encode(body), {
+    'content-type': type,
+    ...Object.fromEntries(headers),
+  });
+}
