@@ -30,7 +30,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => rig[Symbol.asyncDispose]().finally(() => process.exit(1)));
 }
 const { fleet, turnkey, client } = rig;
-const { journal, fired, tried, finish } = createRun(rig, plan);
+const { journal, fired, tried, seconds, finish } = createRun(rig, plan);
 
 const showProgress = () =>
   console.log(
@@ -47,7 +47,10 @@ for (const { number } of journal.sales.filter((sale) => sale.withdrawn)) {
 }
 show(
   'Faults seen to strike, of those tried',
-  [...fired].map(([name, count]) => [name, `${count} of ${tried.of(name)}`]),
+  [...fired].map(([name, count]) => [
+    `${name} (${Math.round(seconds.of(name))} s)`,
+    `${count} of ${tried.of(name)}`,
+  ]),
 );
 show('Replies', [...client.replies].sort());
 show("Errors in the servers' logs", [...fleet.seen.errors].sort());

@@ -19,12 +19,13 @@ import { windUp } from './wind-up';
 export const SERVERS = 3;
 export const MAX_MEGABYTES = 400;
 const TURNKEY_EVERY_MS = 400;
+const KILLS_PER_ROUND = 50;
 const KILLS_PER_PERIOD = 200;
 /** Kills and sales keep in step, to within this share of the plan. */
 const LEEWAY = 0.05;
 const MIDNIGHT = 'clock: midnight at the end of a period';
 
-/** These strike one at a time, while the kills go on beside them. */
+/** These strike one at a time, in rounds, while the kills go on beside them. */
 const TROUBLES = {
   ...DATABASE_FAULTS,
   ...FOLDER_FAULTS,
@@ -68,14 +69,16 @@ export function createRun(rig: Rig, plan: Plan) {
     chance: createChance(plan.seed, user),
   });
   const fired = new Tally(Object.keys(FAULTS).map((name) => [name, 0]));
-  const tried = new Tally();
+  const [tried, seconds] = [new Tally(), new Tally()];
   const haveTried = (faults: object) => Object.keys(faults).every((name) => tried.has(name));
   const killShare = () => fleet.seen.kills / plan.kills;
   const salesShare = () => staff.journal.sales.length / plan.invoices;
 
   async function inject(name: string, scene: Scene) {
+    const start = performance.now();
     if (await FAULTS[name](scene)) fired.add(name);
     tried.add(name);
+    seconds.add(name, (performance.now() - start) / 1000);
   }
 
   /** Gives a step that injects the next of these faults. Each comes once in a shuffled round. */
@@ -97,7 +100,10 @@ export function createRun(rig: Rig, plan: Plan) {
   async function trouble() {
     const midnights = Math.ceil(plan.kills / KILLS_PER_PERIOD);
     const due = Math.min(midnights, Math.floor(salesShare() * (midnights + 1)));
-    await (tried.of(MIDNIGHT) < due ? inject(MIDNIGHT, sceneFor('midnight')) : nextTrouble());
+    const rounds = Math.min(...Object.keys(TROUBLES).map((name) => tried.of(name)));
+    if (tried.of(MIDNIGHT) < due) await inject(MIDNIGHT, sceneFor('midnight'));
+    else if (rounds <= fleet.seen.kills / KILLS_PER_ROUND) await nextTrouble();
+    else await sleep(500);
     // Here, where the folder is sure to be in its place.
     await turnkey.cleanUp();
   }
@@ -120,5 +126,5 @@ export function createRun(rig: Rig, plan: Plan) {
     ];
   }
 
-  return { journal: staff.journal, fired, tried, finish };
+  return { journal: staff.journal, fired, tried, seconds, finish };
 }

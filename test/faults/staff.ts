@@ -83,7 +83,9 @@ export function createStaff({ client, clock }: Rig, trackSize: number) {
   }
 
   const recentSales = () => journal.sales.slice(-RECENT_SALES);
-  return { journal, recentSales, newOrder, sell, correct, restock };
+  /** In a lull, most tills rest. */
+  const pace = { lull: false };
+  return { journal, pace, recentSales, newOrder, sell, correct, restock };
 }
 
 export type Staff = ReturnType<typeof createStaff>;

@@ -1,4 +1,4 @@
-import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { until } from '../waiting';
 import { saleOnOffer, untilAlert, untilSale, type Fault, type Scene } from './fault';
@@ -8,7 +8,11 @@ async function outage(scene: Scene, code: string, mend: () => void) {
   const alert = (raised: boolean) => untilAlert(scene, 'turnkey_folder_unusable', code, raised);
   const struck = (await alert(true)) && (await untilSale(scene));
   mend();
-  return struck && alert(false);
+  // The alert lasts until the servers have caught up, which at full load could be never.
+  scene.staff.pace.lull = true;
+  const cleared = await alert(false);
+  scene.staff.pace.lull = false;
+  return struck && cleared;
 }
 
 const missing =
@@ -19,8 +23,7 @@ const missing =
     renameSync(path, away);
     if (leaveMountPoint) mkdirSync(path);
     return outage(scene, 'ENOENT', () => {
-      // Mounting hides whatever was written into the bare mount point.
-      rmSync(path, { recursive: true, force: true });
+      // This throws, and so ends the run, if a server has written into the bare mount point.
       renameSync(away, path);
       scene.turnkey.resume();
     });
