@@ -1,5 +1,6 @@
 // Draws demo mode's one proof. Run it after changing the layout: npx tsx dev/sample-proof.ts
 import { writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { newInvoice } from '@einvoice/core/issuing';
 import { acceptSale } from '@einvoice/core/sale';
 import { draw } from '@einvoice/server/proofs/draw';
@@ -26,7 +27,7 @@ const paper: Paper = {
   marks: ['樣張 不得兌獎'],
 };
 
-const pdf = await draw({ paper, form: 'proof', format: 'pdf' });
+const pdf = await buffer(draw({ paper, form: 'proof', format: 'pdf' }));
 await writeFile(
   new URL('../app/src/demo/sample-proof.json', import.meta.url),
   `${JSON.stringify({ pdf: pdf.toString('base64') }, null, 2)}\n`,

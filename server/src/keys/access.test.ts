@@ -16,6 +16,7 @@ const WHO_MAY = {
     GET /v1/items
     GET /v1/invoices
     GET /v1/invoices/:id
+    GET /v1/invoices/:id/prints
     GET /v1/invoices/:id/proof.pdf
     GET /v1/invoices/:id/proof.png
     GET /v1/invoices/:id/proof.escpos

@@ -1,6 +1,6 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context, Job } from '../context';
-import { createRenderer } from '../proofs/renderer';
+import { rendererOf } from '../proofs/renderer';
 import type { MailSettings } from '../settings';
 import { alertLetter, watchAlerts } from './alert-mail';
 import { buyerNoticesOf, createBuyerMail, type BuyerNotice } from './buyer-mail';
@@ -16,7 +16,7 @@ export async function useMail(
 ): Promise<Job[]> {
   const { settings, history } = context;
   const smtp = openSmtp(smtpUrl);
-  const renderer = createRenderer();
+  const renderer = rendererOf(context);
   const buyerMail = createBuyerMail(context, renderer);
   const [domain] = /@[^\s>]+/.exec(from) ?? [];
 

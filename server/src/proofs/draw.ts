@@ -1,16 +1,24 @@
 import { a4Pages } from './layout/a4';
 import { rollPages, slipsOf } from './layout/slips';
-import { toEscPos } from './output/escpos';
-import { toPdf } from './output/pdf';
-import { toPng } from './output/png';
 import type { Drawing } from './paper';
 
-export async function draw(drawing: Drawing): Promise<Buffer> {
+/**
+ * The file in parts, so that a long one is never held whole. Each format's library takes about
+ * 20 MB, and is loaded only when that format is asked for.
+ */
+export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
   const { paper, form, format, paperWidth } = drawing;
-  if (format === 'escpos') return toEscPos(slipsOf(drawing), paperWidth);
-  // A picture is one piece of paper.
-  if (format === 'png') return toPng(slipsOf(drawing)[0]);
+  if (format === 'escpos') {
+    const { toEscPos } = await import('./output/escpos');
+    return yield* toEscPos(slipsOf(drawing), paperWidth);
+  }
+  if (format === 'png') {
+    const { toPng } = await import('./output/png');
+    // A picture is one piece of paper.
+    return yield await toPng(slipsOf(drawing)[0]);
+  }
+  const { toPdf } = await import('./output/pdf');
   const { number, issuedAt } = paper.allowance ?? paper.invoice;
   const pages = form === 'a4' ? a4Pages(paper) : rollPages(slipsOf(drawing));
-  return toPdf(pages, number, new Date(issuedAt));
+  yield* toPdf(pages, number, new Date(issuedAt));
 }

@@ -76,6 +76,16 @@ test("a consumer's detail is a second slip, which shows no tax", async () => {
   expect(shop.printer.slips.map((slip) => slip.height)).toEqual([720, height]);
 });
 
+test('a PDF keeps its text through hundreds of different characters', async () => {
+  const shop = await openPrintShop();
+  const names = [0x4e00, 0x5000, 0x6000].map((first) =>
+    String.fromCodePoint(...Array.from({ length: 200 }, (_, n) => first + n)),
+  );
+  const items = [...names, '(a\\b))'].map((description) => line(1, { description }));
+  const text = await pdfText(await shop.file(await shop.issue({ items }), 'detail.pdf'));
+  for (const { description } of items) expect(text).toContain(description);
+});
+
 test('the A4 form runs over as many pages as its lines need', async () => {
   const shop = await openPrintShop();
   const items = manyLines(100);

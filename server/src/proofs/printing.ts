@@ -53,9 +53,11 @@ export function createPrinting(context: Context, renderer: Renderer): Printing {
   async function printOnce(printer: Printer, order: PrintOrder, submission: Submission): Outcome {
     const isRepeat = async (): Promise<boolean> =>
       (await findReceipts(db, [submission])).length > 0;
-    if (await isRepeat()) return recordOnly(order, submission);
     try {
-      return await inTurn(printer, () => printOn(printer, order, submission));
+      // A repeat waits its turn too, or it would find the first request's job still unconfirmed.
+      return await inTurn(printer, async () =>
+        (await isRepeat()) ? recordOnly(order, submission) : printOn(printer, order, submission),
+      );
     } catch (error) {
       // "Nothing was printed" would be untrue if the first of two equal requests got through.
       if (await isRepeat()) return recordOnly(order, submission);

@@ -1,8 +1,10 @@
+import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Print } from '@einvoice/core/api/print';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
+import { readPage } from '../db/paging';
 import { transact } from '../db/transact';
 import { once, type Submission } from '../http/idempotency';
 import { notFound } from '../http/problems';
@@ -23,10 +25,26 @@ export interface PrintOrder extends Target {
 
 export type PrintRecord = Print & PrintOrder;
 
+export const shown = ({ id, copy, printer, state, createdAt }: Print): Print => ({
+  id,
+  copy,
+  printer,
+  state,
+  createdAt,
+});
+
 export async function getPrint(db: Knex, invoiceId: string, id: string): Promise<PrintRecord> {
   const print = await db('prints').where({ id, invoiceId }).first();
   if (!print) throw notFound('print');
   return print;
+}
+
+/** The prints of an invoice's proof, without those of its allowances' slips. */
+export async function listPrints(db: Knex, id: string, query: PageQuery): Promise<Page<Print>> {
+  if (!(await db('invoices').where({ id }).first('id'))) throw notFound('invoice');
+  const prints = db('prints').where({ invoiceId: id, allowanceId: null }).select('*');
+  const page = await readPage<PrintRecord>(prints, query);
+  return { ...page, items: page.items.map(shown) };
 }
 
 /** What the print `printId` shows, or without one, what the next print would. */

@@ -1,17 +1,20 @@
-import { isMarkedAsUntransferable } from 'node:worker_threads';
-import { move } from 'piscina';
 import { draw } from './draw';
-import { StripTooLong } from './output/raster';
-import type { Drawing } from './paper';
+import type { Answer, Task } from './drawing-process';
+import { StripTooLong } from './layout/slips';
 
-/** Gives the bytes, or null for a strip that is too long: an error loses its class between threads. */
-export default async function work(drawing: Drawing): Promise<unknown> {
+const send = (answer: Answer): Promise<unknown> =>
+  new Promise((sent) => process.send?.(answer, sent));
+
+async function work({ id, drawing }: Task): Promise<void> {
   try {
-    const bytes = await draw(drawing);
-    // A small buffer lies in Node's shared pool, and is copied. A large one changes hands.
-    return isMarkedAsUntransferable(bytes.buffer) ? bytes : move(bytes);
+    for await (const part of draw(drawing)) await send({ id, part });
+    await send({ id, fits: true });
   } catch (error) {
-    if (error instanceof StripTooLong) return null;
-    throw error;
+    await send(error instanceof StripTooLong ? { id, fits: false } : { id, error });
   }
 }
+
+process.on('message', (task: Task) => void work(task));
+// It ends with the server, which first finishes its requests when the same signal reaches both.
+process.on('disconnect', () => process.exit());
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

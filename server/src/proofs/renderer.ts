@@ -1,40 +1,26 @@
 import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import pLimit from 'p-limit';
+import type { Context } from '../context';
 import { busy } from '../http/problems';
-import { createPool } from '../workers';
+import { startDrawingProcess, type DrawingProcess } from './drawing-process';
 import type { Drawing } from './paper';
 
-export interface Renderer {
-  /** `load` runs only when its turn comes, so that the queue holds no invoices in memory. */
-  render(load: () => Drawing | Promise<Drawing>): Promise<Buffer>;
-  close(): Promise<unknown>;
-}
+const IDLE_MS = 30_000;
 
-/** One worker thread, which comes and goes with the demand, and the queue before it. */
-interface Lane {
-  inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
-  draw(drawing: Drawing): Promise<Buffer>;
+/** Runs only when its turn comes, so that the queue holds no invoices in memory. */
+type Load = () => Drawing | Promise<Drawing>;
+
+export interface Renderer {
+  render(load: Load): Promise<Buffer>;
+  /** Spares a long file the second copy that joining it would make. */
+  renderParts(load: Load): Promise<Buffer[]>;
   close(): Promise<void>;
 }
 
-function createLane({ maxWaiting, idleMs }: { maxWaiting: number; idleMs: number }): Lane {
+function createQueue(maxWaiting: number): <Result>(work: () => Promise<Result>) => Promise<Result> {
   const queue = pLimit(1);
-  const pool = createPool<Drawing, Uint8Array | null>(import.meta.url, 'proof-worker', {
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: idleMs,
-    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 128 },
-  });
-  return {
-    inTurn: (work) => (queue.pendingCount < maxWaiting ? queue(work) : Promise.reject(busy())),
-    async draw(drawing) {
-      const bytes = await pool.run(drawing);
-      if (bytes) return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-      throw new Refusal('too_large', 'This is longer than a roll of paper. Use the PDF.');
-    },
-    close: () => pool.destroy(),
-  };
+  return (work) => (queue.pendingCount < maxWaiting ? queue(work) : Promise.reject(busy()));
 }
 
 /** From about three metres of paper. */
@@ -44,21 +30,53 @@ function isLong({ paper }: Drawing): boolean {
 }
 
 /**
- * Draws off the main thread, so that no proof holds up a sale. Long documents have a lane of
- * their own: the counter's proofs pass them, and their memory goes with their thread.
+ * Draws in a process that comes and goes with the demand, so that no proof holds up a sale.
+ * Long documents have a queue of their own, and the counter's proofs pass them.
  */
-export function createRenderer(): Renderer {
-  const quick = createLane({ maxWaiting: 200, idleMs: 30_000 });
-  const slow = createLane({ maxWaiting: 3, idleMs: 0 });
+function createRenderer(): Renderer {
+  const [quick, slow] = [createQueue(200), createQueue(3)];
+  let worker: DrawingProcess | undefined;
+  let ending: NodeJS.Timeout | undefined;
+  let idleMs = IDLE_MS;
+  let underWay = 0;
+
+  async function draw(drawing: Drawing): Promise<Buffer[]> {
+    clearTimeout(ending);
+    if (!worker?.isRunning()) [worker, idleMs] = [startDrawingProcess(), IDLE_MS];
+    // A long document leaves the process large, so it ends at its first pause.
+    if (isLong(drawing)) idleMs = 0;
+    underWay += 1;
+    const parts = await worker.draw(drawing).finally(() => {
+      underWay -= 1;
+      if (underWay === 0) ending = setTimeout(() => worker?.stop(), idleMs).unref();
+    });
+    if (parts) return parts;
+    throw new Refusal('too_large', 'This is longer than a roll of paper. Use the PDF.');
+  }
+
+  async function renderParts(load: Load): Promise<Buffer[]> {
+    const outcome = await quick(async () => {
+      const drawing = await load();
+      return isLong(drawing) ? drawing : draw(drawing);
+    });
+    return Array.isArray(outcome) ? outcome : slow(() => draw(outcome));
+  }
 
   return {
-    async render(load) {
-      const outcome = await quick.inTurn(async () => {
-        const drawing = await load();
-        return isLong(drawing) ? drawing : quick.draw(drawing);
-      });
-      return Buffer.isBuffer(outcome) ? outcome : slow.inTurn(() => slow.draw(outcome));
+    renderParts,
+    render: async (load) => Buffer.concat(await renderParts(load)),
+    async close() {
+      idleMs = 0;
+      if (underWay === 0) worker?.stop();
     },
-    close: () => Promise.all([quick.close(), slow.close()]),
   };
+}
+
+const renderers = new WeakMap<Context, Renderer>();
+
+/** A server's routes and its mail share one, since each would take 80 MB. */
+export function rendererOf(context: Context): Renderer {
+  const renderer = renderers.get(context) ?? createRenderer();
+  renderers.set(context, renderer);
+  return renderer;
 }

@@ -1,16 +1,19 @@
+import { Readable } from 'node:stream';
+import type { PageQuery } from '@einvoice/core/api/page';
 import type { AllowanceFile, InvoiceFile, Print, PrintRequest } from '@einvoice/core/api/print';
+import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
-import { idParams, query, text, uuid, type ById } from '../http/shapes';
+import { idParams, pagedQuery, query, text, uuid, type ById } from '../http/shapes';
 import { getAllowance } from '../invoices/allowances';
 import { paperOf, type Drawing, type Form, type Format } from './paper';
 import { createPrinting } from './printing';
-import { cancelPrint, subjectOf, type Target } from './prints';
-import { createRenderer } from './renderer';
+import { cancelPrint, listPrints, shown, subjectOf, type Target } from './prints';
+import { rendererOf } from './renderer';
 
 /** A kind of document that has paper. */
 interface Printable {
@@ -55,17 +58,9 @@ const MEDIA_TYPES = {
 const fileQuery = query({ print: uuid, paperWidth: Joi.number().valid(58, 80) });
 const printBody = Joi.object({ printer: text.allow(null), detail: Joi.boolean().allow(null) });
 
-const shown = ({ id, copy, printer, state, createdAt }: Print): Print => ({
-  id,
-  copy,
-  printer,
-  state,
-  createdAt,
-});
-
 export function proofRoutes(api: FastifyInstance, context: Context): void {
   const { db, settings } = context;
-  const renderer = createRenderer();
+  const renderer = rendererOf(context);
   const printing = createPrinting(context, renderer);
   api.addHook('onClose', () => renderer.close());
 
@@ -82,7 +77,7 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
         },
         handler: async ({ params, query: { print, paperWidth } }, reply) => {
           let number = '';
-          const bytes = await renderer.render(async () => {
+          const parts = await renderer.renderParts(async () => {
             const subject = await subjectOf(db, await target(db, params.id), print);
             if (form === 'a4' && subject.invoice.type !== 'B2B') {
               throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
@@ -91,7 +86,9 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
             return { paper: paperOf(settings, subject), form, format, paperWidth };
           });
           reply.header('content-disposition', `inline; filename="${number}-${file}"`);
-          return reply.header('cache-control', 'no-store').type(MEDIA_TYPES[format]).send(bytes);
+          reply.header('content-length', sum(parts.map(({ length }) => length)));
+          reply.header('cache-control', 'no-store').type(MEDIA_TYPES[format]);
+          return reply.send(Readable.from(parts));
         },
       },
     );
@@ -119,6 +116,16 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
     for (const file of printable.files) fileRoute(printable, file);
     printRoute(printable);
   }
+
+  api.get<ById & { Querystring: PageQuery }>('/invoices/:id/prints', {
+    config: { role: 'readonly' },
+    schema: {
+      summary: "List the prints of an invoice's proof",
+      params: idParams,
+      querystring: pagedQuery(),
+    },
+    handler: ({ params, query }) => listPrints(db, params.id, query),
+  });
 
   api.post<{ Params: { id: string; printId: string } }>('/invoices/:id/prints/:printId/cancel', {
     config: { role: 'cashier' },

@@ -34,6 +34,7 @@ export const CALLS: Record<string, Call> = {
   'GET /v1/invoices/:id': { id: 'getInvoice', gives: 'Invoice' },
   'POST /v1/invoices/:id/void': { id: 'voidInvoice', gives: 'Invoice', idempotencyKey: 'honoured' },
   'POST /v1/invoices/:id/annul': { id: 'annulInvoice', gives: 'Invoice', idempotencyKey: 'required' },
+  'GET /v1/invoices/:id/prints': { id: 'listPrints', gives: ['Print'] },
   'POST /v1/invoices/:id/prints': { id: 'printInvoice', ...print },
   'POST /v1/invoices/:id/prints/:printId/cancel': { id: 'cancelPrint', gives: 'Print' },
   'GET /v1/takings': { id: 'getTakings', gives: 'Takings' },

@@ -10,7 +10,7 @@ import {
   columns,
   plainRow,
   ROW_HEIGHT,
-  ruledRow,
+  ruledRows,
   wrapCells,
 } from './table';
 import { bold, place, type Span } from './text';
@@ -40,7 +40,7 @@ function head({ invoice, seller, copy, marks }: Paper, page: number, pages: numb
     centred(taiwanDate(invoice.issuedAt)),
     centred(marks.join('・'), bold(44), 60),
     ...fields.flatMap((cells) => wrapCells(HEAD, cells)).map((cells) => plainRow(HEAD, cells)),
-    ruledRow(ITEMS, ['品名', '數量', '單價', '金額', '備註'], WIDTH),
+    ...ruledRows(ITEMS, [['品名', '數量', '單價', '金額', '備註']], WIDTH),
     bottomRule(WIDTH),
   ];
 }
@@ -48,9 +48,8 @@ function head({ invoice, seller, copy, marks }: Paper, page: number, pages: numb
 /** Runs texts down the table's last column, adding rows if they outlast the others. */
 function withLastColumn(spans: Span[], rows: string[][], texts: string[]): string[][] {
   const lines = texts.flatMap((text) => wrapCells(spans.slice(-1), [text]).flat());
-  return Array.from({ length: Math.max(rows.length, lines.length) }, (_, index) =>
-    (rows[index] ?? spans.map(() => '')).with(-1, lines[index] ?? ''),
-  );
+  const filled = lines.map((line, index) => (rows[index] ?? spans.map(() => '')).with(-1, line));
+  return filled.concat(rows.slice(filled.length));
 }
 
 function itemRows(invoice: InvoiceDocument): string[][] {
@@ -90,8 +89,8 @@ function foot({ invoice, seller }: Paper): Block[] {
     `統一編號：${seller.taxId}`,
     `地址：${seller.address}`,
   ];
-  const rows = withLastColumn(TOTALS, totals, stamp).map((cells, index) =>
-    ruledRow(TOTALS, cells, index > 0 && index < totals.length ? WIDTH - STAMP_WIDTH : 0),
+  const rows = withLastColumn(TOTALS, totals, stamp).flatMap((cells, index) =>
+    ruledRows(TOTALS, [cells], index > 0 && index < totals.length ? WIDTH - STAMP_WIDTH : 0),
   );
   return [...rows, bottomRule(WIDTH)];
 }
@@ -108,7 +107,7 @@ export function* a4Pages(paper: Paper): Iterable<Page> {
     const body = rows.slice((page - 1) * rowsPerPage, page * rowsPerPage);
     const blocks = [
       ...head(paper, page, pages),
-      ...body.map((cells) => ruledRow(ITEMS, cells)),
+      ...ruledRows(ITEMS, body),
       bottomRule(WIDTH),
       ...(page === pages ? totals : []),
     ];

@@ -1,3 +1,5 @@
+import type { Glyph, Weight } from './fonts';
+
 // Every length in a layout is in the dots of a 203 dpi thermal printer.
 export const DOTS_PER_MM = 8;
 
@@ -12,11 +14,12 @@ export interface Box {
 
 export interface Style {
   size: number;
-  weight: 'regular' | 'bold';
+  weight: Weight;
 }
 
-export interface Text extends Style {
-  text: string;
+export interface Text {
+  glyphs: Glyph[];
+  size: number;
   x: number;
   baseline: number;
 }

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
-import type { Style } from './block';
+
+export type Weight = 'regular' | 'bold';
 
 export interface Face {
   name: string;
@@ -12,6 +13,8 @@ export interface Face {
 export interface Glyph {
   character: string;
   face: Face;
+  /** Its number in the face. */
+  id: number;
   /** As a share of the text's size. */
   advance: number;
 }
@@ -23,9 +26,9 @@ const MISSING = '□';
 
 const { resolve } = createRequire(import.meta.url);
 const faces = new Map<string, Face>();
-const glyphs = { regular: new Map<string, Glyph>(), bold: new Map<string, Glyph>() };
+const glyphs = { regular: new Map<number, Glyph>(), bold: new Map<number, Glyph>() };
 
-function openFace(region: string, weight: Style['weight']): Face {
+function openFace(region: string, weight: Weight): Face {
   const name = `NotoSans${region}_${WEIGHTS[weight]}`;
   let face = faces.get(name);
   if (!face) {
@@ -37,27 +40,29 @@ function openFace(region: string, weight: Style['weight']): Face {
   return face;
 }
 
-function glyphOf(character: string, weight: Style['weight']): Glyph {
-  const known = glyphs[weight].get(character);
-  if (known) return known;
+function glyphOf(character: string, weight: Weight): Glyph {
   const codePoint = character.codePointAt(0) ?? 0;
+  const known = glyphs[weight].get(codePoint);
+  if (known) return known;
   const face = REGIONS.values()
     .map((region) => openFace(region, weight))
     .find(({ font }) => font.hasGlyphForCodePoint(codePoint));
   if (!face) return glyphOf(MISSING, weight);
-  const advance = face.font.glyphForCodePoint(codePoint).advanceWidth / face.font.unitsPerEm;
-  const glyph = { character, face, advance };
-  glyphs[weight].set(character, glyph);
+  const { id, advanceWidth } = face.font.glyphForCodePoint(codePoint);
+  const glyph = { character, face, id, advance: advanceWidth / face.font.unitsPerEm };
+  glyphs[weight].set(codePoint, glyph);
   return glyph;
 }
 
 /** What paper shows for a text: one line, with a box for each character that no font has. */
-export function glyphsOf(text: string, weight: Style['weight']): Glyph[] {
+export function glyphsOf(text: string, weight: Weight): Glyph[] {
   const visible = text
     .normalize()
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/\s/g, ' ');
-  return Array.from(visible, (character) => glyphOf(character, weight));
+  const run: Glyph[] = [];
+  for (const character of visible) run.push(glyphOf(character, weight));
+  return run;
 }
 
 export const textOf = (run: Glyph[]): string => run.map(({ character }) => character).join('');

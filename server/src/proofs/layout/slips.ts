@@ -1,10 +1,12 @@
 import type { Drawing, Paper } from '../paper';
 import { allowanceSlip } from './allowance';
-import { mm, type Page } from './block';
+import { mm, type Block, type Page } from './block';
 import { attachedDetail, detailSlip } from './detail';
 import { proof } from './proof';
 import { LEADER, MARGIN, ROLL_WIDTH, type Slip } from './roll';
 
+// More than a roll holds, and enough for 9,999 lines with names of 32 Chinese characters.
+const MAX_STRIP_LENGTH = mm(110_000);
 // Viewers draw a page as one picture, and fail on very long ones.
 const MAX_PAGE_LENGTH = mm(1000);
 
@@ -19,6 +21,18 @@ export function slipsOf({ paper, form }: Drawing): [Slip, ...Slip[]] {
   if (form === 'detail') return [detailSlip(paper)];
   if (paper.invoice.type === 'B2B') return [businessProof(paper)];
   return paper.detail ? [proof(paper), detailSlip(paper)] : [proof(paper)];
+}
+
+export class StripTooLong extends Error {}
+
+/** Lays a slip out, and gives up as soon as it is too long to draw. */
+export function blocksOf(slip: Slip): Block[] {
+  let length = 0;
+  return Array.from(slip, (block) => {
+    length += block.height;
+    if (length > MAX_STRIP_LENGTH) throw new StripTooLong();
+    return block;
+  });
 }
 
 const emptyPage = (top: number): Page => ({

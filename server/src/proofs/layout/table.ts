@@ -26,15 +26,18 @@ export function wrapCells(spans: Span[], cells: string[]): string[][] {
 export const plainRow = (spans: Span[], cells: string[]): Block =>
   block(
     ROW_HEIGHT,
-    spans.map((span, index) => place(cells[index] ?? '', CELL_STYLE, span, ROW_HEIGHT)),
+    spans.flatMap((span, index) =>
+      cells[index] ? place(cells[index], CELL_STYLE, span, ROW_HEIGHT) : [],
+    ),
   );
 
-/** A row with a line beside each cell, and one above its first `ruledWidth` dots. */
-export function ruledRow(spans: Span[], cells: string[], ruledWidth = 0): Block {
+/** Rows with a line down beside each column, and one above their first `ruledWidth` dots. */
+export function ruledRows(spans: Span[], rows: string[][], ruledWidth = 0): Block[] {
   const edges = [0, ...spans.map(({ x, width }) => x + width + PADDING)];
-  const boxes = edges.map((x) => vertical(x, ROW_HEIGHT));
+  const boxes = edges.map((x) => vertical(x, rows.length * ROW_HEIGHT));
   if (ruledWidth > 0) boxes.push(horizontal(0, ruledWidth));
-  return { ...plainRow(spans, cells), boxes };
+  const [first, ...rest] = rows.map((cells) => plainRow(spans, cells));
+  return first ? [{ ...first, boxes }, ...rest] : [];
 }
 
 export const bottomRule = (width: number): Block =>

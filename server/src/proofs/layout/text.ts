@@ -25,26 +25,39 @@ export const fitted = (text: string, style: Style, width: number): Style => ({
 });
 
 /** One line of text, halfway down a block of the given height. */
-export const place = (text: string, style: Style, span: Span, height: number): Text => ({
-  text,
-  size: style.size,
-  weight: style.weight,
-  x: Math.round(span.x + (span.width - measure(text, style)) * SLACK_BEFORE[span.align]),
-  baseline: Math.round(height / 2 + style.size * MIDDLE),
-});
+export function place(text: string, { size, weight }: Style, span: Span, height: number): Text {
+  const glyphs = glyphsOf(text, weight);
+  return {
+    glyphs,
+    size,
+    x: Math.round(span.x + (span.width - widthOf(glyphs, size)) * SLACK_BEFORE[span.align]),
+    baseline: Math.round(height / 2 + size * MIDDLE),
+  };
+}
 
-const isInWord = ({ character }: Glyph): boolean => /[\p{Script=Latin}\d.,]/u.test(character);
+// Within a Latin word or a number, after an opening bracket, and before closing punctuation.
+const UNBREAKABLE = /^[\p{Script=Latin}\d.,]{2}$|^\p{Ps}|[\p{Pe}，。、；：！？]$/u;
 
-/** Breaks a text into lines, keeping Latin words and numbers whole where they fit. */
+/** How many glyphs stay on a line whose last glyph does not fit. */
+function breakOf(line: Glyph[]): number {
+  const at = line.findLastIndex(
+    (_, index) => index > 0 && !UNBREAKABLE.test(textOf(line.slice(index - 1, index + 1))),
+  );
+  return at > 0 ? at : line.length - 1;
+}
+
+/** Breaks a text into lines, keeping words and their punctuation together where they fit. */
 export function wrap(text: string, { size, weight }: Style, width: number): string[] {
   const lines: string[] = [];
   const line: Glyph[] = [];
+  let used = 0;
   for (const glyph of glyphsOf(text, weight)) {
-    while (line.length > 0 && widthOf(line, size) + glyph.advance * size > width) {
-      const wordStart = isInWord(glyph) ? line.findLastIndex((other) => !isInWord(other)) + 1 : 0;
-      lines.push(textOf(line.splice(0, wordStart || line.length)).trim());
-    }
     line.push(glyph);
+    used += glyph.advance * size;
+    while (used > width && line.length > 1) {
+      lines.push(textOf(line.splice(0, breakOf(line))).trim());
+      used = widthOf(line, size);
+    }
   }
   return [...lines, textOf(line).trim()];
 }

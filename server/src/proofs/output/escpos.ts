@@ -1,7 +1,7 @@
 import type { Printer } from '../../settings';
-import { heightOf, type Block } from '../layout/block';
 import { PRINT_WIDTH, type Slip } from '../layout/roll';
-import { blocksOf, rasterise } from './raster';
+import { blocksOf } from '../layout/slips';
+import { rasterise } from './raster';
 
 // All is sent as bitmaps: printers' Chinese fonts differ, and their QR command cannot set two abreast.
 
@@ -17,28 +17,21 @@ const leftMargin = (dots: number): Buffer => Buffer.of(0x1d, 0x4c, dots, 0);
 const bitmapHeader = (rows: number): Buffer =>
   Buffer.of(0x1d, 0x76, 0x30, 0, ROW_BYTES, 0, rows, 0);
 
-async function* commands(slips: Block[][], margin: number): AsyncIterable<Buffer> {
-  yield* [RESET, leftMargin(margin)];
-  for (const blocks of slips) {
-    for await (const band of rasterise(blocks, PRINT_WIDTH)) {
-      for (let start = 0; start < band.length; start += MAX_BITMAP_BYTES) {
-        const bitmap = band.subarray(start, start + MAX_BITMAP_BYTES);
-        yield* [bitmapHeader(bitmap.length / ROW_BYTES), bitmap];
-      }
-    }
-    yield FEED_AND_CUT;
+function* bitmaps(band: Buffer): Iterable<Buffer> {
+  for (let start = 0; start < band.length; start += MAX_BITMAP_BYTES) {
+    const bitmap = band.subarray(start, start + MAX_BITMAP_BYTES);
+    yield* [bitmapHeader(bitmap.length / ROW_BYTES), bitmap];
   }
 }
 
-export async function toEscPos(
+export async function* toEscPos(
   slips: Slip[],
   paperWidth: Printer['paperWidth'] = 58,
-): Promise<Buffer> {
-  const laidOut = slips.map(blocksOf);
-  // Filled in place, so that a long job is not held twice. A byte a row is ample for the commands.
-  const job = Buffer.alloc(heightOf(laidOut.flat()) * (ROW_BYTES + 1));
-  let length = 0;
-  for await (const bytes of commands(laidOut, LEFT_MARGINS[paperWidth]))
-    length += bytes.copy(job, length);
-  return job.subarray(0, length);
+): AsyncIterable<Buffer> {
+  yield Buffer.concat([RESET, leftMargin(LEFT_MARGINS[paperWidth])]);
+  for (const blocks of slips.map(blocksOf)) {
+    for await (const band of rasterise(blocks, PRINT_WIDTH))
+      yield Buffer.concat([...bitmaps(band)]);
+    yield FEED_AND_CUT;
+  }
 }

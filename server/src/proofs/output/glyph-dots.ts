@@ -1,15 +1,23 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { LRUCache } from 'lru-cache';
-import type { Glyph } from '../layout/fonts';
+import type { Face, Glyph } from '../layout/fonts';
 
 // A little under half, so that the thin strokes of a dense character do not drop out.
 const INK_THRESHOLD = 112;
 
 const context = createCanvas(96, 96).getContext('2d');
 const drawn = new LRUCache<string, Int8Array>({ max: 30_000 });
+const registered = new Set<Face>();
+
+/** The canvas's fonts outlive a thread, and asking after one is slow. */
+function register(face: Face): void {
+  if (registered.has(face)) return;
+  if (!GlobalFonts.has(face.name)) GlobalFonts.registerFromPath(face.path, face.name);
+  registered.add(face);
+}
 
 function draw({ character, face }: Glyph, size: number): Int8Array {
-  if (!GlobalFonts.has(face.name)) GlobalFonts.registerFromPath(face.path, face.name);
+  register(face);
   // The em square, with room for strokes that reach outside it.
   const side = Math.ceil(size * 1.4);
   const pen = { x: Math.ceil(size * 0.2), y: Math.ceil(size * 1.05) };

@@ -3,7 +3,8 @@ import { pipeline } from 'node:stream/promises';
 import { crc32, createDeflate } from 'node:zlib';
 import { heightOf, mm } from '../layout/block';
 import { LEADER, ROLL_WIDTH, type Slip } from '../layout/roll';
-import { blocksOf, rasterise } from './raster';
+import { blocksOf } from '../layout/slips';
+import { rasterise } from './raster';
 
 // Written here because encoders want the whole picture in memory, and leave out its resolution.
 

@@ -1,24 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { heightOf, mm, type Block } from '../layout/block';
-import { glyphsOf } from '../layout/fonts';
-import { PRINT_WIDTH, type Slip } from '../layout/roll';
+import { heightOf, type Block } from '../layout/block';
+import { PRINT_WIDTH } from '../layout/roll';
 import { glyphDots } from './glyph-dots';
 
-// More than a roll holds, and enough for 9,999 lines with names of 32 Chinese characters.
-const MAX_LENGTH = mm(110_000);
 const BLOCKS_PER_BAND = 32;
-
-export class StripTooLong extends Error {}
-
-/** Lays a slip out, and gives up as soon as it is too long to draw. */
-export function blocksOf(slip: Slip): Block[] {
-  let length = 0;
-  return Array.from(slip, (block) => {
-    length += block.height;
-    if (length > MAX_LENGTH) throw new StripTooLong();
-    return block;
-  });
-}
 
 function forEachDot({ texts, boxes }: Block, ink: (x: number, y: number) => void): void {
   for (const box of boxes) {
@@ -26,9 +11,9 @@ function forEachDot({ texts, boxes }: Block, ink: (x: number, y: number) => void
       for (let x = box.x; x < box.x + box.width; x++) ink(x, y);
     }
   }
-  for (const { text, x, baseline, size, weight } of texts) {
+  for (const { glyphs, size, x, baseline } of texts) {
     let pen = x;
-    for (const glyph of glyphsOf(text, weight)) {
+    for (const glyph of glyphs) {
       const dots = glyphDots(glyph, size);
       for (let at = 0; at < dots.length; at += 2) {
         ink(Math.round(pen) + (dots[at] ?? 0), baseline + (dots[at + 1] ?? 0));
