@@ -146,6 +146,17 @@ test('items sold before are suggested, and a second tap adds one more', async ()
   ]);
 });
 
+test('a suggestion shows a price only if it was quoted on the same basis', async () => {
+  const { page, shop } = await openApp();
+  await shop.issue({ type: 'B2B', buyerTaxId: '04595252' });
+  await page.goto('/issue');
+  await button(page, '拿鐵').waitFor();
+
+  await choose(page, 'B2B');
+  await button(page, '拿鐵 $105').click();
+  await see(page, 'NT$110');
+});
+
 test('a half-typed sale survives a look at another screen, and removing a line', async () => {
   const { page } = await openApp({ path: '/issue' });
   for (let index = 0; index < 10; index += 1) {

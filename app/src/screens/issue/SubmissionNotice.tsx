@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { NoAnswer } from '../../backend/errors';
 import { useTexts, useWords } from '../../i18n';
 import { useReachable } from '../../state';
@@ -13,6 +14,12 @@ export function SubmissionNotice({ submission }: { submission: Submission }): Re
   const words = useWords();
   const reachable = useReachable();
   const { lastSale, error, busy, openLastSale, startAnother } = submission;
+
+  // A small phone has no room for both these notices and its keyboard.
+  const holdsUpSales = lastSale?.outcome === 'issued' || lastSale?.outcome === 'unknown';
+  useEffect(() => {
+    if (holdsUpSales) Keyboard.dismiss();
+  }, [holdsUpSales]);
 
   if (lastSale?.outcome === 'issued') {
     const { invoice } = lastSale;

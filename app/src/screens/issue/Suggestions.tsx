@@ -1,23 +1,23 @@
-import type { SoldItem } from '@einvoice/core/api/invoice';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useSettled } from '../../keyboard/settled';
 import { useServerQuery } from '../../state';
-import { Chip, formatNumber } from '../../ui';
+import { Chip, formatMoney } from '../../ui';
 import { ChipRow } from '../invoices/ChipRow';
-import { DISCOUNT, GOODS } from './draft';
-import { takeItem } from './edits';
+import { DISCOUNT, GOODS, type LineDraft } from './draft';
+import { offerOf, quotesWithTax, takeItem } from './edits';
 import { applyEdit, useSaleForm } from './form';
 import { texts } from './texts';
 
 const MAX_CHIPS = 8;
 const MAX_LABEL = 16;
 
-function labelOf({ description, unitPrice }: SoldItem): string {
+function labelOf({ description, unitPrice }: LineDraft): string {
   const characters = [...description];
   const name = characters.slice(0, MAX_LABEL).join('') + (characters.length > MAX_LABEL ? '…' : '');
-  return `${name} $${formatNumber(unitPrice)}`;
+  return unitPrice ? `${name} ${formatMoney(unitPrice).replace('NT', '')}` : name;
 }
 
 /** The description that was the last thing typed, with its line. */
@@ -54,10 +54,13 @@ export function Completions(): ReactNode {
 
 function SoldItems({ label, q, line }: { label: string; q: string; line?: number }): ReactNode {
   const form = useSaleForm();
+  const withTax = useWatch({ compute: quotesWithTax });
   const { data } = useServerQuery(['sold-items', q], (backend) => backend.soldItems(q), {
     placeholderData: keepPreviousData,
   });
-  const items = data?.items.filter(({ description }) => ![GOODS, DISCOUNT].includes(description));
+  const items = data?.items
+    .filter(({ description }) => ![GOODS, DISCOUNT].includes(description))
+    .map((item) => offerOf(item, withTax));
   if (!items?.length) return null;
 
   return (

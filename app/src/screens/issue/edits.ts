@@ -55,14 +55,13 @@ export function takeCode(draft: Draft, scanned: string, rules: SaleRules): Edit 
 }
 
 /** Puts an item on the line being named, or on a last line that has no name, or else adds it. */
-export function takeItem(draft: Draft, item: SoldItem, naming: number | undefined): Edit {
+export function takeItem(draft: Draft, offered: LineDraft, naming: number | undefined): Edit {
   const items = draft.items.map((line) => ({
     ...line,
     taxType: draft.taxType === 'mixed' ? line.taxType : draft.taxType,
   }));
-  const offered = offeredLine(draft, item);
   const last = items.at(-1);
-  const target = items[naming ?? -1] ?? (last?.description === '' ? last : undefined);
+  const target = items[naming ?? -1] ?? (last && lacksOnlyName(last, offered) ? last : undefined);
   const twin = items.find((line) => isOneMore(line, offered));
 
   if (target) {
@@ -71,17 +70,22 @@ export function takeItem(draft: Draft, item: SoldItem, naming: number | undefine
   } else if (twin) twin.quantity = String(Number(twin.quantity) + 1);
   else items.push(offered);
 
-  const uniform = items.every((line) => isBlank(line) || line.taxType === item.taxType);
-  return { items, taxType: uniform ? item.taxType : 'mixed' };
+  const uniform = items.every((line) => isBlank(line) || line.taxType === offered.taxType);
+  return { items, taxType: uniform ? offered.taxType : 'mixed' };
 }
 
-function offeredLine(draft: Draft, item: SoldItem): LineDraft {
+export const quotesWithTax = ({ type, pricesIncludeTax }: Draft): boolean =>
+  type === 'B2C' || pricesIncludeTax;
+
+/** Leaves out a price that was quoted on the other basis, since it would be 5% wrong. */
+export function offerOf(item: SoldItem, withTax: boolean): LineDraft {
   const { description, taxType } = item;
-  // A price that was quoted with tax would be 5% wrong on a sale without, and the other way round.
-  const includesTax = draft.type === 'B2C' || draft.pricesIncludeTax;
-  const priceHolds = taxType !== 'taxable' || item.pricesIncludeTax === includesTax;
+  const priceHolds = taxType !== 'taxable' || item.pricesIncludeTax === withTax;
   return { ...blankLine(), description, taxType, unitPrice: priceHolds ? item.unitPrice : '' };
 }
+
+const lacksOnlyName = ({ description, unitPrice }: LineDraft, offered: LineDraft): boolean =>
+  description === '' && (!unitPrice || !offered.unitPrice || unitPrice === offered.unitPrice);
 
 const isOneMore = (line: LineDraft, offered: LineDraft): boolean =>
   line.description === offered.description &&
