@@ -4,7 +4,7 @@ import { createRun, SERVERS, type Plan } from './run';
 import { Tally } from './tally';
 
 const PROGRESS_EVERY_MS = 10_000;
-const PROBLEMS_SHOWN = 50;
+const PROBLEMS_SHOWN = 30;
 
 function readPlan(): Plan {
   const { values } = parseArgs({

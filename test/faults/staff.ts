@@ -83,9 +83,7 @@ export function createStaff({ client, clock }: Rig, trackSize: number) {
   }
 
   const recentSales = () => journal.sales.slice(-RECENT_SALES);
-  /** In a lull, most tills rest. */
-  const pace = { lull: false };
-  return { journal, pace, recentSales, newOrder, sell, correct, restock };
+  return { journal, recentSales, newOrder, sell, correct, restock };
 }
 
 export type Staff = ReturnType<typeof createStaff>;

@@ -14,14 +14,14 @@ const SCRIPTS: Correction[][] = [
   ['void', 'annul'],
 ];
 
-/** The shop's daily work, as steps to repeat side by side. `isAhead` slows the tills down. */
-export function tradingSteps(scene: Scene, isAhead: () => boolean) {
+/** The shop's daily work, as steps to repeat side by side. In a lull, most tills rest. */
+export function tradingSteps(scene: Scene, isLull: () => boolean) {
   const { staff, client, chance } = scene;
   let backlog = 0;
 
   // A few never rest, since most faults need sales to strike.
   const till = (index: number) => async () => {
-    const resting = isAhead() || staff.pace.lull || backlog > MAX_BACKLOG;
+    const resting = isLull() || backlog > MAX_BACKLOG;
     if (resting) await sleep(100);
     if (!resting || index < 8) await staff.sell();
   };

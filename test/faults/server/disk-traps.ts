@@ -43,16 +43,20 @@ function aroundRename(when: 'before' | 'after', target: string) {
   dieIf(`die ${when} ${target.includes(`${sep}SRC${sep}`) ? 'offer' : 'withdrawal'}`);
 }
 
-// The server uses these four for message files alone.
+const isMessage = (text: unknown) => typeof text === 'string' && text.startsWith('<?xml');
+
+const writeMessage = callbackify(async (file: number, text: string) => {
+  beforeWrite(file, text);
+  await promisify(writeFile)(file, text);
+});
+
 Object.assign(fs, {
-  writeFileSync(file, text) {
-    beforeWrite(file, text);
-    writeFileSync(file, text);
+  writeFileSync(file, text, options) {
+    if (isMessage(text)) beforeWrite(file, text);
+    writeFileSync(file, text, options);
   },
-  writeFile: callbackify(async (file: number, text: string) => {
-    beforeWrite(file, text);
-    await promisify(writeFile)(file, text);
-  }),
+  writeFile: (file, text, ...rest) =>
+    (isMessage(text) ? writeMessage : writeFile)(file, text, ...rest),
   renameSync(from, to) {
     aroundRename('before', to);
     renameSync(from, to);
