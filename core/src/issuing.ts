@@ -9,14 +9,18 @@ const CLOCK_TOLERANCE = 5 * MINUTE;
 export const isClockBehind = (now: Date, lastSaleAt: Date | null): boolean =>
   lastSaleAt !== null && later(now, CLOCK_TOLERANCE) < lastSaleAt;
 
-/** A later number never has an earlier time, so a clock slightly behind takes the last sale's. */
-export function saleTime(now: Date, lastSaleAt: Date | null): Date {
+export function checkClock(now: Date, lastSaleAt: Date | null): void {
   if (isClockBehind(now, lastSaleAt)) {
     throw new Refusal(
       'clock_behind',
       "The server's clock is more than 5 minutes behind the last sale. Set the clock right.",
     );
   }
+}
+
+/** A later number never has an earlier time, so a clock slightly behind takes the last sale's. */
+export function saleTime(now: Date, lastSaleAt: Date | null): Date {
+  checkClock(now, lastSaleAt);
   return lastSaleAt && lastSaleAt > now ? lastSaleAt : now;
 }
 

@@ -33,7 +33,8 @@ function clockBehind(tracks: TrackRow[], now: Date): Alert | [] {
     kind: 'clock_behind',
     severity: 'critical',
     message: "The server's clock is more than 5 minutes behind the last sale.",
-    action: "Set the server's clock right.",
+    action:
+      "Set the server's clock right. If it is right, the last sale was misdated: stop its track.",
   });
 }
 

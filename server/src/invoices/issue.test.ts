@@ -149,6 +149,15 @@ describe('the time of a sale', () => {
     const reply = await shop.call('POST', '/v1/invoices', sale());
     expect(reply.json()).toMatchObject({ status: 409, code: 'clock_behind' });
   });
+
+  it('does not go back into a period that has ended', async () => {
+    const shop = await openShop();
+    await shop.addTrack({ period: '202704', prefix: 'CD' });
+    shop.setTime('2027-03-01T07:00:00+08:00');
+    await shop.issue();
+    shop.setTime('2027-02-28T23:00:00+08:00');
+    await expect(shop.issue()).rejects.toThrow('clock_behind');
+  });
 });
 
 describe('bad input', () => {

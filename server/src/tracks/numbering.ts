@@ -1,5 +1,5 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { noNumbers, saleTime } from '@einvoice/core/issuing';
+import { checkClock, noNumbers, saleTime } from '@einvoice/core/issuing';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Knex } from 'knex';
 import type { Clock } from '../context';
@@ -45,6 +45,8 @@ export function openBook(active: TrackRow[], now: Date): NumberBook {
   return {
     tracks,
     draw() {
+      // A clock that is far behind may point to an earlier period than the last sale's.
+      if (!issuedAt) checkClock(now, lastSaleAt(active));
       const track = tracks.find(({ nextNo, endNo }) => nextNo <= endNo);
       if (!track) throw noNumbers(period);
       issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();

@@ -17,7 +17,8 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     clock_behind: {
       title: () => 'Issuing is paused: the server’s clock is behind',
-      action: 'The clock is earlier than the last sale. Set it right on the server.',
+      action:
+        'The clock is earlier than the last sale. Set it right on the server, or stop the track if that sale was misdated.',
     },
     messages_failed: {
       title: ({ count }) => `${count} failed to upload`,
@@ -90,7 +91,8 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     clock_behind: {
       title: () => '伺服器時間落後，已暫停開立',
-      action: '伺服器時間比上一張發票還早，請校正伺服器時間。',
+      action:
+        '伺服器時間比上一張發票還早，請校正伺服器時間；若是該張發票的時間有誤，請停用它的字軌。',
     },
     messages_failed: {
       title: ({ count }) => `${count} 筆資料上傳失敗`,
