@@ -32,13 +32,15 @@ async function attemptFinder(
   verdicts: AnyVerdict[],
 ): Promise<(verdict: AnyVerdict) => Attempt | undefined> {
   const named = verdicts.filter((verdict) => 'reference' in verdict);
-  const query = db('attempts')
-    .whereRaw('id = any (?)', [
-      verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : [])),
-    ])
-    .orWhereRaw('reference = any (?)', [named.flatMap(({ reference }) => reference ?? [])]);
-  if (named.some(({ type }) => type === 'E0402')) query.orWhere({ type: 'E0402' });
-  const attempts: Attempt[] = await query.orderBy('position');
+  const ids = verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : []));
+  const references = named.flatMap(({ reference }) => reference ?? []);
+  const parts = [
+    db('attempts').whereRaw('id = any (?)', [ids]),
+    db('attempts').whereRaw('reference = any (?)', [references]),
+  ];
+  if (named.some(({ type }) => type === 'E0402'))
+    parts.push(db('attempts').where({ type: 'E0402' }));
+  const attempts: Attempt[] = await db.union(parts).orderBy('position');
 
   const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
     type === 'E0402' ? type : type + reference;

@@ -41,9 +41,10 @@ export const invoices = /* sql */ `
     -- Lines never change and are only ever read whole.
     items json not null,
     unique (period, number)
-  );
+  ) with (autovacuum_vacuum_scale_factor = 0.02, vacuum_index_cleanup = on);
   create index on invoices (issued_by, position);
   create index on invoices (transmission, position) where transmission <> 'uploaded';
+  create index on invoices (period) where transmission in ('withdrawn', 'abandoned');
   create index on invoices (position) where status = 'voided';
   create index on invoices (position) where type = 'B2B';
   create index on invoices (position) where print_proof and not printed and status = 'issued';

@@ -23,7 +23,7 @@ export const outbox = /* sql */ `
     reject_reason text,
     settled_by text,
     note text
-  );
+  ) with (autovacuum_vacuum_scale_factor = 0.02, vacuum_index_cleanup = on);
   create index on messages (invoice_id);
   create index on messages (state, type, position);
   create index messages_to_stage on messages (position)
