@@ -5,8 +5,9 @@ import type { Context } from '../context';
 import { insertRows } from '../db/insert-rows';
 import { fileOf, type StagedMessage } from '../outbox/attempts';
 import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
+import { allEnded } from '../turnkey/disk';
 import { discardStaged, offerFiles, stagedNames, stageFiles } from '../turnkey/files';
-import { attemptIdIn } from '../turnkey/folders';
+import { attemptIdIn, type OutboundFile } from '../turnkey/folders';
 import { xmlWriter } from './message-xml';
 import { inBatches } from './pass';
 
@@ -14,6 +15,8 @@ import { inBatches } from './pass';
 // whose name was never committed is thrown away, and one whose name was is never written again.
 
 type Site = Pick<Context, 'db' | 'settings'>;
+
+type StagedFile = OutboundFile & { messageId: string; xml: string };
 
 export interface BatchOrder {
   /** Those whose SRC can be used. */
@@ -41,6 +44,26 @@ const lockUnstaged = (
     [types, size],
   );
 
+const recordAttempts = (trx: Knex, files: StagedFile[], stagedAt: Date): Promise<unknown> =>
+  Promise.all([
+    insertRows(
+      trx,
+      'attempts',
+      files.map(({ xml, ...attempt }) => ({ stagedAt, ...attempt })),
+    ),
+    trx.raw(
+      `update messages
+       set attempt_id = staged.attempt_id, staging_order = nextval('staging_order'), updated_at = ?
+       from unnest(?::uuid[], ?::uuid[]) as staged (id, attempt_id) where messages.id = staged.id`,
+      [stagedAt, files.map(({ messageId }) => messageId), files.map(({ id }) => id)],
+    ),
+    insertRows(
+      trx,
+      'attempt_files',
+      files.map(({ id, xml }) => ({ id, xml })),
+    ),
+  ]);
+
 async function stage(
   { db, settings }: Site,
   order: BatchOrder,
@@ -58,26 +81,14 @@ async function stage(
     const xmlOf = await xmlWriter(trx, settings.seller, messages);
     const files = messages.map((message) => {
       const { id: messageId, type, reference } = message;
-      return { id: uuid(), messageId, type, reference, stagedAt: order.now, xml: xmlOf(message) };
+      return { id: uuid(), messageId, type, reference, xml: xmlOf(message) };
     });
+    // The database and the disk work side by side, and the commit waits for both.
+    await allEnded([
+      recordAttempts(trx, files, order.now),
+      stageFiles(settings.turnkey.dir, files),
+    ]);
     const ids = files.map(({ id }) => id);
-    await stageFiles(settings.turnkey.dir, files);
-    await insertRows(
-      trx,
-      'attempts',
-      files.map(({ xml, ...attempt }) => attempt),
-    );
-    await insertRows(
-      trx,
-      'attempt_files',
-      files.map(({ id, xml }) => ({ id, xml })),
-    );
-    await trx.raw(
-      `update messages
-       set attempt_id = staged.attempt_id, staging_order = nextval('staging_order'), updated_at = ?
-       from unnest(?::uuid[], ?::uuid[]) as staged (id, attempt_id) where messages.id = staged.id`,
-      [order.now, messages.map(({ id }) => id), ids],
-    );
     return { ids, more: unstaged.length === order.size || messages.length < unstaged.length };
   });
 }

@@ -19,11 +19,14 @@ const { open, write, close, rename } = isMainThread
 const sync = promisify(fs.fsync);
 
 /** Even after a failure, it ends only when nothing is under way: the caller's locks cover it all. */
-export async function each<Item>(items: Item[], step: (item: Item) => unknown): Promise<void> {
-  const limit = pLimit(AT_ONCE);
-  const steps = items.map((item) => limit(step, item));
+export async function allEnded(steps: Promise<unknown>[]): Promise<void> {
   await Promise.allSettled(steps);
   await Promise.all(steps);
+}
+
+export function each<Item>(items: Item[], step: (item: Item) => unknown): Promise<void> {
+  const limit = pLimit(AT_ONCE);
+  return allEnded(items.map((item) => limit(step, item)));
 }
 
 /** Writes them all before it syncs any, so that the file system can commit many at a time. */
