@@ -65,6 +65,16 @@ test.each(['phone', 'desktop'] as const)(
   },
 );
 
+test('a print can still be taken back after leaving the screen', async () => {
+  const { page, printed } = await openProof();
+  await download(page, 'Save PDF');
+  await page.reload();
+  await page.getByText(/^Last print: .*10:00/).waitFor();
+  await button(page, 'Nothing came out').click();
+  await page.getByText('Not counted as printed').waitFor();
+  expect(await printed()).toBe(false);
+});
+
 test('the second copy is a reprint, unless nothing came of the first', async () => {
   const { page, shop, invoice } = await openProof();
   const original = (await shop.call('GET', `/v1/invoices/${invoice.id}/proof.png`)).rawPayload;

@@ -4,7 +4,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { DialogOutcome, NamedFile } from '../../device/device';
-import { useAction, useBackend, type Action } from '../../state';
+import { useAction, useBackend, useServerQuery, type Action } from '../../state';
 
 /** For one of the server's printers. */
 interface PrinterJob {
@@ -23,6 +23,8 @@ export interface Prints {
   job: Action<PrinterJob | DeviceJob>;
   /** The print that the last job recorded. */
   latest: Pick<Print, 'id' | 'state'> | null;
+  /** The newest print that still counts from an earlier visit, until this one acts. */
+  earlier?: Print;
   /** Takes a print back, and with it the original. */
   cancel: Action<string>;
   dismiss(): void;
@@ -32,6 +34,15 @@ export interface Prints {
 export function usePrints(invoice: InvoiceSummary): Prints {
   const backend = useBackend();
   const [latest, setLatest] = useState<Prints['latest']>(null);
+  const [acted, setActed] = useState(false);
+  const history = useServerQuery(['prints', invoice.id], () => backend.prints(invoice.id), {
+    enabled: invoice.printed && !acted,
+    gcTime: 0,
+  });
+  // Beside a job that failed, "Nothing came out" would take back paper that did come out.
+  const earlier = acted
+    ? undefined
+    : history.data?.items.find(({ state }) => state !== 'cancelled');
   // A key is kept until its print is known, so trying again finds that print and makes no other.
   const openKeys = useRef(new Map<string, string>());
 
@@ -64,8 +75,13 @@ export function usePrints(invoice: InvoiceSummary): Prints {
     }
   }
 
-  const job = useAction(async (asked: PrinterJob | DeviceJob) => {
+  function dismiss(): void {
+    setActed(true);
     setLatest(null);
+  }
+
+  const job = useAction(async (asked: PrinterJob | DeviceJob) => {
+    dismiss();
     if ('request' in asked) await record(asked);
     // A transaction detail claims no prize, so any number of them may exist.
     else if (asked.file.startsWith('detail.')) await handOver(asked);
@@ -73,7 +89,7 @@ export function usePrints(invoice: InvoiceSummary): Prints {
   });
   const cancel = useAction(takeBack, job.reset);
 
-  return { job, latest, cancel, dismiss: () => setLatest(null) };
+  return { job, latest, earlier, cancel, dismiss };
 }
 
 function unconfirmedPrint(error: unknown): NonNullable<Prints['latest']> {
