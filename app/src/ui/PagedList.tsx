@@ -18,6 +18,9 @@ interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onViewableItem
   empty: ReactElement;
 }
 
+// Each step of a scroll renders every mounted row again, and React skips an element that is the same.
+const RULE = <Rule />;
+
 /** Fills a `Screen` that does not scroll, and loads the next page as the end comes near. */
 export function PagedList<Item>({
   query,
@@ -46,10 +49,10 @@ export function PagedList<Item>({
       data={shown}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
-        <View>
+        <>
           {renderItem(item)}
-          <Rule />
-        </View>
+          {RULE}
+        </>
       )}
       ListHeaderComponent={
         <View>
@@ -62,6 +65,8 @@ export function PagedList<Item>({
       windowSize={7}
       onViewableItemsChanged={onViewableItemsChanged}
       onEndReached={loadMore}
+      // Beyond the three screens that are drawn ahead, so that a new page's rows come one by one.
+      onEndReachedThreshold={4}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       style={{ backgroundColor: colors.paper }}
