@@ -55,13 +55,14 @@ function readItems(items: Item[], refundable: RefundableLine[], faults: Faults):
     const line = lines.get(item.seq);
     if (!line) {
       faults.add(`${path}.seq`, 'invalid_choice', 'Must be a paid line of the invoice.');
-    } else if (seen.has(line.seq)) {
-      faults.add(`${path}.seq`, 'duplicate', 'Names a line for the second time.');
-    } else {
-      seen.add(line.seq);
-      return readItem(path, item, line, faults) ?? [];
+      return [];
     }
-    return [];
+    if (seen.has(line.seq)) {
+      faults.add(`${path}.seq`, 'duplicate', 'Names a line for the second time.');
+      return [];
+    }
+    seen.add(line.seq);
+    return readItem(path, item, line, faults) ?? [];
   });
 }
 

@@ -2,7 +2,7 @@ import type { CarrierType, InvoiceRequest, Sale } from './api/invoice';
 import type { Faults } from './faults';
 import { tidyCode } from './text';
 
-export type CodeKind = Exclude<CarrierType, 'none'>;
+type CodeKind = Exclude<CarrierType, 'none'>;
 
 const CODES: Record<CodeKind, { pattern: RegExp; shape: string }> = {
   mobile: { pattern: /^\/[0-9A-Z.+-]{7}$/, shape: 'a slash and 7 of 0-9, A-Z, ".", "+" and "-"' },
@@ -49,19 +49,27 @@ function impliedType(carrierCode: string | null, donationCode: string | null): C
 }
 
 function checkCodes(delivery: Delivery, mayCombine: boolean, faults: Faults): void {
-  const expect = (field: 'carrierCode' | 'donationCode', kind: CodeKind | null): void => {
-    const code = delivery[field];
-    if (!kind) {
-      if (code) faults.add(field, 'not_allowed', `Does not go with carrier type "${carrierType}".`);
-    } else if (!code) {
-      faults.add(field, 'required', `Is required with carrier type "${carrierType}".`);
-    } else if (!CODES[kind].pattern.test(code)) {
-      faults.add(field, 'invalid_format', `Must be ${CODES[kind].shape}.`);
-    }
-  };
   const { carrierType, donationCode } = delivery;
   const carried = carrierType === 'mobile' || carrierType === 'citizen';
   const donated = carrierType === 'donation' || (carried && mayCombine && donationCode !== null);
-  expect('carrierCode', carried ? carrierType : null);
-  expect('donationCode', donated ? 'donation' : null);
+  checkCode(delivery, 'carrierCode', carried ? carrierType : null, faults);
+  checkCode(delivery, 'donationCode', donated ? 'donation' : null, faults);
+}
+
+/** The field must hold a code of that kind, or with no kind, nothing. */
+function checkCode(
+  delivery: Delivery,
+  field: 'carrierCode' | 'donationCode',
+  kind: CodeKind | null,
+  faults: Faults,
+): void {
+  const { carrierType } = delivery;
+  const code = delivery[field];
+  if (!kind) {
+    if (code) faults.add(field, 'not_allowed', `Does not go with carrier type "${carrierType}".`);
+  } else if (!code) {
+    faults.add(field, 'required', `Is required with carrier type "${carrierType}".`);
+  } else if (!CODES[kind].pattern.test(code)) {
+    faults.add(field, 'invalid_format', `Must be ${CODES[kind].shape}.`);
+  }
 }

@@ -30,3 +30,10 @@ export class Faults {
     if (this.errors.length > 0) throw invalidInput(this.errors);
   }
 }
+
+/** Refuses an input of one required text, unless the text is sound. */
+export function checkText(field: string, text: string, limit: number): void {
+  const faults = new Faults();
+  faults.requiredText(field, text, limit);
+  faults.refuseAny();
+}

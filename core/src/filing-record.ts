@@ -35,8 +35,8 @@ export interface FilingRecord {
 type Document = Amounts &
   Pick<InvoiceSummary, 'number' | 'issuedAt' | 'buyerTaxId' | 'customsClearance'>;
 
-export type FiledInvoice = Document & Transmitted & Pick<InvoiceSummary, 'type'>;
-export type FiledAllowance = Document & Pick<Allowance, 'status' | 'invoiceNumber'>;
+type FiledInvoice = Document & Transmitted & Pick<InvoiceSummary, 'type'>;
+type FiledAllowance = Document & Pick<Allowance, 'status' | 'invoiceNumber'>;
 
 function monthOf({ issuedAt }: Document): string {
   const date = taiwanDate(issuedAt);

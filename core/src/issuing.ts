@@ -27,7 +27,7 @@ export function saleTime(now: Date, lastSaleAt: Date | null): Date {
 export const noNumbers = (period: string): Refusal =>
   new Refusal('no_numbers_available', `No numbers available for period ${period}. Add a track.`);
 
-export type Stamp = Pick<
+type Stamp = Pick<
   InvoiceDocument,
   'id' | 'number' | 'issuedAt' | 'issuedBy' | 'idempotencyKey' | 'randomCode'
 >;

@@ -16,11 +16,16 @@ export function readLines({ items, taxType }: InvoiceRequest, faults: Faults): L
     faults.add('items', 'too_many', `Must be at most ${MAX_LINES} lines.`);
     return [];
   }
-  const usual = taxType && taxType !== 'mixed' ? taxType : 'taxable';
-  return items.flatMap((item, index) => readLine(item, index, usual, faults) ?? []);
+  const defaultTaxType = taxType && taxType !== 'mixed' ? taxType : 'taxable';
+  return items.flatMap((item, index) => readLine(item, index, defaultTaxType, faults) ?? []);
 }
 
-function readLine(item: LineRequest, index: number, usual: TaxType, faults: Faults): Line | null {
+function readLine(
+  item: LineRequest,
+  index: number,
+  defaultTaxType: TaxType,
+  faults: Faults,
+): Line | null {
   const path = `items.${index}`;
   const description = faults.requiredText(`${path}.description`, item.description, 256);
   const unit = faults.optionalText(`${path}.unit`, item.unit, 6);
@@ -36,7 +41,7 @@ function readLine(item: LineRequest, index: number, usual: TaxType, faults: Faul
     quantity: quantity.toFixed(),
     unitPrice: unitPrice.toFixed(),
     amount,
-    taxType: item.taxType ?? usual,
+    taxType: item.taxType ?? defaultTaxType,
     unit,
   };
 }

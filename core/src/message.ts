@@ -1,5 +1,5 @@
 import type { Message, MessageState, MessageType, Settlement } from './api/message';
-import { Faults } from './faults';
+import { checkText } from './faults';
 import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from './time';
 
 export const MAX_NOTE_LENGTH = 200;
@@ -8,6 +8,8 @@ export const MAX_NOTE_LENGTH = 200;
 export const OPEN_STATES: MessageState[] = ['pending', 'taken', 'failed'];
 /** It is no longer meant to reach the platform. */
 export const DROPPED_STATES: MessageState[] = ['withdrawn', 'abandoned'];
+
+export const isDropped = (state: MessageState): boolean => DROPPED_STATES.includes(state);
 
 const NEXT_STATES: Record<MessageState, MessageState[]> = {
   // A verdict may come before the file is seen to leave.
@@ -43,11 +45,7 @@ export function settlementsOf({
   return isIssue(type) ? ['uploaded', 'abandoned'] : ['uploaded'];
 }
 
-export function checkNote(note: string): void {
-  const faults = new Faults();
-  faults.requiredText('note', note, MAX_NOTE_LENGTH);
-  faults.refuseAny();
-}
+export const checkNote = (note: string): void => checkText('note', note, MAX_NOTE_LENGTH);
 
 type Queued = Pick<Message, 'type' | 'state' | 'allowanceId'>;
 

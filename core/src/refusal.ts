@@ -1,4 +1,4 @@
-import type { FieldError, ProblemCode, ProblemExtras } from './api/problem';
+import type { FieldCode, FieldError, ProblemCode, ProblemExtras } from './api/problem';
 
 /** A rule's "no". The server sends it as a problem, and the app's backends throw it again. */
 export class Refusal extends Error {
@@ -20,3 +20,6 @@ export function invalidInput(errors: FieldError[]): Refusal {
   const detail = errors.slice(0, 3).map(({ field, message }) => `${field}: ${message}`);
   return new Refusal('invalid_input', detail.join(' '), { errors: errors.slice(0, MAX_ERRORS) });
 }
+
+export const invalidField = (field: string, code: FieldCode, message: string): Refusal =>
+  invalidInput([{ field, code, message }]);

@@ -2,7 +2,7 @@ import type { InvoiceSummary } from './api/invoice';
 import type { NumberCounts, TrackStanding } from './api/period';
 import type { NumberRange, Track } from './api/track';
 import { total } from './money';
-import { DROPPED_STATES } from './message';
+import { isDropped } from './message';
 import { countNumbers } from './ranges';
 
 export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'voidTransmission'>;
@@ -10,7 +10,7 @@ export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'void
 /** Where an invoice's number stands on the platform. */
 export function standingOf(invoice: Transmitted): keyof NumberCounts {
   const { status, transmission, voidTransmission } = invoice;
-  if (DROPPED_STATES.includes(transmission)) return 'blank';
+  if (isDropped(transmission)) return 'blank';
   const latest = status === 'voided' ? voidTransmission : transmission;
   return latest === 'uploaded' ? status : 'unconfirmed';
 }

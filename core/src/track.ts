@@ -2,6 +2,7 @@ import type { NumberRange, Track, TrackLevel, TrackRequest, TrackWarning } from 
 import { Faults } from './faults';
 import { invoiceNumber, MAX_SERIAL } from './invoice-number';
 import { isPeriod, periodEnd, periodOf } from './period';
+import { invalidField } from './refusal';
 import { tidyCode } from './text';
 import { DAY, later, type Instant } from './time';
 
@@ -31,8 +32,9 @@ export function readAllocation(request: Allocation, faults: Faults, path = ''): 
   if (!isPeriod(period)) {
     faults.add(`${path}period`, 'invalid_format', 'Must be a year and an even month, as 202702.');
   }
-  if (!/^[A-Z]{2}$/.test(prefix))
+  if (!/^[A-Z]{2}$/.test(prefix)) {
     faults.add(`${path}prefix`, 'invalid_format', 'Must be 2 letters.');
+  }
   for (const field of ['startNo', 'endNo'] as const) {
     const serial = request[field];
     if (!Number.isInteger(serial) || serial < 0 || serial > MAX_SERIAL) {
@@ -45,11 +47,9 @@ export function readAllocation(request: Allocation, faults: Faults, path = ''): 
 
 /** One past the end is allowed: it says that the other system used the whole range. */
 export function checkFirstNo(range: NumberRange, firstNo: number): void {
-  const faults = new Faults();
   if (!Number.isInteger(firstNo) || firstNo < range.startNo || firstNo > range.endNo + 1) {
-    faults.add('firstNo', 'outside_range', "Must lie in the track's range.");
+    throw invalidField('firstNo', 'outside_range', "Must lie in the track's range.");
   }
-  faults.refuseAny();
 }
 
 /** Tidies and checks a typed track, or refuses it. */

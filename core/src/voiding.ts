@@ -1,34 +1,30 @@
 import type { Allowance } from './api/allowance';
 import type { InvoiceSummary } from './api/invoice';
 import type { Obstacle, ProblemCode } from './api/problem';
-import { Faults } from './faults';
+import { checkText } from './faults';
 import { periodOf } from './period';
 import { Refusal } from './refusal';
 import type { Instant } from './time';
 
 export const MAX_REASON_LENGTH = 20;
 
-type Standing = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & {
+type Correctable = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & {
   allowances: Pick<Allowance, 'status'>[];
 };
 
 /** Refuses what MIG would not take as the reason for a void or an annulment. */
-export function checkReason(reason: string): void {
-  const faults = new Faults();
-  faults.requiredText('reason', reason, MAX_REASON_LENGTH);
-  faults.refuseAny();
-}
+export const checkReason = (reason: string): void => checkText('reason', reason, MAX_REASON_LENGTH);
 
-function correctionObstacle(invoice: Standing, now: Instant): Obstacle | null {
+function correctionObstacle(invoice: Correctable, now: Instant): Obstacle | null {
   if (invoice.period !== periodOf(now)) return 'period_over';
   return invoice.allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;
 }
 
-export const voidObstacle = (invoice: Standing, now: Instant): Obstacle | null =>
+export const voidObstacle = (invoice: Correctable, now: Instant): Obstacle | null =>
   invoice.status === 'voided' ? 'voided' : correctionObstacle(invoice, now);
 
 /** Annulling clears the platform's record, so there must be one. A voided invoice qualifies. */
-export const annulObstacle = (invoice: Standing, now: Instant): Obstacle | null =>
+export const annulObstacle = (invoice: Correctable, now: Instant): Obstacle | null =>
   invoice.transmission === 'uploaded' ? correctionObstacle(invoice, now) : 'not_uploaded';
 
 const EXPLANATIONS: Record<Obstacle, string> = {

@@ -46,7 +46,7 @@ export interface Settings {
 /** A fault of set-up, whose message tells the operator what to mend. */
 export class SetupError extends Error {}
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const text = Joi.string().trim().empty('');
 const passing = (test: (value: string) => boolean): Joi.StringSchema =>

@@ -2,7 +2,7 @@ import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
 
 /** Looks at the present state, so that what it finds clears by itself. */
-export type Check = (context: Context) => Promise<Alert[]>;
+export type AlertCheck = (context: Context) => Promise<Alert[]>;
 
 type AlertDraft = Pick<Alert, 'kind' | 'severity' | 'message' | 'action'> & Partial<Alert>;
 

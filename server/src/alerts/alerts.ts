@@ -2,7 +2,7 @@ import type { Alert } from '@einvoice/core/api/alert';
 import { periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
 import type { Context } from '../context';
-import { newAlert, type Check } from './alert';
+import { newAlert, type AlertCheck } from './alert';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, trackAlerts } from './number-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
@@ -11,7 +11,7 @@ import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-aler
 const FILING_TIME = 15 * DAY;
 
 /** From a period's first sale until its return is due. Nothing is filed from the test platform. */
-const filingSetting: Check = async ({ db, clock, settings }) => {
+const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
   if (settings.taxRegistration || settings.platform === 'test') return [];
   const unfiled: string[] = await db('invoiceTallies')
     .where('period', '>=', periodOf(later(clock(), -FILING_TIME)))

@@ -1,9 +1,9 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Message } from '@einvoice/core/api/message';
 import { OPEN_STATES, verdictDueAt } from '@einvoice/core/message';
-import { sum } from '@einvoice/core/money';
+import { total } from '@einvoice/core/money';
 import { DAY, HOUR, later } from '@einvoice/core/time';
-import { counted, newAlert, type Check } from './alert';
+import { counted, newAlert, type AlertCheck } from './alert';
 
 const NEAR = DAY;
 const COLLECTED_WITHIN = HOUR;
@@ -29,14 +29,14 @@ const GROUPS = /* sql */ `
 `;
 
 function alertOf({ groups, message, ...rule }: Rule): Alert | [] {
-  const count = sum(groups.map((group) => group.count));
+  const count = total(groups, 'count');
   const [dueAt] = groups.map((group) => group.dueAt).sort();
   return count > 0
     ? newAlert({ ...rule, count, dueAt, message: message(counted(count, 'message')) })
     : [];
 }
 
-export const messageAlerts: Check = async ({ db, clock, settings }) => {
+export const messageAlerts: AlertCheck = async ({ db, clock, settings }) => {
   const now = clock();
   const groups: Group[] = await db.raw(GROUPS, [now, later(now, NEAR), OPEN_STATES]);
   const hasDatabase = settings.turnkey.databaseUrl !== null;

@@ -1,19 +1,19 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { isClockBehind } from '@einvoice/core/issuing';
-import { sum } from '@einvoice/core/money';
+import { total } from '@einvoice/core/money';
 import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
 import { isLow, rangeLabel, trackLevel } from '@einvoice/core/track';
 import { lastSaleAt } from '../tracks/numbering';
 import type { TrackRow } from '../tracks/queries';
 import { findMarksAhead } from '../tracks/restore-guard';
-import { counted, newAlert, type Check } from './alert';
+import { counted, newAlert, type AlertCheck } from './alert';
 
 // The platform allocates a period's numbers on the 18th of the month before it.
 const NEXT_PERIOD_NOTICE = 10 * DAY;
 
-export const databaseBehind: Check = async (context) =>
+export const databaseBehind: AlertCheck = async (context) =>
   (await findMarksAhead(context)).slice(0, 1).map(({ prefix, highestNo }) =>
     newAlert({
       kind: 'database_behind',
@@ -44,14 +44,14 @@ function supply(tracks: TrackRow[], now: Date): Alert | [] {
   const levels = activeIn(tracks, period)
     .map((track) => trackLevel(track, now))
     .filter((level) => level.remaining > 0);
-  const remaining = sum(levels.map((level) => level.remaining));
-  const total = sum(levels.map((level) => level.total));
+  const remaining = total(levels, 'remaining');
+  const size = total(levels, 'total');
   const action = 'Take more numbers on the platform and import them under Tracks.';
   if (remaining === 0) {
     const message = `There are no numbers for period ${period}, so no invoice can be issued.`;
     return newAlert({ kind: 'no_numbers', severity: 'critical', period, message, action });
   }
-  if (!isLow({ remaining, total })) return [];
+  if (!isLow({ remaining, total: size })) return [];
   const message = `Period ${period} has only ${counted(remaining, 'number')} left.`;
   return newAlert({
     kind: 'numbers_low',
@@ -93,7 +93,7 @@ const waitingTracks = (tracks: TrackRow[]): Alert[] =>
       }),
     );
 
-export const trackAlerts: Check = async ({ db, clock }) => {
+export const trackAlerts: AlertCheck = async ({ db, clock }) => {
   const now = clock();
   const tracks: TrackRow[] = await db('tracks')
     .where({ deleted: false })

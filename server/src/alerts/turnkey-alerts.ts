@@ -3,9 +3,9 @@ import { DAY, later } from '@einvoice/core/time';
 import { unreadableFiles } from '../transmission/result-files';
 import type { Trouble } from '../transmission/troubles';
 import { isNamedAsResult } from '../turnkey/inbound';
-import { counted, newAlert, type Check } from './alert';
+import { counted, newAlert, type AlertCheck } from './alert';
 
-export const troubleAlerts: Check = async ({ db, settings }) => {
+export const troubleAlerts: AlertCheck = async ({ db, settings }) => {
   const troubles: Trouble[] = await db('troubles').distinctOn('kind').orderBy(['kind', 'step']);
   return troubles.map(({ kind, detail }) =>
     kind === 'turnkey_folder_unusable'
@@ -28,7 +28,7 @@ export const troubleAlerts: Check = async ({ db, settings }) => {
   );
 };
 
-export const unreadableResults: Check = async (context) => {
+export const unreadableResults: AlertCheck = async (context) => {
   const files = (await unreadableFiles(context)).filter(
     ({ stuck, path }) => stuck && isNamedAsResult(path),
   );
@@ -62,7 +62,7 @@ const UNKNOWN_NUMBERS = /* sql */ `
   group by 1 order by 1
 `;
 
-export const unknownNumbers: Check = async ({ db, clock }) => {
+export const unknownNumbers: AlertCheck = async ({ db, clock }) => {
   const periods: { period: string; number: string; count: number }[] = await db.raw(
     UNKNOWN_NUMBERS,
     {

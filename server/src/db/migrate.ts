@@ -1,4 +1,5 @@
 import type { Knex } from 'knex';
+import { takeLock } from './locks';
 import { access } from './migrations/001-access';
 import { tracks } from './migrations/002-tracks';
 import { invoices } from './migrations/003-invoices';
@@ -32,7 +33,7 @@ const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {
 export async function migrate(db: Knex): Promise<void> {
   await db.transaction(async (trx) => {
     // Knex's own lock lives in a table, which servers that start together would race to create.
-    await trx.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
+    await takeLock(trx, 'migrations');
     await db.migrate.latest({ migrationSource });
   });
 }

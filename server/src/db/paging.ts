@@ -18,3 +18,8 @@ export async function readPage<Item>(
     nextCursor: rows.length > limit ? String(rows[limit - 1]?.cursor) : null,
   };
 }
+
+export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
+  ...page,
+  items: page.items.map(toItem),
+});

@@ -18,7 +18,8 @@ export function shareCommits<Order, Result>(
   async function drain(): Promise<void> {
     draining = true;
     while (queue.length > 0) {
-      // Two commits share the callers evenly, so we work for one half while the database has the other.
+      // Busy callers are split evenly over two commits, so that the server can answer one half
+      // while the database commits the other.
       const half = Math.ceil((lastSize + queue.length) / 2);
       const batch = queue.splice(0, Math.min(half, maxOrders));
       lastSize = batch.length;

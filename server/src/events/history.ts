@@ -5,7 +5,7 @@ import { insertRows } from '../db/insert-rows';
 type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> & Partial<StatusEvent>;
 
 /** Runs inside the transaction that records the events, so what it queues is never lost. */
-export type EventListener = (trx: Knex.Transaction, events: StatusEvent[]) => Promise<void>;
+type EventListener = (trx: Knex.Transaction, events: StatusEvent[]) => Promise<void>;
 
 export interface History {
   record(trx: Knex.Transaction, drafts: EventDraft[]): Promise<void>;

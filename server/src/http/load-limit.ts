@@ -43,8 +43,11 @@ export function useLoadLimit(app: FastifyInstance): void {
 
   app.addHook('onRequest', (request, reply, done) => {
     if (reply.raw.closed) return done(busy());
-    const share: Share = (request.share = { bytes: 0 });
-    const release = (): void => void (inHand -= share.bytes);
+    const share: Share = { bytes: 0 };
+    request.share = share;
+    const release = (): void => {
+      inHand -= share.bytes;
+    };
     reply.raw.once('close', () => Promise.resolve(share.work).then(release, release));
     done(grow(share, declaredBytes(request)) ? undefined : busy());
   });
@@ -55,21 +58,21 @@ export function useLoadLimit(app: FastifyInstance): void {
     async function* counted(): AsyncGenerator<Buffer> {
       let received = 0;
       for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-        if (reply.raw.closed || !grow(share, (received += chunk.length))) throw busy();
+        received += chunk.length;
+        if (reply.raw.closed || !grow(share, received)) throw busy();
         yield chunk;
       }
     }
     // Fastify stops listening for errors once a body is too large.
-    done(
-      null,
-      Readable.from(counted()).on('error', () => {}),
-    );
+    const stream = Readable.from(counted()).on('error', () => {});
+    done(null, stream);
   });
 
   app.addHook('onRoute', (route) => {
     const { handler } = route;
     route.handler = function (request, reply) {
-      return (request.share.work = handler.call(this, request, reply));
+      request.share.work = handler.call(this, request, reply);
+      return request.share.work;
     };
   });
 }

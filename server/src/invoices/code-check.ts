@@ -42,13 +42,13 @@ async function exists({ url, appId }: Service, { form }: Question): Promise<bool
 }
 
 /** Refuses a code that the authority does not know. Its silence only earns a warning. */
-export async function checkCodes({ db, settings }: Context, order: Order): Promise<Order> {
+export async function verifyCodes({ db, settings }: Context, order: Order): Promise<Order> {
   const service = settings.codeCheck;
   if (!service) return order;
   const questions = [...questionsAbout(order.sale)];
+  if (questions.length === 0) return order;
   // A repeat gets its first invoice, whatever the authority says by now.
-  if (questions.length === 0 || (await findReceipts(db, [order.submission])).length > 0)
-    return order;
+  if ((await findReceipts(db, [order.submission])).length > 0) return order;
 
   const answers = await Promise.all(questions.map((question) => exists(service, question)));
   const faults = new Faults();

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
 import { date, idParams, query, queryText, type ById } from '../http/shapes';
-import { checkCodes } from './code-check';
+import { verifyCodes } from './code-check';
 import { createIssuer } from './issue';
 import { listInvoices } from './list';
 import { getInvoice } from './queries';
@@ -24,7 +24,7 @@ export function invoiceRoutes(api: FastifyInstance, context: Context): void {
     handler: async (request, reply) => {
       const { sale, warnings } = acceptSale(request.body, settings);
       const order = { sale, warnings, submission: submissionOf(request, sale) };
-      const { invoice, replayed } = await issue(await checkCodes(context, order));
+      const { invoice, replayed } = await issue(await verifyCodes(context, order));
       reply.status(replayed ? 200 : 201);
       return invoice;
     },

@@ -1,5 +1,5 @@
 import type { Takings, TillTakings } from '@einvoice/core/api/invoice';
-import { sum } from '@einvoice/core/money';
+import { total } from '@einvoice/core/money';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 
@@ -31,8 +31,8 @@ export async function takingsOf(db: Knex, date: string): Promise<Takings> {
   );
   return {
     date,
-    count: sum(tills.map((till) => till.count)),
-    totalAmount: sum(tills.map((till) => till.totalAmount)),
+    count: total(tills, 'count'),
+    totalAmount: total(tills, 'totalAmount'),
     tills,
   };
 }

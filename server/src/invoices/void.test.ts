@@ -107,8 +107,9 @@ describe('voiding before Turnkey has the file', () => {
         expect(await states(shop)).toEqual(['F0401 pending']);
       });
       const [name] = offered(shop);
-      if (moment === 'after')
+      if (moment === 'after') {
         renameSync(join(source(shop), name), inFolder(shop, 'einvoice-withdrawn', name));
+      }
 
       await shop.transmit();
       expect(await states(shop)).toEqual(['F0401 withdrawn']);

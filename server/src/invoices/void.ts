@@ -31,7 +31,8 @@ export async function voidInvoice(context: Context, correction: Correction): Pro
         invoice.transmission === 'pending' &&
         !(await isReissued(trx, invoiceId));
       await markVoided(context, trx, document, correction);
-      await (withdrawable ? beginWithdrawal(context, trx, invoiceId) : queueVoid(trx, document));
+      if (withdrawable) await beginWithdrawal(context, trx, invoiceId);
+      else await queueVoid(trx, document);
       return invoiceId;
     });
   });

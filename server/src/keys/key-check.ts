@@ -62,7 +62,8 @@ export async function createKeyCheck(app: FastifyInstance, context: Context): Pr
     if (!caller) throw await turnAway(request, reply);
     request.caller = caller;
     const { role = 'admin' } = request.routeOptions.config;
-    if (!roleAllows(caller.role, role))
+    if (!roleAllows(caller.role, role)) {
       throw new Refusal('forbidden', `This needs the role ${role}.`);
+    }
   };
 }

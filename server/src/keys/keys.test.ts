@@ -83,8 +83,9 @@ describe('wrong keys', () => {
       const through = (key: string, caller: string) =>
         statusFor(shop, key, { remoteAddress }, forwardedFor(caller));
       const statuses = [];
-      for (const tries of LIMITED.keys())
+      for (const tries of LIMITED.keys()) {
         statuses.push(await through(`wrong${tries}`, '192.168.1.7'));
+      }
 
       expect(statuses).toEqual(LIMITED);
       expect(await through('mistyped', '192.168.1.8')).toBe(401);

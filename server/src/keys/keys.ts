@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
-import { Faults } from '@einvoice/core/faults';
+import { checkText } from '@einvoice/core/faults';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import { transact } from '../db/transact';
@@ -21,20 +21,18 @@ export const allKeys = (db: Knex): Knex.QueryBuilder<ApiKey, ApiKey[]> =>
   db('apiKeys').select('id', 'name', 'role', 'createdAt', 'lastUsedAt', 'revokedAt');
 
 export async function createKey(db: Knex, request: KeyRequest, now: Date): Promise<NewKey> {
-  const faults = new Faults();
-  const name = faults.requiredText('name', request.name.trim(), MAX_NAME_LENGTH);
-  faults.refuseAny();
+  const name = request.name.trim();
+  checkText('name', name, MAX_NAME_LENGTH);
 
   const key = newSecret();
   const [created] = await db('apiKeys')
-    .insert({ name, role: request.role, secretHash: hashSecret(key), createdAt: now }, [
-      'name',
-      'role',
-    ])
+    .insert({ name, role: request.role, secretHash: hashSecret(key), createdAt: now })
+    .returning(['name', 'role'])
     .onConflict()
     .ignore();
-  if (!created)
+  if (!created) {
     throw new Refusal('key_name_taken', `A key named "${name}" exists. Rotate or revoke it.`);
+  }
   return { ...created, key };
 }
 

@@ -8,7 +8,7 @@ import { messageXml } from './xml';
 
 // MIG's English differs from ours: it calls a void (作廢) "Cancel", and an annulment (註銷) "Void".
 
-export interface Cancellation {
+interface Cancellation {
   reason: string;
   at: Instant;
 }

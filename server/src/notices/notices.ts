@@ -14,6 +14,11 @@ export async function useNotices(app: FastifyInstance, context: Context): Promis
   app.addHook('onListen', () => post.start());
   app.addHook('onClose', () => post.stop());
 
-  if (webhook) await (await import('./webhooks')).useWebhooks(context, post, webhook);
-  return mail ? (await import('./mail')).useMail(context, post, mail) : [];
+  if (webhook) {
+    const { useWebhooks } = await import('./webhooks');
+    await useWebhooks(context, post, webhook);
+  }
+  if (!mail) return [];
+  const { useMail } = await import('./mail');
+  return useMail(context, post, mail);
 }

@@ -19,7 +19,7 @@ export class Undelivered extends Error {
   }
 }
 
-export interface Channel<Notice> {
+interface Channel<Notice> {
   name: string;
   /** How many deliveries may be under way, and so how many a crash can repeat. */
   atOnce: number;
@@ -87,7 +87,9 @@ export async function openPost({ settings, log }: Context): Promise<Post> {
         if (jobs.length > 0) await boss.insert(channel.name, jobs, { db: fromKnex(trx) });
       };
     },
-    start: async () => void (await Promise.all(channels.map(work))),
+    async start() {
+      await Promise.all(channels.map(work));
+    },
     async stop() {
       await boss.stop({ timeout: STOP_MS });
       await Promise.all(channels.map((channel) => channel.close?.()));

@@ -1,16 +1,14 @@
-import { sum } from '@einvoice/core/money';
 import { addPeriods, periodOf } from '@einvoice/core/period';
-import { trackLevel } from '@einvoice/core/track';
 import { Counter, Gauge, Histogram, Registry } from '@prometheus-io/client';
 import { listAlerts } from '../alerts/alerts';
 import type { Context } from '../context';
-import { tracksOf } from '../tracks/queries';
+import { numbersLeft } from '../tracks/queries';
 import { summarise } from '../transmission/summary';
 import type { Visit } from './request-log';
 
 type Sample = [labels: Record<string, string>, value: number];
 
-export interface Metrics {
+interface Metrics {
   registry: Registry;
   count(visit: Visit): void;
 }
@@ -24,11 +22,6 @@ async function messageSamples(context: Context): Promise<Sample[]> {
 
 const alertSamples = async (context: Context): Promise<Sample[]> =>
   (await listAlerts(context)).map(({ kind, severity }) => [{ kind, severity }, 1]);
-
-export async function numbersLeft({ db, clock }: Context, period: string): Promise<number> {
-  const tracks = await tracksOf(db, [period]).where({ state: 'active', deleted: false });
-  return sum(tracks.map((track) => trackLevel(track, clock()).remaining));
-}
 
 async function numberSamples(context: Context): Promise<Sample[]> {
   const current = periodOf(context.clock());

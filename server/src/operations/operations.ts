@@ -9,7 +9,9 @@ import { useRequestLog } from './request-log';
 /** Closing drops only the connections that are idle by then, and would wait for the others to time out. */
 function hangUpWhenClosing(app: FastifyInstance): void {
   let closing = false;
-  app.addHook('preClose', async () => void (closing = true));
+  app.addHook('preClose', async () => {
+    closing = true;
+  });
   app.addHook('onResponse', (_request, _reply, done) => {
     if (closing) app.server.closeIdleConnections();
     done();

@@ -22,9 +22,11 @@ function copiesOf(messages: Link[]): Copies[] {
   for (const { type, state, invoiceId, allowanceId, rejectCode, rejectReason } of messages) {
     const id = allowanceId ?? invoiceId;
     const issued = copies.get(id);
-    if (issued && !isIssue(type)) issued.voidTransmission = state;
-    else
+    if (issued && !isIssue(type)) {
+      issued.voidTransmission = state;
+    } else {
       copies.set(id, { id, transmission: state, voidTransmission: null, rejectCode, rejectReason });
+    }
   }
   return [...copies.values()];
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { MessageState } from '@einvoice/core/api/message';
-import { canBecome, DROPPED_STATES, isIssue } from '@einvoice/core/message';
+import { canBecome, isDropped, isIssue } from '@einvoice/core/message';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { updateRows } from '../db/update-rows';
@@ -24,14 +24,12 @@ export interface Change {
   note?: string;
 }
 
-const isDropped = (state: MessageState): boolean => DROPPED_STATES.includes(state);
-
 /** The document that a message issues, if it issues one. */
-const issuedBy = ({ type, invoiceId, allowanceId }: MessageRow): Document | null =>
+const issuedDocument = ({ type, invoiceId, allowanceId }: MessageRow): Document | null =>
   invoiceId && isIssue(type) ? { invoiceId, allowanceId } : null;
 
-/** It was voided in the hope that the platform would never see it, and that hope is gone. */
-const escapes = ({ message, to }: Change): boolean =>
+/** It was voided with no void message, but Turnkey or the platform turns out to have it. */
+const needsVoidAfterAll = ({ message, to }: Change): boolean =>
   (message.withdrawing || isDropped(message.state)) && !isDropped(to);
 
 function changedRow(
@@ -53,7 +51,7 @@ function changedRow(
   };
 }
 
-function eventsOf({ message, to, fault, by, note }: Change, at: string): StatusEvent[] {
+function historyEvents({ message, to, fault, by, note }: Change, at: string): StatusEvent[] {
   const { invoiceId, allowanceId, type: subject, state: from } = message;
   const text = note ?? [fault?.code, fault?.reason].filter(Boolean).join(' ');
   return invoiceId
@@ -96,14 +94,14 @@ export async function changeStates(
     changes.flatMap(({ message }) => message.invoiceId ?? []),
   );
   for (const change of changes) {
-    const document = issuedBy(change.message);
-    if (document && escapes(change)) await queueVoid(trx, document);
+    const document = issuedDocument(change.message);
+    if (document && needsVoidAfterAll(change)) await queueVoid(trx, document);
     if (document && isDropped(change.to)) {
       await markVoided(context, trx, document, { reason: ABANDONED_REASON, by: change.by ?? null });
     }
   }
   await context.history.record(
     trx,
-    changes.flatMap((change) => eventsOf(change, at)),
+    changes.flatMap((change) => historyEvents(change, at)),
   );
 }

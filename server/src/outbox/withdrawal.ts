@@ -18,9 +18,11 @@ export async function beginWithdrawal(
 ): Promise<void> {
   // The hand-off may be staging it right now. The lock waits for that, and then shows its attempt.
   const [message] = await messagesAbout(trx, [invoiceId]).forNoKeyUpdate();
-  if (message?.attemptId)
+  if (message?.attemptId) {
     await trx('messages').where({ id: message.id }).update({ withdrawing: true });
-  else if (message) await changeStates(context, trx, [{ message, to: 'withdrawn' }]);
+  } else if (message) {
+    await changeStates(context, trx, [{ message, to: 'withdrawn' }]);
+  }
 }
 
 async function finishWithdrawal(context: Context, id: string): Promise<void> {

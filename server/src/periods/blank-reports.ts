@@ -25,11 +25,12 @@ const coverage = (ranges: NumberRange[]): object => ({
   count: countNumbers(ranges),
 });
 
-/** The platform has rejected a range that crosses booklets. */
+/** Split at booklets, since the platform has been known to reject a range that crosses them. */
 function* inMessages(ranges: NumberRange[]): Generator<NumberRange[]> {
   const message: NumberRange[] = [];
   for (const range of splitAtBooklets(ranges)) {
-    if (message.push(range) === MAX_RANGES) yield message.splice(0);
+    message.push(range);
+    if (message.length === MAX_RANGES) yield message.splice(0);
   }
   if (message.length > 0) yield message;
 }
@@ -73,7 +74,8 @@ async function revise(
 
   const stored = state === 'uploaded';
   const sound = stored ? subtract(ranges, wrong.map(wholeBooklets)) : [];
-  await (sound.length > 0 ? row().update(coverage(sound)) : row().delete());
+  if (sound.length > 0) await row().update(coverage(sound));
+  else await row().delete();
   if (!stored) await changeStates(context, trx, [{ message, to: 'abandoned' }]);
 }
 

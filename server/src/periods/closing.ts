@@ -4,9 +4,10 @@ import { Refusal } from '@einvoice/core/refusal';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { Context, Job } from '../context';
+import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
 import { sealTracks } from '../tracks/numbering';
-import { findMarksAhead, refuseIfBehind } from '../tracks/restore-guard';
+import { isDatabaseBehind, refuseIfBehind } from '../tracks/restore-guard';
 import { reportBlanks } from './blank-reports';
 
 export const mayClose = ({ settings, clock }: Context, period: string): boolean =>
@@ -18,7 +19,7 @@ export const whileClosing = (
   work: (trx: Knex.Transaction) => Promise<void>,
 ): Promise<void> =>
   transact(db, async (trx) => {
-    await trx.raw("select pg_advisory_xact_lock(hashtext('closing'))");
+    await takeLock(trx, 'closing');
     await work(trx);
   });
 
@@ -64,7 +65,7 @@ export const closeDuePeriods: Job = async (context) => {
   const changed = await context.db('blankChanges').first();
   if (due.length === 0 && !changed) return;
   // An alert already says that the database is behind, so this waits without a word.
-  if ((await findMarksAhead(context)).length > 0) return;
+  if (await isDatabaseBehind(context)) return;
   for (const period of due) await closePeriod(context, period);
   if (changed) await reportChanges(context);
 };

@@ -9,15 +9,16 @@ export const inSnapshot = <Result>(
   read: (trx: Knex.Transaction) => Promise<Result>,
 ): Promise<Result> => db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
 
-export async function* inBatches<Row>(
+export async function* fetchInBatches<Row>(
   trx: Knex.Transaction,
   query: Knex.QueryBuilder,
 ): AsyncGenerator<Row[]> {
   await trx.raw('declare batches no scroll cursor for ?', [query]);
-  for (;;) {
-    const rows = await trx.raw(`fetch ${BATCH} from batches`);
-    if (rows.length === 0) break;
+  const fetchNext = `fetch ${BATCH} from batches`;
+  let rows = await trx.raw(fetchNext);
+  while (rows.length > 0) {
     yield rows;
+    rows = await trx.raw(fetchNext);
   }
   await trx.raw('close batches');
 }

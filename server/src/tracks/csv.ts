@@ -1,5 +1,5 @@
 import { periodOfMonth } from '@einvoice/core/period';
-import { invalidInput } from '@einvoice/core/refusal';
+import { invalidField } from '@einvoice/core/refusal';
 import { tidyCode } from '@einvoice/core/text';
 import { westernYear } from '@einvoice/core/time';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -17,7 +17,7 @@ interface CsvRow {
 }
 
 function refuseRow(row: number, message: string): never {
-  throw invalidInput([{ field: `rows.${row}`, code: 'invalid_format', message }]);
+  throw invalidField(`rows.${row}`, 'invalid_format', message);
 }
 
 /** Every cell that matters is ASCII, so a Big5 file reads as well as a UTF-8 one. */
@@ -93,13 +93,12 @@ function findColumns(rows: CsvRow[]): number[] {
 export function readTrackCsv(file: Buffer): AllocationRow[] {
   const rows = readRows(file);
   if (rows.length > MAX_ROWS) {
-    const message = `Must be at most ${MAX_ROWS} rows.`;
-    throw invalidInput([{ field: 'rows', code: 'too_many', message }]);
+    throw invalidField('rows', 'too_many', `Must be at most ${MAX_ROWS} rows.`);
   }
   const ranges = rows.filter(isRange);
   if (ranges.length === 0) {
     const message = "Holds no range. Send the platform's invnoapply file, saved as CSV.";
-    throw invalidInput([{ field: 'rows', code: 'required', message }]);
+    throw invalidField('rows', 'required', message);
   }
   const columns = findColumns(rows);
   return ranges.map((range) => readRange(range, columns));

@@ -5,6 +5,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
+import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
 import { toTrack, type TrackRow } from './queries';
 import { insertTrack, overlapping } from './tracks';
@@ -57,7 +58,7 @@ export async function importTracks(
   const ranges = checkRows(rows, settings.seller.taxId);
   const now = clock();
   return transact(db, async (trx) => {
-    await trx.raw("select pg_advisory_xact_lock(hashtext('track import'))");
+    await takeLock(trx, 'track import');
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
     for (const { row, ...range } of ranges) {
       const { period, prefix, startNo, endNo } = range;

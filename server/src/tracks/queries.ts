@@ -1,9 +1,10 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Track, TrackLevel } from '@einvoice/core/api/track';
+import { sum } from '@einvoice/core/money';
 import { trackLevel } from '@einvoice/core/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { readPage } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { notFound } from '../http/problems';
 
 export interface TrackRow extends Omit<Track, keyof TrackLevel> {
@@ -24,12 +25,17 @@ export async function listTracks(
 ): Promise<Page<Track>> {
   const query = db('tracks').select('*').where({ deleted: false });
   const page = await readPage<TrackRow>(period ? query.where({ period }) : query, paging);
-  return { ...page, items: page.items.map((row) => toTrack(row, clock())) };
+  return mapPage(page, (row) => toTrack(row, clock()));
 }
 
 /** In the order of use, with the deleted ones whose numbers must still be reported. */
 export const tracksOf = (db: Knex, periods: string[]): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
   db('tracks').whereIn('period', periods).orderBy('position');
+
+export async function numbersLeft({ db, clock }: Context, period: string): Promise<number> {
+  const tracks = await tracksOf(db, [period]).where({ state: 'active', deleted: false });
+  return sum(tracks.map((track) => trackLevel(track, clock()).remaining));
+}
 
 export async function lockTrack(trx: Knex.Transaction, id: string): Promise<TrackRow> {
   const track = await trx('tracks').where({ id, deleted: false }).forUpdate().first();

@@ -18,6 +18,9 @@ export async function findMarksAhead(context: Context, db: Knex = context.db): P
   });
 }
 
+export const isDatabaseBehind = async (context: Context): Promise<boolean> =>
+  (await findMarksAhead(context)).length > 0;
+
 /** Stops whatever could use or report a number twice after an old backup was restored. */
 export async function refuseIfBehind(context: Context, db: Knex = context.db): Promise<void> {
   const [mark] = await findMarksAhead(context, db);
@@ -29,7 +32,7 @@ export async function refuseIfBehind(context: Context, db: Knex = context.db): P
   );
 }
 
-export interface RestoreGuard {
+interface RestoreGuard {
   /** Call it just before drawing. */
   check(db: Knex): Promise<void>;
   /** Call it after the commit, before replying. */

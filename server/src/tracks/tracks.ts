@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { lockTrack, toTrack, type TrackRow } from './queries';
 
-export type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
+type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
 
 type Changes = Partial<TrackRow>;
 
@@ -73,7 +73,8 @@ function changeTrack(
     const changes = await change(track, trx);
     const leavesNothing = changes.deleted && !changes.allocated;
     const row = trx('tracks').where({ id });
-    await (leavesNothing ? row.delete() : row.update(changes));
+    if (leavesNothing) await row.delete();
+    else await row.update(changes);
     return toTrack({ ...track, ...changes }, clock());
   });
 }

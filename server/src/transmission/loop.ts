@@ -30,9 +30,9 @@ function createLane({ log }: Context, turns: Turns, name: string, steps: Step[])
   async function work(pass: Pass): Promise<void> {
     for (const step of steps) {
       if (pass.signal.aborted) return;
-      await step(pass).catch(
-        (err) => pass.signal.aborted || log.error({ err, lane: name }, 'A background step failed'),
-      );
+      await step(pass).catch((err) => {
+        if (!pass.signal.aborted) log.error({ err, lane: name }, 'A background step failed');
+      });
     }
   }
   return (pass) => oneAtATime(() => turns.take(name, () => work(pass)));
@@ -52,7 +52,9 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
       withdrawals: () => finishWithdrawals(context),
       pickups: createPickupTracker(context),
       results: createResultReader(context),
-      tables: async (pass) => void (tables && (await readTables(context, tables, pass))),
+      tables: async (pass) => {
+        if (tables) await readTables(context, tables, pass);
+      },
     }),
     jobs: jobs.map((job) => async () => job(context)),
     outbound: withTurnkey({ handOff: (pass) => handOff(context, worker, pass) }),
@@ -63,7 +65,8 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
   const running: Promise<void>[] = [];
 
   async function repeat(lane: Lane): Promise<void> {
-    for (let thoroughAt = 0; !signal.aborted;) {
+    let thoroughAt = 0;
+    while (!signal.aborted) {
       const thorough = performance.now() >= thoroughAt;
       const ran = await lane({ thorough, signal }).catch((err) =>
         context.log.error({ err }, 'Cannot take a turn'),

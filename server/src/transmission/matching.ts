@@ -1,11 +1,10 @@
 import { DAY, dayStart, later } from '@einvoice/core/time';
+import type { Knex } from 'knex';
 import type { Attempt } from '../outbox/attempts';
-import type { BatchVerdict } from '../turnkey/verdict';
-
-type Candidate = Pick<Attempt, 'stagedAt' | 'batchId' | 'batchSentAt' | 'outcome'>;
+import type { AnyVerdict, BatchVerdict } from '../turnkey/verdict';
 
 /** No wrong clock or time zone explains a batch this old: it carried somebody else's document. */
-function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Candidate): boolean {
+function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Attempt): boolean {
   const limit = later(stagedAt, -2 * DAY);
   return !!batch.sentAt && batch.sentAt < limit && (!date || dayStart(date) < limit);
 }
@@ -14,10 +13,7 @@ function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Candidate): b
  * Finds the attempt that went in a verdict's batch, among those for its document, oldest first.
  * An attempt takes its verdict from one batch, and an earlier batch never settles a later attempt.
  */
-export function matchAttempt<Found extends Candidate>(
-  verdict: BatchVerdict,
-  attempts: Found[],
-): Found | undefined {
+function matchAttempt(verdict: BatchVerdict, attempts: Attempt[]): Attempt | undefined {
   const own = attempts.find(({ batchId }) => batchId === verdict.batch.id);
   if (own) return own;
 
@@ -38,4 +34,43 @@ export function matchAttempt<Found extends Candidate>(
     ({ batchSentAt }) => sentAt && batchSentAt && sentAt < batchSentAt,
   );
   return overtaken ? undefined : open.find((attempt) => !isLongBefore(verdict, attempt));
+}
+
+/** Whatever the clocks say, a batch cannot hold a file that we wrote after hearing of it. */
+async function batchPositions(db: Knex, verdicts: BatchVerdict[]): Promise<Map<string, number>> {
+  const ids = new Set(verdicts.map(({ batch }) => batch.id));
+  const batches = await db('batches')
+    .whereIn('id', [...ids])
+    .select('id', 'position');
+  return new Map(batches.map(({ id, position }) => [id, position]));
+}
+
+/** Loads the attempts that these verdicts may be about, and gives a function that finds each one's. */
+export async function attemptFinder(
+  db: Knex,
+  verdicts: AnyVerdict[],
+): Promise<(verdict: AnyVerdict) => Attempt | undefined> {
+  const named = verdicts.filter((verdict) => 'reference' in verdict);
+  const ids = verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : []));
+  const references = named.flatMap(({ reference }) => reference ?? []);
+  const parts = [
+    db('attempts').whereRaw('id = any (?)', [ids]),
+    db('attempts').whereRaw('reference = any (?)', [references]),
+  ];
+  if (named.some(({ type }) => type === 'E0402')) {
+    parts.push(db('attempts').where({ type: 'E0402' }));
+  }
+  const attempts: Attempt[] = await db.union(parts).orderBy('position');
+
+  const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
+    type === 'E0402' ? type : type + reference;
+  const byId = new Map(attempts.map((attempt) => [attempt.id, attempt]));
+  const byDocument = Map.groupBy(attempts, documentOf);
+  const heardOf = await batchPositions(db, named);
+  return (verdict) => {
+    if ('attemptId' in verdict) return byId.get(verdict.attemptId);
+    const limit = heardOf.get(verdict.batch.id) ?? Infinity;
+    const earlier = byDocument.get(documentOf(verdict))?.filter(({ position }) => position < limit);
+    return matchAttempt(verdict, earlier ?? []);
+  };
 }

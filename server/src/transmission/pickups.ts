@@ -64,7 +64,8 @@ async function surveyOffers(
   );
 
   return async () => {
-    for (let after = 0; after < last && !signal.aborted;) {
+    let after = 0;
+    while (after < last && !signal.aborted) {
       const messages: (StagedMessage & { stagingOrder: number })[] = await onOffer(db)
         .whereBetween('stagingOrder', [after + 1, last])
         .orderBy('stagingOrder')
@@ -75,7 +76,7 @@ async function surveyOffers(
         const place = await placeOf(fileOf(message));
         if (place !== 'ours') departed.push({ ...message, place });
       }
-      // Turnkey takes the oldest files first, so where it has not come, it has not gone further.
+      // Turnkey takes the oldest files first, so if none of these has left, no later one has.
       if (departed.length > 0) await recordDepartures(context, departed);
       else if (!thorough) return;
       after = messages.at(-1)?.stagingOrder ?? last;

@@ -10,7 +10,7 @@ import { ADVICE, adviceKey } from '@einvoice/core/error-advice';
 import { verdictDueAt } from '@einvoice/core/message';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { readPage } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { notFound } from '../http/problems';
 import type { MessageRow } from '../outbox/messages';
 import { xmlWriter } from './message-xml';
@@ -61,7 +61,7 @@ export async function listMessages(context: Context, query: MessageQuery): Promi
         .whereIn('type', typesOf(type))
     : newestOfEach(db, query);
   const page = await readPage<MessageRow>(messages.select('messages.*'), query);
-  return { ...page, items: page.items.map((row) => toMessage(context, row)) };
+  return mapPage(page, (row) => toMessage(context, row));
 }
 
 async function getRow(db: Knex, id: string): Promise<MessageRow> {

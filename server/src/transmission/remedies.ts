@@ -58,14 +58,16 @@ async function settleObstacle(
   as: Settlement['as'],
 ): Promise<string | null> {
   const allowed = settlementsOf(message);
-  if (allowed.length === 0)
+  if (allowed.length === 0) {
     return `Only a failed or unanswered message can be settled, and this one is ${message.state}.`;
+  }
   if (!allowed.includes(as)) return 'Only an invoice or an allowance can be abandoned.';
   if (as === 'uploaded') return null;
 
   const { type, invoiceId } = message;
-  if (type === 'F0401' && invoiceId && (await isReissued(trx, invoiceId)))
+  if (type === 'F0401' && invoiceId && (await isReissued(trx, invoiceId))) {
     return 'The platform had this invoice before it was annulled, so it must get it again. Resend it, then void it.';
+  }
   // It can have left while this one was settled as uploaded, before a verdict said otherwise.
   const sent = (await sequelsOf(trx, message)).find(
     ({ attemptId, state }) => attemptId && state !== 'failed' && state !== 'abandoned',

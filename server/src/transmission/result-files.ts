@@ -4,7 +4,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import { importTracks } from '../tracks/import';
-import { findMarksAhead } from '../tracks/restore-guard';
+import { isDatabaseBehind } from '../tracks/restore-guard';
 import type { AssignedRange } from '../turnkey/allocations';
 import { checkFolder } from '../turnkey/folders';
 import { ifMissing, isFileError } from '../turnkey/fs-errors';
@@ -51,11 +51,11 @@ const namedOnly = (result: BatchResult): BatchResult => ({
   counts: null,
 });
 
-/** `isHistory`: it is from before we used the folder, so its unknown numbers are no surprise. */
-async function takeIn(
+/** `predatesUs`: it is from before we used the folder, so its unknown numbers are no surprise. */
+async function recordContents(
   context: Context,
   fullPath: string,
-  isHistory: boolean,
+  predatesUs: boolean,
   { signal }: Pass,
 ): Promise<void> {
   for await (const inbound of readInbound(fullPath)) {
@@ -66,20 +66,21 @@ async function takeIn(
       await recordResult(context, namedOnly(inbound.result));
     } else {
       await recordResult(context, inbound.result);
-      if (!isHistory) await noteStrayNumbers(context, inbound.result);
+      if (!predatesUs) await noteStrayNumbers(context, inbound.result);
     }
   }
 }
 
 /** What is wrong with the file. Any other error is not its fault, and it is simply read again. */
 function problemOf(error: Error): string {
-  if (error instanceof Unreadable || error instanceof Refusal || isFileError(error))
+  if (error instanceof Unreadable || error instanceof Refusal || isFileError(error)) {
     return error.message;
+  }
   throw error;
 }
 
 /** Reading is harmless to repeat, so a file is noted as read only afterwards. */
-async function readFile(
+async function readResultFile(
   context: Context,
   path: string,
   pass: Pass,
@@ -92,10 +93,13 @@ async function readFile(
   const stuck = version === earlier?.version;
   if (stuck && earlier.stuck && !pass.thorough) return;
 
-  const isHistory = stats.mtime < (await stampedAt(settings));
-  const problem = await takeIn(context, fullPath, isHistory, pass).then(() => null, problemOf);
+  const predatesUs = stats.mtime < (await stampedAt(settings));
+  const problem = await recordContents(context, fullPath, predatesUs, pass).then(
+    () => null,
+    problemOf,
+  );
   await db('resultFiles')
-    .insert({ path, version, problem: isHistory ? null : problem, stuck, readAt: clock() })
+    .insert({ path, version, problem: predatesUs ? null : problem, stuck, readAt: clock() })
     .onConflict('path')
     .merge(stuck ? ['problem', 'stuck'] : undefined);
 }
@@ -110,12 +114,12 @@ export function createResultReader(context: Context): Step {
       const known = new Set(
         await db('resultFiles').whereRaw('path = any (?)', [batch]).pluck('path'),
       );
-      for (const path of batch) if (!known.has(path)) await readFile(context, path, pass);
+      for (const path of batch) if (!known.has(path)) await readResultFile(context, path, pass);
     }
   }
 
   async function readAgain(file: ResultFile, pass: Pass): Promise<void> {
-    const isGone = (await readFile(context, file.path, pass, file).catch(ifMissing)) === null;
+    const isGone = (await readResultFile(context, file.path, pass, file).catch(ifMissing)) === null;
     if (!isGone) return;
     // This fails if it is the whole folder that has gone.
     await checkFolder(settings, installation);
@@ -125,9 +129,10 @@ export function createResultReader(context: Context): Step {
   return async (pass) => {
     await checkFolder(settings, installation);
     // A file is read once, so it must wait until a restored database knows what was sent.
-    if ((await findMarksAhead(context)).length > 0) return;
-    for (const file of await unreadableFiles(context, pass.thorough ? undefined : HOUR))
+    if (await isDatabaseBehind(context)) return;
+    for (const file of await unreadableFiles(context, pass.thorough ? undefined : HOUR)) {
       await readAgain(file, pass);
+    }
     await watcher.scan((paths) => readNew(paths, pass), pass.signal);
   };
 }

@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { insertRows } from '../db/insert-rows';
+import { takeLock } from '../db/locks';
 import { fileOf, type StagedMessage } from '../outbox/attempts';
 import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
 import { allEnded } from '../turnkey/disk';
@@ -16,6 +17,7 @@ import { inBatches } from './pass';
 
 type Site = Pick<Context, 'db' | 'settings'>;
 
+type Unstaged = MessageDraft & { id: string; bytes: number };
 type StagedFile = OutboundFile & { messageId: string; xml: string };
 
 export interface BatchOrder {
@@ -29,13 +31,9 @@ export interface BatchOrder {
 const BATCH_BYTES = 300_000;
 
 /** While it is held, nobody else can commit a name, not even a server that has lost its turn. */
-const lockStaging = (trx: Knex.Transaction): Promise<unknown> =>
-  trx.raw("select pg_advisory_xact_lock(hashtext('staging'))");
+const lockStaging = (trx: Knex.Transaction): Promise<unknown> => takeLock(trx, 'staging');
 
-const lockUnstaged = (
-  trx: Knex.Transaction,
-  { types, size }: BatchOrder,
-): Promise<(MessageDraft & { id: string; bytes: number })[]> =>
+const lockUnstaged = (trx: Knex.Transaction, { types, size }: BatchOrder): Promise<Unstaged[]> =>
   trx.raw(
     `select id, type, reference, invoice_id, allowance_id, content, created_at, due_at,
        coalesce((select pg_column_size(items) from invoices where id = invoice_id), 0) as bytes
@@ -43,6 +41,15 @@ const lockUnstaged = (
      order by position limit ? for no key update skip locked`,
     [types, size],
   );
+
+/** The first messages that fit, and always at least one. */
+function withinBatchBytes(messages: Unstaged[]): Unstaged[] {
+  let total = 0;
+  return messages.filter(({ bytes }, index) => {
+    total += bytes;
+    return total <= BATCH_BYTES || index === 0;
+  });
+}
 
 const recordAttempts = (trx: Knex, files: StagedFile[], stagedAt: Date): Promise<unknown> =>
   Promise.all([
@@ -73,10 +80,7 @@ async function stage(
     await releaseBlankReport(trx);
     const unstaged = await lockUnstaged(trx, order);
     if (unstaged.length === 0) return { ids: [], more: false };
-    let total = 0;
-    const messages = unstaged.filter(
-      ({ bytes }, index) => (total += bytes) <= BATCH_BYTES || index === 0,
-    );
+    const messages = withinBatchBytes(unstaged);
 
     const xmlOf = await xmlWriter(trx, settings.seller, messages);
     const files = messages.map((message) => {
@@ -94,7 +98,7 @@ async function stage(
 }
 
 /** The messages that still want these attempts sent. A file's place overrules a wrong "taken". */
-const wanting = (trx: Knex, attemptIds: string[]): Knex.QueryBuilder =>
+const messagesWanting = (trx: Knex, attemptIds: string[]): Knex.QueryBuilder =>
   trx('messages')
     .select('id', 'type', 'reference', 'attemptId')
     .whereRaw('id = any (array(select message_id from attempts where id = any (?)))', [attemptIds])
@@ -109,7 +113,7 @@ async function offer(
 ): Promise<void> {
   for (const ids of inBatches(attemptIds)) {
     await db.transaction(async (trx) => {
-      const messages: StagedMessage[] = await wanting(trx, ids)
+      const messages: StagedMessage[] = await messagesWanting(trx, ids)
         .where({ withdrawing: false })
         .orderBy('position')
         .forNoKeyUpdate()
@@ -139,7 +143,7 @@ export async function recoverStaged(site: Site, types: MessageType[]): Promise<v
   const wanted = await site.db.transaction(async (trx) => {
     // Whoever wrote these files has committed by the time we get the lock, or never will.
     await lockStaging(trx);
-    const messages: StagedMessage[] = await wanting(trx, ids);
+    const messages: StagedMessage[] = await messagesWanting(trx, ids);
     return messages.map(({ attemptId }) => attemptId);
   });
   const unwanted = new Set<string | null>(ids).difference(new Set(wanted));

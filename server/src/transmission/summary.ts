@@ -9,7 +9,7 @@ import { OPEN_STATES, summaryDueAt } from '@einvoice/core/message';
 import { periodEnd, periodOf, periodStart } from '@einvoice/core/period';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
-import { readPage } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { OTHER_TYPES } from './queries';
 
 const toCounts = (rows: { state: string; count: number | null }[]): StateCounts => ({
@@ -55,5 +55,5 @@ export async function reconcileDays(
     .whereRaw('(sent > 0 or platform is not null)')
     .select('date', ...COUNTS, 'platform');
   const page = await readPage<Day>(days, paging);
-  return { ...page, items: page.items.map((day) => ({ ...day, result: resultOf(day, clock()) })) };
+  return mapPage(page, (day) => ({ ...day, result: resultOf(day, clock()) }));
 }

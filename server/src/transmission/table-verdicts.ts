@@ -18,7 +18,8 @@ async function askAbout(
   query: Knex.QueryBuilder,
   pass: Pass,
 ): Promise<void> {
-  for (let after = 0; !pass.signal.aborted;) {
+  let after = 0;
+  while (!pass.signal.aborted) {
     const messages: Asked[] = await query
       .clone()
       .whereNotNull('attemptId')
@@ -47,8 +48,9 @@ export async function readTables(
   const { db, clock } = context;
   await tables.check();
   await askAbout(context, tables, db('messages').where({ state: 'taken' }), pass);
-  if (pass.thorough)
+  if (pass.thorough) {
     await askAbout(context, tables, db('messages').where({ state: 'pending' }), pass);
+  }
 
   // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
   const inDoubt = db('messages')

@@ -11,10 +11,12 @@ export interface Trouble {
 }
 
 function troubleOf(error: Error): Trouble {
-  if (error instanceof TablesError)
+  if (error instanceof TablesError) {
     return { kind: 'turnkey_database_unreachable', detail: error.message };
-  if (error instanceof SetupError || isFileError(error))
+  }
+  if (error instanceof SetupError || isFileError(error)) {
     return { kind: 'turnkey_folder_unusable', detail: error.message };
+  }
   throw error;
 }
 

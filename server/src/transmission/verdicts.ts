@@ -1,59 +1,20 @@
 import { taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
+import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
 import { updateRows } from '../db/update-rows';
 import type { Attempt } from '../outbox/attempts';
 import { lockMessages, type MessageRow } from '../outbox/messages';
 import { changeStates, type Change } from '../outbox/states';
-import type { BatchVerdict, FileVerdict, Verdict } from '../turnkey/verdict';
-import { matchAttempt } from './matching';
+import type { AnyVerdict, Verdict } from '../turnkey/verdict';
+import { attemptFinder } from './matching';
 import { inBatches } from './pass';
-
-type AnyVerdict = FileVerdict | BatchVerdict;
 
 const UNEXPLAINED = {
   refused: "Turnkey refused the file and moved it to ERR. Turnkey's log has the reason.",
   rejected: "The platform rejected it. Turnkey's log has the reason.",
 };
-
-/** Whatever the clocks say, a batch cannot hold a file that we wrote after hearing of it. */
-async function batchPositions(db: Knex, verdicts: BatchVerdict[]): Promise<Map<string, number>> {
-  const ids = new Set(verdicts.map(({ batch }) => batch.id));
-  const batches = await db('batches')
-    .whereIn('id', [...ids])
-    .select('id', 'position');
-  return new Map(batches.map(({ id, position }) => [id, position]));
-}
-
-/** Loads the attempts that these verdicts may be about, and gives a function that finds each one's. */
-async function attemptFinder(
-  db: Knex,
-  verdicts: AnyVerdict[],
-): Promise<(verdict: AnyVerdict) => Attempt | undefined> {
-  const named = verdicts.filter((verdict) => 'reference' in verdict);
-  const ids = verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : []));
-  const references = named.flatMap(({ reference }) => reference ?? []);
-  const parts = [
-    db('attempts').whereRaw('id = any (?)', [ids]),
-    db('attempts').whereRaw('reference = any (?)', [references]),
-  ];
-  if (named.some(({ type }) => type === 'E0402'))
-    parts.push(db('attempts').where({ type: 'E0402' }));
-  const attempts: Attempt[] = await db.union(parts).orderBy('position');
-
-  const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
-    type === 'E0402' ? type : type + reference;
-  const byId = new Map(attempts.map((attempt) => [attempt.id, attempt]));
-  const byDocument = Map.groupBy(attempts, documentOf);
-  const heardOf = await batchPositions(db, named);
-  return (verdict) => {
-    if ('attemptId' in verdict) return byId.get(verdict.attemptId);
-    const limit = heardOf.get(verdict.batch.id) ?? Infinity;
-    const earlier = byDocument.get(documentOf(verdict))?.filter(({ position }) => position < limit);
-    return matchAttempt(verdict, earlier ?? []);
-  };
-}
 
 /** What a verdict adds to an attempt. Acceptance is final, and a failure may yet be explained. */
 function additionsTo(
@@ -111,7 +72,7 @@ async function applyBatch(
   verdicts: AnyVerdict[],
 ): Promise<number> {
   // Even a server that has lost its turn sees all earlier verdicts before it adds its own.
-  await trx.raw("select pg_advisory_xact_lock(hashtext('verdicts'))");
+  await takeLock(trx, 'verdicts');
   const attemptOf = await attemptFinder(trx, verdicts);
   const news = new Map<Attempt, News>();
   for (const verdict of verdicts) {

@@ -41,17 +41,17 @@ const MESSAGE_END = /<\/(?:[\w.-]{1,40}:)?Message\s*>/;
 async function* split(path: string): AsyncGenerator<{ text: string; isMessage: boolean }> {
   let rest = '';
   let unread = '';
-  for await (const chunk of createReadStream(path, {
-    encoding: 'latin1',
-    highWaterMark: 2 ** 18,
-  })) {
+  const chunks = createReadStream(path, { encoding: 'latin1', highWaterMark: 2 ** 18 });
+  for await (const chunk of chunks) {
     unread += chunk;
-    for (let close; (close = MESSAGE_END.exec(unread));) {
+    let close = MESSAGE_END.exec(unread);
+    while (close) {
       const end = close.index + close[0].length;
       const start = Math.max(0, unread.slice(0, end).search(MESSAGE_START));
       rest += unread.slice(0, start).trim();
       yield { text: unread.slice(start, end), isMessage: true };
       unread = unread.slice(end);
+      close = MESSAGE_END.exec(unread);
     }
     if (rest.length + unread.length > MAX_MEGABYTES * 2 ** 20) {
       throw new Unreadable(`It is larger than ${MAX_MEGABYTES} MB.`);
@@ -65,7 +65,7 @@ const withoutPrefixes = (xml: string): string =>
   xml.replace(/(<\/?|\s)[\w.-]{1,40}:(?=[\w.-]+[\s/>=])/g, '$1');
 
 /** `taxIds` are the businesses between which a result was routed. */
-export type Inbound = { result: BatchResult; taxIds: string[] } | { ranges: AssignedRange[] };
+type Inbound = { result: BatchResult; taxIds: string[] } | { ranges: AssignedRange[] };
 
 /** What a file holds for us, going by its root element. One that is cut short gives nothing. */
 export async function* readInbound(path: string): AsyncGenerator<Inbound> {

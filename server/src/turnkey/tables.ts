@@ -6,9 +6,8 @@ import {
   batchIdOf,
   NO_FAULT,
   readTime,
-  type BatchVerdict,
+  type AnyVerdict,
   type Fault,
-  type FileVerdict,
   type Outcome,
 } from './verdict';
 
@@ -19,7 +18,7 @@ export interface TurnkeyTables {
   /** Throws unless all three tables can be read. */
   check(): Promise<unknown>;
   /** What Turnkey has concluded since that day about these files, and about their documents. */
-  verdictsOn(files: OutboundFile[], since: Date): Promise<(FileVerdict | BatchVerdict)[]>;
+  verdictsOn(files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
   close(): Promise<void>;
 }
 
@@ -77,7 +76,7 @@ function outcomeOf({ status, uuid }: LogRow, { code }: Fault): Outcome {
   return uuid && (!code?.startsWith('-') || code === '-022') ? 'rejected' : 'refused';
 }
 
-function verdictOf(row: LogRow): FileVerdict | BatchVerdict | [] {
+function verdictOf(row: LogRow): AnyVerdict | [] {
   const batch = { id: batchIdOf(row.uuid || row.key), sentAt: readTime(row.time) };
   const fault = row.status === 'C' ? NO_FAULT : faultOf(row);
   const verdict = { outcome: outcomeOf(row, fault), batch, ...fault };

@@ -24,7 +24,7 @@ export interface Verdict extends Fault {
 }
 
 /** A verdict on one of our files. */
-export interface FileVerdict extends Verdict {
+interface FileVerdict extends Verdict {
   attemptId: string;
 }
 
@@ -37,6 +37,8 @@ export interface BatchVerdict extends Verdict {
   /** The document's date, if it is given. */
   date: string | null;
 }
+
+export type AnyVerdict = FileVerdict | BatchVerdict;
 
 export const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 

@@ -85,16 +85,21 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
   async function look(folder: Folder, due: Set<string>, report: Report): Promise<void> {
     const { path } = folder;
     const stats = await stat(join(root, path)).catch(ifMissing);
-    if (!stats?.isDirectory()) return path === ROOT ? undefined : forget(path);
+    if (!stats?.isDirectory()) {
+      if (path !== ROOT) forget(path);
+      return;
+    }
     const now = performance.now();
     if (stats.mtimeMs !== folder.modified) {
-      Object.assign(folder, { modified: stats.mtimeMs, noticedAt: now });
+      folder.modified = stats.mtimeMs;
+      folder.noticedAt = now;
       unsettled.add(path);
     }
     if (!unsettled.has(path)) return;
     await list(folder, due, report);
-    if (now - folder.noticedAt > TICK_MS || Date.now() - folder.modified > DAY)
+    if (now - folder.noticedAt > TICK_MS || Date.now() - folder.modified > DAY) {
       unsettled.delete(path);
+    }
   }
 
   add(ROOT);
@@ -105,10 +110,11 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
       let failure: unknown;
       for (const path of due) {
         const folder = folders.get(path);
-        if (folder && !signal.aborted)
+        if (folder && !signal.aborted) {
           await look(folder, due, report)
             .catch(ifMissing)
             .catch((error) => (failure ??= error));
+        }
       }
       if (failure) throw failure;
     },

@@ -8,8 +8,8 @@ import { pino } from 'pino';
 import { databaseBehind, trackAlerts } from '../../alerts/number-alerts';
 import { checkStamp, type Installation } from '../../db/installation';
 import { createHistory } from '../../events/history';
-import { numbersLeft } from '../../operations/metrics';
 import { dateAndTime } from '../../proofs/layout/wording';
+import { numbersLeft } from '../../tracks/queries';
 import { failureOf, fault, ok, warning, type Check, type Finding } from './finding';
 
 const OLDEST_POSTGRES = 15;
@@ -30,10 +30,11 @@ const readStamp = async (db: Knex): Promise<Installation | undefined> =>
 export const checkDatabase: Check = async function* ({ db, settings }) {
   const failure = await failureOf(db.raw('select 1'));
   if (failure) {
-    return yield fault(
+    yield fault(
       `Cannot connect: ${failure}`,
       "Start PostgreSQL, and check DATABASE_URL's host, name, user and password.",
     );
+    return;
   }
   const [{ version, isUtf8, isDurable, mayCreate, hasExtensions }] = await db.raw(FACTS);
   if (version < OLDEST_POSTGRES) {
@@ -66,19 +67,23 @@ export const checkClock: Check = async function* ({ db, clock }) {
 const findingOf = ({ severity, message, action }: Alert): Finding =>
   severity === 'critical' ? fault(message, action) : warning(message, action);
 
-export const checkTracks: Check = async function* (patient) {
-  const installation = await readStamp(patient.db);
+export const checkTracks: Check = async function* (setup) {
+  const installation = await readStamp(setup.db);
   if (!installation) {
-    return yield warning('There are none yet.', 'Start the server, and import them under Tracks.');
+    yield warning('There are none yet.', 'Start the server, and import them under Tracks.');
+    return;
   }
-  const context = { ...patient, installation, log: pino(), history: createHistory() };
+  const context = { ...setup, installation, log: pino(), history: createHistory() };
   // Reading the marks would make their folder.
-  const hasMarks = existsSync(join(patient.settings.stateDir, installation.id));
+  const hasMarks = existsSync(join(setup.settings.stateDir, installation.id));
   const alerts = [
     ...(hasMarks ? await databaseBehind(context) : []),
     ...(await trackAlerts(context)),
   ];
-  if (alerts.length > 0) return yield* alerts.map(findingOf);
-  const period = periodOf(patient.clock());
+  if (alerts.length > 0) {
+    yield* alerts.map(findingOf);
+    return;
+  }
+  const period = periodOf(setup.clock());
   yield ok(`Period ${period} has ${await numbersLeft(context, period)} numbers left.`);
 };

@@ -8,10 +8,10 @@ export interface Finding {
 }
 
 /** Less than a `Context`, since opening one migrates and stamps. */
-export type Patient = Pick<Context, 'settings' | 'clock' | 'db'>;
+type Setup = Pick<Context, 'settings' | 'clock' | 'db'>;
 
 /** Looks, and changes nothing. */
-export type Check = (patient: Patient) => AsyncIterable<Finding>;
+export type Check = (setup: Setup) => AsyncIterable<Finding>;
 
 export const ok = (text: string): Finding => ({ verdict: 'ok', text });
 

@@ -20,7 +20,10 @@ async function* checkAccess(path: string, need: keyof typeof MODES): AsyncIterab
 }
 
 async function* checkTurnkeysOwn(path: string, need: keyof typeof MODES): AsyncIterable<Finding> {
-  if (existsSync(path)) return yield* checkAccess(path, need);
+  if (existsSync(path)) {
+    yield* checkAccess(path, need);
+    return;
+  }
   yield fault(
     `${path} is missing, or lies in a closed folder.`,
     "Save Turnkey's folder settings with message version 4.1, and Turnkey makes it.",
@@ -43,10 +46,11 @@ async function* turnkeyFolderFaults(dir: string): AsyncIterable<Finding> {
 export const checkTurnkeyFolder: Check = async function* ({ settings }) {
   const { dir } = settings.turnkey;
   if (!existsSync(join(dir, 'UpCast'))) {
-    return yield fault(
+    yield fault(
       `There is no UpCast to be seen in ${dir}.`,
       "Set TURNKEY_DIR to Turnkey's work folder, and see that it is mounted and open to this user.",
     );
+    return;
   }
   await readFolderStamp(settings);
   const faults = await Array.fromAsync(turnkeyFolderFaults(dir));

@@ -5,10 +5,11 @@ import { failureOf, fault, ok, warning, type Check } from './finding';
 
 export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnkey, seller } }) {
   if (!turnkey.databaseUrl) {
-    return yield warning(
+    yield warning(
       'Not set up, so most verdicts come only the next night.',
       'Set TURNKEY_DATABASE_URL, as docs/turnkey.md describes.',
     );
+    return;
   }
   const tables = openTurnkeyTables(turnkey.databaseUrl, seller.taxId);
   const failure = await failureOf(tables.check().finally(tables.close));

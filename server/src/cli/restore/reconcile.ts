@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { invoiceNumber, splitNumber } from '@einvoice/core/invoice-number';
 import { periodOfMonth } from '@einvoice/core/period';
+import { wholeBooklets } from '@einvoice/core/ranges';
 import { tidyCode } from '@einvoice/core/text';
-import { BOOKLET, rangeSize, type Allocation } from '@einvoice/core/track';
+import { rangeSize, type Allocation } from '@einvoice/core/track';
 import type { Context } from '../../context';
 import { SetupError } from '../../settings';
 import { skipLostNumbers } from '../../tracks/lost-numbers';
@@ -18,7 +19,7 @@ export interface Reconciliation {
   untraced: string[];
 }
 
-/** Turnkey's files are the second witness, for when STATE_DIR was lost or restored too. */
+/** The marks that Turnkey's files imply, for when STATE_DIR was lost or restored too. */
 async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
   const marks = new Map<string, Mark>();
   for (const { reference, copy } of invoices) {
@@ -27,14 +28,13 @@ async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
     const period = periodOfMonth(Number(year), Number(month));
     const { prefix, serial: highestNo } = splitNumber(reference);
     // A file does not name its track, but the platform allocates only whole booklets.
-    const startNo = highestNo - (highestNo % BOOKLET);
-    const mark = { period, prefix, startNo, endNo: startNo + BOOKLET - 1, highestNo };
-    marks.set(period + prefix + startNo, mark);
+    const booklet = wholeBooklets({ startNo: highestNo, endNo: highestNo });
+    marks.set(period + prefix + booklet.startNo, { period, prefix, ...booklet, highestNo });
   }
   return [...marks.values()];
 }
 
-/** The operator is the last witness, for when the whole machine was lost. */
+/** The mark for a number that the operator states, for when the whole machine was lost. */
 async function markAt({ db }: Context, number: string): Promise<Mark> {
   const { prefix, serial: highestNo } = splitNumber(tidyCode(number));
   const tracks: Allocation[] = await db('tracks')

@@ -1,14 +1,14 @@
-import { DROPPED_STATES } from '@einvoice/core/message';
+import { isDropped } from '@einvoice/core/message';
 import type { MessageRow } from '../../outbox/messages';
 import { isUploaded, type Check } from './checks';
 
 export type Outcome = 'passed' | 'waiting' | 'failed';
 
-const isDropped = ({ state }: MessageRow): boolean => DROPPED_STATES.includes(state);
+const wasDropped = ({ state }: MessageRow): boolean => isDropped(state);
 const hasFailed = ({ state }: MessageRow): boolean => state === 'failed';
 
 export function outcomeOf({ messages }: Pick<Check, 'messages'>): Outcome {
-  if (messages.some(hasFailed) || messages.some(isDropped)) return 'failed';
+  if (messages.some(hasFailed) || messages.some(wasDropped)) return 'failed';
   return messages.every(isUploaded) ? 'passed' : 'waiting';
 }
 
@@ -49,7 +49,7 @@ const ADVICE: [applies: (message: MessageRow) => boolean, advice: string][] = [
     (message) => hasFailed(message) && message.type === 'E0402',
     'The platform may refuse a blank report until its period has ended. The other results stand.',
   ],
-  [isDropped, 'A test invoice was withdrawn or abandoned. Start afresh with a new --round.'],
+  [wasDropped, 'A test invoice was withdrawn or abandoned. Start afresh with a new --round.'],
   [
     ({ state, waiting }) => state === 'pending' && !waiting,
     'Files await Turnkey. Check that its upload task is running, and run this again.',

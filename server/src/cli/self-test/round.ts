@@ -27,10 +27,10 @@ export interface Round {
   take(step: Step, invoiceId: string): Promise<unknown>;
 }
 
-const submissionOf = (key: string): Submission => ({ caller: CALLER, key, fingerprint: key });
+const fixedSubmission = (key: string): Submission => ({ caller: CALLER, key, fingerprint: key });
 
 async function take(context: Context, step: Step, invoiceId: string): Promise<unknown> {
-  const submission = submissionOf(`${invoiceId}/${step}`);
+  const submission = fixedSubmission(`${invoiceId}/${step}`);
   const correction = { invoiceId, reason: '上線檢測', by: CALLER, submission };
   switch (step) {
     case 'F0501':
@@ -56,7 +56,7 @@ export function openRound(shop: Context, round: number): Round {
   const period = periodOf(context.clock());
 
   async function lookUp(sales: string[]): Promise<{ ids: string[]; missing: Submission[] }> {
-    const submissions = sales.map((sale) => submissionOf(`${period}/${round}/${sale}`));
+    const submissions = sales.map((sale) => fixedSubmission(`${period}/${round}/${sale}`));
     const receipts = await findReceipts(context.db, submissions);
     const found = new Set(receipts.map(({ key }) => key));
     return {

@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { total } from '@einvoice/core/money';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { MINUTE, taiwanTime } from '@einvoice/core/time';
 import { BOOKLET } from '@einvoice/core/track';
@@ -7,7 +6,7 @@ import { listAlerts } from '../../alerts/alerts';
 import type { Context } from '../../context';
 import { createServer, type Server, type ServerOptions } from '../../server';
 import { SetupError, type Settings } from '../../settings';
-import { toTrack, tracksOf } from '../../tracks/queries';
+import { numbersLeft } from '../../tracks/queries';
 import { advance, numbersNeeded, type Check } from './checks';
 import { nextSteps, outcomeOf, overallOutcome, progress, table, type Outcome } from './results';
 import { openRound, type Round } from './round';
@@ -19,7 +18,7 @@ export interface SelfTestOptions extends BuyerCodes {
   wait: number;
 }
 
-type Print = (line: string) => void;
+type WriteLine = (line: string) => void;
 
 const FILES_ONLY =
   'TURNKEY_DATABASE_URL is not set, so a verdict may come only near 01:00 the next night.\n' +
@@ -33,9 +32,7 @@ function refuseProduction({ platform }: Settings): void {
 }
 
 async function refuseTooFewNumbers({ context, period }: Round, needed: number): Promise<void> {
-  const tracks = await tracksOf(context.db, [period]).where({ state: 'active' });
-  const levels = tracks.map((track) => toTrack(track, context.clock()));
-  const left = total(levels, 'remaining');
+  const left = await numbersLeft(context, period);
   if (left >= needed) return;
   throw new SetupError(
     `The self-test needs ${needed} numbers for ${rocPeriodLabel(period)}, and ${left} are free. ` +
@@ -55,19 +52,19 @@ async function turnkeyTroubles(context: Context): Promise<string[]> {
 async function follow(
   { context, loop }: Server,
   step: () => Promise<Check[]>,
-  patience: number,
-  print: Print,
+  patienceMs: number,
+  print: WriteLine,
 ): Promise<Check[]> {
   let shown = { news: '', at: 0 };
   await step();
-  for (;;) {
+  while (true) {
     await loop.run();
     const checks = await step();
     const news = [progress(checks), ...(await turnkeyTroubles(context))].join('\n');
     if (news !== shown.news) {
       print(`${taiwanTime(context.clock())}  ${news}`);
       shown = { news, at: performance.now() };
-    } else if (performance.now() - shown.at >= patience) {
+    } else if (performance.now() - shown.at >= patienceMs) {
       return checks;
     }
     if (checks.every((check) => outcomeOf(check) !== 'waiting')) return checks;
@@ -75,7 +72,7 @@ async function follow(
   }
 }
 
-async function run(server: Server, options: SelfTestOptions, print: Print): Promise<Outcome> {
+async function run(server: Server, options: SelfTestOptions, print: WriteLine): Promise<Outcome> {
   const round = openRound(server.context, options.round);
   const scenarios = scenariosWith(options);
   await refuseTooFewNumbers(round, await numbersNeeded(round, scenarios));
@@ -95,7 +92,7 @@ async function run(server: Server, options: SelfTestOptions, print: Print): Prom
 export async function selfTest(
   setup: ServerOptions,
   options: SelfTestOptions,
-  print: Print,
+  print: WriteLine,
 ): Promise<Outcome> {
   // Before the database is opened, which would stamp a new one for production.
   refuseProduction(setup.settings);

@@ -2,7 +2,7 @@ import type Joi from 'joi';
 import type { TypeName } from './calls';
 import types from './types.generated.json' with { type: 'json' };
 
-export interface JsonSchema {
+interface JsonSchema {
   $ref?: string;
   type?: string | string[];
   enum?: unknown[];
@@ -30,7 +30,9 @@ export const pageOf = (name: TypeName): JsonSchema => ({
 /** The types that a part of the document refers to, directly or through one another. */
 export function typesUsedBy(part: unknown, used: Record<string, unknown> = {}): object {
   for (const [, name = ''] of JSON.stringify(part).matchAll(RegExp(`${COMPONENTS}(\\w+)`, 'g'))) {
-    if (!used[name]) typesUsedBy((used[name] = TYPES[name]), used);
+    if (used[name]) continue;
+    used[name] = TYPES[name];
+    typesUsedBy(TYPES[name], used);
   }
   return used;
 }

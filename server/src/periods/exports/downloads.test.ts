@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { openShop } from '../../../../test/support/shop';
-import { inBatches } from '../snapshot';
+import { fetchInBatches } from '../snapshot';
 import { createDownloads } from './downloads';
 
 const LINES = 20_000;
@@ -10,7 +10,7 @@ const connectionsInUse = ({ db }) => db.client.pool.numUsed();
 
 async function* manyLines(trx) {
   const serials = trx.select(trx.raw('generate_series(1, ?::int) as serial', [LINES]));
-  for await (const rows of inBatches(trx, serials)) {
+  for await (const rows of fetchInBatches(trx, serials)) {
     yield rows.map(({ serial }) => lineOf(serial)).join('');
   }
 }

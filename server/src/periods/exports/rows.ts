@@ -1,7 +1,7 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Knex } from 'knex';
-import { inBatches } from '../snapshot';
+import { fetchInBatches } from '../snapshot';
 
 // prettier-ignore
 const SHARED = [
@@ -22,7 +22,7 @@ const firstItem = (db: Knex, table: string): Knex.Raw =>
   db.raw("??.items -> 0 ->> 'description' as first_item", [table]);
 
 export const invoiceRows = (trx: Knex.Transaction, period: string): AsyncIterable<InvoiceRow[]> =>
-  inBatches(
+  fetchInBatches(
     trx,
     trx('invoices')
       .select(...SHARED, ...OF_SALE, 'remark', firstItem(trx, 'invoices'))
@@ -34,7 +34,7 @@ export const allowanceRows = (
   trx: Knex.Transaction,
   period: string,
 ): AsyncIterable<AllowanceRow[]> =>
-  inBatches(
+  fetchInBatches(
     trx,
     trx('allowances')
       .join('invoices', 'invoices.id', 'invoiceId')

@@ -171,8 +171,9 @@ describe('exactly once', () => {
     const [kept, voided] = [await shop.issue(), await shop.issue()];
     await shop.loop.run();
     const names = offered(shop);
-    for (const name of names)
+    for (const name of names) {
       renameSync(join(source(shop), name), inFolder(shop, 'einvoice-staging', name));
+    }
     await shop.restart();
 
     expect(await voidIt(shop, voided.id)).toMatchObject({ transmission: 'withdrawn' });

@@ -280,8 +280,9 @@ describe('allocations', () => {
 
 describe.skipIf(!hasAuthority)('the sample files', () => {
   async function deliverSamples(shop) {
-    for (const name of readdirSync(authorityPath('turnkey')))
+    for (const name of readdirSync(authorityPath('turnkey'))) {
       await deliver(shop, name, authorityFile(`turnkey/${name}`));
+    }
     await shop.loop.run();
     expect(await alertOf(shop, 'result_unreadable')).toBeUndefined();
   }

@@ -40,11 +40,13 @@ describe("verdicts from Turnkey's database", () => {
       shop.turnkey.rejectNext({ ...CERTIFICATE, reference: bad.number });
       await shop.loop.run();
       await shop.turnkey.run();
-      if (first === 'files')
+      if (first === 'files') {
         await hideLog(shop)
           .then(() => shop.loop.run())
           .then(() => showLog(shop));
-      else await without(inFolder(shop, 'Unpack'), () => shop.loop.run());
+      } else {
+        await without(inFolder(shop, 'Unpack'), () => shop.loop.run());
+      }
       const before = [await shop.invoice(good.id), await shop.invoice(bad.id)];
       expect(before).toMatchObject([
         { transmission: 'uploaded' },
