@@ -40,15 +40,17 @@ async function searchNewest(
   sought: Sought,
   limit: number,
 ): Promise<Found | null> {
+  // Two digits end one number in every hundred, so reading that far fills the page.
+  const depth = /^\d\d$/.test(sought.text) ? 100 * limit : NEWEST;
   const newest = filtered
     .clone()
     .select('position', 'number', 'buyerTaxId', 'orderId')
     .select(db.raw('row_number() over (order by position desc rows current row) as place'));
   const rows: { position: number; place: number }[] = await db.raw(
     'select position, place from ? as newest where ? or place = ? limit ?',
-    [newest.orderBy('position', 'desc').limit(NEWEST), matching(db, sought), NEWEST, limit],
+    [newest.orderBy('position', 'desc').limit(depth), matching(db, sought), depth, limit],
   );
-  return rows.at(-1)?.place === NEWEST ? null : rows;
+  return rows.at(-1)?.place === depth ? null : rows;
 }
 
 // It repeats the index invoices_by_text. "offset 0" keeps the filters from leading to another.
