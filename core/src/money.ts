@@ -46,8 +46,11 @@ export const total = <Key extends string>(rows: Record<NoInfer<Key>, number>[], 
 /** The 5% on top of a net amount. */
 export const taxOnNet = (net: number): number => toDollars(new Big(net).times('0.05'));
 
-/** The 5% inside a gross amount: gross − gross ÷ 1.05, which is one part in 21. */
-export const taxInGross = (gross: number): number => toDollars(new Big(gross).div(21));
+/**
+ * The 5% inside a gross amount: gross − gross ÷ 1.05, which is one part in 21. No 21st of whole
+ * dollars lies near a half, so plain division rounds exactly.
+ */
+export const taxInGross = (gross: number): number => Math.round(gross / 21) + 0;
 
 /**
  * Scales amounts to whole dollars that add up to `total`, by largest remainder. The ratio is
