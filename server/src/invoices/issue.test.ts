@@ -76,6 +76,21 @@ describe('issuing', () => {
     expect((await order('d')).statusCode).toBe(201);
   });
 
+  it('notices tracks that were stopped or started since its last sale', async () => {
+    const shop = await openShop({ track: false });
+    shop.turnkey.allocate([{ period: '202702', prefix: 'AA', startNo: 0, endNo: 49 }]);
+    await shop.transmit();
+    const [waiting] = (await shop.get('/v1/tracks')).items;
+    const first = await shop.addTrack({ prefix: 'BB' });
+    await shop.addTrack({ prefix: 'CC' });
+    expect((await shop.issue()).number).toBe('BB10000000');
+
+    await shop.post(`/v1/tracks/${first.id}/stop`, {});
+    expect((await shop.issue()).number).toBe('CC10000000');
+    await shop.post(`/v1/tracks/${waiting.id}/start`, { firstNo: 7 });
+    expect((await shop.issue()).number).toBe('AA00000007');
+  });
+
   it('takes 9,999 lines', async () => {
     const shop = await openShop();
     const { id } = await shop.issue({ items: Array(9999).fill(line(1)) });
