@@ -1,22 +1,22 @@
+import { DeviceEventEmitter, Networking } from 'react-native';
+import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import { callServer, type Call } from './client';
 
 const credentials = { serverUrl: 'https://shop.test', apiKey: 'key' };
 const sale: Call = { method: 'POST', path: '/invoices', idempotencyKey: 'sale-1' };
 
-/** A network that fails with a phone's words, or else stays silent. Gives each request's headers. */
+/**
+ * React Native's own `XMLHttpRequest`, over a network that fails with a phone's words or else stays
+ * silent. Gives each request's headers.
+ */
 function failingNetwork(systemText?: string) {
   const sent: Record<string, string>[] = [];
-  function XMLHttpRequest() {
-    const headers = {};
-    const xhr = {
-      response: systemText,
-      open: jest.fn(),
-      setRequestHeader: (name, value) => (headers[name] = value),
-      abort: () => xhr.onabort(),
-      send: () => sent.push(headers) && systemText && xhr.onerror(),
-    };
-    return xhr;
-  }
+  jest.spyOn(Networking, 'sendRequest').mockImplementation((...args) => {
+    const { 3: headers, 8: onStarted } = args;
+    const id = sent.push(headers);
+    onStarted(id);
+    if (systemText) DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, systemText, false]);
+  });
   Object.assign(globalThis, { XMLHttpRequest });
   return sent;
 }
@@ -44,7 +44,7 @@ test('after 15 s of silence a sale is repeated with its key, and is never called
   expect(sent).toHaveLength(2);
   await jest.runAllTimersAsync();
 
-  expect(sent.map((headers) => headers['Idempotency-Key'])).toEqual(['sale-1', 'sale-1', 'sale-1']);
+  expect(sent.map((headers) => headers['idempotency-key'])).toEqual(['sale-1', 'sale-1', 'sale-1']);
   expect(await outcome).toMatchObject({ reason: 'unknown_outcome' });
 });
 

@@ -5,6 +5,10 @@ const TIMEOUT_MS = 15_000;
 // iOS gives only a localised description of the failure.
 const TLS_FAILURE = /SSL|TLS|certificat|trust anchor|憑證|安全連線/i;
 
+// After an error React Native empties `response`, but not `responseText`.
+const failedOnTls = (xhr: XMLHttpRequest): boolean =>
+  xhr.responseType === 'text' && TLS_FAILURE.test(xhr.responseText);
+
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'DELETE';
   url: string;
@@ -32,8 +36,7 @@ export function exchange(request: HttpRequest): Promise<XMLHttpRequest> {
     xhr.onprogress = waitAgain;
     xhr.onload = () => resolve(xhr);
     xhr.onabort = () => reject(new NoAnswer('unreachable'));
-    xhr.onerror = () =>
-      reject(new NoAnswer(TLS_FAILURE.test(xhr.response) ? 'tls' : 'unreachable'));
+    xhr.onerror = () => reject(new NoAnswer(failedOnTls(xhr) ? 'tls' : 'unreachable'));
     waitAgain();
     xhr.send(request.body);
   }).finally(() => clearTimeout(timer));
