@@ -19,7 +19,7 @@ import { periodRoutes } from './periods/routes';
 import { proofRoutes } from './proofs/routes';
 import type { Settings } from './settings';
 import { trackRoutes } from './tracks/routes';
-import { createLoop, type Loop } from './transmission/loop';
+import { createLoop, type Loop } from './transmission/loop/loop';
 import { transmissionRoutes } from './transmission/routes';
 
 export interface ServerOptions {

@@ -1,7 +1,7 @@
 import { periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
-import { unreadableFiles } from '../transmission/result-files';
-import type { Trouble } from '../transmission/troubles';
+import type { Trouble } from '../transmission/loop/troubles';
+import { unreadableFiles } from '../transmission/verdicts/result-files';
 import { isNamedAsResult } from '../turnkey/inbound';
 import { counted, newAlert, type AlertCheck } from './alert';
 

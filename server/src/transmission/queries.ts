@@ -13,7 +13,7 @@ import type { Context } from '../context';
 import { mapPage, readPage } from '../db/paging';
 import { notFound } from '../http/problems';
 import type { MessageRow } from '../outbox/messages';
-import { xmlWriter } from './message-xml';
+import { xmlWriter } from './hand-off/message-xml';
 
 export const OTHER_TYPES = MESSAGE_TYPES.filter((type) => type !== 'F0401');
 

@@ -8,7 +8,7 @@ import { transact } from '../db/transact';
 import { notFound } from '../http/problems';
 import { isReissued, lockMessages, sequelsOf, type MessageRow } from '../outbox/messages';
 import { changeStates } from '../outbox/states';
-import { inBatches } from './pass';
+import { inBatches } from './loop/pass';
 import { toMessage } from './queries';
 
 async function lockMessage(trx: Knex.Transaction, id: string): Promise<MessageRow> {

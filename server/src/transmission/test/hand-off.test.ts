@@ -6,8 +6,8 @@ import { hasAuthority, schemaErrors } from '../../../../test/support/authority';
 import { line, openShop } from '../../../../test/support/shop';
 import { adoptFile } from '../../outbox/adoption';
 import { createServer } from '../../server';
-import { createLoop } from '../loop';
-import { handOffBatch, recoverStaged } from '../staging';
+import { handOffBatch, recoverStaged } from '../hand-off/staging';
+import { createLoop } from '../loop/loop';
 import {
   alertOf,
   annul,

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@einvoice/core/time';
 import pLimit from 'p-limit';
-import type { Context, Job } from '../context';
-import { finishWithdrawals } from '../outbox/withdrawal';
-import { openTurnkeyTables } from '../turnkey/tables';
-import { createBacklogWorker, handOff } from './hand-off';
+import type { Context, Job } from '../../context';
+import { finishWithdrawals } from '../../outbox/withdrawal';
+import { openTurnkeyTables } from '../../turnkey/tables';
+import { createBacklogWorker, handOff } from '../hand-off/hand-off';
+import { createPickupTracker } from '../verdicts/pickups';
+import { createResultReader } from '../verdicts/result-files';
+import { readTables } from '../verdicts/table-verdicts';
 import type { Pass, Step } from './pass';
-import { createPickupTracker } from './pickups';
-import { createResultReader } from './result-files';
-import { readTables } from './table-verdicts';
 import { notingTrouble } from './troubles';
 import { openTurns, type Turns } from './turns';
 

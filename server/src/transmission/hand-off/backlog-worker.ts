@@ -1,6 +1,6 @@
 import { workerData } from 'piscina';
-import { openDatabase } from '../db/database';
-import type { Settings } from '../settings';
+import { openDatabase } from '../../db/database';
+import type { Settings } from '../../settings';
 import { handOffBatch, type BatchOrder } from './staging';
 
 const settings: Settings = workerData;

@@ -1,9 +1,9 @@
+import type { DayCounts } from '@einvoice/core/api/message';
 import { periodOf } from '@einvoice/core/period';
 import { DAY, dayStart, later, taiwanDate } from '@einvoice/core/time';
-import type { DayCounts } from '@einvoice/core/api/message';
-import type { Context } from '../context';
-import type { BatchResult } from '../turnkey/results';
-import type { Batch, BatchVerdict, Fault } from '../turnkey/verdict';
+import type { Context } from '../../context';
+import type { BatchResult } from '../../turnkey/results';
+import type { Batch, BatchVerdict, Fault } from '../../turnkey/verdict';
 import { applyVerdicts } from './verdicts';
 
 // A ProcessResult may give a batch's failure and name nobody, and a SummaryResult names those that

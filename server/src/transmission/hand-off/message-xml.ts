@@ -1,13 +1,13 @@
 import assert from 'node:assert';
 import type { Seller } from '@einvoice/core/api/terms';
 import type { Knex } from 'knex';
-import { allowances } from '../invoices/allowances';
-import { documents } from '../invoices/queries';
-import { allowanceXml } from '../mig/allowance';
-import { blankXml } from '../mig/blank';
-import { allowanceVoidXml, annulXml, voidXml } from '../mig/cancellation';
-import { issueXml } from '../mig/invoice';
-import type { MessageDraft } from '../outbox/queue';
+import { allowances } from '../../invoices/allowances';
+import { documents } from '../../invoices/queries';
+import { allowanceXml } from '../../mig/allowance';
+import { blankXml } from '../../mig/blank';
+import { allowanceVoidXml, annulXml, voidXml } from '../../mig/cancellation';
+import { issueXml } from '../../mig/invoice';
+import type { MessageDraft } from '../../outbox/queue';
 
 async function byId<Row extends { id: string }>(
   query: Knex.QueryBuilder<Row, Row[]>,

@@ -1,16 +1,16 @@
 import type { MessageType } from '@einvoice/core/api/message';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
-import type { Context } from '../context';
-import { insertRows } from '../db/insert-rows';
-import { takeLock } from '../db/locks';
-import { fileOf, type StagedMessage } from '../outbox/attempts';
-import { releaseBlankReport, type MessageDraft } from '../outbox/queue';
-import { allEnded } from '../turnkey/disk';
-import { discardStaged, offerFiles, stagedNames, stageFiles } from '../turnkey/files';
-import { attemptIdIn, type OutboundFile } from '../turnkey/folders';
+import type { Context } from '../../context';
+import { insertRows } from '../../db/insert-rows';
+import { takeLock } from '../../db/locks';
+import { fileOf, type StagedMessage } from '../../outbox/attempts';
+import { releaseBlankReport, type MessageDraft } from '../../outbox/queue';
+import { allEnded } from '../../turnkey/disk';
+import { discardStaged, offerFiles, stagedNames, stageFiles } from '../../turnkey/files';
+import { attemptIdIn, type OutboundFile } from '../../turnkey/folders';
+import { inBatches } from '../loop/pass';
 import { xmlWriter } from './message-xml';
-import { inBatches } from './pass';
 
 // The hand-off has three steps: write and sync the file, commit its name, rename it into SRC. A file
 // whose name was never committed is thrown away, and one whose name was is never written again.

@@ -1,8 +1,8 @@
 import type { AlertKind } from '@einvoice/core/api/alert';
-import type { Context } from '../context';
-import { SetupError } from '../settings';
-import { isFileError } from '../turnkey/fs-errors';
-import { TablesError } from '../turnkey/tables';
+import type { Context } from '../../context';
+import { SetupError } from '../../settings';
+import { isFileError } from '../../turnkey/fs-errors';
+import { TablesError } from '../../turnkey/tables';
 import type { Step } from './pass';
 
 export interface Trouble {

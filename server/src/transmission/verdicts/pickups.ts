@@ -1,15 +1,15 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import type { Knex } from 'knex';
-import type { Context } from '../context';
-import { transact } from '../db/transact';
-import { fileOf, markTaken, type StagedMessage } from '../outbox/attempts';
-import { lockMessages, type MessageRow } from '../outbox/messages';
-import { changeStates } from '../outbox/states';
-import { survey, type Place } from '../turnkey/files';
-import { attemptIdIn, checkFolder, unusableSources } from '../turnkey/folders';
-import { isInErrorFolder, watchErrors } from '../turnkey/inbound';
-import { NO_FAULT } from '../turnkey/verdict';
-import { BATCH_SIZE, type Pass, type Step } from './pass';
+import type { Context } from '../../context';
+import { transact } from '../../db/transact';
+import { fileOf, markTaken, type StagedMessage } from '../../outbox/attempts';
+import { lockMessages, type MessageRow } from '../../outbox/messages';
+import { changeStates } from '../../outbox/states';
+import { survey, type Place } from '../../turnkey/files';
+import { attemptIdIn, checkFolder, unusableSources } from '../../turnkey/folders';
+import { isInErrorFolder, watchErrors } from '../../turnkey/inbound';
+import { NO_FAULT } from '../../turnkey/verdict';
+import { BATCH_SIZE, type Pass, type Step } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
 const VOID_WAS_LOST = {

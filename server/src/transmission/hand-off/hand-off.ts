@@ -1,11 +1,11 @@
 import { extname } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { Piscina } from 'piscina';
-import type { Context } from '../context';
-import type { Settings } from '../settings';
-import { isDatabaseBehind } from '../tracks/restore-guard';
-import { checkFolder, unusableSources } from '../turnkey/folders';
-import { BATCH_SIZE, type Pass } from './pass';
+import type { Context } from '../../context';
+import type { Settings } from '../../settings';
+import { isDatabaseBehind } from '../../tracks/restore-guard';
+import { checkFolder, unusableSources } from '../../turnkey/folders';
+import { BATCH_SIZE, type Pass } from '../loop/pass';
 import { handOffBatch, recoverStaged, type BatchOrder } from './staging';
 
 /** So few are not worth a thread, and most shops never have more in one pass. */

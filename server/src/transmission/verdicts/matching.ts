@@ -1,7 +1,7 @@
 import { DAY, dayStart, later } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import type { Attempt } from '../outbox/attempts';
-import type { AnyVerdict, BatchVerdict } from '../turnkey/verdict';
+import type { Attempt } from '../../outbox/attempts';
+import type { AnyVerdict, BatchVerdict } from '../../turnkey/verdict';
 
 /** No wrong clock or time zone explains a batch this old: it carried somebody else's document. */
 function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Attempt): boolean {

@@ -1,15 +1,15 @@
 import { taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import type { Context } from '../context';
-import { takeLock } from '../db/locks';
-import { transact } from '../db/transact';
-import { updateRows } from '../db/update-rows';
-import type { Attempt } from '../outbox/attempts';
-import { lockMessages, type MessageRow } from '../outbox/messages';
-import { changeStates, type Change } from '../outbox/states';
-import type { AnyVerdict, Verdict } from '../turnkey/verdict';
+import type { Context } from '../../context';
+import { takeLock } from '../../db/locks';
+import { transact } from '../../db/transact';
+import { updateRows } from '../../db/update-rows';
+import type { Attempt } from '../../outbox/attempts';
+import { lockMessages, type MessageRow } from '../../outbox/messages';
+import { changeStates, type Change } from '../../outbox/states';
+import type { AnyVerdict, Verdict } from '../../turnkey/verdict';
+import { inBatches } from '../loop/pass';
 import { attemptFinder } from './matching';
-import { inBatches } from './pass';
 
 const UNEXPLAINED = {
   refused: "Turnkey refused the file and moved it to ERR. Turnkey's log has the reason.",

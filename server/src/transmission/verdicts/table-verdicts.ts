@@ -1,9 +1,9 @@
 import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import type { Context } from '../context';
-import { fileOf, type StagedMessage } from '../outbox/attempts';
-import type { TurnkeyTables } from '../turnkey/tables';
-import type { Pass } from './pass';
+import type { Context } from '../../context';
+import { fileOf, type StagedMessage } from '../../outbox/attempts';
+import type { TurnkeyTables } from '../../turnkey/tables';
+import type { Pass } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
 // Turnkey's tables may have no index that helps us, so few large questions beat many small ones.
