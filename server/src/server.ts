@@ -5,7 +5,7 @@ import { openContext, type Clock, type Context } from './context';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
 import { serveWebApp } from './http/web-app';
-import { correctionRoutes } from './invoices/corrections-routes';
+import { correctionRoutes } from './invoices/corrections/routes';
 import { invoiceRoutes } from './invoices/routes';
 import { mergeTallies } from './invoices/tallies';
 import { createKeyCheck } from './keys/key-check';

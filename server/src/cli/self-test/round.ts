@@ -6,9 +6,9 @@ import { giveAllowance, voidAllowance } from '../../allowances/allowances';
 import type { Context } from '../../context';
 import { findReceipts, type Submission } from '../../http/idempotency';
 import { allowancesOf } from '../../invoices/allowances';
-import { annulInvoice } from '../../invoices/annul';
-import { createIssuer } from '../../invoices/issue';
-import { voidInvoice } from '../../invoices/void';
+import { annulInvoice } from '../../invoices/corrections/annul';
+import { voidInvoice } from '../../invoices/corrections/void';
+import { createIssuer } from '../../invoices/issuing/issue';
 import type { Step } from './scenarios';
 
 const CALLER = 'self-test';

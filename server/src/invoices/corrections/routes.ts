@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import { optionalSubmissionOf, submissionOf } from '../http/idempotency';
-import { idParams, reasonBody, type ById } from '../http/shapes';
+import type { Context } from '../../context';
+import { optionalSubmissionOf, submissionOf } from '../../http/idempotency';
+import { idParams, reasonBody, type ById } from '../../http/shapes';
 import { annulInvoice } from './annul';
 import { voidInvoice, type Correction } from './void';
 

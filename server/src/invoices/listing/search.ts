@@ -2,9 +2,9 @@ import { periodOf } from '@einvoice/core/period';
 import { tidyCode } from '@einvoice/core/text';
 import { dayStart } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import type { TrackRow } from '../tracks/queries';
+import type { TrackRow } from '../../tracks/queries';
+import type { Days } from '../tallies';
 import { searchNumbers, type Fragment } from './number-search';
-import type { Days } from './tallies';
 
 // A common text fills its page from the newest invoices. The indexes are quick for a rarer one.
 const NEWEST = 1000;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { line, openShop, sale } from '../../../test/support/shop';
+import { line, openShop, sale } from '../../../../test/support/shop';
 
 const B2B = { type: 'B2B', buyerTaxId: '04595257' };
 

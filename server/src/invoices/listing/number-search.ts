@@ -1,5 +1,5 @@
 import type { Knex } from 'knex';
-import type { TrackRow } from '../tracks/queries';
+import type { TrackRow } from '../../tracks/queries';
 
 // Numbers are consecutive, so those that hold a fragment can be worked out, which spares every sale
 // the upkeep of a text index.

@@ -1,10 +1,10 @@
-import type { Context } from '../context';
-import { isLostRace, LostRace } from '../db/errors';
-import { shareCommits } from '../db/shared-commits';
-import { transact } from '../db/transact';
-import { lockNumbers, openBook } from '../tracks/numbering';
-import type { TrackRow } from '../tracks/queries';
-import { createRestoreGuard } from '../tracks/restore-guard';
+import type { Context } from '../../context';
+import { isLostRace, LostRace } from '../../db/errors';
+import { shareCommits } from '../../db/shared-commits';
+import { transact } from '../../db/transact';
+import { lockNumbers, openBook } from '../../tracks/numbering';
+import type { TrackRow } from '../../tracks/queries';
+import { createRestoreGuard } from '../../tracks/restore-guard';
 import { answer, issueEvents, numberOrders, receiptsFor, store } from './batch';
 import type { Batch, Issued, Order } from './batch';
 

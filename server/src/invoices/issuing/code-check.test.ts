@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { startCodeCheck } from '../../../dev/code-check';
-import { openShop, sale } from '../../../test/support/shop';
+import { startCodeCheck } from '../../../../dev/code-check';
+import { openShop, sale } from '../../../../test/support/shop';
 
 const MOBILE = { carrierType: 'mobile', carrierCode: '/AB+C.-1' };
 

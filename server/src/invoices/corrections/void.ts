@@ -1,12 +1,12 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/voiding';
-import type { Context } from '../context';
-import { transact } from '../db/transact';
-import { once, type Submission } from '../http/idempotency';
-import { isReissued } from '../outbox/messages';
-import { markVoided, queueVoid } from '../outbox/voids';
-import { beginWithdrawal, finishWithdrawals } from '../outbox/withdrawal';
-import { getInvoice, lockInvoice } from './queries';
+import type { Context } from '../../context';
+import { transact } from '../../db/transact';
+import { once, type Submission } from '../../http/idempotency';
+import { isReissued } from '../../outbox/messages';
+import { markVoided, queueVoid } from '../../outbox/voids';
+import { beginWithdrawal, finishWithdrawals } from '../../outbox/withdrawal';
+import { getInvoice, lockInvoice } from '../queries';
 
 /** A request to void or annul an invoice. */
 export interface Correction {

@@ -1,7 +1,7 @@
 import { readdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { openShop } from '../../../test/support/shop';
+import { openShop } from '../../../../test/support/shop';
 import {
   annul,
   CERTIFICATE,
@@ -15,7 +15,7 @@ import {
   transmitTimes,
   voidIt,
   without,
-} from '../transmission/test/support';
+} from '../../transmission/test/support';
 
 describe('voiding before Turnkey has the file', () => {
   it.each([

@@ -7,18 +7,18 @@ import { Refusal } from '@einvoice/core/refusal';
 import type { AcceptedSale } from '@einvoice/core/sale';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
-import { insertAfter, insertRows } from '../db/insert-rows';
-import { newEvent } from '../events/history';
+import { insertAfter, insertRows } from '../../db/insert-rows';
+import { newEvent } from '../../events/history';
 import {
   checkRepeat,
   findReceipts,
   keepReceipts,
   type Receipt,
   type Submission,
-} from '../http/idempotency';
-import { queueIssues, type MessageDraft } from '../outbox/queue';
-import type { NumberBook } from '../tracks/numbering';
-import { getInvoice } from './queries';
+} from '../../http/idempotency';
+import { queueIssues, type MessageDraft } from '../../outbox/queue';
+import type { NumberBook } from '../../tracks/numbering';
+import { getInvoice } from '../queries';
 
 export interface Order extends AcceptedSale {
   submission: Submission;

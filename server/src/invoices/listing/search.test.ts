@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { openShop } from '../../../test/support/shop';
+import { openShop } from '../../../../test/support/shop';
 
 it('finds every part of a number, tax ID or order ID behind 1,000 newer invoices', async () => {
   const shop = await openShop({ track: false });

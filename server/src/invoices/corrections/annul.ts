@@ -1,11 +1,11 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/voiding';
-import type { Context } from '../context';
-import { transact } from '../db/transact';
-import { once } from '../http/idempotency';
-import { queueMessage } from '../outbox/queue';
-import { getInvoice, lockInvoice } from './queries';
+import type { Context } from '../../context';
+import { transact } from '../../db/transact';
+import { once } from '../../http/idempotency';
+import { queueMessage } from '../../outbox/queue';
+import { getInvoice, lockInvoice } from '../queries';
 import type { Correction } from './void';
 
 /** Clears the platform's record of an invoice, and then sends the same invoice again. */

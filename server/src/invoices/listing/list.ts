@@ -3,11 +3,11 @@ import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
 import { periodEnd, periodStart } from '@einvoice/core/period';
 import { DAY, dayStart, later, taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import { readPage } from '../db/paging';
-import { findReceipts } from '../http/idempotency';
-import { SUMMARY_COLUMNS } from './queries';
+import { readPage } from '../../db/paging';
+import { findReceipts } from '../../http/idempotency';
+import { SUMMARY_COLUMNS } from '../queries';
+import { positionsOf, type Days } from '../tallies';
 import { search } from './search';
-import { positionsOf, type Days } from './tallies';
 
 const EXACT_FILTERS = ['status', 'transmission', 'type', 'issuedBy'] as const;
 

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import type { Sale } from '@einvoice/core/api/invoice';
 import { Faults } from '@einvoice/core/faults';
-import type { Context } from '../context';
-import { findReceipts } from '../http/idempotency';
-import type { Settings } from '../settings';
+import type { Context } from '../../context';
+import { findReceipts } from '../../http/idempotency';
+import type { Settings } from '../../settings';
 import type { Order } from './batch';
 
 const PATIENCE_MS = 2000;

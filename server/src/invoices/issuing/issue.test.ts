@@ -1,7 +1,7 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { line, openShop, sale } from '../../../test/support/shop';
-import { createServer } from '../server';
+import { line, openShop, sale } from '../../../../test/support/shop';
+import { createServer } from '../../server';
 
 const keyed = (key: string) => ({ 'idempotency-key': key });
 const numbersFrom = (start: number, length: number) =>
