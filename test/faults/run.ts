@@ -20,7 +20,7 @@ export const SERVERS = 3;
 export const MAX_MEGABYTES = 400;
 const TURNKEY_EVERY_MS = 400;
 const LULL_AFTER_MS = 8000;
-const KILLS_PER_ROUND = 50;
+const KILLS_PER_ROUND = 100;
 const KILLS_PER_PERIOD = 200;
 /** Kills and sales keep in step, to within this share of the plan. */
 const LEEWAY = 0.05;
