@@ -163,3 +163,21 @@ test('a 401 opens Connection Setup and loses nothing that was typed', async () =
   await see(page, 'AB10000000');
   expect(await invoicesOf(shop)).toMatchObject([{ totalAmount: 105, issuedBy: 'till' }]);
 });
+
+test('an unanswered sale is still looked up after the server has moved', async () => {
+  const app = await openApp({ path: '/issue' });
+  const { page, shop, door, url } = app;
+  await sellUnanswered(app);
+  door.mount(/^\/moved\//, (request, reply) =>
+    reply.writeHead(307, { location: request.url.replace('/moved', '') }).end(),
+  );
+
+  await page.goto('/connect');
+  await page.getByLabel('Server URL').fill(`${url}/moved`);
+  await page.getByLabel('API key').fill(shop.key);
+  await button(page, 'Test').click();
+  await see(page, /^Connected to/);
+
+  await page.getByRole('link', { name: 'Issue' }).click();
+  await see(page, WAS_ISSUED);
+});

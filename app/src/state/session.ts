@@ -56,10 +56,14 @@ export async function restore({ secrets, storage }: Device): Promise<void> {
 export const saveConnection = (connection: SavedConnection): Promise<void> =>
   useStores.getState().secrets.set(STORED_AS, JSON.stringify(connection));
 
+// One server is one seller on one platform, whatever address it has moved to.
+const isSameShop = (a: Health, b: Health): boolean =>
+  a.sellerTaxId === b.sellerTaxId && a.platform === b.platform;
+
 export async function connect(connection: SavedConnection): Promise<void> {
-  const previous = useSessionStore.getState().session?.credentials;
-  if (previous && previous.serverUrl !== connection.serverUrl) {
-    // The list, the printer and an unanswered sale belong to the server that is being left.
+  const previous = useSessionStore.getState().session;
+  if (previous && !isSameShop(previous.health, connection.health)) {
+    // The list, the printer and an unanswered sale belong to the shop that is being left.
     await useStores.getState().storage.clear();
     await savePreferences({ printer: null });
   }
