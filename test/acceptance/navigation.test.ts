@@ -90,3 +90,26 @@ test('the app starts on at most 250 kB of gzipped script, all from its own serve
   expect(size).toBeLessThanOrEqual(250_000);
   expect([...requested].filter((address) => !address.startsWith(url))).toEqual([]);
 });
+
+test('Back retraces the menu, also after a return to a screen that was open', async () => {
+  const { page } = await openApp({ path: '/?type=B2B' });
+  const visits = [
+    ['Invoices', '/?type=B2B'],
+    ['Alerts', '/alerts'],
+    ['Transmission', '/transmission'],
+    ['Alerts', '/alerts'],
+    ['Invoices', '/?type=B2B'],
+  ];
+  for (const [name, path] of visits.slice(1)) {
+    await page.getByRole('link', { name }).click();
+    await expectScreen(page, name, path);
+  }
+  for (const [name, path] of visits.toReversed().slice(1)) {
+    await page.goBack();
+    await expectScreen(page, name, path);
+  }
+  for (const [name, path] of visits.slice(1)) {
+    await page.goForward();
+    await expectScreen(page, name, path);
+  }
+});

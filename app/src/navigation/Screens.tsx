@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useIsDemo } from '../state';
 import type { Session } from '../state/session';
 import { useLayout } from '../ui';
+import { withBrowserHistory } from './browser-history';
 import { isDestination } from './destinations';
 import { onDemand } from './on-demand';
 import type { RouteName, Routes, ScreenProps } from './routes';
@@ -52,6 +54,7 @@ export function Screens({ session }: { session: Session | null }): ReactNode {
   const demo = useIsDemo();
   return (
     <Stack.Navigator
+      UNSTABLE_router={Platform.OS === 'web' ? withBrowserHistory : undefined}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
