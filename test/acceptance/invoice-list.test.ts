@@ -35,7 +35,7 @@ test('filters and search narrow the list, and survive a reload', async () => {
   await expectRows(page, ['CD10000001', 'CD10000000']);
   expect(await page.getByRole('searchbox').inputValue()).toBe('');
 
-  await button(page, 'Waiting for paper').click();
+  await button(page, 'Waiting to print').click();
   await expectRows(page, ['CD10000000', 'AB10000000']);
   await page.getByRole('searchbox').fill('WEB');
   await expectRows(page, ['AB10000000']);

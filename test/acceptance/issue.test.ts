@@ -28,7 +28,7 @@ describe.each(['phone', 'desktop'] as const)('on a %s', (size) => {
     await seeValue(page, 'Sales', 'NT$100');
     await seeValue(page, 'Tax', 'NT$5');
     await see(page, 'Pending');
-    await see(page, /confirmation is due the next night/);
+    await see(page, /confirmation is due overnight/);
     expect(await accessibilityFaults(page)).toEqual([]);
 
     await shop.transmit();

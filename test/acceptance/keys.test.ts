@@ -66,6 +66,6 @@ test('rotating this device’s own key does not lock it out', async () => {
 test('a cashier who follows a link to the keys is turned away', async () => {
   const { page } = await openAppAs('cashier');
   await page.goto('/settings/keys');
-  await see(page, 'This key may not do that. Ask an administrator.');
+  await see(page, 'This key does not have permission. Ask an administrator.');
   expect(await button(page, 'Create a key').count()).toBe(0);
 });

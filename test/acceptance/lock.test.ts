@@ -1,11 +1,11 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
+import { button } from '../support/counter';
 
 const PASSCODE = '135790';
 const lockScreen = (page: Page) => page.getByRole('heading', { name: 'Locked' });
 const settings = (page: Page) => page.getByRole('heading', { name: 'Settings' });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function openWithLock(options: AppOptions = {}) {
   const app = await openApp({ ...options, path: '/settings' });

@@ -43,9 +43,9 @@ test('one failure is resent, and “Resend all” leaves a duplicate out', async
 
   await press(group(page, 'Invoice AB10000000'), 'Resend');
   await expectText(group(page, 'Invoices')).toBe('1 Pending 0 Taken 0 Uploaded 2 Failed');
-  await button(page, 'Resend all that failed').click();
+  await button(page, 'Resend failed messages').click();
   await confirm(page, 'Resend all');
-  await see(page, '1 queued again. 1 left out as duplicate.');
+  await see(page, '1 queued again. 1 skipped as already on the platform.');
   await shop.transmit();
   await expectText(group(page, 'Invoices')).toBe('0 Pending 0 Taken 2 Uploaded 1 Failed');
 

@@ -1,12 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp } from '../support/browser';
 import { button, choose, field, lastInvoice, see, seeValue } from '../support/counter';
+import { confirm } from '../support/office';
 import { line } from '../support/shop';
 
 const voidMessages = async (shop) => (await shop.get('/v1/transmission/messages?type=F0501')).items;
-
-const confirm = (page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name }).click();
 
 async function correct(page, action: string) {
   await button(page, action).click();

@@ -6,12 +6,12 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     malformed_request: 'The server could not read the request. Update the app and try again.',
     idempotency_key_required: 'The request had no retry key. Update the app and try again.',
     unauthorized: 'The server does not accept this API key.',
-    forbidden: 'This key may not do that. Ask an administrator.',
+    forbidden: 'This key does not have permission. Ask an administrator.',
     not_found: 'The server has no such record.',
     idempotency_key_reused:
       'The earlier attempt went through, with different details. Check it first.',
     no_numbers_available: 'Cannot issue: no numbers available. Add a track for this period.',
-    clock_behind: 'The server’s clock is behind the last sale. Set it right, then try again.',
+    clock_behind: 'The server’s clock is behind the last sale. Correct it, then try again.',
     database_behind:
       'Issuing is paused: the database is older than what Turnkey has sent. See Alerts.',
     void_not_allowed: 'This can no longer be voided.',
@@ -23,7 +23,8 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     track_waiting: 'Give this track’s first free number first.',
     period_closed: 'This period is closed.',
     period_not_closable: 'This period cannot be closed yet.',
-    resend_not_allowed: 'Only a failed message, or one whose verdict is overdue, can be resent.',
+    resend_not_allowed:
+      'Only a failed message, or one whose confirmation is overdue, can be resent.',
     settle_not_allowed: 'This message cannot be settled that way.',
     print_not_allowed: 'This cannot be printed.',
     key_name_taken: 'A key with this name already exists.',

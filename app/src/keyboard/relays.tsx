@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useDevice } from '../state';
-import { Field, type FieldProps, type FieldRef } from '../ui';
+import { Field, UnseenInput, type FieldProps, type FieldRef } from '../ui';
 import { relayKey, useInFront } from './keys';
 
 const REFOCUS_MS = 300;
@@ -24,10 +24,10 @@ export function RelayField({ onSubmitEditing, ...field }: FieldProps): ReactNode
 /** On a phone, gives a scanner's keys somewhere to land while no field has the focus. */
 export function KeyCatcher(): ReactNode {
   const { onKey } = useDevice();
-  return useInFront() && !onKey ? <UnseenField /> : null;
+  return useInFront() && !onKey ? <SpareFocus /> : null;
 }
 
-function UnseenField(): ReactNode {
+function SpareFocus(): ReactNode {
   const input = useRef<FieldRef>(null);
 
   // React Native has no event for the focus leaving the last field.
@@ -38,21 +38,5 @@ function UnseenField(): ReactNode {
     return () => clearInterval(timer);
   }, []);
 
-  return (
-    <TextInput
-      ref={input}
-      aria-hidden
-      value=""
-      autoCorrect={false}
-      keyboardType="ascii-capable"
-      showSoftInputOnFocus={false}
-      submitBehavior="submit"
-      style={styles.unseen}
-      {...relaying()}
-    />
-  );
+  return <UnseenInput ref={input} {...relaying()} />;
 }
-
-const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
-});

@@ -1,5 +1,6 @@
 export { useAction, type Action } from './action';
 export { useDevice } from './device';
+export { useInvoice } from './invoice';
 export { savePreferences, usePreferences, type Language } from './preferences';
 export { usePagedQuery, useServerQuery, type PagedQuery } from './queries';
 export {

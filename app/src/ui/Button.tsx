@@ -13,7 +13,7 @@ interface PressProps extends Pick<
   onPress: () => void;
 }
 
-interface ButtonProps extends PressProps {
+export interface ButtonProps extends PressProps {
   /** A screen has one `main` button. */
   kind?: 'main' | 'outline' | 'plain';
   icon?: Glyph;

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { useFieldTexts, useWords } from '../i18n';
+import type { ReactNode } from 'react';
+import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Field } from './Field';
 import { ErrorNotice } from './Notice';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   title: string;
   confirmLabel: string;
   onConfirm: () => void;
@@ -38,51 +37,5 @@ export function ConfirmDialog({
       {children}
       <ErrorNotice error={error} />
     </Dialog>
-  );
-}
-
-interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
-  /** "Reason" when left out. */
-  label?: string;
-  initialReason?: string;
-  /** In Unicode characters. */
-  maxLength: number;
-  onConfirm: (reason: string) => void;
-}
-
-export function ReasonDialog({
-  label,
-  initialReason = '',
-  maxLength,
-  onConfirm,
-  children,
-  ...dialog
-}: ReasonDialogProps): ReactNode {
-  const words = useWords();
-  const fieldTexts = useFieldTexts();
-  const [typed, setTyped] = useState(initialReason);
-  const [tried, setTried] = useState(false);
-  const reason = typed.trim();
-  const tooLong = [...reason].length > maxLength;
-  const missing = tried && !reason ? fieldTexts.required : undefined;
-
-  function confirm(): void {
-    setTried(true);
-    if (reason && !tooLong && !dialog.disabled) onConfirm(reason);
-  }
-
-  return (
-    <ConfirmDialog {...dialog} onConfirm={confirm}>
-      {children}
-      <Field
-        autoFocus
-        label={label ?? words.reason}
-        hint={words.atMost(maxLength)}
-        error={tooLong ? words.atMost(maxLength) : missing}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={confirm}
-      />
-    </ConfirmDialog>
   );
 }

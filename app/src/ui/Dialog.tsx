@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { IconButton } from './Button';
@@ -12,6 +12,8 @@ import { sizes, space, useColors } from './theme';
 /** True under the lock. A dialog floats above every view, so it has to hide itself. */
 export const Covered = createContext(false);
 
+const DISMISSAL_MS = 300;
+
 let openDialogs = 0;
 
 /** Keyboard shortcuts rest while a dialog is open. */
@@ -20,6 +22,17 @@ export const isDialogOpen = (): boolean => openDialogs > 0;
 function countAsOpen(): () => void {
   openDialogs += 1;
   return () => void (openDialogs -= 1);
+}
+
+/** iOS presents nothing while it is dismissing, so a dialog that follows another waits a moment. */
+function useTurn(): boolean {
+  const [ready, setReady] = useState(Platform.OS !== 'ios' || !isDialogOpen());
+  useEffect(() => {
+    if (ready) return;
+    const timer = setTimeout(() => setReady(true), DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [ready]);
+  return ready;
 }
 
 interface DialogProps {
@@ -43,12 +56,13 @@ export function Dialog({
   const colors = useColors();
   const words = useWords();
   const insets = useSafeAreaInsets();
+  const ready = useTurn();
   useEffect(() => countAsOpen(), []);
   const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
   return (
     <Modal
       transparent
-      visible={!use(Covered)}
+      visible={!use(Covered) && ready}
       aria-label={title}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
@@ -71,7 +85,7 @@ export function Dialog({
             <IconButton label={words.close} icon={X} onPress={onClose} />
           </Row>
           <Rule heavy />
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <Stack padding="lg">{children}</Stack>
           </ScrollView>
           {actions ? (

@@ -2,7 +2,7 @@ import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { MONOSPACE, sizes, space, TEXT_SIZES, useColors } from './theme';
+import { MAX_TEXT_SCALE, MONOSPACE, sizes, space, TEXT_SIZES, useColors } from './theme';
 
 const VERBATIM = { autoCorrect: false, spellCheck: false, autoCapitalize: 'none' } as const;
 
@@ -78,7 +78,7 @@ export function Field({
 
 export function FieldLabel({ children }: { children: string }): ReactNode {
   return (
-    <Text size="caption" color="faded" bold>
+    <Text size="caption" color="faded" bold maxFontSizeMultiplier={MAX_TEXT_SCALE.title}>
       {children}
     </Text>
   );

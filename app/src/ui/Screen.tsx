@@ -1,28 +1,16 @@
-import { useRoute } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n';
-import { isDestination } from '../navigation/destinations';
-import { useAppNavigation } from '../navigation/routes';
-import { IconButton } from './Button';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Footer } from './Footer';
+import { Header, type HeaderProps } from './Header';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Rule } from './Rule';
-import { Row, Stack } from './Stack';
-import { Heading, Text } from './Text';
+import { Stack } from './Stack';
+import { Awaiting } from './states';
 import { sizes, space, useColors, useLayout } from './theme';
 
-interface HeaderProps {
-  title: string;
-  subtitle?: string;
-  /** Buttons at the header's right. */
-  actions?: ReactNode;
-  /** Pull to refresh, or a button in a browser, which has no pull. */
-  onRefresh?: () => Promise<unknown>;
-  /** The detail half of a `Split`: it has no Back and leaves the page's title alone. */
-  pane?: boolean;
-}
+// An iPhone's number pad has no key that closes it. A browser would close it at any scroll.
+const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 interface ScreenFrameProps extends HeaderProps {
   /** Stays in view under the content, and above the keyboard. */
@@ -51,6 +39,8 @@ export function Screen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS}
+          style={{ flex: 1 }}
           refreshControl={refreshControl}
           contentContainerStyle={margin}
         >
@@ -62,70 +52,31 @@ export function Screen({
         </Stack>
       )}
       {footer ? (
-        <View style={[styles.footer, { backgroundColor: colors.paper, borderColor: colors.rule }]}>
+        <Footer>
           <Stack gap="sm" style={column}>
             {footer}
           </Stack>
-        </View>
+        </Footer>
       ) : null}
     </Stack>
   );
 }
 
-function Header({ title, subtitle, actions, onRefresh, pane }: HeaderProps): ReactNode {
-  const colors = useColors();
-  const words = useWords();
-  const navigation = useAppNavigation();
-  const inMenu = isDestination(useRoute().name, useLayout());
-  const hasBack = !pane && !inMenu && navigation.canGoBack();
-
-  useEffect(() => {
-    if (!pane) navigation.setOptions({ title });
-  }, [navigation, pane, title]);
-
+/** Stands in for a screen that cannot be drawn until its query has answered. */
+export function LoadingScreen({
+  title,
+  query,
+}: {
+  title: string;
+  query: UseQueryResult;
+}): ReactNode {
   return (
-    <Row
-      gap="xs"
-      style={[styles.header, { backgroundColor: colors.paper }, hasBack && styles.withBack]}
-    >
-      {hasBack && <IconButton label={words.back} icon={ArrowLeft} onPress={navigation.goBack} />}
-      <Stack gap="none" grow>
-        <Heading level={pane ? 2 : 1}>{title}</Heading>
-        {subtitle ? (
-          <Text size="caption" color="faded">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
-      {onRefresh && Platform.OS === 'web' && (
-        <IconButton label={words.refresh} icon={RefreshCw} onPress={onRefresh} />
-      )}
-      {actions}
-    </Row>
-  );
-}
-
-/** List and detail side by side. A phone shows only the list. */
-export function Split({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
-  const colors = useColors();
-  const phone = useLayout() === 'phone';
-  return (
-    <Row gap="none" align="stretch" grow>
-      <View style={phone ? { flex: 1 } : [styles.list, { borderColor: colors.rule }]}>{list}</View>
-      {!phone && <Stack grow>{detail}</Stack>}
-    </Row>
+    <Screen title={title}>
+      <Awaiting query={query} />
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 60,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    paddingVertical: space.xs,
-  },
-  withBack: { paddingLeft: space.xs },
   column: { width: '100%', alignSelf: 'center' },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },
-  list: { width: '42%', minWidth: 330, maxWidth: 480, borderRightWidth: 1 },
 });

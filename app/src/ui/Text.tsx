@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { MONOSPACE, TEXT_SIZES, useColors, type ColorName, type TextSize } from './theme';
+import {
+  MAX_TEXT_SCALE,
+  MONOSPACE,
+  TEXT_SIZES,
+  useColors,
+  type ColorName,
+  type TextSize,
+} from './theme';
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize;
@@ -20,6 +27,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE[size]}
       style={[
         TEXT_SIZES[size],
         { color: colors[color], textAlign: align, flexShrink: 1 },

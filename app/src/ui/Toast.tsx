@@ -7,6 +7,7 @@ import { sizes, space, useColors } from './theme';
 const SHOWN_MS = 5_000;
 
 const useToast = create<{ text: string | null }>(() => ({ text: null }));
+const useFooterHeight = create(() => 0);
 
 /** Says that something worked. An error belongs beside its cause, where it stays. */
 export function toast(text: string): void {
@@ -14,9 +15,16 @@ export function toast(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+/** Returns the function that lets them down again. */
+export function keepToastsAbove(footerHeight: number): () => void {
+  useFooterHeight.setState((total) => total + footerHeight);
+  return () => useFooterHeight.setState((total) => total - footerHeight);
+}
+
 export function ToastHost(): ReactNode {
   const colors = useColors();
   const current = useToast();
+  const bottom = useFooterHeight() + space.lg;
 
   useEffect(() => {
     if (current.text === null) return;
@@ -25,7 +33,7 @@ export function ToastHost(): ReactNode {
   }, [current]);
 
   return (
-    <View role="status" style={styles.host}>
+    <View role="status" style={[styles.host, { bottom }]}>
       {current.text !== null && (
         <View style={[styles.toast, { backgroundColor: colors.ink, borderColor: colors.paper }]}>
           <Text color="paper">{current.text}</Text>
@@ -36,12 +44,10 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Clear of a screen's footer, and never in the way of a tap.
   host: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: 96,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -1,6 +1,8 @@
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { NeedsServer } from '../backend/errors';
 import { useErrorText, useWords } from '../i18n';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -49,6 +51,7 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const words = useWords();
   const errorText = useErrorText();
+  if (error instanceof NeedsServer) return <Empty icon={Info} title={errorText(error)} />;
   return (
     <Empty icon={TriangleAlert} title={errorText(error)}>
       <Button label={words.tryAgain} onPress={onRetry} />
@@ -56,17 +59,26 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void
   );
 }
 
+interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** A query that has no data yet: a spinner, or why it failed. */
+export function Awaiting({ query: { error, refetch } }: { query: Query<unknown> }): ReactNode {
+  return error ? <Failed error={error} onRetry={refetch} /> : <Loading />;
+}
+
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  query: Query<Data>;
   children: (data: Data) => ReactNode;
 }
 
 /** A query's loading and error states. If a refresh fails, the last data stays under a notice. */
-export function Loaded<Data>({
-  query: { data, error, refetch },
-  children,
-}: LoadedProps<Data>): ReactNode {
-  if (data === undefined) return error ? <Failed error={error} onRetry={refetch} /> : <Loading />;
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const { data, error } = query;
+  if (data === undefined) return <Awaiting query={query} />;
   return (
     <>
       <ErrorNotice error={error} />

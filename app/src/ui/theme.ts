@@ -70,6 +70,15 @@ export const TEXT_SIZES = {
 } as const;
 export type TextSize = keyof typeof TEXT_SIZES;
 
+/** How far a phone's text setting may enlarge each size. Large sizes grow less, as iOS's own do. */
+export const MAX_TEXT_SCALE: Record<TextSize, number> = {
+  caption: 2,
+  body: 2,
+  heading: 1.8,
+  title: 1.5,
+  total: 1.2,
+};
+
 export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'Menlo, Consolas, monospace' });
 
 export type Layout = 'phone' | 'tablet' | 'desktop';

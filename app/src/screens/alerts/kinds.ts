@@ -18,11 +18,11 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     clock_behind: {
       title: () => 'Issuing is paused: the server’s clock is behind',
       action:
-        'The clock is earlier than the last sale. Set it right on the server, or stop the track if that sale was misdated.',
+        'The clock is earlier than the last sale. Correct it on the server, or stop the track if that sale was misdated.',
     },
     messages_failed: {
       title: ({ count }) => `${count} failed to upload`,
-      action: 'Read the reason, mend the cause and resend.',
+      action: 'Read the reason, fix the cause and resend.',
     },
     deadline_missed: {
       title: ({ count }) => `${count} missed the upload deadline`,
@@ -50,7 +50,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     turnkey_database_unreachable: {
       title: () => 'Turnkey’s database does not answer',
       action:
-        'Check that it is running, and the TURNKEY_DATABASE_URL setting. Until then, most confirmations arrive the next night.',
+        'Check that it is running, and the TURNKEY_DATABASE_URL setting. Until then, most confirmations arrive overnight.',
     },
     result_unreadable: {
       title: ({ count }) => `${count} of Turnkey’s result files cannot be read`,
@@ -63,15 +63,15 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     no_numbers: {
       title: ({ period }) => `No numbers for ${period}`,
-      action: 'Nothing can be issued. Take numbers on the platform and import its file.',
+      action: 'Nothing can be issued. Get numbers from the platform and import its file.',
     },
     numbers_low: {
       title: ({ count, period }) => `Numbers are low for ${period}: ${count} left`,
-      action: 'Take more numbers on the platform and import its file.',
+      action: 'Get more numbers from the platform and import its file.',
     },
     no_track_next_period: {
       title: ({ period }) => `No track yet for ${period}`,
-      action: 'Take numbers on the platform and import its file before the period begins.',
+      action: 'Get numbers from the platform and import its file before the period begins.',
     },
     track_needs_first_number: {
       title: ({ period }) => `A track for ${period} needs its first free number`,

@@ -1,5 +1,6 @@
 import type { Allowance, Refund } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
+import { AllowanceStamps } from '../../components/AllowanceRow';
 import { useTexts, useWords } from '../../i18n';
 import {
   Figure,
@@ -13,7 +14,6 @@ import {
   TotalRow,
   ValueRow,
 } from '../../ui';
-import { AllowanceStamps } from './AllowanceRow';
 import { texts } from './texts';
 
 export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNode {

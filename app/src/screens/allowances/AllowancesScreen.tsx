@@ -1,12 +1,12 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { AllowanceRow } from '../../components/AllowanceRow';
+import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePagedQuery } from '../../state';
 import { Button, Empty, PagedList, Row, Rule, Screen, Select, Split, useLayout } from '../../ui';
-import { usePeriodOptions } from '../period/options';
 import { AllowanceDetail } from './AllowanceDetail';
-import { AllowanceRow } from './AllowanceRow';
 import { texts } from './texts';
 
 export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'>): ReactNode {

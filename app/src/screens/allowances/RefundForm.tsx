@@ -3,6 +3,7 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { refundableLines } from '@einvoice/core/refundable';
 import { useState, type ReactNode } from 'react';
 import { isDefinite } from '../../backend/errors';
+import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useBackend, useReachable } from '../../state';
@@ -18,7 +19,6 @@ import {
   toast,
 } from '../../ui';
 import { RefundTotals } from './AllowanceSlip';
-import { EarlierAllowances } from './EarlierAllowances';
 import { fullEntry, refundKey, toRequest, type Entry } from './refund-entries';
 import { RefundLines } from './RefundLines';
 import { refundTexts } from './texts';
@@ -61,7 +61,7 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
   );
   return (
     <Screen title={t.title} subtitle={invoice.number} width="narrow" footer={footer}>
-      <EarlierAllowances allowances={invoice.allowances} />
+      <InvoiceAllowances title={t.earlier} allowances={invoice.allowances} />
       <Slip>
         <RefundLines lines={lines} chosen={chosen} errors={errors} onChange={setChosen} />
         <Rule />

@@ -4,12 +4,11 @@ import { refundableLines } from '@einvoice/core/refundable';
 import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
+import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useHealth } from '../../state';
-import { Button, Empty, Loaded, Notice, Screen } from '../../ui';
-import { useInvoice } from '../invoices/invoice-query';
-import { EarlierAllowances } from './EarlierAllowances';
+import { useCan, useHealth, useInvoice } from '../../state';
+import { Button, Empty, LoadingScreen, Notice, Screen } from '../../ui';
 import { RefundForm } from './RefundForm';
 import { refundTexts } from './texts';
 
@@ -21,11 +20,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const { id } = route.params;
   const query = useInvoice(id);
   if (query.data) return <Refund key={id} invoice={query.data} />;
-  return (
-    <Screen title={t.title}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title={t.title} query={query} />;
 }
 
 /** Opens the form only once the cashier has seen every allowance that the invoice has had. */
@@ -48,7 +43,7 @@ function Refund({ invoice }: { invoice: Invoice }): ReactNode {
           {!obstacle && <Button label={t.giveAnother} onPress={() => setSeen(allowances.length)} />}
         </Notice>
       )}
-      <EarlierAllowances allowances={allowances} />
+      <InvoiceAllowances title={t.earlier} allowances={allowances} />
       {obstacle !== null && <Empty icon={Ban} title={obstacle} />}
     </Screen>
   );

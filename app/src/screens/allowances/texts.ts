@@ -65,7 +65,7 @@ export const refundTexts = defineTexts({
     title: 'Give allowance',
     earlier: 'Earlier allowances',
     scope: 'What to refund',
-    everything: 'All that remains',
+    everything: 'Full balance',
     someLines: 'Some lines',
     remains: (remaining: string, paid: string) => `${remaining} of ${paid} remains`,
     quantity: 'Quantity',

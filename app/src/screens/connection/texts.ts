@@ -21,7 +21,7 @@ export const texts = defineTexts({
     disconnect: 'Disconnect',
     disconnectTitle: 'Disconnect this device?',
     disconnectText:
-      'This erases the address, the key, the lock and all else that the app keeps on this device. Your invoices stay on the server.',
+      'This erases the address, the key, the lock and everything else that the app keeps on this device. Your invoices stay on the server.',
   },
   zh: {
     title: '連線設定',

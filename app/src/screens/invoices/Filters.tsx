@@ -3,11 +3,10 @@ import { MESSAGE_STATES } from '@einvoice/core/api/message';
 import { DOCUMENT_STATUSES } from '@einvoice/core/api/terms';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
-import { Chip, Select } from '../../ui';
-import { usePeriodOptions } from '../period/options';
-import { ChipRow } from './ChipRow';
+import { Chip, ChipRow, Select } from '../../ui';
 import { ALL_PERIODS, periodShown, type Filter } from './filter';
 import { listTexts } from './list-texts';
 

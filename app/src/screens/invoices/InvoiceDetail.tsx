@@ -1,16 +1,16 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
+import { Failure } from '../../components/Failure';
+import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, Loaded, Notice, Row, Screen, Slip } from '../../ui';
-import { AllowanceRow } from '../allowances/AllowanceRow';
+import { useInvoice } from '../../state';
+import { Button, Loaded, Notice, Row, Screen } from '../../ui';
 import { AutoPrint } from '../proof/AutoPrint';
-import { Failure } from '../transmission/Failure';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
 import { HistorySlip } from './HistorySlip';
-import { useInvoice } from './invoice-query';
 import { InvoiceSlip } from './InvoiceSlip';
 import { TransmissionSlip } from './TransmissionSlip';
 
@@ -55,7 +55,7 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
             <Concerns invoice={invoice} />
             <InvoiceSlip invoice={invoice} />
             <Corrections invoice={invoice} />
-            <AllowancesSlip invoice={invoice} />
+            <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
             <TransmissionSlip invoice={invoice} />
             <HistorySlip events={invoice.events} />
           </>
@@ -76,22 +76,5 @@ function Concerns({ invoice }: { invoice: Invoice }): ReactNode {
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
     </>
-  );
-}
-
-function AllowancesSlip({ invoice }: { invoice: Invoice }): ReactNode {
-  const t = useTexts(detailTexts);
-  const navigation = useAppNavigation();
-  if (invoice.allowances.length === 0) return null;
-  return (
-    <Slip rows title={t.allowances}>
-      {invoice.allowances.map((allowance) => (
-        <AllowanceRow
-          key={allowance.id}
-          allowance={allowance}
-          onPress={() => navigation.navigate('Allowance', { id: allowance.id })}
-        />
-      ))}
-    </Slip>
   );
 }

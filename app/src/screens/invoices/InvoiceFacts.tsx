@@ -1,9 +1,9 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
+import { terms } from '../../i18n/terms';
 import { formatDateTime, Stack, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
-import { terms } from './terms';
 
 function paperState({ printed, printProof, status }: Invoice): 'printed' | 'waiting' | 'none' {
   if (printed) return 'printed';

@@ -2,13 +2,13 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
+import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
 import { Figure, formatMoney, Ruled, Slip, Stack, Text, TotalRow, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceLines } from './InvoiceLines';
 import { InvoiceStamps } from './InvoiceStamps';
-import { terms } from './terms';
 
 export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
   const words = useWords();

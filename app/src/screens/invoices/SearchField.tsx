@@ -3,9 +3,9 @@ import { useTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { useSettled } from '../../keyboard/settled';
+import { ScanButton } from '../../ui';
 import type { FilterProps } from './Filters';
 import { listTexts } from './list-texts';
-import { ScanButton } from './ScanButton';
 
 interface SearchFieldProps extends FilterProps {
   onCode: (code: string) => boolean;

@@ -13,7 +13,7 @@ export const listTexts = defineTexts({
     status: 'Status',
     type: 'Type',
     transmission: 'Transmission',
-    awaitingPrint: 'Waiting for paper',
+    awaitingPrint: 'Waiting to print',
     clearFilters: 'Clear filters',
     empty: 'No invoices this period',
     noMatch: 'No invoices match',

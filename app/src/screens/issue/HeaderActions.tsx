@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
-import { Button, ConfirmDialog, Text } from '../../ui';
-import { ScanButton } from '../invoices/ScanButton';
+import { ConfirmButton, ScanButton } from '../../ui';
 import { blankDraft } from './draft';
 import { useSaleForm } from './form';
 import { useCarrierScanner, useTakeCode } from './scanning';
@@ -10,40 +9,18 @@ import { texts } from './texts';
 
 export function HeaderActions(): ReactNode {
   const t = useTexts(texts);
+  const { reset } = useSaleForm();
   useCarrierScanner();
   return (
     <>
       <KeyCatcher />
-      <ClearButton />
+      <ConfirmButton
+        kind="plain"
+        label={t.clear}
+        question={{ title: t.clearTitle, text: t.clearText, destructive: true }}
+        onConfirm={() => reset(blankDraft())}
+      />
       <ScanButton label={t.scan} onCode={useTakeCode()} />
-    </>
-  );
-}
-
-function ClearButton(): ReactNode {
-  const t = useTexts(texts);
-  const { reset } = useSaleForm();
-  const [asking, setAsking] = useState(false);
-
-  function clear(): void {
-    setAsking(false);
-    reset(blankDraft());
-  }
-
-  return (
-    <>
-      <Button kind="plain" label={t.clear} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          destructive
-          title={t.clearTitle}
-          confirmLabel={t.clear}
-          onConfirm={clear}
-          onClose={() => setAsking(false)}
-        >
-          <Text>{t.clearText}</Text>
-        </ConfirmDialog>
-      )}
     </>
   );
 }

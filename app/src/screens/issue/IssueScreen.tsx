@@ -2,9 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan } from '../../state';
-import { Empty, Loaded, Screen } from '../../ui';
-import { useInvoice } from '../invoices/invoice-query';
+import { useCan, useInvoice } from '../../state';
+import { Empty, LoadingScreen, Screen } from '../../ui';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
 
@@ -23,9 +22,5 @@ function Reissue({ id }: { id: string }): ReactNode {
   const t = useTexts(texts);
   const query = useInvoice(id);
   if (query.data) return <SaleEditor original={query.data} />;
-  return (
-    <Screen title={t.title}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title={t.title} query={query} />;
 }

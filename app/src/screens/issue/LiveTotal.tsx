@@ -1,8 +1,8 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
 import { Figure, formatMoney, formatNumber, Stack, Text } from '../../ui';
-import { terms } from '../invoices/terms';
 import { texts } from './texts';
 
 const CODES = ['buyerTaxId', 'carrierCode', 'donationCode'] as const;

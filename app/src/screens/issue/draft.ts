@@ -98,7 +98,7 @@ export const copyOf = (draft: Draft): Draft => ({
 
 export const isBlank = (line: LineDraft): boolean => !(line.description + line.unitPrice).trim();
 
-export const isDiscount = ({ unitPrice }: LineDraft): boolean => unitPrice.trim().startsWith('-');
+const isDiscount = ({ unitPrice }: LineDraft): boolean => unitPrice.trim().startsWith('-');
 
 export const isCarried = (carrierType: CarrierType): boolean =>
   carrierType === 'mobile' || carrierType === 'citizen';

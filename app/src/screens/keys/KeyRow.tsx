@@ -37,7 +37,7 @@ export function KeyRow({ apiKey, onAsk }: KeyRowProps): ReactNode {
         </Text>
       </Stack>
       {live && (
-        <Row gap="none">
+        <Row gap="none" style={{ marginLeft: 'auto' }}>
           {!own && <Button kind="plain" label={t.revoke} onPress={() => onAsk('revoke')} />}
           <Button kind="plain" label={t.rotate} onPress={() => onAsk('rotate')} />
         </Row>

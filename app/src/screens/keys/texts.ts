@@ -29,7 +29,8 @@ export const texts = defineTexts({
       'This device changes to the new secret by itself. If the connection drops just then, run “keys rotate” on the server.',
     revoke: 'Revoke',
     revokeTitle: (name: string) => `Revoke ${name}?`,
-    revokeText: 'It stops working within seconds, for good. Its invoices stay as they are.',
+    revokeText:
+      'It stops working within seconds, and this cannot be undone. Its invoices stay as they are.',
     revoked: 'Key revoked',
     newKey: (name: string) => `Key for ${name}`,
     shownOnce: 'This key is shown only once.',
@@ -40,7 +41,7 @@ export const texts = defineTexts({
   },
   zh: {
     title: '金鑰',
-    intro: '請讓每個收銀台、POS 與人員各用一組金鑰，需要停用時才不會互相影響。',
+    intro: '請讓每個收銀機、POS 與人員各用一組金鑰，需要停用時才不會互相影響。',
     thisDevice: '這台裝置',
     lastUsed: (time) => `最後使用 ${time}`,
     neverUsed: '尚未使用',
@@ -50,11 +51,11 @@ export const texts = defineTexts({
     create: '建立金鑰',
     createConfirm: '建立',
     name: '名稱',
-    nameHint: '會記錄在它開立的每張發票上，例如「收銀台 2」',
+    nameHint: '會記錄在它開立的每張發票上，例如「收銀機 2」',
     role: '權限',
     roleHint: {
       readonly: '可以查詢與匯出，適合記帳士。',
-      cashier: '還可以開立、作廢、列印與折讓，適合收銀台或 POS。',
+      cashier: '還可以開立、作廢、列印與折讓，適合收銀機或 POS。',
       admin: '還可以管理字軌與金鑰、重送、註銷與結算。',
     },
     rotate: '更換',

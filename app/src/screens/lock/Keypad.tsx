@@ -1,8 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
-import { useDevice } from '../../state';
 import {
   Figure,
   IconButton,
@@ -14,6 +13,7 @@ import {
   TEXT_SIZES,
   useColors,
 } from '../../ui';
+import { HardwareKeys } from './HardwareKeys';
 import { PASSCODE_LENGTH } from './rules';
 import { texts } from './texts';
 
@@ -96,32 +96,6 @@ function Progress({ count }: { count: number }): ReactNode {
   );
 }
 
-function HardwareKeys({ onPress }: { onPress: (key: string) => void }): ReactNode {
-  const { onKey } = useDevice();
-
-  function take(key: string): boolean {
-    const ours = /^(\d|Backspace)$/.test(key);
-    if (ours) onPress(key);
-    return ours;
-  }
-  const hear = useEffectEvent(take);
-  useEffect(() => onKey?.(({ key, command }) => !command && hear(key)), [onKey]);
-
-  if (onKey) return null;
-  return (
-    <TextInput
-      aria-hidden
-      autoFocus
-      value=""
-      inputMode="numeric"
-      showSoftInputOnFocus={false}
-      submitBehavior="submit"
-      onKeyPress={({ nativeEvent }) => take(nativeEvent.key)}
-      style={styles.unseen}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   pad: { width: '100%', maxWidth: 300, alignSelf: 'center' },
   // Room for two lines, so that the keys stay under the thumb when an error appears.
@@ -129,5 +103,4 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
   key: { minHeight: 60, alignItems: 'center', borderWidth: 1, borderRadius: sizes.corner },
   mark: { width: 16, height: 16, borderWidth: sizes.heavyRule },
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useTexts } from '../../i18n';
 import { disconnect, useAction, useDevice } from '../../state';
-import { Button, ConfirmDialog, Heading, Icon, IconButton, Stack, Text } from '../../ui';
+import { ConfirmButton, Heading, Icon, IconButton, Stack } from '../../ui';
 import { useBiometricsAvailable } from './biometrics';
 import { PasscodeCheck } from './PasscodeCheck';
 import { unlock, useLock } from './store';
@@ -45,24 +45,17 @@ function BiometricKey(): ReactNode {
 function ForgotPasscode(): ReactNode {
   const t = useTexts(texts);
   const device = useDevice();
-  const [asking, setAsking] = useState(false);
-  const erase = useAction(() => disconnect(device));
   return (
-    <>
-      <Button kind="plain" label={t.forgot} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          destructive
-          title={t.forgot}
-          confirmLabel={t.eraseDevice}
-          busy={erase.busy}
-          error={erase.error}
-          onConfirm={erase.run}
-          onClose={() => setAsking(false)}
-        >
-          <Text>{t.forgotText}</Text>
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      kind="plain"
+      label={t.forgot}
+      question={{
+        title: t.forgot,
+        text: t.forgotText,
+        confirmLabel: t.eraseDevice,
+        destructive: true,
+      }}
+      onConfirm={() => disconnect(device)}
+    />
   );
 }

@@ -9,7 +9,7 @@ export const texts = defineTexts({
     enter: 'Enter your passcode',
     choose: 'Choose a six-digit passcode',
     repeat: 'Enter it again',
-    mismatch: 'The two did not match. Start again.',
+    mismatch: 'The passcodes did not match. Start again.',
     entered: (count: number) => `${count} of 6 digits entered`,
     erase: 'Delete',
     wrong: (left: number) => `Wrong passcode. ${left} ${left === 1 ? 'try' : 'tries'} left.`,
@@ -31,7 +31,7 @@ export const texts = defineTexts({
     noBiometrics: 'Not available on this device, so the passcode is used.',
     notEnrolled: 'The device did not confirm that it is you, so this stays off.',
     limit: 'Background limit',
-    minutes: (count: number) => (count === 0 ? 'At once' : `${count} min`),
+    minutes: (count: number) => (count === 0 ? 'Immediately' : `${count} min`),
   },
   zh: {
     locked: '已鎖定',

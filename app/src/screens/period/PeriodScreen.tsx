@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
+import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth, useServerQuery } from '../../state';
@@ -22,7 +23,6 @@ import { ClosingSlip } from './ClosingSlip';
 import { ExportDialog } from './ExportDialog';
 import { FilingSlip } from './FilingSlip';
 import { NumbersSlip } from './NumbersSlip';
-import { usePeriodOptions } from './options';
 import { SalesSlip } from './SalesSlip';
 import { texts } from './texts';
 

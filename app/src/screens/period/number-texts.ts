@@ -21,7 +21,7 @@ export const numberTexts = defineTexts({
     notYetAccountedFor: 'The platform has yet to confirm some numbers.',
     seeTransmission: 'Open Transmission',
     closedAt: 'Closed on',
-    closesAt: 'Closes by itself on',
+    closesAt: 'Closes automatically on',
     closableFrom: 'Can be closed from',
     blankReportDue: 'Blank report due',
     blankReport: (prefix: string, count: string) => `Blank report ${prefix} (${count})`,

@@ -18,7 +18,7 @@ export const texts = defineTexts({
     file: {
       'media.txt': {
         title: 'Filing file',
-        detail: 'The 81-byte media file (媒體申報檔) for the filing software',
+        detail: 'The media file (媒體申報檔) for the business tax software',
       },
       'invoices.csv': { title: 'Invoices', detail: 'CSV for Excel, voided ones included' },
       'allowances.csv': { title: 'Allowances', detail: 'CSV for Excel' },
@@ -43,7 +43,7 @@ export const texts = defineTexts({
     byDay: '每日明細',
     export: '匯出給記帳士',
     file: {
-      'media.txt': { title: '媒體申報檔', detail: '每筆 81 位元組，可匯入營業稅申報軟體' },
+      'media.txt': { title: '媒體申報檔', detail: '可匯入營業稅申報軟體' },
       'invoices.csv': { title: '發票明細', detail: '可用 Excel 開啟的 CSV，含作廢發票' },
       'allowances.csv': { title: '折讓明細', detail: '可用 Excel 開啟的 CSV' },
     },

@@ -3,7 +3,7 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDevice, useHealth, useSession } from '../../state';
 import { restore } from '../../state/session';
-import { Button, Notice, Row, Slip, ValueRow } from '../../ui';
+import { Button, Notice, Slip, ValueRow } from '../../ui';
 import { DisconnectButton } from '../connection/DisconnectButton';
 import { texts } from './texts';
 
@@ -22,10 +22,9 @@ export function ConnectionSlip(): ReactNode {
         <>
           <ValueRow label={t.server} value={credentials.serverUrl} />
           <ValueRow label={t.key} value={`${health.keyName} · ${words.role[health.role]}`} />
-          <Row wrap>
-            <Button label={t.edit} onPress={() => navigation.navigate('Connection')} />
-            <DisconnectButton />
-          </Row>
+
+          <Button label={t.edit} onPress={() => navigation.navigate('Connection')} />
+          <DisconnectButton />
         </>
       ) : (
         <Notice text={t.demo}>

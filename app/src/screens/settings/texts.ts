@@ -34,7 +34,7 @@ export const texts = defineTexts({
     edit: '修改連線',
     demo: '這是範例商店。結束示範後，就能連接您自己的伺服器。',
     keys: '金鑰',
-    keysDetail: '連接其他收銀台、POS 或記帳士',
+    keysDetail: '連接其他收銀機、POS 或記帳士',
     thisDevice: '這台裝置',
     language: '語言',
     automatic: '跟隨系統',

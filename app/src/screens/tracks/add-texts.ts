@@ -25,7 +25,7 @@ export const addTexts = defineTexts({
     size: 'Numbers',
     booklets: 'Booklets of 50',
     notWholeBooklets:
-      'The platform allocates whole booklets of 50, from …00 or …50 to …49 or …99. This range does not fit, so it may be mistyped.',
+      'The platform allocates whole booklets of 50, each starting at 00 or 50 and ending at 49 or 99. This range does not fit, so it may be mistyped.',
     added: 'Track added',
     import: 'Import CSV',
     imported: 'Import result',

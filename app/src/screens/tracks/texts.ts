@@ -8,7 +8,7 @@ export const texts = defineTexts({
     current: 'This period',
     empty: 'No numbers for this period',
     emptyHint:
-      'Take numbers on the e-invoice platform, download its track file (CSV) and import it here.',
+      'Get numbers from the e-invoice platform, download its track file (CSV) and import it here.',
     askAdmin: 'Ask an administrator to import the platform’s track file.',
     earlier: 'Show earlier periods',
     next: 'Next number',

@@ -30,7 +30,7 @@ interface CountsProps {
 export function Counts({ label, counts, onOpen }: CountsProps): ReactNode {
   const words = useWords();
   const colors = useColors();
-  const flexBasis = useLayout() === 'phone' ? '40%' : '20%';
+  const minWidth = useLayout() === 'phone' ? '45%' : '22%';
   return (
     <Row role="group" aria-label={label} wrap align="stretch">
       {STATES.map((state) => {
@@ -43,7 +43,7 @@ export function Counts({ label, counts, onOpen }: CountsProps): ReactNode {
             onPress={() => onOpen(state)}
             style={[
               styles.count,
-              { flexBasis, borderColor: colors.outline },
+              { minWidth, borderColor: colors.outline },
               alarming && { borderColor: colors.bad, backgroundColor: colors.badWash },
             ]}
           >

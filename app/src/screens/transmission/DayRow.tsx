@@ -46,7 +46,14 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
         <Row role="row">
           <Stack role="cell" style={styles.name} />
           {COLUMNS.map((column) => (
-            <Text key={column} role="columnheader" size="caption" color="faded" style={styles.cell}>
+            <Text
+              key={column}
+              role="columnheader"
+              maxFontSizeMultiplier={1.2}
+              size="caption"
+              color="faded"
+              style={styles.cell}
+            >
               {t.count[column]}
             </Text>
           ))}

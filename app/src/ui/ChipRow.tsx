@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Row, space, useLayout } from '../../ui';
+import { Row } from './Stack';
+import { space, useLayout } from './theme';
 
 /** On a phone, one line that scrolls from edge to edge. With more room, the chips wrap. */
 export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactNode {

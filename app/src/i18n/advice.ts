@@ -1,5 +1,5 @@
 import { ADVICE, type AdviceKey } from '@einvoice/core/error-advice';
-import type { Texts } from '../../i18n';
+import type { Texts } from '.';
 
 export const adviceTexts: Texts<Record<AdviceKey, string>> = {
   en: ADVICE,

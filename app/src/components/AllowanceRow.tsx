@@ -1,14 +1,6 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
-import {
-  Figure,
-  formatDateTime,
-  formatMoney,
-  ListRow,
-  Row,
-  StateStamp,
-  StatusStamp,
-} from '../../ui';
+import { Figure, formatDateTime, formatMoney, ListRow, Row, StateStamp, StatusStamp } from '../ui';
 
 interface AllowanceRowProps {
   allowance: Allowance;

@@ -1,9 +1,17 @@
 import { adviceKey } from '@einvoice/core/error-advice';
 import type { ReactNode } from 'react';
-import { useTexts } from '../../i18n';
-import { Notice } from '../../ui';
-import { adviceTexts } from './advice';
-import { texts } from './texts';
+import { defineTexts, useTexts } from '../i18n';
+import { adviceTexts } from '../i18n/advice';
+import { Notice } from '../ui';
+
+const texts = defineTexts({
+  en: {
+    noReason: 'No reason was given. Look in Turnkey’s own log.',
+  },
+  zh: {
+    noReason: '沒有提供原因，請查看 Turnkey 的事件紀錄。',
+  },
+});
 
 interface FailureProps {
   code: string | null;

@@ -1,17 +1,20 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
-import { useTexts } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { Slip } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { Slip } from '../ui';
 import { AllowanceRow } from './AllowanceRow';
-import { refundTexts } from './texts';
 
-export function EarlierAllowances({ allowances }: { allowances: Allowance[] }): ReactNode {
-  const t = useTexts(refundTexts);
+interface InvoiceAllowancesProps {
+  title: string;
+  allowances: Allowance[];
+}
+
+/** Newest first. Draws nothing when there are none. */
+export function InvoiceAllowances({ title, allowances }: InvoiceAllowancesProps): ReactNode {
   const navigation = useAppNavigation();
   if (allowances.length === 0) return null;
   return (
-    <Slip rows title={t.earlier}>
+    <Slip rows title={title}>
       {[...allowances].reverse().map((allowance) => (
         <AllowanceRow
           key={allowance.id}

@@ -1,4 +1,4 @@
-import { defineTexts } from '../../i18n';
+import { defineTexts } from '.';
 
 /** The names of an invoice's fields, which are the same on the form and on the slip. */
 export const terms = defineTexts({

@@ -1,10 +1,20 @@
 import { DAY, later } from '@einvoice/core/time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { useTexts } from '../../i18n';
-import { useHealth } from '../../state';
-import { formatDateTime, Stamp } from '../../ui';
-import { texts } from './texts';
+import { defineTexts, useTexts } from '../i18n';
+import { useHealth } from '../state';
+import { formatDateTime, Stamp } from '../ui';
+
+const texts = defineTexts({
+  en: {
+    due: (time: string) => `Deadline ${time}`,
+    overdue: (time: string) => `Deadline missed ${time}`,
+  },
+  zh: {
+    due: (time) => `期限 ${time}`,
+    overdue: (time) => `已逾期 ${time}`,
+  },
+});
 
 export function Deadline({ dueAt }: { dueAt: string }): ReactNode {
   const t = useTexts(texts);

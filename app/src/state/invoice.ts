@@ -1,6 +1,6 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServerQuery } from '../../state';
+import { useServerQuery } from './queries';
 
 const POLL_MS = 2_000;
 

@@ -1,6 +1,6 @@
 import { addPeriods } from '@einvoice/core/period';
-import { useWords } from '../../i18n';
-import { useHealth } from '../../state';
+import { useWords } from '../i18n';
+import { useHealth } from '../state';
 
 // Vouchers are kept for five years from the year's closing.
 const PERIODS_KEPT = 6 * 6;

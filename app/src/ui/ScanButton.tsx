@@ -1,6 +1,7 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
-import { IconButton, ScanDialog } from '../../ui';
+import { IconButton } from './Button';
+import { ScanDialog } from './ScanDialog';
 
 interface ScanButtonProps {
   label: string;

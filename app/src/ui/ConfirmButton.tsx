@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useAction } from '../state';
+import { Button, type ButtonProps } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Text } from './Text';
+
+interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
+  /** Its `confirmLabel` is the button's own label when left out. */
+  question: { title: string; text: string; confirmLabel?: string; destructive?: boolean };
+  onConfirm: () => Promise<void> | void;
+}
+
+/** A button that asks before it acts. */
+export function ConfirmButton({
+  question: { text, ...dialog },
+  onConfirm,
+  ...button
+}: ConfirmButtonProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const action = useAction(async () => onConfirm(), close);
+
+  function ask(): void {
+    action.reset();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      <Button {...button} onPress={ask} />
+      {asking && (
+        <ConfirmDialog
+          confirmLabel={button.label}
+          {...dialog}
+          busy={action.busy}
+          error={action.error}
+          onConfirm={action.run}
+          onClose={close}
+        >
+          <Text>{text}</Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
