@@ -9,9 +9,10 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
 
-// A new version waits until every window is closed, so it never reloads a till in mid-sale.
+// A new version waits to be asked for, so it never reloads a till in mid-sale.
 const installable = VitePWA({
-  injectRegister: 'script-defer',
+  registerType: 'prompt',
+  injectRegister: false,
   includeManifestIcons: false,
   manifest: {
     name: '電子發票 E-Invoice',

@@ -17,6 +17,7 @@ export function fakeDevice(overrides: Partial<Device> = {}) {
     language: 'en-US',
     declareLanguage: () => {},
     suggestedServerUrl: null,
+    updates: null,
     Scanner: () => null,
     PdfView: ({ file, label }) => <Text aria-label={label}>{file.name}</Text>,
     print: dialog(),

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp, openPage, openSite } from '../support/browser';
+import { button, field } from '../support/counter';
 
 const installed = (page: Page) =>
   expect
@@ -75,4 +76,29 @@ test('the API key is stored encrypted, under a key that cannot be exported', asy
   });
 
   expect(stored).toEqual({ extractable: false, text: expect.not.stringContaining(shop.key) });
+});
+
+test('a till that stays open is offered a new version, and no other window restarts', async () => {
+  const { page, door } = await openApp();
+  await installed(page);
+  await page.clock.install();
+  await page.reload();
+  const other = await page.context().newPage();
+  await other.goto('/issue');
+  await field(other, 'Unit price').fill('105');
+
+  const upgraded = `${await (await page.request.get('/sw.js')).text()}\n// The next version.`;
+  door.mount(/^\/sw\.js$/, (_request, reply) =>
+    reply.setHeader('content-type', 'text/javascript').end(upgraded),
+  );
+  await page.clock.fastForward('15:00');
+
+  for (const window of [page, other]) {
+    expect(await field(other, 'Unit price').inputValue()).toBe('105');
+    await button(window, 'Update').click();
+    await Promise.all([window.waitForEvent('load'), button(window, 'Update').nth(1).click()]);
+    await window.getByRole('heading', { level: 1 }).waitFor();
+    const waiting = window.evaluate(async () => (await navigator.serviceWorker.ready).waiting);
+    expect(await waiting).toBeNull();
+  }
 });

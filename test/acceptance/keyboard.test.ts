@@ -113,3 +113,24 @@ test.each(['phone', 'desktop'] as const)(
     expect(page.url()).toContain(invoice.id);
   },
 );
+
+test('a scan is read while a Chinese input method takes its keys', async () => {
+  const { page } = await openApp({ size: 'desktop', path: '/issue' });
+  await field(page, 'Unit price').fill('105');
+  const session = await page.context().newCDPSession(page);
+  const started = Date.now();
+  const places = 'Slash KeyA KeyB KeyC Equal Digit1 Digit2 Digit3 Enter'.split(' ');
+
+  for (const [index, code] of places.entries()) {
+    const timestamp = (started + index) / 1000;
+    const press = { key: 'Process', windowsVirtualKeyCode: 229, code, timestamp };
+    await session.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', ...press });
+    const text = 'ㄥABC+ㄅㄉˇ'.slice(0, index + 1);
+    const caret = { selectionStart: text.length, selectionEnd: text.length };
+    if (code !== 'Enter') await session.send('Input.imeSetComposition', { text, ...caret });
+  }
+
+  expect(await field(page, 'Carrier code').inputValue()).toBe('/ABC+123');
+  await focusOn(page, 'Unit price');
+  expect(await field(page, 'Unit price').inputValue()).toBe('105');
+});

@@ -1,47 +1,34 @@
-import Eye from 'lucide-react-native/icons/eye';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
-import { defineTexts, useTexts, useWords } from '../i18n';
-import { useDevice, useHealth, useIsDemo } from '../state';
-import { restore } from '../state/session';
-import { Button, Icon, Row, space, Text, useColors } from '../ui';
+import { Icon, Row, space, Text, TONES, useColors, type Glyph, type Tone } from '../ui';
 
-const texts = defineTexts({
-  en: {
-    demo: { name: 'Demo', note: 'Nothing is saved' },
-    test: { name: 'Test platform', note: 'These invoices are not real' },
-  },
-  zh: {
-    demo: { name: '示範模式', note: '資料不會儲存' },
-    test: { name: '測試平台', note: '開出的不是正式發票' },
-  },
-});
+interface BannerProps {
+  role: 'banner' | 'status';
+  tone: Tone;
+  icon: Glyph;
+  name: string;
+  note?: string;
+  /** A button, at the right. */
+  children?: ReactNode;
+}
 
-/** Above every screen for as long as the invoices are not real. */
-export function Banner(): ReactNode {
-  const colors = useColors();
-  const words = useWords();
-  const device = useDevice();
-  const demo = useIsDemo();
-  const { platform } = useHealth();
-  const { name, note } = useTexts(texts)[demo ? 'demo' : 'test'];
-  if (!demo && platform !== 'test') return null;
-
+/** A strip above every screen. */
+export function Banner({ role, tone, icon, name, note, children }: BannerProps): ReactNode {
+  const { color, wash } = TONES[tone];
+  const backgroundColor = useColors()[wash];
   return (
-    <Row
-      role="banner"
-      style={{ backgroundColor: colors.warnWash, paddingLeft: space.lg, paddingRight: space.sm }}
-    >
+    <Row role={role} style={{ backgroundColor, paddingLeft: space.lg, paddingRight: space.sm }}>
       <Row wrap grow style={{ rowGap: 0, paddingVertical: space.xs }}>
-        <Icon glyph={demo ? Eye : FlaskConical} color="warn" size={16} />
-        <Text size="caption" color="warn" bold>
+        <Icon glyph={icon} color={color} size={16} />
+        <Text size="caption" color={color} bold>
           {name}
         </Text>
-        <Text size="caption" color="warn">
-          {note}
-        </Text>
+        {note ? (
+          <Text size="caption" color={color}>
+            {note}
+          </Text>
+        ) : null}
       </Row>
-      {demo && <Button kind="plain" label={words.exitDemo} onPress={() => restore(device)} />}
+      {children}
     </Row>
   );
 }

@@ -11,13 +11,14 @@ import { SessionContext, useHealthWatch } from '../state/server';
 import { useSessionStore } from '../state/session';
 import { useColors, useLayout } from '../ui';
 import { ToastHost } from '../ui/Toast';
-import { Banner } from './Banner';
 import { linking } from './linking';
 import { Menu } from './Menu';
+import { ModeBanner } from './ModeBanner';
 import { useAppNavigation, type RouteName, type Routes } from './routes';
 import { Screens } from './Screens';
+import { UpdateBanner } from './UpdateBanner';
 
-/** The one stack of screens, inside the banner and the menu. */
+/** The one stack of screens, inside the banners and the menu. */
 export function Navigation(): ReactNode {
   const colors = useColors();
   const { appName } = useWords();
@@ -40,7 +41,8 @@ export function Navigation(): ReactNode {
         onStateChange={noteRoute}
       >
         <SafeAreaView style={{ flex: 1, backgroundColor: colors.paper }}>
-          {session && <Banner />}
+          <UpdateBanner />
+          {session && <ModeBanner />}
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
             {session && !phone && <Menu route={route} />}
             <View role="main" style={{ flex: 1 }}>

@@ -21,6 +21,7 @@ export const nativeDevice: Device = {
   // iOS has no such setting for a running app.
   declareLanguage: () => {},
   suggestedServerUrl: null,
+  updates: null,
   Scanner,
   PdfView,
   // The share sheet offers Print for a PDF.

@@ -1,12 +1,14 @@
 import type { Device } from '../device';
 import { biometrics } from './biometrics';
 import { claim } from './claim';
-import { onKey, onPresence } from './events';
 import { pickFile, save, share } from './files';
+import { onKey } from './keys';
 import { PdfView } from './PdfView';
+import { onPresence } from './presence';
 import { print } from './print';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
+import { watchForUpdates } from './updates';
 
 export const webDevice: Device = {
   secrets,
@@ -15,6 +17,7 @@ export const webDevice: Device = {
   language: navigator.language,
   declareLanguage: (tag) => document.documentElement.setAttribute('lang', tag),
   suggestedServerUrl: location.origin,
+  updates: watchForUpdates(),
   Scanner,
   PdfView,
   print,

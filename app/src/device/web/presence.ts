@@ -1,4 +1,4 @@
-import type { KeyPress, Presence } from '../device';
+import type { Presence } from '../device';
 
 function currentPresence(): Presence {
   if (document.visibilityState === 'hidden') return 'background';
@@ -14,17 +14,4 @@ export function onPresence(listener: (presence: Presence) => void): () => void {
   window.addEventListener('focus', report, options);
   window.addEventListener('blur', report, options);
   return () => listening.abort();
-}
-
-export function onKey(listener: (press: KeyPress) => boolean): () => void {
-  function handle(event: KeyboardEvent): void {
-    // Keys that compose Chinese belong to the input method. Autofill sends events with no key.
-    if (event.isComposing || !event.key) return;
-    const command = event.ctrlKey || event.metaKey;
-    if (!listener({ key: event.key, command, at: event.timeStamp })) return;
-    event.preventDefault();
-    event.stopImmediatePropagation();
-  }
-  window.addEventListener('keydown', handle, { capture: true });
-  return () => window.removeEventListener('keydown', handle, { capture: true });
 }
