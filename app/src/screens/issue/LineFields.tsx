@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
+import { terms } from '../../i18n/terms';
 import {
   Figure,
   formatNumber,
@@ -17,7 +18,6 @@ import {
   Stack,
   TEXT_SIZES,
 } from '../../ui';
-import { terms } from '../invoices/terms';
 import { GOODS, lineRequest, type Draft } from './draft';
 import { SaleChoice, SaleField } from './fields';
 import { useSaleForm } from './form';
