@@ -25,7 +25,8 @@ const SMALL_HEAP = ['--max-semi-space-size=2', '--heap-growing-percent=25'];
 // Have glibc hand large blocks back as they are freed, and the canvas leave the machine's fonts alone.
 const FRUGAL = {
   MALLOC_ARENA_MAX: '1',
-  MALLOC_MMAP_THRESHOLD_: '131072',
+  MALLOC_MMAP_THRESHOLD_: '1048576',
+  MALLOC_TRIM_THRESHOLD_: '2097152',
   DISABLE_SYSTEM_FONTS_LOAD: '1',
 };
 

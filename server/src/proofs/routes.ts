@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { PageQuery } from '@einvoice/core/api/page';
-import type { AllowanceFile, InvoiceFile, Print, PrintRequest } from '@einvoice/core/api/print';
+import type { AllowanceFile, InvoiceFile, PrintRequest } from '@einvoice/core/api/print';
 import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';

@@ -46,21 +46,28 @@ function head({ invoice, seller, copy, marks }: Paper, page: number, pages: numb
 }
 
 /** Runs texts down the table's last column, adding rows if they outlast the others. */
-function withLastColumn(spans: Span[], rows: string[][], texts: string[]): string[][] {
+function* withLastColumn(
+  spans: Span[],
+  rows: Iterable<string[]>,
+  texts: string[],
+): Generator<string[], undefined> {
   const lines = texts.flatMap((text) => wrapCells(spans.slice(-1), [text]).flat());
-  const filled = lines.map((line, index) => (rows[index] ?? spans.map(() => '')).with(-1, line));
-  return filled.concat(rows.slice(filled.length));
+  for (const cells of rows) yield cells.with(-1, lines.shift() ?? '');
+  for (const line of lines) yield spans.map(() => '').with(-1, line);
 }
 
-function itemRows(invoice: InvoiceDocument): string[][] {
-  const rows = declared(invoice).items.flatMap((line) =>
-    wrapCells(ITEMS, [
-      line.description + (invoice.taxType === 'mixed' ? `（${TAX_TYPE_NAMES[line.taxType]}）` : ''),
-      figure(line.quantity) + (line.unit ?? ''),
-      figure(line.unitPrice),
-      figure(line.amount),
-    ]),
-  );
+function itemRows(invoice: InvoiceDocument): Generator<string[], undefined> {
+  const rows = declared(invoice)
+    .items.values()
+    .flatMap((line) =>
+      wrapCells(ITEMS, [
+        line.description +
+          (invoice.taxType === 'mixed' ? `（${TAX_TYPE_NAMES[line.taxType]}）` : ''),
+        figure(line.quantity) + (line.unit ?? ''),
+        figure(line.unitPrice),
+        figure(line.amount),
+      ]),
+    );
   return withLastColumn(ITEMS, rows, [invoice.remark ?? '']);
 }
 
@@ -97,14 +104,18 @@ function foot({ invoice, seller }: Paper): Block[] {
 
 /** The authority's format 2 (格式二) for business buyers: no codes, and totals on the last page. */
 export function* a4Pages(paper: Paper): Iterable<Page> {
+  // Wrapped once to count the pages and again to fill them, since there can be 150,000 rows.
+  const rowCount = itemRows(paper.invoice).reduce((count) => count + 1, 0);
   const rows = itemRows(paper.invoice);
   const totals = foot(paper);
   const room = SHEET.height - 2 * SHEET.top - heightOf(head(paper, 1, 1));
   const rowsPerPage = Math.floor(room / ROW_HEIGHT);
-  const pages = Math.ceil((rows.length + heightOf(totals) / ROW_HEIGHT) / rowsPerPage);
+  const pages = Math.ceil((rowCount + heightOf(totals) / ROW_HEIGHT) / rowsPerPage);
 
   for (let page = 1; page <= pages; page++) {
-    const body = rows.slice((page - 1) * rowsPerPage, page * rowsPerPage);
+    const body = Array.from({ length: rowsPerPage }, () => rows.next().value).filter(
+      (cells) => cells !== undefined,
+    );
     const blocks = [
       ...head(paper, page, pages),
       ...ruledRows(ITEMS, body),

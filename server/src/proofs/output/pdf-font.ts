@@ -47,6 +47,8 @@ export function createPdfFont(pdf: PDFKit.PDFDocument, { font }: Face): PdfFont 
 
   const outlines = pdf.ref({});
   const unicode = pdf.ref({});
+  // Packing these is slow for the little that it saves.
+  outlines.compress = unicode.compress = false;
   const descriptor = pdf.ref({
     Type: 'FontDescriptor',
     FontName: name,
