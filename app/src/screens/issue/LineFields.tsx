@@ -43,7 +43,8 @@ export const LineFields = memo(function LineFields({
   return (
     <Stack gap="sm" role="group" aria-label={t.line(index + 1)} style={styles.line}>
       {index > 0 && <Rule />}
-      <Row wrap align="flex-start">
+      {/* A form for each line: at a keystroke, a browser’s autofill reads every field of the form. */}
+      <Row wrap align="flex-start" role="form">
         <View style={styles.description}>
           <SaleField
             name={`items.${index}.description`}
