@@ -1,14 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { openShop } from '../../../test/support/shop';
-import { alertOf, batchName, CERTIFICATE, processResult, put } from '../transmission/test/support';
+import { alertOf, answerFor, CERTIFICATE } from '../transmission/test/support';
 
 const env = { SELLER_TAX_REGISTRATION: '123456789' };
 const kinds = async (shop) => (await shop.get('/v1/alerts')).items.map(({ kind }) => kind);
-
-async function answerFor(shop, number: string) {
-  put(shop, `Unpack/BAK/${number}.ProcessResult`, processResult(batchName(), '00000', number));
-  await shop.loop.run();
-}
 
 describe('alerts', () => {
   it('follow a message that is stuck at each stage, and clear when it is through', async () => {

@@ -62,14 +62,18 @@ const UNKNOWN_NUMBERS = /* sql */ `
   group by 1 order by 1
 `;
 
+interface UnknownNumbers {
+  period: string;
+  /** The lowest of them. */
+  number: string;
+  count: number;
+}
+
 export const unknownNumbers: AlertCheck = async ({ db, clock }) => {
-  const periods: { period: string; number: string; count: number }[] = await db.raw(
-    UNKNOWN_NUMBERS,
-    {
-      period: periodOf(clock()),
-      since: later(clock(), -7 * DAY),
-    },
-  );
+  const periods: UnknownNumbers[] = await db.raw(UNKNOWN_NUMBERS, {
+    period: periodOf(clock()),
+    since: later(clock(), -7 * DAY),
+  });
   return periods.map(({ period, number, count }) =>
     newAlert({
       kind: 'unknown_number',

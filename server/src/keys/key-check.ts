@@ -19,7 +19,7 @@ export type KeyCheck = (request: FastifyRequest, reply: FastifyReply) => Promise
 
 function createLookUp({ db, clock }: Context): (key: string) => Promise<Caller | undefined> {
   // Look-ups share one query, so a flood of wrong keys takes one connection and delays nobody.
-  const use = shareCommits<string, Caller | undefined>(async (hashes) => {
+  const findAndTouch = shareCommits<string, Caller | undefined>(async (hashes) => {
     const found: (Caller & { secretHash: string })[] = await transact(db, (trx) =>
       liveKeys(trx)
         .whereIn('secretHash', hashes)
@@ -33,7 +33,7 @@ function createLookUp({ db, clock }: Context): (key: string) => Promise<Caller |
     const secretHash = hashSecret(key);
     const known = callers.get(secretHash);
     if (known) return known;
-    const caller = await use(secretHash);
+    const caller = await findAndTouch(secretHash);
     callers.set(secretHash, caller);
     return caller;
   };

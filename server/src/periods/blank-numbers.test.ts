@@ -1,14 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { openShop, type TestShop } from '../../../test/support/shop';
-import {
-  alertOf,
-  batchName,
-  processResult,
-  put,
-  settle,
-  takeFiles,
-  transmitTimes,
-} from '../transmission/test/support';
+import { alertOf, answerFor, settle, takeFiles, transmitTimes } from '../transmission/test/support';
 
 const DUPLICATE = { code: 'E1003', reason: '發票重覆開立' };
 
@@ -17,13 +9,6 @@ async function smallShop() {
   const track = await shop.addTrack({ startNo: 0, endNo: 49 });
   await shop.issue();
   return { shop, track };
-}
-
-/** The platform's answer to another system that sends through the same Turnkey. */
-async function answerFor(shop: TestShop, number: string, code = '00000') {
-  const batch = batchName();
-  put(shop, `Unpack/${batch}.ProcessResult`, processResult(batch, code, number));
-  await shop.loop.run();
 }
 
 /** Closes the period, and gives its report with the ranges that stand as blank. */

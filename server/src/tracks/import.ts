@@ -7,8 +7,8 @@ import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
+import { insertTrack, overlapping } from './adding';
 import { toTrack, type TrackRow } from './queries';
-import { insertTrack, overlapping } from './tracks';
 
 /** A range as the platform states it, in its CSV or in an E0501. */
 export interface AllocationRow extends Allocation {

@@ -2,9 +2,9 @@ import { overlaps, type Allocation } from '@einvoice/core/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
+import { insertTrack, overlapping } from './adding';
 import type { Mark } from './marks';
 import { tracksOf } from './queries';
-import { insertTrack, overlapping } from './tracks';
 
 /** The part of a marked track that the database has no track for, if its highest number is there. */
 async function missingTrack(trx: Knex.Transaction, mark: Mark): Promise<Allocation | null> {

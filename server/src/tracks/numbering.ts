@@ -56,7 +56,8 @@ export function openBook(active: TrackRow[], now: Date): NumberBook {
       return { number, issuedAt };
     },
     save(db, obstacles) {
-      const [ids, nextNos] = [[...drawn.keys()], [...drawn.values()]];
+      const ids = [...drawn.keys()];
+      const nextNos = [...drawn.values()];
       return db.raw(SAVE, { ids, nextNos, issuedAt, period, found, obstacles });
     },
   };

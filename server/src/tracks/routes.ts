@@ -4,10 +4,11 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { idParams, pagedQuery, period, text, type ById } from '../http/shapes';
+import { addTrack } from './adding';
+import { deleteTrack, startTrack, stopTrack } from './changes';
 import { MAX_CSV_BYTES, readTrackCsv } from './csv';
 import { importTracks } from './import';
 import { listTracks } from './queries';
-import { addTrack, deleteTrack, startTrack, stopTrack } from './tracks';
 
 const trackBody = Joi.object({
   period: text.required(),

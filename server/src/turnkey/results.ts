@@ -18,7 +18,7 @@ const MAX_JOINED_FAULTS = 5;
 export interface BatchResult {
   batch: Batch;
   verdicts: BatchVerdict[];
-  /** A ProcessResult's failure that names no document. The summary will say which it struck. */
+  /** A ProcessResult's failure that names no document. The summary will say which ones failed. */
   fault: Fault | null;
   /** A SummaryResult's counts. */
   counts: DayCounts | null;

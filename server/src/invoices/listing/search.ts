@@ -9,7 +9,7 @@ import { searchNumbers, type Fragment } from './number-search';
 // A common text fills its page from the newest invoices. The indexes are quick for a rarer one.
 const NEWEST = 1000;
 
-interface Sought {
+interface SearchTerm {
   text: string;
   /** Null if the text cannot be part of a number. */
   fragment: Fragment | null;
@@ -17,38 +17,38 @@ interface Sought {
 
 type Found = { position: number }[];
 
-function readSought(q: string): Sought {
+function readTerm(q: string): SearchTerm {
   const code = tidyCode(q).replace(/(?<=^[A-Z]{2})[- ]/, '');
   const [isPart, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
   return { text: q.trim(), fragment: isPart ? { letters, digits } : null };
 }
 
-const codeOf = ({ fragment }: Sought): string | null =>
+const codeOf = ({ fragment }: SearchTerm): string | null =>
   fragment && fragment.letters + fragment.digits;
 
-const matching = (db: Knex, sought: Sought): Knex.Raw =>
+const matching = (db: Knex, term: SearchTerm): Knex.Raw =>
   db.raw(
     `(strpos(number, :code) > 0 or strpos(buyer_tax_id, :code) > 0
       or strpos(lower(order_id), lower(:text)) > 0)`,
-    { code: codeOf(sought), text: sought.text },
+    { code: codeOf(term), text: term.text },
   );
 
 /** Null if the newest invoices do not fill the page, and there are more. */
 async function searchNewest(
   db: Knex,
   filtered: Knex.QueryBuilder,
-  sought: Sought,
+  term: SearchTerm,
   limit: number,
 ): Promise<Found | null> {
   // Two digits end one number in every hundred, so reading that far fills the page.
-  const depth = /^\d\d$/.test(sought.text) ? 100 * limit : NEWEST;
+  const depth = /^\d\d$/.test(term.text) ? 100 * limit : NEWEST;
   const newest = filtered
     .clone()
     .select('position', 'number', 'buyerTaxId', 'orderId')
     .select(db.raw('row_number() over (order by position desc rows current row) as place'));
   const rows: { position: number; place: number }[] = await db.raw(
     'select position, place from ? as newest where ? or place = ? limit ?',
-    [newest.orderBy('position', 'desc').limit(depth), matching(db, sought), depth, limit],
+    [newest.orderBy('position', 'desc').limit(depth), matching(db, term), depth, limit],
   );
   return rows.at(-1)?.place === depth ? null : rows;
 }
@@ -75,10 +75,10 @@ const tracksUsedIn = (db: Knex, [from, to]: Days): Promise<TrackRow[]> =>
 async function searchIndexes(
   db: Knex,
   page: Knex.QueryBuilder,
-  sought: Sought,
+  term: SearchTerm,
   days: Days,
 ): Promise<Found> {
-  const { text, fragment } = sought;
+  const { text, fragment } = term;
   const spellings = new Set([text, fragment && !fragment.letters ? fragment.digits : text]);
   const found: Found[] = await Promise.all([
     fragment ? searchNumbers(db, page, await tracksUsedIn(db, days), fragment) : [],
@@ -86,7 +86,7 @@ async function searchIndexes(
       page
         .clone()
         .fromRaw(db.raw(NEWEST_BY_TEXT, [spelling]))
-        .where(matching(db, sought)),
+        .where(matching(db, term)),
     ),
   ]);
   return found.flat();
@@ -98,10 +98,10 @@ export async function search(
   filtered: Knex.QueryBuilder,
   { q, days, limit }: { q: string; days: Days; limit: number },
 ): Promise<number[]> {
-  const sought = readSought(q);
+  const term = readTerm(q);
   const found =
-    (await searchNewest(db, filtered, sought, limit)) ??
-    (await searchIndexes(db, filtered.clone().select('position').limit(limit), sought, days));
+    (await searchNewest(db, filtered, term, limit)) ??
+    (await searchIndexes(db, filtered.clone().select('position').limit(limit), term, days));
   const positions = new Set(found.map(({ position }) => position));
   return [...positions].sort((a, b) => b - a).slice(0, limit);
 }

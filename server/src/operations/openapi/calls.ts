@@ -18,8 +18,8 @@ export interface Call {
   example?: object;
 }
 
-const once = { creates: true, idempotencyKey: 'required' } as const;
-const print = { takes: 'PrintRequest', gives: 'Print', example: {}, ...once } as const;
+const createsOnce = { creates: true, idempotencyKey: 'required' } as const;
+const print = { takes: 'PrintRequest', gives: 'Print', example: {}, ...createsOnce } as const;
 
 /** Every route but those that give a file. */
 // prettier-ignore
@@ -27,7 +27,7 @@ export const CALLS: Record<string, Call> = {
   'GET /v1/health': { id: 'getHealth', gives: 'Health' },
 
   'POST /v1/invoices': {
-    id: 'issueInvoice', takes: 'InvoiceRequest', gives: 'Invoice', ...once,
+    id: 'issueInvoice', takes: 'InvoiceRequest', gives: 'Invoice', ...createsOnce,
     example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
   },
   'GET /v1/invoices': { id: 'listInvoices', takes: 'InvoiceQuery', gives: ['InvoiceSummary'] },
@@ -41,7 +41,7 @@ export const CALLS: Record<string, Call> = {
   'GET /v1/items': { id: 'listSoldItems', gives: ['SoldItem'] },
 
   'POST /v1/invoices/:id/allowances': {
-    id: 'giveAllowance', takes: 'AllowanceRequest', gives: 'Allowance', ...once,
+    id: 'giveAllowance', takes: 'AllowanceRequest', gives: 'Allowance', ...createsOnce,
     example: { items: [{ seq: 1, amount: 50 }] },
   },
   'GET /v1/allowances': { id: 'listAllowances', gives: ['Allowance'] },

@@ -91,3 +91,10 @@ export const summaryMessage = (batch: string, good: string[], failed: string[] =
 
 export const summaryResult = (messages: string) =>
   `<SummaryResult xmlns="urn:GEINV:SummaryResult:4.1"><DetailList>${messages}</DetailList></SummaryResult>`;
+
+/** The platform's answer to another system that sends through the same Turnkey. */
+export async function answerFor(shop: TestShop, number: string, code = '00000') {
+  const batch = batchName();
+  put(shop, `Unpack/${batch}.ProcessResult`, processResult(batch, code, number));
+  await shop.loop.run();
+}

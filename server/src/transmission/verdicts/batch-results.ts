@@ -15,16 +15,16 @@ async function recordFault(context: Context, batch: Batch, fault: Fault): Promis
     .insert({ id: batch.id, ...fault })
     .onConflict('id')
     .merge();
-  const struck: string[] = await db('attempts')
+  const rejected: string[] = await db('attempts')
     .where({ batchId: batch.id, outcome: 'rejected' })
     .pluck('id');
   await applyVerdicts(
     context,
-    struck.map((attemptId) => ({ attemptId, outcome: 'rejected', batch, ...fault })),
+    rejected.map((attemptId) => ({ attemptId, outcome: 'rejected', batch, ...fault })),
   );
 }
 
-async function explained(
+async function withBatchFault(
   { db }: Context,
   { batch, verdicts }: BatchResult,
 ): Promise<BatchVerdict[]> {
@@ -58,7 +58,7 @@ async function recordCounts(
 
 export async function recordResult(context: Context, result: BatchResult): Promise<void> {
   await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
-  await applyVerdicts(context, await explained(context, result));
+  await applyVerdicts(context, await withBatchFault(context, result));
   if (result.fault) await recordFault(context, result.batch, result.fault);
   if (result.counts) await recordCounts(context, result.batch, result.counts);
 }

@@ -37,18 +37,18 @@ function additionsTo(
   };
 }
 
-interface News {
+interface JudgedAttempt {
   attempt: Attempt;
   /** Whether the attempt had no verdict before. Only then does a failure undo a hand settlement. */
   first: boolean;
 }
 
-function changeOf(message: MessageRow, news: News[]): Change | [] {
+function changeOf(message: MessageRow, judged: JudgedAttempt[]): Change | [] {
   // The platform holds it, whichever attempt brought it there and whatever we made of it since.
-  if (news.some(({ attempt }) => attempt.outcome === 'accepted')) {
+  if (judged.some(({ attempt }) => attempt.outcome === 'accepted')) {
     return message.state === 'uploaded' && !message.settledBy ? [] : { message, to: 'uploaded' };
   }
-  const latest = news.find(({ attempt }) => attempt.id === message.attemptId);
+  const latest = judged.find(({ attempt }) => attempt.id === message.attemptId);
   if (!latest) return [];
   const { outcome, code, reason } = latest.attempt;
   const fault = {
@@ -74,24 +74,24 @@ async function applyBatch(
   // Even a server that has lost its turn sees all earlier verdicts before it adds its own.
   await takeLock(trx, 'verdicts');
   const attemptOf = await attemptFinder(trx, verdicts);
-  const news = new Map<Attempt, News>();
+  const judged = new Map<Attempt, JudgedAttempt>();
   for (const verdict of verdicts) {
     const attempt = attemptOf(verdict);
     const additions = attempt && additionsTo(attempt, verdict, context.clock());
     if (!additions) continue;
-    if (!news.has(attempt)) news.set(attempt, { attempt, first: !attempt.outcome });
+    if (!judged.has(attempt)) judged.set(attempt, { attempt, first: !attempt.outcome });
     Object.assign(attempt, additions);
   }
-  if (news.size === 0) return 0;
+  if (judged.size === 0) return 0;
 
-  const byMessage = Map.groupBy(news.values(), ({ attempt }) => attempt.messageId);
+  const byMessage = Map.groupBy(judged.values(), ({ attempt }) => attempt.messageId);
   const messages = await lockMessages(trx, [...byMessage.keys()]);
   await changeStates(
     context,
     trx,
     messages.flatMap((message) => changeOf(message, byMessage.get(message.id) ?? [])),
   );
-  const rows = [...news.keys()].map(
+  const rows = [...judged.keys()].map(
     ({ id, outcome, code, reason, batchId, batchSentAt, sentOn }) => ({
       id,
       outcome,
@@ -103,10 +103,10 @@ async function applyBatch(
     }),
   );
   await updateRows(trx, 'attempts', rows);
-  return news.size;
+  return judged.size;
 }
 
-/** Records verdicts from any source, in any order and any number of times. Counts those that were news. */
+/** Records verdicts from any source, in any order and any number of times. Counts those that were new. */
 export async function applyVerdicts(context: Context, verdicts: AnyVerdict[]): Promise<number> {
   let count = 0;
   for (const batch of inBatches(verdicts)) {
