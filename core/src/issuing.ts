@@ -1,4 +1,4 @@
-import type { InvoiceDocument } from './api/invoice';
+import type { InvoiceDocument, InvoiceSummary } from './api/invoice';
 import { periodOf } from './period';
 import { Refusal } from './refusal';
 import type { AcceptedSale } from './sale';
@@ -47,3 +47,7 @@ export const newInvoice = ({ sale, warnings }: AcceptedSale, stamp: Stamp): Invo
   ...stamp,
   ...sale,
 });
+
+/** Whether its buyer is still owed the paper proof. */
+export const awaitsPrint = ({ status, printProof, printed }: InvoiceSummary): boolean =>
+  status === 'issued' && printProof && !printed;

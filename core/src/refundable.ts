@@ -38,3 +38,6 @@ export function refundableLines(sale: RefundedSale): RefundableLine[] {
     });
   }).sort((a, b) => a.seq - b.seq);
 }
+
+export const hasRemainder = (sale: RefundedSale): boolean =>
+  refundableLines(sale).some(({ remaining }) => remaining > 0);

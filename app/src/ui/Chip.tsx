@@ -5,7 +5,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { sizes, space, useColors } from './theme';
 
-interface ChipProps extends Pick<TappableProps, 'aria-label' | 'disabled'> {
+interface ChipProps extends Pick<TappableProps, 'aria-label'> {
   label: string;
   onPress: () => void;
   selected?: boolean;

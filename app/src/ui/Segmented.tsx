@@ -1,20 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldLabel, FieldNote } from './Field';
+import type { ChoiceProps } from './options';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { sizes, space, useColors } from './theme';
-
-export interface ChoiceProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-  disabled?: boolean;
-  hint?: string;
-  error?: string;
-}
 
 /** One of a few, all in view. Segments wrap onto further lines rather than clip. */
 export function Segmented<Value>({
@@ -23,7 +14,6 @@ export function Segmented<Value>({
   options,
   value,
   onChange,
-  disabled,
   hint,
   error,
 }: ChoiceProps<Value> & { hideLabel?: boolean }): ReactNode {
@@ -43,7 +33,6 @@ export function Segmented<Value>({
               key={option.label}
               role="radio"
               aria-checked={checked}
-              disabled={disabled}
               fill={checked ? 'ink' : undefined}
               onPress={() => onChange(option.value)}
               style={[styles.segment, { backgroundColor: colors.paper }]}

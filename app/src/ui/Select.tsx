@@ -6,7 +6,7 @@ import { Chip } from './Chip';
 import { Dialog } from './Dialog';
 import { FieldLabel, FieldNote } from './Field';
 import { Icon } from './Icon';
-import type { ChoiceProps } from './Segmented';
+import type { ChoiceProps } from './options';
 import { Ruled } from './Slip';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -22,7 +22,6 @@ export function Select<Value>({
   options,
   value,
   onChange,
-  disabled,
   hint,
   error,
 }: ChoiceProps<Value> & { filter?: boolean }): ReactNode {
@@ -41,7 +40,6 @@ export function Select<Value>({
         label={filter && value === undefined ? label : chosen}
         aria-label={`${label}: ${chosen}`}
         icon={ChevronDown}
-        disabled={disabled}
         onPress={() => setOpen(true)}
       />
       <FieldNote error={error} hint={hint} />

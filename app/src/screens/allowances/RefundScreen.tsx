@@ -1,6 +1,6 @@
 import { allowanceObstacle } from '@einvoice/core/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { refundableLines } from '@einvoice/core/refundable';
+import { hasRemainder } from '@einvoice/core/refundable';
 import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
@@ -53,5 +53,5 @@ function useObstacle(invoice: Invoice): string | null {
   const t = useTexts(refundTexts);
   if (!useCan('cashier')) return t.readOnly;
   if (allowanceObstacle(invoice)) return t.voided;
-  return refundableLines(invoice).some(({ remaining }) => remaining > 0) ? null : t.nothingLeft;
+  return hasRemainder(invoice) ? null : t.nothingLeft;
 }

@@ -1,6 +1,6 @@
 import { allowanceObstacle } from '@einvoice/core/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { refundableLines } from '@einvoice/core/refundable';
+import { hasRemainder } from '@einvoice/core/refundable';
 import { annulObstacle, voidObstacle } from '@einvoice/core/voiding';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
@@ -9,9 +9,6 @@ import { useCan, useHealth, useReachable } from '../../state';
 import { Button, FieldNote, Row, Slip } from '../../ui';
 import { CorrectionDialog, type Correction } from './CorrectionDialog';
 import { detailTexts } from './detail-texts';
-
-const isRefundable = (invoice: Invoice): boolean =>
-  !allowanceObstacle(invoice) && refundableLines(invoice).some(({ remaining }) => remaining > 0);
 
 /** Only what the rules and the key's role allow. */
 export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
@@ -23,7 +20,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const [open, setOpen] = useState<Correction | null>(null);
   const cashier = useCan('cashier');
   const canVoid = cashier && !voidObstacle(invoice, serverTime);
-  const canRefund = cashier && isRefundable(invoice);
+  const canRefund = cashier && !allowanceObstacle(invoice) && hasRemainder(invoice);
   const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);
 
   const button = (kind: Correction): ReactNode => (

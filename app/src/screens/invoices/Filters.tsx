@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
-import { Chip, ChipRow, Select } from '../../ui';
+import { Chip, ChipRow, optionsOf, Select } from '../../ui';
 import { ALL_PERIODS, periodShown, type Filter } from './filter';
 import { listTexts } from './list-texts';
 
@@ -22,13 +22,7 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
   const periods = usePeriodOptions();
   const awaitingPrint = Boolean(filter.awaitingPrint);
 
-  const optionsOf = <Value extends string>(
-    values: readonly Value[],
-    labels: Record<Value, string>,
-  ): { value: Value | undefined; label: string }[] => [
-    { value: undefined, label: words.all },
-    ...values.map((value) => ({ value, label: labels[value] })),
-  ];
+  const all = { value: undefined, label: words.all };
 
   return (
     <ChipRow label={t.filters}>
@@ -42,21 +36,21 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
       <Select
         filter
         label={t.status}
-        options={optionsOf(DOCUMENT_STATUSES, words.status)}
+        options={[all, ...optionsOf(DOCUMENT_STATUSES, words.status)]}
         value={filter.status}
         onChange={(status) => onFilter({ status })}
       />
       <Select
         filter
         label={t.type}
-        options={optionsOf(INVOICE_TYPES, words.invoiceType)}
+        options={[all, ...optionsOf(INVOICE_TYPES, words.invoiceType)]}
         value={filter.type}
         onChange={(type) => onFilter({ type })}
       />
       <Select
         filter
         label={t.transmission}
-        options={optionsOf(MESSAGE_STATES, words.state)}
+        options={[all, ...optionsOf(MESSAGE_STATES, words.state)]}
         value={filter.transmission}
         onChange={(transmission) => onFilter({ transmission })}
       />

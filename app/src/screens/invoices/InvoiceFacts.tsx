@@ -1,13 +1,14 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
+import { awaitsPrint } from '@einvoice/core/issuing';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { formatDateTime, Stack, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 
-function paperState({ printed, printProof, status }: Invoice): 'printed' | 'waiting' | 'none' {
-  if (printed) return 'printed';
-  return printProof && status === 'issued' ? 'waiting' : 'none';
+function paperState(invoice: Invoice): 'printed' | 'waiting' | 'none' {
+  if (invoice.printed) return 'printed';
+  return awaitsPrint(invoice) ? 'waiting' : 'none';
 }
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useShortcut } from '../../keyboard/keys';
-import { Segmented } from '../../ui';
+import { optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
 import { chooseType } from './edits';
 import { SaleChoice, SaleField } from './fields';
@@ -30,7 +30,7 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
     <>
       <Segmented
         label={t.buyer}
-        options={INVOICE_TYPES.map((value) => ({ value, label: words.invoiceType[value] }))}
+        options={optionsOf(INVOICE_TYPES, words.invoiceType)}
         value={type}
         onChange={choose}
       />

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { ScanButton, Segmented, SwitchRow } from '../../ui';
+import { optionsOf, ScanButton, Segmented, SwitchRow } from '../../ui';
 import type { Draft } from './draft';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
 import { SaleField } from './fields';
@@ -47,7 +47,7 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
       {carriers.length > 1 && (
         <Segmented
           label={t.carrier}
-          options={carriers.map((value) => ({ value, label: t.carriers[value] }))}
+          options={optionsOf(carriers, t.carriers)}
           value={carrierType}
           onChange={choose}
         />

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
-import { Slip } from '../../ui';
+import { optionsOf, Slip } from '../../ui';
 import { hasZeroRated } from './draft';
 import { SaleChoice, SaleField } from './fields';
 import { texts } from './texts';
@@ -22,10 +22,7 @@ export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
       <SaleChoice
         name="taxType"
         label={term.taxType}
-        options={[
-          ...TAX_TYPES.map((value) => ({ value, label: words.taxType[value] })),
-          { value: 'mixed', label: t.byLine },
-        ]}
+        options={[...optionsOf(TAX_TYPES, words.taxType), { value: 'mixed', label: t.byLine }]}
       />
       {zeroRated && (
         <>
@@ -38,10 +35,7 @@ export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
             inDialog
             name="zeroTaxReason"
             label={term.zeroTaxReason}
-            options={ZERO_TAX_REASONS.map((value) => ({
-              value,
-              label: term.zeroTaxReasons[value],
-            }))}
+            options={optionsOf(ZERO_TAX_REASONS, term.zeroTaxReasons)}
           />
         </>
       )}

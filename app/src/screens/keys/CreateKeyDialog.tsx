@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
 import { useAction, useBackend } from '../../state';
-import { ConfirmDialog, Field, Segmented } from '../../ui';
+import { ConfirmDialog, Field, optionsOf, Segmented } from '../../ui';
 import { texts } from './texts';
 
 interface CreateKeyDialogProps {
@@ -40,7 +40,7 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
       <Segmented
         label={t.role}
         hint={t.roleHint[role]}
-        options={ROLES.map((value) => ({ value, label: words.role[value] }))}
+        options={optionsOf(ROLES, words.role)}
         value={role}
         onChange={setRole}
       />

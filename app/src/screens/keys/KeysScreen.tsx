@@ -5,9 +5,10 @@ import { useTexts } from '../../i18n';
 import { useCan, useServerQuery } from '../../state';
 import { Button, ListRow, Loaded, Screen, Slip } from '../../ui';
 import { CreateKeyDialog } from './CreateKeyDialog';
-import { RevokeDialog, RotateDialog } from './KeyDialogs';
 import { KeyRow } from './KeyRow';
 import { NewKeyDialog } from './NewKeyDialog';
+import { RevokeDialog } from './RevokeDialog';
+import { RotateDialog } from './RotateDialog';
 import { texts } from './texts';
 
 type Open =

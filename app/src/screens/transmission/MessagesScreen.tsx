@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePagedQuery } from '../../state';
-import { Button, Empty, PagedList, Row, Rule, Screen, Select } from '../../ui';
+import { Button, Empty, optionsOf, PagedList, Row, Rule, Screen, Select } from '../../ui';
 import { MessageRow } from './MessageRow';
 import { texts } from './texts';
 
@@ -24,7 +24,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
         <Select
           filter
           label={t.state}
-          options={[all, ...MESSAGE_STATES.map((value) => ({ value, label: words.state[value] }))]}
+          options={[all, ...optionsOf(MESSAGE_STATES, words.state)]}
           value={state}
           onChange={(state) => navigation.setParams({ state })}
         />
@@ -33,7 +33,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
           label={t.type}
           options={[
             all,
-            ...MESSAGE_TYPES.map((value) => ({ value, label: words.messageType[value] })),
+            ...optionsOf(MESSAGE_TYPES, words.messageType),
             { value: 'others' as const, label: t.allButInvoices },
           ]}
           value={type}

@@ -3,7 +3,7 @@ import { MAX_NOTE_LENGTH, settlementsOf } from '@einvoice/core/message';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';
-import { Notice, ReasonDialog, Segmented, Text, toast } from '../../ui';
+import { Notice, optionsOf, ReasonDialog, Segmented, Text, toast } from '../../ui';
 import { texts } from './texts';
 
 interface SettleDialogProps {
@@ -39,7 +39,7 @@ export function SettleDialog({ message, onClose }: SettleDialogProps): ReactNode
       <Text>{t.settleText(message.reference)}</Text>
       <Segmented
         label={t.settleQuestion}
-        options={settlementsOf(message).map((value) => ({ value, label: t.settleAs[value] }))}
+        options={optionsOf(settlementsOf(message), t.settleAs)}
         value={as}
         onChange={setAs}
       />

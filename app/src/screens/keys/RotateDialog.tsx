@@ -1,17 +1,14 @@
 import type { ApiKey, NewKey } from '@einvoice/core/api/key';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend, useHealth, useSession } from '../../state';
+import { useAction, useHealth, useSession } from '../../state';
 import { connect } from '../../state/session';
-import { ConfirmDialog, Notice, Text, toast } from '../../ui';
+import { ConfirmDialog, Notice, Text } from '../../ui';
 import { texts } from './texts';
 
-interface RevokeDialogProps {
+interface RotateDialogProps {
   apiKey: ApiKey;
   onClose: () => void;
-}
-
-interface RotateDialogProps extends RevokeDialogProps {
   onRotated: (key: NewKey) => void;
 }
 
@@ -40,31 +37,6 @@ export function RotateDialog({
     >
       <Text>{t.rotateText}</Text>
       {own && <Notice text={t.rotateOwn} />}
-    </ConfirmDialog>
-  );
-}
-
-export function RevokeDialog({ apiKey: { id, name }, onClose }: RevokeDialogProps): ReactNode {
-  const t = useTexts(texts);
-  const backend = useBackend();
-  const revoke = useAction(
-    () => backend.revokeKey(id),
-    () => {
-      toast(t.revoked);
-      onClose();
-    },
-  );
-  return (
-    <ConfirmDialog
-      destructive
-      title={t.revokeTitle(name)}
-      confirmLabel={t.revoke}
-      busy={revoke.busy}
-      error={revoke.error}
-      onConfirm={revoke.run}
-      onClose={onClose}
-    >
-      <Text>{t.revokeText}</Text>
     </ConfirmDialog>
   );
 }

@@ -1,0 +1,18 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  hint?: string;
+  error?: string;
+}
+
+export const optionsOf = <Value extends string | number>(
+  values: readonly Value[],
+  labels: Record<NoInfer<Value>, string>,
+): Option<Value>[] => values.map((value) => ({ value, label: labels[value] }));
