@@ -9,9 +9,9 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
 
-// A new version waits to be asked for, so it never reloads a till in mid-sale.
+// A window takes a new version when it next loads, which src/device/web/updates.ts offers.
 const installable = VitePWA({
-  registerType: 'prompt',
+  registerType: 'autoUpdate',
   injectRegister: false,
   includeManifestIcons: false,
   manifest: {
@@ -30,6 +30,7 @@ const installable = VitePWA({
   workbox: {
     globPatterns: ['**/*.{html,js,mjs,wasm,svg,png,pdf}'],
     navigateFallbackDenylist: [SERVER_PATHS],
+    skipWaiting: true,
     clientsClaim: true,
   },
 });

@@ -51,7 +51,7 @@ export interface Updates {
   /** Resolves once a newer version of the app has been fetched. */
   ready: Promise<void>;
   /** Restarts this window, and no other, on that version. */
-  restart(): Promise<void>;
+  restart(): void;
 }
 
 /** All that differs between a phone and a browser. Each entry point hands in its own. */

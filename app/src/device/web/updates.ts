@@ -11,24 +11,13 @@ function keepChecking(registration?: ServiceWorkerRegistration): void {
 }
 
 /** Registers the service worker, which keeps the app for offline use and fetches its successor. */
-export function watchForUpdates(): Updates {
-  let activate: () => Promise<void>;
-  const ready = new Promise<void>((resolve) => {
-    activate = registerSW({
+export const watchForUpdates = (): Updates => ({
+  ready: new Promise((resolve) => {
+    registerSW({
       onRegisteredSW: (_url, registration) => keepChecking(registration),
-      onNeedRefresh: resolve,
-      // Left alone, the library reloads every window, and one of them may be in mid-sale.
-      onNeedReload: () => {},
+      // Left alone, the library would reload a till in mid-sale.
+      onNeedReload: resolve,
     });
-  });
-
-  async function restart(): Promise<void> {
-    const registration = await navigator.serviceWorker.getRegistration();
-    // Another window may have started the new version already.
-    if (!registration?.waiting) return location.reload();
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-    await activate();
-  }
-
-  return { ready, restart };
-}
+  }),
+  restart: () => location.reload(),
+});
