@@ -63,6 +63,9 @@ export function PagedList<Item>({
       ListEmptyComponent={shown ? empty : waiting}
       ListFooterComponent={query.hasNextPage && !query.error ? <Loading /> : undefined}
       windowSize={7}
+      // Few rows and often: ten at once would stall a slow phone for as many frames.
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
       onViewableItemsChanged={onViewableItemsChanged}
       onEndReached={loadMore}
       // Beyond the three screens that are drawn ahead, so that a new page's rows come one by one.
