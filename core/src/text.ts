@@ -15,3 +15,7 @@ export const isLongerThan = (text: string, limit: number): boolean =>
 /** False for control characters and half surrogate pairs, which no XML file can hold. */
 export const fitsXml = (text: string): boolean =>
   !/[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/u.test(text);
+
+/** With thousands separators. It works on the text, so a long decimal loses no digit. */
+export const formatNumber = (value: number | string): string =>
+  String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));

@@ -15,6 +15,9 @@ export const taiwanDate = (at: Instant): string => wallClock(at).slice(0, 10);
 /** `HH:MM:SS` in Taiwan. */
 export const taiwanTime = (at: Instant): string => wallClock(at).slice(11, 19);
 
+/** `YYYY-MM-DD HH:MM:SS` in Taiwan. */
+export const taiwanDateTime = (at: Instant): string => `${taiwanDate(at)} ${taiwanTime(at)}`;
+
 /** When a `YYYY-MM-DD` day begins in Taiwan. */
 export const dayStart = (date: string): Date => new Date(`${date}T00:00:00+08:00`);
 

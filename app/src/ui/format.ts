@@ -1,8 +1,7 @@
+import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate, taiwanTime, type Instant } from '@einvoice/core/time';
 
-/** `1,234.5`. Works on the digits, so a decimal given as text stays exact. */
-export const formatNumber = (value: number | string): string =>
-  String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+export { formatNumber };
 
 /** `NT$1,234`, or `-NT$30`. */
 export const formatMoney = (amount: number | string): string =>

@@ -1,9 +1,9 @@
 import type { Alert, AlertKind } from '@einvoice/core/api/alert';
 import type { Seller } from '@einvoice/core/api/terms';
+import { taiwanDateTime } from '@einvoice/core/time';
 import { listAlerts } from '../alerts/alerts';
 import type { Job } from '../context';
 import { transact } from '../db/transact';
-import { dateAndTime } from '../proofs/layout/wording';
 import { paragraphs, type Letter } from './letter';
 import type { Send } from './post';
 
@@ -33,7 +33,7 @@ export const alertLetter = (seller: Seller, { kind, dueAt, message, action }: Al
   text: paragraphs(
     [
       `${HEADLINES[kind]}。`,
-      dueAt && `期限：${dateAndTime(dueAt)}`,
+      dueAt && `期限：${taiwanDateTime(dueAt)}`,
       '請開啟電子發票 App，查看詳情與處理方式。',
     ],
     [message, action],

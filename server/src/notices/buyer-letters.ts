@@ -2,7 +2,8 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Amounts, InvoiceDocument, Line } from '@einvoice/core/api/invoice';
 import type { DocumentStatus, Seller } from '@einvoice/core/api/terms';
 import { rocPeriodLabel } from '@einvoice/core/period';
-import { dateAndTime, figure } from '../proofs/layout/wording';
+import { formatNumber } from '@einvoice/core/text';
+import { taiwanDateTime } from '@einvoice/core/time';
 import { paragraphs, type Letter, type Paragraph } from './letter';
 
 /** An invoice, or one of its allowances, has been issued or voided. */
@@ -14,10 +15,10 @@ export interface News {
 
 const CARRIER_NAMES: Record<string, string> = { mobile: '手機條碼', citizen: '自然人憑證' };
 
-const money = (amount: number): string => `${figure(amount)} 元`;
+const money = (amount: number): string => `${formatNumber(amount)} 元`;
 
 const itemLine = ({ description, quantity, unit, amount }: Line): string =>
-  `${description} × ${figure(quantity)}${unit ?? ''}：${money(amount)}`;
+  `${description} × ${formatNumber(quantity)}${unit ?? ''}：${money(amount)}`;
 
 const totals = ({ type }: InvoiceDocument, amounts: Amounts): Paragraph => [
   type === 'B2B' && `未稅金額：${money(amounts.salesAmount)}`,
@@ -28,7 +29,7 @@ const totals = ({ type }: InvoiceDocument, amounts: Amounts): Paragraph => [
 const invoiceFacts = (invoice: InvoiceDocument): Paragraph => [
   `發票號碼：${invoice.number}`,
   `發票期別：${rocPeriodLabel(invoice.period)}`,
-  `開立時間：${dateAndTime(invoice.issuedAt)}`,
+  `開立時間：${taiwanDateTime(invoice.issuedAt)}`,
   !invoice.donationCode && `隨機碼：${invoice.randomCode}`,
   invoice.buyerTaxId && `買方統一編號：${invoice.buyerTaxId}`,
   invoice.orderId && `訂單編號：${invoice.orderId}`,
@@ -36,7 +37,7 @@ const invoiceFacts = (invoice: InvoiceDocument): Paragraph => [
 
 const allowanceFacts = ({ number, issuedAt }: Allowance): Paragraph => [
   `折讓證明單號碼：${number}`,
-  `折讓時間：${dateAndTime(issuedAt)}`,
+  `折讓時間：${taiwanDateTime(issuedAt)}`,
 ];
 
 function whereItIs({ donationCode, carrierType, type }: InvoiceDocument): string {
@@ -63,7 +64,7 @@ export function buyerLetter(seller: Seller, { invoice, allowance, became }: News
     allowance ? allowanceFacts(allowance) : [],
     // Also in a notice of issue that left late, and may arrive after that of the void.
     document.voidedAt
-      ? [`作廢時間：${dateAndTime(document.voidedAt)}`, `作廢原因：${document.voidReason}`]
+      ? [`作廢時間：${taiwanDateTime(document.voidedAt)}`, `作廢原因：${document.voidReason}`]
       : [],
     document.items.map(itemLine),
     totals(invoice, document),

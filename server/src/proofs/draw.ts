@@ -10,15 +10,15 @@ export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
   const { paper, form, format, paperWidth } = drawing;
   if (format === 'escpos') {
     const { toEscPos } = await import('./output/escpos');
-    return yield* toEscPos(slipsOf(drawing), paperWidth);
-  }
-  if (format === 'png') {
+    yield* toEscPos(slipsOf(drawing), paperWidth);
+  } else if (format === 'png') {
     const { toPng } = await import('./output/png');
     // A picture is one piece of paper.
-    return yield await toPng(slipsOf(drawing)[0]);
+    yield await toPng(slipsOf(drawing)[0]);
+  } else {
+    const { toPdf } = await import('./output/pdf');
+    const { number, issuedAt } = paper.allowance ?? paper.invoice;
+    const pages = form === 'a4' ? a4Pages(paper) : rollPages(slipsOf(drawing));
+    yield* toPdf(pages, number, new Date(issuedAt));
   }
-  const { toPdf } = await import('./output/pdf');
-  const { number, issuedAt } = paper.allowance ?? paper.invoice;
-  const pages = form === 'a4' ? a4Pages(paper) : rollPages(slipsOf(drawing));
-  yield* toPdf(pages, number, new Date(issuedAt));
 }

@@ -4,10 +4,7 @@ import { unreachable } from './printer';
 
 const MAX_WAIT_MS = 6000;
 
-export type PrinterQueue = <Result>(
-  printer: Printer,
-  job: () => Promise<Result>,
-) => Promise<Result>;
+type PrinterQueue = <Result>(printer: Printer, job: () => Promise<Result>) => Promise<Result>;
 
 /** A printer takes one connection at a time. A job that would wait long for it is refused. */
 export function createPrinterQueue(): PrinterQueue {

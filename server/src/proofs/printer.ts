@@ -9,7 +9,7 @@ const STATUS_MS = 700;
 const ASK_STATUS = Buffer.of(0x10, 0x04, 0x01);
 const OFFLINE_BIT = 0x08;
 
-export interface PrinterLink {
+interface PrinterLink {
   /** Whether the printer is known to have taken the whole job. */
   send(job: Buffer): Promise<boolean>;
   close(): void;

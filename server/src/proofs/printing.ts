@@ -1,4 +1,4 @@
-import { invalidInput, Refusal } from '@einvoice/core/refusal';
+import { invalidField, Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { findReceipts, type Submission } from '../http/idempotency';
@@ -11,13 +11,13 @@ import type { Renderer } from './renderer';
 
 type Outcome = ReturnType<typeof recordPrint>;
 
-export type Printing = (order: PrintOrder, submission: Submission) => Outcome;
+type Printing = (order: PrintOrder, submission: Submission) => Outcome;
 
 function printerNamed(printers: Printer[], name: string): Printer {
   const printer = printers.find((candidate) => candidate.name === name);
   if (printer) return printer;
   const message = "Must be a name from the server's PRINTERS setting.";
-  throw invalidInput([{ field: 'printer', code: 'invalid_choice', message }]);
+  throw invalidField('printer', 'invalid_choice', message);
 }
 
 /** Records prints, and sends those that name a printer, each at most once. */

@@ -4,7 +4,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
-import { readPage } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { transact } from '../db/transact';
 import { once, type Submission } from '../http/idempotency';
 import { notFound } from '../http/problems';
@@ -23,9 +23,9 @@ export interface PrintOrder extends Target {
   detail: boolean;
 }
 
-export type PrintRecord = Print & PrintOrder;
+type PrintRecord = Print & PrintOrder;
 
-export const shown = ({ id, copy, printer, state, createdAt }: Print): Print => ({
+export const toPrint = ({ id, copy, printer, state, createdAt }: Print): Print => ({
   id,
   copy,
   printer,
@@ -33,7 +33,7 @@ export const shown = ({ id, copy, printer, state, createdAt }: Print): Print => 
   createdAt,
 });
 
-export async function getPrint(db: Knex, invoiceId: string, id: string): Promise<PrintRecord> {
+async function getPrint(db: Knex, invoiceId: string, id: string): Promise<PrintRecord> {
   const print = await db('prints').where({ id, invoiceId }).first();
   if (!print) throw notFound('print');
   return print;
@@ -44,7 +44,7 @@ export async function listPrints(db: Knex, id: string, query: PageQuery): Promis
   if (!(await db('invoices').where({ id }).first('id'))) throw notFound('invoice');
   const prints = db('prints').where({ invoiceId: id, allowanceId: null }).select('*');
   const page = await readPage<PrintRecord>(prints, query);
-  return { ...page, items: page.items.map(shown) };
+  return mapPage(page, toPrint);
 }
 
 /** What the print `printId` shows, or without one, what the next print would. */
@@ -63,7 +63,7 @@ export async function subjectOf(db: Knex, target: Target, printId?: string): Pro
 }
 
 /** The invoice's lock, without reading its lines and history. */
-async function lock(trx: Knex.Transaction, id: string): Promise<void> {
+async function lockInvoiceRow(trx: Knex.Transaction, id: string): Promise<void> {
   const invoice = await trx('invoices').where({ id }).forNoKeyUpdate().first('id');
   if (!invoice) throw notFound('invoice');
 }
@@ -94,7 +94,7 @@ export async function recordPrint(
   submission: Submission,
 ): Promise<{ print: PrintRecord; replayed: boolean }> {
   const { invoiceId, allowanceId } = order;
-  await lock(trx, invoiceId);
+  await lockInvoiceRow(trx, invoiceId);
   const { resultId, replayed } = await once(trx, submission, invoiceId, async () => {
     const original = await trx('prints')
       .where({ invoiceId, allowanceId, copy: 'original' })
@@ -127,7 +127,7 @@ export const cancelPrint = (
   by: string,
 ): Promise<PrintRecord> =>
   transact(context.db, async (trx) => {
-    await lock(trx, invoiceId);
+    await lockInvoiceRow(trx, invoiceId);
     const print = await getPrint(trx, invoiceId, id);
     if (print.state === 'cancelled') return print;
     const cancelled: PrintRecord = { ...print, state: 'cancelled' };

@@ -34,7 +34,8 @@ function isLong({ paper }: Drawing): boolean {
  * Long documents have a queue of their own, and the counter's proofs pass them.
  */
 function createRenderer(): Renderer {
-  const [quick, slow] = [createQueue(200), createQueue(3)];
+  const quick = createQueue(200);
+  const slow = createQueue(3);
   let worker: DrawingProcess | undefined;
   let ending: NodeJS.Timeout | undefined;
   let idleMs = IDLE_MS;
@@ -42,7 +43,10 @@ function createRenderer(): Renderer {
 
   async function draw(drawing: Drawing): Promise<Buffer[]> {
     clearTimeout(ending);
-    if (!worker?.isRunning()) [worker, idleMs] = [startDrawingProcess(), IDLE_MS];
+    if (!worker?.isRunning()) {
+      worker = startDrawingProcess();
+      idleMs = IDLE_MS;
+    }
     // A long document leaves the process large, so it ends at its first pause.
     if (isLong(drawing)) idleMs = 0;
     underWay += 1;

@@ -12,7 +12,7 @@ import { idParams, pagedQuery, query, text, uuid, type ById } from '../http/shap
 import { getAllowance } from '../invoices/allowances';
 import { paperOf, type Drawing, type Form, type Format } from './paper';
 import { createPrinting } from './printing';
-import { cancelPrint, listPrints, shown, subjectOf, type Target } from './prints';
+import { cancelPrint, listPrints, subjectOf, toPrint, type Target } from './prints';
 import { rendererOf } from './renderer';
 
 /** A kind of document that has paper. */
@@ -107,7 +107,7 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
         const order = { ...(await target(db, request.params.id)), ...asked };
         const { print, replayed } = await printing(order, submission);
         reply.status(replayed ? 200 : 201);
-        return shown(print);
+        return toPrint(print);
       },
     });
   }
@@ -134,6 +134,6 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
       params: idParams.append({ printId: uuid.required() }),
     },
     handler: async ({ params, caller }) =>
-      shown(await cancelPrint(context, params.id, params.printId, caller.name)),
+      toPrint(await cancelPrint(context, params.id, params.printId, caller.name)),
   });
 }

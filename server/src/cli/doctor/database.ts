@@ -2,13 +2,12 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Alert } from '@einvoice/core/api/alert';
 import { periodOf } from '@einvoice/core/period';
-import { MINUTE } from '@einvoice/core/time';
+import { MINUTE, taiwanDateTime } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import { pino } from 'pino';
 import { databaseBehind, trackAlerts } from '../../alerts/number-alerts';
 import { checkStamp, type Installation } from '../../db/installation';
 import { createHistory } from '../../events/history';
-import { dateAndTime } from '../../proofs/layout/wording';
 import { numbersLeft } from '../../tracks/queries';
 import { failureOf, fault, ok, warning, type Check, type Finding } from './finding';
 
@@ -57,7 +56,7 @@ export const checkClock: Check = async function* ({ db, clock }) {
   const [{ now }] = await db.raw('select now()');
   const gap = Math.abs(Date.parse(now) - clock().getTime());
   yield gap < MINUTE
-    ? ok(`${dateAndTime(clock().toISOString())} in Taiwan. Compare it with your phone.`)
+    ? ok(`${taiwanDateTime(clock())} in Taiwan. Compare it with your phone.`)
     : fault(
         `This clock and the database's are ${Math.round(gap / MINUTE)} min apart.`,
         'Keep both machines on network time: timedatectl set-ntp true',

@@ -36,7 +36,7 @@ export function qrHead(invoice: InvoiceDocument, sellerTaxId: string, aesKey: st
 const itemText = ({ description, quantity, unitPrice }: Line): string =>
   `${description.replaceAll(':', '：')}:${quantity}:${unitPrice}:`;
 
-export interface QrTexts {
+interface QrTexts {
   left: string;
   right: string;
   holdsEveryLine: boolean;
@@ -48,7 +48,9 @@ export function qrTexts(head: string, lines: Line[], capacity: number): QrTexts 
     `${head}:${UNUSED_SELLER_AREA}:${count}:${lines.length}:${UTF_8}:`;
   const fits = (text: string): boolean => Buffer.byteLength(text) <= capacity;
 
-  let [left, right, count] = ['', '', 0];
+  let left = '';
+  let right = '';
+  let count = 0;
   for (const item of lines.values().map(itemText)) {
     if (right === '' && fits(opening(lines.length) + left + item)) left += item;
     else if (fits(RIGHT_START + right + item)) right += item;

@@ -5,7 +5,7 @@ import type { Box } from '../layout/block';
 import { qrTexts } from './qr-text';
 
 /** A code in whole dots, with its corner at the origin. */
-export interface Figure {
+interface Figure {
   width: number;
   boxes: Box[];
 }
@@ -35,9 +35,11 @@ function qrCode(text: string, { version, moduleDots }: typeof COARSE): Figure {
   for (let row = 0; row < modules.size; row++) {
     let run: Box | null = null;
     for (let column = 0; column < modules.size; column++) {
-      if (!modules.get(row, column)) run = null;
-      else if (run) run.width += moduleDots;
-      else {
+      if (!modules.get(row, column)) {
+        run = null;
+      } else if (run) {
+        run.width += moduleDots;
+      } else {
         run = {
           x: column * moduleDots,
           y: row * moduleDots,

@@ -1,6 +1,7 @@
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import { declared, subtotal } from '@einvoice/core/pricing';
+import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Paper } from '../paper';
 import { block, heightOf, mm, type Block, type Page } from './block';
@@ -14,7 +15,7 @@ import {
   wrapCells,
 } from './table';
 import { bold, place, type Span } from './text';
-import { BUYER_FORMAT, capitalNumerals, figure, TAX_TYPE_NAMES, TITLES } from './wording';
+import { BUYER_FORMAT, capitalNumerals, TAX_TYPE_NAMES, TITLES } from './wording';
 
 const SHEET = { width: mm(210), height: mm(297), left: mm(15), top: mm(15) };
 const WIDTH = SHEET.width - 2 * SHEET.left;
@@ -63,9 +64,9 @@ function itemRows(invoice: InvoiceDocument): Generator<string[], undefined> {
       wrapCells(ITEMS, [
         line.description +
           (invoice.taxType === 'mixed' ? `（${TAX_TYPE_NAMES[line.taxType]}）` : ''),
-        figure(line.quantity) + (line.unit ?? ''),
-        figure(line.unitPrice),
-        figure(line.amount),
+        formatNumber(line.quantity) + (line.unit ?? ''),
+        formatNumber(line.unitPrice),
+        formatNumber(line.amount),
       ]),
     );
   return withLastColumn(ITEMS, rows, [invoice.remark ?? '']);
@@ -79,14 +80,14 @@ function foot({ invoice, seller }: Paper): Block[] {
   );
   const split = used.map((type) => [
     `${TAX_TYPE_NAMES[type]}銷售額`,
-    figure(subtotal(items, type)),
+    formatNumber(subtotal(items, type)),
   ]);
   const totals = [
     ...(used.length > 1 ? split : []),
-    ['銷售額合計', figure(salesAmount)],
+    ['銷售額合計', formatNumber(salesAmount)],
     ['課稅別', ticks.join('      ')],
-    ['營業稅', figure(taxAmount)],
-    ['總計', figure(totalAmount)],
+    ['營業稅', formatNumber(taxAmount)],
+    ['總計', formatNumber(totalAmount)],
     ['總計新台幣(中文大寫)', `${capitalNumerals(totalAmount)}元整`],
   ].flatMap((cells) => wrapCells(TOTALS, cells));
   // The seller's details, printed in this box, stand in for the stamp.

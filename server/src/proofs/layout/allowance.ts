@@ -1,11 +1,12 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { hyphenated } from '@einvoice/core/invoice-number';
+import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Paper } from '../paper';
 import { block, mm } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, rule, tail, type Slip } from './roll';
 import { bold, regular } from './text';
-import { figure, TAX_TYPE_NAMES } from './wording';
+import { TAX_TYPE_NAMES } from './wording';
 
 /** The slip that a buyer signs for a refund. */
 export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: Allowance): Slip {
@@ -28,9 +29,9 @@ export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: All
   yield* pair('折讓單號', allowance.number);
   yield* itemTable(netLines, '未稅金額');
   yield* pair('課稅別', [...taxTypes].join('、'));
-  yield* pair('營業稅額合計', figure(allowance.taxAmount));
-  yield* pair('未稅金額合計', figure(allowance.salesAmount));
-  yield* pair('含稅總計', figure(allowance.totalAmount));
+  yield* pair('營業稅額合計', formatNumber(allowance.taxAmount));
+  yield* pair('未稅金額合計', formatNumber(allowance.salesAmount));
+  yield* pair('含稅總計', formatNumber(allowance.totalAmount));
   yield block(mm(8));
   yield* paragraph('簽收人');
   yield rule();

@@ -1,11 +1,13 @@
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { hyphenated } from '@einvoice/core/invoice-number';
 import { declared } from '@einvoice/core/pricing';
+import { formatNumber } from '@einvoice/core/text';
+import { taiwanDateTime } from '@einvoice/core/time';
 import type { Paper } from '../paper';
 import type { Block } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, tail, type Slip } from './roll';
 import { bold } from './text';
-import { dateAndTime, figure, TAX_TYPE_NAMES } from './wording';
+import { TAX_TYPE_NAMES } from './wording';
 
 const title = (): Block => heading('交易明細', bold(32), 48);
 
@@ -13,12 +15,12 @@ function* linesAndTotals(invoice: InvoiceDocument): Slip {
   const { items, ...amounts } = declared(invoice);
   yield* itemTable(items, '金額');
   if (invoice.type === 'B2B') {
-    yield* pair('應稅銷售額', figure(amounts.taxableAmount));
-    yield* pair('免稅銷售額', figure(amounts.exemptAmount));
-    yield* pair('零稅率銷售額', figure(amounts.zeroRatedAmount));
-    yield* pair('稅額', figure(amounts.taxAmount));
+    yield* pair('應稅銷售額', formatNumber(amounts.taxableAmount));
+    yield* pair('免稅銷售額', formatNumber(amounts.exemptAmount));
+    yield* pair('零稅率銷售額', formatNumber(amounts.zeroRatedAmount));
+    yield* pair('稅額', formatNumber(amounts.taxAmount));
   }
-  yield* pair('總計', figure(amounts.totalAmount));
+  yield* pair('總計', formatNumber(amounts.totalAmount));
   yield* pair('課稅別', TAX_TYPE_NAMES[invoice.taxType]);
   if (invoice.remark) yield* paragraph(`備註：${invoice.remark}`);
   yield tail();
@@ -35,7 +37,7 @@ export function* detailSlip({ invoice, seller, marks }: Paper): Slip {
   yield* markFrame(marks);
   yield title();
   yield* paragraph(seller.name, 'centre');
-  yield* paragraph(dateAndTime(invoice.issuedAt), 'centre');
+  yield* paragraph(taiwanDateTime(invoice.issuedAt), 'centre');
   yield* paragraph(`發票號碼 ${hyphenated(invoice.number)}`, 'centre');
   yield* linesAndTotals(invoice);
 }

@@ -2,13 +2,14 @@ import { hyphenated } from '@einvoice/core/invoice-number';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { declared } from '@einvoice/core/pricing';
 import { proofBarcode } from '@einvoice/core/proof-barcode';
+import { taiwanDateTime } from '@einvoice/core/time';
 import { qrHead } from '../codes/qr-text';
 import { code39, qrPair } from '../codes/symbols';
 import type { Paper } from '../paper';
 import { block, heightOf, mm, moved, type Block } from './block';
 import { heading, LEADER, markFrame, pair, PRINT_WIDTH } from './roll';
 import { bold, regular, wrap } from './text';
-import { BUYER_FORMAT, dateAndTime, TITLES } from './wording';
+import { BUYER_FORMAT, TITLES } from './wording';
 
 const LENGTH = mm(90);
 const QR_CLEARANCE = mm(2);
@@ -50,7 +51,7 @@ export function proof(paper: Paper): Block[] {
     heading(TITLES[paper.copy], bold(48), 54),
     heading(rocPeriodLabel(invoice.period), bold(55), 58),
     heading(hyphenated(invoice.number), bold(55), 54),
-    ...pair(dateAndTime(invoice.issuedAt), isBusiness ? `格式${BUYER_FORMAT}` : ''),
+    ...pair(taiwanDateTime(invoice.issuedAt), isBusiness ? `格式${BUYER_FORMAT}` : ''),
     ...pair(`隨機碼${invoice.randomCode}`, `總計${invoice.totalAmount}`),
     ...pair(`賣方${seller.taxId}`, isBusiness ? `買方${invoice.buyerTaxId}` : ''),
     barcode(paper),

@@ -1,7 +1,7 @@
 import type { Line } from '@einvoice/core/api/invoice';
+import { formatNumber } from '@einvoice/core/text';
 import { block, horizontal, mm, STROKE, vertical, type Block, type Style } from './block';
 import { bold, fitted, measure, place, regular, wrap, type Span } from './text';
-import { figure } from './wording';
 
 // The parts that every slip on the 57 mm roll is made of.
 
@@ -53,8 +53,8 @@ export function* itemTable(lines: Line[], amountLabel: string): Slip {
   for (const { description, quantity, unit, unitPrice, amount, taxType } of lines) {
     yield* paragraph(description);
     yield* pair(
-      `    ${figure(quantity)}${unit ?? ''} × ${figure(unitPrice)}`,
-      `${figure(amount)} ${TAX_MARKS[taxType]}`,
+      `    ${formatNumber(quantity)}${unit ?? ''} × ${formatNumber(unitPrice)}`,
+      `${formatNumber(amount)} ${TAX_MARKS[taxType]}`,
     );
   }
   yield rule();

@@ -1,5 +1,4 @@
 import type { Sale } from '@einvoice/core/api/invoice';
-import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 
 export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   taxable: '應稅',
@@ -12,12 +11,6 @@ export const TITLES = { original: '電子發票證明聯', reprint: '電子發�
 
 /** The code under which a business buyer files the invoice. */
 export const BUYER_FORMAT = 25;
-
-export const dateAndTime = (at: string): string => `${taiwanDate(at)} ${taiwanTime(at)}`;
-
-/** With thousands separators. It works on the text, so a long decimal loses no digit. */
-export const figure = (value: number | string): string =>
-  String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 const DIGITS = '零壹貳參肆伍陸柒捌玖';
 const UNITS = [

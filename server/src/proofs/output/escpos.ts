@@ -30,8 +30,9 @@ export async function* toEscPos(
 ): AsyncIterable<Buffer> {
   yield Buffer.concat([RESET, leftMargin(LEFT_MARGINS[paperWidth])]);
   for (const blocks of slips.map(blocksOf)) {
-    for await (const band of rasterise(blocks, PRINT_WIDTH))
+    for await (const band of rasterise(blocks, PRINT_WIDTH)) {
       yield Buffer.concat([...bitmaps(band)]);
+    }
     yield FEED_AND_CUT;
   }
 }
