@@ -1,8 +1,8 @@
 // Draws demo mode's one proof. Run it after changing the layout: npx tsx dev/sample-proof.ts
 import { writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { newInvoice } from '@einvoice/core/issuing';
-import { acceptSale } from '@einvoice/core/sale';
+import { newInvoice } from '@einvoice/core/invoices/issuing';
+import { acceptSale } from '@einvoice/core/invoices/sale';
 import { draw } from '@einvoice/server/proofs/draw';
 import type { Paper } from '@einvoice/server/proofs/paper';
 

@@ -1,4 +1,4 @@
-import { proofBarcode } from '@einvoice/core/proof-barcode';
+import { proofBarcode } from '@einvoice/core/invoices/proof-barcode';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
 import {

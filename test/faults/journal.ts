@@ -1,5 +1,5 @@
 import type { MessageType } from '@einvoice/core/api/message';
-import type { Allocation } from '@einvoice/core/track';
+import type { Allocation } from '@einvoice/core/tracks/track';
 
 /** An invoice that a server acknowledged. */
 export interface Sale {

@@ -1,4 +1,4 @@
-import { adviceKey } from '@einvoice/core/error-advice';
+import { adviceKey } from '@einvoice/core/transmission/error-advice';
 import type { ReactNode } from 'react';
 import { defineTexts, useTexts } from '../i18n';
 import { adviceTexts } from '../i18n/advice';

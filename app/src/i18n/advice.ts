@@ -1,4 +1,4 @@
-import { ADVICE, type AdviceKey } from '@einvoice/core/error-advice';
+import { ADVICE, type AdviceKey } from '@einvoice/core/transmission/error-advice';
 import type { Texts } from '.';
 
 export const adviceTexts: Texts<Record<AdviceKey, string>> = {

@@ -1,8 +1,8 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Message } from '@einvoice/core/api/message';
-import { OPEN_STATES, verdictDueAt } from '@einvoice/core/message';
 import { total } from '@einvoice/core/money';
 import { DAY, HOUR, later } from '@einvoice/core/time';
+import { OPEN_STATES, verdictDueAt } from '@einvoice/core/transmission/message';
 import { counted, newAlert, type AlertCheck } from './alert';
 
 const NEAR = DAY;

@@ -1,10 +1,10 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { isClockBehind } from '@einvoice/core/issuing';
+import { isClockBehind } from '@einvoice/core/invoices/issuing';
 import { total } from '@einvoice/core/money';
 import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
-import { isLow, rangeLabel, trackLevel } from '@einvoice/core/track';
+import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
 import { lastSaleAt } from '../tracks/numbering';
 import type { TrackRow } from '../tracks/queries';
 import { findMarksAhead } from '../tracks/restore-guard';

@@ -1,10 +1,10 @@
-import { acceptRefund, allowanceObstacle } from '@einvoice/core/allowance';
+import { acceptRefund, allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import type { Allowance, AllowanceRequest } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
-import { saleTime } from '@einvoice/core/issuing';
+import { saleTime } from '@einvoice/core/invoices/issuing';
+import { checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { periodOf } from '@einvoice/core/period';
-import { checkReason, refuseObstacle } from '@einvoice/core/voiding';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';

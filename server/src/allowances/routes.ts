@@ -1,6 +1,6 @@
 import type { Allowance, AllowanceQuery, AllowanceRequest } from '@einvoice/core/api/allowance';
 import { Faults } from '@einvoice/core/faults';
-import { MAX_LINES } from '@einvoice/core/lines';
+import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import { readDecimal } from '@einvoice/core/money';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';

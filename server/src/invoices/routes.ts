@@ -1,5 +1,5 @@
 import type { InvoiceQuery, InvoiceRequest } from '@einvoice/core/api/invoice';
-import { acceptSale } from '@einvoice/core/sale';
+import { acceptSale } from '@einvoice/core/invoices/sale';
 import { taiwanDate } from '@einvoice/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';

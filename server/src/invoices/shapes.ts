@@ -1,7 +1,7 @@
 import { CARRIER_TYPES, INVOICE_TYPES, ZERO_TAX_REASONS } from '@einvoice/core/api/invoice';
 import { MESSAGE_STATES } from '@einvoice/core/api/message';
 import { DOCUMENT_STATUSES, TAX_TYPES } from '@einvoice/core/api/terms';
-import { MAX_LINES } from '@einvoice/core/lines';
+import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import type { preValidationHookHandler } from 'fastify';
 import Joi from 'joi';
 import { date, decimal, oneOf, pagedQuery, period, queryText, text } from '../http/shapes';

@@ -1,6 +1,6 @@
 import type { InvoiceDocument, Line } from '@einvoice/core/api/invoice';
 import type { Seller } from '@einvoice/core/api/terms';
-import { declared } from '@einvoice/core/pricing';
+import { declared } from '@einvoice/core/invoices/pricing';
 import { taiwanTime } from '@einvoice/core/time';
 import { GENERAL_TAX, migDate, parties, sequenceNumber, TAX_TYPE_CODES } from './elements';
 import { messageXml } from './xml';

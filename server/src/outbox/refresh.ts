@@ -1,5 +1,5 @@
 import type { MessageState } from '@einvoice/core/api/message';
-import { isIssue, waitsFor } from '@einvoice/core/message';
+import { isIssue, waitsFor } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import { updateRows } from '../db/update-rows';
 import { messagesAbout, type MessageRow } from './messages';

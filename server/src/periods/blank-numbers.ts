@@ -1,9 +1,9 @@
 import type { BlankNumbers } from '@einvoice/core/api/period';
 import type { NumberRange, TrackState } from '@einvoice/core/api/track';
-import { DUPLICATE_CODES } from '@einvoice/core/error-advice';
 import { splitNumber } from '@einvoice/core/invoice-number';
-import { DROPPED_STATES } from '@einvoice/core/message';
-import { subtract } from '@einvoice/core/ranges';
+import { subtract } from '@einvoice/core/tracks/ranges';
+import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
+import { DROPPED_STATES } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import { tracksOf } from '../tracks/queries';
 

@@ -7,7 +7,7 @@ import {
   splitAtBooklets,
   subtract,
   wholeBooklets,
-} from '@einvoice/core/ranges';
+} from '@einvoice/core/tracks/ranges';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { lockMessages, type MessageRow } from '../outbox/messages';

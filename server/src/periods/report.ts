@@ -1,8 +1,8 @@
 import type { DailySales, PeriodReport, TrackStanding } from '@einvoice/core/api/period';
 import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
-import { filingFigures, type FiledAmounts, type FiledSales } from '@einvoice/core/filing';
 import { total } from '@einvoice/core/money';
-import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/standing';
+import { filingFigures, type FiledAmounts, type FiledSales } from '@einvoice/core/periods/filing';
+import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/periods/standing';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { tracksOf, type TrackRow } from '../tracks/queries';

@@ -1,6 +1,6 @@
 import type { Track, TrackRequest } from '@einvoice/core/api/track';
 import { Refusal } from '@einvoice/core/refusal';
-import { acceptTrack, rangeLabel, type Allocation } from '@einvoice/core/track';
+import { acceptTrack, rangeLabel, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';

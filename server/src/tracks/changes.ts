@@ -1,7 +1,7 @@
 import type { Track, TrackRetirement } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
-import { checkFirstNo } from '@einvoice/core/track';
+import { checkFirstNo } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';

@@ -2,7 +2,7 @@ import type { TrackImport } from '@einvoice/core/api/track';
 import { Faults } from '@einvoice/core/faults';
 import { periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
-import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/track';
+import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { takeLock } from '../db/locks';

@@ -1,4 +1,4 @@
-import { overlaps, type Allocation } from '@einvoice/core/track';
+import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';

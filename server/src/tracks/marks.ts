@@ -3,7 +3,7 @@ import { mkdir, open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { eightDigits } from '@einvoice/core/invoice-number';
-import type { Allocation } from '@einvoice/core/track';
+import type { Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
 
 // Each track has a file in STATE_DIR that lists the highest numbers given out. Servers only ever

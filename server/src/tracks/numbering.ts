@@ -1,5 +1,5 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { checkClock, noNumbers, saleTime } from '@einvoice/core/issuing';
+import { checkClock, noNumbers, saleTime } from '@einvoice/core/invoices/issuing';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Knex } from 'knex';
 import type { Clock } from '../context';

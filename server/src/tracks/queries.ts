@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Track, TrackLevel } from '@einvoice/core/api/track';
 import { sum } from '@einvoice/core/money';
-import { trackLevel } from '@einvoice/core/track';
+import { trackLevel } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { mapPage, readPage } from '../db/paging';

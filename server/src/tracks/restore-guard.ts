@@ -1,6 +1,6 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
-import { overlaps } from '@einvoice/core/track';
+import { overlaps } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { isFileError } from '../turnkey/fs-errors';

@@ -6,8 +6,8 @@ import {
   type MessageType,
 } from '@einvoice/core/api/message';
 import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
-import { ADVICE, adviceKey } from '@einvoice/core/error-advice';
-import { verdictDueAt } from '@einvoice/core/message';
+import { ADVICE, adviceKey } from '@einvoice/core/transmission/error-advice';
+import { verdictDueAt } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { mapPage, readPage } from '../db/paging';

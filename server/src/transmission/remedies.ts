@@ -1,7 +1,7 @@
 import type { ResendReport, Settlement } from '@einvoice/core/api/message';
-import { isDuplicate } from '@einvoice/core/error-advice';
-import { canResend, checkNote, settlementsOf } from '@einvoice/core/message';
 import { Refusal } from '@einvoice/core/refusal';
+import { isDuplicate } from '@einvoice/core/transmission/error-advice';
+import { canResend, checkNote, settlementsOf } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';

@@ -5,9 +5,9 @@ import type {
   TransmissionSummary,
 } from '@einvoice/core/api/message';
 import type { Page, PageQuery } from '@einvoice/core/api/page';
-import { OPEN_STATES, summaryDueAt } from '@einvoice/core/message';
 import { periodEnd, periodOf, periodStart } from '@einvoice/core/period';
 import { taiwanDate } from '@einvoice/core/time';
+import { OPEN_STATES, summaryDueAt } from '@einvoice/core/transmission/message';
 import type { Context } from '../context';
 import { mapPage, readPage } from '../db/paging';
 import { OTHER_TYPES } from './queries';

@@ -1,5 +1,5 @@
 import { westernYear } from '@einvoice/core/time';
-import type { Allocation } from '@einvoice/core/track';
+import type { Allocation } from '@einvoice/core/tracks/track';
 import { findAll, textOf, type Element } from './xml';
 
 /** A range that the platform gave a seller. */

@@ -1,4 +1,4 @@
-import { allowanceObstacle } from '@einvoice/core/allowance';
+import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useState, type ReactNode } from 'react';

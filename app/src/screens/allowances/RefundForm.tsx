@@ -1,6 +1,6 @@
-import { previewRefund } from '@einvoice/core/allowance';
+import { previewRefund } from '@einvoice/core/allowances/allowance';
+import { refundableLines } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { refundableLines } from '@einvoice/core/refundable';
 import { useState, type ReactNode } from 'react';
 import { isDefinite } from '../../backend/errors';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';

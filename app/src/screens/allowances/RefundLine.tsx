@@ -1,5 +1,5 @@
+import type { RefundableLine } from '@einvoice/core/allowances/refundable';
 import type { FieldCode } from '@einvoice/core/api/problem';
-import type { RefundableLine } from '@einvoice/core/refundable';
 import type { ReactNode } from 'react';
 import { useFieldTexts, useTexts } from '../../i18n';
 import { Field, Figure, formatMoney, formatNumber, Row, Stack, SwitchRow, Text } from '../../ui';

@@ -1,5 +1,5 @@
+import type { RefundableLine } from '@einvoice/core/allowances/refundable';
 import type { FieldError } from '@einvoice/core/api/problem';
-import type { RefundableLine } from '@einvoice/core/refundable';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { Button, Ruled, Segmented } from '../../ui';

@@ -1,6 +1,6 @@
-import { allowanceObstacle } from '@einvoice/core/allowance';
+import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
+import { hasRemainder } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { hasRemainder } from '@einvoice/core/refundable';
 import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import { MAX_REASON_LENGTH } from '@einvoice/core/voiding';
+import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAction, useBackend, useHealth } from '../../state';

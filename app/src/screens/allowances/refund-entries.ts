@@ -1,6 +1,6 @@
+import type { RefundableLine } from '@einvoice/core/allowances/refundable';
 import type { AllowanceRequest } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import type { RefundableLine } from '@einvoice/core/refundable';
 import { tidyCode } from '@einvoice/core/text';
 
 /** One line's refund, as it is typed. */

@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { MAX_REASON_LENGTH } from '@einvoice/core/voiding';
+import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';

@@ -1,7 +1,7 @@
-import { allowanceObstacle } from '@einvoice/core/allowance';
+import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
+import { hasRemainder } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { hasRemainder } from '@einvoice/core/refundable';
-import { annulObstacle, voidObstacle } from '@einvoice/core/voiding';
+import { annulObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';

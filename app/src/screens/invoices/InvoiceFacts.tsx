@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { awaitsPrint } from '@einvoice/core/issuing';
+import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';

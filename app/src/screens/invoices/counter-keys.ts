@@ -1,5 +1,5 @@
-import { kindOfCode } from '@einvoice/core/carrier';
-import { readProofBarcode, type ScannedProof } from '@einvoice/core/proof-barcode';
+import { kindOfCode } from '@einvoice/core/invoices/carrier';
+import { readProofBarcode, type ScannedProof } from '@einvoice/core/invoices/proof-barcode';
 import { useErrorText, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { useBackend, useCan } from '../../state';

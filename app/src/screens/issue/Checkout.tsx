@@ -1,6 +1,6 @@
-import { previewSale, type SaleRules } from '@einvoice/core/sale';
-import type { FieldCode } from '@einvoice/core/api/problem';
 import type { Sale } from '@einvoice/core/api/invoice';
+import type { FieldCode } from '@einvoice/core/api/problem';
+import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import type { ReactNode, Ref } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import { Faults } from '@einvoice/core/faults';
-import { readLines } from '@einvoice/core/lines';
+import { readLines } from '@einvoice/core/invoices/lines';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -8,7 +8,7 @@ import type {
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
 import type { TaxType } from '@einvoice/core/api/terms';
-import { previewSale, type SaleRules } from '@einvoice/core/sale';
+import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 
 // What an unnamed line is called on the invoice, which is in Chinese whatever the app speaks.
 export const GOODS = '商品';

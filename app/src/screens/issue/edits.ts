@@ -5,8 +5,8 @@ import {
   type InvoiceType,
   type SoldItem,
 } from '@einvoice/core/api/invoice';
-import { kindOfCode } from '@einvoice/core/carrier';
-import { previewSale, type SaleRules } from '@einvoice/core/sale';
+import { kindOfCode } from '@einvoice/core/invoices/carrier';
+import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { tidyCode } from '@einvoice/core/text';
 import { blankLine, isBlank, isCarried, type Draft, type LineDraft } from './draft';
 

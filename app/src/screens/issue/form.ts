@@ -1,5 +1,5 @@
 import type { FieldCode, FieldError } from '@einvoice/core/api/problem';
-import { previewSale, type SaleRules } from '@einvoice/core/sale';
+import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import {
   set,
   useFormContext,

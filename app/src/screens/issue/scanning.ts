@@ -1,4 +1,4 @@
-import { kindOfCode } from '@einvoice/core/carrier';
+import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { get, type FieldPath } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';

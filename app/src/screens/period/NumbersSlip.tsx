@@ -1,6 +1,6 @@
 import type { NumberCounts, PeriodReport } from '@einvoice/core/api/period';
 import { sum } from '@einvoice/core/money';
-import { rangeLabel, rangeSize } from '@einvoice/core/track';
+import { rangeLabel, rangeSize } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { Figure, formatNumber, Rule, Ruled, Slip, Stack, Text, ValueRow } from '../../ui';

@@ -1,6 +1,6 @@
 import type { TrackRequest } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { BOOKLET, isWholeBooklets, rangeSize } from '@einvoice/core/track';
+import { BOOKLET, isWholeBooklets, rangeSize } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';

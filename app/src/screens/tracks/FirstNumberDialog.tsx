@@ -1,6 +1,6 @@
 import type { Track } from '@einvoice/core/api/track';
 import { eightDigits, invoiceNumber } from '@einvoice/core/invoice-number';
-import { checkFirstNo, rangeLabel } from '@einvoice/core/track';
+import { checkFirstNo, rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts } from '../../i18n';

@@ -1,5 +1,5 @@
 import type { TrackImport } from '@einvoice/core/api/track';
-import { rangeLabel } from '@einvoice/core/track';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
 import { Figure, Row, Ruled, Stack, Text, ValueRow } from '../../ui';

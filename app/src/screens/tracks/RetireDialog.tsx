@@ -1,5 +1,5 @@
 import type { Track } from '@einvoice/core/api/track';
-import { rangeLabel } from '@einvoice/core/track';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';

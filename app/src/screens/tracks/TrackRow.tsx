@@ -1,6 +1,6 @@
 import type { Track } from '@einvoice/core/api/track';
 import { eightDigits, invoiceNumber } from '@einvoice/core/invoice-number';
-import { rangeLabel } from '@einvoice/core/track';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';

@@ -1,7 +1,7 @@
 import type { TrackRequest } from '@einvoice/core/api/track';
 import { tidyCode } from '@einvoice/core/text';
 import type { Instant } from '@einvoice/core/time';
-import { acceptTrack } from '@einvoice/core/track';
+import { acceptTrack } from '@einvoice/core/tracks/track';
 import type { Resolver } from 'react-hook-form';
 import { fieldErrors } from '../../backend/errors';
 

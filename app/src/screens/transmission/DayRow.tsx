@@ -1,5 +1,5 @@
 import type { DayCounts, ReconciledDay } from '@einvoice/core/api/message';
-import { summaryDueAt } from '@einvoice/core/message';
+import { summaryDueAt } from '@einvoice/core/transmission/message';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import type { Message } from '@einvoice/core/api/message';
-import { isDuplicate } from '@einvoice/core/error-advice';
-import { canResend, settlementsOf } from '@einvoice/core/message';
+import { isDuplicate } from '@einvoice/core/transmission/error-advice';
+import { canResend, settlementsOf } from '@einvoice/core/transmission/message';
 import FileCode from 'lucide-react-native/icons/file-code';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';

@@ -1,5 +1,5 @@
 import type { Message } from '@einvoice/core/api/message';
-import { OPEN_STATES } from '@einvoice/core/message';
+import { OPEN_STATES } from '@einvoice/core/transmission/message';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';

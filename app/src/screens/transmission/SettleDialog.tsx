@@ -1,5 +1,5 @@
 import type { Message, Settlement } from '@einvoice/core/api/message';
-import { MAX_NOTE_LENGTH, settlementsOf } from '@einvoice/core/message';
+import { MAX_NOTE_LENGTH, settlementsOf } from '@einvoice/core/transmission/message';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';

@@ -1,6 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { rangeLabel } from '@einvoice/core/track';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
 import { openContext } from '../../context';
 import { readSettings } from '../../settings';

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { invoiceNumber, splitNumber } from '@einvoice/core/invoice-number';
 import { periodOfMonth } from '@einvoice/core/period';
-import { wholeBooklets } from '@einvoice/core/ranges';
 import { tidyCode } from '@einvoice/core/text';
-import { rangeSize, type Allocation } from '@einvoice/core/track';
+import { wholeBooklets } from '@einvoice/core/tracks/ranges';
+import { rangeSize, type Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../../context';
 import { SetupError } from '../../settings';
 import { skipLostNumbers } from '../../tracks/lost-numbers';

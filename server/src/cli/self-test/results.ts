@@ -1,4 +1,4 @@
-import { isDropped } from '@einvoice/core/message';
+import { isDropped } from '@einvoice/core/transmission/message';
 import type { MessageRow } from '../../outbox/messages';
 import { isUploaded, type Check } from './checks';
 

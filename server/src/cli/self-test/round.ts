@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import type { InvoiceRequest } from '@einvoice/core/api/invoice';
+import { acceptSale } from '@einvoice/core/invoices/sale';
 import { periodOf } from '@einvoice/core/period';
-import { acceptSale } from '@einvoice/core/sale';
 import { giveAllowance, voidAllowance } from '../../allowances/allowances';
 import type { Context } from '../../context';
 import { findReceipts, type Submission } from '../../http/idempotency';

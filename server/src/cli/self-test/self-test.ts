@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { MINUTE, taiwanTime } from '@einvoice/core/time';
-import { BOOKLET } from '@einvoice/core/track';
+import { BOOKLET } from '@einvoice/core/tracks/track';
 import { listAlerts } from '../../alerts/alerts';
 import type { Context } from '../../context';
 import { createServer, type Server, type ServerOptions } from '../../server';

@@ -1,6 +1,6 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
-import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/voiding';
+import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { once } from '../../http/idempotency';

@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/voiding';
+import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { once, type Submission } from '../../http/idempotency';

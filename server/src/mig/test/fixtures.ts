@@ -1,6 +1,6 @@
-import { acceptRefund } from '@einvoice/core/allowance';
-import { newInvoice } from '@einvoice/core/issuing';
-import { acceptSale } from '@einvoice/core/sale';
+import { acceptRefund } from '@einvoice/core/allowances/allowance';
+import { newInvoice } from '@einvoice/core/invoices/issuing';
+import { acceptSale } from '@einvoice/core/invoices/sale';
 import { XmlDocument } from 'libxml2-wasm';
 import { sale } from '../../../../test/support/shop';
 

@@ -5,7 +5,7 @@ import {
   invoiceRecords,
   type Filer,
   type FilingRecord,
-} from '@einvoice/core/filing-record';
+} from '@einvoice/core/periods/filing-record';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import type { Settings } from '../../settings';

@@ -1,6 +1,6 @@
 import type { Amounts } from '@einvoice/core/api/invoice';
 import type { MessageState } from '@einvoice/core/api/message';
-import { declaredAmounts } from '@einvoice/core/pricing';
+import { declaredAmounts } from '@einvoice/core/invoices/pricing';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import { asText, csv, type Columns } from './csv';

@@ -1,6 +1,6 @@
 import { createCipheriv } from 'node:crypto';
 import type { InvoiceDocument, Line } from '@einvoice/core/api/invoice';
-import { declaredAmounts } from '@einvoice/core/pricing';
+import { declaredAmounts } from '@einvoice/core/invoices/pricing';
 import { rocYear, taiwanDate } from '@einvoice/core/time';
 
 // Fixed by the authority's barcode specification.

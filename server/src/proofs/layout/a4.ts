@@ -1,6 +1,6 @@
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
-import { declared, subtotal } from '@einvoice/core/pricing';
+import { declared, subtotal } from '@einvoice/core/invoices/pricing';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Paper } from '../paper';

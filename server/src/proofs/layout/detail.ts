@@ -1,6 +1,6 @@
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { hyphenated } from '@einvoice/core/invoice-number';
-import { declared } from '@einvoice/core/pricing';
+import { declared } from '@einvoice/core/invoices/pricing';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
 import type { Paper } from '../paper';

@@ -1,7 +1,7 @@
 import { hyphenated } from '@einvoice/core/invoice-number';
+import { declared } from '@einvoice/core/invoices/pricing';
+import { proofBarcode } from '@einvoice/core/invoices/proof-barcode';
 import { rocPeriodLabel } from '@einvoice/core/period';
-import { declared } from '@einvoice/core/pricing';
-import { proofBarcode } from '@einvoice/core/proof-barcode';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { qrHead } from '../codes/qr-text';
 import { code39, qrPair } from '../codes/symbols';

@@ -1,6 +1,6 @@
-import type { CarrierType, InvoiceRequest, Sale } from './api/invoice';
-import type { Faults } from './faults';
-import { tidyCode } from './text';
+import type { CarrierType, InvoiceRequest, Sale } from '../api/invoice';
+import type { Faults } from '../faults';
+import { tidyCode } from '../text';
 
 type CodeKind = Exclude<CarrierType, 'none'>;
 

@@ -1,7 +1,7 @@
-import type { InvoiceSummary } from './api/invoice';
-import { periodOfMonth, rocPeriod } from './period';
-import { tidyCode } from './text';
-import { westernYear } from './time';
+import type { InvoiceSummary } from '../api/invoice';
+import { periodOfMonth, rocPeriod } from '../period';
+import { tidyCode } from '../text';
+import { westernYear } from '../time';
 
 /** A number is unique only within its period. */
 export type ScannedProof = Pick<InvoiceSummary, 'period' | 'number'>;

@@ -1,11 +1,11 @@
-import type { Allowance } from './api/allowance';
-import type { Amounts, InvoiceSummary } from './api/invoice';
-import type { BlankNumbers } from './api/period';
-import { eightDigits, invoiceNumber } from './invoice-number';
-import { rocPeriod } from './period';
-import { declaredAmounts } from './pricing';
+import type { Allowance } from '../api/allowance';
+import type { Amounts, InvoiceSummary } from '../api/invoice';
+import type { BlankNumbers } from '../api/period';
+import { eightDigits, invoiceNumber } from '../invoice-number';
+import { declaredAmounts } from '../invoices/pricing';
+import { rocPeriod } from '../period';
+import { rocYear, taiwanDate } from '../time';
 import { standingOf, type Transmitted } from './standing';
-import { rocYear, taiwanDate } from './time';
 
 // The filing file (營業人進、銷項資料檔) has one record of 81 ASCII characters to a line.
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { spread, sum } from './money';
+import { spread, sum } from '../money';
 import { declared, subtotal } from './pricing';
 import { acceptSale, previewSale } from './sale';
 

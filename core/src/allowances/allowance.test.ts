@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
+import { acceptSale } from '../invoices/sale';
+import { sum } from '../money';
 import { acceptRefund, previewRefund } from './allowance';
-import { sum } from './money';
 import { liveRefunds, refundableLines } from './refundable';
-import { acceptSale } from './sale';
 
 const line = (unitPrice, rest = {}) => ({ description: '拿鐵', quantity: 1, unitPrice, ...rest });
 const business = { type: 'B2B', buyerTaxId: '04595252' };

@@ -1,10 +1,10 @@
-import type { NumberRange, Track, TrackLevel, TrackRequest, TrackWarning } from './api/track';
-import { Faults } from './faults';
-import { invoiceNumber, MAX_SERIAL } from './invoice-number';
-import { isPeriod, periodEnd, periodOf } from './period';
-import { invalidField } from './refusal';
-import { tidyCode } from './text';
-import { DAY, later, type Instant } from './time';
+import type { NumberRange, Track, TrackLevel, TrackRequest, TrackWarning } from '../api/track';
+import { Faults } from '../faults';
+import { invoiceNumber, MAX_SERIAL } from '../invoice-number';
+import { isPeriod, periodEnd, periodOf } from '../period';
+import { invalidField } from '../refusal';
+import { tidyCode } from '../text';
+import { DAY, later, type Instant } from '../time';
 
 export const BOOKLET = 50;
 const LOW_SHARE = 0.1;

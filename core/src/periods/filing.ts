@@ -1,6 +1,6 @@
-import type { Amounts, Sale } from './api/invoice';
-import type { FilingFigures } from './api/period';
-import { taxInGross, total } from './money';
+import type { Amounts, Sale } from '../api/invoice';
+import type { FilingFigures } from '../api/period';
+import { taxInGross, total } from '../money';
 
 /** The amounts of one document, or of many added up. */
 export type FiledAmounts = Omit<Amounts, 'salesAmount'>;

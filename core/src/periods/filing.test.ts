@@ -1,6 +1,6 @@
+import { price } from '../invoices/pricing';
 import { filingFigures } from './filing';
 import { allowanceRecords, blankRecords, filingLine, invoiceRecords } from './filing-record';
-import { price } from './pricing';
 
 const document = (type, amounts, rest = {}) => ({
   type,

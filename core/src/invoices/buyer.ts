@@ -1,7 +1,7 @@
-import type { InvoiceRequest, Sale } from './api/invoice';
-import type { Faults } from './faults';
-import { hasTaxIdShape, isTaxId } from './tax-id';
-import { tidyCode } from './text';
+import type { InvoiceRequest, Sale } from '../api/invoice';
+import type { Faults } from '../faults';
+import { hasTaxIdShape, isTaxId } from '../tax-id';
+import { tidyCode } from '../text';
 
 // One bare address: nothing that a mail header would read as a name or a second recipient.
 const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[a-z\d-]{1,63}(\.[a-z\d-]{1,63}){1,4}$/i;

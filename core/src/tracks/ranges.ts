@@ -1,5 +1,5 @@
-import type { NumberRange } from './api/track';
-import { sum } from './money';
+import type { NumberRange } from '../api/track';
+import { sum } from '../money';
 import { BOOKLET, rangeSize } from './track';
 
 export const countNumbers = (ranges: NumberRange[]): number => sum(ranges.map(rangeSize));

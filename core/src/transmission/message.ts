@@ -1,6 +1,6 @@
-import type { Message, MessageState, MessageType, Settlement } from './api/message';
-import { checkText } from './faults';
-import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from './time';
+import type { Message, MessageState, MessageType, Settlement } from '../api/message';
+import { checkText } from '../faults';
+import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from '../time';
 
 export const MAX_NOTE_LENGTH = 200;
 

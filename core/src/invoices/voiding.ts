@@ -1,10 +1,10 @@
-import type { Allowance } from './api/allowance';
-import type { InvoiceSummary } from './api/invoice';
-import type { Obstacle, ProblemCode } from './api/problem';
-import { checkText } from './faults';
-import { periodOf } from './period';
-import { Refusal } from './refusal';
-import type { Instant } from './time';
+import type { Allowance } from '../api/allowance';
+import type { InvoiceSummary } from '../api/invoice';
+import type { Obstacle, ProblemCode } from '../api/problem';
+import { checkText } from '../faults';
+import { periodOf } from '../period';
+import { Refusal } from '../refusal';
+import type { Instant } from '../time';
 
 export const MAX_REASON_LENGTH = 20;
 

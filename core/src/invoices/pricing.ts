@@ -1,6 +1,6 @@
-import type { Amounts, Line, Sale } from './api/invoice';
-import type { TaxType } from './api/terms';
-import { spread, sum, taxInGross, taxOnNet, unitPriceOf } from './money';
+import type { Amounts, Line, Sale } from '../api/invoice';
+import type { TaxType } from '../api/terms';
+import { spread, sum, taxInGross, taxOnNet, unitPriceOf } from '../money';
 
 export const subtotal = (lines: Pick<Line, 'amount' | 'taxType'>[], taxType: TaxType): number =>
   sum(lines.filter((line) => line.taxType === taxType).map((line) => line.amount));

@@ -1,8 +1,8 @@
-import type { InvoiceDocument, InvoiceSummary } from './api/invoice';
-import { periodOf } from './period';
-import { Refusal } from './refusal';
+import type { InvoiceDocument, InvoiceSummary } from '../api/invoice';
+import { periodOf } from '../period';
+import { Refusal } from '../refusal';
+import { later, MINUTE } from '../time';
 import type { AcceptedSale } from './sale';
-import { later, MINUTE } from './time';
 
 const CLOCK_TOLERANCE = 5 * MINUTE;
 

@@ -1,8 +1,8 @@
 import type Big from 'big.js';
-import type { InvoiceRequest, Line, LineRequest } from './api/invoice';
-import type { TaxType } from './api/terms';
-import type { Faults } from './faults';
-import { readDecimal, readQuantity, toDollars } from './money';
+import type { InvoiceRequest, Line, LineRequest } from '../api/invoice';
+import type { TaxType } from '../api/terms';
+import type { Faults } from '../faults';
+import { readDecimal, readQuantity, toDollars } from '../money';
 
 export const MAX_LINES = 9999;
 

@@ -1,9 +1,10 @@
 import Big from 'big.js';
-import type { Allowance, AllowanceLine, AllowanceRequest, Refund } from './api/allowance';
-import type { FieldError, Obstacle } from './api/problem';
-import { Faults } from './faults';
-import { readQuantity, spread, sum, toDollars, unitPriceOf } from './money';
-import { subtotal } from './pricing';
+import type { Allowance, AllowanceLine, AllowanceRequest, Refund } from '../api/allowance';
+import type { FieldError, Obstacle } from '../api/problem';
+import { Faults } from '../faults';
+import { subtotal } from '../invoices/pricing';
+import { readQuantity, spread, sum, toDollars, unitPriceOf } from '../money';
+import { invalidInput, Refusal } from '../refusal';
 import {
   liveRefunds,
   paidByTaxType,
@@ -11,7 +12,6 @@ import {
   type RefundableLine,
   type RefundedSale,
 } from './refundable';
-import { invalidInput, Refusal } from './refusal';
 
 /** A price in MIG has 13 digits before the point. */
 const MAX_UNIT_PRICE = 9_999_999_999_999;

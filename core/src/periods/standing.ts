@@ -1,9 +1,9 @@
-import type { InvoiceSummary } from './api/invoice';
-import type { NumberCounts, TrackStanding } from './api/period';
-import type { NumberRange, Track } from './api/track';
-import { total } from './money';
-import { isDropped } from './message';
-import { countNumbers } from './ranges';
+import type { InvoiceSummary } from '../api/invoice';
+import type { NumberCounts, TrackStanding } from '../api/period';
+import type { NumberRange, Track } from '../api/track';
+import { total } from '../money';
+import { countNumbers } from '../tracks/ranges';
+import { isDropped } from '../transmission/message';
 
 export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'voidTransmission'>;
 

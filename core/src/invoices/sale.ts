@@ -1,14 +1,14 @@
-import type { Features } from './api/health';
-import type { InvoiceRequest, InvoiceWarning, Line, Sale } from './api/invoice';
-import type { FieldError } from './api/problem';
-import { TAX_TYPES } from './api/terms';
+import type { Features } from '../api/health';
+import type { InvoiceRequest, InvoiceWarning, Line, Sale } from '../api/invoice';
+import type { FieldError } from '../api/problem';
+import { TAX_TYPES } from '../api/terms';
+import { Faults } from '../faults';
+import { MAX_TOTAL } from '../money';
+import { invalidInput } from '../refusal';
 import { readBuyer } from './buyer';
 import { readDelivery } from './carrier';
-import { Faults } from './faults';
 import { readLines } from './lines';
-import { MAX_TOTAL } from './money';
 import { price, subtotal } from './pricing';
-import { invalidInput } from './refusal';
 
 export type SaleRules = Pick<Features, 'carrierCombinations'>;
 

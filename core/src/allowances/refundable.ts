@@ -1,7 +1,7 @@
-import type { Allowance, Refund } from './api/allowance';
-import type { Line, Sale } from './api/invoice';
-import { TAX_TYPES, type TaxType } from './api/terms';
-import { spread } from './money';
+import type { Allowance, Refund } from '../api/allowance';
+import type { Line, Sale } from '../api/invoice';
+import { TAX_TYPES, type TaxType } from '../api/terms';
+import { spread } from '../money';
 
 /** A sale with the allowances that it has had. */
 export type RefundedSale = Sale & { allowances: (Refund & Pick<Allowance, 'status'>)[] };
