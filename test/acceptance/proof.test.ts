@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp, type AppOptions } from '../support/browser';
+import { button } from '../support/counter';
+import { download } from '../support/office';
 import { pdfPages, pdfPicture, pngPicture, scan } from '../support/paper';
 import { line } from '../support/shop';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const drawn = (page: Page, name: string) => page.getByRole('img', { name }).locator('img').first();
 
 async function openProof(options: AppOptions = {}, sale = {}) {
@@ -14,11 +14,6 @@ async function openProof(options: AppOptions = {}, sale = {}) {
   await app.page.goto(`/invoices/${invoice.id}/proof`);
   await drawn(app.page, 'Proof copy').waitFor();
   return { ...app, invoice, printed: async () => (await app.shop.invoice(invoice.id)).printed };
-}
-
-async function download(page: Page, label: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 /** Headless Chromium has no dialog, so a copy of the frame that the app printed goes to a PDF. */

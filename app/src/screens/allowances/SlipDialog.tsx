@@ -2,11 +2,11 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import type { AllowanceFile } from '@einvoice/core/api/print';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { PdfPreview } from '../../components/PdfPreview';
 import type { Device } from '../../device/device';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend, useDevice, useServerQuery } from '../../state';
 import { Button, Dialog, ErrorNotice, useColors } from '../../ui';
-import { PdfPreview } from '../proof/PdfPreview';
 import { texts } from './texts';
 
 interface SlipDialogProps {

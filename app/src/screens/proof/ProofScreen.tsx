@@ -1,12 +1,12 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PdfPreview } from '../../components/PdfPreview';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useInvoice, useIsDemo, useServerQuery } from '../../state';
 import { Loaded, Notice, Screen, Segmented, Stack, useColors, useLayout } from '../../ui';
 import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
-import { PdfPreview } from './PdfPreview';
 import { ProofActions } from './ProofActions';
 import { texts } from './texts';
 

@@ -2,11 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { NamedFile } from '../../device/device';
-import { useTexts, useWords } from '../../i18n';
-import { useDevice } from '../../state';
-import { Button, Empty, Loaded, sizes, Stack, useLayout } from '../../ui';
-import { texts } from './texts';
+import type { NamedFile } from '../device/device';
+import { defineTexts, useTexts, useWords } from '../i18n';
+import { useDevice } from '../state';
+import { Button, Empty, Loaded, sizes, Stack, useLayout } from '../ui';
+
+const texts = defineTexts({
+  en: { notShown: 'The preview could not be shown' },
+  zh: { notShown: '無法顯示預覽' },
+});
 
 const ROLL_WIDTH = { phone: 228, tablet: 342, desktop: 342 };
 
