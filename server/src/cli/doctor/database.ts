@@ -19,8 +19,7 @@ const FACTS = /* sql */ `
     'off' not in (current_setting('fsync'), current_setting('synchronous_commit')) as is_durable,
     has_database_privilege(current_database(), 'create')
       and has_schema_privilege('public', 'create') as may_create,
-    (select count(*) = 2 from pg_available_extensions
-      where name in ('btree_gist', 'pg_trgm')) as has_extensions
+    exists (select from pg_available_extensions where name = 'btree_gist') as has_extension
 `;
 
 const readStamp = async (db: Knex): Promise<Installation | undefined> =>
@@ -35,14 +34,14 @@ export const checkDatabase: Check = async function* ({ db, settings }) {
     );
     return;
   }
-  const [{ version, isUtf8, isDurable, mayCreate, hasExtensions }] = await db.raw(FACTS);
+  const [{ version, isUtf8, isDurable, mayCreate, hasExtension }] = await db.raw(FACTS);
   if (version < OLDEST_POSTGRES) {
     yield fault(`PostgreSQL ${version} is too old.`, `Use ${OLDEST_POSTGRES} or later.`);
   }
   if (!isUtf8) yield fault('Its encoding is not UTF8.', 'Make it with: createdb --encoding=UTF8');
   if (!mayCreate) yield fault('This user may not create tables.', "Make it the database's owner.");
-  if (!hasExtensions) {
-    yield fault('btree_gist or pg_trgm is missing.', "Install PostgreSQL's contrib package.");
+  if (!hasExtension) {
+    yield fault('btree_gist is missing.', "Install PostgreSQL's contrib package.");
   }
   if (!isDurable) {
     yield warning('A power cut could lose sales.', 'Turn on fsync and synchronous_commit.');
