@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const IN_CHROMIUM = 'test/acceptance/**/*.test.ts';
 
 export default defineConfig({
   test: {
+    // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     // The server's worker threads inherit this, and run from source.

@@ -57,7 +57,11 @@ it('measures requests, messages, alerts and numbers', async () => {
 
 it('logs one line a request, without what callers sent', async () => {
   const { server, key, post } = await openServerProcess();
-  const buyer = { carrierCode: '/SECRET1', buyerName: '王小明', buyerEmail: 'ming@example.com' };
+  const buyer = {
+    carrierCode: '/SECRET1',
+    buyerName: '範例買受人',
+    buyerEmail: 'buyer@example.com',
+  };
   await post('/v1/invoices', sale({ carrierType: 'mobile', ...buyer }));
   await post('/v1/invoices', sale({ ...buyer, carrierType: 'citizen' }));
   await fetch(`${server.url}/v1/invoices?q=04595252`, { headers: jsonHeaders(key) });
