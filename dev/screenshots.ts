@@ -72,7 +72,7 @@ async function shoot(
 
 async function ringUp(page: Page): Promise<void> {
   await page.getByRole('button', { name: /手沖咖啡/ }).click();
-  await page.getByRole('button', { name: /檸檬塔/ }).click();
+  await page.getByRole('button', { name: /肉桂捲/ }).click();
   await page.keyboard.type('/ABC+123\n');
 }
 
