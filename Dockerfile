@@ -34,4 +34,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --interval=15s --timeout=5s --start-period=60s \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/healthz`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--max-semi-space-size=16", "server/dist/main.js"]
+# Left alone, the heap grows with the machine's memory rather than with the work.
+CMD ["node", "--max-semi-space-size=16", "--heap-growing-percent=25", "server/dist/main.js"]

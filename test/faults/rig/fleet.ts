@@ -11,7 +11,7 @@ import { NEWS, type Conditions, type DiskTrap } from '../server/conditions';
 import { Tally } from '../tally';
 
 // As in the Dockerfile.
-const HEAP = '--max-semi-space-size=16';
+const HEAP = ['--max-semi-space-size=16', '--heap-growing-percent=25'];
 const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '32768' };
 
 interface Member {
@@ -66,7 +66,7 @@ export async function startFleet(envs: Record<string, string>[], conditions: Con
   function start(index: number) {
     const child = fork(bundle.entry, [JSON.stringify(conditions)], {
       env: { ...envs[index], ...bundle.env, ...ALLOCATOR },
-      execArgv: [HEAP, ...bundle.execArgv],
+      execArgv: [...HEAP, ...bundle.execArgv],
       stdio: ['ignore', 'pipe', 'pipe', 'pipe', 'ipc'],
     });
     members[index] = { child, url: null };
