@@ -22,11 +22,12 @@ export function trackStanding(
   invoices: (Transmitted & { count: number })[],
   lost: NumberRange[],
   usedByOthers: NumberRange[] = [],
+  passedBlank: NumberRange[] = [],
 ): TrackStanding {
   const { prefix, startNo, endNo, firstNo, nextNo, allocated } = track;
   const counts = addCounts([]);
   counts.elsewhere = firstNo - startNo + countNumbers(lost);
-  counts[allocated ? 'blank' : 'unallocated'] = endNo - nextNo + 1;
+  counts[allocated ? 'blank' : 'unallocated'] = endNo - nextNo + 1 + countNumbers(passedBlank);
   for (const group of invoices) counts[standingOf(group)] += group.count;
   counts.blank -= countNumbers(usedByOthers);
   counts.elsewhere += countNumbers(usedByOthers);

@@ -1,6 +1,7 @@
 import type { NumberRange, Track, TrackLevel, TrackRequest, TrackWarning } from '../api/track';
 import { Faults } from '../faults';
 import { invoiceNumber, MAX_SERIAL } from '../invoice-number';
+import { sum } from '../money';
 import { isPeriod, periodEnd, periodOf } from '../period';
 import { invalidField } from '../refusal';
 import { tidyCode } from '../text';
@@ -68,13 +69,21 @@ export function acceptTrack(request: TrackRequest, now: Instant): Allocation & {
 export const isLow = ({ remaining, total }: Pick<TrackLevel, 'remaining' | 'total'>): boolean =>
   remaining < total * LOW_SHARE;
 
+const countFrom = ({ startNo, endNo }: NumberRange, serial: number): number =>
+  Math.max(0, endNo - Math.max(startNo, serial) + 1);
+
 export function trackLevel(
-  track: Pick<Track, 'period' | 'startNo' | 'endNo' | 'firstNo' | 'nextNo' | 'state'>,
+  track: Pick<Track, 'period' | 'startNo' | 'endNo' | 'firstNo' | 'nextNo' | 'state'> & {
+    /** Parts of it that another system used. */
+    strays?: NumberRange[];
+  },
   now: Instant,
 ): TrackLevel {
-  const total = track.endNo - track.firstNo + 1;
-  const used = track.nextNo - track.firstNo;
-  const remaining = total - used;
+  const oursFrom = (serial: number): number =>
+    countFrom(track, serial) - sum((track.strays ?? []).map((stray) => countFrom(stray, serial)));
+  const total = oursFrom(track.firstNo);
+  const remaining = oursFrom(track.nextNo);
+  const used = total - remaining;
   const running = track.state === 'active' && track.period === periodOf(now);
   const ending = later(now, LAST_DAYS * DAY) >= periodEnd(track.period);
 

@@ -79,7 +79,7 @@ describe('alerts', () => {
 });
 
 describe('a result for a number that we never issued', () => {
-  it('alerts while we could draw the number, until it is declared as used elsewhere', async () => {
+  it('alerts while the number lies ahead of ours, until it is declared as used elsewhere', async () => {
     const shop = await openShop({ env });
     await answerFor(shop, 'AB10000007');
     shop.setTime('2027-02-10T10:00:00+08:00');

@@ -6,7 +6,7 @@ import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
 import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
 import { lastSaleAt } from '../tracks/numbering';
-import type { TrackRow } from '../tracks/queries';
+import { hasNumbers, type TrackRow } from '../tracks/queries';
 import { findMarksAhead } from '../tracks/restore-guard';
 import { counted, newAlert, type AlertCheck } from './alert';
 
@@ -66,7 +66,7 @@ function supply(tracks: TrackRow[], now: Date): Alert | [] {
 function nextPeriod(tracks: TrackRow[], now: Date): Alert | [] {
   const period = addPeriods(periodOf(now), 1);
   const beginsAt = periodEnd(periodOf(now));
-  const supplied = activeIn(tracks, period).some(({ nextNo, endNo }) => nextNo <= endNo);
+  const supplied = activeIn(tracks, period).some(hasNumbers);
   if (supplied || later(now, NEXT_PERIOD_NOTICE) < beginsAt) return [];
   return newAlert({
     kind: 'no_track_next_period',

@@ -45,20 +45,14 @@ export const unreadableResults: AlertCheck = async (context) => {
   );
 };
 
-// A number that this server could still draw stays a danger. Of any other, a week's notice will do.
-// A waiting track's numbers are left out: its own alert already asks which were used elsewhere.
+// A number ahead of ours stays a danger, since its system may use others before a result tells us.
+// Of any other, a week's notice will do. A waiting track's numbers are left out: its own alert
+// already asks which were used elsewhere.
 const UNKNOWN_NUMBERS = /* sql */ `
-  select stray.period, min(number) as number, count(*)
-  from stray_numbers stray
-  cross join lateral (select right(number, 8)::integer as serial) parsed
-  left join tracks on tracks.period = stray.period and prefix = left(number, 2)
-    and serial between start_no and end_no
-  where stray.period >= least(:period, (select min(period) from stray_numbers where seen_at > :since))
-    and (seen_at > :since or (state = 'active' and serial >= next_no and stray.period >= :period))
-    and (tracks.id is null or (serial >= first_no and state <> 'waiting' and allocated))
-    and not exists (select from lost_numbers lost
-      where track_id = tracks.id and serial between lost.start_no and lost.end_no)
-    and not exists (select from invoices where period = stray.period and number = stray.number)
+  select period, min(number) as number, count(*) from undeclared_strays
+  where period >= least(:period, (select min(period) from stray_numbers where seen_at > :since))
+    and (seen_at > :since or (state = 'active' and serial >= next_no and period >= :period))
+    and (track_id is null or (state <> 'waiting' and allocated))
   group by 1 order by 1
 `;
 
@@ -83,7 +77,7 @@ export const unknownNumbers: AlertCheck = async ({ db, clock }) => {
       subject: number,
       message: `The platform answered for ${counted(count, 'number')} that this server never issued, beginning with ${number}.`,
       action:
-        "Find the system that sent it. Then give the track's first free number, so that no number is used twice or reported as blank.",
+        "The server passes over such numbers. Find the system that sent them and stop it. If it has used more, give the track's first free number.",
     }),
   );
 };

@@ -23,6 +23,11 @@ const USED_BY_OTHERS = /* sql */ `
   where (serial >= next_no and allocated) or number in (select number from dropped)
 `;
 
+const PASSED_OVER = /* sql */ `
+  select track_id, prefix, serial as start_no, serial as end_no, accepted
+  from undeclared_strays where period = ? and serial < next_no
+`;
+
 export type TrackRange = NumberRange & { trackId: string };
 
 /**
@@ -35,7 +40,13 @@ export const usedByOthers = (
 ): Promise<(TrackRange & { prefix: string })[]> =>
   db.raw(USED_BY_OTHERS, { period, dropped: DROPPED_STATES, duplicates: DUPLICATE_CODES });
 
-/** By prefix: what allocated tracks in these states have left, and invoices that were never sent. */
+export type PassedNumber = TrackRange & { prefix: string; accepted: boolean };
+
+/** Strays that their tracks have gone past. One that the platform never accepted is still blank. */
+export const passedOver = (db: Knex, period: string): Promise<PassedNumber[]> =>
+  db.raw(PASSED_OVER, [period]);
+
+/** By prefix: what allocated tracks in these states never drew, and invoices that were never sent. */
 export async function blankNumbers(
   db: Knex,
   period: string,
@@ -46,7 +57,11 @@ export async function blankNumbers(
     .where({ period })
     .whereIn('transmission', DROPPED_STATES)
     .pluck('number');
+  const passed = await passedOver(db, period);
   const blanks = [
+    ...passed.filter(
+      ({ accepted, trackId }) => !accepted && tracks.some(({ id }) => id === trackId),
+    ),
     ...tracks.map(({ prefix, nextNo, endNo }) => ({ prefix, startNo: nextNo, endNo })),
     ...neverSent
       .map(splitNumber)

@@ -6,7 +6,7 @@ import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/perio
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { tracksOf, type TrackRow } from '../tracks/queries';
-import { usedByOthers, type TrackRange } from './blank-numbers';
+import { passedOver, usedByOthers, type PassedNumber, type TrackRange } from './blank-numbers';
 import { mayClose } from './closing';
 import { inSnapshot } from './snapshot';
 
@@ -18,6 +18,7 @@ interface Books {
   tracks: TrackRow[];
   lost: TrackRange[];
   used: TrackRange[];
+  passed: PassedNumber[];
   reports: PeriodReport['blankReports'];
   closing?: { closedAt: string };
 }
@@ -27,7 +28,7 @@ const SUMS = `sum(taxable_amount) as taxable_amount, sum(zero_rated_amount) as z
   sum(total_amount) as total_amount`;
 
 async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> {
-  const [tallies, refunds, tracks, lost, used, reports, closing] = await Promise.all([
+  const [tallies, refunds, tracks, lost, used, passed, reports, closing] = await Promise.all([
     trx.raw(
       `select day, track_id, type, customs_clearance, status, transmission, void_transmission,
          sum(count) as count, ${SUMS}
@@ -43,6 +44,7 @@ async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> 
     tracksOf(trx, [period]),
     trx('lostNumbers').whereIn('trackId', tracksOf(trx, [period]).select('id')),
     usedByOthers(trx, period),
+    passedOver(trx, period),
     trx('blankReports')
       .join('messages', 'id', 'messageId')
       .where({ period })
@@ -50,7 +52,7 @@ async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> 
       .select('id', 'prefix', 'count', 'state'),
     trx('closedPeriods').where({ period }).first(),
   ]);
-  return { tallies, refunds, tracks, lost, used, reports, closing };
+  return { tallies, refunds, tracks, lost, used, passed, reports, closing };
 }
 
 const dailySales = (live: Tally[]): DailySales[] =>
@@ -60,10 +62,12 @@ const dailySales = (live: Tally[]): DailySales[] =>
     totalAmount: total(tallies, 'totalAmount'),
   }));
 
-function standings({ tracks, tallies, lost, used }: Books): TrackStanding[] {
+function standings({ tracks, tallies, lost, used, passed }: Books): TrackStanding[] {
   return tracks.map((track) => {
     const isOwn = ({ trackId }: { trackId: string }): boolean => trackId === track.id;
-    return trackStanding(track, tallies.filter(isOwn), lost.filter(isOwn), used.filter(isOwn));
+    const elsewhere = [...lost, ...passed.filter(({ accepted }) => accepted)].filter(isOwn);
+    const blank = passed.filter(({ accepted }) => !accepted).filter(isOwn);
+    return trackStanding(track, tallies.filter(isOwn), elsewhere, used.filter(isOwn), blank);
   });
 }
 

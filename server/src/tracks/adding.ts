@@ -5,6 +5,7 @@ import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { toTrack, type TrackRow } from './queries';
+import { straysIn } from './strays';
 
 type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
 
@@ -17,7 +18,7 @@ export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<Trac
 /** A deleted track makes way for a new one, and keeps the parts that must still be reported. */
 async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise<TrackRow[]> {
   const deleted: TrackRow[] = await overlapping(trx, range).where({ deleted: true }).delete('*');
-  for (const { id, position, ...old } of deleted) {
+  for (const { id, position, strays, ...old } of deleted) {
     const parts = [
       { startNo: old.startNo, endNo: range.startNo - 1 },
       { startNo: range.endNo + 1, endNo: old.endNo },
@@ -39,8 +40,9 @@ export async function insertTrack(
   const before = (await reclaimDeleted(trx, track)).find(({ startNo }) => startNo <= track.startNo);
   // What another system used of a deleted track is still used when the track comes back.
   const firstNo = Math.min(Math.max(track.firstNo, before?.firstNo ?? 0), track.endNo + 1);
+  const strays = JSON.stringify(await straysIn(trx, track));
   const [row] = await trx('tracks')
-    .insert({ ...track, firstNo, nextNo: firstNo, createdAt: now }, '*')
+    .insert({ ...track, firstNo, nextNo: firstNo, strays, createdAt: now }, '*')
     .onConflict()
     .ignore();
   if (row) return toTrack(row, now);

@@ -3,7 +3,7 @@ import { checkClock, noNumbers, saleTime } from '@einvoice/core/invoices/issuing
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Knex } from 'knex';
 import type { Clock } from '../context';
-import { tracksOf, type TrackRow } from './queries';
+import { hasNumbers, nextFree, tracksOf, type TrackRow } from './queries';
 
 /** The current period's active tracks, drawn on in memory. */
 export interface NumberBook {
@@ -21,7 +21,7 @@ const SAVE = /* sql */ `
   update tracks set next_no = drawn.next_no, last_sale_at = :issuedAt
   from unnest(cast(:ids as uuid[]), cast(:nextNos as integer[])) as drawn (id, next_no)
   where tracks.id = drawn.id and not exists (:obstacles) and :found = array(
-    select concat(id, next_no) from tracks where period = :period and state = 'active'
+    select concat(id, next_no, strays) from tracks where period = :period and state = 'active'
     order by position for no key update
   )
   returning tracks.id
@@ -38,7 +38,7 @@ export function lastSaleAt(tracks: TrackRow[]): Date | null {
 export function openBook(active: TrackRow[], now: Date): NumberBook {
   const period = periodOf(now);
   const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
-  const found = tracks.map(({ id, nextNo }) => id + nextNo);
+  const found = tracks.map(({ id, nextNo, strays }) => id + nextNo + JSON.stringify(strays));
   const drawn = new Map<string, number>();
   let issuedAt: string | null = null;
 
@@ -47,9 +47,10 @@ export function openBook(active: TrackRow[], now: Date): NumberBook {
     draw() {
       // A clock that is far behind may point to an earlier period than the last sale's.
       if (!issuedAt) checkClock(now, lastSaleAt(active));
-      const track = tracks.find(({ nextNo, endNo }) => nextNo <= endNo);
+      const track = tracks.find(hasNumbers);
       if (!track) throw noNumbers(period);
       issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();
+      track.nextNo = nextFree(track);
       const number = invoiceNumber(track.prefix, track.nextNo++);
       track.lastSaleAt = issuedAt;
       drawn.set(track.id, track.nextNo);

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
-import type { Track, TrackLevel } from '@einvoice/core/api/track';
+import type { NumberRange, Track, TrackLevel } from '@einvoice/core/api/track';
 import { sum } from '@einvoice/core/money';
 import { trackLevel } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
@@ -12,11 +12,21 @@ export interface TrackRow extends Omit<Track, keyof TrackLevel> {
   allocated: boolean;
   deleted: boolean;
   lastSaleAt: string | null;
+  /** What results show another system to have used, merged. `nextNo` may lie in it. */
+  strays: NumberRange[];
 }
 
+/** The number that it draws next, which is past its end if it has none. */
+export function nextFree({ nextNo, strays }: TrackRow): number {
+  const stray = strays.find(({ startNo, endNo }) => startNo <= nextNo && nextNo <= endNo);
+  return stray ? stray.endNo + 1 : nextNo;
+}
+
+export const hasNumbers = (track: TrackRow): boolean => nextFree(track) <= track.endNo;
+
 export function toTrack(row: TrackRow, now: Date): Track {
-  const { position, allocated, deleted, lastSaleAt, ...track } = row;
-  return { ...track, ...trackLevel(track, now) };
+  const { position, allocated, deleted, lastSaleAt, strays, ...track } = row;
+  return { ...track, nextNo: nextFree(row), ...trackLevel(row, now) };
 }
 
 export async function listTracks(

@@ -11,6 +11,9 @@ export const tracks = /* sql */ `
     -- Numbers from start_no up to first_no were used by another system.
     first_no integer not null,
     next_no integer not null,
+    -- Ranges that results show another system to have used. They are here, and not only in
+    -- stray_numbers, so that the numbering lock covers them and drawing needs no other row.
+    strays json not null default '[]',
     source text not null,
     state text not null,
     -- False for a mistyped track: the numbers that it has left are not ours to report as blank.

@@ -95,6 +95,18 @@ export const outbox = /* sql */ `
   );
   create index on stray_numbers (seen_at);
 
+  -- Those that no first free number, restore or invoice of ours accounts for, with any track.
+  create view undeclared_strays as
+  select stray.*, serial, tracks.id as track_id, prefix, next_no, state, allocated
+  from stray_numbers stray
+  cross join lateral (select right(number, 8)::integer as serial) parsed
+  left join tracks on tracks.period = stray.period and prefix = left(number, 2)
+    and serial between start_no and end_no
+  where (tracks.id is null or serial >= first_no)
+    and not exists (select from lost_numbers lost
+      where track_id = tracks.id and serial between lost.start_no and lost.end_no)
+    and not exists (select from invoices where period = stray.period and number = stray.number);
+
   -- What stopped each of the loop's steps the last time that it ran, for any server to report.
   create table troubles (
     step text primary key,

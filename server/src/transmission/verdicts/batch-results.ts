@@ -2,6 +2,8 @@ import type { DayCounts } from '@einvoice/core/api/message';
 import { periodOf } from '@einvoice/core/period';
 import { DAY, dayStart, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../../context';
+import { transact } from '../../db/transact';
+import { addStrays, type Stray } from '../../tracks/strays';
 import type { BatchResult } from '../../turnkey/results';
 import type { Batch, BatchVerdict, Fault } from '../../turnkey/verdict';
 import { applyVerdicts } from './verdicts';
@@ -63,7 +65,15 @@ export async function recordResult(context: Context, result: BatchResult): Promi
   if (result.counts) await recordCounts(context, result.batch, result.counts);
 }
 
-/** Keeps the invoice numbers in a result that we never issued, for the alert and the blank report. */
+const NOTE_STRAYS = /* sql */ `
+  insert into stray_numbers select period, number, ?, bool_or(accepted)
+  from unnest(?::text[], ?::text[], ?::boolean[]) as named (period, number, accepted)
+  where (select true from attempts where reference = number limit 1) is null group by 1, 2
+  on conflict (period, number) do update set accepted = true where excluded.accepted
+  returning period, number
+`;
+
+/** Keeps the invoice numbers in a result that we never sent, so that none is drawn or called blank. */
 export async function noteStrayNumbers(
   { db, clock }: Context,
   { batch, verdicts }: BatchResult,
@@ -72,16 +82,13 @@ export async function noteStrayNumbers(
     ({ type, reference }) => type.startsWith('F') && /^[A-Z]{2}\d{8}$/.test(reference ?? ''),
   );
   if (named.length === 0) return;
-  await db.raw(
-    `insert into stray_numbers select period, number, ?, bool_or(accepted)
-     from unnest(?::text[], ?::text[], ?::boolean[]) as named (period, number, accepted)
-     where (select true from attempts where reference = number limit 1) is null group by 1, 2
-     on conflict (period, number) do update set accepted = true where excluded.accepted`,
-    [
+  await transact(db, async (trx) => {
+    const strays: Stray[] = await trx.raw(NOTE_STRAYS, [
       clock(),
       named.map(({ date }) => periodOf(date ? dayStart(date) : (batch.sentAt ?? clock()))),
       named.flatMap(({ reference }) => reference ?? []),
       named.map(({ outcome }) => outcome === 'accepted'),
-    ],
-  );
+    ]);
+    await addStrays(trx, strays);
+  });
 }
