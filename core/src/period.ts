@@ -9,10 +9,11 @@ export const isPeriod = (text: string): boolean => /^2\d{3}(0[2468]|1[02])$/.tes
 export const periodOfMonth = (year: number, month: number): string =>
   `${year}${twoDigits(month + (month % 2))}`;
 
-export function periodOf(at: Instant): string {
-  const date = taiwanDate(at);
-  return periodOfMonth(Number(date.slice(0, 4)), Number(date.slice(5, 7)));
-}
+/** Of a `YYYY-MM-DD` day in Taiwan. */
+export const periodOfDate = (date: string): string =>
+  periodOfMonth(Number(date.slice(0, 4)), Number(date.slice(5, 7)));
+
+export const periodOf = (at: Instant): string => periodOfDate(taiwanDate(at));
 
 export function addPeriods(period: string, count: number): string {
   const index = Number(period.slice(0, 4)) * 6 + Number(period.slice(4)) / 2 - 1 + count;

@@ -75,10 +75,11 @@ export function put(shop: TestShop, path: string, content: string | Buffer) {
 export const batchName = (time = '20270115-100500000', type = 'F0401') =>
   `v41-${type}-${time}-${crypto.randomUUID()}`;
 
-export const processResult = (batch: string, code: string, number?: string) =>
+export const processResult = (batch: string, code: string, number?: string, date?: string) =>
   `<ProcessResult xmlns="urn:GEINV:ProcessResult:4.1"><MessageInfo><Id>${batch}</Id></MessageInfo>
    <Result><Info><Code>${code}</Code><Description>No. 1 說明</Description>
-   ${number ? `<Parameter0>${number}</Parameter0>` : ''}</Info></Result></ProcessResult>`;
+   ${number ? `<Parameter0>${number}</Parameter0>` : ''}
+   ${date ? `<Parameter1>${date}</Parameter1>` : ''}</Info></Result></ProcessResult>`;
 
 const listOf = (name: string, numbers: string[]) =>
   `<${name}><ResultDetailType><Count>${numbers.length}</Count><Invoices>

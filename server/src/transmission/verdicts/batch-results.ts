@@ -1,6 +1,6 @@
 import type { DayCounts } from '@einvoice/core/api/message';
-import { periodOf } from '@einvoice/core/period';
-import { DAY, dayStart, later, taiwanDate } from '@einvoice/core/time';
+import { periodOf, periodOfDate } from '@einvoice/core/period';
+import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { addStrays, type Stray } from '../../tracks/strays';
@@ -65,10 +65,15 @@ export async function recordResult(context: Context, result: BatchResult): Promi
   if (result.counts) await recordCounts(context, result.batch, result.counts);
 }
 
+// Only an issue's own date is sure to give its period. Without one, a number of any period is ours.
 const NOTE_STRAYS = /* sql */ `
   insert into stray_numbers select period, number, ?, bool_or(accepted)
-  from unnest(?::text[], ?::text[], ?::boolean[]) as named (period, number, accepted)
-  where (select true from attempts where reference = number limit 1) is null group by 1, 2
+  from unnest(?::text[], ?::text[], ?::boolean[], ?::boolean[]) as named (period, number, accepted, sure)
+  where (
+    select true from attempts where reference = number and (not sure or named.period = (
+      select period from invoices where id = (select invoice_id from messages where id = message_id)
+    )) limit 1
+  ) is null group by 1, 2
   on conflict (period, number) do update set accepted = true where excluded.accepted
   returning period, number
 `;
@@ -85,9 +90,10 @@ export async function noteStrayNumbers(
   await transact(db, async (trx) => {
     const strays: Stray[] = await trx.raw(NOTE_STRAYS, [
       clock(),
-      named.map(({ date }) => periodOf(date ? dayStart(date) : (batch.sentAt ?? clock()))),
+      named.map(({ date }) => (date ? periodOfDate(date) : periodOf(batch.sentAt ?? clock()))),
       named.flatMap(({ reference }) => reference ?? []),
       named.map(({ outcome }) => outcome === 'accepted'),
+      named.map(({ type, date }) => type === 'F0401' && date !== null),
     ]);
     await addStrays(trx, strays);
   });

@@ -1,7 +1,43 @@
+import type { MessageState } from '@einvoice/core/api/message';
+import { periodOf, periodOfDate } from '@einvoice/core/period';
 import { DAY, dayStart, later } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { Attempt } from '../../outbox/attempts';
 import type { AnyVerdict, BatchVerdict } from '../../turnkey/verdict';
+
+/** An attempt, with its message's state and time and its invoice's period. */
+interface Candidate extends Attempt {
+  state: MessageState;
+  createdAt: string;
+  period: string | null;
+}
+
+// "offset 0" keeps it to one look-up for each attempt.
+const CANDIDATES = /* sql */ `
+  select * from ? as attempts, lateral (
+    select state, created_at, (select period from invoices where id = invoice_id)
+    from messages where id = message_id offset 0
+  ) message order by position
+`;
+
+/** Prefixes come round again, so a number alone does not say which invoice a verdict is about. */
+function ofItsPeriod({ type, date, batch }: BatchVerdict, attempts: Candidate[]): Candidate[] {
+  if (!type.startsWith('F')) return attempts;
+  if (date) {
+    const named = periodOfDate(date);
+    const ofInvoice = attempts.filter(({ period }) => period === named);
+    if (ofInvoice.length > 0) return ofInvoice;
+    // The date may be a void's own.
+    return attempts.filter(({ createdAt }) => periodOf(createdAt) === named);
+  }
+  const [first, ...others] = attempts.filter(
+    ({ state, batchId }) => state === 'pending' || state === 'taken' || batchId === batch.id,
+  );
+  if (!first) return attempts;
+  // Acceptance is final, so rather than guess, wait for the summary, which has dates.
+  if (others.some(({ period }) => period !== first.period)) return [];
+  return attempts.filter(({ period }) => period === first.period);
+}
 
 /** No wrong clock or time zone explains a batch this old: it carried somebody else's document. */
 function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Attempt): boolean {
@@ -60,7 +96,7 @@ export async function attemptFinder(
   if (named.some(({ type }) => type === 'E0402')) {
     parts.push(db('attempts').where({ type: 'E0402' }));
   }
-  const attempts: Attempt[] = await db.union(parts).orderBy('position');
+  const attempts: Candidate[] = await db.raw(CANDIDATES, [db.union(parts)]);
 
   const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
     type === 'E0402' ? type : type + reference;
@@ -71,6 +107,6 @@ export async function attemptFinder(
     if ('attemptId' in verdict) return byId.get(verdict.attemptId);
     const limit = heardOf.get(verdict.batch.id) ?? Infinity;
     const earlier = byDocument.get(documentOf(verdict))?.filter(({ position }) => position < limit);
-    return matchAttempt(verdict, earlier ?? []);
+    return matchAttempt(verdict, ofItsPeriod(verdict, earlier ?? []));
   };
 }
