@@ -9,7 +9,7 @@ import { createPickupTracker } from '../verdicts/pickups';
 import { createResultReader } from '../verdicts/result-files';
 import { readTables } from '../verdicts/table-verdicts';
 import type { Pass, Step } from './pass';
-import { notingTrouble } from './troubles';
+import { notingTrouble, trial } from './troubles';
 import { openTurns, type Turns } from './turns';
 
 const THOROUGH_EVERY_MS = MINUTE;
@@ -46,6 +46,7 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
   const tables = turnkey.databaseUrl ? openTurnkeyTables(turnkey.databaseUrl, seller.taxId) : null;
   const withTurnkey = (steps: Record<string, Step>): Step[] =>
     Object.entries(steps).map(([name, step]) => notingTrouble(context, name, step));
+  const send: Step = (pass) => handOff(context, worker, pass);
 
   const lanes = Object.entries({
     inbound: withTurnkey({
@@ -57,7 +58,7 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
       },
     }),
     jobs: jobs.map((job) => async () => job(context)),
-    outbound: withTurnkey({ handOff: (pass) => handOff(context, worker, pass) }),
+    outbound: [trial(context, 'handOff', send), notingTrouble(context, 'handOff', send)],
   }).map(([name, steps]) => createLane(context, turns, name, steps));
 
   const stopping = new AbortController();

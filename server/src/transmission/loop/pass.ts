@@ -2,7 +2,7 @@
 export interface Pass {
   /** Whether to look at all that is in flight, and not only where news is likely. */
   thorough: boolean;
-  /** The server is stopping, so a long step ends after its batch. */
+  /** A long step ends after its batch, as when the server is stopping. */
   signal: AbortSignal;
 }
 

@@ -33,6 +33,15 @@ export const notingTrouble =
         .onConflict('step')
         .merge();
     } else if (noted) {
-      await db('troubles').where({ step: name }).delete();
+      // Another step that met the same fault may be busy with a backlog for a long time yet.
+      await db('troubles').where({ detail: noted.detail }).delete();
     }
+  };
+
+/** While the step is in trouble, runs just its first batch, so that its alert need not outlast a backlog. */
+export const trial =
+  (context: Context, name: string, step: Step): Step =>
+  async (pass) => {
+    if (!(await context.db('troubles').where({ step: name }).first())) return;
+    await notingTrouble(context, name, step)({ ...pass, signal: AbortSignal.abort() });
   };

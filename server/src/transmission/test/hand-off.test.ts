@@ -296,6 +296,20 @@ describe("trouble with Turnkey's folder", () => {
     },
   );
 
+  it('takes its alert down once the folder works, before the backlog has gone', async () => {
+    const shop = await openShop(QUIET);
+    const { db } = shop.context;
+    await issueMany(shop, 60);
+    await without(source(shop), () => shop.loop.run());
+    await db.raw(`
+      create function is_troubled() returns boolean return exists (table troubles);
+      alter table attempts add during_alert boolean default is_troubled()
+    `);
+    await shop.loop.run();
+    const during = await db('attempts').orderBy('position').pluck('during_alert');
+    expect([during[0], during[59]]).toEqual([true, false]);
+  });
+
   it('keeps invoices going when only the folder for voids is missing', async () => {
     const shop = await openShop(QUIET);
     rmSync(source(shop, 'F0501'), { recursive: true });
