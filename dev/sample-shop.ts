@@ -1,6 +1,7 @@
 import type { InvoiceRequest, LineRequest } from '@einvoice/core/api/invoice';
 import { periodOf, periodStart } from '@einvoice/core/period';
 import { DAY, HOUR, later, MINUTE } from '@einvoice/core/time';
+import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import { addNumbers } from './numbers';
 import { createShop, type Shop } from './shop';
 
@@ -56,6 +57,8 @@ export async function createSampleShop(env: Record<string, string>): Promise<Sho
       await shop.transmit();
     }
     past = null;
+    // As if the server had run ever since, so that it closes the previous period.
+    await trustTime(shop.context.db, new Date());
     await addNumbers(shop);
     await shop.transmit();
     return shop;

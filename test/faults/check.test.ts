@@ -30,7 +30,7 @@ async function problemsAfter(harm: Harm) {
   await shop.transmit();
   await shop.post(`/v1/invoices/${sales[2].id}/void`, { reason: '打錯' });
   sales[2].corrections = ['F0501'];
-  shop.setTime(closesAt('202702'));
+  await shop.runUntil(closesAt('202702'));
   await shop.transmit();
 
   const log = [...shop.turnkey.log];

@@ -1,4 +1,5 @@
 import { closesAt } from '@einvoice/core/deadline';
+import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import type { Journal } from './journal';
 import type { Rig } from './rig/rig';
 import { until } from './waiting';
@@ -22,6 +23,8 @@ export async function windUp(rig: Rig, { tracks }: Journal) {
 
   const periods = [...new Set(tracks.map(({ period }) => period))].sort();
   rig.setTime(closesAt(periods.at(-1)));
+  // As if the servers had run all those weeks, or they would doubt the date.
+  await trustTime(rig.db, rig.clock());
   for (const period of periods) {
     const isDone = async () => (await rig.client.get(`periods/${period}`)).accountedFor;
     if (!(await until(isDone, POLL_MS))) problems.push(`The servers never accounted for ${period}`);

@@ -1,5 +1,6 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { periodOf } from '@einvoice/core/period';
+import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import { onTestFinished } from 'vitest';
 import { createShop, type ShopOptions } from '../../dev/shop';
 
@@ -45,6 +46,8 @@ export async function openShop(options: TestShopOptions = {}) {
     issue: (rest = {}): Promise<Invoice> => shop.ask('POST', '/v1/invoices', sale(rest)),
     invoice: (id: string): Promise<Invoice> => shop.ask('GET', `/v1/invoices/${id}`),
     setTime: (time: string | Date) => void (now = new Date(time)),
+    /** As if the server had run until then. After `setTime`, it doubts a leap of days. */
+    runUntil: (time: string | Date) => trustTime(shop.context.db, (now = new Date(time))),
   });
 }
 

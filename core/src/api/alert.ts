@@ -1,6 +1,7 @@
 export type AlertKind =
   | 'database_behind'
   | 'clock_behind'
+  | 'period_not_closed'
   | 'messages_failed'
   | 'deadline_missed'
   | 'deadline_near'
@@ -29,7 +30,7 @@ export interface Alert {
   /** How many messages or numbers it concerns. */
   count: number | null;
   period: string | null;
-  /** What it names: a number, a track, a folder, a file or a setting. */
+  /** What it names: a number, a track, a folder, a file, a setting or the server's date. */
   subject: string | null;
   dueAt: string | null;
 }

@@ -4,7 +4,7 @@ import { DAY, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import { newAlert, type AlertCheck } from './alert';
 import { messageAlerts } from './message-alerts';
-import { databaseBehind, trackAlerts } from './number-alerts';
+import { databaseBehind, trackAlerts, unclosedPeriods } from './number-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 
 // A period's return is due by the 15th of the month after it.
@@ -33,6 +33,7 @@ const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
 
 const CHECKS = [
   databaseBehind,
+  unclosedPeriods,
   trackAlerts,
   troubleAlerts,
   messageAlerts,

@@ -1,13 +1,16 @@
 import type { Alert } from '@einvoice/core/api/alert';
+import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { isClockBehind } from '@einvoice/core/invoices/issuing';
 import { total } from '@einvoice/core/money';
 import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
-import { DAY, later } from '@einvoice/core/time';
+import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
+import { duePeriods } from '../periods/closing';
 import { lastSaleAt } from '../tracks/numbering';
 import { hasNumbers, type TrackRow } from '../tracks/queries';
 import { findMarksAhead } from '../tracks/restore-guard';
+import { trustedNow } from '../tracks/trusted-time';
 import { counted, newAlert, type AlertCheck } from './alert';
 
 // The platform allocates a period's numbers on the 18th of the month before it.
@@ -23,6 +26,27 @@ export const databaseBehind: AlertCheck = async (context) =>
       action: 'Restore the latest backup, or run the command "restore reconcile".',
     }),
   );
+
+/** Periods that are due by the clock, and that the server will not close on its word alone. */
+export const unclosedPeriods: AlertCheck = async (context) => {
+  const now = context.clock();
+  const trusted = await trustedNow(context);
+  if (trusted >= now) return [];
+  const due = await duePeriods(context.db, now);
+  return due
+    .filter((period) => trusted < closesAt(period))
+    .map((period) =>
+      newAlert({
+        kind: 'period_not_closed',
+        severity: 'critical',
+        period,
+        subject: taiwanDate(now),
+        dueAt: blankReportDueAt(period).toISOString(),
+        message: `The server's date went from ${taiwanDate(trusted)} to ${taiwanDate(now)}, so it has not closed period ${period} by itself.`,
+        action: "If that is today's date, close the period. If not, set the server's clock right.",
+      }),
+    );
+};
 
 const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
   tracks.filter((track) => track.period === period && track.state === 'active');

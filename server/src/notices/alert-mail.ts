@@ -12,6 +12,7 @@ const LOOK_EVERY_MS = 10_000;
 const HEADLINES: Record<AlertKind, string> = {
   database_behind: '資料庫缺少已開立的發票，已停止開立',
   clock_behind: '伺服器時間落後，已停止開立',
+  period_not_closed: '伺服器日期待確認，期別尚未結算',
   messages_failed: '有資料上傳失敗',
   deadline_missed: '有資料已超過上傳期限',
   deadline_near: '上傳期限將在 24 小時內到期',

@@ -13,7 +13,7 @@ async function smallShop() {
 
 /** Closes the period, and gives its report with the ranges that stand as blank. */
 async function closed(shop: TestShop) {
-  shop.setTime('2027-03-05T00:00:00+08:00');
+  await shop.runUntil('2027-03-05T00:00:00+08:00');
   await transmitTimes(shop, 3);
   const reported = (await shop.context.db('blankReports')).flatMap(({ ranges }) =>
     ranges.map(({ startNo, endNo }) => `${startNo}-${endNo}`),

@@ -8,6 +8,7 @@ import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
 import { sealTracks } from '../tracks/numbering';
 import { isDatabaseBehind, refuseIfBehind } from '../tracks/restore-guard';
+import { trustedNow } from '../tracks/trusted-time';
 import { reportBlanks } from './blank-reports';
 
 export const mayClose = ({ settings, clock }: Context, period: string): boolean =>
@@ -47,10 +48,10 @@ const reportChanges = (context: Context): Promise<void> =>
   });
 
 /** A closed period comes due again when a track that was waiting gets its answer. */
-function duePeriods({ db, clock }: Context): Promise<string[]> {
-  const previous = addPeriods(periodOf(clock()), -1);
+export function duePeriods(db: Knex, now: Date): Promise<string[]> {
+  const previous = addPeriods(periodOf(now), -1);
   return db('tracks')
-    .where('period', clock() >= closesAt(previous) ? '<=' : '<', previous)
+    .where('period', now >= closesAt(previous) ? '<=' : '<', previous)
     .whereRaw(
       `state <> 'sealed' and (state <> 'waiting'
          or not exists (select from closed_periods where period = tracks.period))`,
@@ -61,7 +62,7 @@ function duePeriods({ db, clock }: Context): Promise<string[]> {
 }
 
 export const closeDuePeriods: Job = async (context) => {
-  const due = await duePeriods(context);
+  const due = await duePeriods(context.db, await trustedNow(context));
   const changed = await context.db('blankChanges').first();
   if (due.length === 0 && !changed) return;
   // An alert already says that the database is behind, so this waits without a word.

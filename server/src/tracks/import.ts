@@ -9,6 +9,7 @@ import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
 import { insertTrack, overlapping } from './adding';
 import { toTrack, type TrackRow } from './queries';
+import { trustedNow } from './trusted-time';
 
 /** A range as the platform states it, in its CSV or in an E0501. */
 export interface AllocationRow extends Allocation {
@@ -51,25 +52,28 @@ async function confirm(
 
 /** Adds all of a file's ranges or none. A range that is there already keeps its numbers and state. */
 export async function importTracks(
-  { db, clock, settings }: Context,
+  context: Context,
   rows: AllocationRow[],
   source: ImportSource,
 ): Promise<TrackImport> {
+  const { db, clock, settings } = context;
   const ranges = checkRows(rows, settings.seller.taxId);
   const now = clock();
+  // An E0501 is read only once, so a clock that has leapt must not make it seem too late.
+  const earliest = periodOf(source === 'e0501' ? await trustedNow(context) : now);
   return transact(db, async (trx) => {
     await takeLock(trx, 'track import');
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
     for (const { row, ...range } of ranges) {
       const { period, prefix, startNo, endNo } = range;
-      if (period < periodOf(now)) {
+      if (period < earliest) {
         report.warnings.push({ code: 'period_ended', row, period, prefix });
         continue;
       }
       const [known] = await overlapping(trx, range).where({ deleted: false });
       if (!known) {
         // An E0501 arrives unasked, so nobody has yet said whether another system used part of it.
-        const state = source === 'e0501' && period === periodOf(now) ? 'waiting' : 'active';
+        const state = source === 'e0501' && period <= periodOf(now) ? 'waiting' : 'active';
         report.added.push(
           await insertTrack(trx, { ...range, firstNo: startNo, source, state }, now),
         );

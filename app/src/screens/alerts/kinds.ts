@@ -20,6 +20,11 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
       action:
         'The clock is earlier than the last sale. Correct it on the server, or stop the track if that sale was misdated.',
     },
+    period_not_closed: {
+      title: ({ period }) => `${period} is not closed: check the server’s date`,
+      action:
+        'The server was off for days, or its clock is wrong. If the date above is today’s, close the period. If not, correct the clock.',
+    },
     messages_failed: {
       title: ({ count }) => `${count} failed to upload`,
       action: 'Read the reason, fix the cause and resend.',
@@ -93,6 +98,11 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
       title: () => '伺服器時間落後，已暫停開立',
       action:
         '伺服器時間比上一張發票還早，請校正伺服器時間；若是該張發票的時間有誤，請停用它的字軌。',
+    },
+    period_not_closed: {
+      title: ({ period }) => `${period}尚未結算，請確認伺服器日期`,
+      action:
+        '伺服器可能關機多日，或時間設定有誤。若上方日期就是今天，請結算該期；若不是，請校正伺服器時間。',
     },
     messages_failed: {
       title: ({ count }) => `${count} 筆資料上傳失敗`,

@@ -13,6 +13,8 @@ export const PLACES = {
 export const PLACE_OF: Record<AlertKind, keyof typeof PLACES | null> = {
   database_behind: null,
   clock_behind: null,
+  // No button, since the date must be checked before the period is closed.
+  period_not_closed: null,
   messages_failed: 'failures',
   deadline_missed: 'transmission',
   deadline_near: 'transmission',

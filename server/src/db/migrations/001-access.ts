@@ -2,7 +2,9 @@ export const access = /* sql */ `
   create table installation (
     id uuid not null,
     platform text not null,
-    seller_tax_id text not null
+    seller_tax_id text not null,
+    -- The latest time that has surely come, whatever a server's clock says.
+    trusted_time timestamptz
   );
   create unique index installation_is_one_row on installation ((true));
 

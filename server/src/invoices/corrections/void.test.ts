@@ -87,7 +87,7 @@ describe('voiding before Turnkey has the file', () => {
     await shop.transmit();
 
     shop.turnkey.nameInvoices(true);
-    shop.setTime('2027-03-06T10:00:00+08:00');
+    await shop.runUntil('2027-03-06T10:00:00+08:00');
     await shop.loop.run();
     expect((await shop.get('/v1/periods/202702')).closedAt).not.toBeNull();
     await transmitTimes(shop, 3);

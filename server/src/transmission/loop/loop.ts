@@ -3,6 +3,7 @@ import { MINUTE } from '@einvoice/core/time';
 import pLimit from 'p-limit';
 import type { Context, Job } from '../../context';
 import { finishWithdrawals } from '../../outbox/withdrawal';
+import { followClock } from '../../tracks/trusted-time';
 import { openTurnkeyTables } from '../../turnkey/tables';
 import { createBacklogWorker, handOff } from '../hand-off/hand-off';
 import { createPickupTracker } from '../verdicts/pickups';
@@ -57,7 +58,7 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
         if (tables) await readTables(context, tables, pass);
       },
     }),
-    jobs: jobs.map((job) => async () => job(context)),
+    jobs: [followClock, ...jobs].map((job) => async () => job(context)),
     outbound: [trial(context, 'handOff', send), notingTrouble(context, 'handOff', send)],
   }).map(([name, steps]) => createLane(context, turns, name, steps));
 

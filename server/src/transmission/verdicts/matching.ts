@@ -10,11 +10,14 @@ interface Candidate extends Attempt {
   state: MessageState;
   createdAt: string;
   period: string | null;
+  /** `stagedAt`, unless our clock had leapt ahead by then. */
+  stagedFrom: string;
 }
 
 // "offset 0" keeps it to one look-up for each attempt.
 const CANDIDATES = /* sql */ `
-  select * from ? as attempts, lateral (
+  select *, least(staged_at, (select trusted_time from installation)) as staged_from
+  from ? as attempts, lateral (
     select state, created_at, (select period from invoices where id = invoice_id)
     from messages where id = message_id offset 0
   ) message order by position
@@ -39,9 +42,9 @@ function ofItsPeriod({ type, date, batch }: BatchVerdict, attempts: Candidate[])
   return attempts.filter(({ period }) => period === first.period);
 }
 
-/** No wrong clock or time zone explains a batch this old: it carried somebody else's document. */
-function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Attempt): boolean {
-  const limit = later(stagedAt, -2 * DAY);
+/** No drift or time zone explains a batch this old: it carried somebody else's document. */
+function isLongBefore({ batch, date }: BatchVerdict, { stagedFrom }: Candidate): boolean {
+  const limit = later(stagedFrom, -2 * DAY);
   return !!batch.sentAt && batch.sentAt < limit && (!date || dayStart(date) < limit);
 }
 
@@ -49,7 +52,7 @@ function isLongBefore({ batch, date }: BatchVerdict, { stagedAt }: Attempt): boo
  * Finds the attempt that went in a verdict's batch, among those for its document, oldest first.
  * An attempt takes its verdict from one batch, and an earlier batch never settles a later attempt.
  */
-function matchAttempt(verdict: BatchVerdict, attempts: Attempt[]): Attempt | undefined {
+function matchAttempt(verdict: BatchVerdict, attempts: Candidate[]): Attempt | undefined {
   const own = attempts.find(({ batchId }) => batchId === verdict.batch.id);
   if (own) return own;
 
