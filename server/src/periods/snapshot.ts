@@ -9,16 +9,23 @@ export const inSnapshot = <Result>(
   read: (trx: Knex.Transaction) => Promise<Result>,
 ): Promise<Result> => db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
 
+function fetchBatch<Row>(trx: Knex.Transaction): Promise<Row[]> {
+  const batch = Promise.resolve(trx.raw(`fetch ${BATCH} from batches`));
+  // It may fail before anyone waits for it, which must not end the process.
+  batch.catch(() => {});
+  return batch;
+}
+
 export async function* fetchInBatches<Row>(
   trx: Knex.Transaction,
   query: Knex.QueryBuilder,
 ): AsyncGenerator<Row[]> {
   await trx.raw('declare batches no scroll cursor for ?', [query]);
-  const fetchNext = `fetch ${BATCH} from batches`;
-  let rows = await trx.raw(fetchNext);
-  while (rows.length > 0) {
-    yield rows;
-    rows = await trx.raw(fetchNext);
+  // One batch ahead, so that the database reads while the last is turned into text.
+  let [batch, next] = [fetchBatch<Row>(trx), fetchBatch<Row>(trx)];
+  while ((await batch).length > 0) {
+    yield batch;
+    [batch, next] = [next, fetchBatch<Row>(trx)];
   }
   await trx.raw('close batches');
 }

@@ -10,7 +10,8 @@ import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import type { Settings } from '../../settings';
 import { blankNumbers } from '../blank-numbers';
-import { allowanceRows, invoiceRows } from './rows';
+import { fetchInBatches } from '../snapshot';
+import { allowanceRows, invoiceRows, type AllowanceRow, type DocumentRow } from './rows';
 
 export function filerOf({ seller, taxRegistration }: Settings): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };
@@ -29,8 +30,10 @@ export async function* filingFile(
   const lines = (records: FilingRecord[]): string =>
     records.map((record) => filingLine(filer, ++serial, record)).join('');
 
-  for await (const rows of allowanceRows(trx, period)) yield lines(rows.flatMap(allowanceRecords));
-  for await (const rows of invoiceRows(trx, period)) yield lines(rows.flatMap(invoiceRecords));
+  const allowances = fetchInBatches<AllowanceRow>(trx, allowanceRows(trx, period));
+  for await (const rows of allowances) yield lines(rows.flatMap(allowanceRecords));
+  const invoices = fetchInBatches<DocumentRow>(trx, invoiceRows(trx, period));
+  for await (const rows of invoices) yield lines(rows.flatMap(invoiceRecords));
   const blanks = await blankNumbers(trx, period, ['active', 'stopped', 'sealed']);
   yield lines(blanks.flatMap(blankRecords));
 }

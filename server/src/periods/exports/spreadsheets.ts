@@ -1,16 +1,19 @@
-import type { Amounts } from '@einvoice/core/api/invoice';
+import type { Amounts, InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { MessageState } from '@einvoice/core/api/message';
 import { declaredAmounts } from '@einvoice/core/invoices/pricing';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import type { Knex } from 'knex';
+import { fetchInBatches } from '../snapshot';
 import { asText, csv, type Columns } from './csv';
-import {
-  allowanceRows,
-  invoiceRows,
-  type AllowanceRow,
-  type DocumentRow,
-  type InvoiceRow,
-} from './rows';
+import { allowanceRows, invoiceRows, type AllowanceRow, type DocumentRow } from './rows';
+
+type Row = DocumentRow &
+  Pick<InvoiceSummary, 'buyerName' | 'orderId' | 'issuedBy' | 'voidReason'> & { firstItem: string };
+
+const withTexts = (db: Knex, rows: Knex.QueryBuilder, table: string): Knex.QueryBuilder =>
+  rows
+    .select('buyerName', 'orderId', `${table}.issuedBy`, `${table}.voidReason`)
+    .select(db.raw("??.items -> 0 ->> 'description' as first_item", [table]));
 
 const STATUSES = { issued: '開立 issued', voided: '作廢 voided' };
 
@@ -23,9 +26,9 @@ const UPLOADS: Record<MessageState, string> = {
   abandoned: '已放棄 abandoned',
 };
 
-function documentColumns(amountsOf: (row: DocumentRow) => Amounts): Columns<DocumentRow> {
+function documentColumns(amountsOf: (row: Row) => Amounts): Columns<Row> {
   // A voided document counts as 0, so that each column adds up to the period's figure.
-  const live = (amount: keyof Amounts) => (row: DocumentRow) =>
+  const live = (amount: keyof Amounts) => (row: Row) =>
     row.status === 'issued' ? amountsOf(row)[amount] : 0;
   return {
     '日期 Date': (row) => taiwanDate(row.issuedAt),
@@ -48,21 +51,27 @@ function documentColumns(amountsOf: (row: DocumentRow) => Amounts): Columns<Docu
   };
 }
 
-const INVOICE_COLUMNS: Columns<InvoiceRow> = {
+const INVOICE_COLUMNS: Columns<Row & Pick<InvoiceSummary, 'remark'>> = {
   '發票號碼 Invoice number': (row) => row.number,
   ...documentColumns(declaredAmounts),
   '備註 Remark': (row) => asText(row.remark),
 };
 
-const ALLOWANCE_COLUMNS: Columns<AllowanceRow> = {
+const ALLOWANCE_COLUMNS: Columns<Row & AllowanceRow & { invoiceIssuedAt: string }> = {
   '折讓單號 Allowance number': (row) => row.number,
   '發票號碼 Invoice number': (row) => row.invoiceNumber,
   '發票日期 Invoice date': (row) => taiwanDate(row.invoiceIssuedAt),
   ...documentColumns((row) => row),
 };
 
-export const invoicesCsv = (trx: Knex.Transaction, period: string): AsyncIterable<string> =>
-  csv(INVOICE_COLUMNS, invoiceRows(trx, period));
+export function invoicesCsv(trx: Knex.Transaction, period: string): AsyncIterable<string> {
+  const rows = withTexts(trx, invoiceRows(trx, period), 'invoices').select('remark');
+  return csv(INVOICE_COLUMNS, fetchInBatches(trx, rows));
+}
 
-export const allowancesCsv = (trx: Knex.Transaction, period: string): AsyncIterable<string> =>
-  csv(ALLOWANCE_COLUMNS, allowanceRows(trx, period));
+export function allowancesCsv(trx: Knex.Transaction, period: string): AsyncIterable<string> {
+  const rows = withTexts(trx, allowanceRows(trx, period), 'allowances').select({
+    invoiceIssuedAt: 'invoices.issuedAt',
+  });
+  return csv(ALLOWANCE_COLUMNS, fetchInBatches(trx, rows));
+}
