@@ -47,9 +47,16 @@ test('a key is created, shown once as a QR code, used and revoked', async () => 
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
-test('rotating this device’s own key does not lock it out', async () => {
-  const { page, shop } = await openApp({ path: '/settings/keys', size: 'desktop' });
+test('rotating this device’s own key does not lock it out, even if a reply is lost', async () => {
+  const { page, shop, door } = await openApp({ path: '/settings/keys', size: 'desktop' });
   await press(group(page, 'owner'), 'Rotate');
+  door.loseNextReply('cut');
+  await confirm(page, 'Rotate');
+  await see(page, /may or may not have gone through/);
+  // A new server, so that the second try cannot pass on trust in the first.
+  await shop.restart();
+  door.serverUrl = await shop.listen();
+
   await confirm(page, 'Rotate');
   expect((await scanKey(page)).apiKey).not.toBe(shop.key);
   await confirm(page, 'Done');

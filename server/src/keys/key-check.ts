@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { shareCommits } from '../db/shared-commits';
 import { transact } from '../db/transact';
 import type { Caller } from '../http/access';
-import { hashSecret, liveKeys } from './keys';
+import { hashSecret, liveKeys, takeUpNextSecrets } from './keys';
 
 // A revoked key stops within this time on every server.
 const TRUSTED_MS = 1000;
@@ -20,10 +20,13 @@ export type KeyCheck = (request: FastifyRequest, reply: FastifyReply) => Promise
 function createLookUp({ db, clock }: Context): (key: string) => Promise<Caller | undefined> {
   // Look-ups share one query, so a flood of wrong keys takes one connection and delays nobody.
   const findAndTouch = shareCommits<string, Caller | undefined>(async (hashes) => {
-    const found: (Caller & { secretHash: string })[] = await transact(db, (trx) =>
-      liveKeys(trx)
-        .whereIn('secretHash', hashes)
-        .update({ lastUsedAt: clock() }, ['name', 'role', 'secretHash']),
+    const [, found]: [unknown, (Caller & { secretHash: string })[]] = await transact(db, (trx) =>
+      Promise.all([
+        takeUpNextSecrets(trx, hashes),
+        liveKeys(trx)
+          .whereIn('secretHash', hashes)
+          .update({ lastUsedAt: clock() }, ['name', 'role', 'secretHash']),
+      ]),
     );
     return async (asked) => found.find(({ secretHash }) => secretHash === asked);
   }, MAX_KEYS);

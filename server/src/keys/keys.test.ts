@@ -47,6 +47,42 @@ it.each([
   await expect.poll(() => statusFor(other, key), { timeout: 5000 }).toBe(401);
 });
 
+describe('a key that rotates itself', () => {
+  async function openOwner() {
+    const shop = await openShop();
+    const [{ id }] = (await shop.get('/v1/keys')).items;
+    const rotate = async (by = shop.key) =>
+      (await shop.ask('POST', `/v1/keys/${id}/rotate`, undefined, bearer(by))).key;
+    // A new server each time, which trusts no key yet.
+    async function status(key: string) {
+      const server = await createServer(shop.context);
+      return statusFor(server, key).finally(() => server.app.close());
+    }
+    return { shop, rotate, status };
+  }
+
+  it('keeps its old secret until it uses the latest new one', async () => {
+    const { shop, rotate, status } = await openOwner();
+    const lost = await rotate();
+    expect(await status(shop.key)).toBe(200);
+
+    const received = await rotate();
+    expect(JSON.stringify(await shop.context.db('apiKeys'))).not.toContain(received);
+    expect(await status(lost)).toBe(401);
+    expect(await Promise.all([status(received), status(received)])).toEqual([200, 200]);
+    expect(await status(shop.key)).toBe(401);
+  });
+
+  it('loses both secrets when another key rotates it', async () => {
+    const { shop, rotate, status } = await openOwner();
+    const unused = await rotate();
+    const latest = await rotate(await shop.addKey('partner', 'admin'));
+
+    expect([await status(shop.key), await status(unused)]).toEqual([401, 401]);
+    expect(await status(latest)).toBe(200);
+  });
+});
+
 it('still knows a retry after its key was rotated', async () => {
   const shop = await openShop();
   const sell = (key: string) =>

@@ -4,6 +4,7 @@ import { checkText } from '@einvoice/core/faults';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import { transact } from '../db/transact';
+import type { Caller } from '../http/access';
 import { notFound } from '../http/problems';
 
 const MAX_NAME_LENGTH = 60;
@@ -36,15 +37,26 @@ export async function createKey(db: Knex, request: KeyRequest, now: Date): Promi
   return { ...created, key };
 }
 
-/** The name stays, and with it the key's idempotency keys. */
-export async function rotateKey(db: Knex, which: Which): Promise<NewKey> {
+/**
+ * The name stays, and with it the key's idempotency keys. A caller that rotates its own key keeps
+ * the old secret until it uses the new one, since it would have neither if the reply were lost.
+ */
+export async function rotateKey(db: Knex, which: Which, caller?: Caller): Promise<NewKey> {
   const key = newSecret();
-  const [rotated] = await liveKeys(db)
-    .where(which)
-    .update({ secretHash: hashSecret(key) }, ['name', 'role']);
+  const own = caller && (await liveKeys(db).where(which).where({ name: caller.name }).first());
+  const secrets = own
+    ? { nextSecretHash: hashSecret(key) }
+    : { secretHash: hashSecret(key), nextSecretHash: null };
+  const [rotated] = await liveKeys(db).where(which).update(secrets, ['name', 'role']);
   if (!rotated) throw notFound('key');
   return { ...rotated, key };
 }
+
+/** Each of these that is a key's next secret ends the old one. */
+export const takeUpNextSecrets = (db: Knex, hashes: string[]): Knex.QueryBuilder =>
+  liveKeys(db)
+    .whereIn('nextSecretHash', hashes)
+    .update({ secretHash: db.ref('nextSecretHash'), nextSecretHash: null });
 
 export async function revokeKey(db: Knex, which: Which, now: Date): Promise<void> {
   if ((await liveKeys(db).where(which).update({ revokedAt: now })) === 0) throw notFound('key');

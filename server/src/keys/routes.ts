@@ -25,7 +25,7 @@ export function keyRoutes(api: FastifyInstance, { db, clock }: Context): void {
   api.post<ById>('/keys/:id/rotate', {
     config: { role: 'admin' },
     schema: { summary: 'Give a key a new secret', params: idParams },
-    handler: ({ params: { id } }) => rotateKey(db, { id }),
+    handler: ({ params: { id }, caller }) => rotateKey(db, { id }, caller),
   });
 
   api.delete<ById>('/keys/:id', {

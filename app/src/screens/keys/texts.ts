@@ -26,7 +26,7 @@ export const texts = defineTexts({
     rotateText:
       'The key gets a new secret, and the old one stops working. Whatever uses it must be connected again.',
     rotateOwn:
-      'This device changes to the new secret by itself. If the connection drops just then, run “keys rotate” on the server.',
+      'This device changes to the new secret by itself. If no new secret appears, the old one still works: rotate again.',
     revoke: 'Revoke',
     revokeTitle: (name: string) => `Revoke ${name}?`,
     revokeText:
@@ -61,7 +61,7 @@ export const texts = defineTexts({
     rotate: '更換',
     rotateTitle: (name) => `更換「${name}」的金鑰？`,
     rotateText: '更換後舊金鑰就會失效，使用它的裝置或系統都要重新連接。',
-    rotateOwn: '這台裝置會自動改用新的金鑰。若更換時剛好斷線，請在伺服器上執行「keys rotate」。',
+    rotateOwn: '這台裝置會自動改用新的金鑰。若畫面沒有出現新金鑰，舊金鑰就仍然有效，請再更換一次。',
     revoke: '撤銷',
     revokeTitle: (name) => `撤銷「${name}」？`,
     revokeText: '金鑰會在幾秒內永久失效。用它開立的發票不受影響。',

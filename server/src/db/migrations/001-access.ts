@@ -14,6 +14,7 @@ export const access = /* sql */ `
     name text not null,
     role text not null,
     secret_hash text not null unique,
+    next_secret_hash text unique,
     created_at timestamptz not null,
     last_used_at timestamptz,
     revoked_at timestamptz
