@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { takeFiles } from '../../server/src/transmission/test/support';
 import { accessibilityFaults, openApp } from '../support/browser';
 import { button, see, text } from '../support/counter';
-import { confirm } from '../support/office';
+import { confirm, openAppAs } from '../support/office';
 
 const openAlerts = (page) => page.getByRole('link', { name: 'Alerts' }).click();
 
@@ -11,7 +12,7 @@ test('a failure’s alert shows its deadline, leads to the resend and then clear
   await shop.issue();
   await shop.transmit();
   await page.goto('/alerts');
-  await see(page, '1 failed to upload');
+  await see(page, '1 upload failed');
   await see(page, 'Deadline 2027-01-17 23:59');
   await see(page, 'SELLER_TAX_REGISTRATION');
   expect(await accessibilityFaults(page)).toEqual([]);
@@ -20,7 +21,35 @@ test('a failure’s alert shows its deadline, leads to the resend and then clear
   await button(page, 'Resend').click();
   await openAlerts(page);
   await see(page, 'SELLER_TAX_REGISTRATION');
-  await text(page, '1 failed to upload').waitFor({ state: 'detached' });
+  await text(page, '1 upload failed').waitFor({ state: 'detached' });
+});
+
+test('a missed deadline leads to the message that Turnkey lost, ready to resend', async () => {
+  const { page, shop } = await openApp({ env: { SELLER_TAX_REGISTRATION: '123456789' } });
+  await shop.issue();
+  await takeFiles(shop);
+  shop.setTime('2027-01-18T10:00:00+08:00');
+  await page.goto('/alerts');
+  await see(page, '1 upload past the deadline');
+  expect(await button(page, 'Open Transmission').count()).toBe(0);
+
+  await button(page, 'See what is unconfirmed').first().click();
+  await button(page, 'Resend').click();
+  await see(page, '1 queued again.');
+  await shop.transmit();
+  await page.goto('/alerts');
+  await see(page, 'All is well');
+});
+
+test('a file that cannot be used says why, and a cashier learns whom to tell', async () => {
+  const { page, shop } = await openAppAs('cashier');
+  const range = { period: '202702', prefix: 'AB', startNo: 10_000_000, endNo: 10_000_049 };
+  shop.turnkey.allocate([range]);
+  await shop.transmit();
+  await page.goto('/alerts');
+  await see(page, /AB10000000–AB10000049 overlaps AB10000000–AB10000499/);
+  await see(page, /Only an administrator/);
+  await button(page, 'Open Tracks').waitFor();
 });
 
 test('a track from Turnkey waits for its first free number, and then all is well', async () => {
@@ -38,6 +67,19 @@ test('a track from Turnkey waits for its first free number, and then all is well
   await openAlerts(page);
   await see(page, 'All is well');
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('a track that still waits after its period is not hidden among the earlier ones', async () => {
+  const { page, shop } = await openApp({ track: false });
+  shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
+  await shop.transmit();
+  shop.setTime('2027-03-01T10:00:00+08:00');
+  await page.goto('/alerts');
+  await see(page, 'No numbers for Mar–Apr 2027');
+
+  await button(page, 'Open Tracks').last().click();
+  await see(page, 'Mar–Apr 2027');
+  await button(page, 'Set first free number').waitFor();
 });
 
 test('the all-clear is withdrawn while the server cannot be reached', async () => {

@@ -1,4 +1,11 @@
 import { expect, test } from 'vitest';
+import {
+  batchName,
+  put,
+  summaryMessage,
+  summaryResult,
+  takeFiles,
+} from '../../server/src/transmission/test/support';
 import { accessibilityFaults, openApp } from '../support/browser';
 import { button, choose, field, see } from '../support/counter';
 import { confirm, download, expectText, group, openAppAs, press } from '../support/office';
@@ -109,6 +116,29 @@ test('a day is reconciled once the platform’s summary has come', async () => {
   await button(page, 'Refresh').click();
   await expectText(group(page, '2027-01-15')).toMatch(/Matches.*This server 2 1 1 Platform 2 1 1/);
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('a day that does not match says which side has more, or that its summary is missing', async () => {
+  const { page, shop } = await openApp();
+  await shop.issue();
+  await takeFiles(shop);
+  for (const day of [15, 16, 17]) {
+    shop.setTime(`2027-01-${day}T10:00:00+08:00`);
+    await shop.issue();
+    await shop.transmit();
+  }
+  const foreign = summaryMessage(batchName('20270116-120000000'), ['ZZ00000001', 'ZZ00000002']);
+  put(shop, 'Unpack/other.SummaryResult', summaryResult(foreign));
+  shop.setTime('2027-01-18T10:00:00+08:00');
+  await shop.loop.run();
+  await page.goto('/transmission/days');
+
+  await expectText(group(page, '2027-01-17')).toContain('No summary Check that Turnkey');
+  await expectText(group(page, '2027-01-16')).toContain('Differs The platform received 2 more.');
+  await expectText(group(page, '2027-01-15')).toContain('Differs The platform received 1 fewer.');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await button(page, 'See what is unconfirmed').click();
+  await group(page, 'Invoice AB10000000').waitFor();
 });
 
 test('a cashier reads a failure and cannot resend or settle it', async () => {

@@ -1,4 +1,4 @@
-import type { Alert } from '@einvoice/core/api/alert';
+import type { Alert, AlertKind } from '@einvoice/core/api/alert';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -8,7 +8,7 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, Figure, formatNumber, Heading, Row, Slip, Stack, Stamp, Text } from '../../ui';
 import { kindTexts } from './kinds';
-import { PLACE_OF, PLACES } from './places';
+import { PLACES, type Place } from './places';
 import { texts } from './texts';
 
 const LOOKS = {
@@ -16,17 +16,29 @@ const LOOKS = {
   warning: { icon: CircleAlert, tone: 'warn' },
 } as const;
 
-export function AlertSlip({ alert }: { alert: Alert }): ReactNode {
+// These have many causes, and only the server's own words tell which it is.
+const QUOTED: AlertKind[] = [
+  'turnkey_folder_unusable',
+  'turnkey_database_unreachable',
+  'result_unreadable',
+];
+
+function detailOf({ kind, subject, message }: Alert): string | null {
+  if (!QUOTED.includes(kind)) return subject;
+  return subject && !message.includes(subject) ? `${subject}\n${message}` : message;
+}
+
+export function AlertSlip({ alert, place }: { alert: Alert; place: Place | null }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const navigation = useAppNavigation();
-  const { kind, severity, count, period, subject, dueAt } = alert;
+  const { kind, severity, count, period, dueAt } = alert;
   // A server newer than the app may know more kinds, and those come in its English.
   const { title, action } = useTexts(kindTexts)[kind] ?? {
     title: () => alert.message,
     action: alert.action,
   };
-  const place = PLACE_OF[kind];
+  const detail = detailOf(alert);
   return (
     <Slip>
       <Row wrap>
@@ -37,9 +49,9 @@ export function AlertSlip({ alert }: { alert: Alert }): ReactNode {
         <Heading>
           {title({ count: formatNumber(count ?? 0), period: period ? words.period(period) : '' })}
         </Heading>
-        {subject !== null && (
+        {detail !== null && (
           <Figure selectable size="caption" color="faded">
-            {subject}
+            {detail}
           </Figure>
         )}
         <Text>{action}</Text>

@@ -1,15 +1,28 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useAlerts, useHealth } from '../../state';
-import { Figure, formatTime, Heading, Icon, Loaded, Screen, Slip, Stack, Text } from '../../ui';
+import { useAlerts, useCan, useHealth } from '../../state';
+import {
+  Figure,
+  formatTime,
+  Heading,
+  Icon,
+  Loaded,
+  Notice,
+  Screen,
+  Slip,
+  Stack,
+  Text,
+} from '../../ui';
 import { AlertSlip } from './AlertSlip';
+import { placeOf } from './places';
 import { texts } from './texts';
 
 export function AlertsScreen(): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const query = useAlerts();
+  const isAdmin = useCan('admin');
   return (
     <Screen title={words.destination.Alerts} width="narrow" onRefresh={query.refetch}>
       <Loaded query={query}>
@@ -18,8 +31,9 @@ export function AlertsScreen(): ReactNode {
           if (alerts.length === 0) return !query.error && <AllClear />;
           return (
             <>
+              {!isAdmin && <Notice text={t.tellAdmin} />}
               {alerts.map((alert) => (
-                <AlertSlip key={alert.id} alert={alert} />
+                <AlertSlip key={alert.id} alert={alert} place={placeOf(alert, alerts)} />
               ))}
               <Text size="caption" color="faded" align="center">
                 {t.clearsItself}

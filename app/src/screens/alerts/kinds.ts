@@ -8,12 +8,15 @@ interface Wording {
   action: string;
 }
 
+const counted = (count: string, noun: string): string =>
+  `${count} ${noun}${count === '1' ? '' : 's'}`;
+
 export const kindTexts: Texts<Record<AlertKind, Wording>> = {
   en: {
     database_behind: {
       title: () => 'Issuing is paused: the database is behind',
       action:
-        'It looks like a restored backup, so a number could be issued twice. On the server, restore the latest backup or run the command “restore reconcile”.',
+        'This number was issued, but the database lacks it, as after restoring a backup. On the server, restore the latest backup that you have, then run “cli restore reconcile”.',
     },
     clock_behind: {
       title: () => 'Issuing is paused: the server’s clock is behind',
@@ -23,48 +26,49 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     period_not_closed: {
       title: ({ period }) => `${period} is not closed: check the server’s date`,
       action:
-        'The server was off for days, or its clock is wrong. If the date above is today’s, close the period. If not, correct the clock.',
+        'The server was off for days, or its clock is wrong. If the date above is today’s, close the period on the Period screen. If not, correct the clock.',
     },
     messages_failed: {
-      title: ({ count }) => `${count} failed to upload`,
+      title: ({ count }) => `${counted(count, 'upload')} failed`,
       action: 'Read the reason, fix the cause and resend.',
     },
     deadline_missed: {
-      title: ({ count }) => `${count} missed the upload deadline`,
+      title: ({ count }) => `${counted(count, 'upload')} past the deadline`,
       action:
-        'Upload now: check that Turnkey is running, and resend what failed. Putting it right before the tax office asks may spare you the fine.',
+        'Check that Turnkey is running, and resend what failed or was never confirmed. Putting it right before the tax office asks may spare you the fine.',
     },
     deadline_near: {
-      title: ({ count }) => `${count} close to the upload deadline`,
-      action: 'Check that Turnkey is running, and resend what failed.',
+      title: ({ count }) => `${counted(count, 'upload')} due within 24 hours`,
+      action: 'Check that Turnkey is running, and resend what failed or was never confirmed.',
     },
     verdict_overdue: {
-      title: ({ count }) => `${count} still not confirmed by the platform`,
+      title: ({ count }) => `${counted(count, 'upload')} still not confirmed by the platform`,
       action:
-        'Check Turnkey’s upload and download schedules, or look on the platform, then resend or settle by hand.',
+        'Check Turnkey’s upload and download schedules. If nothing comes, look on the platform: settle by hand what is there, and resend what is not.',
     },
     turnkey_not_collecting: {
-      title: ({ count }) => `Turnkey is not collecting: ${count} waiting`,
-      action: 'Start Turnkey and check its upload schedule. You can keep issuing.',
+      title: ({ count }) => `Turnkey is not collecting: ${counted(count, 'upload')} waiting`,
+      action: 'Start Turnkey and check its upload schedule. This does not stop sales.',
     },
     turnkey_folder_unusable: {
       title: () => 'Turnkey’s folder cannot be used',
       action:
-        'Check that it is mounted, that it has room and that the server may write to it. You can keep issuing; uploads catch up afterwards.',
+        'Check that it is the right folder, is mounted, has room and lets the server write. This does not stop sales, and uploads catch up afterwards.',
     },
     turnkey_database_unreachable: {
-      title: () => 'Turnkey’s database does not answer',
+      title: () => 'Turnkey’s database cannot be read',
       action:
-        'Check that it is running, and the TURNKEY_DATABASE_URL setting. Until then, most confirmations arrive overnight.',
+        'Check that it is running, and that this setting’s address and user are right. Until then, most confirmations arrive overnight.',
     },
     result_unreadable: {
-      title: ({ count }) => `${count} of Turnkey’s result files cannot be read`,
-      action: 'On the server, put a fresh copy in its place or move it out of Turnkey’s folder.',
+      title: ({ count }) => `${counted(count, 'file')} from Turnkey cannot be used`,
+      action:
+        'If the file is damaged, replace it on the server or move it out of Turnkey’s folder. If its numbers overlap a mistyped track, delete that track.',
     },
     unknown_number: {
-      title: ({ count }) => `The platform answered for numbers not issued here: ${count}`,
+      title: ({ count }) => `The platform answered for ${counted(count, 'number')} not issued here`,
       action:
-        'Another system may be using your numbers. Find it, then set the track’s first free number.',
+        'This server passes over such numbers. Find the system that sent them and stop it. If it has used more of a track, set that track’s first free number. For a number in none of your tracks, this alert ends after 7 days.',
     },
     no_numbers: {
       title: ({ period }) => `No numbers for ${period}`,
@@ -85,14 +89,14 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     filing_setting_missing: {
       title: () => 'The filing file needs your tax registration number',
-      action: 'Add the nine-digit number (稅籍編號) to the server’s settings and restart it.',
+      action: 'Put the nine-digit number (稅籍編號) in this setting on the server, and restart it.',
     },
   },
   zh: {
     database_behind: {
       title: () => '資料庫不是最新的，已暫停開立',
       action:
-        '資料庫可能剛從備份還原，繼續開立會重號。請在伺服器上還原最新的備份，或執行「restore reconcile」指令。',
+        '這個號碼已經開立，資料庫裡卻沒有，可能是剛從備份還原。請在伺服器上還原手邊最新的備份，再執行「cli restore reconcile」。',
     },
     clock_behind: {
       title: () => '伺服器時間落後，已暫停開立',
@@ -102,7 +106,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     period_not_closed: {
       title: ({ period }) => `${period}尚未結算，請確認伺服器日期`,
       action:
-        '伺服器可能關機多日，或時間設定有誤。若上方日期就是今天，請結算該期；若不是，請校正伺服器時間。',
+        '伺服器可能關機多日，或時間設定有誤。若上方日期就是今天，請到「期別報表」結算該期；若不是，請校正伺服器時間。',
     },
     messages_failed: {
       title: ({ count }) => `${count} 筆資料上傳失敗`,
@@ -111,37 +115,40 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     deadline_missed: {
       title: ({ count }) => `${count} 筆資料已超過上傳期限`,
       action:
-        '請立即補傳：確認 Turnkey 正在執行，並重送失敗的資料。在國稅局查核前自行補正，有機會免罰。',
+        '請確認 Turnkey 正在執行，並重送失敗或遲未確認的資料。在國稅局查核前自行補正，有機會免罰。',
     },
     deadline_near: {
       title: ({ count }) => `${count} 筆資料即將超過上傳期限`,
-      action: '請確認 Turnkey 正在執行，並重送失敗的資料。',
+      action: '請確認 Turnkey 正在執行，並重送失敗或遲未確認的資料。',
     },
     verdict_overdue: {
       title: ({ count }) => `${count} 筆資料遲遲沒有收到平台確認`,
-      action: '請檢查 Turnkey 的上傳與下載排程，或到平台查詢後重送或手動結案。',
+      action:
+        '請檢查 Turnkey 的上傳與下載排程。仍無回覆請到平台查詢：查得到就手動結案，查不到就重送。',
     },
     turnkey_not_collecting: {
       title: ({ count }) => `Turnkey 沒有取件，${count} 筆資料等候中`,
-      action: '請啟動 Turnkey 並檢查上傳排程。這段期間可以照常開立。',
+      action: '請啟動 Turnkey 並檢查上傳排程。這個問題不影響開立。',
     },
     turnkey_folder_unusable: {
       title: () => '無法使用 Turnkey 的資料夾',
       action:
-        '請確認資料夾已掛載、空間足夠，而且伺服器有寫入權限。可以照常開立，恢復後會自動補傳。',
+        '請確認資料夾正確、已掛載、空間足夠，而且伺服器有寫入權限。這個問題不影響開立，恢復後會自動補傳。',
     },
     turnkey_database_unreachable: {
-      title: () => 'Turnkey 的資料庫沒有回應',
+      title: () => '無法讀取 Turnkey 的資料庫',
       action:
-        '請確認資料庫正在執行，並檢查 TURNKEY_DATABASE_URL 設定。恢復前，多數確認結果要到隔天凌晨才會收到。',
+        '請確認資料庫正在執行，並檢查這項設定的位址與帳號。恢復前，多數確認結果要到隔天凌晨才會收到。',
     },
     result_unreadable: {
-      title: ({ count }) => `${count} 個 Turnkey 結果檔無法讀取`,
-      action: '請在伺服器上換成完整的檔案，或把它移出 Turnkey 的資料夾。',
+      title: ({ count }) => `Turnkey 收到的 ${count} 個檔案無法使用`,
+      action:
+        '若是檔案毀損，請在伺服器上換成完整的檔案，或移出 Turnkey 的資料夾；若是號碼與輸入錯誤的字軌重疊，請刪除那組字軌。',
     },
     unknown_number: {
       title: ({ count }) => `平台回覆了 ${count} 個不是本系統開立的號碼`,
-      action: '可能有其他系統在使用您的號碼。請查明後設定字軌的起用號碼。',
+      action:
+        '本系統會跳過這些號碼。請找出並停用上傳的系統；它若還用了其他號碼，請設定該字軌的起用號碼。號碼若不在您的字軌內，這則提醒會在 7 天後消失。',
     },
     no_numbers: {
       title: ({ period }) => `${period}沒有可用的發票號碼`,
@@ -161,7 +168,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     filing_setting_missing: {
       title: () => '媒體申報檔需要稅籍編號',
-      action: '請把 9 碼的稅籍編號加入伺服器設定，再重新啟動。',
+      action: '請在伺服器的這項設定填入 9 碼的稅籍編號，再重新啟動。',
     },
   },
 };

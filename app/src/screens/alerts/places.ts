@@ -1,4 +1,4 @@
-import type { AlertKind } from '@einvoice/core/api/alert';
+import type { Alert, AlertKind } from '@einvoice/core/api/alert';
 import { CommonActions } from '@react-navigation/native';
 
 export const PLACES = {
@@ -9,10 +9,11 @@ export const PLACES = {
   tracks: CommonActions.navigate('Tracks', undefined, { pop: true }),
 };
 
-/** Where in the app each alert is dealt with. Null: only on the server. */
-export const PLACE_OF: Record<AlertKind, keyof typeof PLACES | null> = {
+export type Place = keyof typeof PLACES;
+
+const PLACE_OF: Record<AlertKind, Place | null> = {
   database_behind: null,
-  clock_behind: null,
+  clock_behind: 'tracks',
   // No button, since the date must be checked before the period is closed.
   period_not_closed: null,
   messages_failed: 'failures',
@@ -30,3 +31,14 @@ export const PLACE_OF: Record<AlertKind, keyof typeof PLACES | null> = {
   track_needs_first_number: 'tracks',
   filing_setting_missing: null,
 };
+
+const DELAYS: AlertKind[] = ['messages_failed', 'verdict_overdue', 'turnkey_not_collecting'];
+
+/** Where in the app an alert is dealt with. Null: only on the server. */
+export function placeOf({ kind, subject, dueAt }: Alert, alerts: Alert[]): Place | null {
+  if (kind === 'result_unreadable' && subject?.includes('E0501')) return 'tracks';
+  if (kind !== 'deadline_missed' && kind !== 'deadline_near') return PLACE_OF[kind];
+  // Transmission lists only failures, so a deadline leads to whichever delay shares its date.
+  const delay = alerts.find((other) => DELAYS.includes(other.kind) && other.dueAt === dueAt);
+  return PLACE_OF[delay?.kind ?? kind];
+}

@@ -6,6 +6,7 @@ export const texts = defineTexts({
     allClear: 'All is well',
     allClearText: 'Nothing has failed, no deadline is near, and there are numbers to issue.',
     checkedAt: (time: string) => `Checked at ${time}`,
+    tellAdmin: 'Only an administrator can put these right. Let one know.',
     clearsItself: 'An alert clears by itself once its cause is gone.',
     go: {
       failures: 'See what failed',
@@ -20,6 +21,7 @@ export const texts = defineTexts({
     allClear: '一切正常',
     allClearText: '沒有上傳失敗或即將逾期的資料，發票號碼也足夠。',
     checkedAt: (time) => `${time} 檢查`,
+    tellAdmin: '請通知管理員處理以下問題。',
     clearsItself: '問題排除後，提醒會自動消失。',
     go: {
       failures: '查看失敗資料',

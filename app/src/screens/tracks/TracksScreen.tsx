@@ -39,7 +39,7 @@ export function TracksScreen({ navigation }: ScreenProps<'Tracks'>): ReactNode {
   );
 }
 
-/** This period and those to come, then on request the past ones, latest first. */
+/** This period and those to come, then the past ones: on request, or if a track waits in one. */
 function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> }): ReactNode {
   const t = useTexts(texts);
   const { currentPeriod } = useHealth();
@@ -49,6 +49,9 @@ function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> 
   const past = periods.filter((period) => period < currentPeriod).reverse();
   const inOrderOfUse = (period: string): Track[] =>
     tracks.filter((track) => track.period === period).reverse();
+  const shownPast = past.filter(
+    (period) => withPast || inOrderOfUse(period).some(({ state }) => state === 'waiting'),
+  );
 
   function showEarlier(): void {
     if (withPast) void query.fetchNextPage();
@@ -57,10 +60,10 @@ function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> 
 
   return (
     <>
-      {(withPast ? [...coming, ...past] : coming).map((period) => (
+      {[...coming, ...shownPast].map((period) => (
         <PeriodTracks key={period} period={period} tracks={inOrderOfUse(period)} />
       ))}
-      {(query.hasNextPage || (!withPast && past.length > 0)) && (
+      {(query.hasNextPage || shownPast.length < past.length) && (
         <Button
           kind="plain"
           label={t.earlier}

@@ -4,7 +4,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 import {
+  Button,
   Figure,
   formatDateTime,
   formatNumber,
@@ -29,18 +31,14 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
   const t = useTexts(reconciliationTexts);
   const { date, result, platform } = day;
   return (
-    // Nothing here can be tapped, so the keyboard scrolls the list by its days.
+    // Most days have nothing to tap, so the keyboard scrolls the list by its days.
     <Row role="group" aria-label={date} tabIndex={0} wrap padding="lg" align="flex-start">
       <Stack gap="xs" style={styles.half}>
         <Row wrap>
           <Figure bold>{date}</Figure>
           <Stamp label={t.result[result]} {...LOOKS[result]} />
         </Row>
-        {result !== 'matches' && (
-          <Text size="caption" color="faded">
-            {result === 'awaiting' ? t.awaiting(formatDateTime(summaryDueAt(date))) : t[result]}
-          </Text>
-        )}
+        <Advice day={day} />
       </Stack>
       <Stack role="table" gap="none" style={styles.half}>
         <Row role="row">
@@ -62,6 +60,34 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
         {platform && <CountsRow name={t.platform} counts={platform} ours={day} />}
       </Stack>
     </Row>
+  );
+}
+
+function Advice({ day: { date, result, sent, platform } }: { day: ReconciledDay }): ReactNode {
+  const t = useTexts(reconciliationTexts);
+  const navigation = useAppNavigation();
+  if (result === 'matches') return null;
+  const surplus = platform ? platform.sent - sent : 0;
+  const gap = t[surplus < 0 ? 'fewer' : 'more'](formatNumber(Math.abs(surplus)));
+  const advice = {
+    awaiting: t.awaiting(formatDateTime(summaryDueAt(date))),
+    missing: t.missing,
+    differs: surplus === 0 ? t.differs : gap,
+  };
+  return (
+    <Stack gap="sm">
+      <Text size="caption" color="faded">
+        {advice[result]}
+      </Text>
+      {surplus < 0 && (
+        <Row>
+          <Button
+            label={t.unconfirmed}
+            onPress={() => navigation.navigate('Messages', { state: 'taken' })}
+          />
+        </Row>
+      )}
+    </Stack>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Message } from '@einvoice/core/api/message';
-import { OPEN_STATES } from '@einvoice/core/transmission/message';
+import { canResend, OPEN_STATES } from '@einvoice/core/transmission/message';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
@@ -11,13 +11,13 @@ import { Figure, formatDateTime, IconButton, Row, Stack, StateStamp, Text } from
 import { MessageActions } from './MessageActions';
 import { texts } from './texts';
 
-/** A failed message shows its actions at once. The others keep theirs folded away. */
+/** A failed or overdue message shows its actions at once. The others keep theirs folded away. */
 export function MessageRow({ message }: { message: Message }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const [unfolded, setUnfolded] = useState(false);
   const { reference, state, type } = message;
-  const failed = state === 'failed';
+  const stuck = canResend(message, useHealth().serverTime);
   return (
     <Stack
       role="group"
@@ -37,7 +37,7 @@ export function MessageRow({ message }: { message: Message }): ReactNode {
           </Text>
           <Progress message={message} />
         </Stack>
-        {!failed && (
+        {!stuck && (
           <IconButton
             label={t.actionsFor(reference)}
             icon={unfolded ? ChevronUp : ChevronDown}
@@ -46,8 +46,8 @@ export function MessageRow({ message }: { message: Message }): ReactNode {
           />
         )}
       </Row>
-      {failed && <Failure code={message.rejectCode} reason={message.rejectReason} />}
-      {(failed || unfolded) && <MessageActions message={message} />}
+      {state === 'failed' && <Failure code={message.rejectCode} reason={message.rejectReason} />}
+      {(stuck || unfolded) && <MessageActions message={message} />}
     </Stack>
   );
 }

@@ -112,8 +112,12 @@ export const reconciliationTexts = defineTexts({
       missing: 'No summary',
     },
     awaiting: (time: string) => `The platform’s summary is due by ${time}.`,
-    differs:
-      'Look this day up on the platform. Another system may be sending for this seller, or a message went astray.',
+    fewer: (count: string) =>
+      `The platform received ${count} fewer. Resend what is still unconfirmed; it then counts on the day that it is resent.`,
+    more: (count: string) =>
+      `The platform received ${count} more. Another system may be sending for this seller: look this day up on the platform.`,
+    differs: 'As many arrived as were sent, with other results. Look this day up on the platform.',
+    unconfirmed: 'See what is unconfirmed',
     missing: 'Check that Turnkey’s download and unpack tasks are scheduled.',
   },
   zh: {
@@ -126,7 +130,10 @@ export const reconciliationTexts = defineTexts({
     count: { sent: '傳送', accepted: '成功', failed: '失敗' },
     result: { matches: '相符', differs: '不符', awaiting: '等候彙總', missing: '未收到彙總' },
     awaiting: (time) => `預計 ${time} 前收到平台的彙總結果。`,
-    differs: '請到平台查詢這一天：可能有其他系統以同一統編上傳，或有資料漏傳。',
+    fewer: (count) => `平台少收到 ${count} 筆。請重送仍未確認的資料；重送的筆數會算在重送當天。`,
+    more: (count) => `平台多收到 ${count} 筆，可能有其他系統以同一統編上傳。請到平台查詢這一天。`,
+    differs: '傳送筆數相同，但處理結果不同。請到平台查詢這一天。',
+    unconfirmed: '查看未確認的資料',
     missing: '請確認 Turnkey 已排程「發票下載」與「下載拆封」。',
   },
 });
