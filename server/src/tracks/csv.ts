@@ -51,6 +51,8 @@ function readNumber(cell: string): number {
   return Number(digits?.replaceAll(',', ''));
 }
 
+const isNumber = (cell: string): boolean => readNumber(cell) >= 0;
+
 /** `116/01 ~ 116/02` is 202702. */
 function readPeriod(cell: string): string | null {
   const [, year, odd, even] =
@@ -59,11 +61,18 @@ function readPeriod(cell: string): string | null {
   return periodOfMonth(westernYear(year), even);
 }
 
-function readRange({ row, cells }: CsvRow, columns: number[]): AllocationRow {
+function readRange({ row, cells }: CsvRow, columns: number[], width: number): AllocationRow {
   const [taxId = '', type = '', , months = '', prefix = '', start = '', end] = columns.map(
     (column) => cells[column],
   );
   if (end === undefined) refuseRow(row, `Has ${cells.length} columns; the platform's file has 7.`);
+  // Unquoted, 42,519,550 is three cells, and would pass for the range from 42 to 519.
+  if (cells.slice(width).some(isNumber)) {
+    refuseRow(row, 'Has numbers past the last column. Write numbers without commas.');
+  }
+  if (!isNumber(taxId)) {
+    throw invalidField(`rows.${row}.sellerTaxId`, 'invalid_format', 'Must be 8 plain digits.');
+  }
   return {
     row,
     sellerTaxId: String(readNumber(taxId)).padStart(8, '0'),
@@ -80,7 +89,7 @@ function readRange({ row, cells }: CsvRow, columns: number[]): AllocationRow {
 const isRange = ({ cells }: CsvRow): boolean =>
   cells
     .flatMap((cell) => cell.split(','))
-    .filter((cell) => readNumber(cell) >= 0 || /^[A-Z]{2}$/.test(cell)).length > 1;
+    .filter((cell) => isNumber(cell) || /^[A-Z]{2}$/.test(cell)).length > 1;
 
 /** Where each column is: by the header if it can be read, or else in the platform's order. */
 function findColumns(rows: CsvRow[]): number[] {
@@ -101,5 +110,9 @@ export function readTrackCsv(file: Buffer): AllocationRow[] {
     throw invalidField('rows', 'required', message);
   }
   const columns = findColumns(rows);
-  return ranges.map((range) => readRange(range, columns));
+  const titled = rows
+    .filter((row) => !isRange(row))
+    .map(({ cells }) => cells.findLastIndex(Boolean));
+  const width = Math.max(...columns, ...titled) + 1;
+  return ranges.map((range) => readRange(range, columns, width));
 }

@@ -15,6 +15,7 @@ describe('the track file', () => {
     ['with tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
     ['with a title and empty rows', `116年字軌,,,\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
     ['with an empty first column', `,${HEADER}\n,${ROW}`],
+    ['with a column of booklets added', `${HEADER},本數\n${ROW},5`],
     ['with its columns moved', [HEADER, ROW].map((row) => row.split(',').reverse()).join('\n')],
     ['without leading zeros', '4595257,7,一般稅額計算,116/1~116/2,aa,1000,1249'],
     ['with formatted numbers', `="04595257",'07,一般,116/01～116/02,AA,"1,000",1249.0`],
@@ -74,6 +75,7 @@ describe('importing', () => {
       ['116/03', '116/02', 'rows.3'],
       ['00002000', '2.00E+03', 'rows.3.startNo'],
       [',00002049', '', 'rows.3'],
+      ['00002000,00002049', '42,519,550,42,522,049', 'rows.3'],
       ['BB', '"BB', 'rows.3'],
       [NEXT, `"${NEXT}"`, 'rows.3'],
     ]) {
@@ -82,6 +84,9 @@ describe('importing', () => {
         errors: [{ field }],
       });
     }
+    expect(await send(ROW.replace('04595257', '4.60E+06'))).toMatchObject({
+      errors: [{ field: 'rows.2.sellerTaxId', code: 'invalid_format' }],
+    });
     expect(await send(ROW, ROW.replace('1249', '1299'))).toMatchObject({
       code: 'track_overlap',
       detail: expect.stringContaining('Row 3'),
