@@ -23,7 +23,6 @@ export function checkInvoice(invoice: Element): InvoiceAmounts {
   const amount = invoice.child('Amount');
   const business = main.child('Buyer').partyId('Identifier') !== CONSUMER;
 
-  main.time('InvoiceTime');
   main.text('InvoiceType', /^07$/);
   if (!business) main.text('RandomNumber', /^\d{4}$/);
   checkDelivery(main, business);

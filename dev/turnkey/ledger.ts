@@ -5,6 +5,8 @@ import type { RefundLine } from './messages';
 export interface InvoiceEntry extends InvoiceAmounts {
   state: 'issued' | 'voided' | 'annulled';
   date: string;
+  time: string;
+  randomCode?: string;
   buyerId: string;
   /** Its live allowances, with tax. */
   refunded: number;

@@ -20,6 +20,8 @@ interface Document extends Header {
 
 export interface Issue extends Document {
   type: 'F0401';
+  time: string;
+  randomCode?: string;
   amounts: InvoiceAmounts;
   checksum: number;
 }
@@ -95,6 +97,8 @@ function readIssue(root: Element, checksum: number): Issue {
     type: 'F0401',
     reference: main.invoiceNumber('InvoiceNumber'),
     date: main.date('InvoiceDate'),
+    time: main.time('InvoiceTime'),
+    randomCode: main.optional('RandomNumber'),
     ...readParties(main),
     amounts: checkInvoice(root),
     checksum,

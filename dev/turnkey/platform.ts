@@ -45,7 +45,8 @@ function storedInvoice(ledger: Ledger, number: string, date: string): InvoiceEnt
 }
 
 function issue(ledger: Ledger, message: Issue, now: Date): void {
-  const { reference, date, buyerId, checksum, amounts } = message;
+  const { type, reference, sellerId, amounts, ...invoice } = message;
+  const { date, checksum } = invoice;
   demand(date <= compactDate(taiwanDate(later(now, 3 * DAY))), ...DATED_AHEAD);
   const numbers = numbersOn(ledger, date);
   const earlier = numbers.get(reference);
@@ -54,7 +55,7 @@ function issue(ledger: Ledger, message: Issue, now: Date): void {
     const [code, reason] = earlier.checksum === checksum ? REPEATED : NUMBER_TAKEN;
     demand(earlier.state === 'annulled', code, reason);
   }
-  numbers.set(reference, { state: 'issued', date, buyerId, refunded: 0, checksum, ...amounts });
+  numbers.set(reference, { state: 'issued', refunded: 0, ...invoice, ...amounts });
 }
 
 function cancelInvoice(ledger: Ledger, message: Cancellation, state: 'voided' | 'annulled'): void {

@@ -5,6 +5,7 @@ import { DAY } from '@einvoice/core/time';
 import { sourceDir } from '@einvoice/server/turnkey/folders';
 import { describe, expect, it } from 'vitest';
 import { line, openShop } from '../support/shop';
+import { readBooks, type Books } from './books';
 import { check } from './check';
 import type { Sale } from './journal';
 
@@ -12,7 +13,7 @@ interface Harm {
   /** To the first invoice's file, while it lies in SRC. */
   file?(path: string): unknown;
   /** To the finished records. */
-  records?(sales: Sale[], log): unknown;
+  records?(sales: Sale[], log, books: Books): unknown;
 }
 
 /** Three sales, of which the last is voided once uploaded, and then the period's close. */
@@ -21,8 +22,8 @@ async function problemsAfter(harm: Harm) {
   const tracks = [await shop.addTrack({ startNo: 0, endNo: 49 })];
   const sales: Sale[] = [];
   for (const total of [10, 20, 30]) {
-    const { id, number, issuedAt } = await shop.issue({ items: [line(total)] });
-    sales.push({ id, number, total, issuedAt: Date.parse(issuedAt) });
+    const { id, number, randomCode, issuedAt } = await shop.issue({ items: [line(total)] });
+    sales.push({ id, number, total, randomCode, issuedAt: Date.parse(issuedAt) });
   }
   await shop.loop.run();
   const source = sourceDir(shop.env.TURNKEY_DIR, 'F0401');
@@ -34,8 +35,9 @@ async function problemsAfter(harm: Harm) {
   await shop.transmit();
 
   const log = [...shop.turnkey.log];
-  harm.records?.(sales, log);
-  return check({ tracks, sales }, { log, ledger: shop.turnkey.ledger });
+  const books = await readBooks((path) => shop.get(`/v1/${path}`));
+  harm.records?.(sales, log, books);
+  return check({ tracks, sales }, books, { log, ledger: shop.turnkey.ledger });
 }
 
 const HARMS: [string, Harm, string][] = [
@@ -76,6 +78,31 @@ const HARMS: [string, Harm, string][] = [
     "another sale's content",
     { records: ([first]) => (first.total += 1) },
     'AB00000000 holds another sale',
+  ],
+  [
+    'a random code that is not on the buyer’s paper',
+    { records: ([first]) => (first.randomCode = '0000') },
+    'AB00000000 holds another sale',
+  ],
+  [
+    'a time that is not on the buyer’s paper',
+    { records: ([first]) => (first.issuedAt -= 1000) },
+    'AB00000000 holds another sale',
+  ],
+  [
+    'an invoice that the servers have lost',
+    { records: (_sales, _log, books) => books.pop() },
+    'AB00000000 is not in the books',
+  ],
+  [
+    'an invoice that the servers list twice',
+    { records: (_sales, _log, books) => books.push(books[0]) },
+    'AB00000002 is in the books, and no client',
+  ],
+  [
+    'a void that the servers have lost',
+    { records: (_sales, _log, [last]) => (last.status = 'issued') },
+    'AB00000002 is wrongly issued in the books',
   ],
   [
     'time running backwards',

@@ -1,7 +1,10 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { periodOf } from '@einvoice/core/period';
-import type { Ledger } from '../../dev/turnkey/ledger';
+import { taiwanDateTime } from '@einvoice/core/time';
+import type { InvoiceEntry, Ledger } from '../../dev/turnkey/ledger';
 import type { LogEntry } from '../../dev/turnkey/records';
+import { dashedDate } from '../../dev/turnkey/time';
+import type { Books } from './books';
 import type { Journal, Sale } from './journal';
 
 /** What the stand-in Turnkey collected, and what its platform holds. */
@@ -18,6 +21,19 @@ function* checkUnique(sales: Sale[]) {
     numbers.add(number);
     totals.add(total);
   }
+}
+
+const statusOf = ({ corrections }: Sale) => (corrections?.at(-1) === 'F0501' ? 'voided' : 'issued');
+
+function* checkBooks(sales: Sale[], books: Books) {
+  const unlisted = new Map(sales.map((sale) => [sale.id, sale]));
+  for (const { id, number, status } of books) {
+    const sale = unlisted.get(id);
+    unlisted.delete(id);
+    if (sale?.number !== number) yield `${number} is in the books, and no client was given it`;
+    else if (status !== statusOf(sale)) yield `${number} is wrongly ${status} in the books`;
+  }
+  for (const { number } of unlisted.values()) yield `${number} is not in the books`;
 }
 
 function* checkTracks({ tracks, sales }: Journal, ledger: Ledger) {
@@ -58,13 +74,19 @@ function collectedChains(sales: Sale[], log: Records['log']) {
 }
 
 /** Each way that a sale may end: the messages that Turnkey got, and its state on the platform. */
-function soundEndings({ corrections = [], withdrawn }: Sale) {
-  const state = corrections.at(-1) === 'F0501' ? 'voided' : 'issued';
+function soundEndings(sale: Sale) {
+  const { corrections = [], withdrawn } = sale;
+  const state = statusOf(sale);
   const whole = `${state} after ${['F0401', ...corrections].join(' ')}`;
   return withdrawn && state === 'voided'
     ? [whole, 'blank after nothing', 'voided after F0401 F0501']
     : [whole];
 }
+
+const isSameSale = (held: InvoiceEntry, { total, randomCode, issuedAt }: Sale) =>
+  held.totalAmount === total &&
+  held.randomCode === randomCode &&
+  `${dashedDate(held.date)} ${held.time}` === taiwanDateTime(new Date(issuedAt));
 
 function* checkMessages(sales: Sale[], { log, ledger }: Records) {
   for (const { file, verdict, fault } of log) {
@@ -72,21 +94,22 @@ function* checkMessages(sales: Sale[], { log, ledger }: Records) {
   }
   const chains = collectedChains(sales, log);
   for (const sale of sales) {
-    const { number, total } = sale;
+    const { number } = sale;
     const held = ledger.find(number);
     const ending = `${held?.state ?? 'missing'} after ${chains.get(number) ?? 'nothing'}`;
     const sound = soundEndings(sale);
     if (!sound.includes(ending)) yield `${number} is ${ending}, and should be ${sound[0]}`;
-    if (held && held.state !== 'blank' && held.totalAmount !== total)
+    if (held && held.state !== 'blank' && !isSameSale(held, sale))
       yield `${number} holds another sale on the platform`;
     chains.delete(number);
   }
   for (const [reference, chain] of chains) yield `No client asked for ${chain} about ${reference}`;
 }
 
-/** Whatever was lost, repeated or out of order, once every period is closed. It asks no server. */
-export const check = (journal: Journal, records: Records) => [
+/** Whatever was lost, repeated or out of order, once every period is closed. */
+export const check = (journal: Journal, books: Books, records: Records) => [
   ...checkUnique(journal.sales),
+  ...checkBooks(journal.sales, books),
   ...checkMessages(journal.sales, records),
   ...checkTracks(journal, records.ledger),
 ];

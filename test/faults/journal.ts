@@ -6,6 +6,7 @@ export interface Sale {
   id: string;
   number: string;
   issuedAt: number;
+  randomCode: string;
   /** No two requests ask for the same total, so it tells whose sale the platform holds. */
   total: number;
   /** The messages that its acknowledged corrections call for, in order. */

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BOOKLET } from '../../dev/turnkey/platform';
+import { readBooks } from './books';
 import { createChance } from './chance';
 import { check } from './check';
 import { CLOCK_FAULTS, periodEnds } from './faults/clock';
@@ -130,7 +131,7 @@ export function createRun(rig: Rig, plan: Plan) {
     return [
       ...(await windUp(rig, staff.journal)),
       ...misbehaviour(rig, fired),
-      ...check(staff.journal, turnkey),
+      ...check(staff.journal, await readBooks(rig.client.get), turnkey),
     ];
   }
 

@@ -40,8 +40,9 @@ export function createStaff({ client, clock }: Rig, trackSize: number) {
     const replies = await Promise.all(servers.map((server) => client.insist({ ...order, server })));
     for (const [{ status, body }] of Map.groupBy(replies, ({ body }) => body.number).values()) {
       assert(status < 300, `A sale was refused: ${body.detail}`);
-      const { id, number, issuedAt, period } = body;
-      journal.sales.push({ id, number, issuedAt: Date.parse(issuedAt), total: order.total });
+      const { id, number, randomCode, period } = body;
+      const issuedAt = Date.parse(body.issuedAt);
+      journal.sales.push({ id, number, issuedAt, randomCode, total: order.total });
       numbersLeft.add(period, -1);
     }
   }

@@ -20,6 +20,9 @@ export const TRANSACTIONS = {
   'a verdict': /"state":"uploaded"/,
   'an intent to withdraw': /set "withdrawing"/,
   'a withdrawal': /"state":"withdrawn"/,
+  'an allowance': /"subject":"allowance","to":"issued"/,
+  "an allowance's void": /"subject":"allowance","to":"voided"/,
+  'an annulment': /"to":"annulled"/,
 };
 
 const ALERT_POLL_MS = 150;
