@@ -1,13 +1,14 @@
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import type { Device } from '../src/device/device';
 import { queryClient } from '../src/state/query-client';
 
 // A screen is compiled when it is first opened.
 jest.setTimeout(120_000);
-configure({ asyncUtilTimeout: 20_000 });
 
-// Cached replies hold timers, which would keep Jest from ending.
+// Lists and queries redraw on timers. Fake ones fire only while a test waits, and so inside act().
+jest.useFakeTimers();
+
 afterEach(async () => {
   await cleanup();
   queryClient.clear();
