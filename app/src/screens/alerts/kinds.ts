@@ -26,7 +26,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     period_not_closed: {
       title: ({ period }) => `${period} is not closed: check the server’s date`,
       action:
-        'The server was off for days, or its clock is wrong. If the date above is today’s, close the period on the Period screen. If not, correct the clock.',
+        'This is the server’s date. It was off for days, or its clock is wrong. If the date is right, close the period on the Period screen. If not, correct the clock.',
     },
     messages_failed: {
       title: ({ count }) => `${counted(count, 'upload')} failed`,
@@ -106,7 +106,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     period_not_closed: {
       title: ({ period }) => `${period}尚未結算，請確認伺服器日期`,
       action:
-        '伺服器可能關機多日，或時間設定有誤。若上方日期就是今天，請到「期別報表」結算該期；若不是，請校正伺服器時間。',
+        '這是伺服器目前的日期。可能曾關機多日，或時間設定有誤。日期正確請到「期別報表」結算該期；不正確請校正伺服器時間。',
     },
     messages_failed: {
       title: ({ count }) => `${count} 筆資料上傳失敗`,
