@@ -1,7 +1,16 @@
+import { utimesSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import { createServer } from '../server';
-import { alertOf, answerFor, transmitTimes } from '../transmission/test/support';
+import {
+  alertOf,
+  answerFor,
+  batchName,
+  inFolder,
+  processResult,
+  put,
+  transmitTimes,
+} from '../transmission/test/support';
 
 const BOOKLET = { startNo: 0, endNo: 49 };
 
@@ -68,6 +77,20 @@ describe('a number that a result shows another system to have used', () => {
     await answerFor(shop, 'CD00000001');
     expect(await shop.addTrack(BOOKLET)).toMatchObject({ nextNo: 1, used: 0, remaining: 49 });
     expect(await sell(shop, 1)).toEqual([1]);
+  });
+
+  it('is passed over if its result is older than the server, with an alert only while it lies ahead', async () => {
+    const shop = await openShop({ track: false });
+    const batch = batchName();
+    const path = `Unpack/${batch}.ProcessResult`;
+    put(shop, path, processResult(batch, '00000', 'AB00000001'));
+    utimesSync(inFolder(shop, path), 1000, 1000);
+    await shop.loop.run();
+    expect(await alertOf(shop, 'unknown_number')).toBeUndefined();
+    await shop.addTrack(BOOKLET);
+    expect(await alertOf(shop, 'unknown_number')).toMatchObject({ subject: 'AB00000001' });
+    expect(await sell(shop, 2)).toEqual([0, 2]);
+    expect(await alertOf(shop, 'unknown_number')).toBeUndefined();
   });
 
   it('does not count as left, so the next track takes over', async () => {

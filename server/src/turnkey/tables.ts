@@ -5,6 +5,7 @@ import { attemptIdIn, type OutboundFile } from './folders';
 import {
   batchIdOf,
   NO_FAULT,
+  readDate,
   readTime,
   type AnyVerdict,
   type Fault,
@@ -86,8 +87,11 @@ function verdictOf(row: LogRow): AnyVerdict | [] {
     return attemptId ? { ...verdict, attemptId } : [];
   }
   const type = MESSAGE_TYPES.find((known) => known === row.type);
-  const reference = type === 'E0402' ? null : (row.identifier ?? '').slice(5, -8);
-  return type ? { ...verdict, type, reference, date: null } : [];
+  if (!type) return [];
+  if (type === 'E0402') return { ...verdict, type, reference: null, date: null };
+  const identifier = row.identifier ?? '';
+  const [reference, date] = [identifier.slice(5, -8), readDate(identifier.slice(-8))];
+  return { ...verdict, type, reference, date };
 }
 
 export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTables {

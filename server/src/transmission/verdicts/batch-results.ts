@@ -82,15 +82,22 @@ const NOTE_STRAYS = /* sql */ `
 export async function noteStrayNumbers(
   { db, clock }: Context,
   { batch, verdicts }: BatchResult,
+  predatesUs: boolean,
 ): Promise<void> {
-  const named = verdicts.filter(
-    ({ type, reference }) => type.startsWith('F') && /^[A-Z]{2}\d{8}$/.test(reference ?? ''),
-  );
+  const now = clock();
+  const periodIn = ({ date }: BatchVerdict): string =>
+    date ? periodOfDate(date) : periodOf(batch.sentAt ?? now);
+  const named = verdicts
+    .filter(
+      ({ type, reference }) => type.startsWith('F') && /^[A-Z]{2}\d{8}$/.test(reference ?? ''),
+    )
+    .filter((verdict) => !predatesUs || periodIn(verdict) >= periodOf(now));
   if (named.length === 0) return;
   await transact(db, async (trx) => {
     const strays: Stray[] = await trx.raw(NOTE_STRAYS, [
-      clock(),
-      named.map(({ date }) => (date ? periodOfDate(date) : periodOf(batch.sentAt ?? clock()))),
+      // What the system before us sent is no news, unless it lies ahead in one of our tracks.
+      predatesUs ? new Date(0) : now,
+      named.map(periodIn),
       named.flatMap(({ reference }) => reference ?? []),
       named.map(({ outcome }) => outcome === 'accepted'),
       named.map(({ type, date }) => type === 'F0401' && date !== null),

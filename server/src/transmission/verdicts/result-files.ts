@@ -66,7 +66,7 @@ async function recordContents(
       await recordResult(context, namedOnly(inbound.result));
     } else {
       await recordResult(context, inbound.result);
-      if (!predatesUs) await noteStrayNumbers(context, inbound.result);
+      await noteStrayNumbers(context, inbound.result, predatesUs);
     }
   }
 }
