@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
-import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, statSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join, matchesGlob, relative } from 'node:path';
 import type { TestProject } from 'vitest/node';
@@ -81,13 +82,14 @@ function replay(root: string, scratch: string): Image {
   return image;
 }
 
-export default function buildImage(project: TestProject) {
+export default async function buildImage(project: TestProject) {
   const scratch = mkdtempSync(join(tmpdir(), 'einvoice-image-'));
-  const remove = () => rmSync(scratch, { recursive: true });
+  // This takes many seconds, during which vitest must be free to stop its last worker.
+  const remove = () => rm(scratch, { recursive: true });
   try {
     project.provide('image', replay(project.config.root, scratch));
   } catch (error) {
-    remove();
+    await remove();
     throw error;
   }
   return remove;
