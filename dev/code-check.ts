@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from './loopback';
 
 /** The codes that the stand-in says do not exist. All others do. */
 export const UNKNOWN_CODES = ['/NOTREAL', '0000000'];
@@ -35,8 +34,7 @@ export async function startCodeCheck(): Promise<CodeCheck> {
     return { code: '200', isExist: UNKNOWN_CODES.includes(code) ? 'N' : 'Y' };
   }
 
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(server);
   const check: CodeCheck = {
     env: { CODE_CHECK_URL: `http://127.0.0.1:${port}`, CODE_CHECK_APP_ID: APP_ID },
     asked: [],

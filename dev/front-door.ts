@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnLoopback } from './loopback';
 
 /** `silence`: the reply never comes. `cut`: the connection breaks. */
 export type Loss = 'silence' | 'cut';
@@ -24,8 +23,7 @@ export class FrontDoor {
 
   /** Listens on loopback only, and gives the address. */
   async open(port = 0): Promise<string> {
-    await once(this.http.listen(port, '127.0.0.1'), 'listening');
-    return `http://localhost:${(this.http.address() as AddressInfo).port}`;
+    return `http://localhost:${await listenOnLoopback(this.http, port)}`;
   }
 
   /** Has some paths answered here instead of by the server. */

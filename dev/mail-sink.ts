@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { listenOnLoopback } from './loopback';
 
 /** The one address that the sink says does not exist. */
 export const UNKNOWN_ADDRESS = 'nobody@example.com';
@@ -45,8 +44,7 @@ export async function startMailSink(): Promise<MailSink> {
   // A sender that is killed resets its connection.
   smtp.on('error', () => {});
 
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const { port } = smtp.server.address() as AddressInfo;
+  const port = await listenOnLoopback(smtp.server);
   const sink: MailSink = {
     env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'invoices@example.com' },
     mails: [],

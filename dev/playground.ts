@@ -31,11 +31,7 @@ export async function openPlayground(port: number): Promise<Playground> {
   const codeCheck = await startCodeCheck();
 
   async function openShop(): Promise<Shop> {
-    const shop = await createSampleShop({
-      ...mailSink.env,
-      ...codeCheck.env,
-      PRINTERS: `counter=${printer.address}`,
-    });
+    const shop = await createSampleShop({ ...mailSink.env, ...codeCheck.env, ...printer.env });
     // Only now, or the alerts of the sample shop's past would be mailed too.
     await shop.restart({ ALERT_EMAIL: 'owner@example.com' });
     door.serverUrl = await shop.listen();

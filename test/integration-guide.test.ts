@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { finished, freePort, launch } from './support/launch';
 import { examplesIn, manualPage } from './support/manual';
-import { finished, freePort, launch } from './support/processes';
 import { newWebhookSecret } from './support/receivers';
 import { openShop, sale } from './support/shop';
 

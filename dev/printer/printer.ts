@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { createServer, type Socket } from 'node:net';
+import { listenOnLoopback } from '../loopback';
 import { interpret } from './escpos';
 import { createRoll, type Slip } from './roll';
 
@@ -8,12 +9,11 @@ import { createRoll, type Slip } from './roll';
  * `stalled` takes a connection and then neither reads nor answers. `mute` prints, but has no
  * status to give, like a USB printer behind a print server.
  */
-export const PRINTER_MODES = ['on', 'off', 'out-of-paper', 'stalled', 'mute'] as const;
-export type PrinterMode = (typeof PRINTER_MODES)[number];
+type PrinterMode = 'on' | 'off' | 'out-of-paper' | 'stalled' | 'mute';
 
 export interface StandInPrinter {
-  /** For `PRINTERS`, after `name=`. */
-  address: string;
+  /** The setting that gives a server this printer, under the name `counter`. */
+  env: Record<string, string>;
   /** The paper that has been cut off, oldest first. */
   slips: Slip[];
   readonly mode: PrinterMode;
@@ -22,16 +22,11 @@ export interface StandInPrinter {
   close(): Promise<void>;
 }
 
-const HOST = '127.0.0.1';
-
 /** A network ESC/POS printer, loaded with the 57 mm invoice roll. */
-export async function createPrinter({
-  port = 0,
-  paperWidth = 58,
-}: { port?: number; paperWidth?: 58 | 80 } = {}): Promise<StandInPrinter> {
+export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPrinter> {
   const roll = createRoll(paperWidth);
   const sockets = new Set<Socket>();
-  let mode: PrinterMode = 'off';
+  let mode: PrinterMode = 'on';
   let connections = 0;
 
   const server = createServer({ pauseOnConnect: true }, (socket) => {
@@ -40,6 +35,7 @@ export async function createPrinter({
     socket.on('close', () => sockets.delete(socket)).on('error', () => socket.destroy());
     if (mode !== 'stalled') serve(socket);
   });
+  const port = await listenOnLoopback(server);
 
   function serve(socket: Socket): void {
     let unread: Buffer = Buffer.alloc(0);
@@ -55,13 +51,11 @@ export async function createPrinter({
     mode = next;
     for (const socket of sockets) socket.destroy();
     if (mode === 'off' && server.listening) await once(server.close(), 'close');
-    if (mode !== 'off' && !server.listening) await once(server.listen(port, HOST), 'listening');
+    if (mode !== 'off' && !server.listening) await listenOnLoopback(server, port);
   }
 
-  await setMode('on');
-  port = (server.address() as AddressInfo).port;
   return {
-    address: `${HOST}:${port}/${paperWidth}`,
+    env: { PRINTERS: `counter=127.0.0.1:${port}/${paperWidth}` },
     slips: roll.slips,
     get mode() {
       return mode;

@@ -99,7 +99,7 @@ function cancelAllowance(ledger: Ledger, { reference, date, buyerId }: Cancellat
   allowance.state = 'voided';
 }
 
-const numbersIn = (prefix: string, { startNo, endNo }: NumberRange): string[] =>
+export const numbersIn = (prefix: string, { startNo, endNo }: NumberRange): string[] =>
   Array.from({ length: endNo - startNo + 1 }, (_, step) => invoiceNumber(prefix, startNo + step));
 
 const inOneBooklet = ({ startNo, endNo }: NumberRange): boolean =>

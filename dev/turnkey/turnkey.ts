@@ -42,10 +42,6 @@ export class Turnkey {
     return [...this.upload.refusals, ...this.download.rejections];
   }
 
-  get namesInvoices(): boolean {
-    return this.download.namesInvoices;
-  }
-
   /** One pass of every task. It does nothing while Turnkey is paused or its folder is gone. */
   run(): Promise<void> {
     return this.inTurn(async () => {

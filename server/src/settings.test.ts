@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { manualPage } from '../../test/support/manual';
 import { openShop } from '../../test/support/shop';
 import { createServer } from './server';
 import { readSettings, VARIABLES } from './settings';
@@ -42,8 +42,8 @@ describe('settings', () => {
     expect(() => readSettings({ ...REQUIRED, ...bad })).toThrow(`${Object.keys(bad)} is wrong`);
   });
 
-  it('are each in the manual, once', async () => {
-    const manual = await readFile(new URL('../../docs/settings.md', import.meta.url), 'utf8');
+  it('are each in the manual, once', () => {
+    const manual = manualPage('settings.md');
     const listed = manual.match(/(?<=^\| `)\w+/gm)?.filter((name) => name in VARIABLES);
     expect(listed?.sort()).toEqual(Object.keys(VARIABLES).sort());
   });

@@ -1,10 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { keyLink } from '@einvoice/core/connection';
 import bwip from 'bwip-js';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { openApp, openPage, openSite } from '../support/browser';
+import { scratchFolder } from '../support/scratch';
 
 const [WIDTH, HEIGHT] = [640, 480];
 
@@ -28,9 +28,7 @@ function qrCode(text: string) {
 async function cameraShowing(picture: Uint8Array) {
   const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 
-  const folder = await mkdtemp(join(tmpdir(), 'einvoice-camera-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const video = join(folder, 'barcode.y4m');
+  const video = join(scratchFolder(), 'barcode.y4m');
   const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
   await writeFile(video, [header, picture, noColour]);
   return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`];

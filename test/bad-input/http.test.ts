@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ROOT } from '../support/processes';
+import { ROOT } from '../../dev/processes';
 import { openShop, sale } from '../support/shop';
 import { badText, damaged, search } from './values';
 

@@ -2,8 +2,9 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readSettings } from '@einvoice/server/settings';
 import { expect, test } from 'vitest';
-import { scratchFolder } from '../native/tools';
-import { finished, launch, ROOT } from '../support/processes';
+import { ROOT } from '../../dev/processes';
+import { finished, launch } from '../support/launch';
+import { scratchFolder } from '../support/scratch';
 
 const ANSWERS = {
   SELLER_TAX_ID: '12345675',
@@ -16,9 +17,6 @@ const ANSWERS = {
   DATABASE_PASSWORD: 'p@ss/word',
 };
 
-const folder = await scratchFolder();
-await copyFile(join(ROOT, 'compose.yaml'), join(folder, 'compose.yaml'));
-
 /** Fills in .env.example as its reader would, and has Compose read the result. */
 async function configure(answers: Record<string, string>) {
   const example = await readFile(join(ROOT, '.env.example'), 'utf8');
@@ -26,6 +24,8 @@ async function configure(answers: Record<string, string>) {
     /^(\w+)=(.*)$/gm,
     (_, name, given) => `${name}=${answers[name] ?? given}`,
   );
+  const folder = scratchFolder();
+  await copyFile(join(ROOT, 'compose.yaml'), join(folder, 'compose.yaml'));
   await writeFile(join(folder, '.env'), filled);
   const options = { cwd: folder, env: { PATH: process.env.PATH, HOME: folder } };
   return finished(launch('docker-compose', ['config', '--format=json'], options));

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { finished, launch } from '../support/launch';
 import { examplesIn } from '../support/manual';
-import { currentTrack, finished, launch } from '../support/processes';
+import { currentTrack } from '../support/processes';
 import { openWebhookReceiver } from '../support/receivers';
 import { sale } from '../support/shop';
 import { openSite } from './site';

@@ -4,15 +4,9 @@ import { request } from 'node:https';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { expect, inject } from 'vitest';
-import {
-  finished,
-  freePort,
-  jsonHeaders,
-  launch,
-  listening,
-  openPremises,
-  ROOT,
-} from '../support/processes';
+import { listening, ROOT } from '../../dev/processes';
+import { finished, freePort, launch } from '../support/launch';
+import { jsonHeaders, openPremises } from '../support/processes';
 import { sale } from '../support/shop';
 
 /** Our Caddyfile, as for a shop with no domain name, but kept to loopback and to Caddy's own authority. */

@@ -1,7 +1,7 @@
-import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { periodOf } from '@einvoice/core/period';
 import { taiwanDateTime } from '@einvoice/core/time';
 import type { InvoiceEntry, Ledger } from '../../dev/turnkey/ledger';
+import { numbersIn } from '../../dev/turnkey/platform';
 import type { LogEntry } from '../../dev/turnkey/records';
 import { dashedDate } from '../../dev/turnkey/time';
 import type { Books } from './books';
@@ -39,9 +39,7 @@ function* checkBooks(sales: Sale[], books: Books) {
 function* checkTracks({ tracks, sales }: Journal, ledger: Ledger) {
   const unplaced = new Map(sales.map((sale) => [sale.number, sale]));
   for (const [period, ranges] of Map.groupBy(tracks, (track) => track.period)) {
-    const numbers = ranges.flatMap(({ prefix, startNo, endNo }) =>
-      Array.from({ length: endNo - startNo + 1 }, (_, at) => invoiceNumber(prefix, startNo + at)),
-    );
+    const numbers = ranges.flatMap((track) => numbersIn(track.prefix, track));
     const lastSold = numbers.findLastIndex((number) => unplaced.has(number));
     let latest = 0;
     for (const [index, number] of numbers.entries()) {

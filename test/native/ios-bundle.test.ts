@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { beforeAll, expect, test } from 'vitest';
-import { isDevOrTest, ownSources, reactNative, readJson, ROOT, run, scratchFolder } from './tools';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ROOT } from '../../dev/processes';
+import { scratchFolder } from '../support/scratch';
+import { isDevOrTest, ownSources, reactNative, readJson, run } from './tools';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const COMPILERS = {
@@ -11,7 +13,7 @@ const COMPILERS = {
 };
 const compiler = COMPILERS[`${process.platform}-${process.arch}`];
 
-const folder = await scratchFolder();
+const folder = scratchFolder(afterAll);
 const bundle = join(folder, 'main.jsbundle');
 
 beforeAll(async () => {

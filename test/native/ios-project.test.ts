@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { APP, reactNative, scratchFolder } from './tools';
+import { scratchFolder } from '../support/scratch';
+import { APP, reactNative } from './tools';
 
-const folder = await scratchFolder();
 const readIos = (path: string) => readFile(join(APP, 'ios', path), 'utf8');
 
 test('autolinking finds the project and a pod for each native library', async () => {
@@ -30,6 +30,7 @@ test('autolinking finds the project and a pod for each native library', async ()
 });
 
 test('codegen takes every library’s specs, and registers the native views', async () => {
+  const folder = scratchFolder();
   await reactNative('codegen', '--platform', 'ios', '--outputPath', folder);
 
   const provider = 'build/generated/ios/ReactCodegen/RCTThirdPartyComponentsProvider.mm';

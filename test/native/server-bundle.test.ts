@@ -1,11 +1,12 @@
 import { globSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { isDevOrTest, ownSources, ROOT, run, scratchFolder } from './tools';
-
-const folder = await scratchFolder();
+import { ROOT } from '../../dev/processes';
+import { scratchFolder } from '../support/scratch';
+import { isDevOrTest, ownSources, run } from './tools';
 
 test('the server bundle has nothing of dev/ or test/', async () => {
+  const folder = scratchFolder();
   // The build script empties ./dist, which other tests may be running, so it runs elsewhere.
   symlinkSync(join(ROOT, 'server/src'), join(folder, 'src'));
   await run(process.execPath, [join(ROOT, 'server/build.ts')], folder);

@@ -1,11 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import { join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll } from 'vitest';
+import { ROOT } from '../../dev/processes';
 
-export const ROOT = join(import.meta.dirname, '../..');
 export const APP = join(ROOT, 'app');
 
 export async function run(command: string, args: string[], cwd = APP) {
@@ -15,13 +13,6 @@ export async function run(command: string, args: string[], cwd = APP) {
 
 export const reactNative = (...args: string[]) =>
   run(join(ROOT, 'node_modules/.bin/react-native'), args);
-
-/** A folder that lasts as long as the test file. */
-export async function scratchFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'einvoice-release-'));
-  afterAll(() => rm(folder, { recursive: true }));
-  return folder;
-}
 
 export const readJson = async (path: string) => JSON.parse(await readFile(path, 'utf8'));
 

@@ -1,9 +1,9 @@
-import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { periodEnd, periodStart } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { numbersIn } from '../../dev/turnkey/platform';
 import { openShop, type TestShop } from '../support/shop';
 import { anyHappening, trading } from './trading';
 
@@ -17,8 +17,6 @@ const TRACKS = [
   { prefix: 'AB', startNo: 50, endNo: 149 },
 ];
 
-const numbersOf = ({ prefix, startNo, endNo }) =>
-  Array.from({ length: endNo - startNo + 1 }, (_, step) => invoiceNumber(prefix, startNo + step));
 const add = (rows, ...keys) =>
   keys.reduce((total, key) => rows.reduce((sum, row) => sum + Number(row[key]), total), 0);
 const live = (documents) =>
@@ -44,8 +42,7 @@ async function filedRecords(shop: TestShop) {
   expect(lines.filter((line) => line.length !== 81)).toEqual([]);
   return lines.map((line) => ({
     format: line.slice(0, 2),
-    numbers: numbersOf({
-      prefix: line.slice(39, 41),
+    numbers: numbersIn(line.slice(39, 41), {
       startNo: Number(line.slice(41, 49)),
       endNo: Number(line[79] === 'A' ? line.slice(23, 31) : line.slice(41, 49)),
     }),
@@ -84,7 +81,8 @@ describe('a whole period of random trading', { timeout: 180_000 }, () => {
     const { ledger, log } = shop.turnkey;
     expect(log.filter(({ fault }) => fault && !['E0101', '7001'].includes(fault.code))).toEqual([]);
 
-    const states = new Map(TRACKS.flatMap(numbersOf).map((number) => [number, 'blank']));
+    const allocated = TRACKS.flatMap((track) => numbersIn(track.prefix, track));
+    const states = new Map(allocated.map((number) => [number, 'blank']));
     const accepted = (number: string) =>
       log.some(({ reference, verdict }) => reference === number && verdict === 'accepted');
     for (const { number, status } of staff.invoices) {

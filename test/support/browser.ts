@@ -2,11 +2,11 @@ import axe from 'axe-core';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { inject, onTestFinished } from 'vitest';
 import { FrontDoor } from '../../dev/front-door';
-import { createPrinter } from '../../dev/printer/printer';
 import { launchChromium } from './chromium';
-import { openShop, type TestShopOptions } from './shop';
+import { openPrintShop } from './print-shop';
+import type { TestShopOptions } from './shop';
 
-export const SIZES = {
+const SIZES = {
   phone: { viewport: { width: 375, height: 667 }, hasTouch: true, isMobile: true },
   tablet: { viewport: { width: 820, height: 1180 }, hasTouch: true, isMobile: true },
   desktop: { viewport: { width: 1280, height: 800 } },
@@ -27,13 +27,10 @@ export interface AppOptions extends TestShopOptions, PageOptions {
 
 /** A test shop with a printer, serving the production web build behind a front door. */
 export async function openSite(options: TestShopOptions = {}) {
-  const printer = await createPrinter();
-  onTestFinished(() => printer.close());
-  const env = { PRINTERS: `counter=${printer.address}`, ...options.env };
-  const shop = await openShop({ ...options, env, webDir: inject('webDir') });
+  const shop = await openPrintShop({ ...options, webDir: inject('webDir') });
   const door = new FrontDoor(await shop.listen());
   onTestFinished(() => door.close());
-  return { shop, door, printer, url: await door.open() };
+  return { shop, door, printer: shop.printer, url: await door.open() };
 }
 
 /** A page on a device of its own. Its `goto` takes paths below `baseURL`. */

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ROOT } from './processes';
+import { ROOT } from '../../dev/processes';
 
 export const manualPage = (name: string) => readFileSync(join(ROOT, 'docs', name), 'utf8');
 

@@ -9,10 +9,9 @@ const pathOf = (document: { id: string }) =>
 
 /** A test's shop with a printer named `counter`. Its helpers take an invoice or an allowance. */
 export async function openPrintShop(options: TestShopOptions & { paperWidth?: 58 | 80 } = {}) {
-  const printer = await createPrinter({ paperWidth: options.paperWidth });
+  const printer = await createPrinter(options.paperWidth);
   onTestFinished(() => printer.close());
-  const env = { PRINTERS: `counter=${printer.address}`, ...options.env };
-  const shop = await openShop({ ...options, env });
+  const shop = await openShop({ ...options, env: { ...printer.env, ...options.env } });
 
   return Object.assign(shop, {
     printer,

@@ -1,37 +1,13 @@
-import type { SpawnOptionsWithoutStdio } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { periodOf } from '@einvoice/core/period';
 import { onTestFinished } from 'vitest';
-import { listening, ROOT, startProcess, type Running } from '../../dev/processes';
+import { listening } from '../../dev/processes';
 import { preparePremises, type ShopOptions } from '../../dev/shop';
+import { finished, launch } from './launch';
+
+// The server and its CLI as processes of their own.
 
 type Env = Record<string, string>;
-
-export { listening, ROOT, type Running };
-
-/** A process that is killed when the test ends, with all that it has printed. */
-export function launch(command: string, args: string[], options: SpawnOptionsWithoutStdio) {
-  const running = startProcess(command, args, options);
-  onTestFinished(async () => {
-    running.child.kill('SIGKILL');
-    await running.exitCode;
-  });
-  return running;
-}
-
-export const finished = async (running: Running) => ({
-  exitCode: await running.exitCode,
-  output: running.output,
-});
-
-/** For programs that cannot be given port 0. */
-export async function freePort() {
-  await using server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return (server.address() as AddressInfo).port;
-}
 
 const fromSource = (entry: string, env: Env, args: string[] = []) =>
   launch(process.execPath, ['--import', 'tsx', `server/src/${entry}`, ...args], { env });

@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { WebhookPayload } from '@einvoice/core/api/webhook';
 import { Webhook } from 'standardwebhooks';
 import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from '../../dev/loopback';
 import { startMailSink } from '../../dev/mail-sink';
 
 export async function openMailSink() {
@@ -26,9 +25,8 @@ export async function openWebhookReceiver() {
     receiver.calls.push({ ...payload, id: headers['webhook-id'], answer, receivedAt: Date.now() });
     if (answer !== 'silence') response.writeHead(answer, { location: '/elsewhere' }).end();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(server);
   const receiver = {
     env: { WEBHOOK_URL: `http://127.0.0.1:${port}/hook`, WEBHOOK_SECRET: secret },
     answer: 204 as number | 'silence',

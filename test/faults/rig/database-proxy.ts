@@ -1,5 +1,5 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listenOnLoopback } from '../../../dev/loopback';
 import { until } from '../waiting';
 
 /** Just before a commit reaches PostgreSQL, or before its reply reaches the server. */
@@ -72,14 +72,14 @@ export async function openDatabaseProxy(databaseUrl: string) {
     relay(far, near, onReply);
   }
 
-  const listener = createServer({ noDelay: true }, accept).listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const listener = createServer({ noDelay: true }, accept);
+  const ownPort = await listenOnLoopback(listener);
 
   return {
     links,
     urlFor(server: number) {
       const url = new URL(databaseUrl);
-      url.host = `127.0.0.1:${(listener.address() as AddressInfo).port}`;
+      url.host = `127.0.0.1:${ownPort}`;
       url.searchParams.set('application_name', `server-${server}`);
       return url.href;
     },

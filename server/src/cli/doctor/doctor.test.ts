@@ -2,22 +2,20 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { HOUR, later } from '@einvoice/core/time';
 import { expect, it, onTestFinished } from 'vitest';
-import { createPrinter } from '../../../../dev/printer/printer';
+import { openPrintShop } from '../../../../test/support/print-shop';
 import { openPremises, runCli } from '../../../../test/support/processes';
 import { openMailSink } from '../../../../test/support/receivers';
-import { openShop } from '../../../../test/support/shop';
 import { openDatabase } from '../../db/database';
 import { readSettings } from '../../settings';
 import { sourceDir } from '../../turnkey/folders';
 import { examine } from './doctor';
 
 async function setUp() {
-  const [sink, printer] = [await openMailSink(), await createPrinter()];
-  onTestFinished(() => printer.close());
-  const shop = await openShop({
+  const sink = await openMailSink();
+  const shop = await openPrintShop({
     now: new Date().toISOString(),
     turnkeyDatabase: true,
-    env: { ...sink.env, ALERT_EMAIL: 'owner@example.com', PRINTERS: `counter=${printer.address}` },
+    env: { ...sink.env, ALERT_EMAIL: 'owner@example.com' },
   });
   async function faults(env = {}, now = new Date()) {
     const report = await examine(readSettings({ ...shop.env, ...env }), () => now);
@@ -27,7 +25,7 @@ async function setUp() {
         .map(({ text, remedy }) => `${topic}: ${text} ${remedy}`),
     );
   }
-  return { shop, sink, printer, faults };
+  return { shop, sink, printer: shop.printer, faults };
 }
 
 const matching = (...patterns: RegExp[]) => patterns.map((each) => expect.stringMatching(each));
