@@ -22,7 +22,7 @@ const oneWay = (rows) =>
   rows.slice(1).map((row, index) => ({ target: row, from: rows.slice(0, index + 1).flat() }));
 
 export default defineConfig(
-  globalIgnores(['**/dist', 'app/ios', 'test-results']),
+  globalIgnores(['**/dist', 'app/ios']),
   js.configs.recommended,
   typescript.configs.strict,
   {
