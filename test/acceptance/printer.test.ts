@@ -1,25 +1,23 @@
+import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
+import { button, choose, lastInvoice, sell } from '../support/counter';
 
 async function openWithPrinter() {
   const app = await openApp({ path: '/settings' });
-  const { page } = app;
-  const press = (name: string) => page.getByRole('button', { name }).click();
-  await press('Printer');
-  await page.getByRole('radio', { name: 'counter' }).click();
+  await button(app.page, /^Printer/).click();
+  await choose(app.page, 'counter');
+  return app;
+}
 
-  async function sell() {
-    await page.getByRole('link', { name: 'Issue' }).click();
-    await page.getByRole('textbox', { name: 'Unit price' }).fill('105');
-    await press('Submit');
-  }
-  const latest = async () => (await app.shop.get('/v1/invoices')).items[0];
-  return { ...app, press, sell, latest };
+async function sellOnPaper(page: Page) {
+  await page.getByRole('link', { name: 'Issue' }).click();
+  await sell(page, '105');
 }
 
 test('an invoice that needs paper prints as it is issued, and not again on a reload', async () => {
-  const { page, printer, sell } = await openWithPrinter();
-  await sell();
+  const { page, printer } = await openWithPrinter();
+  await sellOnPaper(page);
   await page.getByText('Sent to the printer').waitFor();
 
   await page.reload({ waitUntil: 'networkidle' });
@@ -27,42 +25,42 @@ test('an invoice that needs paper prints as it is issued, and not again on a rel
 });
 
 test('a printer that is off keeps the original for the next try', async () => {
-  const { page, printer, press, sell, latest } = await openWithPrinter();
+  const { page, shop, printer } = await openWithPrinter();
   await printer.setMode('off');
-  await sell();
+  await sellOnPaper(page);
   await page.getByText('The printer does not answer').waitFor();
-  expect((await latest()).printed).toBe(false);
+  expect((await lastInvoice(shop)).printed).toBe(false);
 
   await printer.setMode('on');
-  await press('Print on counter');
+  await button(page, 'Print on counter').click();
   await page.getByText('Sent to the printer').waitFor();
   expect(printer.slips).toHaveLength(1);
 });
 
 test('a job whose outcome is unknown waits for the cashier’s word', async () => {
-  const { page, printer, press, sell, latest } = await openWithPrinter();
+  const { page, shop, printer } = await openWithPrinter();
   await printer.setMode('stalled');
-  await sell();
+  await sellOnPaper(page);
   await page.getByText('Did paper come out?').waitFor();
   await printer.setMode('on');
-  expect((await latest()).printed).toBe(true);
+  expect((await lastInvoice(shop)).printed).toBe(true);
 
-  await press('Nothing came out');
+  await button(page, 'Nothing came out').click();
   await page.getByText('Not counted as printed').waitFor();
-  expect((await latest()).printed).toBe(false);
+  expect((await lastInvoice(shop)).printed).toBe(false);
   expect(printer.slips).toHaveLength(0);
 
-  await press('Print on counter');
+  await button(page, 'Print on counter').click();
   await page.getByText('Sent to the printer').waitFor();
   expect(printer.slips).toHaveLength(1);
 });
 
 test('the detail is a second slip on request, and a lost reply prints nothing twice', async () => {
-  const { page, shop, door, printer, press } = await openWithPrinter();
+  const { page, shop, door, printer } = await openWithPrinter();
   await page.goto(`/invoices/${(await shop.issue()).id}/proof`);
   await page.getByRole('switch', { name: 'Also print the transaction detail' }).click();
   door.loseNextReply('cut');
-  await press('Print on counter');
+  await button(page, 'Print on counter').click();
 
   await page.getByText('Sent to the printer').waitFor();
   expect(printer.slips).toHaveLength(2);

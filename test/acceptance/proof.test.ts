@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { accessibilityFaults, connect, openApp, type AppOptions } from '../support/browser';
+import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
 import { button } from '../support/counter';
-import { download } from '../support/office';
+import { download, openAppAs } from '../support/office';
 import { pdfPages, pdfPicture, pngPicture, scan } from '../support/paper';
 import { line } from '../support/shop';
 
@@ -127,8 +127,7 @@ test('a business buyer’s A4 form prints on as many pages as it has', async () 
 });
 
 test('a read-only key can look but not print', async () => {
-  const { page, shop } = await openApp({ connected: false });
-  await connect(page, await shop.addKey('books', 'readonly'));
+  const { page, shop } = await openAppAs('readonly');
   await page.goto(`/invoices/${(await shop.issue()).id}/proof`);
 
   await drawn(page, 'Proof copy').waitFor();

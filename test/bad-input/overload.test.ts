@@ -106,10 +106,11 @@ describe('more load than the server can take', { timeout: 180_000 }, () => {
     const sent = Array.from({ length: 60 }, () => begin());
     const first = Promise.any(sent.map(answerTo));
     await Promise.all(sent.map((one) => new Promise((resolve) => one.write(body, resolve))));
+    expect(await first).toBe(BUSY);
+    // The server samples its memory on a timer, so the load is held for a while.
     await sleep(500);
     for (const one of sent) one.destroy();
     await expectUnharmed();
-    expect(await first).toBe(BUSY);
   });
 
   it.each(Object.entries(DENSE_XML))('stays small reading a result file of %s', async (_, make) => {

@@ -39,6 +39,7 @@ export async function scan(page: Page, code: string, endings = ['Enter']) {
     await session.send('Input.dispatchKeyEvent', { ...press, type: 'keyDown' });
     await session.send('Input.dispatchKeyEvent', { ...press, type: 'keyUp' });
   }
+  // Those times lie ahead. A key pressed before they have passed would count as part of the scan.
   await page.waitForTimeout(200);
 }
 
