@@ -29,6 +29,9 @@ test('a missed deadline leads to the message that Turnkey lost, ready to resend'
   await shop.issue();
   await takeFiles(shop);
   shop.setTime('2027-01-18T10:00:00+08:00');
+  shop.turnkey.holdVerdicts();
+  await Promise.all(Array.from({ length: 60 }, () => shop.issue()));
+  await shop.transmit();
   await page.goto('/alerts');
   await see(page, '1 upload past the deadline');
   expect(await button(page, 'Open Transmission').count()).toBe(0);
@@ -36,6 +39,7 @@ test('a missed deadline leads to the message that Turnkey lost, ready to resend'
   await button(page, 'See what is unconfirmed').first().click();
   await button(page, 'Resend').click();
   await see(page, '1 queued again.');
+  await shop.turnkey.releaseVerdicts();
   await shop.transmit();
   await page.goto('/alerts');
   await see(page, 'All is well');

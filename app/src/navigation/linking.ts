@@ -16,7 +16,7 @@ const screens = {
   Allowances: 'allowances',
   Allowance: 'allowances/:id',
   Transmission: 'transmission',
-  Messages: 'transmission/messages',
+  Messages: { path: 'transmission/messages', parse: { oldestFirst: isTrue } },
   Reconciliation: 'transmission/days',
   Alerts: 'alerts',
   Tracks: 'tracks',

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -28,6 +29,25 @@ export function Chip({ label, onPress, selected, icon, ...rest }: ChipProps): Re
       <Text color={color}>{label}</Text>
       {icon && <Icon glyph={icon} color={color} size={16} />}
     </Tappable>
+  );
+}
+
+interface ToggleChipProps {
+  label: string;
+  value: boolean | undefined;
+  /** Off is undefined, which keeps the filter out of links and queries. */
+  onChange: (value: true | undefined) => void;
+}
+
+export function ToggleChip({ label, value = false, onChange }: ToggleChipProps): ReactNode {
+  return (
+    <Chip
+      label={label}
+      aria-pressed={value}
+      selected={value}
+      icon={value ? Check : undefined}
+      onPress={() => onChange(value ? undefined : true)}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 export { Button, IconButton } from './Button';
-export { Chip } from './Chip';
+export { Chip, ToggleChip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmButton } from './ConfirmButton';
 export { ConfirmDialog } from './ConfirmDialog';

@@ -49,6 +49,8 @@ export interface MessageQuery extends PageQuery {
   /** `others`: every type but F0401, as in the summary. */
   type?: MessageType | 'others';
   invoiceId?: string;
+  /** Puts those that have waited longest on the first page. */
+  oldestFirst?: boolean;
 }
 
 export interface Settlement {

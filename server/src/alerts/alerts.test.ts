@@ -51,7 +51,10 @@ describe('alerts', () => {
     expect(await kinds(shop)).toEqual([]);
 
     shop.setTime('2027-02-19T00:00:00+08:00');
-    expect(await alertOf(shop, 'no_track_next_period')).toMatchObject({ period: '202704' });
+    expect(await alertOf(shop, 'no_track_next_period')).toMatchObject({
+      period: '202704',
+      dueAt: '2027-02-28T15:59:59.000Z',
+    });
     await shop.addTrack({ period: '202704' });
     expect(await kinds(shop)).toEqual([]);
   });

@@ -23,7 +23,8 @@ export const databaseBehind: AlertCheck = async (context) =>
       severity: 'critical',
       subject: invoiceNumber(prefix, highestNo),
       message: `${invoiceNumber(prefix, highestNo)} was issued, but the database does not know it. Issuing, hand-off and closing have stopped.`,
-      action: 'Restore the latest backup, or run the command "restore reconcile".',
+      action:
+        'Restore the latest backup if you have not, then run the command "restore reconcile".',
     }),
   );
 
@@ -96,7 +97,7 @@ function nextPeriod(tracks: TrackRow[], now: Date): Alert | [] {
     kind: 'no_track_next_period',
     severity: 'warning',
     period,
-    dueAt: beginsAt.toISOString(),
+    dueAt: later(beginsAt, -1000).toISOString(),
     message: `Period ${period} begins soon and has no track.`,
     action: 'Take its numbers on the platform and import them under Tracks.',
   });

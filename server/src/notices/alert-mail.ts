@@ -25,12 +25,12 @@ const HEADLINES: Record<AlertKind, string> = {
   no_numbers: '本期沒有可用的發票號碼',
   numbers_low: '發票號碼即將用完',
   no_track_next_period: '下一期還沒有字軌',
-  track_needs_first_number: '新字軌需要確認起始號碼',
+  track_needs_first_number: '新字軌需要確認起用號碼',
   filing_setting_missing: '尚未設定稅籍編號',
 };
 
 export const alertLetter = (seller: Seller, { kind, dueAt, message, action }: Alert): Letter => ({
-  subject: `${seller.name} 電子發票警示：${HEADLINES[kind]}`,
+  subject: `${seller.name} 電子發票提醒：${HEADLINES[kind]}`,
   text: paragraphs(
     [
       `${HEADLINES[kind]}。`,

@@ -125,7 +125,7 @@ it('mails an alert once, also across a restart, and again if it comes back', asy
   expect(await mails(1)).toMatchObject([
     {
       recipients: ['owner@example.com', 'books@example.com'],
-      subject: '範例咖啡有限公司 電子發票警示：有資料上傳失敗',
+      subject: '範例咖啡有限公司 電子發票提醒：有資料上傳失敗',
       text: expect.stringContaining('1 message failed.'),
     },
   ]);

@@ -5,12 +5,12 @@ import {
   type MessageQuery,
   type MessageType,
 } from '@einvoice/core/api/message';
-import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
+import type { Page } from '@einvoice/core/api/page';
 import { ADVICE, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { verdictDueAt } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { mapPage, readPage } from '../db/paging';
+import { mapPage, pageOf, readPage } from '../db/paging';
 import { notFound } from '../http/problems';
 import type { MessageRow } from '../outbox/messages';
 import { xmlWriter } from './hand-off/message-xml';
@@ -34,19 +34,13 @@ function typesOf(type: MessageQuery['type']): MessageType[] {
 }
 
 /** A page of each state and type that is asked for, so that one index serves every filter. */
-function newestOfEach(
-  db: Knex,
-  { state, type, cursor, limit = DEFAULT_PAGE_SIZE }: MessageQuery,
-): Knex.QueryBuilder {
+function pageOfEach(db: Knex, query: MessageQuery): Knex.QueryBuilder {
   const pages = db.raw(
-    `unnest(?::text[]) as states (name), unnest(?::text[]) as types (name),
-     lateral (select * from messages where state = states.name and type = types.name and position < ?
-       order by position desc limit ?) as messages`,
+    'unnest(?::text[]) as states (name), unnest(?::text[]) as types (name), lateral ? as messages',
     [
-      state ? [state] : [...MESSAGE_STATES],
-      typesOf(type),
-      cursor ?? Number.MAX_SAFE_INTEGER,
-      limit + 1,
+      query.state ? [query.state] : [...MESSAGE_STATES],
+      typesOf(query.type),
+      pageOf(db('messages').whereRaw('state = states.name and type = types.name'), query),
     ],
   );
   return db.from(pages);
@@ -59,7 +53,7 @@ export async function listMessages(context: Context, query: MessageQuery): Promi
     ? db('messages')
         .where({ invoiceId, ...(state && { state }) })
         .whereIn('type', typesOf(type))
-    : newestOfEach(db, query);
+    : pageOfEach(db, query);
   const page = await readPage<MessageRow>(messages.select('messages.*'), query);
   return mapPage(page, (row) => toMessage(context, row));
 }

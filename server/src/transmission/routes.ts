@@ -17,6 +17,7 @@ const messageQuery = pagedQuery({
   state: oneOf(MESSAGE_STATES),
   type: oneOf([...MESSAGE_TYPES, 'others']),
   invoiceId: uuid,
+  oldestFirst: Joi.boolean(),
 });
 const settlement = Joi.object({
   as: oneOf(['uploaded', 'abandoned']).required(),

@@ -4,8 +4,8 @@ import { CommonActions } from '@react-navigation/native';
 export const PLACES = {
   failures: CommonActions.navigate('Transmission', undefined, { pop: true }),
   transmission: CommonActions.navigate('Transmission', undefined, { pop: true }),
-  unconfirmed: CommonActions.navigate('Messages', { state: 'taken' }),
-  waiting: CommonActions.navigate('Messages', { state: 'pending' }),
+  unconfirmed: CommonActions.navigate('Messages', { state: 'taken', oldestFirst: true }),
+  waiting: CommonActions.navigate('Messages', { state: 'pending', oldestFirst: true }),
   tracks: CommonActions.navigate('Tracks', undefined, { pop: true }),
 };
 

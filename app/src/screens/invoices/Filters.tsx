@@ -1,12 +1,11 @@
 import { INVOICE_TYPES } from '@einvoice/core/api/invoice';
 import { MESSAGE_STATES } from '@einvoice/core/api/message';
 import { DOCUMENT_STATUSES } from '@einvoice/core/api/terms';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
-import { Chip, ChipRow, optionsOf, Select } from '../../ui';
+import { ChipRow, optionsOf, Select, ToggleChip } from '../../ui';
 import { ALL_PERIODS, periodShown, type Filter } from './filter';
 import { listTexts } from './list-texts';
 
@@ -20,7 +19,6 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
   const words = useWords();
   const { currentPeriod } = useHealth();
   const periods = usePeriodOptions();
-  const awaitingPrint = Boolean(filter.awaitingPrint);
 
   const all = { value: undefined, label: words.all };
 
@@ -54,12 +52,10 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
         value={filter.transmission}
         onChange={(transmission) => onFilter({ transmission })}
       />
-      <Chip
+      <ToggleChip
         label={t.awaitingPrint}
-        aria-pressed={awaitingPrint}
-        selected={awaitingPrint}
-        icon={awaitingPrint ? Check : undefined}
-        onPress={() => onFilter({ awaitingPrint: awaitingPrint ? undefined : true })}
+        value={filter.awaitingPrint}
+        onChange={(awaitingPrint) => onFilter({ awaitingPrint })}
       />
     </ChipRow>
   );

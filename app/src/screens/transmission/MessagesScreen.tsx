@@ -4,15 +4,25 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePagedQuery } from '../../state';
-import { Button, Empty, optionsOf, PagedList, Row, Rule, Screen, Select } from '../../ui';
+import {
+  Button,
+  Empty,
+  optionsOf,
+  PagedList,
+  Row,
+  Rule,
+  Screen,
+  Select,
+  ToggleChip,
+} from '../../ui';
 import { MessageRow } from './MessageRow';
 import { texts } from './texts';
 
 export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
-  const { state, type, invoiceId } = route.params ?? {};
-  const filters = { state, type, invoiceId };
+  const { state, type, invoiceId, oldestFirst } = route.params ?? {};
+  const filters = { state, type, invoiceId, oldestFirst };
   const query = usePagedQuery(['messages', filters], (backend, cursor) =>
     backend.messages({ ...filters, cursor }),
   );
@@ -39,6 +49,11 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
           value={type}
           onChange={(type) => navigation.setParams({ type })}
         />
+        <ToggleChip
+          label={t.oldestFirst}
+          value={oldestFirst}
+          onChange={(oldestFirst) => navigation.setParams({ oldestFirst })}
+        />
         {Object.values(filters).some(Boolean) && (
           <Button
             kind="plain"
@@ -57,7 +72,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
         query={query}
         header={header}
         keyOf={({ id }) => id}
-        renderItem={(message) => <MessageRow message={message} />}
+        renderItem={(message) => <MessageRow key={message.id} message={message} />}
         empty={<Empty icon={Send} title={t.noMessages} text={t.noMessagesHint} />}
       />
     </Screen>

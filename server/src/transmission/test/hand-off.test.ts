@@ -143,6 +143,11 @@ describe('the hand-off', () => {
     expect(await messages(shop, `cursor=${first.nextCursor}`)).toMatchObject([
       { reference: 'AB10000000' },
     ]);
+    const oldest = await shop.get('/v1/transmission/messages?limit=1&oldestFirst=true');
+    expect(oldest.items).toMatchObject([{ reference: 'AB10000000' }]);
+    expect(await messages(shop, `oldestFirst=true&cursor=${oldest.nextCursor}`)).toEqual(
+      first.items,
+    );
     expect(await messages(shop, 'type=others')).toMatchObject([
       { type: 'F0501', dueAt: '2027-01-17T15:59:59.000Z' },
     ]);
