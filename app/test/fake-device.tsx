@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Text } from 'react-native';
 import type { Device, DialogOutcome, NamedFile, Presence } from '../src/device/device';
 import { memoryStores } from '../src/state/stores';
@@ -18,6 +19,7 @@ export function fakeDevice(overrides: Partial<Device> = {}) {
     declareLanguage: () => {},
     suggestedServerUrl: null,
     updates: null,
+    Navigator: createNativeStackNavigator().Navigator,
     Scanner: () => null,
     PdfView: ({ file, label }) => <Text aria-label={label}>{file.name}</Text>,
     print: dialog(),

@@ -1,18 +1,26 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNavigatorFactory } from '@react-navigation/native';
+import type {
+  createNativeStackNavigator,
+  NativeStackNavigatorProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { useIsDemo } from '../state';
+import { useDevice, useIsDemo } from '../state';
 import type { Session } from '../state/session';
 import { useLayout } from '../ui';
-import { withBrowserHistory } from './browser-history';
 import { isDestination } from './destinations';
 import { onDemand } from './on-demand';
 import type { RouteName, Routes, ScreenProps } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 
-const Stack = createNativeStackNavigator<Routes>();
+function DeviceNavigator(props: NativeStackNavigatorProps): ReactNode {
+  const { Navigator } = useDevice();
+  return <Navigator {...props} />;
+}
+
+const Stack: ReturnType<typeof createNativeStackNavigator<Routes>> =
+  createNavigatorFactory(DeviceNavigator)();
 
 // Only the two screens that the app opens on are loaded at the start.
 function screen<Name extends RouteName>(
@@ -54,7 +62,6 @@ export function Screens({ session }: { session: Session | null }): ReactNode {
   const demo = useIsDemo();
   return (
     <Stack.Navigator
-      UNSTABLE_router={Platform.OS === 'web' ? withBrowserHistory : undefined}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AppState, Settings } from 'react-native';
 import type { Device, Presence } from '../device';
 import { biometrics } from './biometrics';
@@ -22,6 +23,7 @@ export const nativeDevice: Device = {
   declareLanguage: () => {},
   suggestedServerUrl: null,
   updates: null,
+  Navigator: createNativeStackNavigator().Navigator,
   Scanner,
   PdfView,
   // The share sheet offers Print for a PDF.

@@ -3,6 +3,7 @@ import { biometrics } from './biometrics';
 import { claim } from './claim';
 import { pickFile, save, share } from './files';
 import { onKey } from './keys';
+import { Navigator } from './Navigator';
 import { PdfView } from './PdfView';
 import { onPresence } from './presence';
 import { print } from './print';
@@ -18,6 +19,7 @@ export const webDevice: Device = {
   declareLanguage: (tag) => document.documentElement.setAttribute('lang', tag),
   suggestedServerUrl: location.origin,
   updates: watchForUpdates(),
+  Navigator,
   Scanner,
   PdfView,
   print,
