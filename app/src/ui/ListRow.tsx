@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Row, Stack } from './Stack';
+import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { sizes, space, useColors } from './theme';
+import { sizes, space, useTheme } from './theme';
 
 interface ListRowProps {
   title?: string;
@@ -30,9 +30,9 @@ export function ListRow({
   selected,
   onPress,
 }: ListRowProps): ReactNode {
-  const colors = useColors();
+  const { fills } = useTheme();
   const content = (
-    <Row gap="md" style={styles.row}>
+    <>
       {icon && <Icon glyph={icon} size={22} />}
       <Stack gap="xs" grow>
         {title ? <Text bold>{title}</Text> : null}
@@ -45,14 +45,14 @@ export function ListRow({
       </Stack>
       {trailing}
       {chevron && <Icon glyph={ChevronRight} color="faded" />}
-    </Row>
+    </>
   );
-  if (!onPress) return content;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Tappable
       aria-current={selected}
       onPress={() => onPress()}
-      style={selected && { backgroundColor: colors.pressed }}
+      style={[styles.row, selected && fills.pressed]}
     >
       {content}
     </Tappable>
@@ -60,5 +60,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.mainButton, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.mainButton,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 });

@@ -1,24 +1,31 @@
+import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { View } from 'react-native';
 import type { PagedQuery } from '../state';
 import { ErrorNotice } from './Notice';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Rule } from './Rule';
-import { Failed, Loading } from './states';
+import { Awaiting, Loading } from './states';
 import { useColors } from './theme';
 
-interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onViewableItemsChanged'> {
+interface PagedListProps<Item> extends Pick<LegendListProps<Item>, 'onFirstVisibleItemChanged'> {
   query: PagedQuery<Item>;
   /** Shown in place of the query's items and error, such as a saved page while offline. */
   items?: Item[];
   keyOf: (item: Item) => string;
+  /** A row that scrolls away is used again for another item. One that has state needs a `key`. */
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the rows. */
   header?: ReactNode;
   empty: ReactElement;
 }
 
-// Each step of a scroll renders every mounted row again, and React skips an element that is the same.
+/** Points. At two screens a second, it covers a pause of a third of a second. */
+const DRAWN_AHEAD = 500;
+
+const NONE: never[] = [];
+
+// React skips an element that is the same as last time.
 const RULE = <Rule />;
 
 /** Fills a `Screen` that does not scroll, and loads the next page as the end comes near. */
@@ -29,25 +36,24 @@ export function PagedList<Item>({
   renderItem,
   header,
   empty,
-  onViewableItemsChanged,
+  onFirstVisibleItemChanged,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
   const refreshControl = usePullToRefresh(query.refetch);
   const shown = items ?? query.data;
-  const waiting = query.error ? (
-    <Failed error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Loading />
-  );
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
   return (
-    <FlatList
-      data={shown}
+    <LegendList
+      recycleItems
+      showImmediately
+      drawDistance={DRAWN_AHEAD}
+      data={shown ?? NONE}
       keyExtractor={keyOf}
+      extraData={renderItem}
       renderItem={({ item }) => (
         <>
           {renderItem(item)}
@@ -60,20 +66,16 @@ export function PagedList<Item>({
           {!items && query.data && <ErrorNotice error={query.error} />}
         </View>
       }
-      ListEmptyComponent={shown ? empty : waiting}
-      ListFooterComponent={query.hasNextPage && !query.error ? <Loading /> : undefined}
-      windowSize={7}
-      // Few rows and often: ten at once would stall a slow phone for as many frames.
-      maxToRenderPerBatch={3}
-      updateCellsBatchingPeriod={16}
-      onViewableItemsChanged={onViewableItemsChanged}
+      ListEmptyComponent={shown ? empty : <Awaiting query={query} />}
+      ListFooterComponent={query.isFetchingNextPage ? <Loading /> : undefined}
+      onFirstVisibleItemChanged={onFirstVisibleItemChanged}
       onEndReached={loadMore}
-      // Beyond the three screens that are drawn ahead, so that a new page's rows come one by one.
-      onEndReachedThreshold={4}
+      onEndReachedThreshold={3}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: colors.paper }}
-      contentContainerStyle={{ flexGrow: 1 }}
+      style={{ flex: 1, backgroundColor: colors.paper }}
+      // A column in a browser too, so that the empty state can fill it.
+      contentContainerStyle={{ display: 'flex', flexDirection: 'column', flexGrow: 1 }}
     />
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylesFor } from './styles';
 import { space, type Space } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
   padding?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
@@ -23,9 +24,11 @@ export function Stack({
   return (
     <View
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
-        padding && { padding: space[padding] },
-        grow && { flex: 1 },
+        gaps[gap],
+        padding && paddings[padding],
+        align && aligned[align],
+        justify && justified[justify],
+        grow && styles.grow,
         style,
       ]}
       {...rest}
@@ -35,11 +38,27 @@ export function Stack({
 
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactNode {
   return (
-    <Stack
-      gap="sm"
-      align="center"
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
-      {...rest}
-    />
+    <Stack gap="sm" align="center" style={[styles.row, wrap && styles.wrap, style]} {...rest} />
   );
 }
+
+const gaps = stylesFor(space, (gap) => ({ gap }));
+const paddings = stylesFor(space, (padding) => ({ padding }));
+
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justified = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -8,13 +8,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../i18n';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { sizes, TONES, useColors, type Tone } from './theme';
+import { sizes, TONES, useTheme, type Tone } from './theme';
 
 interface StampLook {
   icon: Glyph;
@@ -22,18 +22,22 @@ interface StampLook {
 }
 
 /** A status: always an icon and a word, never colour alone. */
-export function Stamp({ label, icon, tone = 'plain' }: StampLook & { label: string }): ReactNode {
-  const colors = useColors();
+export const Stamp = memo(function Stamp({
+  label,
+  icon,
+  tone = 'plain',
+}: StampLook & { label: string }): ReactNode {
+  const { fills } = useTheme();
   const { color, wash } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.stamp, { backgroundColor: colors[wash] }]}>
+    <Row gap="xs" style={[styles.stamp, fills[wash]]}>
       <Icon glyph={icon} color={color} size={14} />
       <Text size="caption" color={color} bold>
         {label}
       </Text>
     </Row>
   );
-}
+});
 
 export const STATE_LOOKS: Record<MessageState, Required<StampLook>> = {
   pending: { icon: Clock, tone: 'plain' },

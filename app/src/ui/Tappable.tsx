@@ -1,6 +1,12 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type View, type ViewProps } from 'react-native';
-import { sizes, useColors, type ColorName } from './theme';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type View,
+  type ViewProps,
+} from 'react-native';
+import { sizes, useTheme, type ColorName } from './theme';
 
 export type TappableRef = ComponentRef<typeof View>;
 
@@ -13,20 +19,27 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of all that can be tapped: large enough for a thumb, and showing that it was pressed. */
 export function Tappable({ fill, style, ...rest }: TappableProps): ReactNode {
-  const colors = useColors();
-  const touched = fill ? { opacity: 0.92 } : { backgroundColor: colors.pressed };
+  const { fills } = useTheme();
+  const touched = fill ? styles.lightened : fills.pressed;
   return (
     <Pressable
       role="button"
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
-        { minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center' },
+        styles.target,
         style,
-        fill && { backgroundColor: colors[fill] },
+        fill && fills[fill],
         (pressed || hovered) && touched,
-        pressed && { opacity: 0.7 },
-        rest.disabled && { opacity: 0.45 },
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center' },
+  lightened: { opacity: 0.92 },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

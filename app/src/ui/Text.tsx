@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   MAX_TEXT_SCALE,
   MONOSPACE,
   TEXT_SIZES,
-  useColors,
+  useTheme,
   type ColorName,
   type TextSize,
 } from './theme';
@@ -13,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   size?: TextSize;
   color?: ColorName;
   bold?: boolean;
-  align?: 'left' | 'center' | 'right';
+  align?: 'center' | 'right';
 }
 
 export function Text({
@@ -24,14 +24,16 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const { inks } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE[size]}
       style={[
-        TEXT_SIZES[size],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        bold && { fontWeight: '700' },
+        styles.text,
+        styles[size],
+        inks[color],
+        align && styles[align],
+        bold && styles.bold,
         style,
       ]}
       {...rest}
@@ -41,7 +43,7 @@ export function Text({
 
 /** Invoice numbers, codes, amounts and times. */
 export function Figure({ style, ...rest }: TextProps): ReactNode {
-  return <Text style={[{ fontFamily: MONOSPACE }, style]} {...rest} />;
+  return <Text style={[styles.figure, style]} {...rest} />;
 }
 
 export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {
@@ -49,3 +51,12 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
     <Text role="heading" aria-level={level} size={level === 1 ? 'title' : 'heading'} {...rest} />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_SIZES,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  bold: { fontWeight: '700' },
+  figure: { fontFamily: MONOSPACE },
+});

@@ -1,4 +1,5 @@
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { stylesFor } from './styles';
 
 const light = {
   ground: '#ECEDEE',
@@ -37,7 +38,24 @@ const dark: typeof light = {
 export type Colors = typeof light;
 export type ColorName = keyof Colors;
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+interface Theme {
+  colors: Colors;
+  /** Each colour as a style for text, and as one for a background. */
+  inks: Record<ColorName, { color: string }>;
+  fills: Record<ColorName, { backgroundColor: string }>;
+}
+
+const themeOf = (colors: Colors): Theme => ({
+  colors,
+  inks: stylesFor(colors, (color) => ({ color })),
+  fills: stylesFor(colors, (backgroundColor) => ({ backgroundColor })),
+});
+
+const THEMES = { light: themeOf(light), dark: themeOf(dark) };
+
+export const useTheme = (): Theme => (useColorScheme() === 'dark' ? THEMES.dark : THEMES.light);
+
+export const useColors = (): Colors => useTheme().colors;
 
 export type Tone = 'plain' | 'good' | 'warn' | 'bad';
 

@@ -1,8 +1,9 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useAppNavigation } from '../../navigation/routes';
@@ -23,25 +24,16 @@ interface InvoiceListProps extends FilterProps {
   onOpen: (id: string) => void;
 }
 
-export function InvoiceList({ filter, onFilter, selected, onOpen }: InvoiceListProps): ReactNode {
-  const t = useTexts(listTexts);
+/** Makes the controls here, so that they are not drawn again each time that the rows change. */
+export function InvoiceList(props: InvoiceListProps): ReactNode {
+  const { filter, onFilter, onOpen } = props;
   const words = useWords();
   const navigation = useAppNavigation();
-  const { currentPeriod } = useHealth();
-  const asked = queryOf(filter, currentPeriod);
-  const narrowed = isNarrowed(filter);
-  const usual = !narrowed && asked.period === currentPeriod;
-  const list = useLiveList(asked);
-  const saved = useSavedPage(usual ? list.query : null);
-  const offlineRows = saved ? (usual && list.query.data) || saved.items : undefined;
-
   const startSale = (): void => navigation.navigate('Issue');
   const takeCode = useCounterKeys({ openInvoice: onOpen, startSale });
   const issueButton = useCan('cashier') && (
     <Button compact kind="main" icon={Plus} label={words.destination.Issue} onPress={startSale} />
   );
-  const periodIsEmpty = !narrowed && (offlineRows ?? list.query.data)?.length === 0;
-
   const controls = (
     <>
       <TodaysTakings />
@@ -52,6 +44,39 @@ export function InvoiceList({ filter, onFilter, selected, onOpen }: InvoiceListP
       </Stack>
       <Rule />
     </>
+  );
+  return <LiveInvoices {...props} controls={controls} issueButton={issueButton} />;
+}
+
+function LiveInvoices({
+  filter,
+  onFilter,
+  selected,
+  onOpen,
+  controls,
+  issueButton,
+}: InvoiceListProps & { controls: ReactNode; issueButton: ReactNode }): ReactNode {
+  const t = useTexts(listTexts);
+  const words = useWords();
+  const { currentPeriod } = useHealth();
+  const asked = queryOf(filter, currentPeriod);
+  const narrowed = isNarrowed(filter);
+  const usual = !narrowed && asked.period === currentPeriod;
+  const list = useLiveList(asked);
+  const saved = useSavedPage(usual ? list.query : null);
+  const offlineRows = saved ? (usual && list.query.data) || saved.items : undefined;
+  const periodIsEmpty = !narrowed && (offlineRows ?? list.query.data)?.length === 0;
+  const stale = saved !== null;
+  const renderItem = useCallback(
+    (invoice: InvoiceSummary) => (
+      <InvoiceRow
+        invoice={invoice}
+        selected={invoice.id === selected}
+        stale={stale}
+        onOpen={onOpen}
+      />
+    ),
+    [selected, stale, onOpen],
   );
 
   return (
@@ -67,14 +92,7 @@ export function InvoiceList({ filter, onFilter, selected, onOpen }: InvoiceListP
         {...list}
         items={offlineRows}
         keyOf={({ id }) => id}
-        renderItem={(invoice) => (
-          <InvoiceRow
-            invoice={invoice}
-            selected={invoice.id === selected}
-            stale={saved !== null}
-            onOpen={onOpen}
-          />
-        )}
+        renderItem={renderItem}
         header={!saved && controls}
         empty={
           periodIsEmpty ? (

@@ -19,7 +19,8 @@ export const InvoiceRow = memo(function InvoiceRow({
   onOpen,
 }: InvoiceRowProps): ReactNode {
   const words = useWords();
-  const voided = invoice.status === 'voided';
+  const { status, transmission, voidTransmission } = invoice;
+  const voided = status === 'voided';
   const color = stale || voided ? 'faded' : 'ink';
   const buyer = [invoice.buyerTaxId, invoice.buyerName].filter(Boolean).join(' ');
   return (
@@ -38,7 +39,7 @@ export const InvoiceRow = memo(function InvoiceRow({
         </Figure>
         {` · ${buyer || words.carrier[invoice.carrierType]}`}
       </Text>
-      <InvoiceStamps invoice={invoice} stale={stale} />
+      <InvoiceStamps {...{ status, transmission, voidTransmission, stale }} />
     </ListRow>
   );
 });

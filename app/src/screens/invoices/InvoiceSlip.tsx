@@ -23,7 +23,7 @@ export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
           <Figure selectable size="title">
             {invoice.number}
           </Figure>
-          <InvoiceStamps invoice={invoice} />
+          <InvoiceStamps {...invoice} />
         </Stack>
         <InvoiceLines invoice={invoice} />
         <Sums invoice={invoice} />

@@ -1,17 +1,20 @@
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
-import type { ReactNode } from 'react';
+import type { Transmitted } from '@einvoice/core/periods/standing';
+import { memo, type ReactNode } from 'react';
 import { useWords } from '../../i18n';
 import { Row, Stamp, STATE_LOOKS, StatusStamp } from '../../ui';
 
-interface InvoiceStampsProps {
-  invoice: InvoiceSummary;
+interface InvoiceStampsProps extends Transmitted {
   /** Greys them, since they may no longer be true. */
   stale?: boolean;
 }
 
-export function InvoiceStamps({ invoice, stale }: InvoiceStampsProps): ReactNode {
+export const InvoiceStamps = memo(function InvoiceStamps({
+  status,
+  transmission,
+  voidTransmission,
+  stale,
+}: InvoiceStampsProps): ReactNode {
   const words = useWords();
-  const { status, transmission, voidTransmission } = invoice;
   const { icon, tone } = STATE_LOOKS[transmission];
   return (
     <Row wrap gap="xs">
@@ -25,4 +28,4 @@ export function InvoiceStamps({ invoice, stale }: InvoiceStampsProps): ReactNode
       )}
     </Row>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { InvoiceQuery, InvoiceSummary } from '@einvoice/core/api/invoice';
 import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { usePagedQuery, useServerQuery, type PagedQuery } from '../../state';
 
 const POLL_MS = 3_000;
@@ -10,7 +10,7 @@ type Pages = InfiniteData<Page<InvoiceSummary>, string | undefined>;
 
 export interface LiveList {
   query: PagedQuery<InvoiceSummary>;
-  onViewableItemsChanged(change: { viewableItems: { index?: number }[] }): void;
+  onFirstVisibleItemChanged(first: { index: number }): void;
 }
 
 const firstPages = ({ pages, pageParams }: Pages): Pages => ({
@@ -56,7 +56,7 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
     },
   );
 
-  const inView = useServerQuery(
+  const { refetch: readRowsInView } = useServerQuery(
     ['invoices-in-view', filter, cursor],
     async (backend) => {
       const { items } = await backend.invoices({ ...filter, cursor, limit: 2 * DEFAULT_PAGE_SIZE });
@@ -74,9 +74,7 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
   );
 
   return {
-    query: nearTop ? query : { ...query, refetch: () => inView.refetch().then(() => query) },
-    onViewableItemsChanged: useCallback(({ viewableItems: [first] }) => {
-      if (first) setPageInView(Math.floor((first.index ?? 0) / DEFAULT_PAGE_SIZE));
-    }, []),
+    query: nearTop ? query : { ...query, refetch: () => readRowsInView().then(() => query) },
+    onFirstVisibleItemChanged: ({ index }) => setPageInView(Math.floor(index / DEFAULT_PAGE_SIZE)),
   };
 }

@@ -1,0 +1,12 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+/** A style for each entry. A browser gets these as classes, which cost less than inline styles. */
+export const stylesFor = <Name extends string, Value, Style extends TextStyle>(
+  values: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Name, Style> =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries<Value>(values).map(([name, value]) => [name, styleOf(value)]),
+    ),
+  ) as Record<Name, Style>;
