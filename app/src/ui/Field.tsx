@@ -1,5 +1,5 @@
 import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_TEXT_SCALE, MONOSPACE, sizes, space, TEXT_SIZES, useColors } from './theme';
@@ -49,28 +49,37 @@ export function Field({
 }: FieldProps): ReactNode {
   const colors = useColors();
   const noteId = useId();
+  const box = (
+    <View style={styles.box}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? noteId : undefined}
+        autoComplete="off"
+        placeholderTextColor={colors.faded}
+        style={[
+          styles.input,
+          { color: colors.ink, backgroundColor: colors.paper },
+          { borderColor: error ? colors.bad : colors.outline },
+          FIGURES.includes(keypad) && { fontFamily: MONOSPACE },
+          style,
+        ]}
+        {...KEYPADS[keypad]}
+        {...input}
+      />
+    </View>
+  );
   return (
     <Stack gap="xs" grow={grow}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
-      <Row gap="xs">
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
-          autoComplete="off"
-          placeholderTextColor={colors.faded}
-          style={[
-            styles.input,
-            { color: colors.ink, backgroundColor: colors.paper },
-            { borderColor: error ? colors.bad : colors.outline },
-            FIGURES.includes(keypad) && { fontFamily: MONOSPACE },
-            style,
-          ]}
-          {...KEYPADS[keypad]}
-          {...input}
-        />
-        {trailing}
-      </Row>
+      {trailing ? (
+        <Row gap="xs">
+          {box}
+          {trailing}
+        </Row>
+      ) : (
+        box
+      )}
       <FieldNote id={noteId} error={error} hint={hint} />
     </Stack>
   );
@@ -99,9 +108,10 @@ export function FieldNote({
 }
 
 const styles = StyleSheet.create({
+  box: { flexGrow: 1, flexShrink: 1, minWidth: sizes.target, minHeight: sizes.target },
   input: {
-    flex: 1,
-    minWidth: sizes.target,
+    // Out of the flow, or a browser lays out all that holds it again at each keystroke.
+    ...Platform.select({ web: { position: 'absolute', width: '100%', height: sizes.target } }),
     minHeight: sizes.target,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

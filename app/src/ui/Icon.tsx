@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
 /** Import each from `lucide-react-native/icons/NAME`: the package's root brings them all. */
@@ -14,9 +13,5 @@ interface IconProps {
 
 export function Icon({ glyph: Drawing, color = 'ink', size = 20 }: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Drawing color={colors[color]} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={colors[color]} size={size} style={{ flexShrink: 0 }} />;
 }

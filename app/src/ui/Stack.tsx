@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { stylesFor } from './styles';
+import { NO_LAYER, stylesFor } from './styles';
 import { space, type Space } from './theme';
 
 interface StackProps extends ViewProps {
@@ -24,6 +24,7 @@ export function Stack({
   return (
     <View
       style={[
+        styles.stack,
         gaps[gap],
         padding && paddings[padding],
         align && aligned[align],
@@ -58,6 +59,7 @@ const justified = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  stack: { ...NO_LAYER },
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },

@@ -4,7 +4,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
@@ -17,11 +16,11 @@ import { Text } from './Text';
 import { sizes, TONES, useTheme, type Tone } from './theme';
 
 interface StampLook {
-  icon: Glyph;
+  icon?: Glyph;
   tone?: Tone;
 }
 
-/** A status: always an icon and a word, never colour alone. */
+/** A status: always a word, never colour alone. */
 export const Stamp = memo(function Stamp({
   label,
   icon,
@@ -31,7 +30,7 @@ export const Stamp = memo(function Stamp({
   const { color, wash } = TONES[tone];
   return (
     <Row gap="xs" style={[styles.stamp, fills[wash]]}>
-      <Icon glyph={icon} color={color} size={14} />
+      {icon && <Icon glyph={icon} color={color} size={14} />}
       <Text size="caption" color={color} bold>
         {label}
       </Text>
@@ -53,7 +52,7 @@ export function StateStamp({ state }: { state: MessageState }): ReactNode {
 }
 
 export function StatusStamp({ status }: { status: DocumentStatus }): ReactNode {
-  return <Stamp label={useWords().status[status]} icon={status === 'voided' ? Ban : ReceiptText} />;
+  return <Stamp label={useWords().status[status]} icon={status === 'voided' ? Ban : undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { NO_LAYER } from './styles';
 import {
   MAX_TEXT_SCALE,
   MONOSPACE,
@@ -54,7 +55,7 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
 
 const styles = StyleSheet.create({
   ...TEXT_SIZES,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, ...NO_LAYER },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   bold: { fontWeight: '700' },

@@ -2,13 +2,13 @@ import type { Sale } from '@einvoice/core/api/invoice';
 import type { FieldCode } from '@einvoice/core/api/problem';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import type { ReactNode, Ref } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFieldTexts, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { Button, Notice, Row, useLayout, type TappableRef } from '../../ui';
 import { requestOf, type Draft } from './draft';
-import { useSaleRules } from './form';
+import { useDraftAfterKey, useSaleRules } from './form';
 import { LiveTotal } from './LiveTotal';
 import { useSubmission } from './submission';
 import { SubmissionNotice } from './SubmissionNotice';
@@ -48,9 +48,7 @@ export function Checkout({ draftName, submitRef }: CheckoutProps): ReactNode {
   const phone = useLayout() === 'phone';
   const submission = useSubmission(draftName);
   const { isSubmitted } = useFormState();
-  const { sale, faulty, badChecksum, sumFault } = useWatch({
-    compute: (draft: Draft) => previewOf(draft, rules),
-  });
+  const { sale, faulty, badChecksum, sumFault } = previewOf(useDraftAfterKey(), rules);
   useShortcut('Command+Enter', submission.submit);
 
   return (

@@ -3,7 +3,6 @@ import { Faults } from '@einvoice/core/faults';
 import { readLines } from '@einvoice/core/invoices/lines';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
@@ -18,9 +17,9 @@ import {
   Stack,
   TEXT_SIZES,
 } from '../../ui';
-import { GOODS, lineRequest, type Draft } from './draft';
+import { GOODS, lineRequest } from './draft';
 import { SaleChoice, SaleField } from './fields';
-import { useSaleForm } from './form';
+import { useDraftAfterKey, useSaleForm } from './form';
 import { texts } from './texts';
 
 interface LineFieldsProps {
@@ -93,7 +92,7 @@ export const LineFields = memo(function LineFields({
 });
 
 function LineAmount({ index }: { index: number }): ReactNode {
-  const line = useWatch<Draft, `items.${number}`>({ name: `items.${index}` });
+  const line = useDraftAfterKey(`items.${index}`).items[index];
   const [priced] = line ? readLines({ type: 'B2C', items: [lineRequest(line)] }, new Faults()) : [];
   return (
     <Figure bold align="right" style={styles.amount}>

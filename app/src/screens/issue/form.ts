@@ -1,5 +1,6 @@
 import type { FieldCode, FieldError } from '@einvoice/core/api/problem';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
+import { startTransition, useLayoutEffect, useReducer } from 'react';
 import {
   set,
   useFormContext,
@@ -18,6 +19,17 @@ export type SaleForm = UseFormReturn<Draft>;
 export const useSaleForm = (): SaleForm => useFormContext<Draft>();
 
 export const useSaleRules = (): SaleRules => useHealth().features;
+
+/** For sums. Unlike `useWatch`, it lets a key show before anything is worked out from it. */
+export function useDraftAfterKey(name?: FieldPath<Draft>): Draft {
+  const { subscribe, getValues } = useSaleForm();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useLayoutEffect(
+    () => subscribe({ name, formState: { values: true }, callback: () => startTransition(redraw) }),
+    [subscribe, name],
+  );
+  return getValues();
+}
 
 // react-hook-form keeps an error about a whole list under its `root`.
 const pathOf = (field: string): FieldPath<Draft> =>
