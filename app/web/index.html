@@ -31,6 +31,10 @@
         outline: 2px solid light-dark(#0b57d0, #8ab4f8);
         outline-offset: -2px;
       }
+      /* A spinner on a covered screen would keep the browser working at every frame. */
+      [inert] * {
+        animation: none !important;
+      }
       /* The browser's own Print would put a proof on paper without recording it. */
       @media print {
         .pdf-view {

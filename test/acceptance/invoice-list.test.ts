@@ -103,3 +103,32 @@ test('offline, the last page shows with its time, also after a restart', async (
   door.offline = false;
   await expectRows(page, ['AB10000001', 'AB10000000']);
 });
+
+test('a scrolled list keeps its place and its order, and a page that failed can be tried again', async () => {
+  const { page, shop } = await openApp({ serviceWorkers: 'block' });
+  await Promise.all(Array.from({ length: 70 }, () => shop.issue()));
+  await page.route(/cursor=/, (route) => route.fulfill({ status: 500 }));
+  await button(page, /^AB10000069/).hover();
+  await page.mouse.wheel(0, 10_000);
+  await see(page, 'Server error, try again');
+  await page.unrouteAll();
+  await button(page, 'Load more').click();
+
+  const row = button(page, /^AB10000018/);
+  await row.click();
+  await seeValue(page, 'Total', 'NT$105');
+  await shop.transmit();
+  await page.goBack();
+  await button(page, /^AB10000018.*Uploaded/).waitFor();
+  const shown = await numbers(page);
+  expect(shown).not.toContain('AB10000069');
+  expect(shown).toEqual(shown.toSorted().toReversed());
+
+  await row.focus();
+  for (let serial = 17; serial >= 0; serial -= 1) {
+    await page.keyboard.press('Tab');
+    await expect
+      .poll(() => page.locator(':focus').innerText())
+      .toContain(`AB${10_000_000 + serial}`);
+  }
+});

@@ -28,7 +28,6 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedOptions {
   refetchInterval?: number | false;
-  enabled?: boolean;
   gcTime?: number;
   staleTime?: number | 'static';
 }
@@ -48,7 +47,8 @@ export function usePagedQuery<Item>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<Item>,
-    subscribed: useIsFocused(),
+    // Still subscribed while covered, so that its pages are there to come back to.
+    enabled: useIsFocused(),
     ...options,
   });
 }

@@ -1,11 +1,14 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWords } from '../i18n';
 import type { PagedQuery } from '../state';
+import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Rule } from './Rule';
-import { Awaiting, Loading } from './states';
+import { Stack } from './Stack';
+import { Awaiting } from './states';
 import { useColors } from './theme';
 
 interface PagedListProps<Item> extends Pick<LegendListProps<Item>, 'onFirstVisibleItemChanged'> {
@@ -39,12 +42,22 @@ export function PagedList<Item>({
   onFirstVisibleItemChanged,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
+  const words = useWords();
   const refreshControl = usePullToRefresh(query.refetch);
   const shown = items ?? query.data;
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadMore(): Promise<void> {
+    if (query.hasNextPage && !query.isFetchingNextPage) await query.fetchNextPage();
   }
+
+  // If its height changed as a page arrives, the list would ask for another at once.
+  const footer =
+    query.hasNextPage && !items ? (
+      <Stack padding="lg">
+        {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
+        <Button label={words.loadMore} busy={query.isFetchingNextPage} onPress={loadMore} />
+      </Stack>
+    ) : null;
 
   return (
     <LegendList
@@ -67,7 +80,7 @@ export function PagedList<Item>({
         </View>
       }
       ListEmptyComponent={shown ? empty : <Awaiting query={query} />}
-      ListFooterComponent={query.isFetchingNextPage ? <Loading /> : undefined}
+      ListFooterComponent={footer}
       onFirstVisibleItemChanged={onFirstVisibleItemChanged}
       onEndReached={loadMore}
       onEndReachedThreshold={3}

@@ -1,8 +1,17 @@
 import { StackRouter, useNavigationBuilder, useTheme } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { CSSProperties, ReactNode } from 'react';
 import { withBrowserHistory } from './history';
+
+const SCREEN: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+};
+
+// With `display: none`, a list would measure as empty and lose its place.
+const COVERED: CSSProperties = { visibility: 'hidden', contentVisibility: 'hidden' };
 
 /** Shows the top screen. The native stack's own web view would add 40 kB for headers that we hide. */
 export function Navigator(props: NativeStackNavigatorProps): ReactNode {
@@ -13,15 +22,13 @@ export function Navigator(props: NativeStackNavigatorProps): ReactNode {
   });
   return render(
     state.routes.map(({ key }, index) => (
-      <View
+      <div
         key={key}
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor, display: index === state.index ? 'flex' : 'none' },
-        ]}
+        inert={index < state.index}
+        style={{ ...SCREEN, backgroundColor, ...(index < state.index && COVERED) }}
       >
         {descriptors[key]?.render()}
-      </View>
+      </div>
     )),
   );
 }

@@ -1,5 +1,6 @@
 import type { InvoiceQuery, InvoiceSummary } from '@einvoice/core/api/invoice';
 import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { usePagedQuery, useServerQuery, type PagedQuery } from '../../state';
@@ -65,7 +66,9 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
     },
     // Fresh to begin with, so that pages which are only scrolled past cost nothing.
     {
-      enabled: !nearTop,
+      enabled: useIsFocused() && !nearTop,
+      // So that it hears of a write on a screen above, and reads again as soon as that closes.
+      subscribed: true,
       initialData: null,
       staleTime: POLL_MS,
       refetchInterval: POLL_MS,

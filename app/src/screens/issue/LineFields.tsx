@@ -6,17 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import {
-  Figure,
-  formatNumber,
-  IconButton,
-  Row,
-  Rule,
-  sizes,
-  space,
-  Stack,
-  TEXT_SIZES,
-} from '../../ui';
+import { Figure, formatNumber, IconButton, Row, Rule, sizes, space, TEXT_SIZES } from '../../ui';
 import { GOODS, lineRequest } from './draft';
 import { SaleChoice, SaleField } from './fields';
 import { useDraftAfterKey, useSaleForm } from './form';
@@ -40,7 +30,8 @@ export const LineFields = memo(function LineFields({
   const { setFocus } = useSaleForm();
   const toPrice = (): void => setFocus(`items.${index}.unitPrice`);
   return (
-    <Stack gap="sm" role="group" aria-label={t.line(index + 1)} style={styles.line}>
+    // A View has a layer in a browser, so a keystroke repaints no other line.
+    <View role="group" aria-label={t.line(index + 1)} style={styles.line}>
       {index > 0 && <Rule />}
       {/* A form for each line: at a keystroke, a browser’s autofill reads every field of the form. */}
       <Row wrap align="flex-start" role="form">
@@ -87,7 +78,7 @@ export const LineFields = memo(function LineFields({
         </Row>
       </Row>
       {ownTaxType && <LineTaxType index={index} />}
-    </Stack>
+    </View>
   );
 });
 
@@ -114,7 +105,7 @@ function LineTaxType({ index }: { index: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { width: '100%' },
+  line: { width: '100%', gap: space.sm },
   description: { flexGrow: 100, flexBasis: 160 },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 310 },
   quantity: { flex: 2 },

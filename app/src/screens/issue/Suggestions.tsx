@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useSettled } from '../../keyboard/settled';
@@ -30,7 +30,7 @@ function useNaming(): { index: number; text: string } | undefined {
         callback({ name = '', values }) {
           const index = Number(/^items\.(\d+)\.description$/.exec(name)?.[1]);
           const text = values.items[index]?.description;
-          setNaming(text ? { index, text } : undefined);
+          startTransition(() => setNaming(text ? { index, text } : undefined));
         },
       }),
     [subscribe],
