@@ -23,24 +23,18 @@ interface Books {
   closing?: { closedAt: string };
 }
 
-const SUMS = `sum(taxable_amount) as taxable_amount, sum(zero_rated_amount) as zero_rated_amount,
-  sum(exempt_amount) as exempt_amount, sum(tax_amount) as tax_amount,
-  sum(total_amount) as total_amount`;
-
 async function readBooks(trx: Knex.Transaction, period: string): Promise<Books> {
   const [tallies, refunds, tracks, lost, used, passed, reports, closing] = await Promise.all([
     trx.raw(
       `select day, track_id, type, customs_clearance, status, transmission, void_transmission,
-         sum(count) as count, ${SUMS}
+         sum(count) as count, sum(taxable_amount) as taxable_amount,
+         sum(zero_rated_amount) as zero_rated_amount, sum(exempt_amount) as exempt_amount,
+         sum(tax_amount) as tax_amount, sum(total_amount) as total_amount
        from invoice_tallies where period = ?
        group by 1, 2, 3, 4, 5, 6, 7 having sum(count) > 0 order by day`,
       [period],
     ),
-    trx.raw(
-      `select count(*), ${SUMS} from allowances
-       where period = ? and status = 'issued' group by period`,
-      [period],
-    ),
+    trx('allowanceTallies').where({ period }),
     tracksOf(trx, [period]),
     trx('lostNumbers').whereIn('trackId', tracksOf(trx, [period]).select('id')),
     usedByOthers(trx, period),

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Knex } from 'knex';
 
 // Few enough that turning them into text keeps no sale waiting.
@@ -25,6 +26,8 @@ export async function* fetchInBatches<Row>(
   let [batch, next] = [fetchBatch<Row>(trx), fetchBatch<Row>(trx)];
   while ((await batch).length > 0) {
     yield batch;
+    // Node reads on from a socket that always has more, and sales would wait meanwhile.
+    await nextTurn();
     [batch, next] = [next, fetchBatch<Row>(trx)];
   }
   await trx.raw('close batches');
