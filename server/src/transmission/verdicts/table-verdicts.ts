@@ -6,8 +6,10 @@ import type { TurnkeyTables } from '../../turnkey/tables';
 import type { Pass } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
-// Turnkey's tables may have no index that helps us, so few large questions beat many small ones.
-const ASKED_AT_ONCE = 5000;
+// Turnkey's tables may have no index that helps us, so each question may read them whole.
+// The first is asked at every poll, and the larger ones only while there is news.
+const ASKED_FIRST = 5000;
+const ASKED_LATER = 25_000;
 
 type Asked = StagedMessage & { stagingOrder: number; createdAt: string };
 
@@ -25,7 +27,7 @@ async function askAbout(
       .whereNotNull('attemptId')
       .where('stagingOrder', '>', after)
       .orderBy('stagingOrder')
-      .limit(ASKED_AT_ONCE)
+      .limit(after === 0 ? ASKED_FIRST : ASKED_LATER)
       .select('id', 'type', 'reference', 'attemptId', 'stagingOrder', 'createdAt');
     const last = messages.at(-1);
     if (!last) return;
