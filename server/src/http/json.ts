@@ -22,7 +22,7 @@ const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 /** Strict, since a Big5 body read loosely would put garbled names on an invoice. */
 export async function parseJson(_request: unknown, body: Buffer): Promise<unknown> {
-  if (countValues(body) > MAX_VALUES) {
+  if (body.length > MAX_VALUES && countValues(body) > MAX_VALUES) {
     throw new Refusal('too_large', `The body holds more than ${MAX_VALUES} JSON values.`);
   }
   try {
