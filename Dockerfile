@@ -29,7 +29,7 @@ COPY --from=build /app/app/dist app/dist
 RUN mkdir -m 1777 state && mkdir bin && ln -s ../server/dist/cli.js bin/cli
 ENV NODE_ENV=production HOST=0.0.0.0 PATH=/app/bin:$PATH
 # Otherwise glibc keeps the memory of a worker that has finished.
-ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=32768
+ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
 USER node
 EXPOSE 3000
 HEALTHCHECK --interval=15s --timeout=5s --start-period=60s \

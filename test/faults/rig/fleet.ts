@@ -12,7 +12,7 @@ import { Tally } from '../tally';
 
 // As in the Dockerfile.
 const HEAP = ['--max-semi-space-size=16', '--heap-growing-percent=25'];
-const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '32768' };
+const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '131072' };
 
 interface Member {
   child: ChildProcess;
