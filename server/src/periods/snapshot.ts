@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Knex } from 'knex';
 
 // Few enough that turning them into text keeps no sale waiting.
-const BATCH = 500;
+const BATCH = 150;
 
 /** Every query of `read` sees the database as of one moment, and none takes a lock. */
 export const inSnapshot = <Result>(
