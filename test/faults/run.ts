@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BOOKLET } from '../../dev/turnkey/platform';
 import { readBooks } from './books';
-import { createChance } from './chance';
+import { createRandom } from '../support/random';
 import { check } from './check';
 import { CLOCK_FAULTS, periodEnds } from './faults/clock';
 import { DATABASE_FAULTS } from './faults/database';
@@ -68,7 +68,8 @@ export function createRun(rig: Rig, plan: Plan) {
   const sceneFor = (user: string): Scene => ({
     ...rig,
     staff,
-    chance: createChance(plan.seed, user),
+    // A stream for each user, so that timing cannot reorder their choices.
+    random: createRandom(`${plan.seed} ${user}`),
   });
   const fired = new Tally(Object.keys(FAULTS).map((name) => [name, 0]));
   const [tried, seconds] = [new Tally(), new Tally()];
@@ -87,7 +88,7 @@ export function createRun(rig: Rig, plan: Plan) {
   function inRounds(faults: Record<string, Fault>, scene: Scene) {
     const round: string[] = [];
     return () => {
-      if (round.length === 0) round.push(...scene.chance.shuffled(Object.keys(faults)));
+      if (round.length === 0) round.push(...scene.random.shuffled(Object.keys(faults)));
       return inject(round.pop(), scene);
     };
   }

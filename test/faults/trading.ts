@@ -16,7 +16,7 @@ const SCRIPTS: Correction[][] = [
 
 /** The shop's daily work, as steps to repeat side by side. In a lull, most tills rest. */
 export function tradingSteps(scene: Scene, isLull: () => boolean) {
-  const { staff, client, chance } = scene;
+  const { staff, client, random } = scene;
   let backlog = 0;
 
   // A few never rest, since most faults need sales to strike.
@@ -33,8 +33,8 @@ export function tradingSteps(scene: Scene, isLull: () => boolean) {
 
   async function correctRecent() {
     await sleep(100);
-    const sale = chance.pick(staff.recentSales().slice(-(10 ** chance.below(5))));
-    if (sale) await staff.correct(sale, chance.pick(SCRIPTS));
+    const sale = random.pick(staff.recentSales().slice(-(10 ** random.int(0, 4))));
+    if (sale) await staff.correct(sale, random.pick(SCRIPTS));
   }
 
   return [

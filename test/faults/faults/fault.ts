@@ -1,13 +1,13 @@
 import { readdir } from 'node:fs/promises';
 import type { AlertKind } from '@einvoice/core/api/alert';
 import { ifMissing } from '@einvoice/server/turnkey/fs-errors';
-import type { Chance } from '../chance';
+import type { Random } from '../../support/random';
 import type { Sale } from '../journal';
 import type { Rig } from '../rig/rig';
 import type { Staff } from '../staff';
 import { until } from '../waiting';
 
-export type Scene = Rig & { staff: Staff; chance: Chance };
+export type Scene = Rig & { staff: Staff; random: Random };
 
 /** Does harm and undoes it. Truthy only if the harm was seen to strike a server. */
 export type Fault = (scene: Scene) => Promise<unknown>;

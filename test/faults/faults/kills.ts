@@ -22,9 +22,9 @@ const atCommit =
     return link && fleet.kill(link.server);
   };
 
-const atRandom: Fault = async ({ fleet, chance }) => {
-  await sleep(chance.below(300));
-  return fleet.kill(chance.pick(fleet.all));
+const atRandom: Fault = async ({ fleet, random }) => {
+  await sleep(random.int(0, 300));
+  return fleet.kill(random.pick(fleet.all));
 };
 
 export const KILLS: Record<string, Fault> = {

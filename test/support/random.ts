@@ -4,6 +4,7 @@ export interface Random {
   /** From `min` to `max`, both included. */
   int(min: number, max: number): number;
   pick<Item>(items: readonly Item[]): Item;
+  shuffled<Item>(items: readonly Item[]): Item[];
   text(alphabet: string, length: number): string;
 }
 
@@ -15,6 +16,10 @@ export function createRandom(seed: string): Random {
   return {
     int,
     pick,
+    shuffled(items) {
+      const rest = [...items];
+      return items.flatMap(() => rest.splice(int(0, rest.length - 1), 1));
+    },
     text: (alphabet, length) => Array.from({ length }, () => pick([...alphabet])).join(''),
   };
 }
