@@ -1,7 +1,7 @@
 export const MAX_PAGE_SIZE = 200;
 export const DEFAULT_PAGE_SIZE = 50;
 
-/** Every list, newest first. Send `nextCursor` back as `cursor` for the next page. */
+/** Newest first by default. Send `nextCursor` back as `cursor` for the next page. */
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

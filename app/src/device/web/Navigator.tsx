@@ -10,7 +10,7 @@ const SCREEN: CSSProperties = {
   flexDirection: 'column',
 };
 
-// With `display: none`, a list would measure as empty and lose its place.
+// Unlike `display: none`, these leave a covered list its measurements and its scroll position.
 const COVERED: CSSProperties = { visibility: 'hidden', contentVisibility: 'hidden' };
 
 /** Shows the top screen. The native stack's own web view would add 40 kB for headers that we hide. */

@@ -16,7 +16,8 @@ const INTRODUCTION = `
 Send a key as \`Authorization: Bearer KEY\`. **Calls that you try here are real.**
 
 Money is in whole New Taiwan dollars, and days are Taiwan's. A period is its year and even month,
-such as \`202702\`. Lists come newest first. Null means left out, and an unknown field is refused.
+such as \`202702\`. Lists come newest first by default.
+Null means left out, and an unknown field is refused.
 
 An error is an RFC 9457 problem with a stable \`code\`. After a 5xx or no answer, send the same
 request with the same \`Idempotency-Key\`.
