@@ -8,6 +8,7 @@ import { outbox } from './migrations/005-outbox';
 import { prints } from './migrations/006-prints';
 import { periods } from './migrations/007-periods';
 import { notices } from './migrations/008-notices';
+import { corrections } from './migrations/009-corrections';
 
 // A released migration is never edited: a change is a new one at the end.
 const MIGRATIONS = Object.entries({
@@ -19,6 +20,7 @@ const MIGRATIONS = Object.entries({
   '006-prints': prints,
   '007-periods': periods,
   '008-notices': notices,
+  '009-corrections': corrections,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {
