@@ -62,8 +62,8 @@ export function httpBackend(
 
     tracks: (query) => get('/tracks', query),
     addTrack: (request) => post('/tracks', request),
-    importTracks: (file) => upload('/tracks/import', file),
-    startTrack: (id, firstNo) => post(path`/tracks/${id}/start`, { firstNo }),
+    importTracks: (file) => upload('/tracks/import?wait=true', file),
+    startTrack: (id, firstNo, lastNo) => post(path`/tracks/${id}/start`, { firstNo, lastNo }),
     stopTrack: (id, retirement) => post(path`/tracks/${id}/stop`, retirement),
     deleteTrack: (id, retirement) => remove(path`/tracks/${id}`, retirement),
 

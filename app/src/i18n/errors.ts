@@ -32,18 +32,25 @@ const texts: Texts<Record<Obstacle | Silence | 'needs_server' | 'unexpected', st
   },
 };
 
+const overlapTexts: Texts<(otherTrack: string) => string> = {
+  en: (otherTrack) => `These numbers overlap the track ${otherTrack}.`,
+  zh: (otherTrack) => `這段號碼與字軌 ${otherTrack} 重疊。`,
+};
+
 /** Words any error that a backend or the device can throw. */
 export function useErrorText(): (error: unknown) => string {
   const t = useTexts(texts);
   const problems = useTexts(problemTexts);
   const fields = useFieldTexts();
+  const overlap = useTexts(overlapTexts);
 
   return (error) => {
     if (error instanceof NoAnswer) return t[error.reason];
     if (error instanceof NeedsServer) return t.needs_server;
     if (!(error instanceof Refusal)) return t.unexpected;
-    const { obstacle, errors: [first] = [] } = error.extras;
+    const { obstacle, otherTrack, errors: [first] = [] } = error.extras;
     if (obstacle) return t[obstacle];
+    if (otherTrack) return overlap(otherTrack);
     return first ? `${problems[error.code]} ${fields[first.code]}` : problems[error.code];
   };
 }

@@ -15,6 +15,7 @@ export type AlertKind =
   | 'numbers_low'
   | 'no_track_next_period'
   | 'track_needs_first_number'
+  | 'track_incomplete'
   | 'filing_setting_missing';
 
 /** Something that needs attention. It clears by itself once the cause is gone. */

@@ -76,6 +76,8 @@ export interface ProblemExtras {
   /** With `idempotency_key_reused`: the invoice that the key was first used for. */
   invoiceId?: string;
   invoiceNumber?: string;
+  /** With `track_overlap`: the other track, as `AB10000000–AB10000499`. */
+  otherTrack?: string;
   /** With `print_outcome_unknown`: the print to cancel if nothing came out. */
   printId?: string;
 }

@@ -26,6 +26,7 @@ const HEADLINES: Record<AlertKind, string> = {
   numbers_low: '發票號碼即將用完',
   no_track_next_period: '下一期還沒有字軌',
   track_needs_first_number: '新字軌需要確認起用號碼',
+  track_incomplete: '還原備份後，字軌需要重新匯入',
   filing_setting_missing: '尚未設定稅籍編號',
 };
 

@@ -26,7 +26,7 @@ async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise
     for (const part of parts) {
       const firstNo = Math.max(part.startNo, old.firstNo);
       if (firstNo > part.endNo) continue;
-      await trx('tracks').insert({ ...old, ...part, firstNo, nextNo: firstNo });
+      await trx('tracks').insert({ ...old, ...part, firstNo, nextNo: firstNo, lastNo: part.endNo });
     }
   }
   return deleted;
@@ -42,7 +42,10 @@ export async function insertTrack(
   const firstNo = Math.min(Math.max(track.firstNo, before?.firstNo ?? 0), track.endNo + 1);
   const strays = JSON.stringify(await straysIn(trx, track));
   const [row] = await trx('tracks')
-    .insert({ ...track, firstNo, nextNo: firstNo, strays, createdAt: now }, '*')
+    .insert(
+      { ...track, firstNo, nextNo: firstNo, lastNo: track.endNo, strays, createdAt: now },
+      '*',
+    )
     .onConflict()
     .ignore();
   if (row) return toTrack(row, now);

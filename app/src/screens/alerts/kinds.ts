@@ -85,7 +85,12 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     track_needs_first_number: {
       title: ({ period }) => `A track for ${period} needs its first free number`,
       action:
-        'It came through Turnkey while the period was running. Say whether another system has used part of it.',
+        'Nothing is issued from it, or reported blank, until you say whether another system uses part of it.',
+    },
+    track_incomplete: {
+      title: ({ period }) => `A track for ${period} must be imported again`,
+      action:
+        'The restored backup lacks it, and only this booklet of it is known. Import the platform’s track file, so that the rest is used or reported blank.',
     },
     filing_setting_missing: {
       title: () => 'The filing file needs your tax registration number',
@@ -164,7 +169,12 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     },
     track_needs_first_number: {
       title: ({ period }) => `${period}有字軌尚未設定起用號碼`,
-      action: '這組字軌是期中由 Turnkey 收到的，請確認其他系統是否用過其中的號碼。',
+      action: '請確認其他系統是否使用其中的號碼。確認之前，這組字軌不會開立，也不會申報為空白。',
+    },
+    track_incomplete: {
+      title: ({ period }) => `${period}有字軌需要重新匯入`,
+      action:
+        '還原的備份裡沒有這組字軌，目前只知道其中這一本。請匯入平台的字軌檔，其餘號碼才能開立或申報為空白。',
     },
     filing_setting_missing: {
       title: () => '媒體申報檔需要稅籍編號',

@@ -29,6 +29,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   numbers_low: 'tracks',
   no_track_next_period: 'tracks',
   track_needs_first_number: 'tracks',
+  track_incomplete: 'tracks',
   filing_setting_missing: null,
 };
 

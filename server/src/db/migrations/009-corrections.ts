@@ -7,4 +7,22 @@ export const corrections = /* sql */ `
       and allowance_id is not distinct from prints.allowance_id and at >= prints.created_at
     order by position limit 1
   );
+
+  -- Numbers after last_no belong to another system. Skips are the ranges by which an administrator
+  -- has moved next_no forward, kept so that the moves can be undone.
+  alter table tracks add column last_no integer, add column skips json not null default '[]';
+  update tracks set last_no = end_no;
+  alter table tracks alter last_no set not null,
+    add check (next_no <= last_no + 1 and last_no <= end_no);
+
+  create or replace view undeclared_strays as
+  select stray.*, serial, tracks.id as track_id, prefix, next_no, state, allocated
+  from stray_numbers stray
+  cross join lateral (select right(number, 8)::integer as serial) parsed
+  left join tracks on tracks.period = stray.period and prefix = left(number, 2)
+    and serial between start_no and end_no
+  where (tracks.id is null or serial between first_no and last_no)
+    and not exists (select from lost_numbers lost
+      where track_id = tracks.id and serial between lost.start_no and lost.end_no)
+    and not exists (select from invoices where period = stray.period and number = stray.number);
 `;
