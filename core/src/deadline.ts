@@ -21,3 +21,6 @@ export const closesAt = (period: string): Date => dayAfterPeriod(period, 5);
 
 export const blankReportDueAt = (period: string): Date =>
   lastSecondOfDay(dayAfterPeriod(period, 10));
+
+/** When the period's tax return must have been filed. */
+export const filingDueAt = (period: string): Date => lastSecondOfDay(dayAfterPeriod(period, 15));

@@ -44,7 +44,7 @@ export interface Backend {
   invoiceFile(id: string, file: InvoiceFile, printId?: string): Promise<NamedFile>;
   prints(invoiceId: string): Promise<Page<Print>>;
   printInvoice(id: string, request: PrintRequest, key: string): Promise<Print>;
-  cancelPrint(invoiceId: string, printId: string): Promise<Print>;
+  cancelPrint(invoiceId: string, printId: string, confirm?: boolean): Promise<Print>;
 
   allowances(query: AllowanceQuery): Promise<Page<Allowance>>;
   allowance(id: string): Promise<Allowance>;

@@ -51,7 +51,8 @@ export function httpBackend(
     invoiceFile: (id, file, print) => download(path`/invoices/${id}/${file}`, file, { print }),
     prints: (id) => get(path`/invoices/${id}/prints`),
     printInvoice: (id, request, key) => post(path`/invoices/${id}/prints`, request, key),
-    cancelPrint: (id, printId) => post(path`/invoices/${id}/prints/${printId}/cancel`),
+    cancelPrint: (id, printId, confirm) =>
+      post(path`/invoices/${id}/prints/${printId}/cancel`, confirm ? { confirm } : undefined),
 
     allowances: (query) => get('/allowances', query),
     allowance: (id) => get(path`/allowances/${id}`),

@@ -1,16 +1,25 @@
-import type { Obstacle } from '@einvoice/core/api/problem';
+import type { Obstacle, PrinterFault } from '@einvoice/core/api/problem';
 import { Refusal } from '@einvoice/core/refusal';
 import { NeedsServer, NoAnswer, type Silence } from '../backend/errors';
 import { useFieldTexts } from './fields';
 import { problemTexts } from './problems';
 import { useTexts, type Texts } from './texts';
 
-const texts: Texts<Record<Obstacle | Silence | 'needs_server' | 'unexpected', string>> = {
+type Cause = Obstacle | PrinterFault | Silence | 'needs_server' | 'unexpected';
+
+const texts: Texts<Record<Cause, string>> = {
   en: {
     voided: 'It has already been voided.',
     period_over: 'Its period is over. A refund now takes an allowance.',
     has_allowance: 'It has an allowance. Void the allowance first.',
     not_uploaded: 'The platform has not confirmed it yet.',
+    filing_over: 'The filing date for its period has passed. Only an administrator can void it.',
+    not_own_print:
+      'It was printed elsewhere, or over an hour ago. Only an administrator can take it back.',
+    out_of_paper: 'The printer is out of paper. Load a new roll.',
+    cover_open: 'The printer’s cover is open. Close it.',
+    offline: 'The printer has stopped. Look for jammed paper, then turn it off and on.',
+    busy: 'The printer is busy with earlier jobs. Try again in a moment.',
     unreachable: 'Server unreachable',
     tls: 'The secure connection failed: this device does not trust the server’s TLS certificate.',
     unknown_outcome: 'The server did not answer, so this may or may not have gone through.',
@@ -23,6 +32,12 @@ const texts: Texts<Record<Obstacle | Silence | 'needs_server' | 'unexpected', st
     period_over: '已經跨期，退款請改開折讓單。',
     has_allowance: '已開立折讓，請先作廢折讓單。',
     not_uploaded: '財政部平台還沒有確認。',
+    filing_over: '這一期已過申報期限，只有管理員可以作廢。',
+    not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',
+    out_of_paper: '印表機缺紙，請換上新的紙捲。',
+    cover_open: '印表機的上蓋沒有關好，請蓋上。',
+    offline: '印表機停止運作，請檢查是否卡紙，再重新開機。',
+    busy: '印表機還在處理先前的列印，請稍候再試。',
     unreachable: '無法連線到伺服器',
     tls: '無法建立安全連線：這台裝置不信任伺服器的 TLS 憑證。',
     unknown_outcome: '伺服器沒有回應，還不確定是否已經完成。',
@@ -48,8 +63,9 @@ export function useErrorText(): (error: unknown) => string {
     if (error instanceof NoAnswer) return t[error.reason];
     if (error instanceof NeedsServer) return t.needs_server;
     if (!(error instanceof Refusal)) return t.unexpected;
-    const { obstacle, otherTrack, errors: [first] = [] } = error.extras;
-    if (obstacle) return t[obstacle];
+    const { obstacle, printerFault, otherTrack, errors: [first] = [] } = error.extras;
+    const cause = obstacle ?? printerFault;
+    if (cause) return t[cause];
     if (otherTrack) return overlap(otherTrack);
     return first ? `${problems[error.code]} ${fields[first.code]}` : problems[error.code];
   };

@@ -67,8 +67,12 @@ export interface FieldError {
   message: string;
 }
 
-/** Why an invoice or allowance cannot be voided, annulled or refunded. */
-export type Obstacle = 'voided' | 'period_over' | 'has_allowance' | 'not_uploaded';
+/** Why a document cannot be voided, annulled or refunded, or a print cancelled. */
+export type Obstacle =
+  'voided' | 'period_over' | 'has_allowance' | 'not_uploaded' | 'filing_over' | 'not_own_print';
+
+/** Why a printer that answers cannot print. */
+export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';
 
 export interface ProblemExtras {
   errors?: FieldError[];
@@ -80,6 +84,8 @@ export interface ProblemExtras {
   otherTrack?: string;
   /** With `print_outcome_unknown`: the print to cancel if nothing came out. */
   printId?: string;
+  /** With `printer_unreachable` and `print_outcome_unknown`, when the cause is known. */
+  printerFault?: PrinterFault;
 }
 
 /** RFC 9457. */

@@ -32,6 +32,9 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   period_over: 'Its period is over. Give an allowance instead.',
   has_allowance: 'It has a live allowance. Void that first.',
   not_uploaded: 'The platform has not confirmed it yet.',
+  filing_over: "Its period's tax return is past due, so only an administrator may void it.",
+  not_own_print:
+    'Another key recorded this print, or it is over an hour old. An administrator may cancel it with {"confirm": true}.',
 };
 
 export function refuseObstacle(code: ProblemCode, obstacle: Obstacle | null): void {

@@ -25,4 +25,14 @@ export const corrections = /* sql */ `
     and not exists (select from lost_numbers lost
       where track_id = tracks.id and serial between lost.start_no and lost.end_no)
     and not exists (select from invoices where period = stray.period and number = stray.number);
+
+  -- What reading its lines takes. Their stored size says little, since they are compressed.
+  alter table allowances
+    add column items_bytes integer generated always as (octet_length(items::text)) stored;
+
+  -- When its file was seen to have left, and whether its verdict named that file and not just a number.
+  alter table attempts add column taken_at timestamptz,
+    add column judged_by_file boolean not null default false;
+
+  create index on events (at) where "from" = 'abandoned';
 `;
