@@ -14,7 +14,7 @@ export class Faults {
   optionalText(field: string, text: string | null | undefined, limit: number): string | null {
     if (!text?.trim()) return null;
     if (isLongerThan(text, limit)) {
-      this.add(field, 'too_long', `Must be at most ${limit} characters.`);
+      this.add(field, 'too_long', `Must be at most ${limit} characters, with an emoji as two.`);
     } else if (!fitsXml(text)) {
       this.add(field, 'invalid_character', 'Holds a control character that XML cannot carry.');
     }

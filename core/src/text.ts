@@ -8,9 +8,8 @@ export const tidyCode = (text: string): string =>
     .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .toUpperCase();
 
-/** Counts Unicode characters, as the schemas do, where `length` counts UTF-16 units. */
-export const isLongerThan = (text: string, limit: number): boolean =>
-  text.length > limit && (text.length > 2 * limit || [...text].length > limit);
+/** Counts UTF-16 units, as the validator in Turnkey's Java does: an emoji or 𩸽 is two. */
+export const isLongerThan = (text: string, limit: number): boolean => text.length > limit;
 
 /** False for control characters and half surrogate pairs, which no XML file can hold. */
 export const fitsXml = (text: string): boolean =>

@@ -3,6 +3,18 @@ import { XmlDocument, XmlElement, XmlParseError } from 'libxml2-wasm';
 import { FaultError, INVALID_FIELD, rule } from './fault';
 import { dashedDate } from './time';
 
+// Java's validator measures these in UTF-16 units, as `length` does.
+const MAX_LENGTHS: Record<string, number> = {
+  Name: 60,
+  Address: 100,
+  MainRemark: 200,
+  RelateNumber: 20,
+  Description: 500,
+  Unit: 6,
+  CancelReason: 20,
+  VoidReason: 20,
+};
+
 /** An element of a message. Asking for a child that is missing or malformed refuses the file. */
 export class Element {
   readonly name: string;
@@ -16,6 +28,7 @@ export class Element {
     }
     this.content = this.children.length ? '' : source.content;
     rule(this.children.length || this.content.trim(), `${this.name} is empty`);
+    rule(this.content.length <= (MAX_LENGTHS[this.name] ?? Infinity), `${this.name} is too long`);
   }
 
   optional(name: string): string | undefined {

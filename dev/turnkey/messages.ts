@@ -109,7 +109,7 @@ function readCancellation(type: Cancellation['type'], root: Element): Cancellati
   const verb = type === 'F0701' ? 'Void' : 'Cancel';
   const ofAllowance = type === 'G0501';
   root.time(`${verb}Time`);
-  root.text(`${verb}Reason`, /^.{1,20}$/su);
+  root.text(`${verb}Reason`);
   return {
     type,
     reference: ofAllowance
