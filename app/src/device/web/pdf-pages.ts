@@ -34,7 +34,11 @@ async function drawPage(page: PDFPageProxy, owner: Document): Promise<PagePictur
   const canvas = document.createElement('canvas');
   canvas.width = Math.round(viewport.width);
   canvas.height = Math.round(viewport.height);
-  await page.render({ canvas, viewport, intent: 'print' }).promise;
+  await page.render({
+    canvasContext: canvas.getContext('2d') as CanvasRenderingContext2D,
+    viewport,
+    intent: 'print',
+  }).promise;
   return { image: await toImage(canvas, owner), width, height };
 }
 
