@@ -26,6 +26,8 @@ export function useServerQuery<Data>(
 /** Its data is the items of all pages so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+const POLL_MS_PER_PAGE = 5_000;
+
 interface PagedOptions {
   refetchInterval?: number | false;
   gcTime?: number;
@@ -35,6 +37,7 @@ interface PagedOptions {
 const allItems = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
   pages.flatMap((page) => page.items);
 
+/** Follows the list, so that a verdict or another till's work shows by itself. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   read: (backend: Backend, cursor: string | undefined) => Promise<Page<Item>>,
@@ -49,6 +52,8 @@ export function usePagedQuery<Item>(
     select: allItems<Item>,
     // Still subscribed while covered, so that its pages are there to come back to.
     enabled: useIsFocused(),
+    // A refresh reads every loaded page, so a longer list is read less often.
+    refetchInterval: ({ state }) => POLL_MS_PER_PAGE * (state.data?.pages.length ?? 1),
     ...options,
   });
 }
