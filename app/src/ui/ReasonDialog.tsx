@@ -7,7 +7,7 @@ interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
   /** "Reason" when left out. */
   label?: string;
   initialReason?: string;
-  /** In Unicode characters. */
+  /** In UTF-16 units, as Turnkey measures text: an emoji counts as two. */
   maxLength: number;
   onConfirm: (reason: string) => void;
 }
@@ -25,7 +25,7 @@ export function ReasonDialog({
   const [typed, setTyped] = useState(initialReason);
   const [tried, setTried] = useState(false);
   const reason = typed.trim();
-  const tooLong = [...reason].length > maxLength;
+  const tooLong = reason.length > maxLength;
   const missing = tried && !reason ? fieldTexts.required : undefined;
 
   function confirm(): void {
