@@ -18,7 +18,11 @@ export function Menu({ route }: { route: RouteName }): ReactNode {
   return (
     <View role="navigation" style={[styles[layout], { borderColor: colors.rule }]}>
       {layout === 'desktop' && <Shop />}
-      {layout === 'phone' ? items : <ScrollView>{items}</ScrollView>}
+      {layout === 'phone' ? (
+        items
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">{items}</ScrollView>
+      )}
     </View>
   );
 }

@@ -16,6 +16,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       style={{ backgroundColor: colors.ground }}
       contentContainerStyle={[styles.page, !phone && styles.sideBySide]}
     >
