@@ -9,6 +9,13 @@ const DECIMALS = 7;
 const MAX_DECIMAL = new Big('1e12');
 const MAX_DECIMAL_LENGTH = 64;
 const DECIMAL = /^-?(\d+(\.\d*)?|\.\d+)(E[+-]?\d{1,3})?$/;
+const IN_THOUSANDS = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+
+/** For what people type: `1,200` becomes `1200`. Any other comma stays, and is refused. */
+export function tidyFigure(typed: string): string {
+  const text = tidyCode(typed);
+  return IN_THOUSANDS.test(text) ? text.replaceAll(',', '') : text;
+}
 
 /** A quantity or a price, rounded to the seven decimals that MIG allows. */
 export function readDecimal(field: string, input: number | string, faults: Faults): Big | null {
@@ -25,10 +32,15 @@ export function readDecimal(field: string, input: number | string, faults: Fault
   return null;
 }
 
-export function readQuantity(field: string, input: number | string, faults: Faults): Big | null {
+export function readQuantity(
+  field: string,
+  input: number | string,
+  faults: Faults,
+  tooSmall = 'Must be above zero.',
+): Big | null {
   const quantity = readDecimal(field, input, faults);
   if (!quantity || quantity.gt(0)) return quantity;
-  faults.add(field, 'too_small', 'Must be above zero.');
+  faults.add(field, 'too_small', tooSmall);
   return null;
 }
 

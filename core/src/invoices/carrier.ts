@@ -1,4 +1,4 @@
-import type { CarrierType, InvoiceRequest, Sale } from '../api/invoice';
+import type { CarrierType, InvoiceRequest, InvoiceType, Sale } from '../api/invoice';
 import type { Faults } from '../faults';
 import { tidyCode } from '../text';
 
@@ -18,6 +18,8 @@ export const kindOfCode = (code: string): CodeKind | undefined =>
 
 type Delivery = Pick<Sale, 'carrierType' | 'carrierCode' | 'donationCode' | 'printProof'>;
 
+const NEEDS_COMBINATIONS = "The server's setting CARRIER_COMBINATIONS=true allows it.";
+
 /** Where the invoice goes: to a carrier, to a charity, or on paper. */
 export function readDelivery(
   request: InvoiceRequest,
@@ -31,11 +33,14 @@ export function readDelivery(
   const printProof = carrierType === 'none' || (request.printProof ?? false);
   const delivery = { carrierType, carrierCode, donationCode, printProof };
 
-  checkCodes(delivery, combinations && request.type === 'B2C', faults);
+  checkCodes(delivery, request.type, combinations, faults);
   if (carrierType === 'none') return delivery;
 
-  if (request.type === 'B2B' && !(combinations && carrierType === 'mobile')) {
+  if (request.type === 'B2B' && carrierType !== 'mobile') {
     faults.add('carrierType', 'not_allowed', 'A business invoice cannot use this carrier type.');
+  } else if (request.type === 'B2B' && !combinations) {
+    const message = `A business invoice cannot use a mobile barcode. ${NEEDS_COMBINATIONS}`;
+    faults.add('carrierType', 'not_allowed', message);
   }
   if (request.type === 'B2C' && printProof) {
     faults.add('printProof', 'not_allowed', 'A carried or donated invoice is not printed.');
@@ -48,12 +53,23 @@ function impliedType(carrierCode: string | null, donationCode: string | null): C
   return donationCode ? 'donation' : 'none';
 }
 
-function checkCodes(delivery: Delivery, mayCombine: boolean, faults: Faults): void {
+function checkCodes(
+  delivery: Delivery,
+  type: InvoiceType,
+  combinations: boolean,
+  faults: Faults,
+): void {
   const { carrierType, donationCode } = delivery;
   const carried = carrierType === 'mobile' || carrierType === 'citizen';
-  const donated = carrierType === 'donation' || (carried && mayCombine && donationCode !== null);
+  const combined = type === 'B2C' && carried && donationCode !== null;
+  const donated = carrierType === 'donation' || combined;
   checkCode(delivery, 'carrierCode', carried ? carrierType : null, faults);
-  checkCode(delivery, 'donationCode', donated ? 'donation' : null, faults);
+  if (combined && !combinations) {
+    const message = `Does not go with a carrier. ${NEEDS_COMBINATIONS}`;
+    faults.add('donationCode', 'not_allowed', message);
+  } else {
+    checkCode(delivery, 'donationCode', donated ? 'donation' : null, faults);
+  }
 }
 
 /** The field must hold a code of that kind, or with no kind, nothing. */

@@ -9,6 +9,9 @@ export const MAX_LINES = 9999;
 // Keeps the sum of all lines among the integers that a number holds exactly.
 const MAX_LINE_AMOUNT = 99_999_999_999;
 
+const QUANTITY_TOO_SMALL =
+  'Must be above zero. To take off a deposit or a discount, use a negative price.';
+
 /** The lines that can be priced. The rest are in `faults`. */
 export function readLines({ items, taxType }: InvoiceRequest, faults: Faults): Line[] {
   if (items.length === 0) faults.add('items', 'required', 'Needs at least one line.');
@@ -29,7 +32,7 @@ function readLine(
   const path = `items.${index}`;
   const description = faults.requiredText(`${path}.description`, item.description, 256);
   const unit = faults.optionalText(`${path}.unit`, item.unit, 6);
-  const quantity = readQuantity(`${path}.quantity`, item.quantity, faults);
+  const quantity = readQuantity(`${path}.quantity`, item.quantity, faults, QUANTITY_TOO_SMALL);
   const unitPrice = readDecimal(`${path}.unitPrice`, item.unitPrice, faults);
   if (!quantity || !unitPrice) return null;
 
@@ -59,10 +62,13 @@ function lineAmount(
   }
   if (stated === null) return rounded;
   if (Number.isInteger(stated) && exact.minus(stated).abs().lt(1)) return stated;
+  const cure = exact.minus(stated).gte(1)
+    ? ' To charge less, add a discount line with a negative price.'
+    : '';
   faults.add(
     `${path}.amount`,
     'amount_mismatch',
-    `Must be whole dollars, less than 1 from quantity × price (${exact.toFixed()}).`,
+    `Must be whole dollars, less than 1 from quantity × price (${exact.toFixed()}).${cure}`,
   );
   return null;
 }

@@ -92,6 +92,22 @@ test('carrier combinations allow only what the go-live test has', () => {
   ]);
 });
 
+test.each([
+  [/use a negative price/, lines({ quantity: -1, unitPrice: 10 })],
+  [/add a discount line/, lines({ quantity: 14.12, unitPrice: 29.3, amount: 400 })],
+  [/CARRIER_COMBINATIONS=true/, { ...MOBILE, donationCode: '025' }],
+  [/CARRIER_COMBINATIONS=true/, { ...B2B, ...MOBILE }],
+])('a refusal names its cure: %s', (cure, request) => {
+  expect(preview(request).errors).toMatchObject([{ message: expect.stringMatching(cure) }]);
+});
+
+test.each([
+  [/discount/, lines({ amount: 101 })],
+  [/CARRIER_COMBINATIONS/, { ...B2B, ...CITIZEN }],
+])('a refusal names no cure that would fail: %s', (cure, request) => {
+  expect(preview(request).errors).toMatchObject([{ message: expect.not.stringMatching(cure) }]);
+});
+
 test("a code's shape tells its kind", () => {
   const codes = ['/abcdefg', 'AB12345678901234', '8999', '04595252'];
   expect(codes.map(kindOfCode)).toEqual(['mobile', 'citizen', 'donation', undefined]);
