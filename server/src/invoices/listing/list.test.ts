@@ -101,6 +101,8 @@ it('suggests what was sold before, most sold first, at its latest price', async 
   const shop = await openShop();
   await shop.issue({ items: [line(100), line(60, { description: 'Bagel' })] });
   await shop.issue({ items: [line(110)] });
+  const mistake = await shop.issue({ items: [line(1100, { taxType: 'exempt' })] });
+  await shop.post(`/v1/invoices/${mistake.id}/void`, { reason: '金額打錯' });
 
   expect((await shop.get('/v1/items')).items).toMatchObject([
     { description: '拿鐵', unitPrice: '110', taxType: 'taxable', pricesIncludeTax: true },
