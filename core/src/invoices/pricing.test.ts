@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { spread, sum } from '../money';
-import { declared, subtotal } from './pricing';
+import { spread, sum, tidyFigure } from '../money';
+import { declared, grossLines, subtotal } from './pricing';
 import { acceptSale, previewSale } from './sale';
 
 const RULES = { carrierCombinations: false };
@@ -87,4 +87,16 @@ test('a spread adds up, and no share is a dollar from its exact part', async () 
     }),
     SEEDED,
   );
+});
+
+test('net lines with their tax put in come to the same total', () => {
+  const net = priced(B2B, [line(10), line(10), line(10), line(50, { taxType: 'exempt' })]);
+  const gross = priced(B2C, grossLines(net.items));
+  expect(gross.items.map(({ amount }) => amount)).toEqual([11, 11, 10, 50]);
+  expect(gross.totalAmount).toBe(net.totalAmount);
+});
+
+test('a typed figure loses only the commas that mark thousands', () => {
+  const typed = ['1,200', '－１，２００', '1,234,567.5', '1,20', '0,500', '12,0000'];
+  expect(typed.map(tidyFigure)).toEqual(['1200', '-1200', '1234567.5', '1,20', '0,500', '12,0000']);
 });

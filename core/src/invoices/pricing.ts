@@ -39,12 +39,21 @@ export function declared(sale: Sale): Amounts & { items: Line[] } {
   return { ...declaredAmounts(sale), items: grossForBusiness ? netLines(sale) : sale.items };
 }
 
-function netLines({ items, taxableAmount }: Sale): Line[] {
-  const gross = items.map((line) => (line.taxType === 'taxable' ? line.amount : 0));
-  const net = spread(taxableAmount, gross, [100, 105]);
-  return items.map((line, index) => {
+const netLines = ({ items, taxableAmount }: Sale): Line[] =>
+  scaleTaxable(items, taxableAmount, [100, 105]);
+
+/** Net lines with their tax put into the prices, so that they come to the same total. */
+export function grossLines(net: Line[]): Line[] {
+  const { taxableAmount, taxAmount } = price(net, false);
+  return scaleTaxable(net, taxableAmount + taxAmount, [105, 100]);
+}
+
+function scaleTaxable(lines: Line[], total: number, ratio: [number, number]): Line[] {
+  const taxable = lines.map((line) => (line.taxType === 'taxable' ? line.amount : 0));
+  const scaled = spread(total, taxable, ratio);
+  return lines.map((line, index) => {
     if (line.taxType !== 'taxable') return line;
-    const amount = net[index] ?? 0;
+    const amount = scaled[index] ?? 0;
     return { ...line, amount, unitPrice: unitPriceOf(amount, line.quantity) };
   });
 }
