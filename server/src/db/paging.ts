@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
 import type { Knex } from 'knex';
 
-type Paging = PageQuery & { oldestFirst?: boolean };
+export type Paging = PageQuery & { oldestFirst?: boolean };
 
 /** A page's rows and one more. The cursor is the last row's `position`, so any page costs the same. */
 export function pageOf(

@@ -41,3 +41,20 @@ export const getInvoice = async (db: Knex, id: string): Promise<Invoice> =>
 /** Whatever changes an invoice, its allowances or its prints takes this lock first. */
 export const lockInvoice = async (trx: Knex.Transaction, id: string): Promise<Invoice> =>
   withHistory(trx, await only(documents(trx).where({ id }).forNoKeyUpdate()));
+
+/** The same lock, without reading the invoice. */
+export async function lockInvoiceRow(trx: Knex.Transaction, id: string): Promise<void> {
+  const invoice = await trx('invoices').where({ id }).forNoKeyUpdate().first('id');
+  if (!invoice) throw notFound('invoice');
+}
+
+/** The size of its lines and its allowances' lines. Zero if there is no such invoice. */
+export async function invoiceBytes(db: Knex, id: string | Knex.QueryBuilder): Promise<number> {
+  const [invoice]: { bytes: number }[] = await db.raw(
+    `select octet_length(items::text)
+       + (select coalesce(sum(items_bytes), 0) from allowances where invoice_id = invoices.id) as bytes
+     from invoices where id = ?`,
+    [id],
+  );
+  return invoice?.bytes ?? 0;
+}
