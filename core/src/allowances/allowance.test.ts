@@ -1,8 +1,10 @@
+import Big from 'big.js';
 import * as fc from 'fast-check';
 import { acceptSale } from '../invoices/sale';
 import { sum } from '../money';
-import { acceptRefund, previewRefund } from './allowance';
-import { liveRefunds, refundableLines } from './refundable';
+import { acceptRefund, allowanceVoidObstacle, previewRefund } from './allowance';
+import { balanceOf, liveRefunds } from './refundable';
+import { returnAmount } from './returns';
 
 const line = (unitPrice, rest = {}) => ({ description: '拿鐵', quantity: 1, unitPrice, ...rest });
 const business = { type: 'B2B', buyerTaxId: '04595252' };
@@ -18,7 +20,7 @@ function refund(sale, ...items) {
   return allowance;
 }
 
-const remaining = (sale) => refundableLines(sale).map((line) => line.remaining);
+const remaining = (sale) => balanceOf(sale).lines.map((line) => line.remaining);
 
 describe('what can be refunded', () => {
   it("adds a business buyer's tax to the lines, by largest remainder", () => {
@@ -37,6 +39,69 @@ describe('what can be refunded', () => {
     allowance.status = 'voided';
     expect(refund(sale, { seq: 1, amount: 1000 }).taxAmount).toBe(48);
   });
+});
+
+describe('what a refund says was returned', () => {
+  const threeAt90 = () => sold([line(90, { quantity: 3 })], business);
+
+  function says(sale, item) {
+    const [{ kind, quantity, unitPrice }] = refund(sale, { seq: 1, ...item }).items;
+    return `${kind} ${quantity} × ${unitPrice}`;
+  }
+
+  it('leaves out the units that came back before', () => {
+    const sale = threeAt90();
+    expect(says(sale, { quantity: 1, amount: 95 })).toBe('return 1 × 90');
+    expect(() => says(sale, { quantity: 3, amount: 189 })).toThrow('has 2 of the 3 sold');
+    expect(says(sale, { amount: 189 })).toBe('return 2 × 90');
+  });
+
+  it('counts no units for a price cut, or for a return that was voided', () => {
+    const sale = threeAt90();
+    expect(says(sale, { amount: 63 })).toBe('price_cut 3 × 20');
+    refund(sale, { seq: 1, kind: 'return', quantity: 2, amount: 100 }).status = 'voided';
+    expect(says(sale, { quantity: 1, amount: 74 })).toBe('return 1 × 70');
+    expect(says(sale, { amount: 147 })).toBe('return 2 × 70');
+  });
+
+  it('takes the caller’s word for the kind, but not for more than the units cost', () => {
+    const sale = threeAt90();
+    expect(() => says(sale, { kind: 'return', quantity: 1, amount: 96 })).toThrow('Only NT$95');
+    expect(says(sale, { kind: 'price_cut', quantity: 1, amount: 95 })).toBe('price_cut 1 × 90');
+    expect(says(sale, { kind: 'return', amount: 126 })).toBe('return 3 × 40');
+    expect(() => says(sale, { kind: 'return', amount: 63 })).toThrow('has 0 of the 3 sold');
+    expect(says(sale, { amount: 63 })).toBe('price_cut 3 × 20');
+  });
+
+  it('counts the returns of version 0.1.0, whose lines have no kind', () => {
+    const sale = threeAt90();
+    delete refund(sale, { seq: 1, quantity: 1, amount: 95 }).items[0].kind;
+    expect(says(sale, { amount: 189 })).toBe('return 2 × 90');
+  });
+
+  it('shows the invoice’s unit price, however the units come back', async () => {
+    const samePrice = (price, counts, buyer) => {
+      const sale = sold([line(price, { quantity: sum(counts) })], buyer);
+      for (const quantity of counts) {
+        const amount = returnAmount(balanceOf(sale).lines[0], new Big(quantity));
+        expect(says(sale, { quantity, amount })).toBe(`return ${quantity} × ${price}`);
+      }
+    };
+    const counts = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 1 });
+    const prices = fc.integer({ min: 2, max: 999 });
+    await fc.assert(fc.property(prices, counts, fc.constantFrom({}, business), samePrice), {
+      seed: 5,
+      numRuns: 300,
+    });
+  });
+});
+
+it.each([
+  ['2027-03-15T23:59:59+08:00', 'cashier', null],
+  ['2027-03-16T00:00:00+08:00', 'cashier', 'filing_over'],
+  ['2027-06-01T00:00:00+08:00', 'admin', null],
+])('voiding a February allowance at %s as %s meets the obstacle %s', (now, role, obstacle) => {
+  expect(allowanceVoidObstacle({ status: 'issued', period: '202702' }, role, now)).toBe(obstacle);
 });
 
 describe('pricing a refund', () => {
@@ -65,6 +130,25 @@ describe('pricing a refund', () => {
     expect(taxes).toEqual([0, 1, 0, 1, 0]);
   });
 
+  it('is never all tax: a later refund carries the odd dollar', () => {
+    const sale = sold([line(115), line(1), line(94)]);
+    const refunds = [115, 1, 94].map((amount, at) => refund(sale, { seq: at + 1, amount }));
+    expect(refunds).toMatchObject([
+      { salesAmount: 110, taxAmount: 5 },
+      { salesAmount: 1, taxAmount: 0 },
+      { salesAmount: 89, taxAmount: 5 },
+    ]);
+  });
+
+  it('has no line that is all tax', () => {
+    const sale = sold([...Array(40).fill(line(1)), line(21)]);
+    const { items, taxAmount } = refund(
+      sale,
+      ...sale.items.map(({ seq, amount }) => ({ seq, amount })),
+    );
+    expect([taxAmount, items.at(-1).taxAmount]).toEqual([3, 3]);
+  });
+
   it.each([
     [{ seq: 9 }, 'seq', 'invalid_choice'],
     [{ seq: 3 }, 'seq', 'invalid_choice'],
@@ -83,7 +167,7 @@ describe('pricing a refund', () => {
       { seq: 1, amount: 21 },
       { seq: 2, amount: 1, ...item },
     ];
-    expect(previewRefund(sale, { items })).toMatchObject({
+    expect(previewRefund(balanceOf(sale), { items })).toMatchObject({
       refund: { totalAmount: 21, taxAmount: 1 },
       errors: [{ field: `items.1.${field}`, code }],
     });
@@ -100,7 +184,7 @@ describe('pricing a refund', () => {
     const exact = ({ buyer, prices, discount }, steps) => {
       const others = prices.map((price) => line(price, { taxType: price % 4 ? null : 'exempt' }));
       const sale = sold([line(31), line(-discount), ...others], buyer);
-      const open = () => refundableLines(sale).filter((line) => line.remaining > 0);
+      const open = () => balanceOf(sale).lines.filter((line) => line.remaining > 0);
       for (const { pick, amount } of steps) {
         const target = open()[pick % open().length];
         if (target) refund(sale, { seq: target.seq, amount: Math.min(amount, target.remaining) });
@@ -114,7 +198,7 @@ describe('pricing a refund', () => {
       }
       for (const { items, taxAmount } of sale.allowances) {
         expect(sum(items.map((item) => item.taxAmount))).toBe(taxAmount);
-        expect(items.filter(({ taxAmount: tax, amount }) => tax < 0 || tax > amount)).toEqual([]);
+        expect(items.filter(({ taxAmount: tax, amount }) => tax < 0 || tax >= amount)).toEqual([]);
       }
     };
     const steps = fc.array(anyStep, { size: 'medium' });

@@ -1,34 +1,42 @@
 import Big from 'big.js';
-import type { Allowance, AllowanceLine, AllowanceRequest, Refund } from '../api/allowance';
+import type { Allowance, AllowanceRequest, Refund } from '../api/allowance';
+import { roleAllows, type Role } from '../api/key';
 import type { FieldError, Obstacle } from '../api/problem';
+import { filingDueAt } from '../deadline';
 import { Faults } from '../faults';
 import { subtotal } from '../invoices/pricing';
-import { readQuantity, spread, sum, toDollars, unitPriceOf } from '../money';
+import { spread, sum, toDollars, total, unitPriceOf } from '../money';
 import { invalidInput, Refusal } from '../refusal';
-import {
-  liveRefunds,
-  paidByTaxType,
-  refundableLines,
-  type RefundableLine,
-  type RefundedSale,
-} from './refundable';
+import type { Instant } from '../time';
+import { readItems, type UntaxedLine } from './lines';
+import { balanceOf, type Balance, type RefundedSale } from './refundable';
 
-/** A price in MIG has 13 digits before the point. */
-const MAX_UNIT_PRICE = 9_999_999_999_999;
-
-type Item = AllowanceRequest['items'][number];
-type UntaxedLine = Omit<AllowanceLine, 'taxAmount' | 'unitPrice'>;
-
-/** Why an invoice cannot be refunded, or an allowance voided. Neither is bound to a period. */
+/** Why an invoice cannot be refunded. That is bound to no period. */
 export const allowanceObstacle = ({ status }: Pick<Allowance, 'status'>): Obstacle | null =>
   status === 'voided' ? 'voided' : null;
+
+/** Whether voiding it would change a tax return that must have been filed. */
+export const isFiled = ({ period }: Pick<Allowance, 'period'>, now: Instant): boolean =>
+  new Date(now) > filingDueAt(period);
+
+export function allowanceVoidObstacle(
+  allowance: Pick<Allowance, 'status' | 'period'>,
+  role: Role,
+  now: Instant,
+): Obstacle | null {
+  if (allowance.status === 'voided') return 'voided';
+  return isFiled(allowance, now) && !roleAllows(role, 'admin') ? 'filing_over' : null;
+}
 
 const isExcess = ({ field, code }: FieldError): boolean =>
   code === 'too_large' && field.endsWith('.amount');
 
+export const acceptRefund = (sale: RefundedSale, request: AllowanceRequest): Refund =>
+  refundFrom(balanceOf(sale), request);
+
 /** Checks and prices a refund, or refuses it. */
-export function acceptRefund(sale: RefundedSale, request: AllowanceRequest): Refund {
-  const { refund, errors } = previewRefund(sale, request);
+export function refundFrom(balance: Balance, request: AllowanceRequest): Refund {
+  const { refund, errors } = previewRefund(balance, request);
   if (errors.length === 0) return refund;
   const refusal = invalidInput(errors);
   // Asking for too much is a conflict, not bad input: another till may have just been quicker.
@@ -38,81 +46,44 @@ export function acceptRefund(sale: RefundedSale, request: AllowanceRequest): Ref
 
 /** For a form that is being filled in: prices the lines that it can, and lists what is wrong. */
 export function previewRefund(
-  sale: RefundedSale,
+  balance: Balance,
   request: AllowanceRequest,
 ): { refund: Refund; errors: FieldError[] } {
   const faults = new Faults();
-  const lines = readItems(request.items, refundableLines(sale), faults);
-  return { refund: priceRefund(sale, lines), errors: faults.errors };
-}
-
-function readItems(items: Item[], refundable: RefundableLine[], faults: Faults): UntaxedLine[] {
-  if (items.length === 0) faults.add('items', 'required', 'Needs at least one line.');
-  const lines = new Map(refundable.map((line) => [line.seq, line]));
-  const seen = new Set<number>();
-  return items.flatMap((item, index) => {
-    const path = `items.${index}`;
-    const line = lines.get(item.seq);
-    if (!line) {
-      faults.add(`${path}.seq`, 'invalid_choice', 'Must be a paid line of the invoice.');
-      return [];
-    }
-    if (seen.has(line.seq)) {
-      faults.add(`${path}.seq`, 'duplicate', 'Names a line for the second time.');
-      return [];
-    }
-    seen.add(line.seq);
-    return readItem(path, item, line, faults) ?? [];
-  });
-}
-
-function readItem(
-  path: string,
-  { amount, quantity: stated }: Item,
-  line: RefundableLine,
-  faults: Faults,
-): UntaxedLine | null {
-  const { seq, description, taxType, unit, remaining } = line;
-  const quantity = readQuantity(`${path}.quantity`, stated ?? line.quantity, faults);
-  if (!Number.isInteger(amount)) {
-    faults.add(`${path}.amount`, 'invalid_format', 'Must be whole dollars.');
-  } else if (amount < 1) {
-    faults.add(`${path}.amount`, 'too_small', 'Must be at least NT$1.');
-  } else if (amount > remaining) {
-    faults.add(`${path}.amount`, 'too_large', `Only NT$${remaining} of line ${seq} remains.`);
-  } else if (quantity?.gt(line.quantity)) {
-    faults.add(`${path}.quantity`, 'too_large', `Must be at most the ${line.quantity} sold.`);
-  } else if (quantity?.times(MAX_UNIT_PRICE).lt(amount)) {
-    faults.add(`${path}.quantity`, 'too_small', 'Is too small for this amount.');
-  } else if (quantity) {
-    return { seq, description, quantity: quantity.toFixed(), amount, taxType, unit };
-  }
-  return null;
+  const lines = readItems(request.items, balance.lines, faults);
+  return { refund: priceRefund(balance, lines), errors: faults.errors };
 }
 
 /** Rounds the running total, not each part, so that the parts return exactly the invoice's tax. */
-function refundTax(sale: RefundedSale, taxable: number): number {
+function taxDue({ sale, lines, taxRefunded }: Balance, taxable: number): number {
   if (taxable === 0) return 0;
-  const earlier = liveRefunds(sale);
-  const soFar = taxable + sum(earlier.map(({ items }) => subtotal(items, 'taxable')));
-  const due = toDollars(new Big(sale.taxAmount).times(soFar).div(paidByTaxType(sale).taxable));
-  const returned = sum(earlier.map(({ taxAmount }) => taxAmount));
-  return Math.min(Math.max(due - returned, 0), taxable);
+  const taxed = lines.filter(({ taxType }) => taxType === 'taxable');
+  const paid = total(taxed, 'paid');
+  const soFar = paid - total(taxed, 'remaining') + taxable;
+  return Math.max(toDollars(new Big(sale.taxAmount).times(soFar).div(paid)) - taxRefunded, 0);
 }
 
-function priceRefund(sale: RefundedSale, lines: UntaxedLine[]): Refund {
-  const taxable = lines.map((line) => (line.taxType === 'taxable' ? line.amount : 0));
-  const taxAmount = refundTax(sale, sum(taxable));
-  const taxes = spread(taxAmount, taxable);
+/** No refund is all tax: what would pass half of it is still due at the next one. */
+function lineTaxes(balance: Balance, lines: UntaxedLine[]): number[] {
+  const taxable = lines.map(({ taxType, amount }) => (taxType === 'taxable' ? amount : 0));
+  const tax = Math.min(taxDue(balance, sum(taxable)), Math.floor(sum(taxable) / 2));
+  // Nor is a line of NT$1, as long as the others can bear its share.
+  const larger = taxable.map((amount) => (amount > 1 ? amount : 0));
+  return spread(tax, tax <= sum(larger) / 2 ? larger : taxable);
+}
+
+function priceRefund(balance: Balance, lines: UntaxedLine[]): Refund {
+  const taxes = lineTaxes(balance, lines);
+  const taxAmount = sum(taxes);
   const items = lines.map((line, index) => {
     const tax = taxes[index] ?? 0;
-    const priced = sale.type === 'B2B' ? line.amount - tax : line.amount;
+    const priced = balance.sale.type === 'B2B' ? line.amount - tax : line.amount;
     return { ...line, unitPrice: unitPriceOf(priced, line.quantity), taxAmount: tax };
   });
-  const totalAmount = sum(lines.map((line) => line.amount));
+  const totalAmount = total(lines, 'amount');
   return {
     items,
-    taxableAmount: sum(taxable) - taxAmount,
+    taxableAmount: subtotal(lines, 'taxable') - taxAmount,
     zeroRatedAmount: subtotal(lines, 'zero'),
     exemptAmount: subtotal(lines, 'exempt'),
     salesAmount: totalAmount - taxAmount,

@@ -1,43 +1,67 @@
-import type { Allowance, Refund } from '../api/allowance';
-import type { Line, Sale } from '../api/invoice';
+import Big from 'big.js';
+import type { Allowance, AllowanceLine, Refund } from '../api/allowance';
+import type { Sale } from '../api/invoice';
 import { TAX_TYPES, type TaxType } from '../api/terms';
 import { spread } from '../money';
+import { impliedKind, type RefundableLine } from './returns';
 
 /** A sale with the allowances that it has had. */
 export type RefundedSale = Sale & { allowances: (Refund & Pick<Allowance, 'status'>)[] };
 
-export interface RefundableLine extends Line {
-  /** What the buyer paid for it: with its share of the tax, less its share of the discounts. */
-  paid: number;
-  /** What live allowances have left of that. */
-  remaining: number;
+/** What live allowances have left of a sale. */
+export interface Balance {
+  sale: Sale;
+  /** Those that can be refunded, which leaves out discounts and free lines. */
+  lines: RefundableLine[];
+  taxRefunded: number;
 }
 
 export const liveRefunds = (sale: RefundedSale): Refund[] =>
   sale.allowances.filter(({ status }) => status === 'issued');
 
-export const paidByTaxType = (sale: Sale): Record<TaxType, number> => ({
+const paidByTaxType = (sale: Sale): Record<TaxType, number> => ({
   taxable: sale.taxableAmount + sale.taxAmount,
   zero: sale.zeroRatedAmount,
   exempt: sale.exemptAmount,
 });
 
-/** The lines that can be refunded, which leaves out discounts and free lines. */
-export function refundableLines(sale: RefundedSale): RefundableLine[] {
-  const refunded = new Map<number, number>();
-  for (const { seq, amount } of liveRefunds(sale).flatMap(({ items }) => items)) {
-    refunded.set(seq, (refunded.get(seq) ?? 0) + amount);
-  }
-  return TAX_TYPES.flatMap((taxType) => {
-    const lines = sale.items.filter((line) => line.taxType === taxType && line.amount > 0);
-    const amounts = lines.map((line) => line.amount);
+export function openingBalance(sale: Sale): Balance {
+  const lines = TAX_TYPES.flatMap((taxType) => {
+    const ofType = sale.items.filter((line) => line.taxType === taxType && line.amount > 0);
+    const amounts = ofType.map((line) => line.amount);
     const shares = spread(paidByTaxType(sale)[taxType], amounts);
-    return lines.map((line, index) => {
+    return ofType.map((line, index) => {
       const paid = shares[index] ?? 0;
-      return { ...line, paid, remaining: paid - (refunded.get(line.seq) ?? 0) };
+      return { ...line, paid, remaining: paid, kept: line.quantity };
     });
-  }).sort((a, b) => a.seq - b.seq);
+  });
+  return { sale, lines: lines.sort((a, b) => a.seq - b.seq), taxRefunded: 0 };
 }
 
+function lineAfter(
+  line: RefundableLine,
+  { kind, quantity, amount }: AllowanceLine,
+): RefundableLine {
+  const isReturn = (kind ?? impliedKind(line, new Big(quantity), amount)) === 'return';
+  const kept = new Big(line.kept).minus(isReturn ? quantity : 0);
+  // Version 0.1.0 let more units come back than were sold.
+  return { ...line, remaining: line.remaining - amount, kept: kept.gt(0) ? kept.toFixed() : '0' };
+}
+
+export function afterRefund({ sale, lines, taxRefunded }: Balance, refund: Refund): Balance {
+  const refunded = new Map(refund.items.map((item) => [item.seq, item]));
+  return {
+    sale,
+    lines: lines.map((line) => {
+      const item = refunded.get(line.seq);
+      return item ? lineAfter(line, item) : line;
+    }),
+    taxRefunded: taxRefunded + refund.taxAmount,
+  };
+}
+
+export const balanceOf = (sale: RefundedSale): Balance =>
+  liveRefunds(sale).reduce(afterRefund, openingBalance(sale));
+
 export const hasRemainder = (sale: RefundedSale): boolean =>
-  refundableLines(sale).some(({ remaining }) => remaining > 0);
+  balanceOf(sale).lines.some(({ remaining }) => remaining > 0);

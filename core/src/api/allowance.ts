@@ -3,11 +3,17 @@ import type { MessageState } from './message';
 import type { PageQuery } from './page';
 import type { DocumentStatus, TaxType } from './terms';
 
+/** `return`: the units came back. `price_cut`: the buyer keeps them, and pays less. */
+export const REFUND_KINDS = ['return', 'price_cut'] as const;
+export type RefundKind = (typeof REFUND_KINDS)[number];
+
 export interface AllowanceRequest {
   items: {
     /** The invoice line that is refunded. */
     seq: number;
-    /** How many of the line's units it concerns. All of them when left out. */
+    /** When left out, it is a return if `amount` pays for its units in full, or else a price cut. */
+    kind?: RefundKind | null;
+    /** How many of the line's units it concerns. When left out, all that have not been returned. */
     quantity?: number | string | null;
     /** The refund with tax, in whole dollars. */
     amount: number;
@@ -17,8 +23,10 @@ export interface AllowanceRequest {
 export interface AllowanceLine {
   seq: number;
   description: string;
+  /** Absent from allowances that version 0.1.0 gave. */
+  kind?: RefundKind;
   quantity: string;
-  /** As the invoice declares its prices: with tax for a consumer, before tax for a business. */
+  /** The refund for each unit. As the invoice declares its prices: with tax for a consumer, before tax for a business. */
   unitPrice: string;
   /** The refund with tax. */
   amount: number;

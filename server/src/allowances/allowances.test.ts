@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { line, openShop } from '../../../test/support/shop';
 import { allowanceNumber } from './number';
@@ -68,9 +69,39 @@ describe('giving an allowance', () => {
     expect((await refund({ amount: 5 }, keyed(''))).json().code).toBe('idempotency_key_required');
   });
 
+  it('tells the platform of the two units that were left, not of all three', async () => {
+    const request = { type: 'B2B', buyerTaxId: '04595252', items: [line(90, { quantity: 3 })] };
+    const { shop, refund } = await afterSale(request);
+    await refund({ quantity: 1, amount: 95 });
+    await refund({ amount: 189 });
+
+    const [{ id }] = (await shop.get('/v1/transmission/messages')).items;
+    const { body } = await shop.call('GET', `/v1/transmission/messages/${id}/xml`);
+    expect(body).toMatch(/<Quantity>2<\/Quantity>\s*<UnitPrice>90</);
+  });
+
+  it('keeps the fingerprint of version 0.1.0, which had no kinds', async () => {
+    const { shop, invoice, refund } = await afterSale();
+    await refund({ amount: 5 }, keyed('r1'));
+    const asked = `["/v1/invoices/:id/allowances",{"id":"${invoice.id}"},[[1,null,5]]]`;
+
+    expect(
+      await shop.context.db('submissions').where({ caller: 'owner', key: 'r1' }),
+    ).toMatchObject([{ fingerprint: hash('sha256', asked, 'base64url') }]);
+    expect((await refund({ amount: 5, kind: null }, keyed('r1'))).statusCode).toBe(200);
+    expect((await refund({ amount: 5, kind: 'return' }, keyed('r1'))).statusCode).toBe(409);
+  });
+
   it('names the field of bad input', async () => {
     const { refund } = await afterSale();
-    const bad = [{ amount: '5' }, { amount: 1e300 }, { seq: 1.5 }, { quantity: '\0' }, { tax: 1 }];
+    const bad = [
+      { amount: '5' },
+      { amount: 1e300 },
+      { seq: 1.5 },
+      { quantity: '\0' },
+      { tax: 1 },
+      { kind: 'swap' },
+    ];
     for (const item of bad) {
       expect((await refund({ amount: 5, ...item })).json()).toMatchObject({
         status: 422,
@@ -115,6 +146,20 @@ describe('voiding an allowance', () => {
     expect((await cancel(allowance, keyed('v1'))).json()).toEqual(voided);
     expect((await cancel(allowance)).json().code).toBe('void_not_allowed');
     expect((await refund({ amount: 1000 })).json().taxAmount).toBe(48);
+  });
+
+  it('takes an administrator once its period has been filed', async () => {
+    const { shop, refund, cancel } = await afterSale();
+    const allowance = (await refund({ amount: 300 })).json();
+    const authorization = `Bearer ${await shop.addKey('till', 'cashier')}`;
+    await shop.runUntil('2027-06-01T10:00:00+08:00');
+
+    expect((await cancel(allowance, { authorization })).json()).toMatchObject({
+      code: 'void_not_allowed',
+      obstacle: 'filing_over',
+      detail: expect.stringContaining('administrator'),
+    });
+    expect((await cancel(allowance)).json().status).toBe('voided');
   });
 
   it('reaches the platform in order: invoice, allowance, its void, and the next', async () => {

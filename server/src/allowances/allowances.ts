@@ -1,6 +1,12 @@
-import { acceptRefund, allowanceObstacle } from '@einvoice/core/allowances/allowance';
+import {
+  allowanceObstacle,
+  allowanceVoidObstacle,
+  refundFrom,
+} from '@einvoice/core/allowances/allowance';
+import { afterRefund, openingBalance, type Balance } from '@einvoice/core/allowances/refundable';
 import type { Allowance, AllowanceRequest } from '@einvoice/core/api/allowance';
-import type { Invoice } from '@einvoice/core/api/invoice';
+import type { InvoiceDocument } from '@einvoice/core/api/invoice';
+import type { Role } from '@einvoice/core/api/key';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { saleTime } from '@einvoice/core/invoices/issuing';
 import { checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
@@ -11,14 +17,24 @@ import type { Context } from '../context';
 import { insertRows } from '../db/insert-rows';
 import { transact } from '../db/transact';
 import { once, type Submission } from '../http/idempotency';
-import { getAllowance } from '../invoices/allowances';
-import { lockInvoice } from '../invoices/queries';
+import { eachAllowance, getAllowance, getAllowanceHead } from '../invoices/allowances';
+import { getDocument, lockInvoiceRow } from '../invoices/queries';
 import { queueMessage } from '../outbox/queue';
 import { markVoided, queueVoid } from '../outbox/voids';
 import { allowanceNumber } from './number';
 
+/** Taken allowance by allowance, since together they may not fit in memory. */
+async function readBalance(trx: Knex, invoice: InvoiceDocument): Promise<Balance> {
+  let balance = openingBalance(invoice);
+  for await (const allowance of eachAllowance(trx, { invoiceId: invoice.id, status: 'issued' })) {
+    balance = afterRefund(balance, allowance);
+  }
+  return balance;
+}
+
 function newAllowance(
-  invoice: Invoice,
+  invoice: InvoiceDocument,
+  balance: Balance,
   request: AllowanceRequest,
   issuedBy: string,
   now: Date,
@@ -33,7 +49,7 @@ function newAllowance(
     period: periodOf(at),
     issuedAt: at.toISOString(),
     issuedBy,
-    ...acceptRefund(invoice, request),
+    ...refundFrom(balance, request),
     status: 'issued',
     voidReason: null,
     voidedAt: null,
@@ -45,7 +61,7 @@ function newAllowance(
 async function store(
   { history }: Context,
   trx: Knex.Transaction,
-  invoice: Invoice,
+  invoice: InvoiceDocument,
   allowance: Allowance,
 ): Promise<void> {
   const { id, number, issuedAt: at, issuedBy: by } = allowance;
@@ -69,9 +85,11 @@ export const giveAllowance = (
   submission: Submission,
 ): Promise<{ allowance: Allowance; replayed: boolean }> =>
   transact(context.db, async (trx) => {
-    const invoice = await lockInvoice(trx, invoiceId);
+    await lockInvoiceRow(trx, invoiceId);
+    const invoice = await getDocument(trx, invoiceId);
     const { resultId, replayed } = await once(trx, submission, invoice.id, async () => {
-      const allowance = newAllowance(invoice, request, submission.caller, context.clock());
+      const balance = await readBalance(trx, invoice);
+      const allowance = newAllowance(invoice, balance, request, submission.caller, context.clock());
       await store(context, trx, invoice, allowance);
       return allowance.id;
     });
@@ -81,15 +99,16 @@ export const giveAllowance = (
 export async function voidAllowance(
   context: Context,
   id: string,
-  order: { reason: string; by: string },
+  { role = 'cashier', ...order }: { reason: string; by: string; role?: Role },
   submission: Submission | null,
 ): Promise<Allowance> {
   checkReason(order.reason);
-  const { invoiceId, id: allowanceId } = await getAllowance(context.db, id);
+  const { invoiceId, id: allowanceId } = await getAllowanceHead(context.db, id);
   return transact(context.db, async (trx) => {
-    await lockInvoice(trx, invoiceId);
+    await lockInvoiceRow(trx, invoiceId);
     await once(trx, submission, invoiceId, async () => {
-      refuseObstacle('void_not_allowed', allowanceObstacle(await getAllowance(trx, id)));
+      const allowance = await getAllowance(trx, id);
+      refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, role, context.clock()));
       await markVoided(context, trx, { invoiceId, allowanceId }, order);
       await queueVoid(trx, { invoiceId, allowanceId });
       return allowanceId;

@@ -110,7 +110,7 @@ test("an allowance's slip shows the refund before tax, and its own void", async 
   const text = await pdfText(await shop.file(allowance, 'slip.pdf'));
   expect(text).toMatch(/^電子發票銷貨退回、進貨退出或折讓證明單證明聯2027-01-15賣方統編12345675/);
   expect(text).toMatch(
-    /AB-10000000買方統編04595257.*2×100200TX.*稅額合計10未稅金額合計200.*簽收人$/,
+    /AB-10000000買方統編04595257.*拿鐵（退貨）2×100200TX.*稅額合計10未稅金額合計200.*簽收人$/,
   );
 
   await shop.post(`/v1/allowances/${allowance.id}/void`, { reason: '打錯' });

@@ -1,11 +1,11 @@
-import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
+import { allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCan, useReachable, useServerQuery } from '../../state';
-import { Button, Figure, ListRow, Loaded, Row, Ruled, Screen, Slip } from '../../ui';
+import { useCan, useHealth, useReachable, useServerQuery } from '../../state';
+import { Button, Figure, ListRow, Loaded, Notice, Row, Ruled, Screen, Slip } from '../../ui';
 import { MessageRow } from '../transmission/MessageRow';
 import { AllowanceSlip } from './AllowanceSlip';
 import { PrintSlip } from './PrintSlip';
@@ -73,15 +73,21 @@ function Messages({ allowance: { id, invoiceId } }: { allowance: Allowance }): R
 function Actions({ allowance }: { allowance: Allowance }): ReactNode {
   const t = useTexts(texts);
   const reachable = useReachable();
-  const canVoid = useCan('cashier') && !allowanceObstacle(allowance);
+  const words = useWords();
+  const { role, serverTime } = useHealth();
+  const canWrite = useCan('cashier');
+  const obstacle = allowanceVoidObstacle(allowance, role, serverTime);
   const [open, setOpen] = useState<'slip' | 'void' | null>(null);
   const close = (): void => setOpen(null);
   return (
     <>
+      {canWrite && obstacle === 'filing_over' && (
+        <Notice text={t.voidNeedsAdmin(words.period(allowance.period))} />
+      )}
       <PrintSlip id={allowance.id} />
       <Row wrap>
         <Button grow label={t.view} onPress={() => setOpen('slip')} />
-        {canVoid && (
+        {canWrite && !obstacle && (
           <Button
             grow
             destructive

@@ -38,12 +38,13 @@ export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNod
         {voidReason !== null && <ValueRow label={words.reason} value={voidReason} />}
       </Stack>
       <Rule />
-      {allowance.items.map(({ seq, description, quantity, amount, taxType }) => (
+      {allowance.items.map(({ seq, description, kind, quantity, amount, taxType }) => (
         <Row key={seq} align="flex-start">
           <Stack gap="none" grow>
             <Text>{description}</Text>
             <Text size="caption" color="faded">
-              × {formatNumber(quantity)} · {words.taxType[taxType]}
+              {kind ? t.units(kind, formatNumber(quantity)) : `× ${formatNumber(quantity)}`} ·{' '}
+              {words.taxType[taxType]}
             </Text>
           </Stack>
           <Figure>{formatNumber(amount)}</Figure>

@@ -1,7 +1,7 @@
 import { previewRefund } from '@einvoice/core/allowances/allowance';
-import { refundableLines } from '@einvoice/core/allowances/refundable';
+import { balanceOf } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { isDefinite } from '../../backend/errors';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { useTexts, useWords } from '../../i18n';
@@ -30,11 +30,12 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
   const backend = useBackend();
   const reachable = useReachable();
   const [chosen, setChosen] = useState<Entry[] | null>(null);
-  const lines = refundableLines(invoice);
+  const balance = useMemo(() => balanceOf(invoice), [invoice]);
+  const { lines } = balance;
   const request = toRequest(
     chosen ?? lines.filter(({ remaining }) => remaining > 0).map(fullEntry),
   );
-  const { refund, errors } = previewRefund(invoice, request);
+  const { refund, errors } = previewRefund(balance, request);
 
   const give = useAction(
     () => backend.giveAllowance(invoice.id, request, refundKey(invoice)),

@@ -1,4 +1,4 @@
-import type { RefundableLine } from '@einvoice/core/allowances/refundable';
+import type { RefundableLine } from '@einvoice/core/allowances/returns';
 import type { FieldError } from '@einvoice/core/api/problem';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';

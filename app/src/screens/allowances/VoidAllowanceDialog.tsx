@@ -1,3 +1,4 @@
+import { isFiled } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
@@ -15,8 +16,9 @@ export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogP
   const t = useTexts(texts);
   const words = useWords();
   const backend = useBackend();
-  const { currentPeriod } = useHealth();
+  const { currentPeriod, serverTime } = useHealth();
   const { id, period } = allowance;
+  const warning = isFiled(allowance, serverTime) ? t.voidNeedsCorrection : t.voidChangesReturn;
   const voiding = useAction(
     (reason: string, key) => backend.voidAllowance(id, reason, key),
     () => {
@@ -36,9 +38,7 @@ export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogP
       onClose={onClose}
     >
       <Text>{t.voidText}</Text>
-      {period < currentPeriod && (
-        <Notice tone="warn" text={t.voidChangesReturn(words.period(period))} />
-      )}
+      {period < currentPeriod && <Notice tone="warn" text={warning(words.period(period))} />}
     </ReasonDialog>
   );
 }

@@ -1,34 +1,50 @@
-import type { RefundableLine } from '@einvoice/core/allowances/refundable';
-import type { AllowanceRequest } from '@einvoice/core/api/allowance';
+import { refundLimit } from '@einvoice/core/allowances/lines';
+import {
+  isAllReturned,
+  openUnits,
+  returnAmount,
+  type RefundableLine,
+} from '@einvoice/core/allowances/returns';
+import type { AllowanceRequest, RefundKind } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { tidyCode } from '@einvoice/core/text';
+import { Faults } from '@einvoice/core/faults';
+import { readDecimal, readQuantity } from '@einvoice/core/money';
 
 /** One line's refund, as it is typed. */
 export interface Entry {
   seq: number;
+  kind: RefundKind;
   quantity: string;
   amount: string;
 }
 
-/** All that remains of a line: its unrefunded units if that comes out whole, or else all its units. */
-export function fullEntry({ seq, quantity, paid, remaining }: RefundableLine): Entry {
-  const units = (Number(quantity) * remaining) / paid;
-  return {
-    seq,
-    quantity: Number.isInteger(units) ? String(units) : quantity,
-    amount: String(remaining),
-  };
+/** All that remains of a line, for the return of the units that the buyer still has. */
+export const fullEntry = (line: RefundableLine): Entry => ({
+  seq: line.seq,
+  kind: isAllReturned(line) ? 'price_cut' : 'return',
+  quantity: openUnits(line),
+  amount: String(line.remaining),
+});
+
+/** A return suggests what its units are worth. Only the cashier knows the size of a price cut. */
+export function withQuantity(line: RefundableLine, entry: Entry, quantity: string): Entry {
+  const units = entry.kind === 'return' && readQuantity('quantity', quantity, new Faults());
+  return { ...entry, quantity, amount: units ? String(returnAmount(line, units)) : entry.amount };
 }
 
-/** A new quantity suggests its share of what was paid. */
-export function withQuantity(line: RefundableLine, entry: Entry, quantity: string): Entry {
-  const share = Math.round((line.paid * Number(tidyCode(quantity))) / Number(line.quantity));
-  const amount = share > 0 ? String(Math.min(share, line.remaining)) : entry.amount;
-  return { ...entry, quantity, amount };
+export const withKind = (line: RefundableLine, entry: Entry, kind: RefundKind): Entry =>
+  kind === entry.kind ? entry : withQuantity(line, { ...entry, kind, amount: '' }, entry.quantity);
+
+export function amountLimit(line: RefundableLine, { quantity }: Entry): number {
+  const units = readQuantity('quantity', quantity, new Faults());
+  return units ? refundLimit(line, units) : line.remaining;
 }
 
 export const toRequest = (entries: Entry[]): AllowanceRequest => ({
-  items: entries.map((entry) => ({ ...entry, amount: Number(tidyCode(entry.amount)) })),
+  items: entries.map((entry) => ({
+    ...entry,
+    amount: readDecimal('amount', entry.amount, new Faults())?.toNumber() ?? NaN,
+  })),
 });
 
 /**

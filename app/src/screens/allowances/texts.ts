@@ -1,4 +1,10 @@
+import type { RefundKind } from '@einvoice/core/api/allowance';
 import { defineTexts } from '../../i18n';
+
+const KINDS = {
+  en: { return: 'Returned', price_cut: 'Price cut' },
+  zh: { return: '退貨', price_cut: '折價' },
+};
 
 export const texts = defineTexts({
   en: {
@@ -11,6 +17,7 @@ export const texts = defineTexts({
     forInvoice: 'Invoice',
     issuedAt: 'Date',
     issuedBy: 'Given by',
+    units: (kind: RefundKind, quantity: string) => `${KINDS.en[kind]} × ${quantity}`,
     beforeTax: 'Before tax',
     tax: 'Tax',
     total: 'Refund',
@@ -24,10 +31,14 @@ export const texts = defineTexts({
     savePng: 'Save PNG',
     share: 'Share',
     void: 'Void',
+    voidNeedsAdmin: (period: string) =>
+      `The filing date for ${period} has passed, so only an administrator can void this allowance.`,
     voidTitle: 'Void allowance',
     voidText: 'The amount counts as a sale again. Get the buyer’s consent, and take the slip back.',
     voidChangesReturn: (period: string) =>
       `This changes the tax return for ${period}. Tell your bookkeeper.`,
+    voidNeedsCorrection: (period: string) =>
+      `This changes the tax return for ${period}, whose filing date has passed. The return will need correcting, so tell your bookkeeper.`,
     voided: 'Allowance voided',
   },
   zh: {
@@ -40,6 +51,7 @@ export const texts = defineTexts({
     forInvoice: '原發票',
     issuedAt: '折讓日期',
     issuedBy: '開立人',
+    units: (kind, quantity) => `${KINDS.zh[kind]} × ${quantity}`,
     beforeTax: '未稅金額',
     tax: '稅額',
     total: '折讓總計',
@@ -53,9 +65,11 @@ export const texts = defineTexts({
     savePng: '儲存 PNG',
     share: '分享',
     void: '作廢',
+    voidNeedsAdmin: (period) => `${period}已過申報期限，這張折讓單只有管理員可以作廢。`,
     voidTitle: '作廢折讓單',
     voidText: '作廢後，這筆金額會重新計入銷售額。請先取得買受人同意，並收回折讓單。',
     voidChangesReturn: (period) => `這會改變 ${period}的申報金額，請告知記帳士。`,
+    voidNeedsCorrection: (period) => `${period}已過申報期限，作廢後必須更正申報，請告知記帳士。`,
     voided: '已作廢折讓單',
   },
 });
@@ -68,6 +82,13 @@ export const refundTexts = defineTexts({
     everything: 'Full balance',
     someLines: 'Some lines',
     remains: (remaining: string, paid: string) => `${remaining} of ${paid} remains`,
+    kind: 'Kind of refund',
+    kinds: KINDS.en,
+    kindHints: {
+      return: 'The buyer gives the goods back.',
+      price_cut: 'The buyer keeps the goods, and pays less.',
+    },
+    typeAmount: 'For these units together',
     quantity: 'Quantity',
     amount: 'Refund with tax',
     atMost: (limit: string) => `At most ${limit}`,
@@ -90,6 +111,10 @@ export const refundTexts = defineTexts({
     everything: '全部餘額',
     someLines: '部分品項',
     remains: (remaining, paid) => `實付 ${paid}，可折讓 ${remaining}`,
+    kind: '折讓方式',
+    kinds: KINDS.zh,
+    kindHints: { return: '買受人退回商品。', price_cut: '商品不退回，只退還部分金額。' },
+    typeAmount: '請填合計金額',
     quantity: '數量',
     amount: '折讓金額（含稅）',
     atMost: (limit) => `最多 ${limit}`,

@@ -6,12 +6,13 @@ import type { Paper } from '../paper';
 import { block, mm } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, rule, tail, type Slip } from './roll';
 import { bold, regular } from './text';
-import { TAX_TYPE_NAMES } from './wording';
+import { lineName, TAX_TYPE_NAMES } from './wording';
 
 /** The slip that a buyer signs for a refund. */
 export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: Allowance): Slip {
   const netLines = allowance.items.map((line) => ({
     ...line,
+    description: lineName(line),
     amount: line.amount - line.taxAmount,
   }));
   const taxTypes = new Set(netLines.map(({ taxType }) => TAX_TYPE_NAMES[taxType]));

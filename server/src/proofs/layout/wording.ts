@@ -1,3 +1,4 @@
+import type { AllowanceLine, RefundKind } from '@einvoice/core/api/allowance';
 import type { Sale } from '@einvoice/core/api/invoice';
 
 export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
@@ -6,6 +7,15 @@ export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   exempt: '免稅',
   mixed: '混合稅率',
 };
+
+const REFUND_KIND_NAMES: Record<RefundKind, string> = { return: '退貨', price_cut: '折價' };
+
+/** A line's name, and for a refund whether it came back. */
+export const lineName = ({
+  description,
+  kind,
+}: Pick<AllowanceLine, 'description' | 'kind'>): string =>
+  kind ? `${description}（${REFUND_KIND_NAMES[kind]}）` : description;
 
 export const TITLES = { original: '電子發票證明聯', reprint: '電子發票證明聯補印' };
 
