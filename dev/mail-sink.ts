@@ -5,6 +5,9 @@ import { listenOnLoopback } from './loopback';
 /** The one address that the sink says does not exist. */
 export const UNKNOWN_ADDRESS = 'nobody@example.com';
 
+/** In the moods in which it does not relay, it still takes mail for this domain. */
+export const LOCAL_DOMAIN = 'shop.example';
+
 export interface ReceivedMail extends ParsedMail {
   recipients: string[];
 }
@@ -14,13 +17,25 @@ export interface MailSink {
   env: Record<string, string>;
   /** Oldest first. */
   mails: ReceivedMail[];
-  /** `busy` has senders try again later. */
-  mood: 'accepting' | 'busy' | 'silent';
+  /**
+   * `busy` has senders try again later. `not-relaying` is a server that does not know the sender,
+   * and `not-relaying-tersely` one that gives no enhanced status code with its refusal.
+   */
+  mood: 'accepting' | 'busy' | 'silent' | 'not-relaying' | 'not-relaying-tersely';
   close(): Promise<void>;
 }
 
 const refusal = (responseCode: number, text: string): Error =>
   Object.assign(new Error(text), { responseCode });
+
+function refusalOf(address: string, mood: MailSink['mood']): Error | null {
+  const relayed = !address.endsWith(`@${LOCAL_DOMAIN}`);
+  if (mood === 'busy') return refusal(451, `4.3.0 <${address}>: Temporary lookup failure`);
+  if (relayed && mood === 'not-relaying')
+    return refusal(550, `5.7.1 <${address}>... Relaying denied`);
+  if (relayed && mood === 'not-relaying-tersely') return refusal(550, 'relay not permitted');
+  return address === UNKNOWN_ADDRESS ? refusal(550, `5.1.1 <${address}>... User unknown`) : null;
+}
 
 /** A real SMTP server that keeps what it is sent, and passes nothing on. */
 export async function startMailSink(): Promise<MailSink> {
@@ -29,9 +44,7 @@ export async function startMailSink(): Promise<MailSink> {
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
-      if (sink.mood === 'silent') return;
-      if (sink.mood === 'busy') return done(refusal(451, `Try ${address} again later`));
-      done(address === UNKNOWN_ADDRESS ? refusal(550, `${address} is unknown`) : null);
+      if (sink.mood !== 'silent') done(refusalOf(address, sink.mood));
     },
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);

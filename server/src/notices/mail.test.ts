@@ -1,6 +1,6 @@
 import { later, MINUTE } from '@einvoice/core/time';
 import { describe, expect, it, vi } from 'vitest';
-import { UNKNOWN_ADDRESS } from '../../../dev/mail-sink';
+import { LOCAL_DOMAIN, UNKNOWN_ADDRESS } from '../../../dev/mail-sink';
 import { pdfText } from '../../../test/support/paper';
 import { openMailSink } from '../../../test/support/receivers';
 import { line, openShop } from '../../../test/support/shop';
@@ -99,10 +99,39 @@ describe("a buyer's mail", () => {
     const states = () => shop.context.db('pgboss.job').orderBy('state').pluck('state');
     await expect.poll(states).toEqual(['completed', 'failed']);
     expect([...warn.mock.calls, ...error.mock.calls].map(([{ err }]) => err.message)).toEqual([
-      'The mail server did not take it: EENVELOPE RCPT TO 451',
-      'The mail server did not take it: EENVELOPE RCPT TO 550',
+      'The mail server did not take it: EENVELOPE RCPT TO 451 4.3.0',
+      'The mail server did not take it: EENVELOPE RCPT TO 550 5.1.1',
     ]);
   });
+
+  it.each(['not-relaying', 'not-relaying-tersely'])(
+    'outlasts a server that is %s',
+    async (mood) => {
+      const { shop, sink, mails } = await setUp();
+      const warn = vi.spyOn(shop.context.log, 'warn');
+      sink.mood = mood;
+      await shop.issue({ buyerEmail });
+      await expect.poll(() => warn.mock.calls[0]?.[0].err.message).toContain('RCPT TO 550');
+
+      sink.mood = 'accepting';
+      expect(await mails(1)).toMatchObject([{ recipients: [buyerEmail] }]);
+    },
+  );
+});
+
+it('keeps an alert for the recipients that were refused, and repeats it to no other', async () => {
+  const [owner, bookkeeper] = [`owner@${LOCAL_DOMAIN}`, 'books@example.com'];
+  const { shop, sink, mails } = await setUp({
+    ALERT_EMAIL: [owner, bookkeeper, UNKNOWN_ADDRESS].join(),
+  });
+  const warn = vi.spyOn(shop.context.log, 'warn');
+  sink.mood = 'not-relaying';
+  await shop.runUntil('2027-02-25T10:00:00+08:00');
+  await shop.loop.run();
+  await expect.poll(() => warn.mock.calls.length).toBeGreaterThan(0);
+
+  sink.mood = 'accepting';
+  expect(await mails(2)).toMatchObject([{ recipients: [owner] }, { recipients: [bookkeeper] }]);
 });
 
 it('mails an alert once, also across a restart, and again if it comes back', async () => {

@@ -1,12 +1,16 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context, Job } from '../context';
+import { transact } from '../db/transact';
 import { rendererOf } from '../proofs/renderer';
 import type { MailSettings } from '../settings';
 import { alertLetter, watchAlerts } from './alert-mail';
 import { buyerNoticesOf, createBuyerMail, type BuyerNotice } from './buyer-mail';
 import { markedAsTest, type Mail } from './letter';
-import type { Post } from './post';
+import type { Post, Send } from './post';
 import { openSmtp, SMTP_CONNECTIONS, throwUndelivered } from './smtp';
+
+/** With `to`, it is for those recipients alone. */
+type AlertNotice = Alert & { to?: string };
 
 /** Mail to buyers and to the merchant. Gives the job that looks out for new alerts. */
 export async function useMail(
@@ -20,8 +24,9 @@ export async function useMail(
   const buyerMail = createBuyerMail(context, renderer);
   const [domain] = /@[^\s>]+/.exec(from) ?? [];
 
-  async function send(mail: Mail, id: string): Promise<void> {
-    await smtp
+  /** Gives the recipients that were refused while others were accepted. */
+  async function send(mail: Mail, id: string): Promise<string[]> {
+    const { rejected } = await smtp
       .sendMail({
         ...mail,
         ...(settings.platform === 'test' && markedAsTest(mail)),
@@ -31,12 +36,13 @@ export async function useMail(
         headers: { 'auto-submitted': 'auto-generated' },
       })
       .catch(throwUndelivered);
+    return rejected;
   }
 
   const tellBuyers = await post.open<BuyerNotice>({
     name: 'buyer-mail',
     atOnce: SMTP_CONNECTIONS,
-    deliver: async (notice, id) => send(await buyerMail(notice), id),
+    deliver: async (notice, id) => void (await send(await buyerMail(notice), id)),
     async close() {
       smtp.close();
       await renderer.close();
@@ -46,10 +52,14 @@ export async function useMail(
   if (!alertsTo) return [];
 
   // A queue of their own, so that no alert waits behind a thousand buyers.
-  const tellMerchant = await post.open<Alert>({
+  const tellMerchant: Send<AlertNotice> = await post.open<AlertNotice>({
     name: 'alert-mail',
     atOnce: 1,
-    deliver: (alert, id) => send({ to: alertsTo, ...alertLetter(settings.seller, alert) }, id),
+    async deliver({ to = alertsTo, ...alert }, id) {
+      const refused = await send({ to, ...alertLetter(settings.seller, alert) }, id);
+      if (refused.length === 0) return;
+      await transact(context.db, (trx) => tellMerchant(trx, [{ ...alert, to: refused.join() }]));
+    },
   });
   return [watchAlerts(tellMerchant)];
 }
