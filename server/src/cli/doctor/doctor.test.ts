@@ -2,6 +2,7 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { HOUR, later } from '@einvoice/core/time';
 import { expect, it, onTestFinished } from 'vitest';
+import { startCodeCheck } from '../../../../dev/code-check';
 import { openPrintShop } from '../../../../test/support/print-shop';
 import { openPremises, runCli } from '../../../../test/support/processes';
 import { openMailSink } from '../../../../test/support/receivers';
@@ -12,10 +13,12 @@ import { examine } from './doctor';
 
 async function setUp() {
   const sink = await openMailSink();
+  const authority = await startCodeCheck();
+  onTestFinished(authority.close);
   const shop = await openPrintShop({
     now: new Date().toISOString(),
     turnkeyDatabase: true,
-    env: { ...sink.env, ALERT_EMAIL: 'owner@example.com' },
+    env: { ...sink.env, ...authority.env, ALERT_EMAIL: 'owner@example.com' },
   });
   async function faults(env = {}, now = new Date()) {
     const report = await examine(readSettings({ ...shop.env, ...env }), () => now);
@@ -35,7 +38,9 @@ it('passes a sound shop, and mails and prints nothing', async () => {
 
   const { exitCode, output } = await runCli(shop.env, 'doctor');
   expect(output).toMatch(/ok +Tracks +Period \d{6} has 500|warning +Tracks/);
-  expect(output).toMatch(/ok +Turnkey's database.*ok +Mail.*ok +Printers/s);
+  expect(output).toMatch(
+    /ok +Turnkey's database.*ok +Mail.*ok +Code check +The authority accepts.*ok +Printers/s,
+  );
   expect([exitCode, sink.mails, printer.slips]).toEqual([0, [], []]);
 });
 
@@ -73,13 +78,18 @@ it('names every fault at once, each with its remedy', async () => {
   await printer.setMode('out-of-paper');
 
   expect(
-    await faults({ STATE_DIR: notAFolder, TURNKEY_DATABASE_URL: shop.env.DATABASE_URL }),
+    await faults({
+      STATE_DIR: notAFolder,
+      TURNKEY_DATABASE_URL: shop.env.DATABASE_URL,
+      CODE_CHECK_APP_ID: 'WRONG',
+    }),
   ).toEqual(
     matching(
       /^Own folders: Cannot write.*Make it a folder/,
       /^Turnkey's folder: .*E0402.SRC is missing.*version 4\.1/,
       /^Turnkey's database: .*turnkey_message_log.*TURNKEY_DATABASE_URL/,
       /^Mail: .*ECONNREFUSED.*SMTP_URL/,
+      /^Code check: The authority does not know CODE_CHECK_APP_ID/,
       /^Printers: .*check its paper/,
     ),
   );

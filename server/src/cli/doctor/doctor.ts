@@ -4,7 +4,7 @@ import type { Settings } from '../../settings';
 import { checkClock, checkDatabase, checkTracks } from './database';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
-import { checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
+import { checkCodeCheck, checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
 
 const checkSettings: Check = async function* ({ settings: { seller, platform, taxRegistration } }) {
   yield ok(`${seller.name} (${seller.taxId}), on the ${platform} platform.`);
@@ -33,6 +33,7 @@ export async function examine(
       "Turnkey's folder": await run(checkTurnkeyFolder),
       "Turnkey's database": await run(checkTurnkeyDatabase),
       Mail: await run(checkMail),
+      'Code check': await run(checkCodeCheck),
       Printers: await run(checkPrinters),
     };
   } finally {

@@ -1,3 +1,4 @@
+import { aboutBarcode, codeExists } from '../../invoices/issuing/code-check';
 import { openSmtp } from '../../notices/smtp';
 import { openPrinter } from '../../proofs/printer';
 import { openTurnkeyTables } from '../../turnkey/tables';
@@ -32,6 +33,21 @@ export const checkMail: Check = async function* ({ settings: { mail } }) {
   if (!mail?.alertsTo) {
     yield warning('Alerts show only in the app.', 'Set SMTP_URL, MAIL_FROM and ALERT_EMAIL.');
   }
+};
+
+export const checkCodeCheck: Check = async function* ({ settings: { codeCheck } }) {
+  if (!codeCheck) {
+    yield ok('Not set up, so only the format of a code is checked.');
+    return;
+  }
+  // Whether this barcode exists does not matter: either answer shows that the app ID is accepted.
+  const failure = await failureOf(codeExists(codeCheck, aboutBarcode('/ABC+123')));
+  yield failure
+    ? fault(
+        failure,
+        "Check CODE_CHECK_URL and CODE_CHECK_APP_ID, and that the platform has this machine's IP address.",
+      )
+    : ok('The authority accepts the app ID.');
 };
 
 export const checkPrinters: Check = async function* ({ settings: { printers } }) {

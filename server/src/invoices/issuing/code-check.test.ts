@@ -1,13 +1,13 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { startCodeCheck } from '../../../../dev/code-check';
 import { openShop, sale } from '../../../../test/support/shop';
 
 const MOBILE = { carrierType: 'mobile', carrierCode: '/AB+C.-1' };
 
-async function openCheckedShop() {
+async function openCheckedShop(env = {}) {
   const authority = await startCodeCheck();
   onTestFinished(authority.close);
-  return { authority, shop: await openShop({ env: authority.env }) };
+  return { authority, shop: await openShop({ env: { ...authority.env, ...env } }) };
 }
 
 it('asks about a barcode with its symbols intact, and not again on a repeat', async () => {
@@ -33,8 +33,17 @@ it('refuses a code that does not exist, and uses no number', async () => {
   expect((await shop.issue()).number).toBe('AB10000000');
 });
 
-it.each(['failing', 'silent'])('issues with a warning while the check is %s', async (mood) => {
-  const { authority, shop } = await openCheckedShop();
+it.each([
+  ['failing', {}, 'code 500'],
+  ['silent', {}, 'CODE_CHECK_URL does not answer'],
+  ['blocking', {}, 'CODE_CHECK_URL gave HTTP 403'],
+  ['answering', { CODE_CHECK_APP_ID: 'WRONG' }, 'does not know CODE_CHECK_APP_ID'],
+])('issues with a warning, and logs why, if the check is %s to %o', async (mood, env, reason) => {
+  const { authority, shop } = await openCheckedShop({ LOG_LEVEL: 'silent', ...env });
+  const warn = vi.spyOn(shop.context.log, 'warn');
   authority.mood = mood;
   expect((await shop.issue(MOBILE)).warnings).toEqual(['carrier_unverified']);
+  expect(warn.mock.calls.map(([{ err }]) => err.message)).toEqual([
+    expect.stringContaining(reason),
+  ]);
 });

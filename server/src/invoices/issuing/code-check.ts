@@ -7,6 +7,8 @@ import type { Settings } from '../../settings';
 import type { Order } from './batch';
 
 const PATIENCE_MS = 2000;
+const SUCCESS = 200;
+const BAD_APP_ID = 998;
 
 type Service = NonNullable<Settings['codeCheck']>;
 
@@ -15,34 +17,54 @@ interface Question {
   form: Record<string, string>;
 }
 
+/** It comes with HTTP 200 even when the call has failed. */
+interface Reply {
+  code?: number | string;
+  isExist?: string;
+}
+
+export const aboutBarcode = (barCode: string): Question => ({
+  field: 'carrierCode',
+  form: { action: 'bcv', barCode },
+});
+
 function* questionsAbout({ carrierType, carrierCode, donationCode }: Sale): Generator<Question> {
-  if (carrierType === 'mobile' && carrierCode) {
-    yield { field: 'carrierCode', form: { action: 'bcv', barCode: carrierCode } };
-  }
+  if (carrierType === 'mobile' && carrierCode) yield aboutBarcode(carrierCode);
   if (donationCode) {
     yield { field: 'donationCode', form: { action: 'preserveCodeCheck', pCode: donationCode } };
   }
 }
 
-/** Whether the code exists, or undefined if the authority gave no clear answer in time. */
-async function exists({ url, appId }: Service, { form }: Question): Promise<boolean | undefined> {
-  try {
-    const response = await fetch(url, {
-      method: 'POST',
-      body: new URLSearchParams({ version: '1.0', ...form, TxID: String(randomInt(1e9)), appId }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(PATIENCE_MS),
-    });
-    const { code, isExist } = (await response.json()) as { code: unknown; isExist: unknown };
-    const answered = response.ok && String(code) === '200' && (isExist === 'Y' || isExist === 'N');
-    return answered ? isExist === 'Y' : undefined;
-  } catch {
-    return undefined;
+async function post({ url, appId }: Service, { form }: Question): Promise<Reply> {
+  const response = await fetch(url, {
+    method: 'POST',
+    body: new URLSearchParams({ version: '1.0', ...form, TxID: String(randomInt(1e9)), appId }),
+    redirect: 'error',
+    signal: AbortSignal.timeout(PATIENCE_MS),
+  }).catch(({ message, cause }) => {
+    throw new Error(`CODE_CHECK_URL does not answer: ${cause?.code ?? cause?.message ?? message}.`);
+  });
+  const reply = (await response.json().catch(() => null)) as Reply | null;
+  if (response.ok && reply?.code) return reply;
+  throw new Error(`CODE_CHECK_URL gave HTTP ${response.status}, without the check's reply.`);
+}
+
+/** Whether the code exists. Without a clear answer in time, it throws the reason. */
+export async function codeExists(service: Service, question: Question): Promise<boolean> {
+  const reply = await post(service, question);
+  const code = Number(reply.code);
+  if (code === SUCCESS && (reply.isExist === 'Y' || reply.isExist === 'N')) {
+    return reply.isExist === 'Y';
   }
+  throw new Error(
+    code === BAD_APP_ID
+      ? `The authority does not know CODE_CHECK_APP_ID, or has suspended it (code ${code}).`
+      : `The authority did not check the code (code ${code}).`,
+  );
 }
 
 /** Refuses a code that the authority does not know. Its silence only earns a warning. */
-export async function verifyCodes({ db, settings }: Context, order: Order): Promise<Order> {
+export async function verifyCodes({ db, settings, log }: Context, order: Order): Promise<Order> {
   const service = settings.codeCheck;
   if (!service) return order;
   const questions = [...questionsAbout(order.sale)];
@@ -50,7 +72,11 @@ export async function verifyCodes({ db, settings }: Context, order: Order): Prom
   // A repeat gets its first invoice, whatever the authority says by now.
   if ((await findReceipts(db, [order.submission])).length > 0) return order;
 
-  const answers = await Promise.all(questions.map((question) => exists(service, question)));
+  const answers = await Promise.all(
+    questions.map((question) =>
+      codeExists(service, question).catch((err) => log.warn({ err }, 'A code was not checked')),
+    ),
+  );
   const faults = new Faults();
   for (const { field } of questions.filter((_, index) => answers[index] === false)) {
     faults.add(field, 'code_not_found', 'The tax authority does not know this code.');
