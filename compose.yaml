@@ -30,7 +30,9 @@ services:
       - type: bind
         source: ${TURNKEY_DIR:?Set TURNKEY_DIR in .env}
         target: /turnkey
-        bind: { create_host_path: false } # A mistyped path must fail, not become an empty folder.
+        bind:
+          create_host_path: false # A mistyped path must fail, not become an empty folder.
+          propagation: rslave # A share that is mounted after the start shows in the container too.
       - state:/app/state
       - exports:/tmp
     depends_on:

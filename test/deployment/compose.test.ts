@@ -49,6 +49,7 @@ test('the filled-in example gives the server settings that it accepts', async ()
     { type: 'volume', target: '/tmp' },
   ]);
   expect(server.volumes[0].bind.create_host_path).toBeFalsy();
+  expect(server.volumes[0].bind.propagation).toBe('rslave');
 });
 
 test('only Caddy is published', async () => {
