@@ -3,7 +3,7 @@ import type { Amounts, InvoiceSummary } from '../api/invoice';
 import type { BlankNumbers } from '../api/period';
 import { eightDigits, invoiceNumber } from '../invoice-number';
 import { declaredAmounts } from '../invoices/pricing';
-import { rocPeriod } from '../period';
+import { periodMonths } from '../period';
 import { rocYear, taiwanDate } from '../time';
 import { standingOf, type Transmitted } from './standing';
 
@@ -75,12 +75,12 @@ export const allowanceRecords = (allowance: FiledAllowance): FilingRecord[] =>
     ? []
     : amountRecords(ALLOWANCE, allowance.invoiceNumber, allowance, allowance);
 
-/** No source says which month an unused number takes. We give it the period's last. */
+/** Unused numbers take the period's first month, as in real files. No rule for it was found. */
 export const blankRecords = ({ period, prefix, ranges }: BlankNumbers): FilingRecord[] =>
   ranges.map(({ startNo, endNo }) => ({
     format: INVOICE,
     number: invoiceNumber(prefix, startNo),
-    month: rocPeriod(period),
+    month: rocYear(period) + periodMonths(period)[0],
     taxType: 'D',
     endNo: endNo > startNo ? eightDigits(endNo) : undefined,
   }));

@@ -62,7 +62,7 @@ describe('records of the filing file', () => {
     expect(allowanceRecords(voided)).toEqual([]);
   });
 
-  it('marks a range of unused numbers, and not a single one', () => {
+  it("files unused numbers under the period's first month, and marks only a range", () => {
     const ranges = [
       { startNo: 3, endNo: 3 },
       { startNo: 5, endNo: 49 },
@@ -71,8 +71,8 @@ describe('records of the filing file', () => {
       filingLine({ taxId: '12345675', taxRegistration: '123456789' }, 1, record),
     );
     expect(lines).toEqual([
-      '35123456789000000111602        12345675AB00000003000000000000D0000000000         \r\n',
-      '351234567890000001116020000004912345675AB00000005000000000000D0000000000       A \r\n',
+      '35123456789000000111601        12345675AB00000003000000000000D0000000000         \r\n',
+      '351234567890000001116010000004912345675AB00000005000000000000D0000000000       A \r\n',
     ]);
   });
 });

@@ -56,9 +56,12 @@ describe('the filing file', () => {
     await shop.post(`/v1/invoices/${mistake.id}/void`, { reason: '打錯' });
 
     const reply = await shop.call('GET', '/v1/periods/202610/media.txt');
-    const [paper, ...published] = [...vectors.published, ...vectors.constructed];
+    const [paper, ...published] = vectors.published;
+    const blank =
+      '357000123450000014115090000004967094646ED00000005000000000000D0000000000       A ';
+    const lines = [...published.map(({ line }) => line), blank];
     expect(reply.headers['content-disposition']).toContain('67094646.TXT');
-    expect(reply.body.slice(8 * 83)).toBe(published.map(({ line }) => `${line}\r\n`).join(''));
+    expect(reply.body.slice(8 * 83)).toBe(lines.map((line) => `${line}\r\n`).join(''));
 
     const exported = { taxType: 'zero', customsClearance: true, zeroTaxReason: '71' };
     await shop.issue({ ...exported, items: [line(paper.fields.amount)] });
