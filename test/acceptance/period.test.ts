@@ -53,7 +53,7 @@ test('closing a period reports its blank numbers, until every number is accounte
   await seeValue(page, 'Blank report AB (499)', 'Pending');
 
   await shop.transmit();
-  await button(page, 'Refresh').click();
+  await seeValue(page, 'Blank report AB (499)', 'Uploaded');
   await see(page, 'Every number is accounted for');
   await seeValue(page, 'Issued, on the platform', '1');
   await seeValue(page, 'All numbers', '500');

@@ -26,13 +26,17 @@ import { NumbersSlip } from './NumbersSlip';
 import { SalesSlip } from './SalesSlip';
 import { texts } from './texts';
 
+const POLL_MS = 5_000;
+
 export function PeriodScreen({ route, navigation }: ScreenProps<'Period'>): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const { currentPeriod } = useHealth();
   const asked = route.params?.period ?? '';
   const period = isPeriod(asked) ? asked : currentPeriod;
-  const query = useServerQuery(['period', period], (backend) => backend.period(period));
+  const query = useServerQuery(['period', period], (backend) => backend.period(period), {
+    refetchInterval: POLL_MS,
+  });
   const [exporting, setExporting] = useState(false);
   return (
     <Screen
