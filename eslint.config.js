@@ -56,7 +56,21 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['app/**/*.{ts,tsx}'], extends: [hooks.configs.flat.recommended] },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    extends: [hooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ScrollView|FlatList|LegendList)$/]:not(:has(> JSXAttribute[name.name=keyboardShouldPersistTaps]))',
+          message:
+            "Set keyboardShouldPersistTaps, or iOS swallows taps while the scanner's input has the focus.",
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.js'],
     languageOptions: { globals: globals.node },

@@ -14,6 +14,7 @@ test('autolinking finds the project and a pod for each native library', async ()
 
   expect(project.ios.xcodeProject.name).toMatch(/^EInvoice\./);
   expect(withPods.sort()).toEqual([
+    '@react-native-clipboard/clipboard',
     '@react-native-documents/picker',
     'react-native-blob-util',
     'react-native-camera-kit',

@@ -73,7 +73,7 @@ export interface Backend {
   closePeriod(period: string): Promise<PeriodReport>;
   periodFile(period: string, file: PeriodFile): Promise<NamedFile>;
 
-  keys(): Promise<Page<ApiKey>>;
+  keys(query?: PageQuery): Promise<Page<ApiKey>>;
   createKey(request: KeyRequest): Promise<NewKey>;
   rotateKey(id: string): Promise<NewKey>;
   revokeKey(id: string): Promise<void>;

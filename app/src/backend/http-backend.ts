@@ -80,7 +80,7 @@ export function httpBackend(
     closePeriod: (period) => post(path`/periods/${period}/close`),
     periodFile: (period, file) => download(path`/periods/${period}/${file}`, file),
 
-    keys: () => get('/keys'),
+    keys: (query) => get('/keys', query),
     createKey: (request) => post('/keys', request),
     rotateKey: (id) => post(path`/keys/${id}/rotate`),
     revokeKey: (id) => remove(path`/keys/${id}`),
