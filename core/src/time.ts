@@ -24,6 +24,9 @@ export const dayStart = (date: string): Date => new Date(`${date}T00:00:00+08:00
 export const later = (at: Instant, milliseconds: number): Date =>
   new Date(new Date(at).getTime() + milliseconds);
 
+export const latest = (...times: Instant[]): Date =>
+  new Date(Math.max(...times.map((at) => new Date(at).getTime())));
+
 export const addDays = (date: string, days: number): string =>
   taiwanDate(later(dayStart(date), days * DAY));
 

@@ -13,7 +13,7 @@ export function checkClock(now: Date, lastSaleAt: Date | null): void {
   if (isClockBehind(now, lastSaleAt)) {
     throw new Refusal(
       'clock_behind',
-      "The server's clock is more than 5 minutes behind the last sale. Set the clock right.",
+      "The server's clock is more than 5 minutes behind the last sale or closing. Set the clock right.",
     );
   }
 }
