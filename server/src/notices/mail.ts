@@ -26,7 +26,7 @@ export async function useMail(
 
   /** Gives the recipients that were refused while others were accepted. */
   async function send(mail: Mail, id: string): Promise<string[]> {
-    const { rejected } = await smtp
+    const { rejected = [] } = await smtp
       .sendMail({
         ...mail,
         ...(settings.platform === 'test' && markedAsTest(mail)),
