@@ -57,7 +57,7 @@ export interface Backend {
   addTrack(request: TrackRequest): Promise<Track>;
   /** The tracks that it adds wait for `startTrack`. */
   importTracks(file: NamedFile): Promise<TrackImport>;
-  startTrack(id: string, firstNo: number, lastNo?: number): Promise<Track>;
+  startTrack(id: string, firstNo?: number, lastNo?: number): Promise<Track>;
   stopTrack(id: string, retirement: TrackRetirement): Promise<Track>;
   deleteTrack(id: string, retirement: TrackRetirement): Promise<void>;
 
