@@ -12,10 +12,12 @@ const LIMIT = 10 * 2 ** 20;
 const SMALL = JSON.stringify(sale());
 const listOf = (entry: string) => `[${`${entry},`.repeat(LIMIT / (entry.length + 1) - 9)}0]`;
 
+const longestLines = (price: number) =>
+  Array(9999).fill(line(price, { description: '鐵'.repeat(256) }));
+
 const LARGE_BODIES = {
   'padded sales': () => SMALL.padEnd(LIMIT - 9),
-  'the longest sales': () =>
-    JSON.stringify(sale({ items: Array(9999).fill(line(1, { description: '鐵'.repeat(256) })) })),
+  'the longest sales': () => JSON.stringify(sale({ items: longestLines(1) })),
   'millions of objects': () => listOf('{}'),
   'millions of nested lists': () => '['.repeat(LIMIT / 2) + ']'.repeat(LIMIT / 2),
   'a million fields': () => `{${Array.from({ length: 800_000 }, (_, at) => `"k${at}":0`)}}`,
@@ -120,6 +122,44 @@ describe('more load than the server can take', { timeout: 180_000 }, () => {
       text: `<ProcessResult>${make()}</ProcessResult>`,
     });
     await expect.poll(() => db('resultFiles').where({ stuck: true })).toHaveLength(1);
+    await expectUnharmed();
+  });
+
+  it('stays small while it gives, lists and sends the longest allowances', async () => {
+    const { db, fleet, key, expectUnharmed } = await openServer();
+    const call = (path: string, body?: string) =>
+      fetch(`${fleet.urlOf(0)}/v1/${path}`, {
+        method: body ? 'POST' : 'GET',
+        headers: jsonHeaders(key),
+        body,
+      });
+    const ask = async (path: string, body?: object) =>
+      (await call(path, JSON.stringify(body))).json();
+    const { id, items } = await ask('invoices', sale({ items: longestLines(100) }));
+    const refund = { items: items.map(({ seq }) => ({ seq, amount: 2 })) };
+    const given = await Array.fromAsync(
+      { length: 10 },
+      async () => (await ask(`invoices/${id}/allowances`, refund)).id,
+    );
+
+    const listed = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await ask(`allowances?cursor=${cursor}`);
+      listed.unshift(...page.items.map(({ id }) => id));
+      cursor = page.nextCursor;
+    }
+    expect(listed).toEqual(given);
+
+    await (await call(`invoices/${id}`)).body?.cancel();
+    const { allowances } = await ask(`invoices/${id}`);
+    expect(allowances.map(({ id, items }) => [id, items.length])).toEqual(
+      given.map((id) => [id, 9999]),
+    );
+
+    const crowd = Array.from({ length: 40 }, async () => (await ask(`allowances/${given[0]}`)).id);
+    expect(new Set(await Promise.all(crowd))).toEqual(new Set([given[0]]));
+    // As if the invoice had been uploaded, which lets all its allowances go to Turnkey at once.
+    await db('messages').update({ waiting: false });
     await expectUnharmed();
   });
 

@@ -5,6 +5,8 @@ import type { Knex } from 'knex';
 import { readPage, type Paging } from '../db/paging';
 import { notFound } from '../http/problems';
 
+export type AllowanceStatus = Pick<Allowance, 'id' | 'status'>;
+
 type Filter = Partial<Pick<Allowance, 'invoiceId' | 'period' | 'status'>>;
 type Head = Pick<Allowance, 'id' | 'invoiceId'> & { position: number; itemsBytes: number };
 
@@ -23,8 +25,8 @@ export const allowances = (db: Knex): Knex.QueryBuilder<Allowance, Allowance[]> 
 const heads = (db: Knex): Knex.QueryBuilder<Head, Head[]> =>
   db('allowances').select('id', 'invoiceId', 'position', 'itemsBytes');
 
-export const allowancesOf = (db: Knex, invoiceId: string): Promise<Allowance[]> =>
-  allowances(db).where({ invoiceId }).orderBy('position');
+export const allowancesOf = (db: Knex, invoiceId: string): Promise<AllowanceStatus[]> =>
+  db('allowances').select('id', 'status').where({ invoiceId }).orderBy('position');
 
 export async function getAllowance(db: Knex, id: string): Promise<Allowance> {
   const [allowance] = await allowances(db).where({ id });

@@ -2,7 +2,10 @@ import type { Invoice, InvoiceDocument, InvoiceSummary } from '@einvoice/core/ap
 import type { Knex } from 'knex';
 import { eventsOf } from '../events/history';
 import { notFound } from '../http/problems';
-import { allowancesOf } from './allowances';
+import { allowancesOf, type AllowanceStatus } from './allowances';
+
+/** An invoice with only the status of each allowance. `invoiceReply` sends the rest. */
+export type StoredInvoice = Omit<Invoice, 'allowances'> & { allowances: AllowanceStatus[] };
 
 // prettier-ignore
 export const SUMMARY_COLUMNS: (keyof InvoiceSummary)[] = [
@@ -24,7 +27,7 @@ async function only(query: PromiseLike<InvoiceDocument[]>): Promise<InvoiceDocum
   return document;
 }
 
-async function withHistory(db: Knex, document: InvoiceDocument): Promise<Invoice> {
+async function withHistory(db: Knex, document: InvoiceDocument): Promise<StoredInvoice> {
   const [events, allowances] = await Promise.all([
     eventsOf(db, document.id),
     allowancesOf(db, document.id),
@@ -35,11 +38,11 @@ async function withHistory(db: Knex, document: InvoiceDocument): Promise<Invoice
 export const getDocument = (db: Knex, id: string): Promise<InvoiceDocument> =>
   only(documents(db).where({ id }));
 
-export const getInvoice = async (db: Knex, id: string): Promise<Invoice> =>
+export const getInvoice = async (db: Knex, id: string): Promise<StoredInvoice> =>
   withHistory(db, await getDocument(db, id));
 
 /** Whatever changes an invoice, its allowances or its prints takes this lock first. */
-export const lockInvoice = async (trx: Knex.Transaction, id: string): Promise<Invoice> =>
+export const lockInvoice = async (trx: Knex.Transaction, id: string): Promise<StoredInvoice> =>
   withHistory(trx, await only(documents(trx).where({ id }).forNoKeyUpdate()));
 
 /** The same lock, without reading the invoice. */

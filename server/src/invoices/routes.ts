@@ -4,11 +4,13 @@ import { taiwanDate } from '@einvoice/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
+import { waitIfLong } from '../http/long-replies';
 import { date, idParams, query, queryText, type ById } from '../http/shapes';
 import { verifyCodes } from './issuing/code-check';
 import { createIssuer } from './issuing/issue';
 import { listInvoices } from './listing/list';
-import { getInvoice } from './queries';
+import { getInvoice, invoiceBytes } from './queries';
+import { invoiceReply } from './reply';
 import { invoiceBody, invoiceQuery, limitLines } from './shapes';
 import { soldItems } from './sold-items';
 import { takingsOf } from './tallies';
@@ -26,7 +28,7 @@ export function invoiceRoutes(api: FastifyInstance, context: Context): void {
       const order = { sale, warnings, submission: submissionOf(request, sale) };
       const { invoice, replayed } = await issue(await verifyCodes(context, order));
       reply.status(replayed ? 200 : 201);
-      return invoice;
+      return invoiceReply(db, reply, invoice);
     },
   });
 
@@ -39,7 +41,10 @@ export function invoiceRoutes(api: FastifyInstance, context: Context): void {
   api.get<ById>('/invoices/:id', {
     config: { role: 'readonly' },
     schema: { summary: 'Get an invoice with its lines and history', params: idParams },
-    handler: ({ params }) => getInvoice(db, params.id),
+    handler: async ({ params }, reply) => {
+      await waitIfLong(reply, await invoiceBytes(db, params.id));
+      return invoiceReply(db, reply, await getInvoice(db, params.id));
+    },
   });
 
   api.get<{ Querystring: { date?: string } }>('/takings', {

@@ -8,7 +8,9 @@ import type { PageQuery } from '@einvoice/core/api/page';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
+import { waitIfLong } from '../http/long-replies';
 import { idParams, oneOf, pagedQuery, text, uuid, type ById } from '../http/shapes';
+import { invoiceBytes } from '../invoices/queries';
 import { getMessage, getMessageXml, listMessages } from './queries';
 import { resendAll, resendMessage, settleMessage } from './remedies';
 import { reconcileDays, summarise } from './summary';
@@ -50,6 +52,8 @@ export function transmissionRoutes(api: FastifyInstance, context: Context): void
     config: { role: 'readonly' },
     schema: { summary: "Get a message's XML", params: idParams },
     handler: async ({ params }, reply) => {
+      const about = context.db('messages').where({ id: params.id }).select('invoiceId');
+      await waitIfLong(reply, await invoiceBytes(context.db, about));
       const xml = await getMessageXml(context, params.id);
       return reply.type('application/xml; charset=utf-8').send(xml);
     },

@@ -1,18 +1,17 @@
-import type { Invoice } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { once } from '../../http/idempotency';
 import { queueMessage } from '../../outbox/queue';
-import { getInvoice, lockInvoice } from '../queries';
+import { getInvoice, lockInvoice, type StoredInvoice } from '../queries';
 import type { Correction } from './void';
 
 /** Clears the platform's record of an invoice, and then sends the same invoice again. */
 export async function annulInvoice(
   { db, clock, history }: Context,
   { invoiceId, reason, by, submission }: Correction,
-): Promise<Invoice> {
+): Promise<StoredInvoice> {
   checkReason(reason);
   await transact(db, async (trx) => {
     const invoice = await lockInvoice(trx, invoiceId);

@@ -1,4 +1,3 @@
-import type { Invoice } from '@einvoice/core/api/invoice';
 import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
@@ -6,7 +5,7 @@ import { once, type Submission } from '../../http/idempotency';
 import { isReissued } from '../../outbox/messages';
 import { markVoided, queueVoid } from '../../outbox/voids';
 import { beginWithdrawal, finishWithdrawals } from '../../outbox/withdrawal';
-import { getInvoice, lockInvoice } from '../queries';
+import { getInvoice, lockInvoice, type StoredInvoice } from '../queries';
 
 /** A request to void or annul an invoice. */
 export interface Correction {
@@ -16,7 +15,10 @@ export interface Correction {
   submission: Submission | null;
 }
 
-export async function voidInvoice(context: Context, correction: Correction): Promise<Invoice> {
+export async function voidInvoice(
+  context: Context,
+  correction: Correction,
+): Promise<StoredInvoice> {
   const { db, clock, settings, log } = context;
   const { invoiceId, reason, submission } = correction;
   const document = { invoiceId, allowanceId: null };

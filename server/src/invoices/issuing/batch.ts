@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { StatusEvent } from '@einvoice/core/api/event';
-import type { Invoice, InvoiceDocument } from '@einvoice/core/api/invoice';
+import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { newInvoice } from '@einvoice/core/invoices/issuing';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
@@ -18,14 +18,14 @@ import {
 } from '../../http/idempotency';
 import { queueIssues, type MessageDraft } from '../../outbox/queue';
 import type { NumberBook } from '../../tracks/numbering';
-import { getInvoice } from '../queries';
+import { getInvoice, type StoredInvoice } from '../queries';
 
 export interface Order extends AcceptedSale {
   submission: Submission;
 }
 
 export interface Issued {
-  invoice: Invoice;
+  invoice: StoredInvoice;
   replayed: boolean;
 }
 

@@ -36,7 +36,8 @@ const lockStaging = (trx: Knex.Transaction): Promise<unknown> => takeLock(trx, '
 const lockUnstaged = (trx: Knex.Transaction, { types, size }: BatchOrder): Promise<Unstaged[]> =>
   trx.raw(
     `select id, type, reference, invoice_id, allowance_id, content, created_at, due_at,
-       coalesce((select pg_column_size(items) from invoices where id = invoice_id), 0) as bytes
+       coalesce((select pg_column_size(items) from invoices where id = invoice_id), 0)
+         + coalesce((select items_bytes from allowances where id = allowance_id), 0) as bytes
      from messages where state = 'pending' and attempt_id is null and not waiting and type = any (?)
      order by position limit ? for no key update skip locked`,
     [types, size],
