@@ -24,8 +24,12 @@ export const dayStart = (date: string): Date => new Date(`${date}T00:00:00+08:00
 export const later = (at: Instant, milliseconds: number): Date =>
   new Date(new Date(at).getTime() + milliseconds);
 
+const toMilliseconds = (at: Instant): number => new Date(at).getTime();
+
+export const earliest = (...times: Instant[]): Date =>
+  new Date(Math.min(...times.map(toMilliseconds)));
 export const latest = (...times: Instant[]): Date =>
-  new Date(Math.max(...times.map((at) => new Date(at).getTime())));
+  new Date(Math.max(...times.map(toMilliseconds)));
 
 export const addDays = (date: string, days: number): string =>
   taiwanDate(later(dayStart(date), days * DAY));

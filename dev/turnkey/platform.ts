@@ -18,9 +18,14 @@ const DOES_NOT_FIT = 'E9999';
 
 /** Stores a message, or throws the platform's fault and changes nothing. */
 export function store(ledger: Ledger, message: Message, now: Date): void {
+  const lastDay = compactDate(taiwanDate(later(now, 3 * DAY)));
+  if ('cancelDate' in message) {
+    demand(message.cancelDate >= message.date, DOES_NOT_FIT, 'It is dated before its document');
+    demand(message.cancelDate <= lastDay, ...DATED_AHEAD);
+  }
   switch (message.type) {
     case 'F0401':
-      return issue(ledger, message, now);
+      return issue(ledger, message, lastDay);
     case 'F0501':
       return cancelInvoice(ledger, message, 'voided');
     case 'F0701':
@@ -44,10 +49,10 @@ function storedInvoice(ledger: Ledger, number: string, date: string): InvoiceEnt
   return entry;
 }
 
-function issue(ledger: Ledger, message: Issue, now: Date): void {
+function issue(ledger: Ledger, message: Issue, lastDay: string): void {
   const { type, reference, sellerId, amounts, ...invoice } = message;
   const { date, checksum } = invoice;
-  demand(date <= compactDate(taiwanDate(later(now, 3 * DAY))), ...DATED_AHEAD);
+  demand(date <= lastDay, ...DATED_AHEAD);
   const numbers = numbersOn(ledger, date);
   const earlier = numbers.get(reference);
   if (earlier) {

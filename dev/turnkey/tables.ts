@@ -54,12 +54,11 @@ export async function openTables(
       JSON.stringify(records),
     ]);
 
-  const event = (parcel: Parcel, errorcode: string, text: string, uuid?: string): object => ({
-    ...key(parcel),
+  const event = (about: object, errorcode: string, text: string): object => ({
+    ...about,
     eventdts: stamp(),
     party_id: sellerTaxId,
     errorcode,
-    uuid,
     ...messageColumns(text),
   });
 
@@ -101,8 +100,8 @@ export async function openTables(
     async refused(parcel, { code, reason }) {
       // Turnkey's own codes are negative. Any other appears inside the text.
       const row = code.startsWith('-')
-        ? event(parcel, code, reason)
-        : event(parcel, LOCAL_RULE_FAILED, `[${code}] ${reason}`);
+        ? event(key(parcel), code, reason)
+        : event(key(parcel), LOCAL_RULE_FAILED, `[${code}] ${reason}`);
       await insert('turnkey_sysevent_log', [row]);
       await collected([parcel], 'E');
     },
@@ -114,7 +113,8 @@ export async function openTables(
         const { fault } = parcel.entry;
         if (!fault) return [];
         const text = `[${fault.code}] ${failureText(index, fault)}`;
-        return [event(parcel, PLATFORM_REJECTED, text, batch.uuid)];
+        // The real Turnkey is reported to give such an event no row number, only its batch's UUID.
+        return [event({ uuid: batch.uuid }, PLATFORM_REJECTED, text)];
       });
       const failed = parcels.filter(({ entry }) => entry.fault);
       await insert('turnkey_sysevent_log', events);

@@ -1,11 +1,13 @@
+import { readdir } from 'node:fs/promises';
 import type { Knex } from 'knex';
 import { destination, pino, type Logger } from 'pino';
 import { openDatabase } from './db/database';
 import { stampDatabase, type Installation } from './db/installation';
 import { migrate } from './db/migrate';
 import { createHistory, type History } from './events/history';
-import type { Settings } from './settings';
-import { readFolderStamp, stampFolder } from './turnkey/stamp';
+import { SetupError, type Settings } from './settings';
+import { ifMissing, isFileError } from './turnkey/fs-errors';
+import { DamagedStamp, readFolderStamp, stampFolder } from './turnkey/stamp';
 
 /** The one source of time. SQL's clock is never used. */
 export type Clock = () => Date;
@@ -31,6 +33,33 @@ const loggedError = ({ name, message, stack, code }: NodeJS.ErrnoException): obj
   code,
 });
 
+/**
+ * An empty database takes its id from the folder's stamp, and with it the marks in STATE_DIR. With a
+ * new id it would pass the marks by, and could give out the same numbers again.
+ */
+async function refuseIfIdIsNeeded(db: Knex, settings: Settings, cause: Error): Promise<void> {
+  if (await db('installation').first('id')) return;
+  const earlierIds = await readdir(settings.stateDir).catch(ifMissing);
+  if (!earlierIds?.length) return;
+  throw new SetupError(
+    `The database is empty, STATE_DIR is not, and only Turnkey's folder can tell whether they belong together. It cannot be read: ${cause.message}`,
+  );
+}
+
+/** Only a stamp that says something else stops the start. The loop raises the alert for the rest. */
+function asUnreadable(error: Error): Error {
+  if (error instanceof DamagedStamp || isFileError(error)) return error;
+  throw error;
+}
+
+async function openInstallation(db: Knex, settings: Settings): Promise<Installation> {
+  const stamp = await readFolderStamp(settings).catch(asUnreadable);
+  await migrate(db);
+  if (!(stamp instanceof Error)) return stampDatabase(db, settings, stamp?.id);
+  await refuseIfIdIsNeeded(db, settings, stamp);
+  return stampDatabase(db, settings);
+}
+
 /** Connects, migrates and checks the stamps. The caller ends it with `db.destroy()`. */
 export async function openContext(settings: Settings, clock: Clock): Promise<Context> {
   const log = pino(
@@ -40,10 +69,7 @@ export async function openContext(settings: Settings, clock: Clock): Promise<Con
   );
   const db = openDatabase(settings.databaseUrl, (message) => log.warn(message));
   try {
-    const folder = await readFolderStamp(settings);
-    await migrate(db);
-    // An empty database beside a used folder takes over its id, and so its marks in STATE_DIR.
-    const installation = await stampDatabase(db, settings, folder?.id);
+    const installation = await openInstallation(db, settings);
     // Trouble with the folder must not stop sales: the loop tries again, and raises the alert.
     await stampFolder(settings, installation).catch((err) =>
       log.warn({ err }, 'Cannot stamp folder'),

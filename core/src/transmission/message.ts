@@ -61,8 +61,8 @@ export function waitsFor(message: Queued, earlier: Queued): boolean {
 /** A sending day's summary comes near 01:00 on the next, and Turnkey has yet to fetch it. */
 export const summaryDueAt = (date: string): Date => later(dayStart(addDays(date, 1)), 3 * HOUR);
 
-// What Turnkey collects just before midnight, it may send just after.
-const SENDING_DELAY = 30 * MINUTE;
+/** How long Turnkey may take to send a file that it has collected. */
+export const SENDING_DELAY = 30 * MINUTE;
 
 /** Without Turnkey's database, only the nightly summary is sure to name an accepted invoice. */
 export const verdictDueAt = (type: MessageType, takenAt: Instant, hasDatabase: boolean): Date =>

@@ -12,8 +12,8 @@ test("notes each file's progress and the reason for each failure", async () => {
     select invoice_identifier, log.status, right(filename, 8), errorcode, message1 || message2
     from turnkey_message_log log
     join turnkey_message_log_detail using (seqno, subseqno)
-    left join turnkey_sysevent_log using (seqno, subseqno)
-    where task = 'UpCast' order by seqno`;
+    left join turnkey_sysevent_log event on event.seqno = log.seqno or event.uuid = log.uuid
+    where task = 'UpCast' order by log.seqno`;
   const rows = async () => (await pool.query({ text, rowMode: 'array' })).rows;
   const reason = '錯'.repeat(120);
 

@@ -13,8 +13,8 @@ export class LostRace extends Error {}
 export const isLostRace = (error: unknown): boolean =>
   error instanceof LostRace || hasSqlState(error, UNIQUE_VIOLATION, DEADLOCK);
 
-// Connection faults, exhausted resources, shutdown, an idle timeout and a missing database.
-const OUTAGE_STATES = ['08', '53', '57', '25P03', '3D000'];
+// Connection faults, exhausted resources, shutdown, an idle or lock timeout and a missing database.
+const OUTAGE_STATES = ['08', '53', '57', '25P03', '55P03', '3D000'];
 // The driver and the pool give these no code.
 const LOST_CONNECTION = /connection|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN/i;
 

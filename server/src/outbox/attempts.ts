@@ -15,12 +15,16 @@ export interface Attempt extends Fault {
   type: MessageType;
   reference: string;
   stagedAt: string;
+  /** When its file was seen to have left. */
+  takenAt: string | null;
   /** The day of its batch, or until that is known, the day that it was seen to leave. */
   sentOn: string | null;
   batchId: string | null;
   /** By Turnkey's clock, where `stagedAt` is by ours. */
   batchSentAt: string | null;
   outcome: Outcome | null;
+  /** Whether its verdict named the file. One that names only the number may be another system's. */
+  judgedByFile: boolean;
 }
 
 export type StagedMessage = Pick<MessageRow, 'id' | 'type' | 'reference'> & { attemptId: string };
@@ -44,5 +48,5 @@ export async function markTaken(
   );
   await trx('attempts')
     .whereRaw('id = any (?)', [messages.flatMap(({ attemptId }) => attemptId ?? [])])
-    .update({ sentOn: taiwanDate(context.clock()) });
+    .update({ takenAt: context.clock(), sentOn: taiwanDate(context.clock()) });
 }

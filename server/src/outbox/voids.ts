@@ -1,4 +1,5 @@
 import { uploadDueAt } from '@einvoice/core/deadline';
+import { latest } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import type { MessageRow } from './messages';
@@ -9,7 +10,7 @@ export interface Document extends Pick<MessageRow, 'allowanceId'> {
   invoiceId: string;
 }
 
-const rowOf = (trx: Knex, { invoiceId, allowanceId }: Document): Knex.QueryBuilder =>
+export const documentRow = (trx: Knex, { invoiceId, allowanceId }: Document): Knex.QueryBuilder =>
   trx(allowanceId ? 'allowances' : 'invoices').where({ id: allowanceId ?? invoiceId });
 
 /** Voids it in our own books, unless it is voided already. */
@@ -19,11 +20,11 @@ export async function markVoided(
   document: Document,
   { reason, by }: { reason: string; by: string | null },
 ): Promise<void> {
-  const at = clock().toISOString();
-  const changed = await rowOf(trx, document)
-    .where({ status: 'issued' })
-    .update({ status: 'voided', voidReason: reason, voidedAt: at });
-  if (!changed) return;
+  const live = await documentRow(trx, document).where({ status: 'issued' }).first('issuedAt');
+  if (!live) return;
+  // Whatever the clock says, a void is never dated before its document.
+  const at = latest(clock(), live.issuedAt).toISOString();
+  await documentRow(trx, document).update({ status: 'voided', voidReason: reason, voidedAt: at });
   const subject = document.allowanceId ? 'allowance' : 'invoice';
   await history.record(trx, [
     { ...document, at, subject, from: 'issued', to: 'voided', note: reason, by },
@@ -32,7 +33,7 @@ export async function markVoided(
 
 /** Tells the platform of a void, with the reason and the time that our books have for it. */
 export async function queueVoid(trx: Knex.Transaction, document: Document): Promise<void> {
-  const { number, voidReason, voidedAt } = await rowOf(trx, document).first(
+  const { number, voidReason, voidedAt } = await documentRow(trx, document).first(
     'number',
     'voidReason',
     'voidedAt',

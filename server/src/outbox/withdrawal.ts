@@ -17,6 +17,8 @@ export async function beginWithdrawal(
   invoiceId: string,
 ): Promise<void> {
   // The hand-off may be staging it right now. The lock waits for that, and then shows its attempt.
+  // If the hand-off hangs in Turnkey's folder, waiting voids must not use up the connections.
+  await trx.raw("set local lock_timeout = '12s'");
   const [message] = await messagesAbout(trx, [invoiceId]).forNoKeyUpdate();
   if (message?.attemptId) {
     await trx('messages').where({ id: message.id }).update({ withdrawing: true });

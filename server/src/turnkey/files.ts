@@ -1,8 +1,9 @@
-import { readdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { MessageType } from '@einvoice/core/api/message';
-import { each, move, syncFolder, writeDurably } from './disk';
+import { each, move, namesIn, syncFolder, writeDurably } from './disk';
 import { fileName, sourceDir, stagingDir, withdrawnDir, type OutboundFile } from './folders';
+import { watched } from './watchdog';
 
 // A file only ever moves onward, by atomic renames: from staging to SRC, and from either of them to
 // the withdrawn folder. So whoever looks in that order cannot miss it, whatever others are doing.
@@ -17,10 +18,10 @@ export async function stageFiles(
   await syncFolder(stagingDir(dir));
 }
 
-export const stagedNames = (dir: string): Promise<string[]> => readdir(stagingDir(dir));
+export const stagedNames = (dir: string): Promise<string[]> => namesIn(stagingDir(dir));
 
 export const discardStaged = (dir: string, names: string[]): Promise<void> =>
-  each(names, (name) => rm(join(stagingDir(dir), name), { force: true }));
+  each(names, (name) => watched(() => rm(join(stagingDir(dir), name), { force: true })));
 
 /** Moves staged files into SRC. One that is no longer staged has moved on before, and is left. */
 export async function offerFiles(dir: string, files: OutboundFile[]): Promise<void> {
@@ -43,12 +44,12 @@ export async function survey(
 ): Promise<(file: OutboundFile) => Promise<Place>> {
   const ours = new Set(await stagedNames(dir));
   for (const type of types) {
-    for (const name of await readdir(sourceDir(dir, type))) ours.add(name);
+    for (const name of await namesIn(sourceDir(dir, type))) ours.add(name);
   }
   let withdrawn: Set<string> | undefined;
   return async (file) => {
     if (ours.has(fileName(file))) return 'ours';
-    withdrawn ??= new Set(await readdir(withdrawnDir(dir)));
+    withdrawn ??= new Set(await namesIn(withdrawnDir(dir)));
     return withdrawn.has(fileName(file)) ? 'withdrawn' : 'taken';
   };
 }

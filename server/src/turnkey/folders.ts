@@ -6,6 +6,7 @@ import type { Settings } from '../settings';
 import { ignoring } from './fs-errors';
 import { stampFolder } from './stamp';
 import { UUID } from './verdict';
+import { watched } from './watchdog';
 
 /** The file of one attempt. */
 export interface OutboundFile {
@@ -33,18 +34,19 @@ export const sourceDir = (dir: string, type: MessageType): string =>
 export async function checkFolder(settings: Settings, installation: Installation): Promise<void> {
   const missing: string[] = [];
   for (const path of [stagingDir(settings.turnkey.dir), withdrawnDir(settings.turnkey.dir)]) {
-    await access(path).catch(() => missing.push(path));
+    await watched(() => access(path)).catch(() => missing.push(path));
   }
   // The stamp comes second, or a folder unmounted just after it would get ours in its mount point.
   await stampFolder(settings, installation);
-  for (const path of missing) await mkdir(path).catch(ignoring('EEXIST'));
+  for (const path of missing) await watched(() => mkdir(path)).catch(ignoring('EEXIST'));
 }
 
 /** The types whose SRC is missing or closed to us, with the cause. Only Turnkey makes them. */
 export async function unusableSources(dir: string): Promise<Map<MessageType, Error>> {
   const unusable = new Map<MessageType, Error>();
   for (const type of MESSAGE_TYPES) {
-    await access(sourceDir(dir, type) + sep, constants.R_OK | constants.W_OK).catch((error) =>
+    const path = sourceDir(dir, type) + sep;
+    await watched(() => access(path, constants.R_OK | constants.W_OK)).catch((error) =>
       unusable.set(type, error),
     );
   }

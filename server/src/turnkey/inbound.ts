@@ -1,10 +1,12 @@
-import { createReadStream } from 'node:fs';
+import type { PathLike } from 'node:fs';
 import { basename } from 'node:path';
 import { isTaxId } from '@einvoice/core/tax-id';
 import { readAllocations, type AssignedRange } from './allocations';
+import { chunksOf } from './disk';
+import { pathOnDisk } from './file-names';
 import { readProcessResult, readSummaryMessage, type BatchResult } from './results';
 import { createWatcher, type Watcher } from './watcher';
-import { findAll, parseXml, Unreadable } from './xml';
+import { findAll, parseXml, Unreadable, type Element } from './xml';
 
 /** Of a file, or of one batch in a summary: twice the largest ProcessResult that the schema allows. */
 const MAX_MEGABYTES = 8;
@@ -38,12 +40,11 @@ const MESSAGE_END = /<\/(?:[\w.-]{1,40}:)?Message\s*>/;
  * A day's summary can list a million invoices, so no file is read whole. This gives each `Message`
  * element, and last the rest of the file. Latin-1 keeps the bytes as they are.
  */
-async function* split(path: string): AsyncGenerator<{ text: string; isMessage: boolean }> {
+async function* split(path: PathLike): AsyncGenerator<{ text: string; isMessage: boolean }> {
   let rest = '';
   let unread = '';
-  const chunks = createReadStream(path, { encoding: 'latin1', highWaterMark: 2 ** 18 });
-  for await (const chunk of chunks) {
-    unread += chunk;
+  for await (const chunk of chunksOf(path)) {
+    unread += chunk.toString('latin1');
     let close = MESSAGE_END.exec(unread);
     while (close) {
       const end = close.index + close[0].length;
@@ -64,11 +65,20 @@ async function* split(path: string): AsyncGenerator<{ text: string; isMessage: b
 const withoutPrefixes = (xml: string): string =>
   xml.replace(/(<\/?|\s)[\w.-]{1,40}:(?=[\w.-]+[\s/>=])/g, '$1');
 
+async function* summaryMessages(path: PathLike, root: Element): AsyncGenerator<Element> {
+  // In UTF-16 `split` finds no tag to cut at, so the messages were parsed with the rest.
+  yield* findAll(root, 'Message');
+  for await (const { text, isMessage } of split(path)) {
+    if (isMessage) yield parseXml(Buffer.from(withoutPrefixes(text)));
+  }
+}
+
 /** `taxIds` are the businesses between which a result was routed. */
 type Inbound = { result: BatchResult; taxIds: string[] } | { ranges: AssignedRange[] };
 
 /** What a file holds for us, going by its root element. One that is cut short gives nothing. */
-export async function* readInbound(path: string): AsyncGenerator<Inbound> {
+export async function* readInbound(dir: string, name: string): AsyncGenerator<Inbound> {
+  const path = pathOnDisk(dir, name);
   let frame = '';
   for await (const { text } of split(path)) frame = text;
   const root = parseXml(Buffer.from(frame, 'latin1'));
@@ -80,13 +90,13 @@ export async function* readInbound(path: string): AsyncGenerator<Inbound> {
     const result = readProcessResult(root);
     if (result) yield { result, taxIds };
   } else if (root.name === 'SummaryResult') {
-    for await (const { text, isMessage } of split(path)) {
-      const result = isMessage && readSummaryMessage(parseXml(Buffer.from(withoutPrefixes(text))));
+    for await (const message of summaryMessages(path, root)) {
+      const result = readSummaryMessage(message);
       if (result) yield { result, taxIds };
     }
   } else {
     const ranges = readAllocations(root);
     if (ranges.length > 0) yield { ranges };
-    else if (isNamedAsResult(path)) throw new Unreadable('It holds no result.');
+    else if (isNamedAsResult(name)) throw new Unreadable('It holds no result.');
   }
 }

@@ -1,6 +1,7 @@
 import { MESSAGE_TYPES, type DayCounts, type MessageType } from '@einvoice/core/api/message';
 import {
   batchIdOf,
+  joinFaults,
   NO_FAULT,
   readDate,
   readTime,
@@ -12,7 +13,6 @@ import {
 import { find, findAll, textOf, Unreadable, type Element } from './xml';
 
 const SUCCESS = '00000';
-const MAX_JOINED_FAULTS = 5;
 
 /** What a result file says of one batch. */
 export interface BatchResult {
@@ -41,17 +41,6 @@ function namedIn(info: Element, type: MessageType): Pick<BatchVerdict, 'referenc
     ? /\b[A-Z]{2}\d{8}\b/.exec([...parameters, textOf(info, 'Description')].join(' '))?.[0]
     : parameters.find((text) => type !== 'E0402' && /^\w{10,16}$/.test(text));
   return { reference: reference ?? null, date: readDate(textOf(info, 'Parameter1')) };
-}
-
-/** Which document had which failure cannot be known, so each gets them all. */
-function joinFaults(faults: Fault[]): Fault | null {
-  const distinct = [...new Map(faults.map((fault) => [fault.code, fault])).values()];
-  if (!distinct[0]) return null;
-  if (distinct.length === 1) return { code: distinct[0].code, reason: distinct[0].reason };
-  const texts = distinct
-    .slice(0, MAX_JOINED_FAULTS)
-    .map(({ code, reason }) => `[${code}] ${reason ?? ''}`);
-  return { code: null, reason: texts.join(' ') };
 }
 
 export function readProcessResult(root: Element): BatchResult | null {

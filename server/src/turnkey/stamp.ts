@@ -4,20 +4,23 @@ import { v4 as uuid } from 'uuid';
 import { checkStamp, type Installation } from '../db/installation';
 import { SetupError, type Settings } from '../settings';
 import { ifMissing } from './fs-errors';
+import { watched } from './watchdog';
 
 const stampPath = ({ turnkey }: Settings): string => join(turnkey.dir, 'einvoice-stamp.json');
+
+export class DamagedStamp extends SetupError {}
 
 function parseStamp(text: string, path: string): Installation {
   try {
     return JSON.parse(text);
   } catch {
-    throw new SetupError(`${path} is damaged. Delete it, and the server writes it again.`);
+    throw new DamagedStamp(`${path} is damaged. Delete it, and the server writes it again.`);
   }
 }
 
 /** The folder's stamp, checked against the settings. Null if it is new, or not mounted. */
 export async function readFolderStamp(settings: Settings): Promise<Installation | null> {
-  const text = await readFile(stampPath(settings), 'utf8').catch(ifMissing);
+  const text = await watched(() => readFile(stampPath(settings), 'utf8')).catch(ifMissing);
   if (text === null) return null;
   const stamp = parseStamp(text, stampPath(settings));
   checkStamp("Turnkey's folder", stamp, settings);
@@ -27,12 +30,12 @@ export async function readFolderStamp(settings: Settings): Promise<Installation 
 /** Stamps a new folder, and checks the stamp of a used one. A bare mount point is refused. */
 export async function stampFolder(settings: Settings, installation: Installation): Promise<void> {
   if (await readFolderStamp(settings)) return;
-  await stat(join(settings.turnkey.dir, 'UpCast'));
+  await watched(() => stat(join(settings.turnkey.dir, 'UpCast')));
   const draft = `${stampPath(settings)}.${uuid()}`;
-  await writeFile(draft, JSON.stringify(installation), { flush: true });
-  await rename(draft, stampPath(settings));
+  await watched(() => writeFile(draft, JSON.stringify(installation), { flush: true }));
+  await watched(() => rename(draft, stampPath(settings)));
 }
 
 /** When we began to use the folder, by the clock that dates its other files. */
 export const stampedAt = async (settings: Settings): Promise<Date> =>
-  (await stat(stampPath(settings))).mtime;
+  (await watched(() => stat(stampPath(settings)))).mtime;

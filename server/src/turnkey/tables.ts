@@ -1,9 +1,12 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { taiwanDate } from '@einvoice/core/time';
+import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
 import pg from 'pg';
+import { faultFinder, type TurnkeyEvent } from './events';
 import { attemptIdIn, type OutboundFile } from './folders';
 import {
   batchIdOf,
+  isTurnkeysOwn,
   NO_FAULT,
   readDate,
   readTime,
@@ -31,12 +34,10 @@ interface LogRow {
   time: string;
   identifier: string | null;
   filename: string | null;
-  errorcode: string | null;
-  text: string | null;
 }
 
 // A file that Turnkey could not read has no identifier, and one of its options drops the file names,
-// so rows are sought by both. Events are joined by row, since a batch's UUID is its neighbours' too.
+// so rows are sought by both.
 const VERDICTS = /* sql */ `
   with asked as (
     select seqno, subseqno from turnkey_message_log
@@ -48,38 +49,46 @@ const VERDICTS = /* sql */ `
     select * from asked join turnkey_message_log using (seqno, subseqno)
     where status in ('C', 'E', 'I') and in_out_bound is distinct from 'I'
       and coalesce(nullif(from_party_id, ''), $4) = $4
-  ), reasons as (
-    select distinct on (seqno, subseqno) seqno, subseqno, errorcode,
-      concat(message1, message2, message3, message4, message5, message6) as text
-    from turnkey_sysevent_log join concluded using (seqno, subseqno)
-    where status <> 'C' order by seqno, subseqno, eventdts desc
   )
-  select seqno || '-' || subseqno as key, status, uuid, message_type as type,
-    coalesce(message_dts, '') as time, invoice_identifier as identifier, errorcode, text,
+  select seqno || '-' || subseqno as key, status, nullif(uuid, '') as uuid, message_type as type,
+    coalesce(message_dts, '') as time, invoice_identifier as identifier,
     (select min(filename) from turnkey_message_log_detail detail where task ilike 'UpCast'
       and (detail.seqno, detail.subseqno) = (concluded.seqno, concluded.subseqno)) as filename
-  from concluded left join reasons using (seqno, subseqno) order by message_dts, seqno
+  from concluded order by message_dts, seqno
 `;
 
-/** The column has Turnkey's own code. A more telling one may lie inside the text. */
-function faultOf({ status, errorcode, text }: LogRow): Fault {
-  const inner = /(?<=\[)E?\d{4,5}(?=\])|\bE(?!0402|0501)\d{4}\b/.exec(text ?? '')?.[0];
-  const reason = text?.replace(`[${inner}]`, '').trim();
-  return {
-    code: inner ?? (errorcode || null),
-    reason: reason || (status === 'I' ? 'Turnkey was interrupted while sending it.' : null),
-  };
-}
+const EVENTS = /* sql */ `
+  with events as (
+    select nullif(seqno, '') || '-' || subseqno as key, uuid, eventdts, errorcode,
+      concat(message1, message2, message3, message4, message5, message6) as text
+    from turnkey_sysevent_log
+  ), batches as (
+    select uuid, count(*) as failures from turnkey_message_log
+    where uuid = any ($2) and status in ('E', 'I') group by uuid
+  )
+  select key, uuid, errorcode, text, coalesce(failures, 0)::integer as failures
+  from events left join batches using (uuid)
+  where key = any ($1) or (key is null and uuid = any ($2)) order by eventdts
+`;
 
-/** Turnkey's own codes are negative, and of those only -022 passes on the platform's answer. */
+/** Of Turnkey's own codes, these are about the platform's reply, so the file had been sent. */
+const AFTER_SENDING = ['-022', '-024', '-025'];
+
 function outcomeOf({ status, uuid }: LogRow, { code }: Fault): Outcome {
   if (status === 'C') return 'accepted';
-  return uuid && (!code?.startsWith('-') || code === '-022') ? 'rejected' : 'refused';
+  const neverSent = !uuid || (code && isTurnkeysOwn(code) && !AFTER_SENDING.includes(code));
+  return neverSent ? 'refused' : 'rejected';
 }
 
-function verdictOf(row: LogRow): AnyVerdict | [] {
-  const batch = { id: batchIdOf(row.uuid || row.key), sentAt: readTime(row.time) };
-  const fault = row.status === 'C' ? NO_FAULT : faultOf(row);
+function faultOf({ status }: LogRow, logged: Fault | null): Fault {
+  if (status === 'C') return NO_FAULT;
+  const { code, reason } = logged ?? NO_FAULT;
+  return { code, reason: reason ?? (status === 'I' ? OWN_REASONS.interrupted.en : null) };
+}
+
+function verdictOf(row: LogRow, logged: Fault | null): AnyVerdict | [] {
+  const batch = { id: batchIdOf(row.uuid ?? row.key), sentAt: readTime(row.time) };
+  const fault = faultOf(row, logged);
   const verdict = { outcome: outcomeOf(row, fault), batch, ...fault };
 
   if (row.filename) {
@@ -105,10 +114,18 @@ export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTabl
   // The pool replaces a connection that was cut while idle.
   pool.on('error', () => {});
 
-  const query = (sql: string, values?: unknown[]): Promise<pg.QueryResult<LogRow>> =>
-    pool.query(sql, values).catch((error) => {
+  async function query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
+    const { rows } = await pool.query(sql, values).catch((error) => {
       throw new TablesError(error.message || error.code);
     });
+    return rows;
+  }
+
+  async function eventsAbout(failed: LogRow[]): Promise<TurnkeyEvent[]> {
+    if (failed.length === 0) return [];
+    const batches = new Set(failed.map(({ uuid }) => uuid));
+    return query(EVENTS, [failed.map(({ key }) => key), [...batches]]);
+  }
 
   return {
     check: () =>
@@ -116,13 +133,16 @@ export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTabl
         'select from turnkey_message_log, turnkey_message_log_detail, turnkey_sysevent_log limit 0',
       ),
     async verdictsOn(files, since) {
-      const { rows } = await query(VERDICTS, [
+      const rows = await query<LogRow>(VERDICTS, [
         taiwanDate(since).replaceAll('-', ''),
         files.map(({ type, reference }) => type + reference),
         files.map(({ id }) => `${id}.xml`),
         sellerTaxId,
       ]);
-      return rows.flatMap(verdictOf);
+      const loggedFault = faultFinder(
+        await eventsAbout(rows.filter(({ status }) => status !== 'C')),
+      );
+      return rows.flatMap((row) => verdictOf(row, loggedFault(row)));
     },
     close: () => pool.end(),
   };

@@ -11,6 +11,22 @@ export interface Fault {
 
 export const NO_FAULT: Fault = { code: null, reason: null };
 
+/** Turnkey's own codes are negative. */
+export const isTurnkeysOwn = (code: string): boolean => code.startsWith('-');
+
+const MAX_JOINED_FAULTS = 5;
+
+/** For a batch's failures that name no document. Which had which cannot be known, so each gets them all. */
+export function joinFaults(faults: Fault[]): Fault | null {
+  const distinct = [...new Map(faults.map((fault) => [fault.code, fault])).values()];
+  if (!distinct[0]) return null;
+  if (distinct.length === 1) return { code: distinct[0].code, reason: distinct[0].reason };
+  const texts = distinct
+    .slice(0, MAX_JOINED_FAULTS)
+    .map(({ code, reason }) => `[${code}] ${reason ?? ''}`);
+  return { code: null, reason: texts.join(' ') };
+}
+
 /** Messages of one type that Turnkey sent together. */
 export interface Batch {
   id: string;

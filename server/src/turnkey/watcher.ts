@@ -1,7 +1,9 @@
 import { readdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path/posix';
 import { DAY } from '@einvoice/core/time';
+import { nameAsText, pathOnDisk } from './file-names';
 import { ifMissing } from './fs-errors';
+import { watched } from './watchdog';
 
 // Turnkey keeps years of files, and a network share reports no changes. So a scan looks only at the
 // top folders, at those that changed last with their parents, and at a few of the others in turn.
@@ -66,8 +68,11 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
   /** Reports its new files, and adds its new folders to those that are due. */
   async function list(folder: Folder, due: Set<string>, report: Report): Promise<void> {
     const files: string[] = [];
-    for (const entry of await readdir(join(root, folder.path), { withFileTypes: true })) {
-      const path = join(folder.path, entry.name);
+    const entries = await watched(() =>
+      readdir(pathOnDisk(root, folder.path), { withFileTypes: true, encoding: 'buffer' }),
+    );
+    for (const entry of entries) {
+      const path = join(folder.path, nameAsText(entry.name));
       if (entry.isFile()) {
         if (folder.path !== ROOT) files.push(path);
       } else if (!folders.has(path) && enters(path)) {
@@ -84,7 +89,7 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
 
   async function look(folder: Folder, due: Set<string>, report: Report): Promise<void> {
     const { path } = folder;
-    const stats = await stat(join(root, path)).catch(ifMissing);
+    const stats = await watched(() => stat(pathOnDisk(root, path))).catch(ifMissing);
     if (!stats?.isDirectory()) {
       if (path !== ROOT) forget(path);
       return;

@@ -45,6 +45,8 @@ async function* turnkeyFolderFaults(dir: string): AsyncIterable<Finding> {
 
 export const checkTurnkeyFolder: Check = async function* ({ settings }) {
   const { dir } = settings.turnkey;
+  // This comes first, since it alone gives up on a folder that hangs.
+  await readFolderStamp(settings);
   if (!existsSync(join(dir, 'UpCast'))) {
     yield fault(
       `There is no UpCast to be seen in ${dir}.`,
@@ -52,7 +54,6 @@ export const checkTurnkeyFolder: Check = async function* ({ settings }) {
     );
     return;
   }
-  await readFolderStamp(settings);
   const faults = await Array.fromAsync(turnkeyFolderFaults(dir));
   yield* faults.length > 0 ? faults : [ok(`${dir} takes every kind of message.`)];
 };

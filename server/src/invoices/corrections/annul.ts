@@ -1,9 +1,11 @@
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
+import { latest } from '@einvoice/core/time';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { once } from '../../http/idempotency';
 import { queueMessage } from '../../outbox/queue';
+import { correctionTime } from '../../tracks/clock-check';
 import { getInvoice, lockInvoice, type StoredInvoice } from '../queries';
 import type { Correction } from './void';
 
@@ -16,8 +18,9 @@ export async function annulInvoice(
   await transact(db, async (trx) => {
     const invoice = await lockInvoice(trx, invoiceId);
     await once(trx, submission, invoiceId, async () => {
-      const at = clock().toISOString();
-      refuseObstacle('annul_not_allowed', annulObstacle(invoice, at));
+      const now = await correctionTime(trx, clock);
+      refuseObstacle('annul_not_allowed', annulObstacle(invoice, now));
+      const at = latest(now, invoice.voidedAt ?? invoice.issuedAt).toISOString();
       await trx('invoices')
         .where({ id: invoiceId })
         .update({ status: 'issued', voidReason: null, voidedAt: null });

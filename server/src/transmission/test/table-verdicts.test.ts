@@ -82,6 +82,38 @@ describe("verdicts from Turnkey's database", () => {
     expect(await answerInLogAlone()).toEqual(['F0401 uploaded']);
   });
 
+  async function rejectInLogAlone(codes: string[], sql = 'select') {
+    const shop = await openShop({ turnkeyDatabase: true });
+    for (const code of codes) {
+      shop.turnkey.rejectNext({ code, reason: '退回', reference: (await shop.issue()).number });
+    }
+    await shop.loop.run();
+    await shop.turnkey.run();
+    rmSync(inFolder(shop, 'Unpack/BAK'), { recursive: true });
+    await inTurnkeysDatabase(shop, sql);
+    await shop.loop.run();
+    return shop;
+  }
+
+  it("take the first coded event as the reason, though it carries only its batch's UUID", async () => {
+    const shop = await rejectInLogAlone(
+      ['E0201'],
+      `insert into turnkey_sysevent_log (eventdts, seqno, subseqno, uuid, errorcode, message1)
+       select '20270115100900000', seqno, subseqno, uuid, '-025', 'sftp刪檔失敗' from turnkey_message_log`,
+    );
+    expect(await messages(shop)).toMatchObject([{ state: 'failed', rejectCode: 'E0201' }]);
+    expect((await shop.get('/v1/transmission/days')).items).toMatchObject([{ sent: 1, failed: 1 }]);
+  });
+
+  it("give no invoice its neighbour's code", async () => {
+    const shop = await rejectInLogAlone(['E0201', 'E1002']);
+    const both = {
+      rejectCode: null,
+      rejectReason: expect.stringMatching(/E0201.*E1002|E1002.*E0201/),
+    };
+    expect(await messages(shop)).toMatchObject([both, both]);
+  });
+
   it('raise an alert for as long as the tables cannot be read', async () => {
     const shop = await openShop({ ...QUIET, turnkeyDatabase: true });
     await hideLog(shop);

@@ -38,31 +38,45 @@ async function withBatchFault(
   );
 }
 
-/** Counts are kept by batch, so that a summary which comes twice is counted once. */
-async function recordCounts(
-  { db, clock }: Context,
-  batch: Batch,
-  counts: DayCounts,
-): Promise<void> {
-  const sentOn = taiwanDate(batch.sentAt ?? later(clock(), -DAY));
-  await db('batches')
-    .insert({ id: batch.id, sentOn, ...counts })
-    .onConflict('id')
-    .merge();
-  await db.raw(
-    `insert into sending_days (date, platform)
-     select sent_on, json_build_object('sent', sum(sent), 'accepted', sum(accepted), 'failed', sum(failed))
-     from batches where sent_on = ? group by sent_on
-     on conflict (date) do update set platform = excluded.platform`,
-    [sentOn],
-  );
+/** Neighbouring batches are judged together, so that no invoice is uploaded for just a moment. */
+export async function recordResults(context: Context, results: BatchResult[]): Promise<void> {
+  const verdicts: BatchVerdict[][] = [];
+  for (const result of results) {
+    await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
+    verdicts.push(await withBatchFault(context, result));
+  }
+  await applyVerdicts(context, verdicts.flat());
+  for (const { batch, fault } of results) if (fault) await recordFault(context, batch, fault);
 }
 
-export async function recordResult(context: Context, result: BatchResult): Promise<void> {
-  await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
-  await applyVerdicts(context, await withBatchFault(context, result));
-  if (result.fault) await recordFault(context, result.batch, result.fault);
-  if (result.counts) await recordCounts(context, result.batch, result.counts);
+export interface CountedBatch {
+  batch: Batch;
+  counts: DayCounts;
+}
+
+/**
+ * Takes a whole summary's counts at once, so that no day seems to differ while it is being read.
+ * They are kept by batch, so that a summary which comes twice is counted once.
+ */
+export async function recordCounts({ db, clock }: Context, batches: CountedBatch[]): Promise<void> {
+  const days = new Set<string>();
+  for (const { batch, counts } of batches) {
+    const sentOn = taiwanDate(batch.sentAt ?? later(clock(), -DAY));
+    days.add(sentOn);
+    await db('batches')
+      .insert({ id: batch.id, sentOn, ...counts })
+      .onConflict('id')
+      .merge();
+  }
+  for (const day of days) {
+    await db.raw(
+      `insert into sending_days (date, platform)
+       select sent_on, json_build_object('sent', sum(sent), 'accepted', sum(accepted), 'failed', sum(failed))
+       from batches where sent_on = ? group by sent_on
+       on conflict (date) do update set platform = excluded.platform`,
+      [day],
+    );
+  }
 }
 
 // Only an issue's own date is sure to give its period. Without one, a number of any period is ours.

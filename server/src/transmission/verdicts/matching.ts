@@ -1,6 +1,7 @@
 import type { MessageState } from '@einvoice/core/api/message';
 import { periodOf, periodOfDate } from '@einvoice/core/period';
-import { DAY, dayStart, later } from '@einvoice/core/time';
+import { DAY, dayStart, later, latest } from '@einvoice/core/time';
+import { SENDING_DELAY } from '@einvoice/core/transmission/message';
 import type { Knex } from 'knex';
 import type { Attempt } from '../../outbox/attempts';
 import type { AnyVerdict, BatchVerdict } from '../../turnkey/verdict';
@@ -75,6 +76,28 @@ function matchAttempt(verdict: BatchVerdict, attempts: Candidate[]): Attempt | u
   return overtaken ? undefined : open.find((attempt) => !isLongBefore(verdict, attempt));
 }
 
+/**
+ * A result names a number, not a file. If one batch has our invoice's number as accepted, another
+ * has it as rejected, and we sent it only once, then one of the two is another system's. Calling a
+ * lost invoice uploaded is the worse mistake, so the rejection counts as ours whenever our file can
+ * have been in its batch. This finds the accepted attempt that the rejection so overturns.
+ */
+function overturnedBy(verdict: BatchVerdict, attempts: Candidate[]): Attempt | undefined {
+  const { type, outcome } = verdict;
+  const { sentAt } = verdict.batch;
+  const attempt = attempts.at(-1);
+  if (type !== 'F0401' || outcome !== 'rejected') return undefined;
+  if (attempt?.outcome !== 'accepted' || attempt.judgedByFile) return undefined;
+  if (!sentAt || !attempt.batchSentAt) return attempt;
+
+  const { stagedAt, batchSentAt } = attempt;
+  const takenAt = attempt.takenAt ?? later(stagedAt, DAY);
+  // Each bound must hold by both clocks, ours and Turnkey's.
+  const tooEarly = [stagedAt, batchSentAt].every((at) => sentAt < new Date(at));
+  const tooLate = sentAt > later(latest(takenAt, batchSentAt), SENDING_DELAY);
+  return tooEarly || tooLate ? undefined : attempt;
+}
+
 /** Whatever the clocks say, a batch cannot hold a file that we wrote after hearing of it. */
 async function batchPositions(db: Knex, verdicts: BatchVerdict[]): Promise<Map<string, number>> {
   const ids = new Set(verdicts.map(({ batch }) => batch.id));
@@ -110,6 +133,7 @@ export async function attemptFinder(
     if ('attemptId' in verdict) return byId.get(verdict.attemptId);
     const limit = heardOf.get(verdict.batch.id) ?? Infinity;
     const earlier = byDocument.get(documentOf(verdict))?.filter(({ position }) => position < limit);
-    return matchAttempt(verdict, ofItsPeriod(verdict, earlier ?? []));
+    const candidates = ofItsPeriod(verdict, earlier ?? []);
+    return matchAttempt(verdict, candidates) ?? overturnedBy(verdict, candidates);
   };
 }

@@ -1,4 +1,5 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
+import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
 import type { Knex } from 'knex';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
@@ -12,11 +13,7 @@ import { NO_FAULT } from '../../turnkey/verdict';
 import { BATCH_SIZE, type Pass, type Step } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
-const VOID_WAS_LOST = {
-  code: null,
-  reason:
-    'Its file was withdrawn by a void that the database does not know, as after a restored backup. Abandon it, or resend it if the sale stands.',
-};
+const VOID_WAS_LOST = { code: null, reason: OWN_REASONS.voidLost.en };
 
 type Departed = StagedMessage & { place: Place };
 

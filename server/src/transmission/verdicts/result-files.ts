@@ -1,19 +1,21 @@
 import { stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context } from '../../context';
 import { importTracks } from '../../tracks/import';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
 import type { AssignedRange } from '../../turnkey/allocations';
+import { pathOnDisk } from '../../turnkey/file-names';
 import { checkFolder } from '../../turnkey/folders';
 import { ifMissing, isFileError } from '../../turnkey/fs-errors';
 import { mayBeResult, readInbound, watchInbound } from '../../turnkey/inbound';
 import type { BatchResult } from '../../turnkey/results';
 import { stampedAt } from '../../turnkey/stamp';
+import { watched } from '../../turnkey/watchdog';
 import { Unreadable } from '../../turnkey/xml';
-import { inBatches, type Pass, type Step } from '../loop/pass';
-import { noteStrayNumbers, recordResult } from './batch-results';
+import { BATCH_SIZE, inBatches, type Pass, type Step } from '../loop/pass';
+import { noteStrayNumbers, recordCounts, recordResults, type CountedBatch } from './batch-results';
 
 const SPECIAL_TAX = 8;
 
@@ -48,27 +50,35 @@ const isForOthers = ({ settings }: Context, taxIds: string[]): boolean =>
 const namedOnly = (result: BatchResult): BatchResult => ({
   ...result,
   verdicts: result.verdicts.filter(({ reference }) => reference),
-  counts: null,
 });
 
 /** `predatesUs`: it is from before we used the folder, so its unknown numbers are no surprise. */
 async function recordContents(
   context: Context,
-  fullPath: string,
+  path: string,
   predatesUs: boolean,
   { signal }: Pass,
 ): Promise<void> {
-  for await (const inbound of readInbound(fullPath)) {
+  const unrecorded: BatchResult[] = [];
+  const counted: CountedBatch[] = [];
+  for await (const inbound of readInbound(context.settings.turnkey.dir, path)) {
     signal.throwIfAborted();
     if ('ranges' in inbound) {
       await importRanges(context, inbound.ranges);
     } else if (isForOthers(context, inbound.taxIds)) {
-      await recordResult(context, namedOnly(inbound.result));
+      unrecorded.push(namedOnly(inbound.result));
     } else {
-      await recordResult(context, inbound.result);
+      const { batch, counts } = inbound.result;
+      unrecorded.push(inbound.result);
+      if (counts) counted.push({ batch, counts });
       await noteStrayNumbers(context, inbound.result, predatesUs);
     }
+    if (sum(unrecorded.map(({ verdicts }) => verdicts.length || 1)) >= BATCH_SIZE) {
+      await recordResults(context, unrecorded.splice(0));
+    }
   }
+  await recordResults(context, unrecorded);
+  await recordCounts(context, counted);
 }
 
 /** What is wrong with the file. Any other error is not its fault, and it is simply read again. */
@@ -87,17 +97,13 @@ async function readResultFile(
   earlier?: ResultFile,
 ): Promise<void> {
   const { db, clock, settings } = context;
-  const fullPath = join(settings.turnkey.dir, path);
-  const stats = await stat(fullPath);
+  const stats = await watched(() => stat(pathOnDisk(settings.turnkey.dir, path)));
   const version = `${stats.size} ${stats.mtimeMs}`;
   const stuck = version === earlier?.version;
   if (stuck && earlier.stuck && !pass.thorough) return;
 
   const predatesUs = stats.mtime < (await stampedAt(settings));
-  const problem = await recordContents(context, fullPath, predatesUs, pass).then(
-    () => null,
-    problemOf,
-  );
+  const problem = await recordContents(context, path, predatesUs, pass).then(() => null, problemOf);
   await db('resultFiles')
     .insert({ path, version, problem: predatesUs ? null : problem, stuck, readAt: clock() })
     .onConflict('path')
@@ -110,12 +116,20 @@ export function createResultReader(context: Context): Step {
   const watcher = watchInbound(settings.turnkey.dir);
 
   async function readNew(paths: string[], pass: Pass): Promise<void> {
+    let failure: unknown;
     for (const batch of inBatches(paths.filter(mayBeResult))) {
       const known = new Set(
         await db('resultFiles').whereRaw('path = any (?)', [batch]).pluck('path'),
       );
-      for (const path of batch) if (!known.has(path)) await readResultFile(context, path, pass);
+      for (const path of batch.filter((path) => !known.has(path))) {
+        // A file that cannot even be looked at must not hold up those after it.
+        await readResultFile(context, path, pass).catch((error) => {
+          if (!isFileError(error)) throw error;
+          failure ??= error;
+        });
+      }
     }
+    if (failure) throw failure;
   }
 
   async function readAgain(file: ResultFile, pass: Pass): Promise<void> {

@@ -1,4 +1,5 @@
 import { taiwanDate } from '@einvoice/core/time';
+import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
 import type { Knex } from 'knex';
 import type { Context } from '../../context';
 import { takeLock } from '../../db/locks';
@@ -7,29 +8,37 @@ import { updateRows } from '../../db/update-rows';
 import type { Attempt } from '../../outbox/attempts';
 import { lockMessages, type MessageRow } from '../../outbox/messages';
 import { changeStates, type Change } from '../../outbox/states';
-import type { AnyVerdict, Verdict } from '../../turnkey/verdict';
+import { isTurnkeysOwn, type AnyVerdict, type Fault, type Verdict } from '../../turnkey/verdict';
 import { inBatches } from '../loop/pass';
 import { attemptFinder } from './matching';
 
-const UNEXPLAINED = {
-  refused: "Turnkey refused the file and moved it to ERR. Turnkey's log has the reason.",
-  rejected: "The platform rejected it. Turnkey's log has the reason.",
-};
+/** Acceptance is final, unless it turns out that it may have been another system's. */
+const overturns = (attempt: Attempt, { outcome, batch }: Verdict): boolean =>
+  attempt.outcome === 'accepted' &&
+  !attempt.judgedByFile &&
+  outcome === 'rejected' &&
+  batch?.id !== attempt.batchId;
 
-/** What a verdict adds to an attempt. Acceptance is final, and a failure may yet be explained. */
-function additionsTo(
-  attempt: Attempt,
-  { outcome, batch, code, reason }: Verdict,
-  now: Date,
-): Partial<Attempt> | null {
-  if (attempt.outcome === 'accepted') return null;
-  const explains = code ? !attempt.code : !!reason && !attempt.code && !attempt.reason;
+/** The platform's code says more than Turnkey's own, and any code more than a bare text. */
+function weightOf({ code, reason }: Fault): number {
+  if (code) return isTurnkeysOwn(code) ? 2 : 3;
+  return reason ? 1 : 0;
+}
+
+/** What a verdict adds to an attempt. A failure may yet be explained, or reversed. */
+function additionsTo(attempt: Attempt, verdict: AnyVerdict, now: Date): Partial<Attempt> | null {
+  const { outcome, batch, code, reason } = verdict;
+  const wasAccepted = attempt.outcome === 'accepted';
+  if (wasAccepted && !overturns(attempt, verdict)) return null;
+  const explains = weightOf(verdict) > weightOf(attempt);
   const fault = outcome === 'accepted' || explains ? { code, reason } : null;
-  if (attempt.outcome && outcome !== 'accepted' && (attempt.batchId || !batch)) return fault;
+  const stillFailed = attempt.outcome && !wasAccepted && outcome !== 'accepted';
+  if (stillFailed && (attempt.batchId || !batch)) return fault;
 
   const sentOn = batch?.sentAt ? taiwanDate(batch.sentAt) : (attempt.sentOn ?? taiwanDate(now));
   return {
     outcome,
+    judgedByFile: 'attemptId' in verdict,
     batchId: batch?.id ?? null,
     batchSentAt: batch?.sentAt?.toISOString() ?? null,
     sentOn: outcome === 'refused' ? null : sentOn,
@@ -39,8 +48,8 @@ function additionsTo(
 
 interface JudgedAttempt {
   attempt: Attempt;
-  /** Whether the attempt had no verdict before. Only then does a failure undo a hand settlement. */
-  first: boolean;
+  /** Its outcome until now. */
+  was: Attempt['outcome'];
 }
 
 function changeOf(message: MessageRow, judged: JudgedAttempt[]): Change | [] {
@@ -53,13 +62,14 @@ function changeOf(message: MessageRow, judged: JudgedAttempt[]): Change | [] {
   const { outcome, code, reason } = latest.attempt;
   const fault = {
     code,
-    reason: reason ?? UNEXPLAINED[outcome === 'refused' ? outcome : 'rejected'],
+    reason: reason ?? OWN_REASONS[outcome === 'refused' ? outcome : 'rejected'].en,
   };
   const fails = {
     pending: true,
     taken: true,
     failed: fault.code !== message.rejectCode || fault.reason !== message.rejectReason,
-    uploaded: latest.first && !!message.settledBy,
+    // A failure that the administrator already knew of does not undo their settlement.
+    uploaded: latest.was === 'accepted' || (latest.was === null && !!message.settledBy),
     withdrawn: false,
     abandoned: false,
   };
@@ -79,7 +89,7 @@ async function applyBatch(
     const attempt = attemptOf(verdict);
     const additions = attempt && additionsTo(attempt, verdict, context.clock());
     if (!additions) continue;
-    if (!judged.has(attempt)) judged.set(attempt, { attempt, first: !attempt.outcome });
+    if (!judged.has(attempt)) judged.set(attempt, { attempt, was: attempt.outcome });
     Object.assign(attempt, additions);
   }
   if (judged.size === 0) return 0;
@@ -92,9 +102,10 @@ async function applyBatch(
     messages.flatMap((message) => changeOf(message, byMessage.get(message.id) ?? [])),
   );
   const rows = [...judged.keys()].map(
-    ({ id, outcome, code, reason, batchId, batchSentAt, sentOn }) => ({
+    ({ id, outcome, judgedByFile, code, reason, batchId, batchSentAt, sentOn }) => ({
       id,
       outcome,
+      judgedByFile,
       code,
       reason,
       batchId,
@@ -106,10 +117,24 @@ async function applyBatch(
   return judged.size;
 }
 
+/** A batch that both accepts and rejects a number held it twice, and ours may be either copy. */
+function withoutContradicted(verdicts: AnyVerdict[]): AnyVerdict[] {
+  const invoices = verdicts
+    .filter((verdict) => 'type' in verdict)
+    .filter(({ type }) => type === 'F0401');
+  const copies = Map.groupBy(invoices, ({ batch, reference, date }) => batch.id + reference + date);
+  const contradicted = new Set<AnyVerdict>(
+    [...copies.values()]
+      .filter((same) => same.some(({ outcome }) => outcome === 'rejected'))
+      .flatMap((same) => same.filter(({ outcome }) => outcome === 'accepted')),
+  );
+  return verdicts.filter((verdict) => !contradicted.has(verdict));
+}
+
 /** Records verdicts from any source, in any order and any number of times. Counts those that were new. */
 export async function applyVerdicts(context: Context, verdicts: AnyVerdict[]): Promise<number> {
   let count = 0;
-  for (const batch of inBatches(verdicts)) {
+  for (const batch of inBatches(withoutContradicted(verdicts))) {
     count += await transact(context.db, (trx) => applyBatch(context, trx, batch));
   }
   return count;

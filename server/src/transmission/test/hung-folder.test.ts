@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import { closeSync, mkdirSync, openSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createDatabase } from '../../../../dev/database';
+import { openShop } from '../../../../test/support/shop';
+import { alertOf, inFolder, QUIET, states, voidIt } from './support';
+
+/** Opening a named pipe waits for a writer, as a call on a dead share waits for its server. */
+function hang(path: string) {
+  renameSync(path, `${path}.kept`);
+  execFileSync('mkfifo', [path]);
+  return () => {
+    const writer = openSync(path, 'r+');
+    renameSync(`${path}.kept`, path);
+    closeSync(writer);
+  };
+}
+
+describe("Turnkey's folder", () => {
+  it('stops no sale, void or start while it hangs, and is caught up with afterwards', async () => {
+    const shop = await openShop(QUIET);
+    const invoices = await Promise.all(Array.from({ length: 6 }, () => shop.issue()));
+    await shop.loop.run();
+
+    const release = hang(inFolder(shop, 'einvoice-stamp.json'));
+    try {
+      const pass = shop.loop.run();
+      const voided = await Promise.all(invoices.map(({ id }) => voidIt(shop, id)));
+      expect(voided[0]).toMatchObject({ status: 'voided', transmission: 'pending' });
+      await shop.issue();
+      await pass;
+      expect((await alertOf(shop, 'turnkey_folder_unusable')).message).toContain('not answered');
+      await shop.restart();
+      await shop.issue();
+    } finally {
+      release();
+    }
+
+    await expect
+      .poll(() => shop.transmit().then(() => states(shop)))
+      .toEqual([...Array(6).fill('F0401 withdrawn'), 'F0401 uploaded', 'F0401 uploaded']);
+    expect(await alertOf(shop, 'turnkey_folder_unusable')).toBeUndefined();
+  });
+
+  it.each([
+    ['EISDIR', (stamp: string) => mkdirSync(stamp)],
+    ['damaged', (stamp: string) => writeFileSync(stamp, '{')],
+  ])('lets the server start and sell when its stamp is unreadable (%s)', async (cause, spoil) => {
+    const shop = await openShop(QUIET);
+    rmSync(inFolder(shop, 'einvoice-stamp.json'));
+    spoil(inFolder(shop, 'einvoice-stamp.json'));
+    await shop.restart();
+    await shop.issue();
+    await shop.loop.run();
+    expect((await alertOf(shop, 'turnkey_folder_unusable')).message).toContain(cause);
+
+    // Without the stamp, an empty database would not find the marks of the numbers given out.
+    const empty = await createDatabase('empty');
+    onTestFinished(empty.drop);
+    await expect(shop.restart({ DATABASE_URL: empty.url })).rejects.toThrow('STATE_DIR is not');
+  });
+});
