@@ -1,3 +1,5 @@
+import type { Message } from './message';
+
 export type AlertKind =
   | 'database_behind'
   | 'clock_behind'
@@ -6,6 +8,8 @@ export type AlertKind =
   | 'deadline_missed'
   | 'deadline_near'
   | 'verdict_overdue'
+  | 'day_differs'
+  | 'abandoned_but_accepted'
   | 'turnkey_not_collecting'
   | 'turnkey_folder_unusable'
   | 'turnkey_database_unreachable'
@@ -17,6 +21,8 @@ export type AlertKind =
   | 'track_needs_first_number'
   | 'track_incomplete'
   | 'filing_setting_missing';
+
+export type Failure = Pick<Message, 'type' | 'reference' | 'rejectCode' | 'rejectReason'>;
 
 /** Something that needs attention. It clears by itself once the cause is gone. */
 export interface Alert {
@@ -31,7 +37,9 @@ export interface Alert {
   /** How many messages or numbers it concerns. */
   count: number | null;
   period: string | null;
-  /** What it names: a number, a track, a folder, a file, a setting or the server's date. */
+  /** What it names: a number, a track, a folder, a file, a setting or a date. */
   subject: string | null;
   dueAt: string | null;
+  /** With `messages_failed`: the first few. */
+  failures?: Failure[];
 }

@@ -39,6 +39,10 @@ export interface Message {
   rejectReason: string | null;
   /** What to do about a known `rejectCode`, in English. */
   advice?: string;
+  /** The reason that a void or an annulment gives. */
+  reason: string | null;
+  /** How an administrator may settle it now. */
+  settlements: Settlement['as'][];
   /** Who settled it by hand, and their note. */
   settledBy: string | null;
   note: string | null;
@@ -56,6 +60,11 @@ export interface MessageQuery extends PageQuery {
 export interface Settlement {
   as: 'uploaded' | 'abandoned';
   note: string;
+}
+
+export interface ResendRequest {
+  /** A new reason, for a void or an annulment. */
+  reason?: string;
 }
 
 export interface ResendReport {
@@ -88,6 +97,9 @@ export interface DayCounts {
 export interface ReconciledDay extends DayCounts {
   date: string;
   platform: DayCounts | null;
-  /** `awaiting` until the summary is due, the next night; `missing` after that. */
+  /**
+   * `matches`: the counts agree, and all that was sent has a verdict.
+   * `awaiting` until the summary is due, the next night; `missing` after that.
+   */
   result: 'matches' | 'differs' | 'awaiting' | 'missing';
 }

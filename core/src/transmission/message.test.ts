@@ -1,5 +1,6 @@
 import { adviceKey, isDuplicate } from './error-advice';
-import { settlementsOf, verdictDueAt, waitsFor } from './message';
+import { verdictDueAt, waitsFor } from './message';
+import { settlementsOf } from './settlement';
 
 const queued = (text: string, state = 'taken') => {
   const [type, allowanceId = null] = text.split(' ');
@@ -23,9 +24,11 @@ describe('the order of messages about one invoice', () => {
 });
 
 it('lets only a failed or unanswered message be settled, and only an issue be abandoned', () => {
-  expect(settlementsOf({ type: 'G0401', state: 'failed' })).toEqual(['uploaded', 'abandoned']);
-  expect(settlementsOf({ type: 'E0402', state: 'taken' })).toEqual(['uploaded']);
-  expect(settlementsOf({ type: 'F0401', state: 'pending' })).toEqual([]);
+  const choices = (type: string, state: string) =>
+    settlementsOf({ id: '1', ...queued(type, state) }, []);
+  expect(choices('G0401', 'failed')).toEqual(['uploaded', 'abandoned']);
+  expect(choices('E0402', 'taken')).toEqual(['uploaded']);
+  expect(choices('F0401', 'pending')).toEqual([]);
 });
 
 it.each([

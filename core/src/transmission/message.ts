@@ -1,8 +1,5 @@
-import type { Message, MessageState, MessageType, Settlement } from '../api/message';
-import { checkText } from '../faults';
+import type { Message, MessageState, MessageType } from '../api/message';
 import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from '../time';
-
-export const MAX_NOTE_LENGTH = 200;
 
 /** The platform should have it, and does not yet. */
 export const OPEN_STATES: MessageState[] = ['pending', 'taken', 'failed'];
@@ -35,17 +32,6 @@ export const canResend = (
   now: Instant,
 ): boolean =>
   state === 'failed' || (verdictDueAt !== null && new Date(verdictDueAt) < new Date(now));
-
-/** How an administrator may settle it by hand. */
-export function settlementsOf({
-  type,
-  state,
-}: Pick<Message, 'type' | 'state'>): Settlement['as'][] {
-  if (state !== 'failed' && state !== 'taken') return [];
-  return isIssue(type) ? ['uploaded', 'abandoned'] : ['uploaded'];
-}
-
-export const checkNote = (note: string): void => checkText('note', note, MAX_NOTE_LENGTH);
 
 type Queued = Pick<Message, 'type' | 'state' | 'allowanceId'>;
 

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { newAlert, type AlertCheck } from './alert';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, trackAlerts, unclosedPeriods } from './number-alerts';
+import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 
 // A period's return is due by the 15th of the month after it.
@@ -37,6 +38,8 @@ const CHECKS = [
   trackAlerts,
   troubleAlerts,
   messageAlerts,
+  acceptedAfterAll,
+  differingDays,
   unknownNumbers,
   unreadableResults,
   filingSetting,

@@ -1,4 +1,4 @@
-import type { Alert } from '@einvoice/core/api/alert';
+import type { Alert, Failure } from '@einvoice/core/api/alert';
 import type { Message } from '@einvoice/core/api/message';
 import { total } from '@einvoice/core/money';
 import { DAY, HOUR, later } from '@einvoice/core/time';
@@ -7,6 +7,7 @@ import { counted, newAlert, type AlertCheck } from './alert';
 
 const NEAR = DAY;
 const COLLECTED_WITHIN = HOUR;
+const FAILURES_NAMED = 5;
 
 /** Open messages that stand alike, and have done since the same minute. */
 interface Group extends Pick<Message, 'state' | 'type' | 'dueAt'> {
@@ -16,7 +17,8 @@ interface Group extends Pick<Message, 'state' | 'type' | 'dueAt'> {
   count: number;
 }
 
-interface Rule extends Pick<Alert, 'kind' | 'severity' | 'action'> {
+interface Rule extends Pick<Alert, 'kind' | 'severity' | 'action' | 'failures'> {
+  subject?: string | null;
   groups: Group[];
   message(messages: string): string;
 }
@@ -36,10 +38,18 @@ function alertOf({ groups, message, ...rule }: Rule): Alert | [] {
     : [];
 }
 
+const describe = ({ type, reference, rejectCode, rejectReason }: Failure): string =>
+  `${reference} (${type}): ${[rejectCode, rejectReason].filter(Boolean).join(' ')}`;
+
 export const messageAlerts: AlertCheck = async ({ db, clock, settings }) => {
   const now = clock();
   const groups: Group[] = await db.raw(GROUPS, [now, later(now, NEAR), OPEN_STATES]);
   const hasDatabase = settings.turnkey.databaseUrl !== null;
+  const failures: Failure[] = await db('messages')
+    .where({ state: 'failed' })
+    .orderBy(['type', 'position'])
+    .limit(FAILURES_NAMED)
+    .select('type', 'reference', 'rejectCode', 'rejectReason');
 
   const rules: Rule[] = [
     {
@@ -55,7 +65,9 @@ export const messageAlerts: AlertCheck = async ({ db, clock, settings }) => {
       kind: 'messages_failed',
       severity: 'critical',
       groups: groups.filter(({ state }) => state === 'failed'),
-      message: (messages) => `${messages} failed.`,
+      failures,
+      subject: failures[0]?.reference ?? null,
+      message: (messages) => [`${messages} failed.`, ...failures.map(describe)].join('\n'),
       action:
         'Read the reason under Transmission and mend the cause. Then resend, or settle by hand.',
     },

@@ -15,7 +15,7 @@ export const troubleAlerts: AlertCheck = async ({ db, settings }) => {
           subject: settings.turnkey.dir,
           message: `Turnkey's folder cannot be used: ${detail}`,
           action:
-            'Check that it is mounted, has room and is open to the server. Sales go on, and the server catches up by itself.',
+            'Check that it is mounted, has room and is open to the server. Sales go on, and the server catches up by itself. If a share that hung is back and this stays, restart the server.',
         })
       : newAlert({
           kind,

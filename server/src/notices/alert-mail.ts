@@ -1,6 +1,8 @@
-import type { Alert, AlertKind } from '@einvoice/core/api/alert';
+import type { Alert, AlertKind, Failure } from '@einvoice/core/api/alert';
 import type { Seller } from '@einvoice/core/api/terms';
 import { taiwanDateTime } from '@einvoice/core/time';
+import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
+import { reasonIn } from '@einvoice/core/transmission/reasons';
 import { listAlerts } from '../alerts/alerts';
 import type { Job } from '../context';
 import { transact } from '../db/transact';
@@ -17,6 +19,8 @@ const HEADLINES: Record<AlertKind, string> = {
   deadline_missed: '有資料已超過上傳期限',
   deadline_near: '上傳期限將在 24 小時內到期',
   verdict_overdue: '平台遲未回覆上傳結果',
+  day_differs: '每日對帳與平台不符',
+  abandoned_but_accepted: '已放棄上傳的單據其實已送達平台，將自動作廢',
   turnkey_not_collecting: 'Turnkey 超過一小時未取件',
   turnkey_folder_unusable: '無法使用 Turnkey 資料夾',
   turnkey_database_unreachable: '無法讀取 Turnkey 資料庫',
@@ -30,17 +34,30 @@ const HEADLINES: Record<AlertKind, string> = {
   filing_setting_missing: '尚未設定稅籍編號',
 };
 
-export const alertLetter = (seller: Seller, { kind, dueAt, message, action }: Alert): Letter => ({
-  subject: `${seller.name} 電子發票提醒：${HEADLINES[kind]}`,
-  text: paragraphs(
-    [
-      `${HEADLINES[kind]}。`,
-      dueAt && `期限：${taiwanDateTime(dueAt)}`,
-      '請開啟電子發票 App，查看詳情與處理方式。',
-    ],
-    [message, action],
-  ),
-});
+function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
+  const advice = adviceKey(rejectCode);
+  return [
+    `號碼：${reference}（${type}）`,
+    `原因：${[rejectCode, reasonIn('zh', rejectReason)].filter(Boolean).join(' ')}`,
+    advice && `處理方式：${ADVICE_ZH[advice]}`,
+  ];
+}
+
+export function alertLetter(seller: Seller, alert: Alert): Letter {
+  const { kind, subject, dueAt, failures, message, action } = alert;
+  return {
+    subject: `${seller.name} 電子發票提醒：${HEADLINES[kind]}`,
+    text: paragraphs(
+      [
+        subject && !failures ? `${HEADLINES[kind]}：${subject}` : `${HEADLINES[kind]}。`,
+        dueAt && `期限：${taiwanDateTime(dueAt)}`,
+        '請開啟電子發票 App，查看詳情與處理方式。',
+      ],
+      ...(failures ?? []).map(failureLines),
+      [message, action],
+    ),
+  };
+}
 
 /** Sends each alert when it appears. One that has cleared is news again if it comes back. */
 export function watchAlerts(send: Send<Alert>): Job {

@@ -2,7 +2,10 @@ import type { Message } from '@einvoice/core/api/message';
 import type { BlankNumbers } from '@einvoice/core/api/period';
 import type { Knex } from 'knex';
 
-export interface MessageRow extends Omit<Message, 'verdictDueAt' | 'advice'> {
+export interface MessageRow extends Omit<
+  Message,
+  'verdictDueAt' | 'advice' | 'reason' | 'settlements'
+> {
   position: number;
   /** What its XML needs beyond the invoice and the allowance. */
   content: { reason: string } | BlankNumbers | null;
@@ -27,6 +30,10 @@ export const messagesAbout = (
   invoiceIds: string[],
 ): Knex.QueryBuilder<MessageRow, MessageRow[]> =>
   db('messages').whereRaw('invoice_id = any (?)', [invoiceIds]).orderBy('position');
+
+/** All the messages about the same invoice as this one. */
+export const chainOf = async (db: Knex, { invoiceId }: MessageRow): Promise<MessageRow[]> =>
+  invoiceId ? messagesAbout(db, [invoiceId]) : [];
 
 /** The later messages that rest on the invoice or allowance that this one issues. */
 export const sequelsOf = async (

@@ -22,6 +22,8 @@ export interface Change {
   by?: string;
   /** Given with a settlement by hand, and with nothing else. */
   note?: string;
+  /** For the history: the reason with which a void or an annulment is sent again. */
+  reason?: string;
 }
 
 /** The document that a message issues, if it issues one. */
@@ -51,9 +53,10 @@ function changedRow(
   };
 }
 
-function historyEvents({ message, to, fault, by, note }: Change, at: string): StatusEvent[] {
+function historyEvents(change: Change, at: string): StatusEvent[] {
+  const { message, to, fault, by, note, reason } = change;
   const { invoiceId, allowanceId, type: subject, state: from } = message;
-  const text = note ?? [fault?.code, fault?.reason].filter(Boolean).join(' ');
+  const text = note ?? reason ?? [fault?.code, fault?.reason].filter(Boolean).join(' ');
   return invoiceId
     ? [{ invoiceId, allowanceId, at, subject, from, to, note: text || null, by: by ?? null }]
     : [];

@@ -8,24 +8,37 @@ import {
 import type { Page } from '@einvoice/core/api/page';
 import { ADVICE, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { verdictDueAt } from '@einvoice/core/transmission/message';
+import { settlementsOf } from '@einvoice/core/transmission/settlement';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { mapPage, pageOf, readPage } from '../db/paging';
+import { pageOf, readPage } from '../db/paging';
 import { notFound } from '../http/problems';
-import type { MessageRow } from '../outbox/messages';
+import { chainOf, messagesAbout, type MessageRow } from '../outbox/messages';
 import { xmlWriter } from './hand-off/message-xml';
 
 export const OTHER_TYPES = MESSAGE_TYPES.filter((type) => type !== 'F0401');
 
-export function toMessage({ settings }: Context, row: MessageRow): Message {
+/** `chain` is all the messages about its invoice. */
+function toMessage({ settings }: Context, row: MessageRow, chain: MessageRow[]): Message {
   const { position, content, withdrawing, attemptId, stagingOrder, ...message } = row;
   const advice = adviceKey(row.rejectCode);
   const due = verdictDueAt(row.type, row.updatedAt, settings.turnkey.databaseUrl !== null);
   return {
     ...message,
     verdictDueAt: row.state === 'taken' ? due.toISOString() : null,
+    reason: content && 'reason' in content ? content.reason : null,
+    settlements: settlementsOf(row, chain),
     ...(advice && { advice: ADVICE[advice] }),
   };
+}
+
+async function toMessages(context: Context, rows: MessageRow[]): Promise<Message[]> {
+  const invoiceIds = rows.flatMap(({ invoiceId }) => invoiceId ?? []);
+  const chains = Map.groupBy(
+    await messagesAbout(context.db, invoiceIds),
+    ({ invoiceId }) => invoiceId,
+  );
+  return rows.map((row) => toMessage(context, row, chains.get(row.invoiceId) ?? []));
 }
 
 function typesOf(type: MessageQuery['type']): MessageType[] {
@@ -55,7 +68,7 @@ export async function listMessages(context: Context, query: MessageQuery): Promi
         .whereIn('type', typesOf(type))
     : pageOfEach(db, query);
   const page = await readPage<MessageRow>(messages.select('messages.*'), query);
-  return mapPage(page, (row) => toMessage(context, row));
+  return { ...page, items: await toMessages(context, page.items) };
 }
 
 async function getRow(db: Knex, id: string): Promise<MessageRow> {
@@ -64,8 +77,10 @@ async function getRow(db: Knex, id: string): Promise<MessageRow> {
   return row;
 }
 
-export const getMessage = async (context: Context, id: string): Promise<Message> =>
-  toMessage(context, await getRow(context.db, id));
+export async function getMessage(context: Context, id: string, db = context.db): Promise<Message> {
+  const row = await getRow(db, id);
+  return toMessage(context, row, await chainOf(db, row));
+}
 
 /** What Turnkey was given last, or until then, what it would be given now. */
 export async function getMessageXml({ db, settings }: Context, id: string): Promise<string> {

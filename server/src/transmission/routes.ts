@@ -2,6 +2,7 @@ import {
   MESSAGE_STATES,
   MESSAGE_TYPES,
   type MessageQuery,
+  type ResendRequest,
   type Settlement,
 } from '@einvoice/core/api/message';
 import type { PageQuery } from '@einvoice/core/api/page';
@@ -21,6 +22,7 @@ const messageQuery = pagedQuery({
   invoiceId: uuid,
   oldestFirst: Joi.boolean(),
 });
+const resend = Joi.object({ reason: text });
 const settlement = Joi.object({
   as: oneOf(['uploaded', 'abandoned']).required(),
   note: text.required(),
@@ -59,11 +61,11 @@ export function transmissionRoutes(api: FastifyInstance, context: Context): void
     },
   });
 
-  api.post<ById>('/transmission/messages/:id/resend', {
+  api.post<ById & { Body: ResendRequest }>('/transmission/messages/:id/resend', {
     config: { role: 'admin' },
-    schema: { summary: 'Resend a failed message', params: idParams },
-    handler: async ({ params, caller }) => {
-      await resendMessage(context, params.id, caller.name);
+    schema: { summary: 'Resend a failed message', params: idParams, body: resend },
+    handler: async ({ params, body, caller }) => {
+      await resendMessage(context, params.id, body, caller.name);
       return getMessage(context, params.id);
     },
   });

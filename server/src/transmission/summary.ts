@@ -1,13 +1,9 @@
-import type {
-  DayCounts,
-  ReconciledDay,
-  StateCounts,
-  TransmissionSummary,
-} from '@einvoice/core/api/message';
+import type { ReconciledDay, StateCounts, TransmissionSummary } from '@einvoice/core/api/message';
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import { periodEnd, periodOf, periodStart } from '@einvoice/core/period';
 import { taiwanDate } from '@einvoice/core/time';
-import { OPEN_STATES, summaryDueAt } from '@einvoice/core/transmission/message';
+import { OPEN_STATES } from '@einvoice/core/transmission/message';
+import { dayResult } from '@einvoice/core/transmission/reconciliation';
 import type { Context } from '../context';
 import { mapPage, readPage } from '../db/paging';
 import { OTHER_TYPES } from './queries';
@@ -37,23 +33,13 @@ export async function summarise({ db, clock }: Context): Promise<TransmissionSum
   return { ...toCounts(invoices), others: toCounts(others) };
 }
 
-type Day = Omit<ReconciledDay, 'result'>;
-
-const COUNTS: (keyof DayCounts)[] = ['sent', 'accepted', 'failed'];
-
-function resultOf(day: Day, now: Date): ReconciledDay['result'] {
-  const { platform } = day;
-  if (!platform) return now < summaryDueAt(day.date) ? 'awaiting' : 'missing';
-  return COUNTS.every((count) => day[count] === platform[count]) ? 'matches' : 'differs';
-}
-
 export async function reconcileDays(
   { db, clock }: Context,
   paging: PageQuery,
 ): Promise<Page<ReconciledDay>> {
   const days = db('sendingDays')
     .whereRaw('(sent > 0 or platform is not null)')
-    .select('date', ...COUNTS, 'platform');
-  const page = await readPage<Day>(days, paging);
-  return mapPage(page, (day) => ({ ...day, result: resultOf(day, clock()) }));
+    .select('date', 'sent', 'accepted', 'failed', 'platform');
+  const page = await readPage<Omit<ReconciledDay, 'result'>>(days, paging);
+  return mapPage(page, (day) => ({ ...day, result: dayResult(day, clock()) }));
 }

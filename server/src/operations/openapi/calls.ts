@@ -59,7 +59,7 @@ export const CALLS: Record<string, Call> = {
   'GET /v1/transmission/summary': { id: 'getTransmissionSummary', gives: 'TransmissionSummary' },
   'GET /v1/transmission/days': { id: 'listSendingDays', gives: ['ReconciledDay'] },
   'GET /v1/transmission/messages': { id: 'listMessages', takes: 'MessageQuery', gives: ['Message'] },
-  'POST /v1/transmission/messages/:id/resend': { id: 'resendMessage', gives: 'Message' },
+  'POST /v1/transmission/messages/:id/resend': { id: 'resendMessage', takes: 'ResendRequest', gives: 'Message' },
   'POST /v1/transmission/messages/:id/settle': { id: 'settleMessage', gives: 'Message' },
   'POST /v1/transmission/resend': { id: 'resendAll', gives: 'ResendReport' },
 

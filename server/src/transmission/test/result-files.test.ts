@@ -1,4 +1,4 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { authorityFile, authorityPath, hasAuthority } from '../../../../test/support/authority';
 import { openShop } from '../../../../test/support/shop';
@@ -82,6 +82,51 @@ describe('verdicts from files', () => {
       summaryResult(summaryMessage(batchName(), ['ZZ00000001'])),
     );
     expect(await days()).toMatchObject([{ sent: 2, platform: { sent: 3 }, result: 'differs' }]);
+    expect(await alertOf(shop, 'day_differs')).toMatchObject({ count: 1 });
+    shop.setTime('2027-01-23T09:00:00+08:00');
+    expect(await alertOf(shop, 'day_differs')).toBeUndefined();
+  });
+
+  it('alerts for a day that leaves an invoice without a verdict, until that is dealt with', async () => {
+    const shop = await openShop();
+    await Promise.all([shop.issue(), shop.issue(), shop.issue()]);
+    await takeFiles(shop);
+    const twoOfThree = summaryMessage(batchName(), [FIRST], ['AB10000001']).replace('>2<', '>3<');
+    shop.setTime('2027-01-16T09:00:00+08:00');
+    await deliver(shop, 'a.SummaryResult', summaryResult(twoOfThree));
+    const counts = { sent: 3, accepted: 1, failed: 1 };
+    expect((await shop.get('/v1/transmission/days')).items).toMatchObject([
+      { ...counts, platform: counts, result: 'differs' },
+    ]);
+    expect(await alertOf(shop, 'day_differs')).toMatchObject({ subject: '2027-01-15' });
+
+    const [unanswered] = await messages(shop, 'state=taken');
+    await shop.post(`/v1/transmission/messages/${unanswered.id}/resend`);
+    expect(await alertOf(shop, 'day_differs')).toBeUndefined();
+  });
+
+  it('reads a file with a Big5 name in such a folder, and those after it', async () => {
+    const shop = await openShop();
+    await Promise.all([shop.issue(), shop.issue()]);
+    await takeFiles(shop);
+    const named = (rest: string) =>
+      Buffer.from(inFolder(shop, `Unpack/\xb5\xb2\xaa\x47${rest}`), 'latin1');
+    mkdirSync(named(''));
+    writeFileSync(named('/a\xbd\xc6.ProcessResult'), processResult(batchName(), '00000', FIRST));
+    writeFileSync(named('/b%41.ProcessResult'), processResult(batchName(), '00000', 'AB10000001'));
+    await shop.loop.run();
+    expect(await states(shop)).toEqual(['F0401 uploaded', 'F0401 uploaded']);
+  });
+
+  it('reads a summary that was saved as UTF-16', async () => {
+    const { shop } = await shopWithTakenInvoice();
+    const summary = summaryResult(summaryMessage(batchName(), [FIRST]));
+    await deliver(
+      shop,
+      'a.SummaryResult',
+      Buffer.from(`\uFEFF<?xml version="1.0" encoding="UTF-8"?>${summary}`, 'utf16le'),
+    );
+    expect(await states(shop)).toEqual(['F0401 uploaded']);
   });
 
   it('counts a file in ERR as failed, and never as taken', async () => {
