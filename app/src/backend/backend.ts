@@ -15,6 +15,7 @@ import type {
   MessageQuery,
   ReconciledDay,
   ResendReport,
+  ResendRequest,
   Settlement,
   TransmissionSummary,
 } from '@einvoice/core/api/message';
@@ -64,7 +65,7 @@ export interface Backend {
   transmissionSummary(): Promise<TransmissionSummary>;
   messages(query: MessageQuery): Promise<Page<Message>>;
   messageXml(id: string): Promise<NamedFile>;
-  resend(id: string): Promise<Message>;
+  resend(id: string, request?: ResendRequest): Promise<Message>;
   resendAll(): Promise<ResendReport>;
   settle(id: string, settlement: Settlement): Promise<Message>;
   reconciledDays(query: PageQuery): Promise<Page<ReconciledDay>>;

@@ -71,7 +71,7 @@ export function httpBackend(
     transmissionSummary: () => get('/transmission/summary'),
     messages: (query) => get('/transmission/messages', query),
     messageXml: (id) => download(path`/transmission/messages/${id}/xml`, 'message.xml'),
-    resend: (id) => post(path`/transmission/messages/${id}/resend`),
+    resend: (id, request) => post(path`/transmission/messages/${id}/resend`, request),
     resendAll: () => post('/transmission/resend'),
     settle: (id, settlement) => post(path`/transmission/messages/${id}/settle`, settlement),
     reconciledDays: (query) => get('/transmission/days', query),

@@ -11,7 +11,7 @@ export const defineTexts = <Wording>(texts: {
 
 export const LANGUAGE_TAGS: Texts<string> = { en: 'en', zh: 'zh-Hant-TW' };
 
-function useLanguage(): Language {
+export function useLanguage(): Language {
   const device = useDevice();
   const chosen = usePreferences(({ language }) => language);
   return chosen ?? (device.language.startsWith('zh') ? 'zh' : 'en');

@@ -41,6 +41,7 @@ const words = defineTexts({
       withdrawn: 'Withdrawn',
       abandoned: 'Abandoned',
     },
+    voidIs: (state: string) => `Void notice: ${state}`,
     messageType: {
       F0401: 'Invoice',
       F0501: 'Void notice',
@@ -95,6 +96,7 @@ const words = defineTexts({
       withdrawn: '已撤回',
       abandoned: '已放棄',
     },
+    voidIs: (state) => `作廢${state}`,
     messageType: {
       F0401: '開立發票',
       F0501: '作廢發票',

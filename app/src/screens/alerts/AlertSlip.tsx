@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Deadline } from '../../components/Deadline';
+import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, Figure, formatNumber, Heading, Row, Slip, Stack, Stamp, Text } from '../../ui';
@@ -23,7 +24,8 @@ const QUOTED: AlertKind[] = [
   'result_unreadable',
 ];
 
-function detailOf({ kind, subject, message }: Alert): string | null {
+function detailOf({ kind, subject, message, failures }: Alert): string | null {
+  if (failures) return null;
   if (!QUOTED.includes(kind)) return subject;
   return subject && !message.includes(subject) ? `${subject}\n${message}` : message;
 }
@@ -56,6 +58,14 @@ export function AlertSlip({ alert, place }: { alert: Alert; place: Place | null 
         )}
         <Text>{action}</Text>
       </Stack>
+      {alert.failures?.map(({ type, reference, rejectCode, rejectReason }, index) => (
+        <Failure
+          key={index}
+          subject={`${words.messageType[type]} ${reference}`}
+          code={rejectCode}
+          reason={rejectReason}
+        />
+      ))}
       {place && (
         <Row>
           <Button

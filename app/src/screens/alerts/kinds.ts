@@ -46,6 +46,16 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
       action:
         'Check Turnkey’s upload and download schedules. If nothing comes, look on the platform: settle by hand what is there, and resend what is not.',
     },
+    day_differs: {
+      title: ({ count }) => `The platform’s summary differs on ${counted(count, 'day')}`,
+      action:
+        'Resend what is unconfirmed, and look on the platform for what this server did not send. This alert ends after 7 days at the latest.',
+    },
+    abandoned_but_accepted: {
+      title: () => 'The platform accepted a document that was abandoned',
+      action:
+        'The server is voiding it there too. If the sale or refund stands and has not been issued again, issue it again. This alert ends after 7 days.',
+    },
     turnkey_not_collecting: {
       title: ({ count }) => `Turnkey is not collecting: ${counted(count, 'upload')} waiting`,
       action: 'Start Turnkey and check its upload schedule. This does not stop sales.',
@@ -53,7 +63,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     turnkey_folder_unusable: {
       title: () => 'Turnkey’s folder cannot be used',
       action:
-        'Check that it is the right folder, is mounted, has room and lets the server write. This does not stop sales, and uploads catch up afterwards.',
+        'Check that it is the right folder, is mounted, has room and lets the server write. This does not stop sales, and uploads catch up afterwards. If a share that hung is back and this stays, restart the server.',
     },
     turnkey_database_unreachable: {
       title: () => 'Turnkey’s database cannot be read',
@@ -131,6 +141,15 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
       action:
         '請檢查 Turnkey 的上傳與下載排程。仍無回覆請到平台查詢：查得到就手動結案，查不到就重送。',
     },
+    day_differs: {
+      title: ({ count }) => `有 ${count} 天的傳送筆數與平台彙總不符`,
+      action: '請重送未確認的資料；不是本系統送出的，請到平台查詢。這則提醒最晚會在 7 天後消失。',
+    },
+    abandoned_but_accepted: {
+      title: () => '已放棄上傳的單據其實已送達平台',
+      action:
+        '伺服器會自動向平台送出作廢。若交易或退款仍然有效且尚未重開，請重新開立。這則提醒會在 7 天後消失。',
+    },
     turnkey_not_collecting: {
       title: ({ count }) => `Turnkey 沒有取件，${count} 筆資料等候中`,
       action: '請啟動 Turnkey 並檢查上傳排程。這個問題不影響開立。',
@@ -138,7 +157,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
     turnkey_folder_unusable: {
       title: () => '無法使用 Turnkey 的資料夾',
       action:
-        '請確認資料夾正確、已掛載、空間足夠，而且伺服器有寫入權限。這個問題不影響開立，恢復後會自動補傳。',
+        '請確認資料夾正確、已掛載、空間足夠，而且伺服器有寫入權限。這個問題不影響開立，恢復後會自動補傳。若網路磁碟已恢復而提醒仍在，請重新啟動伺服器。',
     },
     turnkey_database_unreachable: {
       title: () => '無法讀取 Turnkey 的資料庫',

@@ -6,6 +6,7 @@ export const PLACES = {
   transmission: CommonActions.navigate('Transmission', undefined, { pop: true }),
   unconfirmed: CommonActions.navigate('Messages', { state: 'taken', oldestFirst: true }),
   waiting: CommonActions.navigate('Messages', { state: 'pending', oldestFirst: true }),
+  days: CommonActions.navigate('Reconciliation'),
   tracks: CommonActions.navigate('Tracks', undefined, { pop: true }),
 };
 
@@ -20,6 +21,8 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   deadline_missed: 'transmission',
   deadline_near: 'transmission',
   verdict_overdue: 'unconfirmed',
+  day_differs: 'days',
+  abandoned_but_accepted: null,
   turnkey_not_collecting: 'waiting',
   turnkey_folder_unusable: null,
   turnkey_database_unreachable: null,

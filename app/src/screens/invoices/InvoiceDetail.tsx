@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { Failure } from '../../components/Failure';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
-import { useTexts } from '../../i18n';
+import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInvoice } from '../../state';
 import { Button, Loaded, Notice, Row, Screen } from '../../ui';
@@ -11,6 +11,7 @@ import { AutoPrint } from '../proof/AutoPrint';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
 import { HistorySlip } from './HistorySlip';
+import { useInvoiceMessages } from './invoice-messages';
 import { InvoiceSlip } from './InvoiceSlip';
 import { TransmissionSlip } from './TransmissionSlip';
 
@@ -52,12 +53,7 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
         {(invoice) => (
           <>
             {nextSale ? <AutoPrint invoice={invoice} /> : null}
-            <Concerns invoice={invoice} />
-            <InvoiceSlip invoice={invoice} />
-            <Corrections invoice={invoice} />
-            <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
-            <TransmissionSlip invoice={invoice} />
-            <HistorySlip events={invoice.events} />
+            <Slips invoice={invoice} />
           </>
         )}
       </Loaded>
@@ -65,16 +61,30 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
   );
 }
 
-function Concerns({ invoice }: { invoice: Invoice }): ReactNode {
+function Slips({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
+  const { messageType } = useWords();
+  const messages = useInvoiceMessages(invoice);
   return (
     <>
-      {invoice.transmission === 'failed' && (
-        <Failure code={invoice.rejectCode} reason={invoice.rejectReason} />
-      )}
+      {messages
+        .filter(({ state }) => state === 'failed')
+        .map(({ id, type, rejectCode, rejectReason }) => (
+          <Failure
+            key={id}
+            subject={type === 'F0401' ? undefined : messageType[type]}
+            code={rejectCode}
+            reason={rejectReason}
+          />
+        ))}
       {invoice.warnings.map((warning) => (
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
+      <InvoiceSlip invoice={invoice} />
+      <Corrections invoice={invoice} />
+      <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
+      <TransmissionSlip invoice={invoice} messages={messages} />
+      <HistorySlip events={invoice.events} />
     </>
   );
 }

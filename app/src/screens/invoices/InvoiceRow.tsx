@@ -1,8 +1,8 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { memo, type ReactNode } from 'react';
+import { DocumentStamps } from '../../components/DocumentStamps';
 import { useWords } from '../../i18n';
 import { Figure, formatDateTime, formatMoney, ListRow, Row, Text } from '../../ui';
-import { InvoiceStamps } from './InvoiceStamps';
 
 interface InvoiceRowProps {
   invoice: InvoiceSummary;
@@ -39,7 +39,7 @@ export const InvoiceRow = memo(function InvoiceRow({
         </Figure>
         {` · ${buyer || words.carrier[invoice.carrierType]}`}
       </Text>
-      <InvoiceStamps {...{ status, transmission, voidTransmission, stale }} />
+      <DocumentStamps {...{ status, transmission, voidTransmission, stale }} />
     </ListRow>
   );
 });

@@ -1,6 +1,7 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import type { ReactNode } from 'react';
+import { DocumentStamps } from '../../components/DocumentStamps';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
@@ -8,7 +9,6 @@ import { Figure, formatMoney, Ruled, Slip, Stack, Text, TotalRow, ValueRow } fro
 import { detailTexts } from './detail-texts';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceLines } from './InvoiceLines';
-import { InvoiceStamps } from './InvoiceStamps';
 
 export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
   const words = useWords();
@@ -23,7 +23,7 @@ export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
           <Figure selectable size="title">
             {invoice.number}
           </Figure>
-          <InvoiceStamps {...invoice} />
+          <DocumentStamps {...invoice} />
         </Stack>
         <InvoiceLines invoice={invoice} />
         <Sums invoice={invoice} />

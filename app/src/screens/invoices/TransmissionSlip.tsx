@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import type { MessageState } from '@einvoice/core/api/message';
+import type { Message } from '@einvoice/core/api/message';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -7,15 +7,27 @@ import { useHealth } from '../../state';
 import { FieldNote, ListRow, Slip, Text } from '../../ui';
 import { detailTexts } from './detail-texts';
 
-export function TransmissionSlip({ invoice }: { invoice: Invoice }): ReactNode {
+interface TransmissionSlipProps {
+  invoice: Invoice;
+  messages: Message[];
+}
+
+export function TransmissionSlip({ invoice, messages }: TransmissionSlipProps): ReactNode {
   const t = useTexts(detailTexts);
-  const { messageType } = useWords();
   const navigation = useAppNavigation();
-  const { id: invoiceId, transmission, voidTransmission } = invoice;
+  const { id: invoiceId, status, transmission, voidTransmission } = invoice;
+  const withdrawing = status === 'voided' && transmission === 'pending' && !voidTransmission;
   return (
     <Slip rows title={t.transmission}>
-      <Progress title={voidTransmission ? messageType.F0401 : undefined} state={transmission} />
-      {voidTransmission && <Progress title={messageType.F0501} state={voidTransmission} />}
+      {withdrawing ? (
+        <ListRow>
+          <Text>{t.withdrawing}</Text>
+        </ListRow>
+      ) : (
+        messages.map((message) => (
+          <Progress key={message.id} message={message} titled={messages.length > 1} />
+        ))
+      )}
       <ListRow
         chevron
         title={t.messages}
@@ -25,14 +37,19 @@ export function TransmissionSlip({ invoice }: { invoice: Invoice }): ReactNode {
   );
 }
 
-function Progress({ title, state }: { title?: string; state: MessageState }): ReactNode {
+function Progress({ message, titled }: { message: Message; titled: boolean }): ReactNode {
   const t = useTexts(detailTexts);
+  const { messageType } = useWords();
   const { turnkeyDatabase } = useHealth().features;
-  const unanswered = state === 'pending' || state === 'taken';
+  const { type, state, waiting, settledBy } = message;
+  const underWay = state === 'taken' || (state === 'pending' && !waiting);
+  const settled = state === 'uploaded' && settledBy && t.settledAsUploaded(settledBy);
   return (
-    <ListRow title={title}>
-      <Text color={state === 'failed' ? 'bad' : 'ink'}>{t.progress[state]}</Text>
-      {unanswered && !turnkeyDatabase && <FieldNote hint={t.nextNight} />}
+    <ListRow title={titled ? messageType[type] : undefined}>
+      <Text color={state === 'failed' ? 'bad' : 'ink'}>
+        {waiting ? t.heldBack : settled || t.progress[state]}
+      </Text>
+      {underWay && !turnkeyDatabase && <FieldNote hint={t.nextNight} />}
     </ListRow>
   );
 }

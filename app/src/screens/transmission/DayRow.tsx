@@ -1,5 +1,6 @@
 import type { DayCounts, ReconciledDay } from '@einvoice/core/api/message';
 import { summaryDueAt } from '@einvoice/core/transmission/message';
+import { unanswered } from '@einvoice/core/transmission/reconciliation';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -63,23 +64,26 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
   );
 }
 
-function Advice({ day: { date, result, sent, platform } }: { day: ReconciledDay }): ReactNode {
+function Advice({ day }: { day: ReconciledDay }): ReactNode {
+  const { date, result, sent, platform } = day;
   const t = useTexts(reconciliationTexts);
   const navigation = useAppNavigation();
   if (result === 'matches') return null;
   const surplus = platform ? platform.sent - sent : 0;
   const gap = t[surplus < 0 ? 'fewer' : 'more'](formatNumber(Math.abs(surplus)));
+  const open = unanswered(day);
+  const sameCount = open > 0 ? t.unanswered(formatNumber(open)) : t.differs;
   const advice = {
     awaiting: t.awaiting(formatDateTime(summaryDueAt(date))),
     missing: t.missing,
-    differs: surplus === 0 ? t.differs : gap,
+    differs: surplus === 0 ? sameCount : gap,
   };
   return (
     <Stack gap="sm">
       <Text size="caption" color="faded">
         {advice[result]}
       </Text>
-      {surplus < 0 && (
+      {platform && open > 0 && (
         <Row>
           <Button
             label={t.unconfirmed}

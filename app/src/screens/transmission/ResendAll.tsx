@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useBackend } from '../../state';
 import { ConfirmButton, toast } from '../../ui';
-import { texts } from './texts';
+import { remedyTexts } from './remedy-texts';
 
 export function ResendAll(): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(remedyTexts);
   const backend = useBackend();
   return (
     <ConfirmButton

@@ -1,23 +1,26 @@
-import type { Message, Settlement } from '@einvoice/core/api/message';
-import { MAX_NOTE_LENGTH, settlementsOf } from '@einvoice/core/transmission/message';
+import type { Message } from '@einvoice/core/api/message';
+import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';
 import { Notice, optionsOf, ReasonDialog, Segmented, Text, toast } from '../../ui';
-import { texts } from './texts';
+import { remedyTexts } from './remedy-texts';
+
+const ANSWERS = ['there', 'missing'] as const;
 
 interface SettleDialogProps {
   message: Message;
+  onMissing: () => void;
   onClose: () => void;
 }
 
-export function SettleDialog({ message, onClose }: SettleDialogProps): ReactNode {
-  const t = useTexts(texts);
+export function SettleDialog({ message, onMissing, onClose }: SettleDialogProps): ReactNode {
+  const t = useTexts(remedyTexts);
   const backend = useBackend();
   // No default: a wrong "uploaded" would hide an invoice that the platform never got.
-  const [as, setAs] = useState<Settlement['as']>();
+  const [answer, setAnswer] = useState<(typeof ANSWERS)[number]>();
   const settle = useAction(
-    (settlement: Settlement) => backend.settle(message.id, settlement),
+    (note: string) => backend.settle(message.id, { as: 'uploaded', note }),
     () => {
       toast(t.settled);
       onClose();
@@ -29,21 +32,20 @@ export function SettleDialog({ message, onClose }: SettleDialogProps): ReactNode
       label={t.note}
       maxLength={MAX_NOTE_LENGTH}
       confirmLabel={t.settleConfirm}
-      destructive={as === 'abandoned'}
-      disabled={!as}
+      disabled={!answer}
       busy={settle.busy}
       error={settle.error}
-      onConfirm={(note) => as && settle.run({ as, note })}
+      onConfirm={settle.run}
       onClose={onClose}
     >
-      <Text>{t.settleText(message.reference)}</Text>
+      <Text>{t.lookItUp(message.reference)}</Text>
       <Segmented
-        label={t.settleQuestion}
-        options={optionsOf(settlementsOf(message), t.settleAs)}
-        value={as}
-        onChange={setAs}
+        label={t.question}
+        options={optionsOf(ANSWERS, t.answers)}
+        value={answer}
+        onChange={(answer) => (answer === 'missing' ? onMissing() : setAnswer(answer))}
       />
-      {as && <Notice tone={as === 'abandoned' ? 'warn' : 'plain'} text={t.settleEffect[as]} />}
+      {answer && <Notice text={t.markedUploaded} />}
     </ReasonDialog>
   );
 }

@@ -1,4 +1,3 @@
-import type { ResendReport } from '@einvoice/core/api/message';
 import { defineTexts } from '../../i18n';
 
 export const texts = defineTexts({
@@ -27,29 +26,6 @@ export const texts = defineTexts({
     actionsFor: (reference: string) => `Actions for ${reference}`,
     open: 'Open',
     saveXml: 'Save XML',
-    resend: 'Resend',
-    resendAnyway: 'Resend anyway',
-    resendDuplicate:
-      'The platform says that it already has this. Resend only after you have cleared the duplicate there.',
-    resendAll: 'Resend failed messages',
-    resendAllConfirm: 'Resend all',
-    resendAllText:
-      'Fix the cause first. Each message is rebuilt with the current seller details. Duplicates are left out, since you need to check them on the platform.',
-    resent: ({ resent, skipped }: ResendReport) =>
-      `${resent} queued again.${skipped > 0 ? ` ${skipped} skipped as already on the platform.` : ''}`,
-    settle: 'Settle by hand',
-    settleConfirm: 'Settle',
-    settleText: (reference: string) =>
-      `Look ${reference} up on the platform first. A later reply from the platform overrides your answer.`,
-    settleQuestion: 'What does the platform show?',
-    settleAs: { uploaded: 'It is there', abandoned: 'It is not there' },
-    settleEffect: {
-      uploaded: 'It is marked as uploaded, and is not sent again.',
-      abandoned:
-        'It is abandoned: the document is voided here, and whatever waited for it is dropped.',
-    },
-    note: 'Note',
-    settled: 'Settled',
   },
   zh: {
     invoices: '發票',
@@ -75,26 +51,6 @@ export const texts = defineTexts({
     actionsFor: (reference) => `${reference} 的操作`,
     open: '查看',
     saveXml: '儲存 XML',
-    resend: '重送',
-    resendAnyway: '仍要重送',
-    resendDuplicate: '平台回覆已經有這筆資料。請先在平台排除重複的資料，再重送。',
-    resendAll: '重送全部失敗資料',
-    resendAllConfirm: '全部重送',
-    resendAllText:
-      '請先排除失敗的原因。每筆資料都會以目前的營業人資料重新產生；重號的資料須先到平台查詢，不會重送。',
-    resent: ({ resent, skipped }) =>
-      `已排入重送 ${resent} 筆${skipped > 0 ? `，略過重號 ${skipped} 筆` : ''}。`,
-    settle: '手動結案',
-    settleConfirm: '結案',
-    settleText: (reference) => `請先到平台查詢 ${reference}。之後若收到平台回覆，會以回覆為準。`,
-    settleQuestion: '平台上查得到嗎？',
-    settleAs: { uploaded: '查得到', abandoned: '查不到' },
-    settleEffect: {
-      uploaded: '這筆資料會標示為已上傳，不再傳送。',
-      abandoned: '將放棄上傳：這張單據會在本系統作廢，排在它後面的資料也不再傳送。',
-    },
-    note: '備註',
-    settled: '已結案',
   },
 });
 
@@ -118,6 +74,8 @@ export const reconciliationTexts = defineTexts({
       `The platform received ${count} fewer. Resend what is still unconfirmed; it then counts on the day that it is resent.`,
     more: (count: string) =>
       `The platform received ${count} more. Another system may be sending for this seller: look this day up on the platform.`,
+    unanswered: (count: string) =>
+      `The platform has given no result for ${count}. Look it up there, then settle or resend what is still unconfirmed.`,
     differs: 'As many arrived as were sent, with other results. Look this day up on the platform.',
     unconfirmed: 'See what is unconfirmed',
     missing: 'Check that Turnkey’s download and unpack tasks are scheduled.',
@@ -134,6 +92,7 @@ export const reconciliationTexts = defineTexts({
     awaiting: (time) => `預計 ${time} 前收到平台的彙總結果。`,
     fewer: (count) => `平台少收到 ${count} 筆。請重送仍未確認的資料；重送的筆數會算在重送當天。`,
     more: (count) => `平台多收到 ${count} 筆，可能有其他系統以同一統編上傳。請到平台查詢這一天。`,
+    unanswered: (count) => `有 ${count} 筆沒有處理結果。請到平台查詢，再將未確認的資料結案或重送。`,
     differs: '傳送筆數相同，但處理結果不同。請到平台查詢這一天。',
     unconfirmed: '查看未確認的資料',
     missing: '請確認 Turnkey 已排程「發票下載」與「下載拆封」。',

@@ -1,0 +1,83 @@
+import type { Allowance } from '@einvoice/core/api/allowance';
+import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Message } from '@einvoice/core/api/message';
+import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAction, useBackend, useHealth, useServerQuery } from '../../state';
+import { formatMoney, Notice, ReasonDialog, SwitchRow, Text, toast, ValueRow } from '../../ui';
+import { remedyTexts } from './remedy-texts';
+
+interface AbandonDialogProps {
+  message: Message;
+  invoiceId: string;
+  onClose: () => void;
+}
+
+export function AbandonDialog({ message, invoiceId, onClose }: AbandonDialogProps): ReactNode {
+  const t = useTexts(remedyTexts);
+  const backend = useBackend();
+  const navigation = useAppNavigation();
+  const { allowanceId } = message;
+  const { data: document, error } = useServerQuery<Invoice | Allowance>(
+    ['abandoning', message.id],
+    () => (allowanceId ? backend.allowance(allowanceId) : backend.invoice(invoiceId)),
+  );
+  const isLiveSale = !allowanceId && document?.status === 'issued';
+  const [again, setAgain] = useState(true);
+
+  const abandon = useAction(
+    (note: string) => backend.settle(message.id, { as: 'abandoned', note }),
+    () => {
+      toast(t.abandoned);
+      onClose();
+      if (isLiveSale && again) navigation.navigate('Issue', { from: invoiceId }, { pop: true });
+    },
+  );
+  return (
+    <ReasonDialog
+      destructive
+      title={t.abandon}
+      label={t.note}
+      maxLength={MAX_NOTE_LENGTH}
+      confirmLabel={t.abandon}
+      disabled={!document}
+      busy={abandon.busy}
+      error={abandon.error ?? error}
+      onConfirm={abandon.run}
+      onClose={onClose}
+    >
+      {document && <Effect document={document} kind={allowanceId ? 'allowance' : 'invoice'} />}
+      {isLiveSale && <SwitchRow label={t.issueAgain} value={again} onChange={setAgain} />}
+    </ReasonDialog>
+  );
+}
+
+interface EffectProps {
+  document: Invoice | Allowance;
+  kind: 'invoice' | 'allowance';
+}
+
+function Effect({ document, kind }: EffectProps): ReactNode {
+  const t = useTexts(remedyTexts);
+  const words = useWords();
+  const { currentPeriod } = useHealth();
+  const { number, period, status } = document;
+  const amount = formatMoney(document.totalAmount);
+  return (
+    <>
+      <ValueRow bold figure label={number} value={amount} />
+      {status === 'issued' && (
+        <Notice
+          tone={period === currentPeriod ? 'warn' : 'bad'}
+          title={t.leavesReturn[kind](amount, words.period(period))}
+          text={period === currentPeriod ? undefined : t.periodOver}
+        />
+      )}
+      <Text size="caption" color="faded">
+        {t.ifAcceptedLater}
+      </Text>
+    </>
+  );
+}
