@@ -2,8 +2,11 @@ import { createServer, request } from 'node:http';
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { listenOnLoopback } from './loopback';
 
-/** `silence`: the reply never comes. `cut`: the connection breaks. */
-export type Loss = 'silence' | 'cut';
+/**
+ * `silence`: the reply never comes. `cut`: the connection breaks.
+ * `crash`: it breaks before a byte of the reply, and the door stays offline.
+ */
+export type Loss = 'silence' | 'cut' | 'crash';
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -61,6 +64,7 @@ export class FrontDoor {
     const { method, url: path, headers } = incoming;
     const loss = method === 'POST' ? this.nextLoss : null;
     if (loss) this.nextLoss = null;
+    if (loss === 'crash') this.offline = true;
 
     const onward = request(this.serverUrl, { method, path, headers, agent: false });
     onward.on('response', (reply) => passBack(reply, outgoing, loss));
@@ -71,6 +75,7 @@ export class FrontDoor {
 
 function passBack(reply: IncomingMessage, outgoing: ServerResponse, loss: Loss | null): void {
   reply.on('error', () => outgoing.destroy());
+  if (loss === 'crash') outgoing.destroy();
   if (loss === 'silence' || outgoing.destroyed) {
     reply.resume();
     return;

@@ -2,6 +2,7 @@ import axe from 'axe-core';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { inject, onTestFinished } from 'vitest';
 import { FrontDoor } from '../../dev/front-door';
+import { startCaddy, type CaddyOptions } from './caddy';
 import { launchChromium } from './chromium';
 import { openPrintShop } from './print-shop';
 import type { TestShopOptions } from './shop';
@@ -50,14 +51,34 @@ export async function connect(page: Page, key: string) {
   await page.getByText(/^(Connected to|已連接) /).waitFor();
 }
 
+async function visit(url: string, key: string, options: AppOptions) {
+  const { path = '/', connected = true, env, now, track, turnkeyDatabase, ...device } = options;
+  const page = await openPage(url, device);
+  if (connected) await connect(page, key);
+  await page.goto(path);
+  return page;
+}
+
 /** The app in Chromium, on a shop of its own. All of it closes when the test ends. */
 export async function openApp(options: AppOptions = {}) {
-  const { path = '/', connected = true, env, now, track, turnkeyDatabase, ...device } = options;
-  const site = await openSite({ env, now, track, turnkeyDatabase });
-  const page = await openPage(site.url, device);
-  if (connected) await connect(page, site.shop.key);
-  await page.goto(path);
-  return { ...site, page };
+  const site = await openSite(options);
+  return { ...site, page: await visit(site.url, site.shop.key, options) };
+}
+
+/** The same over https, as it is deployed. The door is then between Caddy and the server. */
+export async function openAppBehindCaddy({ patience, ...options }: AppOptions & CaddyOptions = {}) {
+  const site = await openSite(options);
+  const { port } = new URL(site.url);
+  const { url, chromiumFlag } = await startCaddy(port, { patience });
+  const args = [chromiumFlag, ...(options.args ?? [])];
+  return {
+    ...site,
+    url,
+    page: await visit(url, site.shop.key, { ...options, args }),
+    /** Caddy finds the port closed, as it does when the server is dead. */
+    stopServer: () => site.door.close(),
+    startServer: () => site.door.open(Number(port)),
+  };
 }
 
 /** What axe finds against WCAG 2.2 AA, one line an element. */

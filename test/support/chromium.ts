@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
+import { findProgram } from './programs';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -14,9 +13,7 @@ const QUIET = [
 ];
 
 function findChromium() {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  const candidates = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
-  const path = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  const path = process.env.CHROMIUM_PATH || findProgram(...NAMES);
   if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return path;
 }
