@@ -5,6 +5,8 @@ import { callServer, type Call } from './client';
 const credentials = { serverUrl: 'https://shop.test', apiKey: 'key' };
 const sale: Call = { method: 'POST', path: '/invoices', idempotencyKey: 'sale-1' };
 
+const TIMED_OUT = 'The request timed out.';
+
 /**
  * React Native's own `XMLHttpRequest`, over a network that fails with a phone's words or else stays
  * silent. Gives each request's headers.
@@ -15,7 +17,9 @@ function failingNetwork(systemText?: string) {
     const { 3: headers, 8: onStarted } = args;
     const id = sent.push(headers);
     onStarted(id);
-    if (systemText) DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, systemText, false]);
+    // As in RCTNetworking.mm, which flags the system's own timeout.
+    const completion = [id, systemText, systemText === TIMED_OUT];
+    if (systemText) DeviceEventEmitter.emit('didCompleteNetworkResponse', completion);
   });
   Object.assign(globalThis, { XMLHttpRequest });
   return sent;
@@ -27,6 +31,7 @@ test.each([
   ['The certificate for this server is invalid.', 'tls'],
   ['此伺服器的憑證無效。', 'tls'],
   ['Could not connect to the server.', 'unreachable'],
+  [TIMED_OUT, 'unreachable'],
 ])('"%s" means %s', async (systemText, reason) => {
   failingNetwork(systemText);
   await expect(callServer(credentials, { method: 'GET', path: '/health' })).rejects.toMatchObject({

@@ -1,4 +1,5 @@
 import type { Credentials } from '@einvoice/core/connection';
+import { Refusal } from '@einvoice/core/refusal';
 import { NoAnswer } from './errors';
 import { exchange, type HttpRequest } from './exchange';
 import { errorOf } from './replies';
@@ -38,16 +39,30 @@ function requestFor({ serverUrl, apiKey }: Credentials, call: Call): HttpRequest
   };
 }
 
-async function exchangeWithRetries(request: HttpRequest): Promise<XMLHttpRequest> {
+async function ask(request: HttpRequest): Promise<XMLHttpRequest> {
+  const reply = await exchange(request);
+  if (reply.status >= 300) throw errorOf(reply);
+  return reply;
+}
+
+async function askWithRetries(request: HttpRequest): Promise<XMLHttpRequest> {
   for (const pause of RETRY_PAUSES_MS) {
     try {
-      return await exchange(request);
-    } catch {
+      return await ask(request);
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
       await new Promise<void>((resolve) => setTimeout(resolve, pause));
     }
   }
-  return exchange(request);
+  return ask(request);
 }
+
+// The server limits nothing but wrong keys.
+const refusesKey = ({ code }: Refusal): boolean =>
+  code === 'unauthorized' || code === 'rate_limited';
+
+/** A session sends nothing more once its key is refused, or its polls would count as guesses. */
+const refusals = new WeakMap<Credentials, Refusal>();
 
 /** Resolves with a successful reply. Only a call with an idempotency key is safe to repeat. */
 export async function callServer(
@@ -55,12 +70,17 @@ export async function callServer(
   call: Call,
   onContact?: (contact: Contact) => void,
 ): Promise<XMLHttpRequest> {
-  const send = call.idempotencyKey ? exchangeWithRetries : exchange;
+  if (refusals.has(credentials)) throw refusals.get(credentials);
+  const send = call.idempotencyKey ? askWithRetries : ask;
   const reply = await send(requestFor(credentials, call)).catch((error: unknown) => {
-    onContact?.('silent');
-    throw call.method === 'GET' ? error : new NoAnswer('unknown_outcome');
+    if (!(error instanceof Refusal)) {
+      onContact?.('silent');
+      throw call.method === 'GET' ? error : new NoAnswer('unknown_outcome');
+    }
+    if (refusesKey(error)) refusals.set(credentials, error);
+    onContact?.(refusesKey(error) ? 'key_refused' : 'answered');
+    throw error;
   });
-  onContact?.(reply.status === 401 ? 'key_refused' : 'answered');
-  if (reply.status >= 300) throw errorOf(reply);
+  onContact?.('answered');
   return reply;
 }

@@ -35,7 +35,8 @@ export function exchange(request: HttpRequest): Promise<XMLHttpRequest> {
     for (const [name, value] of Object.entries(request.headers)) xhr.setRequestHeader(name, value);
     xhr.onprogress = waitAgain;
     xhr.onload = () => resolve(xhr);
-    xhr.onabort = () => reject(new NoAnswer('unreachable'));
+    // When iOS gives up on a connection, React Native fires `timeout` and no `error`.
+    xhr.onabort = xhr.ontimeout = () => reject(new NoAnswer('unreachable'));
     xhr.onerror = () => reject(new NoAnswer(failedOnTls(xhr) ? 'tls' : 'unreachable'));
     waitAgain();
     xhr.send(request.body);

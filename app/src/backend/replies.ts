@@ -28,7 +28,9 @@ export function errorOf(reply: XMLHttpRequest): Refusal | NoAnswer {
     const { type, title, status, code, detail, ...extras } = jsonOf<Problem>(reply);
     if (code in PROBLEM_STATUS) return new Refusal(code, detail, extras);
   }
-  // A proxy in front of the server answers in its own words.
+  // A proxy in front of the server answers in its own words. From 502 up, they mean that the
+  // server gave it no reply, though the request may have got through.
+  if (reply.status >= 502) return new NoAnswer('unreachable');
   if (reply.status >= 500) return new Refusal('server_error', `HTTP ${reply.status}`);
   if (reply.status === 401) return new Refusal('unauthorized', 'HTTP 401');
   return new NoAnswer('not_our_server');
