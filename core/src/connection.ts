@@ -15,6 +15,23 @@ export function readServerUrl(text: string): string | null {
   return safe ? address.replace(/\/+$/, '') : null;
 }
 
+const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
+
+/** The origin of a valid address, as a browser writes it. */
+export function originOf(serverUrl: string): string {
+  const [, scheme = '', host, port] = ADDRESS.exec(serverUrl.toLowerCase()) ?? [];
+  return `${scheme}://${host}${port && port !== DEFAULT_PORTS[scheme] ? `:${port}` : ''}`;
+}
+
+/** Empty for an address that is only an origin. */
+export const pathOf = (serverUrl: string): string => ADDRESS.exec(serverUrl)?.[4] ?? '';
+
+/** For the API's own address, which ends in `/v1` or `/v1/health`, the server's. Otherwise null. */
+export function withoutApiPath(serverUrl: string): string | null {
+  const [apiPath] = /\/v1(\/health)?$/i.exec(pathOf(serverUrl)) ?? [];
+  return apiPath ? serverUrl.slice(0, -apiPath.length) : null;
+}
+
 const LINK_START = 'einvoice-key ';
 
 /** What a new key's QR code holds. It is no URL, so that no camera app sends it anywhere. */
