@@ -5,9 +5,9 @@ import type { Device } from './device/device';
 import { LANGUAGE_TAGS, useTexts } from './i18n/texts';
 import { Navigation } from './navigation/Navigation';
 import { LockGate } from './screens/lock/LockGate';
+import { catchUp, restore } from './state/connection';
 import { DeviceContext, useDevice } from './state/device';
 import { queryClient } from './state/query-client';
-import { restore } from './state/session';
 import { Failed } from './ui';
 
 export function App({ device }: { device: Device }): ReactNode {
@@ -41,6 +41,12 @@ function Launch({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => device.declareLanguage(languageTag), [device, languageTag]);
   useEffect(
     () => device.onPresence((presence) => focusManager.setFocused(presence !== 'background')),
+    [device],
+  );
+  useEffect(() => device.onSecretsChange(() => void catchUp(device)), [device]);
+  // A tab that the browser had suspended may have missed that news.
+  useEffect(
+    () => device.onPresence((presence) => presence === 'active' && void catchUp(device)),
     [device],
   );
 

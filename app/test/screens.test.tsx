@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { Dimensions } from 'react-native';
 import type { Device, ScannerProps } from '../src/device/device';
 import { heading, launch, press } from './app';
 import { fakeDevice } from './fake-device';
@@ -64,4 +65,16 @@ test('a Chinese phone gets Chinese, from Welcome to Connection Setup', async () 
   await press('button', '連接我的伺服器');
 
   expect(await screen.findByLabelText('API 金鑰')).toBeVisible();
+});
+
+test('on an iPad, no scroll view spends a tap on leaving the scanner’s hidden input', async () => {
+  const iPad = { width: 820, height: 1180, scale: 2, fontScale: 1 };
+  const size = jest.spyOn(Dimensions, 'get').mockReturnValue(iPad);
+  await openDemo();
+  await screen.findByRole('link', { name: 'Settings' });
+  size.mockRestore();
+
+  const scrollViews = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  const settings = scrollViews.map(({ props }) => props.keyboardShouldPersistTaps);
+  expect(new Set(settings)).toEqual(new Set(['handled']));
 });

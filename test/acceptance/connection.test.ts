@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { connect, openApp } from '../support/browser';
-import { button } from '../support/counter';
+import { connect, openApp, openSite } from '../support/browser';
+import { button, field, see } from '../support/counter';
 import { storedNames } from '../support/device-contents';
+import { openAppAs } from '../support/office';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
@@ -44,6 +45,17 @@ test('each way of failing to connect has its own words, and saves nothing', asyn
   await tryConnection(page, url.replace('http:', 'https:'), shop.key);
   await alert('TLS certificate');
 
+  await tryConnection(page, `${url}/v1/`, shop.key);
+  await alert(`Leave out /v1, which the app adds by itself: ${url}`);
+
+  await tryConnection(page, `${url}/settings`, shop.key);
+  await alert(`nothing after the server’s name: ${url}`);
+
+  // The same server, and well, but under a name that did not serve this page.
+  const otherOrigin = url.replace('localhost', '127.0.0.1');
+  await tryConnection(page, otherOrigin, shop.key);
+  await alert(`Open ${otherOrigin} in the browser, and connect there`);
+
   await tryConnection(page, url, 'not-the-key');
   await alert('does not accept this API key');
 
@@ -84,12 +96,63 @@ test('a revoked key opens Connection Setup, and a new key leads back', async () 
   expect(new URL(page.url()).pathname).toBe('/tracks');
 });
 
+test('a revoked device stops calling, and its open dialog waits behind Connection Setup', async () => {
+  const { page, shop } = await openAppAs('cashier');
+  await page.clock.install();
+  await page.goto(`/invoices/${(await shop.issue()).id}`);
+  await button(page, 'Void').click();
+  await field(page, 'Reason').fill('half typed');
+  const { id } = (await shop.get('/v1/keys')).items.find(({ name }) => name === 'cashier');
+  await shop.call('DELETE', `/v1/keys/${id}`);
+  await heading(page, 'Connection Setup').waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  const calls: string[] = [];
+  page.on('request', (request) => request.url().includes('/v1/') && calls.push(request.url()));
+  await page.clock.runFor(60_000);
+  await button(page, 'Try the saved key again').click();
+  await see(page, /does not accept this API key/);
+  expect(calls).toEqual([expect.stringContaining('/v1/health')]);
+
+  await page.getByLabel('API key').fill(shop.key);
+  await button(page, 'Test').click();
+  expect(await field(page, 'Reason').inputValue()).toBe('half typed');
+});
+
+test('a revoked key is known for one where wrong keys are being limited, and a banner leads back', async () => {
+  const { page, shop, url } = await openAppAs('cashier');
+  const guess = () => fetch(`${url}/v1/health`, { headers: { authorization: 'Bearer wrong' } });
+  while ((await guess()).status !== 429);
+  const { id } = (await shop.get('/v1/keys')).items.find(({ name }) => name === 'cashier');
+  await shop.call('DELETE', `/v1/keys/${id}`);
+
+  await heading(page, 'Connection Setup').waitFor();
+  await button(page, 'Back').click();
+  await see(page, 'This key no longer works');
+  await button(page, 'Reconnect').click();
+  await heading(page, 'Connection Setup').waitFor();
+});
+
+test('another shop at the same address starts on its own list, with nothing of the last', async () => {
+  const { page, door } = await openApp({ path: '/issue', env: { EINVOICE_PLATFORM: 'test' } });
+  await field(page, 'Unit price').fill('105');
+  const live = await openSite();
+  door.serverUrl = live.door.serverUrl;
+  await page.getByRole('link', { name: 'Alerts' }).click();
+
+  await page.getByLabel('API key').fill(live.shop.key);
+  await button(page, 'Test').click();
+  await see(page, 'No invoices this period');
+  await page.getByRole('link', { name: 'Issue' }).click();
+  expect(await field(page, 'Unit price').inputValue()).toBe('');
+});
+
 test('a 5xx says so, and trying again recovers', async () => {
   const { page, door, shop } = await openApp();
   const tracks = JSON.stringify(await shop.get('/v1/tracks'));
   let broken = true;
   door.mount(/^\/v1\/tracks/, (_request, reply) =>
-    broken ? reply.writeHead(502).end('Bad Gateway') : reply.end(tracks),
+    broken ? reply.writeHead(500).end() : reply.end(tracks),
   );
 
   await page.goto('/tracks');

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { readKeyLink } from '@einvoice/core/connection';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
@@ -16,8 +17,12 @@ const health = (shop, key: string) =>
 const expectRefused = (shop, key: string) =>
   expect.poll(async () => (await health(shop, key)).statusCode).toBe(401);
 
-test('a key is created, shown once as a QR code, used and revoked', async () => {
-  const { page, shop, url } = await openApp({ path: '/settings/keys', colorScheme: 'dark' });
+test('a key is created, shown once as a QR code, copied, used and revoked', async () => {
+  const { page, shop, url } = await openApp({
+    path: '/settings/keys',
+    colorScheme: 'dark',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await button(page, 'Create a key').click();
   await confirm(page, 'Create');
   await see(page, 'Required');
@@ -31,6 +36,14 @@ test('a key is created, shown once as a QR code, used and revoked', async () => 
   const { serverUrl, apiKey } = await scanKey(page);
   await see(page, apiKey);
   expect(serverUrl).toBe(url);
+  for (const [name, value] of [
+    ['Server URL', url],
+    ['API key', apiKey],
+  ]) {
+    await press(group(page, name), 'Copy');
+    await expectText(group(page, name)).toContain('Copied');
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(value);
+  }
   expect(await accessibilityFaults(page)).toEqual([]);
   await confirm(page, 'Done');
   await expectText(group(page, '記帳士')).toContain('Read only Never used');
@@ -45,6 +58,17 @@ test('a key is created, shown once as a QR code, used and revoked', async () => 
   await see(page, 'Revoked 2027-01-15');
   await expectRefused(shop, apiKey);
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('the oldest of more keys than a page holds can be revoked', async () => {
+  const { page, shop } = await openApp();
+  const oldest = await shop.addKey('old till', 'cashier');
+  for (let count = 0; count < MAX_PAGE_SIZE; count++) await shop.addKey(`till ${count}`, 'cashier');
+
+  await page.goto('/settings/keys');
+  await press(group(page, 'old till'), 'Revoke');
+  await confirm(page, 'Revoke');
+  await expectRefused(shop, oldest);
 });
 
 test('rotating this device’s own key does not lock it out, even if a reply is lost', async () => {

@@ -2,43 +2,23 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
 import { button } from '../support/counter';
+import {
+  guessWrong,
+  leaveFor,
+  lockScreen,
+  pass,
+  PASSCODE,
+  setVisibility,
+  turnLockOn,
+} from '../support/lock';
 
-const PASSCODE = '135790';
-const lockScreen = (page: Page) => page.getByRole('heading', { name: 'Locked' });
 const settings = (page: Page) => page.getByRole('heading', { name: 'Settings' });
 
 async function openWithLock(options: AppOptions = {}) {
   const app = await openApp({ ...options, path: '/settings' });
-  await app.page.getByRole('switch', { name: 'Passcode lock' }).click();
-  await app.page.getByText('Choose a six-digit passcode').waitFor();
-  await app.page.keyboard.type(PASSCODE + PASSCODE);
-  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await turnLockOn(app.page);
   await pass(app.page, 0);
   return app;
-}
-
-/** The page's clock stands still between calls. */
-async function pass(page: Page, seconds: number) {
-  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + seconds * 1000);
-}
-
-/** Headless Chromium never hides a page, so this says what the browser would. */
-function setVisibility(page: Page, state: 'hidden' | 'visible') {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
-}
-
-async function leaveFor(page: Page, seconds: number) {
-  await setVisibility(page, 'hidden');
-  await pass(page, seconds);
-  await setVisibility(page, 'visible');
-}
-
-async function guessWrong(page: Page, answer: string) {
-  await page.keyboard.type('000000');
-  await page.getByText(answer).waitFor();
 }
 
 test.each(['phone', 'desktop'] as const)(

@@ -113,3 +113,20 @@ test('Back retraces the menu, also after a return to a screen that was open', as
     await expectScreen(page, name, path);
   }
 });
+
+test('Back closes a dialog, also when its screen stays in the stack', async () => {
+  const { page } = await openApp({ size: 'desktop' });
+  for (const name of ['Settings', 'Tracks', 'Settings']) {
+    await page.getByRole('link', { name }).click();
+    await expectScreen(page, name, `/${name.toLowerCase()}`);
+  }
+  await page.getByRole('switch', { name: 'Passcode lock' }).click();
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await expectScreen(page, 'Tracks', '/tracks');
+  await page.goForward();
+  await expectScreen(page, 'Settings', '/settings');
+  expect(await page.getByRole('dialog').count()).toBe(0);
+});

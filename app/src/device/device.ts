@@ -61,12 +61,16 @@ export interface Device {
   secrets: Store;
   /** For preferences and the last list page. */
   storage: Store;
+  /** Runs the task once no other is running, in this window or another. Turns cannot be nested. */
+  inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Hears that another window has changed `secrets`. Returns the function that stops listening. */
+  onSecretsChange(listener: () => void): () => void;
   biometrics: Biometrics;
   /** A BCP 47 tag. */
   language: string;
   /** Tells screen readers and font selection which language the app is showing. */
   declareLanguage(tag: string): void;
-  /** In a browser, the server that served the app. */
+  /** In a browser, the origin that served the app. */
   suggestedServerUrl: string | null;
   /** Null where a store updates the app. */
   updates: Updates | null;
@@ -80,6 +84,8 @@ export interface Device {
   save(file: NamedFile): Promise<DialogOutcome>;
   /** Null where the platform has no share sheet. */
   share: ((file: NamedFile) => Promise<DialogOutcome>) | null;
+  /** Puts the text on the clipboard. */
+  copy(text: string): Promise<void>;
   /** Null when the user picks none. */
   pickFile(): Promise<NamedFile | null>;
   /** Takes a name for as long as this window lives. False while another window has it. */

@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { defineTexts, useTexts, useWords } from '../i18n';
 import { useDevice, useHealth, useIsDemo } from '../state';
-import { restore } from '../state/session';
+import { restore } from '../state/connection';
 import { Button } from '../ui';
 import { Banner } from './Banner';
 

@@ -3,18 +3,19 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
-import { SessionContext, useHealthWatch } from '../state/server';
+import { SessionContext, useHealthWatch, useRefreshOnNewKey } from '../state/server';
 import { useSessionStore } from '../state/session';
 import { useColors, useLayout } from '../ui';
 import { ToastHost } from '../ui/Toast';
+import { KeyBanner } from './KeyBanner';
 import { linking } from './linking';
 import { Menu } from './Menu';
 import { ModeBanner } from './ModeBanner';
-import { useAppNavigation, type RouteName, type Routes } from './routes';
+import type { RouteName, Routes } from './routes';
 import { Screens } from './Screens';
 import { UpdateBanner } from './UpdateBanner';
 
@@ -43,6 +44,7 @@ export function Navigation(): ReactNode {
         <SafeAreaView style={{ flex: 1, backgroundColor: colors.paper }}>
           <UpdateBanner />
           {session && <ModeBanner />}
+          {session && <KeyBanner route={route} />}
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: 'row' }}>
             {session && !phone && <Menu route={route} />}
             <View role="main" style={{ flex: 1 }}>
@@ -58,13 +60,8 @@ export function Navigation(): ReactNode {
   );
 }
 
-/** A refused key opens Connection Setup over the current screen, which keeps what was typed. */
 function ServerWatch(): null {
-  const navigation = useAppNavigation();
-  const keyRefused = useSessionStore(({ contact }) => contact === 'key_refused');
   useHealthWatch();
-  useEffect(() => {
-    if (keyRefused) navigation.navigate('Connection');
-  }, [keyRefused, navigation]);
+  useRefreshOnNewKey();
   return null;
 }

@@ -12,7 +12,7 @@ import { useLayout } from '../ui';
 import { isDestination } from './destinations';
 import { onDemand } from './on-demand';
 import type { RouteName, Routes, ScreenProps } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenLayer } from './ScreenLayer';
 
 function DeviceNavigator(props: NativeStackNavigatorProps): ReactNode {
   const { Navigator } = useDevice();
@@ -62,20 +62,16 @@ export function Screens({ session }: { session: Session | null }): ReactNode {
   const demo = useIsDemo();
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(isDestination(route.name, layout) && { animation: 'none', gestureEnabled: false }),
       })}
     >
-      {session ? shopScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-      {!demo && (
-        <Stack.Screen
-          name="Connection"
-          component={ConnectionScreen}
-          navigationKey={session ? 'change' : 'first'}
-        />
-      )}
+      <Stack.Group navigationKey={session?.id ?? 'none'}>
+        {session ? shopScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {!demo && <Stack.Screen name="Connection" component={ConnectionScreen} />}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

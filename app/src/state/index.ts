@@ -1,6 +1,8 @@
 export { useAction, type Action } from './action';
+export { disconnect } from './connection';
 export { useDevice } from './device';
 export { useInvoice } from './invoice';
+export { useLock } from './lock';
 export { savePreferences, usePreferences, type Language } from './preferences';
 export { usePagedQuery, useServerQuery, type PagedQuery } from './queries';
 export {
@@ -9,9 +11,10 @@ export {
   useCan,
   useHealth,
   useIsDemo,
+  useKeyRefused,
   usePrinter,
   useReachable,
+  useServerClock,
   useSession,
 } from './server';
-export { disconnect } from './session';
 export { readJson, useStores } from './stores';

@@ -15,9 +15,23 @@ function memoryStore(): Store {
 
 export const memoryStores = (): Stores => ({ secrets: memoryStore(), storage: memoryStore() });
 
+/** The same stores, in which `guard` decides when and whether each write is made. */
+export function guardWrites(
+  { secrets, storage }: Stores,
+  guard: (write: () => Promise<void>) => Promise<void>,
+): Stores {
+  const guarded = (store: Store): Store => ({
+    get: (name) => store.get(name),
+    set: (name, value) => guard(() => store.set(name, value)),
+    remove: (name) => guard(() => store.remove(name)),
+    clear: () => guard(() => store.clear()),
+  });
+  return { secrets: guarded(secrets), storage: guarded(storage) };
+}
+
 /**
  * Where screens keep things: the device's stores, or memory during the demo.
- * It is a new object whenever the demo starts or ends, or the device is erased.
+ * It is a new object whenever the demo starts or ends, the shop changes or the device is erased.
  */
 export const useStores = create<Stores>(memoryStores);
 

@@ -1,15 +1,17 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
+import { useSessionStore } from '../state/session';
 import { IconButton } from './Button';
 import { Rule } from './Rule';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
 import { sizes, space, useColors } from './theme';
 
-/** True under the lock. A dialog floats above every view, so it has to hide itself. */
+/** True under the lock or another screen. A dialog floats above every view, so it hides itself. */
 export const Covered = createContext(false);
 
 const DISMISSAL_MS = 300;
@@ -35,6 +37,15 @@ function useTurn(): boolean {
   return ready;
 }
 
+/** A dialog closes when the user leaves its screen. A refused key only interrupts it. */
+function useCloseOnLeaving(onClose: () => void): void {
+  const screen = use(NavigationContext);
+  const leave = useEffectEvent(() => {
+    if (useSessionStore.getState().contact !== 'key_refused') onClose();
+  });
+  useEffect(() => screen?.addListener('blur', () => leave()), [screen]);
+}
+
 interface DialogProps {
   title: string;
   onClose: () => void;
@@ -45,7 +56,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered, and its screen is in front. */
 export function Dialog({
   title,
   onClose,
@@ -56,13 +67,15 @@ export function Dialog({
   const colors = useColors();
   const words = useWords();
   const insets = useSafeAreaInsets();
+  const covered = use(Covered);
   const ready = useTurn();
-  useEffect(() => countAsOpen(), []);
+  useEffect(() => (covered ? undefined : countAsOpen()), [covered]);
+  useCloseOnLeaving(onClose);
   const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
   return (
     <Modal
       transparent
-      visible={!use(Covered) && ready}
+      visible={!covered && ready}
       aria-label={title}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}

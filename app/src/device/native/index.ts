@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AppState, Settings } from 'react-native';
 import type { Device, Presence } from '../device';
@@ -6,6 +7,7 @@ import { pickFile, save, share } from './files';
 import { PdfView } from './PdfView';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
+import { taskQueue } from './turns';
 
 function onPresence(listener: (presence: Presence) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -17,6 +19,7 @@ function onPresence(listener: (presence: Presence) => void): () => void {
 export const nativeDevice: Device = {
   secrets,
   storage,
+  inTurn: taskQueue(),
   biometrics,
   language: (Settings.get('AppleLanguages') as string[] | undefined)?.[0] ?? 'zh-Hant-TW',
   // iOS has no such setting for a running app.
@@ -30,9 +33,11 @@ export const nativeDevice: Device = {
   print: share,
   save,
   share,
+  copy: async (text) => Clipboard.setString(text),
   pickFile,
   // The app has one window.
   claim: async () => true,
+  onSecretsChange: () => () => {},
   onPresence,
   onKey: null,
 };

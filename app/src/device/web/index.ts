@@ -10,10 +10,13 @@ import { print } from './print';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
 import { watchForUpdates } from './updates';
+import { inTurn, onSecretsChange } from './windows';
 
 export const webDevice: Device = {
   secrets,
   storage,
+  inTurn,
+  onSecretsChange,
   biometrics,
   language: navigator.language,
   declareLanguage: (tag) => document.documentElement.setAttribute('lang', tag),
@@ -25,6 +28,7 @@ export const webDevice: Device = {
   print,
   save,
   share: 'share' in navigator ? share : null,
+  copy: (text) => navigator.clipboard.writeText(text),
   pickFile,
   claim,
   onPresence,

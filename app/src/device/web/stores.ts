@@ -1,5 +1,6 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { Store } from '../device';
+import { announceSecretsChange } from './windows';
 
 interface Sealed {
   key: CryptoKey;
@@ -25,18 +26,14 @@ async function unseal({ key, iv, data }: Sealed): Promise<string> {
 const sealedTable = createStore('einvoice-secrets', 'entries');
 const plainTable = createStore('einvoice-storage', 'entries');
 
-// Sealing takes a moment. Without a queue, a write could land after the erasure that followed it.
-const inTurn = <T>(task: () => Promise<T>): Promise<T> =>
-  isSecureContext ? navigator.locks.request('einvoice-secrets', task) : task();
-
 export const secrets: Store = {
   async get(name) {
-    const sealed = await inTurn(() => get<Sealed>(name, sealedTable));
+    const sealed = await get<Sealed>(name, sealedTable);
     return sealed ? unseal(sealed) : null;
   },
-  set: (name, value) => inTurn(async () => set(name, await seal(value), sealedTable)),
-  remove: (name) => inTurn(() => del(name, sealedTable)),
-  clear: () => inTurn(() => clear(sealedTable)),
+  set: async (name, value) => set(name, await seal(value), sealedTable).then(announceSecretsChange),
+  remove: (name) => del(name, sealedTable).then(announceSecretsChange),
+  clear: () => clear(sealedTable).then(announceSecretsChange),
 };
 
 export const storage: Store = {

@@ -1,42 +1,63 @@
 import type { Health } from '@einvoice/core/api/health';
 import { readKeyLink, readServerUrl, type Credentials } from '@einvoice/core/connection';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { NoAnswer } from '../../backend/errors';
 import { httpBackend } from '../../backend/http-backend';
-import { useTexts, useWords } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
-import { useAction, useDevice } from '../../state';
-import { connect, useSessionStore } from '../../state/session';
-import { Button, ErrorNotice, Notice, ScanDialog, Screen, Slip, Text, toast } from '../../ui';
+import type { Device } from '../../device/device';
+import { useTexts } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAction, useDevice, useKeyRefused } from '../../state';
+import { connect } from '../../state/connection';
+import { useSessionStore } from '../../state/session';
+import { Button, Notice, ScanDialog, Screen, Slip, Text, toast } from '../../ui';
 import { CredentialFields } from './CredentialFields';
 import { DisconnectButton } from './DisconnectButton';
+import { TestFailure } from './TestFailure';
 import { texts } from './texts';
 
-async function testAndConnect(credentials: Credentials): Promise<Health> {
-  const health = await httpBackend(credentials).health();
+async function testAndConnect(device: Device, credentials: Credentials): Promise<Health> {
+  // A copy, since the session's own credentials are not sent again once refused.
+  const health = await httpBackend({ ...credentials }).health();
   if (!health?.sellerTaxId) throw new NoAnswer('not_our_server');
-  await connect({ ...credentials, health });
+  await connect(device, { ...credentials, health });
   return health;
 }
 
-export function ConnectionScreen({ navigation }: ScreenProps<'Connection'>): ReactNode {
-  const t = useTexts(texts);
-  const { suggestedServerUrl } = useDevice();
-  const [{ session, contact }] = useState(useSessionStore.getState);
-  const formerUrl = session?.credentials?.serverUrl;
-  const keyRefused = contact === 'key_refused';
-  const [scanning, setScanning] = useState(false);
-  const form = useForm<Credentials>({
-    defaultValues: { serverUrl: formerUrl ?? suggestedServerUrl ?? '', apiKey: '' },
-  });
+/**
+ * Leaves once this window or another has connected to the same shop again. For any other shop the
+ * stack itself changes.
+ */
+function useLeaveOnReconnecting(): void {
+  const navigation = useAppNavigation();
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ session }, { session: former, contact }) => {
+        if (session === former || session?.id !== former?.id || !navigation.isFocused()) return;
+        const sameAddress = session?.credentials?.serverUrl === former?.credentials?.serverUrl;
+        if (contact === 'key_refused' && sameAddress) navigation.goBack();
+        else navigation.reset({ routes: [{ name: 'Invoices' }] });
+      }),
+    [navigation],
+  );
+}
 
-  const test = useAction(testAndConnect, (health, { serverUrl }) => {
-    toast(t.connected(health));
-    // A first connection needs no step here: the stack itself changes to the shop's screens.
-    if (keyRefused && serverUrl === formerUrl) navigation.goBack();
-    else if (session) navigation.reset({ routes: [{ name: 'Invoices' }] });
+export function ConnectionScreen(): ReactNode {
+  const t = useTexts(texts);
+  const device = useDevice();
+  const saved = useSessionStore(({ session }) => session?.credentials);
+  const keyRefused = useKeyRefused();
+  const [scanning, setScanning] = useState(false);
+  const [testedUrl, setTestedUrl] = useState('');
+  const form = useForm<Credentials>({
+    defaultValues: { serverUrl: saved?.serverUrl ?? device.suggestedServerUrl ?? '', apiKey: '' },
+  });
+  useLeaveOnReconnecting();
+
+  const test = useAction(async (credentials: Credentials) => {
+    setTestedUrl(credentials.serverUrl);
+    toast(t.connected(await testAndConnect(device, credentials)));
   });
 
   const submit = form.handleSubmit(({ serverUrl, apiKey }) =>
@@ -56,10 +77,15 @@ export function ConnectionScreen({ navigation }: ScreenProps<'Connection'>): Rea
       <Slip>
         {keyRefused && <Notice tone="warn" text={t.keyRefused} />}
         <CredentialFields form={form} onSubmit={submit} />
-        <TestFailure error={test.error} />
+        <TestFailure error={test.error} serverUrl={testedUrl} />
         <Button kind="main" label={t.test} busy={test.busy} onPress={submit} />
         <Button icon={ScanQrCode} label={t.scan} onPress={() => setScanning(true)} />
-        {keyRefused && <DisconnectButton />}
+        {keyRefused && saved && (
+          <>
+            <Button label={t.retryKey} onPress={() => test.run(saved)} />
+            <DisconnectButton />
+          </>
+        )}
         <Text size="caption" color="faded" align="center">
           {t.privacy}
         </Text>
@@ -69,14 +95,4 @@ export function ConnectionScreen({ navigation }: ScreenProps<'Connection'>): Rea
       )}
     </Screen>
   );
-}
-
-function TestFailure({ error }: { error: unknown }): ReactNode {
-  const t = useTexts(texts);
-  const words = useWords();
-  // A browser does not say whether the network or the certificate failed, so this names both.
-  if (error instanceof NoAnswer && error.reason === 'unreachable') {
-    return <Notice tone="bad" title={words.unreachable} text={t.unreachable} />;
-  }
-  return <ErrorNotice error={error} />;
 }

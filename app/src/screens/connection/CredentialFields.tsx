@@ -1,4 +1,4 @@
-import { readServerUrl, type Credentials } from '@einvoice/core/connection';
+import { readServerUrl, withoutApiPath, type Credentials } from '@einvoice/core/connection';
 import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useFieldTexts, useTexts } from '../../i18n';
@@ -16,12 +16,20 @@ interface CredentialFieldsProps {
 export function CredentialFields({ form, onSubmit }: CredentialFieldsProps): ReactNode {
   const t = useTexts(texts);
   const { required } = useFieldTexts();
+
+  function checkAddress(text: string): true | string {
+    const address = readServerUrl(text);
+    if (!address) return t.invalidUrl;
+    const server = withoutApiPath(address);
+    return server ? t.endsInApiPath(server) : true;
+  }
+
   return (
     <>
       <Controller
         control={form.control}
         name="serverUrl"
-        rules={{ required, validate: (text) => readServerUrl(text) !== null || t.invalidUrl }}
+        rules={{ required, validate: checkAddress }}
         render={({ field, fieldState }) => (
           <Field
             ref={field.ref}

@@ -1,6 +1,8 @@
 import type { ApiKey, NewKey } from '@einvoice/core/api/key';
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
+import type { Backend } from '../../backend/backend';
 import { useTexts } from '../../i18n';
 import { useCan, useServerQuery } from '../../state';
 import { Button, ListRow, Loaded, Screen, Slip } from '../../ui';
@@ -16,10 +18,16 @@ type Open =
   | { dialog: 'rotate' | 'revoke'; apiKey: ApiKey }
   | { dialog: 'show'; newKey: NewKey };
 
+/** The oldest key of all may still be live, so no page can wait until it is scrolled to. */
+async function readAllKeys(backend: Backend, cursor?: string): Promise<ApiKey[]> {
+  const { items, nextCursor } = await backend.keys({ cursor, limit: MAX_PAGE_SIZE });
+  return nextCursor ? [...items, ...(await readAllKeys(backend, nextCursor))] : items;
+}
+
 export function KeysScreen(): ReactNode {
   const t = useTexts(texts);
   const isAdmin = useCan('admin');
-  const query = useServerQuery(['keys'], (backend) => backend.keys());
+  const query = useServerQuery(['keys', isAdmin], readAllKeys);
   const [open, setOpen] = useState<Open | null>(null);
   const close = (): void => setOpen(null);
   const show = (newKey: NewKey): void => setOpen({ dialog: 'show', newKey });
@@ -45,7 +53,7 @@ export function KeysScreen(): ReactNode {
       }
     >
       <Loaded query={query}>
-        {({ items }) => {
+        {(items) => {
           const revoked = items.filter(({ revokedAt }) => revokedAt);
           return (
             <>

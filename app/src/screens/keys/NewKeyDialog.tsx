@@ -1,9 +1,10 @@
 import type { NewKey } from '@einvoice/core/api/key';
 import { keyLink } from '@einvoice/core/connection';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useSession } from '../../state';
-import { Button, Dialog, FieldLabel, Figure, Notice, Stack, Text } from '../../ui';
+import { Button, Dialog, Notice, Text } from '../../ui';
+import { CopyField } from './CopyField';
 import { QrCode } from './QrCode';
 import { texts } from './texts';
 
@@ -16,6 +17,7 @@ export function NewKeyDialog({ newKey: { name, key }, onClose }: NewKeyDialogPro
   const t = useTexts(texts);
   const words = useWords();
   const serverUrl = useSession().credentials?.serverUrl ?? '';
+  const [copied, setCopied] = useState<string | null>(null);
   return (
     <Dialog
       title={t.newKey(name)}
@@ -23,21 +25,12 @@ export function NewKeyDialog({ newKey: { name, key }, onClose }: NewKeyDialogPro
       actions={<Button grow kind="main" label={words.done} onPress={onClose} />}
     >
       <Notice tone="warn" text={t.shownOnce} />
+      <CopyField label={t.key} value={key} copied={copied} onCopied={setCopied} />
       <QrCode text={keyLink({ serverUrl, apiKey: key })} label={t.qrCode} />
       <Text size="caption" color="faded" align="center">
         {t.scanIt}
       </Text>
-      <ToCopy label={t.key} value={key} />
-      <ToCopy label={t.server} value={serverUrl} />
+      <CopyField label={t.server} value={serverUrl} copied={copied} onCopied={setCopied} />
     </Dialog>
-  );
-}
-
-function ToCopy({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Stack gap="none">
-      <FieldLabel>{label}</FieldLabel>
-      <Figure style={{ userSelect: 'all' }}>{value}</Figure>
-    </Stack>
   );
 }

@@ -1,8 +1,8 @@
 import type { ApiKey, NewKey } from '@einvoice/core/api/key';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useHealth, useSession } from '../../state';
-import { connect } from '../../state/session';
+import { useAction, useDevice, useHealth, useSession } from '../../state';
+import { amendConnection } from '../../state/connection';
 import { ConfirmDialog, Notice, Text } from '../../ui';
 import { texts } from './texts';
 
@@ -19,12 +19,12 @@ export function RotateDialog({
 }: RotateDialogProps): ReactNode {
   const t = useTexts(texts);
   const { backend, credentials } = useSession();
-  const health = useHealth();
-  const own = name === health.keyName;
+  const device = useDevice();
+  const own = name === useHealth().keyName;
   const rotate = useAction(async () => {
     const rotated = await backend.rotateKey(id);
     onRotated(rotated);
-    if (own && credentials) await connect({ ...credentials, apiKey: rotated.key, health });
+    if (own && credentials) await amendConnection(device, credentials, { apiKey: rotated.key });
   });
   return (
     <ConfirmDialog

@@ -38,6 +38,9 @@ export const texts = defineTexts({
     qrCode: 'QR code of the server’s address and the key',
     server: 'Server URL',
     key: 'API key',
+    copy: 'Copy',
+    copied: 'Copied',
+    notCopied: 'The browser did not allow copying. Select the text and copy it.',
   },
   zh: {
     title: '金鑰',
@@ -72,5 +75,8 @@ export const texts = defineTexts({
     qrCode: '含伺服器網址與金鑰的 QR Code',
     server: '伺服器網址',
     key: 'API 金鑰',
+    copy: '複製',
+    copied: '已複製',
+    notCopied: '瀏覽器不允許複製，請選取文字後自行複製。',
   },
 });

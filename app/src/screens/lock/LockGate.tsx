@@ -1,27 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n';
-import { useDevice, useStores } from '../../state';
-import { Covered, Empty, Failed, useColors } from '../../ui';
+import { useDevice, useLock } from '../../state';
+import { Covered, Empty, useColors } from '../../ui';
 import { LockScreen } from './LockScreen';
-import { loadLock, returnAfter, useLock } from './store';
+import { returnAfter } from './store';
 
 /** Covers the app while it is locked or out of use. The app stays mounted, so no typing is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const words = useWords();
-  const stores = useStores();
   const { config, locked } = useLock();
   const away = useAway();
-  const [ready, setReady] = useState(false);
-  const [error, setError] = useState<unknown>(null);
-  const load = useCallback(() => void loadLock().then(() => setReady(true), setError), []);
-  useEffect(load, [load, stores]);
-
-  if (!ready) return error ? <Failed error={error} onRetry={load} /> : null;
-
   const covered = locked || (away && config !== null);
   return (
     <>

@@ -3,11 +3,11 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useTexts } from '../../i18n';
-import { disconnect, useAction, useDevice } from '../../state';
+import { disconnect, useAction, useDevice, useLock } from '../../state';
 import { ConfirmButton, Heading, Icon, IconButton, Stack } from '../../ui';
 import { useBiometricsAvailable } from './biometrics';
 import { PasscodeCheck } from './PasscodeCheck';
-import { unlock, useLock } from './store';
+import { unlock } from './store';
 import { texts } from './texts';
 
 export function LockScreen(): ReactNode {

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { NeedsServer } from '../../backend/errors';
 import { useTexts } from '../../i18n';
-import { useAction, useDevice, useIsDemo } from '../../state';
+import { useAction, useDevice, useIsDemo, useLock } from '../../state';
 import { Button, Dialog, ErrorNotice, Notice, Segmented, Slip, SwitchRow, toast } from '../../ui';
 import { useBiometricsAvailable } from './biometrics';
 import { NewPasscode } from './NewPasscode';
 import { PasscodeCheck } from './PasscodeCheck';
-import { changeLock, removeLock, useLock } from './store';
+import { changeLock, removeLock } from './store';
 import { texts } from './texts';
 
 const LIMITS_IN_MINUTES = [0, 1, 5, 15];
@@ -18,6 +18,8 @@ export function LockSettings(): ReactNode {
   const [task, setTask] = useState<'enable' | 'change' | 'turnOff' | null>(null);
   const change = useAction(changeLock);
   const close = (): void => setTask(null);
+  // Another window has turned the lock off, so there is no passcode to ask for.
+  if (!config && task && task !== 'enable') close();
 
   async function turnOff(): Promise<void> {
     if (config?.biometricEnabled) await biometrics.forget();

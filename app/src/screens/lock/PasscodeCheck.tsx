@@ -1,9 +1,9 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useErrorText, useTexts } from '../../i18n';
-import { useAction } from '../../state';
+import { useAction, useLock } from '../../state';
 import { Keypad } from './Keypad';
 import { FREE_ATTEMPTS } from './rules';
-import { checkPasscode, useLock } from './store';
+import { checkPasscode } from './store';
 import { texts } from './texts';
 
 function onTick(listener: () => void): () => void {

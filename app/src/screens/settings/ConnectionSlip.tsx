@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDevice, useHealth, useSession } from '../../state';
-import { restore } from '../../state/session';
+import { restore } from '../../state/connection';
 import { Button, Notice, Slip, ValueRow } from '../../ui';
 import { DisconnectButton } from '../connection/DisconnectButton';
 import { texts } from './texts';
