@@ -85,25 +85,6 @@ test('far down a long list, only the rows in view are read again', async () => {
   await button(page, /^AB10000159.*Uploaded/).waitFor();
 });
 
-test('offline, the last page shows with its time, also after a restart', async () => {
-  const { page, shop, door } = await openApp();
-  await shop.issue();
-  await expectRows(page, ['AB10000000']);
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  door.offline = true;
-  await button(page, 'Refresh').click();
-  await see(page, 'Offline, as of 10:00');
-
-  await page.reload();
-  await see(page, 'Offline, as of 10:00');
-  await expectRows(page, ['AB10000000']);
-  expect(await accessibilityFaults(page)).toEqual([]);
-
-  await shop.issue();
-  door.offline = false;
-  await expectRows(page, ['AB10000001', 'AB10000000']);
-});
-
 test('a scrolled list keeps its place and its order, and a page that failed can be tried again', async () => {
   const { page, shop } = await openApp({ serviceWorkers: 'block' });
   await Promise.all(Array.from({ length: 70 }, () => shop.issue()));

@@ -1,4 +1,5 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import { taiwanDate } from '@einvoice/core/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -63,9 +64,8 @@ function LiveInvoices({
   const narrowed = isNarrowed(filter);
   const usual = !narrowed && asked.period === currentPeriod;
   const list = useLiveList(asked);
-  const saved = useSavedPage(usual ? list.query : null);
-  const offlineRows = saved ? (usual && list.query.data) || saved.items : undefined;
-  const periodIsEmpty = !narrowed && (offlineRows ?? list.query.data)?.length === 0;
+  const saved = useSavedPage(usual ? list : null);
+  const periodIsEmpty = !narrowed && (saved?.items ?? list.query.data)?.length === 0;
   const stale = saved !== null;
   const renderItem = useCallback(
     (invoice: InvoiceSummary) => (
@@ -87,13 +87,21 @@ function LiveInvoices({
       actions={!periodIsEmpty && issueButton}
     >
       <KeyCatcher />
-      {saved && <Notice tone="warn" icon={CloudOff} text={t.offline(formatTime(saved.asOf))} />}
+      {saved && (
+        <Notice
+          tone="warn"
+          icon={CloudOff}
+          title={t[saved.cause](formatTime(saved.asOf))}
+          text={t.readOn(taiwanDate(saved.asOf))}
+        />
+      )}
       <PagedList
-        {...list}
-        items={offlineRows}
+        query={list.query}
+        onFirstVisibleItemChanged={list.onFirstVisibleItemChanged}
+        items={saved?.items}
         keyOf={({ id }) => id}
         renderItem={renderItem}
-        header={!saved && controls}
+        header={saved?.cause !== 'offline' && controls}
         empty={
           periodIsEmpty ? (
             <Empty icon={ReceiptText} title={t.empty}>

@@ -3,14 +3,17 @@ import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { usePagedQuery, useServerQuery, type PagedQuery } from '../../state';
+import { usePagedQuery, useServerClock, useServerQuery, type PagedQuery } from '../../state';
 
 const POLL_MS = 3_000;
 
-type Pages = InfiniteData<Page<InvoiceSummary>, string | undefined>;
+type DatedPage = Page<InvoiceSummary> & { readAt: string };
+type Pages = InfiniteData<DatedPage, string | undefined>;
 
 export interface LiveList {
   query: PagedQuery<InvoiceSummary>;
+  /** When the first page was read, by the server's clock. No row is older. */
+  readAt: string | undefined;
   onFirstVisibleItemChanged(first: { index: number }): void;
 }
 
@@ -35,9 +38,11 @@ function withFreshRows(loaded: Pages, rows: InvoiceSummary[]): Pages {
  */
 export function useLiveList(filter: InvoiceQuery): LiveList {
   const queries = useQueryClient();
+  const serverNow = useServerClock();
   const [pageInView, setPageInView] = useState(0);
   const queryKey = ['invoices', filter];
-  const cursor = queries.getQueryData<Pages>(queryKey)?.pageParams[pageInView];
+  const shown = queries.getQueryData<Pages>(queryKey);
+  const cursor = shown?.pageParams[pageInView];
   const nearTop = !cursor;
   const update = (change: (loaded: Pages) => Pages): unknown =>
     queries.setQueryData<Pages>(queryKey, (loaded) => loaded && change(loaded));
@@ -49,7 +54,13 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
 
   const query = usePagedQuery(
     queryKey,
-    (backend, from) => backend.invoices({ ...filter, cursor: from }),
+    async (backend, from): Promise<DatedPage> => {
+      const [page, now] = await Promise.all([
+        backend.invoices({ ...filter, cursor: from }),
+        serverNow(),
+      ]);
+      return { ...page, readAt: now.toISOString() };
+    },
     {
       gcTime: 0,
       refetchInterval: nearTop && POLL_MS,
@@ -78,6 +89,7 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
 
   return {
     query: nearTop ? query : { ...query, refetch: () => readRowsInView().then(() => query) },
+    readAt: shown?.pages[0]?.readAt,
     onFirstVisibleItemChanged: ({ index }) => setPageInView(Math.floor(index / DEFAULT_PAGE_SIZE)),
   };
 }
