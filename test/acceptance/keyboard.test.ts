@@ -5,15 +5,15 @@ import {
   button,
   choose,
   field,
+  focusOn,
   invoicesOf,
   lastInvoice,
   scan,
   see,
   seeValue,
+  submit,
   type,
 } from '../support/counter';
-
-const focusOn = (page, label: string) => page.locator(`:focus[aria-label="${label}"]`).waitFor();
 
 test("a scanned code's shape picks the carrier, and leaves the focused field as it was", async () => {
   const { page, shop } = await openApp({ size: 'desktop', path: '/issue' });
@@ -46,6 +46,72 @@ test("a scanned code's shape picks the carrier, and leaves the focused field as 
     donationCode: null,
     items: [{ description: 'Tea', quantity: '1', unitPrice: '105' }],
   });
+});
+
+test('a donation code is never a price, and is not lost between screens', async () => {
+  const { page, shop } = await openApp({ size: 'desktop', serviceWorkers: 'block' });
+  const formLoads = Promise.withResolvers<undefined>();
+  await page.route('**/IssueScreen-*.js', (route) =>
+    formLoads.promise.then(() => route.continue()),
+  );
+  await see(page, 'No invoices this period');
+  await page.keyboard.press('F2');
+  await scan(page, '2718');
+  formLoads.resolve(undefined);
+  await see(page, 'Donation code 2718');
+
+  await focusOn(page, 'Unit price');
+  await scan(page, '8999');
+  await type(page, '105');
+  expect(await submit(page, shop)).toMatchObject({ donationCode: '8999', totalAmount: 105 });
+
+  await page.locator(':focus', { hasText: 'Next sale' }).waitFor();
+  await scan(page, '4710088412345');
+  await see(page, 'That is not a carrier, a donation code or a proof.');
+  await scan(page, '919');
+  await see(page, 'Donation code 919');
+  await scan(page, '/ABC+123');
+  await see(page, /^A carrier and a donation cannot go together/);
+
+  await field(page, 'Description').click();
+  await scan(page, '10234');
+  await type(page, '60');
+  await page.keyboard.press('F8');
+  await see(page, 'Mobile barcode cannot go with a business invoice.');
+  await page.keyboard.press('F8');
+  expect(await submit(page, shop)).toMatchObject({
+    carrierCode: '/ABC+123',
+    donationCode: null,
+    items: [{ description: '10234', amount: 60 }],
+  });
+
+  await page.getByRole('link', { name: 'Invoices' }).click();
+  await page.getByRole('searchbox').click();
+  await scan(page, '1001');
+  expect(await page.getByRole('searchbox').inputValue()).toBe('1001');
+  await page.getByRole('searchbox').blur();
+  await scan(page, '8999');
+  await see(page, 'Donation code 8999');
+});
+
+test('a held Enter takes one step', async () => {
+  const { page, shop } = await openApp({ size: 'desktop', path: '/issue' });
+  const repeatEnter = async () => {
+    for (let count = 0; count < 5; count += 1) await page.keyboard.down('Enter');
+  };
+  await field(page, 'Unit price').fill('105');
+  await button(page, 'Submit').click({ trial: true });
+  await field(page, 'Unit price').focus();
+  await repeatEnter();
+  await page.keyboard.up('Enter');
+  await field(page, 'Unit price').fill('150');
+
+  await button(page, 'Submit').focus();
+  await repeatEnter();
+  await page.locator(':focus', { hasText: 'Next sale' }).waitFor();
+  await repeatEnter();
+  expect(await invoicesOf(shop)).toMatchObject([{ totalAmount: 150 }]);
+  await see(page, 'Invoice issued');
 });
 
 test('carriers combine only when the server allows it', async () => {
@@ -86,6 +152,7 @@ test('whole sales need no mouse', async () => {
   await type(page, '04595252');
   await scan(page, '/ABC+123');
   await see(page, 'Mobile barcode cannot go with a business invoice.');
+  await see(page, /CARRIER_COMBINATIONS=true/);
   await page.keyboard.press('Control+Enter');
 
   await see(page, 'AB10000001');
@@ -114,23 +181,27 @@ test.each(['phone', 'desktop'] as const)(
   },
 );
 
-test('a scan is read while a Chinese input method takes its keys', async () => {
-  const { page } = await openApp({ size: 'desktop', path: '/issue' });
-  await field(page, 'Unit price').fill('105');
-  const session = await page.context().newCDPSession(page);
-  const started = Date.now();
-  const places = 'Slash KeyA KeyB KeyC Equal Digit1 Digit2 Digit3 Enter'.split(' ');
+// Windows calls each such key Process. A Mac gives the input method's own symbol.
+test.each(['Process', 'ㄥ'])(
+  'a scan is read while an input method takes its keys as %s',
+  async (key) => {
+    const { page } = await openApp({ size: 'desktop', path: '/issue' });
+    await field(page, 'Unit price').fill('105');
+    const session = await page.context().newCDPSession(page);
+    const started = Date.now();
+    const places = 'Slash KeyA KeyB KeyC Equal Digit1 Digit2 Digit3 Enter'.split(' ');
 
-  for (const [index, code] of places.entries()) {
-    const timestamp = (started + index) / 1000;
-    const press = { key: 'Process', windowsVirtualKeyCode: 229, code, timestamp };
-    await session.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', ...press });
-    const text = 'ㄥABC+ㄅㄉˇ'.slice(0, index + 1);
-    const caret = { selectionStart: text.length, selectionEnd: text.length };
-    if (code !== 'Enter') await session.send('Input.imeSetComposition', { text, ...caret });
-  }
+    for (const [index, code] of places.entries()) {
+      const timestamp = (started + index) / 1000;
+      const press = { key, windowsVirtualKeyCode: 229, code, timestamp };
+      await session.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', ...press });
+      const text = 'ㄥABC+ㄅㄉˇ'.slice(0, index + 1);
+      const caret = { selectionStart: text.length, selectionEnd: text.length };
+      if (code !== 'Enter') await session.send('Input.imeSetComposition', { text, ...caret });
+    }
 
-  expect(await field(page, 'Carrier code').inputValue()).toBe('/ABC+123');
-  await focusOn(page, 'Unit price');
-  expect(await field(page, 'Unit price').inputValue()).toBe('105');
-});
+    expect(await field(page, 'Carrier code').inputValue()).toBe('/ABC+123');
+    await focusOn(page, 'Unit price');
+    expect(await field(page, 'Unit price').inputValue()).toBe('105');
+  },
+);

@@ -1,11 +1,23 @@
 import { describe, expect, test } from 'vitest';
 import { connect, openApp } from '../support/browser';
-import { button, field, invoicesOf, see, sell, text } from '../support/counter';
+import {
+  button,
+  choose,
+  field,
+  invoicesOf,
+  scan,
+  see,
+  sell,
+  submit,
+  text,
+  type,
+} from '../support/counter';
 import { sale } from '../support/shop';
 
 const ISSUING = '**/v1/invoices';
 const IN_DOUBT = 'The last sale may have been issued';
 const WAS_ISSUED = 'The last sale was issued: AB10000000, NT$105';
+const NO_BUYER = { carrierType: 'none', carrierCode: null, buyerEmail: null };
 
 /** The idempotency key of each submit, from every tab. */
 function watchKeys(page) {
@@ -21,6 +33,12 @@ async function sellUnanswered({ page, door, shop }) {
   door.loseNextReply('silence');
   await sell(page, '105');
   await expect.poll(() => invoicesOf(shop)).toHaveLength(1);
+}
+
+async function enterBuyer(page) {
+  await field(page, 'Buyer e-mail').fill('amy@example.com');
+  await choose(page, 'Mobile barcode');
+  await field(page, 'Carrier code').fill('/ABC+123');
 }
 
 async function openTill(options = {}) {
@@ -98,6 +116,60 @@ test('a reply that comes after the cashier has left is shown on their return', a
   await button(page, 'Open that invoice').click();
   await button(page, 'Next sale').click();
   expect(await field(page, 'Unit price').inputValue()).toBe('');
+});
+
+test("after a lost reply, the next sale has nothing of the last customer's", async () => {
+  const app = await openTill();
+  const { page, door, shop } = app;
+  await enterBuyer(page);
+  await sellUnanswered(app);
+  door.offline = true;
+  await page.clock.fastForward(15_000);
+  await see(page, IN_DOUBT);
+  await field(page, 'Unit price').fill('60');
+  door.offline = false;
+  await button(page, 'This is a new sale').click();
+  expect(await submit(page, shop)).toMatchObject({ ...NO_BUYER, totalAmount: 60 });
+});
+
+test('after leaving during a slow submit, the next sale starts blank', async () => {
+  const app = await openTill();
+  const { page, shop } = app;
+  await enterBuyer(page);
+  await sellUnanswered(app);
+  await page.getByRole('link', { name: 'Alerts' }).click();
+  await page.getByRole('link', { name: 'Issue' }).click();
+  await button(page, 'This is a new sale').click();
+  expect(await field(page, 'Unit price').inputValue()).toBe('');
+
+  // The late reply leaves the next sale alone.
+  await field(page, 'Unit price').fill('105');
+  await Promise.all([page.waitForResponse(ISSUING), page.clock.fastForward(15_000)]);
+  expect(await submit(page, shop)).toMatchObject({ ...NO_BUYER, number: 'AB10000001' });
+});
+
+test('the form takes no entries while its sale is being sent', async () => {
+  const { page, shop } = await openApp({
+    size: 'desktop',
+    path: '/issue',
+    serviceWorkers: 'block',
+  });
+  const arrival = Promise.withResolvers<undefined>();
+  await page.route(ISSUING, (route) => arrival.promise.then(() => route.continue()));
+  await sell(page, '105');
+  await field(page, 'Unit price').click({ force: true });
+  await type(page, '60');
+  await page.keyboard.press('F4');
+  await button(page, 'Add discount').click({ force: true });
+  await scan(page, '/ABC+123');
+  await see(page, /^That code is not on the invoice/);
+  expect(await page.getByLabel('Unit price').inputValue()).toBe('105');
+
+  arrival.resolve(undefined);
+  await button(page, 'Next sale').click();
+  await sell(page, '60');
+  await see(page, 'AB10000001');
+  expect(await invoicesOf(shop)).toMatchObject([NO_BUYER, NO_BUYER]);
 });
 
 test('two tabs keep their own keys, also across a reload', async () => {

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import type { TestShop } from './shop';
 
 // Screens that are covered stay in the page, hidden.
@@ -16,6 +16,18 @@ export const field = (page: Page, name: string, line = 0) =>
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).last().click();
 
+export const focusOn = (page: Page, label: string) =>
+  page.locator(`:focus[aria-label="${label}"]`).waitFor();
+
+/** Whether all of it can be seen without scrolling. */
+export const isInView = (locator: Locator) =>
+  locator.evaluate((element) => {
+    const { left, width, top, bottom } = element.getBoundingClientRect();
+    return [top + 1, bottom - 1].every((y) =>
+      element.contains(element.ownerDocument.elementFromPoint(left + width / 2, y)),
+    );
+  });
+
 /** A label and its value, on one line of a slip. */
 export const seeValue = (page: Page, label: string, value: string) => see(page, label + value);
 
@@ -28,6 +40,13 @@ export async function sell(page: Page, price: string) {
 export const invoicesOf = async (shop: TestShop) => (await shop.get('/v1/invoices')).items;
 
 export const lastInvoice = async (shop: TestShop) => shop.invoice((await invoicesOf(shop))[0].id);
+
+/** Gives the invoice that the form makes. */
+export async function submit(page: Page, shop: TestShop) {
+  await button(page, 'Submit').click();
+  await see(page, 'Invoice issued');
+  return lastInvoice(shop);
+}
 
 /** Types as a barcode scanner does. The keys carry their own times, however busy the machine is. */
 export async function scan(page: Page, code: string, endings = ['Enter']) {

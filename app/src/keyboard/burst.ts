@@ -3,6 +3,9 @@ import type { KeyPress } from '../device/device';
 // Slower than a Bluetooth scanner, and quicker than a hand can keep up.
 const MAX_GAP_MS = 50;
 
+// The shortest donation code. A hand can roll over fewer keys as quickly as a scanner.
+const MIN_LENGTH = 3;
+
 const ENDINGS = ['Enter', 'Tab'];
 
 /** `echo` is the second ending of a scanner that sends both CR and LF. */
@@ -21,7 +24,8 @@ export function burstReader(): (press: KeyPress) => BurstStep {
       return { kind: code.length === 1 ? 'start' : 'other' };
     }
     if (!quick || !ENDINGS.includes(key)) return { kind: 'other' };
-    const step: BurstStep = code ? { kind: 'end', code } : { kind: 'echo' };
+    const step: BurstStep =
+      code.length >= MIN_LENGTH ? { kind: 'end', code } : { kind: code ? 'other' : 'echo' };
     code = '';
     lastAt = at;
     return step;

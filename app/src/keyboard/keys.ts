@@ -7,6 +7,9 @@ import { Covered, isDialogOpen } from '../ui';
 /** Returns true to swallow the key. */
 type KeyListener = (press: KeyPress) => boolean;
 
+/** Returns the function that stops listening. */
+export type OnKey = (listener: KeyListener) => () => void;
+
 // On a phone, keys reach only the focused field, which passes them on through here.
 const relayListeners = new Set<KeyListener>();
 
@@ -18,6 +21,8 @@ function onRelayedKey(listener: KeyListener): () => void {
   return () => relayListeners.delete(listener);
 }
 
+export const useOnKey = (): OnKey => useDevice().onKey ?? onRelayedKey;
+
 /** False while another screen, or the lock, is over this one. */
 export function useInFront(): boolean {
   const covered = use(Covered);
@@ -25,8 +30,8 @@ export function useInFront(): boolean {
 }
 
 /** Hears hardware keys while the screen is in front, with no dialog over it. */
-export function useKeys(listener: KeyListener): void {
-  const onKey = useDevice().onKey ?? onRelayedKey;
+function useKeys(listener: KeyListener): void {
+  const onKey = useOnKey();
   const inFront = useInFront();
   const hear = useEffectEvent((press: KeyPress) => !isDialogOpen() && listener(press));
   useEffect(() => (inFront ? onKey((press) => hear(press)) : undefined), [inFront, onKey]);

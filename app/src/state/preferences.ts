@@ -8,16 +8,18 @@ export interface Preferences {
   language: Language | null;
   /** One of the server's printers. Null is the system's print dialog. */
   printer: string | null;
+  /** Whether the prices typed for a business buyer include tax. */
+  pricesIncludeTax: boolean;
 }
 
 const STORED_AS = 'preferences';
-const DEFAULTS: Preferences = { language: null, printer: null };
+const DEFAULTS: Preferences = { language: null, printer: null, pricesIncludeTax: false };
 
 export const usePreferences = create<Preferences>(() => DEFAULTS);
 
 export async function loadPreferences(): Promise<void> {
   const stored = await readJson<Preferences>(useStores.getState().storage, STORED_AS);
-  usePreferences.setState(stored ?? DEFAULTS);
+  usePreferences.setState({ ...DEFAULTS, ...stored });
 }
 
 export function savePreferences(change: Partial<Preferences>): Promise<void> {

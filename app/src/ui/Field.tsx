@@ -15,11 +15,9 @@ const KEYPADS = {
   code: { ...VERBATIM, autoCapitalize: 'characters', keyboardType: 'ascii-capable' },
   digits: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
-  // A phone's decimal pad has no minus sign.
-  signed: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' },
 } satisfies Record<string, TextInputProps>;
 
-const FIGURES = ['code', 'digits', 'decimal', 'signed'];
+const FIGURES = ['code', 'digits', 'decimal'];
 
 export type FieldRef = ComponentRef<typeof TextInput>;
 
@@ -30,6 +28,8 @@ export interface FieldProps extends TextInputProps {
   keypad?: keyof typeof KEYPADS;
   hint?: string;
   error?: string;
+  /** A sign that stands in the input, before whatever is typed. */
+  prefix?: string;
   /** A button beside the input. */
   trailing?: ReactNode;
   grow?: boolean;
@@ -42,6 +42,7 @@ export function Field({
   keypad = 'text',
   hint,
   error,
+  prefix,
   trailing,
   grow,
   style,
@@ -62,11 +63,17 @@ export function Field({
           { color: colors.ink, backgroundColor: colors.paper },
           { borderColor: error ? colors.bad : colors.outline },
           FIGURES.includes(keypad) && { fontFamily: MONOSPACE },
+          prefix !== undefined && styles.afterPrefix,
           style,
         ]}
         {...KEYPADS[keypad]}
         {...input}
       />
+      {prefix !== undefined && (
+        <View aria-hidden style={styles.prefix}>
+          <Text bold>{prefix}</Text>
+        </View>
+      )}
     </View>
   );
   return (
@@ -119,4 +126,12 @@ const styles = StyleSheet.create({
     borderRadius: sizes.corner,
     fontSize: TEXT_SIZES.body.fontSize,
   },
+  prefix: {
+    position: 'absolute',
+    left: space.md,
+    height: '100%',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  afterPrefix: { paddingLeft: space.xl },
 });

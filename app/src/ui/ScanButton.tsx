@@ -5,16 +5,22 @@ import { ScanDialog } from './ScanDialog';
 
 interface ScanButtonProps {
   label: string;
+  disabled?: boolean;
   /** Returns whether the code was taken. */
   onCode: (code: string) => boolean;
 }
 
 /** Opens the camera. */
-export function ScanButton({ label, onCode }: ScanButtonProps): ReactNode {
+export function ScanButton({ label, disabled, onCode }: ScanButtonProps): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton label={label} icon={ScanBarcode} onPress={() => setOpen(true)} />
+      <IconButton
+        label={label}
+        icon={ScanBarcode}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
       {open && <ScanDialog title={label} onCode={onCode} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Header';
+import { ScrollerContext, type Scroller } from './InView';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Rule } from './Rule';
 import { Stack } from './Stack';
@@ -31,6 +32,7 @@ export function Screen({
   const colors = useColors();
   const margin = useLayout() === 'phone' ? { paddingBottom: space.xl } : { padding: space.xl };
   const refreshControl = usePullToRefresh(header.onRefresh);
+  const scroller = useRef<Scroller>(null);
   const column = [styles.column, { maxWidth: sizes[width] }];
   return (
     <Stack gap="none" grow style={{ backgroundColor: colors.ground }}>
@@ -38,13 +40,16 @@ export function Screen({
       <Rule heavy />
       {scroll ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={KEYBOARD_DISMISS}
           style={{ flex: 1 }}
           refreshControl={refreshControl}
           contentContainerStyle={margin}
         >
-          <Stack style={column}>{children}</Stack>
+          <ScrollerContext value={scroller}>
+            <Stack style={column}>{children}</Stack>
+          </ScrollerContext>
         </ScrollView>
       ) : (
         <Stack gap="none" grow>

@@ -3,16 +3,19 @@ import { hasRemainder } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { annulObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { useState, type ReactNode } from 'react';
-import { useTexts, useWords } from '../../i18n';
+import { defineTexts, useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth, useReachable } from '../../state';
 import { Button, FieldNote, Row, Slip } from '../../ui';
 import { CorrectionDialog, type Correction } from './CorrectionDialog';
 import { detailTexts } from './detail-texts';
 
+const ISSUE_AGAIN = defineTexts({ en: 'Issue again', zh: '重新開立' });
+
 /** Only what the rules and the key's role allow. */
 export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
+  const issueAgain = useTexts(ISSUE_AGAIN);
   const words = useWords();
   const navigation = useAppNavigation();
   const { serverTime } = useHealth();
@@ -20,6 +23,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const [open, setOpen] = useState<Correction | null>(null);
   const cashier = useCan('cashier');
   const canVoid = cashier && !voidObstacle(invoice, serverTime);
+  const canIssueAgain = cashier && invoice.status === 'voided';
   const canRefund = cashier && !allowanceObstacle(invoice) && hasRemainder(invoice);
   const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);
 
@@ -35,11 +39,19 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
 
   return (
     <>
-      {(canVoid || canRefund || canAnnul) && (
+      {(canVoid || canIssueAgain || canRefund || canAnnul) && (
         <Slip>
           <Row wrap>
             {canVoid && button('void')}
             {canVoid && button('reissue')}
+            {canIssueAgain && (
+              <Button
+                grow
+                label={issueAgain}
+                disabled={offline}
+                onPress={() => navigation.navigate('Issue', { from: invoice.id }, { pop: true })}
+              />
+            )}
             {canRefund && (
               <Button
                 grow

@@ -1,27 +1,40 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTexts } from '../../i18n';
+import { defineTexts, useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan } from '../../state';
-import { Button, type TappableRef } from '../../ui';
+import { Button, toast, type TappableRef } from '../../ui';
 import { useCounterKeys } from './counter-keys';
 import { detailTexts } from './detail-texts';
 import { InvoiceDetail } from './InvoiceDetail';
 
 const DOUBLE_TAP_MS = 350;
 
+const texts = defineTexts({
+  en: { unknownCode: 'That is not a carrier, a donation code or a proof.' },
+  zh: { unknownCode: '這不是載具條碼、捐贈碼或證明聯。' },
+});
+
 export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): ReactNode {
+  const t = useTexts(texts);
   const { id } = route.params;
   const issued = useCan('cashier') && route.params.issued;
   const startSale = (): void => navigation.popTo('Issue');
-  const onCode = useCounterKeys({
+  const takeCode = useCounterKeys({
     startSale,
     openInvoice: (found) => navigation.replace('Invoice', { id: found }),
   });
-  useKeyboardScanner({ snapshot: () => null, onCode });
+  useKeyboardScanner({
+    snapshot: () => null,
+    // No code is left to count as typing, since its Enter would press the focused button.
+    onCode(code) {
+      if (!takeCode(code)) toast(t.unknownCode);
+      return true;
+    },
+  });
 
   return (
     <>
@@ -34,12 +47,14 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
 function NextSaleButton({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTexts(detailTexts);
   const button = useRef<TappableRef>(null);
-  // It appears where Submit was, and the second half of a double tap must not skip the result.
+  // It appears where Submit was, and a second tap or Enter must not skip the result.
   const [tappable, setTappable] = useState(false);
 
   useEffect(() => {
-    button.current?.focus();
-    const timer = setTimeout(() => setTappable(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => {
+      setTappable(true);
+      button.current?.focus();
+    }, DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
 

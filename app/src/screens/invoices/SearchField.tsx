@@ -1,3 +1,4 @@
+import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
@@ -27,6 +28,8 @@ export function SearchField({ filter: { q = '' }, onFilter, onCode }: SearchFiel
   useEffect(() => void search(), [settled]);
 
   function take(code: string, before: string): boolean {
+    // Digits that went into this field are an order's number, though a donation code looks the same.
+    if (typed !== before && kindOfCode(code) === 'donation') return false;
     const taken = onCode(code);
     if (taken) setTyped(before);
     return taken;

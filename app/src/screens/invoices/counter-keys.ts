@@ -14,7 +14,7 @@ interface Destinations {
 
 /**
  * Between sales: F2 starts the next one. Gives the function that takes a scanned code, where a
- * proof's opens its invoice and a carrier's starts a sale for that carrier.
+ * proof's opens its invoice and a carrier or donation code starts a sale with it.
  */
 export function useCounterKeys({
   openInvoice,
@@ -39,8 +39,7 @@ export function useCounterKeys({
       find(proof).catch((error: unknown) => toast(errorText(error)));
       return true;
     }
-    // A donation code is only digits, which are more likely to be a search.
-    if (!canIssue || (kindOfCode(code) ?? 'donation') === 'donation') return false;
+    if (!canIssue || !kindOfCode(code)) return false;
     useTill.setState({ scanned: code });
     startSale();
     return true;

@@ -3,12 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { useShortcut } from '../../keyboard/keys';
+import { usePreferences } from '../../state';
 import { optionsOf, Segmented } from '../../ui';
+import { useCarrierNotes } from './carrier-notes';
 import type { Draft } from './draft';
 import { chooseType } from './edits';
-import { SaleChoice, SaleField } from './fields';
-import { applyEdit, useSaleForm, useSaleRules } from './form';
+import { SaleField } from './fields';
+import { applyEdit, useEntryShortcut, useSaleForm, useSaleRules } from './form';
+import { rebase } from './price-basis';
 import { texts } from './texts';
 
 export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
@@ -17,14 +19,21 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
   const words = useWords();
   const form = useSaleForm();
   const rules = useSaleRules();
+  const notes = useCarrierNotes();
+  const usuallyWithTax = usePreferences(({ pricesIncludeTax }) => pricesIncludeTax);
   const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
   const [chosenByHand, setChosenByHand] = useState(false);
 
   function choose(choice: InvoiceType): void {
+    if (choice === type) return;
+    const draft = form.getValues();
+    const { carrierType } = draft;
+    const edit = { ...chooseType(draft, choice, rules), ...rebase(draft, choice, usuallyWithTax) };
     setChosenByHand(true);
-    applyEdit(form, chooseType(form.getValues(), choice, rules));
+    applyEdit(form, edit);
+    if (choice === 'B2B' && edit.carrierType !== carrierType) notes.notForBusiness(carrierType);
   }
-  useShortcut('F8', () => choose(type === 'B2B' ? 'B2C' : 'B2B'));
+  useEntryShortcut('F8', () => choose(type === 'B2B' ? 'B2C' : 'B2B'));
 
   return (
     <>
@@ -49,11 +58,6 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
             label={term.buyerName}
             placeholder={t.optional}
             onSubmitEditing={onDone}
-          />
-          <SaleChoice
-            name="pricesIncludeTax"
-            label={term.pricesIncludeTax}
-            options={[false, true].map((value) => ({ value, label: term.priceBasis(value) }))}
           />
         </>
       )}

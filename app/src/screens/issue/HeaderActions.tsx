@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { ConfirmButton, ScanButton } from '../../ui';
-import { blankDraft } from './draft';
-import { useSaleForm } from './form';
 import { useCarrierScanner, useTakeCode } from './scanning';
 import { texts } from './texts';
+import { closeDraft, NEW_SALE, useSending } from './till';
 
-export function HeaderActions(): ReactNode {
+export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
   const t = useTexts(texts);
-  const { reset } = useSaleForm();
+  const sending = useSending();
+  const text = draftName === NEW_SALE ? t.clearText : t.clearReissueText;
   useCarrierScanner();
   return (
     <>
@@ -17,10 +17,11 @@ export function HeaderActions(): ReactNode {
       <ConfirmButton
         kind="plain"
         label={t.clear}
-        question={{ title: t.clearTitle, text: t.clearText, destructive: true }}
-        onConfirm={() => reset(blankDraft())}
+        disabled={sending}
+        question={{ title: t.clearTitle, text, destructive: true }}
+        onConfirm={() => closeDraft(draftName)}
       />
-      <ScanButton label={t.scan} onCode={useTakeCode()} />
+      <ScanButton label={t.scan} disabled={sending} onCode={useTakeCode()} />
     </>
   );
 }

@@ -1,26 +1,59 @@
+import { Refusal } from '@einvoice/core/refusal';
+import { useIsFocused } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
-import type { ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useInvoice } from '../../state';
-import { Empty, LoadingScreen, Screen } from '../../ui';
+import { Empty, LoadingScreen, Screen, toast } from '../../ui';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
+import { closeDraft, startReissue, useTill } from './till';
 
-export function IssueScreen({ route }: ScreenProps<'Issue'>): ReactNode {
+export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const t = useTexts(texts);
+  const canIssue = useCan('cashier');
+  const reissue = useUnfinishedReissue(props);
+  const turn = useTill((till) => till.turn);
+
+  // A covered form would go on holding a sale that has since been issued. The till keeps its draft.
+  if (!useIsFocused()) return null;
+  if (!canIssue) {
+    return (
+      <Screen title={t.title}>
+        <Empty icon={Eye} title={t.readOnly} text={t.readOnlyHint} />
+      </Screen>
+    );
+  }
+  return reissue ? <Reissue key={reissue} id={reissue} /> : <SaleEditor key={turn} />;
+}
+
+/** The address starts a reissue, and then follows the till, so that a reload finds it again. */
+function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): string | undefined {
   const from = route.params?.from;
-  if (useCan('cashier')) return from ? <Reissue key={from} id={from} /> : <SaleEditor />;
-  return (
-    <Screen title={t.title}>
-      <Empty icon={Eye} title={t.readOnly} text={t.readOnlyHint} />
-    </Screen>
-  );
+  const unfinished = useTill(({ reissues }) => reissues.at(-1));
+
+  useLayoutEffect(() => {
+    if (from) startReissue(from);
+  }, [from]);
+  useLayoutEffect(() => {
+    const latest = useTill.getState().reissues.at(-1);
+    if (latest !== from) navigation.setParams({ from: latest });
+  }, [navigation, from, unfinished]);
+  return unfinished;
 }
 
 function Reissue({ id }: { id: string }): ReactNode {
   const t = useTexts(texts);
   const query = useInvoice(id);
+  // A mistyped address must not stand before every new sale.
+  const unknown = query.error instanceof Refusal && query.error.code === 'not_found';
+  useEffect(() => {
+    if (!unknown) return;
+    toast(t.noSuchInvoice);
+    closeDraft(id);
+  }, [unknown, id, t]);
+
   if (query.data) return <SaleEditor original={query.data} />;
   return <LoadingScreen title={t.title} query={query} />;
 }

@@ -1,20 +1,32 @@
-import { TAX_TYPES } from '@einvoice/core/api/terms';
 import { Faults } from '@einvoice/core/faults';
 import { readLines } from '@einvoice/core/invoices/lines';
+import { tidyFigure } from '@einvoice/core/money';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTexts, useWords } from '../../i18n';
-import { terms } from '../../i18n/terms';
-import { Figure, formatNumber, IconButton, Row, Rule, sizes, space, TEXT_SIZES } from '../../ui';
-import { GOODS, lineRequest } from './draft';
-import { SaleChoice, SaleField } from './fields';
+import { useTexts } from '../../i18n';
+import {
+  FieldNote,
+  Figure,
+  formatNumber,
+  IconButton,
+  Row,
+  Rule,
+  sizes,
+  space,
+  TEXT_SIZES,
+} from '../../ui';
+import type { Draft } from './draft';
+import { SaleField } from './fields';
 import { useDraftAfterKey, useSaleForm } from './form';
+import { DISCOUNT, GOODS, lineRequest } from './line-draft';
+import { LineTaxType } from './LineTaxType';
 import { texts } from './texts';
 
 interface LineFieldsProps {
   index: number;
-  ownTaxType: boolean;
+  discount: boolean;
+  saleTaxType: Draft['taxType'];
   /** Left out for the only line. */
   onRemove?: (index: number) => void;
   onPriced: (index: number) => void;
@@ -22,7 +34,8 @@ interface LineFieldsProps {
 
 export const LineFields = memo(function LineFields({
   index,
-  ownTaxType,
+  discount,
+  saleTaxType,
   onRemove,
   onPriced,
 }: LineFieldsProps): ReactNode {
@@ -31,7 +44,11 @@ export const LineFields = memo(function LineFields({
   const toPrice = (): void => setFocus(`items.${index}.unitPrice`);
   return (
     // A View has a layer in a browser, so a keystroke repaints no other line.
-    <View role="group" aria-label={t.line(index + 1)} style={styles.line}>
+    <View
+      role="group"
+      aria-label={(discount ? t.discountLine : t.line)(index + 1)}
+      style={styles.line}
+    >
       {index > 0 && <Rule />}
       {/* A form for each line: at a keystroke, a browser’s autofill reads every field of the form. */}
       <Row wrap align="flex-start" role="form">
@@ -39,7 +56,7 @@ export const LineFields = memo(function LineFields({
           <SaleField
             name={`items.${index}.description`}
             label={t.description}
-            placeholder={GOODS}
+            placeholder={discount ? DISCOUNT : GOODS}
             enterKeyHint="next"
             onSubmitEditing={toPrice}
           />
@@ -59,8 +76,8 @@ export const LineFields = memo(function LineFields({
             <SaleField
               name={`items.${index}.unitPrice`}
               label={t.unitPrice}
-              // A sale opens with something sold, so its first price can have the large keys.
-              keypad={index === 0 ? 'decimal' : 'signed'}
+              keypad="decimal"
+              prefix={discount ? '−' : undefined}
               textAlign="right"
               onSubmitEditing={() => onPriced(index)}
             />
@@ -77,7 +94,8 @@ export const LineFields = memo(function LineFields({
           )}
         </Row>
       </Row>
-      {ownTaxType && <LineTaxType index={index} />}
+      <NegativeQuantityHint index={index} />
+      <LineTaxType index={index} saleTaxType={saleTaxType} />
     </View>
   );
 });
@@ -92,16 +110,11 @@ function LineAmount({ index }: { index: number }): ReactNode {
   );
 }
 
-function LineTaxType({ index }: { index: number }): ReactNode {
-  const words = useWords();
-  return (
-    <SaleChoice
-      name={`items.${index}.taxType`}
-      label={useTexts(terms).taxType}
-      hideLabel
-      options={TAX_TYPES.map((value) => ({ value, label: words.taxType[value] }))}
-    />
-  );
+/** Other tills take off a deposit with a negative quantity, which an invoice cannot have. */
+function NegativeQuantityHint({ index }: { index: number }): ReactNode {
+  const t = useTexts(texts);
+  const quantity = useDraftAfterKey(`items.${index}.quantity`).items[index]?.quantity ?? '';
+  return tidyFigure(quantity).startsWith('-') && <FieldNote error={t.negativeQuantity} />;
 }
 
 const styles = StyleSheet.create({

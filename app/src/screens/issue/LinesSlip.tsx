@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
-import { useShortcut } from '../../keyboard/keys';
 import { Button, Row, Slip } from '../../ui';
-import { blankLine, DISCOUNT, type Draft } from './draft';
-import { useSaleForm } from './form';
+import type { Draft } from './draft';
+import { useEntryShortcut, useSaleForm } from './form';
+import { blankLine } from './line-draft';
 import { LineFields } from './LineFields';
 import { BestSellers, Completions } from './Suggestions';
 import { texts } from './texts';
@@ -15,16 +15,13 @@ export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const { getValues, setFocus } = useSaleForm();
   const { fields, append, remove } = useFieldArray<Draft, 'items'>({ name: 'items' });
-  const mixed = useWatch<Draft, 'taxType'>({ name: 'taxType' }) === 'mixed';
+  const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
 
   const addLine = (): void =>
     append(blankLine(), { focusName: `items.${fields.length}.description` });
   const addDiscount = (): void =>
-    append(
-      { ...blankLine(), description: DISCOUNT, unitPrice: '-' },
-      { focusName: `items.${fields.length}.unitPrice` },
-    );
-  useShortcut('F4', addLine);
+    append({ ...blankLine(), discount: true }, { focusName: `items.${fields.length}.unitPrice` });
+  useEntryShortcut('F4', addLine);
 
   const moveOn = useCallback(
     (index: number) => {
@@ -39,11 +36,12 @@ export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
       <BestSellers />
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
       <Row wrap gap="md">
-        {fields.map(({ id }, index) => (
+        {fields.map(({ id, discount }, index) => (
           <LineFields
             key={id}
             index={index}
-            ownTaxType={mixed}
+            discount={discount}
+            saleTaxType={taxType}
             onRemove={fields.length > 1 ? remove : undefined}
             onPriced={moveOn}
           />

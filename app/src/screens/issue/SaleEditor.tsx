@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useTexts } from '../../i18n';
@@ -9,9 +9,12 @@ import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
 import { Checkout } from './Checkout';
 import { blankDraft, draftOf } from './draft';
+import { Entries } from './Entries';
+import { clearFeedback, showNote } from './feedback';
 import { saleResolver, useSaleRules } from './form';
 import { HeaderActions } from './HeaderActions';
 import { LinesSlip } from './LinesSlip';
+import { ReissueNotice } from './ReissueNotice';
 import { TaxSlip } from './TaxSlip';
 import { texts } from './texts';
 import { keepDraft, NEW_SALE, useTill } from './till';
@@ -30,14 +33,19 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
   const { subscribe, setFocus } = form;
   const submit = useRef<TappableRef>(null);
 
-  useEffect(
+  // Before the children's effects, one of which may enter a scanned code.
+  useLayoutEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => keepDraft(draftName, values),
+        callback({ values }) {
+          keepDraft(draftName, values);
+          showNote(undefined);
+        },
       }),
     [subscribe, draftName],
   );
+  useLayoutEffect(() => clearFeedback, []);
   useEffect(() => {
     if (draftName === NEW_SALE) setFocus('items.0.unitPrice');
   }, [draftName, setFocus]);
@@ -58,26 +66,29 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
             ? t.replaces(original.number)
             : last && t.last(last.number, formatMoney(last.totalAmount))
         }
-        actions={<HeaderActions />}
-        footer={<Checkout draftName={draftName} submitRef={submit} />}
+        actions={<HeaderActions draftName={draftName} />}
+        footer={<Checkout draftName={draftName} submitRef={submit} onSend={toSubmit} />}
       >
-        <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
-          <Stack grow={desktop}>
-            <LinesSlip onDone={toSubmit} />
-            {desktop && hasShortcuts && (
-              <Text size="caption" color="faded" align="center">
-                {t.shortcuts}
-              </Text>
-            )}
-          </Stack>
-          <Stack style={desktop && { width: '38%' }}>
-            <Slip>
-              <BuyerFields onDone={toSubmit} />
-              <CarrierFields onDone={toSubmit} />
-            </Slip>
-            <TaxSlip onDone={toSubmit} />
-          </Stack>
-        </Columns>
+        {original && <ReissueNotice original={original} />}
+        <Entries>
+          <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
+            <Stack grow={desktop}>
+              <LinesSlip onDone={toSubmit} />
+              {desktop && hasShortcuts && (
+                <Text size="caption" color="faded" align="center">
+                  {t.shortcuts}
+                </Text>
+              )}
+            </Stack>
+            <Stack style={desktop && { width: '38%' }}>
+              <Slip>
+                <BuyerFields onDone={toSubmit} />
+                <CarrierFields onDone={toSubmit} />
+              </Slip>
+              <TaxSlip onDone={toSubmit} />
+            </Stack>
+          </Columns>
+        </Entries>
       </Screen>
     </FormProvider>
   );

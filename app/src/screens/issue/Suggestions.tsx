@@ -5,18 +5,20 @@ import { useTexts } from '../../i18n';
 import { useSettled } from '../../keyboard/settled';
 import { useServerQuery } from '../../state';
 import { Chip, ChipRow, formatMoney } from '../../ui';
-import { DISCOUNT, GOODS, type LineDraft } from './draft';
-import { offerOf, quotesWithTax, takeItem } from './edits';
 import { applyEdit, useSaleForm } from './form';
+import { DISCOUNT, GOODS, type LineDraft } from './line-draft';
+import { addOffer, offerOf, takeOffer } from './offers';
+import { basisOf } from './price-basis';
 import { texts } from './texts';
 
 const MAX_CHIPS = 8;
 const MAX_LABEL = 16;
 
-function labelOf({ description, unitPrice }: LineDraft): string {
+function labelOf({ description, unitPrice, discount }: LineDraft): string {
   const characters = [...description];
   const name = characters.slice(0, MAX_LABEL).join('') + (characters.length > MAX_LABEL ? '…' : '');
-  return unitPrice ? `${name} ${formatMoney(unitPrice).replace('NT', '')}` : name;
+  const price = formatMoney(discount ? `-${unitPrice}` : unitPrice).replace('NT', '');
+  return unitPrice ? `${name} ${price}` : name;
 }
 
 /** The description that was the last thing typed, with its line. */
@@ -53,23 +55,26 @@ export function Completions(): ReactNode {
 
 function SoldItems({ label, q, line }: { label: string; q: string; line?: number }): ReactNode {
   const form = useSaleForm();
-  const withTax = useWatch({ compute: quotesWithTax });
+  const basis = useWatch({ compute: basisOf });
   const { data } = useServerQuery(['sold-items', q], (backend) => backend.soldItems(q), {
     placeholderData: keepPreviousData,
   });
+  const onDiscount = line !== undefined && form.getValues(`items.${line}.discount`);
   const items = data?.items
     .filter(({ description }) => ![GOODS, DISCOUNT].includes(description))
-    .map((item) => offerOf(item, withTax));
+    .map((item) => offerOf(item, basis))
+    .filter(({ discount }) => discount || !onDiscount);
   if (!items?.length) return null;
+
+  function take(item: LineDraft): void {
+    const draft = form.getValues();
+    applyEdit(form, line === undefined ? addOffer(draft, item) : takeOffer(draft, item, line));
+  }
 
   return (
     <ChipRow label={label}>
       {items.slice(0, MAX_CHIPS).map((item) => (
-        <Chip
-          key={item.description}
-          label={labelOf(item)}
-          onPress={() => applyEdit(form, takeItem(form.getValues(), item, line))}
-        />
+        <Chip key={item.description} label={labelOf(item)} onPress={() => take(item)} />
       ))}
     </ChipRow>
   );

@@ -5,9 +5,11 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
-import { optionsOf, Slip } from '../../ui';
-import { hasZeroRated } from './draft';
+import { optionsOf, Segmented, Slip } from '../../ui';
+import type { Draft } from './draft';
 import { SaleChoice, SaleField } from './fields';
+import { applyEdit, useSaleForm } from './form';
+import { chooseTaxType, hasZeroRated } from './tax-types';
 import { texts } from './texts';
 
 /** What most sales leave alone. */
@@ -16,11 +18,14 @@ export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
   const term = useTexts(terms);
   const words = useWords();
   const { mail } = useHealth().features;
+  const form = useSaleForm();
+  const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
   const zeroRated = useWatch({ compute: hasZeroRated });
   return (
     <Slip>
-      <SaleChoice
-        name="taxType"
+      <Segmented<Draft['taxType']>
+        value={taxType}
+        onChange={(choice) => applyEdit(form, chooseTaxType(form.getValues(), choice))}
         label={term.taxType}
         options={[...optionsOf(TAX_TYPES, words.taxType), { value: 'mixed', label: t.byLine }]}
       />

@@ -1,3 +1,4 @@
+import type { FieldCode } from '@einvoice/core/api/problem';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   useController,
@@ -8,10 +9,19 @@ import {
 import { useFieldTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
 import { Segmented, Select, type FieldProps } from '../../ui';
+import { InView } from '../../ui/InView';
 import type { Draft } from './draft';
-import { shownFault } from './form';
+import { useFeedback, useShownFault } from './feedback';
+import { useSending } from './till';
 
 // Each field subscribes to its own value, so a keystroke re-renders no other.
+
+/** Brings a field and its error into view at each submit that it is the first to stop. */
+function useScrollCue(name: string, fault: FieldCode | undefined): unknown {
+  const stop = useFeedback(({ stopped }) => stopped?.field === name && stopped);
+  // A bad checksum disables Submit, so it cannot wait for one.
+  return fault && (stop || fault === 'invalid_checksum');
+}
 
 interface SaleFieldProps extends FieldProps {
   name: FieldPathByValue<Draft, string>;
@@ -23,21 +33,25 @@ export function SaleField({ name, format, ...props }: SaleFieldProps): ReactNode
   const fieldTexts = useFieldTexts();
   const {
     field: { ref, value, onChange, onBlur },
-    ...state
+    fieldState,
   } = useController<Draft, typeof name>({ name });
-  const fault = shownFault(state);
+  const fault = useShownFault(fieldState);
+  const sending = useSending();
   return (
-    <RelayField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      // A scanner's Enter must leave the cashier in the field that they were in.
-      submitBehavior="submit"
-      hint={format}
-      error={fault && ((fault === 'invalid_format' && format) || fieldTexts[fault])}
-      {...props}
-    />
+    <InView cue={useScrollCue(name, fault)}>
+      <RelayField
+        readOnly={sending}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        // A scanner's Enter must leave the cashier in the field that they were in.
+        submitBehavior="submit"
+        hint={format}
+        error={fault && ((fault === 'invalid_format' && format) || fieldTexts[fault])}
+        {...props}
+      />
+    </InView>
   );
 }
 
@@ -58,9 +72,13 @@ export function SaleChoice<Name extends FieldPath<Draft>>({
   const fieldTexts = useFieldTexts();
   const {
     field: { value, onChange },
-    ...state
+    fieldState,
   } = useController<Draft, Name>({ name });
-  const fault = shownFault(state);
+  const fault = useShownFault(fieldState);
   const Choice = inDialog ? Select : Segmented;
-  return <Choice value={value} onChange={onChange} error={fault && fieldTexts[fault]} {...props} />;
+  return (
+    <InView cue={useScrollCue(name, fault)}>
+      <Choice value={value} onChange={onChange} error={fault && fieldTexts[fault]} {...props} />
+    </InView>
+  );
 }

@@ -1,4 +1,5 @@
-import type { FieldCode, FieldError } from '@einvoice/core/api/problem';
+import type { Sale } from '@einvoice/core/api/invoice';
+import type { FieldError } from '@einvoice/core/api/problem';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { startTransition, useLayoutEffect, useReducer } from 'react';
 import {
@@ -7,12 +8,13 @@ import {
   type FieldErrors,
   type FieldPath,
   type Resolver,
-  type UseControllerReturn,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useShortcut } from '../../keyboard/keys';
 import { useHealth } from '../../state';
-import { requestOf, type Draft } from './draft';
-import type { Edit } from './edits';
+import { requestOf, type Draft, type Edit } from './draft';
+import { stillRefused } from './feedback';
+import { useTill } from './till';
 
 export type SaleForm = UseFormReturn<Draft>;
 
@@ -35,34 +37,30 @@ export function useDraftAfterKey(name?: FieldPath<Draft>): Draft {
 const pathOf = (field: string): FieldPath<Draft> =>
   (field === 'items' ? 'items.root' : field) as FieldPath<Draft>;
 
+/** The sale as it stands, with all that is known to be wrong with it. */
+export function previewOf(draft: Draft, rules: SaleRules): { sale: Sale; faults: FieldError[] } {
+  const request = requestOf(draft);
+  const { sale, errors } = previewSale(request, rules);
+  return { sale, faults: [...errors, ...stillRefused(request)] };
+}
+
 export const saleResolver =
   (rules: SaleRules): Resolver<Draft> =>
   (values) => {
-    const faults = previewSale(requestOf(values), rules).errors;
+    const { faults } = previewOf(values, rules);
     if (faults.length === 0) return { values, errors: {} };
     const errors: FieldErrors<Draft> = {};
     for (const { field, code } of faults) set(errors, pathOf(field), { type: code });
     return { values: {}, errors };
   };
 
-export function showFaults(form: SaleForm, faults: FieldError[]): void {
-  for (const { field, code } of faults) {
-    form.setError(pathOf(field), { type: code }, { shouldFocus: true });
-  }
-}
-
 export function applyEdit(form: SaleForm, edit: Edit): void {
-  for (const [name, value] of Object.entries(edit)) {
-    form.setValue(name as keyof Draft, value, { shouldValidate: true });
-  }
+  for (const [name, value] of Object.entries(edit)) form.setValue(name as keyof Draft, value);
+  // A choice can mend or spoil fields other than its own.
+  void form.trigger();
 }
 
-/** A field is not blamed for being empty, or half typed, while the cashier is still at work. */
-export function shownFault({
-  fieldState: { error, isTouched },
-  formState: { isSubmitted },
-}: Omit<UseControllerReturn<Draft>, 'field'>): FieldCode | undefined {
-  const code = error?.type as FieldCode | undefined;
-  const halfTyped = !isTouched && (code === 'invalid_format' || code === 'too_small');
-  return !isSubmitted && (code === 'required' || halfTyped) ? undefined : code;
+/** A shortcut that changes the sale, and so rests while it is being sent. */
+export function useEntryShortcut(combination: string, action: () => void): void {
+  useShortcut(combination, () => useTill.getState().sending || action());
 }

@@ -1,34 +1,50 @@
 import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { get, type FieldPath } from 'react-hook-form';
-import { useTexts, useWords } from '../../i18n';
+import { useTexts } from '../../i18n';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { toast } from '../../ui';
+import { useCarrierNotes } from './carrier-notes';
 import { copyOf, type Draft } from './draft';
 import { takeCode } from './edits';
+import { showNote } from './feedback';
 import { applyEdit, useSaleForm, useSaleRules } from './form';
 import { texts } from './texts';
 import { useTill } from './till';
 
-const NUMBER_FIELD = /\.(unitPrice|quantity)$/;
+const FIGURE_FIELD = /\.(unitPrice|quantity)$/;
+const TEXT_FIELD = /(\.description|^remark)$/;
+const FIGURE = /^-?\d{0,7}(,\d{3})*(\.\d*)?$/;
+const PRODUCT_BARCODE = /^\d{12,14}$/;
 
-// A till keypad's preset keys send a price as quickly as a scanner sends a short donation code.
-const PRESET_PRICE = /^\d{1,4}$/;
-const PRICE = /^-?\d{1,7}(\.\d*)?$/;
+/** Whether a code is meant for the field that it landed in. */
+function belongsIn(field: string, code: string): boolean {
+  const kind = kindOfCode(code);
+  // A shop's own item and order numbers look like donation codes.
+  if (TEXT_FIELD.test(field)) return !kind || kind === 'donation';
+  if (kind) return false;
+  return FIGURE_FIELD.test(field) ? FIGURE.test(code) : !PRODUCT_BARCODE.test(code);
+}
 
 /** Gives the function that puts a scanned code on the form, and says whether it was a carrier's. */
 export function useTakeCode(): (code: string) => boolean {
   const t = useTexts(texts);
-  const words = useWords();
+  const notes = useCarrierNotes();
   const form = useSaleForm();
   const rules = useSaleRules();
 
   return (code) => {
     const kind = kindOfCode(code);
     if (!kind) return false;
-    const edit = takeCode(form.getValues(), code, rules);
-    if (edit) applyEdit(form, edit);
-    else toast(t.notForBusiness(words.carrier[kind]));
+    const before = copyOf(form.getValues());
+    const edit = takeCode(before, code, rules);
+    // It may be this customer's or the next one's. A toast is still there over the result.
+    if (useTill.getState().sending) toast(t.scannedTooLate);
+    else if (!edit) notes.notForBusiness(kind);
+    else {
+      applyEdit(form, edit);
+      notes.anyReplaced(before, edit);
+    }
     return true;
   };
 }
@@ -50,8 +66,14 @@ export function useCarrierScanner(): void {
   );
 
   const takeEarlierScan = useEffectEvent(() => {
-    take(useTill.getState().scanned ?? '');
+    const { scanned, lastIssued, sending } = useTill.getState();
+    if (!scanned) return;
     useTill.setState({ scanned: undefined });
+    take(scanned);
+    // The last customer may have found their barcode too late.
+    if (lastIssued?.carrierType === 'none' && !sending) {
+      showNote({ title: t.scannedForThisSale, text: t.notOnLastSale(lastIssued.number) });
+    }
   });
   useEffect(() => takeEarlierScan(), []);
 
@@ -62,12 +84,9 @@ export function useCarrierScanner(): void {
     },
     onCode(code, before) {
       const field = typedInto.current as FieldPath<Draft> | undefined;
-      const inNumber = NUMBER_FIELD.test(field ?? '');
-      if (field && inNumber && PRESET_PRICE.test(code) && getValues(field) === code) return false;
-      // Other codes may be meant as text, but a product's barcode is never a price.
-      if (field && !kindOfCode(code) && (!inNumber || PRICE.test(code))) return false;
+      if (field && belongsIn(field, code)) return false;
       if (field) setValue(field, get(before, field), { shouldValidate: true });
-      if (!take(code)) toast(t.notACarrier);
+      if (!take(code)) showNote({ title: t.notACarrier });
       return true;
     },
   });

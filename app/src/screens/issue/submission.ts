@@ -1,5 +1,6 @@
 import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
 import { useQueryClient } from '@tanstack/react-query';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { fieldErrors, isDefinite } from '../../backend/errors';
 import type { Store } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
@@ -12,11 +13,13 @@ import {
   useServerQuery,
   useStores,
 } from '../../state';
-import { describes, requestOf } from './draft';
-import { showFaults, useSaleForm } from './form';
+import { requestOf } from './draft';
+import { showFaults, showRefusal, useFeedback } from './feedback';
+import { previewOf, useSaleForm } from './form';
+import { leftOver } from './left-over';
 import { lookUpLastSale, submitSale, type LastSale, type SaleKey } from './sale-key';
 import { windowSlot, type Slot } from './slot';
-import { keepDraft, useTill } from './till';
+import { closeSentDraft, useSending, useTill } from './till';
 
 const LAST_SALE = ['last-sale'];
 const LOOK_UP_MS = 2_000;
@@ -43,7 +46,8 @@ export interface Submission {
   startAnother(invoice: Invoice): void;
 }
 
-export function useSubmission(draftName: string): Submission {
+export function useSubmission(draftName: string, onSend: () => void): Submission {
+  const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
   const queries = useQueryClient();
@@ -59,41 +63,75 @@ export function useSubmission(draftName: string): Submission {
     useTill.setState({ lastIssued: invoice });
   }
 
-  async function showResult(invoice: Invoice, formIsSpent: boolean): Promise<void> {
-    if (formIsSpent) keepDraft(draftName, undefined);
+  async function showResult(invoice: Invoice): Promise<void> {
     queries.setQueryData(['invoice', invoice.id], invoice);
     navigation.replace('Invoice', { id: invoice.id, issued: true });
     await acknowledge(invoice);
   }
 
-  const sending = useAction(async (request: InvoiceRequest) => {
+  const send = useAction(async (request: InvoiceRequest) => {
+    const earlier = useTill.getState().sent;
+    const sent = { draftName };
+    // A look-up may find the invoice first, and the till may have gone on to the next sale.
+    const isAwaited = (): boolean => useTill.getState().sent === sent;
+    useTill.setState({ sent, sending: true });
+
     const invoice = await submitSale(backend, slot, request, keyName).catch((error: unknown) => {
+      if (!isAwaited()) throw error;
+      useTill.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
       if (!isDefinite(error)) noteLastSale({ outcome: 'unknown' });
-      showFaults(form, fieldErrors(error));
+      if (isOpen.current) showRefusal(fieldErrors(error), request);
       throw error;
     });
+    if (!isAwaited()) return;
+    closeSentDraft(invoice);
     // If the cashier has gone elsewhere, the key stays, and the next look-up tells them.
-    if (navigation.isFocused()) await showResult(invoice, true);
+    if (isOpen.current) await showResult(invoice);
   });
 
   const lastSale = useServerQuery(LAST_SALE, () => lookUpLastSale(backend, slot, keyName), {
-    enabled: !sending.busy,
+    enabled: !send.busy,
     gcTime: 0,
     refetchInterval: ({ state }) => state.data?.outcome !== 'answered' && LOOK_UP_MS,
   });
+  const found = lastSale.data?.outcome === 'issued' && lastSale.data.invoice;
+  useLayoutEffect(() => {
+    if (found) closeSentDraft(found, (draft) => leftOver(draft, found, features));
+  }, [found, features]);
+
+  const busy = useSending() || send.busy;
   const outcome = lastSale.data?.outcome;
   const ready = useReachable() && (outcome === 'answered' || outcome === 'not_issued');
 
+  function submit(): void {
+    if (!ready || busy) return;
+    // The server may answer otherwise this time.
+    useFeedback.setState({ refused: undefined });
+    const draft = form.getValues();
+    const { faults } = previewOf(draft, features);
+    if (faults.length > 0) return showFaults(faults);
+    onSend();
+    send.run(requestOf(draft));
+  }
+
   return {
     ready,
-    busy: sending.busy,
-    error: sending.error ?? lastSale.error,
-    lastSale: sending.busy ? undefined : lastSale.data,
-    submit() {
-      if (ready) void form.handleSubmit((draft) => sending.run(requestOf(draft)))();
-    },
-    openLastSale: (invoice) =>
-      void showResult(invoice, describes(form.getValues(), invoice, features)),
-    startAnother: (invoice) => void acknowledge(invoice).then(sending.reset),
+    busy,
+    // A fault in a field is shown there, for as long as the field has it.
+    error: fieldErrors(send.error).length > 0 ? null : (send.error ?? lastSale.error),
+    lastSale: busy ? undefined : lastSale.data,
+    submit,
+    openLastSale: (invoice) => void showResult(invoice),
+    startAnother: (invoice) => void acknowledge(invoice).then(send.reset),
   };
+}
+
+/** Whether this form is still on the screen. */
+function useIsOpen(): RefObject<boolean> {
+  const isOpen = useRef(false);
+  useLayoutEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  return isOpen;
 }

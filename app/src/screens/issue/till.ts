@@ -7,6 +7,16 @@ import type { Draft } from './draft';
 interface Till {
   /** The new sale under `NEW_SALE`, and each reissue under its voided invoice's id. */
   drafts: Record<string, Draft | undefined>;
+  /** Goes up when a draft is closed, so that its form starts afresh. */
+  turn: number;
+  /** The voided invoices whose reissue is unfinished. The last one comes before any new sale. */
+  reissues: string[];
+  /** The number that each voided invoice was issued again under. */
+  reissuedAs: Record<string, string | undefined>;
+  /** The submit that may have made an invoice. */
+  sent?: { draftName: string };
+  /** Whether its reply is still awaited. */
+  sending: boolean;
   lastIssued?: InvoiceSummary;
   /** A code that was scanned before the form was open. */
   scanned?: string;
@@ -14,9 +24,44 @@ interface Till {
 
 export const NEW_SALE = 'new';
 
-export const useTill = create<Till>(() => ({ drafts: {} }));
+export const useTill = create<Till>(() => ({
+  drafts: {},
+  turn: 0,
+  reissues: [],
+  reissuedAs: {},
+  sending: false,
+}));
 
 useStores.subscribe(() => useTill.setState(useTill.getInitialState(), true));
 
-export const keepDraft = (name: string, draft: Draft | undefined): void =>
+/** The form takes no entries meanwhile, since they could not be on the invoice. */
+export const useSending = (): boolean => useTill(({ sending }) => sending);
+
+export const keepDraft = (name: string, draft: Draft): void =>
   useTill.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: draft } }));
+
+export const startReissue = (id: string): void =>
+  useTill.setState(({ reissues }) => ({ reissues: [...without(reissues, id), id] }));
+
+/** `next` is what the form then starts from. */
+export const closeDraft = (name: string, next?: Draft): void =>
+  useTill.setState(({ drafts, turn, reissues }) => ({
+    drafts: { ...drafts, [name]: next },
+    turn: turn + 1,
+    reissues: without(reissues, name),
+  }));
+
+/** Closes the draft that this invoice was made from. `leftOver` saves what the next sale needs. */
+export function closeSentDraft(invoice: InvoiceSummary, leftOver?: (draft: Draft) => Draft): void {
+  const { sent, drafts, reissuedAs } = useTill.getState();
+  if (!sent) return;
+  const { draftName } = sent;
+  const draft = drafts[draftName];
+  useTill.setState({ sent: undefined, sending: false });
+  if (draftName === NEW_SALE) return closeDraft(draftName, draft && leftOver?.(draft));
+  useTill.setState({ reissuedAs: { ...reissuedAs, [draftName]: invoice.number } });
+  closeDraft(draftName);
+}
+
+const without = (names: string[], name: string): string[] =>
+  names.filter((other) => other !== name);

@@ -1,0 +1,38 @@
+import type { FieldError } from '@einvoice/core/api/problem';
+import { useEffect, type ReactNode } from 'react';
+import type { FieldPath } from 'react-hook-form';
+import { useFieldTexts, useTexts } from '../../i18n';
+import { Notice } from '../../ui';
+import type { Draft } from './draft';
+import { useFeedback, type Stop } from './feedback';
+import { useSaleForm } from './form';
+import { texts } from './texts';
+
+/** After a submit that faults have stopped: leads to the first, and stays until all are mended. */
+export function FaultNotice({
+  stopped,
+  faults,
+}: {
+  stopped: Stop;
+  faults: FieldError[];
+}): ReactNode {
+  const t = useTexts(texts);
+  const fieldTexts = useFieldTexts();
+  const { setFocus, trigger } = useSaleForm();
+
+  useEffect(() => {
+    if (stopped.field) setFocus(stopped.field as FieldPath<Draft>);
+  }, [stopped, setFocus]);
+
+  // react-hook-form checks only the field that has changed, which may have mended another.
+  const remaining = faults.map(({ field, code }) => `${field} ${code}`).join();
+  useEffect(() => {
+    void trigger();
+    if (!remaining) useFeedback.setState({ stopped: undefined });
+  }, [remaining, trigger]);
+
+  if (!remaining) return null;
+  // No one field can show what is wrong with the lines together.
+  const inSum = faults.find(({ field }) => field === 'items');
+  return <Notice tone="bad" text={inSum ? fieldTexts[inSum.code] : t.needsCorrecting} />;
+}

@@ -1,0 +1,53 @@
+import type { SoldItem } from '@einvoice/core/api/invoice';
+import type { Draft, Edit } from './draft';
+import { soldLine, type LineDraft } from './line-draft';
+import { byLine } from './tax-types';
+
+/** Leaves out a price that is not on the sale's basis, since it would be 5% wrong. */
+export function offerOf(item: SoldItem, basis: boolean | null): LineDraft {
+  const line = soldLine(item, item.pricesIncludeTax);
+  // A discount had the tax type of that sale's goods, and takes that of this one's.
+  if (line.discount) line.taxType = null;
+  const priceHolds = line.withTax === null || basis === null || line.withTax === basis;
+  return priceHolds ? line : { ...line, unitPrice: '', withTax: null };
+}
+
+/** Puts an item on a last line that has no name, or counts one more of it, or else adds a line. */
+export function addOffer(draft: Draft, offered: LineDraft): Edit {
+  const { items } = draft;
+  const last = items.at(-1);
+  if (last && lacksOnlyName(last, offered)) return takeOffer(draft, offered, items.length - 1);
+  const twin = items.find((line) => isOneMore(line, offered));
+  if (!twin) return takeOffer(draft, offered, items.length);
+  const quantity = String(Number(twin.quantity) + 1);
+  return { items: items.map((line) => (line === twin ? { ...line, quantity } : line)) };
+}
+
+/** Puts an item on a line, and keeps the figures typed there. Its tax type reaches no other line. */
+export function takeOffer(draft: Draft, offered: LineDraft, index: number): Edit {
+  // Zero-rating comes of who buys, not of what is sold.
+  const fits = !offered.taxType || draft.taxType === offered.taxType || draft.taxType === 'zero';
+  const { taxType, items: before } = fits ? draft : byLine(draft);
+  const typed = before[index] ?? offered;
+  const ownPrice = typed.unitPrice !== '' && typed.unitPrice !== offered.unitPrice;
+  const line = {
+    ...offered,
+    quantity: typed.quantity,
+    ...(ownPrice && { unitPrice: typed.unitPrice, withTax: null }),
+  };
+
+  const items = [...before];
+  items[index] = line;
+  return { items, taxType, pricesIncludeTax: line.withTax ?? draft.pricesIncludeTax };
+}
+
+const lacksOnlyName = (line: LineDraft, offered: LineDraft): boolean =>
+  line.description === '' &&
+  line.discount === offered.discount &&
+  (!line.unitPrice || !offered.unitPrice || line.unitPrice === offered.unitPrice);
+
+const isOneMore = (line: LineDraft, offered: LineDraft): boolean =>
+  line.description === offered.description &&
+  line.discount === offered.discount &&
+  line.unitPrice === offered.unitPrice &&
+  /^\d+$/.test(line.quantity);

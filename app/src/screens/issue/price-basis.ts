@@ -1,0 +1,28 @@
+import type { InvoiceType } from '@einvoice/core/api/invoice';
+import { Faults } from '@einvoice/core/faults';
+import { readLines } from '@einvoice/core/invoices/lines';
+import { grossLines } from '@einvoice/core/invoices/pricing';
+import { requestOf, type Draft, type Edit } from './draft';
+import { repeatedLine } from './line-draft';
+
+/** Whether the sale's prices include tax. Null for a business sale that has no price yet. */
+export function basisOf({ type, items, pricesIncludeTax }: Draft): boolean | null {
+  if (type === 'B2C') return true;
+  return items.some((line) => line.unitPrice) ? pricesIncludeTax : null;
+}
+
+/**
+ * For a change of buyer. Prices from an earlier invoice keep their total. Typed ones keep their
+ * figures, and for a business are on this device's usual basis.
+ */
+export function rebase(draft: Draft, type: InvoiceType, usuallyWithTax: boolean): Edit {
+  const known = draft.items.map((line) => line.withTax);
+  if (type === 'B2B') return { pricesIncludeTax: known.includes(true) || usuallyWithTax };
+  if (draft.pricesIncludeTax || !known.includes(false)) return {};
+
+  const items = [...draft.items];
+  for (const line of grossLines(readLines(requestOf(draft), new Faults()))) {
+    items[line.seq - 1] = repeatedLine(line, true);
+  }
+  return { items };
+}
