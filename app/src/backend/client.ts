@@ -1,6 +1,6 @@
 import type { Credentials } from '@einvoice/core/connection';
 import { Refusal } from '@einvoice/core/refusal';
-import { NoAnswer } from './errors';
+import { isKeyRefusal, NoAnswer } from './errors';
 import { exchange, type HttpRequest } from './exchange';
 import { errorOf } from './replies';
 
@@ -57,10 +57,6 @@ async function askWithRetries(request: HttpRequest): Promise<XMLHttpRequest> {
   return ask(request);
 }
 
-// The server limits nothing but wrong keys.
-const refusesKey = ({ code }: Refusal): boolean =>
-  code === 'unauthorized' || code === 'rate_limited';
-
 /** A session sends nothing more once its key is refused, or its polls would count as guesses. */
 const refusals = new WeakMap<Credentials, Refusal>();
 
@@ -77,8 +73,8 @@ export async function callServer(
       onContact?.('silent');
       throw call.method === 'GET' ? error : new NoAnswer('unknown_outcome');
     }
-    if (refusesKey(error)) refusals.set(credentials, error);
-    onContact?.(refusesKey(error) ? 'key_refused' : 'answered');
+    if (isKeyRefusal(error)) refusals.set(credentials, error);
+    onContact?.(isKeyRefusal(error) ? 'key_refused' : 'answered');
     throw error;
   });
   onContact?.('answered');

@@ -26,5 +26,9 @@ export class NeedsServer extends Error {
 export const isDefinite = (error: unknown): boolean =>
   error instanceof NeedsServer || (error instanceof Refusal && PROBLEM_STATUS[error.code] < 500);
 
+/** Whether the API key was turned away. The server limits the rate of nothing but wrong keys. */
+export const isKeyRefusal = (error: unknown): boolean =>
+  error instanceof Refusal && ['unauthorized', 'rate_limited'].includes(error.code);
+
 export const fieldErrors = (error: unknown): FieldError[] =>
   error instanceof Refusal ? (error.extras.errors ?? []) : [];

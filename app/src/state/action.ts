@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
-import { isDefinite } from '../backend/errors';
+import { isDefinite, isKeyRefusal } from '../backend/errors';
 import { queryClient } from './query-client';
 
 export interface Action<Input> {
@@ -27,7 +27,8 @@ export function useAction<Input = void, Result = unknown>(
     onSuccess: (result, input) => void onDone?.(result, input),
     onSettled(_result, failure) {
       running.current = false;
-      if (!failure || isDefinite(failure)) key.current = null;
+      // A refused API key says nothing about an earlier try that went unanswered.
+      if (!failure || (isDefinite(failure) && !isKeyRefusal(failure))) key.current = null;
       void queryClient.invalidateQueries();
     },
   });
