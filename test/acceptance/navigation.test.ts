@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp } from '../support/browser';
+import { writesDone } from '../support/device-contents';
 
 async function expectScreen(page: Page, title: string, path: string) {
   await page.getByRole('heading', { level: 1, name: title }).waitFor();
@@ -70,6 +71,7 @@ test('language and printer are kept, and the page declares its language', async 
   await page.getByRole('radio', { name: 'English' }).click();
   await expectScreen(page, 'Settings', '/settings');
 
+  await writesDone(page);
   await page.reload();
   await page.getByRole('button', { name: 'Printer: counter' }).waitFor();
   expect(await page.locator('html').getAttribute('lang')).toBe('en');

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, openAppBehindCaddy } from '../support/browser';
 import { hasCaddy } from '../support/caddy';
 import { button, field, invoicesOf, see, sell, text } from '../support/counter';
+import { writesDone } from '../support/device-contents';
 
 const firstRow = (page) => button(page, /^AB10000000/);
 const goTo = (page, name: string) => page.getByRole('link', { name }).click();
@@ -26,6 +27,7 @@ test('offline, the list gives the time and date at which its rows were read, als
   await goTo(page, 'Invoices');
   await see(page, 'Offline, as of 10:00');
 
+  await writesDone(page);
   await page.reload();
   await see(page, 'Offline, as of 10:00');
   await see(page, 'This list was read on 2027-01-15.');
@@ -47,6 +49,7 @@ test('when the server hangs at launch, the saved list shows before any call has 
   await page.route('**/v1/**', (route) => recovered.then(() => route.continue()));
   await shop.issue();
 
+  await writesDone(page);
   await page.reload();
   await see(page, 'Waiting for the server, as of 10:00');
   await firstRow(page).waitFor();
@@ -72,6 +75,7 @@ test.skipIf(!hasCaddy)(
     await page.waitForResponse((response) => response.status() === 502);
     await see(page, 'Offline, as of 10:00');
     expect(await button(page, 'Void').isDisabled()).toBe(true);
+    await writesDone(page);
     await page.reload();
     await see(page, 'Offline, as of 10:00');
     await firstRow(page).waitFor();

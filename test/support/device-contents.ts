@@ -19,3 +19,7 @@ export async function storedNames(page: Page) {
   const others = [...cookies, ...origins.flatMap((origin) => origin.localStorage)];
   return [...inDatabases, ...others.map(({ name }) => name)];
 }
+
+/** Waits for the writes that the app has begun, which a reload at a test's speed would cut off. */
+export const writesDone = (page: Page) =>
+  page.evaluate(() => navigator.locks.request('einvoice-secrets', () => {}));

@@ -24,9 +24,12 @@ interface Held {
 const STORED_AS = 'connection';
 
 async function read({ secrets }: Device): Promise<Held> {
-  const connection = await readJson<Connection>(secrets, STORED_AS);
+  const [connection, lock] = await Promise.all([
+    readJson<Connection>(secrets, STORED_AS),
+    readLock(secrets),
+  ]);
   // Version 0.1.0 saved no id.
-  return { saved: connection && { id: 'first', ...connection }, lock: await readLock(secrets) };
+  return { saved: connection && { id: 'first', ...connection }, lock };
 }
 
 const save = ({ secrets }: Device, connection: SavedConnection): Promise<void> =>
