@@ -3,6 +3,7 @@ import { accessibilityFaults, openApp, type AppOptions } from '../support/browse
 import { button, choose, field, see, seeValue } from '../support/counter';
 import { confirm, download, openAppAs } from '../support/office';
 import { pdfText } from '../support/paper';
+import { BUSINESS } from '../support/print-shop';
 import { line } from '../support/shop';
 
 const SALE = { items: [line(105, { quantity: 3 }), line(210, { description: '蛋糕' })] };
@@ -33,7 +34,7 @@ test.each(['phone', 'desktop'] as const)(
     const { page, path, allowances } = await openRefund({ size });
     await refundLattes(page, '2');
     await field(page, 'Refund with tax').fill('316');
-    await see(page, 'At most NT$315');
+    await see(page, 'At most NT$210');
     expect(await button(page, /^Give allowance ·/).isDisabled()).toBe(true);
     expect(await accessibilityFaults(page)).toEqual([]);
     await field(page, 'Quantity').fill('1');
@@ -56,6 +57,51 @@ test.each(['phone', 'desktop'] as const)(
     await see(page, 'Nothing is left to refund');
   },
 );
+
+test('a business buyer returns one unit, has the price cut, and returns the other two', async () => {
+  const { page, shop } = await openApp({ size: 'desktop' });
+  const { id } = await shop.issue({ ...BUSINESS, items: [line(90, { quantity: 3 })] });
+  async function give(amount: number) {
+    await button(page, `Give allowance · NT$${amount}`).click();
+    await button(page, 'Print the slip').waitFor();
+    await page.goto(`/invoices/${id}/refund`);
+  }
+  await page.goto(`/invoices/${id}/refund`);
+  await refundLattes(page, '1');
+  await give(95);
+
+  await button(page, 'Give another').click();
+  await refundLattes(page, '3');
+  await see(page, 'At most 2');
+  await field(page, 'Quantity').fill('2');
+  await choose(page, 'Price cut');
+  await field(page, 'Refund with tax').fill('21');
+  await give(21);
+
+  await button(page, 'Give another').click();
+  await see(page, 'Returned × 2');
+  await give(168);
+  expect((await shop.invoice(id)).allowances.map(({ items }) => items[0])).toMatchObject([
+    { kind: 'return', quantity: '1', unitPrice: '90' },
+    { kind: 'price_cut', quantity: '2', unitPrice: '10' },
+    { kind: 'return', quantity: '2', unitPrice: '80' },
+  ]);
+});
+
+test('the list and the detail show the verdict as it comes', async () => {
+  const { page, shop } = await openApp({ size: 'desktop' });
+  const { number } = await refundCake(shop);
+  await page.goto('/allowances');
+  await button(page, new RegExp(`^${number}`)).click();
+  const stamps = (text: string) =>
+    expect.poll(() => page.getByText(text, { exact: true }).filter({ visible: true }).count());
+  // Its row, its slip and its message.
+  await stamps('Pending').toBe(3);
+
+  await shop.transmit();
+  await shop.transmit();
+  await stamps('Uploaded').toBe(3);
+});
 
 test('a lost reply is retried, and gives one allowance', async () => {
   const { page, door, allowances } = await openRefund();
@@ -107,12 +153,26 @@ test('voiding an earlier period’s allowance warns that its return changes', as
 
   await button(page, 'Void').click();
   await see(page, /^This changes the tax return for Jan–Feb 2027/);
+
+  shop.setTime('2027-03-16T00:00:00+08:00');
+  await page.reload();
+  await button(page, 'Void').click();
+  await see(page, /The return will need correcting/);
   await field(page, 'Reason').fill('退錯品項');
   await confirm(page, 'Void allowance');
 
   await seeValue(page, 'Reason', '退錯品項');
   expect(await button(page, 'Void').count()).toBe(0);
   expect(await shop.get(`/v1/allowances/${id}`)).toMatchObject({ status: 'voided' });
+});
+
+test('a cashier is told why a filed period’s allowance cannot be voided', async () => {
+  const { page, shop } = await openAppAs('cashier');
+  const { id } = await refundCake(shop);
+  shop.setTime('2027-06-01T10:00:00+08:00');
+  await page.goto(`/allowances/${id}`);
+  await see(page, /has passed, so only an administrator can void/);
+  expect(await button(page, 'Void').count()).toBe(0);
 });
 
 test('a read-only key can neither give nor void an allowance', async () => {

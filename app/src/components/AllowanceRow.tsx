@@ -1,6 +1,7 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
-import { Figure, formatDateTime, formatMoney, ListRow, Row, StateStamp, StatusStamp } from '../ui';
+import { Figure, formatDateTime, formatMoney, ListRow, Row } from '../ui';
+import { DocumentStamps } from './DocumentStamps';
 
 interface AllowanceRowProps {
   allowance: Allowance;
@@ -25,18 +26,7 @@ export function AllowanceRow({ allowance, ...row }: AllowanceRowProps): ReactNod
       <Figure size="caption" color="faded">
         {formatDateTime(allowance.issuedAt)} · {allowance.invoiceNumber}
       </Figure>
-      <AllowanceStamps allowance={allowance} />
+      <DocumentStamps {...allowance} />
     </ListRow>
-  );
-}
-
-/** Its status, and the state of whichever of its messages is now on its way. */
-export function AllowanceStamps({ allowance }: { allowance: Allowance }): ReactNode {
-  const { status, transmission, voidTransmission } = allowance;
-  return (
-    <Row wrap gap="xs">
-      <StatusStamp status={status} />
-      <StateStamp state={(transmission === 'uploaded' && voidTransmission) || transmission} />
-    </Row>
   );
 }

@@ -21,6 +21,7 @@ import { eachAllowance, getAllowance, getAllowanceHead } from '../invoices/allow
 import { getDocument, lockInvoiceRow } from '../invoices/queries';
 import { queueMessage } from '../outbox/queue';
 import { markVoided, queueVoid } from '../outbox/voids';
+import { correctionTime } from '../tracks/clock-check';
 import { allowanceNumber } from './number';
 
 /** Taken allowance by allowance, since together they may not fit in memory. */
@@ -89,7 +90,8 @@ export const giveAllowance = (
     const invoice = await getDocument(trx, invoiceId);
     const { resultId, replayed } = await once(trx, submission, invoice.id, async () => {
       const balance = await readBalance(trx, invoice);
-      const allowance = newAllowance(invoice, balance, request, submission.caller, context.clock());
+      const now = await correctionTime(trx, context.clock);
+      const allowance = newAllowance(invoice, balance, request, submission.caller, now);
       await store(context, trx, invoice, allowance);
       return allowance.id;
     });
@@ -108,7 +110,8 @@ export async function voidAllowance(
     await lockInvoiceRow(trx, invoiceId);
     await once(trx, submission, invoiceId, async () => {
       const allowance = await getAllowance(trx, id);
-      refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, role, context.clock()));
+      const now = await correctionTime(trx, context.clock);
+      refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, role, now));
       await markVoided(context, trx, { invoiceId, allowanceId }, order);
       await queueVoid(trx, { invoiceId, allowanceId });
       return allowanceId;

@@ -1,6 +1,6 @@
 import type { Allowance, Refund } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
-import { AllowanceStamps } from '../../components/AllowanceRow';
+import { DocumentStamps } from '../../components/DocumentStamps';
 import { useTexts, useWords } from '../../i18n';
 import {
   Figure,
@@ -26,7 +26,7 @@ export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNod
         <Figure selectable size="title">
           {allowance.number}
         </Figure>
-        <AllowanceStamps allowance={allowance} />
+        <DocumentStamps {...allowance} />
       </Row>
       <Stack gap="xs">
         <ValueRow figure label={t.issuedAt} value={formatDateTime(allowance.issuedAt)} />

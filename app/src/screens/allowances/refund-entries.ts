@@ -8,7 +8,7 @@ import {
 import type { AllowanceRequest, RefundKind } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { Faults } from '@einvoice/core/faults';
-import { readDecimal, readQuantity } from '@einvoice/core/money';
+import { readQuantity, tidyFigure } from '@einvoice/core/money';
 
 /** One line's refund, as it is typed. */
 export interface Entry {
@@ -26,9 +26,12 @@ export const fullEntry = (line: RefundableLine): Entry => ({
   amount: String(line.remaining),
 });
 
+const typedUnits = (quantity: string): ReturnType<typeof readQuantity> =>
+  readQuantity('quantity', tidyFigure(quantity), new Faults());
+
 /** A return suggests what its units are worth. Only the cashier knows the size of a price cut. */
 export function withQuantity(line: RefundableLine, entry: Entry, quantity: string): Entry {
-  const units = entry.kind === 'return' && readQuantity('quantity', quantity, new Faults());
+  const units = entry.kind === 'return' && typedUnits(quantity);
   return { ...entry, quantity, amount: units ? String(returnAmount(line, units)) : entry.amount };
 }
 
@@ -36,14 +39,15 @@ export const withKind = (line: RefundableLine, entry: Entry, kind: RefundKind): 
   kind === entry.kind ? entry : withQuantity(line, { ...entry, kind, amount: '' }, entry.quantity);
 
 export function amountLimit(line: RefundableLine, { quantity }: Entry): number {
-  const units = readQuantity('quantity', quantity, new Faults());
+  const units = typedUnits(quantity);
   return units ? refundLimit(line, units) : line.remaining;
 }
 
 export const toRequest = (entries: Entry[]): AllowanceRequest => ({
   items: entries.map((entry) => ({
     ...entry,
-    amount: readDecimal('amount', entry.amount, new Faults())?.toNumber() ?? NaN,
+    quantity: tidyFigure(entry.quantity),
+    amount: Number(tidyFigure(entry.amount)),
   })),
 });
 
