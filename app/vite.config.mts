@@ -7,6 +7,9 @@ import { VitePWA } from 'vite-plugin-pwa';
 // React Native libraries keep their browser code in `.web` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+// As old as pdf.js allows, since tills are seldom new.
+const OLDEST_BROWSERS = ['chrome103', 'edge103', 'firefox115', 'safari16.4'];
+
 const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
 
 // A window takes a new version when it next loads, which src/device/web/updates.ts offers.
@@ -41,5 +44,10 @@ export default defineConfig({
   define: { global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 900 },
+  build: {
+    target: OLDEST_BROWSERS,
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 900,
+  },
 });

@@ -21,15 +21,23 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: light-dark(#ffffff, #191b1d);
+        background: #ffffff;
       }
       #root {
         display: flex;
         flex-direction: column;
       }
       :focus-visible {
-        outline: 2px solid light-dark(#0b57d0, #8ab4f8);
+        outline: 2px solid #0b57d0;
         outline-offset: -2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #191b1d;
+        }
+        :focus-visible {
+          outline-color: #8ab4f8;
+        }
       }
       /* A spinner on a covered screen would keep the browser working at every frame. */
       [inert] * {

@@ -6,7 +6,7 @@ async function showPages(pdf: Uint8Array, view: HTMLElement, signal: AbortSignal
   const { drawPages } = await import('./pdf-pages');
   // The former pages stay until there is something to replace them, so the view does not blink.
   const former = [...view.children];
-  for await (const { image } of drawPages(pdf, document)) {
+  for await (const { image } of drawPages(pdf)) {
     if (signal.aborted) return;
     for (const page of former.splice(0)) page.remove();
     image.style.cssText = 'display: block; width: 100%; margin-bottom: 8px';

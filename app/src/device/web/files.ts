@@ -15,7 +15,7 @@ export async function save(file: NamedFile): Promise<DialogOutcome> {
   return 'done';
 }
 
-export async function share(file: NamedFile): Promise<DialogOutcome> {
+async function openShareSheet(file: NamedFile): Promise<DialogOutcome> {
   try {
     await navigator.share({ files: [toFile(file)] });
     return 'done';
@@ -24,6 +24,12 @@ export async function share(file: NamedFile): Promise<DialogOutcome> {
     throw error;
   }
 }
+
+const somePdf = toFile({ name: 'proof.pdf', mimeType: 'application/pdf', bytes: new Uint8Array() });
+
+/** Null in a browser that shares only links, or nothing. */
+export const share =
+  'canShare' in navigator && navigator.canShare({ files: [somePdf] }) ? openShareSheet : null;
 
 export async function pickFile(): Promise<NamedFile | null> {
   const input = document.createElement('input');

@@ -1,4 +1,4 @@
-// The legacy build, since the other runs only in the very newest browsers and tills are seldom new.
+// Version 4's legacy build is the last for Chrome 109, where tills with Windows 7 or 8 have to stay.
 import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
@@ -17,17 +17,17 @@ const PIXELS_PER_POINT = (2 * 8 * 25.4) / 72;
 /** Safari's limit for one canvas. */
 const MAX_PIXELS = 4096 * 4096;
 
-async function toImage(canvas: HTMLCanvasElement, owner: Document): Promise<HTMLImageElement> {
+async function toImage(canvas: HTMLCanvasElement): Promise<HTMLImageElement> {
   const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
   if (!png) throw new Error('The page is too large to draw.');
-  const image = owner.createElement('img');
+  const image = document.createElement('img');
   image.alt = '';
   image.src = URL.createObjectURL(png);
   await image.decode().finally(() => URL.revokeObjectURL(image.src));
   return image;
 }
 
-async function drawPage(page: PDFPageProxy, owner: Document): Promise<PagePicture> {
+async function drawPage(page: PDFPageProxy): Promise<PagePicture> {
   const { width, height } = page.getViewport({ scale: 1 });
   const scale = Math.min(PIXELS_PER_POINT, Math.sqrt(MAX_PIXELS / (width * height)));
   const viewport = page.getViewport({ scale });
@@ -39,20 +39,17 @@ async function drawPage(page: PDFPageProxy, owner: Document): Promise<PagePictur
     viewport,
     intent: 'print',
   }).promise;
-  return { image: await toImage(canvas, owner), width, height };
+  return { image: await toImage(canvas), width, height };
 }
 
-/**
- * Pages come as PNG images, which take a small part of the memory that canvases would.
- * They must stay in `owner`: moved to another document, an image loads again and finds nothing.
- */
-export async function* drawPages(pdf: Uint8Array, owner: Document): AsyncGenerator<PagePicture> {
-  // pdf.js moves the buffer to its worker, so it gets a copy.
-  const loading = getDocument({ data: pdf.slice() });
+/** Pages come as PNG images, which take a small part of the memory that canvases would. */
+export async function* drawPages(pdf: Uint8Array): AsyncGenerator<PagePicture> {
+  // pdf.js moves the buffer to its worker, so it gets a copy. The server's policy forbids eval.
+  const loading = getDocument({ data: pdf.slice(), isEvalSupported: false });
   try {
     const pages = await loading.promise;
     for (let number = 1; number <= pages.numPages; number++) {
-      yield drawPage(await pages.getPage(number), owner);
+      yield drawPage(await pages.getPage(number));
     }
   } finally {
     await loading.destroy();

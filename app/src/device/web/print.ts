@@ -1,21 +1,16 @@
 import type { DialogOutcome, NamedFile } from '../device';
 
-const FRAME_ID = 'print-frame';
+const SHEETS_ID = 'print-sheets';
 const CSS_PIXELS_PER_POINT = 96 / 72;
 
-/** The frame stays until the next print, since a phone's dialog reads it after `print` returns. */
-async function emptyFrame(): Promise<Window> {
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = document.createElement('iframe');
-  frame.id = FRAME_ID;
-  frame.srcdoc = '<!doctype html><body style="margin: 0">';
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  await new Promise((resolve) => {
-    frame.addEventListener('load', resolve);
-    document.body.append(frame);
-  });
-  return frame.contentWindow as Window;
-}
+const SHEETS_ALONE = `
+  #${SHEETS_ID} { display: none }
+  @media print {
+    html, body { height: auto; overflow: visible; background: white; color-scheme: light }
+    body > :not(#${SHEETS_ID}) { display: none !important }
+    #${SHEETS_ID} { display: block }
+    #${SHEETS_ID} img + img { break-before: page }
+  }`;
 
 /**
  * Layout rounds an image to whole CSS pixels, and at 203 dpi even that 0.2% spoils the barcode.
@@ -29,22 +24,39 @@ function exactSize(widthInPoints: number, heightInPoints: number): string {
   return `width: ${across}px; height: ${down}px; ${stretch}`;
 }
 
+async function drawSheets(pdf: NamedFile): Promise<HTMLElement> {
+  const { drawPages } = await import('./pdf-pages');
+  const sheets = Object.assign(document.createElement('div'), { id: SHEETS_ID });
+  const style = sheets.appendChild(document.createElement('style'));
+  style.append(SHEETS_ALONE);
+  for await (const { image, width, height } of drawPages(pdf.bytes)) {
+    const page = `page${sheets.childElementCount}`;
+    style.append(`@page ${page} { size: ${width}pt ${height}pt; margin: 0 }`);
+    image.style.cssText = `page: ${page}; display: block; ${exactSize(width, height)}`;
+    sheets.append(image);
+  }
+  return sheets;
+}
+
 /**
- * Prints the pages as pictures at their true size, since Android's browser cannot print a framed
- * PDF. No browser tells whether its dialog was cancelled.
+ * A phone's dialog reads the sheets after `print` has returned, so they stay until the user is
+ * back. Any longer, and the browser's own Print would give a second original.
+ */
+function removeAtNextInput(sheets: HTMLElement): void {
+  for (const input of ['pointerdown', 'keydown']) {
+    window.addEventListener(input, () => sheets.remove(), { capture: true, once: true });
+  }
+}
+
+/**
+ * Prints the pages as pictures at their true size, in place of the app: a phone's browser prints
+ * the top document even when a frame asks. No browser tells whether its dialog was cancelled.
  */
 export async function print(pdf: NamedFile): Promise<DialogOutcome> {
-  const { drawPages } = await import('./pdf-pages');
-  const frame = await emptyFrame();
-  const { head, body } = frame.document;
-  const paperSizes = head.appendChild(document.createElement('style'));
-  for await (const { image, width, height } of drawPages(pdf.bytes, frame.document)) {
-    const page = `page${body.childElementCount}`;
-    paperSizes.append(`@page ${page} { size: ${width}pt ${height}pt; margin: 0 }`);
-    image.style.cssText = `page: ${page}; display: block; ${exactSize(width, height)}`;
-    body.append(image);
-  }
-  frame.document.title = pdf.name;
-  frame.print();
+  const sheets = await drawSheets(pdf);
+  document.getElementById(SHEETS_ID)?.remove();
+  document.body.append(sheets);
+  window.print();
+  removeAtNextInput(sheets);
   return 'done';
 }
