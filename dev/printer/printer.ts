@@ -1,15 +1,20 @@
 import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 import { listenOnLoopback } from '../loopback';
-import { interpret } from './escpos';
+import { Receiver } from './receiver';
 import { createRoll, type Slip } from './roll';
 
 /**
- * `off` refuses connections. `out-of-paper` says so when asked, and prints nothing.
- * `stalled` takes a connection and then neither reads nor answers. `mute` prints, but has no
- * status to give, like a USB printer behind a print server.
+ * `off` refuses connections. `out-of-paper` and `cover-open` say so when asked, and hold what they
+ * are sent. `nearly-out` has 2 cm of paper left. `stalled` takes a connection and then neither
+ * reads nor answers. `mute` prints, but has no status to give, like a USB printer behind a print
+ * server.
  */
-type PrinterMode = 'on' | 'off' | 'out-of-paper' | 'stalled' | 'mute';
+type PrinterMode = 'on' | 'off' | 'out-of-paper' | 'nearly-out' | 'cover-open' | 'stalled' | 'mute';
+
+const DOTS_LEFT: Partial<Record<PrinterMode, number>> = { 'out-of-paper': 0, 'nearly-out': 160 };
+/** Automatic Status Back, with which a printer may greet a connection. It answers no request. */
+const GREETING = Buffer.of(0x14, 0x00, 0x00, 0x0f);
 
 export interface StandInPrinter {
   /** The setting that gives a server this printer, under the name `counter`. */
@@ -18,6 +23,7 @@ export interface StandInPrinter {
   slips: Slip[];
   readonly mode: PrinterMode;
   readonly connections: number;
+  readonly realTimeCommands: number;
   setMode(mode: PrinterMode): Promise<void>;
   close(): Promise<void>;
 }
@@ -25,6 +31,7 @@ export interface StandInPrinter {
 /** A network ESC/POS printer, loaded with the 57 mm invoice roll. */
 export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPrinter> {
   const roll = createRoll(paperWidth);
+  const receiver = new Receiver(roll);
   const sockets = new Set<Socket>();
   let mode: PrinterMode = 'on';
   let connections = 0;
@@ -38,17 +45,20 @@ export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPr
   const port = await listenOnLoopback(server);
 
   function serve(socket: Socket): void {
-    let unread: Buffer = Buffer.alloc(0);
-    socket.resume().on('data', (bytes: Buffer) => {
-      unread = interpret(Buffer.concat([unread, bytes]), {
-        roll: mode === 'out-of-paper' ? null : roll,
-        answer: (status) => mode !== 'mute' && socket.write(Buffer.of(status)),
-      });
-    });
+    const say = (bytes: Buffer): unknown => mode !== 'mute' && socket.write(bytes);
+    say(GREETING);
+    socket
+      .setNoDelay()
+      .resume()
+      .on('data', (bytes: Buffer) => say(receiver.receive(bytes)));
   }
 
   async function setMode(next: PrinterMode): Promise<void> {
     mode = next;
+    roll.dotsLeft = DOTS_LEFT[mode] ?? Infinity;
+    receiver.coverOpen = mode === 'cover-open';
+    if (mode === 'off') receiver.clear();
+    receiver.print();
     for (const socket of sockets) socket.destroy();
     if (mode === 'off' && server.listening) await once(server.close(), 'close');
     if (mode !== 'off' && !server.listening) await listenOnLoopback(server, port);
@@ -62,6 +72,9 @@ export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPr
     },
     get connections() {
       return connections;
+    },
+    get realTimeCommands() {
+      return receiver.realTimeCommands;
     },
     setMode,
     close: () => setMode('off'),

@@ -10,6 +10,8 @@ export interface Roll {
   slips: Slip[];
   /** In dots, from the head's first. */
   leftMargin: number;
+  /** The length of paper that is left. */
+  dotsLeft: number;
   /** One row of dots, top bit leftmost. */
   print(bits: Buffer): void;
   feed(dots: number): void;
@@ -38,6 +40,7 @@ export function createRoll(paperWidth: 58 | 80): Roll {
   return {
     slips: [],
     leftMargin: 0,
+    dotsLeft: Infinity,
     print(bits) {
       const row = blankRow();
       const dots = Math.min(bits.length * 8, head.dots - this.leftMargin);
@@ -46,6 +49,7 @@ export function createRoll(paperWidth: 58 | 80): Roll {
         if (isBlack) row[head.start + this.leftMargin + dot] = 0;
       }
       rows.push(row);
+      this.dotsLeft -= 1;
     },
     feed: (dots) => void rows.push(...Array.from({ length: dots }, blankRow)),
     cut() {
