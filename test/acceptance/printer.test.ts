@@ -24,12 +24,16 @@ test('an invoice that needs paper prints as it is issued, and not again on a rel
   expect(printer.slips).toHaveLength(1);
 });
 
-test('a printer that is off keeps the original for the next try', async () => {
+test('a printer that is off or out of paper keeps the original for the next try', async () => {
   const { page, shop, printer } = await openWithPrinter();
   await printer.setMode('off');
   await sellOnPaper(page);
   await page.getByText('The printer does not answer').waitFor();
   expect((await lastInvoice(shop)).printed).toBe(false);
+
+  await printer.setMode('out-of-paper');
+  await button(page, 'Print on counter').click();
+  await page.getByText('The printer is out of paper').waitFor();
 
   await printer.setMode('on');
   await button(page, 'Print on counter').click();

@@ -11,7 +11,14 @@ export interface Print {
   printer: string | null;
   /** `recorded`: the caller prints. `unknown`: paper may or may not have come out. */
   state: 'recorded' | 'sent' | 'unknown' | 'cancelled';
+  /** The name of the key that recorded it. */
+  printedBy: string | null;
   createdAt: string;
+}
+
+export interface PrintCancellation {
+  /** An administrator's word that no paper exists, for another key's print or one over an hour old. */
+  confirm?: boolean | null;
 }
 
 /** Under `/v1/invoices/:id/`. `a4.pdf` is for business buyers. */

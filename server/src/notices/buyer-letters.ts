@@ -1,9 +1,11 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Amounts, InvoiceDocument, Line } from '@einvoice/core/api/invoice';
 import type { DocumentStatus, Seller } from '@einvoice/core/api/terms';
+import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
+import { lineName } from '../proofs/layout/wording';
 import { paragraphs, type Letter, type Paragraph } from './letter';
 
 /** An invoice, or one of its allowances, has been issued or voided. */
@@ -17,8 +19,8 @@ const CARRIER_NAMES: Record<string, string> = { mobile: '手機條碼', citizen:
 
 const money = (amount: number): string => `${formatNumber(amount)} 元`;
 
-const itemLine = ({ description, quantity, unit, amount }: Line): string =>
-  `${description} × ${formatNumber(quantity)}${unit ?? ''}：${money(amount)}`;
+const itemLine = ({ quantity, unit, amount, ...line }: Line): string =>
+  `${lineName(line)} × ${formatNumber(quantity)}${unit ?? ''}：${money(amount)}`;
 
 const totals = ({ type }: InvoiceDocument, amounts: Amounts): Paragraph => [
   type === 'B2B' && `未稅金額：${money(amounts.salesAmount)}`,
@@ -47,16 +49,12 @@ function whereItIs({ donationCode, carrierType, type }: InvoiceDocument): string
   return carrier ? `這張發票已存入您的${carrier}載具。` : '兌獎請憑紙本電子發票證明聯。';
 }
 
-/** So that nobody but the charity can claim a donated invoice's prize, even from typed text. */
-function hideIfDonated({ donationCode, number }: InvoiceDocument, text: string): string {
-  const digits = number.slice(-8);
-  return donationCode ? text.replaceAll(digits, `${digits.slice(0, -3)}***`) : text;
-}
-
 export function buyerLetter(seller: Seller, { invoice, allowance, became }: News): Letter {
   const document = allowance ?? invoice;
   const name = allowance ? '電子發票折讓證明單' : '電子發票';
   const verb = became === 'issued' ? '開立' : '作廢';
+  // A donor is always told, since it explains the hidden digits.
+  const saysWhere = invoice.donationCode !== null || (!allowance && !invoice.voidedAt);
   const text = paragraphs(
     ['您好：'],
     [`${seller.name}已${verb}下列${name}。`],
@@ -68,7 +66,7 @@ export function buyerLetter(seller: Seller, { invoice, allowance, became }: News
       : [],
     document.items.map(itemLine),
     totals(invoice, document),
-    [!allowance && !invoice.voidedAt && whereItIs(invoice), '本通知不得用於兌獎。'],
+    [saysWhere && whereItIs(invoice), '本通知不得用於兌獎。'],
     [seller.name, `統一編號：${seller.taxId}`, seller.address],
   );
   const subject = `${seller.name} ${name}${verb}通知 ${invoice.number}`;

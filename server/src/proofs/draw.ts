@@ -1,6 +1,6 @@
 import { a4Pages } from './layout/a4';
 import { rollPages, slipsOf } from './layout/slips';
-import type { Drawing } from './paper';
+import { titleOf, type Drawing } from './paper';
 
 /**
  * The file in parts, so that a long one is never held whole. Each format's library takes about
@@ -17,8 +17,8 @@ export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
     yield await toPng(slipsOf(drawing)[0]);
   } else {
     const { toPdf } = await import('./output/pdf');
-    const { number, issuedAt } = paper.allowance ?? paper.invoice;
+    const { issuedAt } = paper.allowance ?? paper.invoice;
     const pages = form === 'a4' ? a4Pages(paper) : rollPages(slipsOf(drawing));
-    yield* toPdf(pages, number, new Date(issuedAt));
+    yield* toPdf(pages, titleOf(paper), new Date(issuedAt));
   }
 }

@@ -2,6 +2,7 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import type { Print } from '@einvoice/core/api/print';
 import type { Seller } from '@einvoice/core/api/terms';
+import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import type { Printer, Settings } from '../settings';
 
 /** What a paper is about. With an allowance, it is that allowance's slip. */
@@ -11,6 +12,8 @@ export interface Subject {
   copy: Print['copy'];
   /** Whether a consumer's detail follows the proof, as a second slip. */
   detail: boolean;
+  /** A proof for which no print was recorded. */
+  isPreview?: boolean;
 }
 
 /** All that a layout needs. */
@@ -31,14 +34,25 @@ export interface Drawing {
   paperWidth?: Printer['paperWidth'];
 }
 
+function marksOf({ invoice, allowance, isPreview }: Subject): string[] {
+  const voided = (allowance ?? invoice).status === 'voided' ? ['作廢'] : [];
+  if (allowance) return voided;
+  return [
+    ...voided,
+    ...(invoice.donationCode ? ['已捐贈'] : []),
+    ...(isPreview ? ['預覽 不得兌獎'] : []),
+    ...(invoice.printProof ? [] : ['副本 不得兌獎']),
+  ];
+}
+
 export function paperOf(
   { seller, qrAesKey, platform }: Pick<Settings, 'seller' | 'qrAesKey' | 'platform'>,
   subject: Subject,
 ): Paper {
-  const { invoice, allowance } = subject;
-  const marks = [];
-  if (platform === 'test') marks.push('測試');
-  if ((allowance ?? invoice).status === 'voided') marks.push('作廢');
-  if (!allowance && !invoice.printProof) marks.push('副本 不得兌獎');
+  const marks = [...(platform === 'test' ? ['測試'] : []), ...marksOf(subject)];
   return { ...subject, seller, qrAesKey, marks };
 }
+
+/** What its files are named after. A file's name cannot hold an asterisk. */
+export const titleOf = ({ invoice, allowance }: Subject): string =>
+  allowance?.number ?? hideIfDonated(invoice, invoice.number, 'xxx');

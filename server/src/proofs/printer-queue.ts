@@ -14,7 +14,7 @@ export function createPrinterQueue(): PrinterQueue {
     const ahead = lastInLine.get(printer.name);
     const turn = Promise.race([ahead, setTimeout(MAX_WAIT_MS, 'too late', { ref: false })]);
     const result = turn.then((outcome) => {
-      if (outcome === 'too late') throw unreachable(printer, 'is still busy with earlier jobs');
+      if (outcome === 'too late') throw unreachable(printer, 'busy');
       return job();
     });
     lastInLine.set(

@@ -1,43 +1,71 @@
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
+import type { PrinterFault } from '@einvoice/core/api/problem';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Printer } from '../settings';
+import { askStatus, clearBuffers, type PrinterStatus } from './printer-status';
 
 const SILENCE_MS = 3000;
-const STATUS_MS = 700;
-const ASK_STATUS = Buffer.of(0x10, 0x04, 0x01);
-const OFFLINE_BIT = 0x08;
+
+const TROUBLES: Record<PrinterFault, string> = {
+  out_of_paper: 'is out of paper',
+  cover_open: 'has its cover open',
+  offline: 'has stopped: look for jammed paper',
+  busy: 'is still busy with earlier jobs',
+};
 
 interface PrinterLink {
-  /** Whether the printer is known to have taken the whole job. */
-  send(job: Buffer): Promise<boolean>;
+  /** `ready` if the printer is known to have taken the whole job. */
+  send(job: Buffer): Promise<PrinterStatus>;
   close(): void;
 }
 
-export const unreachable = ({ name }: Printer, why: string): Refusal =>
-  new Refusal('printer_unreachable', `Printer "${name}" ${why}. Nothing was printed.`);
-
-async function askStatus(socket: Socket, waitMs: number): Promise<'ready' | 'offline' | 'silent'> {
-  socket.write(ASK_STATUS);
-  try {
-    const [reply] = await once(socket, 'data', { signal: AbortSignal.timeout(waitMs) });
-    return reply.at(-1) & OFFLINE_BIT ? 'offline' : 'ready';
-  } catch {
-    return 'silent';
-  }
+export function unreachable({ name }: Printer, printerFault?: PrinterFault): Refusal {
+  const why = printerFault
+    ? TROUBLES[printerFault]
+    : 'does not answer: check its power and its cable';
+  return new Refusal('printer_unreachable', `Printer "${name}" ${why}. Nothing was printed.`, {
+    printerFault,
+  });
 }
 
-async function sendAndAsk(socket: Socket, job: Buffer): Promise<boolean> {
+export function unconfirmed(
+  { name }: Printer,
+  printId: string,
+  printerFault?: PrinterFault,
+): Refusal {
+  const why = printerFault ? TROUBLES[printerFault] : 'did not confirm the job';
+  return new Refusal(
+    'print_outcome_unknown',
+    `Printer "${name}" ${why}. If no whole slip came out, cancel this print.`,
+    { printId, printerFault },
+  );
+}
+
+export const faultOf = (status: PrinterStatus): PrinterFault | undefined =>
+  status === 'ready' || status === 'silent' ? undefined : status;
+
+/**
+ * An offline printer holds what it could not print. It would print that once it is mended, beside
+ * the copy that the cashier then asks for.
+ */
+async function checkOn(socket: Socket, waitMs?: number): Promise<PrinterStatus> {
+  const status = await askStatus(socket, waitMs);
+  if (faultOf(status)) await clearBuffers(socket);
+  return status;
+}
+
+async function sendAndAsk(socket: Socket, job: Buffer): Promise<PrinterStatus> {
   const error = await new Promise((written) => socket.write(job, written));
-  return !error && (await askStatus(socket, SILENCE_MS)) === 'ready';
+  return error ? 'silent' : checkOn(socket, SILENCE_MS);
 }
 
 /** A printer that gives no status shows that it has read all by closing its end. */
-const sendAndHangUp = (socket: Socket, job: Buffer): Promise<boolean> =>
+const sendAndHangUp = (socket: Socket, job: Buffer): Promise<PrinterStatus> =>
   finished(socket.end(job)).then(
-    () => true,
-    () => false,
+    () => 'ready',
+    () => 'silent',
   );
 
 /** Connects, or refuses while it is still certain that nothing was printed. */
@@ -48,12 +76,12 @@ export async function openPrinter(printer: Printer): Promise<PrinterLink> {
   socket.on('error', () => {}).resume();
 
   await once(socket, 'connect').catch(() => {
-    throw unreachable(printer, 'does not answer: check its power and its cable');
+    throw unreachable(printer);
   });
-  const status = await askStatus(socket, STATUS_MS);
-  if (status === 'offline' || !socket.writable) {
+  const status = await checkOn(socket);
+  if (faultOf(status) || !socket.writable) {
     socket.destroy();
-    throw unreachable(printer, 'is not ready: check its paper and its cover');
+    throw unreachable(printer, faultOf(status));
   }
 
   // The time that drawing takes is not the printer's silence.

@@ -1,15 +1,16 @@
-import { invalidField, Refusal } from '@einvoice/core/refusal';
+import type { PrinterFault } from '@einvoice/core/api/problem';
+import { invalidField } from '@einvoice/core/refusal';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { findReceipts, type Submission } from '../http/idempotency';
 import type { Printer } from '../settings';
 import { paperOf } from './paper';
-import { openPrinter } from './printer';
+import { faultOf, openPrinter, unconfirmed } from './printer';
 import { createPrinterQueue } from './printer-queue';
 import { markSent, recordPrint, subjectOf, type PrintOrder } from './prints';
 import type { Renderer } from './renderer';
 
-type Outcome = ReturnType<typeof recordPrint>;
+type Outcome = Promise<Awaited<ReturnType<typeof recordPrint>> & { fault?: PrinterFault }>;
 
 type Printing = (order: PrintOrder, submission: Submission) => Outcome;
 
@@ -36,15 +37,17 @@ export function createPrinting(context: Context, renderer: Renderer): Printing {
         const { print, replayed } = await recordPrint(context, trx, order, submission);
         if (replayed) return { print, job: null };
         const job = await renderer.render(async () => ({
-          paper: paperOf(settings, await subjectOf(trx, order, print.id)),
+          paper: paperOf(settings, await subjectOf(trx, order, print)),
           form: order.allowanceId ? 'slip' : 'proof',
           format: 'escpos',
           paperWidth: printer.paperWidth,
         }));
         return { print, job };
       });
-      const isSent = job && (await link.send(job));
-      return { print: isSent ? await markSent(db, print) : print, replayed: !job };
+      if (!job) return { print, replayed: true };
+      const status = await link.send(job);
+      if (status !== 'ready') return { print, replayed: false, fault: faultOf(status) };
+      return { print: await markSent(db, print), replayed: false };
     } finally {
       link.close();
     }
@@ -67,16 +70,9 @@ export function createPrinting(context: Context, renderer: Renderer): Printing {
 
   return async (order, submission) => {
     if (order.printer === null) return recordOnly(order, submission);
-    const outcome = await printOnce(
-      printerNamed(settings.printers, order.printer),
-      order,
-      submission,
-    );
+    const printer = printerNamed(settings.printers, order.printer);
+    const outcome = await printOnce(printer, order, submission);
     if (outcome.print.state !== 'unknown') return outcome;
-    throw new Refusal(
-      'print_outcome_unknown',
-      `Printer "${order.printer}" did not confirm the job. If nothing came out, cancel this print.`,
-      { printId: outcome.print.id },
-    );
+    throw unconfirmed(printer, outcome.print.id, outcome.fault);
   };
 }

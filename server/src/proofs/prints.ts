@@ -1,5 +1,8 @@
+import { roleAllows, type Role } from '@einvoice/core/api/key';
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Print } from '@einvoice/core/api/print';
+import { isOwnPrint } from '@einvoice/core/invoices/prints';
+import { refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
@@ -9,7 +12,7 @@ import { transact } from '../db/transact';
 import { once, type Submission } from '../http/idempotency';
 import { notFound } from '../http/problems';
 import { getAllowance } from '../invoices/allowances';
-import { getDocument } from '../invoices/queries';
+import { getDocument, lockInvoiceRow } from '../invoices/queries';
 import type { Subject } from './paper';
 
 /** An invoice's proof, or with `allowanceId` the slip of one of its allowances. */
@@ -25,11 +28,12 @@ export interface PrintOrder extends Target {
 
 type PrintRecord = Print & PrintOrder;
 
-export const toPrint = ({ id, copy, printer, state, createdAt }: Print): Print => ({
+export const toPrint = ({ id, copy, printer, state, printedBy, createdAt }: Print): Print => ({
   id,
   copy,
   printer,
   state,
+  printedBy,
   createdAt,
 });
 
@@ -47,25 +51,34 @@ export async function listPrints(db: Knex, id: string, query: PageQuery): Promis
   return mapPage(page, toPrint);
 }
 
-/** What the print `printId` shows, or without one, what the next print would. */
-export async function subjectOf(db: Knex, target: Target, printId?: string): Promise<Subject> {
-  const invoice = await getDocument(db, target.invoiceId);
-  const allowance = target.allowanceId ? await getAllowance(db, target.allowanceId) : undefined;
-  if (!printId) {
-    return { invoice, allowance, copy: invoice.printed ? 'reprint' : 'original', detail: false };
-  }
-  const { allowanceId, state, copy, detail } = await getPrint(db, invoice.id, printId);
-  if (allowanceId !== target.allowanceId) throw notFound('print');
-  if (state === 'cancelled') {
-    throw new Refusal('print_not_allowed', 'This print was cancelled. Record a new one.');
-  }
-  return { invoice, allowance, copy, detail };
+/** What a print shows, or without one, what the next print would. */
+export async function subjectOf(
+  db: Knex,
+  { invoiceId, allowanceId }: Target,
+  print?: Pick<Subject, 'copy' | 'detail'>,
+): Promise<Subject> {
+  const invoice = await getDocument(db, invoiceId);
+  return {
+    invoice,
+    allowance: allowanceId ? await getAllowance(db, allowanceId) : undefined,
+    copy: print?.copy ?? (invoice.printed ? 'reprint' : 'original'),
+    detail: print?.detail ?? false,
+  };
 }
 
-/** The invoice's lock, without reading its lines and history. */
-async function lockInvoiceRow(trx: Knex.Transaction, id: string): Promise<void> {
-  const invoice = await trx('invoices').where({ id }).forNoKeyUpdate().first('id');
-  if (!invoice) throw notFound('invoice');
+/** A print as `keyName` may have it drawn: the original only while the print is its own. */
+export async function printToDraw(
+  { db, clock }: Context,
+  target: Target,
+  id: string,
+  keyName: string,
+): Promise<PrintRecord> {
+  const print = await getPrint(db, target.invoiceId, id);
+  if (print.allowanceId !== target.allowanceId) throw notFound('print');
+  if (print.state === 'cancelled') {
+    throw new Refusal('print_not_allowed', 'This print was cancelled. Record a new one.');
+  }
+  return isOwnPrint(print, keyName, clock()) ? print : { ...print, copy: 'reprint' };
 }
 
 /** Writes a new or cancelled print into the invoice and its history. */
@@ -105,6 +118,7 @@ export async function recordPrint(
       id: uuid(),
       copy: original ? 'reprint' : 'original',
       state: order.printer ? 'unknown' : 'recorded',
+      printedBy: submission.caller,
       createdAt: context.clock().toISOString(),
     };
     await trx('prints').insert(print);
@@ -119,17 +133,27 @@ export async function markSent(db: Knex, { id, invoiceId }: PrintRecord): Promis
   return getPrint(db, invoiceId, id);
 }
 
+interface Canceller {
+  name: string;
+  role: Role;
+  confirmed: boolean;
+}
+
 /** For when no paper came out. If it was the original, the next print is the original again. */
 export const cancelPrint = (
   context: Context,
   invoiceId: string,
   id: string,
-  by: string,
+  { name: by, role, confirmed }: Canceller,
 ): Promise<PrintRecord> =>
   transact(context.db, async (trx) => {
     await lockInvoiceRow(trx, invoiceId);
     const print = await getPrint(trx, invoiceId, id);
     if (print.state === 'cancelled') return print;
+    if (!isOwnPrint(print, by, context.clock())) {
+      if (!roleAllows(role, 'admin')) refuseObstacle('forbidden', 'not_own_print');
+      if (!confirmed) refuseObstacle('print_not_allowed', 'not_own_print');
+    }
     const cancelled: PrintRecord = { ...print, state: 'cancelled' };
     await trx('prints').where({ id }).update({ state: cancelled.state });
     await announce(context, trx, cancelled, by);

@@ -1,6 +1,11 @@
 import { Readable } from 'node:stream';
 import type { PageQuery } from '@einvoice/core/api/page';
-import type { AllowanceFile, InvoiceFile, PrintRequest } from '@einvoice/core/api/print';
+import type {
+  AllowanceFile,
+  InvoiceFile,
+  PrintCancellation,
+  PrintRequest,
+} from '@einvoice/core/api/print';
 import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';
@@ -9,10 +14,10 @@ import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
 import { idParams, pagedQuery, query, text, uuid, type ById } from '../http/shapes';
-import { getAllowance } from '../invoices/allowances';
-import { paperOf, type Drawing, type Form, type Format } from './paper';
+import { getAllowanceHead } from '../invoices/allowances';
+import { paperOf, titleOf, type Drawing, type Form, type Format, type Subject } from './paper';
 import { createPrinting } from './printing';
-import { cancelPrint, listPrints, subjectOf, toPrint, type Target } from './prints';
+import { cancelPrint, listPrints, printToDraw, subjectOf, toPrint, type Target } from './prints';
 import { rendererOf } from './renderer';
 
 /** A kind of document that has paper. */
@@ -43,7 +48,7 @@ const PRINTABLES: Printable[] = [
     paper: FORM_NAMES.slip,
     files: ['slip.pdf', 'slip.png', 'slip.escpos'],
     async target(db, id) {
-      const allowance = await getAllowance(db, id);
+      const allowance = await getAllowanceHead(db, id);
       return { invoiceId: allowance.invoiceId, allowanceId: allowance.id };
     },
   },
@@ -64,6 +69,21 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
   const printing = createPrinting(context, renderer);
   api.addHook('onClose', () => renderer.close());
 
+  async function subjectFor(
+    target: Target,
+    form: Form,
+    printId: string | undefined,
+    keyName: string,
+  ): Promise<Subject> {
+    const print = printId ? await printToDraw(context, target, printId, keyName) : undefined;
+    const subject = await subjectOf(db, target, print);
+    if (form === 'a4' && subject.invoice.type !== 'B2B') {
+      throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
+    }
+    // A detail or an allowance's slip claims no prize, and needs no record.
+    return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
+  }
+
   function fileRoute({ path, target }: Printable, file: string): void {
     const [form, format] = file.split('.') as [Form, Format];
     api.get<ById & { Querystring: Pick<Drawing, 'paperWidth'> & { print?: string } }>(
@@ -75,17 +95,19 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
           params: idParams,
           querystring: fileQuery,
         },
-        handler: async ({ params, query: { print, paperWidth } }, reply) => {
-          let number = '';
+        handler: async ({ params, query: { print: printId, paperWidth }, caller }, reply) => {
+          let title = '';
           const parts = await renderer.renderParts(async () => {
-            const subject = await subjectOf(db, await target(db, params.id), print);
-            if (form === 'a4' && subject.invoice.type !== 'B2B') {
-              throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
-            }
-            number = (subject.allowance ?? subject.invoice).number;
+            const subject = await subjectFor(
+              await target(db, params.id),
+              form,
+              printId,
+              caller.name,
+            );
+            title = titleOf(subject);
             return { paper: paperOf(settings, subject), form, format, paperWidth };
           });
-          reply.header('content-disposition', `inline; filename="${number}-${file}"`);
+          reply.header('content-disposition', `inline; filename="${title}-${file}"`);
           reply.header('content-length', sum(parts.map(({ length }) => length)));
           reply.header('cache-control', 'no-store').type(MEDIA_TYPES[format]);
           return reply.send(Readable.from(parts));
@@ -127,13 +149,19 @@ export function proofRoutes(api: FastifyInstance, context: Context): void {
     handler: ({ params, query }) => listPrints(db, params.id, query),
   });
 
-  api.post<{ Params: { id: string; printId: string } }>('/invoices/:id/prints/:printId/cancel', {
-    config: { role: 'cashier' },
-    schema: {
-      summary: 'Cancel a print of which no paper came out',
-      params: idParams.append({ printId: uuid.required() }),
+  api.post<{ Params: { id: string; printId: string }; Body?: PrintCancellation }>(
+    '/invoices/:id/prints/:printId/cancel',
+    {
+      config: { role: 'cashier' },
+      schema: {
+        summary: 'Cancel a print of which no paper came out',
+        params: idParams.append({ printId: uuid.required() }),
+        body: Joi.object({ confirm: Joi.boolean().allow(null) }),
+      },
+      handler: async ({ params, caller, body }) => {
+        const canceller = { ...caller, confirmed: body?.confirm === true };
+        return toPrint(await cancelPrint(context, params.id, params.printId, canceller));
+      },
     },
-    handler: async ({ params, caller }) =>
-      toPrint(await cancelPrint(context, params.id, params.printId, caller.name)),
-  });
+  );
 }

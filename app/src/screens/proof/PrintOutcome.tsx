@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { Button, ErrorNotice, formatDateTime, Notice } from '../../ui';
+import { NothingCameOut, useMayCancel } from './NothingCameOut';
 import type { Prints } from './prints';
 import { texts } from './texts';
 
@@ -15,23 +16,22 @@ interface PrintOutcomeProps {
 /** Says how the last job went, and lets the cashier say that nothing came out. */
 export function PrintOutcome({ prints, retry }: PrintOutcomeProps): ReactNode {
   const t = useTexts(texts);
-  const { job, earlier, cancel, dismiss } = prints;
+  const { invoiceId, job, earlier, showCancelled, dismiss } = prints;
+  const mayCancel = useMayCancel();
   const latest = prints.latest ?? earlier;
   if (job.busy) return null;
   if (!latest || latest.state === 'cancelled') {
     if (job.error) return <ErrorNotice error={job.error}>{retry}</ErrorNotice>;
     return latest && <Notice text={t.outcome.cancelled}>{retry}</Notice>;
   }
+  const title = earlier && t.lastPrint(formatDateTime(earlier.createdAt), earlier.printedBy);
+  if (earlier && !mayCancel(earlier)) return <Notice title={title} text={t.adminTakesBack} />;
   return (
     <>
-      <ErrorNotice error={job.error ?? cancel.error} />
-      <Notice
-        tone={TONES[latest.state]}
-        title={earlier && t.lastPrint(formatDateTime(earlier.createdAt))}
-        text={t.outcome[latest.state]}
-      >
+      <ErrorNotice error={job.error ?? prints.latest?.fault} />
+      <Notice tone={TONES[latest.state]} title={title} text={t.outcome[latest.state]}>
         {latest.state === 'unknown' && <Button label={t.itPrinted} onPress={dismiss} />}
-        <Button label={t.nothingCameOut} busy={cancel.busy} onPress={() => cancel.run(latest.id)} />
+        <NothingCameOut invoiceId={invoiceId} printId={latest.id} onCancelled={showCancelled} />
       </Notice>
     </>
   );

@@ -28,7 +28,7 @@ function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const canPrint = useCan('cashier');
   const copy = useIsDemo() ? 'sample' : nextCopy(invoice);
   const [document, setDocument] = useState<ProofDocument>('proof');
-  // The server draws what the next print would be, and records nothing.
+  // The server draws what the next print would be, marked as a preview, and records nothing.
   const pdf = useServerQuery(
     ['proof', invoice.id, document],
     (backend) => backend.invoiceFile(invoice.id, `${document}.pdf`),
@@ -39,6 +39,7 @@ function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
     <View style={{ flex: 1, flexDirection: phone ? 'column' : 'row' }}>
       <PdfPreview query={pdf} label={t.documents[document]} wide={document === 'a4'} />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={[
           phone ? styles.below : styles.beside,
           { backgroundColor: colors.paper, borderColor: colors.rule },

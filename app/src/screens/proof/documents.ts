@@ -8,8 +8,11 @@ export const DOCUMENTS: Record<InvoiceType, ProofDocument[]> = {
   B2B: ['proof', 'a4'],
 };
 
-export function nextCopy(invoice: InvoiceSummary): 'voided' | 'copy' | 'reprint' | 'original' {
+export function nextCopy(
+  invoice: InvoiceSummary,
+): 'voided' | 'donated' | 'copy' | 'reprint' | 'original' {
   if (invoice.status === 'voided') return 'voided';
+  if (invoice.donationCode) return 'donated';
   if (!invoice.printProof) return 'copy';
   return invoice.printed ? 'reprint' : 'original';
 }

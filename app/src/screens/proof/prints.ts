@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { DialogOutcome, NamedFile } from '../../device/device';
 import { useAction, useBackend, useServerQuery, type Action } from '../../state';
+import { cancelUndelivered, markDelivered, markUndelivered } from './undelivered';
 
 /** For one of the server's printers. */
 interface PrinterJob {
@@ -20,13 +21,13 @@ export interface DeviceJob {
 }
 
 export interface Prints {
+  invoiceId: string;
   job: Action<PrinterJob | DeviceJob>;
-  /** The print that the last job recorded. */
-  latest: Pick<Print, 'id' | 'state'> | null;
+  /** The print that the last job recorded, and why the printer stopped during it. */
+  latest: (Pick<Print, 'id' | 'state'> & { fault?: Refusal }) | null;
   /** The newest print that still counts from an earlier visit, until this one acts. */
   earlier?: Print;
-  /** Takes a print back, and with it the original. */
-  cancel: Action<string>;
+  showCancelled(print: Print): void;
   dismiss(): void;
 }
 
@@ -46,32 +47,32 @@ export function usePrints(invoice: InvoiceSummary): Prints {
   // A key is kept until its print is known, so trying again finds that print and makes no other.
   const openKeys = useRef(new Map<string, string>());
 
-  async function record({ request, key }: PrinterJob): Promise<string> {
+  async function record({ request, key }: PrinterJob): Promise<void> {
     const asked = JSON.stringify(request);
     const used = openKeys.current.get(asked) ?? key ?? uuid();
     openKeys.current.set(asked, used);
     const print = await backend.printInvoice(invoice.id, request, used).catch(unconfirmedPrint);
     openKeys.current.delete(asked);
     setLatest(print);
-    return print.id;
   }
 
-  async function takeBack(printId: string): Promise<void> {
-    setLatest(await backend.cancelPrint(invoice.id, printId));
+  async function takeBack(key: string): Promise<Print | null> {
+    await markUndelivered(invoice.id, key);
+    return cancelUndelivered(backend, invoice.id);
   }
 
-  async function handOver({ file, deliver }: DeviceJob, printId?: string): Promise<DialogOutcome> {
-    const drawn = await backend.invoiceFile(invoice.id, file, printId);
-    return deliver({ ...drawn, name: `${invoice.number}-${file}` });
-  }
-
-  async function recordAndHandOver(job: DeviceJob): Promise<void> {
-    const printId = await record({ request: {} });
+  async function recordAndHandOver({ file, deliver }: DeviceJob): Promise<void> {
+    const key = uuid();
+    await markUndelivered(invoice.id, key);
+    const print = await backend.printInvoice(invoice.id, {}, key);
     let outcome: DialogOutcome = 'cancelled';
     try {
-      outcome = await handOver(job, printId);
+      const drawn = await backend.invoiceFile(invoice.id, file, print.id);
+      // From here paper may exist, even if the app is closed before the dialog answers.
+      await markDelivered(invoice.id);
+      outcome = await deliver(drawn);
     } finally {
-      if (outcome === 'cancelled') await takeBack(printId);
+      setLatest(outcome === 'done' ? print : await takeBack(key));
     }
   }
 
@@ -82,18 +83,25 @@ export function usePrints(invoice: InvoiceSummary): Prints {
 
   const job = useAction(async (asked: PrinterJob | DeviceJob) => {
     dismiss();
-    if ('request' in asked) await record(asked);
     // A transaction detail claims no prize, so any number of them may exist.
-    else if (asked.file.startsWith('detail.')) await handOver(asked);
-    else await recordAndHandOver(asked);
+    if ('file' in asked && asked.file.startsWith('detail.')) {
+      await asked.deliver(await backend.invoiceFile(invoice.id, asked.file));
+      return;
+    }
+    await cancelUndelivered(backend, invoice.id);
+    await ('file' in asked ? recordAndHandOver(asked) : record(asked));
   });
-  const cancel = useAction(takeBack, job.reset);
 
-  return { job, latest, earlier, cancel, dismiss };
+  function showCancelled(print: Print): void {
+    job.reset();
+    setActed(true);
+    setLatest(print);
+  }
+
+  return { invoiceId: invoice.id, job, latest, earlier, showCancelled, dismiss };
 }
 
 function unconfirmedPrint(error: unknown): NonNullable<Prints['latest']> {
-  const id = error instanceof Refusal ? error.extras.printId : undefined;
-  if (id === undefined) throw error;
-  return { id, state: 'unknown' };
+  if (!(error instanceof Refusal) || error.extras.printId === undefined) throw error;
+  return { id: error.extras.printId, state: 'unknown', fault: error.extras.printerFault && error };
 }

@@ -1,12 +1,11 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import { hyphenated } from '@einvoice/core/invoice-number';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Paper } from '../paper';
 import { block, mm } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, rule, tail, type Slip } from './roll';
 import { bold, regular } from './text';
-import { lineName, TAX_TYPE_NAMES } from './wording';
+import { lineName, shownNumber, TAX_TYPE_NAMES } from './wording';
 
 /** The slip that a buyer signs for a refund. */
 export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: Allowance): Slip {
@@ -24,7 +23,7 @@ export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: All
   yield* pair('賣方統編', seller.taxId);
   yield* pair('賣方名稱', seller.name);
   yield* pair('發票開立日期', taiwanDate(invoice.issuedAt));
-  yield* pair('發票號碼', hyphenated(invoice.number));
+  yield* pair('發票號碼', shownNumber(invoice));
   yield* pair('買方統編', invoice.buyerTaxId ?? '');
   yield* pair('買方名稱', (invoice.type === 'B2B' && invoice.buyerName) || '');
   yield* pair('折讓單號', allowance.number);

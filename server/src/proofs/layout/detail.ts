@@ -1,5 +1,5 @@
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
-import { hyphenated } from '@einvoice/core/invoice-number';
+import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import { declared } from '@einvoice/core/invoices/pricing';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
@@ -7,7 +7,7 @@ import type { Paper } from '../paper';
 import type { Block } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, tail, type Slip } from './roll';
 import { bold } from './text';
-import { TAX_TYPE_NAMES } from './wording';
+import { shownNumber, TAX_TYPE_NAMES } from './wording';
 
 const title = (): Block => heading('交易明細', bold(32), 48);
 
@@ -22,7 +22,7 @@ function* linesAndTotals(invoice: InvoiceDocument): Slip {
   }
   yield* pair('總計', formatNumber(amounts.totalAmount));
   yield* pair('課稅別', TAX_TYPE_NAMES[invoice.taxType]);
-  if (invoice.remark) yield* paragraph(`備註：${invoice.remark}`);
+  if (invoice.remark) yield* paragraph(`備註：${hideIfDonated(invoice, invoice.remark)}`);
   yield tail();
 }
 
@@ -38,6 +38,7 @@ export function* detailSlip({ invoice, seller, marks }: Paper): Slip {
   yield title();
   yield* paragraph(seller.name, 'centre');
   yield* paragraph(taiwanDateTime(invoice.issuedAt), 'centre');
-  yield* paragraph(`發票號碼 ${hyphenated(invoice.number)}`, 'centre');
+  yield* paragraph(`發票號碼 ${shownNumber(invoice)}`, 'centre');
+  if (invoice.donationCode) yield* paragraph(`捐贈碼 ${invoice.donationCode}`, 'centre');
   yield* linesAndTotals(invoice);
 }

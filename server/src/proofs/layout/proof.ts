@@ -1,4 +1,3 @@
-import { hyphenated } from '@einvoice/core/invoice-number';
 import { declared } from '@einvoice/core/invoices/pricing';
 import { proofBarcode } from '@einvoice/core/invoices/proof-barcode';
 import { rocPeriodLabel } from '@einvoice/core/period';
@@ -9,7 +8,7 @@ import type { Paper } from '../paper';
 import { block, heightOf, mm, moved, type Block } from './block';
 import { heading, LEADER, markFrame, pair, PRINT_WIDTH } from './roll';
 import { bold, regular, wrap } from './text';
-import { BUYER_FORMAT, TITLES } from './wording';
+import { BUYER_FORMAT, shownNumber, shownRandomCode, TITLES } from './wording';
 
 const LENGTH = mm(90);
 const QR_CLEARANCE = mm(2);
@@ -50,9 +49,9 @@ export function proof(paper: Paper): Block[] {
     ...sellerName(seller.name),
     heading(TITLES[paper.copy], bold(48), 54),
     heading(rocPeriodLabel(invoice.period), bold(55), 58),
-    heading(hyphenated(invoice.number), bold(55), 54),
+    heading(shownNumber(invoice), bold(55), 54),
     ...pair(taiwanDateTime(invoice.issuedAt), isBusiness ? `格式${BUYER_FORMAT}` : ''),
-    ...pair(`隨機碼${invoice.randomCode}`, `總計${invoice.totalAmount}`),
+    ...pair(`隨機碼${shownRandomCode(invoice)}`, `總計${invoice.totalAmount}`),
     ...pair(`賣方${seller.taxId}`, isBusiness ? `買方${invoice.buyerTaxId}` : ''),
     barcode(paper),
     qrCodes(paper),

@@ -1,5 +1,7 @@
 import type { AllowanceLine, RefundKind } from '@einvoice/core/api/allowance';
-import type { Sale } from '@einvoice/core/api/invoice';
+import type { InvoiceSummary, Sale } from '@einvoice/core/api/invoice';
+import { hyphenated } from '@einvoice/core/invoice-number';
+import { hideIfDonated } from '@einvoice/core/invoices/donation';
 
 export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   taxable: '應稅',
@@ -16,6 +18,12 @@ export const lineName = ({
   kind,
 }: Pick<AllowanceLine, 'description' | 'kind'>): string =>
   kind ? `${description}（${REFUND_KIND_NAMES[kind]}）` : description;
+
+export const shownNumber = (invoice: InvoiceSummary): string =>
+  hideIfDonated(invoice, hyphenated(invoice.number));
+
+export const shownRandomCode = ({ donationCode, randomCode }: InvoiceSummary): string =>
+  donationCode ? '****' : randomCode;
 
 export const TITLES = { original: '電子發票證明聯', reprint: '電子發票證明聯補印' };
 

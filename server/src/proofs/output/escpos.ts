@@ -7,6 +7,8 @@ import { rasterise } from './raster';
 
 const RESET = Buffer.of(0x1b, 0x40);
 const FEED_AND_CUT = Buffer.of(0x1d, 0x56, 0x42, 0);
+const DLE = 0x10;
+const REAL_TIME_CODES = [0x04, 0x05, 0x14];
 const ROW_BYTES = PRINT_WIDTH / 8;
 // Printers with a small buffer garble taller bitmaps.
 const MAX_BITMAP_BYTES = 48 * ROW_BYTES;
@@ -16,6 +18,17 @@ const LEFT_MARGINS = { 58: 0, 80: (408 - PRINT_WIDTH) / 2 };
 const leftMargin = (dots: number): Buffer => Buffer.of(0x1d, 0x4c, dots, 0);
 const bitmapHeader = (rows: number): Buffer =>
   Buffer.of(0x1d, 0x76, 0x30, 0, ROW_BYTES, 0, rows, 0);
+
+/**
+ * A printer obeys DLE EOT, DLE ENQ and DLE DC4 wherever they stand, even inside a bitmap. As dots,
+ * DLE is one alone, which gets a neighbour. The codes never hold these patterns, so only text changes.
+ */
+function withoutRealTimeCommands(band: Buffer): Buffer {
+  for (let at = band.indexOf(DLE); at !== -1; at = band.indexOf(DLE, at + 1)) {
+    if (REAL_TIME_CODES.includes(band[at + 1] ?? 0)) band[at] = DLE | (DLE >> 1);
+  }
+  return band;
+}
 
 function* bitmaps(band: Buffer): Iterable<Buffer> {
   for (let start = 0; start < band.length; start += MAX_BITMAP_BYTES) {
@@ -31,7 +44,7 @@ export async function* toEscPos(
   yield Buffer.concat([RESET, leftMargin(LEFT_MARGINS[paperWidth])]);
   for (const blocks of slips.map(blocksOf)) {
     for await (const band of rasterise(blocks, PRINT_WIDTH)) {
-      yield Buffer.concat([...bitmaps(band)]);
+      yield Buffer.concat([...bitmaps(withoutRealTimeCommands(band))]);
     }
     yield FEED_AND_CUT;
   }
