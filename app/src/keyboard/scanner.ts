@@ -1,84 +1,97 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { KeyPress } from '../device/device';
+import { useAppNavigation } from '../navigation/routes';
 import { isDialogOpen } from '../ui';
 import { burstReader } from './burst';
 import { useInFront, useOnKey, type OnKey } from './keys';
+import { NOTHING_AHEAD, withKey, type TypeAhead } from './type-ahead';
 
 interface ScanHandlers<Snapshot> {
   /** Notes what is on the screen before a code's first character lands in the focused field. */
   snapshot: () => Snapshot;
   /** Returns whether the code was taken. If not, its keys count as typing. */
   onCode: (code: string, before: Snapshot) => boolean;
+  /** Takes what was typed while the issue form was opening. */
+  onTypedAhead?: (text: string) => void;
 }
 
+/** The screen in front. */
 interface Receiver {
+  isForm: boolean;
   start(): void;
   end(code: string): boolean;
+  typedAhead(text: string): void;
 }
-
-/** How long a screen may take to open, and still get what was scanned meanwhile. */
-const HANDOVER_MS = 3_000;
 
 // All screens share one reader. With one each, a scan of 8999 just after F2 could be read as 999.
 const read = burstReader();
 let receiver: Receiver | undefined;
-let handover = { since: -Infinity, codes: [] as string[] };
+let ahead: TypeAhead | undefined;
 let taken = false;
-let openScreens = 0;
+let listeningScreens = 0;
 let stopListening: () => void;
 
-function hear(press: KeyPress): boolean {
-  if (press.command || isDialogOpen()) return false;
+function hear(press: KeyPress, isFormOnTop: () => boolean): boolean {
+  if (press.command) return false;
   const step = read(press);
+  if (ahead && isFormOnTop()) ahead = withKey(ahead, press.key, step);
   if (step.kind === 'start') {
     taken = false;
     receiver?.start();
-  } else if (step.kind === 'end') {
-    if (receiver) taken = receiver.end(step.code);
-    else handover.codes.push(step.code);
+  } else if (step.kind === 'end' && receiver) {
+    // A dialog takes no code, and the code's Enter must not confirm it.
+    taken = isDialogOpen() || receiver.end(step.code);
   }
   return step.kind !== 'other' && taken;
 }
 
-function listen(onKey: OnKey): () => void {
-  if (openScreens === 0) stopListening = onKey(hear);
-  openScreens += 1;
+function listen(onKey: OnKey, isFormOnTop: () => boolean): () => void {
+  if (listeningScreens === 0) stopListening = onKey((press) => hear(press, isFormOnTop));
+  listeningScreens += 1;
   return () => {
-    openScreens -= 1;
-    if (openScreens === 0) stopListening();
+    listeningScreens -= 1;
+    if (listeningScreens === 0) stopListening();
   };
 }
 
 function receive(next: Receiver): () => void {
-  const missed = Date.now() - handover.since < HANDOVER_MS ? handover.codes.splice(0) : [];
+  const { codes, text } = (next.isForm && ahead) || NOTHING_AHEAD;
+  ahead = undefined;
   receiver = next;
-  for (const code of missed) {
+  for (const code of codes) {
     next.start();
     next.end(code);
   }
-  // The rest of a code may be on its way.
+  // The text may be the start of a code.
   next.start();
+  if (text) next.typedAhead(text);
   return () => {
     if (receiver !== next) return;
     receiver = undefined;
-    handover = { since: Date.now(), codes: [] };
+    // What is typed over a form that is already open is the lock's passcode.
+    if (!next.isForm) ahead = NOTHING_AHEAD;
   };
 }
 
 /** Hears a keyboard-style barcode scanner, wherever the focus is. */
 export function useKeyboardScanner<Snapshot>(handlers: ScanHandlers<Snapshot>): void {
   const onKey = useOnKey();
+  const navigation = useAppNavigation();
   const inFront = useInFront();
+  const isFormOnTop = useEffectEvent(() => navigation.getState().routes.at(-1)?.name === 'Issue');
   const snapshot = useEffectEvent(handlers.snapshot);
   const onCode = useEffectEvent(handlers.onCode);
+  const onTypedAhead = useEffectEvent((text: string) => handlers.onTypedAhead?.(text));
 
-  useEffect(() => listen(onKey), [onKey]);
+  useEffect(() => listen(onKey, () => isFormOnTop()), [onKey]);
   useEffect(() => {
     if (!inFront) return;
     let before: Snapshot;
     return receive({
+      isForm: isFormOnTop(),
       start: () => void (before = snapshot()),
       end: (code) => onCode(code, before),
+      typedAhead: (text) => onTypedAhead(text),
     });
   }, [inFront]);
 }

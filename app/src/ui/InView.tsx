@@ -29,7 +29,7 @@ async function scrollIntoView(box: Box, scroller: Scroller): Promise<void> {
     measure(scroller.getNativeScrollRef() as Box),
     measure(scroller.getInnerViewRef() as Box),
   ]);
-  const atTop = target.top - content.top - space.lg;
+  const atTop = target.top - content.top - space.xs;
   const atBottom = target.top - content.top + target.height + space.lg - frame.height;
   const y = Math.min(atTop, Math.max(atBottom, frame.top - content.top));
   scroller.scrollTo({ y: Math.max(y, 0), animated: false });

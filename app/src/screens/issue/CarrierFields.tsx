@@ -44,7 +44,7 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
 
   return (
     <>
-      {carriers.length > 1 && (
+      {(carriers.length > 1 || !onPaper) && (
         <Segmented
           label={t.carrier}
           options={optionsOf(carriers, t.carriers)}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { Button, Notice, Row, useLayout, type TappableRef } from '../../ui';
+import { Button, FieldNote, Notice, Row, useLayout, type TappableRef } from '../../ui';
 import { FaultNotice } from './FaultNotice';
 import { useFeedback } from './feedback';
 import { previewOf, useDraftAfterKey, useSaleRules } from './form';
@@ -35,12 +35,17 @@ export function Checkout({ draftName, submitRef, onSend }: CheckoutProps): React
   return (
     <>
       <SubmissionNotice submission={submission} />
-      {note && <Notice tone="warn" {...note} />}
+      {note && (
+        <Notice tone="warn" text={note.text}>
+          {note.hint && <FieldNote hint={note.hint} />}
+        </Notice>
+      )}
       {stopped && <FaultNotice stopped={stopped} faults={faults} />}
       {phone && basis}
       <Row wrap gap="md" justify="space-between">
-        <LiveTotal sale={sale} badTaxId={badChecksum} />
+        {/* On the far side from Submit, which a finger that misses it must not press. */}
         {!phone && basis}
+        <LiveTotal sale={sale} badTaxId={badChecksum} />
         <View style={phone ? styles.submit : styles.wideSubmit}>
           <Button
             ref={submitRef}

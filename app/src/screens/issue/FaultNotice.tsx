@@ -2,7 +2,7 @@ import type { FieldError } from '@einvoice/core/api/problem';
 import { useEffect, type ReactNode } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useFieldTexts, useTexts } from '../../i18n';
-import { Notice } from '../../ui';
+import { FieldNote, Notice } from '../../ui';
 import type { Draft } from './draft';
 import { useFeedback, type Stop } from './feedback';
 import { useSaleForm } from './form';
@@ -34,5 +34,11 @@ export function FaultNotice({
   if (!remaining) return null;
   // No one field can show what is wrong with the lines together.
   const inSum = faults.find(({ field }) => field === 'items');
-  return <Notice tone="bad" text={inSum ? fieldTexts[inSum.code] : t.needsCorrecting} />;
+  if (inSum) return <Notice tone="bad" text={fieldTexts[inSum.code]} />;
+  // The form offers no such choice, but a reissue may bring one from when the setting was on.
+  if (faults.some(({ code }) => code === 'not_allowed')) {
+    return <Notice tone="bad" title={t.carrierNotAllowed} text={t.needsCombinations} />;
+  }
+  // One line, which leaves room for the field above a phone's keyboard.
+  return <FieldNote error={t.needsCorrecting} />;
 }

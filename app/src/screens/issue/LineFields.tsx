@@ -25,6 +25,7 @@ import { texts } from './texts';
 
 interface LineFieldsProps {
   index: number;
+  autoFocus: boolean;
   discount: boolean;
   saleTaxType: Draft['taxType'];
   /** Left out for the only line. */
@@ -34,6 +35,7 @@ interface LineFieldsProps {
 
 export const LineFields = memo(function LineFields({
   index,
+  autoFocus,
   discount,
   saleTaxType,
   onRemove,
@@ -77,6 +79,7 @@ export const LineFields = memo(function LineFields({
               name={`items.${index}.unitPrice`}
               label={t.unitPrice}
               keypad="decimal"
+              autoFocus={autoFocus}
               prefix={discount ? '−' : undefined}
               textAlign="right"
               onSubmitEditing={() => onPriced(index)}

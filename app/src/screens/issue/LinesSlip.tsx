@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { Button, Row, Slip } from '../../ui';
@@ -11,10 +11,17 @@ import { LineFields } from './LineFields';
 import { BestSellers, Completions } from './Suggestions';
 import { texts } from './texts';
 
-export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
+interface LinesSlipProps {
+  /** Opens on the first price. */
+  autoFocus: boolean;
+  onDone: () => void;
+}
+
+export function LinesSlip({ autoFocus, onDone }: LinesSlipProps): ReactNode {
   const t = useTexts(texts);
   const { getValues, setFocus } = useSaleForm();
   const { fields, append, remove } = useFieldArray<Draft, 'items'>({ name: 'items' });
+  const [openingLine] = useState(fields[0]?.id);
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
 
   const addLine = (): void =>
@@ -40,6 +47,7 @@ export function LinesSlip({ onDone }: { onDone: () => void }): ReactNode {
           <LineFields
             key={id}
             index={index}
+            autoFocus={autoFocus && id === openingLine}
             discount={discount}
             saleTaxType={taxType}
             onRemove={fields.length > 1 ? remove : undefined}

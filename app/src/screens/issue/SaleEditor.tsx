@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useTexts } from '../../i18n';
@@ -30,7 +30,7 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
     () => useTill.getState().drafts[draftName] ?? (original ? draftOf(original) : blankDraft()),
   );
   const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
-  const { subscribe, setFocus } = form;
+  const { subscribe } = form;
   const submit = useRef<TappableRef>(null);
 
   // Before the children's effects, one of which may enter a scanned code.
@@ -46,9 +46,6 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
     [subscribe, draftName],
   );
   useLayoutEffect(() => clearFeedback, []);
-  useEffect(() => {
-    if (draftName === NEW_SALE) setFocus('items.0.unitPrice');
-  }, [draftName, setFocus]);
 
   // Enter leads to Submit and does not press it, so one stray key cannot issue an invoice.
   const toSubmit = useCallback(() => {
@@ -73,7 +70,7 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
         <Entries>
           <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
             <Stack grow={desktop}>
-              <LinesSlip onDone={toSubmit} />
+              <LinesSlip autoFocus={!original} onDone={toSubmit} />
               {desktop && hasShortcuts && (
                 <Text size="caption" color="faded" align="center">
                   {t.shortcuts}

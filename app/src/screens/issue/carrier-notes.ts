@@ -18,14 +18,14 @@ export function useCarrierNotes(): CarrierNotes {
   return {
     notForBusiness(kind) {
       const allowable = carriersFor('B2B', { carrierCombinations: true }).includes(kind);
-      const text = allowable ? t.needsCombinations : undefined;
-      showNote({ title: t.notForBusiness(words.carrier[kind]), text });
+      const hint = allowable ? t.needsCombinations : undefined;
+      showNote({ text: t.notForBusiness(words.carrier[kind]), hint });
     },
     anyReplaced(before, edit) {
       const was = requestOf(before);
       const now = requestOf({ ...before, ...edit });
       if ((was.carrierCode && !now.carrierCode) || (was.donationCode && !now.donationCode)) {
-        showNote({ title: t.carrierOrDonation, text: t.needsCombinations });
+        showNote({ text: t.carrierOrDonation, hint: t.needsCombinations });
       }
     },
   };

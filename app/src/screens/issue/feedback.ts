@@ -15,7 +15,7 @@ interface Feedback {
   /** What only the server could find wrong, and the request that it found it in. */
   refused?: { faults: FieldError[]; request: InvoiceRequest };
   /** What became of a scanned code or a carrier. The next entry clears it. */
-  note?: { title: string; text?: string };
+  note?: { text: string; hint?: string };
 }
 
 export const useFeedback = create<Feedback>(() => ({}));

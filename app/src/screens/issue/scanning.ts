@@ -12,6 +12,7 @@ import { applyEdit, useSaleForm, useSaleRules } from './form';
 import { texts } from './texts';
 import { useTill } from './till';
 
+const FIRST_PRICE = 'items.0.unitPrice';
 const FIGURE_FIELD = /\.(unitPrice|quantity)$/;
 const TEXT_FIELD = /(\.description|^remark)$/;
 const FIGURE = /^-?\d{0,7}(,\d{3})*(\.\d*)?$/;
@@ -72,7 +73,7 @@ export function useCarrierScanner(): void {
     take(scanned);
     // The last customer may have found their barcode too late.
     if (lastIssued?.carrierType === 'none' && !sending) {
-      showNote({ title: t.scannedForThisSale, text: t.notOnLastSale(lastIssued.number) });
+      showNote({ text: t.scannedForThisSale, hint: t.notOnLastSale(lastIssued.number) });
     }
   });
   useEffect(() => takeEarlierScan(), []);
@@ -86,8 +87,12 @@ export function useCarrierScanner(): void {
       const field = typedInto.current as FieldPath<Draft> | undefined;
       if (field && belongsIn(field, code)) return false;
       if (field) setValue(field, get(before, field), { shouldValidate: true });
-      if (!take(code)) showNote({ title: t.notACarrier });
+      if (!take(code)) showNote({ text: t.notACarrier });
       return true;
+    },
+    // Without its first digit, a price of 105 would be 5.
+    onTypedAhead(text) {
+      if (FIGURE.test(text) && !getValues(FIRST_PRICE)) setValue(FIRST_PRICE, text);
     },
   });
 }
