@@ -76,6 +76,8 @@ export interface PeriodReport {
   filing: FilingFigures;
   numbers: NumberCounts;
   tracks: TrackStanding[];
+  /** Tracks that wait for their first free number, or to be imported again after a restore. */
+  tracksInDoubt: number;
   blankReports: { id: string; prefix: string; count: number; state: MessageState }[];
   /** Closed, with every number confirmed by the platform as issued, voided or blank. */
   accountedFor: boolean;

@@ -9,12 +9,22 @@ export interface TrackRequest extends NumberRange {
   prefix: string;
   /** The first free number, where another system has used the ones before it. */
   firstNo?: number | null;
+  /** This server's last number, where the ones after it belong to another system. */
+  lastNo?: number | null;
+}
+
+/** The part of a track that is this server's. The rest is never drawn, nor reported as blank. */
+export interface TrackPart {
+  firstNo: number;
+  /** One below `firstNo` when the whole track is another system's. */
+  lastNo: number;
 }
 
 /** `waiting`: for its first free number. `sealed`: its period is closed. */
 export type TrackState = 'waiting' | 'active' | 'stopped' | 'sealed';
 
-export type TrackWarning = 'numbers_low' | 'unused_near_period_end' | 'not_whole_booklets';
+export type TrackWarning =
+  'numbers_low' | 'unused_near_period_end' | 'not_whole_booklets' | 'unusually_large';
 
 export interface TrackLevel {
   /** Numbers that are ours to use, which leaves out those used elsewhere. */
@@ -24,15 +34,22 @@ export interface TrackLevel {
   warnings: TrackWarning[];
 }
 
-export interface Track extends NumberRange, TrackLevel {
+export interface Track extends NumberRange, TrackPart, TrackLevel {
   id: string;
   period: string;
   prefix: string;
-  firstNo: number;
   nextNo: number;
-  source: 'typed' | 'csv' | 'e0501';
+  /** Moves of the first free number that can still be undone, oldest first. */
+  skips: NumberRange[];
+  /** `recovered`: a booklet that a restore brought back, of a track that must be imported again. */
+  source: 'typed' | 'csv' | 'e0501' | 'recovered';
   state: TrackState;
   createdAt: string;
+}
+
+export interface TrackImportOptions {
+  /** The new tracks wait until `start` says which part of each is this server's. */
+  wait?: boolean;
 }
 
 export interface TrackImport {

@@ -3,6 +3,7 @@ import type { NumberCounts, TrackStanding } from '../api/period';
 import type { NumberRange, Track } from '../api/track';
 import { total } from '../money';
 import { countNumbers } from '../tracks/ranges';
+import { outsidePart } from '../tracks/track';
 import { isDropped } from '../transmission/message';
 
 export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'voidTransmission'>;
@@ -16,7 +17,7 @@ export function standingOf(invoice: Transmitted): keyof NumberCounts {
 }
 
 export function trackStanding(
-  track: Pick<Track, 'prefix' | 'startNo' | 'endNo' | 'firstNo' | 'nextNo'> & {
+  track: Pick<Track, 'prefix' | 'startNo' | 'endNo' | 'firstNo' | 'lastNo' | 'nextNo'> & {
     allocated: boolean;
   },
   invoices: (Transmitted & { count: number })[],
@@ -24,10 +25,10 @@ export function trackStanding(
   usedByOthers: NumberRange[] = [],
   passedBlank: NumberRange[] = [],
 ): TrackStanding {
-  const { prefix, startNo, endNo, firstNo, nextNo, allocated } = track;
+  const { prefix, startNo, endNo, lastNo, nextNo, allocated } = track;
   const counts = addCounts([]);
-  counts.elsewhere = firstNo - startNo + countNumbers(lost);
-  counts[allocated ? 'blank' : 'unallocated'] = endNo - nextNo + 1 + countNumbers(passedBlank);
+  counts.elsewhere = outsidePart(track) + countNumbers(lost);
+  counts[allocated ? 'blank' : 'unallocated'] = lastNo - nextNo + 1 + countNumbers(passedBlank);
   for (const group of invoices) counts[standingOf(group)] += group.count;
   counts.blank -= countNumbers(usedByOthers);
   counts.elsewhere += countNumbers(usedByOthers);

@@ -7,8 +7,9 @@ import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
 import { duePeriods } from '../periods/closing';
-import { lastSaleAt } from '../tracks/numbering';
+import { latestEntryAt } from '../tracks/clock-check';
 import { hasNumbers, type TrackRow } from '../tracks/queries';
+import { lastRecovered, recoveredBooklets } from '../tracks/recovered';
 import { findMarksAhead } from '../tracks/restore-guard';
 import { trustedNow } from '../tracks/trusted-time';
 import { counted, newAlert, type AlertCheck } from './alert';
@@ -52,12 +53,12 @@ export const unclosedPeriods: AlertCheck = async (context) => {
 const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
   tracks.filter((track) => track.period === period && track.state === 'active');
 
-function clockBehind(tracks: TrackRow[], now: Date): Alert | [] {
-  if (!isClockBehind(now, lastSaleAt(tracks.filter(({ state }) => state === 'active')))) return [];
+function clockBehind(latestEntry: Date | null, now: Date): Alert | [] {
+  if (!isClockBehind(now, latestEntry)) return [];
   return newAlert({
     kind: 'clock_behind',
     severity: 'critical',
-    message: "The server's clock is more than 5 minutes behind the last sale.",
+    message: "The server's clock is more than 5 minutes behind the last sale or closing.",
     action:
       "Set the server's clock right. If it is right, the last sale was misdated: stop its track.",
   });
@@ -113,8 +114,25 @@ const waitingTracks = (tracks: TrackRow[]): Alert[] =>
         severity: 'warning',
         period: track.period,
         subject: rangeLabel(track),
-        message: `${rangeLabel(track)} came during its period, so another system may have used part of it.`,
+        message: `Another system may use part of ${rangeLabel(track)}, so none of it is issued or reported blank yet.`,
         action: 'Give its first free number under Tracks.',
+      }),
+    );
+
+/** One for all the booklets of a period and prefix, since one import completes them. */
+const incompleteTracks = (booklets: TrackRow[]): Alert[] =>
+  [...Map.groupBy(booklets, ({ period, prefix }) => period + prefix).values()]
+    .flatMap((series) => lastRecovered(series) ?? [])
+    .map((booklet) =>
+      newAlert({
+        id: `track_incomplete:${booklet.id}`,
+        kind: 'track_incomplete',
+        severity: 'warning',
+        period: booklet.period,
+        subject: rangeLabel(booklet),
+        dueAt: blankReportDueAt(booklet.period).toISOString(),
+        message: `The restored backup lacks the track that holds ${rangeLabel(booklet)}, so its other numbers are neither issued nor reported blank.`,
+        action: "Import the platform's track file again under Tracks.",
       }),
     );
 
@@ -124,5 +142,11 @@ export const trackAlerts: AlertCheck = async ({ db, clock }) => {
     .where({ deleted: false })
     .whereIn('state', ['active', 'waiting'])
     .orderBy('position');
-  return [clockBehind, supply, nextPeriod, waitingTracks].flatMap((check) => check(tracks, now));
+  return [
+    clockBehind(await latestEntryAt(db, now), now),
+    supply(tracks, now),
+    nextPeriod(tracks, now),
+    waitingTracks(tracks),
+    incompleteTracks(await recoveredBooklets(db)),
+  ].flat();
 };

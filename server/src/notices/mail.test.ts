@@ -145,19 +145,19 @@ it('mails an alert once, also across a restart, and again if it comes back', asy
   }
   async function failASale() {
     await shop.issue();
-    shop.turnkey.rejectNext({ code: 'E0001', reason: '系統錯誤' });
+    shop.turnkey.rejectNext({ code: 'E0310', reason: '資料有誤' });
     await shop.transmit();
     await letAMinutePass();
   }
 
   await failASale();
-  expect(await mails(1)).toMatchObject([
-    {
-      recipients: ['owner@example.com', 'books@example.com'],
-      subject: '範例咖啡有限公司 電子發票提醒：有資料上傳失敗',
-      text: expect.stringContaining('1 message failed.'),
-    },
-  ]);
+  const [mail] = await mails(1);
+  expect(mail.text).toMatch(/號碼：AB10000000.*原因：E0310 .*資料有誤.*處理方式：\p{Script=Han}/su);
+  expect(mail).toMatchObject({
+    recipients: ['owner@example.com', 'books@example.com'],
+    subject: '範例咖啡有限公司 電子發票提醒：有資料上傳失敗',
+    text: expect.stringContaining('1 message failed.'),
+  });
 
   await shop.restart();
   await shop.listen();

@@ -19,7 +19,7 @@ const USED_BY_OTHERS = /* sql */ `
   )
   select tracks.id as track_id, prefix, serial as start_no, serial as end_no
   from used cross join lateral (select right(number, 8)::integer as serial) parsed
-    join tracks on period = :period and prefix = left(number, 2) and serial between first_no and end_no
+    join tracks on period = :period and prefix = left(number, 2) and serial between first_no and last_no
   where (serial >= next_no and allocated) or number in (select number from dropped)
 `;
 
@@ -62,7 +62,7 @@ export async function blankNumbers(
     ...passed.filter(
       ({ accepted, trackId }) => !accepted && tracks.some(({ id }) => id === trackId),
     ),
-    ...tracks.map(({ prefix, nextNo, endNo }) => ({ prefix, startNo: nextNo, endNo })),
+    ...tracks.map(({ prefix, nextNo, lastNo }) => ({ prefix, startNo: nextNo, endNo: lastNo })),
     ...neverSent
       .map(splitNumber)
       .map(({ prefix, serial }) => ({ prefix, startNo: serial, endNo: serial })),

@@ -3,6 +3,7 @@ import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
 import { total } from '@einvoice/core/money';
 import { filingFigures, type FiledAmounts, type FiledSales } from '@einvoice/core/periods/filing';
 import { addCounts, trackStanding, type Transmitted } from '@einvoice/core/periods/standing';
+import { isInDoubt } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { tracksOf, type TrackRow } from '../tracks/queries';
@@ -79,6 +80,8 @@ export async function periodReport(context: Context, period: string): Promise<Pe
   const numbers = addCounts(tracks);
   const closed = closedAt(books, period, context.clock());
   const unsealed = books.tracks.filter(({ state }) => state !== 'sealed');
+  const inDoubt = books.tracks.filter(isInDoubt);
+  const settled = closed !== null && unsealed.length === 0 && inDoubt.length === 0;
   const blanksConfirmed =
     reports.every(({ state }) => state === 'uploaded') && total(reports, 'count') === numbers.blank;
 
@@ -99,8 +102,8 @@ export async function periodReport(context: Context, period: string): Promise<Pe
     filing: filingFigures(live, refunds),
     numbers,
     tracks,
+    tracksInDoubt: inDoubt.length,
     blankReports: reports,
-    accountedFor:
-      closed !== null && unsealed.length === 0 && numbers.unconfirmed === 0 && blanksConfirmed,
+    accountedFor: settled && numbers.unconfirmed === 0 && blanksConfirmed,
   };
 }

@@ -1,13 +1,18 @@
-import type { Track, TrackRequest } from '@einvoice/core/api/track';
-import { Refusal } from '@einvoice/core/refusal';
-import { acceptTrack, rangeLabel, type Allocation } from '@einvoice/core/tracks/track';
+import type { Track, TrackPart } from '@einvoice/core/api/track';
+import { subtract } from '@einvoice/core/tracks/ranges';
+import { overlapRefusal, within, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
-import type { Context } from '../context';
-import { transact } from '../db/transact';
 import { toTrack, type TrackRow } from './queries';
 import { straysIn } from './strays';
 
-type NewTrack = Allocation & Pick<Track, 'firstNo' | 'source' | 'state'>;
+export type NewTrack = Allocation & TrackPart & Pick<Track, 'source' | 'state'>;
+
+/** A range of which every number is this server's. */
+export const allOf = <Range extends Allocation>(range: Range): Range & TrackPart => ({
+  ...range,
+  firstNo: range.startNo,
+  lastNo: range.endNo,
+});
 
 export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
   db('tracks')
@@ -16,20 +21,38 @@ export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<Trac
     .where('endNo', '>=', range.startNo);
 
 /** A deleted track makes way for a new one, and keeps the parts that must still be reported. */
-async function reclaimDeleted(trx: Knex.Transaction, range: Allocation): Promise<TrackRow[]> {
+export async function reclaimDeleted(
+  trx: Knex.Transaction,
+  range: Allocation,
+): Promise<TrackRow[]> {
   const deleted: TrackRow[] = await overlapping(trx, range).where({ deleted: true }).delete('*');
-  for (const { id, position, strays, ...old } of deleted) {
-    const parts = [
-      { startNo: old.startNo, endNo: range.startNo - 1 },
-      { startNo: range.endNo + 1, endNo: old.endNo },
-    ];
-    for (const part of parts) {
-      const firstNo = Math.max(part.startNo, old.firstNo);
-      if (firstNo > part.endNo) continue;
-      await trx('tracks').insert({ ...old, ...part, firstNo, nextNo: firstNo, lastNo: part.endNo });
+  for (const { id, position, skips, strays, ...old } of deleted) {
+    // Whoever keeps only a part of an imported track may have given the rest to another system.
+    const inDoubt = old.source !== 'typed' && old.state !== 'sealed';
+    for (const rest of subtract([old], [range])) {
+      const firstNo = Math.max(rest.startNo, old.firstNo);
+      const lastNo = Math.min(rest.endNo, old.lastNo);
+      if (firstNo > lastNo) continue;
+      await trx('tracks').insert({
+        ...old,
+        ...rest,
+        ...(inDoubt && { state: 'waiting', deleted: false }),
+        firstNo,
+        nextNo: firstNo,
+        lastNo,
+        strays: JSON.stringify(within(strays, rest)),
+      });
     }
   }
   return deleted;
+}
+
+/** What another system had of a deleted track is still its own when the track comes back. */
+function ownPart(track: NewTrack, deleted: TrackRow[]): TrackPart {
+  const before = deleted.find(({ startNo }) => startNo <= track.startNo);
+  const firstNo = Math.min(Math.max(track.firstNo, before?.firstNo ?? 0), track.endNo + 1);
+  const limits = deleted.filter(({ lastNo, endNo }) => lastNo < endNo).map(({ lastNo }) => lastNo);
+  return { firstNo, lastNo: Math.max(Math.min(track.lastNo, ...limits), firstNo - 1) };
 }
 
 export async function insertTrack(
@@ -37,27 +60,13 @@ export async function insertTrack(
   track: NewTrack,
   now: Date,
 ): Promise<Track> {
-  const before = (await reclaimDeleted(trx, track)).find(({ startNo }) => startNo <= track.startNo);
-  // What another system used of a deleted track is still used when the track comes back.
-  const firstNo = Math.min(Math.max(track.firstNo, before?.firstNo ?? 0), track.endNo + 1);
+  const part = ownPart(track, await reclaimDeleted(trx, track));
   const strays = JSON.stringify(await straysIn(trx, track));
   const [row] = await trx('tracks')
-    .insert(
-      { ...track, firstNo, nextNo: firstNo, lastNo: track.endNo, strays, createdAt: now },
-      '*',
-    )
+    .insert({ ...track, ...part, nextNo: part.firstNo, strays, createdAt: now }, '*')
     .onConflict()
     .ignore();
   if (row) return toTrack(row, now);
-  throw new Refusal(
-    'track_overlap',
-    `${rangeLabel(track)} overlaps another track of period ${track.period}.`,
-  );
-}
-
-export function addTrack({ db, clock }: Context, request: TrackRequest): Promise<Track> {
-  const track = acceptTrack(request, clock());
-  return transact(db, (trx) =>
-    insertTrack(trx, { ...track, source: 'typed', state: 'active' }, clock()),
-  );
+  const [other = track] = await overlapping(trx, track).orderBy('startNo');
+  throw overlapRefusal(track, other);
 }

@@ -1,11 +1,13 @@
-import type { Track, TrackRetirement } from '@einvoice/core/api/track';
+import type { Track, TrackPart, TrackRetirement } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
-import { checkFirstNo } from '@einvoice/core/tracks/track';
+import { nextBeforeSkips, skipsAt } from '@einvoice/core/tracks/skips';
+import { checkPart } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
-import { lockTrack, toTrack, type TrackRow } from './queries';
+import { reaches, readMarks } from './marks';
+import { lockTrack, toTrack, updateTrack, type TrackRow } from './queries';
 
 type Changes = Partial<TrackRow>;
 
@@ -21,35 +23,58 @@ function changeTrack(
     if (track.state === 'sealed') throw new Refusal('period_closed', 'Its period is closed.');
     const changes = await change(track, trx);
     const leavesNothing = changes.deleted && !changes.allocated;
-    const row = trx('tracks').where({ id });
-    if (leavesNothing) await row.delete();
-    else await row.update(changes);
+    if (leavesNothing) await trx('tracks').where({ id }).delete();
+    else await updateTrack(trx, id, changes);
     return toTrack({ ...track, ...changes }, clock());
   });
 }
 
-/** A used track can only move forward. The numbers passed are never drawn, nor reported as blank. */
-async function skipAhead(trx: Knex.Transaction, track: TrackRow, freeNo: number): Promise<Changes> {
-  if (freeNo < track.nextNo) {
-    const next = invoiceNumber(track.prefix, track.nextNo);
-    throw new Refusal('track_in_use', `The numbers before ${next} have been used.`);
-  }
-  if (freeNo > track.nextNo) {
-    await trx('lostNumbers').insert({
-      trackId: track.id,
-      startNo: track.nextNo,
-      endNo: freeNo - 1,
-    });
-  }
-  return { nextNo: freeNo };
+/** One past the highest number of the track that STATE_DIR shows to have been given out. */
+async function firstUnmarked(context: Context, track: TrackRow): Promise<number> {
+  const marks = (await readMarks(context)).filter((mark) => reaches(mark, track));
+  return Math.max(track.startNo, ...marks.map(({ highestNo }) => highestNo + 1));
 }
 
-/** Says that the track's undrawn numbers before `firstNo` were used elsewhere. */
-export const startTrack = (context: Context, id: string, firstNo: number): Promise<Track> =>
-  changeTrack(context, id, (track, trx) => {
-    checkFirstNo(track, firstNo);
-    if (isUsed(track)) return skipAhead(trx, track, firstNo);
-    return { firstNo, nextNo: firstNo, state: 'active', allocated: true };
+/** The numbers that a used track passes are never drawn, nor reported as blank, unless it goes back. */
+async function recordMove(trx: Knex.Transaction, track: TrackRow, freeNo: number): Promise<void> {
+  const { id: trackId, nextNo } = track;
+  if (freeNo > nextNo) {
+    await trx('lostNumbers').insert({ trackId, startNo: nextNo, endNo: freeNo - 1 });
+    return;
+  }
+  const regained = trx('lostNumbers').where({ trackId }).where('endNo', '>=', freeNo);
+  await regained.clone().where('startNo', '>=', freeNo).delete();
+  await regained.update({ endNo: freeNo - 1 });
+}
+
+/** Says which of the track's undrawn numbers are this server's, and lets it draw them. */
+export const startTrack = (
+  context: Context,
+  id: string,
+  part: Partial<TrackPart>,
+): Promise<Track> =>
+  changeTrack(context, id, async (track, trx) => {
+    const { firstNo = track.nextNo, lastNo = track.lastNo } = part;
+    // A last number that is given alone is the one at fault if it lies below the next number.
+    const startNo = part.firstNo === undefined ? track.nextNo : track.startNo;
+    checkPart({ ...track, startNo }, { firstNo, lastNo });
+    const lowestNo = Math.max(
+      isUsed(track) ? nextBeforeSkips(track) : track.startNo,
+      await firstUnmarked(context, track),
+    );
+    if (firstNo < lowestNo) {
+      const lowest = invoiceNumber(track.prefix, lowestNo);
+      throw new Refusal('track_in_use', `The numbers before ${lowest} have been used.`);
+    }
+    if (isUsed(track)) await recordMove(trx, track, firstNo);
+    return {
+      firstNo: isUsed(track) ? track.firstNo : firstNo,
+      nextNo: firstNo,
+      lastNo,
+      skips: skipsAt(track, firstNo, lowestNo),
+      state: 'active',
+      allocated: true,
+    };
   });
 
 function retire(track: TrackRow, allocated: boolean): Changes {

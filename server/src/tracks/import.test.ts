@@ -90,6 +90,7 @@ describe('importing', () => {
     expect(await send(ROW, ROW.replace('1249', '1299'))).toMatchObject({
       code: 'track_overlap',
       detail: expect.stringContaining('Row 3'),
+      otherTrack: 'AA00001000–AA00001249',
     });
     expect(await send()).toMatchObject({ status: 422, errors: [{ field: 'rows' }] });
     expect((await shop.get('/v1/tracks')).items).toEqual([]);
@@ -98,10 +99,53 @@ describe('importing', () => {
   it('remembers what another system used of a deleted track that comes back', async () => {
     const { shop, send } = await openImporter();
     const [{ id }] = (await send(ROW)).added;
-    await shop.post(`/v1/tracks/${id}/start`, { firstNo: 1100 });
+    await shop.post(`/v1/tracks/${id}/start`, { firstNo: 1100, lastNo: 1199 });
     await shop.call('DELETE', `/v1/tracks/${id}`);
-    await send(ROW);
+    expect((await send(ROW)).added).toMatchObject([{ total: 100 }]);
     expect((await shop.issue()).number).toBe('AA00001100');
+  });
+
+  it('asks about the rest of a deleted track when only a part of it is typed in again', async () => {
+    const { shop, send } = await openImporter();
+    const [{ id }] = (await send(ROW)).added;
+    await shop.call('DELETE', `/v1/tracks/${id}`);
+    await shop.addTrack({ prefix: 'AA', startNo: 1000, endNo: 1099 });
+    const [, rest] = (await shop.get('/v1/tracks')).items;
+    expect(rest).toMatchObject({ startNo: 1100, endNo: 1249, state: 'waiting' });
+
+    await shop.runUntil('2027-03-03T10:00:00+08:00');
+    await shop.post('/v1/periods/202702/close');
+    await shop.post(`/v1/tracks/${rest.id}/start`, { firstNo: 1250 });
+    await shop.post('/v1/periods/202702/close');
+    await shop.transmit();
+    expect(await shop.get('/v1/periods/202702')).toMatchObject({
+      numbers: { blank: 100, elsewhere: 150 },
+      blankReports: [{ count: 100 }],
+      accountedFor: true,
+    });
+  });
+
+  it('asks about the rest of a range of which a part was typed, and adds it once', async () => {
+    const { shop, send } = await openImporter();
+    await shop.addTrack({ prefix: 'AA', startNo: 1100, endNo: 1249 });
+    expect(await send(ROW)).toMatchObject({
+      added: [{ startNo: 1000, endNo: 1099, state: 'waiting' }],
+      unchanged: [{ startNo: 1100, source: 'csv' }],
+    });
+    expect((await send(ROW)).added).toEqual([]);
+    expect((await shop.issue()).number).toBe('AA00001100');
+  });
+
+  it('takes the place of a mistyped track that was sold from, once that is stopped', async () => {
+    const { shop, send } = await openImporter();
+    const { id } = await shop.addTrack({ prefix: 'AA', startNo: 1000, endNo: 3_001_249 });
+    await shop.issue();
+    expect((await send(ROW)).otherTrack).toBe('AA00001000–AA03001249');
+
+    await shop.post(`/v1/tracks/${id}/stop`, { allocated: false });
+    expect((await send(ROW)).added).toMatchObject([{ startNo: 1001, endNo: 1249 }]);
+    const { numbers } = await shop.get('/v1/periods/202702');
+    expect(numbers).toMatchObject({ unconfirmed: 1, blank: 249, unallocated: 0 });
   });
 
   it('counts a typed track as allocated once the file lists it', async () => {

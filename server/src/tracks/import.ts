@@ -1,14 +1,22 @@
-import type { TrackImport } from '@einvoice/core/api/track';
+import type { Track, TrackImport, TrackImportOptions } from '@einvoice/core/api/track';
 import { Faults } from '@einvoice/core/faults';
 import { periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
-import { rangeLabel, readAllocation, type Allocation } from '@einvoice/core/tracks/track';
+import { subtract } from '@einvoice/core/tracks/ranges';
+import {
+  contains,
+  overlapRefusal,
+  overlaps,
+  readAllocation,
+  type Allocation,
+} from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { takeLock } from '../db/locks';
 import { transact } from '../db/transact';
-import { insertTrack, overlapping } from './adding';
-import { toTrack, type TrackRow } from './queries';
+import { allOf, insertTrack, overlapping, type NewTrack } from './adding';
+import { toTrack, updateTrack, type TrackRow } from './queries';
+import { completeTrack, lastRecovered, recoveredBooklets } from './recovered';
 import { trustedNow } from './trusted-time';
 
 /** A range as the platform states it, in its CSV or in an E0501. */
@@ -39,22 +47,61 @@ function checkRows(rows: AllocationRow[], taxId: string): (Allocation & { row: n
 type ImportSource = 'csv' | 'e0501';
 
 /** A typed track that the platform lists was really allocated, so its rest must be reported. */
-async function confirm(
+const confirm = async (
   trx: Knex.Transaction,
   track: TrackRow,
-  source: ImportSource,
-): Promise<TrackRow> {
-  if (track.source !== 'typed') return track;
-  const changes = { source, allocated: true };
-  await trx('tracks').where({ id: track.id }).update(changes);
-  return { ...track, ...changes };
+  source: Track['source'],
+): Promise<TrackRow> =>
+  track.source === 'typed' ? updateTrack(trx, track.id, { source, allocated: true }) : track;
+
+/** The tracks in a range's way. A typed one that sticks out loses any end that is not ours. */
+async function tracksIn(trx: Knex.Transaction, range: Allocation): Promise<TrackRow[]> {
+  const known = overlapping(trx, range).where({ deleted: false });
+  const ownEnd = trx.raw('case when allocated then last_no else next_no - 1 end');
+  await known
+    .clone()
+    .where({ source: 'typed' })
+    .whereRaw('(start_no < ? or end_no > ?)', [range.startNo, range.endNo])
+    .whereRaw('? between start_no and end_no - 1', [ownEnd])
+    .update({ endNo: ownEnd, lastNo: ownEnd });
+  return known.orderBy('startNo');
 }
 
-/** Adds all of a file's ranges or none. A range that is there already keeps its numbers and state. */
+function refuseRow(row: number, { code, message, extras }: Refusal): never {
+  throw new Refusal(code, `Row ${row}: ${message} Nothing was added.`, {
+    ...extras,
+    errors: [{ field: `rows.${row}`, code: 'duplicate', message }],
+  });
+}
+
+/** Adds what is missing of a range, given the tracks that lie in it. */
+async function fillRange(
+  trx: Knex.Transaction,
+  range: NewTrack,
+  known: TrackRow[],
+  now: Date,
+): Promise<Pick<TrackImport, 'added' | 'unchanged'>> {
+  const booklet = lastRecovered(known);
+  const added = booklet ? [await completeTrack(trx, booklet, range, now)] : [];
+  const parts = booklet ? await overlapping(trx, range).where({ deleted: false }) : known;
+  const unchanged: Track[] = [];
+  for (const part of parts.filter(({ id }) => id !== booklet?.id)) {
+    unchanged.push(toTrack(await confirm(trx, part, range.source), now));
+  }
+  // Where somebody has added only a part of the range, the rest may be another system's.
+  const state = parts.length > 0 ? 'waiting' : range.state;
+  for (const gap of subtract([range], parts)) {
+    added.push(await insertTrack(trx, allOf({ ...range, ...gap, state }), now));
+  }
+  return { added, unchanged };
+}
+
+/** Adds all of a file's ranges or none. A track that is there already keeps its numbers and state. */
 export async function importTracks(
   context: Context,
   rows: AllocationRow[],
   source: ImportSource,
+  { wait }: TrackImportOptions = {},
 ): Promise<TrackImport> {
   const { db, clock, settings } = context;
   const ranges = checkRows(rows, settings.seller.taxId);
@@ -63,28 +110,27 @@ export async function importTracks(
   const earliest = periodOf(source === 'e0501' ? await trustedNow(context) : now);
   return transact(db, async (trx) => {
     await takeLock(trx, 'track import');
+    const booklets = await recoveredBooklets(trx);
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
     for (const { row, ...range } of ranges) {
-      const { period, prefix, startNo, endNo } = range;
-      if (period < earliest) {
+      const { period, prefix } = range;
+      if (period < earliest && !booklets.some((booklet) => overlaps(booklet, range))) {
         report.warnings.push({ code: 'period_ended', row, period, prefix });
         continue;
       }
-      const [known] = await overlapping(trx, range).where({ deleted: false });
-      if (!known) {
-        // An E0501 arrives unasked, so nobody has yet said whether another system used part of it.
-        const state = source === 'e0501' && period <= periodOf(now) ? 'waiting' : 'active';
-        report.added.push(
-          await insertTrack(trx, { ...range, firstNo: startNo, source, state }, now),
+      const known = await tracksIn(trx, range);
+      const clash =
+        known.find((track) => !contains(range, track)) ??
+        ranges.find(
+          (other) => other.row < row && overlaps(other, range) && !contains(other, range),
         );
-      } else if (known.startNo === startNo && known.endNo === endNo) {
-        report.unchanged.push(toTrack(await confirm(trx, known, source), now));
-      } else {
-        const message = `${rangeLabel(range)} overlaps ${rangeLabel(known)}.`;
-        throw new Refusal('track_overlap', `Row ${row}: ${message} Nothing was added.`, {
-          errors: [{ field: `rows.${row}`, code: 'duplicate', message }],
-        });
-      }
+      if (clash) refuseRow(row, overlapRefusal(range, clash));
+      // An E0501 arrives unasked, so nobody has yet said whether another system used part of it.
+      const waits = wait || (source === 'e0501' && period <= periodOf(now));
+      const track: NewTrack = { ...allOf(range), source, state: waits ? 'waiting' : 'active' };
+      const { added, unchanged } = await fillRange(trx, track, known, now);
+      report.added.push(...added);
+      report.unchanged.push(...unchanged);
     }
     return report;
   });

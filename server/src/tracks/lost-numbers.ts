@@ -1,10 +1,11 @@
-import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
+import { skipsAt } from '@einvoice/core/tracks/skips';
+import { BOOKLET, rangeSize, within, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
-import { insertTrack, overlapping } from './adding';
-import type { Mark } from './marks';
-import { tracksOf } from './queries';
+import { allOf, insertTrack, overlapping } from './adding';
+import { markOf, reaches, writeMark, type Mark } from './marks';
+import { tracksOf, updateTrack } from './queries';
 
 /** The part of a marked track that the database has no track for, if its highest number is there. */
 async function missingTrack(trx: Knex.Transaction, mark: Mark): Promise<Allocation | null> {
@@ -17,33 +18,51 @@ async function missingTrack(trx: Knex.Transaction, mark: Mark): Promise<Allocati
   return range;
 }
 
-async function skipTo(trx: Knex.Transaction, mark: Mark, now: Date): Promise<Allocation[]> {
+async function recoverTrack(trx: Knex.Transaction, mark: Mark, now: Date): Promise<void> {
   const missing = await missingTrack(trx, mark);
-  if (missing) {
-    await insertTrack(
-      trx,
-      { ...missing, firstNo: missing.startNo, source: 'typed', state: 'active' },
-      now,
-    );
+  if (!missing) return;
+  // A mark of one booklet may come from Turnkey's files, which do not say where its track ends.
+  const source = rangeSize(mark) > BOOKLET ? 'typed' : 'recovered';
+  await insertTrack(trx, { ...allOf(missing), source, state: 'active' }, now);
+}
+
+/** A track that a mark reaches: its own mark, and the numbers that it had yet to pass. */
+interface Passage {
+  mark: Mark;
+  skipped: Allocation[];
+}
+
+export async function skipThrough(trx: Knex.Transaction, mark: Mark): Promise<Passage[]> {
+  const passages: Passage[] = [];
+  const { period, prefix } = mark;
+  const tracks = await tracksOf(trx, [period]).forNoKeyUpdate();
+  for (const track of tracks.filter((each) => reaches(mark, each))) {
+    const highestNo = Math.min(mark.highestNo, track.endNo);
+    const lost = within([track], { startNo: track.nextNo, endNo: highestNo });
+    for (const range of lost) await trx('lostNumbers').insert({ trackId: track.id, ...range });
+    const passed = await updateTrack(trx, track.id, {
+      nextNo: Math.max(track.nextNo, highestNo + 1),
+      lastNo: Math.max(track.lastNo, highestNo),
+      skips: skipsAt(track, track.nextNo, highestNo + 1),
+      deleted: track.deleted && lost.length === 0,
+    });
+    const skipped = lost.map((range) => ({ period, prefix, ...range }));
+    passages.push({ mark: markOf(passed, highestNo), skipped });
   }
-  const skipped: Allocation[] = [];
-  const { period, prefix, highestNo } = mark;
-  for (const track of await tracksOf(trx, [period]).forNoKeyUpdate()) {
-    const lost = { startNo: track.nextNo, endNo: Math.min(highestNo, track.endNo) };
-    if (!overlaps(track, mark) || lost.startNo > lost.endNo) continue;
-    await trx('lostNumbers').insert({ trackId: track.id, ...lost });
-    await trx('tracks')
-      .where({ id: track.id })
-      .update({ nextNo: lost.endNo + 1, deleted: false });
-    skipped.push({ period, prefix, ...lost });
-  }
-  return skipped;
+  return passages;
 }
 
 /** Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank. */
-export const skipLostNumbers = ({ db, clock }: Context, marks: Mark[]): Promise<Allocation[]> =>
-  transact(db, async (trx) => {
-    const skipped: Allocation[] = [];
-    for (const mark of marks) skipped.push(...(await skipTo(trx, mark, clock())));
-    return skipped;
+export async function skipLostNumbers(context: Context, marks: Mark[]): Promise<Allocation[]> {
+  const passages = await transact(context.db, async (trx) => {
+    const made: Passage[] = [];
+    for (const mark of marks) {
+      await recoverTrack(trx, mark, context.clock());
+      made.push(...(await skipThrough(trx, mark)));
+    }
+    return made;
   });
+  // STATE_DIR may have been lost, and it is what keeps a first free number from going back too far.
+  for (const { mark } of passages) await writeMark(context, mark);
+  return passages.flatMap(({ skipped }) => skipped);
+}

@@ -2,8 +2,9 @@ import { appendFile, closeSync, openSync } from 'node:fs';
 import { mkdir, open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import type { TrackPart } from '@einvoice/core/api/track';
 import { eightDigits } from '@einvoice/core/invoice-number';
-import type { Allocation } from '@einvoice/core/tracks/track';
+import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
 
 // Each track has a file in STATE_DIR that lists the highest numbers given out. Servers only ever
@@ -12,6 +13,16 @@ import type { Context } from '../context';
 export interface Mark extends Allocation {
   highestNo: number;
 }
+
+/** It ends with this server's part, so that a track brought back from it holds no more than that. */
+export const markOf = (
+  { period, prefix, startNo, lastNo }: Allocation & TrackPart,
+  highestNo: number,
+): Mark => ({ period, prefix, startNo, endNo: lastNo, highestNo });
+
+/** Whether any of the numbers that were given out lies in the track. */
+export const reaches = (mark: Mark, track: Allocation): boolean =>
+  overlaps({ ...mark, endNo: mark.highestNo }, track);
 
 const FILE_NAME = /^(\d{6})-([A-Z]{2})-(\d+)-(\d+)$/;
 // Far more lines than servers can write out of order.

@@ -21,8 +21,8 @@ const SAVE = /* sql */ `
   update tracks set next_no = drawn.next_no, last_sale_at = :issuedAt
   from unnest(cast(:ids as uuid[]), cast(:nextNos as integer[])) as drawn (id, next_no)
   where tracks.id = drawn.id and not exists (:obstacles) and :found = array(
-    select concat(id, next_no, strays) from tracks where period = :period and state = 'active'
-    order by position for no key update
+    select concat(id, next_no, strays, last_no) from tracks
+    where period = :period and state = 'active' order by position for no key update
   )
   returning tracks.id
 `;
@@ -38,7 +38,9 @@ export function lastSaleAt(tracks: TrackRow[]): Date | null {
 export function openBook(active: TrackRow[], now: Date): NumberBook {
   const period = periodOf(now);
   const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
-  const found = tracks.map(({ id, nextNo, strays }) => id + nextNo + JSON.stringify(strays));
+  const found = tracks.map(
+    ({ id, nextNo, strays, lastNo }) => id + nextNo + JSON.stringify(strays) + lastNo,
+  );
   const drawn = new Map<string, number>();
   let issuedAt: string | null = null;
 

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { NumberRange, Track, TrackLevel } from '@einvoice/core/api/track';
 import { sum } from '@einvoice/core/money';
+import { undoableSkips } from '@einvoice/core/tracks/skips';
 import { trackLevel } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
@@ -16,17 +17,18 @@ export interface TrackRow extends Omit<Track, keyof TrackLevel> {
   strays: NumberRange[];
 }
 
-/** The number that it draws next, which is past its end if it has none. */
-export function nextFree({ nextNo, strays }: TrackRow): number {
+/** The number that it draws next, which is past its last if it has none. */
+export function nextFree({ nextNo, lastNo, strays }: TrackRow): number {
   const stray = strays.find(({ startNo, endNo }) => startNo <= nextNo && nextNo <= endNo);
-  return stray ? stray.endNo + 1 : nextNo;
+  return stray ? Math.min(stray.endNo, lastNo) + 1 : nextNo;
 }
 
-export const hasNumbers = (track: TrackRow): boolean => nextFree(track) <= track.endNo;
+export const hasNumbers = (track: TrackRow): boolean => nextFree(track) <= track.lastNo;
 
 export function toTrack(row: TrackRow, now: Date): Track {
   const { position, allocated, deleted, lastSaleAt, strays, ...track } = row;
-  return { ...track, nextNo: nextFree(row), ...trackLevel(row, now) };
+  const skips = row.state === 'sealed' ? [] : undoableSkips(row);
+  return { ...track, nextNo: nextFree(row), skips, ...trackLevel(row, now) };
 }
 
 export async function listTracks(
@@ -51,4 +53,17 @@ export async function lockTrack(trx: Knex.Transaction, id: string): Promise<Trac
   const track = await trx('tracks').where({ id, deleted: false }).forUpdate().first();
   if (!track) throw notFound('track');
   return track;
+}
+
+export async function updateTrack(
+  trx: Knex.Transaction,
+  id: string,
+  { skips, strays, ...changes }: Partial<TrackRow>,
+): Promise<TrackRow> {
+  // The driver would send an array as one of PostgreSQL's, not as JSON.
+  const lists = { skips: JSON.stringify(skips), strays: JSON.stringify(strays) };
+  const [row] = await trx('tracks')
+    .where({ id })
+    .update({ ...changes, ...lists }, '*');
+  return row;
 }

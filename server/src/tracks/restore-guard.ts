@@ -1,10 +1,11 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
+import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { isFileError } from '../turnkey/fs-errors';
-import { readMarks, writeMark, type Mark } from './marks';
+import { markOf, readMarks, writeMark, type Mark } from './marks';
 import { tracksOf, type TrackRow } from './queries';
 
 /** The marks of numbers that were given out, and that the database does not know. */
@@ -57,9 +58,10 @@ export function createRestoreGuard(context: Context): RestoreGuard {
   async function note(tracks: TrackRow[]): Promise<void> {
     latest = tracks;
     for (const track of tracks) {
-      if (track.nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
-      await writeMark(context, { ...track, highestNo: track.nextNo - 1 }).catch(refuseUnusable);
-      noted.set(track.id, track.nextNo);
+      const nextNo = nextBeforeSkips(track);
+      if (nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
+      await writeMark(context, markOf(track, nextNo - 1)).catch(refuseUnusable);
+      noted.set(track.id, nextNo);
     }
   }
 

@@ -1,14 +1,19 @@
 import type { PageQuery } from '@einvoice/core/api/page';
-import type { TrackRequest, TrackRetirement } from '@einvoice/core/api/track';
+import type {
+  TrackImportOptions,
+  TrackPart,
+  TrackRequest,
+  TrackRetirement,
+} from '@einvoice/core/api/track';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
-import { idParams, pagedQuery, period, text, type ById } from '../http/shapes';
-import { addTrack } from './adding';
+import { idParams, pagedQuery, period, query, text, type ById } from '../http/shapes';
 import { deleteTrack, startTrack, stopTrack } from './changes';
 import { MAX_CSV_BYTES, readTrackCsv } from './csv';
 import { importTracks } from './import';
 import { listTracks } from './queries';
+import { addTrack } from './typed';
 
 const trackBody = Joi.object({
   period: text.required(),
@@ -16,8 +21,10 @@ const trackBody = Joi.object({
   startNo: Joi.number().required(),
   endNo: Joi.number().required(),
   firstNo: Joi.number().allow(null),
+  lastNo: Joi.number().allow(null),
 });
-const startBody = Joi.object({ firstNo: Joi.number().required() });
+const startBody = Joi.object({ firstNo: Joi.number(), lastNo: Joi.number() });
+const importQuery = query({ wait: Joi.boolean() });
 const retirement = Joi.object({ allocated: Joi.boolean() });
 
 export function trackRoutes(api: FastifyInstance, context: Context): void {
@@ -33,14 +40,14 @@ export function trackRoutes(api: FastifyInstance, context: Context): void {
     handler: async ({ body }, reply) => reply.status(201).send(await addTrack(context, body)),
   });
 
-  api.post<ById & { Body: { firstNo: number } }>('/tracks/:id/start', {
+  api.post<ById & { Body: Partial<TrackPart> }>('/tracks/:id/start', {
     config: { role: 'admin' },
     schema: {
-      summary: "Give a track's first free number",
+      summary: "Say which part of a track is this server's, and draw from it",
       params: idParams,
       body: startBody,
     },
-    handler: ({ params, body }) => startTrack(context, params.id, body.firstNo),
+    handler: ({ params, body }) => startTrack(context, params.id, body),
   });
 
   api.post<ById & { Body: TrackRetirement }>('/tracks/:id/stop', {
@@ -64,12 +71,12 @@ export function trackRoutes(api: FastifyInstance, context: Context): void {
     files.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_, file, done) =>
       done(null, file),
     );
-    files.post<{ Body?: Buffer }>('/tracks/import', {
+    files.post<{ Body?: Buffer; Querystring: TrackImportOptions }>('/tracks/import', {
       config: { role: 'admin' },
-      schema: { summary: "Import the platform's track file" },
+      schema: { summary: "Import the platform's track file", querystring: importQuery },
       bodyLimit: MAX_CSV_BYTES,
-      handler: async ({ body }) =>
-        importTracks(context, readTrackCsv(body ?? Buffer.alloc(0)), 'csv'),
+      handler: async ({ body, query }) =>
+        importTracks(context, readTrackCsv(body ?? Buffer.alloc(0)), 'csv', query),
     });
   });
 }

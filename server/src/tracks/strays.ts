@@ -1,6 +1,7 @@
 import type { NumberRange } from '@einvoice/core/api/track';
 import { invoiceNumber, splitNumber } from '@einvoice/core/invoice-number';
 import { merge, subtract } from '@einvoice/core/tracks/ranges';
+import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
 import type { Knex } from 'knex';
 import { takeLock } from '../db/locks';
@@ -39,7 +40,7 @@ export async function addStrays(trx: Knex.Transaction, strays: Stray[]): Promise
   for (const track of await tracksOf(trx, periods).forNoKeyUpdate()) {
     const undrawn = subtract(
       ranges.filter((range) => overlaps(track, range)),
-      [{ startNo: track.firstNo, endNo: track.nextNo - 1 }],
+      [{ startNo: track.firstNo, endNo: nextBeforeSkips(track) - 1 }],
     );
     if (undrawn.length === 0) continue;
     await trx('tracks')

@@ -16,6 +16,15 @@ it('lets only one of several overlapping tracks in, even at once', async () => {
   expect((await shop.get('/v1/tracks?period=202702')).items).toHaveLength(2);
 });
 
+it('names the track that a new one overlaps', async () => {
+  const shop = await openShop({ track: false });
+  await shop.addTrack(RANGE);
+  expect((await shop.call('POST', '/v1/tracks', { ...RANGE, endNo: 249 })).json()).toMatchObject({
+    otherTrack: 'AB00000100–AB00000199',
+    detail: expect.stringContaining('overlaps AB00000100–AB00000199'),
+  });
+});
+
 it('never draws the numbers that another system used', async () => {
   const shop = await openShop({ track: false });
   const { id } = await shop.addTrack({ ...RANGE, firstNo: 120 });

@@ -10,11 +10,12 @@ interface CloseDialogProps {
   onClose: () => void;
 }
 
-export function CloseDialog({ report: { period, numbers }, onClose }: CloseDialogProps): ReactNode {
+export function CloseDialog({ report, onClose }: CloseDialogProps): ReactNode {
   const t = useTexts(numberTexts);
   const words = useWords();
   const backend = useBackend();
   const { currentPeriod } = useHealth();
+  const { period, numbers, tracksInDoubt } = report;
   const closePeriod = useAction(
     () => backend.closePeriod(period),
     () => {
@@ -34,6 +35,7 @@ export function CloseDialog({ report: { period, numbers }, onClose }: CloseDialo
     >
       <Text>{t.closeText(formatNumber(numbers.blank))}</Text>
       {period >= currentPeriod && <Notice tone="warn" text={t.stillRunning} />}
+      {tracksInDoubt > 0 && <Notice tone="warn" text={t.tracksInDoubt} />}
       {numbers.unconfirmed > 0 && (
         <Notice tone="warn" text={t.stillUnconfirmed(formatNumber(numbers.unconfirmed))} />
       )}

@@ -16,7 +16,7 @@ export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
   const navigation = useAppNavigation();
   const isAdmin = useCan('admin');
   const [asking, setAsking] = useState(false);
-  const { period, closedAt, closable, accountedFor } = report;
+  const { period, closedAt, closable, accountedFor, tracksInDoubt } = report;
   const closed = closedAt !== null;
   return (
     <Slip
@@ -24,7 +24,12 @@ export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
       aside={<Stamp icon={closed ? Lock : LockOpen} label={closed ? t.closed : t.open} />}
     >
       {accountedFor && <Notice tone="good" title={t.accountedFor} />}
-      {closed && !accountedFor && (
+      {tracksInDoubt > 0 && (
+        <Notice tone="warn" text={t.tracksInDoubt}>
+          <Button label={t.seeTracks} onPress={() => navigation.navigate('Tracks')} />
+        </Notice>
+      )}
+      {closed && !accountedFor && tracksInDoubt === 0 && (
         <Notice tone="warn" text={t.notYetAccountedFor}>
           <Button label={t.seeTransmission} onPress={() => navigation.navigate('Transmission')} />
         </Notice>

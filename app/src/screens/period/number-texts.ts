@@ -20,6 +20,9 @@ export const numberTexts = defineTexts({
     accountedFor: 'Every number is accounted for',
     notYetAccountedFor: 'The platform has yet to confirm some numbers.',
     seeTransmission: 'Open Transmission',
+    tracksInDoubt:
+      'A track needs its first free number, or must be imported again. Until then, its blank numbers are not all reported.',
+    seeTracks: 'Open Tracks',
     closedAt: 'Closed on',
     closesAt: 'Closes automatically on',
     closableFrom: 'Can be closed from',
@@ -53,6 +56,8 @@ export const numberTexts = defineTexts({
     accountedFor: '每個號碼都已向平台交代清楚',
     notYetAccountedFor: '還有號碼在等候平台確認。',
     seeTransmission: '查看上傳狀態',
+    tracksInDoubt: '有字軌尚未設定起用號碼，或需要重新匯入。處理之前，它的空白號碼無法完整申報。',
+    seeTracks: '查看字軌',
     closedAt: '結算日期',
     closesAt: '自動結算日',
     closableFrom: '可手動結算日',

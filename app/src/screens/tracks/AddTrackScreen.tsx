@@ -1,15 +1,15 @@
-import type { FieldCode } from '@einvoice/core/api/problem';
-import type { TrackRequest } from '@einvoice/core/api/track';
 import { addPeriods } from '@einvoice/core/period';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
-import { useFieldTexts, useTexts, useWords } from '../../i18n';
+import { useController, useForm } from 'react-hook-form';
+import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../state';
-import { Button, Field, Notice, Row, Screen, Select, Slip, type FieldProps } from '../../ui';
+import { Button, Notice, Row, Screen, Select, Slip } from '../../ui';
 import { addTexts } from './add-texts';
 import { ConfirmTrackDialog } from './ConfirmTrackDialog';
-import { trackResolver, type TrackForm } from './form';
+import { trackResolver, type TypedTrack } from './form';
+import { partTexts } from './part-texts';
 import { texts } from './texts';
+import { TrackField } from './TrackField';
 
 // Some merchants are allocated a year at once.
 const PERIODS_AHEAD = 7;
@@ -17,12 +17,20 @@ const PERIODS_AHEAD = 7;
 export function AddTrackScreen(): ReactNode {
   const t = useTexts(addTexts);
   const tracks = useTexts(texts);
+  const part = useTexts(partTexts);
   const words = useWords();
   const isAdmin = useCan('admin');
   const { currentPeriod, serverTime } = useHealth();
-  const [toConfirm, setToConfirm] = useState<TrackRequest | null>(null);
+  const [toConfirm, setToConfirm] = useState<TypedTrack | null>(null);
   const { control, handleSubmit, setValue } = useForm({
-    defaultValues: { period: currentPeriod, prefix: '', startNo: '', endNo: '', firstNo: '' },
+    defaultValues: {
+      period: currentPeriod,
+      prefix: '',
+      startNo: '',
+      endNo: '',
+      firstNo: '',
+      lastNo: '',
+    },
     resolver: trackResolver(serverTime),
   });
   const period = useController({ control, name: 'period' }).field;
@@ -71,38 +79,11 @@ export function AddTrackScreen(): ReactNode {
           <TrackField {...shared} grow name="endNo" label={t.field.endNo} hint={t.eightDigits} />
         </Row>
         {period.value === currentPeriod && (
-          <TrackField {...shared} name="firstNo" label={tracks.firstNo} hint={t.firstNoHint} />
+          <TrackField {...shared} name="firstNo" label={part.firstNo} hint={t.firstNoHint} />
         )}
+        <TrackField {...shared} name="lastNo" label={part.lastNo} hint={t.lastNoHint} />
       </Slip>
       {toConfirm && <ConfirmTrackDialog track={toConfirm} onClose={() => setToConfirm(null)} />}
     </Screen>
-  );
-}
-
-interface TrackFieldProps extends FieldProps {
-  control: Control<TrackForm, unknown, TrackRequest>;
-  name: keyof TrackForm;
-}
-
-function TrackField({ control, name, ...input }: TrackFieldProps): ReactNode {
-  const t = useTexts(addTexts);
-  const causes = {
-    ...useFieldTexts(),
-    invalid_format: t.mustBe(name === 'prefix' ? t.twoLetters : t.eightDigits),
-    too_small: t.belowStart,
-  };
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <Field
-      ref={ref}
-      keypad="digits"
-      value={value}
-      error={error && causes[error.type as FieldCode]}
-      onChangeText={onChange}
-      {...input}
-    />
   );
 }

@@ -1,26 +1,36 @@
-import type { TrackRequest } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { BOOKLET, isWholeBooklets, rangeSize } from '@einvoice/core/tracks/track';
+import {
+  BOOKLET,
+  isUnusuallyLarge,
+  isWholeBooklets,
+  outsidePart,
+  rangeSize,
+} from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useBackend } from '../../state';
 import { ConfirmDialog, formatNumber, Notice, Stack, Text, toast, ValueRow } from '../../ui';
 import { addTexts } from './add-texts';
+import type { TypedTrack } from './form';
+import { partTexts } from './part-texts';
 import { texts } from './texts';
 
 interface ConfirmTrackDialogProps {
-  track: TrackRequest;
+  track: TypedTrack;
   onClose: () => void;
 }
 
 export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps): ReactNode {
   const t = useTexts(addTexts);
   const tracks = useTexts(texts);
+  const part = useTexts(partTexts);
   const words = useWords();
   const navigation = useAppNavigation();
   const backend = useBackend();
-  const { period, prefix, startNo, endNo, firstNo } = track;
+  const { period, prefix, startNo, endNo, firstNo, lastNo } = track;
+  const elsewhere = outsidePart(track);
+  const size = formatNumber(rangeSize(track));
   const whole = isWholeBooklets(track);
   const add = useAction(
     () => backend.addTrack(track),
@@ -40,6 +50,9 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
       onConfirm={add.run}
       onClose={onClose}
     >
+      {isUnusuallyLarge(track) && (
+        <Notice tone="warn" title={tracks.warning.unusually_large} text={t.unusuallyLarge(size)} />
+      )}
       <Text>{t.confirmText}</Text>
       <Stack gap="xs">
         <ValueRow label={t.field.period} value={words.period(period)} />
@@ -48,10 +61,16 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
         </Text>
         <ValueRow figure bold label={t.field.startNo} value={invoiceNumber(prefix, startNo)} />
         <ValueRow figure bold label={t.field.endNo} value={invoiceNumber(prefix, endNo)} />
-        {firstNo != null && firstNo > startNo && (
-          <ValueRow figure label={tracks.firstNo} value={invoiceNumber(prefix, firstNo)} />
+        {firstNo > startNo && (
+          <ValueRow figure label={part.firstNo} value={invoiceNumber(prefix, firstNo)} />
         )}
-        <ValueRow figure label={t.size} value={formatNumber(rangeSize(track))} />
+        {lastNo < endNo && (
+          <ValueRow figure label={part.lastNo} value={invoiceNumber(prefix, lastNo)} />
+        )}
+        <ValueRow figure label={t.size} value={size} />
+        {elsewhere > 0 && (
+          <ValueRow figure label={tracks.elsewhere} value={formatNumber(elsewhere)} />
+        )}
         {whole && (
           <ValueRow figure label={t.booklets} value={formatNumber(rangeSize(track) / BOOKLET)} />
         )}

@@ -1,59 +1,87 @@
-import type { Track } from '@einvoice/core/api/track';
-import { eightDigits, invoiceNumber } from '@einvoice/core/invoice-number';
-import { checkFirstNo, rangeLabel } from '@einvoice/core/tracks/track';
+import type { Track, TrackPart } from '@einvoice/core/api/track';
+import { eightDigits } from '@einvoice/core/invoice-number';
+import { checkPartChange, partChange } from '@einvoice/core/tracks/part-change';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
-import { fieldErrors } from '../../backend/errors';
-import { useFieldTexts, useTexts } from '../../i18n';
-import { useAction, useBackend } from '../../state';
-import { ConfirmDialog, Field, Figure, Text, toast } from '../../ui';
-import { readSerial } from './form';
-import { texts } from './texts';
+import { useForm } from 'react-hook-form';
+import { useTexts } from '../../i18n';
+import { Button, ConfirmDialog, Figure, Notice, Text } from '../../ui';
+import { ConfirmPartDialog } from './ConfirmPartDialog';
+import { readSerial, resolverOf } from './form';
+import { useJustOpened } from './just-opened';
+import { partTexts } from './part-texts';
+import { useStartTrack } from './start-track';
+import { TrackField } from './TrackField';
+
+type PartForm = Record<keyof TrackPart, string>;
 
 interface FirstNumberDialogProps {
   track: Track;
   onClose: () => void;
 }
 
-export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): ReactNode {
-  const t = useTexts(texts);
-  const fieldTexts = useFieldTexts();
-  const backend = useBackend();
-  const [typed, setTyped] = useState(eightDigits(track.nextNo));
+const formOf = ({ startNo, endNo, nextNo, lastNo }: Track): PartForm => ({
+  firstNo: eightDigits(nextNo),
+  lastNo: eightDigits(lastNo < startNo ? endNo : lastNo),
+});
 
-  async function startAt(firstNo: number): Promise<void> {
-    checkFirstNo(track.used > 0 ? { ...track, startNo: track.nextNo } : track, firstNo);
-    // A till may already be drawing from an active track, and then the server refuses to go back.
-    const unchanged = track.state === 'active' && firstNo === track.nextNo;
-    if (!unchanged) await backend.startTrack(track.id, firstNo);
+/** Asks which part of a track is this server's. */
+export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): ReactNode {
+  const t = useTexts(partTexts);
+  const [defaultValues] = useState(formOf(track));
+  const [toConfirm, setToConfirm] = useState<Partial<TrackPart> | null>(null);
+  const justOpened = useJustOpened();
+  const stopped = track.state === 'stopped';
+  const start = useStartTrack(track, onClose);
+
+  function readPart({ firstNo, lastNo }: PartForm): Partial<TrackPart> {
+    // A till may be selling meanwhile, so a first number that was left alone is not sent.
+    const part = {
+      firstNo: firstNo === defaultValues.firstNo ? undefined : readSerial(firstNo),
+      lastNo: readSerial(lastNo),
+    };
+    checkPartChange(track, partChange(track, part));
+    return part;
   }
 
-  const start = useAction(startAt, (_, firstNo) => {
-    toast(t.startsAt(invoiceNumber(track.prefix, firstNo)));
-    onClose();
-  });
-  const confirm = (): void => start.run(readSerial(typed));
-  const [fault] = fieldErrors(start.error);
+  function submit(part: Partial<TrackPart>): void {
+    const { givenUp, takenBack } = partChange(track, part);
+    if (givenUp + takenBack > 0) setToConfirm(part);
+    else start.run(part);
+  }
 
+  const { control, handleSubmit } = useForm({ defaultValues, resolver: resolverOf(readPart) });
+  const review = (): Promise<void> => handleSubmit(submit)();
+  const shared = { control, onSubmitEditing: review };
+
+  if (toConfirm) {
+    return (
+      <ConfirmPartDialog
+        track={track}
+        part={toConfirm}
+        onDone={onClose}
+        onClose={() => setToConfirm(null)}
+      />
+    );
+  }
   return (
     <ConfirmDialog
-      title={t.setFirstNo}
+      title={stopped ? t.startAgain : t.setFirstNo}
       confirmLabel={t.confirm}
+      disabled={justOpened}
       busy={start.busy}
-      error={!fault && start.error}
-      onConfirm={confirm}
+      error={start.error}
+      onConfirm={review}
       onClose={onClose}
     >
       <Figure bold>{rangeLabel(track)}</Figure>
-      <Text>{t.firstNoText}</Text>
-      <Field
-        label={t.firstNo}
-        keypad="digits"
-        hint={t.firstNoHint}
-        error={fault && fieldTexts[fault.code]}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={confirm}
-      />
+      {stopped && track.source === 'typed' && <Notice tone="warn" text={t.ifMistyped} />}
+      <Text>{t.question}</Text>
+      <TrackField {...shared} name="firstNo" label={t.firstNo} />
+      <TrackField {...shared} name="lastNo" label={t.lastNo} />
+      {track.remaining > 0 && (
+        <Button kind="plain" label={t.none} onPress={() => submit({ lastNo: track.nextNo - 1 })} />
+      )}
     </ConfirmDialog>
   );
 }

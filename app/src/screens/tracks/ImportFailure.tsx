@@ -1,4 +1,5 @@
 import type { FieldError } from '@einvoice/core/api/problem';
+import { Refusal } from '@einvoice/core/refusal';
 import type { ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts } from '../../i18n';
@@ -8,7 +9,12 @@ import { addTexts } from './add-texts';
 /** Names each bad row of the file, and its column. */
 export function ImportFailure({ error }: { error: Error }): ReactNode {
   const t = useTexts(addTexts);
-  const causes = { ...useFieldTexts(), not_allowed: t.generalTaxOnly, duplicate: t.overlap };
+  const otherTrack = error instanceof Refusal ? error.extras.otherTrack : undefined;
+  const causes = {
+    ...useFieldTexts(),
+    not_allowed: t.generalTaxOnly,
+    ...(otherTrack && { duplicate: t.overlap(otherTrack) }),
+  };
   const columns: Record<string, string> = t.field;
   const faults = fieldErrors(error);
   if (faults.length === 0) return <ErrorNotice error={error} />;
@@ -22,7 +28,7 @@ export function ImportFailure({ error }: { error: Error }): ReactNode {
   return (
     <>
       <Notice tone="bad" title={t.notImported} text={faults.map(describe).join('\n')} />
-      <Text>{t.importAdvice}</Text>
+      <Text>{otherTrack ? t.overlapAdvice : t.importAdvice}</Text>
     </>
   );
 }

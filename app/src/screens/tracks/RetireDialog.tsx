@@ -3,7 +3,7 @@ import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';
-import { ConfirmDialog, Figure, Notice, Segmented, Text, toast } from '../../ui';
+import { ConfirmDialog, Figure, formatNumber, Notice, Segmented, Text, toast } from '../../ui';
 import { texts } from './texts';
 
 export type Retirement = 'stop' | 'delete';
@@ -54,7 +54,9 @@ export function RetireDialog({ track, how, onClose }: RetireDialogProps): ReactN
           onChange={setAllocated}
         />
       )}
-      {allocated !== undefined && <Notice text={allocated ? t.reportedBlank : t.notReported} />}
+      {allocated !== undefined && (
+        <Notice text={allocated ? t.reportedBlank(formatNumber(track.remaining)) : t.notReported} />
+      )}
       {allocated === false && track.used > 0 && <Notice tone="warn" text={t.voidMistyped} />}
     </ConfirmDialog>
   );

@@ -1,19 +1,19 @@
 import type { Track } from '@einvoice/core/api/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useHealth } from '../../state';
 import { Button, Row } from '../../ui';
 import { FirstNumberDialog } from './FirstNumberDialog';
+import { partTexts } from './part-texts';
 import { RetireDialog, type Retirement } from './RetireDialog';
 import { texts } from './texts';
 
 export function TrackActions({ track }: { track: Track }): ReactNode {
   const t = useTexts(texts);
-  const { currentPeriod } = useHealth();
+  const part = useTexts(partTexts);
   const [asking, setAsking] = useState<Retirement | 'firstNo' | null>(null);
   const close = (): void => setAsking(null);
-  const { state, period, used, remaining } = track;
-  const canStart = (used === 0 || remaining > 0) && state !== 'stopped' && period <= currentPeriod;
+  const { state, used, remaining, lastNo, endNo } = track;
+  const canStart = used === 0 || remaining > 0 || lastNo < endNo;
   const canRetire = used === 0 ? state !== 'waiting' : state === 'active' && remaining > 0;
   const how = used === 0 ? 'delete' : 'stop';
 
@@ -22,7 +22,7 @@ export function TrackActions({ track }: { track: Track }): ReactNode {
       {canStart && (
         <Button
           kind={state === 'waiting' ? 'outline' : 'plain'}
-          label={t.setFirstNo}
+          label={state === 'stopped' ? part.startAgain : part.setFirstNo}
           onPress={() => setAsking('firstNo')}
         />
       )}

@@ -1,6 +1,6 @@
 import type { Track } from '@einvoice/core/api/track';
 import { eightDigits, invoiceNumber } from '@einvoice/core/invoice-number';
-import { rangeLabel } from '@einvoice/core/tracks/track';
+import { outsidePart, rangeLabel } from '@einvoice/core/tracks/track';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -18,6 +18,8 @@ import {
   Text,
   ValueRow,
 } from '../../ui';
+import { partTexts } from './part-texts';
+import { SkipNotice } from './SkipNotice';
 import { texts } from './texts';
 import { TrackActions } from './TrackActions';
 
@@ -26,9 +28,11 @@ const LOOKS = { waiting: WARNING, stopped: { icon: Ban }, sealed: { icon: Lock }
 
 export function TrackRow({ track }: { track: Track }): ReactNode {
   const t = useTexts(texts);
+  const part = useTexts(partTexts);
   const isAdmin = useCan('admin');
-  const { prefix, startNo, endNo, firstNo, nextNo, state, used, total, remaining } = track;
+  const { prefix, startNo, endNo, lastNo, nextNo, state, used, total, remaining } = track;
   const drawing = state === 'active' && remaining > 0;
+  const elsewhere = outsidePart(track);
   const low = track.warnings.includes('numbers_low');
   const origin = `${t.source[track.source]} · ${formatDateTime(track.createdAt)}`;
   return (
@@ -38,15 +42,18 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
           {prefix} {eightDigits(startNo)}–{eightDigits(endNo)}
         </Figure>
         <Stamps track={track} />
+        {track.source === 'recovered' && <Stamp label={t.importAgain} {...WARNING} />}
       </Row>
       <LevelBar label={t.used} value={used} max={total} color={low && drawing ? 'warn' : 'ink'} />
       <Stack gap="none">
         <ValueRow figure label={t.used} value={`${formatNumber(used)} / ${formatNumber(total)}`} />
         {drawing && <ValueRow figure label={t.next} value={invoiceNumber(prefix, nextNo)} />}
-        {firstNo > startNo && (
-          <ValueRow figure label={t.elsewhere} value={formatNumber(firstNo - startNo)} />
+        {drawing && lastNo < endNo && (
+          <ValueRow figure label={part.lastNo} value={invoiceNumber(prefix, lastNo)} />
         )}
+        {elsewhere > 0 && <ValueRow figure label={t.elsewhere} value={formatNumber(elsewhere)} />}
       </Stack>
+      {isAdmin && state === 'active' && <SkipNotice track={track} />}
       <Row wrap>
         <Text size="caption" color="faded">
           {origin}
@@ -57,9 +64,11 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
   );
 }
 
-function Stamps({ track: { state, remaining, warnings } }: { track: Track }): ReactNode {
+function Stamps({ track: { state, total, remaining, warnings } }: { track: Track }): ReactNode {
   const t = useTexts(texts);
-  if (state === 'active' && remaining === 0) return <Stamp label={t.usedUp} icon={Ban} />;
+  if (state === 'active' && remaining === 0) {
+    return <Stamp label={total > 0 ? t.usedUp : t.notOurs} icon={Ban} />;
+  }
   return (
     <>
       {state !== 'active' && <Stamp label={t.state[state]} {...LOOKS[state]} />}

@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type { Track } from '@einvoice/core/api/track';
+import { isInDoubt } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,16 +11,12 @@ import { ImportButton } from './ImportButton';
 import { PeriodTracks } from './PeriodTracks';
 import { texts } from './texts';
 
-const POLL_MS = 15_000;
-
 export function TracksScreen({ navigation }: ScreenProps<'Tracks'>): ReactNode {
   const add = useTexts(addTexts);
   const words = useWords();
   const isAdmin = useCan('admin');
-  const query = usePagedQuery(
-    ['tracks'],
-    (backend, cursor) => backend.tracks({ cursor, limit: MAX_PAGE_SIZE }),
-    { refetchInterval: POLL_MS },
+  const query = usePagedQuery(['tracks'], (backend, cursor) =>
+    backend.tracks({ cursor, limit: MAX_PAGE_SIZE }),
   );
   const footer = isAdmin && (
     <Row wrap align="stretch">
@@ -39,7 +36,7 @@ export function TracksScreen({ navigation }: ScreenProps<'Tracks'>): ReactNode {
   );
 }
 
-/** This period and those to come, then the past ones: on request, or if a track waits in one. */
+/** This period and those to come, then the past ones: on request, or if a track is in doubt. */
 function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> }): ReactNode {
   const t = useTexts(texts);
   const { currentPeriod } = useHealth();
@@ -49,9 +46,7 @@ function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> 
   const past = periods.filter((period) => period < currentPeriod).reverse();
   const inOrderOfUse = (period: string): Track[] =>
     tracks.filter((track) => track.period === period).reverse();
-  const shownPast = past.filter(
-    (period) => withPast || inOrderOfUse(period).some(({ state }) => state === 'waiting'),
-  );
+  const shownPast = past.filter((period) => withPast || inOrderOfUse(period).some(isInDoubt));
 
   function showEarlier(): void {
     if (withPast) void query.fetchNextPage();

@@ -1,12 +1,15 @@
-import type { TrackRequest } from '@einvoice/core/api/track';
+import type { TrackPart, TrackRequest } from '@einvoice/core/api/track';
 import { tidyCode } from '@einvoice/core/text';
 import type { Instant } from '@einvoice/core/time';
-import { acceptTrack } from '@einvoice/core/tracks/track';
-import type { Resolver } from 'react-hook-form';
+import { acceptTrack, type Allocation } from '@einvoice/core/tracks/track';
+import type { FieldValues, Resolver } from 'react-hook-form';
 import { fieldErrors } from '../../backend/errors';
 
 /** A track as it is typed. */
-export type TrackForm = Record<keyof TrackRequest, string>;
+type TrackForm = Record<keyof TrackRequest, string>;
+
+/** The same, tidied and checked. */
+export type TypedTrack = Allocation & TrackPart;
 
 /** NaN, which the rules refuse, unless all eight digits are there: a dropped one is another range. */
 export function readSerial(text: string): number {
@@ -14,21 +17,29 @@ export function readSerial(text: string): number {
   return /^\d{8}$/.test(digits) ? Number(digits) : NaN;
 }
 
-const toRequest = ({ startNo, endNo, firstNo, ...rest }: TrackForm): TrackRequest => ({
+const readOptional = (text: string): number | null => (text.trim() ? readSerial(text) : null);
+
+const toRequest = ({ startNo, endNo, firstNo, lastNo, ...rest }: TrackForm): TrackRequest => ({
   ...rest,
   startNo: readSerial(startNo),
   endNo: readSerial(endNo),
-  firstNo: firstNo.trim() ? readSerial(firstNo) : null,
+  firstNo: readOptional(firstNo),
+  lastNo: readOptional(lastNo),
 });
 
-/** Checks the form by the server's own rule. An error's type is its `FieldCode`. */
-export const trackResolver =
-  (now: Instant): Resolver<TrackForm, unknown, TrackRequest> =>
+/** Checks a form by one of the server's own rules. An error's type is its `FieldCode`. */
+export const resolverOf =
+  <Form extends FieldValues, Values>(
+    accept: (form: Form) => Values,
+  ): Resolver<Form, unknown, Values> =>
   (form) => {
     try {
-      return { values: acceptTrack(toRequest(form), now), errors: {} };
+      return { values: accept(form), errors: {} };
     } catch (refusal) {
       const errors = fieldErrors(refusal).map(({ field, code }) => [field, { type: code }]);
       return { values: {}, errors: Object.fromEntries(errors) };
     }
   };
+
+export const trackResolver = (now: Instant): Resolver<TrackForm, unknown, TypedTrack> =>
+  resolverOf((form: TrackForm) => acceptTrack(toRequest(form), now));

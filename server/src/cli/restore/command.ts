@@ -10,7 +10,7 @@ import { recoveredDir } from './unknown-files';
 const section = (title: string, lines: string[]): string =>
   lines.length > 0 ? `${title}\n${lines.map((line) => `  ${line}\n`).join('')}\n` : '';
 
-const describe = ({ skipped, files, untraced }: Reconciliation): string =>
+const describe = ({ skipped, files, untraced, booklets }: Reconciliation): string =>
   section(
     'Skipped. These are never issued again, nor reported as blank:',
     skipped.map(rangeLabel),
@@ -19,7 +19,14 @@ const describe = ({ skipped, files, untraced }: Reconciliation): string =>
     'Written after the backup, and missing from your figures. Give them to your bookkeeper:',
     files.map(({ type, reference, fate }) => `${type} ${reference}: ${fate}`),
   ) +
-  section("Given out, with no file in Turnkey's folders. Look these up on the platform:", untraced);
+  section(
+    "Given out, with no file in Turnkey's folders. Look these up on the platform:",
+    untraced,
+  ) +
+  section(
+    "Parts of tracks that the backup lacks. Import the platform's track file again:",
+    booklets.map(rangeLabel),
+  );
 
 export const restoreCommand = new Command('restore').description('recover from a restored backup');
 

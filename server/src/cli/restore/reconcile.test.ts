@@ -1,7 +1,8 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
-import { expect, it, onTestFinished } from 'vitest';
+import { glob, readFile, rm, writeFile } from 'node:fs/promises';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
 import { openShop, sale } from '../../../../test/support/shop';
+import { alertOf, transmitTimes } from '../../transmission/test/support';
 import { reconcile } from './reconcile';
 
 /** Copies the database, and gives the function that restores the copy. */
@@ -85,10 +86,97 @@ it("goes by Turnkey's files when STATE_DIR is gone as well", async () => {
   expect((await shop.issue()).number).toBe('AB10000060');
 });
 
+describe('a track that both the backup and STATE_DIR lack', () => {
+  const TRACK_FILE = '12345675,07,一般稅額計算,116/01 ~ 116/02,AB,00000000,00000999';
+  const importTrack = (shop) =>
+    shop.ask('POST', '/v1/tracks/import', TRACK_FILE, { 'content-type': 'text/csv' });
+  const typeTrack = (shop) => shop.addTrack({ startNo: 0, endNo: 999 });
+
+  async function loseSixtySales() {
+    const shop = await openShop({ track: false });
+    const restore = await backUp(shop);
+    await importTrack(shop);
+    await Promise.all(Array.from({ length: 60 }, () => shop.issue()));
+    await shop.transmit();
+    await rm(shop.env.STATE_DIR, { recursive: true });
+    await restore();
+    return shop;
+  }
+
+  async function closed(shop) {
+    await shop.runUntil('2027-03-05T10:00:00+08:00');
+    await transmitTimes(shop, 3);
+    return shop.get('/v1/periods/202702');
+  }
+
+  it.each([importTrack, typeTrack])('is whole again after $name', async (addAgain) => {
+    const shop = await loseSixtySales();
+    expect((await reconcile(shop.context)).booklets).toMatchObject([{ endNo: 49 }, { endNo: 99 }]);
+    expect((await shop.issue()).number).toBe('AB00000060');
+    expect((await alertOf(shop, 'track_incomplete')).subject).toBe('AB00000050–AB00000099');
+
+    await addAgain(shop);
+    expect((await importTrack(shop)).added).toEqual([]);
+    expect(await alertOf(shop, 'track_incomplete')).toBeUndefined();
+    expect(await closed(shop)).toMatchObject({
+      numbers: { issued: 1, elsewhere: 60, blank: 939 },
+      accountedFor: true,
+    });
+  });
+
+  it('keeps its period from being accounted for, and can be imported after closing', async () => {
+    const shop = await loseSixtySales();
+    await reconcile(shop.context);
+    expect(await closed(shop)).toMatchObject({ numbers: { blank: 40 }, accountedFor: false });
+
+    await importTrack(shop);
+    expect(await closed(shop)).toMatchObject({
+      blankReports: [{ count: 40 }, { count: 900 }],
+      accountedFor: true,
+    });
+  });
+
+  it('draws none of the earlier numbers, whose files Turnkey has cleared out', async () => {
+    const shop = await loseSixtySales();
+    const earlier = glob(`${shop.env.TURNKEY_DIR}/UpCast/**/F0401-AB000000[0-4]*`);
+    for await (const path of earlier) await rm(path);
+    expect((await reconcile(shop.context)).booklets).toMatchObject([{ startNo: 50 }]);
+
+    await importTrack(shop);
+    await reconcile(shop.context, ['AB00000123']);
+    expect((await shop.issue()).number).toBe('AB00000124');
+    expect((await closed(shop)).numbers).toMatchObject({ elsewhere: 124, blank: 875 });
+  });
+});
+
+it.each([
+  ['STATE_DIR', false],
+  ["Turnkey's files", true],
+])('undoes no skip over lost numbers, going by %s', async (_, stateLost) => {
+  const shop = await openShop();
+  await shop.issue();
+  const restore = await backUp(shop);
+  await Promise.all([shop.issue(), shop.issue()]);
+  await shop.transmit();
+  if (stateLost) await rm(shop.env.STATE_DIR, { recursive: true });
+  await restore();
+
+  const track = async () => (await shop.get('/v1/tracks')).items[0];
+  const start = async (firstNo) =>
+    shop.call('POST', `/v1/tracks/${(await track()).id}/start`, { firstNo });
+  await start(10_000_100);
+  await reconcile(shop.context);
+  expect((await track()).skips).toEqual([{ startNo: 10_000_003, endNo: 10_000_099 }]);
+  expect((await start(10_000_002)).json().code).toBe('track_in_use');
+  await start(10_000_003);
+  expect((await shop.issue()).number).toBe('AB10000003');
+});
+
 it("takes the operator's word when nothing else is left", async () => {
   const shop = await openShop();
   await expect(reconcile(shop.context, ['AB20000000'])).rejects.toThrow('No track holds');
   await reconcile(shop.context, ['ab10000122']);
+  expect((await shop.get('/v1/tracks')).items).toMatchObject([{ skips: [] }]);
   expect((await shop.issue()).number).toBe('AB10000123');
 });
 

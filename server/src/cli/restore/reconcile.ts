@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { SetupError } from '../../settings';
 import { skipLostNumbers } from '../../tracks/lost-numbers';
 import type { Mark } from '../../tracks/marks';
+import { recoveredBooklets } from '../../tracks/recovered';
 import { findMarksAhead } from '../../tracks/restore-guard';
 import { unusableSources } from '../../turnkey/folders';
 import { recoverUnknownFiles, type UnknownFile } from './unknown-files';
@@ -17,6 +18,8 @@ export interface Reconciliation {
   files: UnknownFile[];
   /** Skipped numbers of which Turnkey's folders hold no file. */
   untraced: string[];
+  /** All that is known of the tracks that must be imported again. */
+  booklets: Allocation[];
 }
 
 /** The marks that Turnkey's files imply, for when STATE_DIR was lost or restored too. */
@@ -69,5 +72,6 @@ export async function reconcile(
     skipped,
     files,
     untraced: skipped.flatMap(numbersOf).filter((number) => !traced.has(number)),
+    booklets: await recoveredBooklets(context.db),
   };
 }

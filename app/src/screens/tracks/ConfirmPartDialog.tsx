@@ -1,0 +1,57 @@
+import type { Track, TrackPart } from '@einvoice/core/api/track';
+import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { Refusal } from '@einvoice/core/refusal';
+import { partChange } from '@einvoice/core/tracks/part-change';
+import { rangeLabel } from '@einvoice/core/tracks/track';
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { ConfirmDialog, Figure, Notice, Stack, ValueRow } from '../../ui';
+import { useJustOpened } from './just-opened';
+import { partTexts } from './part-texts';
+import { useStartTrack } from './start-track';
+
+interface ConfirmPartDialogProps {
+  track: Track;
+  part: Partial<TrackPart>;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+/** Counts the numbers that change hands, which is what shows up a wrong digit. */
+export function ConfirmPartDialog({
+  track,
+  part,
+  onDone,
+  onClose,
+}: ConfirmPartDialogProps): ReactNode {
+  const t = useTexts(partTexts);
+  const justOpened = useJustOpened();
+  const start = useStartTrack(track, onDone);
+  const { firstNo, lastNo, givenUp, takenBack } = partChange(track, part);
+  const overtaken = start.error instanceof Refusal && start.error.code === 'track_in_use';
+  return (
+    <ConfirmDialog
+      destructive={givenUp > 0}
+      title={t.checkTitle}
+      confirmLabel={givenUp > 0 ? t.giveUp(givenUp) : t.takeBack(takenBack)}
+      disabled={justOpened || overtaken}
+      busy={start.busy}
+      error={!overtaken && start.error}
+      onConfirm={() => start.run(part)}
+      onClose={onClose}
+    >
+      <Figure bold>{rangeLabel(track)}</Figure>
+      {firstNo <= lastNo && (
+        <Stack gap="xs">
+          <ValueRow figure label={t.firstNo} value={invoiceNumber(track.prefix, firstNo)} />
+          <ValueRow figure label={t.lastNo} value={invoiceNumber(track.prefix, lastNo)} />
+        </Stack>
+      )}
+      {givenUp > 0 && <Notice tone="warn" title={t.givenUp(givenUp)} text={t.givenUpText} />}
+      {takenBack > 0 && (
+        <Notice tone="warn" title={t.takenBack(takenBack)} text={t.takenBackText} />
+      )}
+      {overtaken && <Notice tone="bad" text={t.overtaken} />}
+    </ConfirmDialog>
+  );
+}
