@@ -176,3 +176,16 @@ test('a half-typed sale survives a look at another screen, and removing a line',
   await page.getByRole('link', { name: 'Issue' }).click();
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
+
+test('a half-typed sale does not outlive the demo', async () => {
+  const { page } = await openApp({ connected: false });
+  const openForm = async () => {
+    await button(page, /^Look around/).click();
+    await page.getByRole('link', { name: 'Issue' }).click();
+  };
+  await openForm();
+  await field(page, 'Unit price').fill('105');
+  await button(page, 'Exit demo').click();
+  await openForm();
+  expect(await field(page, 'Unit price').inputValue()).toBe('');
+});
