@@ -51,7 +51,7 @@ export const CALLS: Record<string, Call> = {
 
   'GET /v1/tracks': { id: 'listTracks', gives: ['Track'] },
   'POST /v1/tracks': { id: 'addTrack', takes: 'TrackRequest', gives: 'Track', creates: true },
-  'POST /v1/tracks/import': { id: 'importTracks', upload: 'text/csv', gives: 'TrackImport' },
+  'POST /v1/tracks/import': { id: 'importTracks', takes: 'TrackImportOptions', upload: 'text/csv', gives: 'TrackImport' },
   'POST /v1/tracks/:id/start': { id: 'startTrack', takes: 'TrackRequest', gives: 'Track' },
   'POST /v1/tracks/:id/stop': { id: 'stopTrack', takes: 'TrackRetirement', gives: 'Track' },
   'DELETE /v1/tracks/:id': { id: 'deleteTrack', takes: 'TrackRetirement' },
