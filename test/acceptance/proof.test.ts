@@ -86,7 +86,7 @@ test('the second copy is a reprint, unless nothing came of those before it', asy
   expect(await savedTitle(page)).toBe(ORIGINAL);
   await page.getByText('The original has been printed').waitFor();
   expect(await savedTitle(page)).toBe(REPRINT);
-  await nothingCameOut('The original came out');
+  await nothingCameOut('It came out');
   expect(await printed()).toBe(true);
 
   expect(await savedTitle(page)).toBe(REPRINT);

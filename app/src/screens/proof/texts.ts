@@ -33,10 +33,10 @@ export const texts = defineTexts({
       'Only an administrator can take back a print that is another till’s, or over an hour old.',
     askOriginal: 'Did the original come out?',
     originalWas: (at: string, by: string | null) =>
-      `The original was printed or saved on ${at}${by ? `, by ${by}` : ''}.`,
+      `It was recorded on ${at}${by ? `, by ${by}` : ''}.`,
     twoOriginals:
       'If none came out, the next print is the original again. The shop repays a prize that two originals claim.',
-    originalCameOut: 'The original came out',
+    originalCameOut: 'It came out',
     noneCameOut: 'None came out',
     itPrinted: 'It printed',
     nothingCameOut: 'Nothing came out',
