@@ -75,14 +75,13 @@ test('a business proof runs into its detail, net of tax, on one uncut strip', as
   const shop = await openPrintShop();
   const items = [line(105), line(63), line(31)];
   const invoice = await shop.issue({ ...BUSINESS, pricesIncludeTax: true, items, remark: '外帶' });
-  const [page, ...more] = await pdfPages(await shop.file(invoice, 'proof.pdf'));
+  const { id } = (await shop.print(invoice, { printer: 'counter', detail: true })).json();
+  const [page, ...more] = await pdfPages(await shop.file(invoice, `proof.pdf?print=${id}`));
   expect(more).toEqual([]);
   expect(page.text).toMatch(/格式25.*買方04595257交易明細.*拿鐵1×100100TX/);
   expect(page.text).toContain(
     '應稅銷售額190免稅銷售額0零稅率銷售額0稅額9總計199課稅別應稅備註：外帶',
   );
-
-  await shop.print(invoice, { printer: 'counter', detail: true });
   expect(shop.printer.slips.map(({ height }) => height)).toEqual([page.size[1] * 8]);
 });
 

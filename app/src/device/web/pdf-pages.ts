@@ -17,13 +17,10 @@ const PIXELS_PER_POINT = (2 * 8 * 25.4) / 72;
 /** Safari's limit for one canvas. */
 const MAX_PIXELS = 4096 * 4096;
 
+/** With a data address, since Firefox loads an image again to print it. */
 async function toImage(canvas: HTMLCanvasElement): Promise<HTMLImageElement> {
-  const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
-  if (!png) throw new Error('The page is too large to draw.');
-  const image = document.createElement('img');
-  image.alt = '';
-  image.src = URL.createObjectURL(png);
-  await image.decode().finally(() => URL.revokeObjectURL(image.src));
+  const image = Object.assign(new Image(), { alt: '', src: canvas.toDataURL() });
+  await image.decode();
   return image;
 }
 

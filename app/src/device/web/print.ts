@@ -20,7 +20,7 @@ function exactSize(widthInPoints: number, heightInPoints: number): string {
   const width = widthInPoints * CSS_PIXELS_PER_POINT;
   const height = heightInPoints * CSS_PIXELS_PER_POINT;
   const [across, down] = [Math.floor(width), Math.floor(height)];
-  const stretch = `scale: ${width / across} ${height / down}; transform-origin: 0 0`;
+  const stretch = `transform: scale(${width / across}, ${height / down}); transform-origin: 0 0`;
   return `width: ${across}px; height: ${down}px; ${stretch}`;
 }
 
