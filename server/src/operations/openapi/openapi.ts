@@ -47,6 +47,20 @@ const statusChange = {
   },
 };
 
+interface Operation {
+  requestBody?: { required: boolean; content: Record<string, { schema: { required?: string[] } }> };
+}
+
+type Paths = Record<string, Record<string, Operation>>;
+
+/** The library calls every body required, but we take a missing one as an empty object. */
+function markOptionalBodies(paths: Paths): void {
+  for (const { requestBody } of Object.values(paths).flatMap((path) => Object.values(path))) {
+    const json = requestBody?.content['application/json'];
+    if (requestBody && json) requestBody.required = Boolean(json.schema.required?.length);
+  }
+}
+
 /** Describes the routes that are added after it, at `/openapi.json` and as a page at `/docs`. */
 export async function useOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -63,6 +77,7 @@ export async function useOpenApi(app: FastifyInstance): Promise<void> {
       if (!('openapiObject' in made)) return made.swaggerObject;
       const { openapiObject: document } = made;
       Object.assign(document.components?.schemas ?? {}, typesUsedBy(document));
+      markOptionalBodies(document.paths as Paths);
       return document;
     },
   });
