@@ -2,6 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Print } from '@einvoice/core/api/print';
 import { DAY, later, MINUTE } from '@einvoice/core/time';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { launchChromium } from '../test/support/chromium';
@@ -102,7 +103,11 @@ try {
   await shoot(phone, 'phone-issue', '/issue', () => ringUp(phone));
   await phone.emulateMedia({ colorScheme: 'dark' });
   await shoot(phone, 'phone-list', '/');
-  const proof = await shop.call('GET', `/v1/invoices/${printed?.id}/proof.png`);
+  const path = `/v1/invoices/${printed?.id}`;
+  const original = (await shop.ask<{ items: Print[] }>('GET', `${path}/prints`)).items.at(-1);
+  if (original) await shop.ask('POST', `${path}/prints/${original.id}/cancel`, { confirm: true });
+  const print = await shop.ask<Print>('POST', `${path}/prints`, {});
+  const proof = await shop.call('GET', `${path}/proof.png?print=${print.id}`);
   await writeFile(image('proof'), proof.rawPayload);
 } finally {
   await browser.close();

@@ -27,7 +27,7 @@ export const webDevice: Device = {
   PdfView,
   print,
   save,
-  share: 'share' in navigator ? share : null,
+  share,
   copy: (text) => navigator.clipboard.writeText(text),
   pickFile,
   claim,

@@ -36,7 +36,9 @@ export const CALLS: Record<string, Call> = {
   'POST /v1/invoices/:id/annul': { id: 'annulInvoice', gives: 'Invoice', idempotencyKey: 'required' },
   'GET /v1/invoices/:id/prints': { id: 'listPrints', gives: ['Print'] },
   'POST /v1/invoices/:id/prints': { id: 'printInvoice', ...print },
-  'POST /v1/invoices/:id/prints/:printId/cancel': { id: 'cancelPrint', gives: 'Print' },
+  'POST /v1/invoices/:id/prints/:printId/cancel': {
+    id: 'cancelPrint', takes: 'PrintCancellation', gives: 'Print', example: {},
+  },
   'GET /v1/takings': { id: 'getTakings', gives: 'Takings' },
   'GET /v1/items': { id: 'listSoldItems', gives: ['SoldItem'] },
 
