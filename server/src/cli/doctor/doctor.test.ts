@@ -90,7 +90,7 @@ it('names every fault at once, each with its remedy', async () => {
       /^Turnkey's database: .*turnkey_message_log.*TURNKEY_DATABASE_URL/,
       /^Mail: .*ECONNREFUSED.*SMTP_URL/,
       /^Code check: The authority does not know CODE_CHECK_APP_ID/,
-      /^Printers: .*check its paper/,
+      /^Printers: .*out of paper/,
     ),
   );
 });
