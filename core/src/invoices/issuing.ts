@@ -25,7 +25,10 @@ export function saleTime(now: Date, lastSaleAt: Date | null): Date {
 }
 
 export const noNumbers = (period: string): Refusal =>
-  new Refusal('no_numbers_available', `No numbers available for period ${period}. Add a track.`);
+  new Refusal(
+    'no_numbers_available',
+    `No numbers available for period ${period}. Add or start a track.`,
+  );
 
 type Stamp = Pick<
   InvoiceDocument,
