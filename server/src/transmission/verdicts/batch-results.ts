@@ -38,12 +38,24 @@ async function withBatchFault(
   );
 }
 
+/**
+ * The invoice that a ProcessResult accepts may be another system's with the same number. Turnkey's
+ * database names our file, and a summary lists both copies, so with a database we wait for those.
+ */
+function withoutDoubtful({ settings }: Context, result: BatchResult): BatchResult {
+  if (!settings.turnkey.databaseUrl || result.counts) return result;
+  const verdicts = result.verdicts.filter(
+    ({ type, outcome }) => type !== 'F0401' || outcome !== 'accepted',
+  );
+  return { ...result, verdicts };
+}
+
 /** Neighbouring batches are judged together, so that no invoice is uploaded for just a moment. */
 export async function recordResults(context: Context, results: BatchResult[]): Promise<void> {
   const verdicts: BatchVerdict[][] = [];
   for (const result of results) {
     await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
-    verdicts.push(await withBatchFault(context, result));
+    verdicts.push(await withBatchFault(context, withoutDoubtful(context, result)));
   }
   await applyVerdicts(context, verdicts.flat());
   for (const { batch, fault } of results) if (fault) await recordFault(context, batch, fault);
