@@ -8,10 +8,11 @@ import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { notFound } from '../http/problems';
 import { chainOf, lockMessages, type MessageRow } from '../outbox/messages';
-import { restate } from '../outbox/restating';
 import { changeStates } from '../outbox/states';
+import { correctionTime } from '../tracks/clock-check';
 import { inBatches } from './loop/pass';
 import { getMessage } from './queries';
+import { restate } from './restating';
 
 async function lockMessage(trx: Knex.Transaction, id: string): Promise<MessageRow> {
   const [message] = await lockMessages(trx, [id]);
@@ -34,7 +35,7 @@ export async function resendMessage(
         `A message can be resent once it has failed or its verdict is overdue. This one is ${message.state}.`,
       );
     }
-    await restate(trx, message, context.clock(), reason);
+    await restate(trx, message, context.clock, reason);
     await changeStates(context, trx, [{ message, to: 'pending', by, reason }]);
   });
 }
@@ -47,7 +48,7 @@ export async function resendAll(context: Context, by: string): Promise<ResendRep
     const { failed, resent } = await transact(context.db, async (trx) => {
       const failed = (await lockMessages(trx, batch)).filter(({ state }) => state === 'failed');
       const resent = failed.filter(({ rejectCode }) => !isDuplicate(rejectCode));
-      for (const message of resent) await restate(trx, message, context.clock());
+      for (const message of resent) await restate(trx, message, context.clock);
       await changeStates(
         context,
         trx,
@@ -73,6 +74,8 @@ export async function settleMessage(
     const message = await lockMessage(trx, id);
     const obstacle = settleObstacle(message, as, await chainOf(trx, message));
     if (obstacle) throw new Refusal('settle_not_allowed', obstacle);
+    // Abandoning is a void, so it too is refused while the clock is set back.
+    if (as === 'abandoned') await correctionTime(trx, context.clock);
     await changeStates(context, trx, [{ message, to: as, note, by }]);
   });
 }

@@ -1,10 +1,12 @@
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { checkReason } from '@einvoice/core/invoices/voiding';
 import { invalidField } from '@einvoice/core/refusal';
-import { earliest, latest } from '@einvoice/core/time';
+import { latest } from '@einvoice/core/time';
 import type { Knex } from 'knex';
-import { sequelsOf, type MessageRow } from './messages';
-import { documentRow } from './voids';
+import type { Clock } from '../context';
+import { sequelsOf, type MessageRow } from '../outbox/messages';
+import { documentRow } from '../outbox/voids';
+import { correctionTime } from '../tracks/clock-check';
 
 /**
  * Mends a locked void or annulment before it is resent, since it may have failed for its own words.
@@ -14,7 +16,7 @@ import { documentRow } from './voids';
 export async function restate(
   trx: Knex.Transaction,
   message: MessageRow,
-  now: Date,
+  clock: Clock,
   newReason?: string,
 ): Promise<void> {
   const { id, invoiceId, allowanceId, content } = message;
@@ -28,7 +30,12 @@ export async function restate(
   const document = { invoiceId, allowanceId };
   const { issuedAt } = await documentRow(trx, document).first('issuedAt');
   const { type } = await trx('invoices').where({ id: invoiceId }).first('type');
-  const createdAt = latest(issuedAt, earliest(message.createdAt, now));
+  // A right time seems to lie ahead too, if it is the clock that has been set back since.
+  const isAhead = new Date(message.createdAt) > clock();
+  const createdAt = latest(
+    issuedAt,
+    isAhead ? await correctionTime(trx, clock) : message.createdAt,
+  );
   const dueAt = uploadDueAt(type, createdAt);
   await trx('messages').where({ id }).update({ content: { reason }, createdAt, dueAt });
 
