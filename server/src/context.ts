@@ -6,8 +6,8 @@ import { stampDatabase, type Installation } from './db/installation';
 import { migrate } from './db/migrate';
 import { createHistory, type History } from './events/history';
 import { SetupError, type Settings } from './settings';
-import { ifMissing, isFileError } from './turnkey/fs-errors';
-import { DamagedStamp, readFolderStamp, stampFolder } from './turnkey/stamp';
+import { ifMissing } from './turnkey/fs-errors';
+import { asUnreadable, readFolderStamp, stampFolder } from './turnkey/stamp';
 
 /** The one source of time. SQL's clock is never used. */
 export type Clock = () => Date;
@@ -47,11 +47,6 @@ async function refuseIfIdIsNeeded(db: Knex, settings: Settings, cause: Error): P
 }
 
 /** Only a stamp that says something else stops the start. The loop raises the alert for the rest. */
-function asUnreadable(error: Error): Error {
-  if (error instanceof DamagedStamp || isFileError(error)) return error;
-  throw error;
-}
-
 async function openInstallation(db: Knex, settings: Settings): Promise<Installation> {
   const stamp = await readFolderStamp(settings).catch(asUnreadable);
   await migrate(db);

@@ -13,4 +13,6 @@ new Command('cli')
   .addCommand(restoreCommand)
   .addCommand(selfTestCommand)
   .parseAsync()
+  // The fault may be a call on Turnkey's folder that hangs, and would keep the process alive.
+  .then(() => process.exitCode && process.exit())
   .catch(exitWith);

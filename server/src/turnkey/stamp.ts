@@ -3,12 +3,18 @@ import { join } from 'node:path';
 import { v4 as uuid } from 'uuid';
 import { checkStamp, type Installation } from '../db/installation';
 import { SetupError, type Settings } from '../settings';
-import { ifMissing } from './fs-errors';
+import { ifMissing, isFileError } from './fs-errors';
 import { watched } from './watchdog';
 
 const stampPath = ({ turnkey }: Settings): string => join(turnkey.dir, 'einvoice-stamp.json');
 
-export class DamagedStamp extends SetupError {}
+class DamagedStamp extends SetupError {}
+
+/** For `catch`: gives the error of a stamp that cannot be read, and throws that of a wrong one. */
+export function asUnreadable(error: Error): Error {
+  if (error instanceof DamagedStamp || isFileError(error)) return error;
+  throw error;
+}
 
 function parseStamp(text: string, path: string): Installation {
   try {

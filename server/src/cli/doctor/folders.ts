@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join, sep } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { sourceDir, stagingDir, withdrawnDir } from '../../turnkey/folders';
-import { readFolderStamp } from '../../turnkey/stamp';
+import { asUnreadable, readFolderStamp } from '../../turnkey/stamp';
 import { failureOf, fault, ok, type Check, type Finding } from './finding';
 
 const { R_OK, W_OK, X_OK } = constants;
@@ -46,7 +46,14 @@ async function* turnkeyFolderFaults(dir: string): AsyncIterable<Finding> {
 export const checkTurnkeyFolder: Check = async function* ({ settings }) {
   const { dir } = settings.turnkey;
   // This comes first, since it alone gives up on a folder that hangs.
-  await readFolderStamp(settings);
+  const stamp = await readFolderStamp(settings).catch(asUnreadable);
+  if (stamp instanceof Error) {
+    yield fault(
+      `Cannot read ${dir}: ${stamp.message}`,
+      'See that it is mounted, answers and is open to this user.',
+    );
+    return;
+  }
   if (!existsSync(join(dir, 'UpCast'))) {
     yield fault(
       `There is no UpCast to be seen in ${dir}.`,

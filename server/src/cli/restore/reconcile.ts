@@ -59,8 +59,11 @@ export async function reconcile(
   context: Context,
   lastUsed: string[] = [],
 ): Promise<Reconciliation> {
-  if ((await unusableSources(context.settings.turnkey.dir)).has('F0401')) {
-    throw new SetupError("Turnkey's folder is not usable. Mount it, or check TURNKEY_DIR.");
+  const cause = (await unusableSources(context.settings.turnkey.dir)).get('F0401');
+  if (cause) {
+    throw new SetupError(
+      `Turnkey's folder is not usable (${cause.message}). Mount it, or check TURNKEY_DIR.`,
+    );
   }
   const stated = await Promise.all(lastUsed.map((number) => markAt(context, number)));
   const files = await recoverUnknownFiles(context);

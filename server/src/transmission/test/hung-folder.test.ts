@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { closeSync, mkdirSync, openSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
+import { runCli } from '../../../../test/support/processes';
 import { openShop } from '../../../../test/support/shop';
 import { alertOf, inFolder, QUIET, states, voidIt } from './support';
 
@@ -17,7 +18,7 @@ function hang(path: string) {
 }
 
 describe("Turnkey's folder", () => {
-  it('stops no sale, void or start while it hangs, and is caught up with afterwards', async () => {
+  it('stops no sale, void, start or doctor while it hangs, and is caught up with afterwards', async () => {
     const shop = await openShop(QUIET);
     const invoices = await Promise.all(Array.from({ length: 6 }, () => shop.issue()));
     await shop.loop.run();
@@ -25,6 +26,7 @@ describe("Turnkey's folder", () => {
     const release = hang(inFolder(shop, 'einvoice-stamp.json'));
     try {
       const pass = shop.loop.run();
+      const doctor = runCli(shop.env, 'doctor');
       const voided = await Promise.all(invoices.map(({ id }) => voidIt(shop, id)));
       expect(voided[0]).toMatchObject({ status: 'voided', transmission: 'pending' });
       await shop.issue();
@@ -32,6 +34,7 @@ describe("Turnkey's folder", () => {
       expect((await alertOf(shop, 'turnkey_folder_unusable')).message).toContain('not answered');
       await shop.restart();
       await shop.issue();
+      expect((await doctor).output).toMatch(/FAULT +Turnkey's folder.*not answered.*\n +→ See/);
     } finally {
       release();
     }
