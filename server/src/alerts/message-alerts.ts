@@ -47,7 +47,7 @@ export const messageAlerts: AlertCheck = async ({ db, clock, settings }) => {
   const hasDatabase = settings.turnkey.databaseUrl !== null;
   const failures: Failure[] = await db('messages')
     .where({ state: 'failed' })
-    .orderBy(['type', 'position'])
+    .orderByRaw('updated_at desc, type, position')
     .limit(FAILURES_NAMED)
     .select('type', 'reference', 'rejectCode', 'rejectReason');
 

@@ -2,7 +2,7 @@ import type { ReconciledDay } from '@einvoice/core/api/message';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import { reconcileDays } from '../transmission/summary';
-import { counted, newAlert, type AlertCheck } from './alert';
+import { newAlert, type AlertCheck } from './alert';
 
 // Here the platform has said something other than our books. Nothing can unsay it, so each of these
 // alerts ends after a week.
@@ -28,19 +28,17 @@ export const differingDays: AlertCheck = async (context) => {
   for (const day of items.filter(({ date, sent }) => date >= since && sent > 0)) {
     if (await needsAttention(context.db, day)) dates.unshift(day.date);
   }
-  if (dates.length === 0) return [];
-  const subject = dates.join(', ');
-  return [
+  return dates.map((date) =>
     newAlert({
+      id: `day_differs:${date}`,
       kind: 'day_differs',
       severity: 'warning',
-      count: dates.length,
-      subject,
-      message: `The platform's summary differs from what was sent on ${subject}.`,
+      subject: date,
+      message: `The platform's summary differs from what was sent on ${date}.`,
       action:
         'Open Daily reconciliation. Resend what is unconfirmed, and look on the platform for what this server did not send.',
     }),
-  ];
+  );
 };
 
 const ACCEPTED_AFTER_ALL = /* sql */ `

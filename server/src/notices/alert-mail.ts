@@ -3,6 +3,8 @@ import type { Seller } from '@einvoice/core/api/terms';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { reasonIn } from '@einvoice/core/transmission/reasons';
+import { TYPE_NAMES_ZH } from '@einvoice/core/transmission/type-names';
+import type { Knex } from 'knex';
 import { listAlerts } from '../alerts/alerts';
 import type { Job } from '../context';
 import { transact } from '../db/transact';
@@ -37,7 +39,7 @@ const HEADLINES: Record<AlertKind, string> = {
 function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
   const advice = adviceKey(rejectCode);
   return [
-    `號碼：${reference}（${type}）`,
+    `號碼：${reference}（${TYPE_NAMES_ZH[type]}）`,
     `原因：${[rejectCode, reasonIn('zh', rejectReason)].filter(Boolean).join(' ')}`,
     advice && `處理方式：${ADVICE_ZH[advice]}`,
   ];
@@ -59,6 +61,20 @@ export function alertLetter(seller: Seller, alert: Alert): Letter {
   };
 }
 
+const FAILURE_CAUSES = /* sql */ `
+  select distinct concat_ws(':', 'messages_failed', date(updated_at at time zone 'Asia/Taipei'), reject_code) as id
+  from messages where state = 'failed'
+`;
+
+/**
+ * What an alert is mailed for. A failure that nobody has dealt with must not silence later ones, nor
+ * a thousand with one cause fill the inbox, so each cause is news once on each day that it strikes.
+ */
+async function newsIn(db: Knex, alert: Alert): Promise<{ id: string; alert: Alert }[]> {
+  const causes: { id: string }[] = alert.failures ? await db.raw(FAILURE_CAUSES) : [alert];
+  return causes.map(({ id }) => ({ id, alert }));
+}
+
 /** Sends each alert when it appears. One that has cleared is news again if it comes back. */
 export function watchAlerts(send: Send<Alert>): Job {
   let lookedAt = 0;
@@ -68,15 +84,16 @@ export function watchAlerts(send: Send<Alert>): Job {
     lookedAt = now;
 
     const alerts = await listAlerts(context);
+    const news = (await Promise.all(alerts.map((alert) => newsIn(context.db, alert)))).flat();
     await transact(context.db, async (trx) => {
       const added: Pick<Alert, 'id'>[] = await trx.raw(
         `with cleared as (delete from mailed_alerts where id <> all (:ids))
          insert into mailed_alerts select unnest(cast(:ids as text[]))
          on conflict do nothing returning id`,
-        { ids: alerts.map(({ id }) => id) },
+        { ids: news.map(({ id }) => id) },
       );
-      const appeared = alerts.filter((alert) => added.some(({ id }) => id === alert.id));
-      await send(trx, appeared);
+      const appeared = news.filter((item) => added.some(({ id }) => id === item.id));
+      await send(trx, [...new Set(appeared.map(({ alert }) => alert))]);
     });
   };
 }

@@ -134,7 +134,7 @@ it('keeps an alert for the recipients that were refused, and repeats it to no ot
   expect(await mails(2)).toMatchObject([{ recipients: [owner] }, { recipients: [bookkeeper] }]);
 });
 
-it('mails an alert once, also across a restart, and again if it comes back', async () => {
+it('mails an alert once, also across a restart, and again if it has news or comes back', async () => {
   const { shop, mails } = await setUp({
     ALERT_EMAIL: 'owner@example.com, books@example.com',
     SELLER_TAX_REGISTRATION: '123456789',
@@ -143,16 +143,18 @@ it('mails an alert once, also across a restart, and again if it comes back', asy
     shop.setTime(later(shop.context.clock(), MINUTE));
     await shop.loop.run();
   }
-  async function failASale() {
+  async function failASale(code = 'E0310') {
     await shop.issue();
-    shop.turnkey.rejectNext({ code: 'E0310', reason: '資料有誤' });
+    shop.turnkey.rejectNext({ code, reason: '資料有誤' });
     await shop.transmit();
     await letAMinutePass();
   }
 
   await failASale();
   const [mail] = await mails(1);
-  expect(mail.text).toMatch(/號碼：AB10000000.*原因：E0310 .*資料有誤.*處理方式：\p{Script=Han}/su);
+  expect(mail.text).toMatch(
+    /號碼：AB10000000（開立發票）.*原因：E0310 .*資料有誤.*處理方式：\p{Script=Han}/su,
+  );
   expect(mail).toMatchObject({
     recipients: ['owner@example.com', 'books@example.com'],
     subject: '範例咖啡有限公司 電子發票提醒：有資料上傳失敗',
@@ -162,11 +164,18 @@ it('mails an alert once, also across a restart, and again if it comes back', asy
   await shop.restart();
   await shop.listen();
   await letAMinutePass();
+  await failASale();
   expect(await shop.context.db('pgboss.job')).toHaveLength(1);
+
+  await failASale('E0201');
+  expect((await mails(2))[1].text).toMatch(/號碼：AB10000002.*號碼：AB10000001/s);
+  shop.setTime('2027-01-16T10:00:00+08:00');
+  await failASale();
+  expect((await mails(3))[2].text).toContain('號碼：AB10000003');
 
   await shop.post('/v1/transmission/resend');
   await shop.transmit();
   await letAMinutePass();
   await failASale();
-  await mails(2);
+  await mails(4);
 });

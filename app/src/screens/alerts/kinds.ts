@@ -47,7 +47,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
         'Check Turnkey’s upload and download schedules. If nothing comes, look on the platform: settle by hand what is there, and resend what is not.',
     },
     day_differs: {
-      title: ({ count }) => `The platform’s summary differs on ${counted(count, 'day')}`,
+      title: () => 'The platform’s summary of a day differs from what was sent',
       action:
         'Resend what is unconfirmed, and look on the platform for what this server did not send. This alert ends after 7 days at the latest.',
     },
@@ -142,7 +142,7 @@ export const kindTexts: Texts<Record<AlertKind, Wording>> = {
         '請檢查 Turnkey 的上傳與下載排程。仍無回覆請到平台查詢：查得到就手動結案，查不到就重送。',
     },
     day_differs: {
-      title: ({ count }) => `有 ${count} 天的傳送筆數與平台彙總不符`,
+      title: () => '這一天的傳送筆數與平台彙總不符',
       action: '請重送未確認的資料；不是本系統送出的，請到平台查詢。這則提醒最晚會在 7 天後消失。',
     },
     abandoned_but_accepted: {

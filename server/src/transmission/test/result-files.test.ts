@@ -82,7 +82,7 @@ describe('verdicts from files', () => {
       summaryResult(summaryMessage(batchName(), ['ZZ00000001'])),
     );
     expect(await days()).toMatchObject([{ sent: 2, platform: { sent: 3 }, result: 'differs' }]);
-    expect(await alertOf(shop, 'day_differs')).toMatchObject({ count: 1 });
+    expect(await alertOf(shop, 'day_differs')).toMatchObject({ id: 'day_differs:2027-01-15' });
     shop.setTime('2027-01-23T09:00:00+08:00');
     expect(await alertOf(shop, 'day_differs')).toBeUndefined();
   });
