@@ -1,12 +1,11 @@
-import type { Allowance } from '@einvoice/core/api/allowance';
-import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Message } from '@einvoice/core/api/message';
 import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useHealth, useServerQuery } from '../../state';
+import { useAction, useBackend, useHealth } from '../../state';
 import { formatMoney, Notice, ReasonDialog, SwitchRow, Text, toast, ValueRow } from '../../ui';
+import { useDocument, type Document } from './document';
 import { remedyTexts } from './remedy-texts';
 
 interface AbandonDialogProps {
@@ -20,10 +19,7 @@ export function AbandonDialog({ message, invoiceId, onClose }: AbandonDialogProp
   const backend = useBackend();
   const navigation = useAppNavigation();
   const { allowanceId } = message;
-  const { data: document, error } = useServerQuery<Invoice | Allowance>(
-    ['abandoning', message.id],
-    () => (allowanceId ? backend.allowance(allowanceId) : backend.invoice(invoiceId)),
-  );
+  const { data: document, error } = useDocument(message);
   const isLiveSale = !allowanceId && document?.status === 'issued';
   const [again, setAgain] = useState(true);
 
@@ -55,7 +51,7 @@ export function AbandonDialog({ message, invoiceId, onClose }: AbandonDialogProp
 }
 
 interface EffectProps {
-  document: Invoice | Allowance;
+  document: Document;
   kind: 'invoice' | 'allowance';
 }
 

@@ -77,7 +77,12 @@ export function Remedies({ message }: { message: Message }): ReactNode {
         </ReasonDialog>
       )}
       {asking === 'settle' && (
-        <SettleDialog message={message} onMissing={() => setAsking('missing')} onClose={onClose} />
+        <SettleDialog
+          message={message}
+          onMissing={() => setAsking('missing')}
+          onAnother={() => setAsking('abandon')}
+          onClose={onClose}
+        />
       )}
       {asking === 'missing' && (
         <MissingDialog

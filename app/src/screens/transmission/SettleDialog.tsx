@@ -1,9 +1,22 @@
 import type { Message } from '@einvoice/core/api/message';
+import { isDuplicate } from '@einvoice/core/transmission/error-advice';
+import { isIssue } from '@einvoice/core/transmission/message';
 import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend } from '../../state';
-import { Notice, optionsOf, ReasonDialog, Segmented, Text, toast } from '../../ui';
+import {
+  formatDateTime,
+  formatMoney,
+  Notice,
+  optionsOf,
+  ReasonDialog,
+  Segmented,
+  Text,
+  toast,
+  ValueRow,
+} from '../../ui';
+import { useDocument } from './document';
 import { remedyTexts } from './remedy-texts';
 
 const ANSWERS = ['there', 'missing'] as const;
@@ -11,12 +24,24 @@ const ANSWERS = ['there', 'missing'] as const;
 interface SettleDialogProps {
   message: Message;
   onMissing: () => void;
+  /** The platform has another system's document under this number. */
+  onAnother: () => void;
   onClose: () => void;
 }
 
-export function SettleDialog({ message, onMissing, onClose }: SettleDialogProps): ReactNode {
+export function SettleDialog({
+  message,
+  onMissing,
+  onAnother,
+  onClose,
+}: SettleDialogProps): ReactNode {
   const t = useTexts(remedyTexts);
   const backend = useBackend();
+  const { data: document } = useDocument(message);
+  // The number of a duplicate is always there, so the question is whose it is.
+  const contested = isDuplicate(message.rejectCode) && message.settlements.includes('abandoned');
+  const { question, answers } = contested ? t.whose : t.whether;
+  const onNotOurs = contested ? onAnother : onMissing;
   // No default: a wrong "uploaded" would hide an invoice that the platform never got.
   const [answer, setAnswer] = useState<(typeof ANSWERS)[number]>();
   const settle = useAction(
@@ -39,11 +64,18 @@ export function SettleDialog({ message, onMissing, onClose }: SettleDialogProps)
       onClose={onClose}
     >
       <Text>{t.lookItUp(message.reference)}</Text>
+      {document && isIssue(message.type) && (
+        <ValueRow
+          figure
+          label={formatDateTime(document.issuedAt)}
+          value={formatMoney(document.totalAmount)}
+        />
+      )}
       <Segmented
-        label={t.question}
-        options={optionsOf(ANSWERS, t.answers)}
+        label={question}
+        options={optionsOf(ANSWERS, answers)}
         value={answer}
-        onChange={(answer) => (answer === 'missing' ? onMissing() : setAnswer(answer))}
+        onChange={(answer) => (answer === 'missing' ? onNotOurs() : setAnswer(answer))}
       />
       {answer && <Notice text={t.markedUploaded} />}
     </ReasonDialog>

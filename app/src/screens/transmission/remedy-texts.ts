@@ -17,9 +17,16 @@ export const remedyTexts = defineTexts({
     settleConfirm: 'Settle',
     restate:
       'Change the reason if that is what was refused. A date that a wrong clock gave it is corrected too.',
-    lookItUp: (reference: string) => `Look ${reference} up on the platform first.`,
-    question: 'What does the platform show?',
-    answers: { there: 'It is there', missing: 'It is not there' },
+    lookItUp: (reference: string) =>
+      `Look ${reference} up on the platform first, and compare it with yours.`,
+    whether: {
+      question: 'What does the platform show?',
+      answers: { there: 'It is there', missing: 'It is not there' },
+    },
+    whose: {
+      question: 'Does the platform show this time and amount?',
+      answers: { there: 'The same', missing: 'Another sale' },
+    },
     markedUploaded:
       'It is marked as uploaded, and is not sent again. If the platform rejects it later, it shows as failed again.',
     note: 'Note',
@@ -57,9 +64,12 @@ export const remedyTexts = defineTexts({
     settle: '手動結案',
     settleConfirm: '結案',
     restate: '若是因為原因的文字被退回，請先修改。因伺服器時間錯誤而有誤的日期，也會一併更正。',
-    lookItUp: (reference) => `請先到平台查詢 ${reference}。`,
-    question: '平台上查得到嗎？',
-    answers: { there: '查得到', missing: '查不到' },
+    lookItUp: (reference) => `請先到平台查詢 ${reference}，並核對內容。`,
+    whether: { question: '平台上查得到嗎？', answers: { there: '查得到', missing: '查不到' } },
+    whose: {
+      question: '平台上的時間與金額相同嗎？',
+      answers: { there: '相同', missing: '是另一筆交易' },
+    },
     markedUploaded: '這筆資料會標示為已上傳，不再傳送。之後若被平台退回，會再顯示為上傳失敗。',
     note: '備註',
     settled: '已結案',
