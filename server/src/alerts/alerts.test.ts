@@ -45,7 +45,7 @@ describe('alerts', () => {
 
     shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
     await shop.transmit();
-    expect(await kinds(shop)).toEqual(['numbers_low', 'track_needs_first_number']);
+    expect(await kinds(shop)).toEqual(['track_needs_first_number', 'numbers_low']);
     const [waiting] = (await shop.get('/v1/tracks')).items;
     await shop.post(`/v1/tracks/${waiting.id}/start`, { firstNo: 0 });
     expect(await kinds(shop)).toEqual([]);
@@ -57,6 +57,15 @@ describe('alerts', () => {
     });
     await shop.addTrack({ period: '202704' });
     expect(await kinds(shop)).toEqual([]);
+  });
+
+  it('lead with the waiting track that would end a lack of numbers', async () => {
+    const shop = await openShop({ env, track: false });
+    shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
+    await shop.transmit();
+    expect(await kinds(shop)).toEqual(['track_needs_first_number', 'no_numbers']);
+    await shop.addTrack();
+    expect(await alertOf(shop, 'track_needs_first_number')).toMatchObject({ severity: 'warning' });
   });
 
   it('tell of a clock that was set back', async () => {

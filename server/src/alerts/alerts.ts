@@ -1,6 +1,6 @@
 import type { Alert } from '@einvoice/core/api/alert';
-import { periodEnd, periodOf } from '@einvoice/core/period';
-import { DAY, later } from '@einvoice/core/time';
+import { filingDueAt } from '@einvoice/core/deadline';
+import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Context } from '../context';
 import { newAlert, type AlertCheck } from './alert';
 import { messageAlerts } from './message-alerts';
@@ -8,14 +8,13 @@ import { databaseBehind, trackAlerts, unclosedPeriods } from './number-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 
-// A period's return is due by the 15th of the month after it.
-const FILING_TIME = 15 * DAY;
-
 /** From a period's first sale until its return is due. Nothing is filed from the test platform. */
 const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
   if (settings.taxRegistration || settings.platform === 'test') return [];
+  const current = periodOf(clock());
+  const previous = addPeriods(current, -1);
   const unfiled: string[] = await db('invoiceTallies')
-    .where('period', '>=', periodOf(later(clock(), -FILING_TIME)))
+    .where('period', '>=', clock() <= filingDueAt(previous) ? previous : current)
     .orderBy('period')
     .limit(1)
     .pluck('period');
@@ -25,7 +24,7 @@ const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
       severity: 'warning',
       period,
       subject: 'SELLER_TAX_REGISTRATION',
-      dueAt: later(periodEnd(period), FILING_TIME - 1000).toISOString(),
+      dueAt: filingDueAt(period).toISOString(),
       message: `The filing file for period ${period} needs your tax registration number (稅籍編號).`,
       action: 'Set SELLER_TAX_REGISTRATION and restart the server.',
     }),

@@ -104,14 +104,19 @@ function nextPeriod(tracks: TrackRow[], now: Date): Alert | [] {
   });
 }
 
-const waitingTracks = (tracks: TrackRow[]): Alert[] =>
+/** One is critical if its period has no other numbers to sell from, now or soon. */
+const waitingTracks = (tracks: TrackRow[], shortages: Alert[]): Alert[] =>
   tracks
     .filter(({ state }) => state === 'waiting')
     .map((track) =>
       newAlert({
         id: `track_needs_first_number:${track.id}`,
         kind: 'track_needs_first_number',
-        severity: 'warning',
+        severity: shortages.some(
+          ({ kind, period }) => kind !== 'numbers_low' && period === track.period,
+        )
+          ? 'critical'
+          : 'warning',
         period: track.period,
         subject: rangeLabel(track),
         message: `Another system may use part of ${rangeLabel(track)}, so none of it is issued or reported blank yet.`,
@@ -142,11 +147,12 @@ export const trackAlerts: AlertCheck = async ({ db, clock }) => {
     .where({ deleted: false })
     .whereIn('state', ['active', 'waiting'])
     .orderBy('position');
+  const shortages = [supply(tracks, now), nextPeriod(tracks, now)].flat();
   return [
     clockBehind(await latestEntryAt(db, now), now),
-    supply(tracks, now),
-    nextPeriod(tracks, now),
-    waitingTracks(tracks),
+    // Starting a track that waits cures a shortage, so nobody should fetch new numbers first.
+    waitingTracks(tracks, shortages),
+    shortages,
     incompleteTracks(await recoveredBooklets(db)),
   ].flat();
 };
