@@ -5,6 +5,7 @@ import { useTexts } from '../../i18n';
 import { useAction, useBackend, useCan, useHealth } from '../../state';
 import { Button, Dialog, ErrorNotice, formatDateTime, Notice, Stack, Text } from '../../ui';
 import { texts } from './texts';
+import { dropUndelivered } from './undelivered';
 
 interface NothingCameOutProps {
   invoiceId: string;
@@ -35,6 +36,8 @@ export function NothingCameOut({
   const original = inDoubt.find(({ copy }) => copy === 'original');
 
   const start = useAction(async () => {
+    // Its file may still be on its way, and must not be handed over once the original is free.
+    await dropUndelivered(backend, invoiceId);
     const { items } = await backend.prints(invoiceId);
     const open = items.filter((print) => print.state !== 'cancelled' && mayCancel(print));
     const first = open.find(({ copy }) => copy === 'original');

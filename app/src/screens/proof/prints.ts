@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { DialogOutcome, NamedFile } from '../../device/device';
 import { useAction, useBackend, useServerQuery, type Action } from '../../state';
-import { cancelUndelivered, markDelivered, markUndelivered } from './undelivered';
+import { acceptDelivery, dropPrint, dropUndelivered, markAwaited } from './undelivered';
 
 /** For one of the server's printers. */
 interface PrinterJob {
@@ -56,23 +56,17 @@ export function usePrints(invoice: InvoiceSummary): Prints {
     setLatest(print);
   }
 
-  async function takeBack(key: string): Promise<Print | null> {
-    await markUndelivered(invoice.id, key);
-    return cancelUndelivered(backend, invoice.id);
-  }
-
   async function recordAndHandOver({ file, deliver }: DeviceJob): Promise<void> {
     const key = uuid();
-    await markUndelivered(invoice.id, key);
+    await markAwaited(invoice.id, key);
     const print = await backend.printInvoice(invoice.id, {}, key);
     let outcome: DialogOutcome = 'cancelled';
     try {
       const drawn = await backend.invoiceFile(invoice.id, file, print.id);
       // From here paper may exist, even if the app is closed before the dialog answers.
-      await markDelivered(invoice.id);
-      outcome = await deliver(drawn);
+      if (await acceptDelivery(invoice.id, key)) outcome = await deliver(drawn);
     } finally {
-      setLatest(outcome === 'done' ? print : await takeBack(key));
+      setLatest(outcome === 'done' ? print : await dropPrint(backend, invoice.id, key));
     }
   }
 
@@ -88,7 +82,7 @@ export function usePrints(invoice: InvoiceSummary): Prints {
       await asked.deliver(await backend.invoiceFile(invoice.id, asked.file));
       return;
     }
-    await cancelUndelivered(backend, invoice.id);
+    await dropUndelivered(backend, invoice.id);
     await ('file' in asked ? recordAndHandOver(asked) : record(asked));
   });
 
