@@ -43,11 +43,14 @@ function qrCodes({ invoice, seller, qrAesKey }: Paper): Block {
  * of the three headings at least 5 mm high, and that of the rest 2 mm.
  */
 export function proof(paper: Paper): Block[] {
-  const { invoice, seller } = paper;
+  const { invoice, seller, isPreview } = paper;
   const isBusiness = invoice.type === 'B2B';
+  const marks = markFrame(paper.marks);
   const blocks = [
     ...sellerName(seller.name),
     heading(TITLES[paper.copy], bold(48), 54),
+    // At the foot, a preview's marks could be trimmed off to leave an exact original.
+    ...(isPreview ? marks : []),
     heading(rocPeriodLabel(invoice.period), bold(55), 58),
     heading(shownNumber(invoice), bold(55), 54),
     ...pair(taiwanDateTime(invoice.issuedAt), isBusiness ? `格式${BUYER_FORMAT}` : ''),
@@ -55,7 +58,7 @@ export function proof(paper: Paper): Block[] {
     ...pair(`賣方${seller.taxId}`, isBusiness ? `買方${invoice.buyerTaxId}` : ''),
     barcode(paper),
     qrCodes(paper),
-    ...markFrame(paper.marks),
+    ...(isPreview ? [] : marks),
   ];
   return [...blocks, block(LENGTH - LEADER - heightOf(blocks))];
 }
