@@ -88,6 +88,30 @@ test('a business buyer returns one unit, has the price cut, and returns the othe
   ]);
 });
 
+test('an amount alone says how many came back, and a fee that was kept stays kept', async () => {
+  const { page, path, allowances } = await openRefund();
+  await choose(page, 'Some lines');
+  await page.getByRole('switch', { name: '拿鐵' }).click();
+  await field(page, 'Refund with tax').fill('30');
+  await see(page, 'The buyer keeps the goods, and pays less.');
+  await field(page, 'Refund with tax').fill('105');
+  await see(page, 'The buyer gives the goods back.');
+  expect(await field(page, 'Quantity').inputValue()).toBe('1');
+
+  await choose(page, 'Returned');
+  await field(page, 'Refund with tax').fill('95');
+  await button(page, 'Give allowance · NT$95').click();
+  await button(page, 'Print the slip').waitFor();
+  await page.goto(path);
+  await button(page, 'Give another').click();
+  await button(page, 'Give allowance · NT$420').click();
+  await button(page, 'Print the slip').waitFor();
+  expect((await allowances()).map(({ items }) => items[0])).toMatchObject([
+    { kind: 'return', quantity: '1', unitPrice: '95' },
+    { kind: 'return', quantity: '2', unitPrice: '105' },
+  ]);
+});
+
 test('the list and the detail show the verdict as it comes', async () => {
   const { page, shop } = await openApp({ size: 'desktop' });
   const { number } = await refundCake(shop);

@@ -4,7 +4,7 @@ import { acceptSale } from '../invoices/sale';
 import { sum } from '../money';
 import { acceptRefund, allowanceVoidObstacle, previewRefund } from './allowance';
 import { balanceOf, liveRefunds } from './refundable';
-import { returnAmount } from './returns';
+import { returnAmount, unitsPaidBack } from './returns';
 
 const line = (unitPrice, rest = {}) => ({ description: '拿鐵', quantity: 1, unitPrice, ...rest });
 const business = { type: 'B2B', buyerTaxId: '04595252' };
@@ -77,6 +77,24 @@ describe('what a refund says was returned', () => {
     const sale = threeAt90();
     delete refund(sale, { seq: 1, quantity: 1, amount: 95 }).items[0].kind;
     expect(says(sale, { amount: 189 })).toBe('return 2 × 90');
+  });
+
+  it('shows the price at which weighed goods were sold', () => {
+    const sale = sold([line(199, { quantity: 1.35 })]);
+    expect(says(sale, { quantity: 0.5, amount: 100 })).toBe('return 0.5 × 199');
+    expect(says(sale, { amount: 169 })).toBe('return 0.85 × 199');
+  });
+
+  it.each([
+    [94, '1'],
+    [95, '1'],
+    [189, '2'],
+    [284, '3'],
+    [30, null],
+    [283, null],
+    [NaN, null],
+  ])('reads an amount of %s as the price of %s units', (amount, units) => {
+    expect(unitsPaidBack(balanceOf(threeAt90()).lines[0], amount)).toBe(units);
   });
 
   it('shows the invoice’s unit price, however the units come back', async () => {

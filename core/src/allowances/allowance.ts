@@ -4,7 +4,7 @@ import { roleAllows, type Role } from '../api/key';
 import type { FieldError, Obstacle } from '../api/problem';
 import { filingDueAt } from '../deadline';
 import { Faults } from '../faults';
-import { subtotal } from '../invoices/pricing';
+import { declared, subtotal } from '../invoices/pricing';
 import { spread, sum, toDollars, total, unitPriceOf } from '../money';
 import { invalidInput, Refusal } from '../refusal';
 import type { Instant } from '../time';
@@ -72,13 +72,23 @@ function lineTaxes(balance: Balance, lines: UntaxedLine[]): number[] {
   return spread(tax, tax <= sum(larger) / 2 ? larger : taxable);
 }
 
+/** The price of the sale if that gives the amount, as with weighed goods whose amount is rounded. */
+const unitRefund = (amount: number, quantity: string, soldAt?: string): string =>
+  soldAt && new Big(soldAt).times(quantity).minus(amount).abs().lt(1)
+    ? soldAt
+    : unitPriceOf(amount, quantity);
+
 function priceRefund(balance: Balance, lines: UntaxedLine[]): Refund {
   const taxes = lineTaxes(balance, lines);
   const taxAmount = sum(taxes);
+  const prices = new Map(
+    declared(balance.sale).items.map(({ seq, unitPrice }) => [seq, unitPrice]),
+  );
   const items = lines.map((line, index) => {
     const tax = taxes[index] ?? 0;
     const priced = balance.sale.type === 'B2B' ? line.amount - tax : line.amount;
-    return { ...line, unitPrice: unitPriceOf(priced, line.quantity), taxAmount: tax };
+    const unitPrice = unitRefund(priced, line.quantity, prices.get(line.seq));
+    return { ...line, unitPrice, taxAmount: tax };
   });
   const totalAmount = total(lines, 'amount');
   return {

@@ -1,8 +1,7 @@
-import Big from 'big.js';
 import type { AllowanceLine, AllowanceRequest } from '../api/allowance';
 import type { Faults } from '../faults';
 import { readQuantity } from '../money';
-import { impliedKind, openUnits, paidFor, type RefundableLine } from './returns';
+import { impliedKind, openUnits, refundLimit, type RefundableLine } from './returns';
 
 /** A price in MIG has 13 digits before the point. */
 const MAX_UNIT_PRICE = 9_999_999_999_999;
@@ -79,7 +78,3 @@ function checkAmount(
   }
   return false;
 }
-
-/** The most that can be refunded for so many units. */
-export const refundLimit = (line: RefundableLine, units: Big): number =>
-  Math.min(paidFor(line, units).round(0, Big.roundUp).toNumber(), line.remaining);

@@ -18,8 +18,16 @@ export const isAllReturned = ({ kept }: RefundableLine): boolean => kept === '0'
 export const openUnits = (line: RefundableLine): string =>
   isAllReturned(line) ? line.quantity : line.kept;
 
-export const paidFor = (line: RefundableLine, units: Big): Big =>
+const paidFor = (line: RefundableLine, units: Big): Big =>
   units.times(line.paid).div(line.quantity);
+
+/** The most that can be refunded for so many units. */
+export const refundLimit = (line: RefundableLine, units: Big): number =>
+  Math.min(paidFor(line, units).round(0, Big.roundUp).toNumber(), line.remaining);
+
+/** What the open units can bring. That leaves out a fee that was kept at an earlier return. */
+export const openAmount = (line: RefundableLine): number =>
+  refundLimit(line, new Big(openUnits(line)));
 
 /** For a refund that does not say: units that are paid back in full have come back. */
 export function impliedKind(line: RefundableLine, units: Big, amount: number): RefundKind {
@@ -34,10 +42,19 @@ export function impliedKind(line: RefundableLine, units: Big, amount: number): R
  * that each return shows the unit price of the invoice.
  */
 export function returnAmount(line: RefundableLine, units: Big): number {
-  if (units.gte(line.kept)) return line.remaining;
+  if (units.gte(line.kept)) return openAmount(line);
   const returned = new Big(line.quantity).minus(line.kept);
   const before = toDollars(paidFor(line, returned));
   const price = toDollars(paidFor(line, returned.plus(units))) - before;
   const priceCuts = Math.max(line.paid - before - line.remaining, 0);
   return Math.max(price - toDollars(units.times(priceCuts).div(line.kept)), 1);
+}
+
+/** How many of the kept units an amount pays back. Null if it is not the price of whole ones, or of all. */
+export function unitsPaidBack(line: RefundableLine, amount: number): string | null {
+  if (isAllReturned(line) || !(amount > 0)) return null;
+  const all = openAmount(line);
+  if (amount >= all) return line.kept;
+  const units = new Big(line.kept).times(amount).div(all).round();
+  return units.times(all).div(line.kept).minus(amount).abs().lt(1) ? units.toFixed() : null;
 }

@@ -14,14 +14,21 @@ import {
   SwitchRow,
   Text,
 } from '../../ui';
-import { amountLimit, fullEntry, withKind, withQuantity, type Entry } from './refund-entries';
+import {
+  amountLimit,
+  fullEntry,
+  withAmount,
+  withKind,
+  withQuantity,
+  type Entry,
+} from './refund-entries';
 import { refundTexts, texts } from './texts';
 
 /** A line of a full refund. */
 export function RemainingLine({ line }: { line: RefundableLine }): ReactNode {
   const t = useTexts(refundTexts);
   const { units } = useTexts(texts);
-  const { kind, quantity } = fullEntry(line);
+  const { kind, quantity, amount } = fullEntry(line);
   return (
     <Row align="flex-start">
       <Stack gap="none" grow>
@@ -31,7 +38,7 @@ export function RemainingLine({ line }: { line: RefundableLine }): ReactNode {
           {t.remains(formatMoney(line.remaining), formatMoney(line.paid))}
         </Text>
       </Stack>
-      <Figure>{formatNumber(line.remaining)}</Figure>
+      <Figure>{formatNumber(amount)}</Figure>
     </Row>
   );
 }
@@ -113,7 +120,7 @@ function EntryFields({
           value={entry.amount}
           hint={entry.amount === '' ? t.typeAmount : undefined}
           error={entry.amount === '' ? undefined : amountError}
-          onChangeText={(amount) => onChange({ ...entry, amount })}
+          onChangeText={(amount) => onChange(withAmount(line, entry, amount))}
         />
       </Row>
     </>
