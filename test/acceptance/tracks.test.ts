@@ -66,6 +66,24 @@ test('an import reports each row, and asks which part is ours', async () => {
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
+test('a question that is left open until after closing promises no count and no undo', async () => {
+  const { page, shop } = await openApp({ path: '/tracks' });
+  await importRows(page, [row('116/01 ~ 116/02', 'CD')]);
+  await confirm(page, 'Close');
+  await shop.runUntil('2027-03-03T10:00:00+08:00');
+
+  await page.goto('/periods/202702');
+  await button(page, 'Close period').click();
+  await expectText(page.getByRole('dialog')).toContain('their blank numbers are reported');
+  await confirm(page, 'Close period');
+  await see(page, 'Blank report AB (500)');
+
+  await button(page, 'Open Tracks').click();
+  await button(page, 'Set first free number').click();
+  await confirm(page, 'None of it is this server’s');
+  await see(page, /cannot be undone once the period is closed/);
+});
+
 test('a file with a bad row adds nothing and names the row', async () => {
   const { page, shop } = await openApp({ path: '/tracks', size: 'desktop' });
   const good = row('116/01 ~ 116/02', 'CD');
@@ -83,7 +101,7 @@ test('a file with a bad row adds nothing and names the row', async () => {
 });
 
 test('a typed track is checked, confirmed, and warned of when it looks mistyped', async () => {
-  const { page, shop } = await openApp({ path: '/tracks', track: false });
+  const { page, shop, door } = await openApp({ path: '/tracks', track: false });
   await shop.addTrack({ prefix: 'CD', startNo: 21_000_000, endNo: 21_000_049 });
   await button(page, 'Add track').click();
   await field(page, 'Prefix').fill('ｃｄ');
@@ -110,7 +128,12 @@ test('a typed track is checked, confirmed, and warned of when it looks mistyped'
     'Numbers 61 Used elsewhere 10 Not whole booklets',
   );
   expect((await shop.get('/v1/tracks')).items).toHaveLength(1);
+  door.loseNextReply('cut');
   await confirm(page, 'Add track');
+  await see(page, /may or may not have gone through/);
+  await confirm(page, 'Add track');
+  await see(page, 'This track has already been added.');
+  await confirm(page, 'Done');
 
   await expectText(group(page, 'CD20000000–CD20000060')).toContain(
     'Not whole booklets Used 0 / 51 Next number CD20000010',
@@ -118,7 +141,7 @@ test('a typed track is checked, confirmed, and warned of when it looks mistyped'
 });
 
 test('a mistyped first free number is counted out, and can be undone until a sale', async () => {
-  const { page, shop } = await openApp({ track: false });
+  const { page, shop, door } = await openApp({ track: false });
   await shop.addTrack({ endNo: 10_002_499 });
   await shop.issue();
   await page.goto('/tracks');
@@ -129,7 +152,10 @@ test('a mistyped first free number is counted out, and can be undone until a sal
     await confirm(page, answer);
   }
 
+  door.loseNextReply('cut');
   await skipTo('10002401', 'Give up 2,400 numbers');
+  await page.getByText('2,400 numbers skipped').waitFor();
+  await confirm(page, 'Give up 2,400 numbers');
   await button(page, 'Undo').click();
   expect(await accessibilityFaults(page)).toEqual([]);
   await confirm(page, 'Take back 2,400 numbers');

@@ -15,7 +15,9 @@ export function CloseDialog({ report, onClose }: CloseDialogProps): ReactNode {
   const words = useWords();
   const backend = useBackend();
   const { currentPeriod } = useHealth();
-  const { period, numbers, tracksInDoubt } = report;
+  const { period, closedAt, numbers, tracksInDoubt } = report;
+  // The count also holds the numbers of waiting tracks, and those that an earlier closing reported.
+  const reportsAll = tracksInDoubt === 0 && closedAt === null;
   const closePeriod = useAction(
     () => backend.closePeriod(period),
     () => {
@@ -33,7 +35,7 @@ export function CloseDialog({ report, onClose }: CloseDialogProps): ReactNode {
       onConfirm={closePeriod.run}
       onClose={onClose}
     >
-      <Text>{t.closeText(formatNumber(numbers.blank))}</Text>
+      <Text>{t.closeText(reportsAll ? formatNumber(numbers.blank) : null)}</Text>
       {period >= currentPeriod && <Notice tone="warn" text={t.stillRunning} />}
       {tracksInDoubt > 0 && <Notice tone="warn" text={t.tracksInDoubt} />}
       {numbers.unconfirmed > 0 && (

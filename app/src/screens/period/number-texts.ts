@@ -30,8 +30,8 @@ export const numberTexts = defineTexts({
     blankReport: (prefix: string, count: string) => `Blank report ${prefix} (${count})`,
     close: 'Close period',
     closeTitle: (period: string) => `Close ${period}?`,
-    closeText: (blank: string) =>
-      `Its tracks are sealed, and their blank numbers (${blank}) are reported to the platform. This cannot be undone.`,
+    closeText: (blank: string | null) =>
+      `Its tracks are sealed, and their blank numbers ${blank ? `(${blank}) ` : ''}are reported to the platform. This cannot be undone.`,
     stillRunning: 'This period is still running. You will need a new track to issue again.',
     stillUnconfirmed: (count: string) =>
       `Not yet confirmed: ${count}. They still have to reach the platform.`,
@@ -66,7 +66,7 @@ export const numberTexts = defineTexts({
     close: '結算這一期',
     closeTitle: (period) => `結算 ${period}？`,
     closeText: (blank) =>
-      `結算會封存這一期的字軌，並向平台申報 ${blank} 個空白未使用號碼。結算後無法復原。`,
+      `結算會封存這一期的字軌，並向平台申報${blank ? ` ${blank} 個` : ''}空白未使用號碼。結算後無法復原。`,
     stillRunning: '這一期還沒結束，結算後要新增字軌才能再開發票。',
     stillUnconfirmed: (count) => `還有 ${count} 張發票平台尚未確認，結算後仍須完成上傳。`,
     done: '已完成結算',

@@ -3,8 +3,9 @@ import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
 import { partChange } from '@einvoice/core/tracks/part-change';
 import { rangeLabel } from '@einvoice/core/tracks/track';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
+import { useHealth } from '../../state';
 import { ConfirmDialog, Figure, Notice, Stack, ValueRow } from '../../ui';
 import { useJustOpened } from './just-opened';
 import { partTexts } from './part-texts';
@@ -27,7 +28,9 @@ export function ConfirmPartDialog({
   const t = useTexts(partTexts);
   const justOpened = useJustOpened();
   const start = useStartTrack(track, onDone);
-  const { firstNo, lastNo, givenUp, takenBack } = partChange(track, part);
+  // Counted once: after a lost reply, the track may already show the change.
+  const [{ firstNo, lastNo, givenUp, takenBack }] = useState(partChange(track, part));
+  const givenUpText = track.period < useHealth().currentPeriod ? t.givenUpLateText : t.givenUpText;
   const overtaken = start.error instanceof Refusal && start.error.code === 'track_in_use';
   return (
     <ConfirmDialog
@@ -47,7 +50,7 @@ export function ConfirmPartDialog({
           <ValueRow figure label={t.lastNo} value={invoiceNumber(track.prefix, lastNo)} />
         </Stack>
       )}
-      {givenUp > 0 && <Notice tone="warn" title={t.givenUp(givenUp)} text={t.givenUpText} />}
+      {givenUp > 0 && <Notice tone="warn" title={t.givenUp(givenUp)} text={givenUpText} />}
       {takenBack > 0 && (
         <Notice tone="warn" title={t.takenBack(takenBack)} text={t.takenBackText} />
       )}

@@ -1,9 +1,11 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { Refusal } from '@einvoice/core/refusal';
 import {
   BOOKLET,
   isUnusuallyLarge,
   isWholeBooklets,
   outsidePart,
+  rangeLabel,
   rangeSize,
 } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
@@ -32,22 +34,29 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
   const elsewhere = outsidePart(track);
   const size = formatNumber(rangeSize(track));
   const whole = isWholeBooklets(track);
+
+  function leave(): void {
+    onClose();
+    navigation.popTo('Tracks');
+  }
+
   const add = useAction(
     () => backend.addTrack(track),
     () => {
       toast(t.added);
-      onClose();
-      navigation.popTo('Tracks');
+      leave();
     },
   );
+  // As it is when a lost reply is tried again.
+  const isHere = add.error instanceof Refusal && add.error.extras.otherTrack === rangeLabel(track);
 
   return (
     <ConfirmDialog
       title={t.confirmTitle}
-      confirmLabel={t.title}
+      confirmLabel={isHere ? words.done : t.title}
       busy={add.busy}
-      error={add.error}
-      onConfirm={add.run}
+      error={!isHere && add.error}
+      onConfirm={isHere ? leave : add.run}
       onClose={onClose}
     >
       {isUnusuallyLarge(track) && (
@@ -78,6 +87,7 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
       {!whole && (
         <Notice tone="warn" title={tracks.warning.not_whole_booklets} text={t.notWholeBooklets} />
       )}
+      {isHere && <Notice text={t.alreadyAdded} />}
     </ConfirmDialog>
   );
 }

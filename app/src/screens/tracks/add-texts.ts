@@ -30,6 +30,7 @@ export const addTexts = defineTexts({
     unusuallyLarge: (count: string) =>
       `This range holds ${count} numbers. Check every digit: numbers that are not yours would be issued, or reported blank.`,
     added: 'Track added',
+    alreadyAdded: 'This track has already been added.',
     import: 'Import CSV',
     imported: 'Import result',
     outcome: { added: 'Added', unchanged: 'Already here', skipped: 'Skipped' },
@@ -73,6 +74,7 @@ export const addTexts = defineTexts({
     unusuallyLarge: (count) =>
       `這段號碼共有 ${count} 個，請逐位核對，以免把別人的號碼拿來開立或申報為空白。`,
     added: '已新增字軌',
+    alreadyAdded: '這組字軌已經新增過了。',
     import: '匯入字軌檔',
     imported: '匯入結果',
     outcome: { added: '已新增', unchanged: '原本就有', skipped: '已略過' },

@@ -20,6 +20,8 @@ export const partTexts = defineTexts({
     givenUp: (count: number) => `${numbers(count)} will count as another system’s`,
     givenUpText:
       'They are not issued here, nor reported blank. You can take them back until the next invoice from this track.',
+    givenUpLateText:
+      'They are not reported blank. This cannot be undone once the period is closed, which it may be already.',
     takeBack: (count: number) => `Take back ${numbers(count)}`,
     takenBack: (count: number) => `${numbers(count)} will be this server’s again`,
     takenBackText: 'Make sure that no other system has used them, or they are issued twice.',
@@ -44,6 +46,7 @@ export const partTexts = defineTexts({
     givenUp: (count) => `${formatNumber(count)} 個號碼將視為其他系統使用`,
     givenUpText:
       '本系統不會開立這些號碼，也不會申報為空白。這組字軌開出下一張發票之前，都可以收回。',
+    givenUpLateText: '這些號碼不會申報為空白。這一期可能已經結算，結算後就無法收回。',
     takeBack: (count) => `收回 ${formatNumber(count)} 個號碼`,
     takenBack: (count) => `${formatNumber(count)} 個號碼將改回由本系統使用`,
     takenBackText: '請確認其他系統沒有用過這些號碼，否則會重複開立。',
