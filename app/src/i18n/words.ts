@@ -1,4 +1,5 @@
 import { rocPeriodLabel } from '@einvoice/core/period';
+import { TYPE_NAMES_ZH } from '@einvoice/core/transmission/type-names';
 import { defineTexts, useTexts } from './texts';
 
 const MONTH_PAIRS = ['Jan–Feb', 'Mar–Apr', 'May–Jun', 'Jul–Aug', 'Sep–Oct', 'Nov–Dec'];
@@ -97,14 +98,7 @@ const words = defineTexts({
       abandoned: '已放棄',
     },
     voidIs: (state) => `作廢${state}`,
-    messageType: {
-      F0401: '開立發票',
-      F0501: '作廢發票',
-      F0701: '註銷發票',
-      G0401: '開立折讓',
-      G0501: '作廢折讓',
-      E0402: '空白未使用字軌',
-    },
+    messageType: TYPE_NAMES_ZH,
     invoiceType: { B2C: '一般消費者', B2B: '打統編' },
     taxType: { taxable: '應稅', zero: '零稅率', exempt: '免稅', mixed: '混合稅率' },
     carrier: { none: '無載具', mobile: '手機條碼', citizen: '自然人憑證', donation: '捐贈' },

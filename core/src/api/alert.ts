@@ -40,6 +40,6 @@ export interface Alert {
   /** What it names: a number, a track, a folder, a file, a setting or a date. */
   subject: string | null;
   dueAt: string | null;
-  /** With `messages_failed`: the first few. */
+  /** With `messages_failed`: the latest few. */
   failures?: Failure[];
 }
