@@ -26,8 +26,6 @@ export const later = (at: Instant, milliseconds: number): Date =>
 
 const toMilliseconds = (at: Instant): number => new Date(at).getTime();
 
-export const earliest = (...times: Instant[]): Date =>
-  new Date(Math.min(...times.map(toMilliseconds)));
 export const latest = (...times: Instant[]): Date =>
   new Date(Math.max(...times.map(toMilliseconds)));
 

@@ -53,10 +53,11 @@ export function createLoop(context: Context, jobs: Job[]): Loop {
     inbound: withTurnkey({
       withdrawals: () => finishWithdrawals(context),
       pickups: createPickupTracker(context),
-      results: createResultReader(context),
       tables: async (pass) => {
         if (tables) await readTables(context, tables, pass);
       },
+      // Last, since how far a file is believed depends on whether the tables could be read.
+      results: createResultReader(context),
     }),
     jobs: [followClock, ...jobs].map((job) => async () => job(context)),
     outbound: [trial(context, 'handOff', send), notingTrouble(context, 'handOff', send)],

@@ -40,10 +40,14 @@ async function withBatchFault(
 
 /**
  * The invoice that a ProcessResult accepts may be another system's with the same number. Turnkey's
- * database names our file, and a summary lists both copies, so with a database we wait for those.
+ * database names our file, and a summary lists both copies, so while it can be read we wait for those.
  */
-function withoutDoubtful({ settings }: Context, result: BatchResult): BatchResult {
+async function withoutDoubtful(
+  { db, settings }: Context,
+  result: BatchResult,
+): Promise<BatchResult> {
   if (!settings.turnkey.databaseUrl || result.counts) return result;
+  if (await db('troubles').where({ kind: 'turnkey_database_unreachable' }).first()) return result;
   const verdicts = result.verdicts.filter(
     ({ type, outcome }) => type !== 'F0401' || outcome !== 'accepted',
   );
@@ -55,7 +59,7 @@ export async function recordResults(context: Context, results: BatchResult[]): P
   const verdicts: BatchVerdict[][] = [];
   for (const result of results) {
     await context.db('batches').insert({ id: result.batch.id }).onConflict().ignore();
-    verdicts.push(await withBatchFault(context, withoutDoubtful(context, result)));
+    verdicts.push(await withBatchFault(context, await withoutDoubtful(context, result)));
   }
   await applyVerdicts(context, verdicts.flat());
   for (const { batch, fault } of results) if (fault) await recordFault(context, batch, fault);
