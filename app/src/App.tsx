@@ -8,7 +8,7 @@ import { LockGate } from './screens/lock/LockGate';
 import { catchUp, restore } from './state/connection';
 import { DeviceContext, useDevice } from './state/device';
 import { queryClient } from './state/query-client';
-import { Failed } from './ui';
+import { Failed, TapShield } from './ui';
 
 export function App({ device }: { device: Device }): ReactNode {
   return (
@@ -20,6 +20,7 @@ export function App({ device }: { device: Device }): ReactNode {
               <Navigation />
             </LockGate>
           </Launch>
+          <TapShield />
         </SafeAreaProvider>
       </QueryClientProvider>
     </DeviceContext>

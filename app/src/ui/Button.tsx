@@ -7,7 +7,7 @@ import { sizes, space, useColors } from './theme';
 
 interface PressProps extends Pick<
   TappableProps,
-  'ref' | 'disabled' | 'aria-label' | 'aria-expanded'
+  'ref' | 'disabled' | 'repeatable' | 'aria-label' | 'aria-expanded'
 > {
   label: string;
   onPress: () => void;

@@ -6,7 +6,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { sizes, space, useColors } from './theme';
 
-interface ChipProps extends Pick<TappableProps, 'aria-label'> {
+interface ChipProps extends Pick<TappableProps, 'repeatable' | 'aria-label'> {
   label: string;
   onPress: () => void;
   selected?: boolean;

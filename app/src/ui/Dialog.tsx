@@ -8,6 +8,7 @@ import { useSessionStore } from '../state/session';
 import { IconButton } from './Button';
 import { Rule } from './Rule';
 import { Row, Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { Heading } from './Text';
 import { sizes, space, useColors } from './theme';
 
@@ -108,6 +109,7 @@ export function Dialog({
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -26,6 +26,7 @@ export { Stamp, STATE_LOOKS, StateStamp, StatusStamp } from './Stamp';
 export { Empty, Failed, Loaded, Loading } from './states';
 export { SwitchRow } from './SwitchRow';
 export { Tappable, type TappableRef } from './Tappable';
+export { DOUBLE_TAP_MS, TapShield } from './TapShield';
 export { Figure, Heading, Text } from './Text';
 export * from './theme';
 export { toast } from './Toast';

@@ -6,12 +6,10 @@ import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan } from '../../state';
-import { Button, toast, type TappableRef } from '../../ui';
+import { Button, DOUBLE_TAP_MS, toast, type TappableRef } from '../../ui';
 import { useCounterKeys } from './counter-keys';
 import { detailTexts } from './detail-texts';
 import { InvoiceDetail } from './InvoiceDetail';
-
-const DOUBLE_TAP_MS = 350;
 
 const texts = defineTexts({
   en: { unknownCode: 'That is not a carrier, a donation code or a proof.' },
@@ -47,7 +45,7 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
 function NextSaleButton({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTexts(detailTexts);
   const button = useRef<TappableRef>(null);
-  // It appears where Submit was, and a second tap or Enter must not skip the result.
+  // It appears where Submit was, and an impatient tap or Enter must not skip the result.
   const [tappable, setTappable] = useState(false);
 
   useEffect(() => {

@@ -74,7 +74,12 @@ function SoldItems({ label, q, line }: { label: string; q: string; line?: number
   return (
     <ChipRow label={label}>
       {items.slice(0, MAX_CHIPS).map((item) => (
-        <Chip key={item.description} label={labelOf(item)} onPress={() => take(item)} />
+        <Chip
+          key={item.description}
+          repeatable={line === undefined}
+          label={labelOf(item)}
+          onPress={() => take(item)}
+        />
       ))}
     </ChipRow>
   );

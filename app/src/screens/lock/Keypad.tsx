@@ -43,6 +43,7 @@ export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadPr
   const digitKey = (digit: string): ReactNode => (
     <View key={digit} style={styles.cell}>
       <Tappable
+        repeatable
         disabled={disabled}
         onPress={() => press(digit)}
         style={[styles.key, { borderColor: colors.outline }]}
@@ -69,6 +70,7 @@ export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadPr
         {digitKey('0')}
         <View style={styles.cell}>
           <IconButton
+            repeatable
             label={t.erase}
             icon={Delete}
             disabled={disabled}
