@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
-import { button } from '../support/counter';
+import { button, scan } from '../support/counter';
 import {
   guessWrong,
   leaveFor,
@@ -69,6 +69,15 @@ test('nothing shows behind the lock or in the app switcher, and an open dialog k
 
   await page.keyboard.type(PASSCODE);
   expect(await page.getByLabel('Reason', { exact: true }).inputValue()).toBe('half typed');
+});
+
+test("a customer's barcode scanned at the lock does not spoil the passcode", async () => {
+  const { page } = await openWithLock();
+  await leaveFor(page, 61);
+  await lockScreen(page).waitFor();
+  await scan(page, '/ABC+123');
+  await page.keyboard.type(PASSCODE);
+  await settings(page).waitFor();
 });
 
 test('a half-typed sale survives the lock, and takes none of the passcode’s keys', async () => {

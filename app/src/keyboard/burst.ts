@@ -12,7 +12,7 @@ const ENDINGS = ['Enter', 'Tab'];
 export type BurstStep = { kind: 'start' | 'echo' | 'other' } | { kind: 'end'; code: string };
 
 /** Tells a keyboard-style scanner from typing: it sends a code all at once, then Enter or Tab. */
-export function burstReader(): (press: KeyPress) => BurstStep {
+export function burstReader(): (press: Pick<KeyPress, 'key' | 'at'>) => BurstStep {
   let code = '';
   let lastAt = -Infinity;
 

@@ -78,7 +78,8 @@ export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadPr
           />
         </View>
       </Row>
-      <HardwareKeys onPress={press} />
+      {/* A code's digits would put every passcode after them out of step. */}
+      <HardwareKeys onPress={press} onScan={() => setDigits('')} />
     </Stack>
   );
 }
