@@ -4,6 +4,7 @@ import { button, choose, field, focusOn, isInView, see, submit, type } from '../
 import { line } from '../support/shop';
 
 const B2B = { type: 'B2B', buyerTaxId: '04595252' };
+const FRUIT = line(150, { description: '當季水果', taxType: 'exempt' });
 
 const lineOf = (page, seq: number) => page.getByRole('group', { name: `Line ${seq}` });
 const checkedIn = (group) => group.getByRole('radio', { checked: true }).allInnerTexts();
@@ -17,7 +18,7 @@ async function giveTaxId(page) {
 
 test('a tax type stays on its own line, and shows there', async () => {
   const { page, shop } = await openApp();
-  await shop.issue({ items: [line(150, { description: '當季水果', taxType: 'exempt' })] });
+  await shop.issue({ items: [FRUIT] });
   await page.goto('/issue');
 
   await button(page, '當季水果 $150').click();
@@ -39,6 +40,47 @@ test('a tax type stays on its own line, and shows there', async () => {
   await choose(page, 'By line');
   await button(page, '蛋糕 $105').click();
   expect(await submit(page, shop)).toMatchObject({ exemptAmount: 80, taxAmount: 5 });
+});
+
+test('a slip onto Exempt or Taxable loses no tax type of a line', async () => {
+  const { page, shop } = await openApp();
+  await shop.issue({ items: [FRUIT] });
+  await page.goto('/issue');
+  await button(page, '當季水果 $150').click();
+  await button(page, 'Add line').click();
+  await field(page, 'Unit price', 1).fill('105');
+  for (const slip of ['Exempt', 'Taxable']) {
+    await choose(page, slip);
+    await choose(page, 'By line');
+    expect(await lineTypes(page)).toEqual(['Exempt', 'Taxable']);
+  }
+});
+
+test('another product typed over a line takes nothing from the one before', async () => {
+  const { page, shop } = await openApp({ size: 'desktop' });
+  const { id } = await shop.issue({ items: [line(105, { unit: '杯' }), FRUIT] });
+  await page.goto('/issue');
+
+  await button(page, '當季水果 $150').click();
+  await field(page, 'Description').fill('當季水果（大）');
+  expect(await lineTypes(page)).toEqual(['Exempt']);
+  await field(page, 'Description').fill('餅乾');
+  expect(await submit(page, shop)).toMatchObject({ taxType: 'taxable', totalAmount: 150 });
+
+  await button(page, 'Next sale').click();
+  await button(page, '當季水果 $150').click();
+  await field(page, 'Description').fill('拿');
+  await page.getByLabel('Sold before').getByRole('button', { name: '拿鐵 $105' }).click();
+  await see(page, 'NT$105');
+
+  await field(page, 'Description').fill('場地');
+  await field(page, 'Unit price').fill('1000');
+  await giveTaxId(page);
+  expect(await submit(page, shop)).toMatchObject({ totalAmount: 1050 });
+
+  await page.goto(`/issue?from=${id}`);
+  await field(page, 'Description').fill('蛋糕');
+  expect((await submit(page, shop)).items[0]).toMatchObject({ description: '蛋糕', unit: null });
 });
 
 test('a discount comes off, however its figure is entered', async () => {

@@ -1,5 +1,3 @@
-import { Faults } from '@einvoice/core/faults';
-import { readLines } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
@@ -19,7 +17,7 @@ import {
 import type { Draft } from './draft';
 import { SaleField } from './fields';
 import { useDraftAfterKey, useSaleForm } from './form';
-import { DISCOUNT, GOODS, lineRequest } from './line-draft';
+import { DISCOUNT, GOODS, readLine } from './line-draft';
 import { LineTaxType } from './LineTaxType';
 import { texts } from './texts';
 
@@ -105,7 +103,7 @@ export const LineFields = memo(function LineFields({
 
 function LineAmount({ index }: { index: number }): ReactNode {
   const line = useDraftAfterKey(`items.${index}`).items[index];
-  const [priced] = line ? readLines({ type: 'B2C', items: [lineRequest(line)] }, new Faults()) : [];
+  const priced = line && readLine(line);
   return (
     <Figure bold align="right" style={styles.amount}>
       {priced ? formatNumber(priced.amount) : ''}

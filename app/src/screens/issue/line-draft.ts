@@ -1,10 +1,14 @@
 import type { Line, LineRequest } from '@einvoice/core/api/invoice';
 import type { TaxType } from '@einvoice/core/api/terms';
+import { Faults } from '@einvoice/core/faults';
+import { readLines } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 
 // What an unnamed line is called on the invoice, which is in Chinese whatever the app speaks.
 export const GOODS = '商品';
 export const DISCOUNT = '折扣';
+
+type Sold = Pick<Line, 'description' | 'unitPrice' | 'taxType'>;
 
 export interface LineDraft {
   description: string;
@@ -16,6 +20,8 @@ export interface LineDraft {
   taxType: TaxType | null;
   /** Whether the price includes tax, if it comes from an earlier invoice. */
   withTax: boolean | null;
+  /** The suggestion that filled the line. */
+  suggested?: Sold;
   /** Keeps a till's own amount and unit, for a line that repeats one. */
   original?: Line;
 }
@@ -31,24 +37,41 @@ export const blankLine = (): LineDraft => ({
 
 const unsigned = (figure: string): string => figure.replace(/^-/, '');
 
-/** One unit of something that was sold before. */
-export const soldLine = (
-  { description, unitPrice, taxType }: Pick<Line, 'description' | 'unitPrice' | 'taxType'>,
-  withTax: boolean,
-): LineDraft => ({
+const soldLine = ({ description, unitPrice, taxType }: Sold, withTax: boolean): LineDraft => ({
+  ...blankLine(),
   description,
-  quantity: '1',
   unitPrice: unsigned(unitPrice),
   discount: unitPrice.startsWith('-'),
-  taxType,
   withTax: taxType === 'taxable' ? withTax : null,
+});
+
+export const suggestedLine = (suggested: Sold, withTax: boolean): LineDraft => ({
+  ...soldLine(suggested, withTax),
+  suggested,
 });
 
 export const repeatedLine = (original: Line, withTax: boolean): LineDraft => ({
   ...soldLine(original, withTax),
   quantity: original.quantity,
+  taxType: original.taxType,
   original,
 });
+
+// A name that was only added to, as with a size, is still the same item's.
+const isStill = (line: LineDraft, sold: Sold): boolean =>
+  line.description.includes(sold.description);
+
+/** The line's suggestion, until another name is typed over it. */
+export const suggestionOn = (line: LineDraft): Sold | undefined =>
+  line.suggested && isStill(line, line.suggested) ? line.suggested : undefined;
+
+/** Empty while the line has the price that a suggestion gave it. */
+export const ownPriceOf = ({ suggested, unitPrice }: LineDraft): string =>
+  suggested && unitPrice === unsigned(suggested.unitPrice) ? '' : unitPrice;
+
+/** Whether nothing is left of the suggestion that filled the line. */
+export const isOverwritten = (line: LineDraft): boolean =>
+  Boolean(line.suggested && !suggestionOn(line) && ownPriceOf(line));
 
 /** A discount is never blank, so that a sale cannot go out with its figure forgotten. */
 export const isBlank = (line: LineDraft): boolean =>
@@ -69,6 +92,10 @@ export function lineRequest(line: LineDraft): LineRequest {
     quantity,
     unitPrice,
     amount: samePrice ? original.amount : null,
-    unit: original?.unit,
+    unit: original && isStill(line, original) ? original.unit : undefined,
   };
 }
+
+/** The line as the server would read it, if it can be read. */
+export const readLine = (line: LineDraft): Line | undefined =>
+  readLines({ type: 'B2C', items: [lineRequest(line)] }, new Faults())[0];

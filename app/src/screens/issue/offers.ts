@@ -1,13 +1,11 @@
 import type { SoldItem } from '@einvoice/core/api/invoice';
 import type { Draft, Edit } from './draft';
-import { soldLine, type LineDraft } from './line-draft';
+import { ownPriceOf, suggestedLine, type LineDraft } from './line-draft';
 import { byLine } from './tax-types';
 
 /** Leaves out a price that is not on the sale's basis, since it would be 5% wrong. */
 export function offerOf(item: SoldItem, basis: boolean | null): LineDraft {
-  const line = soldLine(item, item.pricesIncludeTax);
-  // A discount had the tax type of that sale's goods, and takes that of this one's.
-  if (line.discount) line.taxType = null;
+  const line = suggestedLine(item, item.pricesIncludeTax);
   const priceHolds = line.withTax === null || basis === null || line.withTax === basis;
   return priceHolds ? line : { ...line, unitPrice: '', withTax: null };
 }
@@ -25,15 +23,14 @@ export function addOffer(draft: Draft, offered: LineDraft): Edit {
 
 /** Puts an item on a line, and keeps the figures typed there. Its tax type reaches no other line. */
 export function takeOffer(draft: Draft, offered: LineDraft, index: number): Edit {
-  // Zero-rating comes of who buys, not of what is sold.
-  const fits = !offered.taxType || draft.taxType === offered.taxType || draft.taxType === 'zero';
+  // A discount takes the tax type of this sale's goods, and zero-rating comes of who buys.
+  const fits = offered.discount || [offered.suggested?.taxType, 'zero'].includes(draft.taxType);
   const { taxType, items: before } = fits ? draft : byLine(draft);
   const typed = before[index] ?? offered;
-  const ownPrice = typed.unitPrice !== '' && typed.unitPrice !== offered.unitPrice;
   const line = {
     ...offered,
     quantity: typed.quantity,
-    ...(ownPrice && { unitPrice: typed.unitPrice, withTax: null }),
+    ...(hasOtherPrice(typed, offered) && { unitPrice: typed.unitPrice, withTax: null }),
   };
 
   const items = [...before];
@@ -41,10 +38,13 @@ export function takeOffer(draft: Draft, offered: LineDraft, index: number): Edit
   return { items, taxType, pricesIncludeTax: line.withTax ?? draft.pricesIncludeTax };
 }
 
+const hasOtherPrice = (line: LineDraft, offered: LineDraft): boolean =>
+  !['', offered.unitPrice].includes(ownPriceOf(line));
+
 const lacksOnlyName = (line: LineDraft, offered: LineDraft): boolean =>
   line.description === '' &&
   line.discount === offered.discount &&
-  (!line.unitPrice || !offered.unitPrice || line.unitPrice === offered.unitPrice);
+  (!offered.unitPrice || !hasOtherPrice(line, offered));
 
 const isOneMore = (line: LineDraft, offered: LineDraft): boolean =>
   line.description === offered.description &&

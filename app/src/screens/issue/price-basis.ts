@@ -3,7 +3,7 @@ import { Faults } from '@einvoice/core/faults';
 import { readLines } from '@einvoice/core/invoices/lines';
 import { grossLines } from '@einvoice/core/invoices/pricing';
 import { requestOf, type Draft, type Edit } from './draft';
-import { repeatedLine } from './line-draft';
+import { isOverwritten, repeatedLine } from './line-draft';
 
 /** Whether the sale's prices include tax. Null for a business sale that has no price yet. */
 export function basisOf({ type, items, pricesIncludeTax }: Draft): boolean | null {
@@ -16,7 +16,7 @@ export function basisOf({ type, items, pricesIncludeTax }: Draft): boolean | nul
  * figures, and for a business are on this device's usual basis.
  */
 export function rebase(draft: Draft, type: InvoiceType, usuallyWithTax: boolean): Edit {
-  const known = draft.items.map((line) => line.withTax);
+  const known = draft.items.filter((line) => !isOverwritten(line)).map((line) => line.withTax);
   if (type === 'B2B') return { pricesIncludeTax: known.includes(true) || usuallyWithTax };
   if (draft.pricesIncludeTax || !known.includes(false)) return {};
 

@@ -1,23 +1,23 @@
 import type { TaxType } from '@einvoice/core/api/terms';
 import type { Draft, Edit } from './draft';
-import { isBlank, isDiscount, type LineDraft } from './line-draft';
+import { isBlank, isDiscount, suggestionOn, type LineDraft } from './line-draft';
 
 type TaxedLines = Pick<Draft, 'items' | 'taxType'>;
 
-/** Unless the cashier says otherwise, goods are taxable and a discount comes off taxable goods first. */
+const taxTypeOfGoods = (line: LineDraft): TaxType =>
+  line.taxType ?? suggestionOn(line)?.taxType ?? 'taxable';
+
+/** Unless the cashier says otherwise, typed goods are taxable and a discount comes off taxable goods first. */
 export function taxTypeOf(line: LineDraft, { items, taxType }: TaxedLines): TaxType {
   if (taxType !== 'mixed') return taxType;
-  if (line.taxType || !isDiscount(line)) return line.taxType ?? 'taxable';
-  const sold = items
-    .filter((other) => !isBlank(other) && !isDiscount(other))
-    .map((goods) => goods.taxType ?? 'taxable');
-  return sold.includes('taxable') ? 'taxable' : (sold[0] ?? 'taxable');
+  if (!isDiscount(line)) return taxTypeOfGoods(line);
+  const sold = items.filter((other) => !isBlank(other) && !isDiscount(other)).map(taxTypeOfGoods);
+  return line.taxType ?? (sold.includes('taxable') ? 'taxable' : (sold[0] ?? 'taxable'));
 }
 
 export const hasZeroRated = (draft: Draft): boolean =>
-  draft.taxType === 'mixed'
-    ? draft.items.some((line) => line.taxType === 'zero' && !isBlank(line))
-    : draft.taxType === 'zero';
+  draft.taxType === 'zero' ||
+  draft.items.some((line) => !isBlank(line) && taxTypeOf(line, draft) === 'zero');
 
 /** Lets each line have its own tax type, starting from the one that it has now. */
 export function byLine({ items, taxType }: TaxedLines): TaxedLines {
@@ -28,5 +28,11 @@ export function byLine({ items, taxType }: TaxedLines): TaxedLines {
   };
 }
 
-export const chooseTaxType = (draft: Draft, taxType: Draft['taxType']): Edit =>
-  taxType === 'mixed' ? byLine(draft) : { taxType };
+/** Choosing one type for the whole sale by mistake, and then By line again, loses no line's own. */
+export function chooseTaxType(draft: Draft, taxType: Draft['taxType']): Edit {
+  if ((taxType === 'mixed') === (draft.taxType === 'mixed')) return { taxType };
+  const items = draft.items.map((line) =>
+    line.taxType || isDiscount(line) ? line : { ...line, taxType: taxTypeOf(line, draft) },
+  );
+  return { items, taxType };
+}
