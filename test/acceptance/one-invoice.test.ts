@@ -4,6 +4,7 @@ import {
   button,
   choose,
   field,
+  focusOn,
   invoicesOf,
   scan,
   see,
@@ -12,6 +13,7 @@ import {
   text,
   type,
 } from '../support/counter';
+import { confirm } from '../support/office';
 import { sale } from '../support/shop';
 
 const ISSUING = '**/v1/invoices';
@@ -33,6 +35,14 @@ async function sellUnanswered({ page, door, shop }) {
   door.loseNextReply('silence');
   await sell(page, '105');
   await expect.poll(() => invoicesOf(shop)).toHaveLength(1);
+}
+
+/** The same, and the network stays down until the app has given up. */
+async function sellIntoDoubt(app) {
+  await sellUnanswered(app);
+  app.door.offline = true;
+  await app.page.clock.fastForward(15_000);
+  await see(app.page, IN_DOUBT);
 }
 
 async function enterBuyer(page) {
@@ -75,10 +85,7 @@ test('a double tap issues once, and the next identical order is a sale of its ow
 test('an edit after a timeout makes no second invoice', async () => {
   const app = await openTill();
   const { page, door, shop } = app;
-  await sellUnanswered(app);
-  door.offline = true;
-  await page.clock.fastForward(15_000);
-  await see(page, IN_DOUBT);
+  await sellIntoDoubt(app);
   expect(await text(page, /failed/i).count()).toBe(0);
 
   await field(page, 'Unit price').fill('150');
@@ -122,13 +129,50 @@ test("after a lost reply, the next sale has nothing of the last customer's", asy
   const app = await openTill();
   const { page, door, shop } = app;
   await enterBuyer(page);
-  await sellUnanswered(app);
-  door.offline = true;
-  await page.clock.fastForward(15_000);
-  await see(page, IN_DOUBT);
+  await sellIntoDoubt(app);
   await field(page, 'Unit price').fill('60');
   door.offline = false;
   await button(page, 'This is a new sale').click();
+  expect(await submit(page, shop)).toMatchObject({ ...NO_BUYER, totalAmount: 60 });
+});
+
+test('after a lost reply, the lines that were issued leave the form', async () => {
+  const app = await openTill();
+  const { page, door, shop } = app;
+  await sellIntoDoubt(app);
+  await field(page, 'Quantity').fill('3');
+  await button(page, 'Add line').click();
+  await field(page, 'Unit price', 1).fill('60');
+  door.offline = false;
+  await button(page, 'This is a new sale').click();
+  await focusOn(page, 'Unit price');
+  expect((await submit(page, shop)).items).toMatchObject([{ amount: 210 }, { amount: 60 }]);
+});
+
+test("after a lost reply and Clear, the same order is the next customer's", async () => {
+  const app = await openTill();
+  const { page, door, shop } = app;
+  await sellIntoDoubt(app);
+  await button(page, 'Clear').click();
+  await confirm(page, 'Clear');
+  await field(page, 'Unit price').fill('105');
+  door.offline = false;
+  await button(page, 'This is a new sale').click();
+  expect(await submit(page, shop)).toMatchObject({ number: 'AB10000001', totalAmount: 105 });
+});
+
+test('a reissue that was issued during a reload does not wait to be issued again', async () => {
+  const { page, door, shop } = await openApp();
+  const { id } = await shop.issue({ carrierCode: '/ABC+123' });
+  await shop.post(`/v1/invoices/${id}/void`, { reason: '金額打錯' });
+  await page.goto(`/issue?from=${id}`);
+  door.loseNextReply('silence');
+  await button(page, 'Submit').click();
+  await expect.poll(() => invoicesOf(shop)).toHaveLength(2);
+
+  await page.reload();
+  await button(page, 'This is a new sale').click();
+  await field(page, 'Unit price').fill('60');
   expect(await submit(page, shop)).toMatchObject({ ...NO_BUYER, totalAmount: 60 });
 });
 

@@ -1,6 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp } from '../support/browser';
-import { button, choose, field, lastInvoice, see, seeValue, submit } from '../support/counter';
+import {
+  button,
+  choose,
+  field,
+  lastInvoice,
+  scan,
+  see,
+  seeValue,
+  submit,
+} from '../support/counter';
 import { confirm } from '../support/office';
 import { line } from '../support/shop';
 
@@ -105,6 +114,29 @@ test('a reissue survives a look at the list, and a voided invoice of any period 
   await see(page, 'Issuing AB10000000 again (NT$180)');
   await page.reload();
   expect(await submit(page, shop)).toMatchObject({ number: 'CD10000000', totalAmount: 180 });
+});
+
+test("a barcode that came too late reaches the reissue, and not the next customer's sale", async () => {
+  const { page, shop } = await openApp({ path: '/issue' });
+  const openList = () => page.getByRole('link', { name: 'Invoices' }).click();
+  await field(page, 'Unit price').fill('105');
+  await submit(page, shop);
+  await scan(page, '/ABC+123');
+  await see(page, 'The scanned code is on this sale');
+  await openList();
+  await button(page, /^AB10000000/).click();
+  await correct(page, 'Void and reissue');
+  await see(page, 'Issuing AB10000000 again (NT$105)');
+
+  await openList();
+  await button(page, /^AB10000000/).waitFor();
+  await scan(page, '/ABC+123');
+  await see(page, 'The scanned code is on this reissue');
+  expect(await submit(page, shop)).toMatchObject({ carrierCode: '/ABC+123', totalAmount: 105 });
+
+  await button(page, 'Next sale').click();
+  await field(page, 'Unit price').fill('60');
+  expect(await submit(page, shop)).toMatchObject({ carrierCode: null, totalAmount: 60 });
 });
 
 test('a reissue of a sale that has an invoice says so', async () => {

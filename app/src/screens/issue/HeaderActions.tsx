@@ -4,7 +4,7 @@ import { KeyCatcher } from '../../keyboard/relays';
 import { ConfirmButton, ScanButton } from '../../ui';
 import { useCarrierScanner, useTakeCode } from './scanning';
 import { texts } from './texts';
-import { closeDraft, NEW_SALE, useSending } from './till';
+import { clearDraft, NEW_SALE, useSending } from './till';
 
 export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
   const t = useTexts(texts);
@@ -19,7 +19,7 @@ export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
         label={t.clear}
         disabled={sending}
         question={{ title: t.clearTitle, text, destructive: true }}
-        onConfirm={() => closeDraft(draftName)}
+        onConfirm={() => clearDraft(draftName)}
       />
       <ScanButton label={t.scan} disabled={sending} onCode={useTakeCode()} />
     </>

@@ -6,9 +6,10 @@ import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useInvoice } from '../../state';
 import { Empty, LoadingScreen, Screen, toast } from '../../ui';
+import { isBlank } from './line-draft';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
-import { closeDraft, startReissue, useTill } from './till';
+import { closeDraft, NEW_SALE, startReissue, useTill } from './till';
 
 export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const t = useTexts(texts);
@@ -34,7 +35,10 @@ function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): stri
   const unfinished = useTill(({ reissues }) => reissues.at(-1));
 
   useLayoutEffect(() => {
-    if (from) startReissue(from);
+    if (!from) return;
+    // A barcode that came too late for this invoice has started a sale. The next customer would get it.
+    if (useTill.getState().drafts[NEW_SALE]?.items.every(isBlank)) closeDraft(NEW_SALE);
+    startReissue(from);
   }, [from]);
   useLayoutEffect(() => {
     const latest = useTill.getState().reissues.at(-1);

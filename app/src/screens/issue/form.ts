@@ -18,6 +18,8 @@ import { useTill } from './till';
 
 export type SaleForm = UseFormReturn<Draft>;
 
+export const FIRST_PRICE = 'items.0.unitPrice';
+
 export const useSaleForm = (): SaleForm => useFormContext<Draft>();
 
 export const useSaleRules = (): SaleRules => useHealth().features;

@@ -1,10 +1,10 @@
-import type { Sale } from '@einvoice/core/api/invoice';
+import type { Line, Sale } from '@einvoice/core/api/invoice';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { blankDraft, draftOf, requestOf, type Draft } from './draft';
+import { isBlank, readLine, type LineDraft } from './line-draft';
 
-// Each entry of a sale, with the fields that stay or go with it.
+// Each entry of a sale but its lines, with the fields that stay or go with it.
 const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
-  ['items', ['items', 'taxType', 'customsClearance', 'zeroTaxReason']],
   ['buyerTaxId', ['buyerTaxId', 'type', 'pricesIncludeTax']],
   ['buyerName', ['buyerName']],
   ['buyerEmail', ['buyerEmail']],
@@ -12,6 +12,22 @@ const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
   ['donationCode', ['donationCode']],
   ['remark', ['remark']],
 ];
+
+/** Takes out each line that was sold, or as many of its units as were. */
+function unsoldLines(lines: LineDraft[], sold: Line[]): LineDraft[] {
+  const unmatched = [...sold];
+  return lines.flatMap((line) => {
+    const now = readLine(line);
+    const index = unmatched.findIndex(
+      ({ description, unitPrice }) =>
+        description === now?.description && unitPrice === now.unitPrice,
+    );
+    if (index < 0) return line;
+    const added = Number(now?.quantity) - Number(unmatched.splice(index, 1)[0]?.quantity);
+    if (added === 0) return [];
+    return added > 0 && Number.isInteger(added) ? { ...line, quantity: String(added) } : line;
+  });
+}
 
 /**
  * What remains of a form whose sale turns out to have been issued: only what was entered since.
@@ -25,7 +41,13 @@ export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
     ([entry]) => now[entry] && JSON.stringify(now[entry]) !== JSON.stringify(then[entry]),
   ).flatMap(([, fields]) => fields.map((field) => [field, draft[field]]));
 
-  const left: Draft = { ...blankDraft(), ...Object.fromEntries(kept) };
+  const items = unsoldLines(draft.items, issued.items);
+  const { taxType, customsClearance, zeroTaxReason } = draft;
+  const left: Draft = {
+    ...blankDraft(),
+    ...Object.fromEntries(kept),
+    ...(!items.every(isBlank) && { items, taxType, customsClearance, zeroTaxReason }),
+  };
   const onlyDonated = left.donationCode && left.carrierType === 'none';
   return onlyDonated ? { ...left, carrierType: 'donation' } : left;
 }

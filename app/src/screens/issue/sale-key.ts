@@ -14,26 +14,29 @@ export interface SaleKey {
   key: string;
   /** The API key's name, within which the server knows the key. */
   issuedBy: string;
+  /** A reissue outlasts a reload, and must end if it was issued. Version 0.1.0 stored none. */
+  draftName?: string;
   /** Whether any submit has gone without a definite answer. */
   inDoubt: boolean;
 }
 
 export type LastSale =
-  { outcome: 'answered' | 'unknown' | 'not_issued' } | { outcome: 'issued'; invoice: Invoice };
+  | { outcome: 'answered' | 'unknown' | 'not_issued' }
+  | { outcome: 'issued'; invoice: Invoice; draftName?: string };
 
 export async function submitSale(
   backend: Backend,
   slot: Slot<SaleKey>,
   request: InvoiceRequest,
-  issuedBy: string,
+  sender: Pick<SaleKey, 'issuedBy' | 'draftName'>,
 ): Promise<Invoice> {
-  const { key, inDoubt } = (await slot.read()) ?? { key: uuid(), inDoubt: false };
-  await slot.write({ key, issuedBy, inDoubt: true });
+  const held = (await slot.read()) ?? { key: uuid(), inDoubt: false };
+  await slot.write({ ...held, ...sender, inDoubt: true });
   try {
-    return await backend.issue(request, key);
+    return await backend.issue(request, held.key);
   } catch (error) {
     // A refusal answers this submit, and says nothing about an earlier one.
-    if (isDefinite(error)) await slot.write({ key, issuedBy, inDoubt });
+    if (isDefinite(error)) await slot.write({ ...held, issuedBy: sender.issuedBy });
     throw error;
   }
 }
@@ -47,7 +50,7 @@ export async function lookUpLastSale(
   if (!held) return { outcome: 'answered' };
   try {
     const invoice = await findInvoice(backend, held, caller);
-    if (invoice) return { outcome: 'issued', invoice };
+    if (invoice) return { outcome: 'issued', invoice, draftName: held.draftName };
     return { outcome: held.inDoubt ? 'not_issued' : 'answered' };
   } catch {
     return { outcome: held.inDoubt ? 'unknown' : 'answered' };

@@ -7,12 +7,11 @@ import { toast } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
 import { copyOf, type Draft } from './draft';
 import { takeCode } from './edits';
-import { showNote } from './feedback';
-import { applyEdit, useSaleForm, useSaleRules } from './form';
+import { showNote, useFeedback } from './feedback';
+import { applyEdit, FIRST_PRICE, useSaleForm, useSaleRules } from './form';
 import { texts } from './texts';
 import { useTill } from './till';
 
-const FIRST_PRICE = 'items.0.unitPrice';
 const FIGURE_FIELD = /\.(unitPrice|quantity)$/;
 const TEXT_FIELD = /(\.description|^remark)$/;
 const FIGURE = /^-?\d{0,7}(,\d{3})*(\.\d*)?$/;
@@ -67,12 +66,15 @@ export function useCarrierScanner(): void {
   );
 
   const takeEarlierScan = useEffectEvent(() => {
-    const { scanned, lastIssued, sending } = useTill.getState();
+    const { scanned, lastIssued, sending, reissues } = useTill.getState();
     if (!scanned) return;
     useTill.setState({ scanned: undefined });
     take(scanned);
-    // The last customer may have found their barcode too late.
-    if (lastIssued?.carrierType === 'none' && !sending) {
+    // A code that was not taken has had its own answer.
+    if (sending || useFeedback.getState().note) return;
+    // It may be the next customer's, or the last one may have found their barcode too late.
+    if (reissues.length > 0) showNote({ text: t.scannedForReissue, hint: t.notTheNextSale });
+    else if (lastIssued?.carrierType === 'none') {
       showNote({ text: t.scannedForThisSale, hint: t.notOnLastSale(lastIssued.number) });
     }
   });

@@ -15,11 +15,11 @@ import {
 } from '../../state';
 import { requestOf } from './draft';
 import { showFaults, showRefusal, useFeedback } from './feedback';
-import { previewOf, useSaleForm } from './form';
+import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
 import { lookUpLastSale, submitSale, type LastSale, type SaleKey } from './sale-key';
 import { windowSlot, type Slot } from './slot';
-import { closeSentDraft, useSending, useTill } from './till';
+import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
 
 const LAST_SALE = ['last-sale'];
 const LOOK_UP_MS = 2_000;
@@ -76,7 +76,8 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
     const isAwaited = (): boolean => useTill.getState().sent === sent;
     useTill.setState({ sent, sending: true });
 
-    const invoice = await submitSale(backend, slot, request, keyName).catch((error: unknown) => {
+    const sender = { issuedBy: keyName, draftName };
+    const invoice = await submitSale(backend, slot, request, sender).catch((error: unknown) => {
       if (!isAwaited()) throw error;
       useTill.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
       if (!isDefinite(error)) noteLastSale({ outcome: 'unknown' });
@@ -84,7 +85,7 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
       throw error;
     });
     if (!isAwaited()) return;
-    closeSentDraft(invoice);
+    closeSentDraft(draftName, invoice);
     // If the cashier has gone elsewhere, the key stays, and the next look-up tells them.
     if (isOpen.current) await showResult(invoice);
   });
@@ -94,9 +95,11 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
     gcTime: 0,
     refetchInterval: ({ state }) => state.data?.outcome !== 'answered' && LOOK_UP_MS,
   });
-  const found = lastSale.data?.outcome === 'issued' && lastSale.data.invoice;
+  const found = lastSale.data?.outcome === 'issued' && lastSale.data;
   useLayoutEffect(() => {
-    if (found) closeSentDraft(found, (draft) => leftOver(draft, found, features));
+    if (!found) return;
+    const { invoice, draftName: name = NEW_SALE } = found;
+    closeSentDraft(name, invoice, (draft) => leftOver(draft, invoice, features));
   }, [found, features]);
 
   const busy = useSending() || send.busy;
@@ -122,7 +125,10 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
     lastSale: busy ? undefined : lastSale.data,
     submit,
     openLastSale: (invoice) => void showResult(invoice),
-    startAnother: (invoice) => void acknowledge(invoice).then(send.reset),
+    startAnother(invoice) {
+      form.setFocus(FIRST_PRICE);
+      void acknowledge(invoice).then(send.reset);
+    },
   };
 }
 

@@ -47,6 +47,8 @@ export const texts = defineTexts({
     scannedForThisSale: 'The scanned code is on this sale',
     notOnLastSale: (number: string) =>
       `If it was for ${number}, clear this sale and reissue that one.`,
+    scannedForReissue: 'The scanned code is on this reissue',
+    notTheNextSale: 'If it is the next customer’s, take it off before you submit.',
     printProof: 'Print proof',
     onPaper: { B2C: 'Without a carrier, the buyer gets paper', B2B: 'A business buyer gets paper' },
     inCloud: 'The invoice is kept in the cloud',
@@ -111,6 +113,8 @@ export const texts = defineTexts({
     scannedTooLate: '發票已經送出，剛才掃的條碼不在這張發票上。',
     scannedForThisSale: '剛才掃的條碼會用在這一筆',
     notOnLastSale: (number) => `如果是 ${number} 的客人，請清除這一筆，再將那張作廢重開。`,
+    scannedForReissue: '剛才掃的條碼會用在這張重開的發票',
+    notTheNextSale: '如果是下一位客人的，請先移除再開立。',
     printProof: '列印證明聯',
     onPaper: { B2C: '沒有載具就要給紙本', B2B: '打統編要給紙本' },
     inCloud: '發票存在雲端',

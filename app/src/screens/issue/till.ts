@@ -51,16 +51,26 @@ export const closeDraft = (name: string, next?: Draft): void =>
     reissues: without(reissues, name),
   }));
 
-/** Closes the draft that this invoice was made from. `leftOver` saves what the next sale needs. */
-export function closeSentDraft(invoice: InvoiceSummary, leftOver?: (draft: Draft) => Draft): void {
+/** What is entered from now on is the next customer's, even if an unanswered sale had the same. */
+export function clearDraft(name: string): void {
+  if (useTill.getState().sent?.draftName === name) useTill.setState({ sent: undefined });
+  closeDraft(name);
+}
+
+/** Closes, once, the draft that this invoice was made from. `leftOver` saves what the next sale needs. */
+export function closeSentDraft(
+  name: string,
+  { number }: InvoiceSummary,
+  leftOver?: (draft: Draft) => Draft,
+): void {
   const { sent, drafts, reissuedAs } = useTill.getState();
-  if (!sent) return;
-  const { draftName } = sent;
-  const draft = drafts[draftName];
   useTill.setState({ sent: undefined, sending: false });
-  if (draftName === NEW_SALE) return closeDraft(draftName, draft && leftOver?.(draft));
-  useTill.setState({ reissuedAs: { ...reissuedAs, [draftName]: invoice.number } });
-  closeDraft(draftName);
+  if (name === NEW_SALE) {
+    if (sent) closeDraft(name, drafts[name] && leftOver?.(drafts[name]));
+  } else if (reissuedAs[name] !== number) {
+    useTill.setState({ reissuedAs: { ...reissuedAs, [name]: number } });
+    closeDraft(name);
+  }
 }
 
 const without = (names: string[], name: string): string[] =>
