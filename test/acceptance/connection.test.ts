@@ -47,6 +47,7 @@ test('each way of failing to connect has its own words, and saves nothing', asyn
 
   await tryConnection(page, `${url}/v1/`, shop.key);
   await alert(`Leave out /v1, which the app adds by itself: ${url}`);
+  await page.getByText('TLS certificate').waitFor({ state: 'hidden' });
 
   await tryConnection(page, `${url}/settings`, shop.key);
   await alert(`nothing after the server’s name: ${url}`);

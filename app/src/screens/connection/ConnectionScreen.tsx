@@ -60,8 +60,10 @@ export function ConnectionScreen(): ReactNode {
     toast(t.connected(await testAndConnect(device, credentials)));
   });
 
-  const submit = form.handleSubmit(({ serverUrl, apiKey }) =>
-    test.run({ serverUrl: readServerUrl(serverUrl) as string, apiKey: apiKey.trim() }),
+  const submit = form.handleSubmit(
+    ({ serverUrl, apiKey }) =>
+      test.run({ serverUrl: readServerUrl(serverUrl) as string, apiKey: apiKey.trim() }),
+    test.reset,
   );
 
   function takeCode(code: string): boolean {
