@@ -137,6 +137,9 @@ test("a barcode that came too late reaches the reissue, and not the next custome
   await button(page, 'Next sale').click();
   await field(page, 'Unit price').fill('60');
   expect(await submit(page, shop)).toMatchObject({ carrierCode: null, totalAmount: 60 });
+
+  await correct(page, 'Void');
+  await page.getByRole('heading', { name: 'Invoice', exact: true }).waitFor();
 });
 
 test('a reissue of a sale that has an invoice says so', async () => {

@@ -43,7 +43,7 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
 
   return (
     <Screen
-      title={nextSale ? t.justIssued : t.title}
+      title={nextSale && query.data?.status !== 'voided' ? t.justIssued : t.title}
       width="narrow"
       pane={pane}
       onRefresh={query.refetch}
