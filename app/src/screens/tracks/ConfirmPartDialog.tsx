@@ -7,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useHealth } from '../../state';
 import { ConfirmDialog, Figure, Notice, Stack, ValueRow } from '../../ui';
-import { useJustOpened } from './just-opened';
 import { partTexts } from './part-texts';
 import { useStartTrack } from './start-track';
 
@@ -26,7 +25,6 @@ export function ConfirmPartDialog({
   onClose,
 }: ConfirmPartDialogProps): ReactNode {
   const t = useTexts(partTexts);
-  const justOpened = useJustOpened();
   const start = useStartTrack(track, onDone);
   // Counted once: after a lost reply, the track may already show the change.
   const [{ firstNo, lastNo, givenUp, takenBack }] = useState(partChange(track, part));
@@ -37,7 +35,7 @@ export function ConfirmPartDialog({
       destructive={givenUp > 0}
       title={t.checkTitle}
       confirmLabel={givenUp > 0 ? t.giveUp(givenUp) : t.takeBack(takenBack)}
-      disabled={justOpened || overtaken}
+      disabled={overtaken}
       busy={start.busy}
       error={!overtaken && start.error}
       onConfirm={() => start.run(part)}

@@ -8,7 +8,6 @@ import { useTexts } from '../../i18n';
 import { Button, ConfirmDialog, Figure, Notice, Text } from '../../ui';
 import { ConfirmPartDialog } from './ConfirmPartDialog';
 import { readSerial, resolverOf } from './form';
-import { useJustOpened } from './just-opened';
 import { partTexts } from './part-texts';
 import { useStartTrack } from './start-track';
 import { TrackField } from './TrackField';
@@ -30,7 +29,6 @@ export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): R
   const t = useTexts(partTexts);
   const [defaultValues] = useState(formOf(track));
   const [toConfirm, setToConfirm] = useState<Partial<TrackPart> | null>(null);
-  const justOpened = useJustOpened();
   const stopped = track.state === 'stopped';
   const start = useStartTrack(track, onClose);
 
@@ -68,7 +66,6 @@ export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): R
     <ConfirmDialog
       title={stopped ? t.startAgain : t.setFirstNo}
       confirmLabel={t.confirm}
-      disabled={justOpened}
       busy={start.busy}
       error={start.error}
       onConfirm={review}
