@@ -81,9 +81,9 @@ function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
 
   return (
     <Row padding="sm" justify="space-between" style={{ backgroundColor: colors.paper }}>
-      <IconButton label={t.previous} icon={ChevronLeft} {...step(-1)} />
+      <IconButton repeatable label={t.previous} icon={ChevronLeft} {...step(-1)} />
       <Select filter label={t.period} options={options} value={period} onChange={onChange} />
-      <IconButton label={t.next} icon={ChevronRight} {...step(1)} />
+      <IconButton repeatable label={t.next} icon={ChevronRight} {...step(1)} />
     </Row>
   );
 }
