@@ -13,6 +13,7 @@ describe('a clock that was set back', () => {
 
     shop.setTime('2027-02-20T10:00:00+08:00');
     for (const change of [
+      () => shop.issue(),
       () => voidIt(shop, sold.id),
       () => annul(shop, sold.id),
       () => refund(shop, sold.id),

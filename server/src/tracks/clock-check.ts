@@ -1,12 +1,15 @@
 import { checkClock } from '@einvoice/core/invoices/issuing';
 import { periodOf } from '@einvoice/core/period';
+import { Refusal } from '@einvoice/core/refusal';
 import type { Knex } from 'knex';
-import type { Clock } from '../context';
+import type { Clock, Context } from '../context';
 
+// A closed period that has been given a new track was closed too early, and is in use again.
 const LATEST_ENTRY = /* sql */ `
   select greatest(
     (select max(last_sale_at) from tracks where period >= :period and state = 'active'),
-    (select closed_at from closed_periods where period = :period)
+    (select closed_at from closed_periods where period = :period
+      and not exists (select from tracks where period = :period and state = 'active'))
   ) as at
 `;
 
@@ -21,4 +24,12 @@ export async function correctionTime(db: Knex, clock: Clock): Promise<Date> {
   const now = clock();
   checkClock(now, await latestEntryAt(db, now));
   return now;
+}
+
+/** Throws a sale's error, or the clock's if that is why there seem to be no numbers. */
+export async function blameClockFirst({ db, clock }: Context, error: unknown): Promise<never> {
+  if (error instanceof Refusal && error.code === 'no_numbers_available') {
+    await correctionTime(db, clock);
+  }
+  throw error;
 }

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { isLostRace, LostRace } from '../../db/errors';
 import { shareCommits } from '../../db/shared-commits';
 import { transact } from '../../db/transact';
+import { blameClockFirst } from '../../tracks/clock-check';
 import { lockNumbers, openBook } from '../../tracks/numbering';
 import type { TrackRow } from '../../tracks/queries';
 import { createRestoreGuard } from '../../tracks/restore-guard';
@@ -48,6 +49,7 @@ export function createIssuer(context: Context): (order: Order) => Promise<Issued
     tracks = batch.book.tracks;
     // The next commit need not wait for the mark, but the replies must.
     const marked = guard.note(tracks);
-    return (order) => marked.then(() => answer(db, batch, order));
+    return (order) =>
+      marked.then(() => answer(db, batch, order)).catch((error) => blameClockFirst(context, error));
   }, MAX_ORDERS_PER_COMMIT);
 }
