@@ -18,6 +18,9 @@ export const SUMMARY_COLUMNS: (keyof InvoiceSummary)[] = [
   'transmission', 'voidTransmission', 'rejectCode', 'rejectReason',
 ];
 
+export const summaries = (db: Knex): Knex.QueryBuilder<InvoiceSummary, InvoiceSummary[]> =>
+  db('invoices').select(SUMMARY_COLUMNS);
+
 export const documents = (db: Knex): Knex.QueryBuilder<InvoiceDocument, InvoiceDocument[]> =>
   db('invoices').select([...SUMMARY_COLUMNS, 'items']);
 

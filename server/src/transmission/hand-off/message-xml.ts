@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import type { Seller } from '@einvoice/core/api/terms';
 import type { Knex } from 'knex';
 import { allowances } from '../../invoices/allowances';
-import { documents } from '../../invoices/queries';
+import { documents, summaries } from '../../invoices/queries';
 import { allowanceXml } from '../../mig/allowance';
 import { blankXml } from '../../mig/blank';
 import { allowanceVoidXml, annulXml, voidXml } from '../../mig/cancellation';
@@ -24,10 +24,18 @@ export async function xmlWriter(
   seller: Seller,
   messages: MessageDraft[],
 ): Promise<(message: MessageDraft) => string> {
-  const [invoice, allowance] = await Promise.all([
+  // Only an invoice's own message needs its lines, which may be megabytes.
+  const { issues = [], others = [] } = Object.groupBy(messages, ({ type }) =>
+    type === 'F0401' ? 'issues' : 'others',
+  );
+  const [withLines, invoice, allowance] = await Promise.all([
     byId(
       documents(db),
-      messages.map(({ invoiceId }) => invoiceId),
+      issues.map(({ invoiceId }) => invoiceId),
+    ),
+    byId(
+      summaries(db),
+      others.map(({ invoiceId }) => invoiceId),
     ),
     byId(
       allowances(db),
@@ -35,7 +43,7 @@ export async function xmlWriter(
     ),
   ]);
   return ({ type, invoiceId, allowanceId, content, createdAt: at }) => {
-    if (type === 'F0401') return issueXml(seller, invoice(invoiceId));
+    if (type === 'F0401') return issueXml(seller, withLines(invoiceId));
     if (type === 'G0401') return allowanceXml(seller, invoice(invoiceId), allowance(allowanceId));
     assert(content);
     if ('ranges' in content) return blankXml(seller, content);
