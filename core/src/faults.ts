@@ -1,6 +1,6 @@
 import type { FieldCode, FieldError } from './api/problem';
 import { invalidInput } from './refusal';
-import { fitsXml, isLongerThan } from './text';
+import { fitsXml, xmlLength, type Measure } from './text';
 
 /** Collects all that is wrong with an input, so that one reply can name every field. */
 export class Faults {
@@ -11,18 +11,25 @@ export class Faults {
   }
 
   /** Free text stays as typed. Blank means left out. */
-  optionalText(field: string, text: string | null | undefined, limit: number): string | null {
+  optionalText(
+    field: string,
+    text: string | null | undefined,
+    limit: number,
+    measure: Measure = xmlLength,
+  ): string | null {
     if (!text?.trim()) return null;
-    if (isLongerThan(text, limit)) {
-      this.add(field, 'too_long', `Must be at most ${limit} characters, with an emoji as two.`);
+    if (measure(text) > limit) {
+      const hint = measure === xmlLength ? ', with an emoji as two' : '';
+      this.add(field, 'too_long', `Must be at most ${limit} characters${hint}.`);
     } else if (!fitsXml(text)) {
       this.add(field, 'invalid_character', 'Holds a control character that XML cannot carry.');
     }
     return text;
   }
 
-  requiredText(field: string, text: string, limit: number): string {
-    if (this.optionalText(field, text, limit) === null) this.add(field, 'required', 'Is required.');
+  requiredText(field: string, text: string, limit: number, measure?: Measure): string {
+    if (this.optionalText(field, text, limit, measure) === null)
+      this.add(field, 'required', 'Is required.');
     return text;
   }
 
@@ -32,8 +39,8 @@ export class Faults {
 }
 
 /** Refuses an input of one required text, unless the text is sound. */
-export function checkText(field: string, text: string, limit: number): void {
+export function checkText(field: string, text: string, limit: number, measure?: Measure): void {
   const faults = new Faults();
-  faults.requiredText(field, text, limit);
+  faults.requiredText(field, text, limit, measure);
   faults.refuseAny();
 }

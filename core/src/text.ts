@@ -8,8 +8,14 @@ export const tidyCode = (text: string): string =>
     .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .toUpperCase();
 
-/** Counts UTF-16 units, as the validator in Turnkey's Java does: an emoji or 𩸽 is two. */
-export const isLongerThan = (text: string, limit: number): boolean => text.length > limit;
+/** How long a text is, for holding it against a limit. */
+export type Measure = (text: string) => number;
+
+/** For text that goes into XML. Turnkey's Java counts UTF-16 units, so an emoji or 𩸽 is two. */
+export const xmlLength: Measure = (text) => text.length;
+
+/** For text that stays with us. */
+export const characterCount: Measure = (text) => text.replace(/[\uDC00-\uDFFF]/g, '').length;
 
 /** False for control characters and half surrogate pairs, which no XML file can hold. */
 export const fitsXml = (text: string): boolean =>

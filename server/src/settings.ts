@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
 import { isTaxId } from '@einvoice/core/tax-id';
-import { fitsXml, isLongerThan } from '@einvoice/core/text';
+import { fitsXml, xmlLength } from '@einvoice/core/text';
 import Joi from 'joi';
 
 export interface Printer {
@@ -53,7 +53,7 @@ const passing = (test: (value: string) => boolean): Joi.StringSchema =>
   text.custom((value, helpers) => (test(value) ? value : helpers.error('any.invalid')));
 const address = (...scheme: string[]): Joi.StringSchema => passing(URL.canParse).uri({ scheme });
 const xmlText = (limit: number): Joi.StringSchema =>
-  passing((value) => fitsXml(value) && !isLongerThan(value, limit));
+  passing((value) => fitsXml(value) && xmlLength(value) <= limit);
 const postgresUrl = text.pattern(/^postgres(ql)?:\/\//);
 const neededWith = (other: string, schema: Joi.Schema): Joi.Schema =>
   schema.when(other, { is: Joi.exist(), then: Joi.required() });

@@ -17,6 +17,8 @@ const FULL_LINE = line(105, {
 const padded = (text: string, bytes: number) => text + ' '.repeat(bytes - Buffer.byteLength(text));
 // One character, of two UTF-16 units and four bytes.
 const characters = (count: number) => '𠮷'.repeat(count);
+// Text that goes into XML is measured in those units.
+const units = (count: number) => characters(Math.floor(count / 2)).padEnd(count, '茶');
 
 /** Each stated limit, the refusal past it, and a call of a given size. */
 function limitsOf(shop: TestShop) {
@@ -42,16 +44,16 @@ function limitsOf(shop: TestShop) {
   // prettier-ignore
   return [
     [200, '422 note', (size) => settleWith(characters(size))],
-    [20, '422 reason', (size) => voidFor(characters(size))],
+    [20, '422 reason', (size) => voidFor(units(size))],
     [10 * MEGABYTE, '413 too_large', (size) => post('invoices', saleOf(size))],
     [10 * MEGABYTE, '413 too_large', (size) => inChunks(saleOf(size))],
     [9999, '422 items', (size) => issue({ items: Array(size).fill(FULL_LINE) })],
     [4_294_967_295, '422 items', (size) => issueLine({ unitPrice: size })],
-    [256, '422 items.0.description', (size) => issueLine({ description: characters(size) })],
-    [6, '422 items.0.unit', (size) => issueLine({ unit: characters(size) })],
-    [60, '422 buyerName', (size) => issue({ buyerName: characters(size) })],
+    [256, '422 items.0.description', (size) => issueLine({ description: units(size) })],
+    [6, '422 items.0.unit', (size) => issueLine({ unit: units(size) })],
+    [60, '422 buyerName', (size) => issue({ buyerName: units(size) })],
     [100, '422 orderId', (size) => issue({ orderId: characters(size) })],
-    [200, '422 remark', (size) => issue({ remark: characters(size) })],
+    [200, '422 remark', (size) => issue({ remark: units(size) })],
     [255, '400 idempotency_key_required', (size) => post('invoices', sale(), { 'idempotency-key': 'k'.repeat(size) })],
     [60, '422 name', (size) => post('keys', { name: characters(size), role: 'cashier' })],
     [200, '422 limit', (size) => shop.call('GET', `/v1/invoices?limit=${size}`)],

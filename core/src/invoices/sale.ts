@@ -3,6 +3,7 @@ import type { InvoiceRequest, InvoiceWarning, Line, Sale } from '../api/invoice'
 import type { FieldError } from '../api/problem';
 import { TAX_TYPES } from '../api/terms';
 import { Faults } from '../faults';
+import { characterCount } from '../text';
 import { MAX_TOTAL } from '../money';
 import { invalidInput } from '../refusal';
 import { readBuyer } from './buyer';
@@ -39,7 +40,7 @@ export function previewSale(
     items,
     taxType: taxTypeOf(items, faults),
     pricesIncludeTax,
-    orderId: faults.optionalText('orderId', request.orderId, 100),
+    orderId: faults.optionalText('orderId', request.orderId, 100, characterCount),
     remark: faults.optionalText('remark', request.remark, 200),
     ...buyer,
     ...delivery,

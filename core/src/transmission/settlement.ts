@@ -1,10 +1,12 @@
 import type { Message, Settlement } from '../api/message';
 import { checkText } from '../faults';
+import { characterCount } from '../text';
 import { isIssue } from './message';
 
 export const MAX_NOTE_LENGTH = 200;
 
-export const checkNote = (note: string): void => checkText('note', note, MAX_NOTE_LENGTH);
+export const checkNote = (note: string): void =>
+  checkText('note', note, MAX_NOTE_LENGTH, characterCount);
 
 /** `attemptId` is set once Turnkey has been given a file for it. */
 type Link = Pick<Message, 'id' | 'type' | 'state' | 'allowanceId'> & { attemptId?: string | null };

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
 import { checkText } from '@einvoice/core/faults';
 import { Refusal } from '@einvoice/core/refusal';
+import { characterCount } from '@einvoice/core/text';
 import type { Knex } from 'knex';
 import { transact } from '../db/transact';
 import type { Caller } from '../http/access';
@@ -23,7 +24,7 @@ export const allKeys = (db: Knex): Knex.QueryBuilder<ApiKey, ApiKey[]> =>
 
 export async function createKey(db: Knex, request: KeyRequest, now: Date): Promise<NewKey> {
   const name = request.name.trim();
-  checkText('name', name, MAX_NAME_LENGTH);
+  checkText('name', name, MAX_NAME_LENGTH, characterCount);
 
   const key = newSecret();
   const [created] = await db('apiKeys')
