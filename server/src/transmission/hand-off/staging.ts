@@ -65,11 +65,8 @@ const recordAttempts = (trx: Knex, files: StagedFile[], stagedAt: Date): Promise
        from unnest(?::uuid[], ?::uuid[]) as staged (id, attempt_id) where messages.id = staged.id`,
       [stagedAt, files.map(({ messageId }) => messageId), files.map(({ id }) => id)],
     ),
-    insertRows(
-      trx,
-      'attempt_files',
-      files.map(({ id, xml }) => ({ id, xml })),
-    ),
+    // Not through `insertRows`, whose JSON would be one more copy of a long document.
+    trx('attemptFiles').insert(files.map(({ id, xml }) => ({ id, xml }))),
   ]);
 
 async function stage(
