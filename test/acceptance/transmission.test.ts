@@ -131,7 +131,9 @@ test('Detail follows a void and an annulment, and a rejected one can be restated
   await voidIt(shop, id);
   await page.goto(`/invoices/${id}`);
   await see(page, 'Void notice: Pending');
-  expect(await page.getByText('Uploaded', { exact: true }).count()).toBe(0);
+  // The list underneath may hold a page that was saved before the void.
+  const uploaded = page.getByText('Uploaded', { exact: true }).filter({ visible: true });
+  expect(await uploaded.count()).toBe(0);
 
   await shop.transmit();
   await annul(shop, id);
