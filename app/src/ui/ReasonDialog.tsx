@@ -1,3 +1,4 @@
+import { xmlLength } from '@einvoice/core/text';
 import { useState, type ReactNode } from 'react';
 import { useFieldTexts, useWords } from '../i18n';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
@@ -25,7 +26,7 @@ export function ReasonDialog({
   const [typed, setTyped] = useState(initialReason);
   const [tried, setTried] = useState(false);
   const reason = typed.trim();
-  const tooLong = reason.length > maxLength;
+  const tooLong = xmlLength(reason) > maxLength;
   const missing = tried && !reason ? fieldTexts.required : undefined;
 
   function confirm(): void {

@@ -8,6 +8,7 @@ import {
   Figure,
   formatMoney,
   formatNumber,
+  optionsOf,
   Row,
   Segmented,
   Stack,
@@ -96,7 +97,7 @@ function EntryFields({
         <Segmented
           hideLabel
           label={t.kind}
-          options={REFUND_KINDS.map((value) => ({ value, label: t.kinds[value] }))}
+          options={optionsOf(REFUND_KINDS, t.kinds)}
           value={entry.kind}
           hint={t.kindHints[entry.kind]}
           onChange={(kind) => onChange(withKind(line, entry, kind))}

@@ -3,19 +3,16 @@ import { hasRemainder } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { annulObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { useState, type ReactNode } from 'react';
-import { defineTexts, useTexts, useWords } from '../../i18n';
+import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth, useReachable } from '../../state';
 import { Button, FieldNote, Row, Slip } from '../../ui';
 import { CorrectionDialog, type Correction } from './CorrectionDialog';
 import { detailTexts } from './detail-texts';
 
-const ISSUE_AGAIN = defineTexts({ en: 'Issue again', zh: '重新開立' });
-
 /** Only what the rules and the key's role allow. */
 export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
-  const issueAgain = useTexts(ISSUE_AGAIN);
   const words = useWords();
   const navigation = useAppNavigation();
   const { serverTime } = useHealth();
@@ -47,7 +44,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
             {canIssueAgain && (
               <Button
                 grow
-                label={issueAgain}
+                label={t.issueAgain}
                 disabled={offline}
                 onPress={() => navigation.navigate('Issue', { from: invoice.id }, { pop: true })}
               />

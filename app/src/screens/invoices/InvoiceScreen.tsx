@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { defineTexts, useTexts } from '../../i18n';
+import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,13 +11,8 @@ import { useCounterKeys } from './counter-keys';
 import { detailTexts } from './detail-texts';
 import { InvoiceDetail } from './InvoiceDetail';
 
-const texts = defineTexts({
-  en: { unknownCode: 'That is not a carrier, a donation code or a proof.' },
-  zh: { unknownCode: '這不是載具條碼、捐贈碼或證明聯。' },
-});
-
 export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(detailTexts);
   const { id } = route.params;
   const issued = useCan('cashier') && route.params.issued;
   const startSale = (): void => navigation.popTo('Issue');

@@ -5,6 +5,7 @@ export const detailTexts = defineTexts({
     title: 'Invoice',
     justIssued: 'Invoice issued',
     nextSale: 'Next sale',
+    unknownCode: 'That is not a carrier, a donation code or a proof.',
     proof: 'Print / Share proof',
     shortProof: 'Proof',
     issuedAt: 'Date',
@@ -41,6 +42,7 @@ export const detailTexts = defineTexts({
     nextNight: 'The platform’s confirmation is due overnight.',
     allowances: 'Allowances',
     refund: 'Give allowance',
+    issueAgain: 'Issue again',
     history: 'History',
     events: {
       invoice: {
@@ -69,6 +71,7 @@ export const detailTexts = defineTexts({
     title: '發票明細',
     justIssued: '開立完成',
     nextSale: '下一筆',
+    unknownCode: '這不是載具條碼、捐贈碼或證明聯。',
     proof: '列印／分享證明聯',
     shortProof: '證明聯',
     issuedAt: '開立時間',
@@ -103,6 +106,7 @@ export const detailTexts = defineTexts({
     nextNight: '財政部平台預計在隔日凌晨回覆確認。',
     allowances: '折讓',
     refund: '開立折讓',
+    issueAgain: '重新開立',
     history: '異動紀錄',
     events: {
       invoice: { issued: '發票開立', voided: '發票作廢', annulled: '發票註銷' },
