@@ -6,6 +6,7 @@ import {
   alertOf,
   batchName,
   CERTIFICATE,
+  deliver,
   inFolder,
   messages,
   processResult,
@@ -17,11 +18,6 @@ import {
 } from './support';
 
 const FIRST = 'AB10000000';
-
-async function deliver(shop, name: string, content: string | Buffer) {
-  put(shop, `Unpack/B2BEXCHANGE/BAK/${name}`, content);
-  await shop.loop.run();
-}
 
 async function shopWithTakenInvoice() {
   const shop = await openShop();

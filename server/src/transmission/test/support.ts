@@ -72,6 +72,12 @@ export function put(shop: TestShop, path: string, content: string | Buffer) {
   writeFileSync(inFolder(shop, path), content);
 }
 
+/** Puts a result where Turnkey would, and has the server read it. */
+export async function deliver(shop: TestShop, name: string, content: string | Buffer) {
+  put(shop, `Unpack/B2BEXCHANGE/BAK/${name}`, content);
+  await shop.loop.run();
+}
+
 export const batchName = (time = '20270115-100500000', type = 'F0401') =>
   `v41-${type}-${time}-${crypto.randomUUID()}`;
 
