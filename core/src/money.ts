@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Faults } from './faults';
+import type { FieldErrors } from './field-errors';
 import { tidyCode } from './text';
 
 /** The QR code holds a total in eight hex digits. */
@@ -18,16 +18,20 @@ export function tidyFigure(typed: string): string {
 }
 
 /** A quantity or a price, rounded to the seven decimals that MIG allows. */
-export function readDecimal(field: string, input: number | string, faults: Faults): Big | null {
+export function readDecimal(
+  field: string,
+  input: number | string,
+  errors: FieldErrors,
+): Big | null {
   const text = tidyCode(String(input));
   if (text === '') {
-    faults.add(field, 'required', 'Is required.');
+    errors.add(field, 'required', 'Is required.');
   } else if (text.length > MAX_DECIMAL_LENGTH || !DECIMAL.test(text)) {
-    faults.add(field, 'invalid_format', 'Must be a number, such as 12.5.');
+    errors.add(field, 'invalid_format', 'Must be a number, such as 12.5.');
   } else {
     const value = new Big(text).round(DECIMALS, Big.roundHalfUp);
     if (value.abs().lt(MAX_DECIMAL)) return value;
-    faults.add(field, 'too_large', 'Must have at most 12 digits before the point.');
+    errors.add(field, 'too_large', 'Must have at most 12 digits before the point.');
   }
   return null;
 }
@@ -35,12 +39,12 @@ export function readDecimal(field: string, input: number | string, faults: Fault
 export function readQuantity(
   field: string,
   input: number | string,
-  faults: Faults,
+  errors: FieldErrors,
   tooSmall = 'Must be above zero.',
 ): Big | null {
-  const quantity = readDecimal(field, input, faults);
+  const quantity = readDecimal(field, input, errors);
   if (!quantity || quantity.gt(0)) return quantity;
-  faults.add(field, 'too_small', tooSmall);
+  errors.add(field, 'too_small', tooSmall);
   return null;
 }
 

@@ -1,5 +1,5 @@
 import { rocPeriodLabel } from '@einvoice/core/period';
-import { TYPE_NAMES_ZH } from '@einvoice/core/transmission/type-names';
+import { messageNames } from '@einvoice/core/transmission/message-kinds';
 import { defineTexts, useTexts } from './texts';
 
 const MONTH_PAIRS = ['Jan–Feb', 'Mar–Apr', 'May–Jun', 'Jul–Aug', 'Sep–Oct', 'Nov–Dec'];
@@ -43,14 +43,7 @@ const words = defineTexts({
       abandoned: 'Abandoned',
     },
     voidIs: (state: string) => `Void notice: ${state}`,
-    messageType: {
-      F0401: 'Invoice',
-      F0501: 'Void notice',
-      F0701: 'Annulment',
-      G0401: 'Allowance',
-      G0501: 'Allowance void',
-      E0402: 'Blank-number report',
-    },
+    messageType: messageNames('en'),
     invoiceType: { B2C: 'B2C', B2B: 'B2B' },
     taxType: { taxable: 'Taxable', zero: 'Zero-rated', exempt: 'Exempt', mixed: 'Mixed' },
     carrier: {
@@ -98,7 +91,7 @@ const words = defineTexts({
       abandoned: '已放棄',
     },
     voidIs: (state) => `作廢${state}`,
-    messageType: TYPE_NAMES_ZH,
+    messageType: messageNames('zh'),
     invoiceType: { B2C: '一般消費者', B2B: '打統編' },
     taxType: { taxable: '應稅', zero: '零稅率', exempt: '免稅', mixed: '混合稅率' },
     carrier: { none: '無載具', mobile: '手機條碼', citizen: '自然人憑證', donation: '捐贈' },

@@ -3,7 +3,7 @@ import type { Allowance, AllowanceRequest, Refund } from '../api/allowance';
 import { roleAllows, type Role } from '../api/key';
 import type { FieldError, Obstacle } from '../api/problem';
 import { filingDueAt } from '../deadline';
-import { Faults } from '../faults';
+import { FieldErrors } from '../field-errors';
 import { declared, subtotal } from '../invoices/pricing';
 import { spread, sum, toDollars, total, unitPriceOf } from '../money';
 import { invalidInput, Refusal } from '../refusal';
@@ -49,9 +49,9 @@ export function previewRefund(
   balance: Balance,
   request: AllowanceRequest,
 ): { refund: Refund; errors: FieldError[] } {
-  const faults = new Faults();
-  const lines = readItems(request.items, balance.lines, faults);
-  return { refund: priceRefund(balance, lines), errors: faults.errors };
+  const errors = new FieldErrors();
+  const lines = readItems(request.items, balance.lines, errors);
+  return { refund: priceRefund(balance, lines), errors: errors.list };
 }
 
 /** Rounds the running total, not each part, so that the parts return exactly the invoice's tax. */

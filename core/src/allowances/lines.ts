@@ -1,5 +1,5 @@
 import type { AllowanceLine, AllowanceRequest } from '../api/allowance';
-import type { Faults } from '../faults';
+import type { FieldErrors } from '../field-errors';
 import { readQuantity } from '../money';
 import { impliedKind, openUnits, refundLimit, type RefundableLine } from './returns';
 
@@ -12,24 +12,24 @@ export type UntaxedLine = Omit<AllowanceLine, 'taxAmount' | 'unitPrice'>;
 export function readItems(
   items: Item[],
   refundable: RefundableLine[],
-  faults: Faults,
+  errors: FieldErrors,
 ): UntaxedLine[] {
-  if (items.length === 0) faults.add('items', 'required', 'Needs at least one line.');
+  if (items.length === 0) errors.add('items', 'required', 'Needs at least one line.');
   const lines = new Map(refundable.map((line) => [line.seq, line]));
   const seen = new Set<number>();
   return items.flatMap((item, index) => {
     const path = `items.${index}`;
     const line = lines.get(item.seq);
     if (!line) {
-      faults.add(`${path}.seq`, 'invalid_choice', 'Must be a paid line of the invoice.');
+      errors.add(`${path}.seq`, 'invalid_choice', 'Must be a paid line of the invoice.');
       return [];
     }
     if (seen.has(line.seq)) {
-      faults.add(`${path}.seq`, 'duplicate', 'Names a line for the second time.');
+      errors.add(`${path}.seq`, 'duplicate', 'Names a line for the second time.');
       return [];
     }
     seen.add(line.seq);
-    return readItem(path, item, line, faults) ?? [];
+    return readItem(path, item, line, errors) ?? [];
   });
 }
 
@@ -37,24 +37,24 @@ function readItem(
   path: string,
   item: Item,
   line: RefundableLine,
-  faults: Faults,
+  errors: FieldErrors,
 ): UntaxedLine | null {
   const { seq, description, taxType, unit } = line;
   const { amount } = item;
-  const quantity = readQuantity(`${path}.quantity`, item.quantity ?? openUnits(line), faults);
-  if (!checkAmount(`${path}.amount`, amount, line, faults) || !quantity) return null;
+  const quantity = readQuantity(`${path}.quantity`, item.quantity ?? openUnits(line), errors);
+  if (!checkAmount(`${path}.amount`, amount, line, errors) || !quantity) return null;
 
   const kind = item.kind ?? impliedKind(line, quantity, amount);
   const most = kind === 'return' ? line.kept : openUnits(line);
   const limit = refundLimit(line, quantity);
   if (quantity.gt(most)) {
     const message = `Must be at most ${most}: the buyer has ${line.kept} of the ${line.quantity} sold.`;
-    faults.add(`${path}.quantity`, 'too_large', message);
+    errors.add(`${path}.quantity`, 'too_large', message);
   } else if (quantity.times(MAX_UNIT_PRICE).lt(amount)) {
-    faults.add(`${path}.quantity`, 'too_small', 'Is too small for this amount.');
+    errors.add(`${path}.quantity`, 'too_small', 'Is too small for this amount.');
   } else if (item.kind && amount > limit) {
     // A caller that states no kind may predate this limit, and share out discounts in its own way.
-    faults.add(`${path}.amount`, 'too_large', `Only NT$${limit} was paid for that quantity.`);
+    errors.add(`${path}.amount`, 'too_large', `Only NT$${limit} was paid for that quantity.`);
   } else {
     return { seq, description, kind, quantity: quantity.toFixed(), amount, taxType, unit };
   }
@@ -65,14 +65,14 @@ function checkAmount(
   field: string,
   amount: number,
   { seq, remaining }: RefundableLine,
-  faults: Faults,
+  errors: FieldErrors,
 ): boolean {
   if (!Number.isInteger(amount)) {
-    faults.add(field, 'invalid_format', 'Must be whole dollars.');
+    errors.add(field, 'invalid_format', 'Must be whole dollars.');
   } else if (amount < 1) {
-    faults.add(field, 'too_small', 'Must be at least NT$1.');
+    errors.add(field, 'too_small', 'Must be at least NT$1.');
   } else if (amount > remaining) {
-    faults.add(field, 'too_large', `Only NT$${remaining} of line ${seq} remains.`);
+    errors.add(field, 'too_large', `Only NT$${remaining} of line ${seq} remains.`);
   } else {
     return true;
   }

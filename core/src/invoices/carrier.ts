@@ -1,5 +1,5 @@
 import type { CarrierType, InvoiceRequest, InvoiceType, Sale } from '../api/invoice';
-import type { Faults } from '../faults';
+import type { FieldErrors } from '../field-errors';
 import { tidyCode } from '../text';
 
 type CodeKind = Exclude<CarrierType, 'none'>;
@@ -24,7 +24,7 @@ const NEEDS_COMBINATIONS = "The server's setting CARRIER_COMBINATIONS=true allow
 export function readDelivery(
   request: InvoiceRequest,
   combinations: boolean,
-  faults: Faults,
+  errors: FieldErrors,
 ): Delivery {
   const carrierCode = tidyCode(request.carrierCode ?? '') || null;
   const donationCode = tidyCode(request.donationCode ?? '') || null;
@@ -33,17 +33,17 @@ export function readDelivery(
   const printProof = carrierType === 'none' || (request.printProof ?? false);
   const delivery = { carrierType, carrierCode, donationCode, printProof };
 
-  checkCodes(delivery, request.type, combinations, faults);
+  checkCodes(delivery, request.type, combinations, errors);
   if (carrierType === 'none') return delivery;
 
   if (request.type === 'B2B' && carrierType !== 'mobile') {
-    faults.add('carrierType', 'not_allowed', 'A business invoice cannot use this carrier type.');
+    errors.add('carrierType', 'not_allowed', 'A business invoice cannot use this carrier type.');
   } else if (request.type === 'B2B' && !combinations) {
     const message = `A business invoice cannot use a mobile barcode. ${NEEDS_COMBINATIONS}`;
-    faults.add('carrierType', 'not_allowed', message);
+    errors.add('carrierType', 'not_allowed', message);
   }
   if (request.type === 'B2C' && printProof) {
-    faults.add('printProof', 'not_allowed', 'A carried or donated invoice is not printed.');
+    errors.add('printProof', 'not_allowed', 'A carried or donated invoice is not printed.');
   }
   return delivery;
 }
@@ -57,18 +57,18 @@ function checkCodes(
   delivery: Delivery,
   type: InvoiceType,
   combinations: boolean,
-  faults: Faults,
+  errors: FieldErrors,
 ): void {
   const { carrierType, donationCode } = delivery;
   const carried = carrierType === 'mobile' || carrierType === 'citizen';
   const combined = type === 'B2C' && carried && donationCode !== null;
   const donated = carrierType === 'donation' || combined;
-  checkCode(delivery, 'carrierCode', carried ? carrierType : null, faults);
+  checkCode(delivery, 'carrierCode', carried ? carrierType : null, errors);
   if (combined && !combinations) {
     const message = `Does not go with a carrier. ${NEEDS_COMBINATIONS}`;
-    faults.add('donationCode', 'not_allowed', message);
+    errors.add('donationCode', 'not_allowed', message);
   } else {
-    checkCode(delivery, 'donationCode', donated ? 'donation' : null, faults);
+    checkCode(delivery, 'donationCode', donated ? 'donation' : null, errors);
   }
 }
 
@@ -77,15 +77,15 @@ function checkCode(
   delivery: Delivery,
   field: 'carrierCode' | 'donationCode',
   kind: CodeKind | null,
-  faults: Faults,
+  errors: FieldErrors,
 ): void {
   const { carrierType } = delivery;
   const code = delivery[field];
   if (!kind) {
-    if (code) faults.add(field, 'not_allowed', `Does not go with carrier type "${carrierType}".`);
+    if (code) errors.add(field, 'not_allowed', `Does not go with carrier type "${carrierType}".`);
   } else if (!code) {
-    faults.add(field, 'required', `Is required with carrier type "${carrierType}".`);
+    errors.add(field, 'required', `Is required with carrier type "${carrierType}".`);
   } else if (!CODES[kind].pattern.test(code)) {
-    faults.add(field, 'invalid_format', `Must be ${CODES[kind].shape}.`);
+    errors.add(field, 'invalid_format', `Must be ${CODES[kind].shape}.`);
   }
 }

@@ -30,14 +30,18 @@ export const noNumbers = (period: string): Refusal =>
     `No numbers available for period ${period}. Add or start a track.`,
   );
 
-type Stamp = Pick<
+/** What an invoice gets at the moment of issue. */
+type Numbering = Pick<
   InvoiceDocument,
   'id' | 'number' | 'issuedAt' | 'issuedBy' | 'idempotencyKey' | 'randomCode'
 >;
 
 /** An invoice as it stands the moment that it gets its number. */
-export const newInvoice = ({ sale, warnings }: AcceptedSale, stamp: Stamp): InvoiceDocument => ({
-  period: periodOf(stamp.issuedAt),
+export const newInvoice = (
+  { sale, warnings }: AcceptedSale,
+  numbering: Numbering,
+): InvoiceDocument => ({
+  period: periodOf(numbering.issuedAt),
   status: 'issued',
   transmission: 'pending',
   voidTransmission: null,
@@ -47,7 +51,7 @@ export const newInvoice = ({ sale, warnings }: AcceptedSale, stamp: Stamp): Invo
   voidedAt: null,
   printed: false,
   warnings,
-  ...stamp,
+  ...numbering,
   ...sale,
 });
 

@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import type { InvoiceRequest, Line, LineRequest } from '../api/invoice';
 import type { TaxType } from '../api/terms';
-import type { Faults } from '../faults';
+import type { FieldErrors } from '../field-errors';
 import { readDecimal, readQuantity, toDollars } from '../money';
 
 export const MAX_LINES = 9999;
@@ -12,31 +12,31 @@ const MAX_LINE_AMOUNT = 99_999_999_999;
 const QUANTITY_TOO_SMALL =
   'Must be above zero. To take off a deposit or a discount, use a negative price.';
 
-/** The lines that can be priced. The rest are in `faults`. */
-export function readLines({ items, taxType }: InvoiceRequest, faults: Faults): Line[] {
-  if (items.length === 0) faults.add('items', 'required', 'Needs at least one line.');
+/** The lines that can be priced. The rest are in `errors`. */
+export function readLines({ items, taxType }: InvoiceRequest, errors: FieldErrors): Line[] {
+  if (items.length === 0) errors.add('items', 'required', 'Needs at least one line.');
   if (items.length > MAX_LINES) {
-    faults.add('items', 'too_many', `Must be at most ${MAX_LINES} lines.`);
+    errors.add('items', 'too_many', `Must be at most ${MAX_LINES} lines.`);
     return [];
   }
   const defaultTaxType = taxType && taxType !== 'mixed' ? taxType : 'taxable';
-  return items.flatMap((item, index) => readLine(item, index, defaultTaxType, faults) ?? []);
+  return items.flatMap((item, index) => readLine(item, index, defaultTaxType, errors) ?? []);
 }
 
 function readLine(
   item: LineRequest,
   index: number,
   defaultTaxType: TaxType,
-  faults: Faults,
+  errors: FieldErrors,
 ): Line | null {
   const path = `items.${index}`;
-  const description = faults.requiredText(`${path}.description`, item.description, 256);
-  const unit = faults.optionalText(`${path}.unit`, item.unit, 6);
-  const quantity = readQuantity(`${path}.quantity`, item.quantity, faults, QUANTITY_TOO_SMALL);
-  const unitPrice = readDecimal(`${path}.unitPrice`, item.unitPrice, faults);
+  const description = errors.requiredText(`${path}.description`, item.description, 256);
+  const unit = errors.optionalText(`${path}.unit`, item.unit, 6);
+  const quantity = readQuantity(`${path}.quantity`, item.quantity, errors, QUANTITY_TOO_SMALL);
+  const unitPrice = readDecimal(`${path}.unitPrice`, item.unitPrice, errors);
   if (!quantity || !unitPrice) return null;
 
-  const amount = lineAmount(path, quantity.times(unitPrice), item.amount ?? null, faults);
+  const amount = lineAmount(path, quantity.times(unitPrice), item.amount ?? null, errors);
   if (amount === null) return null;
   return {
     seq: index + 1,
@@ -53,11 +53,11 @@ function lineAmount(
   path: string,
   exact: Big,
   stated: number | null,
-  faults: Faults,
+  errors: FieldErrors,
 ): number | null {
   const rounded = toDollars(exact);
   if (Math.abs(rounded) > MAX_LINE_AMOUNT) {
-    faults.add(`${path}.unitPrice`, 'too_large', 'Quantity × price is too large for an invoice.');
+    errors.add(`${path}.unitPrice`, 'too_large', 'Quantity × price is too large for an invoice.');
     return null;
   }
   if (stated === null) return rounded;
@@ -65,7 +65,7 @@ function lineAmount(
   const cure = exact.minus(stated).gte(1)
     ? ' To charge less, add a discount line with a negative price.'
     : '';
-  faults.add(
+  errors.add(
     `${path}.amount`,
     'amount_mismatch',
     `Must be whole dollars, less than 1 from quantity × price (${exact.toFixed()}).${cure}`,

@@ -2,7 +2,7 @@ import type { Features } from '../api/health';
 import type { InvoiceRequest, InvoiceWarning, Line, Sale } from '../api/invoice';
 import type { FieldError } from '../api/problem';
 import { TAX_TYPES } from '../api/terms';
-import { Faults } from '../faults';
+import { FieldErrors } from '../field-errors';
 import { characterCount } from '../text';
 import { MAX_TOTAL } from '../money';
 import { invalidInput } from '../refusal';
@@ -30,42 +30,42 @@ export function previewSale(
   request: InvoiceRequest,
   rules: SaleRules,
 ): AcceptedSale & { errors: FieldError[] } {
-  const faults = new Faults();
-  const buyer = readBuyer(request, faults);
-  const delivery = readDelivery(request, rules.carrierCombinations, faults);
-  const items = readLines(request, faults);
-  const pricesIncludeTax = readPriceBasis(request, faults);
+  const errors = new FieldErrors();
+  const buyer = readBuyer(request, errors);
+  const delivery = readDelivery(request, rules.carrierCombinations, errors);
+  const items = readLines(request, errors);
+  const pricesIncludeTax = readPriceBasis(request, errors);
   const sale: Sale = {
     type: request.type,
     items,
-    taxType: taxTypeOf(items, faults),
+    taxType: taxTypeOf(items, errors),
     pricesIncludeTax,
-    orderId: faults.optionalText('orderId', request.orderId, 100, characterCount),
-    remark: faults.optionalText('remark', request.remark, 200),
+    orderId: errors.optionalText('orderId', request.orderId, 100, characterCount),
+    remark: errors.optionalText('remark', request.remark, 200),
     ...buyer,
     ...delivery,
-    ...readZeroRating(request, items, faults),
+    ...readZeroRating(request, items, errors),
     ...price(items, pricesIncludeTax),
   };
   // A line that could not be priced has its own error, and would make the sums look wrong too.
-  if (items.length > 0 && items.length === request.items.length) checkSums(sale, faults);
+  if (items.length > 0 && items.length === request.items.length) checkSums(sale, errors);
 
   const overruled = request.printProof === false && sale.printProof;
-  return { sale, warnings: overruled ? ['proof_required'] : [], errors: faults.errors };
+  return { sale, warnings: overruled ? ['proof_required'] : [], errors: errors.list };
 }
 
-function readPriceBasis({ type, pricesIncludeTax }: InvoiceRequest, faults: Faults): boolean {
+function readPriceBasis({ type, pricesIncludeTax }: InvoiceRequest, errors: FieldErrors): boolean {
   if (type === 'B2B') return pricesIncludeTax ?? false;
   if (pricesIncludeTax === false) {
-    faults.add('pricesIncludeTax', 'not_allowed', "A consumer's prices always include tax.");
+    errors.add('pricesIncludeTax', 'not_allowed', "A consumer's prices always include tax.");
   }
   return true;
 }
 
-function taxTypeOf(items: Line[], faults: Faults): Sale['taxType'] {
+function taxTypeOf(items: Line[], errors: FieldErrors): Sale['taxType'] {
   const types = new Set(items.map((line) => line.taxType));
   if (types.has('zero') && types.has('exempt')) {
-    faults.add('items', 'zero_with_exempt', 'Zero-rated and exempt lines need separate invoices.');
+    errors.add('items', 'zero_with_exempt', 'Zero-rated and exempt lines need separate invoices.');
   }
   return types.size > 1 ? 'mixed' : (items[0]?.taxType ?? 'taxable');
 }
@@ -73,15 +73,15 @@ function taxTypeOf(items: Line[], faults: Faults): Sale['taxType'] {
 function readZeroRating(
   request: InvoiceRequest,
   items: Line[],
-  faults: Faults,
+  errors: FieldErrors,
 ): Pick<Sale, 'customsClearance' | 'zeroTaxReason'> {
   const zeroRated = items.some((line) => line.taxType === 'zero');
   const allPriced = items.length === request.items.length;
   for (const field of ['customsClearance', 'zeroTaxReason'] as const) {
     if (zeroRated && request[field] == null) {
-      faults.add(field, 'required', 'Is required for a zero-rated sale.');
+      errors.add(field, 'required', 'Is required for a zero-rated sale.');
     } else if (!zeroRated && allPriced && request[field]) {
-      faults.add(field, 'not_allowed', 'Is only for a sale with tax type "zero".');
+      errors.add(field, 'not_allowed', 'Is only for a sale with tax type "zero".');
     }
   }
   return {
@@ -90,13 +90,13 @@ function readZeroRating(
   };
 }
 
-function checkSums({ items, totalAmount }: Sale, faults: Faults): void {
+function checkSums({ items, totalAmount }: Sale, errors: FieldErrors): void {
   const negative = TAX_TYPES.find((taxType) => subtotal(items, taxType) < 0);
   if (totalAmount < 1) {
-    faults.add('items', 'total_too_small', 'The total must be at least NT$1.');
+    errors.add('items', 'total_too_small', 'The total must be at least NT$1.');
   } else if (totalAmount > MAX_TOTAL) {
-    faults.add('items', 'total_too_large', `The total must be at most NT$${MAX_TOTAL}.`);
+    errors.add('items', 'total_too_large', `The total must be at most NT$${MAX_TOTAL}.`);
   } else if (negative) {
-    faults.add('items', 'negative_subtotal', `Discounts exceed the sales of type "${negative}".`);
+    errors.add('items', 'negative_subtotal', `Discounts exceed the sales of type "${negative}".`);
   }
 }

@@ -1,7 +1,7 @@
 import type { Allowance } from '../api/allowance';
 import type { InvoiceSummary } from '../api/invoice';
 import type { Obstacle, ProblemCode } from '../api/problem';
-import { checkText } from '../faults';
+import { checkText } from '../field-errors';
 import { periodOf } from '../period';
 import { Refusal } from '../refusal';
 import type { Instant } from '../time';

@@ -6,7 +6,7 @@ import type {
   TrackRequest,
   TrackWarning,
 } from '../api/track';
-import { Faults } from '../faults';
+import { FieldErrors } from '../field-errors';
 import { invoiceNumber, MAX_SERIAL } from '../invoice-number';
 import { sum } from '../money';
 import { isPeriod, periodEnd, periodOf } from '../period';
@@ -46,23 +46,23 @@ export function overlapRefusal(range: Allocation, other: Allocation): Refusal {
 }
 
 /** `path` leads each field's name, for a row of a file. */
-export function readAllocation(request: Allocation, faults: Faults, path = ''): Allocation {
+export function readAllocation(request: Allocation, errors: FieldErrors, path = ''): Allocation {
   const { startNo, endNo } = request;
   const period = tidyCode(request.period);
   const prefix = tidyCode(request.prefix);
   if (!isPeriod(period)) {
-    faults.add(`${path}period`, 'invalid_format', 'Must be a year and an even month, as 202702.');
+    errors.add(`${path}period`, 'invalid_format', 'Must be a year and an even month, as 202702.');
   }
   if (!/^[A-Z]{2}$/.test(prefix)) {
-    faults.add(`${path}prefix`, 'invalid_format', 'Must be 2 letters.');
+    errors.add(`${path}prefix`, 'invalid_format', 'Must be 2 letters.');
   }
   for (const field of ['startNo', 'endNo'] as const) {
     const serial = request[field];
     if (!Number.isInteger(serial) || serial < 0 || serial > MAX_SERIAL) {
-      faults.add(path + field, 'invalid_format', 'Must be a whole number of at most 8 digits.');
+      errors.add(path + field, 'invalid_format', 'Must be a whole number of at most 8 digits.');
     }
   }
-  if (endNo < startNo) faults.add(`${path}endNo`, 'too_small', 'Must not be below the start.');
+  if (endNo < startNo) errors.add(`${path}endNo`, 'too_small', 'Must not be below the start.');
   return { period, prefix, startNo, endNo };
 }
 
@@ -87,12 +87,12 @@ export function checkPart(range: NumberRange, part: TrackPart): void {
 
 /** Tidies and checks a typed track, or refuses it. */
 export function acceptTrack(request: TrackRequest, now: Instant): Allocation & TrackPart {
-  const faults = new Faults();
-  const allocation = readAllocation(request, faults);
+  const errors = new FieldErrors();
+  const allocation = readAllocation(request, errors);
   if (isPeriod(allocation.period) && allocation.period < periodOf(now)) {
-    faults.add('period', 'period_ended', 'That period has ended.');
+    errors.add('period', 'period_ended', 'That period has ended.');
   }
-  faults.refuseAny();
+  errors.refuseAny();
   const part = {
     firstNo: request.firstNo ?? allocation.startNo,
     lastNo: request.lastNo ?? allocation.endNo,

@@ -1,5 +1,6 @@
 import type { Message, MessageState, MessageType } from '../api/message';
 import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from '../time';
+import { isReport } from './message-kinds';
 
 /** The platform should have it, and does not yet. */
 export const OPEN_STATES: MessageState[] = ['pending', 'taken', 'failed'];
@@ -22,9 +23,6 @@ const NEXT_STATES: Record<MessageState, MessageState[]> = {
 
 export const canBecome = (from: MessageState, to: MessageState): boolean =>
   NEXT_STATES[from].includes(to);
-
-/** Whether it brings the platform a new invoice or allowance. */
-export const isIssue = (type: MessageType): boolean => type === 'F0401' || type === 'G0401';
 
 /** Turnkey can lose a file without a word, so an overdue verdict counts like a failure. */
 export const canResend = (
@@ -52,6 +50,6 @@ export const SENDING_DELAY = 30 * MINUTE;
 
 /** Without Turnkey's database, only the nightly summary is sure to name an accepted invoice. */
 export const verdictDueAt = (type: MessageType, takenAt: Instant, hasDatabase: boolean): Date =>
-  hasDatabase || type === 'E0402'
+  hasDatabase || isReport(type)
     ? later(takenAt, 2 * HOUR)
     : summaryDueAt(taiwanDate(later(takenAt, SENDING_DELAY)));

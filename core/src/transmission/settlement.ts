@@ -1,7 +1,7 @@
 import type { Message, Settlement } from '../api/message';
-import { checkText } from '../faults';
+import { checkText } from '../field-errors';
 import { characterCount } from '../text';
-import { isIssue } from './message';
+import { isAnnulment, isIssue, issuesInvoice } from './message-kinds';
 
 export const MAX_NOTE_LENGTH = 200;
 
@@ -19,7 +19,7 @@ export function settleObstacle(message: Link, as: Settlement['as'], chain: Link[
   }
   if (as === 'uploaded') return null;
   if (!isIssue(type)) return 'Only an invoice or an allowance can be abandoned.';
-  if (type === 'F0401' && chain.some((link) => link.type === 'F0701')) {
+  if (issuesInvoice(type) && chain.some((link) => isAnnulment(link.type))) {
     return 'The platform had this invoice before it was annulled, so it must get it again. Resend it, then void it.';
   }
   // It can have left while this one was settled as uploaded, before a verdict said otherwise.

@@ -3,7 +3,7 @@ import {
   type AllowanceQuery,
   type AllowanceRequest,
 } from '@einvoice/core/api/allowance';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import { readDecimal } from '@einvoice/core/money';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -32,7 +32,7 @@ const allowanceBody = Joi.object({ items: Joi.array().items(item).max(MAX_LINES)
 const tidied = ({ items }: AllowanceRequest): unknown =>
   items.map(({ seq, quantity, amount, kind }) => [
     seq,
-    readDecimal('quantity', quantity ?? '', new Faults())?.toFixed() ?? quantity ?? null,
+    readDecimal('quantity', quantity ?? '', new FieldErrors())?.toFixed() ?? quantity ?? null,
     amount,
     // Without a kind, the fingerprint is the one that version 0.1.0 stored.
     ...(kind ? [kind] : []),

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
-import { checkText } from '@einvoice/core/faults';
+import { checkText } from '@einvoice/core/field-errors';
 import { Refusal } from '@einvoice/core/refusal';
 import { characterCount } from '@einvoice/core/text';
 import type { Knex } from 'knex';

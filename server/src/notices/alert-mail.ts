@@ -3,7 +3,7 @@ import type { Seller } from '@einvoice/core/api/terms';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { reasonIn } from '@einvoice/core/transmission/reasons';
-import { TYPE_NAMES_ZH } from '@einvoice/core/transmission/type-names';
+import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
 import type { Knex } from 'knex';
 import { listAlerts } from '../alerts/alerts';
 import type { Job } from '../context';
@@ -39,7 +39,7 @@ const HEADLINES: Record<AlertKind, string> = {
 function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
   const advice = adviceKey(rejectCode);
   return [
-    `號碼：${reference}（${TYPE_NAMES_ZH[type]}）`,
+    `號碼：${reference}（${MESSAGE_KINDS[type].name.zh}）`,
     `原因：${[rejectCode, reasonIn('zh', rejectReason)].filter(Boolean).join(' ')}`,
     advice && `處理方式：${ADVICE_ZH[advice]}`,
   ];

@@ -1,5 +1,6 @@
 import type { MessageState } from '@einvoice/core/api/message';
-import { isIssue, waitsFor } from '@einvoice/core/transmission/message';
+import { waitsFor } from '@einvoice/core/transmission/message';
+import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import type { Knex } from 'knex';
 import { updateRows } from '../db/update-rows';
 import { messagesAbout, type MessageRow } from './messages';

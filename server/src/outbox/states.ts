@@ -1,7 +1,8 @@
 import assert from 'node:assert';
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { MessageState } from '@einvoice/core/api/message';
-import { canBecome, isDropped, isIssue } from '@einvoice/core/transmission/message';
+import { canBecome, isDropped } from '@einvoice/core/transmission/message';
+import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { updateRows } from '../db/update-rows';

@@ -1,5 +1,5 @@
 import type { Track, TrackImport, TrackImportOptions } from '@einvoice/core/api/track';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import { periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
 import { subtract } from '@einvoice/core/tracks/ranges';
@@ -29,18 +29,18 @@ export interface AllocationRow extends Allocation {
 }
 
 function checkRows(rows: AllocationRow[], taxId: string): (Allocation & { row: number })[] {
-  const faults = new Faults();
+  const errors = new FieldErrors();
   const ranges = rows.map(({ row, sellerTaxId, invoiceType, ...range }) => {
     const path = `rows.${row}.`;
     if (sellerTaxId !== taxId) {
-      faults.add(`${path}sellerTaxId`, 'other_seller', `Must be this seller's tax ID, ${taxId}.`);
+      errors.add(`${path}sellerTaxId`, 'other_seller', `Must be this seller's tax ID, ${taxId}.`);
     }
     if (invoiceType !== 7) {
-      faults.add(`${path}invoiceType`, 'not_allowed', 'Must be 07, for general tax.');
+      errors.add(`${path}invoiceType`, 'not_allowed', 'Must be 07, for general tax.');
     }
-    return { row, ...readAllocation(range, faults, path) };
+    return { row, ...readAllocation(range, errors, path) };
   });
-  faults.refuseAny();
+  errors.refuseAny();
   return ranges;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@einvoice/core/allowances/returns';
 import type { AllowanceRequest, RefundKind } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import { readQuantity, tidyFigure } from '@einvoice/core/money';
 
 /** One line's refund, as it is typed. */
@@ -32,7 +32,7 @@ export const fullEntry = (line: RefundableLine): Entry => ({
 });
 
 const typedUnits = (quantity: string): ReturnType<typeof readQuantity> =>
-  readQuantity('quantity', tidyFigure(quantity), new Faults());
+  readQuantity('quantity', tidyFigure(quantity), new FieldErrors());
 
 const typedAmount = (amount: string): number => Number(tidyFigure(amount));
 

@@ -1,6 +1,6 @@
 import type { Line, LineRequest } from '@einvoice/core/api/invoice';
 import type { TaxType } from '@einvoice/core/api/terms';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import { readLines } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 
@@ -98,4 +98,4 @@ export function lineRequest(line: LineDraft): LineRequest {
 
 /** The line as the server would read it, if it can be read. */
 export const readLine = (line: LineDraft): Line | undefined =>
-  readLines({ type: 'B2C', items: [lineRequest(line)] }, new Faults())[0];
+  readLines({ type: 'B2C', items: [lineRequest(line)] }, new FieldErrors())[0];

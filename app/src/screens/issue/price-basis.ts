@@ -1,5 +1,5 @@
 import type { InvoiceType } from '@einvoice/core/api/invoice';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import { readLines } from '@einvoice/core/invoices/lines';
 import { grossLines } from '@einvoice/core/invoices/pricing';
 import { requestOf, type Draft, type Edit } from './draft';
@@ -21,7 +21,7 @@ export function rebase(draft: Draft, type: InvoiceType, usuallyWithTax: boolean)
   if (draft.pricesIncludeTax || !known.includes(false)) return {};
 
   const items = [...draft.items];
-  for (const line of grossLines(readLines(requestOf(draft), new Faults()))) {
+  for (const line of grossLines(readLines(requestOf(draft), new FieldErrors()))) {
     items[line.seq - 1] = repeatedLine(line, true);
   }
   return { items };

@@ -1,6 +1,6 @@
 import type { Message } from '@einvoice/core/api/message';
 import { isDuplicate } from '@einvoice/core/transmission/error-advice';
-import { isIssue } from '@einvoice/core/transmission/message';
+import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';

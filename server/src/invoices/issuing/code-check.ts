@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Sale } from '@einvoice/core/api/invoice';
-import { Faults } from '@einvoice/core/faults';
+import { FieldErrors } from '@einvoice/core/field-errors';
 import type { Context } from '../../context';
 import { findReceipts } from '../../http/idempotency';
 import type { Settings } from '../../settings';
@@ -77,11 +77,11 @@ export async function verifyCodes({ db, settings, log }: Context, order: Order):
       codeExists(service, question).catch((err) => log.warn({ err }, 'A code was not checked')),
     ),
   );
-  const faults = new Faults();
+  const errors = new FieldErrors();
   for (const { field } of questions.filter((_, index) => answers[index] === false)) {
-    faults.add(field, 'code_not_found', 'The tax authority does not know this code.');
+    errors.add(field, 'code_not_found', 'The tax authority does not know this code.');
   }
-  faults.refuseAny();
+  errors.refuseAny();
   if (!answers.includes(undefined)) return order;
   return { ...order, warnings: [...order.warnings, 'carrier_unverified'] };
 }

@@ -3,11 +3,11 @@ import { invalidInput } from './refusal';
 import { fitsXml, xmlLength, type Measure } from './text';
 
 /** Collects all that is wrong with an input, so that one reply can name every field. */
-export class Faults {
-  readonly errors: FieldError[] = [];
+export class FieldErrors {
+  readonly list: FieldError[] = [];
 
   add(field: string, code: FieldCode, message: string): void {
-    this.errors.push({ field, code, message });
+    this.list.push({ field, code, message });
   }
 
   /** Free text stays as typed. Blank means left out. */
@@ -34,13 +34,13 @@ export class Faults {
   }
 
   refuseAny(): void {
-    if (this.errors.length > 0) throw invalidInput(this.errors);
+    if (this.list.length > 0) throw invalidInput(this.list);
   }
 }
 
 /** Refuses an input of one required text, unless the text is sound. */
 export function checkText(field: string, text: string, limit: number, measure?: Measure): void {
-  const faults = new Faults();
-  faults.requiredText(field, text, limit, measure);
-  faults.refuseAny();
+  const errors = new FieldErrors();
+  errors.requiredText(field, text, limit, measure);
+  errors.refuseAny();
 }
