@@ -1,7 +1,7 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
 import { Figure, formatDateTime, formatMoney, ListRow, Row } from '../ui';
-import { DocumentStamps } from './DocumentStamps';
+import { DocumentBadges } from './DocumentBadges';
 
 interface AllowanceRowProps {
   allowance: Allowance;
@@ -26,7 +26,7 @@ export function AllowanceRow({ allowance, ...row }: AllowanceRowProps): ReactNod
       <Figure size="caption" color="faded">
         {formatDateTime(allowance.issuedAt)} · {allowance.invoiceNumber}
       </Figure>
-      <DocumentStamps {...allowance} />
+      <DocumentBadges {...allowance} />
     </ListRow>
   );
 }

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { defineTexts, useTexts } from '../i18n';
 import { useHealth } from '../state';
-import { formatDateTime, Stamp } from '../ui';
+import { Badge, formatDateTime } from '../ui';
 
 const texts = defineTexts({
   en: {
@@ -20,7 +20,7 @@ export function Deadline({ dueAt }: { dueAt: string }): ReactNode {
   const t = useTexts(texts);
   const { serverTime } = useHealth();
   const time = formatDateTime(dueAt);
-  if (dueAt < serverTime) return <Stamp icon={CalendarClock} tone="bad" label={t.overdue(time)} />;
+  if (dueAt < serverTime) return <Badge icon={CalendarClock} tone="bad" label={t.overdue(time)} />;
   const near = new Date(dueAt) < later(serverTime, DAY);
-  return <Stamp icon={CalendarClock} tone={near ? 'warn' : 'plain'} label={t.due(time)} />;
+  return <Badge icon={CalendarClock} tone={near ? 'warn' : 'plain'} label={t.due(time)} />;
 }

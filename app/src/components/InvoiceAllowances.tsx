@@ -1,7 +1,7 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../navigation/routes';
-import { Slip } from '../ui';
+import { Card } from '../ui';
 import { AllowanceRow } from './AllowanceRow';
 
 interface InvoiceAllowancesProps {
@@ -14,7 +14,7 @@ export function InvoiceAllowances({ title, allowances }: InvoiceAllowancesProps)
   const navigation = useAppNavigation();
   if (allowances.length === 0) return null;
   return (
-    <Slip rows title={title}>
+    <Card rows title={title}>
       {[...allowances].reverse().map((allowance) => (
         <AllowanceRow
           key={allowance.id}
@@ -22,6 +22,6 @@ export function InvoiceAllowances({ title, allowances }: InvoiceAllowancesProps)
           onPress={() => navigation.navigate('Allowance', { id: allowance.id })}
         />
       ))}
-    </Slip>
+    </Card>
   );
 }

@@ -61,8 +61,8 @@ export interface Device {
   secrets: Store;
   /** For preferences and the last list page. */
   storage: Store;
-  /** Runs the task once no other is running, in this window or another. Turns cannot be nested. */
-  inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Runs the task once no other is running, in this window or another. Calls cannot be nested. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Hears that another window has changed `secrets`. Returns the function that stops listening. */
   onSecretsChange(listener: () => void): () => void;
   biometrics: Biometrics;

@@ -1,6 +1,6 @@
 import { defineTexts } from '.';
 
-/** The names of an invoice's fields, which are the same on the form and on the slip. */
+/** The names of an invoice's fields, which are the same on the form and in Invoice Detail. */
 export const terms = defineTexts({
   en: {
     buyerTaxId: 'Buyer tax ID',

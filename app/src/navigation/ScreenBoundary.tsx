@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { Failed } from '../ui';
 
-/** Keeps one screen's fault from blanking the whole app. */
+/** Keeps one screen's crash from blanking the whole app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
   override state = { error: null };
 

@@ -8,7 +8,7 @@ import { loadPreferences, savePreferences } from './preferences';
 import { begin, noteContact, useSessionStore, type Session } from './session';
 import { guardWrites, readJson, useStores, type Stores } from './stores';
 
-// The saved connection belongs to the device. Each window follows it, and changes it in its turn.
+// The saved connection belongs to the device. Every window follows it, and one at a time changes it.
 
 interface Connection extends Credentials {
   health: Health;
@@ -55,7 +55,7 @@ function sessionOf(device: Device, { id, health, ...credentials }: SavedConnecti
 /** They take no write once their connection has gone, even if this window has yet to hear of it. */
 const storesOf = (device: Device, saved: SavedConnection | null): Stores =>
   guardWrites(device, (write) =>
-    device.inTurn(async () => {
+    device.runExclusive(async () => {
       await follow(device);
       if (useSessionStore.getState().session?.id !== saved?.id) throw new Error('Disconnected.');
       await write();
@@ -82,13 +82,13 @@ async function follow(device: Device): Promise<void> {
 
 /** Takes up whatever the device holds: at launch, and after the demo. */
 export const restore = (device: Device): Promise<void> =>
-  device.inTurn(async () => startAfresh(device, await read(device)));
+  device.runExclusive(async () => startAfresh(device, await read(device)));
 
 /** Takes up what other windows have done: connecting, rotating the key, locking or erasing. */
-export const catchUp = (device: Device): Promise<void> => device.inTurn(() => follow(device));
+export const catchUp = (device: Device): Promise<void> => device.runExclusive(() => follow(device));
 
 export async function connect(device: Device, connection: Connection): Promise<void> {
-  const leftShop = await device.inTurn(async () => {
+  const leftShop = await device.runExclusive(async () => {
     const { saved: former } = await read(device);
     const sameShop = former !== null && isSameShop(former.health, connection.health);
     const saved = { ...connection, id: sameShop ? former.id : uuid() };
@@ -108,7 +108,7 @@ export const amendConnection = (
   credentials: Credentials,
   change: Partial<Connection>,
 ): Promise<void> =>
-  device.inTurn(async () => {
+  device.runExclusive(async () => {
     const { saved } = await read(device);
     if (saved && hasCredentials(saved, credentials)) await save(device, { ...saved, ...change });
     await follow(device);
@@ -116,7 +116,7 @@ export const amendConnection = (
 
 /** Erases all that the app keeps on this device, the lock included. */
 export const disconnect = (device: Device): Promise<void> =>
-  device.inTurn(async () => {
+  device.runExclusive(async () => {
     await Promise.all([device.secrets.clear(), device.storage.clear(), device.biometrics.forget()]);
     await startAfresh(device, { saved: null, lock: null });
   });

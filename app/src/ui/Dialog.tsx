@@ -28,7 +28,7 @@ function countAsOpen(): () => void {
 }
 
 /** iOS presents nothing while it is dismissing, so a dialog that follows another waits a moment. */
-function useTurn(): boolean {
+function useReadyToPresent(): boolean {
   const [ready, setReady] = useState(Platform.OS !== 'ios' || !isDialogOpen());
   useEffect(() => {
     if (ready) return;
@@ -69,7 +69,7 @@ export function Dialog({
   const words = useWords();
   const insets = useSafeAreaInsets();
   const covered = use(Covered);
-  const ready = useTurn();
+  const ready = useReadyToPresent();
   useEffect(() => (covered ? undefined : countAsOpen()), [covered]);
   useCloseOnLeaving(onClose);
   const margins = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };

@@ -1,4 +1,6 @@
+export { Badge, STATE_LOOKS, StateBadge, StatusBadge } from './Badge';
 export { Button, IconButton } from './Button';
+export { Ruled, Card } from './Card';
 export { Chip, ToggleChip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmButton } from './ConfirmButton';
@@ -19,10 +21,8 @@ export { ScanDialog } from './ScanDialog';
 export { LoadingScreen, Screen } from './Screen';
 export { Segmented } from './Segmented';
 export { Select } from './Select';
-export { Ruled, Slip } from './Slip';
 export { Split } from './Split';
 export { Row, Stack } from './Stack';
-export { Stamp, STATE_LOOKS, StateStamp, StatusStamp } from './Stamp';
 export { Empty, Failed, Loaded, Loading } from './states';
 export { SwitchRow } from './SwitchRow';
 export { Tappable, type TappableRef } from './Tappable';

@@ -1,9 +1,14 @@
-import { Suspense, useEffect, useEffectEvent, useState } from 'react';
-import type { ComponentProps, ReactElement } from 'react';
+import {
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, CameraType } from 'react-native-camera-kit';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import type { PermissionStatus } from 'react-native-permissions';
+import { PERMISSIONS, request, RESULTS, type PermissionStatus } from 'react-native-permissions';
 import type { ScannerProps } from '../device';
 
 type CodeFormat = NonNullable<ComponentProps<typeof Camera>['allowedBarcodeTypes']>[number];
@@ -32,7 +37,7 @@ export function Scanner({ onCode, onUnavailable }: ScannerProps): ReactElement |
 
 function CodeCamera({ onCode, onUnavailable }: ScannerProps): ReactElement {
   const [side, onStart] = useWorkingSide(() => onUnavailable('no_camera'));
-  const [formats, rest] = useFormatsInTurn();
+  const [formats, rest] = useAlternatingFormats();
   return (
     <Suspense>
       <Camera
@@ -73,9 +78,9 @@ function useWorkingSide(onNone: () => void): [CameraType, onStart: () => void] {
 
 /**
  * The library reports only the first code in view. On a proof that may be the right QR code, which
- * names no invoice, so a format that has been read rests while the other has its turn.
+ * names no invoice, so a format that has been read rests while the other is looked for.
  */
-function useFormatsInTurn(): [CodeFormat[], rest: (format: CodeFormat) => void] {
+function useAlternatingFormats(): [CodeFormat[], rest: (format: CodeFormat) => void] {
   const [resting, setResting] = useState<CodeFormat>();
   useEffect(() => {
     if (!resting) return;

@@ -7,7 +7,7 @@ import { pickFile, save, share } from './files';
 import { PdfView } from './PdfView';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
-import { taskQueue } from './turns';
+import { taskQueue } from './task-queue';
 
 function onPresence(listener: (presence: Presence) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -19,7 +19,7 @@ function onPresence(listener: (presence: Presence) => void): () => void {
 export const nativeDevice: Device = {
   secrets,
   storage,
-  inTurn: taskQueue(),
+  runExclusive: taskQueue(),
   biometrics,
   language: (Settings.get('AppleLanguages') as string[] | undefined)?.[0] ?? 'zh-Hant-TW',
   // iOS has no such setting for a running app.

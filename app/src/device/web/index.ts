@@ -10,12 +10,12 @@ import { print } from './print';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
 import { watchForUpdates } from './updates';
-import { inTurn, onSecretsChange } from './windows';
+import { onSecretsChange, runExclusive } from './windows';
 
 export const webDevice: Device = {
   secrets,
   storage,
-  inTurn,
+  runExclusive,
   onSecretsChange,
   biometrics,
   language: navigator.language,

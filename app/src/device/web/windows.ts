@@ -5,7 +5,7 @@ const NAME = 'einvoice-secrets';
 const channel = new BroadcastChannel(NAME);
 
 /** An insecure page has no locks, but neither can it connect to a server. */
-export const inTurn = <Result>(task: () => Promise<Result>): Promise<Result> =>
+export const runExclusive = <Result>(task: () => Promise<Result>): Promise<Result> =>
   isSecureContext ? navigator.locks.request(NAME, task) : task();
 
 /** The message is empty: each window reads the secrets for itself. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAlerts, useCan, useHealth } from '../../state';
 import {
+  Card,
   Figure,
   formatTime,
   Heading,
@@ -10,11 +11,10 @@ import {
   Loaded,
   Notice,
   Screen,
-  Slip,
   Stack,
   Text,
 } from '../../ui';
-import { AlertSlip } from './AlertSlip';
+import { AlertCard } from './AlertCard';
 import { placeOf } from './places';
 import { texts } from './texts';
 
@@ -33,7 +33,7 @@ export function AlertsScreen(): ReactNode {
             <>
               {!isAdmin && <Notice text={t.tellAdmin} />}
               {alerts.map((alert) => (
-                <AlertSlip key={alert.id} alert={alert} place={placeOf(alert, alerts)} />
+                <AlertCard key={alert.id} alert={alert} place={placeOf(alert, alerts)} />
               ))}
               <Text size="caption" color="faded" align="center">
                 {t.clearsItself}
@@ -50,7 +50,7 @@ function AllClear(): ReactNode {
   const t = useTexts(texts);
   const { serverTime } = useHealth();
   return (
-    <Slip>
+    <Card>
       <Stack align="center" padding="xl">
         <Icon glyph={CircleCheck} color="good" size={56} />
         <Heading size="title">{t.allClear}</Heading>
@@ -61,6 +61,6 @@ function AllClear(): ReactNode {
           {t.checkedAt(formatTime(serverTime))}
         </Figure>
       </Stack>
-    </Slip>
+    </Card>
   );
 }

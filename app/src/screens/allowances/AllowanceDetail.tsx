@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth, useReachable, useServerQuery } from '../../state';
-import { Button, Figure, ListRow, Loaded, Notice, Row, Ruled, Screen, Slip } from '../../ui';
+import { Button, Card, Figure, ListRow, Loaded, Notice, Row, Ruled, Screen } from '../../ui';
 import { MessageRow } from '../transmission/MessageRow';
-import { AllowanceSlip } from './AllowanceSlip';
+import { AllowanceCard } from './AllowanceCard';
 import { PrintSlip } from './PrintSlip';
 import { SlipDialog } from './SlipDialog';
 import { texts } from './texts';
@@ -29,15 +29,15 @@ export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): R
       <Loaded query={query}>
         {(allowance) => (
           <>
-            <AllowanceSlip allowance={allowance} />
-            <Slip rows>
+            <AllowanceCard allowance={allowance} />
+            <Card rows>
               <ListRow
                 chevron
                 title={t.forInvoice}
                 trailing={<Figure>{allowance.invoiceNumber}</Figure>}
                 onPress={() => navigation.navigate('Invoice', { id: allowance.invoiceId })}
               />
-            </Slip>
+            </Card>
             <Messages allowance={allowance} />
           </>
         )}
@@ -54,7 +54,7 @@ function Messages({ allowance: { id, invoiceId } }: { allowance: Allowance }): R
     POLLED,
   );
   return (
-    <Slip rows title={words.destination.Transmission}>
+    <Card rows title={words.destination.Transmission}>
       <Loaded query={query}>
         {({ items }) => (
           <Ruled>
@@ -66,7 +66,7 @@ function Messages({ allowance: { id, invoiceId } }: { allowance: Allowance }): R
           </Ruled>
         )}
       </Loaded>
-    </Slip>
+    </Card>
   );
 }
 

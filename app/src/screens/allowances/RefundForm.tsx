@@ -9,16 +9,16 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useBackend, useReachable } from '../../state';
 import {
   Button,
+  Card,
   ErrorNotice,
   formatMoney,
   Notice,
   Rule,
   Screen,
-  Slip,
   Text,
   toast,
 } from '../../ui';
-import { RefundTotals } from './AllowanceSlip';
+import { RefundTotals } from './AllowanceCard';
 import { fullEntry, refundKey, toRequest, type Entry } from './refund-entries';
 import { RefundLines } from './RefundLines';
 import { refundTexts } from './texts';
@@ -63,14 +63,14 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Screen title={t.title} subtitle={invoice.number} width="narrow" footer={footer}>
       <InvoiceAllowances title={t.earlier} allowances={invoice.allowances} />
-      <Slip>
+      <Card>
         <RefundLines lines={lines} chosen={chosen} errors={errors} onChange={setChosen} />
         <Rule />
         <RefundTotals refund={refund} />
         <Text size="caption" color="faded">
           {t.consent}
         </Text>
-      </Slip>
+      </Card>
     </Screen>
   );
 }

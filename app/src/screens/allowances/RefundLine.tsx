@@ -48,7 +48,7 @@ interface RefundLineProps {
   line: RefundableLine;
   /** Undefined while the line is not being refunded. */
   entry: Entry | undefined;
-  faultOf: (field: keyof Entry) => FieldCode | undefined;
+  errorCodeOf: (field: keyof Entry) => FieldCode | undefined;
   onChange: (entry: Entry | undefined) => void;
 }
 
@@ -73,7 +73,7 @@ export function RefundLine({ entry, ...props }: RefundLineProps): ReactNode {
 function EntryFields({
   line,
   entry,
-  faultOf,
+  errorCodeOf,
   onChange,
 }: RefundLineProps & { entry: Entry }): ReactNode {
   const t = useTexts(refundTexts);
@@ -83,7 +83,7 @@ function EntryFields({
     field: keyof Entry,
     own: Partial<Record<FieldCode, string>>,
   ): string | undefined {
-    const code = faultOf(field);
+    const code = errorCodeOf(field);
     return code && (own[code] ?? fieldTexts[code]);
   }
 

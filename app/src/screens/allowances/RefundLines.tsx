@@ -32,7 +32,7 @@ export function RefundLines({ lines, chosen, errors, onChange }: RefundLinesProp
         key={line.seq}
         line={line}
         entry={chosen[index]}
-        faultOf={(name) => errors.find(({ field }) => field === `items.${index}.${name}`)?.code}
+        errorCodeOf={(name) => errors.find(({ field }) => field === `items.${index}.${name}`)?.code}
         onChange={(entry) => onChange(others.concat(entry ?? []).sort((a, b) => a.seq - b.seq))}
       />
     );

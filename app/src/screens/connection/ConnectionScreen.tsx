@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useDevice, useKeyRefused } from '../../state';
 import { connect } from '../../state/connection';
 import { useSessionStore } from '../../state/session';
-import { Button, Notice, ScanDialog, Screen, Slip, Text, toast } from '../../ui';
+import { Button, Card, Notice, ScanDialog, Screen, Text, toast } from '../../ui';
 import { CredentialFields } from './CredentialFields';
 import { DisconnectButton } from './DisconnectButton';
 import { TestFailure } from './TestFailure';
@@ -76,7 +76,7 @@ export function ConnectionScreen(): ReactNode {
 
   return (
     <Screen title={t.title} width="narrow">
-      <Slip>
+      <Card>
         {keyRefused && <Notice tone="warn" text={t.keyRefused} />}
         <CredentialFields form={form} onSubmit={submit} />
         <TestFailure error={test.error} serverUrl={testedUrl} />
@@ -91,7 +91,7 @@ export function ConnectionScreen(): ReactNode {
         <Text size="caption" color="faded" align="center">
           {t.privacy}
         </Text>
-      </Slip>
+      </Card>
       {scanning && (
         <ScanDialog title={t.scan} onCode={takeCode} onClose={() => setScanning(false)} />
       )}

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth, useReachable } from '../../state';
-import { Button, FieldNote, Row, Slip } from '../../ui';
+import { Button, Card, FieldNote, Row } from '../../ui';
 import { CorrectionDialog, type Correction } from './CorrectionDialog';
 import { detailTexts } from './detail-texts';
 
@@ -37,7 +37,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <>
       {(canVoid || canIssueAgain || canRefund || canAnnul) && (
-        <Slip>
+        <Card>
           <Row wrap>
             {canVoid && button('void')}
             {canVoid && button('reissue')}
@@ -60,7 +60,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
             {canAnnul && button('annul')}
           </Row>
           {offline && <FieldNote hint={words.unreachable} />}
-        </Slip>
+        </Card>
       )}
       {open && <CorrectionDialog kind={open} invoice={invoice} onClose={() => setOpen(null)} />}
     </>

@@ -10,10 +10,10 @@ import { Button, Loaded, Notice, Row, Screen } from '../../ui';
 import { AutoPrint } from '../proof/AutoPrint';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
-import { HistorySlip } from './HistorySlip';
+import { HistoryCard } from './HistoryCard';
 import { useInvoiceMessages } from './invoice-messages';
-import { InvoiceSlip } from './InvoiceSlip';
-import { TransmissionSlip } from './TransmissionSlip';
+import { InvoiceCard } from './InvoiceCard';
+import { TransmissionCard } from './TransmissionCard';
 
 interface InvoiceDetailProps {
   id: string;
@@ -53,7 +53,7 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
         {(invoice) => (
           <>
             {nextSale ? <AutoPrint invoice={invoice} /> : null}
-            <Slips invoice={invoice} />
+            <Cards invoice={invoice} />
           </>
         )}
       </Loaded>
@@ -61,7 +61,7 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
   );
 }
 
-function Slips({ invoice }: { invoice: Invoice }): ReactNode {
+function Cards({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
   const { messageType } = useWords();
   const messages = useInvoiceMessages(invoice);
@@ -80,11 +80,11 @@ function Slips({ invoice }: { invoice: Invoice }): ReactNode {
       {invoice.warnings.map((warning) => (
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
-      <InvoiceSlip invoice={invoice} />
+      <InvoiceCard invoice={invoice} />
       <Corrections invoice={invoice} />
       <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
-      <TransmissionSlip invoice={invoice} messages={messages} />
-      <HistorySlip events={invoice.events} />
+      <TransmissionCard invoice={invoice} messages={messages} />
+      <HistoryCard events={invoice.events} />
     </>
   );
 }

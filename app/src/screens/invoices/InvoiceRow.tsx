@@ -1,6 +1,6 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { memo, type ReactNode } from 'react';
-import { DocumentStamps } from '../../components/DocumentStamps';
+import { DocumentBadges } from '../../components/DocumentBadges';
 import { useWords } from '../../i18n';
 import { Figure, formatDateTime, formatMoney, ListRow, Row, Text } from '../../ui';
 
@@ -39,7 +39,7 @@ export const InvoiceRow = memo(function InvoiceRow({
         </Figure>
         {` · ${buyer || words.carrier[invoice.carrierType]}`}
       </Text>
-      <DocumentStamps {...{ status, transmission, voidTransmission, stale }} />
+      <DocumentBadges {...{ status, transmission, voidTransmission, stale }} />
     </ListRow>
   );
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { Button, FieldNote, Notice, Row, useLayout, type TappableRef } from '../../ui';
-import { FaultNotice } from './FaultNotice';
 import { useFeedback } from './feedback';
+import { FieldErrorsNotice } from './FieldErrorsNotice';
 import { previewOf, useDraftAfterKey, useSaleRules } from './form';
+import { useIssuing } from './issuing';
+import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
 import { PriceBasis } from './PriceBasis';
-import { useSubmission } from './submission';
-import { SubmissionNotice } from './SubmissionNotice';
 import { texts } from './texts';
 
 interface CheckoutProps {
@@ -23,24 +23,24 @@ interface CheckoutProps {
 export function Checkout({ draftName, submitRef, onSend }: CheckoutProps): ReactNode {
   const t = useTexts(texts);
   const phone = useLayout() === 'phone';
-  const submission = useSubmission(draftName, onSend);
+  const issuing = useIssuing(draftName, onSend);
   const { stopped, note } = useFeedback();
-  const { sale, faults } = previewOf(useDraftAfterKey(), useSaleRules());
+  const { sale, errors } = previewOf(useDraftAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.
   useWatch({ name: 'buyerTaxId' });
-  const badChecksum = faults.some(({ code }) => code === 'invalid_checksum');
-  useShortcut('Command+Enter', submission.submit);
+  const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
+  useShortcut('Command+Enter', issuing.submit);
 
   const basis = sale.type === 'B2B' && <PriceBasis />;
   return (
     <>
-      <SubmissionNotice submission={submission} />
+      <LastSaleNotice issuing={issuing} />
       {note && (
         <Notice tone="warn" text={note.text}>
           {note.hint && <FieldNote hint={note.hint} />}
         </Notice>
       )}
-      {stopped && <FaultNotice stopped={stopped} faults={faults} />}
+      {stopped && <FieldErrorsNotice stopped={stopped} errors={errors} />}
       {phone && basis}
       <Row wrap gap="md" justify="space-between">
         {/* On the far side from Submit, which a finger that misses it must not press. */}
@@ -51,9 +51,9 @@ export function Checkout({ draftName, submitRef, onSend }: CheckoutProps): React
             ref={submitRef}
             kind="main"
             label={t.submit}
-            busy={submission.busy}
-            disabled={!submission.busy && (badChecksum || !submission.ready)}
-            onPress={submission.submit}
+            busy={issuing.busy}
+            disabled={!issuing.busy && (badChecksum || !issuing.ready)}
+            onPress={issuing.submit}
           />
         </View>
       </Row>

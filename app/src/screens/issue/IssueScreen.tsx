@@ -15,7 +15,7 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const t = useTexts(texts);
   const canIssue = useCan('cashier');
   const reissue = useUnfinishedReissue(props);
-  const turn = useTill((till) => till.turn);
+  const formKey = useTill((till) => till.formKey);
 
   // A covered form would go on holding a sale that has since been issued. The till keeps its draft.
   if (!useIsFocused()) return null;
@@ -26,7 +26,7 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
       </Screen>
     );
   }
-  return reissue ? <Reissue key={reissue} id={reissue} /> : <SaleEditor key={turn} />;
+  return reissue ? <Reissue key={reissue} id={reissue} /> : <SaleEditor key={formKey} />;
 }
 
 /** The address starts a reissue, and then follows the till, so that a reload finds it again. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { optionsOf, Row, Segmented, Stamp } from '../../ui';
+import { Badge, optionsOf, Row, Segmented } from '../../ui';
 import type { Draft } from './draft';
 import { useSaleForm } from './form';
 import { taxTypeOf } from './tax-types';
@@ -20,7 +20,7 @@ export function LineTaxType({ index, saleTaxType }: LineTaxTypeProps): ReactNode
   if (saleTaxType === 'mixed') return <OwnTaxType index={index} />;
   return (
     <Row>
-      <Stamp label={words.taxType[saleTaxType]} />
+      <Badge label={words.taxType[saleTaxType]} />
     </Row>
   );
 }

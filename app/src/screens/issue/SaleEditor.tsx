@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useDevice } from '../../state';
-import { formatMoney, Row, Screen, Slip, Stack, Text, useLayout, type TappableRef } from '../../ui';
+import { Card, formatMoney, Row, Screen, Stack, Text, useLayout, type TappableRef } from '../../ui';
 import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
 import { Checkout } from './Checkout';
@@ -13,9 +13,9 @@ import { Entries } from './Entries';
 import { clearFeedback, showNote } from './feedback';
 import { saleResolver, useSaleRules } from './form';
 import { HeaderActions } from './HeaderActions';
-import { LinesSlip } from './LinesSlip';
+import { LinesCard } from './LinesCard';
 import { ReissueNotice } from './ReissueNotice';
-import { TaxSlip } from './TaxSlip';
+import { TaxCard } from './TaxCard';
 import { texts } from './texts';
 import { keepDraft, NEW_SALE, useTill } from './till';
 
@@ -70,7 +70,7 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
         <Entries>
           <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
             <Stack grow={desktop}>
-              <LinesSlip autoFocus={!original} onDone={toSubmit} />
+              <LinesCard autoFocus={!original} onDone={toSubmit} />
               {desktop && hasShortcuts && (
                 <Text size="caption" color="faded" align="center">
                   {t.shortcuts}
@@ -78,11 +78,11 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
               )}
             </Stack>
             <Stack style={desktop && { width: '38%' }}>
-              <Slip>
+              <Card>
                 <BuyerFields onDone={toSubmit} />
                 <CarrierFields onDone={toSubmit} />
-              </Slip>
-              <TaxSlip onDone={toSubmit} />
+              </Card>
+              <TaxCard onDone={toSubmit} />
             </Stack>
           </Columns>
         </Entries>

@@ -11,16 +11,16 @@ import { RelayField } from '../../keyboard/relays';
 import { Segmented, Select, type FieldProps } from '../../ui';
 import { InView } from '../../ui/InView';
 import type { Draft } from './draft';
-import { useFeedback, useShownFault } from './feedback';
+import { useFeedback, useShownError } from './feedback';
 import { useSending } from './till';
 
 // Each field subscribes to its own value, so a keystroke re-renders no other.
 
 /** Brings a field and its error into view at each submit that it is the first to stop. */
-function useScrollCue(name: string, fault: FieldCode | undefined): unknown {
+function useScrollCue(name: string, error: FieldCode | undefined): unknown {
   const stop = useFeedback(({ stopped }) => stopped?.field === name && stopped);
   // A bad checksum disables Submit, so it cannot wait for one.
-  return fault && (stop || fault === 'invalid_checksum');
+  return error && (stop || error === 'invalid_checksum');
 }
 
 interface SaleFieldProps extends FieldProps {
@@ -35,10 +35,10 @@ export function SaleField({ name, format, ...props }: SaleFieldProps): ReactNode
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<Draft, typeof name>({ name });
-  const fault = useShownFault(fieldState);
+  const error = useShownError(fieldState);
   const sending = useSending();
   return (
-    <InView cue={useScrollCue(name, fault)}>
+    <InView cue={useScrollCue(name, error)}>
       <RelayField
         readOnly={sending}
         ref={ref}
@@ -48,7 +48,7 @@ export function SaleField({ name, format, ...props }: SaleFieldProps): ReactNode
         // A scanner's Enter must leave the cashier in the field that they were in.
         submitBehavior="submit"
         hint={format}
-        error={fault && ((fault === 'invalid_format' && format) || fieldTexts[fault])}
+        error={error && ((error === 'invalid_format' && format) || fieldTexts[error])}
         {...props}
       />
     </InView>
@@ -74,11 +74,11 @@ export function SaleChoice<Name extends FieldPath<Draft>>({
     field: { value, onChange },
     fieldState,
   } = useController<Draft, Name>({ name });
-  const fault = useShownFault(fieldState);
+  const error = useShownError(fieldState);
   const Choice = inDialog ? Select : Segmented;
   return (
-    <InView cue={useScrollCue(name, fault)}>
-      <Choice value={value} onChange={onChange} error={fault && fieldTexts[fault]} {...props} />
+    <InView cue={useScrollCue(name, error)}>
+      <Choice value={value} onChange={onChange} error={error && fieldTexts[error]} {...props} />
     </InView>
   );
 }

@@ -40,20 +40,20 @@ const pathOf = (field: string): FieldPath<Draft> =>
   (field === 'items' ? 'items.root' : field) as FieldPath<Draft>;
 
 /** The sale as it stands, with all that is known to be wrong with it. */
-export function previewOf(draft: Draft, rules: SaleRules): { sale: Sale; faults: FieldError[] } {
+export function previewOf(draft: Draft, rules: SaleRules): { sale: Sale; errors: FieldError[] } {
   const request = requestOf(draft);
   const { sale, errors } = previewSale(request, rules);
-  return { sale, faults: [...errors, ...stillRefused(request)] };
+  return { sale, errors: [...errors, ...stillRefused(request)] };
 }
 
 export const saleResolver =
   (rules: SaleRules): Resolver<Draft> =>
   (values) => {
-    const { faults } = previewOf(values, rules);
-    if (faults.length === 0) return { values, errors: {} };
-    const errors: FieldErrors<Draft> = {};
-    for (const { field, code } of faults) set(errors, pathOf(field), { type: code });
-    return { values: {}, errors };
+    const { errors } = previewOf(values, rules);
+    if (errors.length === 0) return { values, errors: {} };
+    const byField: FieldErrors<Draft> = {};
+    for (const { field, code } of errors) set(byField, pathOf(field), { type: code });
+    return { values: {}, errors: byField };
   };
 
 export function applyEdit(form: SaleForm, edit: Edit): void {

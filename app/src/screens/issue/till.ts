@@ -8,7 +8,7 @@ interface Till {
   /** The new sale under `NEW_SALE`, and each reissue under its voided invoice's id. */
   drafts: Record<string, Draft | undefined>;
   /** Goes up when a draft is closed, so that its form starts afresh. */
-  turn: number;
+  formKey: number;
   /** The voided invoices whose reissue is unfinished. The last one comes before any new sale. */
   reissues: string[];
   /** The number that each voided invoice was issued again under. */
@@ -26,7 +26,7 @@ export const NEW_SALE = 'new';
 
 export const useTill = create<Till>(() => ({
   drafts: {},
-  turn: 0,
+  formKey: 0,
   reissues: [],
   reissuedAs: {},
   sending: false,
@@ -45,9 +45,9 @@ export const startReissue = (id: string): void =>
 
 /** `next` is what the form then starts from. */
 export const closeDraft = (name: string, next?: Draft): void =>
-  useTill.setState(({ drafts, turn, reissues }) => ({
+  useTill.setState(({ drafts, formKey, reissues }) => ({
     drafts: { ...drafts, [name]: next },
-    turn: turn + 1,
+    formKey: formKey + 1,
     reissues: without(reissues, name),
   }));
 

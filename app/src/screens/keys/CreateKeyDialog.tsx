@@ -19,13 +19,13 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
   const [name, setName] = useState('');
   const [role, setRole] = useState<Role>('cashier');
   const create = useAction(() => backend.createKey({ name: name.trim(), role }), onCreated);
-  const [fault] = fieldErrors(create.error);
+  const [nameError] = fieldErrors(create.error);
   return (
     <ConfirmDialog
       title={t.create}
       confirmLabel={t.createConfirm}
       busy={create.busy}
-      error={!fault && create.error}
+      error={!nameError && create.error}
       onConfirm={create.run}
       onClose={onClose}
     >
@@ -33,7 +33,7 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
         autoFocus
         label={t.name}
         hint={t.nameHint}
-        error={fault && fieldTexts[fault.code]}
+        error={nameError && fieldTexts[nameError.code]}
         value={name}
         onChangeText={setName}
       />

@@ -4,7 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
-import { Button, formatDateTime, Row, Stack, Stamp, Text } from '../../ui';
+import { Badge, Button, formatDateTime, Row, Stack, Text } from '../../ui';
 import { texts } from './texts';
 
 interface KeyRowProps {
@@ -26,7 +26,7 @@ export function KeyRow({ apiKey, onAsk }: KeyRowProps): ReactNode {
           <Text bold color={live ? 'ink' : 'faded'}>
             {name}
           </Text>
-          {own && <Stamp icon={Smartphone} label={t.thisDevice} />}
+          {own && <Badge icon={Smartphone} label={t.thisDevice} />}
         </Row>
         <Text color="faded">{words.role[role]}</Text>
         <Text size="caption" color="faded">

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import type { Backend } from '../../backend/backend';
 import { useTexts } from '../../i18n';
 import { useCan, useServerQuery } from '../../state';
-import { Button, ListRow, Loaded, Screen, Slip } from '../../ui';
+import { Button, Card, ListRow, Loaded, Screen } from '../../ui';
 import { CreateKeyDialog } from './CreateKeyDialog';
 import { KeyRow } from './KeyRow';
 import { NewKeyDialog } from './NewKeyDialog';
@@ -57,14 +57,14 @@ export function KeysScreen(): ReactNode {
           const revoked = items.filter(({ revokedAt }) => revokedAt);
           return (
             <>
-              <Slip rows>
+              <Card rows>
                 <ListRow detail={t.intro} />
                 {items.filter(({ revokedAt }) => !revokedAt).map(row)}
-              </Slip>
+              </Card>
               {revoked.length > 0 && (
-                <Slip rows title={t.revokedKeys}>
+                <Card rows title={t.revokedKeys}>
                   {revoked.map(row)}
-                </Slip>
+                </Card>
               )}
             </>
           );

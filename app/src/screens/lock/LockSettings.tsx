@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { NeedsServer } from '../../backend/errors';
 import { useTexts } from '../../i18n';
 import { useAction, useDevice, useIsDemo, useLock } from '../../state';
-import { Button, Dialog, ErrorNotice, Notice, Segmented, Slip, SwitchRow, toast } from '../../ui';
+import { Button, Card, Dialog, ErrorNotice, Notice, Segmented, SwitchRow, toast } from '../../ui';
 import { useBiometricsAvailable } from './biometrics';
 import { NewPasscode } from './NewPasscode';
 import { PasscodeCheck } from './PasscodeCheck';
@@ -28,7 +28,7 @@ export function LockSettings(): ReactNode {
   }
 
   return (
-    <Slip title={t.title}>
+    <Card title={t.title}>
       <SwitchRow
         label={t.enable}
         hint={t.enableHint}
@@ -58,7 +58,7 @@ export function LockSettings(): ReactNode {
           {task === 'turnOff' && <PasscodeCheck onPass={turnOff} />}
         </Dialog>
       )}
-    </Slip>
+    </Card>
   );
 }
 

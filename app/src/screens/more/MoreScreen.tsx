@@ -4,7 +4,7 @@ import { OCCASIONAL } from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../state';
-import { Figure, ListRow, Screen, Slip, Stack, Text } from '../../ui';
+import { Card, Figure, ListRow, Screen, Stack, Text } from '../../ui';
 
 const texts = defineTexts({
   en: {
@@ -27,13 +27,13 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const { sellerName, sellerTaxId } = useHealth();
   return (
     <Screen title={words.destination.More} width="narrow">
-      <Slip>
+      <Card>
         <Stack gap="none">
           <Text size="heading">{sellerName}</Text>
           <Figure color="faded">{sellerTaxId}</Figure>
         </Stack>
-      </Slip>
-      <Slip rows>
+      </Card>
+      <Card rows>
         {OCCASIONAL.map((to) => (
           <ListRow
             key={to}
@@ -44,7 +44,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
             onPress={() => navigation.navigate(to)}
           />
         ))}
-      </Slip>
+      </Card>
     </Screen>
   );
 }

@@ -19,11 +19,11 @@ import {
   useColors,
   useLayout,
 } from '../../ui';
-import { ClosingSlip } from './ClosingSlip';
+import { ClosingCard } from './ClosingCard';
 import { ExportDialog } from './ExportDialog';
-import { FilingSlip } from './FilingSlip';
-import { NumbersSlip } from './NumbersSlip';
-import { SalesSlip } from './SalesSlip';
+import { FilingCard } from './FilingCard';
+import { NumbersCard } from './NumbersCard';
+import { SalesCard } from './SalesCard';
 import { texts } from './texts';
 
 const POLL_MS = 5_000;
@@ -92,14 +92,14 @@ function Report({ report }: { report: PeriodReport }): ReactNode {
   const sideBySide = useLayout() !== 'phone';
   return (
     <>
-      <SalesSlip report={report} />
+      <SalesCard report={report} />
       <Stack style={sideBySide && { flexDirection: 'row' }}>
         <Stack grow={sideBySide}>
-          <FilingSlip filing={report.filing} />
+          <FilingCard filing={report.filing} />
         </Stack>
         <Stack grow={sideBySide}>
-          <NumbersSlip report={report} />
-          <ClosingSlip report={report} />
+          <NumbersCard report={report} />
+          <ClosingCard report={report} />
         </Stack>
       </Stack>
     </>

@@ -28,7 +28,7 @@ export function PrintOutcome({ prints, retry }: PrintOutcomeProps): ReactNode {
   if (earlier && !mayCancel(earlier)) return <Notice title={title} text={t.adminTakesBack} />;
   return (
     <>
-      <ErrorNotice error={job.error ?? prints.latest?.fault} />
+      <ErrorNotice error={job.error ?? prints.latest?.printerError} />
       <Notice tone={TONES[latest.state]} title={title} text={t.outcome[latest.state]}>
         {latest.state === 'unknown' && <Button label={t.itPrinted} onPress={dismiss} />}
         <NothingCameOut invoiceId={invoiceId} printId={latest.id} onCancelled={showCancelled} />

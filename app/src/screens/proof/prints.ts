@@ -24,7 +24,7 @@ export interface Prints {
   invoiceId: string;
   job: Action<PrinterJob | DeviceJob>;
   /** The print that the last job recorded, and why the printer stopped during it. */
-  latest: (Pick<Print, 'id' | 'state'> & { fault?: Refusal }) | null;
+  latest: (Pick<Print, 'id' | 'state'> & { printerError?: Refusal }) | null;
   /** The newest print that still counts from an earlier visit, until this one acts. */
   earlier?: Print;
   showCancelled(print: Print): void;
@@ -97,5 +97,9 @@ export function usePrints(invoice: InvoiceSummary): Prints {
 
 function unconfirmedPrint(error: unknown): NonNullable<Prints['latest']> {
   if (!(error instanceof Refusal) || error.extras.printId === undefined) throw error;
-  return { id: error.extras.printId, state: 'unknown', fault: error.extras.printerFault && error };
+  return {
+    id: error.extras.printId,
+    state: 'unknown',
+    printerError: error.extras.printerFault && error,
+  };
 }

@@ -4,10 +4,10 @@ import { version } from '../../../package.json';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth } from '../../state';
-import { ListRow, Screen, Slip, Text, ValueRow } from '../../ui';
+import { Card, ListRow, Screen, Text, ValueRow } from '../../ui';
 import { LockSettings } from '../lock/LockSettings';
-import { ConnectionSlip } from './ConnectionSlip';
-import { PreferencesSlip } from './PreferencesSlip';
+import { ConnectionCard } from './ConnectionCard';
+import { PreferencesCard } from './PreferencesCard';
 import { texts } from './texts';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -17,9 +17,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const isAdmin = useCan('admin');
   return (
     <Screen title={words.destination.Settings} width="narrow">
-      <ConnectionSlip />
+      <ConnectionCard />
       {isAdmin && (
-        <Slip rows>
+        <Card rows>
           <ListRow
             chevron
             icon={KeyRound}
@@ -27,11 +27,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             detail={t.keysDetail}
             onPress={() => navigation.navigate('Keys')}
           />
-        </Slip>
+        </Card>
       )}
-      <PreferencesSlip />
+      <PreferencesCard />
       <LockSettings />
-      <Slip title={t.about}>
+      <Card title={t.about}>
         <ValueRow figure label={t.appVersion} value={version} />
         <ValueRow figure label={t.serverVersion} value={health.version} />
         <ValueRow figure label={t.format} value="MIG 4.1" />
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <Text size="caption" color="faded">
           {t.privacy}
         </Text>
-      </Slip>
+      </Card>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../state';
-import { Button, Notice, Row, Screen, Select, Slip } from '../../ui';
+import { Button, Card, Notice, Row, Screen, Select } from '../../ui';
 import { addTexts } from './add-texts';
 import { ConfirmTrackDialog } from './ConfirmTrackDialog';
 import { trackResolver, type TypedTrack } from './form';
@@ -53,7 +53,7 @@ export function AddTrackScreen(): ReactNode {
       width="narrow"
       footer={<Button kind="main" label={t.review} disabled={!isAdmin} onPress={review} />}
     >
-      <Slip>
+      <Card>
         <Notice text={isAdmin ? t.preferImport : tracks.askAdmin} />
         <Select
           label={t.field.period}
@@ -82,7 +82,7 @@ export function AddTrackScreen(): ReactNode {
           <TrackField {...shared} name="firstNo" label={part.firstNo} hint={t.firstNoHint} />
         )}
         <TrackField {...shared} name="lastNo" label={part.lastNo} hint={t.lastNoHint} />
-      </Slip>
+      </Card>
       {toConfirm && <ConfirmTrackDialog track={toConfirm} onClose={() => setToConfirm(null)} />}
     </Screen>
   );

@@ -16,8 +16,8 @@ export function ImportFailure({ error }: { error: Error }): ReactNode {
     ...(otherTrack && { duplicate: t.overlap(otherTrack) }),
   };
   const columns: Record<string, string> = t.field;
-  const faults = fieldErrors(error);
-  if (faults.length === 0) return <ErrorNotice error={error} />;
+  const errors = fieldErrors(error);
+  if (errors.length === 0) return <ErrorNotice error={error} />;
 
   function describe({ field, code }: FieldError): string {
     const [, row, column = ''] = field.split('.');
@@ -27,7 +27,7 @@ export function ImportFailure({ error }: { error: Error }): ReactNode {
 
   return (
     <>
-      <Notice tone="bad" title={t.notImported} text={faults.map(describe).join('\n')} />
+      <Notice tone="bad" title={t.notImported} text={errors.map(describe).join('\n')} />
       <Text>{otherTrack ? t.overlapAdvice : t.importAdvice}</Text>
     </>
   );

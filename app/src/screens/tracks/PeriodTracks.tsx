@@ -3,7 +3,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../state';
-import { Empty, Slip, Text } from '../../ui';
+import { Card, Empty, Text } from '../../ui';
 import { texts } from './texts';
 import { TrackRow } from './TrackRow';
 
@@ -19,13 +19,13 @@ export function PeriodTracks({ period, tracks }: { period: string; tracks: Track
     </Text>
   );
   return (
-    <Slip rows title={words.period(period)} aside={aside}>
+    <Card rows title={words.period(period)} aside={aside}>
       {tracks.map((track) => (
         <TrackRow key={track.id} track={track} />
       ))}
       {tracks.length === 0 && (
         <Empty icon={Hash} title={t.empty} text={isAdmin ? t.emptyHint : t.askAdmin} />
       )}
-    </Slip>
+    </Card>
   );
 }

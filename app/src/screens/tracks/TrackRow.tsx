@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useCan } from '../../state';
 import {
+  Badge,
   Figure,
   formatDateTime,
   formatNumber,
   LevelBar,
   Row,
   Stack,
-  Stamp,
   Text,
   ValueRow,
 } from '../../ui';
@@ -41,8 +41,8 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
         <Figure size="heading" style={{ flexGrow: 1 }}>
           {prefix} {eightDigits(startNo)}–{eightDigits(endNo)}
         </Figure>
-        <Stamps track={track} />
-        {track.source === 'recovered' && <Stamp label={t.importAgain} {...WARNING} />}
+        <Badges track={track} />
+        {track.source === 'recovered' && <Badge label={t.importAgain} {...WARNING} />}
       </Row>
       <LevelBar label={t.used} value={used} max={total} color={low && drawing ? 'warn' : 'ink'} />
       <Stack gap="none">
@@ -64,16 +64,16 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
   );
 }
 
-function Stamps({ track: { state, total, remaining, warnings } }: { track: Track }): ReactNode {
+function Badges({ track: { state, total, remaining, warnings } }: { track: Track }): ReactNode {
   const t = useTexts(texts);
   if (state === 'active' && remaining === 0) {
-    return <Stamp label={total > 0 ? t.usedUp : t.notOurs} icon={Ban} />;
+    return <Badge label={total > 0 ? t.usedUp : t.notOurs} icon={Ban} />;
   }
   return (
     <>
-      {state !== 'active' && <Stamp label={t.state[state]} {...LOOKS[state]} />}
+      {state !== 'active' && <Badge label={t.state[state]} {...LOOKS[state]} />}
       {warnings.map((warning) => (
-        <Stamp key={warning} label={t.warning[warning]} {...WARNING} />
+        <Badge key={warning} label={t.warning[warning]} {...WARNING} />
       ))}
     </>
   );

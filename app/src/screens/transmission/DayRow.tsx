@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import {
+  Badge,
   Button,
   Figure,
   formatDateTime,
   formatNumber,
   Row,
   Stack,
-  Stamp,
   STATE_LOOKS,
   Text,
 } from '../../ui';
@@ -37,7 +37,7 @@ export function DayRow({ day }: { day: ReconciledDay }): ReactNode {
       <Stack gap="xs" style={styles.half}>
         <Row wrap>
           <Figure bold>{date}</Figure>
-          <Stamp label={t.result[result]} {...LOOKS[result]} />
+          <Badge label={t.result[result]} {...LOOKS[result]} />
         </Row>
         <Advice day={day} />
       </Stack>

@@ -7,7 +7,7 @@ import { Deadline } from '../../components/Deadline';
 import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
-import { Figure, formatDateTime, IconButton, Row, Stack, StateStamp, Text } from '../../ui';
+import { Figure, formatDateTime, IconButton, Row, Stack, StateBadge, Text } from '../../ui';
 import { MessageActions } from './MessageActions';
 import { texts } from './texts';
 
@@ -29,7 +29,7 @@ export function MessageRow({ message }: { message: Message }): ReactNode {
         <Stack gap="xs" grow>
           <Row wrap>
             <Figure bold>{reference}</Figure>
-            <StateStamp state={state} />
+            <StateBadge state={state} />
             {OPEN_STATES.includes(state) && <Deadline dueAt={message.dueAt} />}
           </Row>
           <Text size="caption" color="faded">

@@ -7,7 +7,7 @@ import type { Backend } from '../../backend/backend';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth, useServerQuery } from '../../state';
-import { ListRow, Loaded, Screen, Slip, Text } from '../../ui';
+import { Card, ListRow, Loaded, Screen, Text } from '../../ui';
 import { Counts } from './Counts';
 import { MessageRow } from './MessageRow';
 import { ResendAll } from './ResendAll';
@@ -47,7 +47,7 @@ export function TransmissionScreen({ navigation }: ScreenProps<'Transmission'>):
           <>
             <InvoiceCounts summary={summary} />
             {hasFailures && <Failures failures={failures} />}
-            <Slip title={t.others}>
+            <Card title={t.others}>
               <Counts
                 label={t.others}
                 counts={summary.others}
@@ -56,8 +56,8 @@ export function TransmissionScreen({ navigation }: ScreenProps<'Transmission'>):
               <Text size="caption" color="faded">
                 {t.othersDetail}
               </Text>
-            </Slip>
-            <Slip rows>
+            </Card>
+            <Card rows>
               <ListRow
                 chevron
                 icon={Send}
@@ -72,7 +72,7 @@ export function TransmissionScreen({ navigation }: ScreenProps<'Transmission'>):
                 detail={reconciliation.detail}
                 onPress={() => navigation.navigate('Reconciliation')}
               />
-            </Slip>
+            </Card>
           </>
         )}
       </Loaded>
@@ -85,7 +85,7 @@ function InvoiceCounts({ summary }: Pick<Overview, 'summary'>): ReactNode {
   const navigation = useAppNavigation();
   const { currentPeriod, features } = useHealth();
   return (
-    <Slip title={t.invoices}>
+    <Card title={t.invoices}>
       <Counts
         label={t.invoices}
         counts={summary}
@@ -99,7 +99,7 @@ function InvoiceCounts({ summary }: Pick<Overview, 'summary'>): ReactNode {
       <Text size="caption" color="faded">
         {t.countsDetail} {!features.turnkeyDatabase && t.nightly}
       </Text>
-    </Slip>
+    </Card>
   );
 }
 
@@ -107,7 +107,7 @@ function Failures({ failures }: Pick<Overview, 'failures'>): ReactNode {
   const t = useTexts(texts);
   const navigation = useAppNavigation();
   return (
-    <Slip rows title={t.failures}>
+    <Card rows title={t.failures}>
       {failures.items.map((message) => (
         <MessageRow key={message.id} message={message} />
       ))}
@@ -118,6 +118,6 @@ function Failures({ failures }: Pick<Overview, 'failures'>): ReactNode {
           onPress={() => navigation.navigate('Messages', { state: 'failed' })}
         />
       )}
-    </Slip>
+    </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useAction } from '../../state';
 import { startDemo } from '../../state/session';
 import { Button, ErrorNotice, Heading, space, Stack, Text, useColors, useLayout } from '../../ui';
 import { texts } from './texts';
-import { WelcomeSlip } from './WelcomeSlip';
+import { WelcomeCard } from './WelcomeCard';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const t = useTexts(texts);
@@ -20,8 +20,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       style={{ backgroundColor: colors.ground }}
       contentContainerStyle={[styles.page, !phone && styles.sideBySide]}
     >
-      <View style={styles.slip}>
-        <WelcomeSlip />
+      <View style={styles.card}>
+        <WelcomeCard />
       </View>
       <Stack gap="xl" style={styles.words}>
         <Stack gap="sm">
@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     padding: space.xl,
   },
   sideBySide: { flexDirection: 'row', gap: 2 * space.xxl },
-  slip: { width: 280, maxWidth: '100%' },
+  card: { width: 280, maxWidth: '100%' },
   words: { width: '100%', maxWidth: 360 },
 });

@@ -7,7 +7,7 @@ export const texts = defineTexts({
       'No middleman and no account. Your Turnkey uploads each invoice, and every number is accounted for.',
     connect: 'Connect my server',
     demo: 'Look around (demo data)',
-    slip: {
+    card: {
       fee: 'Fee per invoice',
       accounts: 'Accounts to open',
       collected: 'Data collected',
@@ -19,7 +19,7 @@ export const texts = defineTexts({
     promise: '不經加值中心，也不用註冊帳號。發票由您自己的 Turnkey 上傳，每個號碼都有交代。',
     connect: '連接我的伺服器',
     demo: '先逛逛（示範資料）',
-    slip: {
+    card: {
       fee: '每張手續費',
       accounts: '要註冊的帳號',
       collected: '被蒐集的資料',

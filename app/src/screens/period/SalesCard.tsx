@@ -2,17 +2,17 @@ import type { PeriodReport } from '@einvoice/core/api/period';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { Empty, Figure, formatMoney, formatNumber, Rule, Slip, Stack, ValueRow } from '../../ui';
+import { Card, Empty, Figure, formatMoney, formatNumber, Rule, Stack, ValueRow } from '../../ui';
 import { Fold } from './Fold';
 import { SalesChart } from './SalesChart';
 import { texts } from './texts';
 
-export function SalesSlip({ report }: { report: PeriodReport }): ReactNode {
+export function SalesCard({ report }: { report: PeriodReport }): ReactNode {
   const t = useTexts(texts);
   const { period, sales, allowances } = report;
   const hasSales = sales.days.length > 0;
   return (
-    <Slip title={t.sales} aside={<Figure size="total">{formatMoney(sales.totalAmount)}</Figure>}>
+    <Card title={t.sales} aside={<Figure size="total">{formatMoney(sales.totalAmount)}</Figure>}>
       {hasSales ? (
         <SalesChart key={period} period={period} sales={sales.days} />
       ) : (
@@ -42,6 +42,6 @@ export function SalesSlip({ report }: { report: PeriodReport }): ReactNode {
           </Stack>
         </Fold>
       )}
-    </Slip>
+    </Card>
   );
 }

@@ -4,21 +4,21 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useHealth } from '../../state';
-import { FieldNote, ListRow, Slip, Text } from '../../ui';
+import { Card, FieldNote, ListRow, Text } from '../../ui';
 import { detailTexts } from './detail-texts';
 
-interface TransmissionSlipProps {
+interface TransmissionCardProps {
   invoice: Invoice;
   messages: Message[];
 }
 
-export function TransmissionSlip({ invoice, messages }: TransmissionSlipProps): ReactNode {
+export function TransmissionCard({ invoice, messages }: TransmissionCardProps): ReactNode {
   const t = useTexts(detailTexts);
   const navigation = useAppNavigation();
   const { id: invoiceId, status, transmission, voidTransmission } = invoice;
   const withdrawing = status === 'voided' && transmission === 'pending' && !voidTransmission;
   return (
-    <Slip rows title={t.transmission}>
+    <Card rows title={t.transmission}>
       {withdrawing ? (
         <ListRow>
           <Text>{t.withdrawing}</Text>
@@ -33,7 +33,7 @@ export function TransmissionSlip({ invoice, messages }: TransmissionSlipProps): 
         title={t.messages}
         onPress={() => navigation.navigate('Messages', { invoiceId })}
       />
-    </Slip>
+    </Card>
   );
 }
 

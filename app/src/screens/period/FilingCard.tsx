@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n';
 import {
+  Card,
   FieldLabel,
   Figure,
   formatNumber,
@@ -10,7 +11,6 @@ import {
   Row,
   Rule,
   Ruled,
-  Slip,
   Stack,
   Text,
   useColors,
@@ -38,10 +38,10 @@ const BOX_NAMES = {
   25: 'total',
 } as const;
 
-export function FilingSlip({ filing }: { filing: FilingFigures }): ReactNode {
+export function FilingCard({ filing }: { filing: FilingFigures }): ReactNode {
   const t = useTexts(filingTexts);
   return (
-    <Slip title={t.title}>
+    <Card title={t.title}>
       {filing.form === '403' && <Notice tone="warn" title={t.form403} text={t.form403Text} />}
       <Ruled>
         {SECTIONS.map(({ name, boxes }) => (
@@ -64,7 +64,7 @@ export function FilingSlip({ filing }: { filing: FilingFigures }): ReactNode {
       <Text size="caption" color="faded">
         {t.note}
       </Text>
-    </Slip>
+    </Card>
   );
 }
 

@@ -3,14 +3,14 @@ import { sum } from '@einvoice/core/money';
 import { rangeLabel, rangeSize } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { Figure, formatNumber, Rule, Ruled, Slip, Stack, Text, ValueRow } from '../../ui';
+import { Card, Figure, formatNumber, Rule, Ruled, Stack, Text, ValueRow } from '../../ui';
 import { Fold } from './Fold';
 import { numberTexts } from './number-texts';
 
 const USUAL = ['issued', 'voided', 'unconfirmed', 'blank'] as const;
 const RARE = ['elsewhere', 'unallocated'] as const;
 
-export function NumbersSlip({
+export function NumbersCard({
   report: { period, numbers, tracks },
 }: {
   report: PeriodReport;
@@ -18,13 +18,13 @@ export function NumbersSlip({
   const t = useTexts(numberTexts);
   if (tracks.length === 0) {
     return (
-      <Slip title={t.title}>
+      <Card title={t.title}>
         <Text color="faded">{t.noTracks}</Text>
-      </Slip>
+      </Card>
     );
   }
   return (
-    <Slip title={t.title}>
+    <Card title={t.title}>
       <Standing counts={numbers} />
       <Rule heavy />
       <ValueRow figure bold label={t.allNumbers} value={formatNumber(sum(tracks.map(rangeSize)))} />
@@ -38,7 +38,7 @@ export function NumbersSlip({
           ))}
         </Ruled>
       </Fold>
-    </Slip>
+    </Card>
   );
 }
 

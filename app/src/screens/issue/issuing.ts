@@ -14,7 +14,7 @@ import {
   useStores,
 } from '../../state';
 import { requestOf } from './draft';
-import { showFaults, showRefusal, useFeedback } from './feedback';
+import { showErrors, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
 import { lookUpLastSale, submitSale, type LastSale, type SaleKey } from './sale-key';
@@ -34,7 +34,7 @@ function useKeySlot(): Slot<SaleKey> {
   return slot;
 }
 
-export interface Submission {
+export interface Issuing {
   /** False while the server is away, or the last sale is not accounted for. */
   ready: boolean;
   busy: boolean;
@@ -46,7 +46,7 @@ export interface Submission {
   startAnother(invoice: Invoice): void;
 }
 
-export function useSubmission(draftName: string, onSend: () => void): Submission {
+export function useIssuing(draftName: string, onSend: () => void): Issuing {
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
@@ -111,8 +111,8 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
     // The server may answer otherwise this time.
     useFeedback.setState({ refused: undefined });
     const draft = form.getValues();
-    const { faults } = previewOf(draft, features);
-    if (faults.length > 0) return showFaults(faults);
+    const { errors } = previewOf(draft, features);
+    if (errors.length > 0) return showErrors(errors);
     onSend();
     send.run(requestOf(draft));
   }
@@ -120,7 +120,7 @@ export function useSubmission(draftName: string, onSend: () => void): Submission
   return {
     ready,
     busy,
-    // A fault in a field is shown there, for as long as the field has it.
+    // An error in a field is shown there, for as long as the field has it.
     error: fieldErrors(send.error).length > 0 ? null : (send.error ?? lastSale.error),
     lastSale: busy ? undefined : lastSale.data,
     submit,

@@ -7,11 +7,11 @@ import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../state';
-import { Button, formatNumber, Notice, Slip, Stack, Stamp, StateStamp, ValueRow } from '../../ui';
+import { Badge, Button, Card, formatNumber, Notice, Stack, StateBadge, ValueRow } from '../../ui';
 import { CloseDialog } from './CloseDialog';
 import { numberTexts } from './number-texts';
 
-export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
+export function ClosingCard({ report }: { report: PeriodReport }): ReactNode {
   const t = useTexts(numberTexts);
   const navigation = useAppNavigation();
   const isAdmin = useCan('admin');
@@ -19,9 +19,9 @@ export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
   const { period, closedAt, closable, accountedFor, tracksInDoubt } = report;
   const closed = closedAt !== null;
   return (
-    <Slip
+    <Card
       title={t.closing}
-      aside={<Stamp icon={closed ? Lock : LockOpen} label={closed ? t.closed : t.open} />}
+      aside={<Badge icon={closed ? Lock : LockOpen} label={closed ? t.closed : t.open} />}
     >
       {accountedFor && <Notice tone="good" title={t.accountedFor} />}
       {tracksInDoubt > 0 && (
@@ -48,7 +48,7 @@ export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
           <ValueRow
             key={id}
             label={t.blankReport(prefix, formatNumber(count))}
-            value={<StateStamp state={state} />}
+            value={<StateBadge state={state} />}
           />
         ))}
       </Stack>
@@ -56,6 +56,6 @@ export function ClosingSlip({ report }: { report: PeriodReport }): ReactNode {
         <Button icon={Lock} label={t.close} onPress={() => setAsking(true)} />
       )}
       {asking && <CloseDialog report={report} onClose={() => setAsking(false)} />}
-    </Slip>
+    </Card>
   );
 }

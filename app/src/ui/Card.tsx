@@ -6,7 +6,7 @@ import { Row, Stack } from './Stack';
 import { Heading } from './Text';
 import { sizes, space, useColors } from './theme';
 
-interface SlipProps {
+interface CardProps {
   title?: string;
   /** Beside the title. */
   aside?: ReactNode;
@@ -18,7 +18,7 @@ interface SlipProps {
 }
 
 /** A section of a screen, on paper. */
-export function Slip({ title, aside, rows, torn, children }: SlipProps): ReactNode {
+export function Card({ title, aside, rows, torn, children }: CardProps): ReactNode {
   const colors = useColors();
   return (
     <View>

@@ -1,20 +1,20 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import type { ReactNode } from 'react';
-import { DocumentStamps } from '../../components/DocumentStamps';
+import { DocumentBadges } from '../../components/DocumentBadges';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
-import { Figure, formatMoney, Ruled, Slip, Stack, Text, TotalRow, ValueRow } from '../../ui';
+import { Card, Figure, formatMoney, Ruled, Stack, Text, TotalRow, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceLines } from './InvoiceLines';
 
-export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
+export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const words = useWords();
   const { sellerName } = useHealth();
   return (
-    <Slip torn>
+    <Card torn>
       <Ruled>
         <Stack gap="xs" align="center">
           <Text size="caption" color="faded" align="center">
@@ -23,13 +23,13 @@ export function InvoiceSlip({ invoice }: { invoice: Invoice }): ReactNode {
           <Figure selectable size="title">
             {invoice.number}
           </Figure>
-          <DocumentStamps {...invoice} />
+          <DocumentBadges {...invoice} />
         </Stack>
         <InvoiceLines invoice={invoice} />
         <Sums invoice={invoice} />
         <InvoiceFacts invoice={invoice} />
       </Ruled>
-    </Slip>
+    </Card>
   );
 }
 

@@ -5,15 +5,15 @@ import { NoAnswer } from '../../backend/errors';
 import { useTexts, useWords } from '../../i18n';
 import { useReachable } from '../../state';
 import { Button, ErrorNotice, formatMoney, Notice } from '../../ui';
-import type { Submission } from './submission';
+import type { Issuing } from './issuing';
 import { texts } from './texts';
 
 /** Says what became of the last submit, and never calls an unknown outcome a failure. */
-export function SubmissionNotice({ submission }: { submission: Submission }): ReactNode {
+export function LastSaleNotice({ issuing }: { issuing: Issuing }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const reachable = useReachable();
-  const { lastSale, error, busy, openLastSale, startAnother } = submission;
+  const { lastSale, error, busy, openLastSale, startAnother } = issuing;
 
   // A small phone has no room for both these notices and its keyboard.
   const holdsUpSales = lastSale?.outcome === 'issued' || lastSale?.outcome === 'unknown';

@@ -1,14 +1,14 @@
 import type { Allowance, Refund } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
-import { DocumentStamps } from '../../components/DocumentStamps';
+import { DocumentBadges } from '../../components/DocumentBadges';
 import { useTexts, useWords } from '../../i18n';
 import {
+  Card,
   Figure,
   formatDateTime,
   formatNumber,
   Row,
   Rule,
-  Slip,
   Stack,
   Text,
   TotalRow,
@@ -16,17 +16,17 @@ import {
 } from '../../ui';
 import { texts } from './texts';
 
-export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNode {
+export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const { voidedAt, voidReason } = allowance;
   return (
-    <Slip>
+    <Card>
       <Row wrap justify="space-between">
         <Figure selectable size="title">
           {allowance.number}
         </Figure>
-        <DocumentStamps {...allowance} />
+        <DocumentBadges {...allowance} />
       </Row>
       <Stack gap="xs">
         <ValueRow figure label={t.issuedAt} value={formatDateTime(allowance.issuedAt)} />
@@ -52,7 +52,7 @@ export function AllowanceSlip({ allowance }: { allowance: Allowance }): ReactNod
       ))}
       <Rule />
       <RefundTotals refund={allowance} />
-    </Slip>
+    </Card>
   );
 }
 

@@ -15,21 +15,21 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { sizes, TONES, useTheme, type Tone } from './theme';
 
-interface StampLook {
+interface BadgeLook {
   icon?: Glyph;
   tone?: Tone;
 }
 
 /** A status: always a word, never colour alone. */
-export const Stamp = memo(function Stamp({
+export const Badge = memo(function Badge({
   label,
   icon,
   tone = 'plain',
-}: StampLook & { label: string }): ReactNode {
+}: BadgeLook & { label: string }): ReactNode {
   const { fills } = useTheme();
   const { color, wash } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.stamp, fills[wash]]}>
+    <Row gap="xs" style={[styles.badge, fills[wash]]}>
       {icon && <Icon glyph={icon} color={color} size={14} />}
       <Text size="caption" color={color} bold>
         {label}
@@ -38,7 +38,7 @@ export const Stamp = memo(function Stamp({
   );
 });
 
-export const STATE_LOOKS: Record<MessageState, Required<StampLook>> = {
+export const STATE_LOOKS: Record<MessageState, Required<BadgeLook>> = {
   pending: { icon: Clock, tone: 'plain' },
   taken: { icon: ArrowUp, tone: 'plain' },
   uploaded: { icon: Check, tone: 'good' },
@@ -47,14 +47,14 @@ export const STATE_LOOKS: Record<MessageState, Required<StampLook>> = {
   abandoned: { icon: X, tone: 'plain' },
 };
 
-export function StateStamp({ state }: { state: MessageState }): ReactNode {
-  return <Stamp label={useWords().state[state]} {...STATE_LOOKS[state]} />;
+export function StateBadge({ state }: { state: MessageState }): ReactNode {
+  return <Badge label={useWords().state[state]} {...STATE_LOOKS[state]} />;
 }
 
-export function StatusStamp({ status }: { status: DocumentStatus }): ReactNode {
-  return <Stamp label={useWords().status[status]} icon={status === 'voided' ? Ban : undefined} />;
+export function StatusBadge({ status }: { status: DocumentStatus }): ReactNode {
+  return <Badge label={useWords().status[status]} icon={status === 'voided' ? Ban : undefined} />;
 }
 
 const styles = StyleSheet.create({
-  stamp: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: sizes.corner },
+  badge: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: sizes.corner },
 });

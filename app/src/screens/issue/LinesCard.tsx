@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
-import { Button, Row, Slip } from '../../ui';
+import { Button, Card, Row } from '../../ui';
 import type { Draft } from './draft';
 import { useEntryShortcut, useSaleForm } from './form';
 import { blankLine } from './line-draft';
@@ -11,13 +11,13 @@ import { LineFields } from './LineFields';
 import { BestSellers, Completions } from './Suggestions';
 import { texts } from './texts';
 
-interface LinesSlipProps {
+interface LinesCardProps {
   /** Opens on the first price. */
   autoFocus: boolean;
   onDone: () => void;
 }
 
-export function LinesSlip({ autoFocus, onDone }: LinesSlipProps): ReactNode {
+export function LinesCard({ autoFocus, onDone }: LinesCardProps): ReactNode {
   const t = useTexts(texts);
   const { getValues, setFocus } = useSaleForm();
   const { fields, append, remove } = useFieldArray<Draft, 'items'>({ name: 'items' });
@@ -39,7 +39,7 @@ export function LinesSlip({ autoFocus, onDone }: LinesSlipProps): ReactNode {
   );
 
   return (
-    <Slip>
+    <Card>
       <BestSellers />
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
       <Row wrap gap="md">
@@ -60,6 +60,6 @@ export function LinesSlip({ autoFocus, onDone }: LinesSlipProps): ReactNode {
         <Button grow icon={Plus} label={t.addLine} onPress={addLine} />
         <Button grow icon={Minus} label={t.addDiscount} onPress={addDiscount} />
       </Row>
-    </Slip>
+    </Card>
   );
 }

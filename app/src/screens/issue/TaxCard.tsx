@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../state';
-import { optionsOf, Segmented, Slip } from '../../ui';
+import { Card, optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
 import { SaleChoice, SaleField } from './fields';
 import { applyEdit, useSaleForm } from './form';
@@ -13,7 +13,7 @@ import { chooseTaxType, hasZeroRated } from './tax-types';
 import { texts } from './texts';
 
 /** What most sales leave alone. */
-export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
+export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const words = useWords();
@@ -22,7 +22,7 @@ export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
   const zeroRated = useWatch({ compute: hasZeroRated });
   return (
-    <Slip>
+    <Card>
       <Segmented<Draft['taxType']>
         value={taxType}
         onChange={(choice) => applyEdit(form, chooseTaxType(form.getValues(), choice))}
@@ -57,6 +57,6 @@ export function TaxSlip({ onDone }: { onDone: () => void }): ReactNode {
         placeholder={t.optional}
         onSubmitEditing={onDone}
       />
-    </Slip>
+    </Card>
   );
 }

@@ -8,13 +8,13 @@ import { useFeedback, type Stop } from './feedback';
 import { useSaleForm } from './form';
 import { texts } from './texts';
 
-/** After a submit that faults have stopped: leads to the first, and stays until all are mended. */
-export function FaultNotice({
+/** After a submit that errors have stopped: leads to the first, and stays until all are mended. */
+export function FieldErrorsNotice({
   stopped,
-  faults,
+  errors,
 }: {
   stopped: Stop;
-  faults: FieldError[];
+  errors: FieldError[];
 }): ReactNode {
   const t = useTexts(texts);
   const fieldTexts = useFieldTexts();
@@ -25,7 +25,7 @@ export function FaultNotice({
   }, [stopped, setFocus]);
 
   // react-hook-form checks only the field that has changed, which may have mended another.
-  const remaining = faults.map(({ field, code }) => `${field} ${code}`).join();
+  const remaining = errors.map(({ field, code }) => `${field} ${code}`).join();
   useEffect(() => {
     void trigger();
     if (!remaining) useFeedback.setState({ stopped: undefined });
@@ -33,10 +33,10 @@ export function FaultNotice({
 
   if (!remaining) return null;
   // No one field can show what is wrong with the lines together.
-  const inSum = faults.find(({ field }) => field === 'items');
+  const inSum = errors.find(({ field }) => field === 'items');
   if (inSum) return <Notice tone="bad" text={fieldTexts[inSum.code]} />;
   // The form offers no such choice, but a reissue may bring one from when the setting was on.
-  if (faults.some(({ code }) => code === 'not_allowed')) {
+  if (errors.some(({ code }) => code === 'not_allowed')) {
     return <Notice tone="bad" title={t.carrierNotAllowed} text={t.needsCombinations} />;
   }
   // One line, which leaves room for the field above a phone's keyboard.

@@ -8,17 +8,17 @@ import {
   usePrinter,
   type Language,
 } from '../../state';
-import { ErrorNotice, Segmented, Select, Slip } from '../../ui';
+import { Card, ErrorNotice, Segmented, Select } from '../../ui';
 import { texts } from './texts';
 
-export function PreferencesSlip(): ReactNode {
+export function PreferencesCard(): ReactNode {
   const t = useTexts(texts);
   const { language } = usePreferences();
   const printer = usePrinter();
   const { printers } = useHealth().features;
   const save = useAction(savePreferences);
   return (
-    <Slip title={t.thisDevice}>
+    <Card title={t.thisDevice}>
       <Segmented<Language | null>
         label={t.language}
         options={[
@@ -40,6 +40,6 @@ export function PreferencesSlip(): ReactNode {
         hint={printers.length === 0 ? t.noPrinters : undefined}
       />
       <ErrorNotice error={save.error} />
-    </Slip>
+    </Card>
   );
 }

@@ -3,11 +3,11 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDevice, useHealth, useSession } from '../../state';
 import { restore } from '../../state/connection';
-import { Button, Notice, Slip, ValueRow } from '../../ui';
+import { Button, Card, Notice, ValueRow } from '../../ui';
 import { DisconnectButton } from '../connection/DisconnectButton';
 import { texts } from './texts';
 
-export function ConnectionSlip(): ReactNode {
+export function ConnectionCard(): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const device = useDevice();
@@ -15,7 +15,7 @@ export function ConnectionSlip(): ReactNode {
   const { credentials } = useSession();
   const health = useHealth();
   return (
-    <Slip title={t.connection}>
+    <Card title={t.connection}>
       <ValueRow label={t.seller} value={health.sellerName} />
       <ValueRow figure label={t.sellerTaxId} value={health.sellerTaxId} />
       {credentials ? (
@@ -31,6 +31,6 @@ export function ConnectionSlip(): ReactNode {
           <Button label={words.exitDemo} onPress={() => restore(device)} />
         </Notice>
       )}
-    </Slip>
+    </Card>
   );
 }

@@ -1,20 +1,20 @@
 import type { Transmitted } from '@einvoice/core/periods/standing';
 import { memo, type ReactNode } from 'react';
 import { useWords } from '../i18n';
-import { Row, Stamp, STATE_LOOKS, StatusStamp } from '../ui';
+import { Badge, Row, STATE_LOOKS, StatusBadge } from '../ui';
 
-interface DocumentStampsProps extends Transmitted {
+interface DocumentBadgesProps extends Transmitted {
   /** Greys them, since they may no longer be true. */
   stale?: boolean;
 }
 
 /** Where an invoice or an allowance stands, here and on the platform. */
-export const DocumentStamps = memo(function DocumentStamps({
+export const DocumentBadges = memo(function DocumentBadges({
   status,
   transmission,
   voidTransmission,
   stale,
-}: DocumentStampsProps): ReactNode {
+}: DocumentBadgesProps): ReactNode {
   const words = useWords();
   // Until its void has arrived too, the platform counts a voided document as live.
   const openVoid =
@@ -24,8 +24,8 @@ export const DocumentStamps = memo(function DocumentStamps({
   const { icon, tone } = STATE_LOOKS[state];
   return (
     <Row wrap gap="xs">
-      <StatusStamp status={status} />
-      <Stamp label={label} icon={icon} tone={stale ? 'plain' : tone} />
+      <StatusBadge status={status} />
+      <Badge label={label} icon={icon} tone={stale ? 'plain' : tone} />
     </Row>
   );
 });

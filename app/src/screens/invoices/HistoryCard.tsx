@@ -2,10 +2,10 @@ import type { StatusEvent } from '@einvoice/core/api/event';
 import type { MessageState } from '@einvoice/core/api/message';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { FieldNote, Figure, formatDateTime, Row, Slip, Stack, Text } from '../../ui';
+import { Card, FieldNote, Figure, formatDateTime, Row, Stack, Text } from '../../ui';
 import { detailTexts } from './detail-texts';
 
-export function HistorySlip({ events }: { events: StatusEvent[] }): ReactNode {
+export function HistoryCard({ events }: { events: StatusEvent[] }): ReactNode {
   const t = useTexts(detailTexts);
   const words = useWords();
 
@@ -19,7 +19,7 @@ export function HistorySlip({ events }: { events: StatusEvent[] }): ReactNode {
   }
 
   return (
-    <Slip title={t.history}>
+    <Card title={t.history}>
       <Stack role="list">
         {events.map((event, index) => (
           <Stack key={index} role="listitem" gap="none">
@@ -33,6 +33,6 @@ export function HistorySlip({ events }: { events: StatusEvent[] }): ReactNode {
           </Stack>
         ))}
       </Stack>
-    </Slip>
+    </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Deadline } from '../../components/Deadline';
 import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, Figure, formatNumber, Heading, Row, Slip, Stack, Stamp, Text } from '../../ui';
+import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
 import { kindTexts } from './kinds';
 import { PLACES, type Place } from './places';
 import { texts } from './texts';
@@ -30,7 +30,7 @@ function detailOf({ kind, subject, message, failures }: Alert): string | null {
   return subject && !message.includes(subject) ? `${subject}\n${message}` : message;
 }
 
-export function AlertSlip({ alert, place }: { alert: Alert; place: Place | null }): ReactNode {
+export function AlertCard({ alert, place }: { alert: Alert; place: Place | null }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const navigation = useAppNavigation();
@@ -42,9 +42,9 @@ export function AlertSlip({ alert, place }: { alert: Alert; place: Place | null 
   };
   const detail = detailOf(alert);
   return (
-    <Slip>
+    <Card>
       <Row wrap>
-        <Stamp label={t.severity[severity]} {...LOOKS[severity]} />
+        <Badge label={t.severity[severity]} {...LOOKS[severity]} />
         {dueAt !== null && <Deadline dueAt={dueAt} />}
       </Row>
       <Stack gap="xs">
@@ -75,6 +75,6 @@ export function AlertSlip({ alert, place }: { alert: Alert; place: Place | null 
           />
         </Row>
       )}
-    </Slip>
+    </Card>
   );
 }
