@@ -3,12 +3,12 @@ import { taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import type { OutboundFile } from '../turnkey/folders';
-import type { Fault, Outcome } from '../turnkey/verdict';
+import type { Rejection, Outcome } from '../turnkey/verdict';
 import type { MessageRow } from './messages';
 import { changeStates } from './states';
 
 /** One file written for a message, and what became of it. */
-export interface Attempt extends Fault {
+export interface Attempt extends Rejection {
   id: string;
   position: number;
   messageId: string;

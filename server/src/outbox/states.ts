@@ -6,7 +6,7 @@ import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { updateRows } from '../db/update-rows';
-import type { Fault } from '../turnkey/verdict';
+import type { Rejection } from '../turnkey/verdict';
 import { sequelsOf, type MessageRow } from './messages';
 import { refresh } from './refresh';
 import { markVoided, queueVoid, type Document } from './voids';
@@ -18,7 +18,7 @@ export interface Change {
   /** As read under `lockMessages`. */
   message: MessageRow;
   to: MessageState;
-  fault?: Fault;
+  fault?: Rejection;
   /** The key's name, where a person acted. */
   by?: string;
   /** Given with a settlement by hand, and with nothing else. */

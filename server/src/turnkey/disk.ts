@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { ifMissing, ignoring } from './fs-errors';
 import { eventually, watched } from './watchdog';
 
-/** A batch queues only a few of its calls at a time, so that a void's need not wait for them all. */
+/** Only a few calls are queued at a time, so that a void's need not wait for a whole backlog. */
 const AT_ONCE = 2;
 const CHUNK_BYTES = 2 ** 18;
 

@@ -1,4 +1,4 @@
-import { isTurnkeysOwn, joinFaults, type Fault } from './verdict';
+import { isTurnkeysOwn, joinRejections, type Rejection } from './verdict';
 
 /** A row of Turnkey's event log. */
 export interface TurnkeyEvent {
@@ -12,7 +12,7 @@ export interface TurnkeyEvent {
 }
 
 /** The column has Turnkey's own code. A more telling one may lie inside the text. */
-function faultIn({ errorcode, text }: TurnkeyEvent): Fault {
+function rejectionIn({ errorcode, text }: TurnkeyEvent): Rejection {
   const inner = /(?<=\[)E?\d{4,5}(?=\])|\bE(?!0402|0501)\d{4}\b/.exec(text)?.[0];
   return {
     code: inner ?? (errorcode || null),
@@ -20,25 +20,29 @@ function faultIn({ errorcode, text }: TurnkeyEvent): Fault {
   };
 }
 
-const isTelling = ({ code }: Fault): boolean => code !== null && !isTurnkeysOwn(code);
+const isTelling = ({ code }: Rejection): boolean => code !== null && !isTurnkeysOwn(code);
 
 /** The first coded event is the cause. Later ones are its aftermath, such as a file left on the server. */
-const firstCause = (faults: Fault[]): Fault | null =>
-  faults.find(isTelling) ?? faults.find(({ code }) => code) ?? faults[0] ?? null;
+const firstCause = (rejections: Rejection[]): Rejection | null =>
+  rejections.find(isTelling) ?? rejections.find(({ code }) => code) ?? rejections[0] ?? null;
 
-function faultOfBatch(events: TurnkeyEvent[]): Fault | null {
-  const faults = events.map(faultIn);
+function rejectionOfBatch(events: TurnkeyEvent[]): Rejection | null {
+  const rejections = events.map(rejectionIn);
   const mayBeNeighbours = events.some(({ failures }) => failures > 1);
-  return (mayBeNeighbours && joinFaults(faults.filter(isTelling))) || firstCause(faults);
+  return (
+    (mayBeNeighbours && joinRejections(rejections.filter(isTelling))) || firstCause(rejections)
+  );
 }
 
 /** Takes events oldest first, and gives a function that says why a document failed. */
-export function faultFinder(
+export function rejectionFinder(
   events: TurnkeyEvent[],
-): (document: Pick<TurnkeyEvent, 'key' | 'uuid'>) => Fault | null {
+): (document: Pick<TurnkeyEvent, 'key' | 'uuid'>) => Rejection | null {
   const byDocument = Map.groupBy(events, ({ key }) => key);
   const byBatch = Map.groupBy(byDocument.get(null) ?? [], ({ uuid }) => uuid);
-  const batchFaults = new Map([...byBatch].map(([uuid, its]) => [uuid, faultOfBatch(its)]));
+  const batchRejections = new Map([...byBatch].map(([uuid, its]) => [uuid, rejectionOfBatch(its)]));
   return ({ key, uuid }) =>
-    firstCause((byDocument.get(key) ?? []).map(faultIn).concat(batchFaults.get(uuid) ?? []));
+    firstCause(
+      (byDocument.get(key) ?? []).map(rejectionIn).concat(batchRejections.get(uuid) ?? []),
+    );
 }

@@ -1,6 +1,7 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { MESSAGE_TYPES, type MessageType } from '@einvoice/core/api/message';
+import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
 import type { Installation } from '../db/installation';
 import type { Settings } from '../settings';
 import { ignoring } from './fs-errors';
@@ -18,7 +19,7 @@ export interface OutboundFile {
 export const fileName = ({ id, type, reference }: OutboundFile): string =>
   `${type}-${reference}-${id}.xml`;
 
-const OUR_NAME = new RegExp(`[EFG]\\d{4}-\\w+-(${UUID.source})\\.xml`);
+const OUR_NAME = new RegExp(`(?:${MESSAGE_TYPES.join('|')})-\\w+-(${UUID.source})\\.xml`);
 
 /** From the name of one of our files, whatever Turnkey has put before or after it. */
 export const attemptIdIn = (path: string): string | null => OUR_NAME.exec(path)?.[1] ?? null;
@@ -28,7 +29,7 @@ export const stagingDir = (dir: string): string => join(dir, 'einvoice-staging')
 export const withdrawnDir = (dir: string): string => join(dir, 'einvoice-withdrawn');
 
 export const sourceDir = (dir: string, type: MessageType): string =>
-  join(dir, 'UpCast', type === 'E0402' ? 'B2PMESSAGE' : 'B2SSTORAGE', type, 'SRC');
+  join(dir, 'UpCast', MESSAGE_KINDS[type].folder, type, 'SRC');
 
 /** Throws unless Turnkey's folder is there, is stamped as ours and has our two folders. */
 export async function checkFolder(settings: Settings, installation: Installation): Promise<void> {
@@ -46,7 +47,7 @@ export async function unusableSources(dir: string): Promise<Map<MessageType, Err
   const unusable = new Map<MessageType, Error>();
   for (const type of MESSAGE_TYPES) {
     const path = sourceDir(dir, type) + sep;
-    await watched(() => access(path, constants.R_OK | constants.W_OK)).catch((error) =>
+    await watched(() => access(path, constants.R_OK | constants.W_OK)).catch((error: Error) =>
       unusable.set(type, error),
     );
   }

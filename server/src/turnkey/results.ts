@@ -1,13 +1,14 @@
 import { MESSAGE_TYPES, type DayCounts, type MessageType } from '@einvoice/core/api/message';
+import { isReport, MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
 import {
   batchIdOf,
-  joinFaults,
-  NO_FAULT,
+  joinRejections,
+  NO_REJECTION,
   readDate,
   readTime,
   type Batch,
   type BatchVerdict,
-  type Fault,
+  type Rejection,
   type Outcome,
 } from './verdict';
 import { find, findAll, textOf, Unreadable, type Element } from './xml';
@@ -19,7 +20,7 @@ export interface BatchResult {
   batch: Batch;
   verdicts: BatchVerdict[];
   /** A ProcessResult's failure that names no document. The summary will say which ones failed. */
-  fault: Fault | null;
+  rejection: Rejection | null;
   /** A SummaryResult's counts. */
   counts: DayCounts | null;
 }
@@ -37,9 +38,12 @@ function namedIn(info: Element, type: MessageType): Pick<BatchVerdict, 'referenc
   const parameters = info.children
     .filter(({ name }) => name.startsWith('Parameter'))
     .map(({ text }) => text);
-  const reference = type.startsWith('F')
-    ? /\b[A-Z]{2}\d{8}\b/.exec([...parameters, textOf(info, 'Description')].join(' '))?.[0]
-    : parameters.find((text) => type !== 'E0402' && /^\w{10,16}$/.test(text));
+  const numbers = {
+    invoice: /\b[A-Z]{2}\d{8}\b/.exec([...parameters, textOf(info, 'Description')].join(' '))?.[0],
+    allowance: parameters.find((text) => /^\w{10,16}$/.test(text)),
+  };
+  const { document } = MESSAGE_KINDS[type];
+  const reference = document && numbers[document];
   return { reference: reference ?? null, date: readDate(textOf(info, 'Parameter1')) };
 }
 
@@ -51,19 +55,23 @@ export function readProcessResult(root: Element): BatchResult | null {
     if (!code) throw new Unreadable('One of its results has no code.');
     const verdict =
       code === SUCCESS
-        ? { outcome: 'accepted' as const, ...NO_FAULT }
+        ? { outcome: 'accepted' as const, ...NO_REJECTION }
         : { outcome: 'rejected' as const, code, reason: textOf(info, 'Description') || null };
     return { ...heading, ...namedIn(info, heading.type), ...verdict };
   });
   const unnamedFailures = all.filter(
     ({ reference, outcome }) => !reference && outcome === 'rejected',
   );
-  // A blank report is alone in its batch. Of any other batch, a bare success settles nothing.
-  const verdicts =
-    heading.type === 'E0402'
-      ? [...unnamedFailures, ...all].slice(0, 1)
-      : all.filter(({ reference }) => reference);
-  return { batch: heading.batch, verdicts, fault: joinFaults(unnamedFailures), counts: null };
+  // A report is alone in its batch. Of any other batch, a bare success settles nothing.
+  const verdicts = isReport(heading.type)
+    ? [...unnamedFailures, ...all].slice(0, 1)
+    : all.filter(({ reference }) => reference);
+  return {
+    batch: heading.batch,
+    verdicts,
+    rejection: joinRejections(unnamedFailures),
+    counts: null,
+  };
 }
 
 function countIn(list: Element | undefined): number {
@@ -72,16 +80,15 @@ function countIn(list: Element | undefined): number {
   return Number(count);
 }
 
-/** One `Message` of a SummaryResult. It has no error codes, and need not list a blank report. */
+/** One `Message` of a SummaryResult. It has no error codes, and need not list a report. */
 export function readSummaryMessage(message: Element): BatchResult | null {
   const heading = readHeading(find(message, 'Info'));
   if (!heading) return null;
   const [total, good, failed] = ['Total', 'Good', 'Failed'].map((name) => find(message, name));
-  const isBlankReport = heading.type === 'E0402';
 
   const listed = (list: Element | undefined, outcome: Outcome): BatchVerdict[] => {
-    const verdict = { ...heading, ...NO_FAULT, outcome, reference: null, date: null };
-    if (isBlankReport) return countIn(list) > 0 ? [verdict] : [];
+    const verdict = { ...heading, ...NO_REJECTION, outcome, reference: null, date: null };
+    if (isReport(heading.type)) return countIn(list) > 0 ? [verdict] : [];
     return findAll(list, 'Invoice').map((entry) => ({
       ...verdict,
       reference: textOf(entry, 'ReferenceNumber'),
@@ -91,8 +98,8 @@ export function readSummaryMessage(message: Element): BatchResult | null {
   return {
     batch: heading.batch,
     verdicts: [...listed(good, 'accepted'), ...listed(failed, 'rejected')],
-    fault: null,
-    counts: isBlankReport
+    rejection: null,
+    counts: isReport(heading.type)
       ? null
       : { sent: countIn(total), accepted: countIn(good), failed: countIn(failed) },
   };

@@ -1,17 +1,18 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { taiwanDate } from '@einvoice/core/time';
+import { isMessageType, isReport } from '@einvoice/core/transmission/message-kinds';
 import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
 import pg from 'pg';
-import { faultFinder, type TurnkeyEvent } from './events';
+import { rejectionFinder, type TurnkeyEvent } from './events';
 import { attemptIdIn, type OutboundFile } from './folders';
 import {
   batchIdOf,
   isTurnkeysOwn,
-  NO_FAULT,
+  NO_REJECTION,
   readDate,
   readTime,
   type AnyVerdict,
-  type Fault,
+  type Rejection,
   type Outcome,
 } from './verdict';
 
@@ -21,8 +22,8 @@ export class TablesError extends Error {}
 export interface TurnkeyTables {
   /** Throws unless all three tables can be read. */
   check(): Promise<unknown>;
-  /** What Turnkey has concluded since that day about these files, and about their documents. */
-  verdictsOn(files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
+  /** What Turnkey has concluded since that day about a seller's files and their documents. */
+  verdictsOn(sellerTaxId: string, files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
   close(): Promise<void>;
 }
 
@@ -37,11 +38,11 @@ interface LogRow {
 }
 
 // A file that Turnkey could not read has no identifier, and one of its options drops the file names,
-// so rows are sought by both.
+// so rows are sought by both. A report names no document, so it is sought by its type.
 const VERDICTS = /* sql */ `
   with asked as (
     select seqno, subseqno from turnkey_message_log
-    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = 'E0402')
+    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = any ($5))
     union
     select seqno, subseqno from turnkey_message_log_detail
     where process_dts >= $1 and right(filename, 40) = any ($3)
@@ -74,52 +75,76 @@ const EVENTS = /* sql */ `
 /** Of Turnkey's own codes, these are about the platform's reply, so the file had been sent. */
 const AFTER_SENDING = ['-022', '-024', '-025'];
 
-function outcomeOf({ status, uuid }: LogRow, { code }: Fault): Outcome {
+function outcomeOf({ status, uuid }: LogRow, { code }: Rejection): Outcome {
   if (status === 'C') return 'accepted';
   const neverSent = !uuid || (code && isTurnkeysOwn(code) && !AFTER_SENDING.includes(code));
   return neverSent ? 'refused' : 'rejected';
 }
 
-function faultOf({ status }: LogRow, logged: Fault | null): Fault {
-  if (status === 'C') return NO_FAULT;
-  const { code, reason } = logged ?? NO_FAULT;
+function rejectionOf({ status }: LogRow, logged: Rejection | null): Rejection {
+  if (status === 'C') return NO_REJECTION;
+  const { code, reason } = logged ?? NO_REJECTION;
   return { code, reason: reason ?? (status === 'I' ? OWN_REASONS.interrupted.en : null) };
 }
 
-function verdictOf(row: LogRow, logged: Fault | null): AnyVerdict | [] {
+function verdictOf(row: LogRow, logged: Rejection | null): AnyVerdict | [] {
   const batch = { id: batchIdOf(row.uuid ?? row.key), sentAt: readTime(row.time) };
-  const fault = faultOf(row, logged);
-  const verdict = { outcome: outcomeOf(row, fault), batch, ...fault };
+  const rejection = rejectionOf(row, logged);
+  const verdict = { outcome: outcomeOf(row, rejection), batch, ...rejection };
 
   if (row.filename) {
     const attemptId = attemptIdIn(row.filename);
     return attemptId ? { ...verdict, attemptId } : [];
   }
-  const type = MESSAGE_TYPES.find((known) => known === row.type);
-  if (!type) return [];
-  if (type === 'E0402') return { ...verdict, type, reference: null, date: null };
+  const { type } = row;
+  if (!isMessageType(type)) return [];
+  if (isReport(type)) return { ...verdict, type, reference: null, date: null };
   const identifier = row.identifier ?? '';
-  const [reference, date] = [identifier.slice(5, -8), readDate(identifier.slice(-8))];
-  return { ...verdict, type, reference, date };
+  const reference = identifier.slice(type.length, -8);
+  return { ...verdict, type, reference, date: readDate(identifier.slice(-8)) };
 }
 
-export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTables {
+const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
+
+// These are set for each transaction, because PgBouncer keeps no setting for a whole connection.
+const BEGIN = {
+  // Should we be cut off, PostgreSQL ends the transaction and frees Turnkey's tables.
+  text: `begin read only; set local idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`,
+  // It takes no work, so it soon tells a connection that has gone silent.
+  query_timeout: CONNECT_TIMEOUT_MS,
+};
+
+async function readOnly<Row>(pool: pg.Pool, sql: string, values?: unknown[]): Promise<Row[]> {
+  const client = await pool.connect();
+  try {
+    await client.query(BEGIN);
+    const { rows } = await client.query(sql, values);
+    await client.query('commit');
+    client.release();
+    return rows as Row[];
+  } catch (error) {
+    // This closes the connection, so the next query gets a new one.
+    client.release(true);
+    throw error;
+  }
+}
+
+export function openTurnkeyTables(url: string): TurnkeyTables {
   const pool = new pg.Pool({
     connectionString: url,
     max: 1,
-    options: '-c default_transaction_read_only=on',
-    connectionTimeoutMillis: 5000,
-    query_timeout: 30_000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
   });
-  // The pool replaces a connection that was cut while idle.
+  // A connection that is cut fails its query, if it has one, and the pool replaces it.
   pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
 
-  async function query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
-    const { rows } = await pool.query(sql, values).catch((error) => {
+  const query = <Row>(sql: string, values?: unknown[]): Promise<Row[]> =>
+    readOnly<Row>(pool, sql, values).catch((error: NodeJS.ErrnoException) => {
       throw new TablesError(error.message || error.code);
     });
-    return rows;
-  }
 
   async function eventsAbout(failed: LogRow[]): Promise<TurnkeyEvent[]> {
     if (failed.length === 0) return [];
@@ -132,17 +157,18 @@ export function openTurnkeyTables(url: string, sellerTaxId: string): TurnkeyTabl
       query(
         'select from turnkey_message_log, turnkey_message_log_detail, turnkey_sysevent_log limit 0',
       ),
-    async verdictsOn(files, since) {
+    async verdictsOn(sellerTaxId, files, since) {
       const rows = await query<LogRow>(VERDICTS, [
         taiwanDate(since).replaceAll('-', ''),
         files.map(({ type, reference }) => type + reference),
         files.map(({ id }) => `${id}.xml`),
         sellerTaxId,
+        MESSAGE_TYPES.filter(isReport),
       ]);
-      const loggedFault = faultFinder(
+      const loggedRejection = rejectionFinder(
         await eventsAbout(rows.filter(({ status }) => status !== 'C')),
       );
-      return rows.flatMap((row) => verdictOf(row, loggedFault(row)));
+      return rows.flatMap((row) => verdictOf(row, loggedRejection(row)));
     },
     close: () => pool.end(),
   };

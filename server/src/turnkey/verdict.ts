@@ -4,25 +4,27 @@ import { isDate } from '@einvoice/core/time';
 /** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
 export type Outcome = 'accepted' | 'rejected' | 'refused';
 
-export interface Fault {
+export interface Rejection {
   code: string | null;
   reason: string | null;
 }
 
-export const NO_FAULT: Fault = { code: null, reason: null };
+export const NO_REJECTION: Rejection = { code: null, reason: null };
 
 /** Turnkey's own codes are negative. */
 export const isTurnkeysOwn = (code: string): boolean => code.startsWith('-');
 
-const MAX_JOINED_FAULTS = 5;
+const MAX_JOINED_REJECTIONS = 5;
 
 /** For a batch's failures that name no document. Which had which cannot be known, so each gets them all. */
-export function joinFaults(faults: Fault[]): Fault | null {
-  const distinct = [...new Map(faults.map((fault) => [fault.code, fault])).values()];
+export function joinRejections(rejections: Rejection[]): Rejection | null {
+  const distinct = [
+    ...new Map(rejections.map((rejection) => [rejection.code, rejection])).values(),
+  ];
   if (!distinct[0]) return null;
   if (distinct.length === 1) return { code: distinct[0].code, reason: distinct[0].reason };
   const texts = distinct
-    .slice(0, MAX_JOINED_FAULTS)
+    .slice(0, MAX_JOINED_REJECTIONS)
     .map(({ code, reason }) => `[${code}] ${reason ?? ''}`);
   return { code: null, reason: texts.join(' ') };
 }
@@ -34,7 +36,7 @@ export interface Batch {
   sentAt: Date | null;
 }
 
-export interface Verdict extends Fault {
+export interface Verdict extends Rejection {
   outcome: Outcome;
   batch: Batch | null;
 }

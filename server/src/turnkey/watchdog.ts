@@ -36,7 +36,7 @@ async function timed<Result>(call: () => Promise<Result>): Promise<Result> {
   }
 }
 
-/** Makes the call when its turn comes, even if that is after a hang and nobody waits any more. */
+/** Queues the call, and makes it even if that is after a hang and nobody waits any more. */
 export function eventually<Result>(call: () => Promise<Result>): Promise<Result> {
   // No request waits for the worker, so it can wait for as long as the folder takes.
   if (!isMainThread) return threads(call);

@@ -6,10 +6,10 @@ import { ifMissing } from './fs-errors';
 import { watched } from './watchdog';
 
 // Turnkey keeps years of files, and a network share reports no changes. So a scan looks only at the
-// top folders, at those that changed last with their parents, and at a few of the others in turn.
+// top folders, at those that changed last with their parents, and at a few others, round-robin.
 const TOP = 32;
 const LATEST = 16;
-const IN_TURN = 32;
+const OTHERS = 32;
 // A file added within the same tick of the file system's clock leaves its folder's time as it was.
 const TICK_MS = 2500;
 const ROOT = '.';
@@ -43,7 +43,7 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
   const unsettled = new Set<string>();
   let top: string[] = [];
   let latest: Folder[] = [];
-  let turn = folders.keys();
+  let cursor = folders.keys();
 
   function add(path: string): void {
     folders.set(path, { path, modified: 0, noticedAt: 0 });
@@ -59,10 +59,10 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
     if (folders.has(dirname(path))) unsettled.add(dirname(path));
   }
 
-  function nextInTurn(): string[] {
-    const next = turn.take(IN_TURN).toArray();
-    if (next.length < IN_TURN) turn = folders.keys();
-    return [...next, ...turn.take(IN_TURN - next.length)];
+  function nextOthers(): string[] {
+    const next = cursor.take(OTHERS).toArray();
+    if (next.length < OTHERS) cursor = folders.keys();
+    return [...next, ...cursor.take(OTHERS - next.length)];
   }
 
   /** Reports its new files, and adds its new folders to those that are due. */
@@ -111,14 +111,14 @@ export function createWatcher(root: string, enters: (path: string) => boolean): 
   return {
     async scan(report, signal) {
       const busy = latest.flatMap(({ path }) => withParents(path));
-      const due = new Set([...top, ...busy, ...unsettled, ...nextInTurn()]);
-      let failure: unknown;
+      const due = new Set([...top, ...busy, ...unsettled, ...nextOthers()]);
+      let failure: Error | undefined;
       for (const path of due) {
         const folder = folders.get(path);
         if (folder && !signal.aborted) {
           await look(folder, due, report)
             .catch(ifMissing)
-            .catch((error) => (failure ??= error));
+            .catch((error: Error) => (failure ??= error));
         }
       }
       if (failure) throw failure;

@@ -4,7 +4,7 @@ import { openPrinter } from '../../proofs/printer';
 import { openTurnkeyTables } from '../../turnkey/tables';
 import { failureOf, fault, ok, warning, type Check } from './finding';
 
-export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnkey, seller } }) {
+export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnkey } }) {
   if (!turnkey.databaseUrl) {
     yield warning(
       'Not set up, so most verdicts come only the next night.',
@@ -12,7 +12,7 @@ export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnke
     );
     return;
   }
-  const tables = openTurnkeyTables(turnkey.databaseUrl, seller.taxId);
+  const tables = openTurnkeyTables(turnkey.databaseUrl);
   const failure = await failureOf(tables.check().finally(tables.close));
   yield failure
     ? fault(failure, 'Check TURNKEY_DATABASE_URL, and that its user may read the three log tables.')

@@ -41,10 +41,10 @@ function createLane({ log }: Context, turns: Turns, name: string, steps: Step[])
 
 /** The background work, in lanes, so that a long summary or a slow job never holds up the hand-off. */
 export function createLoop(context: Context, jobs: Job[]): Loop {
-  const { databaseUrl, turnkey, seller } = context.settings;
+  const { databaseUrl, turnkey } = context.settings;
   const turns = openTurns(databaseUrl);
   const worker = createBacklogWorker(context.settings);
-  const tables = turnkey.databaseUrl ? openTurnkeyTables(turnkey.databaseUrl, seller.taxId) : null;
+  const tables = turnkey.databaseUrl ? openTurnkeyTables(turnkey.databaseUrl) : null;
   const withTurnkey = (steps: Record<string, Step>): Step[] =>
     Object.entries(steps).map(([name, step]) => notingTrouble(context, name, step));
   const send: Step = (pass) => handOff(context, worker, pass);

@@ -5,13 +5,13 @@ import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { addStrays, type Stray } from '../../tracks/strays';
 import type { BatchResult } from '../../turnkey/results';
-import type { Batch, BatchVerdict, Fault } from '../../turnkey/verdict';
+import type { Batch, BatchVerdict, Rejection } from '../../turnkey/verdict';
 import { applyVerdicts } from './verdicts';
 
 // A ProcessResult may give a batch's failure and name nobody, and a SummaryResult names those that
 // failed and gives no reason. Whichever is read second completes the first.
 
-async function recordFault(context: Context, batch: Batch, fault: Fault): Promise<void> {
+async function recordFault(context: Context, batch: Batch, fault: Rejection): Promise<void> {
   const { db } = context;
   await db('batches')
     .insert({ id: batch.id, ...fault })
@@ -30,7 +30,7 @@ async function withBatchFault(
   { db }: Context,
   { batch, verdicts }: BatchResult,
 ): Promise<BatchVerdict[]> {
-  const fault: Fault | undefined = await db('batches')
+  const fault: Rejection | undefined = await db('batches')
     .where({ id: batch.id })
     .first('code', 'reason');
   return verdicts.map((verdict) =>
@@ -62,7 +62,9 @@ export async function recordResults(context: Context, results: BatchResult[]): P
     verdicts.push(await withBatchFault(context, await withoutDoubtful(context, result)));
   }
   await applyVerdicts(context, verdicts.flat());
-  for (const { batch, fault } of results) if (fault) await recordFault(context, batch, fault);
+  for (const { batch, rejection } of results) {
+    if (rejection) await recordFault(context, batch, rejection);
+  }
 }
 
 export interface CountedBatch {

@@ -9,7 +9,7 @@ import { changeStates } from '../../outbox/states';
 import { survey, type Place } from '../../turnkey/files';
 import { attemptIdIn, checkFolder, unusableSources } from '../../turnkey/folders';
 import { isInErrorFolder, watchErrors } from '../../turnkey/inbound';
-import { NO_FAULT } from '../../turnkey/verdict';
+import { NO_REJECTION } from '../../turnkey/verdict';
 import { BATCH_SIZE, type Pass, type Step } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
@@ -89,7 +89,7 @@ export function createPickupTracker(context: Context): Step {
     const ids = paths.filter(isInErrorFolder).flatMap((path) => attemptIdIn(path) ?? []);
     await applyVerdicts(
       context,
-      ids.map((attemptId) => ({ attemptId, outcome: 'refused', batch: null, ...NO_FAULT })),
+      ids.map((attemptId) => ({ attemptId, outcome: 'refused', batch: null, ...NO_REJECTION })),
     );
   }
 

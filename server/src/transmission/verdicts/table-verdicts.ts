@@ -35,7 +35,11 @@ async function askAbout(
       (at, { createdAt }) => (createdAt < at ? createdAt : at),
       last.createdAt,
     );
-    const verdicts = await tables.verdictsOn(messages.map(fileOf), later(oldest, -DAY));
+    const verdicts = await tables.verdictsOn(
+      context.settings.seller.taxId,
+      messages.map(fileOf),
+      later(oldest, -DAY),
+    );
     if ((await applyVerdicts(context, verdicts)) === 0 && !pass.thorough) return;
     after = last.stagingOrder;
   }

@@ -8,7 +8,12 @@ import { updateRows } from '../../db/update-rows';
 import type { Attempt } from '../../outbox/attempts';
 import { lockMessages, type MessageRow } from '../../outbox/messages';
 import { changeStates, type Change } from '../../outbox/states';
-import { isTurnkeysOwn, type AnyVerdict, type Fault, type Verdict } from '../../turnkey/verdict';
+import {
+  isTurnkeysOwn,
+  type AnyVerdict,
+  type Rejection,
+  type Verdict,
+} from '../../turnkey/verdict';
 import { inBatches } from '../loop/pass';
 import { attemptFinder } from './matching';
 
@@ -20,7 +25,7 @@ const overturns = (attempt: Attempt, { outcome, batch }: Verdict): boolean =>
   batch?.id !== attempt.batchId;
 
 /** The platform's code says more than Turnkey's own, and any code more than a bare text. */
-function weightOf({ code, reason }: Fault): number {
+function weightOf({ code, reason }: Rejection): number {
   if (code) return isTurnkeysOwn(code) ? 2 : 3;
   return reason ? 1 : 0;
 }
