@@ -1,26 +1,7 @@
+import type { ALERT_KINDS, Severity } from '../alerts/kinds';
 import type { Message } from './message';
 
-export type AlertKind =
-  | 'database_behind'
-  | 'clock_behind'
-  | 'period_not_closed'
-  | 'messages_failed'
-  | 'deadline_missed'
-  | 'deadline_near'
-  | 'verdict_overdue'
-  | 'day_differs'
-  | 'abandoned_but_accepted'
-  | 'turnkey_not_collecting'
-  | 'turnkey_folder_unusable'
-  | 'turnkey_database_unreachable'
-  | 'result_unreadable'
-  | 'unknown_number'
-  | 'no_numbers'
-  | 'numbers_low'
-  | 'no_track_next_period'
-  | 'track_needs_first_number'
-  | 'track_incomplete'
-  | 'filing_setting_missing';
+export type AlertKind = keyof typeof ALERT_KINDS;
 
 export type Failure = Pick<Message, 'type' | 'reference' | 'rejectCode' | 'rejectReason'>;
 
@@ -29,7 +10,7 @@ export interface Alert {
   /** The same for as long as the cause lasts. */
   id: string;
   kind: AlertKind;
-  severity: 'critical' | 'warning';
+  severity: Severity;
   /** What is wrong, in English. The app words it from the other fields. */
   message: string;
   /** What clears it, in English. */

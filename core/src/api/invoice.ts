@@ -145,6 +145,10 @@ export interface InvoiceQuery extends PageQuery {
   awaitingPrint?: boolean;
 }
 
+export interface TakingsQuery {
+  date?: string;
+}
+
 export interface TillTakings {
   issuedBy: string;
   /** Live invoices only. */
@@ -159,6 +163,10 @@ export interface Takings {
   count: number;
   totalAmount: number;
   tills: TillTakings[];
+}
+
+export interface SoldItemQuery {
+  q?: string;
 }
 
 /** Something sold before, at its latest price. */

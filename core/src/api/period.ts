@@ -1,4 +1,5 @@
 import type { MessageState } from './message';
+import type { FileBelow } from './operation';
 import type { NumberRange } from './track';
 
 /** The sales side of form 401, by box number. */
@@ -42,6 +43,8 @@ export interface NumberCounts {
   elsewhere: number;
   /** The rest of a typed track that the platform never allocated. */
   unallocated: number;
+  /** Drawn from the track, with no invoice and no record of another use. */
+  missing: number;
 }
 
 export interface TrackStanding extends NumberRange, NumberCounts {
@@ -83,5 +86,4 @@ export interface PeriodReport {
   accountedFor: boolean;
 }
 
-/** Under `/v1/periods/:period/`. */
-export type PeriodFile = 'media.txt' | 'invoices.csv' | 'allowances.csv';
+export type PeriodFile = FileBelow<'/periods/:period'>;

@@ -1,3 +1,5 @@
+import type { FileBelow } from './operation';
+
 export interface PrintRequest {
   /** A name from the server's `PRINTERS`. Without one, the caller fetches the proof and prints it. */
   printer?: string | null;
@@ -21,15 +23,12 @@ export interface PrintCancellation {
   confirm?: boolean | null;
 }
 
-/** Under `/v1/invoices/:id/`. `a4.pdf` is for business buyers. */
-export type InvoiceFile =
-  | 'proof.pdf'
-  | 'proof.png'
-  | 'proof.escpos'
-  | 'detail.pdf'
-  | 'detail.png'
-  | 'detail.escpos'
-  | 'a4.pdf';
+export interface PaperQuery {
+  print?: string;
+  paperWidth?: 58 | 80;
+}
 
-/** Under `/v1/allowances/:id/`. */
-export type AllowanceFile = 'slip.pdf' | 'slip.png' | 'slip.escpos';
+/** `a4.pdf` is for business buyers. */
+export type InvoiceFile = FileBelow<'/invoices/:id'>;
+
+export type AllowanceFile = FileBelow<'/allowances/:id'>;

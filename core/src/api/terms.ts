@@ -4,6 +4,11 @@ export type TaxType = (typeof TAX_TYPES)[number];
 export const DOCUMENT_STATUSES = ['issued', 'voided'] as const;
 export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
+/** For a void or an annulment. */
+export interface CorrectionRequest {
+  reason: string;
+}
+
 export const PLATFORMS = ['production', 'test'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 

@@ -1,3 +1,5 @@
+import type { PageQuery } from './page';
+
 export interface NumberRange {
   startNo: number;
   /** Inclusive. */
@@ -18,6 +20,13 @@ export interface TrackPart {
   firstNo: number;
   /** One below `firstNo` when the whole track is another system's. */
   lastNo: number;
+}
+
+export interface TrackStart {
+  /** The first free number, where another system has used the ones before it. */
+  firstNo?: number;
+  /** This server's last number, where the ones after it belong to another system. */
+  lastNo?: number;
 }
 
 /** `waiting`: for its first free number. `sealed`: its period is closed. */
@@ -45,6 +54,10 @@ export interface Track extends NumberRange, TrackPart, TrackLevel {
   source: 'typed' | 'csv' | 'e0501' | 'recovered';
   state: TrackState;
   createdAt: string;
+}
+
+export interface TrackQuery extends PageQuery {
+  period?: string;
 }
 
 export interface TrackImportOptions {

@@ -42,4 +42,5 @@ export const addCounts = (counts: NumberCounts[]): NumberCounts => ({
   blank: total(counts, 'blank'),
   elsewhere: total(counts, 'elsewhere'),
   unallocated: total(counts, 'unallocated'),
+  missing: total(counts, 'missing'),
 });

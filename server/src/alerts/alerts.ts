@@ -1,8 +1,9 @@
+import { describeAlert } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import { filingDueAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Context } from '../context';
-import { newAlert, type AlertCheck } from './alert';
+import type { AlertCheck } from './check';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, trackAlerts, unclosedPeriods } from './number-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
@@ -18,17 +19,12 @@ const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
     .orderBy('period')
     .limit(1)
     .pluck('period');
-  return unfiled.map((period) =>
-    newAlert({
-      kind: 'filing_setting_missing',
-      severity: 'warning',
-      period,
-      subject: 'SELLER_TAX_REGISTRATION',
-      dueAt: filingDueAt(period).toISOString(),
-      message: `The filing file for period ${period} needs your tax registration number (稅籍編號).`,
-      action: 'Set SELLER_TAX_REGISTRATION and restart the server.',
-    }),
-  );
+  return unfiled.map((period) => ({
+    kind: 'filing_setting_missing',
+    period,
+    subject: 'SELLER_TAX_REGISTRATION',
+    dueAt: filingDueAt(period).toISOString(),
+  }));
 };
 
 const CHECKS = [
@@ -48,7 +44,7 @@ const CHECKS = [
 export async function listAlerts(context: Context): Promise<Alert[]> {
   const alerts: Alert[] = [];
   // One after another, so that asking never takes the connections that sales need.
-  for (const check of CHECKS) alerts.push(...(await check(context)));
+  for (const check of CHECKS) alerts.push(...(await check(context)).map(describeAlert));
   const { critical = [], warning = [] } = Object.groupBy(alerts, ({ severity }) => severity);
   return [...critical, ...warning];
 }

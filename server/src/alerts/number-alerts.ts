@@ -1,4 +1,4 @@
-import type { Alert } from '@einvoice/core/api/alert';
+import type { AlertFacts } from '@einvoice/core/alerts/describe';
 import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { isClockBehind } from '@einvoice/core/invoices/issuing';
@@ -12,22 +12,16 @@ import { hasNumbers, type TrackRow } from '../tracks/queries';
 import { lastRecovered, recoveredBooklets } from '../tracks/recovered';
 import { findMarksAhead } from '../tracks/restore-guard';
 import { trustedNow } from '../tracks/trusted-time';
-import { counted, newAlert, type AlertCheck } from './alert';
+import type { AlertCheck } from './check';
 
 // The platform allocates a period's numbers on the 18th of the month before it.
 const NEXT_PERIOD_NOTICE = 10 * DAY;
 
 export const databaseBehind: AlertCheck = async (context) =>
-  (await findMarksAhead(context)).slice(0, 1).map(({ prefix, highestNo }) =>
-    newAlert({
-      kind: 'database_behind',
-      severity: 'critical',
-      subject: invoiceNumber(prefix, highestNo),
-      message: `${invoiceNumber(prefix, highestNo)} was issued, but the database does not know it. Issuing, hand-off and closing have stopped.`,
-      action:
-        'Restore the latest backup if you have not, then run the command "restore reconcile".',
-    }),
-  );
+  (await findMarksAhead(context)).slice(0, 1).map(({ prefix, highestNo }) => ({
+    kind: 'database_behind',
+    subject: invoiceNumber(prefix, highestNo),
+  }));
 
 /** Periods that are due by the clock, and that the server will not close on its word alone. */
 export const unclosedPeriods: AlertCheck = async (context) => {
@@ -37,109 +31,72 @@ export const unclosedPeriods: AlertCheck = async (context) => {
   const due = await duePeriods(context.db, now);
   return due
     .filter((period) => trusted < closesAt(period))
-    .map((period) =>
-      newAlert({
-        kind: 'period_not_closed',
-        severity: 'critical',
-        period,
-        subject: taiwanDate(now),
-        dueAt: blankReportDueAt(period).toISOString(),
-        message: `The server's date went from ${taiwanDate(trusted)} to ${taiwanDate(now)}, so it has not closed period ${period} by itself.`,
-        action: "If that is today's date, close the period. If not, set the server's clock right.",
-      }),
-    );
+    .map((period) => ({
+      kind: 'period_not_closed',
+      period,
+      subject: taiwanDate(now),
+      since: taiwanDate(trusted),
+      dueAt: blankReportDueAt(period).toISOString(),
+    }));
 };
 
 const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
   tracks.filter((track) => track.period === period && track.state === 'active');
 
-function clockBehind(latestEntry: Date | null, now: Date): Alert | [] {
-  if (!isClockBehind(now, latestEntry)) return [];
-  return newAlert({
-    kind: 'clock_behind',
-    severity: 'critical',
-    message: "The server's clock is more than 5 minutes behind the last sale or closing.",
-    action:
-      "Set the server's clock right. If it is right, the last sale was misdated: stop its track.",
-  });
-}
+const clockBehind = (latestEntry: Date | null, now: Date): AlertFacts | [] =>
+  isClockBehind(now, latestEntry) ? { kind: 'clock_behind' } : [];
 
 /** Judged over the whole period: a track that runs out is no trouble if another follows it. */
-function supply(tracks: TrackRow[], now: Date): Alert | [] {
+function supply(tracks: TrackRow[], now: Date): AlertFacts | [] {
   const period = periodOf(now);
   const levels = activeIn(tracks, period)
     .map((track) => trackLevel(track, now))
     .filter((level) => level.remaining > 0);
   const remaining = total(levels, 'remaining');
   const size = total(levels, 'total');
-  const action = 'Take more numbers on the platform and import them under Tracks.';
-  if (remaining === 0) {
-    const message = `There are no numbers for period ${period}, so no invoice can be issued.`;
-    return newAlert({ kind: 'no_numbers', severity: 'critical', period, message, action });
-  }
-  if (!isLow({ remaining, total: size })) return [];
-  const message = `Period ${period} has only ${counted(remaining, 'number')} left.`;
-  return newAlert({
-    kind: 'numbers_low',
-    severity: 'warning',
-    period,
-    count: remaining,
-    message,
-    action,
-  });
+  if (remaining === 0) return { kind: 'no_numbers', period };
+  return isLow({ remaining, total: size }) ? { kind: 'numbers_low', period, count: remaining } : [];
 }
 
-function nextPeriod(tracks: TrackRow[], now: Date): Alert | [] {
+function nextPeriod(tracks: TrackRow[], now: Date): AlertFacts | [] {
   const period = addPeriods(periodOf(now), 1);
   const beginsAt = periodEnd(periodOf(now));
   const supplied = activeIn(tracks, period).some(hasNumbers);
   if (supplied || later(now, NEXT_PERIOD_NOTICE) < beginsAt) return [];
-  return newAlert({
+  return {
     kind: 'no_track_next_period',
-    severity: 'warning',
     period,
     dueAt: later(beginsAt, -1000).toISOString(),
-    message: `Period ${period} begins soon and has no track.`,
-    action: 'Take its numbers on the platform and import them under Tracks.',
-  });
+  };
 }
 
 /** One is critical if its period has no other numbers to sell from, now or soon. */
-const waitingTracks = (tracks: TrackRow[], shortages: Alert[]): Alert[] =>
+const waitingTracks = (tracks: TrackRow[], shortages: AlertFacts[]): AlertFacts[] =>
   tracks
     .filter(({ state }) => state === 'waiting')
-    .map((track) =>
-      newAlert({
-        id: `track_needs_first_number:${track.id}`,
-        kind: 'track_needs_first_number',
-        severity: shortages.some(
-          ({ kind, period }) => kind !== 'numbers_low' && period === track.period,
-        )
-          ? 'critical'
-          : 'warning',
-        period: track.period,
-        subject: rangeLabel(track),
-        message: `Another system may use part of ${rangeLabel(track)}, so none of it is issued or reported blank yet.`,
-        action: 'Give its first free number under Tracks.',
-      }),
-    );
+    .map((track) => ({
+      id: `track_needs_first_number:${track.id}`,
+      kind: 'track_needs_first_number',
+      severity: shortages.some(
+        ({ kind, period }) => kind !== 'numbers_low' && period === track.period,
+      )
+        ? 'critical'
+        : 'warning',
+      period: track.period,
+      subject: rangeLabel(track),
+    }));
 
 /** One for all the booklets of a period and prefix, since one import completes them. */
-const incompleteTracks = (booklets: TrackRow[]): Alert[] =>
+const incompleteTracks = (booklets: TrackRow[]): AlertFacts[] =>
   [...Map.groupBy(booklets, ({ period, prefix }) => period + prefix).values()]
     .flatMap((series) => lastRecovered(series) ?? [])
-    .map((booklet) =>
-      newAlert({
-        id: `track_incomplete:${booklet.id}`,
-        kind: 'track_incomplete',
-        severity: 'warning',
-        period: booklet.period,
-        subject: rangeLabel(booklet),
-        dueAt: blankReportDueAt(booklet.period).toISOString(),
-        message: `The restored backup lacks the track that holds ${rangeLabel(booklet)}, so its other numbers are neither issued nor reported blank.`,
-        action: "Import the platform's track file again under Tracks.",
-      }),
-    );
+    .map((booklet) => ({
+      id: `track_incomplete:${booklet.id}`,
+      kind: 'track_incomplete',
+      period: booklet.period,
+      subject: rangeLabel(booklet),
+      dueAt: blankReportDueAt(booklet.period).toISOString(),
+    }));
 
 export const trackAlerts: AlertCheck = async ({ db, clock }) => {
   const now = clock();

@@ -2,7 +2,7 @@ import type { ReconciledDay } from '@einvoice/core/api/message';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Knex } from 'knex';
 import { reconcileDays } from '../transmission/summary';
-import { newAlert, type AlertCheck } from './alert';
+import type { AlertCheck } from './check';
 
 // Here the platform has said something other than our books. Nothing can unsay it, so each of these
 // alerts ends after a week.
@@ -28,17 +28,11 @@ export const differingDays: AlertCheck = async (context) => {
   for (const day of items.filter(({ date, sent }) => date >= since && sent > 0)) {
     if (await needsAttention(context.db, day)) dates.unshift(day.date);
   }
-  return dates.map((date) =>
-    newAlert({
-      id: `day_differs:${date}`,
-      kind: 'day_differs',
-      severity: 'warning',
-      subject: date,
-      message: `The platform's summary differs from what was sent on ${date}.`,
-      action:
-        'Open Daily reconciliation. Resend what is unconfirmed, and look on the platform for what this server did not send.',
-    }),
-  );
+  return dates.map((date) => ({
+    id: `day_differs:${date}`,
+    kind: 'day_differs',
+    subject: date,
+  }));
 };
 
 const ACCEPTED_AFTER_ALL = /* sql */ `
@@ -52,14 +46,9 @@ const ACCEPTED_AFTER_ALL = /* sql */ `
 export const acceptedAfterAll: AlertCheck = async ({ db, clock }) => {
   const since = later(clock(), -NOTICE_DAYS * DAY);
   const documents: { number: string }[] = await db.raw(ACCEPTED_AFTER_ALL, [since]);
-  return documents.map(({ number }) =>
-    newAlert({
-      id: `abandoned_but_accepted:${number}`,
-      kind: 'abandoned_but_accepted',
-      severity: 'warning',
-      subject: number,
-      message: `The platform accepted ${number} after it was abandoned, so the server is voiding it there.`,
-      action: 'If the sale or refund stands and has not been issued again, issue it again.',
-    }),
-  );
+  return documents.map(({ number }) => ({
+    id: `abandoned_but_accepted:${number}`,
+    kind: 'abandoned_but_accepted',
+    subject: number,
+  }));
 };

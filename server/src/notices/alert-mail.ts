@@ -1,5 +1,7 @@
-import type { Alert, AlertKind, Failure } from '@einvoice/core/api/alert';
+import { ALERT_KINDS, type AlertDefinition } from '@einvoice/core/alerts/kinds';
+import type { Alert, Failure } from '@einvoice/core/api/alert';
 import type { Seller } from '@einvoice/core/api/terms';
+import { rocPeriodLabel } from '@einvoice/core/period';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { reasonIn } from '@einvoice/core/transmission/reasons';
@@ -8,33 +10,10 @@ import type { Knex } from 'knex';
 import { listAlerts } from '../alerts/alerts';
 import type { Job } from '../context';
 import { transact } from '../db/transact';
-import { paragraphs, type Letter } from './letter';
+import { paragraphs, type Mail } from './letter';
 import type { Send } from './post';
 
 const LOOK_EVERY_MS = 10_000;
-
-const HEADLINES: Record<AlertKind, string> = {
-  database_behind: '資料庫缺少已開立的發票，已停止開立',
-  clock_behind: '伺服器時間落後，已停止開立',
-  period_not_closed: '伺服器日期待確認，期別尚未結算',
-  messages_failed: '有資料上傳失敗',
-  deadline_missed: '有資料已超過上傳期限',
-  deadline_near: '上傳期限將在 24 小時內到期',
-  verdict_overdue: '平台遲未回覆上傳結果',
-  day_differs: '每日對帳與平台不符',
-  abandoned_but_accepted: '已放棄上傳的單據其實已送達平台，將自動作廢',
-  turnkey_not_collecting: 'Turnkey 超過一小時未取件',
-  turnkey_folder_unusable: '無法使用 Turnkey 資料夾',
-  turnkey_database_unreachable: '無法讀取 Turnkey 資料庫',
-  result_unreadable: '無法讀取 Turnkey 的結果檔',
-  unknown_number: '平台上有非本系統開立的號碼',
-  no_numbers: '本期沒有可用的發票號碼',
-  numbers_low: '發票號碼即將用完',
-  no_track_next_period: '下一期還沒有字軌',
-  track_needs_first_number: '新字軌需要確認起用號碼',
-  track_incomplete: '還原備份後，字軌需要重新匯入',
-  filing_setting_missing: '尚未設定稅籍編號',
-};
 
 function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
   const advice = adviceKey(rejectCode);
@@ -45,14 +24,17 @@ function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (
   ];
 }
 
-export function alertLetter(seller: Seller, alert: Alert): Letter {
-  const { kind, subject, dueAt, failures, message, action } = alert;
+export function alertMail(seller: Seller, alert: Alert): Pick<Mail, 'subject' | 'text'> {
+  const { kind, count, period, subject, dueAt, failures, message, action } = alert;
+  const { zh }: AlertDefinition = ALERT_KINDS[kind];
+  const headline = zh.title({ count: String(count), period: period ? rocPeriodLabel(period) : '' });
   return {
-    subject: `${seller.name} 電子發票提醒：${HEADLINES[kind]}`,
+    subject: `${seller.name} 電子發票提醒：${headline}`,
     text: paragraphs(
       [
-        subject && !failures ? `${HEADLINES[kind]}：${subject}` : `${HEADLINES[kind]}。`,
+        subject && !failures ? `${headline}：${subject}` : `${headline}。`,
         dueAt && `期限：${taiwanDateTime(dueAt)}`,
+        zh.action,
         '請開啟電子發票 App，查看詳情與處理方式。',
       ],
       ...(failures ?? []).map(failureLines),

@@ -157,8 +157,8 @@ it('mails an alert once, also across a restart, and again if it has news or come
   );
   expect(mail).toMatchObject({
     recipients: ['owner@example.com', 'books@example.com'],
-    subject: '範例咖啡有限公司 電子發票提醒：有資料上傳失敗',
-    text: expect.stringContaining('1 message failed.'),
+    subject: '範例咖啡有限公司 電子發票提醒：1 筆資料上傳失敗',
+    text: expect.stringContaining('1 upload failed.'),
   });
 
   await shop.restart();

@@ -3,7 +3,7 @@ import type { Context, Job } from '../context';
 import { transact } from '../db/transact';
 import { rendererOf } from '../proofs/renderer';
 import type { MailSettings } from '../settings';
-import { alertLetter, watchAlerts } from './alert-mail';
+import { alertMail, watchAlerts } from './alert-mail';
 import { buyerNoticesOf, createBuyerMail, type BuyerNotice } from './buyer-mail';
 import { markedAsTest, type Mail } from './letter';
 import type { Post, Send } from './post';
@@ -56,7 +56,7 @@ export async function useMail(
     name: 'alert-mail',
     atOnce: 1,
     async deliver({ to = alertsTo, ...alert }, id) {
-      const refused = await send({ to, ...alertLetter(settings.seller, alert) }, id);
+      const refused = await send({ to, ...alertMail(settings.seller, alert) }, id);
       if (refused.length === 0) return;
       await transact(context.db, (trx) => tellMerchant(trx, [{ ...alert, to: refused.join() }]));
     },

@@ -1,3 +1,4 @@
+import { ALERT_KINDS, type AlertWording } from '@einvoice/core/alerts/kinds';
 import type { Alert, AlertKind } from '@einvoice/core/api/alert';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -8,7 +9,6 @@ import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
-import { kindTexts } from './kinds';
 import { PLACES, type Place } from './places';
 import { texts } from './texts';
 
@@ -36,10 +36,8 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
   const navigation = useAppNavigation();
   const { kind, severity, count, period, dueAt } = alert;
   // A server newer than the app may know more kinds, and those come in its English.
-  const { title, action } = useTexts(kindTexts)[kind] ?? {
-    title: () => alert.message,
-    action: alert.action,
-  };
+  const sent = { title: () => alert.message, action: alert.action };
+  const { title, action } = useTexts<AlertWording>(ALERT_KINDS[kind] ?? { en: sent, zh: sent });
   const detail = detailOf(alert);
   return (
     <Card>

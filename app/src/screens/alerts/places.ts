@@ -28,6 +28,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   turnkey_database_unreachable: null,
   result_unreadable: null,
   unknown_number: 'tracks',
+  numbers_missing: null,
   no_numbers: 'tracks',
   numbers_low: 'tracks',
   no_track_next_period: 'tracks',

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { describeAlert } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import { periodOf } from '@einvoice/core/period';
 import { MINUTE, taiwanDateTime } from '@einvoice/core/time';
@@ -79,7 +80,7 @@ export const checkTracks: Check = async function* (setup) {
     ...(await trackAlerts(context)),
   ];
   if (alerts.length > 0) {
-    yield* alerts.map(findingOf);
+    yield* alerts.map(describeAlert).map(findingOf);
     return;
   }
   const period = periodOf(setup.clock());

@@ -1,0 +1,250 @@
+import type { Role } from './key';
+import type { TypeName } from './types';
+
+export const API_PREFIX = '/v1';
+
+/** The sections of the API reference, in order. */
+export const SECTIONS = [
+  'Invoices',
+  'Allowances',
+  'Proofs',
+  'Tracks',
+  'Transmission',
+  'Periods',
+  'Server',
+] as const;
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'DELETE';
+  /** Below `API_PREFIX`. Stored idempotency fingerprints hold it, with its parameters' names. */
+  path: string;
+  /** The least role that may call it. */
+  role: Role;
+  section: (typeof SECTIONS)[number];
+  query?: TypeName;
+  body?: TypeName;
+  /** In place of `body`: the media type of a file that is sent as the body. */
+  upload?: string;
+  reply?: TypeName;
+  /** In place of `reply`: the items of a list. */
+  pageOf?: TypeName;
+  /** In place of `reply`: the content type of a file. */
+  file?: string;
+  /** 200 when left out, and for a repeat that makes nothing new. */
+  status?: 201 | 204;
+  idempotencyKey?: 'required' | 'optional';
+}
+
+/**
+ * The whole API, by operation id. The server's routes, the OpenAPI document and the app's client
+ * are derived from it. Generated clients name their methods after the ids, so the ids stay.
+ */
+// prettier-ignore
+export const ENDPOINTS = {
+  issueInvoice: {
+    method: 'POST', path: '/invoices', role: 'cashier', section: 'Invoices',
+    body: 'InvoiceRequest', reply: 'Invoice', status: 201, idempotencyKey: 'required',
+  },
+  listInvoices: {
+    method: 'GET', path: '/invoices', role: 'readonly', section: 'Invoices',
+    query: 'InvoiceQuery', pageOf: 'InvoiceSummary',
+  },
+  getInvoice: {
+    method: 'GET', path: '/invoices/:id', role: 'readonly', section: 'Invoices',
+    reply: 'Invoice',
+  },
+  getTakings: {
+    method: 'GET', path: '/takings', role: 'readonly', section: 'Invoices',
+    query: 'TakingsQuery', reply: 'Takings',
+  },
+  listSoldItems: {
+    method: 'GET', path: '/items', role: 'readonly', section: 'Invoices',
+    query: 'SoldItemQuery', pageOf: 'SoldItem',
+  },
+  voidInvoice: {
+    method: 'POST', path: '/invoices/:id/void', role: 'cashier', section: 'Invoices',
+    body: 'CorrectionRequest', reply: 'Invoice', idempotencyKey: 'optional',
+  },
+  annulInvoice: {
+    method: 'POST', path: '/invoices/:id/annul', role: 'admin', section: 'Invoices',
+    body: 'CorrectionRequest', reply: 'Invoice', idempotencyKey: 'required',
+  },
+
+  giveAllowance: {
+    method: 'POST', path: '/invoices/:id/allowances', role: 'cashier', section: 'Allowances',
+    body: 'AllowanceRequest', reply: 'Allowance', status: 201, idempotencyKey: 'required',
+  },
+  listAllowances: {
+    method: 'GET', path: '/allowances', role: 'readonly', section: 'Allowances',
+    query: 'AllowanceQuery', pageOf: 'Allowance',
+  },
+  getAllowance: {
+    method: 'GET', path: '/allowances/:id', role: 'readonly', section: 'Allowances',
+    reply: 'Allowance',
+  },
+  voidAllowance: {
+    method: 'POST', path: '/allowances/:id/void', role: 'cashier', section: 'Allowances',
+    body: 'CorrectionRequest', reply: 'Allowance', idempotencyKey: 'optional',
+  },
+
+  getInvoicesProofPdf: {
+    method: 'GET', path: '/invoices/:id/proof.pdf', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/pdf',
+  },
+  getInvoicesProofPng: {
+    method: 'GET', path: '/invoices/:id/proof.png', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'image/png',
+  },
+  getInvoicesProofEscpos: {
+    method: 'GET', path: '/invoices/:id/proof.escpos', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/octet-stream',
+  },
+  getInvoicesDetailPdf: {
+    method: 'GET', path: '/invoices/:id/detail.pdf', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/pdf',
+  },
+  getInvoicesDetailPng: {
+    method: 'GET', path: '/invoices/:id/detail.png', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'image/png',
+  },
+  getInvoicesDetailEscpos: {
+    method: 'GET', path: '/invoices/:id/detail.escpos', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/octet-stream',
+  },
+  getInvoicesA4Pdf: {
+    method: 'GET', path: '/invoices/:id/a4.pdf', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/pdf',
+  },
+  printInvoice: {
+    method: 'POST', path: '/invoices/:id/prints', role: 'cashier', section: 'Proofs',
+    body: 'PrintRequest', reply: 'Print', status: 201, idempotencyKey: 'required',
+  },
+  listPrints: {
+    method: 'GET', path: '/invoices/:id/prints', role: 'readonly', section: 'Proofs',
+    query: 'PageQuery', pageOf: 'Print',
+  },
+  getAllowancesSlipPdf: {
+    method: 'GET', path: '/allowances/:id/slip.pdf', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/pdf',
+  },
+  getAllowancesSlipPng: {
+    method: 'GET', path: '/allowances/:id/slip.png', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'image/png',
+  },
+  getAllowancesSlipEscpos: {
+    method: 'GET', path: '/allowances/:id/slip.escpos', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/octet-stream',
+  },
+  printAllowance: {
+    method: 'POST', path: '/allowances/:id/prints', role: 'cashier', section: 'Proofs',
+    body: 'PrintRequest', reply: 'Print', status: 201, idempotencyKey: 'required',
+  },
+  cancelPrint: {
+    method: 'POST', path: '/invoices/:id/prints/:printId/cancel', role: 'cashier', section: 'Proofs',
+    body: 'PrintCancellation', reply: 'Print',
+  },
+
+  listTracks: {
+    method: 'GET', path: '/tracks', role: 'readonly', section: 'Tracks',
+    query: 'TrackQuery', pageOf: 'Track',
+  },
+  addTrack: {
+    method: 'POST', path: '/tracks', role: 'admin', section: 'Tracks',
+    body: 'TrackRequest', reply: 'Track', status: 201,
+  },
+  startTrack: {
+    method: 'POST', path: '/tracks/:id/start', role: 'admin', section: 'Tracks',
+    body: 'TrackStart', reply: 'Track',
+  },
+  stopTrack: {
+    method: 'POST', path: '/tracks/:id/stop', role: 'admin', section: 'Tracks',
+    body: 'TrackRetirement', reply: 'Track',
+  },
+  deleteTrack: {
+    method: 'DELETE', path: '/tracks/:id', role: 'admin', section: 'Tracks',
+    query: 'TrackRetirement', status: 204,
+  },
+  importTracks: {
+    method: 'POST', path: '/tracks/import', role: 'admin', section: 'Tracks',
+    query: 'TrackImportOptions', upload: 'text/csv', reply: 'TrackImport',
+  },
+
+  getTransmissionSummary: {
+    method: 'GET', path: '/transmission/summary', role: 'readonly', section: 'Transmission',
+    reply: 'TransmissionSummary',
+  },
+  listSendingDays: {
+    method: 'GET', path: '/transmission/days', role: 'readonly', section: 'Transmission',
+    query: 'PageQuery', pageOf: 'ReconciledDay',
+  },
+  listMessages: {
+    method: 'GET', path: '/transmission/messages', role: 'readonly', section: 'Transmission',
+    query: 'MessageQuery', pageOf: 'Message',
+  },
+  getTransmissionMessagesXml: {
+    method: 'GET', path: '/transmission/messages/:id/xml', role: 'readonly', section: 'Transmission',
+    file: 'application/xml; charset=utf-8',
+  },
+  resendMessage: {
+    method: 'POST', path: '/transmission/messages/:id/resend', role: 'admin', section: 'Transmission',
+    body: 'ResendRequest', reply: 'Message',
+  },
+  settleMessage: {
+    method: 'POST', path: '/transmission/messages/:id/settle', role: 'admin', section: 'Transmission',
+    body: 'Settlement', reply: 'Message',
+  },
+  resendAll: {
+    method: 'POST', path: '/transmission/resend', role: 'admin', section: 'Transmission',
+    reply: 'ResendReport',
+  },
+
+  getPeriod: {
+    method: 'GET', path: '/periods/:period', role: 'readonly', section: 'Periods',
+    reply: 'PeriodReport',
+  },
+  closePeriod: {
+    method: 'POST', path: '/periods/:period/close', role: 'admin', section: 'Periods',
+    reply: 'PeriodReport',
+  },
+  getPeriodsMediaTxt: {
+    method: 'GET', path: '/periods/:period/media.txt', role: 'readonly', section: 'Periods',
+    file: 'text/plain',
+  },
+  getPeriodsInvoicesCsv: {
+    method: 'GET', path: '/periods/:period/invoices.csv', role: 'readonly', section: 'Periods',
+    file: 'text/csv; charset=utf-8',
+  },
+  getPeriodsAllowancesCsv: {
+    method: 'GET', path: '/periods/:period/allowances.csv', role: 'readonly', section: 'Periods',
+    file: 'text/csv; charset=utf-8',
+  },
+
+  getHealth: {
+    method: 'GET', path: '/health', role: 'readonly', section: 'Server',
+    reply: 'Health',
+  },
+  listAlerts: {
+    method: 'GET', path: '/alerts', role: 'readonly', section: 'Server',
+    pageOf: 'Alert',
+  },
+  listKeys: {
+    method: 'GET', path: '/keys', role: 'admin', section: 'Server',
+    query: 'PageQuery', pageOf: 'ApiKey',
+  },
+  createKey: {
+    method: 'POST', path: '/keys', role: 'admin', section: 'Server',
+    body: 'KeyRequest', reply: 'NewKey', status: 201,
+  },
+  rotateKey: {
+    method: 'POST', path: '/keys/:id/rotate', role: 'admin', section: 'Server',
+    reply: 'NewKey',
+  },
+  revokeKey: {
+    method: 'DELETE', path: '/keys/:id', role: 'admin', section: 'Server',
+    status: 204,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export type OperationId = keyof typeof ENDPOINTS;
+
+export const OPERATION_IDS = Object.keys(ENDPOINTS) as OperationId[];

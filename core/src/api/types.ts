@@ -1,0 +1,86 @@
+import type { Alert } from './alert';
+import type { Allowance, AllowanceQuery, AllowanceRequest } from './allowance';
+import type { Health } from './health';
+import type {
+  Invoice,
+  InvoiceQuery,
+  InvoiceRequest,
+  InvoiceSummary,
+  SoldItem,
+  SoldItemQuery,
+  Takings,
+  TakingsQuery,
+} from './invoice';
+import type { ApiKey, KeyRequest, NewKey } from './key';
+import type {
+  Message,
+  MessageQuery,
+  ReconciledDay,
+  ResendReport,
+  ResendRequest,
+  Settlement,
+  TransmissionSummary,
+} from './message';
+import type { PageQuery } from './page';
+import type { PeriodReport } from './period';
+import type { PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
+import type { Problem } from './problem';
+import type { CorrectionRequest } from './terms';
+import type {
+  Track,
+  TrackImport,
+  TrackImportOptions,
+  TrackQuery,
+  TrackRequest,
+  TrackRetirement,
+  TrackStart,
+} from './track';
+import type { WebhookPayload } from './webhook';
+
+/**
+ * All that the API takes and gives, by name. An endpoint names its types, so that the compiler can
+ * look them up here, and the OpenAPI document in the schemas that are generated from here.
+ */
+export interface ApiTypes {
+  Alert: Alert;
+  Allowance: Allowance;
+  AllowanceQuery: AllowanceQuery;
+  AllowanceRequest: AllowanceRequest;
+  ApiKey: ApiKey;
+  CorrectionRequest: CorrectionRequest;
+  Health: Health;
+  Invoice: Invoice;
+  InvoiceQuery: InvoiceQuery;
+  InvoiceRequest: InvoiceRequest;
+  InvoiceSummary: InvoiceSummary;
+  KeyRequest: KeyRequest;
+  Message: Message;
+  MessageQuery: MessageQuery;
+  NewKey: NewKey;
+  PageQuery: PageQuery;
+  PaperQuery: PaperQuery;
+  PeriodReport: PeriodReport;
+  Print: Print;
+  PrintCancellation: PrintCancellation;
+  PrintRequest: PrintRequest;
+  Problem: Problem;
+  ReconciledDay: ReconciledDay;
+  ResendReport: ResendReport;
+  ResendRequest: ResendRequest;
+  Settlement: Settlement;
+  SoldItem: SoldItem;
+  SoldItemQuery: SoldItemQuery;
+  Takings: Takings;
+  TakingsQuery: TakingsQuery;
+  Track: Track;
+  TrackImport: TrackImport;
+  TrackImportOptions: TrackImportOptions;
+  TrackQuery: TrackQuery;
+  TrackRequest: TrackRequest;
+  TrackRetirement: TrackRetirement;
+  TrackStart: TrackStart;
+  TransmissionSummary: TransmissionSummary;
+  WebhookPayload: WebhookPayload;
+}
+
+export type TypeName = keyof ApiTypes;
