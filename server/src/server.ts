@@ -1,11 +1,14 @@
+import { API_PREFIX } from '@einvoice/core/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 import { alertRoutes } from './alerts/routes';
 import { allowanceRoutes } from './allowances/routes';
 import { openContext, type Clock, type Context } from './context';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
+import { registerRoutes } from './http/register';
+import type { Routes } from './http/route';
 import { serveWebApp } from './http/web-app';
-import { correctionRoutes } from './invoices/corrections/routes';
+import { createIssuer } from './invoices/issuing/issue';
 import { invoiceRoutes } from './invoices/routes';
 import { mergeTallies } from './invoices/tallies';
 import { createKeyCheck } from './keys/key-check';
@@ -15,7 +18,10 @@ import { healthRoutes } from './operations/health';
 import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
 import { closeDuePeriods } from './periods/closing';
+import { createDownloads } from './periods/exports/downloads';
 import { periodRoutes } from './periods/routes';
+import { createPrinting } from './proofs/printing';
+import { rendererOf } from './proofs/renderer';
 import { proofRoutes } from './proofs/routes';
 import type { Settings } from './settings';
 import { trackRoutes } from './tracks/routes';
@@ -36,18 +42,23 @@ export interface Server {
   loop: Loop;
 }
 
-const API = [
-  healthRoutes,
-  invoiceRoutes,
-  correctionRoutes,
-  proofRoutes,
-  allowanceRoutes,
-  trackRoutes,
-  transmissionRoutes,
-  periodRoutes,
-  alertRoutes,
-  keyRoutes,
-];
+function serveApi(api: FastifyInstance, context: Context): void {
+  const renderer = rendererOf(context);
+  api.addHook('onClose', () => renderer.close());
+  const routes: Routes = {
+    ...invoiceRoutes(createIssuer(context)),
+    ...allowanceRoutes,
+    ...proofRoutes(renderer, createPrinting(context, renderer)),
+    ...trackRoutes,
+    ...transmissionRoutes,
+    ...periodRoutes(createDownloads(context.db)),
+    ...healthRoutes,
+    ...alertRoutes,
+    ...keyRoutes,
+  };
+  registerRoutes(api, routes, () => context);
+  api.all('/*', { config: { role: 'readonly' } }, unknownRoute);
+}
 
 export async function createServer({ settings, clock, webDir }: ServerOptions): Promise<Server> {
   const context = await openContext(settings, clock);
@@ -67,10 +78,9 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
     async (api) => {
       api.addHook('onRequest', requireKey);
       useLoadLimit(api);
-      for (const routes of API) routes(api, context);
-      api.all('/*', { config: { role: 'readonly' }, schema: { hide: true } }, unknownRoute);
+      serveApi(api, context);
     },
-    { prefix: '/v1' },
+    { prefix: API_PREFIX },
   );
   if (webDir) await serveWebApp(app, webDir);
   return { app, context, loop };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { ENDPOINTS, OPERATION_IDS, SECTIONS } from '@einvoice/core/api/endpoints';
 import { addPeriods } from '@einvoice/core/period';
-import { SECTIONS } from '@einvoice/server/operations/openapi/operation';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { openShop, type TestShop } from '../support/shop';
@@ -73,7 +73,8 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
     const shop = await openShop({ track: false, env: { SELLER_TAX_REGISTRATION: '123456789' } });
     await shop.addTrack({ endNo: 10_099_999 });
     const all = endpointsOf(await shop.get('/openapi.json'));
-    const endpoints = all.filter(({ section }) => section === name);
+    const ids = OPERATION_IDS.filter((id) => ENDPOINTS[id].section === name);
+    const endpoints = ids.map((id) => all.find(({ operationId }) => operationId === id));
     expect(endpoints).not.toEqual([]);
 
     for (const endpoint of endpoints) await assail(shop, endpoint);

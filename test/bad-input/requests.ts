@@ -40,14 +40,14 @@ function placesIn(schema, place: Place): Place[] {
 export const endpointsOf = ({ paths }) =>
   Object.keys(paths).flatMap((path) =>
     Object.keys(paths[path]).map((method) => {
-      const { parameters = [], requestBody, tags } = paths[path][method];
+      const { parameters = [], requestBody, operationId } = paths[path][method];
       const json = requestBody?.content['application/json']?.schema;
       const places: Place[] = [
         ...parameters.map((parameter) => [parameter.in, parameter.name]),
         ...(requestBody ? placesIn(json ?? {}, ['body']) : []),
       ];
       const body = json ? soundValue(json) : requestBody && TRACK_FILE;
-      return { method: method.toUpperCase(), path, section: tags[0], places, body };
+      return { method: method.toUpperCase(), path, operationId, places, body };
     }),
   );
 

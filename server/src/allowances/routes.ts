@@ -1,32 +1,25 @@
-import {
-  REFUND_KINDS,
-  type AllowanceQuery,
-  type AllowanceRequest,
-} from '@einvoice/core/api/allowance';
+import { REFUND_KINDS, type AllowanceRequest } from '@einvoice/core/api/allowance';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import { readDecimal } from '@einvoice/core/money';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { optionalSubmissionOf, submissionOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
-import { decimal, idParams, pagedQuery, period, reasonBody, type ById } from '../http/shapes';
+import type { SectionRoutes } from '../http/route';
+import { correctionBody, decimal, oneOf, paging, period, type Shape } from '../http/shapes';
 import { getAllowance, getAllowanceHead, listAllowances } from '../invoices/allowances';
 import { invoiceBytes } from '../invoices/queries';
 import { limitLines } from '../invoices/shapes';
 import { giveAllowance, voidAllowance } from './allowances';
 
-const item = Joi.object({
+const item: Shape<AllowanceRequest['items'][number]> = {
   seq: Joi.number().required(),
-  kind: Joi.string()
-    .valid(...REFUND_KINDS)
-    .allow(null),
+  kind: oneOf(REFUND_KINDS).allow(null),
   quantity: decimal.allow(null),
   amount: Joi.number().required(),
-});
-
-const allowanceBody = Joi.object({ items: Joi.array().items(item).max(MAX_LINES).required() });
+};
 
 /** So that a retry which writes a quantity as "2.0" rather than 2 is the same request. */
 const tidied = ({ items }: AllowanceRequest): unknown =>
@@ -38,54 +31,49 @@ const tidied = ({ items }: AllowanceRequest): unknown =>
     ...(kind ? [kind] : []),
   ]);
 
-export function allowanceRoutes(api: FastifyInstance, context: Context): void {
-  const { db } = context;
-  const waitForAllowance = async (reply: FastifyReply, id: string): Promise<void> =>
-    waitIfLong(reply, (await getAllowanceHead(db, id)).itemsBytes);
+const waitForAllowance = async ({ db }: Context, reply: FastifyReply, id: string): Promise<void> =>
+  waitIfLong(reply, (await getAllowanceHead(db, id)).itemsBytes);
 
-  api.post<ById & { Body: AllowanceRequest }>('/invoices/:id/allowances', {
-    config: { role: 'cashier' },
-    schema: { summary: 'Refund lines of an invoice', params: idParams, body: allowanceBody },
-    preValidation: limitLines,
-    handler: async (request, reply) => {
+export const allowanceRoutes: SectionRoutes<'Allowances'> = {
+  giveAllowance: {
+    summary: 'Refund lines of an invoice',
+    body: { items: Joi.array().items(Joi.object(item)).max(MAX_LINES).required() },
+    example: { items: [{ seq: 1, amount: 50 }] },
+    options: { preValidation: limitLines },
+    async handle(context, request, reply) {
       const { params, body } = request;
       const submission = submissionOf(request, tidied(body));
-      await waitIfLong(reply, await invoiceBytes(db, params.id));
+      await waitIfLong(reply, await invoiceBytes(context.db, params.id));
       const { allowance, replayed } = await giveAllowance(context, params.id, body, submission);
-      reply.status(replayed ? 200 : 201);
+      if (replayed) reply.status(200);
       return allowance;
     },
-  });
+  },
 
-  api.get<{ Querystring: AllowanceQuery }>('/allowances', {
-    config: { role: 'readonly' },
-    schema: { summary: 'List allowances', querystring: pagedQuery({ period }) },
-    handler: ({ query: { period, ...paging } }, reply) =>
-      listAllowances(db, period ? { period } : {}, paging, (bytes) => waitIfLong(reply, bytes)),
-  });
+  listAllowances: {
+    summary: 'List allowances',
+    query: { ...paging, period },
+    handle: ({ db }, { query: { period, ...page } }, reply) =>
+      listAllowances(db, period ? { period } : {}, page, (bytes) => waitIfLong(reply, bytes)),
+  },
 
-  api.get<ById>('/allowances/:id', {
-    config: { role: 'readonly' },
-    schema: { summary: 'Get an allowance', params: idParams },
-    handler: async ({ params }, reply) => {
-      await waitForAllowance(reply, params.id);
-      return getAllowance(db, params.id);
+  getAllowance: {
+    summary: 'Get an allowance',
+    async handle(context, { params }, reply) {
+      await waitForAllowance(context, reply, params.id);
+      return getAllowance(context.db, params.id);
     },
-  });
+  },
 
-  api.post<ById & { Body: { reason: string } }>('/allowances/:id/void', {
-    config: { role: 'cashier' },
-    schema: { summary: 'Void an allowance', params: idParams, body: reasonBody },
-    handler: async (request, reply) => {
+  voidAllowance: {
+    summary: 'Void an allowance',
+    body: correctionBody,
+    async handle(context, request, reply) {
       const { params, body, caller } = request;
       const submission = optionalSubmissionOf(request, body);
-      await waitForAllowance(reply, params.id);
-      return voidAllowance(
-        context,
-        params.id,
-        { ...body, by: caller.name, role: caller.role },
-        submission,
-      );
+      await waitForAllowance(context, reply, params.id);
+      const correction = { ...body, by: caller.name, role: caller.role };
+      return voidAllowance(context, params.id, correction, submission);
     },
-  });
-}
+  },
+};

@@ -1,3 +1,4 @@
+import type { OperationId } from '@einvoice/core/api/endpoints';
 import type { Role } from '@einvoice/core/api/key';
 
 /** The key behind a request. */
@@ -13,11 +14,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The least role that may call the route. A route that names none is for administrators. */
     role?: Role;
-  }
-  interface FastifySchema {
-    /** One line for the API reference. */
-    summary?: string;
-    /** Keeps the route out of the API reference. */
-    hide?: boolean;
+    /** For the API reference, which leaves out a route that has none. */
+    operation?: { id: OperationId; summary: string; example?: unknown };
   }
 }

@@ -4,11 +4,11 @@ import pLimit from 'p-limit';
 import { busy } from './problems';
 
 const LONG_BYTES = 100_000;
-/** A caller that reads nothing for this long is cut off, so that the next has its turn. */
+/** A caller that reads nothing for this long is cut off, so that the next can be served. */
 const MAX_STALL_MS = 30_000;
 
 // One queue for the process, since the process's memory is what it guards.
-const inTurn = pLimit(1);
+const enqueue = pLimit(1);
 
 async function untilServed({ raw, request }: FastifyReply): Promise<void> {
   raw.setTimeout(MAX_STALL_MS, () => raw.destroy());
@@ -22,7 +22,7 @@ async function untilServed({ raw, request }: FastifyReply): Promise<void> {
 export async function waitIfLong(reply: FastifyReply, bytes: number): Promise<void> {
   if (bytes < LONG_BYTES) return;
   await new Promise<void>((begin, refuse) => {
-    void inTurn(async () => {
+    void enqueue(async () => {
       if (reply.raw.closed) return refuse(busy());
       begin();
       await untilServed(reply);

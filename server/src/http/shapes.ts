@@ -1,11 +1,17 @@
-import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import type { ParamName } from '@einvoice/core/api/operation';
+import { MAX_PAGE_SIZE, type PageQuery } from '@einvoice/core/api/page';
+import type { CorrectionRequest } from '@einvoice/core/api/terms';
 import { isPeriod } from '@einvoice/core/period';
 import { fitsXml } from '@einvoice/core/text';
 import { isDate } from '@einvoice/core/time';
+import type { FastifySchema } from 'fastify';
 import Joi from 'joi';
 
+/** A schema of the right kind for each field of `Type`. The compiler cannot see `required()`. */
+export type Shape<Type> = Joi.StrictSchemaMap<Type>;
+
 const passing = (test: (text: string) => boolean, form: string): Joi.StringSchema =>
-  Joi.string().custom((value, helpers) =>
+  Joi.string().custom((value: string, helpers) =>
     test(value) ? value : helpers.message({ custom: `{#label} must be ${form}` }),
   );
 
@@ -22,20 +28,31 @@ export const period = passing(isPeriod, 'a year and an even month, such as 20270
 export const date = passing(isDate, 'a day, such as 2027-01-31');
 export const queryText = passing(fitsXml, 'free of control characters').max(255);
 
-export const idParams = Joi.object({ id: uuid.required() });
-export const reasonBody = Joi.object({ reason: text.required() });
+export const correctionBody: Shape<CorrectionRequest> = { reason: text.required() };
 
-/** A query string, in which an empty value means left out. */
-export const query = (filters: Record<string, Joi.Schema>): Joi.ObjectSchema =>
-  Joi.object(filters).fork(Object.keys(filters), (filter) => filter.empty(''));
+export const paging: Shape<PageQuery> = {
+  cursor: Joi.string().pattern(/^\d{1,15}$/, 'cursor'),
+  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE),
+};
 
-export const pagedQuery = (filters: Record<string, Joi.Schema> = {}): Joi.ObjectSchema =>
-  query({
-    cursor: Joi.string().pattern(/^\d{1,15}$/, 'cursor'),
-    limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE),
-    ...filters,
-  });
+const PARAMS: Record<ParamName, Joi.StringSchema> = {
+  id: uuid.required(),
+  printId: uuid.required(),
+  period: period.required(),
+};
 
-export interface ById {
-  Params: { id: string };
+/** In a query string, an empty value means left out. */
+const querySchema = (query: object): Joi.ObjectSchema =>
+  Joi.object(query).fork(Object.keys(query), (filter) => filter.empty(''));
+
+export function requestSchemas(
+  path: string,
+  { query, body }: { query?: object; body?: object },
+): FastifySchema {
+  const params = Object.entries(PARAMS).filter(([name]) => path.split('/').includes(`:${name}`));
+  return {
+    ...(params.length > 0 && { params: Joi.object(Object.fromEntries(params)) }),
+    ...(query && { querystring: querySchema(query) }),
+    ...(body && { body: Joi.object(body) }),
+  };
 }

@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
+import type { Invoice } from '@einvoice/core/api/invoice';
 import type { FastifyReply } from 'fastify';
 import type { Knex } from 'knex';
+import type { JsonStream } from '../http/route';
 import { eachAllowance } from './allowances';
 import type { StoredInvoice } from './queries';
 
@@ -22,8 +24,8 @@ export function invoiceReply(
   db: Knex,
   reply: FastifyReply,
   invoice: StoredInvoice,
-): StoredInvoice | Readable {
-  if (invoice.allowances.length === 0) return invoice;
+): Invoice | JsonStream<Invoice> {
+  if (invoice.allowances.length === 0) return { ...invoice, allowances: [] };
   reply.type('application/json; charset=utf-8');
   return Readable.from(jsonParts(db, invoice), { objectMode: false });
 }

@@ -1,13 +1,12 @@
-import type { InvoiceQuery, InvoiceRequest } from '@einvoice/core/api/invoice';
 import { acceptSale } from '@einvoice/core/invoices/sale';
 import { taiwanDate } from '@einvoice/core/time';
-import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
-import { date, idParams, query, queryText, type ById } from '../http/shapes';
+import type { SectionRoutes } from '../http/route';
+import { date, queryText } from '../http/shapes';
+import { correctionRoutes } from './corrections/routes';
 import { verifyCodes } from './issuing/code-check';
-import { createIssuer } from './issuing/issue';
+import type { createIssuer } from './issuing/issue';
 import { listInvoices } from './listing/list';
 import { getInvoice, invoiceBytes } from './queries';
 import { invoiceReply } from './reply';
@@ -15,47 +14,48 @@ import { invoiceBody, invoiceQuery, limitLines } from './shapes';
 import { soldItems } from './sold-items';
 import { takingsOf } from './tallies';
 
-export function invoiceRoutes(api: FastifyInstance, context: Context): void {
-  const { db, clock, settings } = context;
-  const issue = createIssuer(context);
-
-  api.post<{ Body: InvoiceRequest }>('/invoices', {
-    config: { role: 'cashier' },
-    schema: { summary: 'Issue an invoice', body: invoiceBody },
-    preValidation: limitLines,
-    handler: async (request, reply) => {
-      const { sale, warnings } = acceptSale(request.body, settings);
+export const invoiceRoutes = (
+  issue: ReturnType<typeof createIssuer>,
+): SectionRoutes<'Invoices'> => ({
+  issueInvoice: {
+    summary: 'Issue an invoice',
+    body: invoiceBody,
+    example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
+    options: { preValidation: limitLines },
+    async handle(context, request, reply) {
+      const { sale, warnings } = acceptSale(request.body, context.settings);
       const order = { sale, warnings, submission: submissionOf(request, sale) };
       const { invoice, replayed } = await issue(await verifyCodes(context, order));
-      reply.status(replayed ? 200 : 201);
-      return invoiceReply(db, reply, invoice);
+      if (replayed) reply.status(200);
+      return invoiceReply(context.db, reply, invoice);
     },
-  });
+  },
 
-  api.get<{ Querystring: InvoiceQuery }>('/invoices', {
-    config: { role: 'readonly' },
-    schema: { summary: 'List and search invoices', querystring: invoiceQuery },
-    handler: (request) => listInvoices(db, request.query, request.caller.name),
-  });
+  listInvoices: {
+    summary: 'List and search invoices',
+    query: invoiceQuery,
+    handle: ({ db }, { query, caller }) => listInvoices(db, query, caller.name),
+  },
 
-  api.get<ById>('/invoices/:id', {
-    config: { role: 'readonly' },
-    schema: { summary: 'Get an invoice with its lines and history', params: idParams },
-    handler: async ({ params }, reply) => {
+  getInvoice: {
+    summary: 'Get an invoice with its lines and history',
+    async handle({ db }, { params }, reply) {
       await waitIfLong(reply, await invoiceBytes(db, params.id));
       return invoiceReply(db, reply, await getInvoice(db, params.id));
     },
-  });
+  },
 
-  api.get<{ Querystring: { date?: string } }>('/takings', {
-    config: { role: 'readonly' },
-    schema: { summary: "Get a day's count and total, by till", querystring: query({ date }) },
-    handler: (request) => takingsOf(db, request.query.date ?? taiwanDate(clock())),
-  });
+  getTakings: {
+    summary: "Get a day's count and total, by till",
+    query: { date },
+    handle: ({ db, clock }, { query }) => takingsOf(db, query.date ?? taiwanDate(clock())),
+  },
 
-  api.get<{ Querystring: { q?: string } }>('/items', {
-    config: { role: 'readonly' },
-    schema: { summary: 'Suggest items sold before', querystring: query({ q: queryText }) },
-    handler: (request) => soldItems(db, request.query.q),
-  });
-}
+  listSoldItems: {
+    summary: 'Suggest items sold before',
+    query: { q: queryText },
+    handle: ({ db }, { query }) => soldItems(db, query.q),
+  },
+
+  ...correctionRoutes,
+});

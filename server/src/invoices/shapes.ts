@@ -1,27 +1,34 @@
-import { CARRIER_TYPES, INVOICE_TYPES, ZERO_TAX_REASONS } from '@einvoice/core/api/invoice';
+import {
+  CARRIER_TYPES,
+  INVOICE_TYPES,
+  ZERO_TAX_REASONS,
+  type InvoiceQuery,
+  type InvoiceRequest,
+  type LineRequest,
+} from '@einvoice/core/api/invoice';
 import { MESSAGE_STATES } from '@einvoice/core/api/message';
 import { DOCUMENT_STATUSES, TAX_TYPES } from '@einvoice/core/api/terms';
 import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import type { preValidationHookHandler } from 'fastify';
 import Joi from 'joi';
-import { date, decimal, oneOf, pagedQuery, period, queryText, text } from '../http/shapes';
+import { date, decimal, oneOf, paging, period, queryText, text, type Shape } from '../http/shapes';
 import { shapeRefusal } from '../http/validation';
 
 const optionalText = text.allow(null);
 const optionalFlag = Joi.boolean().allow(null);
 
-const line = Joi.object({
+const line: Shape<LineRequest> = {
   description: text.required(),
   quantity: decimal.required(),
   unitPrice: decimal.required(),
   amount: Joi.number().allow(null),
   taxType: oneOf(TAX_TYPES).allow(null),
   unit: optionalText,
-});
+};
 
-export const invoiceBody = Joi.object({
+export const invoiceBody: Shape<InvoiceRequest> = {
   type: oneOf(INVOICE_TYPES).required(),
-  items: Joi.array().items(line).max(MAX_LINES).required(),
+  items: Joi.array().items(Joi.object(line)).max(MAX_LINES).required(),
   buyerTaxId: optionalText,
   buyerName: optionalText,
   buyerEmail: optionalText,
@@ -35,18 +42,20 @@ export const invoiceBody = Joi.object({
   zeroTaxReason: oneOf(ZERO_TAX_REASONS).allow(null),
   orderId: optionalText,
   remark: optionalText,
-});
+};
 
 const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
 
 /** Joi counts a list only after checking every entry, which is too late to refuse it quickly. */
 export const limitLines: preValidationHookHandler = ({ body }, _reply, done) => {
-  const { items } = Object(body);
-  const error = items?.length > MAX_LINES ? lineCount.validate(body).error : undefined;
+  const { items } = Object(body) as { items?: unknown };
+  const tooMany = Array.isArray(items) && items.length > MAX_LINES;
+  const error = tooMany ? lineCount.validate(body).error : undefined;
   done(error && shapeRefusal(error));
 };
 
-export const invoiceQuery = pagedQuery({
+export const invoiceQuery: Shape<InvoiceQuery> = {
+  ...paging,
   period,
   status: oneOf(DOCUMENT_STATUSES),
   transmission: oneOf(MESSAGE_STATES),
@@ -57,4 +66,4 @@ export const invoiceQuery = pagedQuery({
   q: queryText,
   idempotencyKey: queryText,
   awaitingPrint: Joi.boolean(),
-});
+};

@@ -1,39 +1,29 @@
-import { ROLES, type ApiKey, type KeyRequest } from '@einvoice/core/api/key';
-import type { PageQuery } from '@einvoice/core/api/page';
-import type { FastifyInstance } from 'fastify';
-import Joi from 'joi';
-import type { Context } from '../context';
+import { ROLES, type ApiKey } from '@einvoice/core/api/key';
 import { readPage } from '../db/paging';
-import { idParams, oneOf, pagedQuery, text, type ById } from '../http/shapes';
+import type { Routes } from '../http/route';
+import { oneOf, paging, text } from '../http/shapes';
 import { allKeys, createKey, revokeUnlessLastAdmin, rotateKey } from './keys';
 
-const keyBody = Joi.object({ name: text.required(), role: oneOf(ROLES).required() });
+export const keyRoutes: Routes<'listKeys' | 'createKey' | 'rotateKey' | 'revokeKey'> = {
+  listKeys: {
+    summary: 'List keys',
+    query: paging,
+    handle: ({ db }, { query }) => readPage<ApiKey>(allKeys(db), query),
+  },
 
-export function keyRoutes(api: FastifyInstance, { db, clock }: Context): void {
-  api.get<{ Querystring: PageQuery }>('/keys', {
-    config: { role: 'admin' },
-    schema: { summary: 'List keys', querystring: pagedQuery() },
-    handler: ({ query }) => readPage<ApiKey>(allKeys(db), query),
-  });
+  createKey: {
+    summary: 'Create a key',
+    body: { name: text.required(), role: oneOf(ROLES).required() },
+    handle: ({ db, clock }, { body }) => createKey(db, body, clock()),
+  },
 
-  api.post<{ Body: KeyRequest }>('/keys', {
-    config: { role: 'admin' },
-    schema: { summary: 'Create a key', body: keyBody },
-    handler: async ({ body }, reply) => reply.status(201).send(await createKey(db, body, clock())),
-  });
+  rotateKey: {
+    summary: 'Give a key a new secret',
+    handle: ({ db }, { params: { id }, caller }) => rotateKey(db, { id }, caller),
+  },
 
-  api.post<ById>('/keys/:id/rotate', {
-    config: { role: 'admin' },
-    schema: { summary: 'Give a key a new secret', params: idParams },
-    handler: ({ params: { id }, caller }) => rotateKey(db, { id }, caller),
-  });
-
-  api.delete<ById>('/keys/:id', {
-    config: { role: 'admin' },
-    schema: { summary: 'Revoke a key', params: idParams },
-    handler: async ({ params }, reply) => {
-      await revokeUnlessLastAdmin(db, params.id, clock());
-      return reply.status(204).send();
-    },
-  });
-}
+  revokeKey: {
+    summary: 'Revoke a key',
+    handle: ({ db, clock }, { params }) => revokeUnlessLastAdmin(db, params.id, clock()),
+  },
+};

@@ -1,14 +1,11 @@
-import type { Health } from '@einvoice/core/api/health';
 import { periodOf } from '@einvoice/core/period';
-import type { FastifyInstance } from 'fastify';
 import manifest from '../../package.json' with { type: 'json' };
-import type { Context } from '../context';
+import type { Routes } from '../http/route';
 
-export function healthRoutes(api: FastifyInstance, { settings, clock }: Context): void {
-  api.get('/health', {
-    config: { role: 'readonly' },
-    schema: { summary: 'Describe the server, the seller and the calling key' },
-    handler: ({ caller }): Health => ({
+export const healthRoutes: Routes<'getHealth'> = {
+  getHealth: {
+    summary: 'Describe the server, the seller and the calling key',
+    handle: ({ settings, clock }, { caller }) => ({
       sellerTaxId: settings.seller.taxId,
       sellerName: settings.seller.name,
       version: manifest.version,
@@ -26,5 +23,5 @@ export function healthRoutes(api: FastifyInstance, { settings, clock }: Context)
         printers: settings.printers.map(({ name }) => name),
       },
     }),
-  });
-}
+  },
+};

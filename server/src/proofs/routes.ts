@@ -1,32 +1,19 @@
 import { Readable } from 'node:stream';
-import type { PageQuery } from '@einvoice/core/api/page';
-import type {
-  AllowanceFile,
-  InvoiceFile,
-  PrintCancellation,
-  PrintRequest,
-} from '@einvoice/core/api/print';
+import type { OperationWith } from '@einvoice/core/api/operation';
 import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
-import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { submissionOf } from '../http/idempotency';
-import { idParams, pagedQuery, query, text, uuid, type ById } from '../http/shapes';
+import type { RequestTo, Route, SectionRoutes } from '../http/route';
+import { paging, text, uuid } from '../http/shapes';
 import { getAllowanceHead } from '../invoices/allowances';
-import { paperOf, titleOf, type Drawing, type Form, type Format, type Subject } from './paper';
-import { createPrinting } from './printing';
+import { paperOf, titleOf, type Form, type Format, type Subject } from './paper';
+import type { createPrinting } from './printing';
 import { cancelPrint, listPrints, printToDraw, subjectOf, toPrint, type Target } from './prints';
-import { rendererOf } from './renderer';
+import type { Renderer } from './renderer';
 
-/** A kind of document that has paper. */
-interface Printable {
-  path: string;
-  paper: string;
-  files: (InvoiceFile | AllowanceFile)[];
-  target(db: Knex, id: string): Promise<Target>;
-}
+type FileId = OperationWith<{ query: 'PaperQuery' }>;
 
 const FORM_NAMES: Record<Form, string> = {
   proof: "an invoice's proof",
@@ -35,133 +22,94 @@ const FORM_NAMES: Record<Form, string> = {
   slip: "an allowance's slip",
 };
 
-const PRINTABLES: Printable[] = [
-  {
-    path: '/invoices/:id',
-    paper: FORM_NAMES.proof,
-    // prettier-ignore
-    files: ['proof.pdf', 'proof.png', 'proof.escpos', 'detail.pdf', 'detail.png', 'detail.escpos', 'a4.pdf'],
-    target: async (_, id) => ({ invoiceId: id, allowanceId: null }),
-  },
-  {
-    path: '/allowances/:id',
-    paper: FORM_NAMES.slip,
-    files: ['slip.pdf', 'slip.png', 'slip.escpos'],
-    async target(db, id) {
-      const allowance = await getAllowanceHead(db, id);
-      return { invoiceId: allowance.invoiceId, allowanceId: allowance.id };
+/** The id in the path is an allowance's for a slip, and an invoice's for any other form. */
+async function targetOf({ db }: Context, form: Form, id: string): Promise<Target> {
+  if (form !== 'slip') return { invoiceId: id, allowanceId: null };
+  const allowance = await getAllowanceHead(db, id);
+  return { invoiceId: allowance.invoiceId, allowanceId: allowance.id };
+}
+
+async function subjectFor(
+  context: Context,
+  form: Form,
+  { params, query, caller }: RequestTo<FileId>,
+): Promise<Subject> {
+  const target = await targetOf(context, form, params.id);
+  const print = query.print
+    ? await printToDraw(context, target, query.print, caller.name)
+    : undefined;
+  const subject = await subjectOf(context.db, target, print);
+  if (form === 'a4' && subject.invoice.type !== 'B2B') {
+    throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
+  }
+  // A detail or an allowance's slip claims no prize, and needs no record.
+  return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
+}
+
+export function proofRoutes(
+  renderer: Renderer,
+  printing: ReturnType<typeof createPrinting>,
+): SectionRoutes<'Proofs'> {
+  const fileRoute = (form: Form, format: Format): Route<FileId> => ({
+    summary: `Draw ${FORM_NAMES[form]} (${format})`,
+    query: { print: uuid, paperWidth: Joi.number().valid(58, 80) },
+    async handle(context, request, reply) {
+      const { paperWidth } = request.query;
+      let title = '';
+      const parts = await renderer.renderParts(async () => {
+        const subject = await subjectFor(context, form, request);
+        title = titleOf(subject);
+        return { paper: paperOf(context.settings, subject), form, format, paperWidth };
+      });
+      reply.header('content-disposition', `inline; filename="${title}-${form}.${format}"`);
+      reply.header('content-length', sum(parts.map(({ length }) => length)));
+      return Readable.from(parts);
     },
-  },
-];
-
-const MEDIA_TYPES = {
-  pdf: 'application/pdf',
-  png: 'image/png',
-  escpos: 'application/octet-stream',
-};
-
-const fileQuery = query({ print: uuid, paperWidth: Joi.number().valid(58, 80) });
-const printBody = Joi.object({ printer: text.allow(null), detail: Joi.boolean().allow(null) });
-
-export function proofRoutes(api: FastifyInstance, context: Context): void {
-  const { db, settings } = context;
-  const renderer = rendererOf(context);
-  const printing = createPrinting(context, renderer);
-  api.addHook('onClose', () => renderer.close());
-
-  async function subjectFor(
-    target: Target,
-    form: Form,
-    printId: string | undefined,
-    keyName: string,
-  ): Promise<Subject> {
-    const print = printId ? await printToDraw(context, target, printId, keyName) : undefined;
-    const subject = await subjectOf(db, target, print);
-    if (form === 'a4' && subject.invoice.type !== 'B2B') {
-      throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
-    }
-    // A detail or an allowance's slip claims no prize, and needs no record.
-    return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
-  }
-
-  function fileRoute({ path, target }: Printable, file: string): void {
-    const [form, format] = file.split('.') as [Form, Format];
-    api.get<ById & { Querystring: Pick<Drawing, 'paperWidth'> & { print?: string } }>(
-      `${path}/${file}`,
-      {
-        config: { role: 'readonly' },
-        schema: {
-          summary: `Draw ${FORM_NAMES[form]} (${format})`,
-          params: idParams,
-          querystring: fileQuery,
-        },
-        handler: async ({ params, query: { print: printId, paperWidth }, caller }, reply) => {
-          let title = '';
-          const parts = await renderer.renderParts(async () => {
-            const subject = await subjectFor(
-              await target(db, params.id),
-              form,
-              printId,
-              caller.name,
-            );
-            title = titleOf(subject);
-            return { paper: paperOf(settings, subject), form, format, paperWidth };
-          });
-          reply.header('content-disposition', `inline; filename="${title}-${file}"`);
-          reply.header('content-length', sum(parts.map(({ length }) => length)));
-          reply.header('cache-control', 'no-store').type(MEDIA_TYPES[format]);
-          return reply.send(Readable.from(parts));
-        },
-      },
-    );
-  }
-
-  function printRoute({ path, paper, target }: Printable): void {
-    api.post<ById & { Body?: PrintRequest }>(`${path}/prints`, {
-      config: { role: 'cashier' },
-      schema: { summary: `Record or send a print of ${paper}`, params: idParams, body: printBody },
-      handler: async (request, reply) => {
-        const asked = {
-          printer: request.body?.printer ?? null,
-          detail: request.body?.detail ?? false,
-        };
-        const submission = submissionOf(request, asked);
-        const order = { ...(await target(db, request.params.id)), ...asked };
-        const { print, replayed } = await printing(order, submission);
-        reply.status(replayed ? 200 : 201);
-        return toPrint(print);
-      },
-    });
-  }
-
-  for (const printable of PRINTABLES) {
-    for (const file of printable.files) fileRoute(printable, file);
-    printRoute(printable);
-  }
-
-  api.get<ById & { Querystring: PageQuery }>('/invoices/:id/prints', {
-    config: { role: 'readonly' },
-    schema: {
-      summary: "List the prints of an invoice's proof",
-      params: idParams,
-      querystring: pagedQuery(),
-    },
-    handler: ({ params, query }) => listPrints(db, params.id, query),
   });
 
-  api.post<{ Params: { id: string; printId: string }; Body?: PrintCancellation }>(
-    '/invoices/:id/prints/:printId/cancel',
-    {
-      config: { role: 'cashier' },
-      schema: {
-        summary: 'Cancel a print of which no paper came out',
-        params: idParams.append({ printId: uuid.required() }),
-        body: Joi.object({ confirm: Joi.boolean().allow(null) }),
-      },
-      handler: async ({ params, caller, body }) => {
-        const canceller = { ...caller, confirmed: body?.confirm === true };
+  const printRoute = (form: Form): Route<'printInvoice' | 'printAllowance'> => ({
+    summary: `Record or send a print of ${FORM_NAMES[form]}`,
+    body: { printer: text.allow(null), detail: Joi.boolean().allow(null) },
+    example: {},
+    async handle(context, request, reply) {
+      const { params, body } = request;
+      const asked = { printer: body.printer ?? null, detail: body.detail ?? false };
+      const submission = submissionOf(request, asked);
+      const order = { ...(await targetOf(context, form, params.id)), ...asked };
+      const { print, replayed } = await printing(order, submission);
+      if (replayed) reply.status(200);
+      return toPrint(print);
+    },
+  });
+
+  return {
+    getInvoicesProofPdf: fileRoute('proof', 'pdf'),
+    getInvoicesProofPng: fileRoute('proof', 'png'),
+    getInvoicesProofEscpos: fileRoute('proof', 'escpos'),
+    getInvoicesDetailPdf: fileRoute('detail', 'pdf'),
+    getInvoicesDetailPng: fileRoute('detail', 'png'),
+    getInvoicesDetailEscpos: fileRoute('detail', 'escpos'),
+    getInvoicesA4Pdf: fileRoute('a4', 'pdf'),
+    getAllowancesSlipPdf: fileRoute('slip', 'pdf'),
+    getAllowancesSlipPng: fileRoute('slip', 'png'),
+    getAllowancesSlipEscpos: fileRoute('slip', 'escpos'),
+    printInvoice: printRoute('proof'),
+    printAllowance: printRoute('slip'),
+
+    listPrints: {
+      summary: "List the prints of an invoice's proof",
+      query: paging,
+      handle: ({ db }, { params, query }) => listPrints(db, params.id, query),
+    },
+
+    cancelPrint: {
+      summary: 'Cancel a print of which no paper came out',
+      body: { confirm: Joi.boolean().allow(null) },
+      example: {},
+      async handle(context, { params, caller, body }) {
+        const canceller = { ...caller, confirmed: body.confirm === true };
         return toPrint(await cancelPrint(context, params.id, params.printId, canceller));
       },
     },
-  );
+  };
 }

@@ -1,9 +1,10 @@
+import { SECTIONS } from '@einvoice/core/api/endpoints';
 import { PROBLEM_STATUS } from '@einvoice/core/api/problem';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
-import { describeRoute, SECTIONS } from './operation';
+import { describeRoute } from './operation';
 import { ref, typesUsedBy } from './schemas';
 
 const TITLE = 'Self Hosted E Invoice API';
@@ -67,7 +68,7 @@ export async function useOpenApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: TITLE, version: manifest.version, description: INTRODUCTION },
-      tags: SECTIONS.map(([name]) => ({ name })),
+      tags: SECTIONS.map((name) => ({ name })),
       components: { securitySchemes: { key: { type: 'http', scheme: 'bearer' } } },
       security: [{ key: [] }],
       webhooks: { statusChange },

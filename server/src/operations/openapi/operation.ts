@@ -1,29 +1,10 @@
+import { MIMEType } from 'node:util';
+import { ENDPOINTS, type Endpoint } from '@einvoice/core/api/endpoints';
 import { roleAllows, ROLES, type Role } from '@einvoice/core/api/key';
 import type { FastifySchema, RouteOptions } from 'fastify';
-import { camelCase } from '../../db/names';
-import { CALLS, type Call } from './calls';
-import { pageOf, ref, requestSchema } from './schemas';
+import { pageSchema, ref, requestSchema } from './schemas';
 
-const FILE_TYPES: Record<string, string> = {
-  pdf: 'application/pdf',
-  png: 'image/png',
-  escpos: 'application/octet-stream',
-  xml: 'application/xml',
-  csv: 'text/csv',
-  txt: 'text/plain',
-};
 const BYTES = { type: 'string', format: 'binary' };
-
-/** The reference's sections, in order. A route is in the last one that matches it. */
-export const SECTIONS = Object.entries({
-  Invoices: /invoices|takings|items/,
-  Allowances: /allowances/,
-  Proofs: /prints|\.(pdf|png|escpos)/,
-  Tracks: /tracks/,
-  Transmission: /transmission/,
-  Periods: /periods/,
-  Server: /health|alerts|keys/,
-});
 
 const content = (type: string, schema: object): object => ({ content: { [type]: { schema } } });
 
@@ -37,7 +18,7 @@ function rolesFrom(least: Role): string {
   return `Roles: ${roles.map((role) => `\`${role}\``).join(', ')}.`;
 }
 
-const idempotencyHeader = (need: Call['idempotencyKey']): object => ({
+const idempotencyHeader = (need: Endpoint['idempotencyKey']): object => ({
   type: 'object',
   properties: {
     'Idempotency-Key': {
@@ -50,10 +31,13 @@ const idempotencyHeader = (need: Call['idempotencyKey']): object => ({
   required: need === 'required' ? ['Idempotency-Key'] : [],
 });
 
-function repliesOf({ gives, creates, idempotencyKey }: Call): object {
-  if (!gives) return { 204: { description: 'Done', type: 'null' } };
-  const body = content('application/json', Array.isArray(gives) ? pageOf(gives[0]) : ref(gives));
-  if (!creates) return { 200: { description: 'Done', ...body } };
+function repliesOf({ reply, pageOf, file, status, idempotencyKey }: Endpoint): object {
+  if (file)
+    return { 200: { description: 'The file', ...content(new MIMEType(file).essence, BYTES) } };
+  const schema = pageOf ? pageSchema(pageOf) : reply && ref(reply);
+  if (!schema) return { 204: { description: 'Done', type: 'null' } };
+  const body = content('application/json', schema);
+  if (status !== 201) return { 200: { description: 'Done', ...body } };
   return {
     201: { description: 'Created', ...body },
     ...(idempotencyKey && {
@@ -62,39 +46,22 @@ function repliesOf({ gives, creates, idempotencyKey }: Call): object {
   };
 }
 
-function describeCall(call: Call, { body, querystring }: FastifySchema): FastifySchema {
-  const fields = requestSchema(body, call.takes);
-  return {
-    operationId: call.id,
-    querystring: requestSchema(querystring, call.takes),
-    headers: call.idempotencyKey && idempotencyHeader(call.idempotencyKey),
-    body: call.example ? { ...fields, examples: [call.example] } : fields,
-    ...(call.upload && { consumes: [call.upload], body: BYTES }),
-    response: { ...repliesOf(call), default: PROBLEM },
-  };
-}
-
-function describeFile(url: string, { querystring }: FastifySchema): FastifySchema {
-  const words = url.replace(/^\/v1|\/:\w+/g, '').split(/[/.]/);
-  const type = FILE_TYPES[words.at(-1) ?? ''];
-  if (!type) throw new Error(`${url} is missing from CALLS`);
-  return {
-    operationId: camelCase(`get${words.join('_')}`),
-    querystring: requestSchema(querystring),
-    response: { 200: { description: 'The file', ...content(type, BYTES) }, default: PROBLEM },
-  };
-}
-
 /** A route as @fastify/swagger wants it: in JSON Schema, and with its replies. */
-export function describeRoute({ method, url, schema = {}, config }: RouteOptions): FastifySchema {
-  if (!schema.summary) return { hide: true };
-  const call = CALLS[`${method} ${url}`];
-  const [section = 'Server'] = SECTIONS.findLast(([, paths]) => paths.test(url)) ?? [];
+export function describeRoute({ schema = {}, config }: RouteOptions): FastifySchema {
+  if (!config?.operation) return { hide: true };
+  const { id, summary, example } = config.operation;
+  const endpoint: Endpoint = ENDPOINTS[id];
+  const body = requestSchema(schema.body, endpoint.body);
   return {
-    summary: schema.summary,
-    description: rolesFrom(config?.role ?? 'admin'),
-    tags: [section],
+    operationId: id,
+    summary,
+    description: rolesFrom(endpoint.role),
+    tags: [endpoint.section],
     params: requestSchema(schema.params),
-    ...(call ? describeCall(call, schema) : describeFile(url, schema)),
+    querystring: requestSchema(schema.querystring, endpoint.query),
+    headers: endpoint.idempotencyKey && idempotencyHeader(endpoint.idempotencyKey),
+    body: example ? { ...body, examples: [example] } : body,
+    ...(endpoint.upload && { consumes: [endpoint.upload], body: BYTES }),
+    response: { ...repliesOf(endpoint), default: PROBLEM },
   };
 }

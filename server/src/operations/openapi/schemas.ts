@@ -1,5 +1,5 @@
+import type { TypeName } from '@einvoice/core/api/types';
 import type Joi from 'joi';
-import type { TypeName } from './calls';
 import types from './types.generated.json' with { type: 'json' };
 
 interface JsonSchema {
@@ -18,7 +18,7 @@ const TYPES: Record<string, JsonSchema> = types;
 
 export const ref = (name: TypeName): { $ref: string } => ({ $ref: COMPONENTS + name });
 
-export const pageOf = (name: TypeName): JsonSchema => ({
+export const pageSchema = (name: TypeName): JsonSchema => ({
   type: 'object',
   properties: {
     items: { type: 'array', items: ref(name) },
