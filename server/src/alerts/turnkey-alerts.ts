@@ -2,7 +2,7 @@ import { periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
 import type { Trouble } from '../transmission/loop/troubles';
 import { unreadableFiles } from '../transmission/verdicts/result-files';
-import { isNamedAsResult } from '../turnkey/inbound';
+import { isNamedAsResult } from '../turnkey/inbox/inbox';
 import type { AlertCheck } from './check';
 
 export const troubleAlerts: AlertCheck = async ({ db, settings }) => {

@@ -7,7 +7,8 @@ import { eventually, watched } from './watchdog';
 
 /** Only a few calls are queued at a time, so that a void's need not wait for a whole backlog. */
 const AT_ONCE = 2;
-const CHUNK_BYTES = 2 ** 18;
+/** A sale waits while a chunk is parsed, so chunks are small. */
+const CHUNK_BYTES = 2 ** 16;
 
 // Blocking calls cost a fraction of the others, but a share that hangs must not stop the sales.
 const { open, write, close, rename } = isMainThread

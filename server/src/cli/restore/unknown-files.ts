@@ -4,7 +4,7 @@ import type { MessageType } from '@einvoice/core/api/message';
 import type { Context } from '../../context';
 import { adoptFile } from '../../outbox/adoption';
 import { attemptIdIn, stagingDir, withdrawnDir } from '../../turnkey/folders';
-import { isInErrorFolder } from '../../turnkey/inbound';
+import { isInErrorFolder } from '../../turnkey/error-folders';
 
 /** A message that this server wrote after the backup was made. */
 export interface UnknownFile {

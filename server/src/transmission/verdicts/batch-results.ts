@@ -4,7 +4,7 @@ import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../../context';
 import { transact } from '../../db/transact';
 import { addStrays, type Stray } from '../../tracks/strays';
-import type { BatchResult } from '../../turnkey/results';
+import type { BatchResult } from '../../turnkey/inbox/results';
 import type { Batch, BatchVerdict, Rejection } from '../../turnkey/verdict';
 import { applyVerdicts } from './verdicts';
 

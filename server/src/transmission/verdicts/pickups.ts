@@ -8,7 +8,7 @@ import { lockMessages, type MessageRow } from '../../outbox/messages';
 import { changeStates } from '../../outbox/states';
 import { survey, type Place } from '../../turnkey/files';
 import { attemptIdIn, checkFolder, unusableSources } from '../../turnkey/folders';
-import { isInErrorFolder, watchErrors } from '../../turnkey/inbound';
+import { isInErrorFolder, watchErrors } from '../../turnkey/error-folders';
 import { NO_REJECTION } from '../../turnkey/verdict';
 import { BATCH_SIZE, type Pass, type Step } from '../loop/pass';
 import { applyVerdicts } from './verdicts';

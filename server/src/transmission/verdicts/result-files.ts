@@ -5,15 +5,15 @@ import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context } from '../../context';
 import { importTracks } from '../../tracks/import';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
-import type { AssignedRange } from '../../turnkey/allocations';
+import type { AssignedRange } from '../../turnkey/inbox/allocations';
 import { pathOnDisk } from '../../turnkey/file-names';
 import { checkFolder } from '../../turnkey/folders';
 import { ifMissing, isFileError } from '../../turnkey/fs-errors';
-import { mayBeResult, readInbound, watchInbound } from '../../turnkey/inbound';
-import type { BatchResult } from '../../turnkey/results';
+import { mayBeInbound, readInbound, watchInbound } from '../../turnkey/inbox/inbox';
+import type { BatchResult } from '../../turnkey/inbox/results';
 import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
-import { Unreadable } from '../../turnkey/xml';
+import { Unreadable } from '../../turnkey/inbox/unreadable';
 import { BATCH_SIZE, inBatches, type Pass, type Step } from '../loop/pass';
 import { noteStrayNumbers, recordCounts, recordResults, type CountedBatch } from './batch-results';
 
@@ -61,9 +61,10 @@ async function recordContents(
 ): Promise<void> {
   const unrecorded: BatchResult[] = [];
   const counted: CountedBatch[] = [];
-  for await (const inbound of readInbound(context.settings.turnkey.dir, path)) {
+  for await (const inbound of readInbound(context.settings.turnkey.dir, path, signal)) {
     signal.throwIfAborted();
-    if ('ranges' in inbound) {
+    if (inbound.kind === 'unknown') continue;
+    if (inbound.kind === 'allocation') {
       await importRanges(context, inbound.ranges);
     } else if (isForOthers(context, inbound.taxIds)) {
       unrecorded.push(namedOnly(inbound.result));
@@ -117,7 +118,7 @@ export function createResultReader(context: Context): Step {
 
   async function readNew(paths: string[], pass: Pass): Promise<void> {
     let failure: unknown;
-    for (const batch of inBatches(paths.filter(mayBeResult))) {
+    for (const batch of inBatches(paths.filter(mayBeInbound))) {
       const known = new Set(
         await db('resultFiles').whereRaw('path = any (?)', [batch]).pluck('path'),
       );

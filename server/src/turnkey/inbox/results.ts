@@ -10,8 +10,9 @@ import {
   type BatchVerdict,
   type Rejection,
   type Outcome,
-} from './verdict';
-import { find, findAll, textOf, Unreadable, type Element } from './xml';
+} from '../verdict';
+import { find, findAll, textOf, type Element } from './element';
+import { Unreadable } from './unreadable';
 
 const SUCCESS = '00000';
 
