@@ -2,11 +2,12 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device/device';
-import { LANGUAGE_TAGS, useTexts } from './i18n/texts';
-import { Navigation } from './navigation/Navigation';
-import { LockGate } from './screens/lock/LockGate';
+import { LANGUAGE_TAGS, LanguageContext } from './i18n/texts';
+import { LockGate } from './shell/LockGate';
+import { Shell } from './shell/Shell';
 import { catchUp, restore } from './state/connection';
 import { DeviceContext, useDevice } from './state/device';
+import { usePreferredLanguage } from './state/preferences';
 import { queryClient } from './state/query-client';
 import { Failed, TapShield } from './ui';
 
@@ -17,7 +18,7 @@ export function App({ device }: { device: Device }): ReactNode {
         <SafeAreaProvider>
           <Launch>
             <LockGate>
-              <Navigation />
+              <Shell />
             </LockGate>
           </Launch>
           <TapShield />
@@ -30,7 +31,7 @@ export function App({ device }: { device: Device }): ReactNode {
 /** Ties the app to its device, and shows nothing until what the device holds has been read. */
 function Launch({ children }: { children: ReactNode }): ReactNode {
   const device = useDevice();
-  const languageTag = useTexts(LANGUAGE_TAGS);
+  const language = usePreferredLanguage();
   const [ready, setReady] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const launch = useCallback(
@@ -39,7 +40,7 @@ function Launch({ children }: { children: ReactNode }): ReactNode {
   );
 
   useEffect(launch, [launch]);
-  useEffect(() => device.declareLanguage(languageTag), [device, languageTag]);
+  useEffect(() => device.declareLanguage(LANGUAGE_TAGS[language]), [device, language]);
   useEffect(
     () => device.onPresence((presence) => focusManager.setFocused(presence !== 'background')),
     [device],
@@ -51,6 +52,6 @@ function Launch({ children }: { children: ReactNode }): ReactNode {
     [device],
   );
 
-  if (ready) return children;
-  return error ? <Failed error={error} onRetry={launch} /> : null;
+  const failure = error ? <Failed error={error} onRetry={launch} /> : null;
+  return <LanguageContext value={language}>{ready ? children : failure}</LanguageContext>;
 }

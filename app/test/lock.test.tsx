@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setPasscode, changeLock } from '../src/screens/lock/store';
 import { useStores } from '../src/state';
+import { changeLock, setPasscode } from '../src/state/lock';
 import { heading, launch, press } from './app';
 import { fakeDevice } from './fake-device';
 

@@ -1,4 +1,4 @@
 export { useErrorText } from './errors';
 export { useFieldTexts } from './fields';
-export { defineTexts, useLanguage, useTexts, type Texts } from './texts';
+export { defineTexts, useLanguage, useTexts, type Language, type Texts } from './texts';
 export { useWords } from './words';

@@ -1,5 +1,6 @@
-import { useDevice } from '../state/device';
-import { usePreferences, type Language } from '../state/preferences';
+import { createContext, use } from 'react';
+
+export type Language = 'en' | 'zh';
 
 export type Texts<Wording> = Record<Language, Wording>;
 
@@ -11,10 +12,8 @@ export const defineTexts = <Wording>(texts: {
 
 export const LANGUAGE_TAGS: Texts<string> = { en: 'en', zh: 'zh-Hant-TW' };
 
-export function useLanguage(): Language {
-  const device = useDevice();
-  const chosen = usePreferences(({ language }) => language);
-  return chosen ?? (device.language.startsWith('zh') ? 'zh' : 'en');
-}
+export const LanguageContext = createContext<Language>('en');
+
+export const useLanguage = (): Language => use(LanguageContext);
 
 export const useTexts = <Wording>(texts: Texts<Wording>): Wording => texts[useLanguage()];

@@ -2,8 +2,7 @@ export { useAction, type Action } from './action';
 export { disconnect } from './connection';
 export { useDevice } from './device';
 export { useInvoice } from './invoice';
-export { useLock } from './lock';
-export { savePreferences, usePreferences, type Language } from './preferences';
+export { savePreferences, usePreferences } from './preferences';
 export { usePagedQuery, useServerQuery, type PagedQuery } from './queries';
 export {
   useAlerts,

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
+import type { Language } from '../i18n';
+import { useDevice } from './device';
 import { readJson, useStores } from './stores';
-
-export type Language = 'en' | 'zh';
 
 export interface Preferences {
   /** Null follows the device. */
@@ -16,6 +16,12 @@ const STORED_AS = 'preferences';
 const DEFAULTS: Preferences = { language: null, printer: null, pricesIncludeTax: false };
 
 export const usePreferences = create<Preferences>(() => DEFAULTS);
+
+export function usePreferredLanguage(): Language {
+  const device = useDevice();
+  const chosen = usePreferences(({ language }) => language);
+  return chosen ?? (device.language.startsWith('zh') ? 'zh' : 'en');
+}
 
 export async function loadPreferences(): Promise<void> {
   const stored = await readJson<Preferences>(useStores.getState().storage, STORED_AS);

@@ -1,10 +1,8 @@
-import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
-import { useSessionStore } from '../state/session';
 import { IconButton } from './Button';
 import { Rule } from './Rule';
 import { Row, Stack } from './Stack';
@@ -14,6 +12,9 @@ import { sizes, space, useColors } from './theme';
 
 /** True under the lock or another screen. A dialog floats above every view, so it hides itself. */
 export const Covered = createContext(false);
+
+/** Hears that the user is leaving the screen. Returns the function that stops listening. */
+export const OnLeaving = createContext<((listener: () => void) => () => void) | null>(null);
 
 const DISMISSAL_MS = 300;
 
@@ -38,13 +39,10 @@ function useReadyToPresent(): boolean {
   return ready;
 }
 
-/** A dialog closes when the user leaves its screen. A refused key only interrupts it. */
 function useCloseOnLeaving(onClose: () => void): void {
-  const screen = use(NavigationContext);
-  const leave = useEffectEvent(() => {
-    if (useSessionStore.getState().contact !== 'key_refused') onClose();
-  });
-  useEffect(() => screen?.addListener('blur', () => leave()), [screen]);
+  const onLeaving = use(OnLeaving);
+  const close = useEffectEvent(onClose);
+  useEffect(() => onLeaving?.(() => close()), [onLeaving]);
 }
 
 interface DialogProps {

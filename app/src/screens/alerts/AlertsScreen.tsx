@@ -1,19 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAlerts, useCan, useHealth } from '../../state';
-import {
-  Card,
-  Figure,
-  formatTime,
-  Heading,
-  Icon,
-  Loaded,
-  Notice,
-  Screen,
-  Stack,
-  Text,
-} from '../../ui';
+import { Card, Figure, formatTime, Heading, Icon, Loaded, Notice, Stack, Text } from '../../ui';
 import { AlertCard } from './AlertCard';
 import { placeOf } from './places';
 import { texts } from './texts';

@@ -2,10 +2,11 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { AllowanceRow } from '../../components/AllowanceRow';
 import { usePeriodOptions } from '../../components/period-options';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePagedQuery } from '../../state';
-import { Button, Empty, PagedList, Row, Rule, Screen, Select, Split, useLayout } from '../../ui';
+import { Button, Empty, PagedList, Row, Rule, Select, Split, useLayout } from '../../ui';
 import { AllowanceDetail } from './AllowanceDetail';
 import { texts } from './texts';
 

@@ -4,20 +4,11 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { useMemo, useState, type ReactNode } from 'react';
 import { isDefinite } from '../../backend/errors';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction, useBackend, useReachable } from '../../state';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  formatMoney,
-  Notice,
-  Rule,
-  Screen,
-  Text,
-  toast,
-} from '../../ui';
+import { Button, Card, ErrorNotice, formatMoney, Notice, Rule, Text, toast } from '../../ui';
 import { RefundTotals } from './AllowanceCard';
 import { fullEntry, refundKey, toRequest, type Entry } from './refund-entries';
 import { RefundLines } from './RefundLines';

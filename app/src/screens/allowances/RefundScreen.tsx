@@ -5,10 +5,11 @@ import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
+import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth, useInvoice } from '../../state';
-import { Button, Empty, LoadingScreen, Notice, Screen } from '../../ui';
+import { Button, Empty, Notice } from '../../ui';
 import { RefundForm } from './RefundForm';
 import { refundTexts } from './texts';
 

@@ -23,10 +23,6 @@ export const texts = defineTexts({
     keyRefused: 'The server no longer accepts this device’s key. Enter a new one to carry on.',
     connected: ({ sellerName, sellerTaxId, version }: Health) =>
       `Connected to ${sellerName}\nSeller tax ID ${sellerTaxId} · Server ${version}`,
-    disconnect: 'Disconnect',
-    disconnectTitle: 'Disconnect this device?',
-    disconnectText:
-      'This erases the address, the key, the lock and everything else that the app keeps on this device. Your invoices stay on the server.',
   },
   zh: {
     title: '連線設定',
@@ -47,8 +43,5 @@ export const texts = defineTexts({
     keyRefused: '伺服器已不接受這台裝置的金鑰，請輸入新的金鑰後繼續。',
     connected: ({ sellerName, sellerTaxId, version }) =>
       `已連接 ${sellerName}\n統一編號 ${sellerTaxId} · 伺服器 ${version}`,
-    disconnect: '中斷連線',
-    disconnectTitle: '要中斷這台裝置的連線嗎？',
-    disconnectText: '會清除這台裝置上的網址、金鑰、密碼鎖與其他設定。發票仍保留在伺服器。',
   },
 });

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, type ReactNode } from 'react';
+import { onDemand } from '../../components/on-demand';
 import { useTexts } from '../../i18n';
-import { onDemand } from '../../navigation/on-demand';
 import type { ScreenProps } from '../../navigation/routes';
 import { Empty, Split, useLayout } from '../../ui';
 import { InvoiceList } from './InvoiceList';

@@ -1,10 +1,10 @@
 import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScanButton } from '../../components/ScanButton';
 import { useTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { useSettled } from '../../keyboard/settled';
-import { ScanButton } from '../../ui';
 import type { FilterProps } from './Filters';
 import { listTexts } from './list-texts';
 

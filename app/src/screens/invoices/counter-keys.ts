@@ -3,8 +3,8 @@ import { readProofBarcode, type ScannedProof } from '@einvoice/core/invoices/pro
 import { useErrorText, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { useBackend, useCan } from '../../state';
+import { holdScannedCode } from '../../state/scanned-code';
 import { toast } from '../../ui';
-import { useTill } from '../issue/till';
 import { listTexts } from './list-texts';
 
 interface Destinations {
@@ -40,7 +40,7 @@ export function useCounterKeys({
       return true;
     }
     if (!canIssue || !kindOfCode(code)) return false;
-    useTill.setState({ scanned: code });
+    holdScannedCode(code);
     startSale();
     return true;
   };

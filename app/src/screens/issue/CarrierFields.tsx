@@ -1,9 +1,10 @@
 import type { CarrierType } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ScanButton } from '../../components/ScanButton';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { optionsOf, ScanButton, Segmented, SwitchRow } from '../../ui';
+import { optionsOf, Segmented, SwitchRow } from '../../ui';
 import type { Draft } from './draft';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
 import { SaleField } from './fields';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { ScanButton } from '../../components/ScanButton';
 import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
-import { ConfirmButton, ScanButton } from '../../ui';
 import { useCarrierScanner, useTakeCode } from './scanning';
 import { texts } from './texts';
 import { clearDraft, NEW_SALE, useSending } from './till';

@@ -13,12 +13,12 @@ import {
   useServerQuery,
   useStores,
 } from '../../state';
+import { windowSlot, type Slot } from '../../state/slot';
 import { requestOf } from './draft';
 import { showErrors, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
 import { lookUpLastSale, submitSale, type LastSale, type SaleKey } from './sale-key';
-import { windowSlot, type Slot } from './slot';
 import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
 
 const LAST_SALE = ['last-sale'];

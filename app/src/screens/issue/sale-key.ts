@@ -3,7 +3,7 @@ import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { v4 as uuid } from 'uuid';
 import type { Backend } from '../../backend/backend';
 import { isDefinite } from '../../backend/errors';
-import type { Slot } from './slot';
+import type { Slot } from '../../state/slot';
 
 /**
  * The idempotency key of the sale in hand. It is stored before it is first sent, and given up only

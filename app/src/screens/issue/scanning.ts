@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { get, type FieldPath } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useKeyboardScanner } from '../../keyboard/scanner';
+import { takeScannedCode } from '../../state/scanned-code';
 import { toast } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
 import { copyOf, type Draft } from './draft';
@@ -66,9 +67,9 @@ export function useCarrierScanner(): void {
   );
 
   const takeEarlierScan = useEffectEvent(() => {
-    const { scanned, lastIssued, sending, reissues } = useTill.getState();
+    const scanned = takeScannedCode();
     if (!scanned) return;
-    useTill.setState({ scanned: undefined });
+    const { lastIssued, sending, reissues } = useTill.getState();
     take(scanned);
     // A code that was not taken has had its own answer.
     if (sending || useFeedback.getState().note) return;

@@ -18,8 +18,6 @@ interface Till {
   /** Whether its reply is still awaited. */
   sending: boolean;
   lastIssued?: InvoiceSummary;
-  /** A code that was scanned before the form was open. */
-  scanned?: string;
 }
 
 export const NEW_SALE = 'new';

@@ -2,16 +2,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { useBiometricsAvailable } from '../../components/lock/biometrics';
+import { PasscodeCheck } from '../../components/lock/PasscodeCheck';
+import { lockTexts } from '../../components/lock/texts';
 import { useTexts } from '../../i18n';
-import { disconnect, useAction, useDevice, useLock } from '../../state';
-import { ConfirmButton, Heading, Icon, IconButton, Stack } from '../../ui';
-import { useBiometricsAvailable } from './biometrics';
-import { PasscodeCheck } from './PasscodeCheck';
-import { unlock } from './store';
-import { texts } from './texts';
+import { disconnect, useAction, useDevice } from '../../state';
+import { unlock, useLock } from '../../state/lock';
+import { Heading, Icon, IconButton, Stack } from '../../ui';
 
 export function LockScreen(): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const enrolled = useLock(({ config }) => config?.biometricEnabled);
   const withBiometrics = useBiometricsAvailable() && enrolled;
   return (
@@ -32,7 +33,7 @@ export function LockScreen(): ReactNode {
 
 /** Asks once by itself, and again when it is pressed. */
 function BiometricKey(): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const { biometrics } = useDevice();
   const verify = useAction(async () => {
     if (await biometrics.verify(t.biometricPrompt)) await unlock();
@@ -43,7 +44,7 @@ function BiometricKey(): ReactNode {
 }
 
 function ForgotPasscode(): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const device = useDevice();
   return (
     <ConfirmButton

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
 import { defineTexts, useTexts, useWords } from '../../i18n';
 import { OCCASIONAL } from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../state';
-import { Card, Figure, ListRow, Screen, Stack, Text } from '../../ui';
+import { Card, Figure, ListRow, Stack, Text } from '../../ui';
 
 const texts = defineTexts({
   en: {

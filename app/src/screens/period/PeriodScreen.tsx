@@ -5,20 +5,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { usePeriodOptions } from '../../components/period-options';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth, useServerQuery } from '../../state';
-import {
-  Button,
-  IconButton,
-  Loaded,
-  Row,
-  Screen,
-  Select,
-  Stack,
-  useColors,
-  useLayout,
-} from '../../ui';
+import { Button, IconButton, Loaded, Row, Select, Stack, useColors, useLayout } from '../../ui';
 import { ClosingCard } from './ClosingCard';
 import { ExportDialog } from './ExportDialog';
 import { FilingCard } from './FilingCard';

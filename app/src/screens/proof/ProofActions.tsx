@@ -1,12 +1,13 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
+import { PrintOutcome } from '../../components/prints/PrintOutcome';
+import { usePrints, type DeviceJob } from '../../components/prints/prints';
+import { printTexts } from '../../components/prints/texts';
 import { useTexts } from '../../i18n';
 import { useDevice, usePrinter } from '../../state';
 import { Button, Row, SwitchRow, useLayout } from '../../ui';
 import type { ProofDocument } from './documents';
-import { PrintOutcome } from './PrintOutcome';
-import { usePrints, type DeviceJob } from './prints';
 import { texts } from './texts';
 
 interface ProofActionsProps {
@@ -16,6 +17,7 @@ interface ProofActionsProps {
 
 export function ProofActions({ invoice, document }: ProofActionsProps): ReactNode {
   const t = useTexts(texts);
+  const { printOn } = useTexts(printTexts);
   const { print, save, share } = useDevice();
   const prints = usePrints(invoice);
   const { run, busy } = prints.job;
@@ -41,7 +43,7 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
       <Button
         kind="main"
         icon={Printer}
-        label={printer ? t.printOn(printer) : t.print}
+        label={printer ? printOn(printer) : t.print}
         busy={busy}
         onPress={() =>
           run(printer ? { request: { printer, detail } } : { file: pdf, deliver: print })

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { DisconnectButton } from '../../components/DisconnectButton';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDevice, useHealth, useSession } from '../../state';
 import { restore } from '../../state/connection';
 import { Button, Card, Notice, ValueRow } from '../../ui';
-import { DisconnectButton } from '../connection/DisconnectButton';
 import { texts } from './texts';
 
 export function ConnectionCard(): ReactNode {

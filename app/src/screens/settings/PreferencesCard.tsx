@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTexts } from '../../i18n';
-import {
-  savePreferences,
-  useAction,
-  useHealth,
-  usePreferences,
-  usePrinter,
-  type Language,
-} from '../../state';
+import { useTexts, type Language } from '../../i18n';
+import { savePreferences, useAction, useHealth, usePreferences, usePrinter } from '../../state';
 import { Card, ErrorNotice, Segmented, Select } from '../../ui';
 import { texts } from './texts';
 

@@ -1,12 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth } from '../../state';
-import { Card, ListRow, Screen, Text, ValueRow } from '../../ui';
-import { LockSettings } from '../lock/LockSettings';
+import { Card, ListRow, Text, ValueRow } from '../../ui';
 import { ConnectionCard } from './ConnectionCard';
+import { LockCard } from './LockCard';
 import { PreferencesCard } from './PreferencesCard';
 import { texts } from './texts';
 
@@ -30,7 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </Card>
       )}
       <PreferencesCard />
-      <LockSettings />
+      <LockCard />
       <Card title={t.about}>
         <ValueRow figure label={t.appVersion} value={version} />
         <ValueRow figure label={t.serverVersion} value={health.version} />

@@ -1,9 +1,10 @@
 import { addPeriods } from '@einvoice/core/period';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../state';
-import { Button, Card, Notice, Row, Screen, Select } from '../../ui';
+import { Button, Card, Notice, Row, Select } from '../../ui';
 import { addTexts } from './add-texts';
 import { ConfirmTrackDialog } from './ConfirmTrackDialog';
 import { trackResolver, type TypedTrack } from './form';

@@ -1,21 +1,12 @@
 import { MESSAGE_STATES, MESSAGE_TYPES } from '@einvoice/core/api/message';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { MessageRow } from '../../components/messages/MessageRow';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePagedQuery } from '../../state';
-import {
-  Button,
-  Empty,
-  optionsOf,
-  PagedList,
-  Row,
-  Rule,
-  Screen,
-  Select,
-  ToggleChip,
-} from '../../ui';
-import { MessageRow } from './MessageRow';
+import { Button, Empty, optionsOf, PagedList, Row, Rule, Select, ToggleChip } from '../../ui';
 import { texts } from './texts';
 
 export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): ReactNode {

@@ -1,8 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import { usePagedQuery } from '../../state';
-import { Empty, PagedList, Screen } from '../../ui';
+import { Empty, PagedList } from '../../ui';
 import { DayRow } from './DayRow';
 import { reconciliationTexts } from './texts';
 

@@ -1,9 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { remedyTexts } from '../../components/messages/remedy-texts';
 import { useTexts } from '../../i18n';
 import { useBackend } from '../../state';
-import { ConfirmButton, toast } from '../../ui';
-import { remedyTexts } from './remedy-texts';
+import { toast } from '../../ui';
 
 export function ResendAll(): ReactNode {
   const t = useTexts(remedyTexts);

@@ -4,12 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { Backend } from '../../backend/backend';
+import { MessageRow } from '../../components/messages/MessageRow';
+import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth, useServerQuery } from '../../state';
-import { Card, ListRow, Loaded, Screen, Text } from '../../ui';
+import { Card, ListRow, Loaded, Text } from '../../ui';
 import { Counts } from './Counts';
-import { MessageRow } from './MessageRow';
 import { ResendAll } from './ResendAll';
 import { reconciliationTexts, texts } from './texts';
 

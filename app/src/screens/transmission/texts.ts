@@ -19,13 +19,6 @@ export const texts = defineTexts({
     type: 'Type',
     allButInvoices: 'All but invoices',
     oldestFirst: 'Oldest first',
-    waiting: 'Waiting for an earlier message about this invoice',
-    verdictDue: (time: string) => `Confirmation due by ${time}`,
-    verdictLate: (time: string) => `Confirmation was due by ${time}`,
-    settledBy: (name: string) => `Settled by ${name}: `,
-    actionsFor: (reference: string) => `Actions for ${reference}`,
-    open: 'Open',
-    saveXml: 'Save XML',
   },
   zh: {
     invoices: '發票',
@@ -44,13 +37,6 @@ export const texts = defineTexts({
     type: '類別',
     allButInvoices: '開立發票以外',
     oldestFirst: '由舊到新',
-    waiting: '等候這張發票的前一筆資料上傳',
-    verdictDue: (time) => `預計 ${time} 前收到確認`,
-    verdictLate: (time) => `應於 ${time} 前收到確認`,
-    settledBy: (name) => `${name} 手動結案：`,
-    actionsFor: (reference) => `${reference} 的操作`,
-    open: '查看',
-    saveXml: '儲存 XML',
   },
 });
 

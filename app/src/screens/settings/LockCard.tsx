@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { NeedsServer } from '../../backend/errors';
+import { useBiometricsAvailable } from '../../components/lock/biometrics';
+import { PasscodeCheck } from '../../components/lock/PasscodeCheck';
+import { lockTexts } from '../../components/lock/texts';
 import { useTexts } from '../../i18n';
-import { useAction, useDevice, useIsDemo, useLock } from '../../state';
+import { useAction, useDevice, useIsDemo } from '../../state';
+import { changeLock, removeLock, useLock } from '../../state/lock';
 import { Button, Card, Dialog, ErrorNotice, Notice, Segmented, SwitchRow, toast } from '../../ui';
-import { useBiometricsAvailable } from './biometrics';
 import { NewPasscode } from './NewPasscode';
-import { PasscodeCheck } from './PasscodeCheck';
-import { changeLock, removeLock } from './store';
-import { texts } from './texts';
 
 const LIMITS_IN_MINUTES = [0, 1, 5, 15];
 
-export function LockSettings(): ReactNode {
-  const t = useTexts(texts);
+export function LockCard(): ReactNode {
+  const t = useTexts(lockTexts);
   const { biometrics } = useDevice();
   const { config } = useLock();
   const [task, setTask] = useState<'enable' | 'change' | 'turnOff' | null>(null);
@@ -63,7 +63,7 @@ export function LockSettings(): ReactNode {
 }
 
 function ChangePasscode({ onDone }: { onDone: () => void }): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const [checked, setChecked] = useState(false);
 
   function finish(): void {
@@ -79,7 +79,7 @@ function ChangePasscode({ onDone }: { onDone: () => void }): ReactNode {
 }
 
 function BiometricSwitch({ enabled }: { enabled: boolean }): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const { biometrics } = useDevice();
   const available = useBiometricsAvailable();
   const demo = useIsDemo();

@@ -1,10 +1,10 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useErrorText, useTexts } from '../../i18n';
-import { useAction, useLock } from '../../state';
+import { useAction } from '../../state';
+import { checkPasscode, useLock } from '../../state/lock';
+import { FREE_ATTEMPTS } from '../../state/lock-rules';
 import { Keypad } from './Keypad';
-import { FREE_ATTEMPTS } from './rules';
-import { checkPasscode } from './store';
-import { texts } from './texts';
+import { lockTexts } from './texts';
 
 function onTick(listener: () => void): () => void {
   const timer = setInterval(listener, 250);
@@ -21,7 +21,7 @@ interface PasscodeCheckProps {
 
 /** Asks for the current passcode. Failures count alike on the Lock Screen and in Settings. */
 export function PasscodeCheck({ corner, onPass }: PasscodeCheckProps): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const errorText = useErrorText();
   const { config } = useLock();
   const wait = useSecondsUntil(config?.lockedUntil ?? 0);

@@ -3,7 +3,7 @@ import { useTexts } from '../../i18n';
 import { Button, ErrorNotice, formatDateTime, Notice } from '../../ui';
 import { NothingCameOut, useMayCancel } from './NothingCameOut';
 import type { Prints } from './prints';
-import { texts } from './texts';
+import { printTexts } from './texts';
 
 const TONES = { recorded: 'plain', sent: 'good', unknown: 'warn' } as const;
 
@@ -15,7 +15,7 @@ interface PrintOutcomeProps {
 
 /** Says how the last job went, and lets the cashier say that nothing came out. */
 export function PrintOutcome({ prints, retry }: PrintOutcomeProps): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(printTexts);
   const { invoiceId, job, earlier, showCancelled, dismiss } = prints;
   const mayCancel = useMayCancel();
   const latest = prints.latest ?? earlier;

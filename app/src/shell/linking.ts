@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { PARENTS } from '../navigation/destinations';
+import type { RouteName, Routes } from '../navigation/routes';
 import { useSessionStore } from '../state/session';
-import { PARENTS } from './destinations';
-import type { RouteName, Routes } from './routes';
 
 const isTrue = (text: string): boolean => text === 'true';
 

@@ -2,11 +2,11 @@ import { CommonActions, useLinkProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n';
+import type { Destination } from '../navigation/destinations';
+import { DESTINATION_ICONS } from '../navigation/icons';
+import type { Routes } from '../navigation/routes';
 import { useAlerts } from '../state';
 import { Figure, Icon, sizes, space, Tappable, Text, useColors, useLayout } from '../ui';
-import type { Destination } from './destinations';
-import { DESTINATION_ICONS } from './icons';
-import type { Routes } from './routes';
 
 const MARKED_CURRENT = Platform.select<object>({
   web: { 'aria-current': 'page' },

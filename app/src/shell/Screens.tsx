@@ -4,14 +4,15 @@ import type {
   NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { onDemand } from '../components/on-demand';
+import { Screen } from '../components/Screen';
+import { isDestination } from '../navigation/destinations';
+import type { RouteName, Routes, ScreenProps } from '../navigation/routes';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useDevice, useIsDemo } from '../state';
 import type { Session } from '../state/session';
 import { useLayout } from '../ui';
-import { isDestination } from './destinations';
-import { onDemand } from './on-demand';
-import type { RouteName, Routes, ScreenProps } from './routes';
 import { ScreenLayer } from './ScreenLayer';
 
 function DeviceNavigator(props: NativeStackNavigatorProps): ReactNode {

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
-import type { Device, Store } from '../../device/device';
-import { readJson } from '../../state/stores';
+import type { Device, Store } from '../device/device';
+import { readJson } from './stores';
 
 /** A place in storage that no other open window uses, and that a restart finds again. */
 export interface Slot<Value> {

@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useEffect, type ReactNode } from 'react';
 import { defineTexts, useTexts } from '../i18n';
+import { useAppNavigation, type RouteName } from '../navigation/routes';
 import { useKeyRefused } from '../state';
 import { Button } from '../ui';
 import { Banner } from './Banner';
-import { useAppNavigation, type RouteName } from './routes';
 
 const texts = defineTexts({
   en: { refused: 'This key no longer works', reconnect: 'Reconnect' },

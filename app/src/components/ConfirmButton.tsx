@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../state';
-import { Button, type ButtonProps } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
-import { Text } from './Text';
+import { Button, type ButtonProps } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Text } from '../ui/Text';
 
 interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
   /** Its `confirmLabel` is the button's own label when left out. */

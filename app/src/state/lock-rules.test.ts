@@ -1,5 +1,5 @@
 import { pbkdf2Sync } from 'node:crypto';
-import { awayTooLong, hashPasscode, newSalt, waitAfter } from './rules';
+import { awayTooLong, hashPasscode, newSalt, waitAfter } from './lock-rules';
 
 test('the hash is salted PBKDF2-SHA256', async () => {
   const salt = newSalt();

@@ -1,6 +1,6 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
-import { IconButton } from './Button';
+import { IconButton } from '../ui/Button';
 import { ScanDialog } from './ScanDialog';
 
 interface ScanButtonProps {

@@ -2,6 +2,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
+import { PASSCODE_LENGTH } from '../../state/lock-rules';
 import {
   Figure,
   IconButton,
@@ -14,8 +15,7 @@ import {
   useColors,
 } from '../../ui';
 import { HardwareKeys } from './HardwareKeys';
-import { PASSCODE_LENGTH } from './rules';
-import { texts } from './texts';
+import { lockTexts } from './texts';
 
 interface KeypadProps {
   prompt: string;
@@ -28,7 +28,7 @@ interface KeypadProps {
 
 /** Takes six digits, from its own keys or a hardware keyboard. */
 export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadProps): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const colors = useColors();
   const [digits, setDigits] = useState('');
 
@@ -85,7 +85,7 @@ export function Keypad({ prompt, error, disabled, corner, onComplete }: KeypadPr
 }
 
 function Progress({ count }: { count: number }): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const { ink } = useColors();
   return (
     <Row accessible role="img" aria-label={t.entered(count)} gap="lg" padding="sm" justify="center">

@@ -3,7 +3,7 @@ import { defineTexts } from '../../i18n';
 const duration = (seconds: number, second: string, minute: string): string =>
   seconds > 120 ? `${Math.ceil(seconds / 60)} ${minute}` : `${seconds} ${second}`;
 
-export const texts = defineTexts({
+export const lockTexts = defineTexts({
   en: {
     locked: 'Locked',
     enter: 'Enter your passcode',

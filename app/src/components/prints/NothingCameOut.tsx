@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAction, useBackend, useCan, useHealth } from '../../state';
 import { Button, Dialog, ErrorNotice, formatDateTime, Notice, Stack, Text } from '../../ui';
-import { texts } from './texts';
+import { printTexts } from './texts';
 import { dropUndelivered } from './undelivered';
 
 interface NothingCameOutProps {
@@ -28,7 +28,7 @@ export function NothingCameOut({
   printId,
   onCancelled,
 }: NothingCameOutProps): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(printTexts);
   const backend = useBackend();
   const { keyName, serverTime } = useHealth();
   const mayCancel = useMayCancel();

@@ -3,10 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineTexts, useTexts } from '../i18n';
 import { useDevice } from '../state';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Notice } from './Notice';
-import { Text } from './Text';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 const texts = defineTexts({
   en: {

@@ -2,11 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useWords } from '../../i18n';
-import { useDevice, useLock } from '../../state';
-import { Covered, Empty, useColors } from '../../ui';
-import { LockScreen } from './LockScreen';
-import { returnAfter } from './store';
+import { useWords } from '../i18n';
+import { LockScreen } from '../screens/lock/LockScreen';
+import { useDevice } from '../state';
+import { returnAfter, useLock } from '../state/lock';
+import { Covered, Empty, useColors } from '../ui';
 
 /** Covers the app while it is locked or out of use. The app stays mounted, so no typing is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,12 +1,12 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { PrintOutcome } from '../../components/prints/PrintOutcome';
+import { usePrints } from '../../components/prints/prints';
+import { printTexts } from '../../components/prints/texts';
 import { useTexts } from '../../i18n';
 import { usePrinter } from '../../state';
 import { Button, Notice } from '../../ui';
-import { PrintOutcome } from './PrintOutcome';
-import { usePrints } from './prints';
-import { texts } from './texts';
 
 /** Prints a just-issued invoice that needs paper on the chosen printer, and says how that went. */
 export function AutoPrint({ invoice }: { invoice: InvoiceSummary }): ReactNode {
@@ -16,7 +16,7 @@ export function AutoPrint({ invoice }: { invoice: InvoiceSummary }): ReactNode {
 }
 
 function PrintOnce({ invoice, printer }: { invoice: InvoiceSummary; printer: string }): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(printTexts);
   const prints = usePrints(invoice);
   const request = { printer };
 

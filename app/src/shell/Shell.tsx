@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
+import type { RouteName, Routes } from '../navigation/routes';
 import { SessionContext, useHealthWatch, useRefreshOnNewKey } from '../state/server';
 import { useSessionStore } from '../state/session';
 import { useColors, useLayout } from '../ui';
@@ -15,12 +16,11 @@ import { KeyBanner } from './KeyBanner';
 import { linking } from './linking';
 import { Menu } from './Menu';
 import { ModeBanner } from './ModeBanner';
-import type { RouteName, Routes } from './routes';
 import { Screens } from './Screens';
 import { UpdateBanner } from './UpdateBanner';
 
 /** The one stack of screens, inside the banners and the menu. */
-export function Navigation(): ReactNode {
+export function Shell(): ReactNode {
   const colors = useColors();
   const { appName } = useWords();
   const phone = useLayout() === 'phone';

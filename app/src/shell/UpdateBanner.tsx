@@ -1,8 +1,8 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, useState, type ReactNode } from 'react';
+import { ConfirmButton } from '../components/ConfirmButton';
 import { defineTexts, useTexts } from '../i18n';
 import { useDevice } from '../state';
-import { ConfirmButton } from '../ui';
 import { Banner } from './Banner';
 
 const texts = defineTexts({

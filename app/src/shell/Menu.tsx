@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { destinationOf, destinationsFor } from '../navigation/destinations';
+import type { RouteName } from '../navigation/routes';
 import { useCan, useHealth } from '../state';
 import { Figure, Rule, space, Text, useColors, useLayout } from '../ui';
-import { destinationOf, destinationsFor } from './destinations';
 import { MenuItem } from './MenuItem';
-import type { RouteName } from './routes';
 
 /** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop. */
 export function Menu({ route }: { route: RouteName }): ReactNode {

@@ -6,10 +6,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { useWords } from '../i18n';
 import { isDestination } from '../navigation/destinations';
 import { useAppNavigation } from '../navigation/routes';
-import { IconButton } from './Button';
-import { Row, Stack } from './Stack';
-import { Heading, Text } from './Text';
-import { MAX_TEXT_SCALE, space, useColors, useLayout } from './theme';
+import { IconButton } from '../ui/Button';
+import { Row, Stack } from '../ui/Stack';
+import { Heading, Text } from '../ui/Text';
+import { MAX_TEXT_SCALE, space, useColors, useLayout } from '../ui/theme';
 
 export interface HeaderProps {
   title: string;

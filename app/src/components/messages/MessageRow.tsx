@@ -3,11 +3,11 @@ import { canResend, OPEN_STATES } from '@einvoice/core/transmission/message';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Deadline } from '../../components/Deadline';
-import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../state';
 import { Figure, formatDateTime, IconButton, Row, Stack, StateBadge, Text } from '../../ui';
+import { Deadline } from '../Deadline';
+import { Failure } from '../Failure';
 import { MessageActions } from './MessageActions';
 import { texts } from './texts';
 

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { Keypad } from '../../components/lock/Keypad';
+import { lockTexts } from '../../components/lock/texts';
 import { useErrorText, useTexts } from '../../i18n';
 import { useAction } from '../../state';
-import { Keypad } from './Keypad';
-import { setPasscode } from './store';
-import { texts } from './texts';
+import { setPasscode } from '../../state/lock';
 
 /** Asks for a passcode twice, and saves it. */
 export function NewPasscode({ onSaved }: { onSaved: () => void }): ReactNode {
-  const t = useTexts(texts);
+  const t = useTexts(lockTexts);
   const errorText = useErrorText();
   const [first, setFirst] = useState<string | null>(null);
   const [mismatch, setMismatch] = useState(false);

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { Footer } from './Footer';
+import { Footer } from '../ui/Footer';
+import { ScrollerContext, type Scroller } from '../ui/InView';
+import { usePullToRefresh } from '../ui/pull-to-refresh';
+import { Rule } from '../ui/Rule';
+import { Stack } from '../ui/Stack';
+import { Awaiting } from '../ui/states';
+import { sizes, space, useColors, useLayout } from '../ui/theme';
 import { Header, type HeaderProps } from './Header';
-import { ScrollerContext, type Scroller } from './InView';
-import { usePullToRefresh } from './pull-to-refresh';
-import { Rule } from './Rule';
-import { Stack } from './Stack';
-import { Awaiting } from './states';
-import { sizes, space, useColors, useLayout } from './theme';
 
 // An iPhone's number pad has no key that closes it. A browser would close it at any scroll.
 const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none';
