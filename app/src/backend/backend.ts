@@ -1,81 +1,48 @@
-import type { Alert } from '@einvoice/core/api/alert';
-import type { Allowance, AllowanceQuery, AllowanceRequest } from '@einvoice/core/api/allowance';
-import type { Health } from '@einvoice/core/api/health';
+import { ENDPOINTS, OPERATION_IDS, type OperationId } from '@einvoice/core/api/endpoints';
 import type {
-  Invoice,
-  InvoiceQuery,
-  InvoiceRequest,
-  InvoiceSummary,
-  SoldItem,
-  Takings,
-} from '@einvoice/core/api/invoice';
-import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
-import type {
-  Message,
-  MessageQuery,
-  ReconciledDay,
-  ResendReport,
-  ResendRequest,
-  Settlement,
-  TransmissionSummary,
-} from '@einvoice/core/api/message';
-import type { Page, PageQuery } from '@einvoice/core/api/page';
-import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
-import type { AllowanceFile, InvoiceFile, Print, PrintRequest } from '@einvoice/core/api/print';
-import type { Track, TrackImport, TrackRequest, TrackRetirement } from '@einvoice/core/api/track';
+  BodyOf,
+  EndpointOf,
+  OperationWith,
+  ParamsOf,
+  QueryOf,
+  ReplyOf,
+} from '@einvoice/core/api/operation';
 import type { NamedFile } from '../device/device';
 
+/** `Fields`, if the operation's row in `ENDPOINTS` is like `Row`. */
+type If<Id extends OperationId, Row, Fields> = EndpointOf<Id> extends Row ? Fields : unknown;
+
+/** The parameters of the path, and whichever of a query, a body and an idempotency key it takes. */
+type Input<Id extends OperationId> = ParamsOf<Id> &
+  If<Id, { query: string }, { query?: QueryOf<Id> }> &
+  If<Id, { body: string } | { upload: string }, { body: BodyOf<Id, NamedFile> }> &
+  If<Id, { idempotencyKey: string }, { key: string }>;
+
+type Operation<Id extends OperationId> = (input: Input<Id>) => Promise<ReplyOf<Id, NamedFile>>;
+
 /**
- * All that the screens ask of a server. A call rejects with core's `Refusal`, a `NoAnswer` or, in
- * the demo, `NeedsServer`. `key` is an idempotency key.
+ * A method for each of core's `ENDPOINTS`. A call rejects with core's `Refusal`, a `NoAnswer` or,
+ * in the demo, `NeedsServer`.
  */
-export interface Backend {
-  health(): Promise<Health>;
-  alerts(): Promise<Page<Alert>>;
+export type Backend = { [Id in OperationId]: Operation<Id> };
 
-  invoices(query: InvoiceQuery): Promise<Page<InvoiceSummary>>;
-  invoice(id: string): Promise<Invoice>;
-  issue(request: InvoiceRequest, key: string): Promise<Invoice>;
-  voidInvoice(id: string, reason: string, key: string): Promise<Invoice>;
-  annulInvoice(id: string, reason: string, key: string): Promise<Invoice>;
-  /** Today's, when no date is given. */
-  takings(date?: string): Promise<Takings>;
-  soldItems(q: string): Promise<Page<SoldItem>>;
-
-  invoiceFile(id: string, file: InvoiceFile, printId?: string): Promise<NamedFile>;
-  prints(invoiceId: string): Promise<Page<Print>>;
-  printInvoice(id: string, request: PrintRequest, key: string): Promise<Print>;
-  cancelPrint(invoiceId: string, printId: string, confirm?: boolean): Promise<Print>;
-
-  allowances(query: AllowanceQuery): Promise<Page<Allowance>>;
-  allowance(id: string): Promise<Allowance>;
-  giveAllowance(invoiceId: string, request: AllowanceRequest, key: string): Promise<Allowance>;
-  voidAllowance(id: string, reason: string, key: string): Promise<Allowance>;
-  allowanceFile(id: string, file: AllowanceFile): Promise<NamedFile>;
-  printAllowance(id: string, printer: string, key: string): Promise<Print>;
-
-  tracks(query: PageQuery & { period?: string }): Promise<Page<Track>>;
-  addTrack(request: TrackRequest): Promise<Track>;
-  /** The tracks that it adds wait for `startTrack`. */
-  importTracks(file: NamedFile): Promise<TrackImport>;
-  startTrack(id: string, firstNo?: number, lastNo?: number): Promise<Track>;
-  stopTrack(id: string, retirement: TrackRetirement): Promise<Track>;
-  deleteTrack(id: string, retirement: TrackRetirement): Promise<void>;
-
-  transmissionSummary(): Promise<TransmissionSummary>;
-  messages(query: MessageQuery): Promise<Page<Message>>;
-  messageXml(id: string): Promise<NamedFile>;
-  resend(id: string, request?: ResendRequest): Promise<Message>;
-  resendAll(): Promise<ResendReport>;
-  settle(id: string, settlement: Settlement): Promise<Message>;
-  reconciledDays(query: PageQuery): Promise<Page<ReconciledDay>>;
-
-  period(period: string): Promise<PeriodReport>;
-  closePeriod(period: string): Promise<PeriodReport>;
-  periodFile(period: string, file: PeriodFile): Promise<NamedFile>;
-
-  keys(query?: PageQuery): Promise<Page<ApiKey>>;
-  createKey(request: KeyRequest): Promise<NewKey>;
-  rotateKey(id: string): Promise<NewKey>;
-  revokeKey(id: string): Promise<void>;
+/** What any operation may be given. */
+export interface AnyInput {
+  query?: object;
+  body?: object;
+  key?: string;
+  [pathParameter: string]: unknown;
 }
+
+/** A backend that hands every call to one function. */
+export function backendOf(call: (id: OperationId, input: AnyInput) => Promise<unknown>): Backend {
+  const methods: Partial<Record<OperationId, unknown>> = {};
+  for (const id of OPERATION_IDS) methods[id] = (input: AnyInput) => call(id, input);
+  return methods as Backend;
+}
+
+type FilePath = EndpointOf<OperationWith<{ file: string }>>['path'];
+
+/** Each file has an operation of its own. This finds it by its path. */
+export const fileAt = <Path extends FilePath>(path: Path): OperationWith<{ path: Path }> =>
+  OPERATION_IDS.find((id) => ENDPOINTS[id].path === path) as OperationWith<{ path: Path }>;

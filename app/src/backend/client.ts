@@ -1,3 +1,4 @@
+import { API_PREFIX } from '@einvoice/core/api/endpoints';
 import type { Credentials } from '@einvoice/core/connection';
 import { Refusal } from '@einvoice/core/refusal';
 import { isKeyRefusal, NoAnswer } from './errors';
@@ -21,14 +22,14 @@ export interface Call {
 function queryString(query: object = {}): string {
   const pairs = Object.entries(query)
     .filter(([, value]) => value != null && value !== '')
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
 function requestFor({ serverUrl, apiKey }: Credentials, call: Call): HttpRequest {
   return {
     method: call.method,
-    url: `${serverUrl}/v1${call.path}${queryString(call.query)}`,
+    url: `${serverUrl}${API_PREFIX}${call.path}${queryString(call.query)}`,
     headers: {
       Authorization: `Bearer ${apiKey}`,
       ...(call.content && { 'Content-Type': call.content.type }),
@@ -66,7 +67,8 @@ export async function callServer(
   call: Call,
   onContact?: (contact: Contact) => void,
 ): Promise<XMLHttpRequest> {
-  if (refusals.has(credentials)) throw refusals.get(credentials);
+  const refusal = refusals.get(credentials);
+  if (refusal) throw refusal;
   const send = call.idempotencyKey ? askWithRetries : ask;
   const reply = await send(requestFor(credentials, call)).catch((error: unknown) => {
     if (!(error instanceof Refusal)) {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useAction } from '../state';
+import { useAction } from '../queries/action';
 import { Button, type ButtonProps } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Text } from '../ui/Text';

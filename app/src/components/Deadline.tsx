@@ -2,7 +2,7 @@ import { DAY, later } from '@einvoice/core/time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { defineTexts, useTexts } from '../i18n';
-import { useHealth } from '../state';
+import { useHealth } from '../queries/health';
 import { Badge, formatDateTime } from '../ui';
 
 const texts = defineTexts({

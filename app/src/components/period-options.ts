@@ -1,6 +1,6 @@
 import { addPeriods } from '@einvoice/core/period';
 import { useWords } from '../i18n';
-import { useHealth } from '../state';
+import { useHealth } from '../queries/health';
 import type { Option } from '../ui';
 
 // Vouchers are kept for five years from the year's closing.

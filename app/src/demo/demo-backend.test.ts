@@ -12,20 +12,21 @@ test.each([
   ['2027-03-01T00:10:00+08:00', '202704'],
   ['2028-02-29T23:59:59+08:00', '202802'],
 ])('at %s the samples lie in period %s, none in the future', async (time, period) => {
-  const { items } = await demoAt(time).invoices({ period });
+  const { items } = await demoAt(time).listInvoices({ query: { period } });
   expect(items).toHaveLength(10);
   expect(items.filter(({ issuedAt }) => new Date(issuedAt) > new Date(time))).toEqual([]);
 });
 
 test('a sale takes the next number, and voiding it at once withdraws it', async () => {
   const demo = demoAt();
-  const invoice = await demo.issue(latte, 'a');
+  const invoice = await demo.issueInvoice({ body: latte, key: 'a' });
   expect(invoice).toMatchObject({ number: 'DM41200010', salesAmount: 100, taxAmount: 5 });
-  expect(await demo.voidInvoice(invoice.id, '打錯', 'b')).toMatchObject({
+  const body = { reason: '打錯' };
+  expect(await demo.voidInvoice({ id: invoice.id, body, key: 'b' })).toMatchObject({
     status: 'voided',
     transmission: 'withdrawn',
   });
-  await expect(demo.voidInvoice('sample-1', '打錯', 'c')).rejects.toMatchObject({
+  await expect(demo.voidInvoice({ id: 'sample-1', body, key: 'c' })).rejects.toMatchObject({
     extras: { obstacle: 'period_over' },
   });
 });
@@ -33,15 +34,15 @@ test('a sale takes the next number, and voiding it at once withdraws it', async 
 test('only an unused track can be deleted, and none may overlap', async () => {
   const demo = demoAt();
   const range = { period: '202704', prefix: 'zz', startNo: 0, endNo: 49 };
-  const { id } = await demo.addTrack(range);
-  await expect(demo.addTrack(range)).rejects.toMatchObject({ code: 'track_overlap' });
-  await demo.deleteTrack(id, {});
-  expect((await demo.tracks({ period: '202704' })).items).toEqual([]);
-  await expect(demo.deleteTrack('202702DM41200000', {})).rejects.toMatchObject({
+  const { id } = await demo.addTrack({ body: range });
+  await expect(demo.addTrack({ body: range })).rejects.toMatchObject({ code: 'track_overlap' });
+  await demo.deleteTrack({ id });
+  expect((await demo.listTracks({ query: { period: '202704' } })).items).toEqual([]);
+  await expect(demo.deleteTrack({ id: '202702DM41200000' })).rejects.toMatchObject({
     code: 'track_in_use',
   });
 });
 
 test('other writes say that they need a server', async () => {
-  await expect(demoAt().resendAll()).rejects.toBeInstanceOf(NeedsServer);
+  await expect(demoAt().resendAll({})).rejects.toBeInstanceOf(NeedsServer);
 });

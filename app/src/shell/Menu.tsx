@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { destinationOf, destinationsFor } from '../navigation/destinations';
 import type { RouteName } from '../navigation/routes';
-import { useCan, useHealth } from '../state';
+import { useCan, useHealth } from '../queries/health';
 import { Figure, Rule, space, Text, useColors, useLayout } from '../ui';
 import { MenuItem } from './MenuItem';
 

@@ -5,7 +5,7 @@ import { useWords } from '../i18n';
 import type { Destination } from '../navigation/destinations';
 import { DESTINATION_ICONS } from '../navigation/icons';
 import type { Routes } from '../navigation/routes';
-import { useAlerts } from '../state';
+import { useAlerts } from '../queries/alerts';
 import { Figure, Icon, sizes, space, Tappable, Text, useColors, useLayout } from '../ui';
 
 const MARKED_CURRENT = Platform.select<object>({

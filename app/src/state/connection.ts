@@ -1,6 +1,7 @@
 import type { Health } from '@einvoice/core/api/health';
 import type { Credentials } from '@einvoice/core/connection';
 import { v4 as uuid } from 'uuid';
+import { NoAnswer } from '../backend/errors';
 import { httpBackend } from '../backend/http-backend';
 import type { Device } from '../device/device';
 import { followLock, readLock, useLock, type LockConfig } from './lock';
@@ -87,7 +88,16 @@ export const restore = (device: Device): Promise<void> =>
 /** Takes up what other windows have done: connecting, rotating the key, locking or erasing. */
 export const catchUp = (device: Device): Promise<void> => device.runExclusive(() => follow(device));
 
-export async function connect(device: Device, connection: Connection): Promise<void> {
+/** Saves the credentials only if an invoice server accepts them. */
+export async function testAndConnect(device: Device, credentials: Credentials): Promise<Health> {
+  // A copy, since the session's own credentials are not sent again once refused.
+  const health = await httpBackend({ ...credentials }).getHealth({});
+  if (!health?.sellerTaxId) throw new NoAnswer('not_our_server');
+  await connect(device, { ...credentials, health });
+  return health;
+}
+
+async function connect(device: Device, connection: Connection): Promise<void> {
   const leftShop = await device.runExclusive(async () => {
     const { saved: former } = await read(device);
     const sameShop = former !== null && isSameShop(former.health, connection.health);

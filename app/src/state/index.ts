@@ -1,19 +1,5 @@
-export { useAction, type Action } from './action';
 export { disconnect } from './connection';
 export { useDevice } from './device';
-export { useInvoice } from './invoice';
 export { savePreferences, usePreferences } from './preferences';
-export { usePagedQuery, useServerQuery, type PagedQuery } from './queries';
-export {
-  useAlerts,
-  useBackend,
-  useCan,
-  useHealth,
-  useIsDemo,
-  useKeyRefused,
-  usePrinter,
-  useReachable,
-  useServerClock,
-  useSession,
-} from './server';
+export { useIsDemo, useKeyRefused, useReachable, useSession } from './session';
 export { readJson, useStores } from './stores';

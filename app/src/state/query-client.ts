@@ -7,3 +7,6 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** The health reply holds the API key's name and role, so a session drops it with the key. */
+export const HEALTH_QUERY_KEY = ['health'];

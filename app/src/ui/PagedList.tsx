@@ -1,8 +1,8 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../i18n';
-import type { PagedQuery } from '../state';
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -12,7 +12,7 @@ import { Awaiting } from './states';
 import { useColors } from './theme';
 
 interface PagedListProps<Item> extends Pick<LegendListProps<Item>, 'onFirstVisibleItemChanged'> {
-  query: PagedQuery<Item>;
+  query: UseInfiniteQueryResult<Item[]>;
   /** Shown in place of the query's items and error, such as a saved page while offline. */
   items?: Item[];
   keyOf: (item: Item) => string;

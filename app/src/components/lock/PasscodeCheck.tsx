@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useErrorText, useTexts } from '../../i18n';
-import { useAction } from '../../state';
+import { useAction } from '../../queries/action';
 import { checkPasscode, useLock } from '../../state/lock';
 import { FREE_ATTEMPTS } from '../../state/lock-rules';
 import { Keypad } from './Keypad';

@@ -3,9 +3,9 @@ import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
+import { useDocument, useSettleMessage, type Document } from '../../queries/messages';
 import { formatMoney, Notice, ReasonDialog, SwitchRow, Text, toast, ValueRow } from '../../ui';
-import { useDocument, type Document } from './document';
 import { remedyTexts } from './remedy-texts';
 
 interface AbandonDialogProps {
@@ -16,21 +16,17 @@ interface AbandonDialogProps {
 
 export function AbandonDialog({ message, invoiceId, onClose }: AbandonDialogProps): ReactNode {
   const t = useTexts(remedyTexts);
-  const backend = useBackend();
   const navigation = useAppNavigation();
   const { allowanceId } = message;
   const { data: document, error } = useDocument(message);
   const isLiveSale = !allowanceId && document?.status === 'issued';
   const [again, setAgain] = useState(true);
 
-  const abandon = useAction(
-    (note: string) => backend.settle(message.id, { as: 'abandoned', note }),
-    () => {
-      toast(t.abandoned);
-      onClose();
-      if (isLiveSale && again) navigation.navigate('Issue', { from: invoiceId }, { pop: true });
-    },
-  );
+  const abandon = useSettleMessage(message.id, 'abandoned', () => {
+    toast(t.abandoned);
+    onClose();
+    if (isLiveSale && again) navigation.navigate('Issue', { from: invoiceId }, { pop: true });
+  });
   return (
     <ReasonDialog
       destructive

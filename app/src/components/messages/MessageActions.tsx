@@ -3,7 +3,8 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useCan, useDevice } from '../../state';
+import { useCan } from '../../queries/health';
+import { useSaveMessageXml } from '../../queries/messages';
 import { Button, ErrorNotice, IconButton, Row } from '../../ui';
 import { Remedies } from './Remedies';
 import { texts } from './texts';
@@ -11,10 +12,8 @@ import { texts } from './texts';
 export function MessageActions({ message }: { message: Message }): ReactNode {
   const t = useTexts(texts);
   const navigation = useAppNavigation();
-  const backend = useBackend();
-  const device = useDevice();
   const isAdmin = useCan('admin');
-  const saveXml = useAction(async () => device.save(await backend.messageXml(message.id)));
+  const saveXml = useSaveMessageXml(message.id);
 
   function open(): void {
     const { allowanceId, invoiceId, reference } = message;

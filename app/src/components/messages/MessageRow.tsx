@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Figure, formatDateTime, IconButton, Row, Stack, StateBadge, Text } from '../../ui';
 import { Deadline } from '../Deadline';
 import { Failure } from '../Failure';

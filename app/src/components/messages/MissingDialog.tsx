@@ -2,7 +2,7 @@ import type { Message } from '@einvoice/core/api/message';
 import { canResend } from '@einvoice/core/transmission/message';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Button, Dialog, formatDateTime, Text } from '../../ui';
 import { remedyTexts } from './remedy-texts';
 

@@ -4,7 +4,8 @@ import { isDuplicate } from '@einvoice/core/transmission/error-advice';
 import { canResend } from '@einvoice/core/transmission/message';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend, useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
+import { useResendMessage } from '../../queries/messages';
 import {
   Button,
   ConfirmDialog,
@@ -25,18 +26,14 @@ type Question = 'duplicate' | 'restate' | 'settle' | 'missing' | 'abandon';
 /** An administrator's ways out for a failed or unanswered message. */
 export function Remedies({ message }: { message: Message }): ReactNode {
   const t = useTexts(remedyTexts);
-  const backend = useBackend();
   const { serverTime } = useHealth();
   const [asking, setAsking] = useState<Question | null>(null);
   const onClose = (): void => setAsking(null);
 
-  const resend = useAction(
-    (reason?: string) => backend.resend(message.id, { reason }),
-    () => {
-      toast(t.resent({ resent: 1, skipped: 0 }));
-      onClose();
-    },
-  );
+  const resend = useResendMessage(message.id, () => {
+    toast(t.resent({ resent: 1, skipped: 0 }));
+    onClose();
+  });
   const resending = { title: t.resend, busy: resend.busy, error: resend.error, onClose };
 
   function beginResend(): void {

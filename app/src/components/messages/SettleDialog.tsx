@@ -4,7 +4,7 @@ import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend } from '../../state';
+import { useDocument, useSettleMessage } from '../../queries/messages';
 import {
   formatDateTime,
   formatMoney,
@@ -16,7 +16,6 @@ import {
   toast,
   ValueRow,
 } from '../../ui';
-import { useDocument } from './document';
 import { remedyTexts } from './remedy-texts';
 
 const ANSWERS = ['there', 'missing'] as const;
@@ -36,7 +35,6 @@ export function SettleDialog({
   onClose,
 }: SettleDialogProps): ReactNode {
   const t = useTexts(remedyTexts);
-  const backend = useBackend();
   const { data: document } = useDocument(message);
   // The number of a duplicate is always there, so the question is whose it is.
   const contested = isDuplicate(message.rejectCode) && message.settlements.includes('abandoned');
@@ -44,13 +42,10 @@ export function SettleDialog({
   const onNotOurs = contested ? onAnother : onMissing;
   // No default: a wrong "uploaded" would hide an invoice that the platform never got.
   const [answer, setAnswer] = useState<(typeof ANSWERS)[number]>();
-  const settle = useAction(
-    (note: string) => backend.settle(message.id, { as: 'uploaded', note }),
-    () => {
-      toast(t.settled);
-      onClose();
-    },
-  );
+  const settle = useSettleMessage(message.id, 'uploaded', () => {
+    toast(t.settled);
+    onClose();
+  });
   return (
     <ReasonDialog
       title={t.settle}

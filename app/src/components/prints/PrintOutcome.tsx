@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
+import { useMayCancel } from '../../queries/print-cancellation';
+import type { Prints } from '../../queries/prints';
 import { Button, ErrorNotice, formatDateTime, Notice } from '../../ui';
-import { NothingCameOut, useMayCancel } from './NothingCameOut';
-import type { Prints } from './prints';
+import { NothingCameOut } from './NothingCameOut';
 import { printTexts } from './texts';
 
 const TONES = { recorded: 'plain', sent: 'good', unknown: 'warn' } as const;

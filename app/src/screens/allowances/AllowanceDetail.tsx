@@ -1,12 +1,14 @@
 import { allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
-import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useState, type ReactNode } from 'react';
 import { MessageRow } from '../../components/messages/MessageRow';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCan, useHealth, useReachable, useServerQuery } from '../../state';
+import { useAllowance } from '../../queries/allowances';
+import { useCan, useHealth } from '../../queries/health';
+import { useAllowanceMessages } from '../../queries/messages';
+import { useReachable } from '../../state';
 import { Button, Card, Figure, ListRow, Loaded, Notice, Row, Ruled } from '../../ui';
 import { AllowanceCard } from './AllowanceCard';
 import { PrintSlip } from './PrintSlip';
@@ -14,12 +16,10 @@ import { SlipDialog } from './SlipDialog';
 import { texts } from './texts';
 import { VoidAllowanceDialog } from './VoidAllowanceDialog';
 
-const POLLED = { refetchInterval: 5_000 };
-
 export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): ReactNode {
   const t = useTexts(texts);
   const navigation = useAppNavigation();
-  const query = useServerQuery(['allowance', id], (backend) => backend.allowance(id), POLLED);
+  const query = useAllowance(id);
   return (
     <Screen
       pane={pane}
@@ -47,23 +47,17 @@ export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): R
   );
 }
 
-function Messages({ allowance: { id, invoiceId } }: { allowance: Allowance }): ReactNode {
+function Messages({ allowance }: { allowance: Allowance }): ReactNode {
   const words = useWords();
-  const query = useServerQuery(
-    ['invoice-messages', invoiceId],
-    (backend) => backend.messages({ invoiceId, limit: MAX_PAGE_SIZE }),
-    POLLED,
-  );
+  const query = useAllowanceMessages(allowance);
   return (
     <Card rows title={words.destination.Transmission}>
       <Loaded query={query}>
-        {({ items }) => (
+        {(messages) => (
           <Ruled>
-            {items
-              .filter(({ allowanceId }) => allowanceId === id)
-              .map((message) => (
-                <MessageRow key={message.id} message={message} />
-              ))}
+            {messages.map((message) => (
+              <MessageRow key={message.id} message={message} />
+            ))}
           </Ruled>
         )}
       </Loaded>

@@ -5,7 +5,7 @@ import { usePeriodOptions } from '../../components/period-options';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePagedQuery } from '../../state';
+import { useAllowances } from '../../queries/allowances';
 import { Button, Empty, PagedList, Row, Rule, Select, Split, useLayout } from '../../ui';
 import { AllowanceDetail } from './AllowanceDetail';
 import { texts } from './texts';
@@ -16,9 +16,7 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
   const phone = useLayout() === 'phone';
   const periods = usePeriodOptions();
   const { period, selected } = route.params ?? {};
-  const query = usePagedQuery(['allowances', period], (backend, cursor) =>
-    backend.allowances({ period, cursor }),
-  );
+  const query = useAllowances(period);
 
   function open(id: string): void {
     if (phone) navigation.navigate('Allowance', { id });

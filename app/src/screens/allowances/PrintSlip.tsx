@@ -1,24 +1,17 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend, useCan, useDevice, usePrinter } from '../../state';
+import { usePrintSlip } from '../../queries/allowances';
+import { useCan, usePrinter } from '../../queries/health';
 import { Button, ErrorNotice, toast } from '../../ui';
 import { texts } from './texts';
 
 export function PrintSlip({ id }: { id: string }): ReactNode {
   const t = useTexts(texts);
-  const backend = useBackend();
-  const device = useDevice();
   const chosenPrinter = usePrinter();
   const printer = useCan('cashier') ? chosenPrinter : null;
 
-  const print = useAction(async () => {
-    if (!printer) return device.print(await backend.allowanceFile(id, 'slip.pdf'));
-    // A slip claims no prize, so each press is a print of its own, even after an unknown outcome.
-    await backend.printAllowance(id, printer, uuid());
-    return toast(t.printed);
-  });
+  const print = usePrintSlip(id, printer, () => toast(t.printed));
 
   return (
     <>

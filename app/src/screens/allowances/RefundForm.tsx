@@ -7,10 +7,11 @@ import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useReachable } from '../../state';
+import { useGiveAllowance } from '../../queries/allowances';
+import { useReachable } from '../../state';
 import { Button, Card, ErrorNotice, formatMoney, Notice, Rule, Text, toast } from '../../ui';
 import { RefundTotals } from './AllowanceCard';
-import { fullEntry, refundKey, toRequest, type Entry } from './refund-entries';
+import { fullEntry, toRequest, type Entry } from './refund-entries';
 import { RefundLines } from './RefundLines';
 import { refundTexts } from './texts';
 
@@ -18,7 +19,6 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(refundTexts);
   const words = useWords();
   const navigation = useAppNavigation();
-  const backend = useBackend();
   const reachable = useReachable();
   const [chosen, setChosen] = useState<Entry[] | null>(null);
   const balance = useMemo(() => balanceOf(invoice), [invoice]);
@@ -28,13 +28,10 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
   );
   const { refund, errors } = previewRefund(balance, request);
 
-  const give = useAction(
-    () => backend.giveAllowance(invoice.id, request, refundKey(invoice)),
-    ({ id }) => {
-      toast(t.given);
-      navigation.replace('Allowance', { id });
-    },
-  );
+  const give = useGiveAllowance(invoice, ({ id }) => {
+    toast(t.given);
+    navigation.replace('Allowance', { id });
+  });
 
   const footer = (
     <>
@@ -47,7 +44,7 @@ export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
         label={`${t.title} · ${formatMoney(refund.totalAmount)}`}
         disabled={errors.length > 0 || !reachable}
         busy={give.busy}
-        onPress={give.run}
+        onPress={() => give.run(request)}
       />
     </>
   );

@@ -1,11 +1,10 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import type { AllowanceFile } from '@einvoice/core/api/print';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PdfPreview } from '../../components/PdfPreview';
-import type { Device } from '../../device/device';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend, useDevice, useServerQuery } from '../../state';
+import { useDeliverSlip, useSlipPreview } from '../../queries/allowances';
+import { useDevice } from '../../state';
 import { Button, Dialog, ErrorNotice, useColors } from '../../ui';
 import { texts } from './texts';
 
@@ -14,19 +13,13 @@ interface SlipDialogProps {
   onClose: () => void;
 }
 
-export function SlipDialog({ allowance: { id, number }, onClose }: SlipDialogProps): ReactNode {
+export function SlipDialog({ allowance, onClose }: SlipDialogProps): ReactNode {
   const t = useTexts(texts);
   const colors = useColors();
-  const backend = useBackend();
   const { save, share } = useDevice();
   const height = useWindowDimensions().height * 0.55;
-  const query = useServerQuery(['slip', id], () => backend.allowanceFile(id, 'slip.pdf'), {
-    gcTime: 0,
-    staleTime: 'static',
-  });
-  const handOver = useAction(async ([file, deliver]: [AllowanceFile, Device['save']]) =>
-    deliver({ ...(await backend.allowanceFile(id, file)), name: `${number}-${file}` }),
-  );
+  const query = useSlipPreview(allowance.id);
+  const handOver = useDeliverSlip(allowance);
 
   const actions = query.data && (
     <>

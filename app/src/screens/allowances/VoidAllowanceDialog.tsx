@@ -3,7 +3,8 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useAction, useBackend, useHealth } from '../../state';
+import { useVoidAllowance } from '../../queries/allowances';
+import { useHealth } from '../../queries/health';
 import { Notice, ReasonDialog, Text, toast } from '../../ui';
 import { texts } from './texts';
 
@@ -15,17 +16,13 @@ interface VoidAllowanceDialogProps {
 export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogProps): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
-  const backend = useBackend();
   const { currentPeriod, serverTime } = useHealth();
   const { id, period } = allowance;
   const warning = isFiled(allowance, serverTime) ? t.voidNeedsCorrection : t.voidChangesReturn;
-  const voiding = useAction(
-    (reason: string, key) => backend.voidAllowance(id, reason, key),
-    () => {
-      toast(t.voided);
-      onClose();
-    },
-  );
+  const voiding = useVoidAllowance(id, () => {
+    toast(t.voided);
+    onClose();
+  });
   return (
     <ReasonDialog
       destructive

@@ -8,7 +8,6 @@ import {
   type RefundableLine,
 } from '@einvoice/core/allowances/returns';
 import type { AllowanceRequest, RefundKind } from '@einvoice/core/api/allowance';
-import type { Invoice } from '@einvoice/core/api/invoice';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { readQuantity, tidyFigure } from '@einvoice/core/money';
 
@@ -74,10 +73,3 @@ export const toRequest = (entries: Entry[]): AllowanceRequest => ({
     amount: typedAmount(amount),
   })),
 });
-
-/**
- * The idempotency key names the allowance's place on its invoice. So it is the same after an edit
- * or a restart, with nothing stored, until the cashier has seen the allowance that took that place.
- */
-export const refundKey = ({ id, allowances }: Invoice): string =>
-  `allowance ${id} ${allowances.length + 1}`;

@@ -1,31 +1,20 @@
-import type { Health } from '@einvoice/core/api/health';
 import { readKeyLink, readServerUrl, type Credentials } from '@einvoice/core/connection';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { NoAnswer } from '../../backend/errors';
-import { httpBackend } from '../../backend/http-backend';
 import { DisconnectButton } from '../../components/DisconnectButton';
 import { ScanDialog } from '../../components/ScanDialog';
 import { Screen } from '../../components/Screen';
-import type { Device } from '../../device/device';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useDevice, useKeyRefused } from '../../state';
-import { connect } from '../../state/connection';
+import { useAction } from '../../queries/action';
+import { useDevice, useKeyRefused } from '../../state';
+import { testAndConnect } from '../../state/connection';
 import { useSessionStore } from '../../state/session';
 import { Button, Card, Notice, Text, toast } from '../../ui';
 import { CredentialFields } from './CredentialFields';
 import { TestFailure } from './TestFailure';
 import { texts } from './texts';
-
-async function testAndConnect(device: Device, credentials: Credentials): Promise<Health> {
-  // A copy, since the session's own credentials are not sent again once refused.
-  const health = await httpBackend({ ...credentials }).health();
-  if (!health?.sellerTaxId) throw new NoAnswer('not_our_server');
-  await connect(device, { ...credentials, health });
-  return health;
-}
 
 /**
  * Leaves once this window or another has connected to the same shop again. For any other shop the

@@ -2,10 +2,10 @@ import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { PrintOutcome } from '../../components/prints/PrintOutcome';
-import { usePrints } from '../../components/prints/prints';
 import { printTexts } from '../../components/prints/texts';
 import { useTexts } from '../../i18n';
-import { usePrinter } from '../../state';
+import { usePrinter } from '../../queries/health';
+import { usePrints } from '../../queries/prints';
 import { Button, Notice } from '../../ui';
 
 /** Prints a just-issued invoice that needs paper on the chosen printer, and says how that went. */

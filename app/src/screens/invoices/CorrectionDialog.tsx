@@ -1,10 +1,10 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend, useReachable } from '../../state';
+import { useCorrectInvoice } from '../../queries/invoices';
+import { useReachable } from '../../state';
 import { formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 
@@ -20,8 +20,6 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const t = useTexts(detailTexts);
   const words = useWords();
   const navigation = useAppNavigation();
-  const queries = useQueryClient();
-  const backend = useBackend();
   const offline = !useReachable();
   const { id } = invoice;
 
@@ -32,18 +30,11 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
     return voidTransmission ? t.voidQueued : t.events.invoice.voided;
   }
 
-  const correct = useAction(
-    (reason: string, key) =>
-      kind === 'annul'
-        ? backend.annulInvoice(id, reason, key)
-        : backend.voidInvoice(id, reason, key),
-    (corrected) => {
-      queries.setQueryData(['invoice', id], corrected);
-      toast(resultOf(corrected));
-      onClose();
-      if (kind === 'reissue') navigation.navigate('Issue', { from: id }, { pop: true });
-    },
-  );
+  const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', (corrected) => {
+    toast(resultOf(corrected));
+    onClose();
+    if (kind === 'reissue') navigation.navigate('Issue', { from: id }, { pop: true });
+  });
 
   return (
     <ReasonDialog

@@ -4,7 +4,7 @@ import { DOCUMENT_STATUSES } from '@einvoice/core/api/terms';
 import type { ReactNode } from 'react';
 import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { ChipRow, optionsOf, Select, ToggleChip } from '../../ui';
 import { ALL_PERIODS, periodShown, type Filter } from './filter';
 import { listTexts } from './list-texts';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DocumentBadges } from '../../components/DocumentBadges';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Card, Figure, formatMoney, Ruled, Stack, Text, TotalRow, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 import { InvoiceFacts } from './InvoiceFacts';

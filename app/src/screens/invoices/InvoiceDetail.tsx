@@ -6,13 +6,13 @@ import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useInvoice } from '../../state';
+import { useInvoice } from '../../queries/invoices';
+import { useInvoiceMessages } from '../../queries/messages';
 import { Button, Loaded, Notice, Row } from '../../ui';
 import { AutoPrint } from './AutoPrint';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
 import { HistoryCard } from './HistoryCard';
-import { useInvoiceMessages } from './invoice-messages';
 import { InvoiceCard } from './InvoiceCard';
 import { TransmissionCard } from './TransmissionCard';
 

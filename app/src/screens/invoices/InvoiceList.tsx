@@ -9,15 +9,15 @@ import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCan, useHealth } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
+import { useInvoiceList } from '../../queries/invoice-list';
+import { useSavedPage } from '../../queries/saved-page';
 import { Button, Empty, formatTime, Notice, PagedList, Rule, Stack } from '../../ui';
 import { useCounterKeys } from './counter-keys';
 import { isNarrowed, queryOf, type Filter } from './filter';
 import { Filters, type FilterProps } from './Filters';
 import { InvoiceRow } from './InvoiceRow';
 import { listTexts } from './list-texts';
-import { useLiveList } from './live-list';
-import { useSavedPage } from './saved-page';
 import { SearchField } from './SearchField';
 import { TodaysTakings } from './TodaysTakings';
 
@@ -64,7 +64,7 @@ function LiveInvoices({
   const asked = queryOf(filter, currentPeriod);
   const narrowed = isNarrowed(filter);
   const usual = !narrowed && asked.period === currentPeriod;
-  const list = useLiveList(asked);
+  const list = useInvoiceList(asked);
   const saved = useSavedPage(usual ? list : null);
   const periodIsEmpty = !narrowed && (saved?.items ?? list.query.data)?.length === 0;
   const stale = saved !== null;

@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan } from '../../state';
+import { useCan } from '../../queries/health';
 import { Button, DOUBLE_TAP_MS, toast, type TappableRef } from '../../ui';
 import { useCounterKeys } from './counter-keys';
 import { detailTexts } from './detail-texts';

@@ -1,7 +1,7 @@
 import type { Takings } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useServerQuery } from '../../state';
+import { useTodaysTakings } from '../../queries/invoices';
 import {
   Dialog,
   FieldNote,
@@ -17,14 +17,10 @@ import {
 } from '../../ui';
 import { listTexts } from './list-texts';
 
-const POLL_MS = 5_000;
-
 export function TodaysTakings(): ReactNode {
   const t = useTexts(listTexts);
   const [open, setOpen] = useState(false);
-  const { data } = useServerQuery(['takings'], (backend) => backend.takings(), {
-    refetchInterval: POLL_MS,
-  });
+  const { data } = useTodaysTakings();
   return (
     <>
       <ListRow chevron onPress={() => setOpen(true)}>

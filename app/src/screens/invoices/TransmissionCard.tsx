@@ -3,7 +3,7 @@ import type { Message } from '@einvoice/core/api/message';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Card, FieldNote, ListRow, Text } from '../../ui';
 import { detailTexts } from './detail-texts';
 

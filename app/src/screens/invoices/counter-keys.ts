@@ -2,7 +2,8 @@ import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { readProofBarcode, type ScannedProof } from '@einvoice/core/invoices/proof-barcode';
 import { useErrorText, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { useBackend, useCan } from '../../state';
+import { useCan } from '../../queries/health';
+import { useFindInvoice } from '../../queries/invoices';
 import { holdScannedCode } from '../../state/scanned-code';
 import { toast } from '../../ui';
 import { listTexts } from './list-texts';
@@ -22,15 +23,14 @@ export function useCounterKeys({
 }: Destinations): (code: string) => boolean {
   const t = useTexts(listTexts);
   const errorText = useErrorText();
-  const backend = useBackend();
+  const findInvoice = useFindInvoice();
   const canIssue = useCan('cashier');
   useShortcut('F2', () => canIssue && startSale());
 
-  async function find({ number, period }: ScannedProof): Promise<void> {
-    const { items } = await backend.invoices({ q: number, period });
-    const found = items.find((invoice) => invoice.number === number);
+  async function find(proof: ScannedProof): Promise<void> {
+    const found = await findInvoice(proof);
     if (found) openInvoice(found.id);
-    else toast(t.notOurs(number));
+    else toast(t.notOurs(proof.number));
   }
 
   return (code) => {

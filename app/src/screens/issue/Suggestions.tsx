@@ -1,9 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useSettled } from '../../keyboard/settled';
-import { useServerQuery } from '../../state';
+import { useSoldItems } from '../../queries/invoices';
 import { Chip, ChipRow, formatMoney } from '../../ui';
 import { applyEdit, useSaleForm } from './form';
 import { DISCOUNT, GOODS, type LineDraft } from './line-draft';
@@ -56,9 +55,7 @@ export function Completions(): ReactNode {
 function SoldItems({ label, q, line }: { label: string; q: string; line?: number }): ReactNode {
   const form = useSaleForm();
   const basis = useWatch({ compute: basisOf });
-  const { data } = useServerQuery(['sold-items', q], (backend) => backend.soldItems(q), {
-    placeholderData: keepPreviousData,
-  });
+  const { data } = useSoldItems(q);
   const onDiscount = line !== undefined && form.getValues(`items.${line}.discount`);
   const items = data?.items
     .filter(({ description }) => ![GOODS, DISCOUNT].includes(description))

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Card, optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
 import { SaleChoice, SaleField } from './fields';

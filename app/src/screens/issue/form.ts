@@ -11,7 +11,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useShortcut } from '../../keyboard/keys';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { requestOf, type Draft, type Edit } from './draft';
 import { stillRefused } from './feedback';
 import { useTill } from './till';

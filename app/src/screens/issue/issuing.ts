@@ -1,38 +1,17 @@
 import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
-import { useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { fieldErrors, isDefinite } from '../../backend/errors';
-import type { Store } from '../../device/device';
 import { useAppNavigation } from '../../navigation/routes';
-import {
-  useAction,
-  useBackend,
-  useDevice,
-  useHealth,
-  useReachable,
-  useServerQuery,
-  useStores,
-} from '../../state';
-import { windowSlot, type Slot } from '../../state/slot';
+import { useAction } from '../../queries/action';
+import { useHealth } from '../../queries/health';
+import { cacheInvoice } from '../../queries/invoices';
+import { noteLastSale, useLastSale, useSales, type LastSale } from '../../queries/sales';
+import { useReachable } from '../../state';
 import { requestOf } from './draft';
 import { showErrors, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
-import { lookUpLastSale, submitSale, type LastSale, type SaleKey } from './sale-key';
 import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
-
-const LAST_SALE = ['last-sale'];
-const LOOK_UP_MS = 2_000;
-
-const slots = new WeakMap<Store, Slot<SaleKey>>();
-
-function useKeySlot(): Slot<SaleKey> {
-  const { storage } = useStores();
-  const { claim } = useDevice();
-  const slot = slots.get(storage) ?? windowSlot<SaleKey>('sale-key', storage, claim);
-  slots.set(storage, slot);
-  return slot;
-}
 
 export interface Issuing {
   /** False while the server is away, or the last sale is not accounted for. */
@@ -50,21 +29,16 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
-  const queries = useQueryClient();
-  const backend = useBackend();
-  const slot = useKeySlot();
-  const { keyName, features } = useHealth();
-  const noteLastSale = (lastSale: LastSale): unknown => queries.setQueryData(LAST_SALE, lastSale);
+  const sales = useSales();
+  const { features } = useHealth();
 
   async function acknowledge(invoice: Invoice): Promise<void> {
-    await slot.clear();
-    await queries.cancelQueries({ queryKey: LAST_SALE });
-    noteLastSale({ outcome: 'answered' });
+    await sales.acknowledge();
     useTill.setState({ lastIssued: invoice });
   }
 
   async function showResult(invoice: Invoice): Promise<void> {
-    queries.setQueryData(['invoice', invoice.id], invoice);
+    cacheInvoice(invoice);
     navigation.replace('Invoice', { id: invoice.id, issued: true });
     await acknowledge(invoice);
   }
@@ -76,8 +50,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
     const isAwaited = (): boolean => useTill.getState().sent === sent;
     useTill.setState({ sent, sending: true });
 
-    const sender = { issuedBy: keyName, draftName };
-    const invoice = await submitSale(backend, slot, request, sender).catch((error: unknown) => {
+    const invoice = await sales.submit(request, draftName).catch((error: unknown) => {
       if (!isAwaited()) throw error;
       useTill.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
       if (!isDefinite(error)) noteLastSale({ outcome: 'unknown' });
@@ -90,11 +63,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
     if (isOpen.current) await showResult(invoice);
   });
 
-  const lastSale = useServerQuery(LAST_SALE, () => lookUpLastSale(backend, slot, keyName), {
-    enabled: !send.busy,
-    gcTime: 0,
-    refetchInterval: ({ state }) => state.data?.outcome !== 'answered' && LOOK_UP_MS,
-  });
+  const lastSale = useLastSale({ enabled: !send.busy });
   const found = lastSale.data?.outcome === 'issued' && lastSale.data;
   useLayoutEffect(() => {
     if (!found) return;

@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useDevice } from '../../state';
+import { useAction } from '../../queries/action';
+import { useDevice } from '../../state';
 import { Button, FieldLabel, FieldNote, Figure, Row, Stack } from '../../ui';
 import { texts } from './texts';
 

@@ -2,7 +2,7 @@ import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
-import { useAction, useBackend } from '../../state';
+import { useCreateKey } from '../../queries/keys';
 import { ConfirmDialog, Field, optionsOf, Segmented } from '../../ui';
 import { texts } from './texts';
 
@@ -15,10 +15,9 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
   const t = useTexts(texts);
   const words = useWords();
   const fieldTexts = useFieldTexts();
-  const backend = useBackend();
   const [name, setName] = useState('');
   const [role, setRole] = useState<Role>('cashier');
-  const create = useAction(() => backend.createKey({ name: name.trim(), role }), onCreated);
+  const create = useCreateKey({ name: name.trim(), role }, onCreated);
   const [nameError] = fieldErrors(create.error);
   return (
     <ConfirmDialog

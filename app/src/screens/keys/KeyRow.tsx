@@ -3,7 +3,7 @@ import { taiwanDate } from '@einvoice/core/time';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Badge, Button, formatDateTime, Row, Stack, Text } from '../../ui';
 import { texts } from './texts';
 

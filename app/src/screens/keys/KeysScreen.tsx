@@ -1,11 +1,10 @@
 import type { ApiKey, NewKey } from '@einvoice/core/api/key';
-import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
-import type { Backend } from '../../backend/backend';
 import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
-import { useCan, useServerQuery } from '../../state';
+import { useCan } from '../../queries/health';
+import { useKeys } from '../../queries/keys';
 import { Button, Card, ListRow, Loaded } from '../../ui';
 import { CreateKeyDialog } from './CreateKeyDialog';
 import { KeyRow } from './KeyRow';
@@ -19,16 +18,10 @@ type Open =
   | { dialog: 'rotate' | 'revoke'; apiKey: ApiKey }
   | { dialog: 'show'; newKey: NewKey };
 
-/** The oldest key of all may still be live, so no page can wait until it is scrolled to. */
-async function readAllKeys(backend: Backend, cursor?: string): Promise<ApiKey[]> {
-  const { items, nextCursor } = await backend.keys({ cursor, limit: MAX_PAGE_SIZE });
-  return nextCursor ? [...items, ...(await readAllKeys(backend, nextCursor))] : items;
-}
-
 export function KeysScreen(): ReactNode {
   const t = useTexts(texts);
   const isAdmin = useCan('admin');
-  const query = useServerQuery(['keys', isAdmin], readAllKeys);
+  const query = useKeys();
   const [open, setOpen] = useState<Open | null>(null);
   const close = (): void => setOpen(null);
   const show = (newKey: NewKey): void => setOpen({ dialog: 'show', newKey });

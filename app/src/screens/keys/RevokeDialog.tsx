@@ -1,7 +1,7 @@
 import type { ApiKey } from '@einvoice/core/api/key';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend } from '../../state';
+import { useRevokeKey } from '../../queries/keys';
 import { ConfirmDialog, Text, toast } from '../../ui';
 import { texts } from './texts';
 
@@ -12,14 +12,10 @@ interface RevokeDialogProps {
 
 export function RevokeDialog({ apiKey: { id, name }, onClose }: RevokeDialogProps): ReactNode {
   const t = useTexts(texts);
-  const backend = useBackend();
-  const revoke = useAction(
-    () => backend.revokeKey(id),
-    () => {
-      toast(t.revoked);
-      onClose();
-    },
-  );
+  const revoke = useRevokeKey(id, () => {
+    toast(t.revoked);
+    onClose();
+  });
   return (
     <ConfirmDialog
       destructive

@@ -1,8 +1,8 @@
 import type { ApiKey, NewKey } from '@einvoice/core/api/key';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useDevice, useHealth, useSession } from '../../state';
-import { amendConnection } from '../../state/connection';
+import { useHealth } from '../../queries/health';
+import { useRotateKey } from '../../queries/keys';
 import { ConfirmDialog, Notice, Text } from '../../ui';
 import { texts } from './texts';
 
@@ -12,23 +12,13 @@ interface RotateDialogProps {
   onRotated: (key: NewKey) => void;
 }
 
-export function RotateDialog({
-  apiKey: { id, name },
-  onRotated,
-  onClose,
-}: RotateDialogProps): ReactNode {
+export function RotateDialog({ apiKey, onRotated, onClose }: RotateDialogProps): ReactNode {
   const t = useTexts(texts);
-  const { backend, credentials } = useSession();
-  const device = useDevice();
-  const own = name === useHealth().keyName;
-  const rotate = useAction(async () => {
-    const rotated = await backend.rotateKey(id);
-    onRotated(rotated);
-    if (own && credentials) await amendConnection(device, credentials, { apiKey: rotated.key });
-  });
+  const own = apiKey.name === useHealth().keyName;
+  const rotate = useRotateKey(apiKey, onRotated);
   return (
     <ConfirmDialog
-      title={t.rotateTitle(name)}
+      title={t.rotateTitle(apiKey.name)}
       confirmLabel={t.rotate}
       busy={rotate.busy}
       error={rotate.error}

@@ -7,7 +7,8 @@ import { useBiometricsAvailable } from '../../components/lock/biometrics';
 import { PasscodeCheck } from '../../components/lock/PasscodeCheck';
 import { lockTexts } from '../../components/lock/texts';
 import { useTexts } from '../../i18n';
-import { disconnect, useAction, useDevice } from '../../state';
+import { useAction } from '../../queries/action';
+import { disconnect, useDevice } from '../../state';
 import { unlock, useLock } from '../../state/lock';
 import { Heading, Icon, IconButton, Stack } from '../../ui';
 

@@ -4,7 +4,7 @@ import { defineTexts, useTexts, useWords } from '../../i18n';
 import { OCCASIONAL } from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { Card, Figure, ListRow, Stack, Text } from '../../ui';
 
 const texts = defineTexts({

@@ -1,7 +1,8 @@
 import type { PeriodReport } from '@einvoice/core/api/period';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useAction, useBackend, useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
+import { useClosePeriod } from '../../queries/periods';
 import { ConfirmDialog, formatNumber, Notice, Text, toast } from '../../ui';
 import { numberTexts } from './number-texts';
 
@@ -13,18 +14,14 @@ interface CloseDialogProps {
 export function CloseDialog({ report, onClose }: CloseDialogProps): ReactNode {
   const t = useTexts(numberTexts);
   const words = useWords();
-  const backend = useBackend();
   const { currentPeriod } = useHealth();
   const { period, closedAt, numbers, tracksInDoubt } = report;
   // The count also holds the numbers of waiting tracks, and those that an earlier closing reported.
   const reportsAll = tracksInDoubt === 0 && closedAt === null;
-  const closePeriod = useAction(
-    () => backend.closePeriod(period),
-    () => {
-      toast(t.done);
-      onClose();
-    },
-  );
+  const closePeriod = useClosePeriod(period, () => {
+    toast(t.done);
+    onClose();
+  });
   return (
     <ConfirmDialog
       destructive

@@ -6,7 +6,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCan } from '../../state';
+import { useCan } from '../../queries/health';
 import { Badge, Button, Card, formatNumber, Notice, Stack, StateBadge, ValueRow } from '../../ui';
 import { CloseDialog } from './CloseDialog';
 import { numberTexts } from './number-texts';

@@ -1,10 +1,10 @@
 import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
 import { Refusal } from '@einvoice/core/refusal';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend, useDevice } from '../../state';
+import { useSavePeriodFile } from '../../queries/periods';
 import { Dialog, ErrorNotice, ListRow, Loading, Notice, Ruled, space } from '../../ui';
 import { texts } from './texts';
 
@@ -17,14 +17,7 @@ interface ExportDialogProps {
 
 export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode {
   const t = useTexts(texts);
-  const backend = useBackend();
-  const device = useDevice();
-  const [savedAs, setSavedAs] = useState<string | null>(null);
-  const save = useAction(async (name: PeriodFile) => {
-    setSavedAs(null);
-    const file = await backend.periodFile(report.period, name);
-    if ((await device.save(file)) === 'done') setSavedAs(file.name);
-  });
+  const save = useSavePeriodFile(report.period);
   const unconfigured = save.error instanceof Refusal && save.error.code === 'setting_missing';
 
   return (
@@ -38,7 +31,7 @@ export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode 
         </Ruled>
       </View>
       {save.busy && <Loading />}
-      {savedAs !== null && <Notice tone="good" text={t.saved(savedAs)} />}
+      {save.savedAs !== null && <Notice tone="good" text={t.saved(save.savedAs)} />}
       {unconfigured ? (
         <Notice tone="bad" text={t.needsRegistration} />
       ) : (

@@ -8,7 +8,8 @@ import { usePeriodOptions } from '../../components/period-options';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useHealth, useServerQuery } from '../../state';
+import { useHealth } from '../../queries/health';
+import { usePeriodReport } from '../../queries/periods';
 import { Button, IconButton, Loaded, Row, Select, Stack, useColors, useLayout } from '../../ui';
 import { ClosingCard } from './ClosingCard';
 import { ExportDialog } from './ExportDialog';
@@ -17,17 +18,13 @@ import { NumbersCard } from './NumbersCard';
 import { SalesCard } from './SalesCard';
 import { texts } from './texts';
 
-const POLL_MS = 5_000;
-
 export function PeriodScreen({ route, navigation }: ScreenProps<'Period'>): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const { currentPeriod } = useHealth();
   const asked = route.params?.period ?? '';
   const period = isPeriod(asked) ? asked : currentPeriod;
-  const query = useServerQuery(['period', period], (backend) => backend.period(period), {
-    refetchInterval: POLL_MS,
-  });
+  const query = usePeriodReport(period);
   const [exporting, setExporting] = useState(false);
   return (
     <Screen

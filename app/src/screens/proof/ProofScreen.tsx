@@ -5,7 +5,10 @@ import { PdfPreview } from '../../components/PdfPreview';
 import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useInvoice, useIsDemo, useServerQuery } from '../../state';
+import { useCan } from '../../queries/health';
+import { useInvoice } from '../../queries/invoices';
+import { useProofPreview } from '../../queries/prints';
+import { useIsDemo } from '../../state';
 import { Loaded, Notice, Segmented, Stack, useColors, useLayout } from '../../ui';
 import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
 import { ProofActions } from './ProofActions';
@@ -29,12 +32,7 @@ function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const canPrint = useCan('cashier');
   const copy = useIsDemo() ? 'sample' : nextCopy(invoice);
   const [document, setDocument] = useState<ProofDocument>('proof');
-  // The server draws what the next print would be, marked as a preview, and records nothing.
-  const pdf = useServerQuery(
-    ['proof', invoice.id, document],
-    (backend) => backend.invoiceFile(invoice.id, `${document}.pdf`),
-    { gcTime: 0 },
-  );
+  const pdf = useProofPreview(invoice.id, `${document}.pdf`);
 
   return (
     <View style={{ flex: 1, flexDirection: phone ? 'column' : 'row' }}>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keypad } from '../../components/lock/Keypad';
 import { lockTexts } from '../../components/lock/texts';
 import { useErrorText, useTexts } from '../../i18n';
-import { useAction } from '../../state';
+import { useAction } from '../../queries/action';
 import { setPasscode } from '../../state/lock';
 
 /** Asks for a passcode twice, and saves it. */

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTexts, type Language } from '../../i18n';
-import { savePreferences, useAction, useHealth, usePreferences, usePrinter } from '../../state';
+import { useAction } from '../../queries/action';
+import { useHealth, usePrinter } from '../../queries/health';
+import { savePreferences, usePreferences } from '../../state';
 import { Card, ErrorNotice, Segmented, Select } from '../../ui';
 import { texts } from './texts';
 

@@ -4,7 +4,7 @@ import { version } from '../../../package.json';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useHealth } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
 import { Card, ListRow, Text, ValueRow } from '../../ui';
 import { ConnectionCard } from './ConnectionCard';
 import { LockCard } from './LockCard';

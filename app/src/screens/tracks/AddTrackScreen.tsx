@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
-import { useCan, useHealth } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
 import { Button, Card, Notice, Row, Select } from '../../ui';
 import { addTexts } from './add-texts';
 import { ConfirmTrackDialog } from './ConfirmTrackDialog';

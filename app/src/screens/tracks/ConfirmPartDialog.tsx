@@ -5,10 +5,10 @@ import { partChange } from '@einvoice/core/tracks/part-change';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useHealth } from '../../state';
+import { useHealth } from '../../queries/health';
 import { ConfirmDialog, Figure, Notice, Stack, ValueRow } from '../../ui';
 import { partTexts } from './part-texts';
-import { useStartTrack } from './start-track';
+import { useStartPart } from './start-part';
 
 interface ConfirmPartDialogProps {
   track: Track;
@@ -25,7 +25,7 @@ export function ConfirmPartDialog({
   onClose,
 }: ConfirmPartDialogProps): ReactNode {
   const t = useTexts(partTexts);
-  const start = useStartTrack(track, onDone);
+  const start = useStartPart(track, onDone);
   // Counted once: after a lost reply, the track may already show the change.
   const [{ firstNo, lastNo, givenUp, takenBack }] = useState(partChange(track, part));
   const givenUpText = track.period < useHealth().currentPeriod ? t.givenUpLateText : t.givenUpText;

@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAction, useBackend } from '../../state';
+import { useAddTrack } from '../../queries/tracks';
 import { ConfirmDialog, formatNumber, Notice, Stack, Text, toast, ValueRow } from '../../ui';
 import { addTexts } from './add-texts';
 import type { TypedTrack } from './form';
@@ -29,7 +29,6 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
   const part = useTexts(partTexts);
   const words = useWords();
   const navigation = useAppNavigation();
-  const backend = useBackend();
   const { period, prefix, startNo, endNo, firstNo, lastNo } = track;
   const elsewhere = outsidePart(track);
   const size = formatNumber(rangeSize(track));
@@ -40,13 +39,10 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
     navigation.popTo('Tracks');
   }
 
-  const add = useAction(
-    () => backend.addTrack(track),
-    () => {
-      toast(t.added);
-      leave();
-    },
-  );
+  const add = useAddTrack(track, () => {
+    toast(t.added);
+    leave();
+  });
   // As it is when a lost reply is tried again.
   const isHere = add.error instanceof Refusal && add.error.extras.otherTrack === rangeLabel(track);
 

@@ -9,7 +9,7 @@ import { Button, ConfirmDialog, Figure, Notice, Text } from '../../ui';
 import { ConfirmPartDialog } from './ConfirmPartDialog';
 import { readSerial, resolverOf } from './form';
 import { partTexts } from './part-texts';
-import { useStartTrack } from './start-track';
+import { useStartPart } from './start-part';
 import { TrackField } from './TrackField';
 
 type PartForm = Record<keyof TrackPart, string>;
@@ -30,7 +30,7 @@ export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): R
   const [defaultValues] = useState(formOf(track));
   const [toConfirm, setToConfirm] = useState<Partial<TrackPart> | null>(null);
   const stopped = track.state === 'stopped';
-  const start = useStartTrack(track, onClose);
+  const start = useStartPart(track, onClose);
 
   function readPart({ firstNo, lastNo }: PartForm): Partial<TrackPart> {
     // A till may be selling meanwhile, so a first number that was left alone is not sent.

@@ -2,7 +2,7 @@ import type { Track, TrackImport } from '@einvoice/core/api/track';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useAction, useBackend, useDevice } from '../../state';
+import { useImportTracks } from '../../queries/tracks';
 import { Button, Dialog } from '../../ui';
 import { addTexts } from './add-texts';
 import { FirstNumberDialog } from './FirstNumberDialog';
@@ -13,15 +13,10 @@ import { ImportFailure } from './ImportFailure';
 export function ImportButton(): ReactNode {
   const t = useTexts(addTexts);
   const words = useWords();
-  const backend = useBackend();
-  const device = useDevice();
   const [result, setResult] = useState<TrackImport | null>(null);
   const [[toAsk, ...toAskLater], setToAsk] = useState<Track[]>([]);
 
-  const importFile = useAction(async () => {
-    const file = await device.pickFile();
-    if (file) setResult(await backend.importTracks(file));
-  });
+  const importFile = useImportTracks(setResult);
 
   return (
     <>

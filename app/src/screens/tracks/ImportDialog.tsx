@@ -1,7 +1,7 @@
 import type { Track, TrackImport } from '@einvoice/core/api/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useAction, useBackend } from '../../state';
+import { useStartWholeTracks } from '../../queries/tracks';
 import { Button, Dialog, ErrorNotice, Segmented, Stack } from '../../ui';
 import { addTexts } from './add-texts';
 import { ImportResult } from './ImportResult';
@@ -19,14 +19,16 @@ const isWaiting = ({ state }: Track): boolean => state === 'waiting';
 export function ImportDialog({ result, onShared, onClose }: ImportDialogProps): ReactNode {
   const t = useTexts(addTexts);
   const words = useWords();
-  const backend = useBackend();
   const tracks = [...result.added, ...result.unchanged.filter(isWaiting)];
   const [shared, setShared] = useState(tracks.length > 0 ? undefined : false);
 
-  const answer = useAction(async () => {
-    if (shared) return onShared(tracks);
-    for (const { id } of tracks.filter(isWaiting)) await backend.startTrack(id);
-  }, onClose);
+  const start = useStartWholeTracks(onClose);
+
+  function answer(): void {
+    if (!shared) return start.run(tracks.filter(isWaiting));
+    onShared(tracks);
+    onClose();
+  }
 
   const actions = (
     <Stack grow>
@@ -41,13 +43,13 @@ export function ImportDialog({ result, onShared, onClose }: ImportDialogProps): 
           onChange={setShared}
         />
       )}
-      <ErrorNotice error={answer.error} />
+      <ErrorNotice error={start.error} />
       <Button
         kind="main"
         label={shared ? t.continue : words.done}
         disabled={shared === undefined}
-        busy={answer.busy}
-        onPress={answer.run}
+        busy={start.busy}
+        onPress={answer}
       />
     </Stack>
   );

@@ -2,7 +2,7 @@ import type { Track } from '@einvoice/core/api/track';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useCan, useHealth } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
 import { Card, Empty, Text } from '../../ui';
 import { texts } from './texts';
 import { TrackRow } from './TrackRow';

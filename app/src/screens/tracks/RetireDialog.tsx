@@ -2,11 +2,9 @@ import type { Track } from '@einvoice/core/api/track';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useAction, useBackend } from '../../state';
+import { useRetireTrack, type Retirement } from '../../queries/tracks';
 import { ConfirmDialog, Figure, formatNumber, Notice, Segmented, Text, toast } from '../../ui';
 import { texts } from './texts';
-
-export type Retirement = 'stop' | 'delete';
 
 interface RetireDialogProps {
   track: Track;
@@ -16,19 +14,15 @@ interface RetireDialogProps {
 
 export function RetireDialog({ track, how, onClose }: RetireDialogProps): ReactNode {
   const t = useTexts(texts);
-  const backend = useBackend();
   const typed = track.source === 'typed';
   // Either wrong answer misreports numbers, so a typed track has no default.
   const [allocated, setAllocated] = useState(typed ? undefined : true);
   const { title, text, done } = t.retire[how];
 
-  const retire = useAction(
-    (): Promise<unknown> => backend[`${how}Track`](track.id, { allocated }),
-    () => {
-      toast(done);
-      onClose();
-    },
-  );
+  const retire = useRetireTrack(track.id, how, () => {
+    toast(done);
+    onClose();
+  });
 
   return (
     <ConfirmDialog
@@ -38,7 +32,7 @@ export function RetireDialog({ track, how, onClose }: RetireDialogProps): ReactN
       disabled={allocated === undefined}
       busy={retire.busy}
       error={retire.error}
-      onConfirm={retire.run}
+      onConfirm={() => retire.run({ allocated })}
       onClose={onClose}
     >
       <Figure bold>{rangeLabel(track)}</Figure>

@@ -1,10 +1,11 @@
 import type { Track } from '@einvoice/core/api/track';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
+import type { Retirement } from '../../queries/tracks';
 import { Button, Row } from '../../ui';
 import { FirstNumberDialog } from './FirstNumberDialog';
 import { partTexts } from './part-texts';
-import { RetireDialog, type Retirement } from './RetireDialog';
+import { RetireDialog } from './RetireDialog';
 import { texts } from './texts';
 
 export function TrackActions({ track }: { track: Track }): ReactNode {

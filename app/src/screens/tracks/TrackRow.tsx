@@ -6,7 +6,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { useCan } from '../../state';
+import { useCan } from '../../queries/health';
 import {
   Badge,
   Figure,

@@ -1,11 +1,12 @@
-import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type { Track } from '@einvoice/core/api/track';
 import { isInDoubt } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useHealth, usePagedQuery, type PagedQuery } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
+import type { PagedQuery } from '../../queries/server-query';
+import { useTracks } from '../../queries/tracks';
 import { Button, Loaded, Row } from '../../ui';
 import { addTexts } from './add-texts';
 import { ImportButton } from './ImportButton';
@@ -16,9 +17,7 @@ export function TracksScreen({ navigation }: ScreenProps<'Tracks'>): ReactNode {
   const add = useTexts(addTexts);
   const words = useWords();
   const isAdmin = useCan('admin');
-  const query = usePagedQuery(['tracks'], (backend, cursor) =>
-    backend.tracks({ cursor, limit: MAX_PAGE_SIZE }),
-  );
+  const query = useTracks();
   const footer = isAdmin && (
     <Row wrap align="stretch">
       <Button grow label={add.title} onPress={() => navigation.navigate('AddTrack')} />

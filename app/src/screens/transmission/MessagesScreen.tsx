@@ -5,7 +5,7 @@ import { MessageRow } from '../../components/messages/MessageRow';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePagedQuery } from '../../state';
+import { useMessages } from '../../queries/messages';
 import { Button, Empty, optionsOf, PagedList, Row, Rule, Select, ToggleChip } from '../../ui';
 import { texts } from './texts';
 
@@ -14,9 +14,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
   const words = useWords();
   const { state, type, invoiceId, oldestFirst } = route.params ?? {};
   const filters = { state, type, invoiceId, oldestFirst };
-  const query = usePagedQuery(['messages', filters], (backend, cursor) =>
-    backend.messages({ ...filters, cursor }),
-  );
+  const query = useMessages(filters);
   const all = { value: undefined, label: words.all };
 
   const header = (

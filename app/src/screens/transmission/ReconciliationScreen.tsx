@@ -2,14 +2,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
-import { usePagedQuery } from '../../state';
+import { useReconciledDays } from '../../queries/messages';
 import { Empty, PagedList } from '../../ui';
 import { DayRow } from './DayRow';
 import { reconciliationTexts } from './texts';
 
 export function ReconciliationScreen(): ReactNode {
   const t = useTexts(reconciliationTexts);
-  const query = usePagedQuery(['days'], (backend, cursor) => backend.reconciledDays({ cursor }));
+  const query = useReconciledDays();
   return (
     <Screen title={t.title} scroll={false} onRefresh={query.refetch}>
       <PagedList

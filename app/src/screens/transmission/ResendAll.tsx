@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { remedyTexts } from '../../components/messages/remedy-texts';
 import { useTexts } from '../../i18n';
-import { useBackend } from '../../state';
+import { useResendAll } from '../../queries/messages';
 import { toast } from '../../ui';
 
 export function ResendAll(): ReactNode {
   const t = useTexts(remedyTexts);
-  const backend = useBackend();
+  const resendAll = useResendAll();
   return (
     <ConfirmButton
       kind="main"
       icon={RotateCw}
       label={t.resendAll}
       question={{ title: t.resendAll, text: t.resendAllText, confirmLabel: t.resendAllConfirm }}
-      onConfirm={async () => toast(t.resent(await backend.resendAll()))}
+      onConfirm={async () => toast(t.resent(await resendAll()))}
     />
   );
 }

@@ -1,41 +1,23 @@
-import type { Message, TransmissionSummary } from '@einvoice/core/api/message';
-import type { Page } from '@einvoice/core/api/page';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import type { Backend } from '../../backend/backend';
 import { MessageRow } from '../../components/messages/MessageRow';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useCan, useHealth, useServerQuery } from '../../state';
+import { useCan, useHealth } from '../../queries/health';
+import { useTransmissionOverview, type Overview } from '../../queries/messages';
 import { Card, ListRow, Loaded, Text } from '../../ui';
 import { Counts } from './Counts';
 import { ResendAll } from './ResendAll';
 import { reconciliationTexts, texts } from './texts';
-
-const POLL_MS = 5_000;
-const FAILURES_SHOWN = 10;
-
-interface Overview {
-  summary: TransmissionSummary;
-  failures: Page<Message>;
-}
-
-async function readOverview(backend: Backend): Promise<Overview> {
-  const [summary, failures] = await Promise.all([
-    backend.transmissionSummary(),
-    backend.messages({ state: 'failed', limit: FAILURES_SHOWN }),
-  ]);
-  return { summary, failures };
-}
 
 export function TransmissionScreen({ navigation }: ScreenProps<'Transmission'>): ReactNode {
   const t = useTexts(texts);
   const reconciliation = useTexts(reconciliationTexts);
   const words = useWords();
   const isAdmin = useCan('admin');
-  const query = useServerQuery(['transmission'], readOverview, { refetchInterval: POLL_MS });
+  const query = useTransmissionOverview();
   const hasFailures = Boolean(query.data?.failures.items.length);
   return (
     <Screen

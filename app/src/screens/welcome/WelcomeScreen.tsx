@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAction } from '../../state';
+import { useAction } from '../../queries/action';
 import { startDemo } from '../../state/session';
 import { Button, ErrorNotice, Heading, space, Stack, Text, useColors, useLayout } from '../../ui';
 import { texts } from './texts';

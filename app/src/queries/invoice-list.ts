@@ -3,7 +3,8 @@ import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { usePagedQuery, useServerClock, useServerQuery, type PagedQuery } from '../../state';
+import { useServerClock } from './health';
+import { usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 const POLL_MS = 3_000;
 
@@ -36,7 +37,7 @@ function withFreshRows(loaded: Pages, rows: InvoiceSummary[]): Pages {
  * A list that stays current at the same cost however far it is scrolled. Near the top it keeps and
  * polls two pages. Further down the pages stay put, and only the rows in view are read again.
  */
-export function useLiveList(filter: InvoiceQuery): LiveList {
+export function useInvoiceList(filter: InvoiceQuery): LiveList {
   const queries = useQueryClient();
   const serverNow = useServerClock();
   const [pageInView, setPageInView] = useState(0);
@@ -56,7 +57,7 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
     queryKey,
     async (backend, from): Promise<DatedPage> => {
       const [page, now] = await Promise.all([
-        backend.invoices({ ...filter, cursor: from }),
+        backend.listInvoices({ query: { ...filter, cursor: from } }),
         serverNow(),
       ]);
       return { ...page, readAt: now.toISOString() };
@@ -71,7 +72,9 @@ export function useLiveList(filter: InvoiceQuery): LiveList {
   const { refetch: readRowsInView } = useServerQuery(
     ['invoices-in-view', filter, cursor],
     async (backend) => {
-      const { items } = await backend.invoices({ ...filter, cursor, limit: 2 * DEFAULT_PAGE_SIZE });
+      const { items } = await backend.listInvoices({
+        query: { ...filter, cursor, limit: 2 * DEFAULT_PAGE_SIZE },
+      });
       update((loaded) => withFreshRows(loaded, items));
       return null;
     },

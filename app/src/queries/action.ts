@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isDefinite, isKeyRefusal } from '../backend/errors';
-import { queryClient } from './query-client';
+import { queryClient } from '../state/query-client';
 
-export interface Action<Input> {
-  run(input: Input): void;
+export interface Action<Input = void> {
+  run: (input: Input) => void;
   busy: boolean;
   error: Error | null;
-  reset(): void;
+  reset: () => void;
 }
 
 /**

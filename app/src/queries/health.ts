@@ -1,41 +1,21 @@
-import type { Alert } from '@einvoice/core/api/alert';
 import type { Health } from '@einvoice/core/api/health';
 import { roleAllows, type Role } from '@einvoice/core/api/key';
 import { later } from '@einvoice/core/time';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, use, useEffect, useEffectEvent } from 'react';
-import type { Backend } from '../backend/backend';
-import { amendConnection } from './connection';
-import { useDevice } from './device';
-import { usePreferences } from './preferences';
-import { queryClient } from './query-client';
-import { useSessionStore, type Session } from './session';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useDevice, usePreferences, useReachable, useSession } from '../state';
+import { amendConnection } from '../state/connection';
+import { HEALTH_QUERY_KEY, queryClient } from '../state/query-client';
+import type { Session } from '../state/session';
+import { useBackend } from './server-query';
 
 const POLL_MS = 15_000;
 const OFFLINE_POLL_MS = 3_000;
 
-// Handed down as context, so that screens are gone before their session is.
-export const SessionContext = createContext<Session | null>(null);
-
-export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('This screen needs a server or the demo.');
-  return session;
-}
-
-export const useBackend = (): Backend => useSession().backend;
-
-export const useIsDemo = (): boolean => use(SessionContext)?.credentials === null;
-
-export const useReachable = (): boolean => useSessionStore(({ contact }) => contact !== 'silent');
-
-export const useKeyRefused = (): boolean =>
-  useSessionStore(({ contact }) => contact === 'key_refused');
-
 const healthQuery = ({ backend, health }: Session) =>
   queryOptions({
-    queryKey: ['health'],
-    queryFn: () => backend.health(),
+    queryKey: HEALTH_QUERY_KEY,
+    queryFn: () => backend.getHealth({}),
     initialData: health,
     // The saved reply may be days old, and must not be taken for the time.
     initialDataUpdatedAt: 0,
@@ -82,13 +62,4 @@ export const useCan = (role: Role): boolean => roleAllows(useHealth().role, role
 export function usePrinter(): string | null {
   const chosen = usePreferences(({ printer }) => printer);
   return useHealth().features.printers.find((name) => name === chosen) ?? null;
-}
-
-export function useAlerts(): UseQueryResult<Alert[]> {
-  const backend = useBackend();
-  return useQuery({
-    queryKey: ['alerts'],
-    queryFn: async () => (await backend.alerts()).items,
-    refetchInterval: POLL_MS,
-  });
 }

@@ -9,10 +9,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Backend } from '../backend/backend';
-import { useBackend } from './server';
+import { useSession } from '../state';
 
-// Both rest while their screen is covered, and refresh when it comes back.
+export const useBackend = (): Backend => useSession().backend;
 
+/** Rests while its screen is covered, and refreshes when it comes back. */
 export function useServerQuery<Data>(
   queryKey: QueryKey,
   read: (backend: Backend) => Promise<Data>,

@@ -2,8 +2,8 @@ import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { DEFAULT_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { readJson, useReachable, useStores } from '../../state';
-import type { LiveList } from './live-list';
+import { readJson, useReachable, useStores } from '../state';
+import type { LiveList } from './invoice-list';
 
 const STORED_AS = 'last-page';
 /** A server that is well answers sooner, so that old rows do not flash by at every launch. */

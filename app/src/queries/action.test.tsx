@@ -2,8 +2,8 @@ import { Refusal } from '@einvoice/core/refusal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { NoAnswer } from '../backend/errors';
+import { queryClient } from '../state/query-client';
 import { useAction } from './action';
-import { queryClient } from './query-client';
 
 jest.useFakeTimers();
 

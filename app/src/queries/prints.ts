@@ -1,11 +1,14 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { InvoiceFile, Print, PrintRequest } from '@einvoice/core/api/print';
 import { Refusal } from '@einvoice/core/refusal';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import type { DialogOutcome, NamedFile } from '../../device/device';
-import { useAction, useBackend, useServerQuery, type Action } from '../../state';
-import { acceptDelivery, dropPrint, dropUndelivered, markAwaited } from './undelivered';
+import { fileAt, type Backend } from '../backend/backend';
+import type { DialogOutcome, NamedFile } from '../device/device';
+import { useAction, type Action } from './action';
+import { useBackend, useServerQuery } from './server-query';
+import { acceptDelivery, dropPrint, dropUndelivered, markAwaited } from './undelivered-prints';
 
 /** For one of the server's printers. */
 interface PrinterJob {
@@ -31,13 +34,24 @@ export interface Prints {
   dismiss(): void;
 }
 
+const readFile = (
+  backend: Backend,
+  id: string,
+  file: InvoiceFile,
+  print?: string,
+): Promise<NamedFile> => backend[fileAt(`/invoices/:id/${file}`)]({ id, query: { print } });
+
+/** The server draws what the next print would be, marked as a preview, and records nothing. */
+export const useProofPreview = (id: string, file: InvoiceFile): UseQueryResult<NamedFile> =>
+  useServerQuery(['proof', id, file], (backend) => readFile(backend, id, file), { gcTime: 0 });
+
 /** Puts an invoice on paper or in a file. A proof is recorded first, so there is one original. */
-export function usePrints(invoice: InvoiceSummary): Prints {
+export function usePrints({ id, printed }: InvoiceSummary): Prints {
   const backend = useBackend();
   const [latest, setLatest] = useState<Prints['latest']>(null);
   const [acted, setActed] = useState(false);
-  const history = useServerQuery(['prints', invoice.id], () => backend.prints(invoice.id), {
-    enabled: invoice.printed && !acted,
+  const history = useServerQuery(['prints', id], () => backend.listPrints({ id }), {
+    enabled: printed && !acted,
     gcTime: 0,
   });
   // Beside a job that failed, "Nothing came out" would take back paper that did come out.
@@ -51,22 +65,24 @@ export function usePrints(invoice: InvoiceSummary): Prints {
     const asked = JSON.stringify(request);
     const used = openKeys.current.get(asked) ?? key ?? uuid();
     openKeys.current.set(asked, used);
-    const print = await backend.printInvoice(invoice.id, request, used).catch(unconfirmedPrint);
+    const print = await backend
+      .printInvoice({ id, body: request, key: used })
+      .catch(unconfirmedPrint);
     openKeys.current.delete(asked);
     setLatest(print);
   }
 
   async function recordAndHandOver({ file, deliver }: DeviceJob): Promise<void> {
     const key = uuid();
-    await markAwaited(invoice.id, key);
-    const print = await backend.printInvoice(invoice.id, {}, key);
+    await markAwaited(id, key);
+    const print = await backend.printInvoice({ id, body: {}, key });
     let outcome: DialogOutcome = 'cancelled';
     try {
-      const drawn = await backend.invoiceFile(invoice.id, file, print.id);
+      const drawn = await readFile(backend, id, file, print.id);
       // From here paper may exist, even if the app is closed before the dialog answers.
-      if (await acceptDelivery(invoice.id, key)) outcome = await deliver(drawn);
+      if (await acceptDelivery(id, key)) outcome = await deliver(drawn);
     } finally {
-      setLatest(outcome === 'done' ? print : await dropPrint(backend, invoice.id, key));
+      setLatest(outcome === 'done' ? print : await dropPrint(backend, id, key));
     }
   }
 
@@ -79,10 +95,10 @@ export function usePrints(invoice: InvoiceSummary): Prints {
     dismiss();
     // A transaction detail claims no prize, so any number of them may exist.
     if ('file' in asked && asked.file.startsWith('detail.')) {
-      await asked.deliver(await backend.invoiceFile(invoice.id, asked.file));
+      await asked.deliver(await readFile(backend, id, asked.file));
       return;
     }
-    await dropUndelivered(backend, invoice.id);
+    await dropUndelivered(backend, id);
     await ('file' in asked ? recordAndHandOver(asked) : record(asked));
   });
 
@@ -92,7 +108,7 @@ export function usePrints(invoice: InvoiceSummary): Prints {
     setLatest(print);
   }
 
-  return { invoiceId: invoice.id, job, latest, earlier, showCancelled, dismiss };
+  return { invoiceId: id, job, latest, earlier, showCancelled, dismiss };
 }
 
 function unconfirmedPrint(error: unknown): NonNullable<Prints['latest']> {

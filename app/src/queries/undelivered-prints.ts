@@ -1,7 +1,7 @@
 import type { Print } from '@einvoice/core/api/print';
-import type { Backend } from '../../backend/backend';
-import { isDefinite } from '../../backend/errors';
-import { readJson, useStores } from '../../state';
+import type { Backend } from '../backend/backend';
+import { isDefinite } from '../backend/errors';
+import { readJson, useStores } from '../state';
 
 // A print is undelivered from the moment it is asked for until its file is on the device. Its
 // idempotency key is stored meanwhile, so that a broken connection or a reload cannot use up the original.
@@ -40,9 +40,12 @@ export async function dropPrint(
 ): Promise<Print | null> {
   await mark(invoiceId, key, 'dropped');
   const cancelled = await backend
-    .printInvoice(invoiceId, {}, key)
-    .then(({ id }) => backend.cancelPrint(invoiceId, id))
-    .catch((error: unknown) => (isDefinite(error) ? null : Promise.reject(error)));
+    .printInvoice({ id: invoiceId, body: {}, key })
+    .then(({ id }) => backend.cancelPrint({ id: invoiceId, printId: id, body: {} }))
+    .catch((error: unknown) => {
+      if (isDefinite(error)) return null;
+      throw error;
+    });
   await mark(invoiceId, key);
   return cancelled;
 }

@@ -1,0 +1,58 @@
+import type { Invoice, InvoiceSummary, SoldItem, Takings } from '@einvoice/core/api/invoice';
+import type { Page } from '@einvoice/core/api/page';
+import type { ScannedProof } from '@einvoice/core/invoices/proof-barcode';
+import { keepPreviousData, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '../state/query-client';
+import { useAction, type Action } from './action';
+import { useBackend, useServerQuery } from './server-query';
+
+const INVOICE_POLL_MS = 2_000;
+const TAKINGS_POLL_MS = 5_000;
+
+const invoiceKey = (id: string): QueryKey => ['invoice', id];
+
+/** Follows the invoice, so that a verdict or another till's void shows by itself. */
+export const useInvoice = (id: string): UseQueryResult<Invoice> =>
+  useServerQuery(invoiceKey(id), (backend) => backend.getInvoice({ id }), {
+    refetchInterval: INVOICE_POLL_MS,
+  });
+
+/** Lets `useInvoice` show a write's reply at once. */
+export function cacheInvoice(invoice: Invoice): void {
+  queryClient.setQueryData(invoiceKey(invoice.id), invoice);
+}
+
+export const useTodaysTakings = (): UseQueryResult<Takings> =>
+  useServerQuery(['takings'], (backend) => backend.getTakings({}), {
+    refetchInterval: TAKINGS_POLL_MS,
+  });
+
+export const useSoldItems = (q: string): UseQueryResult<Page<SoldItem>> =>
+  useServerQuery(['sold-items', q], (backend) => backend.listSoldItems({ query: { q } }), {
+    placeholderData: keepPreviousData,
+  });
+
+/** Gives the function that looks up the invoice of a scanned proof. */
+export function useFindInvoice(): (proof: ScannedProof) => Promise<InvoiceSummary | undefined> {
+  const backend = useBackend();
+  return async ({ number, period }) => {
+    const { items } = await backend.listInvoices({ query: { q: number, period } });
+    return items.find((invoice) => invoice.number === number);
+  };
+}
+
+/** It runs with the reason. */
+export function useCorrectInvoice(
+  id: string,
+  how: 'void' | 'annul',
+  onDone: (corrected: Invoice) => void,
+): Action<string> {
+  const backend = useBackend();
+  return useAction(
+    (reason, key) => backend[`${how}Invoice`]({ id, body: { reason }, key }),
+    (corrected) => {
+      cacheInvoice(corrected);
+      onDone(corrected);
+    },
+  );
+}

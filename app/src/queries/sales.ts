@@ -1,0 +1,124 @@
+import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { v4 as uuid } from 'uuid';
+import type { Backend } from '../backend/backend';
+import { isDefinite } from '../backend/errors';
+import type { Store } from '../device/device';
+import { useDevice, useStores } from '../state';
+import { queryClient } from '../state/query-client';
+import { windowSlot, type Slot } from '../state/slot';
+import { useHealth } from './health';
+import { useBackend, useServerQuery } from './server-query';
+
+/**
+ * The idempotency key of the sale in hand. It is stored before it is first sent, and given up only
+ * when the cashier has been shown its invoice. Until then every submit carries it, whatever was
+ * edited, so the server makes one invoice at most.
+ */
+interface SaleKey {
+  key: string;
+  /** The API key's name, within which the server knows the key. */
+  issuedBy: string;
+  /** A reissue outlasts a reload, and must end if it was issued. Version 0.1.0 stored none. */
+  draftName?: string;
+  /** Whether any submit has gone without a definite answer. */
+  inDoubt: boolean;
+}
+
+export type LastSale =
+  | { outcome: 'answered' | 'unknown' | 'not_issued' }
+  | { outcome: 'issued'; invoice: Invoice; draftName?: string };
+
+const LAST_SALE = ['last-sale'];
+const LOOK_UP_MS = 2_000;
+
+const slots = new WeakMap<Store, Slot<SaleKey>>();
+
+function useKeySlot(): Slot<SaleKey> {
+  const { storage } = useStores();
+  const { claim } = useDevice();
+  const slot = slots.get(storage) ?? windowSlot<SaleKey>('sale-key', storage, claim);
+  slots.set(storage, slot);
+  return slot;
+}
+
+/** What became of this window's last sale. It asks until the cashier has been told. */
+export function useLastSale({ enabled }: { enabled: boolean }): UseQueryResult<LastSale> {
+  const slot = useKeySlot();
+  const { keyName } = useHealth();
+  return useServerQuery(LAST_SALE, (backend) => lookUpLastSale(backend, slot, keyName), {
+    enabled,
+    gcTime: 0,
+    refetchInterval: ({ state }) => state.data?.outcome !== 'answered' && LOOK_UP_MS,
+  });
+}
+
+export function noteLastSale(lastSale: LastSale): void {
+  queryClient.setQueryData(LAST_SALE, lastSale);
+}
+
+interface Sales {
+  submit: (request: InvoiceRequest, draftName: string) => Promise<Invoice>;
+  /** The cashier has seen the invoice, so the next sale gets a new idempotency key. */
+  acknowledge: () => Promise<void>;
+}
+
+export function useSales(): Sales {
+  const backend = useBackend();
+  const slot = useKeySlot();
+  const issuedBy = useHealth().keyName;
+  return {
+    submit: (request, draftName) => submitSale(backend, slot, request, { issuedBy, draftName }),
+    async acknowledge() {
+      await slot.clear();
+      await queryClient.cancelQueries({ queryKey: LAST_SALE });
+      noteLastSale({ outcome: 'answered' });
+    },
+  };
+}
+
+async function submitSale(
+  backend: Backend,
+  slot: Slot<SaleKey>,
+  request: InvoiceRequest,
+  sender: Pick<SaleKey, 'issuedBy' | 'draftName'>,
+): Promise<Invoice> {
+  const held = (await slot.read()) ?? { key: uuid(), inDoubt: false };
+  await slot.write({ ...held, ...sender, inDoubt: true });
+  try {
+    return await backend.issueInvoice({ body: request, key: held.key });
+  } catch (error) {
+    // A refusal answers this submit, and says nothing about an earlier one.
+    if (isDefinite(error)) await slot.write({ ...held, issuedBy: sender.issuedBy });
+    throw error;
+  }
+}
+
+async function lookUpLastSale(
+  backend: Backend,
+  slot: Slot<SaleKey>,
+  caller: string,
+): Promise<LastSale> {
+  const held = await slot.read();
+  if (!held) return { outcome: 'answered' };
+  try {
+    const invoice = await findInvoice(backend, held, caller);
+    if (invoice) return { outcome: 'issued', invoice, draftName: held.draftName };
+    return { outcome: held.inDoubt ? 'not_issued' : 'answered' };
+  } catch {
+    return { outcome: held.inDoubt ? 'unknown' : 'answered' };
+  }
+}
+
+async function findInvoice(
+  backend: Backend,
+  { key, issuedBy }: SaleKey,
+  caller: string,
+): Promise<Invoice | undefined> {
+  // After a change of API key, only the former key's own invoices can tell.
+  const query = issuedBy === caller ? { idempotencyKey: key } : { issuedBy, limit: MAX_PAGE_SIZE };
+  const { items } = await backend.listInvoices({ query });
+  const found = items.find(({ idempotencyKey }) => idempotencyKey === key);
+  return found && backend.getInvoice({ id: found.id });
+}
