@@ -4,7 +4,7 @@ import { formatMoney } from './format';
 import { Rule } from './Rule';
 import { Row, Stack } from './Stack';
 import { Figure, Text } from './Text';
-import { space } from './theme';
+import { space, type ColorName } from './theme';
 
 interface ValueRowProps {
   label: string;
@@ -12,21 +12,23 @@ interface ValueRowProps {
   /** Sets the value in the monospaced face. */
   figure?: boolean;
   bold?: boolean;
+  /** For both the label and the value. */
+  color?: ColorName;
 }
 
 /** A line of a receipt: the label on the left and the value flush right. */
-export function ValueRow({ label, value, figure, bold }: ValueRowProps): ReactNode {
+export function ValueRow({ label, value, figure, bold, color }: ValueRowProps): ReactNode {
   const Value = figure ? Figure : Text;
   return (
     <Row wrap style={styles.line}>
-      <Text color={bold ? 'ink' : 'faded'} bold={bold}>
+      <Text color={color ?? (bold ? 'ink' : 'faded')} bold={bold}>
         {label}
       </Text>
       <View style={styles.value}>
         {typeof value === 'object' ? (
           value
         ) : (
-          <Value style={styles.wrapping} selectable align="right" bold={bold}>
+          <Value style={styles.wrapping} selectable align="right" bold={bold} color={color}>
             {value}
           </Value>
         )}

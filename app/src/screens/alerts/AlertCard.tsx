@@ -9,7 +9,7 @@ import { Failure } from '../../components/Failure';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
-import { PLACES, type Place } from './places';
+import { linkTo, type Place } from './places';
 import { texts } from './texts';
 
 const LOOKS = {
@@ -69,7 +69,7 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
           <Button
             icon={ArrowRight}
             label={t.go[place]}
-            onPress={() => navigation.dispatch(PLACES[place])}
+            onPress={() => navigation.dispatch(linkTo(place, alert))}
           />
         </Row>
       )}

@@ -1,16 +1,21 @@
 import type { Alert, AlertKind } from '@einvoice/core/api/alert';
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
-export const PLACES = {
-  failures: CommonActions.navigate('Transmission', undefined, { pop: true }),
-  transmission: CommonActions.navigate('Transmission', undefined, { pop: true }),
-  unconfirmed: CommonActions.navigate('Messages', { state: 'taken', oldestFirst: true }),
-  waiting: CommonActions.navigate('Messages', { state: 'pending', oldestFirst: true }),
-  days: CommonActions.navigate('Reconciliation'),
-  tracks: CommonActions.navigate('Tracks', undefined, { pop: true }),
+const { navigate } = CommonActions;
+
+const PLACES = {
+  failures: () => navigate('Transmission', undefined, { pop: true }),
+  transmission: () => navigate('Transmission', undefined, { pop: true }),
+  unconfirmed: () => navigate('Messages', { state: 'taken', oldestFirst: true }),
+  waiting: () => navigate('Messages', { state: 'pending', oldestFirst: true }),
+  days: () => navigate('Reconciliation'),
+  tracks: () => navigate('Tracks', undefined, { pop: true }),
+  period: ({ period }: Alert) => navigate('Period', { period }, { pop: true }),
 };
 
 export type Place = keyof typeof PLACES;
+
+export const linkTo = (place: Place, alert: Alert): NavigationAction => PLACES[place](alert);
 
 const PLACE_OF: Record<AlertKind, Place | null> = {
   database_behind: null,
@@ -28,7 +33,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   turnkey_database_unreachable: null,
   result_unreadable: null,
   unknown_number: 'tracks',
-  numbers_missing: null,
+  numbers_missing: 'period',
   no_numbers: 'tracks',
   numbers_low: 'tracks',
   no_track_next_period: 'tracks',

@@ -15,6 +15,7 @@ export const texts = defineTexts({
       waiting: 'See what is waiting',
       days: 'Open Daily reconciliation',
       tracks: 'Open Tracks',
+      period: 'Open Period',
     },
   },
   zh: {
@@ -31,6 +32,7 @@ export const texts = defineTexts({
       waiting: '查看待上傳的資料',
       days: '查看每日對帳',
       tracks: '前往字軌',
+      period: '查看期別報表',
     },
   },
 });

@@ -18,18 +18,27 @@ export function ClosingCard({ report }: { report: PeriodReport }): ReactNode {
   const [asking, setAsking] = useState(false);
   const { period, closedAt, closable, accountedFor, tracksInDoubt } = report;
   const closed = closedAt !== null;
+  const anyMissing = report.numbers.missing > 0;
   return (
     <Card
       title={t.closing}
       aside={<Badge icon={closed ? Lock : LockOpen} label={closed ? t.closed : t.open} />}
     >
       {accountedFor && <Notice tone="good" title={t.accountedFor} />}
+      {anyMissing && (
+        <Notice tone="bad" text={t.numbersMissing}>
+          <Button
+            label={t.seeAlerts}
+            onPress={() => navigation.navigate('Alerts', undefined, { pop: true })}
+          />
+        </Notice>
+      )}
       {tracksInDoubt > 0 && (
         <Notice tone="warn" text={t.tracksInDoubt}>
           <Button label={t.seeTracks} onPress={() => navigation.navigate('Tracks')} />
         </Notice>
       )}
-      {closed && !accountedFor && tracksInDoubt === 0 && (
+      {closed && !accountedFor && tracksInDoubt === 0 && !anyMissing && (
         <Notice tone="warn" text={t.notYetAccountedFor}>
           <Button label={t.seeTransmission} onPress={() => navigation.navigate('Transmission')} />
         </Notice>

@@ -8,7 +8,7 @@ import { Fold } from './Fold';
 import { numberTexts } from './number-texts';
 
 const USUAL = ['issued', 'voided', 'unconfirmed', 'blank'] as const;
-const RARE = ['elsewhere', 'unallocated'] as const;
+const RARE = ['elsewhere', 'unallocated', 'missing'] as const;
 
 export function NumbersCard({
   report: { period, numbers, tracks },
@@ -47,7 +47,13 @@ function Standing({ counts }: { counts: NumberCounts }): ReactNode {
   return (
     <Stack gap="xs">
       {[...USUAL, ...RARE.filter((name) => counts[name] > 0)].map((name) => (
-        <ValueRow key={name} figure label={t.standing[name]} value={formatNumber(counts[name])} />
+        <ValueRow
+          key={name}
+          figure
+          color={name === 'missing' ? 'bad' : undefined}
+          label={t.standing[name]}
+          value={formatNumber(counts[name])}
+        />
       ))}
     </Stack>
   );

@@ -11,6 +11,7 @@ export const numberTexts = defineTexts({
       blank: 'Blank',
       elsewhere: 'Used elsewhere',
       unallocated: 'Never allocated',
+      missing: 'Missing',
     },
     allNumbers: 'All numbers',
     byTrack: 'Track by track',
@@ -23,6 +24,9 @@ export const numberTexts = defineTexts({
     tracksInDoubt:
       'A track needs its first free number, or must be imported again. Until then, its blank numbers are not all reported.',
     seeTracks: 'Open Tracks',
+    numbersMissing:
+      'Some numbers are missing: their track has gone past them, with no invoice and no record of another use. The period is not accounted for until they are settled.',
+    seeAlerts: 'Open Alerts',
     closedAt: 'Closed on',
     closesAt: 'Closes automatically on',
     closableFrom: 'Can be closed from',
@@ -47,6 +51,7 @@ export const numberTexts = defineTexts({
       blank: '空白未使用',
       elsewhere: '其他系統使用',
       unallocated: '平台未配號',
+      missing: '去向不明',
     },
     allNumbers: '號碼總數',
     byTrack: '各字軌明細',
@@ -58,6 +63,9 @@ export const numberTexts = defineTexts({
     seeTransmission: '查看上傳狀態',
     tracksInDoubt: '有字軌尚未設定起用號碼，或需要重新匯入。處理之前，它的空白號碼無法完整申報。',
     seeTracks: '查看字軌',
+    numbersMissing:
+      '有號碼去向不明：字軌已用過這些號碼，卻沒有發票，也沒有其他使用紀錄。處理之前，這一期的號碼無法向平台交代清楚。',
+    seeAlerts: '查看提醒',
     closedAt: '結算日期',
     closesAt: '自動結算日',
     closableFrom: '可手動結算日',
