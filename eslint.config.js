@@ -17,6 +17,18 @@ const SERVER_ROWS = [
   ['outbox', 'events', 'http', 'context.ts'],
   ['mig', 'turnkey', 'db', 'settings.ts'],
 ].map((row) => row.map((name) => `server/src/${name}`));
+const APP_ROWS = [
+  ['App.tsx', 'shell'],
+  ['screens'],
+  ['components'],
+  ['queries', 'keyboard'],
+  ['state'],
+  ['navigation', 'demo'],
+  ['ui'],
+  ['i18n'],
+  ['backend'],
+  ['device'],
+].map((row) => row.map((name) => `app/src/${name}`));
 
 const oneWay = (rows) =>
   rows.slice(1).map((row, index) => ({ target: row, from: rows.slice(0, index + 1).flat() }));
@@ -67,6 +79,57 @@ export default defineConfig(
             'JSXOpeningElement[name.name=/^(ScrollView|FlatList|LegendList)$/]:not(:has(> JSXAttribute[name.name=keyboardShouldPersistTaps]))',
           message:
             "Set keyboardShouldPersistTaps, or iOS swallows taps while the scanner's input has the focus.",
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/{src,web}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      '@typescript-eslint/require-await': 'off',
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [...oneWay(PROJECT_ROWS), ...oneWay(APP_ROWS), { target: 'app', from: 'server' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/{shell,screens,components,ui}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'backend', message: 'Use a hook from queries/.' },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/(react-query|query-client|server-query)$|/backend/(?!errors)',
+              allowTypeImports: true,
+              message: 'Use a hook from queries/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/screens/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^\\.\\./[^.]', message: 'Move what screens share to components/.' }],
         },
       ],
     },

@@ -6,9 +6,10 @@ import { NoAnswer } from './errors';
 const mimeTypeOf = (reply: XMLHttpRequest): string =>
   reply.getResponseHeader('content-type')?.split(';')[0] ?? '';
 
-export function jsonOf<Body>({ response }: XMLHttpRequest): Body {
+export function jsonOf<Body>(reply: XMLHttpRequest): Body {
+  const body = reply.response as string | ArrayBuffer;
   try {
-    return JSON.parse(typeof response === 'string' ? response : new TextDecoder().decode(response));
+    return JSON.parse(typeof body === 'string' ? body : new TextDecoder().decode(body)) as Body;
   } catch {
     throw new NoAnswer('not_our_server');
   }

@@ -8,16 +8,13 @@ import { Loading } from '../ui';
 export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  let loaded: { Component?: ComponentType<Props>; error?: unknown } = {};
+  let loaded: { Component?: ComponentType<Props>; error?: Error } = {};
   const loadOnce = async (): Promise<typeof loaded> =>
     loaded.Component ? loaded : (loaded = { Component: await load() });
 
   return function OnDemand(props: Props): ReactNode {
     const [{ Component, error }, setOutcome] = useState(loaded);
-    useEffect(
-      () => void loadOnce().then(setOutcome, (error: unknown) => setOutcome({ error })),
-      [],
-    );
+    useEffect(() => void loadOnce().then(setOutcome, (error: Error) => setOutcome({ error })), []);
     if (error) throw error;
     return Component ? <Component {...props} /> : <Loading />;
   };

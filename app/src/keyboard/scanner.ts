@@ -18,9 +18,9 @@ interface ScanHandlers<Snapshot> {
 /** The screen in front. */
 interface Receiver {
   isForm: boolean;
-  start(): void;
-  end(code: string): boolean;
-  typedAhead(text: string): void;
+  start: () => void;
+  end: (code: string) => boolean;
+  typedAhead: (text: string) => void;
 }
 
 // All screens share one reader. With one each, a scan of 8999 just after F2 could be read as 999.

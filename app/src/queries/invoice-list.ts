@@ -15,7 +15,7 @@ export interface LiveList {
   query: PagedQuery<InvoiceSummary>;
   /** When the first page was read, by the server's clock. No row is older. */
   readAt: string | undefined;
-  onFirstVisibleItemChanged(first: { index: number }): void;
+  onFirstVisibleItemChanged: (first: { index: number }) => void;
 }
 
 const firstPages = ({ pages, pageParams }: Pages): Pages => ({

@@ -30,8 +30,8 @@ export interface Prints {
   latest: (Pick<Print, 'id' | 'state'> & { printerError?: Refusal }) | null;
   /** The newest print that still counts from an earlier visit, until this one acts. */
   earlier?: Print;
-  showCancelled(print: Print): void;
-  dismiss(): void;
+  showCancelled: (print: Print) => void;
+  dismiss: () => void;
 }
 
 const readFile = (

@@ -5,7 +5,6 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { onDemand } from '../components/on-demand';
-import { Screen } from '../components/Screen';
 import { isDestination } from '../navigation/destinations';
 import type { RouteName, Routes, ScreenProps } from '../navigation/routes';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
@@ -20,8 +19,9 @@ function DeviceNavigator(props: NativeStackNavigatorProps): ReactNode {
   return <Navigator {...props} />;
 }
 
-const Stack: ReturnType<typeof createNativeStackNavigator<Routes>> =
-  createNavigatorFactory(DeviceNavigator)();
+const Stack = createNavigatorFactory(DeviceNavigator)() as ReturnType<
+  typeof createNativeStackNavigator<Routes>
+>;
 
 // Only the two screens that the app opens on are loaded at the start.
 function screen<Name extends RouteName>(

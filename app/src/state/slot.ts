@@ -4,9 +4,9 @@ import { readJson } from './stores';
 
 /** A place in storage that no other open window uses, and that a restart finds again. */
 export interface Slot<Value> {
-  read(): Promise<Value | null>;
-  write(value: Value): Promise<void>;
-  clear(): Promise<void>;
+  read: () => Promise<Value | null>;
+  write: (value: Value) => Promise<void>;
+  clear: () => Promise<void>;
 }
 
 const MAX_WINDOWS = 16;

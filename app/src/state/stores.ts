@@ -36,5 +36,5 @@ export function guardWrites(
 export const useStores = create<Stores>(memoryStores);
 
 export async function readJson<Value>(store: Store, name: string): Promise<Value | null> {
-  return JSON.parse((await store.get(name)) ?? 'null');
+  return JSON.parse((await store.get(name)) ?? 'null') as Value | null;
 }

@@ -62,7 +62,7 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void
 interface Query<Data> {
   data: Data | undefined;
   error: unknown;
-  refetch(): unknown;
+  refetch: () => unknown;
 }
 
 /** A query that has no data yet: a spinner, or why it failed. */

@@ -22,7 +22,7 @@ export async function withTemporaryFile<T>(
 
 export async function readAndDelete(url: string): Promise<Uint8Array<ArrayBuffer>> {
   const path = decodeURIComponent(url.replace('file://', ''));
-  const binary = atob(await fs.readFile(path, 'base64'));
+  const binary = atob((await fs.readFile(path, 'base64')) as string);
   await fs.unlink(path);
   return Uint8Array.from(binary, (character) => character.charCodeAt(0));
 }

@@ -21,7 +21,7 @@ export const nativeDevice: Device = {
   storage,
   runExclusive: taskQueue(),
   biometrics,
-  language: (Settings.get('AppleLanguages') as string[] | undefined)?.[0] ?? 'zh-Hant-TW',
+  language: Settings.get<string[]>('AppleLanguages')?.[0] ?? 'zh-Hant-TW',
   // iOS has no such setting for a running app.
   declareLanguage: () => {},
   suggestedServerUrl: null,

@@ -4,6 +4,7 @@ import { onDemand } from '../../components/on-demand';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Empty, Split, useLayout } from '../../ui';
+import type { FilterProps } from './Filters';
 import { InvoiceList } from './InvoiceList';
 import { listTexts } from './list-texts';
 
@@ -19,13 +20,17 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<'Invoices'>): 
       phone ? navigation.navigate('Invoice', { id }) : navigation.setParams({ selected: id }),
     [navigation, phone],
   );
+  const setFilter = useCallback<FilterProps['onFilter']>(
+    (change) => navigation.setParams(change),
+    [navigation],
+  );
 
   return (
     <Split
       list={
         <InvoiceList
           filter={filter}
-          onFilter={navigation.setParams}
+          onFilter={setFilter}
           selected={phone ? undefined : selected}
           onOpen={open}
         />

@@ -9,8 +9,8 @@ import { toast } from '../../ui';
 import { listTexts } from './list-texts';
 
 interface Destinations {
-  openInvoice(id: string): void;
-  startSale(): void;
+  openInvoice: (id: string) => void;
+  startSale: () => void;
 }
 
 /**

@@ -6,9 +6,9 @@ import { showNote } from './feedback';
 import { texts } from './texts';
 
 interface CarrierNotes {
-  notForBusiness(kind: CarrierType): void;
+  notForBusiness: (kind: CarrierType) => void;
   /** Speaks only if the edit has put a donation in a carrier's place, or the other way round. */
-  anyReplaced(before: Draft, edit: Edit): void;
+  anyReplaced: (before: Draft, edit: Edit) => void;
 }
 
 /** Says why a customer's code is not on the sale, and names the setting that would allow it. */

@@ -19,10 +19,10 @@ export interface Issuing {
   busy: boolean;
   error: unknown;
   lastSale: LastSale | undefined;
-  submit(): void;
+  submit: () => void;
   /** The two ways on from a last sale that turns out to have been issued. */
-  openLastSale(invoice: Invoice): void;
-  startAnother(invoice: Invoice): void;
+  openLastSale: (invoice: Invoice) => void;
+  startAnother: (invoice: Invoice) => void;
 }
 
 export function useIssuing(draftName: string, onSend: () => void): Issuing {

@@ -39,7 +39,7 @@ export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
   const then = tidied(draftOf(issued));
   const kept = ENTRIES.filter(
     ([entry]) => now[entry] && JSON.stringify(now[entry]) !== JSON.stringify(then[entry]),
-  ).flatMap(([, fields]) => fields.map((field) => [field, draft[field]]));
+  ).flatMap(([, fields]) => fields.map((field) => [field, draft[field]] as const));
 
   const items = unsoldLines(draft.items, issued.items);
   const { taxType, customsClearance, zeroTaxReason } = draft;

@@ -2,7 +2,7 @@ import type { TrackPart, TrackRequest } from '@einvoice/core/api/track';
 import { tidyCode } from '@einvoice/core/text';
 import type { Instant } from '@einvoice/core/time';
 import { acceptTrack, type Allocation } from '@einvoice/core/tracks/track';
-import type { FieldValues, Resolver } from 'react-hook-form';
+import type { FieldErrors, FieldValues, Resolver } from 'react-hook-form';
 import { fieldErrors } from '../../backend/errors';
 
 /** A track as it is typed. */
@@ -36,8 +36,10 @@ export const resolverOf =
     try {
       return { values: accept(form), errors: {} };
     } catch (refusal) {
-      const errors = fieldErrors(refusal).map(({ field, code }) => [field, { type: code }]);
-      return { values: {}, errors: Object.fromEntries(errors) };
+      const errors = fieldErrors(refusal).map(
+        ({ field, code }) => [field, { type: code }] as const,
+      );
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Form> };
     }
   };
 
