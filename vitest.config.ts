@@ -1,12 +1,22 @@
+import { globSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { LongestFirst, SlowestFiles } from './test/support/schedule.ts';
 
-const IN_CHROMIUM = 'test/acceptance/**/*.test.ts';
+const ALL = '{server/src,dev,test}/**/*.test.ts';
+const ON_WEB_BUILD = ['test/acceptance/**/*.test.ts', 'test/native/web-bundle.test.ts'];
+const MOCKING = globSync(ALL).filter((file) => readFileSync(file, 'utf8').includes('vi.mock('));
 
 export default defineConfig({
   test: {
-    // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    // Tests often wait, so there are more workers than cores. But each runs servers of its own, and
+    // PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(Math.floor(availableParallelism() * 1.5), 6),
+    // A worker loads the server and starts Chromium once, for all its files.
+    isolate: false,
+    globalSetup: ['test/support/setup/template-database.ts', 'test/support/setup/server-build.ts'],
+    sequence: { sequencer: LongestFirst },
+    reporters: ['default', new SlowestFiles()],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     // The server's worker threads inherit this, and run from source.
@@ -17,16 +27,18 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'node',
-          include: ['{server,dev,test}/**/*.test.ts'],
-          exclude: [...defaultExclude, 'test/deployment/**', IN_CHROMIUM],
+          include: [ALL],
+          exclude: [...defaultExclude, 'test/deployment/**', ...ON_WEB_BUILD, ...MOCKING],
         },
       },
+      // A mock does not reach the modules that an earlier file has loaded.
+      { extends: true, test: { name: 'isolated', include: MOCKING, isolate: true } },
       {
         extends: true,
         test: {
           name: 'acceptance',
-          include: [IN_CHROMIUM],
-          globalSetup: 'test/support/web-build.ts',
+          include: ON_WEB_BUILD,
+          globalSetup: 'test/support/setup/web-build.ts',
           testTimeout: 120_000,
         },
       },

@@ -18,6 +18,8 @@ export interface ShopOptions {
   webDir?: string;
   /** Gives Turnkey its database too, and the server its address. */
   turnkeyDatabase?: boolean;
+  /** A database to copy, in place of an empty one. */
+  templateUrl?: string;
 }
 
 /** What a server needs around it: a database, folders and a Turnkey. */
@@ -49,7 +51,7 @@ export interface Shop extends Premises, Server {
 }
 
 export async function preparePremises(options: ShopOptions): Promise<Premises> {
-  const database = await createDatabase('shop');
+  const database = await createDatabase('shop', options.templateUrl);
   const turnkeyDatabase = options.turnkeyDatabase ? await createDatabase('turnkey') : undefined;
   const dir = await mkdtemp(join(tmpdir(), 'einvoice-'));
   const env = {

@@ -10,7 +10,7 @@ const OWN_FILE = /^(\/assets\/|\/icon|\/manifest|blob:)/;
 test.for(['phone', 'desktop'] as const)(
   'check 11 on a %s: the demo leaves nothing behind',
   async (size) => {
-    const { page, url } = await openApp({ size, connected: false, serviceWorkers: 'block' });
+    const { page, url } = await openApp({ size, connected: false });
     const requested: string[] = [];
     page.on('request', (request) => requested.push(request.url().replace(url, '')));
     await startDemo(page);

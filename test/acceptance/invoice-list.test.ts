@@ -86,7 +86,7 @@ test('far down a long list, only the rows in view are read again', async () => {
 });
 
 test('a scrolled list keeps its place and its order, and a page that failed can be tried again', async () => {
-  const { page, shop } = await openApp({ serviceWorkers: 'block' });
+  const { page, shop } = await openApp();
   await Promise.all(Array.from({ length: 70 }, () => shop.issue()));
   await page.route(/cursor=/, (route) => route.fulfill({ status: 500 }));
   await button(page, /^AB10000069/).hover();

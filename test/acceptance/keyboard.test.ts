@@ -51,7 +51,7 @@ test("a scanned code's shape picks the carrier, and leaves the focused field as 
 });
 
 test('a donation code is never a price, and no key is lost between screens', async () => {
-  const { page, shop } = await openApp({ size: 'desktop', serviceWorkers: 'block' });
+  const { page, shop } = await openApp({ size: 'desktop' });
   const formLoads = Promise.withResolvers<undefined>();
   await page.route('**/IssueScreen-*.js', (route) =>
     formLoads.promise.then(() => route.continue()),

@@ -78,7 +78,7 @@ test('language and printer are kept, and the page declares its language', async 
 });
 
 test('the app starts on at most 250 kB of gzipped script, all from its own server', async () => {
-  const { page, url } = await openApp({ size: 'desktop', serviceWorkers: 'block' });
+  const { page, url } = await openApp({ size: 'desktop' });
   const requested = new Set<string>();
   page.on('request', (request) => requested.add(request.url()));
   await page.reload();

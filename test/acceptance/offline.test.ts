@@ -9,7 +9,7 @@ const goTo = (page, name: string) => page.getByRole('link', { name }).click();
 const installed = (page) => page.evaluate(() => navigator.serviceWorker.ready);
 
 test('offline, the list gives the time and date at which its rows were read, also after a restart', async () => {
-  const { page, shop, door } = await openApp({ size: 'desktop' });
+  const { page, shop, door } = await openApp({ size: 'desktop', serviceWorkers: 'allow' });
   await shop.issue();
   await firstRow(page).waitFor();
   await installed(page);
@@ -42,7 +42,7 @@ test('offline, the list gives the time and date at which its rows were read, als
 });
 
 test('when the server hangs at launch, the saved list shows before any call has timed out', async () => {
-  const { page, shop } = await openApp({ serviceWorkers: 'block' });
+  const { page, shop } = await openApp();
   await shop.issue();
   await firstRow(page).waitFor();
   const { promise: recovered, resolve: recover } = Promise.withResolvers<undefined>();
@@ -65,6 +65,7 @@ test.skipIf(!hasCaddy)(
     const { page, shop, stopServer, startServer } = await openAppBehindCaddy({
       size: 'desktop',
       patience: '1s',
+      serviceWorkers: 'allow',
     });
     await shop.issue();
     await firstRow(page).click();

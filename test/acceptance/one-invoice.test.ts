@@ -196,7 +196,6 @@ test('the form takes no entries while its sale is being sent', async () => {
   const { page, shop } = await openApp({
     size: 'desktop',
     path: '/issue',
-    serviceWorkers: 'block',
   });
   const arrival = Promise.withResolvers<undefined>();
   await page.route(ISSUING, (route) => arrival.promise.then(() => route.continue()));
@@ -229,7 +228,7 @@ test('two tabs keep their own keys, also across a reload', async () => {
 });
 
 test('after a 5xx the key is kept, even if the request reaches the server much later', async () => {
-  const { page, shop, keys } = await openTill({ serviceWorkers: 'block' });
+  const { page, shop, keys } = await openTill();
   await page.route(ISSUING, (route) => route.fulfill({ status: 500 }), { times: 1 });
   await sell(page, '105');
   await see(page, 'Server error, try again');

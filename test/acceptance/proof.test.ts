@@ -95,7 +95,7 @@ test('the second copy is a reprint, unless nothing came of those before it', asy
 });
 
 test('a Save that is cut off leaves the original for the next, even after a reload', async () => {
-  const { page, door, printed } = await openProof({ serviceWorkers: 'block' });
+  const { page, door, printed } = await openProof();
   await page.route(
     /[?]print=/,
     (route) => {
@@ -115,7 +115,7 @@ test('a Save that is cut off leaves the original for the next, even after a relo
 });
 
 test('the file of a slow Save is not handed over once another tab has given it up', async () => {
-  const { page, printed } = await openProof({ serviceWorkers: 'block' });
+  const { page, printed } = await openProof();
   const saved = [];
   page.on('download', (file) => saved.push(file));
   const tab = await page.context().newPage();

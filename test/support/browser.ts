@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import axe from 'axe-core';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { inject, onTestFinished } from 'vitest';
 import { FrontDoor } from '../../dev/front-door';
 import { startCaddy, type CaddyOptions } from './caddy';
-import { launchChromium } from './chromium';
+import { launchChromium, launchLightChromium } from './chromium';
+import { plant } from './device-contents';
 import { openPrintShop } from './print-shop';
-import type { TestShopOptions } from './shop';
+import type { TestShop, TestShopOptions } from './shop';
 
 const SIZES = {
   phone: { viewport: { width: 375, height: 667 }, hasTouch: true, isMobile: true },
@@ -34,12 +36,31 @@ export async function openSite(options: TestShopOptions = {}) {
   return { shop, door, printer: shop.printer, url: await door.open() };
 }
 
-/** A page on a device of its own. Its `goto` takes paths below `baseURL`. */
-export async function openPage(baseURL: string, options: PageOptions = {}) {
-  const { size = 'phone', args, ...rest } = options;
+let sharedBrowser: Promise<Browser> | undefined;
+
+/** Tests share a Chromium, which ends with their worker. Only flags call for another. */
+async function openBrowser(args?: string[]) {
+  if (!args) return (sharedBrowser ??= launchLightChromium());
   const browser = await launchChromium(args);
   onTestFinished(() => browser.close());
-  const context = await browser.newContext({ baseURL, locale: 'en-US', ...SIZES[size], ...rest });
+  return browser;
+}
+
+/**
+ * A page on a device of its own. Its `goto` takes paths below `baseURL`. The service worker, which
+ * downloads the whole app, runs only with `serviceWorkers: 'allow'`.
+ */
+export async function openPage(baseURL: string, options: PageOptions = {}) {
+  const { size = 'phone', args, ...rest } = options;
+  const browser = await openBrowser(args);
+  const context = await browser.newContext({
+    baseURL,
+    locale: 'en-US',
+    serviceWorkers: 'block',
+    ...SIZES[size],
+    ...rest,
+  });
+  onTestFinished(() => context.close());
   return context.newPage();
 }
 
@@ -51,10 +72,18 @@ export async function connect(page: Page, key: string) {
   await page.getByText(/^(Connected to|已連接) /).waitFor();
 }
 
-async function visit(url: string, key: string, options: AppOptions) {
+/** Stores what Connection Setup would, which spares the test one load of the app. */
+async function storeConnection(page: Page, serverUrl: string, shop: TestShop) {
+  const health = await shop.get('/v1/health');
+  const connection = { id: randomUUID(), serverUrl, apiKey: shop.key, health };
+  await page.goto('/icon.svg');
+  await page.evaluate(plant, { secrets: { connection } });
+}
+
+async function visit(url: string, shop: TestShop, options: AppOptions) {
   const { path = '/', connected = true, env, now, track, turnkeyDatabase, ...device } = options;
   const page = await openPage(url, device);
-  if (connected) await connect(page, key);
+  if (connected) await storeConnection(page, url, shop);
   await page.goto(path);
   return page;
 }
@@ -62,7 +91,7 @@ async function visit(url: string, key: string, options: AppOptions) {
 /** The app in Chromium, on a shop of its own. All of it closes when the test ends. */
 export async function openApp(options: AppOptions = {}) {
   const site = await openSite(options);
-  return { ...site, page: await visit(site.url, site.shop.key, options) };
+  return { ...site, page: await visit(site.url, site.shop, options) };
 }
 
 /** The same over https, as it is deployed. The door is then between Caddy and the server. */
@@ -74,7 +103,7 @@ export async function openAppBehindCaddy({ patience, ...options }: AppOptions & 
   return {
     ...site,
     url,
-    page: await visit(url, site.shop.key, { ...options, args }),
+    page: await visit(url, site.shop, { ...options, args }),
     /** Caddy finds the port closed, as it does when the server is dead. */
     stopServer: () => site.door.close(),
     startServer: () => site.door.open(Number(port)),

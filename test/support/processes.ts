@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { periodOf } from '@einvoice/core/period';
-import { onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { listening } from '../../dev/processes';
 import { preparePremises, type ShopOptions } from '../../dev/shop';
 import { finished, launch } from './launch';
@@ -9,14 +10,17 @@ import { finished, launch } from './launch';
 
 type Env = Record<string, string>;
 
-const fromSource = (entry: string, env: Env, args: string[] = []) =>
-  launch(process.execPath, ['--import', 'tsx', `server/src/${entry}`, ...args], { env });
+function fromBuild(entry: string, env: Env, args: string[] = []) {
+  const serverDir = inject('serverDir');
+  return launch(process.execPath, [join(serverDir, 'dist', entry), ...args], {
+    env: { NODE_COMPILE_CACHE: join(serverDir, 'compile-cache'), ...env },
+  });
+}
 
-export const runCli = (env: Env, ...args: string[]) =>
-  finished(fromSource('cli/cli.ts', env, args));
+export const runCli = (env: Env, ...args: string[]) => finished(fromBuild('cli.js', env, args));
 
 export const startServer = (env: Env) =>
-  listening(fromSource('main.ts', { ...env, PORT: '0', LOG_LEVEL: 'info' }));
+  listening(fromBuild('main.js', { ...env, PORT: '0', LOG_LEVEL: 'info' }));
 
 /** An empty database, folders and a Turnkey, on the real clock. */
 export async function openPremises(options: Omit<ShopOptions, 'clock'> = {}) {

@@ -1,7 +1,7 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { periodOf } from '@einvoice/core/period';
 import { trustTime } from '@einvoice/server/tracks/trusted-time';
-import { onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { createShop, type ShopOptions } from '../../dev/shop';
 
 export const line = (unitPrice: unknown = 105, rest = {}) => ({
@@ -26,7 +26,8 @@ export interface TestShopOptions extends Omit<ShopOptions, 'clock'> {
  */
 export async function openShop(options: TestShopOptions = {}) {
   let now = new Date(options.now ?? '2027-01-15T10:00:00+08:00');
-  const shop = await createShop({ ...options, clock: () => now });
+  const templateUrl = inject('templateUrl');
+  const shop = await createShop({ templateUrl, ...options, clock: () => now });
   onTestFinished(() => shop.close());
 
   const addTrack = (track = {}) =>

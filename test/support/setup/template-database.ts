@@ -1,0 +1,24 @@
+import { openDatabase } from '@einvoice/server/db/database';
+import { migrate } from '@einvoice/server/db/migrate';
+import type { TestProject } from 'vitest/node';
+import { createDatabase } from '../../../dev/database';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateUrl: string;
+  }
+}
+
+/** Migrates one database for this test run. Each test's shop starts from a copy of it. */
+export default async function makeTemplate(project: TestProject) {
+  const { url, drop } = await createDatabase('template');
+  const db = openDatabase(url);
+  try {
+    await migrate(db).finally(() => db.destroy());
+  } catch (error) {
+    await drop();
+    throw error;
+  }
+  project.provide('templateUrl', url);
+  return drop;
+}
