@@ -1,9 +1,14 @@
+import { spawn } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { connect, createServer, type Socket } from 'node:net';
+import { join } from 'node:path';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../dev/database';
 import { listenOnLoopback } from '../../../dev/loopback';
 import { openTables } from '../../../dev/turnkey/tables';
+import { findProgram } from '../../../test/support/programs';
+import { scratchFolder } from '../../../test/support/scratch';
 import { openTurnkeyTables, TablesError } from './tables';
 
 const FILE = { id: crypto.randomUUID(), type: 'F0401', reference: 'AB10000000' } as const;
@@ -41,6 +46,34 @@ it('writes nothing, even as a user who may', async () => {
     alter table turnkey_message_log rename to log;
     create view turnkey_message_log as select * from log where nextval('reads') > 0`);
   await expect(askerOf(url)()).rejects.toThrow('read-only transaction');
+});
+
+it.skipIf(!findProgram('pgbouncer'))('reads through PgBouncer in transaction mode', async () => {
+  const url = new URL(await turnkeysDatabase());
+  const probe = createServer();
+  const port = await listenOnLoopback(probe);
+  await probe[Symbol.asyncDispose]();
+  const config = join(scratchFolder(), 'pgbouncer.ini');
+  const { host, port: realPort, user, password } = new pg.Client(url.href);
+  const lines = [
+    '[databases]',
+    `* = host=${host} port=${realPort} user=${user} ${password ? `password=${password}` : ''}`,
+    '[pgbouncer]',
+    'listen_addr = 127.0.0.1',
+    `listen_port = ${port}`,
+    'unix_socket_dir =',
+    'auth_type = any',
+    'pool_mode = transaction',
+    // It refuses to run as root.
+    process.getuid() === 0 ? 'user = nobody' : '',
+  ];
+  writeFileSync(config, lines.join('\n'));
+  const bouncer = spawn('pgbouncer', [config], { stdio: 'ignore' });
+  onTestFinished(() => void bouncer.kill('SIGKILL'));
+
+  url.host = `127.0.0.1:${port}`;
+  const ask = askerOf(url.href);
+  await expect.poll(() => ask()).toHaveLength(1);
 });
 
 it('replaces a connection that has gone silent', async () => {

@@ -6,7 +6,9 @@ function encodingOf(start: Buffer): string {
   const head = start.toString('latin1', 0, 200);
   if (head.startsWith('\xff\xfe') || head.startsWith('<\0')) return 'utf-16le';
   if (head.startsWith('\xfe\xff') || head.startsWith('\0<')) return 'utf-16be';
-  return /^<\?xml\s[^>]*encoding\s*=\s*["']([\w.-]+)/.exec(head)?.[1] ?? 'utf-8';
+  const declared = /^<\?xml\s[^>]*encoding\s*=\s*["']([\w.-]+)/.exec(head)?.[1] ?? 'utf-8';
+  // TextDecoder does not know these names for Big5.
+  return /^(big-5|cp950|ms950)$/i.test(declared) ? 'big5' : declared;
 }
 
 /** The text of an XML file, chunk by chunk. */

@@ -29,6 +29,7 @@ const winners = (xml = '') => `<Award xmlns="urn:GEINV:eInvoiceMessage:E0504:4.1
 const envelope = (xml: string) =>
   `<InvoiceEnvelope xmlns="urn:GEINV:InvoiceEnvelope:4.1"><InvoicePack>${xml}</InvoicePack></InvoiceEnvelope>`;
 const declared = (encoding: string) => `<?xml version='1.0' encoding='${encoding}'?>${REJECTION}`;
+const inBig5 = (xml: string) => Buffer.from(xml.replace('結果', '\xb5\xb2\xaa\x47'), 'latin1');
 
 describe('a kind that we know', () => {
   it.each(
@@ -43,7 +44,9 @@ describe('a kind that we know', () => {
       'in UTF-16LE': Buffer.from(`\uFEFF${declared('UTF-8')}`, 'utf16le'),
       'in UTF-16BE': Buffer.from(`\uFEFF${REJECTION}`, 'utf16le').swap16(),
       'in UTF-16 without a mark': Buffer.from(declared('UTF-16'), 'utf16le'),
-      'in Big5': Buffer.from(declared('Big5').replace('結果', '\xb5\xb2\xaa\x47'), 'latin1'),
+      'in Big5': inBig5(declared('Big5')),
+      "in Big5 by Windows' name for it": inBig5(declared('CP950')),
+      'after a blank line': `\n${declared('UTF-8')}`,
       'with characters across chunks': `<!--${'長'.repeat(100_000)}-->${REJECTION}`,
     }),
   )('is read %s', async (_, content) => {

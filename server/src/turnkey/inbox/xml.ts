@@ -86,7 +86,8 @@ async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncG
 
   let length = 0;
   for await (const text of decodeXml(chunksOf(path))) {
-    parser.write(text);
+    // A blank line before the declaration is not well-formed, but it does no harm.
+    parser.write(length === 0 ? text.trimStart() : text);
     length += text.length;
     if (length - tree.start > MAX_MEGABYTES * 2 ** 20) {
       refuse(`It is larger than ${MAX_MEGABYTES} MB.`);
