@@ -15,7 +15,7 @@ type Drawn = Buffer[] | null;
 
 export interface DrawingProcess {
   isRunning(): boolean;
-  /** Drawings take turns, page by page. */
+  /** Drawings that are under way together alternate, page by page. */
   draw(drawing: Drawing): Promise<Drawn>;
   stop(): void;
 }
@@ -30,7 +30,11 @@ const FRUGAL = {
   DISABLE_SYSTEM_FONTS_LOAD: '1',
 };
 
-/** A process rather than a thread, because only a process gives all its memory back when it ends. */
+/**
+ * A process rather than a thread, because only a process gives all its memory back when it ends.
+ * It sends a file part by part. Tinypool sends a result whole, and its copies of a long document
+ * take five times the file's size.
+ */
 export function startDrawingProcess(): DrawingProcess {
   const child = fork(WORKER, {
     execArgv: [...process.execArgv, ...SMALL_HEAP],

@@ -8,7 +8,7 @@ import type { Drawing } from './paper';
 
 const IDLE_MS = 30_000;
 
-/** Runs only when its turn comes, so that the queue holds no invoices in memory. */
+/** Runs only at the head of the queue, so that the queue holds no invoices in memory. */
 type Load = () => Drawing | Promise<Drawing>;
 
 export interface Renderer {
@@ -69,9 +69,10 @@ function createRenderer(): Renderer {
   return {
     renderParts,
     render: async (load) => Buffer.concat(await renderParts(load)),
-    async close() {
+    close() {
       idleMs = 0;
       if (underWay === 0) worker?.stop();
+      return Promise.resolve();
     },
   };
 }

@@ -16,7 +16,7 @@ export type Export = (trx: Knex.Transaction) => AsyncIterable<string>;
  * pace into a spool, which the client follows at its own.
  */
 export function createDownloads(db: Knex): (text: Export) => Promise<Readable> {
-  const inTurn = pLimit(MAX_SNAPSHOTS);
+  const limit = pLimit(MAX_SNAPSHOTS);
   const spools = new Set<Spool>();
 
   return async (text) => {
@@ -27,7 +27,7 @@ export function createDownloads(db: Knex): (text: Export) => Promise<Readable> {
       throw busy();
     }
     // A failure cuts the download off, so that half a file is never taken for a whole one.
-    inTurn(() => inSnapshot(db, (trx) => pipeline(text(trx), spool))).catch((error) =>
+    limit(() => inSnapshot(db, (trx) => pipeline(text(trx), spool))).catch((error: Error) =>
       spool.destroy(error),
     );
     return spool;

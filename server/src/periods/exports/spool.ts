@@ -6,7 +6,11 @@ import { Duplex } from 'node:stream';
 
 type Done = (error?: Error | null) => void;
 
-/** Passes bytes through a temporary file, so that the writer never waits for a slow reader. */
+/**
+ * Passes bytes through a temporary file, so that the writer never waits for a slow reader.
+ * fs-capacitor does this too, but it leaves its file behind when the process is killed, and it
+ * overlooks a partial write, so a disk that is full for a moment would put zeros into an export.
+ */
 export class Spool extends Duplex {
   private readonly file: FileHandle;
   private written = 0;
@@ -44,7 +48,7 @@ export class Spool extends Duplex {
   override _read(): void {
     const size = Math.min(this.written - this.sent, this.readableHighWaterMark);
     this.readerWaits = size === 0 && !this.complete;
-    if (size > 0) this.send(size).catch((error) => this.destroy(error));
+    if (size > 0) this.send(size).catch((error: Error) => this.destroy(error));
     else if (this.complete) this.push(null);
   }
 
