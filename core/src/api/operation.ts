@@ -32,6 +32,9 @@ export type BodyOf<Id extends OperationId, File = never> =
       ? File
       : undefined;
 
+// eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- It ends up as a return type.
+type NoContent = void;
+
 export type ReplyOf<Id extends OperationId, File = never> =
   EndpointOf<Id> extends { reply: infer Name extends TypeName }
     ? ApiTypes[Name]
@@ -39,7 +42,7 @@ export type ReplyOf<Id extends OperationId, File = never> =
       ? Page<ApiTypes[Name]>
       : EndpointOf<Id> extends { file: string }
         ? File
-        : void;
+        : NoContent;
 
 type Below<Folder extends string, Path> = Path extends `${Folder}/${infer Name}` ? Name : never;
 
