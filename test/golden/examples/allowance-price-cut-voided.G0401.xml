@@ -1,0 +1,35 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<Allowance xmlns="urn:GEINV:eInvoiceMessage:G0401:4.1">
+  <Main>
+    <AllowanceNumber>A270115XXXXXXXXX</AllowanceNumber>
+    <AllowanceDate>20270115</AllowanceDate>
+    <Seller>
+      <Identifier>12345675</Identifier>
+      <Name>範例咖啡有限公司</Name>
+      <Address>臺北市中正區範例路1號</Address>
+    </Seller>
+    <Buyer>
+      <Identifier>0000000000</Identifier>
+      <Name>0000</Name>
+    </Buyer>
+    <AllowanceType>2</AllowanceType>
+  </Main>
+  <Details>
+    <ProductItem>
+      <OriginalInvoiceDate>20270115</OriginalInvoiceDate>
+      <OriginalInvoiceNumber>AB10000000</OriginalInvoiceNumber>
+      <OriginalSequenceNumber>001</OriginalSequenceNumber>
+      <OriginalDescription>拿鐵</OriginalDescription>
+      <Quantity>1</Quantity>
+      <UnitPrice>21</UnitPrice>
+      <Amount>20</Amount>
+      <Tax>1</Tax>
+      <AllowanceSequenceNumber>001</AllowanceSequenceNumber>
+      <TaxType>1</TaxType>
+    </ProductItem>
+  </Details>
+  <Amount>
+    <TaxAmount>1</TaxAmount>
+    <TotalAmount>20</TotalAmount>
+  </Amount>
+</Allowance>

@@ -1,0 +1,36 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<Allowance xmlns="urn:GEINV:eInvoiceMessage:G0401:4.1">
+  <Main>
+    <AllowanceNumber>A270115XXXXXXXXX</AllowanceNumber>
+    <AllowanceDate>20270115</AllowanceDate>
+    <Seller>
+      <Identifier>12345675</Identifier>
+      <Name>範例咖啡有限公司</Name>
+      <Address>臺北市中正區範例路1號</Address>
+    </Seller>
+    <Buyer>
+      <Identifier>04595257</Identifier>
+      <Name>買方股份有限公司</Name>
+    </Buyer>
+    <AllowanceType>2</AllowanceType>
+  </Main>
+  <Details>
+    <ProductItem>
+      <OriginalInvoiceDate>20270115</OriginalInvoiceDate>
+      <OriginalInvoiceNumber>AB10000000</OriginalInvoiceNumber>
+      <OriginalSequenceNumber>001</OriginalSequenceNumber>
+      <OriginalDescription>拿鐵</OriginalDescription>
+      <Quantity>1</Quantity>
+      <Unit>杯</Unit>
+      <UnitPrice>100</UnitPrice>
+      <Amount>100</Amount>
+      <Tax>5</Tax>
+      <AllowanceSequenceNumber>001</AllowanceSequenceNumber>
+      <TaxType>1</TaxType>
+    </ProductItem>
+  </Details>
+  <Amount>
+    <TaxAmount>5</TaxAmount>
+    <TotalAmount>100</TotalAmount>
+  </Amount>
+</Allowance>
