@@ -25,14 +25,12 @@ WORKDIR /app
 COPY --from=dependencies /app .
 COPY --from=build /app/server/dist server/dist
 COPY --from=build /app/app/dist app/dist
+COPY server/start.sh server/
 # The server runs as Turnkey's user, whose id is not known here.
 RUN mkdir -m 1777 state && mkdir bin && ln -s ../server/dist/cli.js bin/cli
 ENV NODE_ENV=production HOST=0.0.0.0 PATH=/app/bin:$PATH
-# Otherwise glibc keeps the memory of a worker that has finished.
-ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
 USER node
 EXPOSE 3000
 HEALTHCHECK --interval=15s --timeout=5s --start-period=60s \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/healthz`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-# Left alone, the heap grows with the machine's memory rather than with the work.
-CMD ["node", "--max-semi-space-size=16", "--heap-growing-percent=25", "server/dist/main.js"]
+CMD ["sh", "server/start.sh"]

@@ -2,17 +2,14 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { ROOT } from '../../../dev/processes';
 import { bundleServer } from '../server/bundle';
 import { NEWS, type Conditions, type DiskTrap } from '../server/conditions';
 import { Tally } from '../tally';
-
-// As in the Dockerfile.
-const HEAP = ['--max-semi-space-size=16', '--heap-growing-percent=25'];
-const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '131072' };
 
 interface Member {
   child: ChildProcess;
@@ -65,8 +62,9 @@ export async function startFleet(envs: Record<string, string>[], conditions: Con
 
   function start(index: number) {
     const child = fork(bundle.entry, [JSON.stringify(conditions)], {
-      env: { ...envs[index], ...bundle.env, ...ALLOCATOR },
-      execArgv: [...HEAP, ...bundle.execArgv],
+      env: { ...envs[index], ...bundle.env, PATH: dirname(process.execPath) },
+      execPath: join(ROOT, 'server/start.sh'),
+      execArgv: bundle.execArgv,
       stdio: ['ignore', 'pipe', 'pipe', 'pipe', 'ipc'],
     });
     members[index] = { child, url: null };
