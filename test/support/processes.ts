@@ -10,7 +10,7 @@ import { finished, launch } from './launch';
 
 type Env = Record<string, string>;
 
-function fromBuild(entry: string, env: Env, args: string[] = []) {
+export function fromBuild(entry: string, env: Env, args: string[] = []) {
   const serverDir = inject('serverDir');
   return launch(process.execPath, [join(serverDir, 'dist', entry), ...args], {
     env: { NODE_COMPILE_CACHE: join(serverDir, 'compile-cache'), ...env },
