@@ -1,5 +1,6 @@
 import { globSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defaultExclude, defineConfig } from 'vitest/config';
 import { LongestFirst, SlowestFiles } from './test/support/schedule.ts';
 
@@ -19,8 +20,8 @@ export default defineConfig({
     reporters: ['default', new SlowestFiles()],
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    // The server's worker threads inherit this, and run from source.
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', './test/support/setup/built-workers.ts'],
+    env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/compiled') },
     expect: { poll: { timeout: 20_000 } },
     projects: [
       {

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { request, type ClientRequest } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { openRig } from '../faults/rig/rig';
 import { MAX_MEGABYTES } from '../faults/run';
+import { bundleServer } from '../faults/server/bundle';
 import { createStaff } from '../faults/staff';
 import { jsonHeaders } from '../support/processes';
+import { scratchFolder } from '../support/scratch';
 import { line, sale } from '../support/shop';
 
 const LIMIT = 10 * 2 ** 20;
@@ -31,9 +33,11 @@ const DENSE_XML = {
     `<a ${[...'abcdefghijklmnopqrst'].join('="" ')}=""/>`.repeat(75_000),
 };
 
+const bundle = await bundleServer(scratchFolder(afterAll));
+
 /** One real server process. */
 async function openServer() {
-  const rig = await openRig(1);
+  const rig = await openRig(1, bundle);
   onTestFinished(() => rig[Symbol.asyncDispose]());
   const staff = createStaff(rig, 10_000);
   await staff.restock();

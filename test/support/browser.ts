@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import axe from 'axe-core';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import type { Result, RunOptions } from 'axe-core';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { inject, onTestFinished } from 'vitest';
 import { FrontDoor } from '../../dev/front-door';
@@ -8,6 +10,8 @@ import { launchChromium, launchLightChromium } from './chromium';
 import { plant } from './device-contents';
 import { openPrintShop } from './print-shop';
 import type { TestShop, TestShopOptions } from './shop';
+
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 const SIZES = {
   phone: { viewport: { width: 375, height: 667 }, hasTouch: true, isMobile: true },
@@ -112,10 +116,15 @@ export async function openAppBehindCaddy({ patience, ...options }: AppOptions & 
 
 /** What axe finds against WCAG 2.2 AA, one line an element. */
 export async function accessibilityFaults(page: Page) {
-  await page.evaluate(axe.source);
-  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ runOnly: ${JSON.stringify(tags)} })`,
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(await readFile(AXE, 'utf8'));
+  const options: RunOptions = {
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    // Every rule still runs, but the elements that pass are not described.
+    resultTypes: ['violations'],
+  };
+  const violations = await page.evaluate<Result[]>(
+    `axe.run(${JSON.stringify(options)}).then(({ violations }) => violations)`,
   );
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }

@@ -10,12 +10,10 @@ import { finished, launch } from './launch';
 
 type Env = Record<string, string>;
 
-export function fromBuild(entry: string, env: Env, args: string[] = []) {
-  const serverDir = inject('serverDir');
-  return launch(process.execPath, [join(serverDir, 'dist', entry), ...args], {
-    env: { NODE_COMPILE_CACHE: join(serverDir, 'compile-cache'), ...env },
+export const fromBuild = (entry: string, env: Env, args: string[] = []) =>
+  launch(process.execPath, [join(inject('serverDir'), 'dist', entry), ...args], {
+    env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...env },
   });
-}
 
 export const runCli = (env: Env, ...args: string[]) => finished(fromBuild('cli.js', env, args));
 

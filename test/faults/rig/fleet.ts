@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { ROOT } from '../../../dev/processes';
-import { bundleServer } from '../server/bundle';
+import { bundleServer, type Bundle } from '../server/bundle';
 import { NEWS, type Conditions, type DiskTrap } from '../server/conditions';
 import { Tally } from '../tally';
 
@@ -19,9 +19,13 @@ interface Member {
 }
 
 /** A server process for each of these environments. One that dies is started again. */
-export async function startFleet(envs: Record<string, string>[], conditions: Conditions) {
+export async function startFleet(
+  envs: Record<string, string>[],
+  conditions: Conditions,
+  built?: Bundle,
+) {
   const dir = await mkdtemp(join(tmpdir(), 'einvoice-bundle-'));
-  const bundle = await bundleServer(dir);
+  const bundle = built ?? (await bundleServer(dir));
   const members: Member[] = [];
   const seen = {
     kills: 0,

@@ -3,6 +3,7 @@ import { createKey } from '@einvoice/server/keys/keys';
 import { preparePremises } from '../../../dev/shop';
 import { install } from '../../../dev/turnkey/installation';
 import { Turnkey } from '../../../dev/turnkey/turnkey';
+import type { Bundle } from '../server/bundle';
 import { timeAt } from '../server/conditions';
 import { until } from '../waiting';
 import { createClient } from './client';
@@ -14,7 +15,7 @@ const START = new Date('2027-01-15T10:00:00+08:00');
 const offsetFor = (time: Date) => time.getTime() - timeAt(0).getTime();
 
 /** Server processes on one database and one folder, with all that the harness has around them. */
-export async function openRig(servers: number) {
+export async function openRig(servers: number, bundle?: Bundle) {
   await using parts = new AsyncDisposableStack();
   let clockOffset = offsetFor(START);
   const clock = () => timeAt(clockOffset);
@@ -31,7 +32,7 @@ export async function openRig(servers: number) {
     ...env,
     DATABASE_URL: proxy.urlFor(index),
   }));
-  const fleet = parts.use(await startFleet(envs, { clockOffset, traps: [] }));
+  const fleet = parts.use(await startFleet(envs, { clockOffset, traps: [] }, bundle));
   if (!(await until(() => fleet.listening().length === servers))) {
     throw new Error([...fleet.seen.errors.keys()].join('\n'));
   }

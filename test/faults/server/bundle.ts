@@ -39,3 +39,5 @@ export async function bundleServer(dir: string) {
     env: { NODE_COMPILE_CACHE: join(dir, 'cache') },
   };
 }
+
+export type Bundle = Awaited<ReturnType<typeof bundleServer>>;

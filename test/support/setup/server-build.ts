@@ -12,14 +12,21 @@ declare module 'vitest' {
   }
 }
 
-/** Builds the server for production, for the tests that start it or its CLI as a process. */
+/** Builds the server for production, for the tests that start it, its CLI or its workers. */
 export default (project: TestProject) =>
   inBuildFolder(async (folder) => {
     const serverDir = join(folder, 'server');
     await mkdir(serverDir);
-    for (const path of ['node_modules', 'server/node_modules', 'server/src']) {
+    for (const path of [
+      'node_modules',
+      'server/node_modules',
+      'server/package.json',
+      'server/src',
+    ]) {
       await symlink(join(ROOT, path), join(folder, path));
     }
     await run(process.execPath, [join(ROOT, 'server/build.ts')], serverDir);
     project.provide('serverDir', serverDir);
+    // For built-workers.ts, which runs outside Vitest.
+    process.env.SERVER_DIST = join(serverDir, 'dist');
   });
