@@ -14,8 +14,11 @@ const SERVER_ROWS = [
   ['proofs', 'allowances'],
   ['invoices'],
   ['tracks', 'keys'],
-  ['outbox', 'events', 'http', 'context.ts'],
-  ['mig', 'turnkey', 'db', 'settings.ts'],
+  ['outbox', 'events', 'http', 'idempotency', 'scheduler'],
+  ['context.ts', 'installation.ts'],
+  ['mig', 'turnkey'],
+  ['store'],
+  ['db', 'settings.ts'],
 ].map((row) => row.map((name) => `server/src/${name}`));
 const APP_ROWS = [
   ['App.tsx', 'shell'],
@@ -29,6 +32,8 @@ const APP_ROWS = [
   ['backend'],
   ['device'],
 ].map((row) => row.map((name) => `app/src/${name}`));
+
+const TESTS = ['**/*.test.*', '**/test/**'];
 
 const oneWay = (rows) =>
   rows.slice(1).map((row, index) => ({ target: row, from: rows.slice(0, index + 1).flat() }));
@@ -52,7 +57,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*', '**/test/**'],
+    ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import-x/no-restricted-paths': [
@@ -84,8 +89,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/{src,web}/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*'],
+    files: ['{app/src,app/web,core/src,server/src,dev,bench}/**/*.{ts,tsx}'],
+    ignores: TESTS,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
@@ -94,6 +99,29 @@ export default defineConfig(
         { checksVoidReturn: { attributes: false } },
       ],
       '@typescript-eslint/require-await': 'off',
+      // It cannot tell that the functions of our plain objects have no `this`.
+      '@typescript-eslint/unbound-method': 'off',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: [...TESTS, 'server/src/{store,db}/**', 'server/src/turnkey/tables.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(knex|pg)$', message: "Add the query to its table's module in store/." },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/{src,web}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
       'import-x/no-restricted-paths': [
         'error',
         {

@@ -27,15 +27,18 @@ async function administer(statement: string): Promise<void> {
   }
 }
 
+const quotedNameIn = (url: string): string => pg.escapeIdentifier(new URL(url).pathname.slice(1));
+
+export const dropDatabase = (url: string): Promise<void> =>
+  administer(`drop database if exists ${quotedNameIn(url)} with (force)`);
+
 /** A new database on the server that `DATABASE_URL` names: empty, or a copy of an unused one. */
 export async function createDatabase(label: string, copyOfUrl?: string): Promise<ScratchDatabase> {
   const name = `einvoice_${label}_${randomBytes(4).toString('hex')}`;
   const quoted = pg.escapeIdentifier(name);
-  const template = copyOfUrl ? new URL(copyOfUrl).pathname.slice(1) : 'template0';
-  await administer(
-    `create database ${quoted} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
-  );
+  const template = copyOfUrl ? quotedNameIn(copyOfUrl) : 'template0';
+  await administer(`create database ${quoted} template ${template} encoding 'UTF8'`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${quoted} with (force)`) };
+  return { url: url.href, drop: () => dropDatabase(url.href) };
 }

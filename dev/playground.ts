@@ -44,7 +44,7 @@ export async function openPlayground(port: number): Promise<Playground> {
     door.offline = true;
     codeCheck.mood = 'answering';
     const shop = await openShop();
-    await shop.context.db('apiKeys').update({ secretHash: hashSecret(former.key) });
+    await shop.db('apiKeys').update({ secretHash: hashSecret(former.key) });
     shop.key = former.key;
     playground.shop = shop;
     door.mend();

@@ -1,7 +1,6 @@
 import type { InvoiceRequest, LineRequest } from '@einvoice/core/api/invoice';
 import { periodOf, periodStart } from '@einvoice/core/period';
 import { DAY, HOUR, later, MINUTE } from '@einvoice/core/time';
-import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import { addNumbers } from './numbers';
 import { createShop, type Shop } from './shop';
 
@@ -58,7 +57,7 @@ export async function createSampleShop(env: Record<string, string>): Promise<Sho
     }
     past = null;
     // As if the server had run ever since, so that it closes the previous period.
-    await trustTime(shop.context.db, new Date());
+    await shop.context.store.installation.trustTime(new Date());
     await addNumbers(shop);
     await shop.transmit();
     return shop;

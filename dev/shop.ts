@@ -8,6 +8,7 @@ import { createKey } from '@einvoice/server/keys/keys';
 import { createServer, type Server } from '@einvoice/server/server';
 import { readSettings } from '@einvoice/server/settings';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+import type { Knex } from 'knex';
 import { createDatabase } from './database';
 import { createTurnkey, type Turnkey } from './turnkey/turnkey';
 
@@ -32,6 +33,8 @@ export interface Premises {
 export interface Shop extends Premises, Server {
   /** An administrator's key, which calls carry unless their headers name another. */
   key: string;
+  /** For a look behind the store. */
+  readonly db: Knex;
   addKey(name: string, role: Role): Promise<string>;
   /** Calls the API without a socket, with a fresh idempotency key unless the headers give one. */
   call(
@@ -91,7 +94,11 @@ export async function createShop(options: ShopOptions): Promise<Shop> {
     ...premises,
     ...(await build()),
     key: '',
-    addKey: async (name, role) => (await createKey(shop.context.db, { name, role }, clock())).key,
+    get db() {
+      return shop.database.db;
+    },
+    addKey: async (name, role) =>
+      (await createKey(shop.context.store, { name, role }, clock())).key,
     call: (method, url, body, headers) =>
       shop.app.inject({
         method,

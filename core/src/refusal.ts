@@ -23,3 +23,5 @@ export function invalidInput(errors: FieldError[]): Refusal {
 
 export const invalidField = (field: string, code: FieldCode, message: string): Refusal =>
   invalidInput([{ field, code, message }]);
+
+export const notFound = (what: string): Refusal => new Refusal('not_found', `No such ${what}.`);

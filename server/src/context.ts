@@ -1,29 +1,60 @@
-import { readdir } from 'node:fs/promises';
-import type { Knex } from 'knex';
 import { destination, pino, type Logger } from 'pino';
-import { openDatabase } from './db/database';
-import { stampDatabase, type Installation } from './db/installation';
+import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
-import { createHistory, type History } from './events/history';
-import { SetupError, type Settings } from './settings';
-import { ifMissing } from './turnkey/fs-errors';
+import { openInstallation } from './installation';
+import type { Settings } from './settings';
+import type { Installation } from './store/installation';
+import { FIRST_SELLER_ID, type SellerRow } from './store/sellers';
+import { openStore, type SharedStore, type Store } from './store/store';
 import { asUnreadable, readFolderStamp, stampFolder } from './turnkey/stamp';
 
 /** The one source of time. SQL's clock is never used. */
 export type Clock = () => Date;
 
-/** What every feature works with. */
-export interface Context {
+/** For work that is no one seller's. Its store has none of the sellers' tables. */
+export interface ServerContext {
   settings: Settings;
   clock: Clock;
-  db: Knex;
   log: Logger;
   installation: Installation;
-  history: History;
+  store: SharedStore;
 }
 
-/** Work that the background loop repeats, on one server at a time. */
-export type Job = (context: Context) => Promise<void>;
+/** What a feature works with. Its store holds this seller's records and no other's. */
+export interface Context extends ServerContext {
+  seller: SellerRow;
+  store: Store;
+}
+
+const forSeller = (server: ServerContext, seller: SellerRow): Context => ({
+  ...server,
+  seller,
+  store: server.store.ofSeller(seller.id),
+});
+
+/** Our own settings describe it, even if another process has stored other details since. */
+export const forFirstSeller = (server: ServerContext): Context =>
+  forSeller(server, { id: FIRST_SELLER_ID, ...server.settings.seller });
+
+export const forSellerWithId = async (server: ServerContext, id: number): Promise<Context> =>
+  id === FIRST_SELLER_ID
+    ? forFirstSeller(server)
+    : forSeller(server, await server.store.sellers.get(id));
+
+export async function forAllSellers(server: ServerContext): Promise<Context[]> {
+  const others = (await server.store.sellers.all()).filter(({ id }) => id !== FIRST_SELLER_ID);
+  return [forFirstSeller(server), ...others.map((seller) => forSeller(server, seller))];
+}
+
+/** For a thing that all of a server's contexts share, such as a queue. It is made at its first use. */
+export function onePerServer<Thing>(create: () => Thing): (context: ServerContext) => Thing {
+  const made = new WeakMap<Installation, Thing>();
+  return ({ installation }) => {
+    const thing = made.get(installation) ?? create();
+    made.set(installation, thing);
+    return thing;
+  };
+}
 
 // A database error's other fields quote the row, with the buyer's details in it.
 const loggedError = ({ name, message, stack, code }: NodeJS.ErrnoException): object => ({
@@ -33,45 +64,30 @@ const loggedError = ({ name, message, stack, code }: NodeJS.ErrnoException): obj
   code,
 });
 
-/**
- * An empty database takes its id from the folder's stamp, and with it the marks in STATE_DIR. With a
- * new id it would pass the marks by, and could give out the same numbers again.
- */
-async function refuseIfIdIsNeeded(db: Knex, settings: Settings, cause: Error): Promise<void> {
-  if (await db('installation').first('id')) return;
-  const earlierIds = await readdir(settings.stateDir).catch(ifMissing);
-  if (!earlierIds?.length) return;
-  throw new SetupError(
-    `The database is empty, STATE_DIR is not, and only Turnkey's folder can tell whether they belong together. It cannot be read: ${cause.message}`,
-  );
-}
-
-/** Only a stamp that says something else stops the start. The loop raises the alert for the rest. */
-async function openInstallation(db: Knex, settings: Settings): Promise<Installation> {
-  const stamp = await readFolderStamp(settings).catch(asUnreadable);
-  await migrate(db);
-  if (!(stamp instanceof Error)) return stampDatabase(db, settings, stamp?.id);
-  await refuseIfIdIsNeeded(db, settings, stamp);
-  return stampDatabase(db, settings);
-}
-
-/** Connects, migrates and checks the stamps. The caller ends it with `db.destroy()`. */
-export async function openContext(settings: Settings, clock: Clock): Promise<Context> {
+/** Connects, migrates and checks the stamps. The caller closes the database. */
+export async function openContext(
+  settings: Settings,
+  clock: Clock,
+): Promise<{ context: ServerContext; database: Database }> {
   const log = pino(
     { level: settings.logLevel, serializers: { err: loggedError } },
     // Lines go out in blocks, since a write for each slows a burst of sales.
     destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
   );
-  const db = openDatabase(settings.databaseUrl, (message) => log.warn(message));
+  const database = openDatabase(settings.databaseUrl, (message) => log.warn(message));
+  const store = openStore(database);
   try {
-    const installation = await openInstallation(db, settings);
-    // Trouble with the folder must not stop sales: the loop tries again, and raises the alert.
-    await stampFolder(settings, installation).catch((err) =>
+    // Only a stamp that says something else stops the start. Other trouble with the folder must not
+    // stop sales: the scheduler tries again, and raises the alert.
+    const folderStamp = await readFolderStamp(settings).catch(asUnreadable);
+    await migrate(database);
+    const installation = await openInstallation(store, settings, folderStamp);
+    await stampFolder(settings, installation).catch((err: Error) =>
       log.warn({ err }, 'Cannot stamp folder'),
     );
-    return { settings, clock, db, log, installation, history: createHistory() };
+    return { context: { settings, clock, log, installation, store }, database };
   } catch (error) {
-    await db.destroy();
+    await database.close();
     throw error;
   }
 }

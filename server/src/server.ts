@@ -2,15 +2,20 @@ import { API_PREFIX } from '@einvoice/core/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 import { alertRoutes } from './alerts/routes';
 import { allowanceRoutes } from './allowances/routes';
-import { openContext, type Clock, type Context } from './context';
+import {
+  forFirstSeller,
+  openContext,
+  type Clock,
+  type Context,
+  type ServerContext,
+} from './context';
+import type { Database } from './db/database';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
 import { registerRoutes } from './http/register';
 import type { Routes } from './http/route';
 import { serveWebApp } from './http/web-app';
-import { createIssuer } from './invoices/issuing/issue';
 import { invoiceRoutes } from './invoices/routes';
-import { mergeTallies } from './invoices/tallies';
 import { createKeyCheck } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
 import { useNotices } from './notices/notices';
@@ -18,15 +23,16 @@ import { healthRoutes } from './operations/health';
 import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
 import { closeDuePeriods } from './periods/closing';
-import { createDownloads } from './periods/exports/downloads';
 import { periodRoutes } from './periods/routes';
-import { createPrinting } from './proofs/printing';
 import { rendererOf } from './proofs/renderer';
 import { proofRoutes } from './proofs/routes';
+import { perSeller } from './scheduler/job';
+import { createScheduler, type Schedule, type Scheduler } from './scheduler/scheduler';
 import type { Settings } from './settings';
 import { trackRoutes } from './tracks/routes';
-import { createLoop, type Loop } from './transmission/loop/loop';
+import { followClock } from './tracks/trusted-time';
 import { transmissionRoutes } from './transmission/routes';
+import { openTransmission } from './transmission/schedules';
 
 export interface ServerOptions {
   settings: Settings;
@@ -36,52 +42,62 @@ export interface ServerOptions {
 }
 
 export interface Server {
-  /** Listening starts the loop. Closing finishes what was accepted, then frees everything. */
+  /** Listening starts the scheduler. Closing finishes what was accepted, then frees everything. */
   app: FastifyInstance;
+  /** That of the first seller. */
   context: Context;
-  loop: Loop;
+  database: Database;
+  loop: Scheduler;
 }
 
-function serveApi(api: FastifyInstance, context: Context): void {
-  const renderer = rendererOf(context);
-  api.addHook('onClose', () => renderer.close());
-  const routes: Routes = {
-    ...invoiceRoutes(createIssuer(context)),
-    ...allowanceRoutes,
-    ...proofRoutes(renderer, createPrinting(context, renderer)),
-    ...trackRoutes,
-    ...transmissionRoutes,
-    ...periodRoutes(createDownloads(context.db)),
-    ...healthRoutes,
-    ...alertRoutes,
-    ...keyRoutes,
-  };
-  registerRoutes(api, routes, () => context);
-  api.all('/*', { config: { role: 'readonly' } }, unknownRoute);
-}
+const ROUTES: Routes = {
+  ...invoiceRoutes,
+  ...allowanceRoutes,
+  ...proofRoutes,
+  ...trackRoutes,
+  ...transmissionRoutes,
+  ...periodRoutes,
+  ...healthRoutes,
+  ...alertRoutes,
+  ...keyRoutes,
+};
+
+const bookkeeping = (server: ServerContext): Schedule => ({
+  name: 'bookkeeping',
+  everyMs: server.settings.turnkey.pollMs,
+  jobs: [
+    () => followClock(server),
+    () => server.store.allSellers.invoiceTallies.merge(),
+    perSeller(server, closeDuePeriods),
+  ],
+});
 
 export async function createServer({ settings, clock, webDir }: ServerOptions): Promise<Server> {
-  const context = await openContext(settings, clock);
-  const app = createApp(context);
+  const { context: server, database } = await openContext(settings, clock);
+  const app = createApp(server);
   // These hooks run last to first, so the database outlasts all that uses it.
-  app.addHook('onClose', () => context.db.destroy());
+  app.addHook('onClose', () => database.close());
+  app.addHook('onClose', () => rendererOf(server).close());
 
-  const requireKey = await createKeyCheck(app, context);
-  useOperations(app, context, requireKey);
+  const requireKey = await createKeyCheck(app, server);
+  useOperations(app, server, requireKey);
   await useOpenApi(app);
-  const noticeJobs = await useNotices(app, context);
-  const loop = createLoop(context, [mergeTallies, closeDuePeriods, ...noticeJobs]);
-  app.addHook('onListen', async () => loop.start());
-  app.addHook('onClose', () => loop.stop());
+
+  const notices = await useNotices(app, server);
+  const { inbound, outbound, close } = openTransmission(server);
+  const scheduler = createScheduler(server, [inbound, bookkeeping(server), outbound, ...notices]);
+  app.addHook('onListen', async () => scheduler.start());
+  app.addHook('onClose', () => scheduler.stop().then(close));
 
   await app.register(
     async (api) => {
       api.addHook('onRequest', requireKey);
       useLoadLimit(api);
-      serveApi(api, context);
+      registerRoutes(api, ROUTES);
+      api.all('/*', { config: { role: 'readonly' } }, unknownRoute);
     },
     { prefix: API_PREFIX },
   );
   if (webDir) await serveWebApp(app, webDir);
-  return { app, context, loop };
+  return { app, context: forFirstSeller(server), database, loop: scheduler };
 }

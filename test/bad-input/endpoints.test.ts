@@ -17,7 +17,7 @@ async function idsFor(shop: TestShop, path: string) {
     return (await shop.get('/v1/keys')).items[0];
   }
   if (path.includes('tracks')) {
-    const { count } = await shop.context.db('tracks').count().first();
+    const { count } = await shop.db('tracks').count().first();
     return shop.addTrack({ period: addPeriods('202702', count), startNo: 0, endNo: 49 });
   }
   const { id, number } = await shop.issue({ type: 'B2B', buyerTaxId: '04595252' });
@@ -33,8 +33,7 @@ async function idsFor(shop: TestShop, path: string) {
   return { id, printId: (await shop.post(`/v1/invoices/${id}/prints`)).id };
 }
 
-const numbersDrawn = (shop: TestShop) =>
-  shop.context.db.raw('select sum(next_no - first_no) from tracks');
+const numbersDrawn = (shop: TestShop) => shop.db.raw('select sum(next_no - first_no) from tracks');
 
 /** Tries each listed bad value in each place, and then generated ones in several places at once. */
 async function assail(shop: TestShop, endpoint: Endpoint) {

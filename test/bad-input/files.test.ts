@@ -63,7 +63,7 @@ describe("a file in Turnkey's results", { timeout: 180_000 }, () => {
     await shop.transmit();
 
     expect(errors).not.toHaveBeenCalled();
-    const noted = await shop.context.db('resultFiles').whereLike('path', '%/odd/%');
+    const noted = await shop.db('resultFiles').whereLike('path', '%/odd/%');
     expect(noted).toHaveLength(files.length);
     expect(await shop.invoice(id)).toMatchObject({ transmission: 'uploaded' });
     for (const path of ['alerts', 'tracks', 'transmission/days', 'transmission/messages']) {

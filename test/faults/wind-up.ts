@@ -1,5 +1,4 @@
 import { closesAt } from '@einvoice/core/deadline';
-import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import type { Journal } from './journal';
 import type { Rig } from './rig/rig';
 import { until } from './waiting';
@@ -24,7 +23,7 @@ export async function windUp(rig: Rig, { tracks }: Journal) {
   const periods = [...new Set(tracks.map(({ period }) => period))].sort();
   rig.setTime(closesAt(periods.at(-1)));
   // As if the servers had run all those weeks, or they would doubt the date.
-  await trustTime(rig.db, rig.clock());
+  await rig.store.installation.trustTime(rig.clock());
   for (const period of periods) {
     const isDone = async () => (await rig.client.get(`periods/${period}`)).accountedFor;
     if (!(await until(isDone, POLL_MS))) problems.push(`The servers never accounted for ${period}`);

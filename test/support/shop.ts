@@ -1,6 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { periodOf } from '@einvoice/core/period';
-import { trustTime } from '@einvoice/server/tracks/trusted-time';
 import { inject, onTestFinished } from 'vitest';
 import { createShop, type ShopOptions } from '../../dev/shop';
 
@@ -48,7 +47,8 @@ export async function openShop(options: TestShopOptions = {}) {
     invoice: (id: string): Promise<Invoice> => shop.ask('GET', `/v1/invoices/${id}`),
     setTime: (time: string | Date) => void (now = new Date(time)),
     /** As if the server had run until then. After `setTime`, it doubts a leap of days. */
-    runUntil: (time: string | Date) => trustTime(shop.context.db, (now = new Date(time))),
+    runUntil: (time: string | Date) =>
+      shop.context.store.installation.trustTime((now = new Date(time))),
   });
 }
 

@@ -257,7 +257,7 @@ describe('a shop that version 0.1.0 left', () => {
     const holder = new pg.Client(env.DATABASE_URL);
     onTestFinished(() => holder.end());
     await holder.connect();
-    await holder.query('begin; lock table attempts in access share mode');
+    await holder.query('begin; lock table invoices in access share mode');
     const server = fromBuild('main.js', { ...env, PORT: '0' });
     await expect.poll(otherSessions, { interval: 250 }).toContainEqual({ wait_event: 'relation' });
     server.child.kill('SIGKILL');

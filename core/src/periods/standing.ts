@@ -2,8 +2,8 @@ import type { InvoiceSummary } from '../api/invoice';
 import type { NumberCounts, TrackStanding } from '../api/period';
 import type { NumberRange, Track } from '../api/track';
 import { total } from '../money';
+import { rangesLabelled, type LabelledRange } from '../tracks/labels';
 import { countNumbers } from '../tracks/ranges';
-import { outsidePart } from '../tracks/track';
 import { isDropped } from '../transmission/message';
 
 export type Transmitted = Pick<InvoiceSummary, 'status' | 'transmission' | 'voidTransmission'>;
@@ -16,23 +16,35 @@ export function standingOf(invoice: Transmitted): keyof NumberCounts {
   return latest === 'uploaded' ? status : 'unconfirmed';
 }
 
+/** The labels say how many numbers have invoices, and the groups of invoices how far those have got. */
 export function trackStanding(
-  track: Pick<Track, 'prefix' | 'startNo' | 'endNo' | 'firstNo' | 'lastNo' | 'nextNo'> & {
-    allocated: boolean;
-  },
+  { prefix, startNo, endNo }: NumberRange & Pick<Track, 'prefix'>,
+  ranges: LabelledRange[],
   invoices: (Transmitted & { count: number })[],
-  lost: NumberRange[],
-  usedByOthers: NumberRange[] = [],
-  passedBlank: NumberRange[] = [],
 ): TrackStanding {
-  const { prefix, startNo, endNo, lastNo, nextNo, allocated } = track;
-  const counts = addCounts([]);
-  counts.elsewhere = outsidePart(track) + countNumbers(lost);
-  counts[allocated ? 'blank' : 'unallocated'] = lastNo - nextNo + 1 + countNumbers(passedBlank);
-  for (const group of invoices) counts[standingOf(group)] += group.count;
-  counts.blank -= countNumbers(usedByOthers);
-  counts.elsewhere += countNumbers(usedByOthers);
-  return { prefix, startNo, endNo, ...counts };
+  const labelled = (label: LabelledRange['label']): number =>
+    countNumbers(rangesLabelled(ranges, label));
+  const standing = (as: keyof NumberCounts): number =>
+    total(
+      invoices.filter((group) => standingOf(group) === as),
+      'count',
+    );
+  return {
+    prefix,
+    startNo,
+    endNo,
+    issued: standing('issued'),
+    voided: standing('voided'),
+    unconfirmed: Math.max(
+      standing('unconfirmed'),
+      // An invoice that no group counts is not known to be on the platform.
+      labelled('invoiced') - standing('issued') - standing('voided'),
+    ),
+    blank: labelled('blank'),
+    elsewhere: labelled('elsewhere'),
+    unallocated: labelled('unallocated'),
+    missing: labelled('missing'),
+  };
 }
 
 export const addCounts = (counts: NumberCounts[]): NumberCounts => ({

@@ -24,8 +24,8 @@ test.each([
 
 test('numbers used elsewhere count neither as used nor as left', () => {
   expect(level({ firstNo: 40, nextNo: 45 })).toMatchObject({ total: 60, used: 5, remaining: 55 });
-  const strays = [{ startNo: 48, endNo: 60 }];
-  expect(level({ lastNo: 49, nextNo: 5, strays })).toMatchObject({ total: 48, remaining: 43 });
+  const foreign = [{ startNo: 48, endNo: 60 }];
+  expect(level({ lastNo: 49, nextNo: 5, foreign })).toMatchObject({ total: 48, remaining: 43 });
 });
 
 test('a typed track is tidied', () => {

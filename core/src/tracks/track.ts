@@ -7,7 +7,7 @@ import type {
   TrackWarning,
 } from '../api/track';
 import { FieldErrors } from '../field-errors';
-import { invoiceNumber, MAX_SERIAL } from '../invoice-number';
+import { invoiceNumber, MAX_SERIAL, splitNumber } from '../invoice-number';
 import { sum } from '../money';
 import { isPeriod, periodEnd, periodOf } from '../period';
 import { invalidField, Refusal } from '../refusal';
@@ -21,6 +21,12 @@ const UNUSUAL_SIZE = 100_000;
 
 /** A range of numbers for one period and prefix. */
 export type Allocation = Pick<Track, 'period' | 'prefix' | 'startNo' | 'endNo'>;
+
+/** The range of just this number. */
+export function allocationOf(period: string, number: string): Allocation {
+  const { prefix, serial } = splitNumber(number);
+  return { period, prefix, startNo: serial, endNo: serial };
+}
 
 export const rangeSize = ({ startNo, endNo }: NumberRange): number => endNo - startNo + 1;
 
@@ -122,13 +128,13 @@ export function trackLevel(
     TrackPart &
     Pick<Track, 'nextNo' | 'source' | 'state'> & {
       /** Parts of it that another system used. */
-      strays?: NumberRange[];
+      foreign?: NumberRange[];
     },
   now: Instant,
 ): TrackLevel {
   function oursFrom(startNo: number): number {
     const part = { startNo, endNo: track.lastNo };
-    return rangeSize(part) - sum(within(track.strays ?? [], part).map(rangeSize));
+    return rangeSize(part) - sum(within(track.foreign ?? [], part).map(rangeSize));
   }
   const total = oursFrom(track.firstNo);
   const remaining = oursFrom(track.nextNo);

@@ -5,32 +5,27 @@ import { addPeriods, periodOf } from '@einvoice/core/period';
 import type { Context } from '../context';
 import type { AlertCheck } from './check';
 import { messageAlerts } from './message-alerts';
-import { databaseBehind, trackAlerts, unclosedPeriods } from './number-alerts';
+import { databaseBehind, numbersMissing, trackAlerts, unclosedPeriods } from './number-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 
 /** From a period's first sale until its return is due. Nothing is filed from the test platform. */
-const filingSetting: AlertCheck = async ({ db, clock, settings }) => {
+const filingSetting: AlertCheck = async ({ store, clock, settings }) => {
   if (settings.taxRegistration || settings.platform === 'test') return [];
   const current = periodOf(clock());
   const previous = addPeriods(current, -1);
-  const unfiled: string[] = await db('invoiceTallies')
-    .where('period', '>=', clock() <= filingDueAt(previous) ? previous : current)
-    .orderBy('period')
-    .limit(1)
-    .pluck('period');
-  return unfiled.map((period) => ({
-    kind: 'filing_setting_missing',
-    period,
-    subject: 'SELLER_TAX_REGISTRATION',
-    dueAt: filingDueAt(period).toISOString(),
-  }));
+  const unfiledFrom = clock() <= filingDueAt(previous) ? previous : current;
+  const period = await store.invoiceTallies.firstPeriodFrom(unfiledFrom);
+  if (!period) return [];
+  const dueAt = filingDueAt(period).toISOString();
+  return [{ kind: 'filing_setting_missing', period, subject: 'SELLER_TAX_REGISTRATION', dueAt }];
 };
 
 const CHECKS = [
   databaseBehind,
   unclosedPeriods,
   trackAlerts,
+  numbersMissing,
   troubleAlerts,
   messageAlerts,
   acceptedAfterAll,

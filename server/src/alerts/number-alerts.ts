@@ -5,11 +5,13 @@ import { isClockBehind } from '@einvoice/core/invoices/issuing';
 import { total } from '@einvoice/core/money';
 import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
+import { countNumbers } from '@einvoice/core/tracks/ranges';
 import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
 import { duePeriods } from '../periods/closing';
-import { latestEntryAt } from '../tracks/clock-check';
-import { hasNumbers, type TrackRow } from '../tracks/queries';
-import { lastRecovered, recoveredBooklets } from '../tracks/recovered';
+import { labelPeriodQuickly, missingNumbers, type TrackNumbers } from '../periods/numbers';
+import type { TrackRow } from '../store/tracks';
+import { hasNumbers } from '../tracks/numbering';
+import { lastRecovered } from '../tracks/recovered';
 import { findMarksAhead } from '../tracks/restore-guard';
 import { trustedNow } from '../tracks/trusted-time';
 import type { AlertCheck } from './check';
@@ -28,7 +30,7 @@ export const unclosedPeriods: AlertCheck = async (context) => {
   const now = context.clock();
   const trusted = await trustedNow(context);
   if (trusted >= now) return [];
-  const due = await duePeriods(context.db, now);
+  const due = await duePeriods(context.store, now);
   return due
     .filter((period) => trusted < closesAt(period))
     .map((period) => ({
@@ -39,6 +41,38 @@ export const unclosedPeriods: AlertCheck = async (context) => {
       dueAt: blankReportDueAt(period).toISOString(),
     }));
 };
+
+export function missingAmong(tracks: TrackNumbers[]): AlertFacts[] {
+  const missing = missingNumbers(tracks);
+  return missing.slice(0, 1).map((first) => ({
+    kind: 'numbers_missing',
+    period: first.period,
+    count: countNumbers(missing),
+    subject: rangeLabel(first),
+    dueAt: blankReportDueAt(first.period).toISOString(),
+  }));
+}
+
+/** In the last year's periods and the next. `doctor` looks at them all. */
+export const numbersMissing: AlertCheck = ({ store: outside, clock }) =>
+  outside.snapshot(async (store) => {
+    const periods = [-6, -5, -4, -3, -2, -1, 0, 1].map((ahead) =>
+      addPeriods(periodOf(clock()), ahead),
+    );
+    const [tracks, counts] = await Promise.all([
+      store.tracks.of(periods),
+      store.invoiceTallies.countsByTrack(periods),
+    ]);
+    // Most tracks simply have an invoice for each number that they have gone past.
+    const uneven = tracks.filter(
+      ({ id, firstNo, nextNo }) => nextNo - firstNo !== (counts.get(id) ?? 0),
+    );
+    const alerts: AlertFacts[] = [];
+    for (const period of new Set(uneven.map((track) => track.period))) {
+      alerts.push(...missingAmong(await labelPeriodQuickly(store, period)));
+    }
+    return alerts;
+  });
 
 const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
   tracks.filter((track) => track.period === period && track.state === 'active');
@@ -98,18 +132,15 @@ const incompleteTracks = (booklets: TrackRow[]): AlertFacts[] =>
       dueAt: blankReportDueAt(booklet.period).toISOString(),
     }));
 
-export const trackAlerts: AlertCheck = async ({ db, clock }) => {
+export const trackAlerts: AlertCheck = async ({ store, clock }) => {
   const now = clock();
-  const tracks: TrackRow[] = await db('tracks')
-    .where({ deleted: false })
-    .whereIn('state', ['active', 'waiting'])
-    .orderBy('position');
+  const tracks = await store.tracks.activeOrWaiting();
   const shortages = [supply(tracks, now), nextPeriod(tracks, now)].flat();
   return [
-    clockBehind(await latestEntryAt(db, now), now),
+    clockBehind(await store.tracks.latestEntryAt(periodOf(now)), now),
     // Starting a track that waits cures a shortage, so nobody should fetch new numbers first.
     waitingTracks(tracks, shortages),
     shortages,
-    incompleteTracks(await recoveredBooklets(db)),
+    incompleteTracks(await store.tracks.recovered()),
   ].flat();
 };

@@ -1,6 +1,7 @@
 import type { ReconciledDay } from '@einvoice/core/api/message';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
-import type { Knex } from 'knex';
+import { isIssue, isMessageType } from '@einvoice/core/transmission/message-kinds';
+import type { Store } from '../store/store';
 import { reconcileDays } from '../transmission/summary';
 import type { AlertCheck } from './check';
 
@@ -9,15 +10,11 @@ import type { AlertCheck } from './check';
 const NOTICE_DAYS = 7;
 
 /** A day's counts never change again, but a shortfall is dealt with once all of it is resent or settled. */
-async function needsAttention(db: Knex, day: ReconciledDay): Promise<boolean> {
+async function needsAttention(store: Store, day: ReconciledDay): Promise<boolean> {
   const { platform } = day;
   if (!platform || day.result !== 'differs') return false;
   if (platform.sent > day.sent || platform.accepted < day.accepted) return true;
-  const unanswered = await db('messages')
-    .where({ state: 'taken' })
-    .whereRaw('(select sent_on from attempts where id = attempt_id) = ?', [day.date])
-    .first('id');
-  return unanswered !== undefined;
+  return store.attempts.anyUnansweredOn(day.date);
 }
 
 export const differingDays: AlertCheck = async (context) => {
@@ -26,7 +23,7 @@ export const differingDays: AlertCheck = async (context) => {
   const dates: string[] = [];
   // A day on which we sent nothing was the system's before us.
   for (const day of items.filter(({ date, sent }) => date >= since && sent > 0)) {
-    if (await needsAttention(context.db, day)) dates.unshift(day.date);
+    if (await needsAttention(context.store, day)) dates.unshift(day.date);
   }
   return dates.map((date) => ({
     id: `day_differs:${date}`,
@@ -35,17 +32,10 @@ export const differingDays: AlertCheck = async (context) => {
   }));
 };
 
-const ACCEPTED_AFTER_ALL = /* sql */ `
-  select coalesce(
-    (select number from allowances where id = allowance_id),
-    (select number from invoices where id = events.invoice_id)
-  ) as number from events where "from" = 'abandoned' and at > ? and subject in ('F0401', 'G0401')
-  order by at desc
-`;
-
-export const acceptedAfterAll: AlertCheck = async ({ db, clock }) => {
+export const acceptedAfterAll: AlertCheck = async ({ store, clock }) => {
   const since = later(clock(), -NOTICE_DAYS * DAY);
-  const documents: { number: string }[] = await db.raw(ACCEPTED_AFTER_ALL, [since]);
+  const accepted = await store.events.acceptedAfterAll(since);
+  const documents = accepted.filter(({ subject }) => isMessageType(subject) && isIssue(subject));
   return documents.map(({ number }) => ({
     id: `abandoned_but_accepted:${number}`,
     kind: 'abandoned_but_accepted',

@@ -85,9 +85,9 @@ describe('giving an allowance', () => {
     await refund({ amount: 5 }, keyed('r1'));
     const asked = `["/v1/invoices/:id/allowances",{"id":"${invoice.id}"},[[1,null,5]]]`;
 
-    expect(
-      await shop.context.db('submissions').where({ caller: 'owner', key: 'r1' }),
-    ).toMatchObject([{ fingerprint: hash('sha256', asked, 'base64url') }]);
+    expect(await shop.db('submissions').where({ caller: 'owner', key: 'r1' })).toMatchObject([
+      { fingerprint: hash('sha256', asked, 'base64url') },
+    ]);
     expect((await refund({ amount: 5, kind: null }, keyed('r1'))).statusCode).toBe(200);
     expect((await refund({ amount: 5, kind: 'return' }, keyed('r1'))).statusCode).toBe(409);
   });

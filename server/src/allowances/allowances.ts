@@ -11,23 +11,22 @@ import { uploadDueAt } from '@einvoice/core/deadline';
 import { saleTime } from '@einvoice/core/invoices/issuing';
 import { checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { periodOf } from '@einvoice/core/period';
-import type { Knex } from 'knex';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
-import { insertRows } from '../db/insert-rows';
-import { transact } from '../db/transact';
-import { once, type Submission } from '../http/idempotency';
-import { eachAllowance, getAllowance, getAllowanceHead } from '../invoices/allowances';
-import { getDocument, lockInvoiceRow } from '../invoices/queries';
+import { recordEvents } from '../events/history';
+import { once, type Idempotency } from '../idempotency/once';
+import { toAllowance } from '../invoices/replies';
 import { queueMessage } from '../outbox/queue';
 import { markVoided, queueVoid } from '../outbox/voids';
+import { detailsOf } from '../store/sellers';
+import type { Transaction } from '../store/store';
 import { correctionTime } from '../tracks/clock-check';
 import { allowanceNumber } from './number';
 
 /** Taken allowance by allowance, since together they may not fit in memory. */
-async function readBalance(trx: Knex, invoice: InvoiceDocument): Promise<Balance> {
+async function readBalance(trx: Transaction, invoice: InvoiceDocument): Promise<Balance> {
   let balance = openingBalance(invoice);
-  for await (const allowance of eachAllowance(trx, { invoiceId: invoice.id, status: 'issued' })) {
+  for await (const allowance of trx.allowances.each({ invoiceId: invoice.id, status: 'issued' })) {
     balance = afterRefund(balance, allowance);
   }
   return balance;
@@ -59,16 +58,16 @@ function newAllowance(
   };
 }
 
-async function store(
-  { history }: Context,
-  trx: Knex.Transaction,
+async function save(
+  context: Context,
+  trx: Transaction,
   invoice: InvoiceDocument,
   allowance: Allowance,
 ): Promise<void> {
   const { id, number, issuedAt: at, issuedBy: by } = allowance;
   const about = { invoiceId: invoice.id, allowanceId: id };
-  await insertRows(trx, 'allowances', [allowance]);
-  await history.record(trx, [{ ...about, at, subject: 'allowance', to: 'issued', by }]);
+  await trx.allowances.add({ ...allowance, ...detailsOf(context.seller) });
+  await recordEvents(context, trx, [{ ...about, at, subject: 'allowance', to: 'issued', by }]);
   await queueMessage(trx, {
     ...about,
     type: 'G0401',
@@ -83,39 +82,39 @@ export const giveAllowance = (
   context: Context,
   invoiceId: string,
   request: AllowanceRequest,
-  submission: Submission,
+  idempotency: Idempotency,
 ): Promise<{ allowance: Allowance; replayed: boolean }> =>
-  transact(context.db, async (trx) => {
-    await lockInvoiceRow(trx, invoiceId);
-    const invoice = await getDocument(trx, invoiceId);
-    const { resultId, replayed } = await once(trx, submission, invoice.id, async () => {
+  context.store.transaction(async (trx) => {
+    await trx.invoices.lock(invoiceId);
+    const invoice = await trx.invoices.get(invoiceId);
+    const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
       const balance = await readBalance(trx, invoice);
       const now = await correctionTime(trx, context.clock);
-      const allowance = newAllowance(invoice, balance, request, submission.caller, now);
-      await store(context, trx, invoice, allowance);
+      const allowance = newAllowance(invoice, balance, request, idempotency.caller, now);
+      await save(context, trx, invoice, allowance);
       return allowance.id;
     });
-    return { allowance: await getAllowance(trx, resultId), replayed };
+    return { allowance: toAllowance(await trx.allowances.get(resultId)), replayed };
   });
 
 export async function voidAllowance(
   context: Context,
   id: string,
-  { role = 'cashier', ...order }: { reason: string; by: string; role?: Role },
-  submission: Submission | null,
+  { role = 'cashier', ...command }: { reason: string; by: string; role?: Role },
+  idempotency: Idempotency | null,
 ): Promise<Allowance> {
-  checkReason(order.reason);
-  const { invoiceId, id: allowanceId } = await getAllowanceHead(context.db, id);
-  return transact(context.db, async (trx) => {
-    await lockInvoiceRow(trx, invoiceId);
-    await once(trx, submission, invoiceId, async () => {
-      const allowance = await getAllowance(trx, id);
+  checkReason(command.reason);
+  const { invoiceId, id: allowanceId } = await context.store.allowances.getHead(id);
+  return context.store.transaction(async (trx) => {
+    await trx.invoices.lock(invoiceId);
+    await once(trx, idempotency, invoiceId, async () => {
+      const allowance = await trx.allowances.getHead(id);
       const now = await correctionTime(trx, context.clock);
       refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, role, now));
-      await markVoided(context, trx, { invoiceId, allowanceId }, order);
+      await markVoided(context, trx, { invoiceId, allowanceId }, command);
       await queueVoid(trx, { invoiceId, allowanceId });
       return allowanceId;
     });
-    return getAllowance(trx, id);
+    return toAllowance(await trx.allowances.get(id));
   });
 }

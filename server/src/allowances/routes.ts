@@ -5,13 +5,13 @@ import { readDecimal } from '@einvoice/core/money';
 import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
-import { optionalSubmissionOf, submissionOf } from '../http/idempotency';
+import { idempotencyOf, optionalIdempotencyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { correctionBody, decimal, oneOf, paging, period, type Shape } from '../http/shapes';
-import { getAllowance, getAllowanceHead, listAllowances } from '../invoices/allowances';
-import { invoiceBytes } from '../invoices/queries';
+import { toAllowance } from '../invoices/replies';
 import { limitLines } from '../invoices/shapes';
+import { mapPage } from '../store/paging';
 import { giveAllowance, voidAllowance } from './allowances';
 
 const item: Shape<AllowanceRequest['items'][number]> = {
@@ -31,8 +31,11 @@ const tidied = ({ items }: AllowanceRequest): unknown =>
     ...(kind ? [kind] : []),
   ]);
 
-const waitForAllowance = async ({ db }: Context, reply: FastifyReply, id: string): Promise<void> =>
-  waitIfLong(reply, (await getAllowanceHead(db, id)).itemsBytes);
+const waitForAllowance = async (
+  { store }: Context,
+  reply: FastifyReply,
+  id: string,
+): Promise<void> => waitIfLong(reply, (await store.allowances.getHead(id)).itemsBytes);
 
 export const allowanceRoutes: SectionRoutes<'Allowances'> = {
   giveAllowance: {
@@ -42,9 +45,9 @@ export const allowanceRoutes: SectionRoutes<'Allowances'> = {
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
       const { params, body } = request;
-      const submission = submissionOf(request, tidied(body));
-      await waitIfLong(reply, await invoiceBytes(context.db, params.id));
-      const { allowance, replayed } = await giveAllowance(context, params.id, body, submission);
+      const idempotency = idempotencyOf(request, tidied(body));
+      await waitIfLong(reply, await context.store.invoices.bytes(params.id));
+      const { allowance, replayed } = await giveAllowance(context, params.id, body, idempotency);
       if (replayed) reply.status(200);
       return allowance;
     },
@@ -53,15 +56,18 @@ export const allowanceRoutes: SectionRoutes<'Allowances'> = {
   listAllowances: {
     summary: 'List allowances',
     query: { ...paging, period },
-    handle: ({ db }, { query: { period, ...page } }, reply) =>
-      listAllowances(db, period ? { period } : {}, page, (bytes) => waitIfLong(reply, bytes)),
+    async handle({ store }, { query: { period, ...paging } }, reply) {
+      const filter = period ? { period } : {};
+      const page = await store.allowances.page(filter, paging, (bytes) => waitIfLong(reply, bytes));
+      return mapPage(page, toAllowance);
+    },
   },
 
   getAllowance: {
     summary: 'Get an allowance',
     async handle(context, { params }, reply) {
       await waitForAllowance(context, reply, params.id);
-      return getAllowance(context.db, params.id);
+      return toAllowance(await context.store.allowances.get(params.id));
     },
   },
 
@@ -70,10 +76,10 @@ export const allowanceRoutes: SectionRoutes<'Allowances'> = {
     body: correctionBody,
     async handle(context, request, reply) {
       const { params, body, caller } = request;
-      const submission = optionalSubmissionOf(request, body);
+      const idempotency = optionalIdempotencyOf(request, body);
       await waitForAllowance(context, reply, params.id);
       const correction = { ...body, by: caller.name, role: caller.role };
-      return voidAllowance(context, params.id, correction, submission);
+      return voidAllowance(context, params.id, correction, idempotency);
     },
   },
 };

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { numbersCommand, talliesCommand } from './books';
 import { doctorCommand } from './doctor/command';
 import { exitWith } from './exit';
 import { keysCommand } from './keys';
@@ -11,6 +12,8 @@ new Command('cli')
   .addCommand(keysCommand)
   .addCommand(doctorCommand)
   .addCommand(restoreCommand)
+  .addCommand(numbersCommand)
+  .addCommand(talliesCommand)
   .addCommand(selfTestCommand)
   .parseAsync()
   // The fault may be a call on Turnkey's folder that hangs, and would keep the process alive.

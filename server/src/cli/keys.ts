@@ -1,22 +1,23 @@
 import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
 import { Command, Option } from 'commander';
-import type { Knex } from 'knex';
 import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
-import { allKeys, createKey, revokeKey, rotateKey } from '../keys/keys';
+import { createKey, revokeKey, rotateKey, toApiKey } from '../keys/keys';
 import { readDatabaseUrl } from '../settings';
+import { FIRST_SELLER_ID } from '../store/sellers';
+import { openStore, type Store } from '../store/store';
 
 interface Output {
   json?: boolean;
 }
 
-async function withDatabase<Result>(work: (db: Knex) => Promise<Result>): Promise<Result> {
-  const db = openDatabase(readDatabaseUrl(process.env));
+async function withStore<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
+  const database = openDatabase(readDatabaseUrl(process.env));
   try {
-    await migrate(db);
-    return await work(db);
+    await migrate(database);
+    return await work(openStore(database).ofSeller(FIRST_SELLER_ID));
   } finally {
-    await db.destroy();
+    await database.close();
   }
 }
 
@@ -34,7 +35,7 @@ keysCommand
   .option('--json', 'print JSON')
   .action(async (name: string, options: Output & { role: Role }) => {
     show(
-      await withDatabase((db) => createKey(db, { name, role: options.role }, new Date())),
+      await withStore((store) => createKey(store, { name, role: options.role }, new Date())),
       options,
     );
   });
@@ -44,7 +45,7 @@ keysCommand
   .description('list keys, with their last use')
   .option('--json', 'print JSON')
   .action(async ({ json }: Output) => {
-    const keys = await withDatabase(async (db) => allKeys(db).orderBy('position'));
+    const keys = (await withStore((store) => store.apiKeys.all())).map(toApiKey);
     if (json) console.log(JSON.stringify(keys));
     else console.table(keys, ['name', 'role', 'lastUsedAt', 'revokedAt']);
   });
@@ -54,13 +55,13 @@ keysCommand
   .description('give a key a new secret, and stop the old one')
   .option('--json', 'print JSON')
   .action(async (name: string, options: Output) => {
-    show(await withDatabase((db) => rotateKey(db, { name })), options);
+    show(await withStore((store) => rotateKey(store, { name })), options);
   });
 
 keysCommand
   .command('revoke <name>')
   .description('stop a key for good')
   .action(async (name: string) => {
-    await withDatabase((db) => revokeKey(db, { name }, new Date()));
+    await withStore((store) => revokeKey(store, { name }, new Date()));
     console.log(`Revoked "${name}".`);
   });

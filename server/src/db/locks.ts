@@ -1,7 +1,36 @@
 import type { Knex } from 'knex';
+import { transact } from './transaction';
 
-type LockName = 'migrations' | 'track import' | 'strays' | 'staging' | 'verdicts' | 'closing';
+// These locks are shared by all servers. Each belongs to a transaction and not to a session, since
+// behind PgBouncer a connection has no session of its own.
 
-/** Waits for a lock that all servers share, and holds it until the transaction ends. */
-export const takeLock = (trx: Knex.Transaction, name: LockName): Promise<unknown> =>
-  trx.raw(`select pg_advisory_xact_lock(hashtext('${name}'))`);
+export type LockName = 'migrations' | 'closing' | 'tallies' | 'tracks' | 'verdicts' | 'staging';
+
+const HEARTBEAT_MS = 3000;
+
+/** Waits for the lock, and holds it until the transaction ends. */
+export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {
+  await trx.raw(`select pg_advisory_xact_lock(hashtext('${name}'))`);
+}
+
+/**
+ * Does the work unless another server is at it, and says whether it did. This only saves effort. A
+ * cut connection ends the lock unannounced, so the work must also be safe beside another server's.
+ */
+export const unlessRunningElsewhere = (
+  db: Knex,
+  name: string,
+  work: () => Promise<void>,
+): Promise<boolean> =>
+  transact(db, async (trx) => {
+    // Sent as plain text, since a statement with parameters would hold vacuuming back until the next.
+    const lock = trx.raw(
+      "select pg_try_advisory_xact_lock(hashtext('job'), hashtext(?)) as ours",
+      name,
+    );
+    const [answer] = await trx.raw<{ ours: boolean }[]>(lock.toQuery());
+    if (!answer?.ours) return false;
+    const heartbeat = setInterval(() => void trx.raw('select').catch(() => {}), HEARTBEAT_MS);
+    await work().finally(() => clearInterval(heartbeat));
+    return true;
+  });

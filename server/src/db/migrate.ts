@@ -1,4 +1,6 @@
 import type { Knex } from 'knex';
+import { SetupError } from '../settings';
+import type { Database } from './database';
 import { takeLock } from './locks';
 import { access } from './migrations/001-access';
 import { tracks } from './migrations/002-tracks';
@@ -9,6 +11,9 @@ import { prints } from './migrations/006-prints';
 import { periods } from './migrations/007-periods';
 import { notices } from './migrations/008-notices';
 import { corrections } from './migrations/009-corrections';
+import { sellers } from './migrations/010-sellers';
+import { upkeep } from './migrations/011-upkeep';
+import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
 const MIGRATIONS = Object.entries({
@@ -21,6 +26,8 @@ const MIGRATIONS = Object.entries({
   '007-periods': periods,
   '008-notices': notices,
   '009-corrections': corrections,
+  '010-sellers': sellers,
+  '011-upkeep': upkeep,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {
@@ -32,10 +39,26 @@ const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {
   }),
 };
 
-export async function migrate(db: Knex): Promise<void> {
-  await db.transaction(async (trx) => {
-    // Knex's own lock lives in a table, which servers that start together would race to create.
-    await takeLock(trx, 'migrations');
-    await db.migrate.latest({ migrationSource });
-  });
+/** Refuses a database that will not do, and brings any other up to date. */
+export async function migrate({ longRunning }: Database): Promise<void> {
+  // A copy, since knex's migrator turns off the renaming of columns on the instance that it gets.
+  const db = longRunning.withUserParams({});
+  // All in one transaction, so that a kill at any moment leaves the database as it was.
+  await db.transaction(
+    async (trx) => {
+      const unmet = [...unmetRequirements(await readFacts(trx))];
+      if (unmet.length > 0) throw new SetupError(unmet.map((pair) => pair.join(' ')).join('\n'));
+      // Knex's own lock lives in a table, which servers that start together would race to create.
+      await takeLock(trx, 'migrations');
+      await trx.migrate.latest({ migrationSource, disableTransactions: true });
+    },
+    { isolationLevel: 'read committed' },
+  );
+}
+
+/** Without changing anything. */
+export async function schemaState({ db }: Database): Promise<'empty' | 'old' | 'current'> {
+  if (!(await db.schema.hasTable('installation'))) return 'empty';
+  const done = await db('knexMigrations').select('name');
+  return done.length < MIGRATIONS.length ? 'old' : 'current';
 }

@@ -1,49 +1,28 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
-import type { Knex } from 'knex';
-import { insertRows } from '../db/insert-rows';
+import type { Context } from '../context';
+import type { Transaction } from '../store/store';
 
 type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> & Partial<StatusEvent>;
 
-/** Runs inside the transaction that records the events, so what it queues is never lost. */
-type EventListener = (trx: Knex.Transaction, events: StatusEvent[]) => Promise<void>;
-
-export interface History {
-  record(trx: Knex.Transaction, drafts: EventDraft[]): Promise<void>;
-  /** Tells the listeners of events that the transaction has inserted by itself. */
-  announce: EventListener;
-  listen(listener: EventListener): void;
-  hasListeners(): boolean;
-}
-
-export const newEvent = (draft: EventDraft): StatusEvent => ({
-  allowanceId: null,
-  from: null,
-  note: null,
-  by: null,
-  ...draft,
+/** From a draft, or from a stored row. */
+export const toEvent = (event: EventDraft): StatusEvent => ({
+  invoiceId: event.invoiceId,
+  allowanceId: event.allowanceId ?? null,
+  at: event.at,
+  subject: event.subject,
+  from: event.from ?? null,
+  to: event.to,
+  note: event.note ?? null,
+  by: event.by ?? null,
 });
 
-export function createHistory(): History {
-  const listeners: EventListener[] = [];
-  const announce: EventListener = async (trx, events) => {
-    if (events.length === 0) return;
-    for (const listener of listeners) await listener(trx, events);
-  };
-  return {
-    announce,
-    listen: (listener) => void listeners.push(listener),
-    hasListeners: () => listeners.length > 0,
-    async record(trx, drafts) {
-      if (drafts.length === 0) return;
-      const events = drafts.map(newEvent);
-      await insertRows(trx, 'events', events);
-      await announce(trx, events);
-    },
-  };
+/** Mail and webhooks are made from the stored events afterwards, so they cost the change nothing. */
+export function recordEvents(
+  { settings }: Context,
+  trx: Transaction,
+  drafts: EventDraft[],
+): Promise<void> {
+  // A shop that sets up mail later does not send its whole past.
+  const awaitsNotices = settings.mail !== null || settings.webhook !== null;
+  return trx.events.add(drafts.map((draft) => ({ awaitsNotices, ...toEvent(draft) })));
 }
-
-export const eventsOf = (db: Knex, invoiceId: string): Promise<StatusEvent[]> =>
-  db('events')
-    .where({ invoiceId })
-    .orderBy('position')
-    .select('invoiceId', 'allowanceId', 'at', 'subject', 'from', 'to', 'note', 'by');

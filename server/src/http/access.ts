@@ -1,5 +1,6 @@
 import type { OperationId } from '@einvoice/core/api/endpoints';
 import type { Role } from '@einvoice/core/api/key';
+import type { Context } from '../context';
 
 /** The key behind a request. */
 export interface Caller {
@@ -10,6 +11,7 @@ export interface Caller {
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller;
+    sellerContext: Context;
   }
   interface FastifyContextConfig {
     /** The least role that may call the route. A route that names none is for administrators. */

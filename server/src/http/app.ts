@@ -1,6 +1,7 @@
+import { notFound } from '@einvoice/core/refusal';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { Context } from '../context';
-import { notFound, sendProblem } from './problems';
+import type { ServerContext } from '../context';
+import { sendProblem } from './problems';
 import { MAX_BODY_BYTES, useValidation } from './validation';
 
 export function unknownRoute(): never {
@@ -8,7 +9,7 @@ export function unknownRoute(): never {
 }
 
 /** Fastify with this API's limits, validation and problem replies, and no routes yet. */
-export function createApp({ log, settings }: Context): FastifyInstance {
+export function createApp({ log, settings }: ServerContext): FastifyInstance {
   const app = fastify({
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's own request log holds the query string, and so what a cashier searched for.

@@ -12,8 +12,6 @@ const CODE_OF_STATUS: Record<number, ProblemCode> = {
   429: 'rate_limited',
 };
 
-export const notFound = (what: string): Refusal => new Refusal('not_found', `No such ${what}.`);
-
 export const busy = (): Refusal =>
   new Refusal('unavailable', 'The server is busy. Try again with the same idempotency key.');
 

@@ -4,19 +4,11 @@ import {
   type Endpoint,
   type OperationId,
 } from '@einvoice/core/api/endpoints';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
-import type { Context } from '../context';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { RequestTo, Routes } from './route';
 import { requestSchemas } from './shapes';
 
-/** Gives the context in which a request is served, once its key has been checked. */
-export type ContextOf = (request: FastifyRequest) => Context;
-
-function routeOptions<Id extends OperationId>(
-  id: Id,
-  route: Routes[Id],
-  contextOf: ContextOf,
-): RouteOptions {
+function routeOptions<Id extends OperationId>(id: Id, route: Routes[Id]): RouteOptions {
   const { method, path, role, status, file }: Endpoint = ENDPOINTS[id];
   const { summary, example, options, handle } = route;
   return {
@@ -29,7 +21,7 @@ function routeOptions<Id extends OperationId>(
       reply.status(status ?? 200);
       if (file) reply.type(file);
       // The schemas have checked the request by now.
-      return handle(contextOf(request), request as RequestTo<Id>, reply);
+      return handle(request.sellerContext, request as RequestTo<Id>, reply);
     },
   };
 }
@@ -47,10 +39,10 @@ function registerUpload(api: FastifyInstance, type: string, route: RouteOptions)
 }
 
 /** Serves every endpoint in core's table. */
-export function registerRoutes(api: FastifyInstance, routes: Routes, contextOf: ContextOf): void {
+export function registerRoutes(api: FastifyInstance, routes: Routes): void {
   for (const id of OPERATION_IDS) {
     const { upload }: Endpoint = ENDPOINTS[id];
-    const route = routeOptions(id, routes[id], contextOf);
+    const route = routeOptions(id, routes[id]);
     if (upload) registerUpload(api, upload, route);
     else api.route(route);
   }

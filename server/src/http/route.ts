@@ -7,6 +7,7 @@ import type {
   QueryOf,
   ReplyOf,
 } from '@einvoice/core/api/operation';
+import type { Page } from '@einvoice/core/api/page';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { Context } from '../context';
 import type { Shape } from './shapes';
@@ -20,7 +21,13 @@ export type RequestTo<Id extends OperationId> = FastifyRequest<{
 /** The JSON text of a `Value`, written as it is read. Only the compiler sees the field. */
 export type JsonStream<Value> = Readable & { value?: Value };
 
-type Result<Id extends OperationId> = ReplyOf<Id, Readable | string> | JsonStream<ReplyOf<Id>>;
+/** A stored row has all of a reply's fields and more. This makes it an error to send one unmapped. */
+type Mapped<Reply> = Reply extends object
+  ? Reply & { sellerId?: never } & (Reply extends Page<infer Item> ? Page<Mapped<Item>> : unknown)
+  : Reply;
+
+type Result<Id extends OperationId> =
+  Mapped<ReplyOf<Id, Readable | string>> | JsonStream<ReplyOf<Id>>;
 
 /** A part of the request must have a shape if the endpoint takes it, and none otherwise. */
 type Checked<Part extends string, Type> = Type extends object

@@ -1,9 +1,8 @@
 import type { FieldCode } from '@einvoice/core/api/problem';
-import { invalidInput, type Refusal } from '@einvoice/core/refusal';
+import { invalidInput, notFound, type Refusal } from '@einvoice/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { parseJson } from './json';
-import { notFound } from './problems';
 
 export const MAX_BODY_BYTES = 10 * 1024 * 1024;
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
+import { notFound } from '@einvoice/core/refusal';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from './problems';
 
 /** Serves the built browser app, whose own router answers deep links. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {

@@ -1,61 +1,59 @@
 import { acceptSale } from '@einvoice/core/invoices/sale';
 import { taiwanDate } from '@einvoice/core/time';
-import { submissionOf } from '../http/idempotency';
+import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { date, queryText } from '../http/shapes';
 import { correctionRoutes } from './corrections/routes';
-import { verifyCodes } from './issuing/code-check';
-import type { createIssuer } from './issuing/issue';
-import { listInvoices } from './listing/list';
-import { getInvoice, invoiceBytes } from './queries';
-import { invoiceReply } from './reply';
+import { issueInvoice } from './issuing/issue';
+import { listInvoices } from './list';
+import { readInvoice } from './replies';
 import { invoiceBody, invoiceQuery, limitLines } from './shapes';
-import { soldItems } from './sold-items';
-import { takingsOf } from './tallies';
+import { takingsOf } from './takings';
+import { withAllowances } from './with-allowances';
 
-export const invoiceRoutes = (
-  issue: ReturnType<typeof createIssuer>,
-): SectionRoutes<'Invoices'> => ({
+export const invoiceRoutes: SectionRoutes<'Invoices'> = {
   issueInvoice: {
     summary: 'Issue an invoice',
     body: invoiceBody,
     example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
-      const { sale, warnings } = acceptSale(request.body, context.settings);
-      const order = { sale, warnings, submission: submissionOf(request, sale) };
-      const { invoice, replayed } = await issue(await verifyCodes(context, order));
-      if (replayed) reply.status(200);
-      return invoiceReply(context.db, reply, invoice);
+      const accepted = acceptSale(request.body, context.settings);
+      const issued = await issueInvoice(context, { ...accepted, ...idempotencyKeyOf(request) });
+      if (issued.replayed) reply.status(200);
+      return withAllowances(context.store, reply, issued);
     },
   },
 
   listInvoices: {
     summary: 'List and search invoices',
     query: invoiceQuery,
-    handle: ({ db }, { query, caller }) => listInvoices(db, query, caller.name),
+    handle: (context, { query, caller }) => listInvoices(context, query, caller.name),
   },
 
   getInvoice: {
     summary: 'Get an invoice with its lines and history',
-    async handle({ db }, { params }, reply) {
-      await waitIfLong(reply, await invoiceBytes(db, params.id));
-      return invoiceReply(db, reply, await getInvoice(db, params.id));
+    async handle({ store }, { params }, reply) {
+      await waitIfLong(reply, await store.invoices.bytes(params.id));
+      return withAllowances(store, reply, await readInvoice(store, params.id));
     },
   },
 
   getTakings: {
     summary: "Get a day's count and total, by till",
     query: { date },
-    handle: ({ db, clock }, { query }) => takingsOf(db, query.date ?? taiwanDate(clock())),
+    handle: (context, { query }) => takingsOf(context, query.date ?? taiwanDate(context.clock())),
   },
 
   listSoldItems: {
     summary: 'Suggest items sold before',
     query: { q: queryText },
-    handle: ({ db }, { query }) => soldItems(db, query.q),
+    handle: async ({ store }, { query: { q = '' } }) => ({
+      items: await store.invoices.soldItems(q.trim()),
+      nextCursor: null,
+    }),
   },
 
   ...correctionRoutes,
-});
+};

@@ -18,7 +18,7 @@ it('shows a key once, keeps only its hash, and notes its last use', async () => 
   expect(await listed()).toMatchObject({ name: '櫃台', role: 'cashier', lastUsedAt: null });
   expect(await statusFor(shop, key)).toBe(200);
   expect(await listed()).toMatchObject({ lastUsedAt: shop.context.clock().toISOString() });
-  expect(JSON.stringify(await shop.context.db('apiKeys'))).not.toContain(key);
+  expect(JSON.stringify(await shop.db('apiKeys'))).not.toContain(key);
 });
 
 it("refuses a taken or empty name, and to revoke the last administrator's key", async () => {
@@ -67,7 +67,7 @@ describe('a key that rotates itself', () => {
     expect(await status(shop.key)).toBe(200);
 
     const received = await rotate();
-    expect(JSON.stringify(await shop.context.db('apiKeys'))).not.toContain(received);
+    expect(JSON.stringify(await shop.db('apiKeys'))).not.toContain(received);
     expect(await status(lost)).toBe(401);
     expect(await Promise.all([status(received), status(received)])).toEqual([200, 200]);
     expect(await status(shop.key)).toBe(401);

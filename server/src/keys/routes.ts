@@ -1,29 +1,30 @@
-import { ROLES, type ApiKey } from '@einvoice/core/api/key';
-import { readPage } from '../db/paging';
+import { ROLES } from '@einvoice/core/api/key';
 import type { Routes } from '../http/route';
 import { oneOf, paging, text } from '../http/shapes';
-import { allKeys, createKey, revokeUnlessLastAdmin, rotateKey } from './keys';
+import { mapPage } from '../store/paging';
+import { createKey, revokeKey, rotateKey, toApiKey } from './keys';
 
 export const keyRoutes: Routes<'listKeys' | 'createKey' | 'rotateKey' | 'revokeKey'> = {
   listKeys: {
     summary: 'List keys',
     query: paging,
-    handle: ({ db }, { query }) => readPage<ApiKey>(allKeys(db), query),
+    handle: async ({ store }, { query }) => mapPage(await store.apiKeys.page(query), toApiKey),
   },
 
   createKey: {
     summary: 'Create a key',
     body: { name: text.required(), role: oneOf(ROLES).required() },
-    handle: ({ db, clock }, { body }) => createKey(db, body, clock()),
+    handle: ({ store, clock }, { body }) => createKey(store, body, clock()),
   },
 
   rotateKey: {
     summary: 'Give a key a new secret',
-    handle: ({ db }, { params: { id }, caller }) => rotateKey(db, { id }, caller),
+    handle: ({ store }, { params: { id }, caller }) => rotateKey(store, { id }, caller),
   },
 
   revokeKey: {
     summary: 'Revoke a key',
-    handle: ({ db, clock }, { params }) => revokeUnlessLastAdmin(db, params.id, clock()),
+    handle: ({ store, clock }, { params: { id } }) =>
+      revokeKey(store, { id }, clock(), { keepAnAdmin: true }),
   },
 };

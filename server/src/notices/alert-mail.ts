@@ -4,16 +4,22 @@ import type { Seller } from '@einvoice/core/api/terms';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
-import { reasonIn } from '@einvoice/core/transmission/reasons';
 import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
-import type { Knex } from 'knex';
+import { reasonIn } from '@einvoice/core/transmission/reasons';
 import { listAlerts } from '../alerts/alerts';
-import type { Job } from '../context';
-import { transact } from '../db/transact';
-import { paragraphs, type Mail } from './letter';
-import type { Send } from './post';
+import type { Context, ServerContext } from '../context';
+import { perSeller, type Job } from '../scheduler/job';
+import { paragraphs, type MailText } from './mail-text';
+import type { Enqueue } from './queues';
 
 const LOOK_EVERY_MS = 10_000;
+
+export interface AlertNotice extends Alert {
+  /** Absent from what release 0.1.0 queued. */
+  sellerId?: number;
+  /** When it is for some of the recipients alone. */
+  to?: string;
+}
 
 function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
   const advice = adviceKey(rejectCode);
@@ -24,7 +30,7 @@ function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (
   ];
 }
 
-export function alertMail(seller: Seller, alert: Alert): Pick<Mail, 'subject' | 'text'> {
+export function alertMail(seller: Seller, alert: Alert): MailText {
   const { kind, count, period, subject, dueAt, failures, message, action } = alert;
   const { zh }: AlertDefinition = ALERT_KINDS[kind];
   const headline = zh.title({ count: String(count), period: period ? rocPeriodLabel(period) : '' });
@@ -43,39 +49,39 @@ export function alertMail(seller: Seller, alert: Alert): Pick<Mail, 'subject' | 
   };
 }
 
-const FAILURE_CAUSES = /* sql */ `
-  select distinct concat_ws(':', 'messages_failed', date(updated_at at time zone 'Asia/Taipei'), reject_code) as id
-  from messages where state = 'failed'
-`;
-
 /**
  * What an alert is mailed for. A failure that nobody has dealt with must not silence later ones, nor
  * a thousand with one cause fill the inbox, so each cause is news once on each day that it strikes.
  */
-async function newsIn(db: Knex, alert: Alert): Promise<{ id: string; alert: Alert }[]> {
-  const causes: { id: string }[] = alert.failures ? await db.raw(FAILURE_CAUSES) : [alert];
-  return causes.map(({ id }) => ({ id, alert }));
+async function newsIn({ store }: Context, alert: Alert): Promise<{ id: string; alert: Alert }[]> {
+  if (!alert.failures) return [{ id: alert.id, alert }];
+  return (await store.messages.failureCauses()).map(({ day, rejectCode }) => ({
+    id: [alert.kind, day, rejectCode].filter((part) => part !== null).join(':'),
+    alert,
+  }));
 }
 
 /** Sends each alert when it appears. One that has cleared is news again if it comes back. */
-export function watchAlerts(send: Send<Alert>): Job {
+export function watchAlerts(server: ServerContext, enqueue: Enqueue<AlertNotice>): Job {
+  const look = perSeller(server, async (context) => {
+    const alerts = await listAlerts(context);
+    const news = (await Promise.all(alerts.map((alert) => newsIn(context, alert)))).flat();
+    await context.store.transaction(async (trx) => {
+      const added = await trx.mailedAlerts.replace(news.map(({ id }) => id));
+      const appeared = new Set(
+        news.filter(({ id }) => added.includes(id)).map(({ alert }) => alert),
+      );
+      await enqueue(
+        trx,
+        [...appeared].map((alert) => ({ ...alert, sellerId: context.seller.id })),
+      );
+    });
+  });
   let lookedAt = 0;
-  return async (context) => {
-    const now = context.clock().getTime();
+  return async (pass) => {
+    const now = server.clock().getTime();
     if (Math.abs(now - lookedAt) < LOOK_EVERY_MS) return;
     lookedAt = now;
-
-    const alerts = await listAlerts(context);
-    const news = (await Promise.all(alerts.map((alert) => newsIn(context.db, alert)))).flat();
-    await transact(context.db, async (trx) => {
-      const added: Pick<Alert, 'id'>[] = await trx.raw(
-        `with cleared as (delete from mailed_alerts where id <> all (:ids))
-         insert into mailed_alerts select unnest(cast(:ids as text[]))
-         on conflict do nothing returning id`,
-        { ids: news.map(({ id }) => id) },
-      );
-      const appeared = news.filter((item) => added.some(({ id }) => id === item.id));
-      await send(trx, [...new Set(appeared.map(({ alert }) => alert))]);
-    });
+    await look(pass);
   };
 }

@@ -1,15 +1,13 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
-import type { InvoiceDocument } from '@einvoice/core/api/invoice';
-import type { Knex } from 'knex';
 import pLimit from 'p-limit';
-import type { Context } from '../context';
-import { getAllowance } from '../invoices/allowances';
-import { getDocument } from '../invoices/queries';
+import { forSellerWithId, type Context, type ServerContext } from '../context';
 import { paperOf, type Drawing } from '../proofs/paper';
-import type { Renderer } from '../proofs/renderer';
-import type { Settings } from '../settings';
-import { buyerLetter, type News } from './buyer-letters';
-import type { Mail } from './letter';
+import { rendererOf } from '../proofs/renderer';
+import type { AwaitingEvent } from '../store/events';
+import type { InvoiceRow } from '../store/invoices/columns';
+import { sellerAsIssued } from '../store/sellers';
+import { buyerText, type News } from './buyer-wording';
+import type { Mail } from './mail-text';
 
 export type BuyerNotice = Pick<StatusEvent, 'invoiceId' | 'allowanceId'> & Pick<News, 'became'>;
 
@@ -21,45 +19,33 @@ function noticeOf({ invoiceId, allowanceId, subject, from, to }: StatusEvent): B
 }
 
 /** What these events mean to those buyers who gave an address. */
-export async function buyerNoticesOf(trx: Knex, events: StatusEvent[]): Promise<BuyerNotice[]> {
-  const notices = events.flatMap(noticeOf);
-  if (notices.length === 0) return [];
-  const withAddress = new Set(
-    await trx('invoices')
-      .whereRaw('id = any (?)', [notices.map(({ invoiceId }) => invoiceId)])
-      .whereNotNull('buyerEmail')
-      .pluck('id'),
-  );
-  return notices.filter(({ invoiceId }) => withAddress.has(invoiceId));
-}
-
-const readNews = async (db: Knex, notice: BuyerNotice): Promise<News> => ({
-  invoice: await getDocument(db, notice.invoiceId),
-  allowance: notice.allowanceId ? await getAllowance(db, notice.allowanceId) : null,
-  became: notice.became,
-});
+export const buyerNoticesOf = (events: AwaitingEvent[]): BuyerNotice[] =>
+  events.filter(({ hasBuyerEmail }) => hasBuyerEmail).flatMap(noticeOf);
 
 /** Marked as a copy, since mail records no print: the one original stays the till's to print. */
-function a4Copy(settings: Settings, invoice: InvoiceDocument): Drawing {
-  const paper = paperOf(settings, { invoice, copy: 'original', detail: false });
+function a4Copy(context: Context, invoice: InvoiceRow): Drawing {
+  const paper = paperOf(context, { invoice, copy: 'original', detail: false });
   if (invoice.printProof) paper.marks.push('副本');
   return { paper, form: 'a4', format: 'pdf' };
 }
 
-export function createBuyerMail(
-  { db, settings }: Context,
-  renderer: Renderer,
-): (notice: BuyerNotice) => Promise<Mail> {
+export function createBuyerMail(server: ServerContext): (notice: BuyerNotice) => Promise<Mail> {
   // So that a backlog takes only one of the connections that sales need.
-  const inTurn = pLimit(1);
+  const oneAtATime = pLimit(1);
 
-  return async (notice) => {
-    const news = await inTurn(readNews, db, notice);
-    const { invoice, allowance, became } = news;
+  return async ({ invoiceId, allowanceId, became }) => {
+    const { context, invoice, allowance } = await oneAtATime(async () => {
+      const { sellerId } = await server.store.allSellers.invoices.identify(invoiceId);
+      const context = await forSellerWithId(server, sellerId);
+      const invoice = await context.store.invoices.get(invoiceId);
+      const allowance = allowanceId ? await context.store.allowances.get(allowanceId) : null;
+      return { context, invoice, allowance };
+    });
+    const seller = sellerAsIssued(context.seller, allowance ?? invoice);
     const to = { name: '', address: invoice.buyerEmail ?? '' };
-    const mail = { to, ...buyerLetter(settings.seller, news) };
+    const mail = { to, ...buyerText(seller, { invoice, allowance, became }) };
     if (invoice.type !== 'B2B' || allowance || became !== 'issued') return mail;
-    const content = await renderer.render(() => a4Copy(settings, invoice));
+    const content = await rendererOf(server).render(() => a4Copy(context, invoice));
     return { ...mail, attachments: [{ filename: `${invoice.number}.pdf`, content }] };
   };
 }

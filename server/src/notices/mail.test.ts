@@ -96,7 +96,7 @@ describe("a buyer's mail", () => {
     await shop.issue({ buyerEmail: UNKNOWN_ADDRESS });
 
     await mails(1);
-    const states = () => shop.context.db('pgboss.job').orderBy('state').pluck('state');
+    const states = () => shop.db('pgboss.job').orderBy('state').pluck('state');
     await expect.poll(states).toEqual(['completed', 'failed']);
     expect([...warn.mock.calls, ...error.mock.calls].map(([{ err }]) => err.message)).toEqual([
       'The mail server did not take it: EENVELOPE RCPT TO 451 4.3.0',
@@ -165,7 +165,7 @@ it('mails an alert once, also across a restart, and again if it has news or come
   await shop.listen();
   await letAMinutePass();
   await failASale();
-  expect(await shop.context.db('pgboss.job')).toHaveLength(1);
+  expect(await shop.db('pgboss.job')).toHaveLength(1);
 
   await failASale('E0201');
   expect((await mails(2))[1].text).toMatch(/號碼：AB10000002.*號碼：AB10000001/s);

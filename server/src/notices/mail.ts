@@ -1,27 +1,23 @@
-import type { Alert } from '@einvoice/core/api/alert';
-import type { Context, Job } from '../context';
-import { transact } from '../db/transact';
-import { rendererOf } from '../proofs/renderer';
+import { forSellerWithId, type ServerContext } from '../context';
+import type { Job } from '../scheduler/job';
 import type { MailSettings } from '../settings';
-import { alertMail, watchAlerts } from './alert-mail';
+import { FIRST_SELLER_ID } from '../store/sellers';
+import { alertMail, watchAlerts, type AlertNotice } from './alert-mail';
 import { buyerNoticesOf, createBuyerMail, type BuyerNotice } from './buyer-mail';
-import { markedAsTest, type Mail } from './letter';
-import type { Post, Send } from './post';
+import { markedAsTest, type Mail } from './mail-text';
+import type { Enqueue, NoticeQueues } from './queues';
+import type { Subscriber } from './relay';
 import { openSmtp, SMTP_CONNECTIONS, throwUndelivered } from './smtp';
 
-/** With `to`, it is for those recipients alone. */
-type AlertNotice = Alert & { to?: string };
-
-/** Mail to buyers and to the merchant. Gives the job that looks out for new alerts. */
+/** Mail to buyers and to the merchant. Its jobs look out for new alerts. */
 export async function useMail(
-  context: Context,
-  post: Post,
+  server: ServerContext,
+  queues: NoticeQueues,
   { smtpUrl, from, alertsTo }: MailSettings,
-): Promise<Job[]> {
-  const { settings, history } = context;
+): Promise<{ subscriber: Subscriber; jobs: Job[] }> {
+  const { settings, store } = server;
   const smtp = openSmtp(smtpUrl);
-  const renderer = rendererOf(context);
-  const buyerMail = createBuyerMail(context, renderer);
+  const buyerMail = createBuyerMail(server);
   const [domain] = /@[^\s>]+/.exec(from) ?? [];
 
   /** Gives the recipients that were refused while others were accepted. */
@@ -39,27 +35,25 @@ export async function useMail(
     return rejected;
   }
 
-  const tellBuyers = await post.open<BuyerNotice>({
+  const tellBuyers = await queues.open<BuyerNotice>({
     name: 'buyer-mail',
     atOnce: SMTP_CONNECTIONS,
     deliver: async (notice, id) => void (await send(await buyerMail(notice), id)),
-    async close() {
-      smtp.close();
-      await renderer.close();
-    },
+    close: () => smtp.close(),
   });
-  history.listen(async (trx, events) => tellBuyers(trx, await buyerNoticesOf(trx, events)));
-  if (!alertsTo) return [];
+  const subscriber: Subscriber = (trx, events) => tellBuyers(trx, buyerNoticesOf(events));
+  if (!alertsTo) return { subscriber, jobs: [] };
 
   // A queue of their own, so that no alert waits behind a thousand buyers.
-  const tellMerchant: Send<AlertNotice> = await post.open<AlertNotice>({
+  const tellMerchant: Enqueue<AlertNotice> = await queues.open<AlertNotice>({
     name: 'alert-mail',
     atOnce: 1,
     async deliver({ to = alertsTo, ...alert }, id) {
-      const refused = await send({ to, ...alertMail(settings.seller, alert) }, id);
+      const { seller } = await forSellerWithId(server, alert.sellerId ?? FIRST_SELLER_ID);
+      const refused = await send({ to, ...alertMail(seller, alert) }, id);
       if (refused.length === 0) return;
-      await transact(context.db, (trx) => tellMerchant(trx, [{ ...alert, to: refused.join() }]));
+      await store.transaction((trx) => tellMerchant(trx, [{ ...alert, to: refused.join() }]));
     },
   });
-  return [watchAlerts(tellMerchant)];
+  return { subscriber, jobs: [watchAlerts(server, tellMerchant)] };
 }

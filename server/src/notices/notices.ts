@@ -1,24 +1,40 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context, Job } from '../context';
+import type { ServerContext } from '../context';
+import type { Schedule } from '../scheduler/scheduler';
+import { relayEvents, type Subscriber } from './relay';
+
+const RELAY_EVERY_MS = 500;
 
 /**
  * Mail and webhooks, for those who have set them up: nobody else loads their libraries.
- * Gives the jobs that the loop must run for them.
+ * Gives what the scheduler must run for them.
  */
-export async function useNotices(app: FastifyInstance, context: Context): Promise<Job[]> {
-  const { mail, webhook } = context.settings;
+export async function useNotices(app: FastifyInstance, server: ServerContext): Promise<Schedule[]> {
+  const { mail, webhook, turnkey } = server.settings;
   if (!mail && !webhook) return [];
 
-  const { openPost } = await import('./post');
-  const post = await openPost(context);
-  app.addHook('onListen', () => post.start());
-  app.addHook('onClose', () => post.stop());
+  const { openQueues } = await import('./queues');
+  const queues = await openQueues(server);
+  app.addHook('onListen', () => queues.start());
+  app.addHook('onClose', () => queues.stop());
 
+  const subscribers: Subscriber[] = [];
+  const schedules: Schedule[] = [
+    {
+      name: 'notices',
+      everyMs: RELAY_EVERY_MS,
+      jobs: [(pass) => relayEvents(server, subscribers, pass)],
+    },
+  ];
   if (webhook) {
     const { useWebhooks } = await import('./webhooks');
-    await useWebhooks(context, post, webhook);
+    subscribers.push(await useWebhooks(server, queues, webhook));
   }
-  if (!mail) return [];
-  const { useMail } = await import('./mail');
-  return useMail(context, post, mail);
+  if (mail) {
+    const { useMail } = await import('./mail');
+    const { subscriber, jobs } = await useMail(server, queues, mail);
+    subscribers.push(subscriber);
+    schedules.push({ name: 'alert mail', everyMs: turnkey.pollMs, jobs });
+  }
+  return schedules;
 }

@@ -1,5 +1,5 @@
 import { createTransport, type Transporter } from 'nodemailer';
-import { Undelivered } from './post';
+import { Undelivered } from './queues';
 
 export const SMTP_CONNECTIONS = 3;
 

@@ -94,5 +94,5 @@ it('sets no queue up for a shop with neither mail nor webhooks', async () => {
   const shop = await openShop();
   await shop.issue({ buyerEmail: 'buyer@example.com' });
 
-  expect(await shop.context.db('pgNamespace').where({ nspname: 'pgboss' })).toEqual([]);
+  expect(await shop.db('pgNamespace').where({ nspname: 'pgboss' })).toEqual([]);
 });

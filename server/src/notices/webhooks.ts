@@ -1,16 +1,18 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { WebhookPayload } from '@einvoice/core/api/webhook';
-import type { Knex } from 'knex';
 import pLimit from 'p-limit';
 import { Webhook } from 'standardwebhooks';
-import type { Context } from '../context';
+import type { ServerContext } from '../context';
+import { toEvent } from '../events/history';
 import type { WebhookSettings } from '../settings';
-import { Undelivered, type Post } from './post';
+import type { SharedStore } from '../store/store';
+import { Undelivered, type NoticeQueues } from './queues';
+import type { Subscriber } from './relay';
 
 const PATIENCE_MS = 10_000;
 
-async function payloadOf(db: Knex, event: StatusEvent): Promise<WebhookPayload> {
-  const invoice = await db('invoices').where({ id: event.invoiceId }).first('number', 'orderId');
+async function payloadOf(store: SharedStore, event: StatusEvent): Promise<WebhookPayload> {
+  const invoice = await store.allSellers.invoices.identify(event.invoiceId);
   return {
     type: `${event.subject}.${event.to}`,
     timestamp: event.at,
@@ -34,16 +36,16 @@ async function call(url: string, headers: Record<string, string>, body: string):
 
 /** Posts every step in an invoice's history, signed as standardwebhooks.com describes. */
 export async function useWebhooks(
-  { db, clock, history }: Context,
-  post: Post,
+  { store, clock }: ServerContext,
+  queues: NoticeQueues,
   { url, secret }: WebhookSettings,
-): Promise<void> {
+): Promise<Subscriber> {
   const signer = new Webhook(secret);
   // So that a backlog takes only one of the connections that sales need.
-  const inTurn = pLimit(1);
+  const oneAtATime = pLimit(1);
 
   async function deliver(event: StatusEvent, id: string): Promise<void> {
-    const body = JSON.stringify(await inTurn(payloadOf, db, event));
+    const body = JSON.stringify(await oneAtATime(payloadOf, store, event));
     const now = clock();
     const headers = {
       'webhook-id': id,
@@ -53,5 +55,6 @@ export async function useWebhooks(
     await call(url, headers, body);
   }
 
-  history.listen(await post.open({ name: 'webhooks', atOnce: 16, deliver }));
+  const enqueue = await queues.open({ name: 'webhooks', atOnce: 16, deliver });
+  return (trx, events) => enqueue(trx, events.map(toEvent));
 }

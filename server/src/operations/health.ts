@@ -5,9 +5,9 @@ import type { Routes } from '../http/route';
 export const healthRoutes: Routes<'getHealth'> = {
   getHealth: {
     summary: 'Describe the server, the seller and the calling key',
-    handle: ({ settings, clock }, { caller }) => ({
-      sellerTaxId: settings.seller.taxId,
-      sellerName: settings.seller.name,
+    handle: ({ seller, settings, clock }, { caller }) => ({
+      sellerTaxId: seller.taxId,
+      sellerName: seller.name,
       version: manifest.version,
       serverTime: clock().toISOString(),
       currentPeriod: periodOf(clock()),

@@ -2,15 +2,15 @@ import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Counter, Gauge, Histogram, Registry } from '@prometheus-io/client';
 import { listAlerts } from '../alerts/alerts';
 import type { Context } from '../context';
-import { numbersLeft } from '../tracks/queries';
+import { numbersLeft } from '../tracks/numbering';
 import { summarise } from '../transmission/summary';
 import type { Visit } from './request-log';
 
 type Sample = [labels: Record<string, string>, value: number];
 
 interface Metrics {
-  registry: Registry;
-  count(visit: Visit): void;
+  read: (context: Context) => Promise<Registry>;
+  count: (visit: Visit) => void;
 }
 
 async function messageSamples(context: Context): Promise<Sample[]> {
@@ -53,20 +53,18 @@ const GAUGES = [
   },
 ];
 
-export function createMetrics(context: Context): Metrics {
+/** Made for each scrape, since they are the asking key's seller's. */
+async function readGauges(context: Context): Promise<Registry> {
   const registry = new Registry();
-  const registers = [registry];
-  for (const { read, ...gauge } of GAUGES) {
-    new Gauge({
-      ...gauge,
-      registers,
-      async collect() {
-        const samples = await read(context);
-        this.reset();
-        for (const [labels, value] of samples) this.inc(labels, value);
-      },
-    });
+  for (const { read, ...description } of GAUGES) {
+    const gauge = new Gauge({ ...description, registers: [registry] });
+    for (const [labels, value] of await read(context)) gauge.inc(labels, value);
   }
+  return registry;
+}
+
+export function createMetrics(): Metrics {
+  const registers = [new Registry()];
   const requests = new Counter({
     name: 'einvoice_requests_total',
     help: 'Requests since this server started.',
@@ -80,7 +78,7 @@ export function createMetrics(context: Context): Metrics {
     registers,
   });
   return {
-    registry,
+    read: async (context) => Registry.merge([await readGauges(context), ...registers]),
     count({ method, route, status, ms }) {
       requests.inc({ method, route, status });
       durations.observe({ method, route }, ms / 1000);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
+import { dropDatabase } from '../../../dev/database';
 import { jsonHeaders, openServerProcess } from '../../../test/support/processes';
 import { openShop, sale } from '../../../test/support/shop';
 
@@ -13,7 +14,7 @@ it('tells anybody whether it is ready, and nothing more', async () => {
   };
 
   expect(await ask()).toEqual([200, { ready: true }]);
-  await shop.context.db.destroy();
+  await dropDatabase(shop.env.DATABASE_URL);
   expect(await ask()).toEqual([503, { ready: false }]);
 });
 

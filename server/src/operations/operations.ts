@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context';
+import type { ServerContext } from '../context';
 import { shareCommits } from '../db/shared-commits';
 import type { KeyCheck } from '../keys/key-check';
 import { useSecurityHeaders } from './headers';
@@ -18,16 +18,20 @@ function hangUpWhenClosing(app: FastifyInstance): void {
   });
 }
 
-export function useOperations(app: FastifyInstance, context: Context, requireKey: KeyCheck): void {
-  const { registry, count } = createMetrics(context);
+export function useOperations(
+  app: FastifyInstance,
+  { store }: ServerContext,
+  requireKey: KeyCheck,
+): void {
+  const { read, count } = createMetrics();
   useRequestLog(app, count);
   useSecurityHeaders(app);
   hangUpWhenClosing(app);
 
   // Anybody may ask, so those who ask together share one query.
   const isReady = shareCommits<null, boolean>(async () => {
-    const [{ status }] = await Promise.allSettled([context.db.raw('select 1')]);
-    return async () => status === 'fulfilled';
+    const [{ status }] = await Promise.allSettled([store.ping()]);
+    return () => status === 'fulfilled';
   }, Infinity);
 
   app.get('/healthz', { logLevel: 'warn' }, async (_request, reply) => {
@@ -39,7 +43,8 @@ export function useOperations(app: FastifyInstance, context: Context, requireKey
   app.get('/metrics', {
     config: { role: 'readonly' },
     onRequest: requireKey,
-    handler: async (_request, reply) => {
+    handler: async (request, reply) => {
+      const registry = await read(request.sellerContext);
       const text = await registry.metrics();
       return reply.type(registry.contentType).header('cache-control', 'no-store').send(text);
     },

@@ -1,5 +1,4 @@
 import type { Context } from '../context';
-import { transact } from '../db/transact';
 import type { OutboundFile } from '../turnkey/folders';
 
 /**
@@ -7,28 +6,16 @@ import type { OutboundFile } from '../turnkey/folders';
  * file back, so that it is not sent twice and gets its verdict. False if no message wants the file.
  */
 export const adoptFile = (
-  { db }: Context,
+  { store }: Context,
   { id, type, reference }: OutboundFile,
   xml: string,
 ): Promise<boolean> =>
-  transact(db, async (trx) => {
-    const message = await trx('messages')
-      .where({ type, reference, attemptId: null })
-      .whereIn('state', ['pending', 'withdrawn'])
-      .orderBy('position')
-      .forNoKeyUpdate()
-      .first('id', 'createdAt');
+  store.transaction(async (trx) => {
+    const message = await trx.inTransit.lockFileless(type, reference);
     if (!message) return false;
-    await trx('attempts').insert({
-      id,
-      type,
-      reference,
-      messageId: message.id,
-      stagedAt: message.createdAt,
-    });
-    await trx('attemptFiles').insert({ id, xml });
-    await trx('messages')
-      .where({ id: message.id })
-      .update({ attemptId: id, waiting: false, stagingOrder: trx.raw("nextval('staging_order')") });
+    const attempt = { id, type, reference, messageId: message.id, stagedAt: message.createdAt };
+    await trx.attempts.add([attempt]);
+    await trx.attemptFiles.add([{ id, xml }]);
+    await trx.inTransit.markStaged([attempt], message.updatedAt);
     return true;
   });

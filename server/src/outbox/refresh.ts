@@ -1,25 +1,14 @@
-import type { MessageState } from '@einvoice/core/api/message';
 import { waitsFor } from '@einvoice/core/transmission/message';
 import { isIssue } from '@einvoice/core/transmission/message-kinds';
-import type { Knex } from 'knex';
-import { updateRows } from '../db/update-rows';
-import { messagesAbout, type MessageRow } from './messages';
+import type { TransmissionCopy } from '../store/invoices/invoices';
+import type { MessageRow } from '../store/messages/messages';
+import type { Transaction } from '../store/store';
 
-// prettier-ignore
-const COLUMNS = [
-  'id', 'type', 'state', 'invoiceId', 'allowanceId', 'waiting', 'attemptId', 'rejectCode', 'rejectReason',
-] as const;
-
-type Link = Pick<MessageRow, (typeof COLUMNS)[number]> & { invoiceId: string };
-
-interface Copies extends Pick<MessageRow, 'id' | 'rejectCode' | 'rejectReason'> {
-  transmission: MessageState;
-  voidTransmission: MessageState | null;
-}
+type Link = MessageRow & { invoiceId: string };
 
 /** What the invoices or allowances say of these messages. A reissue starts afresh. */
-function copiesOf(messages: Link[]): Copies[] {
-  const copies = new Map<string, Copies>();
+function copiesOf(messages: Link[]): TransmissionCopy[] {
+  const copies = new Map<string, TransmissionCopy>();
   for (const { type, state, invoiceId, allowanceId, rejectCode, rejectReason } of messages) {
     const id = allowanceId ?? invoiceId;
     const issued = copies.get(id);
@@ -44,16 +33,12 @@ const waitingChanges = (chain: Link[]): Pick<Link, 'id' | 'waiting'>[] =>
  * Works out afresh all that follows from the states of these invoices' messages: which ones wait,
  * and the copies on the invoices and their allowances. The caller has locked the invoices.
  */
-export async function refresh(trx: Knex, invoiceIds: string[]): Promise<void> {
-  const messages = (await messagesAbout(trx, invoiceIds).select(COLUMNS)) as Link[];
+export async function refresh(trx: Transaction, invoiceIds: string[]): Promise<void> {
+  const messages = (await trx.messages.about(invoiceIds)) as Link[];
   const chains = [...Map.groupBy(messages, ({ invoiceId }) => invoiceId).values()];
-  const invoices = copiesOf(messages.filter(({ allowanceId }) => !allowanceId));
-  const allowances = copiesOf(messages.filter(({ allowanceId }) => allowanceId));
-  await updateRows(trx, 'messages', chains.flatMap(waitingChanges));
-  await updateRows(trx, 'invoices', invoices);
-  await updateRows(
-    trx,
-    'allowances',
-    allowances.map(({ rejectCode, rejectReason, ...copies }) => copies),
+  await trx.messages.update(chains.flatMap(waitingChanges));
+  await trx.invoices.copyTransmission(copiesOf(messages.filter(({ allowanceId }) => !allowanceId)));
+  await trx.allowances.copyTransmission(
+    copiesOf(messages.filter(({ allowanceId }) => allowanceId)),
   );
 }

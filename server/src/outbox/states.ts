@@ -3,22 +3,23 @@ import type { StatusEvent } from '@einvoice/core/api/event';
 import type { MessageState } from '@einvoice/core/api/message';
 import { canBecome, isDropped } from '@einvoice/core/transmission/message';
 import { isIssue } from '@einvoice/core/transmission/message-kinds';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { updateRows } from '../db/update-rows';
+import { recordEvents } from '../events/history';
+import type { MessageChanges, MessageRow } from '../store/messages/messages';
+import type { Transaction } from '../store/store';
 import type { Rejection } from '../turnkey/verdict';
-import { sequelsOf, type MessageRow } from './messages';
+import type { Document } from './documents';
 import { refresh } from './refresh';
-import { markVoided, queueVoid, type Document } from './voids';
+import { markVoided, queueVoid } from './voids';
 
 // The platform gets this reason if it turns out to hold the document after all.
 const ABANDONED_REASON = '上傳未成功，作廢';
 
 export interface Change {
-  /** As read under `lockMessages`. */
+  /** As read under its lock. */
   message: MessageRow;
   to: MessageState;
-  fault?: Rejection;
+  rejection?: Rejection;
   /** The key's name, where a person acted. */
   by?: string;
   /** Given with a settlement by hand, and with nothing else. */
@@ -35,10 +36,7 @@ const issuedDocument = ({ type, invoiceId, allowanceId }: MessageRow): Document 
 const needsVoidAfterAll = ({ message, to }: Change): boolean =>
   (message.withdrawing || isDropped(message.state)) && !isDropped(to);
 
-function changedRow(
-  { message, to, fault, by, note }: Change,
-  at: string,
-): Partial<MessageRow> & { id: string } {
+function changedRow({ message, to, rejection, by, note }: Change, at: string): MessageChanges {
   const kept = to === 'abandoned' ? message : null;
   return {
     id: message.id,
@@ -47,26 +45,26 @@ function changedRow(
     waiting: to === 'pending',
     withdrawing: false,
     attemptId: to === 'pending' ? null : message.attemptId,
-    rejectCode: fault?.code ?? kept?.rejectCode ?? null,
-    rejectReason: fault?.reason ?? kept?.rejectReason ?? null,
+    rejectCode: rejection?.code ?? kept?.rejectCode ?? null,
+    rejectReason: rejection?.reason ?? kept?.rejectReason ?? null,
     settledBy: note ? by : null,
     note: note ?? null,
   };
 }
 
 function historyEvents(change: Change, at: string): StatusEvent[] {
-  const { message, to, fault, by, note, reason } = change;
+  const { message, to, rejection, by, note, reason } = change;
   const { invoiceId, allowanceId, type: subject, state: from } = message;
-  const text = note ?? reason ?? [fault?.code, fault?.reason].filter(Boolean).join(' ');
+  const text = note ?? reason ?? [rejection?.code, rejection?.reason].filter(Boolean).join(' ');
   return invoiceId
     ? [{ invoiceId, allowanceId, at, subject, from, to, note: text || null, by: by ?? null }]
     : [];
 }
 
 /** What depended on a document is dropped with it. */
-async function dependants(trx: Knex, { message, to, by }: Change): Promise<Change[]> {
+async function dependants(trx: Transaction, { message, to, by }: Change): Promise<Change[]> {
   if (!isIssue(message.type)) return [];
-  return (await sequelsOf(trx, message))
+  return (await trx.messages.after(message))
     .filter(({ waiting, state }) => waiting || state === 'failed')
     .map((later) => ({ message: later, to: later.waiting ? to : 'abandoned', by }));
 }
@@ -74,7 +72,7 @@ async function dependants(trx: Knex, { message, to, by }: Change): Promise<Chang
 /** Every change of a message's state goes through here, with all that follows from it. */
 export async function changeStates(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   asked: Change[],
 ): Promise<void> {
   if (asked.length === 0) return;
@@ -88,11 +86,7 @@ export async function changeStates(
     if (isDropped(change.to)) changes.push(...(await dependants(trx, change)));
   }
 
-  await updateRows(
-    trx,
-    'messages',
-    changes.map((change) => changedRow(change, at)),
-  );
+  await trx.messages.update(changes.map((change) => changedRow(change, at)));
   await refresh(
     trx,
     changes.flatMap(({ message }) => message.invoiceId ?? []),
@@ -104,7 +98,8 @@ export async function changeStates(
       await markVoided(context, trx, document, { reason: ABANDONED_REASON, by: change.by ?? null });
     }
   }
-  await context.history.record(
+  await recordEvents(
+    context,
     trx,
     changes.flatMap((change) => historyEvents(change, at)),
   );

@@ -1,44 +1,35 @@
+import assert from 'node:assert';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { latest } from '@einvoice/core/time';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import type { MessageRow } from './messages';
+import { recordEvents } from '../events/history';
+import type { Transaction } from '../store/store';
+import { readDocument, updateDocument, type Document } from './documents';
 import { queueMessage } from './queue';
-
-/** An invoice, or one of its allowances. */
-export interface Document extends Pick<MessageRow, 'allowanceId'> {
-  invoiceId: string;
-}
-
-export const documentRow = (trx: Knex, { invoiceId, allowanceId }: Document): Knex.QueryBuilder =>
-  trx(allowanceId ? 'allowances' : 'invoices').where({ id: allowanceId ?? invoiceId });
 
 /** Voids it in our own books, unless it is voided already. */
 export async function markVoided(
-  { clock, history }: Context,
-  trx: Knex.Transaction,
+  context: Context,
+  trx: Transaction,
   document: Document,
   { reason, by }: { reason: string; by: string | null },
 ): Promise<void> {
-  const live = await documentRow(trx, document).where({ status: 'issued' }).first('issuedAt');
-  if (!live) return;
+  const { status, issuedAt } = await readDocument(trx, document);
+  if (status === 'voided') return;
   // Whatever the clock says, a void is never dated before its document.
-  const at = latest(clock(), live.issuedAt).toISOString();
-  await documentRow(trx, document).update({ status: 'voided', voidReason: reason, voidedAt: at });
+  const at = latest(context.clock(), issuedAt).toISOString();
+  await updateDocument(trx, document, { status: 'voided', voidReason: reason, voidedAt: at });
   const subject = document.allowanceId ? 'allowance' : 'invoice';
-  await history.record(trx, [
+  await recordEvents(context, trx, [
     { ...document, at, subject, from: 'issued', to: 'voided', note: reason, by },
   ]);
 }
 
 /** Tells the platform of a void, with the reason and the time that our books have for it. */
-export async function queueVoid(trx: Knex.Transaction, document: Document): Promise<void> {
-  const { number, voidReason, voidedAt } = await documentRow(trx, document).first(
-    'number',
-    'voidReason',
-    'voidedAt',
-  );
-  const invoice = await trx('invoices').where({ id: document.invoiceId }).first('type');
+export async function queueVoid(trx: Transaction, document: Document): Promise<void> {
+  const { number, voidReason, voidedAt } = await readDocument(trx, document);
+  assert(voidReason && voidedAt, `${number} is not voided`);
+  const invoice = await trx.invoices.getHead(document.invoiceId);
   await queueMessage(trx, {
     ...document,
     type: document.allowanceId ? 'G0501' : 'F0501',

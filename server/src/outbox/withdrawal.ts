@@ -1,10 +1,8 @@
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { transact } from '../db/transact';
+import type { Transaction } from '../store/store';
 import { withdrawFile } from '../turnkey/files';
 import { checkFolder } from '../turnkey/folders';
-import { fileOf, markTaken } from './attempts';
-import { lockMessages, messagesAbout } from './messages';
+import { fileOf, markTaken, WITH_FILES } from './attempts';
 import { changeStates } from './states';
 
 /**
@@ -13,33 +11,28 @@ import { changeStates } from './states';
  */
 export async function beginWithdrawal(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   invoiceId: string,
 ): Promise<void> {
   // The hand-off may be staging it right now. The lock waits for that, and then shows its attempt.
-  // If the hand-off hangs in Turnkey's folder, waiting voids must not use up the connections.
-  await trx.raw("set local lock_timeout = '12s'");
-  const [message] = await messagesAbout(trx, [invoiceId]).forNoKeyUpdate();
-  if (message?.attemptId) {
-    await trx('messages').where({ id: message.id }).update({ withdrawing: true });
-  } else if (message) {
-    await changeStates(context, trx, [{ message, to: 'withdrawn' }]);
-  }
+  const message = await trx.inTransit.lockFirstAbout(invoiceId);
+  if (message.attemptId) await trx.messages.update([{ id: message.id, withdrawing: true }]);
+  else await changeStates(context, trx, [{ message, to: 'withdrawn' }]);
 }
 
 async function finishWithdrawal(context: Context, id: string): Promise<void> {
-  const { db, settings, installation } = context;
+  const { store, settings, installation } = context;
   await checkFolder(settings, installation);
-  await transact(db, async (trx) => {
-    const [message] = await lockMessages(trx, [id]);
-    if (!message?.withdrawing || !message.attemptId) return;
+  await store.transaction(async (trx) => {
+    const message = await trx.messages.lockOne(id);
+    if (!message.withdrawing || !message.attemptId) return;
     const file = fileOf({ ...message, attemptId: message.attemptId });
     if (await withdrawFile(settings.turnkey.dir, file)) {
       await changeStates(context, trx, [{ message, to: 'withdrawn' }]);
     } else {
       await markTaken(context, trx, [message]);
     }
-  });
+  }, WITH_FILES);
 }
 
 /** Carries out the committed intents. If Turnkey got a file first, its void is queued instead. */
@@ -47,6 +40,7 @@ export async function finishWithdrawals(
   context: Context,
   only: { invoiceId?: string } = {},
 ): Promise<void> {
-  const intents = await context.db('messages').whereRaw('withdrawing').where(only).select('id');
-  for (const { id } of intents) await finishWithdrawal(context, id);
+  for (const { id } of await context.store.inTransit.withdrawing(only)) {
+    await finishWithdrawal(context, id);
+  }
 }

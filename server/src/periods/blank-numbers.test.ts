@@ -15,7 +15,7 @@ async function smallShop() {
 async function closed(shop: TestShop) {
   await shop.runUntil('2027-03-05T00:00:00+08:00');
   await transmitTimes(shop, 3);
-  const reported = (await shop.context.db('blankReports')).flatMap(({ ranges }) =>
+  const reported = (await shop.db('blankReports')).flatMap(({ ranges }) =>
     ranges.map(({ startNo, endNo }) => `${startNo}-${endNo}`),
   );
   return { ...(await shop.get('/v1/periods/202702')), reported };

@@ -1,29 +1,18 @@
 import type { BlankNumbers } from '@einvoice/core/api/period';
 import type { NumberRange } from '@einvoice/core/api/track';
 import { blankReportDueAt } from '@einvoice/core/deadline';
-import {
-  countNumbers,
-  merge,
-  splitAtBooklets,
-  subtract,
-  wholeBooklets,
-} from '@einvoice/core/tracks/ranges';
-import type { Knex } from 'knex';
+import { splitAtBooklets, subtract, wholeBooklets } from '@einvoice/core/tracks/ranges';
 import type { Context } from '../context';
-import { lockMessages, type MessageRow } from '../outbox/messages';
 import { queueMessage } from '../outbox/queue';
 import { changeStates } from '../outbox/states';
-import { blankNumbers } from './blank-numbers';
+import type { MessageRow } from '../store/messages/messages';
+import type { Transaction } from '../store/store';
+import { blankNumbers, labelPeriod } from './numbers';
 
 const MAX_RANGES = 10_000;
 
 const rangesOf = (prefix: string, blanks: BlankNumbers[]): NumberRange[] =>
   blanks.flatMap((blank) => (blank.prefix === prefix ? blank.ranges : []));
-
-const coverage = (ranges: NumberRange[]): object => ({
-  ranges: JSON.stringify(merge(ranges)),
-  count: countNumbers(ranges),
-});
 
 /** Split at booklets, since the platform has been known to reject a range that crosses them. */
 function* inMessages(ranges: NumberRange[]): Generator<NumberRange[]> {
@@ -37,7 +26,7 @@ function* inMessages(ranges: NumberRange[]): Generator<NumberRange[]> {
 
 async function queueReport(
   { clock }: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   content: BlankNumbers,
 ): Promise<void> {
   const { period, prefix, ranges } = content;
@@ -50,7 +39,7 @@ async function queueReport(
     createdAt: clock().toISOString(),
     dueAt: blankReportDueAt(period).toISOString(),
   });
-  await trx('blankReports').insert({ messageId, period, prefix, ...coverage(ranges) });
+  await trx.blankReports.save(messageId, content);
 }
 
 /**
@@ -60,22 +49,21 @@ async function queueReport(
  */
 async function revise(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   message: MessageRow,
+  report: BlankNumbers,
   blanks: BlankNumbers[],
 ): Promise<void> {
   const { state, attemptId } = message;
   // It is on its way, and its verdict brings us back here.
   if (state === 'taken' || (state === 'pending' && attemptId)) return;
-  const row = (): Knex.QueryBuilder => trx('blankReports').where({ messageId: message.id });
-  const { prefix, ranges }: BlankNumbers = await row().first();
+  const { prefix, ranges } = report;
   const wrong = subtract(ranges, rangesOf(prefix, blanks));
   if (wrong.length === 0) return;
 
   const stored = state === 'uploaded';
   const sound = stored ? subtract(ranges, wrong.map(wholeBooklets)) : [];
-  if (sound.length > 0) await row().update(coverage(sound));
-  else await row().delete();
+  await trx.blankReports.save(message.id, { ...report, ranges: sound });
   if (!stored) await changeStates(context, trx, [{ message, to: 'abandoned' }]);
 }
 
@@ -85,10 +73,10 @@ async function revise(
  */
 export async function reportNumbers(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   { period, prefix, ranges: blank }: BlankNumbers,
 ): Promise<void> {
-  const reported = rangesOf(prefix, await trx('blankReports').where({ period }));
+  const reported = rangesOf(prefix, await trx.blankReports.of(period));
   for (const ranges of inMessages(subtract(blank, reported))) {
     await queueReport(context, trx, { period, prefix, ranges });
   }
@@ -97,14 +85,13 @@ export async function reportNumbers(
 /** Brings a closed period's reports into line with the numbers that are blank now. */
 export async function reportBlanks(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   period: string,
 ): Promise<void> {
-  const blanks = await blankNumbers(trx, period, ['sealed']);
-  const earlier = await trx('blankReports').where({ period }).select('messageId');
-  const ids = earlier.map(({ messageId }) => messageId);
-  for (const message of await lockMessages(trx, ids)) {
-    await revise(context, trx, message, blanks);
+  await trx.tracks.lockPeriods([period]);
+  const blanks = blankNumbers(await labelPeriod(trx, period), ({ state }) => state === 'sealed');
+  for (const report of await trx.blankReports.of(period)) {
+    await revise(context, trx, await trx.messages.lockOne(report.messageId), report, blanks);
   }
   for (const blank of blanks) await reportNumbers(context, trx, blank);
 }

@@ -21,7 +21,7 @@ async function abandon(shop: TestShop, invoice) {
 
 /** Each blank report's ranges, such as `AB 1-49 50-99`. */
 async function reports(shop: TestShop) {
-  const messages = await shop.context.db('messages').where({ type: 'E0402' }).orderBy('position');
+  const messages = await shop.db('messages').where({ type: 'E0402' }).orderBy('position');
   return messages.map(({ content: { prefix, ranges } }) =>
     [prefix, ...ranges.map(({ startNo, endNo }) => `${startNo}-${endNo}`)].join(' '),
   );
@@ -107,7 +107,7 @@ describe('closing a period', () => {
   it('waits while the database is behind the numbers given out', async () => {
     const shop = await smallShop();
     await shop.issue();
-    await shop.context.db('tracks').update({ nextNo: 0 });
+    await shop.db('tracks').update({ nextNo: 0 });
     await shop.runUntil(FIFTH);
     await shop.loop.run();
     expect((await shop.call('POST', `${PERIOD}/close`)).json().code).toBe('database_behind');
@@ -119,9 +119,9 @@ describe('closing a period', () => {
 describe('the blank report', () => {
   it('holds only numbers that are ours', async () => {
     const shop = await smallShop();
-    const { db } = shop.context;
+    const { db } = shop;
     const [lost] = await db('tracks').update({ nextNo: 60 }, 'id');
-    await db('lostNumbers').insert({ trackId: lost.id, startNo: 0, endNo: 59 });
+    await db('lostNumbers').insert({ sellerId: 1, trackId: lost.id, startNo: 0, endNo: 59 });
     const add = (prefix, rest?) => shop.addTrack({ prefix, startNo: 0, endNo: 49, ...rest });
     await add('EL', { firstNo: 20 });
     await shop.post(`/v1/tracks/${(await add('TY')).id}/stop`, { allocated: false });
@@ -211,7 +211,7 @@ describe('the blank report', () => {
     await settled(shop);
 
     // The real platform has accepted an invoice reported blank. The stand-in never does.
-    await shop.context.db('invoices').update({ transmission: 'uploaded' });
+    await shop.db('invoices').update({ transmission: 'uploaded' });
     expect(await settled(shop)).toMatchObject({ blankReports: [{ count: 50 }, { count: 49 }] });
     expect(await reports(shop)).toEqual(['AB 0-49 50-99', 'AB 1-49']);
     expect(heldAs(shop, 'blank')).toBe(99);

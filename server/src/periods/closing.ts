@@ -2,25 +2,23 @@ import { closableFrom, closesAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
 import { taiwanDate } from '@einvoice/core/time';
-import type { Knex } from 'knex';
-import type { Context, Job } from '../context';
-import { takeLock } from '../db/locks';
-import { transact } from '../db/transact';
-import { sealTracks } from '../tracks/numbering';
+import type { Context } from '../context';
+import type { Tables, Transaction } from '../store/store';
 import { isDatabaseBehind, refuseIfBehind } from '../tracks/restore-guard';
 import { trustedNow } from '../tracks/trusted-time';
 import { reportBlanks } from './blank-reports';
+import { rebuildTallies } from './tallies';
 
 export const mayClose = ({ settings, clock }: Context, period: string): boolean =>
   settings.platform === 'test' || clock() >= closableFrom(period);
 
 /** One at a time, or two could report the same numbers. */
 export const whileClosing = (
-  { db }: Context,
-  work: (trx: Knex.Transaction) => Promise<void>,
+  { store }: Context,
+  work: (trx: Transaction) => Promise<void>,
 ): Promise<void> =>
-  transact(db, async (trx) => {
-    await takeLock(trx, 'closing');
+  store.transaction(async (trx) => {
+    await trx.lock('closing');
     await work(trx);
   });
 
@@ -30,43 +28,39 @@ export async function closePeriod(context: Context, period: string): Promise<voi
     const from = taiwanDate(closableFrom(period));
     throw new Refusal('period_not_closable', `Period ${period} can be closed from ${from}.`);
   }
+  if (await rebuildTallies(context, period)) {
+    context.log.error(
+      { period },
+      "The period's tallies differed from its records, and were rebuilt",
+    );
+  }
   await whileClosing(context, async (trx) => {
-    await sealTracks(trx, period);
+    await trx.tracks.seal(period);
     await refuseIfBehind(context, trx);
-    await trx('closedPeriods').insert({ period, closedAt: context.clock() }).onConflict().ignore();
+    await trx.closedPeriods.addOnce(period, context.clock());
     await reportBlanks(context, trx, period);
   });
 }
 
 const reportChanges = (context: Context): Promise<void> =>
   whileClosing(context, async (trx) => {
-    const changed: { period: string }[] = await trx.raw(`
-      with changes as (delete from blank_changes returning period)
-      select period from closed_periods where period in (table changes)
-    `);
-    for (const { period } of changed) await reportBlanks(context, trx, period);
+    for (const period of await trx.blankChanges.takeClosed())
+      await reportBlanks(context, trx, period);
   });
 
-/** A closed period comes due again when a track that was waiting gets its answer. */
-export function duePeriods(db: Knex, now: Date): Promise<string[]> {
+export function duePeriods(store: Tables, now: Date): Promise<string[]> {
   const previous = addPeriods(periodOf(now), -1);
-  return db('tracks')
-    .where('period', now >= closesAt(previous) ? '<=' : '<', previous)
-    .whereRaw(
-      `state <> 'sealed' and (state <> 'waiting'
-         or not exists (select from closed_periods where period = tracks.period))`,
-    )
-    .distinct()
-    .orderBy('period')
-    .pluck('period');
+  return store.tracks.unclosedPeriods(
+    now >= closesAt(previous) ? previous : addPeriods(previous, -1),
+  );
 }
 
-export const closeDuePeriods: Job = async (context) => {
-  const due = await duePeriods(context.db, await trustedNow(context));
-  const changed = await context.db('blankChanges').first();
+export async function closeDuePeriods(context: Context): Promise<void> {
+  const due = await duePeriods(context.store, await trustedNow(context));
+  const changed = await context.store.blankChanges.any();
   if (due.length === 0 && !changed) return;
   // An alert already says that the database is behind, so this waits without a word.
   if (await isDatabaseBehind(context)) return;
   for (const period of due) await closePeriod(context, period);
   if (changed) await reportChanges(context);
-};
+}

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { line, openShop } from '../../../test/support/shop';
-import { mergeTallies } from '../invoices/tallies';
 
 describe('the period report', () => {
   it('counts live sales by Taiwan day, and taxes consumers once on their total', async () => {
@@ -28,7 +27,7 @@ describe('the period report', () => {
       filing: { box5: 2857, box6: 143, box7: 0, box15: 105, exemptSales: 105, form: '403' },
       tracks: [{ prefix: 'AB', unconfirmed: 102, blank: 398 }],
     });
-    await mergeTallies(shop.context);
+    await shop.context.store.allSellers.invoiceTallies.merge();
     expect(await shop.get('/v1/periods/202702')).toEqual(report);
   });
 

@@ -3,7 +3,7 @@ import { MINUTE } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { Route, SectionRoutes } from '../http/route';
 import { closePeriod } from './closing';
-import type { createDownloads, Export } from './exports/downloads';
+import { download, type Export } from './exports/downloads';
 import { filerOf, filingFile } from './exports/filing-file';
 import { allowancesCsv, invoicesCsv } from './exports/spreadsheets';
 import { periodReport } from './report';
@@ -13,52 +13,48 @@ interface Attachment {
   text: Export;
 }
 
-export function periodRoutes(
-  download: ReturnType<typeof createDownloads>,
-): SectionRoutes<'Periods'> {
-  const exportRoute = (
-    summary: string,
-    attach: (context: Context, period: string) => Attachment,
-  ): Route<OperationWith<{ section: 'Periods'; file: string }>> => ({
-    summary,
-    options: { exposeHeadRoute: false },
-    async handle(context, { params }, reply) {
-      const { name, text } = attach(context, params.period);
-      const stream = await download(text);
-      // A client that has stopped reading must give its place up.
-      reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
-      reply.header('content-disposition', `attachment; filename="${name}"`);
-      return stream;
+const exportRoute = (
+  summary: string,
+  attach: (context: Context, period: string) => Attachment,
+): Route<OperationWith<{ section: 'Periods'; file: string }>> => ({
+  summary,
+  options: { exposeHeadRoute: false },
+  async handle(context, { params }, reply) {
+    const { name, text } = attach(context, params.period);
+    const stream = await download(context, text);
+    // A client that has stopped reading must give its place up.
+    reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
+    reply.header('content-disposition', `attachment; filename="${name}"`);
+    return stream;
+  },
+});
+
+export const periodRoutes: SectionRoutes<'Periods'> = {
+  getPeriod: {
+    summary: 'Get sales, filing figures and where every number stands',
+    handle: (context, { params }) => periodReport(context, params.period),
+  },
+
+  closePeriod: {
+    summary: 'Close a period and report its blank numbers',
+    async handle(context, { params }) {
+      await closePeriod(context, params.period);
+      return periodReport(context, params.period);
     },
-  });
+  },
 
-  return {
-    getPeriod: {
-      summary: 'Get sales, filing figures and where every number stands',
-      handle: (context, { params }) => periodReport(context, params.period),
-    },
+  getPeriodsMediaTxt: exportRoute('Export the filing file', (context, period) => {
+    const filer = filerOf(context);
+    return { name: `${filer.taxId}.TXT`, text: (store) => filingFile(store, period, filer) };
+  }),
 
-    closePeriod: {
-      summary: 'Close a period and report its blank numbers',
-      async handle(context, { params }) {
-        await closePeriod(context, params.period);
-        return periodReport(context, params.period);
-      },
-    },
+  getPeriodsInvoicesCsv: exportRoute('Export invoices for a spreadsheet', (_, period) => ({
+    name: `invoices-${period}.csv`,
+    text: (store) => invoicesCsv(store, period),
+  })),
 
-    getPeriodsMediaTxt: exportRoute('Export the filing file', ({ settings }, period) => {
-      const filer = filerOf(settings);
-      return { name: `${filer.taxId}.TXT`, text: (trx) => filingFile(trx, period, filer) };
-    }),
-
-    getPeriodsInvoicesCsv: exportRoute('Export invoices for a spreadsheet', (_, period) => ({
-      name: `invoices-${period}.csv`,
-      text: (trx) => invoicesCsv(trx, period),
-    })),
-
-    getPeriodsAllowancesCsv: exportRoute('Export allowances for a spreadsheet', (_, period) => ({
-      name: `allowances-${period}.csv`,
-      text: (trx) => allowancesCsv(trx, period),
-    })),
-  };
-}
+  getPeriodsAllowancesCsv: exportRoute('Export allowances for a spreadsheet', (_, period) => ({
+    name: `allowances-${period}.csv`,
+    text: (store) => allowancesCsv(store, period),
+  })),
+};

@@ -4,6 +4,7 @@ import type { Print } from '@einvoice/core/api/print';
 import type { Seller } from '@einvoice/core/api/terms';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import type { Printer, Settings } from '../settings';
+import { sellerAsIssued, type SellerDetails } from '../store/sellers';
 
 /** What a paper is about. With an allowance, it is that allowance's slip. */
 export interface Subject {
@@ -15,6 +16,8 @@ export interface Subject {
   /** A proof for which no print was recorded. */
   isPreview?: boolean;
 }
+
+export type StoredSubject = Subject & { invoice: SellerDetails; allowance?: SellerDetails };
 
 /** All that a layout needs. */
 export interface Paper extends Subject {
@@ -46,9 +49,11 @@ function marksOf({ invoice, allowance, isPreview }: Subject): string[] {
 }
 
 export function paperOf(
-  { seller, qrAesKey, platform }: Pick<Settings, 'seller' | 'qrAesKey' | 'platform'>,
-  subject: Subject,
+  context: { seller: Seller; settings: Pick<Settings, 'qrAesKey' | 'platform'> },
+  subject: StoredSubject,
 ): Paper {
+  const { qrAesKey, platform } = context.settings;
+  const seller = sellerAsIssued(context.seller, subject.allowance ?? subject.invoice);
   const marks = [...(platform === 'test' ? ['測試'] : []), ...marksOf(subject)];
   return { ...subject, seller, qrAesKey, marks };
 }

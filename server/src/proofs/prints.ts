@@ -3,30 +3,24 @@ import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Print } from '@einvoice/core/api/print';
 import { isOwnPrint } from '@einvoice/core/invoices/prints';
 import { refuseObstacle } from '@einvoice/core/invoices/voiding';
-import { Refusal } from '@einvoice/core/refusal';
-import type { Knex } from 'knex';
+import { notFound, Refusal } from '@einvoice/core/refusal';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
-import { mapPage, readPage } from '../db/paging';
-import { transact } from '../db/transact';
-import { once, type Submission } from '../http/idempotency';
-import { notFound } from '../http/problems';
-import { getAllowance } from '../invoices/allowances';
-import { getDocument, lockInvoiceRow } from '../invoices/queries';
-import type { Subject } from './paper';
+import { recordEvents } from '../events/history';
+import { once, type Idempotency } from '../idempotency/once';
+import type { Document } from '../outbox/documents';
+import { mapPage } from '../store/paging';
+import type { PrintRow } from '../store/prints';
+import type { Tables, Transaction } from '../store/store';
+import type { StoredSubject, Subject } from './paper';
 
-/** An invoice's proof, or with `allowanceId` the slip of one of its allowances. */
-export interface Target {
-  invoiceId: string;
-  allowanceId: string | null;
-}
-
-export interface PrintOrder extends Target {
+/** For an invoice's proof, or with `allowanceId`, for that allowance's slip. */
+export interface PrintCommand extends Document {
   printer: string | null;
   detail: boolean;
 }
 
-type PrintRecord = Print & PrintOrder;
+type PrintRecord = Omit<PrintRow, 'position' | 'sellerId'>;
 
 export const toPrint = ({ id, copy, printer, state, printedBy, createdAt }: Print): Print => ({
   id,
@@ -37,30 +31,25 @@ export const toPrint = ({ id, copy, printer, state, printedBy, createdAt }: Prin
   createdAt,
 });
 
-async function getPrint(db: Knex, invoiceId: string, id: string): Promise<PrintRecord> {
-  const print = await db('prints').where({ id, invoiceId }).first();
-  if (!print) throw notFound('print');
-  return print;
-}
-
-/** The prints of an invoice's proof, without those of its allowances' slips. */
-export async function listPrints(db: Knex, id: string, query: PageQuery): Promise<Page<Print>> {
-  if (!(await db('invoices').where({ id }).first('id'))) throw notFound('invoice');
-  const prints = db('prints').where({ invoiceId: id, allowanceId: null }).select('*');
-  const page = await readPage<PrintRecord>(prints, query);
-  return mapPage(page, toPrint);
+export async function listPrints(
+  { store }: Context,
+  invoiceId: string,
+  query: PageQuery,
+): Promise<Page<Print>> {
+  const { id } = await store.invoices.getHead(invoiceId);
+  return mapPage(await store.prints.page(id, query), toPrint);
 }
 
 /** What a print shows, or without one, what the next print would. */
 export async function subjectOf(
-  db: Knex,
-  { invoiceId, allowanceId }: Target,
+  store: Tables,
+  { invoiceId, allowanceId }: Document,
   print?: Pick<Subject, 'copy' | 'detail'>,
-): Promise<Subject> {
-  const invoice = await getDocument(db, invoiceId);
+): Promise<StoredSubject> {
+  const invoice = await store.invoices.get(invoiceId);
   return {
     invoice,
-    allowance: allowanceId ? await getAllowance(db, allowanceId) : undefined,
+    allowance: allowanceId ? await store.allowances.get(allowanceId) : undefined,
     copy: print?.copy ?? (invoice.printed ? 'reprint' : 'original'),
     detail: print?.detail ?? false,
   };
@@ -68,13 +57,13 @@ export async function subjectOf(
 
 /** A print as `keyName` may have it drawn: the original only while the print is its own. */
 export async function printToDraw(
-  { db, clock }: Context,
-  target: Target,
+  { store, clock }: Context,
+  document: Document,
   id: string,
   keyName: string,
 ): Promise<PrintRecord> {
-  const print = await getPrint(db, target.invoiceId, id);
-  if (print.allowanceId !== target.allowanceId) throw notFound('print');
+  const print = await store.prints.get(document.invoiceId, id);
+  if (print.allowanceId !== document.allowanceId) throw notFound('print');
   if (print.state === 'cancelled') {
     throw new Refusal('print_not_allowed', 'This print was cancelled. Record a new one.');
   }
@@ -83,18 +72,18 @@ export async function printToDraw(
 
 /** Writes a new or cancelled print into the invoice and its history. */
 async function announce(
-  { history, clock }: Context,
-  trx: Knex.Transaction,
+  context: Context,
+  trx: Transaction,
   { invoiceId, allowanceId, copy, state, printer }: PrintRecord,
   by: string,
 ): Promise<void> {
   const printed = state !== 'cancelled';
   if (copy === 'original' && !allowanceId) {
-    await trx('invoices').where({ id: invoiceId }).update({ printed });
+    await trx.invoices.update(invoiceId, { printed });
   }
   const step = printed ? { to: copy } : { from: copy, to: state };
-  const at = clock().toISOString();
-  await history.record(trx, [
+  const at = context.clock().toISOString();
+  await recordEvents(context, trx, [
     { invoiceId, allowanceId, at, subject: 'print', ...step, note: printer, by },
   ]);
 }
@@ -102,36 +91,37 @@ async function announce(
 /** The first live print is the original. One for a printer is `unknown` until it is `markSent`. */
 export async function recordPrint(
   context: Context,
-  trx: Knex.Transaction,
-  order: PrintOrder,
-  submission: Submission,
+  trx: Transaction,
+  command: PrintCommand,
+  idempotency: Idempotency,
 ): Promise<{ print: PrintRecord; replayed: boolean }> {
-  const { invoiceId, allowanceId } = order;
-  await lockInvoiceRow(trx, invoiceId);
-  const { resultId, replayed } = await once(trx, submission, invoiceId, async () => {
-    const original = await trx('prints')
-      .where({ invoiceId, allowanceId, copy: 'original' })
-      .whereNot({ state: 'cancelled' })
-      .first('id');
+  const { invoiceId, allowanceId } = command;
+  await trx.invoices.lock(invoiceId);
+  const { resultId, replayed } = await once(trx, idempotency, invoiceId, async () => {
+    const original = await trx.prints.hasOriginal(invoiceId, allowanceId);
     const print: PrintRecord = {
-      ...order,
+      ...command,
       id: uuid(),
       copy: original ? 'reprint' : 'original',
-      state: order.printer ? 'unknown' : 'recorded',
-      printedBy: submission.caller,
+      state: command.printer ? 'unknown' : 'recorded',
+      printedBy: idempotency.caller,
       createdAt: context.clock().toISOString(),
     };
-    await trx('prints').insert(print);
-    await announce(context, trx, print, submission.caller);
+    await trx.prints.add(print);
+    await announce(context, trx, print, idempotency.caller);
     return print.id;
   });
-  return { print: await getPrint(trx, invoiceId, resultId), replayed };
+  return { print: await trx.prints.get(invoiceId, resultId), replayed };
 }
 
-export async function markSent(db: Knex, { id, invoiceId }: PrintRecord): Promise<PrintRecord> {
-  await db('prints').where({ id, state: 'unknown' }).update({ state: 'sent' });
-  return getPrint(db, invoiceId, id);
-}
+export const markSent = (
+  { store }: Context,
+  { id, invoiceId }: PrintRecord,
+): Promise<PrintRecord> =>
+  store.transaction(async (trx) => {
+    await trx.prints.markSent(id);
+    return trx.prints.get(invoiceId, id);
+  });
 
 interface Canceller {
   name: string;
@@ -146,16 +136,16 @@ export const cancelPrint = (
   id: string,
   { name: by, role, confirmed }: Canceller,
 ): Promise<PrintRecord> =>
-  transact(context.db, async (trx) => {
-    await lockInvoiceRow(trx, invoiceId);
-    const print = await getPrint(trx, invoiceId, id);
+  context.store.transaction(async (trx) => {
+    await trx.invoices.lock(invoiceId);
+    const print = await trx.prints.get(invoiceId, id);
     if (print.state === 'cancelled') return print;
     if (!isOwnPrint(print, by, context.clock())) {
       if (!roleAllows(role, 'admin')) refuseObstacle('forbidden', 'not_own_print');
       if (!confirmed) refuseObstacle('print_not_allowed', 'not_own_print');
     }
     const cancelled: PrintRecord = { ...print, state: 'cancelled' };
-    await trx('prints').where({ id }).update({ state: cancelled.state });
+    await trx.prints.cancel(id);
     await announce(context, trx, cancelled, by);
     return cancelled;
   });

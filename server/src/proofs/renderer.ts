@@ -1,7 +1,7 @@
 import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import pLimit from 'p-limit';
-import type { Context } from '../context';
+import { onePerServer } from '../context';
 import { busy } from '../http/problems';
 import { startDrawingProcess, type DrawingProcess } from './drawing-process';
 import type { Drawing } from './paper';
@@ -77,11 +77,5 @@ function createRenderer(): Renderer {
   };
 }
 
-const renderers = new WeakMap<Context, Renderer>();
-
 /** A server's routes and its mail share one, since each would take 80 MB. */
-export function rendererOf(context: Context): Renderer {
-  const renderer = renderers.get(context) ?? createRenderer();
-  renderers.set(context, renderer);
-  return renderer;
-}
+export const rendererOf = onePerServer(createRenderer);

@@ -1,9 +1,11 @@
 import type { Track, TrackPart } from '@einvoice/core/api/track';
+import { Refusal } from '@einvoice/core/refusal';
 import { subtract } from '@einvoice/core/tracks/ranges';
-import { overlapRefusal, within, type Allocation } from '@einvoice/core/tracks/track';
-import type { Knex } from 'knex';
-import { toTrack, type TrackRow } from './queries';
-import { straysIn } from './strays';
+import { overlapRefusal, rangeLabel, within, type Allocation } from '@einvoice/core/tracks/track';
+import type { Transaction } from '../store/store';
+import type { TrackRow } from '../store/tracks';
+import { foreignIn } from './foreign-numbers';
+import { toTrack } from './replies';
 
 export type NewTrack = Allocation & TrackPart & Pick<Track, 'source' | 'state'>;
 
@@ -14,33 +16,24 @@ export const allOf = <Range extends Allocation>(range: Range): Range & TrackPart
   lastNo: range.endNo,
 });
 
-export const overlapping = (db: Knex, range: Allocation): Knex.QueryBuilder<TrackRow, TrackRow[]> =>
-  db('tracks')
-    .where({ period: range.period, prefix: range.prefix })
-    .where('startNo', '<=', range.endNo)
-    .where('endNo', '>=', range.startNo);
-
 /** A deleted track makes way for a new one, and keeps the parts that must still be reported. */
-export async function reclaimDeleted(
-  trx: Knex.Transaction,
-  range: Allocation,
-): Promise<TrackRow[]> {
-  const deleted: TrackRow[] = await overlapping(trx, range).where({ deleted: true }).delete('*');
-  for (const { id, position, skips, strays, ...old } of deleted) {
+export async function reclaimDeleted(trx: Transaction, range: Allocation): Promise<TrackRow[]> {
+  const deleted = await trx.tracks.removeDeleted(range);
+  for (const { id, position, skips, ...old } of deleted) {
     // Whoever keeps only a part of an imported track may have given the rest to another system.
     const inDoubt = old.source !== 'typed' && old.state !== 'sealed';
     for (const rest of subtract([old], [range])) {
       const firstNo = Math.max(rest.startNo, old.firstNo);
       const lastNo = Math.min(rest.endNo, old.lastNo);
       if (firstNo > lastNo) continue;
-      await trx('tracks').insert({
+      await trx.tracks.add({
         ...old,
         ...rest,
         ...(inDoubt && { state: 'waiting', deleted: false }),
         firstNo,
         nextNo: firstNo,
         lastNo,
-        strays: JSON.stringify(within(strays, rest)),
+        foreign: within(old.foreign, rest),
       });
     }
   }
@@ -55,18 +48,14 @@ function ownPart(track: NewTrack, deleted: TrackRow[]): TrackPart {
   return { firstNo, lastNo: Math.max(Math.min(track.lastNo, ...limits), firstNo - 1) };
 }
 
-export async function insertTrack(
-  trx: Knex.Transaction,
-  track: NewTrack,
-  now: Date,
-): Promise<Track> {
+export async function insertTrack(trx: Transaction, track: NewTrack, now: Date): Promise<Track> {
   const part = ownPart(track, await reclaimDeleted(trx, track));
-  const strays = JSON.stringify(await straysIn(trx, track));
-  const [row] = await trx('tracks')
-    .insert({ ...track, ...part, nextNo: part.firstNo, strays, createdAt: now }, '*')
-    .onConflict()
-    .ignore();
+  const foreign = await foreignIn(trx, track);
+  const createdAt = now.toISOString();
+  const row = await trx.tracks.add({ ...track, ...part, nextNo: part.firstNo, foreign, createdAt });
   if (row) return toTrack(row, now);
-  const [other = track] = await overlapping(trx, track).orderBy('startNo');
-  throw overlapRefusal(track, other);
+  const [other] = await trx.tracks.overlapping(track);
+  throw other
+    ? overlapRefusal(track, other)
+    : new Refusal('track_overlap', `${rangeLabel(track)} overlaps another seller's track.`);
 }

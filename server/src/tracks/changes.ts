@@ -3,28 +3,26 @@ import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
 import { nextBeforeSkips, skipsAt } from '@einvoice/core/tracks/skips';
 import { checkPart } from '@einvoice/core/tracks/track';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { transact } from '../db/transact';
+import type { Transaction } from '../store/store';
+import type { TrackChanges, TrackRow } from '../store/tracks';
 import { reaches, readMarks } from './marks';
-import { lockTrack, toTrack, updateTrack, type TrackRow } from './queries';
-
-type Changes = Partial<TrackRow>;
+import { toTrack } from './replies';
 
 const isUsed = ({ firstNo, nextNo }: TrackRow): boolean => nextNo > firstNo;
 
 function changeTrack(
-  { db, clock }: Context,
+  { store, clock }: Context,
   id: string,
-  change: (track: TrackRow, trx: Knex.Transaction) => Changes | Promise<Changes>,
+  change: (track: TrackRow, trx: Transaction) => TrackChanges | Promise<TrackChanges>,
 ): Promise<Track> {
-  return transact(db, async (trx) => {
-    const track = await lockTrack(trx, id);
+  return store.transaction(async (trx) => {
+    const track = await trx.tracks.lock(id);
     if (track.state === 'sealed') throw new Refusal('period_closed', 'Its period is closed.');
     const changes = await change(track, trx);
     const leavesNothing = changes.deleted && !changes.allocated;
-    if (leavesNothing) await trx('tracks').where({ id }).delete();
-    else await updateTrack(trx, id, changes);
+    if (leavesNothing) await trx.tracks.remove(id);
+    else await trx.tracks.update(track, changes);
     return toTrack({ ...track, ...changes }, clock());
   });
 }
@@ -36,15 +34,10 @@ async function firstUnmarked(context: Context, track: TrackRow): Promise<number>
 }
 
 /** The numbers that a used track passes are never drawn, nor reported as blank, unless it goes back. */
-async function recordMove(trx: Knex.Transaction, track: TrackRow, freeNo: number): Promise<void> {
+async function recordMove(trx: Transaction, track: TrackRow, freeNo: number): Promise<void> {
   const { id: trackId, nextNo } = track;
-  if (freeNo > nextNo) {
-    await trx('lostNumbers').insert({ trackId, startNo: nextNo, endNo: freeNo - 1 });
-    return;
-  }
-  const regained = trx('lostNumbers').where({ trackId }).where('endNo', '>=', freeNo);
-  await regained.clone().where('startNo', '>=', freeNo).delete();
-  await regained.update({ endNo: freeNo - 1 });
+  if (freeNo > nextNo) await trx.lostNumbers.add([{ trackId, startNo: nextNo, endNo: freeNo - 1 }]);
+  else await trx.lostNumbers.regainFrom(trackId, freeNo);
 }
 
 /** Says which of the track's undrawn numbers are this server's, and lets it draw them. */
@@ -77,7 +70,7 @@ export const startTrack = (
     };
   });
 
-function retire(track: TrackRow, allocated: boolean): Changes {
+function retire(track: TrackRow, allocated: boolean): TrackChanges {
   // Its rest is reported as blank, which must leave out what another system has used.
   if (track.state === 'waiting') {
     throw new Refusal('track_waiting', "Give the track's first free number before you retire it.");

@@ -10,13 +10,12 @@ import {
   readAllocation,
   type Allocation,
 } from '@einvoice/core/tracks/track';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { takeLock } from '../db/locks';
-import { transact } from '../db/transact';
-import { allOf, insertTrack, overlapping, type NewTrack } from './adding';
-import { toTrack, updateTrack, type TrackRow } from './queries';
-import { completeTrack, lastRecovered, recoveredBooklets } from './recovered';
+import type { Transaction } from '../store/store';
+import type { TrackRow } from '../store/tracks';
+import { allOf, insertTrack, type NewTrack } from './adding';
+import { completeTrack, lastRecovered } from './recovered';
+import { toTrack } from './replies';
 import { trustedNow } from './trusted-time';
 
 /** A range as the platform states it, in its CSV or in an E0501. */
@@ -48,23 +47,23 @@ type ImportSource = 'csv' | 'e0501';
 
 /** A typed track that the platform lists was really allocated, so its rest must be reported. */
 const confirm = async (
-  trx: Knex.Transaction,
+  trx: Transaction,
   track: TrackRow,
   source: Track['source'],
 ): Promise<TrackRow> =>
-  track.source === 'typed' ? updateTrack(trx, track.id, { source, allocated: true }) : track;
+  track.source === 'typed' ? trx.tracks.update(track, { source, allocated: true }) : track;
 
 /** The tracks in a range's way. A typed one that sticks out loses any end that is not ours. */
-async function tracksIn(trx: Knex.Transaction, range: Allocation): Promise<TrackRow[]> {
-  const known = overlapping(trx, range).where({ deleted: false });
-  const ownEnd = trx.raw('case when allocated then last_no else next_no - 1 end');
-  await known
-    .clone()
-    .where({ source: 'typed' })
-    .whereRaw('(start_no < ? or end_no > ?)', [range.startNo, range.endNo])
-    .whereRaw('? between start_no and end_no - 1', [ownEnd])
-    .update({ endNo: ownEnd, lastNo: ownEnd });
-  return known.orderBy('startNo');
+async function tracksIn(trx: Transaction, range: Allocation): Promise<TrackRow[]> {
+  for (const track of await trx.tracks.lockPeriods([range.period])) {
+    const sticksOut = overlaps(track, range) && !contains(range, track);
+    if (!sticksOut || track.deleted || track.source !== 'typed') continue;
+    const ownEnd = track.allocated ? track.lastNo : track.nextNo - 1;
+    if (track.startNo <= ownEnd && ownEnd < track.endNo) {
+      await trx.tracks.update(track, { endNo: ownEnd, lastNo: ownEnd });
+    }
+  }
+  return trx.tracks.overlapping(range, { deleted: false });
 }
 
 function refuseRow(row: number, { code, message, extras }: Refusal): never {
@@ -76,14 +75,14 @@ function refuseRow(row: number, { code, message, extras }: Refusal): never {
 
 /** Adds what is missing of a range, given the tracks that lie in it. */
 async function fillRange(
-  trx: Knex.Transaction,
+  trx: Transaction,
   range: NewTrack,
   known: TrackRow[],
   now: Date,
 ): Promise<Pick<TrackImport, 'added' | 'unchanged'>> {
   const booklet = lastRecovered(known);
   const added = booklet ? [await completeTrack(trx, booklet, range, now)] : [];
-  const parts = booklet ? await overlapping(trx, range).where({ deleted: false }) : known;
+  const parts = booklet ? await trx.tracks.overlapping(range, { deleted: false }) : known;
   const unchanged: Track[] = [];
   for (const part of parts.filter(({ id }) => id !== booklet?.id)) {
     unchanged.push(toTrack(await confirm(trx, part, range.source), now));
@@ -103,14 +102,14 @@ export async function importTracks(
   source: ImportSource,
   { wait }: TrackImportOptions = {},
 ): Promise<TrackImport> {
-  const { db, clock, settings } = context;
-  const ranges = checkRows(rows, settings.seller.taxId);
+  const { store, clock, seller } = context;
+  const ranges = checkRows(rows, seller.taxId);
   const now = clock();
   // An E0501 is read only once, so a clock that has leapt must not make it seem too late.
   const earliest = periodOf(source === 'e0501' ? await trustedNow(context) : now);
-  return transact(db, async (trx) => {
-    await takeLock(trx, 'track import');
-    const booklets = await recoveredBooklets(trx);
+  return store.transaction(async (trx) => {
+    await trx.lock('tracks');
+    const booklets = await trx.tracks.recovered();
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
     for (const { row, ...range } of ranges) {
       const { period, prefix } = range;

@@ -1,16 +1,14 @@
 import { skipsAt } from '@einvoice/core/tracks/skips';
 import { BOOKLET, rangeSize, within, type Allocation } from '@einvoice/core/tracks/track';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { transact } from '../db/transact';
-import { allOf, insertTrack, overlapping } from './adding';
+import type { Transaction } from '../store/store';
+import { allOf, insertTrack } from './adding';
 import { markOf, reaches, writeMark, type Mark } from './marks';
-import { tracksOf, updateTrack } from './queries';
 
 /** The part of a marked track that the database has no track for, if its highest number is there. */
-async function missingTrack(trx: Knex.Transaction, mark: Mark): Promise<Allocation | null> {
+async function missingTrack(trx: Transaction, mark: Mark): Promise<Allocation | null> {
   const { highestNo, ...range } = mark;
-  for (const { startNo, endNo } of await overlapping(trx, range)) {
+  for (const { startNo, endNo } of await trx.tracks.overlapping(range)) {
     if (endNo < highestNo) range.startNo = Math.max(range.startNo, endNo + 1);
     else if (startNo > highestNo) range.endNo = Math.min(range.endNo, startNo - 1);
     else return null;
@@ -18,7 +16,7 @@ async function missingTrack(trx: Knex.Transaction, mark: Mark): Promise<Allocati
   return range;
 }
 
-async function recoverTrack(trx: Knex.Transaction, mark: Mark, now: Date): Promise<void> {
+async function recoverTrack(trx: Transaction, mark: Mark, now: Date): Promise<void> {
   const missing = await missingTrack(trx, mark);
   if (!missing) return;
   // A mark of one booklet may come from Turnkey's files, which do not say where its track ends.
@@ -32,15 +30,15 @@ interface Passage {
   skipped: Allocation[];
 }
 
-export async function skipThrough(trx: Knex.Transaction, mark: Mark): Promise<Passage[]> {
+export async function skipThrough(trx: Transaction, mark: Mark): Promise<Passage[]> {
   const passages: Passage[] = [];
   const { period, prefix } = mark;
-  const tracks = await tracksOf(trx, [period]).forNoKeyUpdate();
+  const tracks = await trx.tracks.lockPeriods([period]);
   for (const track of tracks.filter((each) => reaches(mark, each))) {
     const highestNo = Math.min(mark.highestNo, track.endNo);
     const lost = within([track], { startNo: track.nextNo, endNo: highestNo });
-    for (const range of lost) await trx('lostNumbers').insert({ trackId: track.id, ...range });
-    const passed = await updateTrack(trx, track.id, {
+    await trx.lostNumbers.add(lost.map((range) => ({ trackId: track.id, ...range })));
+    const passed = await trx.tracks.update(track, {
       nextNo: Math.max(track.nextNo, highestNo + 1),
       lastNo: Math.max(track.lastNo, highestNo),
       skips: skipsAt(track, track.nextNo, highestNo + 1),
@@ -54,7 +52,7 @@ export async function skipThrough(trx: Knex.Transaction, mark: Mark): Promise<Pa
 
 /** Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank. */
 export async function skipLostNumbers(context: Context, marks: Mark[]): Promise<Allocation[]> {
-  const passages = await transact(context.db, async (trx) => {
+  const passages = await context.store.transaction(async (trx) => {
     const made: Passage[] = [];
     for (const mark of marks) {
       await recoverTrack(trx, mark, context.clock());

@@ -1,33 +1,35 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { checkClock, noNumbers, saleTime } from '@einvoice/core/invoices/issuing';
+import { sum } from '@einvoice/core/money';
 import { addPeriods, periodOf } from '@einvoice/core/period';
-import type { Knex } from 'knex';
-import type { Clock } from '../context';
-import { hasNumbers, nextFree, tracksOf, type TrackRow } from './queries';
+import { trackLevel } from '@einvoice/core/tracks/track';
+import type { Clock, Context } from '../context';
+import type { Transaction } from '../store/store';
+import type { TrackRow } from '../store/tracks';
 
-/** The current period's active tracks, drawn on in memory. */
+/** The current period's active tracks, locked and drawn on in memory. */
 export interface NumberBook {
   /** The next number and its time. Refuses when there is none. */
   draw(): { number: string; issuedAt: string };
-  /**
-   * Takes the numbering lock and stores how far the tracks were drawn. It does nothing, and gives
-   * no row, if they no longer stand as the book found them, or if `obstacles` gives a row.
-   */
-  save(db: Knex, obstacles: Knex.Raw): Knex.Raw;
+  /** Stores how far the tracks were drawn. */
+  save(): Promise<unknown>;
   tracks: TrackRow[];
 }
 
-const SAVE = /* sql */ `
-  update tracks set next_no = drawn.next_no, last_sale_at = :issuedAt
-  from unnest(cast(:ids as uuid[]), cast(:nextNos as integer[])) as drawn (id, next_no)
-  where tracks.id = drawn.id and not exists (:obstacles) and :found = array(
-    select concat(id, next_no, strays, last_no) from tracks
-    where period = :period and state = 'active' order by position for no key update
-  )
-  returning tracks.id
-`;
+/** The number that it draws next, which is past its last if it has none. */
+export function nextFree({ nextNo, lastNo, foreign }: TrackRow): number {
+  const taken = foreign.find(({ startNo, endNo }) => startNo <= nextNo && nextNo <= endNo);
+  return taken ? Math.min(taken.endNo, lastNo) + 1 : nextNo;
+}
 
-export function lastSaleAt(tracks: TrackRow[]): Date | null {
+export const hasNumbers = (track: TrackRow): boolean => nextFree(track) <= track.lastNo;
+
+export async function numbersLeft({ store, clock }: Context, period: string): Promise<number> {
+  const active = (await store.tracks.of([period])).filter(({ state }) => state === 'active');
+  return sum(active.map((track) => trackLevel(track, clock()).remaining));
+}
+
+function lastSaleAt(tracks: TrackRow[]): Date | null {
   const latest = tracks
     .flatMap((track) => track.lastSaleAt ?? [])
     .sort()
@@ -35,54 +37,33 @@ export function lastSaleAt(tracks: TrackRow[]): Date | null {
   return latest ? new Date(latest) : null;
 }
 
-export function openBook(active: TrackRow[], now: Date): NumberBook {
+/** Takes the numbering lock, which is held until the transaction ends. */
+export async function lockNumbers(trx: Transaction, clock: Clock): Promise<NumberBook> {
+  // Midnight may pass while we wait for the lock, so the next period's tracks are locked too.
+  const expected = periodOf(clock());
+  const locked = await trx.tracks.lockPeriods([expected, addPeriods(expected, 1)], {
+    state: 'active',
+  });
+  const now = clock();
   const period = periodOf(now);
-  const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
-  const found = tracks.map(
-    ({ id, nextNo, strays, lastNo }) => id + nextNo + JSON.stringify(strays) + lastNo,
-  );
-  const drawn = new Map<string, number>();
+  const tracks = locked.filter((track) => track.period === period);
+  const drawn = new Set<TrackRow>();
   let issuedAt: string | null = null;
 
   return {
     tracks,
     draw() {
       // A clock that is far behind may point to an earlier period than the last sale's.
-      if (!issuedAt) checkClock(now, lastSaleAt(active));
+      if (!issuedAt) checkClock(now, lastSaleAt(locked));
       const track = tracks.find(hasNumbers);
       if (!track) throw noNumbers(period);
       issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();
       track.nextNo = nextFree(track);
       const number = invoiceNumber(track.prefix, track.nextNo++);
       track.lastSaleAt = issuedAt;
-      drawn.set(track.id, track.nextNo);
+      drawn.add(track);
       return { number, issuedAt };
     },
-    save(db, obstacles) {
-      const ids = [...drawn.keys()];
-      const nextNos = [...drawn.values()];
-      return db.raw(SAVE, { ids, nextNos, issuedAt, period, found, obstacles });
-    },
+    save: () => Promise.all([...drawn].map((track) => trx.tracks.saveDrawn(track))),
   };
-}
-
-/** A book whose tracks stay locked until the transaction ends. */
-export async function lockNumbers(trx: Knex.Transaction, clock: Clock): Promise<NumberBook> {
-  // Midnight may pass while we wait for the lock, so the next period's tracks are locked too.
-  const expected = periodOf(clock());
-  const locked = await tracksOf(trx, [expected, addPeriods(expected, 1)])
-    .where({ state: 'active' })
-    .forNoKeyUpdate()
-    .options({ name: 'lock-numbers' });
-  return openBook(locked, clock());
-}
-
-/** Takes the numbering lock, so that no sale of the period is under way or can follow. */
-export async function sealTracks(trx: Knex.Transaction, period: string): Promise<void> {
-  await tracksOf(trx, [period]).forNoKeyUpdate();
-  // Nobody has said which numbers of a waiting track are ours, so it goes on waiting.
-  await trx('tracks')
-    .where({ period })
-    .whereIn('state', ['active', 'stopped'])
-    .update({ state: 'sealed' });
 }

@@ -2,29 +2,37 @@ import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
 import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps } from '@einvoice/core/tracks/track';
-import type { Knex } from 'knex';
-import type { Context } from '../context';
+import type { ServerContext } from '../context';
+import type { SharedTables } from '../store/store';
+import type { TrackRow } from '../store/tracks';
 import { isFileError } from '../turnkey/fs-errors';
 import { markOf, readMarks, writeMark, type Mark } from './marks';
-import { tracksOf, type TrackRow } from './queries';
 
 /** The marks of numbers that were given out, and that the database does not know. */
-export async function findMarksAhead(context: Context, db: Knex = context.db): Promise<Mark[]> {
+export async function findMarksAhead(
+  context: ServerContext,
+  store: SharedTables = context.store,
+): Promise<Mark[]> {
   // A mark is written after its commit, so reading the marks first can raise no false alarm.
   const marks = await readMarks(context);
-  const tracks = await tracksOf(db, [...new Set(marks.map(({ period }) => period))]);
+  const tracks = await store.allSellers.tracks.progressIn([
+    ...new Set(marks.map(({ period }) => period)),
+  ]);
   return marks.filter(({ period, prefix, highestNo }) => {
     const highest = { period, prefix, startNo: highestNo, endNo: highestNo };
     return !tracks.some((track) => overlaps(track, highest) && track.nextNo > highestNo);
   });
 }
 
-export const isDatabaseBehind = async (context: Context): Promise<boolean> =>
+export const isDatabaseBehind = async (context: ServerContext): Promise<boolean> =>
   (await findMarksAhead(context)).length > 0;
 
 /** Stops whatever could use or report a number twice after an old backup was restored. */
-export async function refuseIfBehind(context: Context, db: Knex = context.db): Promise<void> {
-  const [mark] = await findMarksAhead(context, db);
+export async function refuseIfBehind(
+  context: ServerContext,
+  store: SharedTables = context.store,
+): Promise<void> {
+  const [mark] = await findMarksAhead(context, store);
   if (!mark) return;
   throw new Refusal(
     'database_behind',
@@ -35,7 +43,7 @@ export async function refuseIfBehind(context: Context, db: Knex = context.db): P
 
 interface RestoreGuard {
   /** Call it just before drawing. */
-  check(db: Knex): Promise<void>;
+  check(store: SharedTables): Promise<void>;
   /** Call it after the commit, before replying. */
   note(tracks: TrackRow[]): Promise<void>;
 }
@@ -43,7 +51,7 @@ interface RestoreGuard {
 // No restore is quicker than this, so a burst of sales need not read the marks for each one.
 const TRUSTED_MS = 100;
 
-export function createRestoreGuard(context: Context): RestoreGuard {
+export function createRestoreGuard(context: ServerContext): RestoreGuard {
   const noted = new Map<string, number>();
   let latest: TrackRow[] = [];
   let checkedAt = -Infinity;
@@ -65,9 +73,9 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     }
   }
 
-  async function check(db: Knex): Promise<void> {
+  async function check(store: SharedTables): Promise<void> {
     if (performance.now() - checkedAt < TRUSTED_MS) return;
-    await refuseIfBehind(context, db).catch(refuseUnusable);
+    await refuseIfBehind(context, store).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.
     await note(latest);
     checkedAt = performance.now();

@@ -1,17 +1,19 @@
 import Joi from 'joi';
 import type { SectionRoutes } from '../http/route';
 import { paging, period, text } from '../http/shapes';
+import { mapPage } from '../store/paging';
 import { deleteTrack, startTrack, stopTrack } from './changes';
 import { MAX_CSV_BYTES, readTrackCsv } from './csv';
 import { importTracks } from './import';
-import { listTracks } from './queries';
+import { toTrack } from './replies';
 import { addTrack } from './typed';
 
 export const trackRoutes: SectionRoutes<'Tracks'> = {
   listTracks: {
     summary: 'List tracks',
     query: { ...paging, period },
-    handle: (context, { query }) => listTracks(context, query),
+    handle: async ({ store, clock }, { query }) =>
+      mapPage(await store.tracks.page(query), (row) => toTrack(row, clock())),
   },
 
   addTrack: {

@@ -2,10 +2,12 @@ import { uploadDueAt } from '@einvoice/core/deadline';
 import { checkReason } from '@einvoice/core/invoices/voiding';
 import { invalidField } from '@einvoice/core/refusal';
 import { latest } from '@einvoice/core/time';
-import type { Knex } from 'knex';
-import type { Clock } from '../context';
-import { sequelsOf, type MessageRow } from '../outbox/messages';
-import { documentRow } from '../outbox/voids';
+import { isIssue } from '@einvoice/core/transmission/message-kinds';
+import type { Clock, Context } from '../context';
+import { readDocument, updateDocument } from '../outbox/documents';
+import type { MessageRow } from '../store/messages/messages';
+import { detailsOf } from '../store/sellers';
+import type { Transaction } from '../store/store';
 import { correctionTime } from '../tracks/clock-check';
 
 /**
@@ -13,8 +15,8 @@ import { correctionTime } from '../tracks/clock-check';
  * A time that a wrong clock put before its document, or in the future, is moved to the nearest that
  * is possible. Any other message is left as it is.
  */
-export async function restate(
-  trx: Knex.Transaction,
+async function restateCancellation(
+  trx: Transaction,
   message: MessageRow,
   clock: Clock,
   newReason?: string,
@@ -28,18 +30,34 @@ export async function restate(
   const reason = newReason ?? content.reason;
 
   const document = { invoiceId, allowanceId };
-  const { issuedAt } = await documentRow(trx, document).first('issuedAt');
-  const { type } = await trx('invoices').where({ id: invoiceId }).first('type');
+  const { issuedAt } = await readDocument(trx, document);
+  const { type } = await trx.invoices.getHead(invoiceId);
   // A right time seems to lie ahead too, if it is the clock that has been set back since.
   const isAhead = new Date(message.createdAt) > clock();
   const createdAt = latest(
     issuedAt,
     isAhead ? await correctionTime(trx, clock) : message.createdAt,
-  );
-  const dueAt = uploadDueAt(type, createdAt);
-  await trx('messages').where({ id }).update({ content: { reason }, createdAt, dueAt });
+  ).toISOString();
+  const dueAt = uploadDueAt(type, createdAt).toISOString();
+  await trx.messages.update([{ id, content: { reason }, createdAt, dueAt }]);
 
   // A later message means an annulment, which has taken this void out of the books.
-  if ((await sequelsOf(trx, message)).length > 0) return;
-  await documentRow(trx, document).update({ voidReason: reason, voidedAt: createdAt });
+  if ((await trx.messages.after(message)).length > 0) return;
+  await updateDocument(trx, document, { voidReason: reason, voidedAt: createdAt });
+}
+
+/** Readies locked messages for resending. */
+export async function restate(
+  context: Context,
+  trx: Transaction,
+  messages: MessageRow[],
+  newReason?: string,
+): Promise<void> {
+  for (const message of messages) await restateCancellation(trx, message, context.clock, newReason);
+
+  // An invoice or an allowance may have failed for the seller's name or address, so it takes today's.
+  const issues = messages.filter(({ type }) => isIssue(type));
+  const ids = issues.flatMap(({ invoiceId, allowanceId }) => allowanceId ?? invoiceId ?? []);
+  await trx.invoices.restateSeller(ids, detailsOf(context.seller));
+  await trx.allowances.restateSeller(ids, detailsOf(context.seller));
 }

@@ -3,8 +3,7 @@ import Joi from 'joi';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { oneOf, paging, text, uuid } from '../http/shapes';
-import { invoiceBytes } from '../invoices/queries';
-import { getMessage, getMessageXml, listMessages } from './queries';
+import { getMessage, getMessageXml, listMessages } from './messages';
 import { resendAll, resendMessage, settleMessage } from './remedies';
 import { reconcileDays, summarise } from './summary';
 
@@ -35,9 +34,9 @@ export const transmissionRoutes: SectionRoutes<'Transmission'> = {
   getTransmissionMessagesXml: {
     summary: "Get a message's XML",
     async handle(context, { params }, reply) {
-      const about = context.db('messages').where({ id: params.id }).select('invoiceId');
-      await waitIfLong(reply, await invoiceBytes(context.db, about));
-      return getMessageXml(context, params.id);
+      const message = await context.store.messages.get(params.id);
+      await waitIfLong(reply, await context.store.invoices.bytes(message.invoiceId));
+      return getMessageXml(context, message);
     },
   },
 

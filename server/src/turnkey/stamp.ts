@@ -1,12 +1,28 @@
 import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { v4 as uuid } from 'uuid';
-import { checkStamp, type Installation } from '../db/installation';
 import { SetupError, type Settings } from '../settings';
+import type { Installation } from '../store/installation';
 import { ifMissing, isFileError } from './fs-errors';
 import { watched } from './watchdog';
 
 const stampPath = ({ turnkey }: Settings): string => join(turnkey.dir, 'einvoice-stamp.json');
+
+/** So that no test track numbers a real sale, and no seller's track another's. */
+export function checkStamp(place: string, stamp: Installation, settings: Settings): void {
+  if (stamp.platform !== settings.platform) {
+    throw new SetupError(
+      `${place} is stamped for the ${stamp.platform} platform, but EINVOICE_PLATFORM is ` +
+        `${settings.platform}. Each platform needs its own database and Turnkey folder.`,
+    );
+  }
+  if (stamp.sellerTaxId !== settings.seller.taxId) {
+    throw new SetupError(
+      `${place} belongs to seller ${stamp.sellerTaxId}, but SELLER_TAX_ID is ` +
+        `${settings.seller.taxId}. Each seller needs its own database and Turnkey folder.`,
+    );
+  }
+}
 
 class DamagedStamp extends SetupError {}
 
@@ -18,7 +34,7 @@ export function asUnreadable(error: Error): Error {
 
 function parseStamp(text: string, path: string): Installation {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text) as Installation;
   } catch {
     throw new DamagedStamp(`${path} is damaged. Delete it, and the server writes it again.`);
   }

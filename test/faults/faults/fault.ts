@@ -18,7 +18,7 @@ export const TRANSACTIONS = {
   "a file's name": /"staged_at":/,
   'a pickup': /"state":"taken"/,
   'a verdict': /"state":"uploaded"/,
-  'an intent to withdraw': /set "withdrawing"/,
+  'an intent to withdraw': /"withdrawing":true/,
   'a withdrawal': /"state":"withdrawn"/,
   'an allowance': /"subject":"allowance","to":"issued"/,
   "an allowance's void": /"subject":"allowance","to":"voided"/,

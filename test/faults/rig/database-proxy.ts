@@ -15,6 +15,8 @@ interface Link {
   /** Nothing more passes either way. */
   held: boolean;
   cut(): void;
+  /** Holds it, and lets neither end hear that the other has hung up. */
+  silence(): void;
 }
 
 type Trap = Moment & { caught?: Link };
@@ -30,7 +32,12 @@ export async function openDatabaseProxy(databaseUrl: string) {
 
   function accept(near: Socket) {
     const far = connect({ host: hostname, port: Number(port || 5432), noDelay: true });
-    const link: Link = { held: false, cut: () => [near, far].forEach((end) => end.destroy()) };
+    let silent = false;
+    const link: Link = {
+      held: false,
+      cut: () => [near, far].forEach((end) => end.destroy()),
+      silence: () => void (silent = link.held = true),
+    };
     /** The traps that the transaction under way has walked into. */
     const entered = new Set<Trap>();
     let inTransaction = false;
@@ -58,7 +65,7 @@ export async function openDatabaseProxy(databaseUrl: string) {
     }
 
     function relay(from: Socket, to: Socket, inspect: (bytes: Buffer) => void) {
-      from.on('error', link.cut).on('close', link.cut);
+      from.on('error', () => {}).on('close', () => silent || link.cut());
       from.on('data', (bytes) => {
         if (!link.held) inspect(bytes);
         if (!link.held) to.write(bytes);
@@ -66,7 +73,7 @@ export async function openDatabaseProxy(databaseUrl: string) {
     }
 
     links.add(link);
-    near.once('close', () => links.delete(link));
+    far.once('close', () => links.delete(link));
     near.once('data', (startup) => (link.server = Number(/server-(\d+)/.exec(`${startup}`)?.[1])));
     relay(near, far, onRequest);
     relay(far, near, onReply);

@@ -1,5 +1,7 @@
 import { openDatabase } from '@einvoice/server/db/database';
 import { createKey } from '@einvoice/server/keys/keys';
+import { FIRST_SELLER_ID } from '@einvoice/server/store/sellers';
+import { openStore } from '@einvoice/server/store/store';
 import { preparePremises } from '../../../dev/shop';
 import { install } from '../../../dev/turnkey/installation';
 import { Turnkey } from '../../../dev/turnkey/turnkey';
@@ -25,7 +27,8 @@ export async function openRig(servers: number, bundle?: Bundle) {
   // A Turnkey of our own making, so that its result files can be tampered with on their way.
   const site = await install({ dir: env.TURNKEY_DIR, sellerTaxId: env.SELLER_TAX_ID, clock });
   const turnkey = parts.adopt(new Turnkey(site), (it) => it.close());
-  const db = parts.adopt(openDatabase(env.DATABASE_URL), (it) => it.destroy());
+  const database = parts.adopt(openDatabase(env.DATABASE_URL), (it) => it.close());
+  const store = openStore(database).ofSeller(FIRST_SELLER_ID);
   const proxy = parts.use(await openDatabaseProxy(env.DATABASE_URL));
 
   const envs = Array.from({ length: servers }, (_, index) => ({
@@ -36,12 +39,13 @@ export async function openRig(servers: number, bundle?: Bundle) {
   if (!(await until(() => fleet.listening().length === servers))) {
     throw new Error([...fleet.seen.errors.keys()].join('\n'));
   }
-  const { key } = await createKey(db, { name: 'owner', role: 'admin' }, clock());
+  const { key } = await createKey(store, { name: 'owner', role: 'admin' }, clock());
   const client = parts.use(createClient(fleet, key));
 
   const opened = parts.move();
   return {
-    ...{ clock, turnkey, db, proxy, fleet, key, client },
+    ...{ clock, turnkey, store, proxy, fleet, key, client },
+    db: database.db,
     dir: env.TURNKEY_DIR,
     folders: site.folders,
     /** Moves the true time: Turnkey's and the servers'. */

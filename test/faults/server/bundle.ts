@@ -6,7 +6,7 @@ const ROOT = join(import.meta.dirname, '../../..');
 
 // These find files of their own at run time.
 // prettier-ignore
-const UNBUNDLED = ['piscina', 'libxml2-wasm', '@napi-rs/canvas', '@fastify/swagger-ui', 'pdfkit', 'fontkit'];
+const UNBUNDLED = ['piscina', '@napi-rs/canvas', '@fastify/swagger-ui', 'pdfkit', 'fontkit'];
 // Knex and pg name these, and load none.
 // prettier-ignore
 const OTHER_DRIVERS = ['*sqlite3', 'mysql*', 'mariadb*', 'oracledb', 'tedious', 'pg-native', 'pg-query-stream'];

@@ -12,9 +12,9 @@ declare module 'vitest' {
 /** Migrates one database for this test run. Each test's shop starts from a copy of it. */
 export default async function makeTemplate(project: TestProject) {
   const { url, drop } = await createDatabase('template');
-  const db = openDatabase(url);
+  const database = openDatabase(url);
   try {
-    await migrate(db).finally(() => db.destroy());
+    await migrate(database).finally(() => database.close());
   } catch (error) {
     await drop();
     throw error;

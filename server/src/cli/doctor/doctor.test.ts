@@ -51,8 +51,8 @@ it('changes nothing before the first start', async () => {
 
   expect(await runCli(env, 'doctor')).toMatchObject({ exitCode: 0 });
   expect(await files()).toEqual(before);
-  const db = openDatabase(env.DATABASE_URL);
-  onTestFinished(() => db.destroy());
+  const { db, close } = openDatabase(env.DATABASE_URL);
+  onTestFinished(close);
   expect(await db('pgTables').where({ schemaname: 'public' })).toEqual([]);
 });
 
@@ -109,6 +109,6 @@ it('finds a missing database, wrong stamps, a wrong clock and a restored backup'
   );
 
   await shop.issue();
-  await shop.context.db('tracks').decrement('nextNo');
+  await shop.db('tracks').decrement('nextNo');
   expect(await faults()).toEqual(matching(/^Tracks: .*AB10000000 was issued.*restore reconcile/));
 });

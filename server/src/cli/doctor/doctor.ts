@@ -1,7 +1,9 @@
 import type { Clock } from '../../context';
 import { openDatabase } from '../../db/database';
 import type { Settings } from '../../settings';
-import { checkClock, checkDatabase, checkTracks } from './database';
+import { openStore } from '../../store/store';
+import { checkBooks, checkTracks } from './books';
+import { checkClock, checkDatabase } from './database';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
 import { checkCodeCheck, checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
@@ -18,17 +20,23 @@ export async function examine(
   settings: Settings,
   clock: Clock,
 ): Promise<Record<string, Finding[]>> {
-  const db = openDatabase(settings.databaseUrl);
+  const database = openDatabase(settings.databaseUrl);
   // One check that breaks off must not hide what the others find.
   const run = (check: Check): Promise<Finding[]> =>
-    Array.fromAsync(check({ settings, clock, db })).catch((error) => [fault(error.message)]);
+    Array.fromAsync(check({ settings, clock, database, store: openStore(database) })).catch(
+      (error) => [fault(error.message)],
+    );
   try {
-    const database = await run(checkDatabase);
-    const usable = database.every(({ verdict }) => verdict !== 'fault');
+    const ofDatabase = await run(checkDatabase);
+    const usable = ofDatabase.every(({ verdict }) => verdict !== 'fault');
     return {
       Settings: await run(checkSettings),
-      Database: database,
-      ...(usable && { Clock: await run(checkClock), Tracks: await run(checkTracks) }),
+      Database: ofDatabase,
+      ...(usable && {
+        Clock: await run(checkClock),
+        Tracks: await run(checkTracks),
+        Books: await run(checkBooks),
+      }),
       'Own folders': await run(checkOwnFolders),
       "Turnkey's folder": await run(checkTurnkeyFolder),
       "Turnkey's database": await run(checkTurnkeyDatabase),
@@ -37,6 +45,6 @@ export async function examine(
       Printers: await run(checkPrinters),
     };
   } finally {
-    await db.destroy();
+    await database.close();
   }
 }

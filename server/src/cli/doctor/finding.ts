@@ -1,4 +1,5 @@
-import type { Context } from '../../context';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
 
 export interface Finding {
   /** A warning needs a look, but stops nothing now. */
@@ -7,8 +8,8 @@ export interface Finding {
   remedy?: string;
 }
 
-/** Less than a `Context`, since opening one migrates and stamps. */
-type Setup = Pick<Context, 'settings' | 'clock' | 'db'>;
+/** Less than a context, since opening one migrates and stamps. */
+export type Setup = Pick<ServerContext, 'settings' | 'clock' | 'store'> & { database: Database };
 
 /** Looks, and changes nothing. */
 export type Check = (setup: Setup) => AsyncIterable<Finding>;

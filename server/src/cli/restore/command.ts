@@ -2,8 +2,7 @@ import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
-import { openContext } from '../../context';
-import { readSettings } from '../../settings';
+import { withContext } from '../with-context';
 import { reconcile, type Reconciliation } from './reconcile';
 import { recoveredDir } from './unknown-files';
 
@@ -34,12 +33,14 @@ restoreCommand
   .command('reconcile')
   .description('skip the numbers that were issued after the backup, so that issuing can go on')
   .option('--through <numbers...>', "each track's last used number, where no file shows it")
-  .action(async ({ through }: { through?: string[] }) => {
-    const context = await openContext(readSettings(process.env), () => new Date());
-    const report = describe(await reconcile(context, through).finally(() => context.db.destroy()));
-    if (!report) return console.log('The database knows every number and message. Nothing to do.');
-    await appendFile(join(recoveredDir(context), 'report.txt'), report);
-    console.log(
-      `${report}This report and the files are in ${recoveredDir(context)}. Issuing can go on.`,
-    );
-  });
+  .action(({ through }: { through?: string[] }) =>
+    withContext(async (context) => {
+      const report = describe(await reconcile(context, through));
+      if (!report)
+        return console.log('The database knows every number and message. Nothing to do.');
+      await appendFile(join(recoveredDir(context), 'report.txt'), report);
+      console.log(
+        `${report}This report and the files are in ${recoveredDir(context)}. Issuing can go on.`,
+      );
+    }),
+  );

@@ -4,11 +4,11 @@ import { periodOfMonth } from '@einvoice/core/period';
 import { tidyCode } from '@einvoice/core/text';
 import { wholeBooklets } from '@einvoice/core/tracks/ranges';
 import { rangeSize, type Allocation } from '@einvoice/core/tracks/track';
+import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
 import type { Context } from '../../context';
 import { SetupError } from '../../settings';
 import { skipLostNumbers } from '../../tracks/lost-numbers';
 import type { Mark } from '../../tracks/marks';
-import { recoveredBooklets } from '../../tracks/recovered';
 import { findMarksAhead } from '../../tracks/restore-guard';
 import { unusableSources } from '../../turnkey/folders';
 import { recoverUnknownFiles, type UnknownFile } from './unknown-files';
@@ -38,15 +38,12 @@ async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
 }
 
 /** The mark for a number that the operator states, for when the whole machine was lost. */
-async function markAt({ db }: Context, number: string): Promise<Mark> {
+async function markAt({ store }: Context, number: string): Promise<Mark> {
   const { prefix, serial: highestNo } = splitNumber(tidyCode(number));
-  const tracks: Allocation[] = await db('tracks')
-    .where({ prefix })
-    .orderBy('period', 'desc')
-    .select('period', 'prefix', 'startNo', 'endNo');
+  const tracks = await store.tracks.withPrefix(prefix);
   const track = tracks.find(({ startNo, endNo }) => startNo <= highestNo && highestNo <= endNo);
   if (!track) throw new SetupError(`No track holds ${number}. Import its track first.`);
-  return { ...track, highestNo };
+  return { period: track.period, prefix, startNo: track.startNo, endNo: track.endNo, highestNo };
 }
 
 const numbersOf = (range: Allocation): string[] =>
@@ -67,7 +64,7 @@ export async function reconcile(
   }
   const stated = await Promise.all(lastUsed.map((number) => markAt(context, number)));
   const files = await recoverUnknownFiles(context);
-  const invoices = files.filter(({ type }) => type === 'F0401');
+  const invoices = files.filter(({ type }) => issuesInvoice(type));
   const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices)), ...stated];
   const skipped = await skipLostNumbers(context, marks);
   const traced = new Set(invoices.map(({ reference }) => reference));
@@ -75,6 +72,6 @@ export async function reconcile(
     skipped,
     files,
     untraced: skipped.flatMap(numbersOf).filter((number) => !traced.has(number)),
-    booklets: await recoveredBooklets(context.db),
+    booklets: await context.store.tracks.recovered(),
   };
 }

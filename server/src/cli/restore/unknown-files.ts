@@ -33,11 +33,8 @@ export async function recoverUnknownFiles(context: Context): Promise<UnknownFile
       if (id) paths.set(id, join(cwd, path));
     }
   }
-  const known = await context
-    .db('attempts')
-    .select('id')
-    .whereRaw('id = any (?)', [[...paths.keys()]]);
-  for (const { id } of known) paths.delete(id);
+  const known = await context.store.allSellers.attempts.knownAmong([...paths.keys()]);
+  for (const id of known) paths.delete(id);
 
   await mkdir(recoveredDir(context), { recursive: true });
   const files: UnknownFile[] = [];

@@ -1,8 +1,7 @@
 import { splitNumber } from '@einvoice/core/invoice-number';
-import { getDocument } from '../../invoices/queries';
-import { messagesAbout, type MessageRow } from '../../outbox/messages';
 import { reportNumbers } from '../../periods/blank-reports';
 import { whileClosing } from '../../periods/closing';
+import type { MessageRow } from '../../store/messages/messages';
 import type { Round } from './round';
 import { PLAIN_SALE, VOLUME, type Scenario } from './scenarios';
 
@@ -28,7 +27,7 @@ const references = (messages: MessageRow[]): string[] => [
 async function advanceScenario(round: Round, scenario: Scenario): Promise<Check> {
   const { id, title, sale, steps } = scenario;
   const [invoiceId = ''] = await round.invoices([id], sale);
-  const messages = await messagesAbout(round.context.db, [invoiceId]);
+  const messages = await round.context.store.messages.about([invoiceId]);
   const next = steps.find((step) => !messages.some(({ type }) => type === step));
   if (next && messages.every(isUploaded)) {
     await round.take(next, invoiceId);
@@ -41,7 +40,7 @@ async function advanceScenario(round: Round, scenario: Scenario): Promise<Check>
 async function spareNumber(round: Round, attempt = 1): Promise<string> {
   const [invoiceId = ''] = await round.invoices([spareSale(attempt)], PLAIN_SALE);
   await round.take('F0501', invoiceId);
-  const { number, transmission } = await getDocument(round.context.db, invoiceId);
+  const { number, transmission } = await round.context.store.invoices.getHead(invoiceId);
   return transmission === 'withdrawn' ? number : spareNumber(round, attempt + 1);
 }
 
@@ -53,17 +52,15 @@ async function advanceBlankReport(round: Round): Promise<Check> {
   const blank = { period, prefix, ranges: [{ startNo: serial, endNo: serial }] };
   await whileClosing(context, (trx) => reportNumbers(context, trx, blank));
 
-  const messages = await context
-    .db('messages')
-    .whereIn('id', context.db('blankReports').where({ period, prefix }).select('messageId'))
-    .orderBy('position', 'desc')
-    .limit(1);
+  const reports = await context.store.blankReports.statesIn(period);
+  const last = reports.findLast((report) => report.prefix === prefix);
+  const messages = last ? [await context.store.messages.get(last.id)] : [];
   return { id: 'A7', title: 'Blank number report (E0402)', numbers: number, messages };
 }
 
 async function advanceVolume(round: Round): Promise<Check> {
   const ids = await round.invoices(VOLUME_SALES, PLAIN_SALE);
-  const messages = await messagesAbout(round.context.db, ids);
+  const messages = await round.context.store.messages.about(ids);
   const numbers = references(messages);
   const title = `${VOLUME} invoices`;
   return { id: 'Volume', title, numbers: `${numbers[0]} to ${numbers.at(-1)}`, messages };

@@ -1,5 +1,5 @@
 import { isDropped } from '@einvoice/core/transmission/message';
-import type { MessageRow } from '../../outbox/messages';
+import type { MessageRow } from '../../store/messages/messages';
 import { isUploaded, type Check } from './checks';
 
 export type Outcome = 'passed' | 'waiting' | 'failed';

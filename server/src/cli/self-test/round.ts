@@ -4,11 +4,10 @@ import { acceptSale } from '@einvoice/core/invoices/sale';
 import { periodOf } from '@einvoice/core/period';
 import { giveAllowance, voidAllowance } from '../../allowances/allowances';
 import type { Context } from '../../context';
-import { findReceipts, type Submission } from '../../http/idempotency';
-import { allowancesOf } from '../../invoices/allowances';
+import type { Idempotency } from '../../idempotency/once';
 import { annulInvoice } from '../../invoices/corrections/annul';
 import { voidInvoice } from '../../invoices/corrections/void';
-import { createIssuer } from '../../invoices/issuing/issue';
+import { issueInvoice } from '../../invoices/issuing/issue';
 import type { Step } from './scenarios';
 
 const CALLER = 'self-test';
@@ -27,41 +26,44 @@ export interface Round {
   take(step: Step, invoiceId: string): Promise<unknown>;
 }
 
-const fixedSubmission = (key: string): Submission => ({ caller: CALLER, key, fingerprint: key });
+const fixedKey = (key: string): Idempotency => ({ caller: CALLER, key, fingerprint: key });
 
 async function take(context: Context, step: Step, invoiceId: string): Promise<unknown> {
-  const submission = fixedSubmission(`${invoiceId}/${step}`);
-  const correction = { invoiceId, reason: '上線檢測', by: CALLER, submission };
+  const idempotency = fixedKey(`${invoiceId}/${step}`);
+  const correction = { invoiceId, reason: '上線檢測', by: CALLER, idempotency };
   switch (step) {
     case 'F0501':
       return voidInvoice(context, correction);
     case 'F0701':
       return annulInvoice(context, correction);
     case 'G0401':
-      return giveAllowance(context, invoiceId, { items: [{ seq: 1, amount: 21 }] }, submission);
+      return giveAllowance(context, invoiceId, { items: [{ seq: 1, amount: 21 }] }, idempotency);
     case 'G0501': {
-      const allowance = (await allowancesOf(context.db, invoiceId)).at(-1);
+      const allowance = (await context.store.allowances.headsOf(invoiceId)).at(-1);
       assert(allowance);
-      return voidAllowance(context, allowance.id, correction, submission);
+      return voidAllowance(context, allowance.id, correction, idempotency);
     }
   }
 }
 
 export function openRound(shop: Context, round: number): Round {
-  // The scenarios need both of these, whatever the merchant has chosen for the shop.
-  const needed = { carrierCombinations: true, voidBeforePickup: 'withdraw' } as const;
+  // The scenarios need these, whatever the merchant has chosen for the shop. Their codes are made up.
+  const needed = {
+    carrierCombinations: true,
+    voidBeforePickup: 'withdraw',
+    codeCheck: null,
+  } as const;
   const context = { ...shop, settings: { ...shop.settings, ...needed } };
-  const issue = createIssuer(context);
   // An invoice cannot be voided or annulled after its period, so a new period starts afresh.
   const period = periodOf(context.clock());
 
-  async function lookUp(sales: string[]): Promise<{ ids: string[]; missing: Submission[] }> {
-    const submissions = sales.map((sale) => fixedSubmission(`${period}/${round}/${sale}`));
-    const receipts = await findReceipts(context.db, submissions);
-    const found = new Set(receipts.map(({ key }) => key));
+  async function lookUp(sales: string[]): Promise<{ ids: string[]; missing: Idempotency[] }> {
+    const keys = sales.map((sale) => fixedKey(`${period}/${round}/${sale}`));
+    const records = await context.store.idempotencyRecords.find(keys);
+    const found = new Set(records.map(({ key }) => key));
     return {
-      ids: receipts.map(({ invoiceId }) => invoiceId),
-      missing: submissions.filter(({ key }) => !found.has(key)),
+      ids: records.map(({ invoiceId }) => invoiceId),
+      missing: keys.filter(({ key }) => !found.has(key)),
     };
   }
 
@@ -71,9 +73,9 @@ export function openRound(shop: Context, round: number): Round {
     unissued: async (names) => (await lookUp(names)).missing.length,
     async invoices(names, sale) {
       const { ids, missing } = await lookUp(names);
-      const order = acceptSale(sale, context.settings);
+      const accepted = acceptSale(sale, context.settings);
       const issued = await Promise.all(
-        missing.map((submission) => issue({ ...order, submission })),
+        missing.map((key) => issueInvoice(context, { ...accepted, ...key })),
       );
       return [...ids, ...issued.map(({ invoice }) => invoice.id)];
     },

@@ -6,7 +6,7 @@ import { listAlerts } from '../../alerts/alerts';
 import type { Context } from '../../context';
 import { createServer, type Server, type ServerOptions } from '../../server';
 import { SetupError, type Settings } from '../../settings';
-import { numbersLeft } from '../../tracks/queries';
+import { numbersLeft } from '../../tracks/numbering';
 import { advance, numbersNeeded, type Check } from './checks';
 import { nextSteps, outcomeOf, overallOutcome, progress, table, type Outcome } from './results';
 import { openRound, type Round } from './round';
@@ -48,7 +48,7 @@ async function turnkeyTroubles(context: Context): Promise<string[]> {
     .map(({ message, action }) => `${message} ${action}`);
 }
 
-/** Runs the loop itself, so that no server is needed. Beside one, the two take turns. */
+/** Runs the background jobs itself, so that no server is needed. It can also run beside one. */
 async function follow(
   { context, loop }: Server,
   step: () => Promise<Check[]>,

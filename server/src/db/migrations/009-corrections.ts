@@ -15,17 +15,6 @@ export const corrections = /* sql */ `
   alter table tracks alter last_no set not null,
     add check (next_no <= last_no + 1 and last_no <= end_no);
 
-  create or replace view undeclared_strays as
-  select stray.*, serial, tracks.id as track_id, prefix, next_no, state, allocated
-  from stray_numbers stray
-  cross join lateral (select right(number, 8)::integer as serial) parsed
-  left join tracks on tracks.period = stray.period and prefix = left(number, 2)
-    and serial between start_no and end_no
-  where (tracks.id is null or serial between first_no and last_no)
-    and not exists (select from lost_numbers lost
-      where track_id = tracks.id and serial between lost.start_no and lost.end_no)
-    and not exists (select from invoices where period = stray.period and number = stray.number);
-
   -- What reading its lines takes. Their stored size says little, since they are compressed.
   alter table allowances
     add column items_bytes integer generated always as (octet_length(items::text)) stored;

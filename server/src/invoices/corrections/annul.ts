@@ -2,28 +2,27 @@ import { uploadDueAt } from '@einvoice/core/deadline';
 import { annulObstacle, checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { latest } from '@einvoice/core/time';
 import type { Context } from '../../context';
-import { transact } from '../../db/transact';
-import { once } from '../../http/idempotency';
+import { recordEvents } from '../../events/history';
+import { once } from '../../idempotency/once';
 import { queueMessage } from '../../outbox/queue';
+import { detailsOf } from '../../store/sellers';
 import { correctionTime } from '../../tracks/clock-check';
-import { getInvoice, lockInvoice, type StoredInvoice } from '../queries';
-import type { Correction } from './void';
+import { lockWithAllowances, type Correction } from './void';
 
-/** Clears the platform's record of an invoice, and then sends the same invoice again. */
+/** Clears the platform's record of an invoice, and issues it again with the seller's current details. */
 export async function annulInvoice(
-  { db, clock, history }: Context,
-  { invoiceId, reason, by, submission }: Correction,
-): Promise<StoredInvoice> {
+  context: Context,
+  { invoiceId, reason, by, idempotency }: Correction,
+): Promise<void> {
   checkReason(reason);
-  await transact(db, async (trx) => {
-    const invoice = await lockInvoice(trx, invoiceId);
-    await once(trx, submission, invoiceId, async () => {
-      const now = await correctionTime(trx, clock);
+  await context.store.transaction(async (trx) => {
+    const invoice = await lockWithAllowances(trx, invoiceId);
+    await once(trx, idempotency, invoiceId, async () => {
+      const now = await correctionTime(trx, context.clock);
       refuseObstacle('annul_not_allowed', annulObstacle(invoice, now));
       const at = latest(now, invoice.voidedAt ?? invoice.issuedAt).toISOString();
-      await trx('invoices')
-        .where({ id: invoiceId })
-        .update({ status: 'issued', voidReason: null, voidedAt: null });
+      const reissued = { status: 'issued', voidReason: null, voidedAt: null } as const;
+      await trx.invoices.update(invoiceId, { ...reissued, ...detailsOf(context.seller) });
 
       const dueAt = uploadDueAt(invoice.type, at).toISOString();
       const draft = {
@@ -37,12 +36,11 @@ export async function annulInvoice(
       await queueMessage(trx, { ...draft, type: 'F0401', content: null });
 
       const event = { invoiceId, at, subject: 'invoice', by } as const;
-      await history.record(trx, [
+      await recordEvents(context, trx, [
         { ...event, from: invoice.status, to: 'annulled', note: reason },
         { ...event, from: 'annulled', to: 'issued' },
       ]);
       return invoiceId;
     });
   });
-  return getInvoice(db, invoiceId);
 }

@@ -1,9 +1,9 @@
-import { optionalSubmissionOf, submissionOf } from '../../http/idempotency';
+import { idempotencyOf, optionalIdempotencyOf } from '../../http/idempotency';
 import { waitIfLong } from '../../http/long-replies';
 import type { Route, Routes } from '../../http/route';
 import { correctionBody } from '../../http/shapes';
-import { invoiceBytes } from '../queries';
-import { invoiceReply } from '../reply';
+import { readInvoice } from '../replies';
+import { withAllowances } from '../with-allowances';
 import { annulInvoice } from './annul';
 import { voidInvoice, type Correction } from './void';
 
@@ -12,7 +12,7 @@ type CorrectionId = 'voidInvoice' | 'annulInvoice';
 const correctionRoute = (
   summary: string,
   correct: typeof voidInvoice,
-  readKey: typeof optionalSubmissionOf,
+  readKey: typeof optionalIdempotencyOf,
 ): Route<CorrectionId> => ({
   summary,
   body: correctionBody,
@@ -21,14 +21,19 @@ const correctionRoute = (
       invoiceId: request.params.id.toLowerCase(),
       reason: request.body.reason,
       by: request.caller.name,
-      submission: readKey(request, request.body),
+      idempotency: readKey(request, request.body),
     };
-    await waitIfLong(reply, await invoiceBytes(context.db, correction.invoiceId));
-    return invoiceReply(context.db, reply, await correct(context, correction));
+    await waitIfLong(reply, await context.store.invoices.bytes(correction.invoiceId));
+    await correct(context, correction);
+    return withAllowances(
+      context.store,
+      reply,
+      await readInvoice(context.store, correction.invoiceId),
+    );
   },
 });
 
 export const correctionRoutes: Routes<CorrectionId> = {
-  voidInvoice: correctionRoute('Void an invoice', voidInvoice, optionalSubmissionOf),
-  annulInvoice: correctionRoute('Annul an invoice and issue it again', annulInvoice, submissionOf),
+  voidInvoice: correctionRoute('Void an invoice', voidInvoice, optionalIdempotencyOf),
+  annulInvoice: correctionRoute('Annul an invoice and issue it again', annulInvoice, idempotencyOf),
 };

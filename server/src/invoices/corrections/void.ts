@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
+import { isAnnulment } from '@einvoice/core/transmission/message-kinds';
 import type { Context } from '../../context';
-import { transact } from '../../db/transact';
-import { once, type Submission } from '../../http/idempotency';
-import { isReissued } from '../../outbox/messages';
+import { once, type Idempotency } from '../../idempotency/once';
 import { markVoided, queueVoid } from '../../outbox/voids';
 import { beginWithdrawal, finishWithdrawals } from '../../outbox/withdrawal';
+import type { AllowanceHead } from '../../store/allowances';
+import type { InvoiceHead } from '../../store/invoices/columns';
+import type { Transaction } from '../../store/store';
 import { correctionTime } from '../../tracks/clock-check';
-import { getInvoice, lockInvoice, type StoredInvoice } from '../queries';
 
 /** How long a cashier is kept waiting to hear whether the file was withdrawn. */
 const WITHDRAWAL_WAIT_MS = 3000;
@@ -17,26 +18,35 @@ export interface Correction {
   invoiceId: string;
   reason: string;
   by: string;
-  submission: Submission | null;
+  idempotency: Idempotency | null;
 }
 
-export async function voidInvoice(
-  context: Context,
-  correction: Correction,
-): Promise<StoredInvoice> {
-  const { db, clock, settings, log } = context;
-  const { invoiceId, reason, submission } = correction;
+export const lockWithAllowances = async (
+  trx: Transaction,
+  id: string,
+): Promise<InvoiceHead & { allowances: AllowanceHead[] }> => ({
+  ...(await trx.invoices.lock(id)),
+  allowances: await trx.allowances.headsOf(id),
+});
+
+/** If so, the platform knows its number, whatever becomes of the reissue. */
+const wasAnnulled = async (trx: Transaction, invoiceId: string): Promise<boolean> =>
+  (await trx.messages.about([invoiceId])).some(({ type }) => isAnnulment(type));
+
+export async function voidInvoice(context: Context, correction: Correction): Promise<void> {
+  const { store, clock, settings, log } = context;
+  const { invoiceId, reason, idempotency } = correction;
   const document = { invoiceId, allowanceId: null };
   checkReason(reason);
 
-  await transact(db, async (trx) => {
-    const invoice = await lockInvoice(trx, invoiceId);
-    await once(trx, submission, invoiceId, async () => {
+  await store.transaction(async (trx) => {
+    const invoice = await lockWithAllowances(trx, invoiceId);
+    await once(trx, idempotency, invoiceId, async () => {
       refuseObstacle('void_not_allowed', voidObstacle(invoice, await correctionTime(trx, clock)));
       const withdrawable =
         settings.voidBeforePickup === 'withdraw' &&
         invoice.transmission === 'pending' &&
-        !(await isReissued(trx, invoiceId));
+        !(await wasAnnulled(trx, invoiceId));
       await markVoided(context, trx, document, correction);
       if (withdrawable) await beginWithdrawal(context, trx, invoiceId);
       else await queueVoid(trx, document);
@@ -44,10 +54,9 @@ export async function voidInvoice(
     });
   });
 
-  // The void stands even if the folder is away. The loop then finishes it, and raises the alert.
-  const withdrawal = finishWithdrawals(context, { invoiceId }).catch((err) =>
+  // The void stands even if the folder is away. The scheduler then finishes it, and raises the alert.
+  const withdrawal = finishWithdrawals(context, { invoiceId }).catch((err: Error) =>
     log.warn({ err }, 'Cannot withdraw yet'),
   );
   await Promise.race([withdrawal, sleep(WITHDRAWAL_WAIT_MS, null, { ref: false })]);
-  return getInvoice(db, invoiceId);
 }

@@ -1,10 +1,9 @@
 import { randomInt } from 'node:crypto';
-import type { Sale } from '@einvoice/core/api/invoice';
+import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import type { Context } from '../../context';
-import { findReceipts } from '../../http/idempotency';
+import { isRepeat, type Idempotency } from '../../idempotency/once';
 import type { Settings } from '../../settings';
-import type { Order } from './batch';
 
 const PATIENCE_MS = 2000;
 const SUCCESS = 200;
@@ -64,13 +63,17 @@ export async function codeExists(service: Service, question: Question): Promise<
 }
 
 /** Refuses a code that the authority does not know. Its silence only earns a warning. */
-export async function verifyCodes({ db, settings, log }: Context, order: Order): Promise<Order> {
+export async function verifyCodes(
+  { store, settings, log }: Context,
+  sale: Sale,
+  idempotency: Idempotency,
+): Promise<InvoiceWarning[]> {
   const service = settings.codeCheck;
-  if (!service) return order;
-  const questions = [...questionsAbout(order.sale)];
-  if (questions.length === 0) return order;
+  if (!service) return [];
+  const questions = [...questionsAbout(sale)];
+  if (questions.length === 0) return [];
   // A repeat gets its first invoice, whatever the authority says by now.
-  if ((await findReceipts(db, [order.submission])).length > 0) return order;
+  if (await isRepeat(store, idempotency)) return [];
 
   const answers = await Promise.all(
     questions.map((question) =>
@@ -82,6 +85,5 @@ export async function verifyCodes({ db, settings, log }: Context, order: Order):
     errors.add(field, 'code_not_found', 'The tax authority does not know this code.');
   }
   errors.refuseAny();
-  if (!answers.includes(undefined)) return order;
-  return { ...order, warnings: [...order.warnings, 'carrier_unverified'] };
+  return answers.includes(undefined) ? ['carrier_unverified'] : [];
 }

@@ -1,4 +1,5 @@
 import { stringify, type Options } from 'csv-stringify/sync';
+import { inGroups } from './row-groups';
 
 /** Each column's title, and its cell for a row. */
 export type Columns<Row> = Record<string, (row: Row) => string | number | null>;
@@ -18,13 +19,13 @@ export const asText = (text: string | null): string | null =>
 
 export async function* csv<Row>(
   columns: Columns<Row>,
-  batches: AsyncIterable<Row[]>,
+  rows: AsyncIterable<Row>,
 ): AsyncGenerator<string> {
   const cells = Object.values(columns);
   // Without a byte order mark, Excel takes the file for Big5.
   yield stringify([Object.keys(columns)], { ...OPTIONS, bom: true });
-  for await (const rows of batches) {
-    const records = rows.map((row) => cells.map((cell) => cell(row)));
+  for await (const group of inGroups(rows)) {
+    const records = group.map((row) => cells.map((cell) => cell(row)));
     yield stringify(records, OPTIONS);
   }
 }

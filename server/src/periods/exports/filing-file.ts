@@ -7,13 +7,12 @@ import {
   type FilingRecord,
 } from '@einvoice/core/periods/filing-record';
 import { Refusal } from '@einvoice/core/refusal';
-import type { Knex } from 'knex';
-import type { Settings } from '../../settings';
-import { blankNumbers } from '../blank-numbers';
-import { fetchInBatches } from '../snapshot';
-import { allowanceRows, invoiceRows, type AllowanceRow, type DocumentRow } from './rows';
+import type { Context } from '../../context';
+import type { Tables } from '../../store/store';
+import { blankNumbers, labelPeriod } from '../numbers';
+import { inGroups } from './row-groups';
 
-export function filerOf({ seller, taxRegistration }: Settings): Filer {
+export function filerOf({ seller, settings: { taxRegistration } }: Context): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };
   throw new Refusal(
     'setting_missing',
@@ -22,7 +21,7 @@ export function filerOf({ seller, taxRegistration }: Settings): Filer {
 }
 
 export async function* filingFile(
-  trx: Knex.Transaction,
+  store: Tables,
   period: string,
   filer: Filer,
 ): AsyncGenerator<string> {
@@ -30,10 +29,12 @@ export async function* filingFile(
   const lines = (records: FilingRecord[]): string =>
     records.map((record) => filingLine(filer, ++serial, record)).join('');
 
-  const allowances = fetchInBatches<AllowanceRow>(trx, allowanceRows(trx, period));
-  for await (const rows of allowances) yield lines(rows.flatMap(allowanceRecords));
-  const invoices = fetchInBatches<DocumentRow>(trx, invoiceRows(trx, period));
-  for await (const rows of invoices) yield lines(rows.flatMap(invoiceRecords));
-  const blanks = await blankNumbers(trx, period, ['active', 'stopped', 'sealed']);
+  for await (const rows of inGroups(store.allowances.stream(period))) {
+    yield lines(rows.flatMap(allowanceRecords));
+  }
+  for await (const rows of inGroups(store.invoices.stream(period))) {
+    yield lines(rows.flatMap(invoiceRecords));
+  }
+  const blanks = blankNumbers(await labelPeriod(store, period), ({ state }) => state !== 'waiting');
   yield lines(blanks.flatMap(blankRecords));
 }

@@ -1,19 +1,13 @@
-import type { Amounts, InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Amounts } from '@einvoice/core/api/invoice';
 import type { MessageState } from '@einvoice/core/api/message';
 import { declaredAmounts } from '@einvoice/core/invoices/pricing';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
-import type { Knex } from 'knex';
-import { fetchInBatches } from '../snapshot';
+import type { ExportedAllowance } from '../../store/allowances';
+import type { ExportedInvoice } from '../../store/invoices/invoices';
+import type { Tables } from '../../store/store';
 import { asText, csv, type Columns } from './csv';
-import { allowanceRows, invoiceRows, type AllowanceRow, type DocumentRow } from './rows';
 
-type Row = DocumentRow &
-  Pick<InvoiceSummary, 'buyerName' | 'orderId' | 'issuedBy' | 'voidReason'> & { firstItem: string };
-
-const withTexts = (db: Knex, rows: Knex.QueryBuilder, table: string): Knex.QueryBuilder =>
-  rows
-    .select('buyerName', 'orderId', `${table}.issuedBy`, `${table}.voidReason`)
-    .select(db.raw("??.items -> 0 ->> 'description' as first_item", [table]));
+type Row = ExportedInvoice | ExportedAllowance;
 
 const STATUSES = { issued: '開立 issued', voided: '作廢 voided' };
 
@@ -51,27 +45,21 @@ function documentColumns(amountsOf: (row: Row) => Amounts): Columns<Row> {
   };
 }
 
-const INVOICE_COLUMNS: Columns<Row & Pick<InvoiceSummary, 'remark'>> = {
+const INVOICE_COLUMNS: Columns<ExportedInvoice> = {
   '發票號碼 Invoice number': (row) => row.number,
   ...documentColumns(declaredAmounts),
   '備註 Remark': (row) => asText(row.remark),
 };
 
-const ALLOWANCE_COLUMNS: Columns<Row & AllowanceRow & { invoiceIssuedAt: string }> = {
+const ALLOWANCE_COLUMNS: Columns<ExportedAllowance> = {
   '折讓單號 Allowance number': (row) => row.number,
   '發票號碼 Invoice number': (row) => row.invoiceNumber,
   '發票日期 Invoice date': (row) => taiwanDate(row.invoiceIssuedAt),
   ...documentColumns((row) => row),
 };
 
-export function invoicesCsv(trx: Knex.Transaction, period: string): AsyncIterable<string> {
-  const rows = withTexts(trx, invoiceRows(trx, period), 'invoices').select('remark');
-  return csv(INVOICE_COLUMNS, fetchInBatches(trx, rows));
-}
+export const invoicesCsv = (store: Tables, period: string): AsyncIterable<string> =>
+  csv(INVOICE_COLUMNS, store.invoices.stream(period, { withFirstItem: true }));
 
-export function allowancesCsv(trx: Knex.Transaction, period: string): AsyncIterable<string> {
-  const rows = withTexts(trx, allowanceRows(trx, period), 'allowances').select({
-    invoiceIssuedAt: 'invoices.issuedAt',
-  });
-  return csv(ALLOWANCE_COLUMNS, fetchInBatches(trx, rows));
-}
+export const allowancesCsv = (store: Tables, period: string): AsyncIterable<string> =>
+  csv(ALLOWANCE_COLUMNS, store.allowances.stream(period));

@@ -1,9 +1,11 @@
 import { workerData } from 'piscina';
 import { openDatabase } from '../../db/database';
 import type { Settings } from '../../settings';
-import { handOffBatch, type BatchOrder } from './staging';
+import { openStore } from '../../store/store';
+import { handOffChunk, type HandOffCommand } from './staging';
 
 const settings: Settings = workerData;
-const db = openDatabase(settings.databaseUrl);
+const store = openStore(openDatabase(settings.databaseUrl));
 
-export default (order: BatchOrder): Promise<boolean> => handOffBatch({ db, settings }, order);
+export default (command: HandOffCommand): Promise<boolean> =>
+  handOffChunk({ store, settings }, command);

@@ -1,12 +1,13 @@
 import { extname } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { Piscina } from 'piscina';
-import type { Context } from '../../context';
+import type { ServerContext } from '../../context';
+import { perSeller, type Pass } from '../../scheduler/job';
 import type { Settings } from '../../settings';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
 import { checkFolder, unusableSources } from '../../turnkey/folders';
-import { BATCH_SIZE, type Pass } from '../loop/pass';
-import { handOffBatch, recoverStaged, type BatchOrder } from './staging';
+import { CHUNK_SIZE } from '../chunks';
+import { handOffChunk, recoverStaged, type HandOffCommand } from './staging';
 
 /** So few are not worth a thread, and most shops never have more in one pass. */
 const TRICKLE = 50;
@@ -14,7 +15,7 @@ const TRICKLE = 50;
 // It lies beside this module, in source and bundle alike.
 const WORKER = new URL(`backlog-worker${extname(import.meta.url)}`, import.meta.url);
 
-type BacklogWorker = Piscina<BatchOrder, boolean>;
+type BacklogWorker = Piscina<HandOffCommand, boolean>;
 
 /** A thread that comes and goes with a backlog, so that the main one is left to the sales. */
 export const createBacklogWorker = (settings: Settings): BacklogWorker =>
@@ -30,27 +31,26 @@ export const createBacklogWorker = (settings: Settings): BacklogWorker =>
   });
 
 export async function handOff(
-  context: Context,
+  server: ServerContext,
   worker: BacklogWorker,
-  { signal }: Pass,
+  pass: Pass,
 ): Promise<void> {
-  const { db, clock, settings, installation } = context;
+  const { clock, settings, installation } = server;
   await checkFolder(settings, installation);
   // A restored database does not know what was sent after its backup. That has an alert of its own.
-  if (await isDatabaseBehind(context)) return;
+  if (await isDatabaseBehind(server)) return;
 
   const unusable = await unusableSources(settings.turnkey.dir);
   const types = MESSAGE_TYPES.filter((type) => !unusable.has(type));
-  await recoverStaged(context, types);
-  let more = await handOffBatch(context, { types, size: TRICKLE, now: clock() });
-  while (more && !signal.aborted) {
-    more = await worker.run({ types, size: BATCH_SIZE, now: clock() });
-  }
-
-  // Any folder but the invoices' is a fault only once a message needs it.
-  for (const [type, error] of unusable) {
-    if (type === 'F0401' || (await db('messages').where({ state: 'pending', type }).first('id'))) {
-      throw error;
+  await recoverStaged(server, types);
+  await perSeller(server, async ({ seller, store }) => {
+    let more = await handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
+    while (more && !pass.signal.aborted) {
+      more = await worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
     }
-  }
+    // Any folder but that of every shop's invoices is a trouble only once a message needs it.
+    for (const [type, error] of unusable) {
+      if (type === 'F0401' || (await store.messages.hasPending(type))) throw error;
+    }
+  })(pass);
 }

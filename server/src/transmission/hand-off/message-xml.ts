@@ -1,55 +1,58 @@
 import assert from 'node:assert';
+import type { MessageType } from '@einvoice/core/api/message';
 import type { Seller } from '@einvoice/core/api/terms';
-import type { Knex } from 'knex';
-import { allowances } from '../../invoices/allowances';
-import { documents, summaries } from '../../invoices/queries';
+import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
 import { allowanceXml } from '../../mig/allowance';
 import { blankXml } from '../../mig/blank';
 import { allowanceVoidXml, annulXml, voidXml } from '../../mig/cancellation';
 import { issueXml } from '../../mig/invoice';
 import type { MessageDraft } from '../../outbox/queue';
+import { sellerAsIssued } from '../../store/sellers';
+import type { Tables } from '../../store/store';
 
-async function byId<Row extends { id: string }>(
-  query: Knex.QueryBuilder<Row, Row[]>,
-  ids: (string | null)[],
-): Promise<(id: string | null) => Row> {
-  const rows = (await query.whereRaw('id = any (?)', [ids.filter((id) => id !== null)])) as Row[];
+type XmlWriter = (message: MessageDraft) => string;
+
+/** Loads the messages' invoices or allowances, and gives a function that finds each one's. */
+async function loader<Row extends { id: string }>(
+  messages: MessageDraft[],
+  key: 'invoiceId' | 'allowanceId',
+  load: (ids: string[]) => Promise<Row[]>,
+): Promise<(message: MessageDraft) => Row> {
+  const rows = await load(messages.flatMap((message) => message[key] ?? []));
   const found = new Map<string | null, Row>(rows.map((row) => [row.id, row]));
-  return (id) => found.get(id) ?? assert.fail(`No document ${id}`);
+  return (message) => found.get(message[key]) ?? assert.fail(`No document ${message[key]}`);
+}
+
+function cancellation({ content, createdAt }: MessageDraft): { reason: string; at: string } {
+  assert(content && 'reason' in content);
+  return { reason: content.reason, at: createdAt };
 }
 
 /** Loads the messages' documents, and gives a function that writes each one's XML. */
 export async function xmlWriter(
-  db: Knex,
+  store: Tables,
   seller: Seller,
   messages: MessageDraft[],
-): Promise<(message: MessageDraft) => string> {
+): Promise<XmlWriter> {
   // Only an invoice's own message needs its lines, which may be megabytes.
   const { issues = [], others = [] } = Object.groupBy(messages, ({ type }) =>
-    type === 'F0401' ? 'issues' : 'others',
+    issuesInvoice(type) ? 'issues' : 'others',
   );
   const [withLines, invoice, allowance] = await Promise.all([
-    byId(
-      documents(db),
-      issues.map(({ invoiceId }) => invoiceId),
-    ),
-    byId(
-      summaries(db),
-      others.map(({ invoiceId }) => invoiceId),
-    ),
-    byId(
-      allowances(db),
-      messages.map(({ allowanceId }) => allowanceId),
-    ),
+    loader(issues, 'invoiceId', (ids) => store.invoices.withIds(ids)),
+    loader(others, 'invoiceId', (ids) => store.invoices.heads(ids)),
+    loader(others, 'allowanceId', (ids) => store.allowances.withIds(ids)),
   ]);
-  return ({ type, invoiceId, allowanceId, content, createdAt: at }) => {
-    if (type === 'F0401') return issueXml(seller, withLines(invoiceId));
-    if (type === 'G0401') return allowanceXml(seller, invoice(invoiceId), allowance(allowanceId));
-    assert(content);
-    if ('ranges' in content) return blankXml(seller, content);
-    const cancellation = { reason: content.reason, at };
-    if (type === 'F0501') return voidXml(seller, invoice(invoiceId), cancellation);
-    if (type === 'F0701') return annulXml(seller, invoice(invoiceId), cancellation);
-    return allowanceVoidXml(seller, invoice(invoiceId), allowance(allowanceId), cancellation);
+  const writers: Record<MessageType, XmlWriter> = {
+    F0401: (it) => issueXml(sellerAsIssued(seller, withLines(it)), withLines(it)),
+    F0501: (it) => voidXml(seller, invoice(it), cancellation(it)),
+    F0701: (it) => annulXml(seller, invoice(it), cancellation(it)),
+    G0401: (it) => allowanceXml(sellerAsIssued(seller, allowance(it)), invoice(it), allowance(it)),
+    G0501: (it) => allowanceVoidXml(seller, invoice(it), allowance(it), cancellation(it)),
+    E0402: ({ content }) => {
+      assert(content && 'ranges' in content);
+      return blankXml(seller, content);
+    },
   };
+  return (message) => writers[message.type](message);
 }

@@ -5,9 +5,9 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { hasAuthority, schemaErrors } from '../../../../test/support/authority';
 import { line, openShop } from '../../../../test/support/shop';
 import { adoptFile } from '../../outbox/adoption';
+import { createScheduler } from '../../scheduler/scheduler';
 import { createServer } from '../../server';
-import { handOffBatch, recoverStaged } from '../hand-off/staging';
-import { createLoop } from '../loop/loop';
+import { handOffChunk, recoverStaged } from '../hand-off/staging';
 import {
   alertOf,
   annul,
@@ -161,11 +161,11 @@ describe('exactly once', () => {
   it('throws away a file whose name was never committed', async () => {
     const shop = await openShop(QUIET);
     await shop.issue();
-    await shop.context.db.raw('alter table attempts add constraint crash check (false)');
+    await shop.db.raw('alter table attempts add constraint crash check (false)');
     await shop.loop.run();
     expect([staged(shop).length, offered(shop).length]).toEqual([1, 0]);
 
-    await shop.context.db.raw('alter table attempts drop constraint crash');
+    await shop.db.raw('alter table attempts drop constraint crash');
     await shop.transmit();
     expect(collected(shop)).toEqual(['F0401 accepted']);
     expect(staged(shop)).toEqual([]);
@@ -186,7 +186,7 @@ describe('exactly once', () => {
     expect(shop.turnkey.log).toMatchObject([{ reference: kept.number, file: names[0] }]);
   });
 
-  it('holds with servers that ignore their turns, while voids race the pickup', async () => {
+  it('holds with servers that hand off at the same time, while voids race the pickup', async () => {
     const shop = await openShop();
     const other = await createServer(shop.context);
     onTestFinished(() => other.app.close());
@@ -199,7 +199,8 @@ describe('exactly once', () => {
       () => shop.loop.run(),
       () => other.loop.run(),
       () =>
-        handOffBatch(other.context, {
+        handOffChunk(other.context, {
+          seller: other.context.seller,
           types: [...MESSAGE_TYPES],
           size: 5,
           now: other.context.clock(),
@@ -235,7 +236,7 @@ describe('exactly once', () => {
 
   it('does not send again what a restored database has adopted', async () => {
     const shop = await openShop();
-    const { db } = shop.context;
+    const { db } = shop;
     const [kept, voided] = [await shop.issue(), await shop.issue()];
     await shop.loop.run();
     await shop.turnkey.run();
@@ -268,7 +269,7 @@ describe('exactly once', () => {
   it('stops while the database is behind the numbers that were given out', async () => {
     const shop = await openShop();
     await issueMany(shop, 2);
-    await shop.context.db('tracks').decrement('nextNo');
+    await shop.db('tracks').decrement('nextNo');
     await shop.loop.run();
     expect(offered(shop)).toEqual([]);
     expect(await alertOf(shop, 'database_behind')).toMatchObject({ subject: 'AB10000001' });
@@ -303,7 +304,7 @@ describe("trouble with Turnkey's folder", () => {
 
   it('takes its alert down once the folder works, before the backlog has gone', async () => {
     const shop = await openShop(QUIET);
-    const { db } = shop.context;
+    const { db } = shop;
     await issueMany(shop, 60);
     await without(source(shop), () => shop.loop.run());
     await db.raw(`
@@ -343,7 +344,7 @@ describe("trouble with Turnkey's folder", () => {
   });
 });
 
-describe('the loop', () => {
+describe('the scheduler', () => {
   it('runs by itself once started', async () => {
     const shop = await openShop({ env: { TURNKEY_POLL_MS: '20' } });
     shop.loop.start();
@@ -357,11 +358,13 @@ describe('the loop', () => {
     const steps: string[] = [];
     const job = async () => {
       steps.push('begin');
-      await shop.context.db.raw('select pg_sleep(0.1)');
+      await shop.db.raw('select pg_sleep(0.1)');
       steps.push('end');
     };
     const loops = [1, 2].map(() =>
-      createLoop(shop.context, [vi.fn().mockRejectedValue(new Error()), job]),
+      createScheduler(shop.context, [
+        { name: 'test', everyMs: 1, jobs: [vi.fn().mockRejectedValue(new Error()), job] },
+      ]),
     );
     await Promise.all(loops.map((loop) => loop.run().finally(loop.stop)));
     expect(steps).toEqual(['begin', 'end', 'begin', 'end']);

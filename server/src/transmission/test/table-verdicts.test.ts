@@ -5,8 +5,8 @@ import { openDatabase } from '../../db/database';
 import { alertOf, CERTIFICATE, inFolder, messages, QUIET, states, without } from './support';
 
 async function inTurnkeysDatabase(shop, sql: string) {
-  const db = openDatabase(shop.env.TURNKEY_DATABASE_URL);
-  await db.raw(sql).finally(() => db.destroy());
+  const { db, close } = openDatabase(shop.env.TURNKEY_DATABASE_URL);
+  await db.raw(sql).finally(close);
 }
 
 const hideLog = (shop) =>

@@ -1,32 +1,22 @@
-import type { MessageState } from '@einvoice/core/api/message';
 import { periodOf, periodOfDate } from '@einvoice/core/period';
 import { DAY, dayStart, later, latest } from '@einvoice/core/time';
 import { SENDING_DELAY } from '@einvoice/core/transmission/message';
-import type { Knex } from 'knex';
-import type { Attempt } from '../../outbox/attempts';
+import { isAboutInvoice, isReport, issuesInvoice } from '@einvoice/core/transmission/message-kinds';
+import type { Attempt, Candidate } from '../../store/attempts';
+import type { Tables } from '../../store/store';
 import type { AnyVerdict, BatchVerdict } from '../../turnkey/verdict';
 
-/** An attempt, with its message's state and time and its invoice's period. */
-interface Candidate extends Attempt {
-  state: MessageState;
-  createdAt: string;
-  period: string | null;
-  /** `stagedAt`, unless our clock had leapt ahead by then. */
-  stagedFrom: string;
-}
-
-// "offset 0" keeps it to one look-up for each attempt.
-const CANDIDATES = /* sql */ `
-  select *, least(staged_at, (select trusted_time from installation)) as staged_from
-  from ? as attempts, lateral (
-    select state, created_at, (select period from invoices where id = invoice_id)
-    from messages where id = message_id offset 0
-  ) message order by position
-`;
+// The platform's results do not name our files. They name a batch and a document's number, and one
+// number may have been sent several times: after a failure, after an annulment, in another year, or
+// by another system. So a verdict must be matched to the attempt that it is about. A wrong match
+// would let an old failure undo a resend, or call an invoice uploaded that never arrived.
+//
+// The candidates are narrowed in three steps: to those written before we first heard of the batch,
+// to those of the right period, and last by comparing when each was written with when the batch left.
 
 /** Prefixes come round again, so a number alone does not say which invoice a verdict is about. */
 function ofItsPeriod({ type, date, batch }: BatchVerdict, attempts: Candidate[]): Candidate[] {
-  if (!type.startsWith('F')) return attempts;
+  if (!isAboutInvoice(type)) return attempts;
   if (date) {
     const named = periodOfDate(date);
     const ofInvoice = attempts.filter(({ period }) => period === named);
@@ -86,7 +76,7 @@ function overturnedBy(verdict: BatchVerdict, attempts: Candidate[]): Attempt | u
   const { type, outcome } = verdict;
   const { sentAt } = verdict.batch;
   const attempt = attempts.at(-1);
-  if (type !== 'F0401' || outcome !== 'rejected') return undefined;
+  if (!issuesInvoice(type) || outcome !== 'rejected') return undefined;
   if (attempt?.outcome !== 'accepted' || attempt.judgedByFile) return undefined;
   if (!sentAt || !attempt.batchSentAt) return attempt;
 
@@ -99,36 +89,30 @@ function overturnedBy(verdict: BatchVerdict, attempts: Candidate[]): Attempt | u
 }
 
 /** Whatever the clocks say, a batch cannot hold a file that we wrote after hearing of it. */
-async function batchPositions(db: Knex, verdicts: BatchVerdict[]): Promise<Map<string, number>> {
-  const ids = new Set(verdicts.map(({ batch }) => batch.id));
-  const batches = await db('batches')
-    .whereIn('id', [...ids])
-    .select('id', 'position');
+async function batchPositions(
+  store: Tables,
+  verdicts: BatchVerdict[],
+): Promise<Map<string, number>> {
+  const batches = await store.batches.withIds([...new Set(verdicts.map(({ batch }) => batch.id))]);
   return new Map(batches.map(({ id, position }) => [id, position]));
 }
 
 /** Loads the attempts that these verdicts may be about, and gives a function that finds each one's. */
 export async function attemptFinder(
-  db: Knex,
+  store: Tables,
   verdicts: AnyVerdict[],
 ): Promise<(verdict: AnyVerdict) => Attempt | undefined> {
   const named = verdicts.filter((verdict) => 'reference' in verdict);
   const ids = verdicts.flatMap((verdict) => ('attemptId' in verdict ? verdict.attemptId : []));
   const references = named.flatMap(({ reference }) => reference ?? []);
-  const parts = [
-    db('attempts').whereRaw('id = any (?)', [ids]),
-    db('attempts').whereRaw('reference = any (?)', [references]),
-  ];
-  if (named.some(({ type }) => type === 'E0402')) {
-    parts.push(db('attempts').where({ type: 'E0402' }));
-  }
-  const attempts: Candidate[] = await db.raw(CANDIDATES, [db.union(parts)]);
+  const types = [...new Set(named.map(({ type }) => type))].filter(isReport);
+  const attempts = await store.attempts.candidates({ ids, references, types });
 
   const documentOf = ({ type, reference }: Attempt | BatchVerdict): string =>
-    type === 'E0402' ? type : type + reference;
+    isReport(type) ? type : type + reference;
   const byId = new Map(attempts.map((attempt) => [attempt.id, attempt]));
   const byDocument = Map.groupBy(attempts, documentOf);
-  const heardOf = await batchPositions(db, named);
+  const heardOf = await batchPositions(store, named);
   return (verdict) => {
     if ('attemptId' in verdict) return byId.get(verdict.attemptId);
     const limit = heardOf.get(verdict.batch.id) ?? Infinity;

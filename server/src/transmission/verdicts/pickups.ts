@@ -1,34 +1,28 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
-import type { Knex } from 'knex';
-import type { Context } from '../../context';
-import { transact } from '../../db/transact';
-import { fileOf, markTaken, type StagedMessage } from '../../outbox/attempts';
-import { lockMessages, type MessageRow } from '../../outbox/messages';
+import { forAllSellers, type Context, type ServerContext } from '../../context';
+import { fileOf, markTaken } from '../../outbox/attempts';
 import { changeStates } from '../../outbox/states';
+import type { Job, Pass } from '../../scheduler/job';
+import type { StagedMessage } from '../../store/messages/in-transit';
+import type { MessageRow } from '../../store/messages/messages';
+import { isInErrorFolder, watchErrors } from '../../turnkey/error-folders';
 import { survey, type Place } from '../../turnkey/files';
 import { attemptIdIn, checkFolder, unusableSources } from '../../turnkey/folders';
-import { isInErrorFolder, watchErrors } from '../../turnkey/error-folders';
 import { NO_REJECTION } from '../../turnkey/verdict';
-import { BATCH_SIZE, type Pass, type Step } from '../loop/pass';
+import { CHUNK_SIZE } from '../chunks';
 import { applyVerdicts } from './verdicts';
 
 const VOID_WAS_LOST = { code: null, reason: OWN_REASONS.voidLost.en };
 
 type Departed = StagedMessage & { place: Place };
 
-const onOffer = (db: Knex): Knex.QueryBuilder =>
-  db('messages').where({ state: 'pending' }).whereNotNull('attemptId');
-
 async function recordDepartures(context: Context, departed: Departed[]): Promise<void> {
   const places = new Map<string | null, Place>(
     departed.map(({ attemptId, place }) => [attemptId, place]),
   );
-  await transact(context.db, async (trx) => {
-    const messages = await lockMessages(
-      trx,
-      departed.map(({ id }) => id),
-    );
+  await context.store.transaction(async (trx) => {
+    const messages = await trx.messages.lock(departed.map(({ id }) => id));
     // A void may have begun since the folders were listed. It then finds the file's place itself.
     const foundIn = (place: Place): MessageRow[] =>
       messages.filter(
@@ -38,64 +32,78 @@ async function recordDepartures(context: Context, departed: Departed[]): Promise
     await changeStates(
       context,
       trx,
-      foundIn('withdrawn').map((message) => ({ message, to: 'failed', fault: VOID_WAS_LOST })),
+      foundIn('withdrawn').map((message) => ({ message, to: 'failed', rejection: VOID_WAS_LOST })),
     );
     await markTaken(context, trx, foundIn('taken'));
   });
 }
 
-/** Lists the folders, and gives a function that records which files had left by then. */
-async function surveyOffers(
-  context: Context,
-  { thorough, signal }: Pass,
-): Promise<(() => Promise<void>) | null> {
-  const { db, settings, installation } = context;
-  // Names are committed in this order, so every file up to the last was staged before the listing.
-  const { last } = await onOffer(db).max({ last: 'stagingOrder' }).first();
-  if (last === null) return null;
+type PlaceOf = (message: StagedMessage) => Promise<Place>;
+
+/** A file whose folder cannot be listed counts as still there. */
+async function listFolders({ settings, installation }: ServerContext): Promise<PlaceOf> {
   await checkFolder(settings, installation);
   const unusable = await unusableSources(settings.turnkey.dir);
-  const placeOf = await survey(
-    settings.turnkey.dir,
-    MESSAGE_TYPES.filter((type) => !unusable.has(type)),
-  );
+  const usable = MESSAGE_TYPES.filter((type) => !unusable.has(type));
+  const placeOf = await survey(settings.turnkey.dir, usable);
+  return async (message) => (unusable.has(message.type) ? 'ours' : placeOf(fileOf(message)));
+}
 
-  return async () => {
-    let after = 0;
-    while (after < last && !signal.aborted) {
-      const messages: (StagedMessage & { stagingOrder: number })[] = await onOffer(db)
-        .whereBetween('stagingOrder', [after + 1, last])
-        .orderBy('stagingOrder')
-        .limit(BATCH_SIZE)
-        .select('id', 'type', 'reference', 'attemptId', 'stagingOrder');
-      const departed: Departed[] = [];
-      for (const message of messages.filter(({ type }) => !unusable.has(type))) {
-        const place = await placeOf(fileOf(message));
-        if (place !== 'ours') departed.push({ ...message, place });
-      }
-      // Turnkey takes the oldest files first, so if none of these has left, no later one has.
-      if (departed.length > 0) await recordDepartures(context, departed);
-      else if (!thorough) return;
-      after = messages.at(-1)?.stagingOrder ?? last;
+/** A seller's last file on offer. Names are committed in order, so all before it are staged too. */
+interface Offer {
+  context: Context;
+  last: number;
+}
+
+async function recordPickups(
+  { context, last }: Offer,
+  placeOf: PlaceOf,
+  pass: Pass,
+): Promise<void> {
+  let after = 0;
+  while (after < last && !pass.signal.aborted) {
+    const messages = await context.store.inTransit.stagedAfter(
+      after,
+      { state: 'pending' },
+      CHUNK_SIZE,
+    );
+    const departed: Departed[] = [];
+    // A later file is not in the listing, and would seem to have left.
+    for (const message of messages.filter(({ stagingOrder }) => stagingOrder <= last)) {
+      const place = await placeOf(message);
+      if (place !== 'ours') departed.push({ ...message, place });
     }
-  };
+    // Turnkey takes the oldest files first, so if none of these has left, no later one has.
+    if (departed.length > 0) await recordDepartures(context, departed);
+    else if (!pass.thorough) return;
+    after = messages.at(-1)?.stagingOrder ?? last;
+  }
+}
+
+async function recordRefusals(sellers: Context[], paths: string[]): Promise<void> {
+  const ids = paths.filter(isInErrorFolder).flatMap((path) => attemptIdIn(path) ?? []);
+  const refusal = { outcome: 'refused', batch: null, ...NO_REJECTION } as const;
+  const verdicts = ids.map((attemptId) => ({ attemptId, ...refusal }));
+  for (const context of sellers) await applyVerdicts(context, verdicts);
 }
 
 /** Finds the files that have left SRC: failed if they lie in an ERR folder, and otherwise taken. */
-export function createPickupTracker(context: Context): Step {
-  const errors = watchErrors(context.settings.turnkey.dir);
-
-  async function recordRefusals(paths: string[]): Promise<void> {
-    const ids = paths.filter(isInErrorFolder).flatMap((path) => attemptIdIn(path) ?? []);
-    await applyVerdicts(
-      context,
-      ids.map((attemptId) => ({ attemptId, outcome: 'refused', batch: null, ...NO_REJECTION })),
-    );
-  }
+export function createPickupTracker(server: ServerContext): Job {
+  const errors = watchErrors(server.settings.turnkey.dir);
 
   return async (pass) => {
-    // ERR is read between the listing and its recording, so that a refused file never shows as taken.
-    const recordPickups = await surveyOffers(context, pass);
-    await errors.scan(recordRefusals, pass.signal).finally(recordPickups);
+    const sellers = await forAllSellers(server);
+    const offers: Offer[] = [];
+    for (const context of sellers) {
+      const last = await context.store.inTransit.lastOnOffer();
+      if (last) offers.push({ context, last: last.stagingOrder });
+    }
+    const placeOf = offers.length > 0 && (await listFolders(server));
+    try {
+      // ERR is read between the listing and its recording, so that a refused file never shows as taken.
+      await errors.scan((paths) => recordRefusals(sellers, paths), pass.signal);
+    } finally {
+      if (placeOf) for (const offer of offers) await recordPickups(offer, placeOf, pass);
+    }
   };
 }

@@ -1,9 +1,9 @@
 import { DAY, HOUR, later } from '@einvoice/core/time';
-import type { Knex } from 'knex';
-import type { Context } from '../../context';
-import { fileOf, type StagedMessage } from '../../outbox/attempts';
+import type { Context, ServerContext } from '../../context';
+import { fileOf } from '../../outbox/attempts';
+import { perSeller, type Pass } from '../../scheduler/job';
+import type { StagedFilter } from '../../store/messages/in-transit';
 import type { TurnkeyTables } from '../../turnkey/tables';
-import type { Pass } from '../loop/pass';
 import { applyVerdicts } from './verdicts';
 
 // Turnkey's tables may have no index that helps us, so each question may read them whole.
@@ -11,24 +11,17 @@ import { applyVerdicts } from './verdicts';
 const ASKED_FIRST = 5000;
 const ASKED_LATER = 25_000;
 
-type Asked = StagedMessage & { stagingOrder: number; createdAt: string };
-
 /** Asks about the oldest first, and goes on for as long as there is news. */
 async function askAbout(
   context: Context,
   tables: TurnkeyTables,
-  query: Knex.QueryBuilder,
+  filter: StagedFilter,
   pass: Pass,
 ): Promise<void> {
   let after = 0;
   while (!pass.signal.aborted) {
-    const messages: Asked[] = await query
-      .clone()
-      .whereNotNull('attemptId')
-      .where('stagingOrder', '>', after)
-      .orderBy('stagingOrder')
-      .limit(after === 0 ? ASKED_FIRST : ASKED_LATER)
-      .select('id', 'type', 'reference', 'attemptId', 'stagingOrder', 'createdAt');
+    const limit = after === 0 ? ASKED_FIRST : ASKED_LATER;
+    const messages = await context.store.inTransit.stagedAfter(after, filter, limit);
     const last = messages.at(-1);
     if (!last) return;
     const oldest = messages.reduce(
@@ -36,7 +29,7 @@ async function askAbout(
       last.createdAt,
     );
     const verdicts = await tables.verdictsOn(
-      context.settings.seller.taxId,
+      context.seller.taxId,
       messages.map(fileOf),
       later(oldest, -DAY),
     );
@@ -47,20 +40,16 @@ async function askAbout(
 
 /** Takes verdicts and local reasons from Turnkey's database. */
 export async function readTables(
-  context: Context,
+  server: ServerContext,
   tables: TurnkeyTables,
   pass: Pass,
 ): Promise<void> {
-  const { db, clock } = context;
   await tables.check();
-  await askAbout(context, tables, db('messages').where({ state: 'taken' }), pass);
-  if (pass.thorough) {
-    await askAbout(context, tables, db('messages').where({ state: 'pending' }), pass);
-  }
-
-  // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
-  const inDoubt = db('messages')
-    .whereRaw("(state in ('failed', 'withdrawn', 'abandoned') or settled_by is not null)")
-    .where('updatedAt', '>', later(clock(), pass.thorough ? -7 * DAY : -HOUR));
-  await askAbout(context, tables, inDoubt, pass);
+  await perSeller(server, async (context) => {
+    await askAbout(context, tables, { state: 'taken' }, pass);
+    if (pass.thorough) await askAbout(context, tables, { state: 'pending' }, pass);
+    // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
+    const inDoubtSince = later(context.clock(), pass.thorough ? -7 * DAY : -HOUR);
+    await askAbout(context, tables, { inDoubtSince }, pass);
+  })(pass);
 }

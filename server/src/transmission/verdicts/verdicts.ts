@@ -1,20 +1,18 @@
 import { taiwanDate } from '@einvoice/core/time';
+import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
 import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
-import type { Knex } from 'knex';
 import type { Context } from '../../context';
-import { takeLock } from '../../db/locks';
-import { transact } from '../../db/transact';
-import { updateRows } from '../../db/update-rows';
-import type { Attempt } from '../../outbox/attempts';
-import { lockMessages, type MessageRow } from '../../outbox/messages';
 import { changeStates, type Change } from '../../outbox/states';
+import type { Attempt } from '../../store/attempts';
+import type { MessageRow } from '../../store/messages/messages';
+import type { Transaction } from '../../store/store';
 import {
   isTurnkeysOwn,
   type AnyVerdict,
   type Rejection,
   type Verdict,
 } from '../../turnkey/verdict';
-import { inBatches } from '../loop/pass';
+import { inChunks } from '../chunks';
 import { attemptFinder } from './matching';
 
 /** Acceptance is final, unless it turns out that it may have been another system's. */
@@ -36,9 +34,9 @@ function additionsTo(attempt: Attempt, verdict: AnyVerdict, now: Date): Partial<
   const wasAccepted = attempt.outcome === 'accepted';
   if (wasAccepted && !overturns(attempt, verdict)) return null;
   const explains = weightOf(verdict) > weightOf(attempt);
-  const fault = outcome === 'accepted' || explains ? { code, reason } : null;
+  const rejection = outcome === 'accepted' || explains ? { code, reason } : null;
   const stillFailed = attempt.outcome && !wasAccepted && outcome !== 'accepted';
-  if (stillFailed && (attempt.batchId || !batch)) return fault;
+  if (stillFailed && (attempt.batchId || !batch)) return rejection;
 
   const sentOn = batch?.sentAt ? taiwanDate(batch.sentAt) : (attempt.sentOn ?? taiwanDate(now));
   return {
@@ -47,7 +45,7 @@ function additionsTo(attempt: Attempt, verdict: AnyVerdict, now: Date): Partial<
     batchId: batch?.id ?? null,
     batchSentAt: batch?.sentAt?.toISOString() ?? null,
     sentOn: outcome === 'refused' ? null : sentOn,
-    ...fault,
+    ...rejection,
   };
 }
 
@@ -65,29 +63,29 @@ function changeOf(message: MessageRow, judged: JudgedAttempt[]): Change | [] {
   const latest = judged.find(({ attempt }) => attempt.id === message.attemptId);
   if (!latest) return [];
   const { outcome, code, reason } = latest.attempt;
-  const fault = {
+  const rejection = {
     code,
     reason: reason ?? OWN_REASONS[outcome === 'refused' ? outcome : 'rejected'].en,
   };
   const fails = {
     pending: true,
     taken: true,
-    failed: fault.code !== message.rejectCode || fault.reason !== message.rejectReason,
+    failed: rejection.code !== message.rejectCode || rejection.reason !== message.rejectReason,
     // A failure that the administrator already knew of does not undo their settlement.
     uploaded: latest.was === 'accepted' || (latest.was === null && !!message.settledBy),
     withdrawn: false,
     abandoned: false,
   };
-  return fails[message.state] ? { message, to: 'failed', fault } : [];
+  return fails[message.state] ? { message, to: 'failed', rejection } : [];
 }
 
-async function applyBatch(
+async function applyChunk(
   context: Context,
-  trx: Knex.Transaction,
+  trx: Transaction,
   verdicts: AnyVerdict[],
 ): Promise<number> {
-  // Even a server that has lost its turn sees all earlier verdicts before it adds its own.
-  await takeLock(trx, 'verdicts');
+  // Should two servers read results at once, each still sees all the other's verdicts.
+  await trx.lock('verdicts');
   const attemptOf = await attemptFinder(trx, verdicts);
   const judged = new Map<Attempt, JudgedAttempt>();
   for (const verdict of verdicts) {
@@ -100,25 +98,13 @@ async function applyBatch(
   if (judged.size === 0) return 0;
 
   const byMessage = Map.groupBy(judged.values(), ({ attempt }) => attempt.messageId);
-  const messages = await lockMessages(trx, [...byMessage.keys()]);
+  const messages = await trx.messages.lock([...byMessage.keys()]);
   await changeStates(
     context,
     trx,
     messages.flatMap((message) => changeOf(message, byMessage.get(message.id) ?? [])),
   );
-  const rows = [...judged.keys()].map(
-    ({ id, outcome, judgedByFile, code, reason, batchId, batchSentAt, sentOn }) => ({
-      id,
-      outcome,
-      judgedByFile,
-      code,
-      reason,
-      batchId,
-      batchSentAt,
-      sentOn,
-    }),
-  );
-  await updateRows(trx, 'attempts', rows);
+  await trx.attempts.saveVerdicts([...judged.keys()]);
   return judged.size;
 }
 
@@ -126,7 +112,7 @@ async function applyBatch(
 function withoutContradicted(verdicts: AnyVerdict[]): AnyVerdict[] {
   const invoices = verdicts
     .filter((verdict) => 'type' in verdict)
-    .filter(({ type }) => type === 'F0401');
+    .filter(({ type }) => issuesInvoice(type));
   const copies = Map.groupBy(invoices, ({ batch, reference, date }) => batch.id + reference + date);
   const contradicted = new Set<AnyVerdict>(
     [...copies.values()]
@@ -139,8 +125,8 @@ function withoutContradicted(verdicts: AnyVerdict[]): AnyVerdict[] {
 /** Records verdicts from any source, in any order and any number of times. Counts those that were new. */
 export async function applyVerdicts(context: Context, verdicts: AnyVerdict[]): Promise<number> {
   let count = 0;
-  for (const batch of inBatches(withoutContradicted(verdicts))) {
-    count += await transact(context.db, (trx) => applyBatch(context, trx, batch));
+  for (const chunk of inChunks(withoutContradicted(verdicts))) {
+    count += await context.store.transaction((trx) => applyChunk(context, trx, chunk));
   }
   return count;
 }

@@ -1,0 +1,49 @@
+import { rangeLabel } from '@einvoice/core/tracks/track';
+import { Command, Option } from 'commander';
+import { forAllSellers } from '../context';
+import { settleMissingNumbers } from '../periods/missing-numbers';
+import { rebuildTallies } from '../periods/tallies';
+import { withContext } from './with-context';
+
+export const talliesCommand = new Command('tallies').description(
+  "mend the sums behind the periods' figures",
+);
+
+talliesCommand
+  .command('rebuild')
+  .description(
+    'count every period again from its invoices and allowances; sales can go on meanwhile',
+  )
+  .action(() =>
+    withContext(async (first) => {
+      for (const context of await forAllSellers(first)) {
+        for (const period of await context.store.closedPeriods.withOpenOnes()) {
+          const wereWrong = await rebuildTallies(context, period);
+          console.log(
+            wereWrong
+              ? `${period}: rebuilt. If you have filed this period, compare the return with its new figures.`
+              : `${period}: was right.`,
+          );
+        }
+      }
+      console.log('The tallies agree with the invoices and allowances.');
+    }),
+  );
+
+export const numbersCommand = new Command('numbers').description('account for missing numbers');
+
+numbersCommand
+  .command('settle <first> <last>')
+  .description('say what the platform shows for a range of missing numbers; this cannot be undone')
+  .addOption(
+    new Option('--as <what>', 'used, if the platform has invoices for them; blank, if it has none')
+      .choices(['used', 'blank'])
+      .makeOptionMandatory(),
+  )
+  .action((first: string, last: string, { as }: { as: 'used' | 'blank' }) =>
+    withContext(async (context) => {
+      const range = await settleMissingNumbers(context, { first, last }, as);
+      const outcome = as === 'used' ? 'count as used elsewhere' : 'are reported and filed as blank';
+      console.log(`${rangeLabel(range)} of period ${range.period} now ${outcome}.`);
+    }),
+  );

@@ -1,0 +1,26 @@
+import type { BlankNumbers } from '@einvoice/core/api/period';
+
+// What the text and JSON columns hold. dev/row-types/columns.ts says which column holds which.
+
+export type { AllowanceLine } from '@einvoice/core/api/allowance';
+export type { EventSubject } from '@einvoice/core/api/event';
+export type {
+  CarrierType,
+  InvoiceType,
+  InvoiceWarning,
+  Line,
+  ZeroTaxReason,
+} from '@einvoice/core/api/invoice';
+export type { Role } from '@einvoice/core/api/key';
+export type { DayCounts, MessageState, MessageType } from '@einvoice/core/api/message';
+export type { Print } from '@einvoice/core/api/print';
+export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
+export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';
+
+/** What a message's XML needs beyond its invoice and its allowance. */
+export type MessageContent = { reason: string } | BlankNumbers;
+
+/** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
+export type Outcome = 'accepted' | 'rejected' | 'refused';
+
+export type TroubleKind = 'turnkey_folder_unusable' | 'turnkey_database_unreachable';

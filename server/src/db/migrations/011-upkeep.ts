@@ -1,0 +1,30 @@
+export const upkeep = /* sql */ `
+  -- Search uses pg_trgm.
+  drop index invoices_by_text;
+  drop function trigrams, trigrams_holding;
+  create extension if not exists pg_trgm;
+  -- Without a list of pending entries, which every search would have to read through.
+  create index invoices_by_text on invoices using gin (buyer_tax_id gin_trgm_ops, order_id gin_trgm_ops)
+    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
+
+  -- The server deletes no invoice. If anybody else does, its number must show as missing.
+  create trigger tally_deleted after delete on invoices referencing old table as changed
+    execute function tally_invoices('-1');
+
+  -- True for missing numbers that the operator has found to be unused.
+  alter table lost_numbers add column blank boolean not null default false;
+
+  -- True until the event's mail and webhook have been queued.
+  alter table events add column awaits_notices boolean not null default false;
+  create index events_awaiting_notices on events (position) where awaits_notices;
+
+  -- The kind of message in a file that this release cannot read, such as E0504. Release 0.1.0 passed
+  -- over those without a note, so the files that may be among them are looked at again.
+  alter table result_files add column unread_kind text;
+  update result_files set unread_kind = 'unnoted'
+  where problem is null and path !~* 'ProcessResult|SummaryResult|E0501';
+  create index on result_files (unread_kind) where unread_kind is not null;
+
+  -- The planner knows nothing yet of the new columns.
+  analyze invoices, allowances, messages, attempts, events, submissions, prints, invoice_tallies;
+`;

@@ -1,0 +1,749 @@
+// Made from the migrations by `npx tsx dev/row-types/main.ts`. Do not edit.
+import type {
+  DocumentStatus,
+  MessageState,
+  AllowanceLine,
+  Role,
+  MessageType,
+  Outcome,
+  NumberRange,
+  EventSubject,
+  Platform,
+  InvoiceType,
+  CarrierType,
+  TaxType,
+  ZeroTaxReason,
+  InvoiceWarning,
+  Line,
+  MessageContent,
+  Print,
+  DayCounts,
+  Track,
+  TrackState,
+  TroubleKind,
+} from './column-types';
+
+export interface Schema {
+  allowanceTallies: { row: AllowanceTalliesRow; insert: AllowanceTalliesInsert };
+  allowances: { row: AllowancesRow; insert: AllowancesInsert };
+  apiKeys: { row: ApiKeysRow; insert: ApiKeysInsert };
+  attemptFiles: { row: AttemptFilesRow; insert: AttemptFilesInsert };
+  attempts: { row: AttemptsRow; insert: AttemptsInsert };
+  batches: { row: BatchesRow; insert: BatchesInsert };
+  blankChanges: { row: BlankChangesRow; insert: BlankChangesInsert };
+  blankReports: { row: BlankReportsRow; insert: BlankReportsInsert };
+  closedPeriods: { row: ClosedPeriodsRow; insert: ClosedPeriodsInsert };
+  events: { row: EventsRow; insert: EventsInsert };
+  installation: { row: InstallationRow; insert: InstallationInsert };
+  invoiceTallies: { row: InvoiceTalliesRow; insert: InvoiceTalliesInsert };
+  invoices: { row: InvoicesRow; insert: InvoicesInsert };
+  lostNumbers: { row: LostNumbersRow; insert: LostNumbersInsert };
+  mailedAlerts: { row: MailedAlertsRow; insert: MailedAlertsInsert };
+  messages: { row: MessagesRow; insert: MessagesInsert };
+  prints: { row: PrintsRow; insert: PrintsInsert };
+  resultFiles: { row: ResultFilesRow; insert: ResultFilesInsert };
+  sellers: { row: SellersRow; insert: SellersInsert };
+  sendingDays: { row: SendingDaysRow; insert: SendingDaysInsert };
+  strayNumbers: { row: StrayNumbersRow; insert: StrayNumbersInsert };
+  submissions: { row: SubmissionsRow; insert: SubmissionsInsert };
+  tracks: { row: TracksRow; insert: TracksInsert };
+  troubles: { row: TroublesRow; insert: TroublesInsert };
+  uploadTallies: { row: UploadTalliesRow; insert: UploadTalliesInsert };
+}
+
+export type AllowancesId = string;
+
+export interface AllowancesInsert {
+  id: AllowancesId;
+  number: string;
+  invoiceId: InvoicesId;
+  invoiceNumber: string;
+  period: string;
+  issuedAt: string;
+  issuedBy: string;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  salesAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  status: DocumentStatus;
+  voidReason?: string | null;
+  voidedAt?: string | null;
+  transmission: MessageState;
+  voidTransmission?: MessageState | null;
+  items: AllowanceLine[];
+  sellerId: number;
+  sellerName: string;
+  sellerAddress: string;
+}
+
+export interface AllowancesRow {
+  id: AllowancesId;
+  position: number;
+  number: string;
+  invoiceId: InvoicesId;
+  invoiceNumber: string;
+  period: string;
+  issuedAt: string;
+  issuedBy: string;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  salesAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  status: DocumentStatus;
+  voidReason: string | null;
+  voidedAt: string | null;
+  transmission: MessageState;
+  voidTransmission: MessageState | null;
+  items: AllowanceLine[];
+  itemsBytes: number;
+  sellerId: number;
+  sellerName: string;
+  sellerAddress: string;
+}
+
+export interface AllowanceTalliesInsert {
+  period: AllowanceTalliesPeriod;
+  sellerId: AllowanceTalliesSellerId;
+  count: number;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+}
+
+export type AllowanceTalliesPeriod = string;
+
+export interface AllowanceTalliesRow {
+  period: AllowanceTalliesPeriod;
+  sellerId: AllowanceTalliesSellerId;
+  count: number;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+}
+
+export type AllowanceTalliesSellerId = number;
+
+export type ApiKeysId = string;
+
+export interface ApiKeysInsert {
+  id?: ApiKeysId;
+  name: string;
+  role: Role;
+  secretHash: string;
+  nextSecretHash?: string | null;
+  createdAt: string;
+  lastUsedAt?: string | null;
+  revokedAt?: string | null;
+  sellerId: SellersId;
+}
+
+export interface ApiKeysRow {
+  id: ApiKeysId;
+  position: number;
+  name: string;
+  role: Role;
+  secretHash: string;
+  nextSecretHash: string | null;
+  createdAt: string;
+  lastUsedAt: string | null;
+  revokedAt: string | null;
+  sellerId: SellersId;
+}
+
+export type AttemptFilesId = string;
+
+export interface AttemptFilesInsert {
+  id: AttemptFilesId;
+  xml: string;
+  sellerId: number;
+}
+
+export interface AttemptFilesRow {
+  id: AttemptFilesId;
+  xml: string;
+  sellerId: number;
+}
+
+export type AttemptsId = string;
+
+export interface AttemptsInsert {
+  id: AttemptsId;
+  messageId: MessagesId;
+  type: MessageType;
+  reference: string;
+  stagedAt: string;
+  sentOn?: string | null;
+  batchId?: string | null;
+  batchSentAt?: string | null;
+  outcome?: Outcome | null;
+  code?: string | null;
+  reason?: string | null;
+  takenAt?: string | null;
+  judgedByFile?: boolean;
+  sellerId: number;
+}
+
+export interface AttemptsRow {
+  id: AttemptsId;
+  position: number;
+  messageId: MessagesId;
+  type: MessageType;
+  reference: string;
+  stagedAt: string;
+  sentOn: string | null;
+  batchId: string | null;
+  batchSentAt: string | null;
+  outcome: Outcome | null;
+  code: string | null;
+  reason: string | null;
+  takenAt: string | null;
+  judgedByFile: boolean;
+  sellerId: number;
+}
+
+export type BatchesId = string;
+
+export interface BatchesInsert {
+  id: BatchesId;
+  sellerId: BatchesSellerId;
+  position?: number;
+  code?: string | null;
+  reason?: string | null;
+  sentOn?: string | null;
+  sent?: number | null;
+  accepted?: number | null;
+  failed?: number | null;
+}
+
+export interface BatchesRow {
+  id: BatchesId;
+  sellerId: BatchesSellerId;
+  position: number;
+  code: string | null;
+  reason: string | null;
+  sentOn: string | null;
+  sent: number | null;
+  accepted: number | null;
+  failed: number | null;
+}
+
+export type BatchesSellerId = number;
+
+export interface BlankChangesInsert {
+  period: string;
+  sellerId: number;
+}
+
+export interface BlankChangesRow {
+  period: string;
+  sellerId: number;
+}
+
+export interface BlankReportsInsert {
+  messageId: MessagesId;
+  period: string;
+  prefix: string;
+  ranges: NumberRange[];
+  count: number;
+  sellerId: number;
+}
+
+export type BlankReportsMessageId = MessagesId;
+
+export interface BlankReportsRow {
+  messageId: MessagesId;
+  period: string;
+  prefix: string;
+  ranges: NumberRange[];
+  count: number;
+  sellerId: number;
+}
+
+export interface ClosedPeriodsInsert {
+  period: ClosedPeriodsPeriod;
+  sellerId: ClosedPeriodsSellerId;
+  closedAt: string;
+}
+
+export type ClosedPeriodsPeriod = string;
+
+export interface ClosedPeriodsRow {
+  period: ClosedPeriodsPeriod;
+  sellerId: ClosedPeriodsSellerId;
+  closedAt: string;
+}
+
+export type ClosedPeriodsSellerId = number;
+
+export interface EventsInsert {
+  invoiceId: InvoicesId;
+  allowanceId?: string | null;
+  at: string;
+  subject: EventSubject;
+  from?: string | null;
+  to: string;
+  note?: string | null;
+  by?: string | null;
+  sellerId: number;
+  awaitsNotices?: boolean;
+}
+
+export type EventsInvoiceId = InvoicesId;
+
+export type EventsPosition = number;
+
+export interface EventsRow {
+  invoiceId: InvoicesId;
+  position: EventsPosition;
+  allowanceId: string | null;
+  at: string;
+  subject: EventSubject;
+  from: string | null;
+  to: string;
+  note: string | null;
+  by: string | null;
+  sellerId: number;
+  awaitsNotices: boolean;
+}
+
+export interface InstallationInsert {
+  id: string;
+  platform: Platform;
+  sellerTaxId: string;
+  trustedTime?: string | null;
+}
+
+export interface InstallationRow {
+  id: string;
+  platform: Platform;
+  sellerTaxId: string;
+  trustedTime: string | null;
+}
+
+export type InvoicesId = string;
+
+export interface InvoicesInsert {
+  id: InvoicesId;
+  period: string;
+  number: string;
+  issuedAt: string;
+  issuedBy: string;
+  idempotencyKey: string;
+  randomCode: string;
+  type: InvoiceType;
+  buyerTaxId?: string | null;
+  buyerName?: string | null;
+  buyerEmail?: string | null;
+  carrierType: CarrierType;
+  carrierCode?: string | null;
+  donationCode?: string | null;
+  printProof: boolean;
+  taxType: TaxType | 'mixed';
+  pricesIncludeTax: boolean;
+  customsClearance?: boolean | null;
+  zeroTaxReason?: ZeroTaxReason | null;
+  orderId?: string | null;
+  remark?: string | null;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  salesAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  status: DocumentStatus;
+  printed: boolean;
+  voidReason?: string | null;
+  voidedAt?: string | null;
+  transmission: MessageState;
+  voidTransmission?: MessageState | null;
+  rejectCode?: string | null;
+  rejectReason?: string | null;
+  warnings: InvoiceWarning[];
+  items: Line[];
+  sellerId: number;
+  sellerName: string;
+  sellerAddress: string;
+}
+
+export interface InvoicesRow {
+  id: InvoicesId;
+  position: number;
+  period: string;
+  number: string;
+  issuedAt: string;
+  issuedBy: string;
+  idempotencyKey: string;
+  randomCode: string;
+  type: InvoiceType;
+  buyerTaxId: string | null;
+  buyerName: string | null;
+  buyerEmail: string | null;
+  carrierType: CarrierType;
+  carrierCode: string | null;
+  donationCode: string | null;
+  printProof: boolean;
+  taxType: TaxType | 'mixed';
+  pricesIncludeTax: boolean;
+  customsClearance: boolean | null;
+  zeroTaxReason: ZeroTaxReason | null;
+  orderId: string | null;
+  remark: string | null;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  salesAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  status: DocumentStatus;
+  printed: boolean;
+  voidReason: string | null;
+  voidedAt: string | null;
+  transmission: MessageState;
+  voidTransmission: MessageState | null;
+  rejectCode: string | null;
+  rejectReason: string | null;
+  warnings: InvoiceWarning[];
+  items: Line[];
+  sellerId: number;
+  sellerName: string;
+  sellerAddress: string;
+}
+
+export interface InvoiceTalliesInsert {
+  period: string;
+  day: string;
+  issuedBy: string;
+  trackId?: string | null;
+  type: InvoiceType;
+  customsClearance?: boolean | null;
+  status: DocumentStatus;
+  transmission: MessageState;
+  voidTransmission?: MessageState | null;
+  count: number;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  firstPosition: number;
+  lastPosition: number;
+  merged?: boolean;
+  sellerId: number;
+}
+
+export interface InvoiceTalliesRow {
+  period: string;
+  day: string;
+  issuedBy: string;
+  trackId: string | null;
+  type: InvoiceType;
+  customsClearance: boolean | null;
+  status: DocumentStatus;
+  transmission: MessageState;
+  voidTransmission: MessageState | null;
+  count: number;
+  taxableAmount: number;
+  zeroRatedAmount: number;
+  exemptAmount: number;
+  taxAmount: number;
+  totalAmount: number;
+  firstPosition: number;
+  lastPosition: number;
+  merged: boolean;
+  sellerId: number;
+}
+
+export interface LostNumbersInsert {
+  trackId: TracksId;
+  startNo: LostNumbersStartNo;
+  endNo: number;
+  sellerId: number;
+  blank?: boolean;
+}
+
+export interface LostNumbersRow {
+  trackId: TracksId;
+  startNo: LostNumbersStartNo;
+  endNo: number;
+  sellerId: number;
+  blank: boolean;
+}
+
+export type LostNumbersStartNo = number;
+
+export type LostNumbersTrackId = TracksId;
+
+export type MailedAlertsId = string;
+
+export interface MailedAlertsInsert {
+  id: MailedAlertsId;
+  sellerId: MailedAlertsSellerId;
+}
+
+export interface MailedAlertsRow {
+  id: MailedAlertsId;
+  sellerId: MailedAlertsSellerId;
+}
+
+export type MailedAlertsSellerId = number;
+
+export type MessagesId = string;
+
+export interface MessagesInsert {
+  id: MessagesId;
+  type: MessageType;
+  state?: MessageState;
+  reference: string;
+  invoiceId?: InvoicesId | null;
+  allowanceId?: string | null;
+  content?: MessageContent | null;
+  createdAt: string;
+  updatedAt: string;
+  dueAt: string;
+  waiting?: boolean;
+  withdrawing?: boolean;
+  attemptId?: string | null;
+  stagingOrder?: number | null;
+  rejectCode?: string | null;
+  rejectReason?: string | null;
+  settledBy?: string | null;
+  note?: string | null;
+  sellerId: number;
+}
+
+export interface MessagesRow {
+  id: MessagesId;
+  position: number;
+  type: MessageType;
+  state: MessageState;
+  reference: string;
+  invoiceId: InvoicesId | null;
+  allowanceId: string | null;
+  content: MessageContent | null;
+  createdAt: string;
+  updatedAt: string;
+  dueAt: string;
+  waiting: boolean;
+  withdrawing: boolean;
+  attemptId: string | null;
+  stagingOrder: number | null;
+  rejectCode: string | null;
+  rejectReason: string | null;
+  settledBy: string | null;
+  note: string | null;
+  sellerId: number;
+}
+
+export type PrintsId = string;
+
+export interface PrintsInsert {
+  id: PrintsId;
+  invoiceId: InvoicesId;
+  allowanceId?: AllowancesId | null;
+  copy: Print['copy'];
+  detail: boolean;
+  printer?: string | null;
+  state: Print['state'];
+  createdAt: string;
+  printedBy?: string | null;
+  sellerId: number;
+}
+
+export interface PrintsRow {
+  id: PrintsId;
+  position: number;
+  invoiceId: InvoicesId;
+  allowanceId: AllowancesId | null;
+  copy: Print['copy'];
+  detail: boolean;
+  printer: string | null;
+  state: Print['state'];
+  createdAt: string;
+  printedBy: string | null;
+  sellerId: number;
+}
+
+export interface ResultFilesInsert {
+  path: ResultFilesPath;
+  version: string;
+  readAt: string;
+  problem?: string | null;
+  stuck?: boolean;
+  unreadKind?: string | null;
+}
+
+export type ResultFilesPath = string;
+
+export interface ResultFilesRow {
+  path: ResultFilesPath;
+  version: string;
+  readAt: string;
+  problem: string | null;
+  stuck: boolean;
+  unreadKind: string | null;
+}
+
+export type SellersId = number;
+
+export interface SellersInsert {
+  taxId: string;
+  name: string;
+  address: string;
+}
+
+export interface SellersRow {
+  id: SellersId;
+  taxId: string;
+  name: string;
+  address: string;
+}
+
+export type SendingDaysDate = string;
+
+export interface SendingDaysInsert {
+  date: SendingDaysDate;
+  sellerId: SendingDaysSellerId;
+  sent?: number;
+  accepted?: number;
+  failed?: number;
+  platform?: DayCounts | null;
+}
+
+export interface SendingDaysRow {
+  date: SendingDaysDate;
+  sellerId: SendingDaysSellerId;
+  position: number;
+  sent: number;
+  accepted: number;
+  failed: number;
+  platform: DayCounts | null;
+}
+
+export type SendingDaysSellerId = number;
+
+export interface StrayNumbersInsert {
+  period: StrayNumbersPeriod;
+  number: StrayNumbersNumber;
+  sellerId: StrayNumbersSellerId;
+  seenAt: string;
+  accepted: boolean;
+}
+
+export type StrayNumbersNumber = string;
+
+export type StrayNumbersPeriod = string;
+
+export interface StrayNumbersRow {
+  period: StrayNumbersPeriod;
+  number: StrayNumbersNumber;
+  sellerId: StrayNumbersSellerId;
+  seenAt: string;
+  accepted: boolean;
+}
+
+export type StrayNumbersSellerId = number;
+
+export type SubmissionsCaller = string;
+
+export interface SubmissionsInsert {
+  caller: SubmissionsCaller;
+  key: SubmissionsKey;
+  sellerId: SubmissionsSellerId;
+  fingerprint: string;
+  invoiceId: string;
+  resultId: string;
+}
+
+export type SubmissionsKey = string;
+
+export interface SubmissionsRow {
+  caller: SubmissionsCaller;
+  key: SubmissionsKey;
+  sellerId: SubmissionsSellerId;
+  fingerprint: string;
+  invoiceId: string;
+  resultId: string;
+}
+
+export type SubmissionsSellerId = number;
+
+export type TracksId = string;
+
+export interface TracksInsert {
+  id?: TracksId;
+  period: string;
+  prefix: string;
+  startNo: number;
+  endNo: number;
+  firstNo: number;
+  nextNo: number;
+  strays?: NumberRange[];
+  source: Track['source'];
+  state: TrackState;
+  allocated?: boolean;
+  deleted?: boolean;
+  lastSaleAt?: string | null;
+  createdAt: string;
+  lastNo: number;
+  skips?: NumberRange[];
+  sellerId: SellersId;
+}
+
+export interface TracksRow {
+  id: TracksId;
+  position: number;
+  period: string;
+  prefix: string;
+  startNo: number;
+  endNo: number;
+  firstNo: number;
+  nextNo: number;
+  strays: NumberRange[];
+  source: Track['source'];
+  state: TrackState;
+  allocated: boolean;
+  deleted: boolean;
+  lastSaleAt: string | null;
+  createdAt: string;
+  lastNo: number;
+  skips: NumberRange[];
+  sellerId: SellersId;
+}
+
+export interface TroublesInsert {
+  step: TroublesStep;
+  kind: TroubleKind;
+  detail: string;
+}
+
+export interface TroublesRow {
+  step: TroublesStep;
+  kind: TroubleKind;
+  detail: string;
+}
+
+export type TroublesStep = string;
+
+export type UploadTalliesDay = string;
+
+export interface UploadTalliesInsert {
+  day: UploadTalliesDay;
+  sellerId: UploadTalliesSellerId;
+  count: number;
+}
+
+export interface UploadTalliesRow {
+  day: UploadTalliesDay;
+  sellerId: UploadTalliesSellerId;
+  count: number;
+}
+
+export type UploadTalliesSellerId = number;

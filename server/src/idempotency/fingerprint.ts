@@ -1,0 +1,50 @@
+import { hash } from 'node:crypto';
+import type { Line, Sale } from '@einvoice/core/api/invoice';
+
+// Fingerprints are stored for good, and a retry is refused if it hashes differently. So what is
+// hashed here is frozen, down to the order of the fields.
+//
+// When a sale gains a field, the compiler asks for it below. Put it last. If callers state it, write
+// `sale.field ?? undefined`, which JSON leaves out for an older request. If it is computed, write
+// `undefined`.
+
+export const fingerprint = (route: string, params: unknown, body: unknown): string =>
+  hash('sha256', JSON.stringify([route, params, body]), 'base64url');
+
+const hashedLine = (line: Line): Record<keyof Line, unknown> => ({
+  seq: line.seq,
+  description: line.description,
+  quantity: line.quantity,
+  unitPrice: line.unitPrice,
+  amount: line.amount,
+  taxType: line.taxType,
+  unit: line.unit,
+});
+
+const hashedSale = (sale: Sale): Record<keyof Sale, unknown> => ({
+  type: sale.type,
+  items: sale.items.map(hashedLine),
+  taxType: sale.taxType,
+  pricesIncludeTax: sale.pricesIncludeTax,
+  orderId: sale.orderId,
+  remark: sale.remark,
+  buyerTaxId: sale.buyerTaxId,
+  buyerName: sale.buyerName,
+  buyerEmail: sale.buyerEmail,
+  carrierType: sale.carrierType,
+  carrierCode: sale.carrierCode,
+  donationCode: sale.donationCode,
+  printProof: sale.printProof,
+  customsClearance: sale.customsClearance,
+  zeroTaxReason: sale.zeroTaxReason,
+  taxableAmount: sale.taxableAmount,
+  zeroRatedAmount: sale.zeroRatedAmount,
+  exemptAmount: sale.exemptAmount,
+  salesAmount: sale.salesAmount,
+  taxAmount: sale.taxAmount,
+  totalAmount: sale.totalAmount,
+});
+
+/** The same for a sale by whichever way it comes in. */
+export const saleFingerprint = (sale: Sale): string =>
+  fingerprint('/v1/invoices', {}, hashedSale(sale));

@@ -1,0 +1,58 @@
+import type { InvoiceQuery, InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Page } from '@einvoice/core/api/page';
+import { periodEnd, periodOfDate, periodStart } from '@einvoice/core/period';
+import { DAY, later, taiwanDate } from '@einvoice/core/time';
+import type { Context } from '../context';
+import type { Days } from '../store/invoice-tallies';
+import type { InvoiceFilter } from '../store/invoices/search';
+import { mapPage } from '../store/paging';
+import type { Store } from '../store/store';
+import { toInvoiceSummary } from './replies';
+
+const EXACT_FILTERS = ['status', 'transmission', 'type', 'issuedBy'] as const;
+
+function daysAsked({ period, from = '2000-01-01', to = '2999-12-31' }: InvoiceQuery): Days {
+  if (!period) return [from, to];
+  const first = taiwanDate(periodStart(period));
+  const last = taiwanDate(later(periodEnd(period), -DAY));
+  return [from > first ? from : first, to < last ? to : last];
+}
+
+async function filterOf(store: Store, query: InvoiceQuery, caller: string): Promise<InvoiceFilter> {
+  const { period, from, to, idempotencyKey: key } = query;
+  const asked = EXACT_FILTERS.filter((name) => query[name]);
+  const exact = Object.fromEntries(asked.map((name) => [name, query[name]]));
+  const filter: InvoiceFilter = { values: [exact] };
+
+  if (query.awaitingPrint)
+    filter.values.push({ printProof: true, printed: false, status: 'issued' });
+  if (key) {
+    const records = await store.idempotencyRecords.find([{ caller, key }]);
+    filter.ids = records.map(({ invoiceId }) => invoiceId);
+    filter.values.push({ idempotencyKey: key });
+  }
+  // Each filter has an index. Days and combinations have none, so the tallies say where to look.
+  if (period || from || to || asked.length > 1) {
+    const days = daysAsked(query);
+    filter.span = { days, positions: await store.invoiceTallies.positionsOf(days, exact) };
+  }
+  return filter;
+}
+
+/** `caller` is the asking key's name, to which an idempotency key belongs. */
+export async function listInvoices(
+  { store }: Context,
+  query: InvoiceQuery,
+  caller: string,
+): Promise<Page<InvoiceSummary>> {
+  const filter = await filterOf(store, query, caller);
+  if (!query.q?.trim())
+    return mapPage(await store.invoiceSearch.page(filter, query), toInvoiceSummary);
+
+  const [from, to] = daysAsked(query);
+  const tracks = await store.tracks.usedBetween(periodOfDate(from), periodOfDate(to));
+  return mapPage(
+    await store.invoiceSearch.pageHolding(query.q, filter, tracks, query),
+    toInvoiceSummary,
+  );
+}

@@ -1,0 +1,97 @@
+import type { Job, JobResult } from 'pg-boss';
+import type { ServerContext } from '../context';
+import { joining, openBoss } from '../db/job-queue';
+import { giveWayToSales } from '../invoices/issuing/rush';
+import type { InTransaction } from '../store/store';
+
+// Waits double from a few seconds up to an hour, and go on for three days.
+const RETRIES = { retryLimit: 83, retryDelay: 2, retryBackoff: true, retryDelayMax: 3600 };
+// What a killed server was delivering is tried again once its heartbeat is missed.
+const QUEUE = { ...RETRIES, heartbeatSeconds: 10, deleteAfterSeconds: 3600 };
+const STOP_MS = 12_000;
+
+/** Why a delivery failed, in words that are fit for the log. */
+export class Undelivered extends Error {
+  constructor(
+    message: string,
+    /** Whether trying again is pointless. */
+    readonly final = false,
+  ) {
+    super(message);
+  }
+}
+
+interface Channel<Notice> {
+  name: string;
+  /** How many deliveries may be under way, and so how many a crash can repeat. */
+  atOnce: number;
+  /** The id stays the same when a delivery is repeated. */
+  deliver(notice: Notice, id: string): Promise<void>;
+  close?(): void;
+}
+
+/** Queues notices, which leave only if the transaction commits. */
+export type Enqueue<Notice> = (trx: InTransaction, notices: Notice[]) => Promise<void>;
+
+/** Queues in the database, which deliver each notice at least once. */
+export interface NoticeQueues {
+  open<Notice extends object>(channel: Channel<Notice>): Promise<Enqueue<Notice>>;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
+  const { settings, log } = server;
+  const { boss, close } = openBoss(settings.databaseUrl);
+  boss.on('error', (err) => log.error({ err }, 'The notice queue failed'));
+  await boss.start();
+  const channels: Channel<object>[] = [];
+
+  async function attempt(channel: Channel<object>, job: Job): Promise<JobResult> {
+    const { id, data, retryCount } = job;
+    try {
+      await channel.deliver(data, id);
+      return { id, status: 'completed' };
+    } catch (err) {
+      const final = (err instanceof Undelivered && err.final) || retryCount >= RETRIES.retryLimit;
+      const facts = { err, channel: channel.name, notice: id, tries: retryCount + 1 };
+      if (final) log.error(facts, 'Gave up on a notice');
+      else log.warn(facts, 'A notice will be tried again');
+      return { id, status: final ? 'deadletter' : 'failed' };
+    }
+  }
+
+  const work = (channel: Channel<object>): Promise<string> =>
+    boss.work(
+      channel.name,
+      {
+        batchSize: channel.atOnce,
+        burstWhenBatchFull: true,
+        perJobResults: true,
+        pollingIntervalSeconds: 1,
+      },
+      async (jobs: Job[]) => {
+        await giveWayToSales(server);
+        return Promise.all(jobs.map((job) => attempt(channel, job)));
+      },
+    );
+
+  return {
+    async open(channel) {
+      await boss.createQueue(channel.name, QUEUE);
+      channels.push(channel);
+      return async (trx, notices) => {
+        const jobs = notices.map((data) => ({ data }));
+        if (jobs.length > 0) await boss.insert(channel.name, jobs, joining(trx));
+      };
+    },
+    async start() {
+      await Promise.all(channels.map(work));
+    },
+    async stop() {
+      await boss.stop({ timeout: STOP_MS });
+      for (const channel of channels) channel.close?.();
+      await close();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@einvoice/core/time';
+import pLimit from 'p-limit';
+import type { ServerContext } from '../context';
+import type { Job, Pass } from './job';
+
+const THOROUGH_EVERY_MS = MINUTE;
+const RETRY_MS = 20;
+
+/** Jobs that run one after another, on one server at a time. Schedules run side by side. */
+export interface Schedule {
+  name: string;
+  everyMs: number;
+  jobs: Job[];
+}
+
+export interface Scheduler {
+  /** One thorough pass of every schedule, after any that is under way. */
+  run: () => Promise<void>;
+  start: () => void;
+  stop: () => Promise<void>;
+}
+
+/** Gives a function that makes one pass. That gives false if another server was making one. */
+function passMaker(
+  { log, store }: ServerContext,
+  { name, jobs }: Schedule,
+): (pass: Pass) => Promise<boolean> {
+  const oneAtATime = pLimit(1);
+  async function runJobs(pass: Pass): Promise<void> {
+    for (const job of jobs) {
+      if (pass.signal.aborted) return;
+      await job(pass).catch((err: Error) => {
+        if (!pass.signal.aborted) log.error({ err, schedule: name }, 'A background job failed');
+      });
+    }
+  }
+  return (pass) => oneAtATime(() => store.unlessRunningElsewhere(name, () => runJobs(pass)));
+}
+
+export function createScheduler(server: ServerContext, schedules: Schedule[]): Scheduler {
+  const scheduled = schedules.map((schedule) => ({
+    ...schedule,
+    makePass: passMaker(server, schedule),
+  }));
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const running: Promise<void>[] = [];
+
+  async function repeat({ name, everyMs, makePass }: (typeof scheduled)[number]): Promise<void> {
+    let thoroughAt = 0;
+    while (!signal.aborted) {
+      const thorough = performance.now() >= thoroughAt;
+      const ran = await makePass({ thorough, signal }).catch((err: Error) =>
+        server.log.error({ err, schedule: name }, 'Cannot run the background jobs'),
+      );
+      if (ran && thorough) thoroughAt = performance.now() + THOROUGH_EVERY_MS;
+      await sleep(everyMs, null, { signal }).catch(() => {});
+    }
+  }
+
+  return {
+    async run() {
+      for (const { makePass } of scheduled) {
+        while (!(await makePass({ thorough: true, signal }))) await sleep(RETRY_MS);
+      }
+    },
+    start: () => void running.push(...scheduled.map(repeat)),
+    async stop() {
+      stopping.abort();
+      await Promise.all(running);
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import type { Page } from '@einvoice/core/api/page';
+import { total } from '@einvoice/core/money';
+import type { ExportedInvoice, TransmissionCopy } from './invoices/invoices';
+import { readPage, type Paging } from './paging';
+import type { Changes } from './query';
+import type { SellerDetails } from './sellers';
+import { only, SellerTable, STREAMING, type NewRow, type Row } from './table';
+
+export type AllowanceRow = Row<'allowances'>;
+
+// prettier-ignore
+const HEAD_COLUMNS = [
+  'id', 'position', 'invoiceId', 'number', 'period', 'issuedAt', 'status', 'voidReason', 'voidedAt', 'itemsBytes',
+] as const;
+
+/** Without its lines, which may be megabytes. */
+export type AllowanceHead = Pick<AllowanceRow, (typeof HEAD_COLUMNS)[number]>;
+
+export interface ExportedAllowance extends Omit<ExportedInvoice, 'remark'> {
+  invoiceNumber: string;
+  invoiceIssuedAt: string;
+}
+
+type Filter = Partial<Pick<AllowanceRow, 'invoiceId' | 'period' | 'status'>>;
+
+const PAGE_BYTES = 1_000_000;
+
+const EXPORTED = /* sql */ `
+  select number, invoice_number, issued_at, issued_by, status, void_reason, transmission,
+    void_transmission, taxable_amount, zero_rated_amount, exempt_amount, sales_amount, tax_amount,
+    total_amount, items -> 0 ->> 'description' as first_item, invoice.*
+  from allowances, lateral (
+    select issued_at as invoice_issued_at, type, buyer_tax_id, buyer_name, order_id, customs_clearance
+    from invoices where id = invoice_id
+  ) as invoice
+  where seller_id = :sellerId and period = :period order by position
+`;
+
+export class Allowances extends SellerTable<'allowances'> {
+  protected readonly name = 'allowances';
+
+  get(id: string): Promise<AllowanceRow> {
+    return only(this.rows().where({ id }), 'allowance');
+  }
+
+  getHead(id: string): Promise<AllowanceHead> {
+    return only(
+      this.rows()
+        .where({ id })
+        .select(...HEAD_COLUMNS),
+      'allowance',
+    );
+  }
+
+  withIds(ids: string[]): Promise<AllowanceRow[]> {
+    return this.rows().whereRaw('id = any (?)', [ids]).orderBy('position');
+  }
+
+  headsOf(invoiceId: string): Promise<AllowanceHead[]> {
+    return this.rows()
+      .where({ invoiceId })
+      .orderBy('position')
+      .select(...HEAD_COLUMNS);
+  }
+
+  /**
+   * A page that ends early once its lines pass `PAGE_BYTES`, since one allowance can have 10 MB of
+   * them. `beforeReading` is told their size.
+   */
+  async page(
+    filter: Filter,
+    paging: Paging,
+    beforeReading?: (bytes: number) => Promise<void>,
+  ): Promise<Page<AllowanceRow>> {
+    const heads = this.rows().where(filter).select('id', 'position', 'itemsBytes');
+    const { items, nextCursor } = await readPage(heads, paging);
+    const fitting = items.filter((_, at) => total(items.slice(0, at), 'itemsBytes') < PAGE_BYTES);
+    await beforeReading?.(total(fitting, 'itemsBytes'));
+    const allowances = await this.withIds(fitting.map(({ id }) => id));
+    return {
+      items: paging.oldestFirst ? allowances : allowances.reverse(),
+      nextCursor: fitting.length < items.length ? String(fitting.at(-1)?.position) : nextCursor,
+    };
+  }
+
+  /** Oldest first, with only a page of them in memory. */
+  async *each(filter: Filter): AsyncIterable<AllowanceRow> {
+    let cursor: string | undefined;
+    do {
+      const page = await this.page(filter, { cursor, oldestFirst: true });
+      yield* page.items;
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+  }
+
+  /** Only in a long snapshot. */
+  async *stream(period: string): AsyncIterable<ExportedAllowance> {
+    yield* this.sql(EXPORTED, { period }).stream(STREAMING);
+  }
+
+  add(allowance: NewRow<'allowances'>): Promise<void> {
+    return this.insert([allowance]);
+  }
+
+  async update(id: string, changes: Changes<AllowanceRow>): Promise<void> {
+    await this.rows().where({ id }).update(changes);
+  }
+
+  copyTransmission(copies: TransmissionCopy[]): Promise<void> {
+    return this.updateEach(copies.map(({ rejectCode, rejectReason, ...copy }) => copy));
+  }
+
+  async restateSeller(ids: string[], details: SellerDetails): Promise<void> {
+    await this.rows().whereRaw('id = any (?)', [ids]).update(details);
+  }
+
+  /** For those of release 0.1.0 that had no XML to take the details from. */
+  async fillInSeller(details: SellerDetails): Promise<void> {
+    await this.rows().where({ sellerName: '' }).update(details);
+  }
+}

@@ -1,0 +1,61 @@
+import type { Page, PageQuery } from '@einvoice/core/api/page';
+import { readPage } from './paging';
+import type { Changes, Query } from './query';
+import { only, SellerTable, SharedTable, type NewRow, type Row } from './table';
+
+export type KeyRow = Row<'apiKeys'>;
+export type WhichKey = Pick<KeyRow, 'id'> | Pick<KeyRow, 'name'>;
+
+export class ApiKeys extends SellerTable<'apiKeys'> {
+  protected readonly name = 'apiKeys';
+
+  private live(): Query<KeyRow> {
+    return this.rows().where({ revokedAt: null });
+  }
+
+  all(): Promise<KeyRow[]> {
+    return this.rows().orderBy('position');
+  }
+
+  page(paging: PageQuery): Promise<Page<KeyRow>> {
+    return readPage(this.rows(), paging);
+  }
+
+  /** False if a live key has the name. */
+  async add(key: NewRow<'apiKeys'>): Promise<boolean> {
+    return (await this.upsert(key).ignore().returning('*')).length > 0;
+  }
+
+  lockLive(which: WhichKey): Promise<KeyRow> {
+    return only(this.live().where(which).forUpdate(), 'key');
+  }
+
+  lockAdmins(): Promise<KeyRow[]> {
+    return this.live().where({ role: 'admin' }).orderBy('id').forUpdate();
+  }
+
+  async update(id: string, changes: Changes<KeyRow>): Promise<void> {
+    await this.rows().where({ id }).update(changes);
+  }
+}
+
+/** A request's seller is not known until its key has been found. */
+export class AllApiKeys extends SharedTable<'apiKeys'> {
+  protected readonly name = 'apiKeys';
+
+  /** Finds the live keys with these secrets. The first use of a key's next secret ends its old one. */
+  async use(hashes: string[], now: Date): Promise<KeyRow[]> {
+    const [, found] = await Promise.all([
+      this.sql(
+        `update api_keys set secret_hash = next_secret_hash, next_secret_hash = null
+         where next_secret_hash = any (:hashes) and revoked_at is null`,
+        { hashes },
+      ),
+      this.rows()
+        .where({ revokedAt: null })
+        .whereIn('secretHash', hashes)
+        .update({ lastUsedAt: now.toISOString() }, '*'),
+    ]);
+    return found;
+  }
+}

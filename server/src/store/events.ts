@@ -1,0 +1,53 @@
+import { SellerTable, SharedTable, type NewRow, type Row } from './table';
+
+export type EventRow = Row<'events'>;
+
+const ACCEPTED_AFTER_ALL = /* sql */ `
+  select subject, coalesce(
+    (select number from allowances where id = allowance_id),
+    (select number from invoices where id = events.invoice_id)
+  ) as number
+  from events where seller_id = :sellerId and "from" = 'abandoned' and at > :since order by at desc
+`;
+
+/** The invoices' histories. */
+export class Events extends SellerTable<'events'> {
+  protected readonly name = 'events';
+
+  of(invoiceId: string): Promise<EventRow[]> {
+    return this.rows().where({ invoiceId }).orderBy('position');
+  }
+
+  /** The messages that the platform accepted after they were abandoned, with their documents. */
+  acceptedAfterAll(since: Date): Promise<(Pick<EventRow, 'subject'> & { number: string })[]> {
+    return this.sql(ACCEPTED_AFTER_ALL, { since });
+  }
+
+  add(events: NewRow<'events'>[]): Promise<void> {
+    return this.insert(events);
+  }
+}
+
+const TAKE_AWAITING = /* sql */ `
+  with taken as (
+    update events set awaits_notices = false
+    where awaits_notices and position = any (array(
+      select position from events where awaits_notices order by position limit :limit for update skip locked
+    ))
+    returning *
+  )
+  select *, (select buyer_email is not null from invoices where id = invoice_id) as has_buyer_email
+  from taken order by position
+`;
+
+export type AwaitingEvent = EventRow & { hasBuyerEmail: boolean };
+
+/** All sellers' notices leave through the same queues. */
+export class AllEvents extends SharedTable<'events'> {
+  protected readonly name = 'events';
+
+  /** The oldest that await their notices. They wait no longer once the transaction commits. */
+  takeAwaiting(limit: number): Promise<AwaitingEvent[]> {
+    return this.sql(TAKE_AWAITING, { limit });
+  }
+}

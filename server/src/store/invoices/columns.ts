@@ -1,0 +1,18 @@
+import type { Row } from '../table';
+
+export type InvoiceRow = Row<'invoices'>;
+
+/** All but the lines, which may be megabytes. */
+// prettier-ignore
+export const HEAD_COLUMNS = [
+  'id', 'position', 'number', 'period', 'issuedAt', 'issuedBy', 'idempotencyKey', 'randomCode',
+  'sellerId', 'sellerName', 'sellerAddress',
+  'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'orderId', 'remark',
+  'carrierType', 'carrierCode', 'donationCode', 'printProof', 'printed',
+  'taxType', 'pricesIncludeTax', 'customsClearance', 'zeroTaxReason',
+  'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
+  'status', 'voidReason', 'voidedAt', 'warnings',
+  'transmission', 'voidTransmission', 'rejectCode', 'rejectReason',
+] as const;
+
+export type InvoiceHead = Pick<InvoiceRow, (typeof HEAD_COLUMNS)[number]>;

@@ -1,0 +1,160 @@
+import type { SoldItem } from '@einvoice/core/api/invoice';
+import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
+import { DROPPED_STATES } from '@einvoice/core/transmission/message';
+import { snakeCase } from '../../db/names';
+import { runsOf, type NumberRun } from '../number-runs';
+import type { Changes } from '../query';
+import type { SellerDetails } from '../sellers';
+import { only, SellerTable, SharedTable, STREAMING, WHOLE_PERIOD, type NewRow } from '../table';
+import { HEAD_COLUMNS, type InvoiceHead, type InvoiceRow } from './columns';
+
+// prettier-ignore
+const EXPORTED_COLUMNS = [
+  'number', 'issuedAt', 'issuedBy', 'status', 'voidReason', 'transmission', 'voidTransmission',
+  'type', 'buyerTaxId', 'buyerName', 'orderId', 'remark', 'customsClearance',
+  'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
+] as const;
+
+export interface ExportedInvoice extends Pick<InvoiceRow, (typeof EXPORTED_COLUMNS)[number]> {
+  firstItem: string | null;
+}
+
+/** What the invoice says of its messages, so that lists need no join. */
+export type TransmissionCopy = Pick<
+  InvoiceRow,
+  'id' | 'transmission' | 'voidTransmission' | 'rejectCode' | 'rejectReason'
+>;
+
+const EXPORTED = /* sql */ `
+  select ${EXPORTED_COLUMNS.map(snakeCase).join()},
+    case when :withFirstItem then items -> 0 ->> 'description' end as first_item
+  from invoices where seller_id = :sellerId and period = :period order by number
+` as const;
+
+const DROPPED = /* sql */ `
+  select number, exists (
+    select from attempts where reference = number and code = any (:duplicates)
+      and (select invoice_id from messages where id = message_id) = invoices.id
+  ) as is_duplicate
+  from invoices where seller_id = :sellerId and period = :period and transmission = any (:dropped)
+`;
+
+// The limits keep the cost the same however much, and however long, the shop has sold.
+const SOLD_ITEMS = /* sql */ `
+  with recent as (
+    select position, status, prices_include_tax, items from invoices
+    where seller_id = :sellerId order by position desc limit 1000
+  ), lines as (
+    select position, prices_include_tax, line.*
+    from recent, json_to_recordset(items) as line (description text, "unitPrice" text, "taxType" text)
+    where status = 'issued' limit 5000
+  ), latest as (
+    select distinct on (description) *, count(*) over (partition by description) as sold
+    from lines where strpos(lower(description), lower(:part)) > 0
+    order by description, position desc
+  )
+  select description, "unitPrice", "taxType", prices_include_tax
+  from latest order by sold desc, position desc limit 20
+`;
+
+export class Invoices extends SellerTable<'invoices'> {
+  protected readonly name = 'invoices';
+
+  get(id: string): Promise<InvoiceRow> {
+    return only(this.rows().where({ id }), 'invoice');
+  }
+
+  getHead(id: string): Promise<InvoiceHead> {
+    return only(this.heads([id]), 'invoice');
+  }
+
+  withIds(ids: string[]): Promise<InvoiceRow[]> {
+    return this.rows().whereRaw('id = any (?)', [ids]);
+  }
+
+  heads(ids: string[]): Promise<InvoiceHead[]> {
+    return this.rows()
+      .whereRaw('id = any (?)', [ids])
+      .select(...HEAD_COLUMNS);
+  }
+
+  /** Whatever changes an invoice, its allowances, its messages or its prints takes this lock first. */
+  lock(id: string): Promise<InvoiceHead> {
+    return only(
+      this.rows()
+        .where({ id })
+        .forNoKeyUpdate()
+        .select(...HEAD_COLUMNS),
+      'invoice',
+    );
+  }
+
+  /** The size of its lines and its allowances' lines. Zero if there is no such invoice. */
+  async bytes(id: string | null): Promise<number> {
+    const [invoice] = await this.sql<{ bytes: number }>(
+      `select octet_length(items::text)
+         + (select coalesce(sum(items_bytes), 0) from allowances where invoice_id = :id) as bytes
+       from invoices where seller_id = :sellerId and id = :id`,
+      { id },
+    );
+    return invoice?.bytes ?? 0;
+  }
+
+  /** The numbers that have an invoice. */
+  numbersIn(period: string): Promise<NumberRun[]> {
+    return this.sql<NumberRun>(
+      runsOf('select number from invoices where seller_id = :sellerId and period = :period'),
+      { period },
+    ).options(WHOLE_PERIOD);
+  }
+
+  /** Those withdrawn or abandoned. A duplicate was refused because the platform has its number. */
+  droppedIn(period: string): Promise<{ number: string; isDuplicate: boolean }[]> {
+    return this.sql(DROPPED, { period, dropped: DROPPED_STATES, duplicates: DUPLICATE_CODES });
+  }
+
+  /**
+   * What was sold lately with this in its description, most often sold first. Voided invoices are
+   * left out, since a wrong price or tax type is often why they were voided.
+   */
+  soldItems(part: string): Promise<SoldItem[]> {
+    return this.sql(SOLD_ITEMS, { part });
+  }
+
+  /** Only in a long snapshot. */
+  async *stream(period: string, { withFirstItem = false } = {}): AsyncIterable<ExportedInvoice> {
+    yield* this.sql(EXPORTED, { period, withFirstItem }).stream(
+      STREAMING,
+    );
+  }
+
+  add(invoices: NewRow<'invoices'>[]): Promise<void> {
+    return this.insert(invoices);
+  }
+
+  async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {
+    await this.rows().where({ id }).update(changes);
+  }
+
+  copyTransmission(copies: TransmissionCopy[]): Promise<void> {
+    return this.updateEach(copies);
+  }
+
+  async restateSeller(ids: string[], details: SellerDetails): Promise<void> {
+    await this.rows().whereRaw('id = any (?)', [ids]).update(details);
+  }
+
+  /** For those of release 0.1.0 that had no XML to take the details from. */
+  async fillInSeller(details: SellerDetails): Promise<void> {
+    await this.rows().where({ sellerName: '' }).options(WHOLE_PERIOD).update(details);
+  }
+}
+
+/** A queued notice names only its invoice. */
+export class AllInvoices extends SharedTable<'invoices'> {
+  protected readonly name = 'invoices';
+
+  identify(id: string): Promise<Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'>> {
+    return only(this.rows().where({ id }).select('sellerId', 'number', 'orderId'), 'invoice');
+  }
+}

@@ -1,0 +1,39 @@
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
+import type { Query } from './query';
+
+export type Paging = PageQuery & { oldestFirst?: boolean };
+
+interface Positioned {
+  position: number;
+}
+
+/** A page's rows and one more. The cursor is the last row's `position`, so any page costs the same. */
+export function pageOf<Row extends Positioned, Result>(
+  query: Query<Row, Result>,
+  { cursor, limit = DEFAULT_PAGE_SIZE, oldestFirst }: Paging,
+): Query<Row, Result> {
+  // Without the cast, a cursor too large for an integer column would be an error.
+  const rest = cursor
+    ? query.whereRaw(`position ${oldestFirst ? '>' : '<'} ?::bigint`, [cursor])
+    : query;
+  return rest.orderBy('position', oldestFirst ? 'asc' : 'desc').limit(limit + 1);
+}
+
+/** From the rows that `pageOf` asks for. */
+export const toPage = <Item extends Positioned>(
+  rows: Item[],
+  { limit = DEFAULT_PAGE_SIZE }: Paging,
+): Page<Item> => ({
+  items: rows.slice(0, limit),
+  nextCursor: rows.length > limit ? String(rows[limit - 1]?.position) : null,
+});
+
+export const readPage = async <Row extends Positioned, Item extends Positioned>(
+  query: Query<Row, Item>,
+  paging: Paging,
+): Promise<Page<Item>> => toPage(await pageOf(query, paging), paging);
+
+export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
+  ...page,
+  items: page.items.map(toItem),
+});

@@ -1,0 +1,219 @@
+import { readdirSync, readFileSync, renameSync } from 'node:fs';
+import { join } from 'node:path';
+import { ENDPOINTS } from '@einvoice/core/api/endpoints';
+import { describe, expect, it } from 'vitest';
+import { pdfText } from '../../../test/support/paper';
+import { openShop, sale, type TestShop } from '../../../test/support/shop';
+import * as turnkey from '../transmission/test/support';
+
+const BRANCH = { taxId: '04595257', name: '範例分店', address: '高雄市範例路2號' };
+const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
+
+/** The same shop, as a second seller's administrator sees it. */
+async function addBranch(shop: TestShop) {
+  const [{ id }] = await shop.db('sellers').insert(BRANCH, 'id');
+  const key = await shop.addKey('branch', 'admin');
+  await shop.db('apiKeys').where({ name: 'branch' }).update({ sellerId: id, name: 'owner' });
+  const headers = { authorization: `Bearer ${key}` };
+  return {
+    call: (method, url, body?, more?) => shop.call(method, url, body, { ...headers, ...more }),
+    get: (url) => shop.ask('GET', url, undefined, headers),
+    post: (url, body?) => shop.ask('POST', url, body, headers),
+  };
+}
+
+const branchTrack = { period: '202702', prefix: 'AB', startNo: 10_000_500, endNo: 10_000_549 };
+
+/** Leaves rows in every table. */
+async function trade(shop: TestShop) {
+  const invoice = await shop.issue({ type: 'B2B', buyerTaxId: '04595257', orderId: 'WEB-1' });
+  const print = await shop.post(`/v1/invoices/${invoice.id}/prints`, {});
+  const allowance = await turnkey.refund(shop, invoice.id);
+  await turnkey.voidIt(shop, (await shop.issue()).id);
+  await turnkey.transmitTimes(shop, 2);
+  shop.turnkey.rejectNext(turnkey.CERTIFICATE);
+  await shop.issue();
+  await shop.transmit();
+  await turnkey.answerFor(shop, 'AB10000400');
+  const [track] = (await shop.get('/v1/tracks')).items;
+  await shop.post(`/v1/tracks/${track.id}/start`, { firstNo: 10_000_100 });
+  await shop.post('/v1/periods/202702/close');
+  await shop.transmit();
+  shop.turnkey.summarise();
+  await shop.loop.run();
+  const [message] = await turnkey.messages(shop, 'state=failed');
+  const [key] = (await shop.get('/v1/keys')).items;
+  return {
+    invoices: invoice,
+    prints: print,
+    allowances: allowance,
+    tracks: track,
+    messages: message,
+    keys: key,
+  };
+}
+
+describe('a second seller', () => {
+  it('has a column with no default in every table that holds its records', async () => {
+    const { db } = await openShop();
+    const unowned = await db.raw(`
+      select table_name as name from information_schema.columns where table_schema = 'public' group by 1
+      having not bool_or(column_name = 'seller_id' and is_nullable = 'NO' and column_default is null) order by 1`);
+    expect(unowned.map(({ name }) => name).join()).toBe(
+      'installation,knex_migrations,knex_migrations_lock,result_files,sellers,troubles',
+    );
+  });
+
+  it("sees nothing of the first's trade on any route, and cannot reach its records", async () => {
+    const shop = await openShop({ env });
+    const branch = await addBranch(shop);
+    const endpoints = Object.values(ENDPOINTS).map((endpoint) => ({
+      ...endpoint,
+      path: `/v1${endpoint.path.replace(':period', '202702')}`,
+    }));
+    const filters = [
+      'q=AB1',
+      'q=WEB',
+      'q=0459',
+      'period=202702',
+      'status=voided',
+      'issuedBy=owner&type=B2B',
+    ];
+    const lists = endpoints
+      .filter(({ method, path }) => method === 'GET' && !path.includes(':'))
+      .map(({ path }) => path)
+      .concat(filters.map((filter) => `/v1/invoices?${filter}`));
+    const look = async () => {
+      const seen = {};
+      for (const path of lists) {
+        const { statusCode, body } = await branch.call('GET', path);
+        expect(statusCode, path).toBe(200);
+        seen[path] = body;
+      }
+      return {
+        seen,
+        gauges: (await branch.call('GET', '/metrics')).body.match(/^einvoice_(?!request).*/gm),
+      };
+    };
+
+    const before = await look();
+    const records = await trade(shop);
+    await branch.post('/v1/transmission/resend');
+    expect(await look()).toEqual(before);
+    expect(await turnkey.messages(shop, 'state=failed')).toHaveLength(1);
+    expect(
+      await branch.get(`/v1/transmission/messages?invoiceId=${records.invoices.id}`),
+    ).toMatchObject({ items: [] });
+
+    const bodies = {
+      void: { reason: '打錯了' },
+      annul: { reason: '打錯了' },
+      allowances: { items: [{ seq: 1, amount: 1 }] },
+      settle: { as: 'uploaded', note: '查過了' },
+    };
+    for (const { method, path } of endpoints.filter(({ path }) => path.includes(':'))) {
+      const url = path.replace(/(\w+)\/:\w+/g, (_, kind) => `${kind}/${records[kind].id}`);
+      const reply = await branch.call(
+        method,
+        url,
+        method === 'POST' ? bodies[path.split('/').at(-1)] : undefined,
+      );
+      expect(reply.statusCode, `${method} ${path}`).toBe(404);
+    }
+  });
+
+  it('has its own numbers, idempotency keys and closing, in ranges that no other seller has', async () => {
+    const shop = await openShop({ env });
+    const branch = await addBranch(shop);
+    expect((await branch.call('POST', '/v1/invoices', sale())).json().code).toBe(
+      'no_numbers_available',
+    );
+    const overlap = await branch.call('POST', '/v1/tracks', {
+      ...branchTrack,
+      startNo: 10_000_450,
+    });
+    expect(overlap.json().code).toBe('track_overlap');
+    expect(overlap.body).not.toContain('AB10000000');
+
+    await branch.post('/v1/tracks', branchTrack);
+    const sell = async (seller) =>
+      (await seller.call('POST', '/v1/invoices', sale(), { 'idempotency-key': '1001' })).json()
+        .number;
+    expect(await Promise.all([shop, branch, shop, branch].map(sell))).toEqual([
+      'AB10000000',
+      'AB10000500',
+      'AB10000000',
+      'AB10000500',
+    ]);
+    await shop.post('/v1/periods/202702/close');
+    expect(await branch.post('/v1/invoices', sale())).toMatchObject({ number: 'AB10000501' });
+    expect((await shop.get('/v1/periods/202702')).blankReports).toMatchObject([{ count: 499 }]);
+  });
+
+  it("shares Turnkey's folder: its files are recovered, and get their own verdicts", async () => {
+    const shop = await openShop({ env });
+    const branch = await addBranch(shop);
+    await branch.post('/v1/tracks', branchTrack);
+    const [ours, theirs] = [await shop.issue(), await branch.post('/v1/invoices', sale())];
+    await shop.loop.run();
+    const names = turnkey.offered(shop);
+    const staging = turnkey.inFolder(shop, 'einvoice-staging');
+    for (const name of names) renameSync(join(turnkey.source(shop), name), join(staging, name));
+    expect(readFileSync(join(staging, names[1]), 'utf8')).toMatch(/04595257[^]*範例分店[^]*高雄市/);
+
+    expect(await turnkey.takeFiles(shop)).toEqual(names);
+    expect(readdirSync(staging)).toEqual([]);
+    await turnkey.answerFor(shop, theirs.number);
+    expect(await branch.get(`/v1/invoices/${theirs.id}`)).toMatchObject({
+      transmission: 'uploaded',
+    });
+    expect(await shop.invoice(ours.id)).toMatchObject({ transmission: 'taken' });
+    expect(await turnkey.alertOf(shop, 'unknown_number')).toBeUndefined();
+  });
+});
+
+describe("the seller's name and address", () => {
+  const RENAMED = { SELLER_NAME: '改名咖啡', SELLER_ADDRESS: '臺中市搬家路3號' };
+  const xmlOf = async (shop: TestShop, id: string) =>
+    (await shop.call('GET', `/v1/transmission/messages/${id}/xml`)).body;
+  const paper = async (shop: TestShop, path: string) =>
+    pdfText((await shop.call('GET', `/v1/${path}.pdf`)).rawPayload);
+
+  it('stay on a document as they were when it was issued', async () => {
+    const shop = await openShop();
+    const { id } = await shop.issue({ type: 'B2B', buyerTaxId: '04595257' });
+    const earlier = await turnkey.refund(shop, id);
+    await shop.restart(RENAMED);
+    const later = await turnkey.refund(shop, id);
+
+    for (const path of [
+      `invoices/${id}/proof`,
+      `invoices/${id}/a4`,
+      `allowances/${earlier.id}/slip`,
+    ]) {
+      const text = await paper(shop, path);
+      expect(text, path).toContain('範例咖啡');
+      expect(text, path).not.toMatch(/改名|搬家/);
+    }
+    expect(await paper(shop, `allowances/${later.id}/slip`)).toContain('改名咖啡');
+    const xmls = await Promise.all((await turnkey.messages(shop)).map((it) => xmlOf(shop, it.id)));
+    expect(xmls.map((xml) => /改名[^]*搬家/.test(xml))).toEqual([false, false, true]);
+  });
+
+  it('are brought up to date by a resend and by an annulment', async () => {
+    const shop = await openShop();
+    const annulled = await shop.issue();
+    await shop.transmit();
+    shop.turnkey.rejectNext(turnkey.CERTIFICATE);
+    const resent = await shop.issue();
+    await shop.transmit();
+    await shop.restart(RENAMED);
+    await turnkey.annul(shop, annulled.id);
+    await shop.post('/v1/transmission/resend');
+    for (const { id } of [annulled, resent]) {
+      expect(await paper(shop, `invoices/${id}/proof`)).toContain('改名咖啡');
+      const last = (await turnkey.messages(shop, `invoiceId=${id}`)).at(-1);
+      expect(await xmlOf(shop, last.id)).toContain('改名咖啡');
+    }
+  });
+});

@@ -1,0 +1,126 @@
+import type { Knex } from 'knex';
+import type { Database } from '../db/database';
+import { takeLock, unlessRunningElsewhere, type LockName } from '../db/locks';
+import { inSnapshot, transact, type TransactionOptions } from '../db/transaction';
+import { AllowanceTallies } from './allowance-tallies';
+import { Allowances } from './allowances';
+import { AllApiKeys, ApiKeys } from './api-keys';
+import { AttemptFiles } from './attempt-files';
+import { AllAttempts, Attempts } from './attempts';
+import { Batches } from './batches';
+import { BlankChanges } from './blank-changes';
+import { BlankReports } from './blank-reports';
+import { ClosedPeriods } from './closed-periods';
+import { AllEvents, Events } from './events';
+import { ForeignNumbers } from './foreign-numbers';
+import { IdempotencyRecords } from './idempotency-records';
+import { InstallationTable } from './installation';
+import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
+import { AllInvoices, Invoices } from './invoices/invoices';
+import { InvoiceSearch } from './invoices/search';
+import { LostNumbers } from './lost-numbers';
+import { MailedAlerts } from './mailed-alerts';
+import { AllMessages, MessagesInTransit } from './messages/in-transit';
+import { Messages } from './messages/messages';
+import { Prints } from './prints';
+import { ResultFiles } from './result-files';
+import { Sellers } from './sellers';
+import { SendingDays } from './sending-days';
+import { AllTracks, Tracks } from './tracks';
+import { Troubles } from './troubles';
+import { UploadTallies } from './upload-tallies';
+
+const sharedTables = (db: Knex) => ({
+  installation: new InstallationTable(db),
+  resultFiles: new ResultFiles(db),
+  sellers: new Sellers(db),
+  troubles: new Troubles(db),
+  /** The only queries that look across sellers. Each class says why it must. */
+  allSellers: {
+    apiKeys: new AllApiKeys(db),
+    attempts: new AllAttempts(db),
+    events: new AllEvents(db),
+    invoices: new AllInvoices(db),
+    invoiceTallies: new AllInvoiceTallies(db),
+    messages: new AllMessages(db),
+    tracks: new AllTracks(db),
+  },
+});
+
+const sellerTables = (db: Knex, sellerId: number) => ({
+  ...sharedTables(db),
+  allowances: new Allowances(db, sellerId),
+  allowanceTallies: new AllowanceTallies(db, sellerId),
+  apiKeys: new ApiKeys(db, sellerId),
+  attemptFiles: new AttemptFiles(db, sellerId),
+  attempts: new Attempts(db, sellerId),
+  batches: new Batches(db, sellerId),
+  blankChanges: new BlankChanges(db, sellerId),
+  blankReports: new BlankReports(db, sellerId),
+  closedPeriods: new ClosedPeriods(db, sellerId),
+  events: new Events(db, sellerId),
+  foreignNumbers: new ForeignNumbers(db, sellerId),
+  idempotencyRecords: new IdempotencyRecords(db, sellerId),
+  inTransit: new MessagesInTransit(db, sellerId),
+  invoices: new Invoices(db, sellerId),
+  invoiceSearch: new InvoiceSearch(db, sellerId),
+  invoiceTallies: new InvoiceTallies(db, sellerId),
+  lostNumbers: new LostNumbers(db, sellerId),
+  mailedAlerts: new MailedAlerts(db, sellerId),
+  messages: new Messages(db, sellerId),
+  prints: new Prints(db, sellerId),
+  sendingDays: new SendingDays(db, sellerId),
+  tracks: new Tracks(db, sellerId),
+  uploadTallies: new UploadTallies(db, sellerId),
+});
+
+export type SharedTables = ReturnType<typeof sharedTables>;
+
+/** One seller's rows of every table. */
+export type Tables = ReturnType<typeof sellerTables>;
+
+export interface InTransaction {
+  lock(name: LockName): Promise<void>;
+  /** Only for a library that joins the transaction. */
+  connection: unknown;
+}
+
+export type Transaction = Tables & InTransaction;
+
+interface Access<Its> {
+  transaction<Result>(
+    work: (trx: Its & InTransaction) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result>;
+  /** All that `read` asks is answered as of one moment. */
+  snapshot<Result>(read: (tables: Its) => Promise<Result>): Promise<Result>;
+  /** A snapshot that may stream rows, and take as long as it needs. */
+  longSnapshot<Result>(read: (tables: Its) => Promise<Result>): Promise<Result>;
+  /** False, with nothing done, if another server is doing the work of that name. */
+  unlessRunningElsewhere(name: string, work: () => Promise<void>): Promise<boolean>;
+  ping(): Promise<unknown>;
+  ofSeller(sellerId: number): Store;
+}
+
+export type SharedStore = SharedTables & Access<SharedTables>;
+export type Store = Tables & Access<Tables>;
+
+function storeOver<Its>(database: Database, tablesOn: (db: Knex) => Its): Its & Access<Its> {
+  const { db, longRunning } = database;
+  return {
+    ...tablesOn(db),
+    transaction: (work, options) =>
+      transact(
+        db,
+        (trx) => work({ ...tablesOn(trx), lock: (name) => takeLock(trx, name), connection: trx }),
+        options,
+      ),
+    snapshot: (read) => inSnapshot(db, (trx) => read(tablesOn(trx))),
+    longSnapshot: (read) => inSnapshot(longRunning, (trx) => read(tablesOn(trx))),
+    unlessRunningElsewhere: (name, work) => unlessRunningElsewhere(db, name, work),
+    ping: async () => db.raw<unknown>('select'),
+    ofSeller: (sellerId) => storeOver(database, (on) => sellerTables(on, sellerId)),
+  };
+}
+
+export const openStore = (database: Database): SharedStore => storeOver(database, sharedTables);

@@ -1,0 +1,21 @@
+import type { Track } from '@einvoice/core/api/track';
+import { undoableSkips } from '@einvoice/core/tracks/skips';
+import { trackLevel } from '@einvoice/core/tracks/track';
+import type { TrackRow } from '../store/tracks';
+import { nextFree } from './numbering';
+
+export const toTrack = (row: TrackRow, now: Date): Track => ({
+  id: row.id,
+  period: row.period,
+  prefix: row.prefix,
+  startNo: row.startNo,
+  endNo: row.endNo,
+  firstNo: row.firstNo,
+  lastNo: row.lastNo,
+  nextNo: nextFree(row),
+  skips: row.state === 'sealed' ? [] : undoableSkips(row),
+  source: row.source,
+  state: row.state,
+  createdAt: row.createdAt,
+  ...trackLevel(row, now),
+});
