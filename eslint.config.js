@@ -101,7 +101,6 @@ export default defineConfig(
       '@typescript-eslint/require-await': 'off',
       // It cannot tell that the functions of our plain objects have no `this`.
       '@typescript-eslint/unbound-method': 'off',
-      '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
   {

@@ -1,4 +1,4 @@
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { listenOnLoopback } from './loopback';
 
@@ -19,7 +19,9 @@ const APP_ID = 'STAND-IN';
 
 /** Stands in for the tax authority's check of mobile barcodes and donation codes. */
 export async function startCodeCheck(): Promise<CodeCheck> {
-  const server = createServer(async (request, response) => {
+  const server = createServer((request, response) => void serve(request, response));
+
+  async function serve(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const form = new URLSearchParams(await text(request));
     const code = form.get(form.get('action') === 'bcv' ? 'barCode' : 'pCode');
     if (code) check.asked.push(code);
@@ -27,7 +29,7 @@ export async function startCodeCheck(): Promise<CodeCheck> {
     if (check.mood === 'blocking') return void response.writeHead(403).end('<h1>Forbidden</h1>');
     response.setHeader('content-type', 'application/json');
     response.end(JSON.stringify(answer(form, code)));
-  });
+  }
 
   /** A failure comes with HTTP 200 too. Its code is a number, and that of a success is text. */
   function answer(form: URLSearchParams, code: string | null): object {

@@ -7,7 +7,7 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-const serverUrl =
+export const serverUrl =
   process.env.DATABASE_URL ??
   `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres`;
 

@@ -66,7 +66,8 @@ export async function openPlayground(port: number): Promise<Playground> {
       door.close();
       await resetting;
       await playground.shop.close();
-      await Promise.all([printer.close(), mailSink.close(), codeCheck.close()]);
+      codeCheck.close();
+      await Promise.all([printer.close(), mailSink.close()]);
     },
   };
   return playground;

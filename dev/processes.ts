@@ -24,7 +24,7 @@ export function startProcess(
   options?: SpawnOptionsWithoutStdio,
 ): Running {
   const child = spawn(command, args, { cwd: ROOT, ...options });
-  const running = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  const running = { child, output: '', exitCode: once(child, 'close').then(() => child.exitCode) };
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (running.output += text));
   }

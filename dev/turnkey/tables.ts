@@ -41,8 +41,8 @@ export async function openTables(
   // The pool replaces a connection that was cut while idle.
   pool.on('error', () => undefined);
   await pool.query(await readFile(new URL('tables.sql', import.meta.url), 'utf8'));
-  const { rows } = await pool.query('select max(seqno) from turnkey_message_log');
-  const earlierRows = Number(rows[0].max);
+  const { rows } = await pool.query<{ max: string }>('select max(seqno) from turnkey_message_log');
+  const earlierRows = Number(rows[0]?.max);
 
   const key = ({ serial }: Parcel): { seqno: string; subseqno: string } => ({
     seqno: eightDigits(earlierRows + serial),

@@ -55,9 +55,10 @@ export class Turnkey {
 
   start(everyMs: number): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(async () => {
-      await this.run().catch((error) => console.error('The stand-in Turnkey failed:', error));
-      this.timer?.refresh();
+    this.timer = setTimeout(() => {
+      void this.run()
+        .catch((error) => console.error('The stand-in Turnkey failed:', error))
+        .then(() => this.timer?.refresh());
     }, everyMs);
   }
 

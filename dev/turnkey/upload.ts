@@ -33,7 +33,7 @@ export class Upload {
   readAhead(): void {
     const { folders } = this.site;
     for (const type of MESSAGE_TYPES) {
-      const read = this.alreadyRead.get(type) ?? new Map();
+      const read = this.alreadyRead.get(type) ?? new Map<string, Buffer | undefined>();
       for (const file of folders.offered(type)) read.set(file, folders.read(type, file));
       this.alreadyRead.set(type, read);
     }

@@ -50,7 +50,7 @@ type Environment = Record<string, string | undefined>;
 
 const text = Joi.string().trim().empty('');
 const passing = (test: (value: string) => boolean): Joi.StringSchema =>
-  text.custom((value, helpers) => (test(value) ? value : helpers.error('any.invalid')));
+  text.custom((value: string, helpers) => (test(value) ? value : helpers.error('any.invalid')));
 const address = (...scheme: string[]): Joi.StringSchema => passing(URL.canParse).uri({ scheme });
 const xmlText = (limit: number): Joi.StringSchema =>
   passing((value) => fitsXml(value) && xmlLength(value) <= limit);
@@ -76,8 +76,37 @@ function readPrinter(entry: string): Printer {
   return { name: name.trim(), host, port: Number(port), paperWidth: paper === '80' ? 80 : 58 };
 }
 
+/** The environment once it has passed the rules below. */
+interface Variables {
+  DATABASE_URL: string;
+  SELLER_TAX_ID: string;
+  SELLER_NAME: string;
+  SELLER_ADDRESS: string;
+  SELLER_TAX_REGISTRATION?: string;
+  QR_AES_KEY: string;
+  EINVOICE_PLATFORM: Platform;
+  HOST: string;
+  PORT: number;
+  TRUST_PROXY: string;
+  LOG_LEVEL: string;
+  STATE_DIR: string;
+  TURNKEY_DIR: string;
+  TURNKEY_POLL_MS: number;
+  TURNKEY_DATABASE_URL?: string;
+  CARRIER_COMBINATIONS: boolean;
+  VOID_BEFORE_PICKUP: Settings['voidBeforePickup'];
+  CODE_CHECK_URL?: string;
+  CODE_CHECK_APP_ID: string;
+  SMTP_URL?: string;
+  MAIL_FROM: string;
+  ALERT_EMAIL?: string;
+  WEBHOOK_URL?: string;
+  WEBHOOK_SECRET: string;
+  PRINTERS?: Printer[];
+}
+
 /** Each variable's rule, and what it must be. Values are never echoed: some are secrets. */
-export const VARIABLES: Record<string, [Joi.Schema, string]> = {
+export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
   DATABASE_URL: [postgresUrl.required(), 'an address like postgres://user:password@host/einvoice'],
   SELLER_TAX_ID: [passing(isTaxId).required(), 'your 8-digit tax ID, with a valid checksum'],
   SELLER_NAME: [xmlText(60).required(), 'your name as in the tax register, up to 60 characters'],
@@ -129,30 +158,29 @@ export const VARIABLES: Record<string, [Joi.Schema, string]> = {
   ],
 };
 
-function listFaults({ details }: Joi.ValidationError): string {
-  const faults = details.map(({ path: [name = ''], type }) => {
+function listErrors({ details }: Joi.ValidationError): string {
+  const errors = details.map(({ path: [name = ''], type }) => {
     const verdict = type === 'any.required' ? 'is missing' : 'is wrong';
-    return `- ${name} ${verdict}. It must be ${VARIABLES[name]?.[1]}.`;
+    return `- ${name} ${verdict}. It must be ${VARIABLES[name as keyof Variables][1]}.`;
   });
-  return ['Fix these settings:', ...new Set(faults)].join('\n');
+  return ['Fix these settings:', ...new Set(errors)].join('\n');
 }
 
-function readVariables(environment: Environment, names: string[]): Joi.ValidationResult['value'] {
-  const schema = Joi.object(Object.fromEntries(names.map((name) => [name, VARIABLES[name]?.[0]])));
-  const { value, error } = schema.validate(
-    { ...environment },
-    { abortEarly: false, stripUnknown: true },
+function readVariables(environment: Environment, rules: Partial<typeof VARIABLES>): Variables {
+  const schema = Joi.object<Variables>(
+    Object.fromEntries(Object.entries(rules).map(([name, [rule]]) => [name, rule])),
   );
-  if (error) throw new SetupError(listFaults(error));
-  return value;
+  const result = schema.validate({ ...environment }, { abortEarly: false, stripUnknown: true });
+  if (result.error) throw new SetupError(listErrors(result.error));
+  return result.value;
 }
 
 /** For commands that need nothing else, and so work before the rest is set up. */
 export const readDatabaseUrl = (environment: Environment): string =>
-  readVariables(environment, ['DATABASE_URL']).DATABASE_URL;
+  readVariables(environment, { DATABASE_URL: VARIABLES.DATABASE_URL }).DATABASE_URL;
 
 export function readSettings(environment: Environment): Settings {
-  const env = readVariables(environment, Object.keys(VARIABLES));
+  const env = readVariables(environment, VARIABLES);
   return {
     databaseUrl: env.DATABASE_URL,
     seller: { taxId: env.SELLER_TAX_ID, name: env.SELLER_NAME, address: env.SELLER_ADDRESS },

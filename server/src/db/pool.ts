@@ -16,6 +16,7 @@ export function openPool(url: string, options: pg.PoolConfig): pg.Pool {
     keepAliveInitialDelayMillis: ANSWER_WITHIN_MS,
     // The driver reads only ISO dates. This is our one session setting, and PgBouncer carries it
     // from one of its connections to the next. It would lose nearly any other.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool does await it.
     onConnect: (client) => client.query('set datestyle = iso'),
     ...options,
   });

@@ -48,7 +48,7 @@ export function useLoadLimit(app: FastifyInstance): void {
     const release = (): void => {
       inHand -= share.bytes;
     };
-    reply.raw.once('close', () => Promise.resolve(share.work).then(release, release));
+    reply.raw.once('close', () => void Promise.resolve(share.work).then(release, release));
     done(grow(share, declaredBytes(request)) ? undefined : busy());
   });
 
@@ -57,7 +57,9 @@ export function useLoadLimit(app: FastifyInstance): void {
     if (!headers['transfer-encoding']) return done(null, body);
     async function* counted(): AsyncGenerator<Buffer> {
       let received = 0;
-      for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+      for await (const chunk of body.iterator({
+        destroyOnReturn: false,
+      }) as AsyncIterable<Buffer>) {
         received += chunk.length;
         if (reply.raw.closed || !grow(share, received)) throw busy();
         yield chunk;

@@ -35,7 +35,9 @@ export function useValidation(app: FastifyInstance): void {
     // A query string holds only text. A body must already have the right types.
     const strict = schema.prefs({ convert: httpPart !== 'body' });
     return (input) => {
-      const { value, error } = strict.validate(input ?? {});
+      const { value, error }: { value: unknown; error?: Joi.ValidationError } = strict.validate(
+        input ?? {},
+      );
       if (!error) return { value };
       const badId = httpPart === 'params' && error.details[0]?.context?.name === 'UUID';
       return { error: badId ? notFound('record') : shapeRefusal(error) };

@@ -27,7 +27,7 @@ async function call(url: string, headers: Record<string, string>, body: string):
     body,
     redirect: 'manual',
     signal: AbortSignal.timeout(PATIENCE_MS),
-  }).catch((error) => {
+  }).catch((error: Error & { cause?: NodeJS.ErrnoException }) => {
     throw new Undelivered(`WEBHOOK_URL does not answer: ${error.cause?.code ?? error.name}`);
   });
   await response.body?.cancel();

@@ -29,7 +29,7 @@ async function queueReport(
   trx: Transaction,
   content: BlankNumbers,
 ): Promise<void> {
-  const { period, prefix, ranges } = content;
+  const { period, prefix } = content;
   const messageId = await queueMessage(trx, {
     type: 'E0402',
     reference: period + prefix,

@@ -1,5 +1,3 @@
-import type { Knex } from 'knex';
-
 type Column<Row> = keyof Row & string;
 type Comparison = '<' | '<=' | '>' | '>=' | '<>';
 

@@ -98,7 +98,7 @@ interface Access<Its> {
   longSnapshot<Result>(read: (tables: Its) => Promise<Result>): Promise<Result>;
   /** False, with nothing done, if another server is doing the work of that name. */
   unlessRunningElsewhere(name: string, work: () => Promise<void>): Promise<boolean>;
-  ping(): Promise<unknown>;
+  ping(): Promise<void>;
   ofSeller(sellerId: number): Store;
 }
 
@@ -118,7 +118,7 @@ function storeOver<Its>(database: Database, tablesOn: (db: Knex) => Its): Its & 
     snapshot: (read) => inSnapshot(db, (trx) => read(tablesOn(trx))),
     longSnapshot: (read) => inSnapshot(longRunning, (trx) => read(tablesOn(trx))),
     unlessRunningElsewhere: (name, work) => unlessRunningElsewhere(db, name, work),
-    ping: async () => db.raw<unknown>('select'),
+    ping: async () => void (await db.raw('select')),
     ofSeller: (sellerId) => storeOver(database, (on) => sellerTables(on, sellerId)),
   };
 }

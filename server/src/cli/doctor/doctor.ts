@@ -24,7 +24,7 @@ export async function examine(
   // One check that breaks off must not hide what the others find.
   const run = (check: Check): Promise<Finding[]> =>
     Array.fromAsync(check({ settings, clock, database, store: openStore(database) })).catch(
-      (error) => [fault(error.message)],
+      (error: Error) => [fault(error.message)],
     );
   try {
     const ofDatabase = await run(checkDatabase);

@@ -32,5 +32,5 @@ export const fault = (text: string, remedy?: string): Finding => ({
 export const failureOf = (attempt: PromiseLike<unknown>): PromiseLike<string | null> =>
   attempt.then(
     () => null,
-    (error) => error.message || error.code,
+    (error: NodeJS.ErrnoException) => error.message || String(error.code),
   );

@@ -40,7 +40,7 @@ async function post({ url, appId }: Service, { form }: Question): Promise<Reply>
     body: new URLSearchParams({ version: '1.0', ...form, TxID: String(randomInt(1e9)), appId }),
     redirect: 'error',
     signal: AbortSignal.timeout(PATIENCE_MS),
-  }).catch(({ message, cause }) => {
+  }).catch(({ message, cause }: Error & { cause?: NodeJS.ErrnoException }) => {
     throw new Error(`CODE_CHECK_URL does not answer: ${cause?.code ?? cause?.message ?? message}.`);
   });
   const reply = (await response.json().catch(() => null)) as Reply | null;

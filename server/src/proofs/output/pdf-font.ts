@@ -66,7 +66,11 @@ export function createPdfFont(pdf: PDFKit.PDFDocument, { font }: Face): PdfFont 
     Subtype: 'CIDFontType2',
     BaseFont: name,
     // To pdfkit, a plain string is a name, and a String object is a string.
-    CIDSystemInfo: { Registry: Object('Adobe'), Ordering: Object('Identity'), Supplement: 0 },
+    CIDSystemInfo: {
+      Registry: new String('Adobe'),
+      Ordering: new String('Identity'),
+      Supplement: 0,
+    },
     CIDToGIDMap: 'Identity',
     FontDescriptor: descriptor,
     W: widths,

@@ -65,7 +65,8 @@ export async function* toPdf(
     pdf.addPage({ size: [page.width * POINTS_PER_DOT, page.height * POINTS_PER_DOT], margin: 0 });
     pdf.scale(POINTS_PER_DOT).translate(page.left, 0);
     pdf.addContent(contentOf(page, (face) => fonts.get(face) ?? addFont(face)));
-    for (const [{ name }, { dictionary }] of fonts) pdf.page.fonts[name] = dictionary;
+    for (const [{ name }, { dictionary }] of fonts)
+      Object.assign(pdf.page.fonts, { [name]: dictionary });
     yield pdf.read() as Buffer;
     // Other drawings get their turn, and zlib frees the memory that it packed the page with.
     await setImmediate();

@@ -4,7 +4,7 @@ import type { Settings } from '../../settings';
 import { openStore } from '../../store/store';
 import { handOffChunk, type HandOffCommand } from './staging';
 
-const settings: Settings = workerData;
+const settings = workerData as Settings;
 const store = openStore(openDatabase(settings.databaseUrl));
 
 export default (command: HandOffCommand): Promise<boolean> =>

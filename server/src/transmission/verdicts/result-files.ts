@@ -70,12 +70,12 @@ export function createResultReader(context: ServerContext): Job {
   const watcher = watchInbound(settings.turnkey.dir);
 
   async function readNew(paths: string[], pass: Pass): Promise<void> {
-    let failure: unknown;
+    let failure: Error | undefined;
     for (const chunk of inChunks(paths.filter(mayBeInbound))) {
       const known = new Set(await store.resultFiles.knownAmong(chunk));
       for (const path of chunk.filter((path) => !known.has(path))) {
         // A file that cannot even be looked at must not hold up those after it.
-        await readResultFile(context, path, pass).catch((error) => {
+        await readResultFile(context, path, pass).catch((error: Error) => {
           if (!isFileError(error)) throw error;
           failure ??= error;
         });
