@@ -1,5 +1,5 @@
 import { notFound } from '@einvoice/core/refusal';
-import fastify, { LogController, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { sendProblem } from './problems';
 import { MAX_BODY_BYTES, useValidation } from './validation';
@@ -10,8 +10,9 @@ export function unknownRoute(): never {
 
 /** Fastify with this API's limits, validation and problem replies, and no routes yet. */
 export function createApp({ log, settings }: ServerContext): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = log;
   const app = fastify({
-    loggerInstance: log,
+    loggerInstance,
     // Fastify's own request log holds the query string, and so what a cashier searched for.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
