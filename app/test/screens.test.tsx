@@ -1,7 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { describeAlert } from '@einvoice/core/alerts/describe';
+import { addPeriods } from '@einvoice/core/period';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import type { Device, ScannerProps } from '../src/device/device';
+import { queryClient } from '../src/state/query-client';
+import { useSessionStore } from '../src/state/session';
 import { heading, launch, press } from './app';
 import { fakeDevice } from './fake-device';
 
@@ -58,6 +62,32 @@ test.each([
   await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
   expect(screen.getByRole('heading', { name: title })).toBeVisible();
   expect(screen.queryByText('Try again')).toBeNull();
+});
+
+test('an alert of missing numbers leads to its period, and no other period shows any', async () => {
+  await openDemo();
+  const { session } = useSessionStore.getState();
+  if (!session) throw new Error('The demo has not started.');
+  const { backend } = session;
+  const { getPeriod } = backend;
+  const period = addPeriods(session.health.currentPeriod, -1);
+  const alert = describeAlert({ kind: 'numbers_missing', count: 50, period });
+  backend.listAlerts = async () => ({ items: [alert], nextCursor: null });
+  backend.getPeriod = async (asked) => {
+    const report = await getPeriod(asked);
+    if (asked.period !== period) return report;
+    return { ...report, accountedFor: false, numbers: { ...report.numbers, missing: 50 } };
+  };
+  await act(() => queryClient.invalidateQueries());
+
+  await press('link', /Alerts/);
+  await press('button', 'Open Period');
+  expect(await screen.findByText('Missing')).toBeVisible();
+  expect(screen.getByText(/not accounted for until they are settled/)).toBeVisible();
+
+  await press('button', 'Next period');
+  await heading('Where every number stands');
+  expect(screen.queryByText(/missing/i)).toBeNull();
 });
 
 test('a Chinese phone gets Chinese, from Welcome to Connection Setup', async () => {
