@@ -2,7 +2,8 @@ import type { InvoiceType } from './api/invoice';
 import { periodEnd } from './period';
 import { DAY, dayStart, later, taiwanDate, type Instant } from './time';
 
-// Counted from the day after the event. Weekends and holidays extend nothing.
+// Counted from the day after the event. Weekends and holidays extend nothing. The fine for a late
+// upload is in 營業稅法 §48-2.
 const UPLOAD_DAYS: Record<InvoiceType, number> = { B2C: 2, B2B: 7 };
 
 const lastSecondOfDay = (start: Date): Date => later(start, DAY - 1000);

@@ -29,7 +29,8 @@ export function readDelivery(
   const carrierCode = tidyCode(request.carrierCode ?? '') || null;
   const donationCode = tidyCode(request.donationCode ?? '') || null;
   const carrierType = request.carrierType ?? impliedType(carrierCode, donationCode);
-  // Turnkey refuses an invoice that is neither carried, donated nor printed.
+  // An invoice without paper needs a carrier or a donation code (統一發票使用辦法 §7-1), and Turnkey
+  // refuses one that has none of the three.
   const printProof = carrierType === 'none' || (request.printProof ?? false);
   const delivery = { carrierType, carrierCode, donationCode, printProof };
 

@@ -19,7 +19,7 @@ export function price(lines: Line[], pricesIncludeTax: boolean): Amounts {
 
 /**
  * A sale's amounts as the authority gets them, in the XML, the QR code and the filing file.
- * A consumer's invoice shows no tax: 105 is declared as 105 and 0, not as 100 and 5.
+ * A consumer's invoice shows no tax (營業稅法 §32): 105 is declared as 105 and 0, not as 100 and 5.
  */
 export function declaredAmounts(sale: Amounts & Pick<Sale, 'type'>): Amounts {
   const unshownTax = sale.type === 'B2C' ? sale.taxAmount : 0;

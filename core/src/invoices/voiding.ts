@@ -15,6 +15,8 @@ type Correctable = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & 
 /** Refuses what MIG would not take as the reason for a void or an annulment. */
 export const checkReason = (reason: string): void => checkText('reason', reason, MAX_REASON_LENGTH);
 
+// Ending with the period is our own rule. The law asks for an allowance once the sale has been filed
+// (統一發票使用辦法 §20).
 function correctionObstacle(invoice: Correctable, now: Instant): Obstacle | null {
   if (invoice.period !== periodOf(now)) return 'period_over';
   return invoice.allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;

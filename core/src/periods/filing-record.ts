@@ -7,7 +7,8 @@ import { periodMonths } from '../period';
 import { rocYear, taiwanDate } from '../time';
 import { standingOf, type Transmitted } from './standing';
 
-// The filing file (營業人進、銷項資料檔) has one record of 81 ASCII characters to a line.
+// The filing file (營業人進、銷項資料檔) has one record of 81 ASCII characters to a line. Annex 5 of
+// 營業稅電子資料申報繳稅作業要點 defines it. The layout here follows published files and descriptions.
 
 const INVOICE = '35';
 const ALLOWANCE = '33';

@@ -11,7 +11,8 @@ export function filingFigures(sales: FiledSales[], refunds: FiledAmounts[]): Fil
   const business = sales.filter(({ type }) => type === 'B2B');
   const consumer = sales.filter(({ type }) => type === 'B2C');
   const cleared = sales.filter(({ customsClearance }) => customsClearance);
-  // Rounding each invoice's tax would understate it: 100 sales of NT$30 owe 143, not 100.
+  // Consumer tax is worked out once, on the period's total (營業稅法施行細則 §32-1). Adding up each
+  // invoice's would understate it: 100 sales of NT$30 owe 143, not 100.
   const consumerGross = total(consumer, 'taxableAmount') + total(consumer, 'taxAmount');
   const consumerTax = taxInGross(consumerGross);
 

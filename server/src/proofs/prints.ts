@@ -88,7 +88,10 @@ async function announce(
   ]);
 }
 
-/** The first live print is the original. One for a printer is `unknown` until it is `markSent`. */
+/**
+ * Only the first live print is the original, since the seller repays a prize that is claimed twice
+ * (統一發票給獎辦法 §15-1). One for a printer is `unknown` until it is `markSent`.
+ */
 export async function recordPrint(
   context: Context,
   trx: Transaction,
