@@ -7,7 +7,7 @@ import { confirm, openAppAs } from '../support/office';
 const openAlerts = (page) => page.getByRole('link', { name: 'Alerts' }).click();
 
 test('a failure’s alert shows its deadline, leads to the resend and then clears', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   shop.turnkey.rejectNext({ code: 'E0001', reason: '系統錯誤' });
   await shop.issue();
   await shop.transmit();
@@ -25,7 +25,10 @@ test('a failure’s alert shows its deadline, leads to the resend and then clear
 });
 
 test('a missed deadline leads to the message that Turnkey lost, ready to resend', async () => {
-  const { page, shop } = await openApp({ env: { SELLER_TAX_REGISTRATION: '123456789' } });
+  const { page, shop } = await openApp({
+    env: { SELLER_TAX_REGISTRATION: '123456789' },
+    path: null,
+  });
   await shop.issue();
   await takeFiles(shop);
   shop.setTime('2027-01-18T10:00:00+08:00');
@@ -46,7 +49,7 @@ test('a missed deadline leads to the message that Turnkey lost, ready to resend'
 });
 
 test('a file that cannot be used says why, and a cashier learns whom to tell', async () => {
-  const { page, shop } = await openAppAs('cashier');
+  const { page, shop } = await openAppAs('cashier', { path: null });
   const range = { period: '202702', prefix: 'AB', startNo: 10_000_000, endNo: 10_000_049 };
   shop.turnkey.allocate([range]);
   await shop.transmit();
@@ -57,7 +60,7 @@ test('a file that cannot be used says why, and a cashier learns whom to tell', a
 });
 
 test('a track from Turnkey waits for its first free number, and then all is well', async () => {
-  const { page, shop } = await openApp({ track: false });
+  const { page, shop } = await openApp({ track: false, path: null });
   await shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
   await shop.transmit();
   await page.goto('/alerts');
@@ -74,7 +77,7 @@ test('a track from Turnkey waits for its first free number, and then all is well
 });
 
 test('a track that still waits after its period is not hidden among the earlier ones', async () => {
-  const { page, shop } = await openApp({ track: false });
+  const { page, shop } = await openApp({ track: false, path: null });
   shop.turnkey.allocate([{ period: '202702', prefix: 'CD', startNo: 0, endNo: 49 }]);
   await shop.transmit();
   shop.setTime('2027-03-01T10:00:00+08:00');

@@ -9,7 +9,7 @@ import { line } from '../support/shop';
 const SALE = { items: [line(105, { quantity: 3 }), line(210, { description: '蛋糕' })] };
 
 async function openRefund(options: AppOptions = {}) {
-  const app = await openApp(options);
+  const app = await openApp({ ...options, path: null });
   const { id } = await app.shop.issue(SALE);
   await app.shop.transmit();
   const path = `/invoices/${id}/refund`;
@@ -113,7 +113,7 @@ test('an amount alone says how many came back, and a fee that was kept stays kep
 });
 
 test('the list and the detail show the verdict as it comes', async () => {
-  const { page, shop } = await openApp({ size: 'desktop' });
+  const { page, shop } = await openApp({ size: 'desktop', path: null });
   const { number } = await refundCake(shop);
   await page.goto('/allowances');
   await button(page, new RegExp(`^${number}`)).click();
@@ -170,7 +170,7 @@ test('the slip is viewed, saved, and printed on the chosen printer', async () =>
 });
 
 test('voiding an earlier period’s allowance warns that its return changes', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   const { id } = await refundCake(shop);
   shop.setTime('2027-03-02T10:00:00+08:00');
   await page.goto(`/allowances/${id}`);
@@ -191,7 +191,7 @@ test('voiding an earlier period’s allowance warns that its return changes', as
 });
 
 test('a cashier is told why a filed period’s allowance cannot be voided', async () => {
-  const { page, shop } = await openAppAs('cashier');
+  const { page, shop } = await openAppAs('cashier', { path: null });
   const { id } = await refundCake(shop);
   shop.setTime('2027-06-01T10:00:00+08:00');
   await page.goto(`/allowances/${id}`);
@@ -200,7 +200,7 @@ test('a cashier is told why a filed period’s allowance cannot be voided', asyn
 });
 
 test('a read-only key can neither give nor void an allowance', async () => {
-  const { page, shop } = await openAppAs('readonly');
+  const { page, shop } = await openAppAs('readonly', { path: null });
   const { id, invoiceId } = await refundCake(shop);
   await page.goto(`/allowances/${id}`);
   await button(page, 'View slip').waitFor();

@@ -98,7 +98,7 @@ test('a revoked key opens Connection Setup, and a new key leads back', async () 
 });
 
 test('a revoked device stops calling, and its open dialog waits behind Connection Setup', async () => {
-  const { page, shop } = await openAppAs('cashier');
+  const { page, shop } = await openAppAs('cashier', { path: null });
   await page.clock.install();
   await page.goto(`/invoices/${(await shop.issue()).id}`);
   await button(page, 'Void').click();
@@ -149,7 +149,7 @@ test('another shop at the same address starts on its own list, with nothing of t
 });
 
 test('a 5xx says so, and trying again recovers', async () => {
-  const { page, door, shop } = await openApp();
+  const { page, door, shop } = await openApp({ path: null });
   const tracks = JSON.stringify(await shop.get('/v1/tracks'));
   let broken = true;
   door.mount(/^\/v1\/tracks/, (_request, reply) =>

@@ -19,7 +19,7 @@ async function doubleTap(target: Locator, firstTapShows: () => Promise<unknown>)
 }
 
 test('the second half of a double tap presses nothing that the first has brought there', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue();
   await page.clock.install();
   await page.goto('/issue');

@@ -9,7 +9,7 @@ const numbers = async (page) =>
 const expectRows = (page, expected: string[]) => expect.poll(() => numbers(page)).toEqual(expected);
 
 test('filters and search narrow the list, and survive a reload', async () => {
-  const { page, shop } = await openApp({ size: 'desktop' });
+  const { page, shop } = await openApp({ size: 'desktop', path: null });
   await shop.issue({ orderId: 'web-42' });
   await shop.transmit();
   shop.setTime('2027-03-01T10:00:00+08:00');

@@ -126,7 +126,7 @@ test('lines take their own tax type, and zero-rating asks for its two fields', a
 });
 
 test('items sold before are suggested, and a second tap adds one more', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   const rice = { description: 'Rice', quantity: 1, unitPrice: 80, taxType: 'exempt' };
   await shop.issue();
   await shop.issue({ items: [rice] });
@@ -147,7 +147,7 @@ test('items sold before are suggested, and a second tap adds one more', async ()
 });
 
 test('a suggestion shows a price only if it was quoted on the same basis', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue({ type: 'B2B', buyerTaxId: '04595252' });
   await page.goto('/issue');
   await button(page, '拿鐵').waitFor();

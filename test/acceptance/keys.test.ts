@@ -61,7 +61,7 @@ test('a key is created, shown once as a QR code, copied, used and revoked', asyn
 });
 
 test('the oldest of more keys than a page holds can be revoked', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   const oldest = await shop.addKey('old till', 'cashier');
   for (let count = 0; count < MAX_PAGE_SIZE; count++) await shop.addKey(`till ${count}`, 'cashier');
 
@@ -95,7 +95,7 @@ test('rotating this device’s own key does not lock it out, even if a reply is 
 });
 
 test('a cashier who follows a link to the keys is turned away', async () => {
-  const { page } = await openAppAs('cashier');
+  const { page } = await openAppAs('cashier', { path: null });
   await page.goto('/settings/keys');
   await see(page, 'This key does not have permission. Ask an administrator.');
   expect(await button(page, 'Create a key').count()).toBe(0);

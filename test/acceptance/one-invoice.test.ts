@@ -52,7 +52,7 @@ async function enterBuyer(page) {
 }
 
 async function openTill(options = {}) {
-  const app = await openApp(options);
+  const app = await openApp({ ...options, path: null });
   await app.page.clock.install();
   await app.page.goto('/issue');
   return { ...app, keys: watchKeys(app.page) };
@@ -162,7 +162,7 @@ test("after a lost reply and Clear, the same order is the next customer's", asyn
 });
 
 test('a reissue that was issued during a reload does not wait to be issued again', async () => {
-  const { page, door, shop } = await openApp();
+  const { page, door, shop } = await openApp({ path: null });
   const { id } = await shop.issue({ carrierCode: '/ABC+123' });
   await shop.post(`/v1/invoices/${id}/void`, { reason: '金額打錯' });
   await page.goto(`/issue?from=${id}`);

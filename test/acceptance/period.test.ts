@@ -6,7 +6,7 @@ import { line } from '../support/shop';
 
 test('the bookkeeper reads the figures and saves the three exports', async () => {
   const env = { SELLER_TAX_REGISTRATION: '123456789' };
-  const { page, shop } = await openAppAs('readonly', { size: 'desktop', env });
+  const { page, shop } = await openAppAs('readonly', { size: 'desktop', env, path: null });
   await shop.issue();
   shop.setTime('2027-02-03T10:00:00+08:00');
   await shop.issue({ items: [line(2100), line(50, { taxType: 'exempt' })] });
@@ -38,7 +38,7 @@ test('the bookkeeper reads the figures and saves the three exports', async () =>
 });
 
 test('closing a period reports its blank numbers, until every number is accounted for', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue();
   await shop.transmit();
   await page.goto('/periods/202702');

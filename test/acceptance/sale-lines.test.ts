@@ -17,7 +17,7 @@ async function giveTaxId(page) {
 }
 
 test('a tax type stays on its own line, and shows there', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue({ items: [FRUIT] });
   await page.goto('/issue');
 
@@ -43,7 +43,7 @@ test('a tax type stays on its own line, and shows there', async () => {
 });
 
 test('a slip onto Exempt or Taxable loses no tax type of a line', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue({ items: [FRUIT] });
   await page.goto('/issue');
   await button(page, '當季水果 $150').click();
@@ -57,7 +57,7 @@ test('a slip onto Exempt or Taxable loses no tax type of a line', async () => {
 });
 
 test('another product typed over a line takes nothing from the one before', async () => {
-  const { page, shop } = await openApp({ size: 'desktop' });
+  const { page, shop } = await openApp({ size: 'desktop', path: null });
   const { id } = await shop.issue({ items: [line(105, { unit: '杯' }), FRUIT] });
   await page.goto('/issue');
 
@@ -110,7 +110,7 @@ test('a discount comes off, however its figure is entered', async () => {
 });
 
 test('a price from an earlier invoice keeps its total when the buyer changes', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.issue();
   await shop.issue({ ...B2B, items: [line(1000, { description: 'Beans' })] });
   await page.goto('/issue');

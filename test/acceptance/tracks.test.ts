@@ -141,7 +141,7 @@ test('a typed track is checked, confirmed, and warned of when it looks mistyped'
 });
 
 test('a mistyped first free number is counted out, and can be undone until a sale', async () => {
-  const { page, shop, door } = await openApp({ track: false });
+  const { page, shop, door } = await openApp({ track: false, path: null });
   await shop.addTrack({ endNo: 10_002_499 });
   await shop.issue();
   await page.goto('/tracks');
@@ -173,7 +173,11 @@ test('a mistyped first free number is counted out, and can be undone until a sal
 });
 
 test('a track warns when it is low, and when its period is ending', async () => {
-  const { page, shop } = await openApp({ track: false, now: '2027-02-25T10:00:00+08:00' });
+  const { page, shop } = await openApp({
+    track: false,
+    now: '2027-02-25T10:00:00+08:00',
+    path: null,
+  });
   await shop.addTrack({ endNo: 10_000_049 });
   await Promise.all(Array.from({ length: 46 }, () => shop.issue()));
   await page.goto('/tracks');
@@ -183,7 +187,7 @@ test('a track warns when it is low, and when its period is ending', async () => 
 });
 
 test('stopping or deleting a typed track asks whether it was allocated, and a stop can be undone', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await shop.addTrack({ prefix: 'CD' });
   await shop.issue();
   await page.goto('/tracks');
@@ -210,7 +214,7 @@ test('stopping or deleting a typed track asks whether it was allocated, and a st
 });
 
 test('a cashier sees the tracks and cannot change them', async () => {
-  const { page } = await openAppAs('cashier');
+  const { page } = await openAppAs('cashier', { path: null });
   await page.goto('/tracks');
   await group(page, 'AB10000000–AB10000499').waitFor();
   expect(await button(page, /Import|Add track|Delete|Set first/).count()).toBe(0);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import type { Role } from '@einvoice/core/api/key';
 import type { Result, RunOptions } from 'axe-core';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { inject, onTestFinished } from 'vitest';
@@ -27,7 +28,10 @@ export interface PageOptions extends BrowserContextOptions {
 }
 
 export interface AppOptions extends TestShopOptions, PageOptions {
-  path?: string;
+  /** With null, the app is not loaded until the test's own `page.goto`. */
+  path?: string | null;
+  /** Connects with a key of this role, named after it, in place of the owner's. */
+  role?: Role;
   /** Without it, the app is freshly installed. */
   connected?: boolean;
 }
@@ -77,18 +81,30 @@ export async function connect(page: Page, key: string) {
 }
 
 /** Stores what Connection Setup would, which spares the test one load of the app. */
-async function storeConnection(page: Page, serverUrl: string, shop: TestShop) {
-  const health = await shop.get('/v1/health');
-  const connection = { id: randomUUID(), serverUrl, apiKey: shop.key, health };
+async function storeConnection(page: Page, serverUrl: string, shop: TestShop, role?: Role) {
+  const apiKey = role ? await shop.addKey(role, role) : shop.key;
+  const health = await shop.ask('GET', '/v1/health', undefined, {
+    authorization: `Bearer ${apiKey}`,
+  });
+  const connection = { id: randomUUID(), serverUrl, apiKey, health };
   await page.goto('/icon.svg');
   await page.evaluate(plant, { secrets: { connection } });
 }
 
 async function visit(url: string, shop: TestShop, options: AppOptions) {
-  const { path = '/', connected = true, env, now, track, turnkeyDatabase, ...device } = options;
+  const {
+    path = '/',
+    connected = true,
+    role,
+    env,
+    now,
+    track,
+    turnkeyDatabase,
+    ...device
+  } = options;
   const page = await openPage(url, device);
-  if (connected) await storeConnection(page, url, shop);
-  await page.goto(path);
+  if (connected) await storeConnection(page, url, shop, role);
+  if (path) await page.goto(path);
   return page;
 }
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Role } from '@einvoice/core/api/key';
 import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
-import { connect, openApp, type AppOptions } from './browser';
+import { openApp, type AppOptions } from './browser';
 
 /** A track, message, key or other block that has a name of its own. */
 export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
@@ -16,11 +16,7 @@ export const confirm = (page: Page, name: string) => press(page.getByRole('dialo
 export const expectText = (locator: Locator) =>
   expect.poll(async () => (await locator.innerText()).replace(/\s+/g, ' '));
 
-export async function openAppAs(role: Role, options: AppOptions = {}) {
-  const app = await openApp({ ...options, connected: false });
-  await connect(app.page, await app.shop.addKey(role, role));
-  return app;
-}
+export const openAppAs = (role: Role, options: AppOptions = {}) => openApp({ ...options, role });
 
 export async function download(page: Page, name: string | RegExp) {
   const [file] = await Promise.all([
