@@ -38,7 +38,9 @@ export interface AppOptions extends TestShopOptions, PageOptions {
 
 /** A test shop with a printer, serving the production web build behind a front door. */
 export async function openSite(options: TestShopOptions = {}) {
-  const shop = await openPrintShop({ ...options, webDir: inject('webDir') });
+  // Tests move the loop with `transmit`, so its own passes can be few.
+  const env = { TURNKEY_POLL_MS: '2000', ...options.env };
+  const shop = await openPrintShop({ ...options, env, webDir: inject('webDir') });
   const door = new FrontDoor(await shop.listen());
   onTestFinished(() => door.close());
   return { shop, door, printer: shop.printer, url: await door.open() };
@@ -46,7 +48,10 @@ export async function openSite(options: TestShopOptions = {}) {
 
 let sharedBrowser: Promise<Browser> | undefined;
 
-/** Tests share a Chromium, which ends with their worker. Only flags call for another. */
+/**
+ * Tests share a Chromium, which ends with their worker. One with flags starts its own, and not the
+ * headless shell, in which the camera tests fail.
+ */
 async function openBrowser(args?: string[]) {
   if (!args) return (sharedBrowser ??= launchLightChromium());
   const browser = await launchChromium(args);

@@ -2,7 +2,7 @@ import { BaseSequencer } from 'vitest/node';
 import type { Reporter, TestModule, TestSpecification } from 'vitest/node';
 
 /** Vitest learns durations from the last run, and a fresh clone has had none. */
-const LONGEST = /\/(faults|overload|endpoints|webhooks|mail|ios-bundle|accessibility)\.test\.ts$/;
+const LONGEST = /\/(faults|overload|endpoints|webhooks|ios-bundle|accessibility|proof)\.test\.ts$/;
 
 /** A worker serves one project, so each project's files stay together. The shortest files end it. */
 const PROJECTS = ['node', 'acceptance', 'isolated'];
