@@ -41,6 +41,7 @@ export const forSellerWithId = async (server: ServerContext, id: number): Promis
     ? forFirstSeller(server)
     : forSeller(server, await server.store.sellers.get(id));
 
+/** The first seller comes first. */
 export async function forAllSellers(server: ServerContext): Promise<Context[]> {
   const others = (await server.store.sellers.all()).filter(({ id }) => id !== FIRST_SELLER_ID);
   return [forFirstSeller(server), ...others.map((seller) => forSeller(server, seller))];

@@ -22,7 +22,7 @@ const FACTS = /* sql */ `
     'off' not in (current_setting('fsync'), current_setting('synchronous_commit')) as is_durable,
     current_setting('autovacuum')::boolean as is_vacuumed,
     has_database_privilege(current_database(), 'create')
-      and has_schema_privilege('public', 'create') as may_create,
+      and has_schema_privilege(current_schema(), 'create') is true as may_create,
     array(select name::text from pg_available_extensions) as extensions,
     now()
 `;

@@ -1,3 +1,4 @@
+import { once, type EventEmitter } from 'node:events';
 import type { Knex } from 'knex';
 import { isLostRace } from './errors';
 import { ANSWER_WITHIN_MS } from './pool';
@@ -27,27 +28,36 @@ export async function retryLostRaces<Result>(work: () => Promise<Result>): Promi
   return work();
 }
 
+type Work<Result> = (trx: Knex.Transaction) => Promise<Result>;
+
+const limited =
+  <Result>(work: Work<Result>, { maxPauseMs = 15_000 }: TransactionOptions = {}): Work<Result> =>
+  async (trx) => {
+    const limits = trx.raw(`set local lock_timeout = ${LOCK_WAIT_MS};
+      set local idle_in_transaction_session_timeout = ${maxPauseMs}`);
+    // `then` sends the limits at once, so that they go ahead of the work in the same round trip.
+    return (await Promise.all([limits.then(), work(trx)]))[1];
+  };
+
 /**
  * Our code takes a lock and then reads what the lock guards. That sees the last holder's writes
  * only in `read committed`, so the database's own default is not relied on.
  */
-export function transact<Result>(
+export const transact = <Result>(
   db: Knex,
-  work: (trx: Knex.Transaction) => Promise<Result>,
-  { maxPauseMs = 15_000 }: TransactionOptions = {},
-): Promise<Result> {
-  const limits = `set local lock_timeout = ${LOCK_WAIT_MS};
-    set local idle_in_transaction_session_timeout = ${maxPauseMs}`;
-  async function limited(trx: Knex.Transaction): Promise<Result> {
-    // `then` sends the limits at once, so that they go ahead of the work in the same round trip.
-    const [, result] = await Promise.all([trx.raw(limits).then(), work(trx)]);
-    return result;
-  }
-  return retryLostRaces(() => db.transaction(limited, { isolationLevel: 'read committed' }));
-}
+  work: Work<Result>,
+  options?: TransactionOptions,
+): Promise<Result> =>
+  retryLostRaces(() =>
+    db.transaction(limited(work, options), { isolationLevel: 'read committed' }),
+  );
 
 /** Every query of `read` sees the database as of one moment, and none takes a lock. */
-export const inSnapshot = <Result>(
-  db: Knex,
-  read: (trx: Knex.Transaction) => Promise<Result>,
-): Promise<Result> => db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+export const inSnapshot = <Result>(db: Knex, read: Work<Result>): Promise<Result> =>
+  db.transaction(limited(read), { isolationLevel: 'repeatable read', readOnly: true });
+
+/** A stream of rows does not fail when its connection is cut. It waits for ever, so race it with this. */
+export async function untilCut(trx: Knex.Transaction): Promise<never> {
+  const connection = (await (trx.client as Knex.Client).acquireConnection()) as EventEmitter;
+  throw ((await once(connection, 'error')) as [Error])[0];
+}

@@ -90,8 +90,10 @@ export async function reportBlanks(
 ): Promise<void> {
   await trx.tracks.lockPeriods([period]);
   const blanks = blankNumbers(await labelPeriod(trx, period), ({ state }) => state === 'sealed');
-  for (const report of await trx.blankReports.of(period)) {
-    await revise(context, trx, await trx.messages.lockOne(report.messageId), report, blanks);
+  const reports = await trx.blankReports.of(period);
+  for (const message of await trx.messages.lock(reports.map(({ messageId }) => messageId))) {
+    const report = reports.find(({ messageId }) => messageId === message.id);
+    if (report) await revise(context, trx, message, report, blanks);
   }
   for (const blank of blanks) await reportNumbers(context, trx, blank);
 }

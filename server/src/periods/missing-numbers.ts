@@ -1,5 +1,5 @@
 import { splitNumber } from '@einvoice/core/invoice-number';
-import { invalidField } from '@einvoice/core/refusal';
+import { invalidField, Refusal } from '@einvoice/core/refusal';
 import { tidyCode } from '@einvoice/core/text';
 import { contains, rangeLabel, type Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
@@ -26,26 +26,26 @@ export async function settleMissingNumbers(
       'Must have the letters of the first, and not be below it.',
     );
   }
-  return store.transaction(async (trx) => {
-    const periods = new Set((await trx.tracks.withPrefix(prefix)).map(({ period }) => period));
-    await trx.tracks.lockPeriods([...periods]);
-    const missing = [];
-    for (const period of periods) missing.push(...missingNumbers(await labelPeriod(trx, period)));
-
-    const found = missing.find(
-      (range) => range.prefix === prefix && contains(range, { startNo, endNo }),
+  const missing = [];
+  for (const period of new Set(
+    (await store.tracks.withPrefix(prefix)).map((track) => track.period),
+  )) {
+    missing.push(...missingNumbers(await store.snapshot((tables) => labelPeriod(tables, period))));
+  }
+  const found = missing.find(
+    (range) => range.prefix === prefix && contains(range, { startNo, endNo }),
+  );
+  if (!found) {
+    const known =
+      missing.slice(0, 20).map(rangeLabel).join(', ') || `none that begin with ${prefix}`;
+    throw new Refusal(
+      'invalid_input',
+      `Not all of these numbers are missing. Missing are: ${known}.`,
     );
-    if (!found) {
-      const known =
-        missing.slice(0, 20).map(rangeLabel).join(', ') || `none that begin with ${prefix}`;
-      throw invalidField(
-        'numbers',
-        'outside_range',
-        `Not all of these are missing. Missing are: ${known}.`,
-      );
-    }
+  }
+  await store.transaction(async (trx) => {
     await trx.lostNumbers.add([{ trackId: found.trackId, startNo, endNo, blank: as === 'blank' }]);
     await trx.blankChanges.add(found.period);
-    return { period: found.period, prefix, startNo, endNo };
   });
+  return { period: found.period, prefix, startNo, endNo };
 }

@@ -34,16 +34,13 @@ async function readExceptions(store: Tables, period: string): Promise<Map<TrackR
   for (const track of tracks) {
     const itsDropped = allDropped.filter((range) => overlaps(track, range));
     const declared = lost.filter(({ trackId }) => trackId === track.id);
-    const sentByOthers = await store.foreignNumbers.in(track);
-    const accepted = sentByOthers[0]
-      ? await store.foreignNumbers.in(track, { acceptedOnly: true })
-      : [];
+    const accepted = await store.foreignNumbers.in(track, { acceptedOnly: true });
     exceptions.set(track, {
       dropped: itsDropped,
       declaredUsed: declared.filter(({ blank }) => !blank),
       declaredBlank: declared.filter(({ blank }) => blank),
       acceptedFromOthers: [...accepted, ...itsDropped.filter(({ isDuplicate }) => isDuplicate)],
-      sentByOthers,
+      sentByOthers: track.foreign,
     });
   }
   return exceptions;
@@ -67,7 +64,9 @@ export async function labelPeriodQuickly(store: Tables, period: string): Promise
   const counts = await store.invoiceTallies.countsByTrack([period]);
   const labelled: TrackNumbers[] = [];
   for (const [track, records] of await readExceptions(store, period)) {
-    const unexplained = rangesLabelled(labelTrack(track, { ...records, invoices: [] }), 'missing');
+    // Another system may also have used a number that we drew, so that explains nothing here.
+    const bare = labelTrack(track, { ...records, invoices: [], acceptedFromOthers: [] });
+    const unexplained = rangesLabelled(bare, 'missing');
     const invoices = [...unexplained, ...records.dropped];
     if ((counts.get(track.id) ?? 0) !== countNumbers(invoices)) return labelPeriod(store, period);
     labelled.push({ track, ranges: labelTrack(track, { ...records, invoices }) });

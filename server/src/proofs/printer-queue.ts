@@ -12,8 +12,8 @@ export function createPrinterQueue(): PrinterQueue {
 
   return (printer, job) => {
     const ahead = lastInLine.get(printer.name);
-    const turn = Promise.race([ahead, setTimeout(MAX_WAIT_MS, 'too late', { ref: false })]);
-    const result = turn.then((outcome) => {
+    const wait = Promise.race([ahead, setTimeout(MAX_WAIT_MS, 'too late', { ref: false })]);
+    const result = wait.then((outcome) => {
       if (outcome === 'too late') throw unreachable(printer, 'busy');
       return job();
     });

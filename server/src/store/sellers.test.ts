@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { ENDPOINTS } from '@einvoice/core/api/endpoints';
 import { describe, expect, it } from 'vitest';
 import { pdfText } from '../../../test/support/paper';
+import { runCli } from '../../../test/support/processes';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import * as turnkey from '../transmission/test/support';
 
@@ -169,6 +170,22 @@ describe('a second seller', () => {
     });
     expect(await shop.invoice(ours.id)).toMatchObject({ transmission: 'taken' });
     expect(await turnkey.alertOf(shop, 'unknown_number')).toBeUndefined();
+  });
+
+  it('keeps its own numbers through a restore', async () => {
+    const shop = await openShop({ env });
+    const branch = await addBranch(shop);
+    await branch.post('/v1/tracks', branchTrack);
+    await branch.post('/v1/invoices', sale());
+    await shop.loop.run();
+    for (const table of ['attempts', 'messages', 'events', 'invoices', 'tracks']) {
+      await shop.db(table).whereNot({ sellerId: 1 }).delete();
+    }
+    expect((await branch.call('POST', '/v1/invoices', sale())).json().code).toBe('database_behind');
+
+    expect((await runCli(shop.env, 'restore', 'reconcile')).output).toContain('F0401 AB10000500');
+    expect(await branch.post('/v1/invoices', sale())).toMatchObject({ number: 'AB10000501' });
+    expect((await shop.get('/v1/tracks')).items).toMatchObject([{ nextNo: 10_000_000 }]);
   });
 });
 

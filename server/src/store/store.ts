@@ -1,7 +1,7 @@
 import type { Knex } from 'knex';
 import type { Database } from '../db/database';
 import { takeLock, unlessRunningElsewhere, type LockName } from '../db/locks';
-import { inSnapshot, transact, type TransactionOptions } from '../db/transaction';
+import { inSnapshot, transact, untilCut, type TransactionOptions } from '../db/transaction';
 import { AllowanceTallies } from './allowance-tallies';
 import { Allowances } from './allowances';
 import { AllApiKeys, ApiKeys } from './api-keys';
@@ -116,7 +116,8 @@ function storeOver<Its>(database: Database, tablesOn: (db: Knex) => Its): Its & 
         options,
       ),
     snapshot: (read) => inSnapshot(db, (trx) => read(tablesOn(trx))),
-    longSnapshot: (read) => inSnapshot(longRunning, (trx) => read(tablesOn(trx))),
+    longSnapshot: (read) =>
+      inSnapshot(longRunning, (trx) => Promise.race([read(tablesOn(trx)), untilCut(trx)])),
     unlessRunningElsewhere: (name, work) => unlessRunningElsewhere(db, name, work),
     ping: async () => void (await db.raw('select')),
     ofSeller: (sellerId) => storeOver(database, (on) => sellerTables(on, sellerId)),

@@ -143,15 +143,9 @@ export class Tracks extends SellerTable<'tracks'> {
   }
 }
 
-/** For STATE_DIR and the clock, which all sellers share. */
+/** For the clock, which all sellers share. */
 export class AllTracks extends SharedTable<'tracks'> {
   protected readonly name = 'tracks';
-
-  progressIn(periods: string[]): Promise<(Allocation & { nextNo: number })[]> {
-    return this.rows()
-      .whereIn('period', periods)
-      .select('period', 'prefix', 'startNo', 'endNo', 'nextNo');
-  }
 
   async redateSalesAfter(limit: Date, now: Date): Promise<void> {
     await this.rows()

@@ -55,9 +55,8 @@ const confirm = async (
 
 /** The tracks in a range's way. A typed one that sticks out loses any end that is not ours. */
 async function tracksIn(trx: Transaction, range: Allocation): Promise<TrackRow[]> {
-  for (const track of await trx.tracks.lockPeriods([range.period])) {
-    const sticksOut = overlaps(track, range) && !contains(range, track);
-    if (!sticksOut || track.deleted || track.source !== 'typed') continue;
+  for (const track of await trx.tracks.overlapping(range, { deleted: false })) {
+    if (contains(range, track) || track.source !== 'typed') continue;
     const ownEnd = track.allocated ? track.lastNo : track.nextNo - 1;
     if (track.startNo <= ownEnd && ownEnd < track.endNo) {
       await trx.tracks.update(track, { endNo: ownEnd, lastNo: ownEnd });
@@ -109,6 +108,7 @@ export async function importTracks(
   const earliest = periodOf(source === 'e0501' ? await trustedNow(context) : now);
   return store.transaction(async (trx) => {
     await trx.lock('tracks');
+    await trx.tracks.lockPeriods([...new Set(ranges.map(({ period }) => period))]);
     const booklets = await trx.tracks.recovered();
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
     for (const { row, ...range } of ranges) {

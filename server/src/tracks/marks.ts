@@ -5,7 +5,8 @@ import { promisify } from 'node:util';
 import type { TrackPart } from '@einvoice/core/api/track';
 import { eightDigits } from '@einvoice/core/invoice-number';
 import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
-import type { ServerContext } from '../context';
+import type { Context } from '../context';
+import { FIRST_SELLER_ID } from '../store/sellers';
 
 // Each track has a file in STATE_DIR that lists the highest numbers given out. Servers only ever
 // append to it, so several can share it and none can lower it.
@@ -30,10 +31,11 @@ const TAIL_BYTES = 4096;
 
 const append = promisify(appendFile);
 
-const marksDir = ({ settings, installation }: ServerContext): string =>
-  join(settings.stateDir, installation.id);
+/** A mark does not name its seller, so each further seller has a folder of its own. */
+const marksDir = ({ settings, installation, seller }: Context): string =>
+  join(settings.stateDir, installation.id, seller.id === FIRST_SELLER_ID ? '' : seller.taxId);
 
-export async function writeMark(context: ServerContext, mark: Mark): Promise<void> {
+export async function writeMark(context: Context, mark: Mark): Promise<void> {
   const name = [mark.period, mark.prefix, mark.startNo, mark.endNo].join('-');
   // Only the write waits for the disk, so only the write is worth waking a thread for.
   const file = openSync(join(marksDir(context), name), 'as');
@@ -47,7 +49,7 @@ async function readHighest(path: string): Promise<number> {
   return Math.max(...(buffer.toString().match(/\d{8}/g) ?? []).map(Number));
 }
 
-export async function readMarks(context: ServerContext): Promise<Mark[]> {
+export async function readMarks(context: Context): Promise<Mark[]> {
   const dir = marksDir(context);
   await mkdir(dir, { recursive: true });
   const files = (await readdir(dir)).map((name) => FILE_NAME.exec(name)).filter((file) => !!file);

@@ -2,35 +2,38 @@ import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
 import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps } from '@einvoice/core/tracks/track';
-import type { ServerContext } from '../context';
-import type { SharedTables } from '../store/store';
+import { forAllSellers, type Context, type ServerContext } from '../context';
+import type { Tables } from '../store/store';
 import type { TrackRow } from '../store/tracks';
 import { isFileError } from '../turnkey/fs-errors';
 import { markOf, readMarks, writeMark, type Mark } from './marks';
 
 /** The marks of numbers that were given out, and that the database does not know. */
 export async function findMarksAhead(
-  context: ServerContext,
-  store: SharedTables = context.store,
+  context: Context,
+  store: Tables = context.store,
 ): Promise<Mark[]> {
   // A mark is written after its commit, so reading the marks first can raise no false alarm.
   const marks = await readMarks(context);
-  const tracks = await store.allSellers.tracks.progressIn([
-    ...new Set(marks.map(({ period }) => period)),
-  ]);
+  const tracks = await store.tracks.of([...new Set(marks.map(({ period }) => period))]);
   return marks.filter(({ period, prefix, highestNo }) => {
     const highest = { period, prefix, startNo: highestNo, endNo: highestNo };
     return !tracks.some((track) => overlaps(track, highest) && track.nextNo > highestNo);
   });
 }
 
-export const isDatabaseBehind = async (context: ServerContext): Promise<boolean> =>
-  (await findMarksAhead(context)).length > 0;
+/** A restore turns all sellers back, so any one's marks show it. */
+export async function isDatabaseBehind(server: ServerContext): Promise<boolean> {
+  for (const context of await forAllSellers(server)) {
+    if ((await findMarksAhead(context)).length > 0) return true;
+  }
+  return false;
+}
 
 /** Stops whatever could use or report a number twice after an old backup was restored. */
 export async function refuseIfBehind(
-  context: ServerContext,
-  store: SharedTables = context.store,
+  context: Context,
+  store: Tables = context.store,
 ): Promise<void> {
   const [mark] = await findMarksAhead(context, store);
   if (!mark) return;
@@ -43,7 +46,7 @@ export async function refuseIfBehind(
 
 interface RestoreGuard {
   /** Call it just before drawing. */
-  check(store: SharedTables): Promise<void>;
+  check(store: Tables): Promise<void>;
   /** Call it after the commit, before replying. */
   note(tracks: TrackRow[]): Promise<void>;
 }
@@ -51,7 +54,7 @@ interface RestoreGuard {
 // No restore is quicker than this, so a burst of sales need not read the marks for each one.
 const TRUSTED_MS = 100;
 
-export function createRestoreGuard(context: ServerContext): RestoreGuard {
+export function createRestoreGuard(context: Context): RestoreGuard {
   const noted = new Map<string, number>();
   let latest: TrackRow[] = [];
   let checkedAt = -Infinity;
@@ -73,7 +76,7 @@ export function createRestoreGuard(context: ServerContext): RestoreGuard {
     }
   }
 
-  async function check(store: SharedTables): Promise<void> {
+  async function check(store: Tables): Promise<void> {
     if (performance.now() - checkedAt < TRUSTED_MS) return;
     await refuseIfBehind(context, store).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.

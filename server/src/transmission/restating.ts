@@ -2,6 +2,7 @@ import { uploadDueAt } from '@einvoice/core/deadline';
 import { checkReason } from '@einvoice/core/invoices/voiding';
 import { invalidField } from '@einvoice/core/refusal';
 import { latest } from '@einvoice/core/time';
+import { isDuplicate } from '@einvoice/core/transmission/error-advice';
 import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import type { Clock, Context } from '../context';
 import { readDocument, updateDocument } from '../outbox/documents';
@@ -56,7 +57,11 @@ export async function restate(
   for (const message of messages) await restateCancellation(trx, message, context.clock, newReason);
 
   // An invoice or an allowance may have failed for the seller's name or address, so it takes today's.
-  const issues = messages.filter(({ type }) => isIssue(type));
+  // One that the platform may have already stays as it was sent.
+  const issues = messages.filter(
+    ({ type, state, rejectCode }) =>
+      isIssue(type) && state === 'failed' && !isDuplicate(rejectCode),
+  );
   const ids = issues.flatMap(({ invoiceId, allowanceId }) => allowanceId ?? invoiceId ?? []);
   await trx.invoices.restateSeller(ids, detailsOf(context.seller));
   await trx.allowances.restateSeller(ids, detailsOf(context.seller));

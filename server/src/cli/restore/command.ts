@@ -2,6 +2,7 @@ import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
+import { forAllSellers } from '../../context';
 import { withContext } from '../with-context';
 import { reconcile, type Reconciliation } from './reconcile';
 import { recoveredDir } from './unknown-files';
@@ -35,7 +36,9 @@ restoreCommand
   .option('--through <numbers...>', "each track's last used number, where no file shows it")
   .action(({ through }: { through?: string[] }) =>
     withContext(async (context) => {
-      const report = describe(await reconcile(context, through));
+      let report = describe(await reconcile(context, through));
+      for (const other of (await forAllSellers(context)).slice(1))
+        report += describe(await reconcile(other));
       if (!report)
         return console.log('The database knows every number and message. Nothing to do.');
       await appendFile(join(recoveredDir(context), 'report.txt'), report);

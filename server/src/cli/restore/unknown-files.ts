@@ -15,6 +15,9 @@ export interface UnknownFile {
   copy: string;
 }
 
+/** In each of our messages, the first of these elements has the seller's tax ID. */
+const SELLER = /<(?:Identifier|SellerId|BranchBan)>(\d{8})</;
+
 export const recoveredDir = ({ settings }: Context): string => join(settings.stateDir, 'recovered');
 
 function fateOf(dir: string, path: string): UnknownFile['fate'] {
@@ -23,7 +26,7 @@ function fateOf(dir: string, path: string): UnknownFile['fate'] {
   return isInErrorFolder(path) ? 'refused by Turnkey' : 'handed to Turnkey';
 }
 
-/** Finds, and keeps copies of, our files in Turnkey's folders that the database does not know. */
+/** Finds, and keeps copies of, the seller's files in Turnkey's folders that the database does not know. */
 export async function recoverUnknownFiles(context: Context): Promise<UnknownFile[]> {
   const { dir } = context.settings.turnkey;
   const paths = new Map<string, string>();
@@ -40,7 +43,10 @@ export async function recoverUnknownFiles(context: Context): Promise<UnknownFile
   const files: UnknownFile[] = [];
   for (const [id, path] of paths) {
     const [type, reference] = basename(path).split('-') as [MessageType, string];
-    if (await adoptFile(context, { id, type, reference }, await readFile(path, 'utf8'))) continue;
+    const xml = await readFile(path, 'utf8');
+    // A file that was cut short names nobody, and goes into the first seller's report.
+    if ((SELLER.exec(xml)?.[1] ?? context.settings.seller.taxId) !== context.seller.taxId) continue;
+    if (await adoptFile(context, { id, type, reference }, xml)) continue;
     const copy = join(recoveredDir(context), basename(path));
     await copyFile(path, copy);
     files.push({ type, reference, fate: fateOf(dir, path), copy });

@@ -153,19 +153,19 @@ export const sellers = /* sql */ `
 
   -- A document keeps the seller's name and address as issued. For those that exist, the XML that
   -- went to the platform has them: the seller's are the first of each element.
-  create function pg_temp.first_text(xml text, element text) returns text language sql immutable
+  create function first_text(xml text, element text) returns text language sql immutable
   return replace(replace(replace(replace(replace(replace(
     split_part(split_part(xml, '</' || element || '>', 1), '<' || element || '>', 2),
     '&lt;', '<'), '&gt;', '>'), '&quot;', '"'), '&apos;', ''''), '&#13;', chr(13)), '&amp;', '&');
 
   -- One that has no XML yet gets empty texts, which the server fills in as it starts.
-  create temporary table as_issued on commit drop as
+  create unlogged table as_issued as
   select distinct on (1) coalesce(allowance_id, invoice_id) as id,
-    coalesce(pg_temp.first_text(xml, 'Name'), '') as name,
-    coalesce(pg_temp.first_text(xml, 'Address'), '') as address
+    coalesce(first_text(xml, 'Name'), '') as name,
+    coalesce(first_text(xml, 'Address'), '') as address
   from messages left join attempt_files on attempt_files.id = attempt_id
   where type in ('F0401', 'G0401') order by 1, position desc;
-  drop function pg_temp.first_text;
+  drop function first_text;
 
   -- Most have the same, and get it as a default, so that only the others are rewritten.
   do $$
@@ -185,4 +185,5 @@ export const sellers = /* sql */ `
       );
     end loop;
   end $$;
+  drop table as_issued;
 `;

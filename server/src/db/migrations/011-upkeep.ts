@@ -3,9 +3,16 @@ export const upkeep = /* sql */ `
   drop index invoices_by_text;
   drop function trigrams, trigrams_holding;
   create extension if not exists pg_trgm;
-  -- Without a list of pending entries, which every search would have to read through.
-  create index invoices_by_text on invoices using gin (buyer_tax_id gin_trgm_ops, order_id gin_trgm_ops)
-    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
+  -- The extension may have been there already, in a schema of its own. Without fastupdate, the index
+  -- has no list of pending entries that every search would have to read through.
+  do $$ begin
+    execute format(
+      'create index invoices_by_text on invoices
+       using gin (buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops) with (fastupdate = off)
+       where buyer_tax_id is not null or order_id is not null',
+      (select extnamespace::regnamespace from pg_extension where extname = 'pg_trgm')
+    );
+  end $$;
 
   -- The server deletes no invoice. If anybody else does, its number must show as missing.
   create trigger tally_deleted after delete on invoices referencing old table as changed

@@ -57,6 +57,24 @@ describe('downloads', () => {
     await expect(text(stream)).rejects.toThrow('invalid input syntax');
   });
 
+  it('fail when their connection is cut in the middle of the rows, and leave room for the next', async () => {
+    const shop = await openShopWithInvoice();
+    for (let cuts = 0; cuts < 2; cuts += 1) {
+      await shop.db.transaction(async (trx) => {
+        await trx.raw('lock invoices');
+        const failure = expect(text(await download(shop.context, manyLines))).rejects.toThrow(
+          /connection/,
+        );
+        const cut = () =>
+          shop.db.raw(`select pg_terminate_backend(pid) from pg_stat_activity
+            where datname = current_database() and wait_event_type = 'Lock'`);
+        await expect.poll(cut).toHaveLength(1);
+        await failure;
+      });
+    }
+    expect(await text(await download(shop.context, manyLines))).toBe(whole);
+  });
+
   it('stop reading when the reader leaves', async () => {
     const shop = await openShopWithInvoice();
     const stream = await download(shop.context, async function* (store) {

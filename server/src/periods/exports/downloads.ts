@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
 import { onePerServer, type Context } from '../../context';
 import { busy } from '../../http/problems';
@@ -28,9 +28,10 @@ export async function download(context: Context, text: Export): Promise<Readable
     spool.destroy();
     throw busy();
   }
+  // If the database goes silent, the client's leaving still ends the snapshot.
+  const fill = (store: Tables): Promise<void> =>
+    Promise.race([pipeline(text(store), spool), finished(spool)]);
   // A failure cuts the download off, so that half a file is never taken for a whole one.
-  limit(() => context.store.longSnapshot((store) => pipeline(text(store), spool))).catch(
-    (error: Error) => spool.destroy(error),
-  );
+  limit(() => context.store.longSnapshot(fill)).catch((error: Error) => spool.destroy(error));
   return spool;
 }
