@@ -13,6 +13,10 @@ export const upkeep = /* sql */ `
       (select extnamespace::regnamespace from pg_extension where extname = 'pg_trgm')
     );
   end $$;
+  -- pg_trgm is no help with fewer than three letters or digits in a row. This finds single characters.
+  create index invoices_by_character on invoices
+    using gin (string_to_array(lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '')), null))
+    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
 
   -- The server deletes no invoice. If anybody else does, its number must show as missing.
   create trigger tally_deleted after delete on invoices referencing old table as changed

@@ -28,6 +28,8 @@ interface Term {
   fragment: Fragment | null;
   inCode: string | null;
   inText: string;
+  code: string;
+  text: string;
 }
 
 type Found = { position: number }[];
@@ -36,6 +38,14 @@ type Found = { position: number }[];
 const NEWEST = 1000;
 
 const MATCHES_TEXT = 'buyer_tax_id like :inCode or order_id ilike :inText';
+
+// As in the index invoices_by_character.
+const CHARACTERS =
+  "string_to_array(lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '')), null)";
+const HAS_ITS_CHARACTERS = `(${CHARACTERS} @> string_to_array(lower(:text), null)
+  or ${CHARACTERS} @> string_to_array(lower(:code), null))`;
+
+const hasTrigram = ({ text }: Term): boolean => /[a-z\d]{3}/i.test(text);
 
 const containing = (text: string): string => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -46,6 +56,8 @@ function readTerm(q: string): Term {
     fragment: isPart ? { letters, digits } : null,
     inCode: isPart ? containing(code) : null,
     inText: containing(q.trim()),
+    code,
+    text: q.trim(),
   };
 }
 
@@ -97,7 +109,7 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
     limit: number,
   ): Promise<Found | null> {
     // Two digits end one number in every hundred, so reading that far fills the page.
-    const depth = /^%\d\d%$/.test(term.inText) ? 100 * limit : NEWEST;
+    const depth = /^\d\d$/.test(term.code) ? 100 * limit : NEWEST;
     const rows = await this.sql<{ position: number; place: number }>(
       `select position, place from (
          select *, row_number() over (order by position desc rows current row) as place
@@ -122,11 +134,14 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
 
   /** Materialized, or the planner may walk through all the invoices in the hope of an early match. */
   private byText(invoices: Query<InvoiceRow>, term: Term, limit: number): Promise<Found> {
+    const likely = hasTrigram(term)
+      ? invoices
+      : invoices.clone().whereRaw(HAS_ITS_CHARACTERS, { ...term });
     return this.sql(
       `with matches as materialized (
          select position from :invoices as filtered where seller_id = :sellerId and (${MATCHES_TEXT})
        ) select position from matches order by position desc limit :limit`,
-      { ...term, invoices, limit },
+      { ...term, invoices: likely, limit },
     );
   }
 }
