@@ -6,7 +6,10 @@ import { LongestFirst, SlowestFiles } from './test/support/schedule.ts';
 
 const ALL = '{server/src,dev,test}/**/*.test.ts';
 const ON_WEB_BUILD = ['test/acceptance/**/*.test.ts', 'test/native/web-bundle.test.ts'];
+// A mock does not reach the modules that an earlier file has loaded.
 const MOCKING = globSync(ALL).filter((file) => readFileSync(file, 'utf8').includes('vi.mock('));
+// A fault run that times out goes on trading until its process ends.
+const ISOLATED = [...MOCKING, 'test/faults/faults.test.ts'];
 
 export default defineConfig({
   test: {
@@ -29,11 +32,10 @@ export default defineConfig({
         test: {
           name: 'node',
           include: [ALL],
-          exclude: [...defaultExclude, 'test/deployment/**', ...ON_WEB_BUILD, ...MOCKING],
+          exclude: [...defaultExclude, 'test/deployment/**', ...ON_WEB_BUILD, ...ISOLATED],
         },
       },
-      // A mock does not reach the modules that an earlier file has loaded.
-      { extends: true, test: { name: 'isolated', include: MOCKING, isolate: true } },
+      { extends: true, test: { name: 'isolated', include: ISOLATED, isolate: true } },
       {
         extends: true,
         test: {

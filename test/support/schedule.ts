@@ -2,10 +2,10 @@ import { BaseSequencer } from 'vitest/node';
 import type { Reporter, TestModule, TestSpecification } from 'vitest/node';
 
 /** Vitest learns durations from the last run, and a fresh clone has had none. */
-const LONGEST = /\/(faults|overload|endpoints|webhooks|ios-bundle|accessibility|proof)\.test\.ts$/;
+const LONGEST = /\/(faults|overload|endpoints|webhooks|accessibility|proof)\.test\.ts$/;
 
-/** A worker serves one project, so each project's files stay together. The shortest files end it. */
-const PROJECTS = ['node', 'acceptance', 'isolated'];
+/** A worker serves one project, so each project's files stay together. */
+const PROJECTS = ['isolated', 'node', 'acceptance'];
 
 const REPORTED = 10;
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { labelTrack } from './labels';
 
 const track = { startNo: 0, endNo: 499, firstNo: 0, lastNo: 499, nextNo: 60, allocated: true };

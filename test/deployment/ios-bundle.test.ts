@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ROOT } from '../../dev/processes';
+import { isDevOrTest, ownSources, reactNative, readJson, run } from '../native/tools';
 import { scratchFolder } from '../support/scratch';
-import { isDevOrTest, ownSources, reactNative, readJson, run } from './tools';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const COMPILERS = {
