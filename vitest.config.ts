@@ -13,9 +13,8 @@ const ISOLATED = [...MOCKING, 'test/faults/faults.test.ts'];
 
 export default defineConfig({
   test: {
-    // Tests often wait, so there are more workers than cores. But each runs servers of its own, and
-    // PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(Math.floor(availableParallelism() * 1.5), 6),
+    // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 6),
     // A worker loads the server and starts Chromium once, for all its files.
     isolate: false,
     globalSetup: ['test/support/setup/template-database.ts', 'test/support/setup/server-build.ts'],

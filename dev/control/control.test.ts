@@ -16,6 +16,8 @@ async function setUp() {
 
 async function openControls(url: string) {
   const page = await openPage(url, { size: 'desktop' });
+  // Reset answers only when a whole new sample shop has traded.
+  page.setDefaultTimeout(90_000);
   await page.goto('/dev');
   const press = (name: string) =>
     Promise.all([page.waitForEvent('load'), page.getByRole('button', { name }).click()]);
@@ -51,20 +53,25 @@ test('pauses Turnkey and rejects an invoice, and typed text stays text', async (
   await page.getByText('<TotalAmount>105</TotalAmount>').waitFor();
 });
 
-test('leaves two numbers, and a reset undoes it but keeps the key', async () => {
-  const playground = await setUp();
-  const { press } = await openControls(playground.url);
-  const headers = { authorization: `Bearer ${playground.shop.key}` };
-  const sell = async () => (await playground.shop.call('POST', '/v1/invoices', sale())).statusCode;
+test(
+  'leaves two numbers, and a reset undoes it but keeps the key',
+  { timeout: 180_000 },
+  async () => {
+    const playground = await setUp();
+    const { press } = await openControls(playground.url);
+    const headers = { authorization: `Bearer ${playground.shop.key}` };
+    const sell = async () =>
+      (await playground.shop.call('POST', '/v1/invoices', sale())).statusCode;
 
-  await press('Leave two');
-  expect([await sell(), await sell(), await sell()]).toEqual([201, 201, 409]);
+    await press('Leave two');
+    expect([await sell(), await sell(), await sell()]).toEqual([201, 201, 409]);
 
-  await press('Reset');
-  const list = `${playground.url}/v1/invoices?period=${periodOf(new Date())}`;
-  expect(await (await fetch(list, { headers })).json()).toMatchObject({ items: [] });
-  expect(await sell()).toBe(201);
-});
+    await press('Reset');
+    const list = `${playground.url}/v1/invoices?period=${periodOf(new Date())}`;
+    expect(await (await fetch(list, { headers })).json()).toMatchObject({ items: [] });
+    expect(await sell()).toBe(201);
+  },
+);
 
 test('shows the mail that was sent, and checks codes', async () => {
   const { shop, url } = await setUp();

@@ -75,7 +75,11 @@ test("a customer's barcode scanned at the lock does not spoil the passcode", asy
   const { page } = await openWithLock();
   await leaveFor(page, 61);
   await lockScreen(page).waitFor();
+  // Playwright's clock times each key as it arrives, so a busy machine would leave gaps in the scan.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   await scan(page, '/ABC+123');
+  await page.clock.runFor(200);
+  await page.clock.resume();
   await page.keyboard.type(PASSCODE);
   await settings(page).waitFor();
 });
