@@ -45,7 +45,7 @@ export interface Shop extends Premises, Server {
   ): Promise<LightMyRequestResponse>;
   /** The reply's body, from a call that has to succeed. */
   ask<Body>(...call: Parameters<Shop['call']>): Promise<Body>;
-  /** Opens a free port on loopback, which also starts the server's loop. */
+  /** Opens a free port on loopback, which also starts the server's scheduler. */
   listen(): Promise<string>;
   /** One round trip: the server hands off, Turnkey answers, and the server reads the verdicts. */
   transmit(): Promise<void>;
@@ -117,9 +117,9 @@ export async function createShop(options: ShopOptions): Promise<Shop> {
     },
     listen: () => shop.app.listen({ host: '127.0.0.1', port: 0 }),
     async transmit() {
-      await shop.loop.run();
+      await shop.scheduler.run();
       await shop.turnkey.run();
-      await shop.loop.run();
+      await shop.scheduler.run();
     },
     async restart(env) {
       await shop.app.close();

@@ -44,7 +44,7 @@ export class Turnkey {
 
   /** One pass of every task. It does nothing while Turnkey is paused or its folder is gone. */
   run(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.oneAtATime(async () => {
       if (this.paused || !this.site.folders.exist()) return;
       await this.answer();
       await this.upload.run(() => this.answer());
@@ -89,7 +89,7 @@ export class Turnkey {
 
   releaseVerdicts(): Promise<void> {
     this.holdingVerdicts = false;
-    return this.inTurn(() => this.answer());
+    return this.oneAtATime(() => this.answer());
   }
 
   /** Whether a ProcessResult names each accepted invoice, or is a bare success. */
@@ -115,7 +115,7 @@ export class Turnkey {
 
   /** Empties UpCast's BAK folders now. Left alone, they keep 30 days. */
   cleanUp(): Promise<void> {
-    return this.inTurn(() => this.site.folders.deleteBackups(this.dayBefore(0)));
+    return this.oneAtATime(() => this.site.folders.deleteBackups(this.dayBefore(0)));
   }
 
   async close(): Promise<void> {
@@ -140,7 +140,7 @@ export class Turnkey {
     return compactDate(taiwanDate(later(this.site.clock(), -milliseconds)));
   }
 
-  private inTurn(task: () => Promise<void>): Promise<void> {
+  private oneAtATime(task: () => Promise<void>): Promise<void> {
     const done = this.work.then(task);
     this.work = done.catch(() => undefined);
     return done;

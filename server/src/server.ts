@@ -47,7 +47,7 @@ export interface Server {
   /** That of the first seller. */
   context: Context;
   database: Database;
-  loop: Scheduler;
+  scheduler: Scheduler;
 }
 
 const ROUTES: Routes = {
@@ -99,5 +99,5 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
     { prefix: API_PREFIX },
   );
   if (webDir) await serveWebApp(app, webDir);
-  return { app, context: forFirstSeller(server), database, loop: scheduler };
+  return { app, context: forFirstSeller(server), database, scheduler };
 }

@@ -201,7 +201,7 @@ test('a day that does not match says which side has more, or that its summary is
   const foreign = summaryMessage(batchName('20270116-120000000'), ['ZZ00000001', 'ZZ00000002']);
   put(shop, 'Unpack/other.SummaryResult', summaryResult(foreign));
   shop.setTime('2027-01-18T10:00:00+08:00');
-  await shop.loop.run();
+  await shop.scheduler.run();
   await page.goto('/transmission/days');
 
   await expectText(group(page, '2027-01-17')).toContain('No summary Check that Turnkey');

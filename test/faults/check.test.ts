@@ -25,7 +25,7 @@ async function problemsAfter(harm: Harm) {
     const { id, number, randomCode, issuedAt } = await shop.issue({ items: [line(total)] });
     sales.push({ id, number, total, randomCode, issuedAt: Date.parse(issuedAt) });
   }
-  await shop.loop.run();
+  await shop.scheduler.run();
   const source = sourceDir(shop.env.TURNKEY_DIR, 'F0401');
   harm.file?.(join(source, readdirSync(source).sort()[0]));
   await shop.transmit();

@@ -114,7 +114,7 @@ export function trading(shop: TestShop) {
     },
     async voidAsTurnkeyReads(happening) {
       await actions.sell(happening);
-      await shop.loop.run();
+      await shop.scheduler.run();
       turnkey.readAhead();
       await correct('void', invoices.slice(-1), 0, 'invoices/:id/void', 'voided');
       await turnkey.run();
@@ -123,7 +123,7 @@ export function trading(shop: TestShop) {
     refuse: () => turnkey.refuseNext({ code: '7001', reason: '格式錯誤' }),
     holdVerdicts: () => turnkey.holdVerdicts(),
     releaseVerdicts: () => turnkey.releaseVerdicts(),
-    poll: () => shop.loop.run(),
+    poll: () => shop.scheduler.run(),
     collect: () => turnkey.run(),
     transmit: () => shop.transmit(),
     restart: () => shop.restart(),

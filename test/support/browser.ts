@@ -38,7 +38,7 @@ export interface AppOptions extends TestShopOptions, PageOptions {
 
 /** A test shop with a printer, serving the production web build behind a front door. */
 export async function openSite(options: TestShopOptions = {}) {
-  // Tests move the loop with `transmit`, so its own passes can be few.
+  // Tests move the scheduler with `transmit`, so its own passes can be few.
   const env = { TURNKEY_POLL_MS: '2000', ...options.env };
   const shop = await openPrintShop({ ...options, env, webDir: inject('webDir') });
   const door = new FrontDoor(await shop.listen());

@@ -20,7 +20,7 @@ export interface TestShopOptions extends Omit<ShopOptions, 'clock'> {
 }
 
 /**
- * A shop for one test, closed after it. Its clock stands still until `setTime`, and its loop and
+ * A shop for one test, closed after it. Its clock stands still until `setTime`, and its scheduler and
  * Turnkey move only when told to.
  */
 export async function openShop(options: TestShopOptions = {}) {

@@ -123,7 +123,7 @@ describe('a shop that version 0.1.0 left', () => {
     ]);
 
     put(disk.lateResult);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await stateOf('taken')).toBe('uploaded');
     expect(readdirSync(join(env.TURNKEY_DIR, 'UpCast/B2SSTORAGE/F0501/SRC'))).toEqual([
       expect.stringContaining(oldOrder('taken-and-voided').number),
@@ -161,7 +161,7 @@ describe('a shop that version 0.1.0 left', () => {
     ).toMatchObject({ items: [{ kind: 'return', quantity: '2', unitPrice: '100' }] });
 
     await shop.post('/v1/transmission/resend');
-    await shop.loop.run();
+    await shop.scheduler.run();
     await shop.turnkey.run();
     for (const order of ['rejected', 'in-err']) {
       expect(shop.turnkey.ledger.find(oldOrder(order).number)).toMatchObject({ state: 'issued' });

@@ -9,7 +9,7 @@ describe('alerts', () => {
   it('follow a message that is stuck at each stage, and clear when it is through', async () => {
     const shop = await openShop({ env });
     await shop.issue();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await kinds(shop)).toEqual([]);
     shop.setTime('2027-01-15T11:01:00+08:00');
     expect(await kinds(shop)).toEqual(['turnkey_not_collecting']);
@@ -27,7 +27,7 @@ describe('alerts', () => {
 
     shop.turnkey.rejectNext(CERTIFICATE);
     await shop.turnkey.releaseVerdicts();
-    await shop.loop.run();
+    await shop.scheduler.run();
     shop.setTime('2027-01-18T00:00:00+08:00');
     expect(await kinds(shop)).toEqual(['deadline_missed', 'messages_failed']);
 

@@ -6,8 +6,6 @@ import { transact } from './transaction';
 
 export type LockName = 'migrations' | 'closing' | 'tallies' | 'tracks' | 'verdicts' | 'staging';
 
-const HEARTBEAT_MS = 3000;
-
 /** Waits for the lock, and holds it until the transaction ends. */
 export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {
   await trx.raw(`select pg_advisory_xact_lock(hashtext('${name}'))`);
@@ -22,15 +20,18 @@ export const unlessRunningElsewhere = (
   name: string,
   work: () => Promise<void>,
 ): Promise<boolean> =>
-  transact(db, async (trx) => {
-    // Sent as plain text, since a statement with parameters would hold vacuuming back until the next.
-    const lock = trx.raw(
-      "select pg_try_advisory_xact_lock(hashtext('job'), hashtext(?)) as ours",
-      name,
-    );
-    const [answer] = await trx.raw<{ ours: boolean }[]>(lock.toQuery());
-    if (!answer?.ours) return false;
-    const heartbeat = setInterval(() => void trx.raw('select').catch(() => {}), HEARTBEAT_MS);
-    await work().finally(() => clearInterval(heartbeat));
-    return true;
-  });
+  transact(
+    db,
+    async (trx) => {
+      // Sent as plain text, since a statement with parameters would hold vacuuming back until the next.
+      const lock = trx.raw(
+        "select pg_try_advisory_xact_lock(hashtext('job'), hashtext(?)) as ours",
+        name,
+      );
+      const [answer] = await trx.raw<{ ours: boolean }[]>(lock.toQuery());
+      if (!answer?.ours) return false;
+      await work();
+      return true;
+    },
+    { keepAliveMs: Infinity },
+  );

@@ -8,12 +8,16 @@ const MAX_TRIES = 5;
 /** PostgreSQL must stop waiting before we do, or it would go on waiting after we have hung up. */
 const LOCK_WAIT_MS = ANSWER_WITHIN_MS - 1000;
 
+/**
+ * If a transaction is silent for this long, PostgreSQL takes us for dead. It then frees our locks for
+ * the other servers, or for our own next connection.
+ */
+const DEAD_AFTER_MS = 15_000;
+const HEARTBEAT_MS = 3000;
+
 export interface TransactionOptions {
-  /**
-   * How long it may pause between two statements. After that PostgreSQL takes us for dead, and
-   * frees our locks for the other servers, or for our own next connection.
-   */
-  maxPauseMs?: number;
+  /** For one that waits for something else: how long to go on telling PostgreSQL that we are alive. */
+  keepAliveMs?: number;
 }
 
 /** Starts the work over when it loses a race. It then sees what the winner wrote. */
@@ -31,12 +35,20 @@ export async function retryLostRaces<Result>(work: () => Promise<Result>): Promi
 type Work<Result> = (trx: Knex.Transaction) => Promise<Result>;
 
 const limited =
-  <Result>(work: Work<Result>, { maxPauseMs = 15_000 }: TransactionOptions = {}): Work<Result> =>
+  <Result>(work: Work<Result>, { keepAliveMs = 0 }: TransactionOptions = {}): Work<Result> =>
   async (trx) => {
+    const aliveUntil = performance.now() + keepAliveMs;
+    const heartbeat = setInterval(() => {
+      if (performance.now() < aliveUntil) trx.raw('select').catch(() => {});
+    }, HEARTBEAT_MS);
     const limits = trx.raw(`set local lock_timeout = ${LOCK_WAIT_MS};
-      set local idle_in_transaction_session_timeout = ${maxPauseMs}`);
-    // `then` sends the limits at once, so that they go ahead of the work in the same round trip.
-    return (await Promise.all([limits.then(), work(trx)]))[1];
+      set local idle_in_transaction_session_timeout = ${DEAD_AFTER_MS}`);
+    try {
+      // `then` sends the limits at once, so that they go ahead of the work in the same round trip.
+      return (await Promise.all([limits.then(), work(trx)]))[1];
+    } finally {
+      clearInterval(heartbeat);
+    }
   };
 
 /**

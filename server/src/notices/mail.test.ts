@@ -127,7 +127,7 @@ it('keeps an alert for the recipients that were refused, and repeats it to no ot
   const warn = vi.spyOn(shop.context.log, 'warn');
   sink.mood = 'not-relaying';
   await shop.runUntil('2027-02-25T10:00:00+08:00');
-  await shop.loop.run();
+  await shop.scheduler.run();
   await expect.poll(() => warn.mock.calls.length).toBeGreaterThan(0);
 
   sink.mood = 'accepting';
@@ -141,7 +141,7 @@ it('mails an alert once, also across a restart, and again if it has news or come
   });
   async function letAMinutePass() {
     shop.setTime(later(shop.context.clock(), MINUTE));
-    await shop.loop.run();
+    await shop.scheduler.run();
   }
   async function failASale(code = 'E0310') {
     await shop.issue();

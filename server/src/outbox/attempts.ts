@@ -6,7 +6,7 @@ import type { OutboundFile } from '../turnkey/folders';
 import { changeStates } from './states';
 
 /** For a transaction that works in Turnkey's folder, which may be a slow share. */
-export const WITH_FILES = { maxPauseMs: 60_000 };
+export const WITH_FILES = { keepAliveMs: 60_000 };
 
 export const fileOf = (
   message: Pick<StagedMessage, 'attemptId' | 'type' | 'reference'>,

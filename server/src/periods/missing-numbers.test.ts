@@ -95,7 +95,7 @@ describe.each([
       },
     ]);
     expect((await runCli(shop.env, 'tallies', 'rebuild')).output).toContain('202702: rebuilt');
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await period(shop)).toMatchObject(figures);
     expect((await shop.get('/v1/invoices?period=202702')).items).toHaveLength(2);
     expect(await books(shop)).toMatchObject([{ verdict: 'ok' }]);

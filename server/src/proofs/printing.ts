@@ -12,7 +12,7 @@ import { rendererOf } from './renderer';
 type Outcome = Promise<Awaited<ReturnType<typeof recordPrint>> & { fault?: PrinterFault }>;
 
 /** A long document takes a while to draw, and its transaction waits for that. */
-const WHILE_DRAWING = { maxPauseMs: 60_000 };
+const WHILE_DRAWING = { keepAliveMs: 60_000 };
 
 const printerQueueOf = onePerServer(createPrinterQueue);
 

@@ -41,7 +41,7 @@ async function trade(shop: TestShop) {
   await shop.post('/v1/periods/202702/close');
   await shop.transmit();
   shop.turnkey.summarise();
-  await shop.loop.run();
+  await shop.scheduler.run();
   const [message] = await turnkey.messages(shop, 'state=failed');
   const [key] = (await shop.get('/v1/keys')).items;
   return {
@@ -156,7 +156,7 @@ describe('a second seller', () => {
     const branch = await addBranch(shop);
     await branch.post('/v1/tracks', branchTrack);
     const [ours, theirs] = [await shop.issue(), await branch.post('/v1/invoices', sale())];
-    await shop.loop.run();
+    await shop.scheduler.run();
     const names = turnkey.offered(shop);
     const staging = turnkey.inFolder(shop, 'einvoice-staging');
     for (const name of names) renameSync(join(turnkey.source(shop), name), join(staging, name));
@@ -177,7 +177,7 @@ describe('a second seller', () => {
     const branch = await addBranch(shop);
     await branch.post('/v1/tracks', branchTrack);
     await branch.post('/v1/invoices', sale());
-    await shop.loop.run();
+    await shop.scheduler.run();
     for (const table of ['attempts', 'messages', 'events', 'invoices', 'tracks']) {
       await shop.db(table).whereNot({ sellerId: 1 }).delete();
     }

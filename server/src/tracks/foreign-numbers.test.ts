@@ -85,7 +85,7 @@ describe('a number that a result shows another system to have used', () => {
     const path = `Unpack/${batch}.ProcessResult`;
     put(shop, path, processResult(batch, '00000', 'AB00000001'));
     utimesSync(inFolder(shop, path), 1000, 1000);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await alertOf(shop, 'unknown_number')).toBeUndefined();
     await shop.addTrack(BOOKLET);
     expect(await alertOf(shop, 'unknown_number')).toMatchObject({ subject: 'AB00000001' });

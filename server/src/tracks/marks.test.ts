@@ -5,7 +5,7 @@ import { openShop } from '../../../test/support/shop';
 
 it('goes on selling after a crash between making a mark file and writing to it', async () => {
   const shop = await openShop();
-  await shop.loop.run();
+  await shop.scheduler.run();
   const marks = join(shop.env.STATE_DIR, shop.context.installation.id);
   await writeFile(join(marks, '202702-AB-10000000-10000499'), '');
 

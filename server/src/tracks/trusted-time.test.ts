@@ -45,7 +45,7 @@ describe('a clock that is far ahead', () => {
     const shop = await tradingShop();
     const wrong = await createServer({ ...shop.context, clock: () => new Date(NEXT_YEAR) });
     onTestFinished(() => wrong.app.close());
-    for (const { loop } of [wrong, shop, wrong]) await loop.run();
+    for (const { scheduler } of [wrong, shop, wrong]) await scheduler.run();
     expect(await trackStates(shop)).toEqual(['active', 'active']);
   });
 
@@ -59,7 +59,7 @@ describe('a clock that is far ahead', () => {
       expect(await shop.invoice(id)).toMatchObject({ rejectCode: 'E1002' });
 
       await shop.restart();
-      await shop.loop.run();
+      await shop.scheduler.run();
       expect(await alertOf(shop, 'clock_behind')).toBeUndefined();
       expect((await shop.issue()).issuedAt).toBe('2027-01-15T02:00:00.000Z');
     },
@@ -77,7 +77,7 @@ describe('a clock that is far ahead', () => {
     const shop = await openShop();
     await bootAt(shop, NEXT_YEAR);
     shop.turnkey.allocate([{ period: '202704', prefix: 'CD', startNo: 0, endNo: 49 }]);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await trackStates(shop)).toEqual(['active', 'waiting']);
   });
 });
@@ -85,7 +85,7 @@ describe('a clock that is far ahead', () => {
 it('goes on refusing sales while the clock is weeks behind', async () => {
   const shop = await tradingShop();
   await bootAt(shop, '2027-01-01T10:00:00+08:00');
-  await shop.loop.run();
+  await shop.scheduler.run();
   expect((await shop.call('POST', '/v1/invoices', sale())).json().code).toBe('clock_behind');
 });
 
@@ -94,7 +94,7 @@ describe('a server that was off', () => {
     const shop = await openShop({ now: '2027-02-27T10:00:00+08:00' });
     for (const day of ['02', '05']) {
       await bootAt(shop, `2027-03-${day}T09:00:00+08:00`);
-      await shop.loop.run();
+      await shop.scheduler.run();
     }
     expect(await trackStates(shop)).toEqual(['sealed']);
   });

@@ -16,7 +16,7 @@ it.each(MESSAGE_TYPES)('knows its own %s by the name that Turnkey has added to',
 it('makes nothing in a mount point that goes bare just after its stamp is read', async () => {
   const shop = await openShop();
   const dir = shop.env.TURNKEY_DIR;
-  await shop.loop.run();
+  await shop.scheduler.run();
   vi.mocked(stampFolder).mockImplementationOnce(async () => {
     await rename(dir, `${dir}.away`);
     await mkdir(dir);

@@ -33,7 +33,7 @@ describe('the self-test', { timeout: 120_000 }, () => {
   it('passes beside a running server, whatever the shop allows, and leaves it able to sell', async () => {
     const env = { VOID_BEFORE_PICKUP: 'report', CARRIER_COMBINATIONS: 'false' };
     const shop = await testShop({ env, turnkeyDatabase: true });
-    shop.loop.start();
+    shop.scheduler.start();
     shop.turnkey.start(100);
     const { outcome, output } = await run(shop);
 

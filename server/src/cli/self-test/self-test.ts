@@ -50,7 +50,7 @@ async function turnkeyTroubles(context: Context): Promise<string[]> {
 
 /** Runs the background jobs itself, so that no server is needed. It can also run beside one. */
 async function follow(
-  { context, loop }: Server,
+  { context, scheduler }: Server,
   step: () => Promise<Check[]>,
   patienceMs: number,
   print: WriteLine,
@@ -58,7 +58,7 @@ async function follow(
   let shown = { news: '', at: 0 };
   await step();
   while (true) {
-    await loop.run();
+    await scheduler.run();
     const checks = await step();
     const news = [progress(checks), ...(await turnkeyTroubles(context))].join('\n');
     if (news !== shown.news) {

@@ -88,7 +88,7 @@ it('describes what every call really takes and gives', async () => {
   const allowance = await call('giveAllowance', invoice, { items: [{ seq: 1, amount: 42 }] });
   await call('printAllowance', allowance, {});
   await shop.turnkey.summarise();
-  await shop.loop.run();
+  await shop.scheduler.run();
 
   const ids = { invoices: invoice.id, allowances: allowance.id, transmission: message.id };
   for (const { operationId, path } of untried.filter(({ method }) => method === 'get')) {

@@ -21,11 +21,11 @@ describe("Turnkey's folder", () => {
   it('stops no sale, void, start or doctor while it hangs, and is caught up with afterwards', async () => {
     const shop = await openShop(QUIET);
     const invoices = await Promise.all(Array.from({ length: 6 }, () => shop.issue()));
-    await shop.loop.run();
+    await shop.scheduler.run();
 
     const release = hang(inFolder(shop, 'einvoice-stamp.json'));
     try {
-      const pass = shop.loop.run();
+      const pass = shop.scheduler.run();
       const doctor = runCli(shop.env, 'doctor');
       const voided = await Promise.all(invoices.map(({ id }) => voidIt(shop, id)));
       expect(voided[0]).toMatchObject({ status: 'voided', transmission: 'pending' });
@@ -54,7 +54,7 @@ describe("Turnkey's folder", () => {
     spoil(inFolder(shop, 'einvoice-stamp.json'));
     await shop.restart();
     await shop.issue();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect((await alertOf(shop, 'turnkey_folder_unusable')).message).toContain(cause);
 
     // Without the stamp, an empty database would not find the marks of the numbers given out.

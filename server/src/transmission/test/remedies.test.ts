@@ -126,7 +126,7 @@ describe('settling as uploaded', () => {
       note: '查過平台',
     });
     shop.turnkey.summarise();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded', 'F0501 pending']);
   });
 
@@ -135,7 +135,7 @@ describe('settling as uploaded', () => {
     await settle(shop, 'taken', 'uploaded');
     shop.turnkey.rejectNext(CERTIFICATE);
     await shop.turnkey.releaseVerdicts();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await messages(shop)).toMatchObject([
       { state: 'failed', rejectCode: 'E0310', settledBy: null },
     ]);
@@ -207,10 +207,10 @@ describe('abandoning', () => {
     const { shop, id } = await shopWith('held');
     await settle(shop, 'taken', 'uploaded');
     await refund(shop, id);
-    await shop.loop.run();
+    await shop.scheduler.run();
     shop.turnkey.rejectNext(CERTIFICATE);
     await shop.turnkey.releaseVerdicts();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect((await settle(shop, 'failed', 'abandoned')).json().code).toBe('settle_not_allowed');
 
     await shop.transmit();

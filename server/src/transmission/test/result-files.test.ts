@@ -66,7 +66,7 @@ describe('verdicts from files', () => {
     expect(await days()).toMatchObject([{ result: 'missing' }]);
     await shop.transmit();
     shop.turnkey.summarise('2027-01-15');
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded', 'F0401 failed', 'F0401 failed']);
     expect(await days()).toMatchObject([
       { platform: { sent: 2, accepted: 1, failed: 1 }, result: 'matches' },
@@ -110,7 +110,7 @@ describe('verdicts from files', () => {
     mkdirSync(named(''));
     writeFileSync(named('/a\xbd\xc6.ProcessResult'), processResult(batchName(), '00000', FIRST));
     writeFileSync(named('/b%41.ProcessResult'), processResult(batchName(), '00000', 'AB10000001'));
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded', 'F0401 uploaded']);
   });
 
@@ -142,7 +142,7 @@ describe('verdicts from files', () => {
     async (folder) => {
       const { shop, file } = await shopWithTakenInvoice();
       put(shop, `${folder}/${file}_1`, '');
-      await shop.loop.run();
+      await shop.scheduler.run();
       expect(await states(shop)).toEqual(['F0401 failed']);
     },
   );
@@ -150,7 +150,7 @@ describe('verdicts from files', () => {
   it('takes a verdict that comes while the file is still in SRC', async () => {
     const shop = await openShop();
     await shop.issue();
-    await shop.loop.run();
+    await shop.scheduler.run();
     await deliver(shop, 'a.ProcessResult', processResult(batchName(), '00000', FIRST));
     expect(await states(shop)).toEqual(['F0401 uploaded']);
   });
@@ -205,13 +205,13 @@ describe('verdicts from files', () => {
     const shop = await openShop();
     const theirs = batchName('20270115-090000000');
     put(shop, `Unpack/${theirs}.ProcessResult`, processResult(theirs, '00000'));
-    await shop.loop.run();
+    await shop.scheduler.run();
     await shop.issue();
     await takeFiles(shop);
 
     const batches = summaryMessage(theirs, [FIRST]) + summaryMessage(batchName(), [], [FIRST]);
     put(shop, 'Unpack/day.SummaryResult', summaryResult(batches));
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 failed']);
   });
 
@@ -227,7 +227,7 @@ describe('verdicts from files', () => {
       summaryMessage(batchName(undefined, 'E0402'), ['ZZ00000002']),
     ];
     put(shop, 'Unpack/theirs.SummaryResult', summaryResult(theirs.join('')));
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded', 'E0402 pending']);
     expect(await alertOf(shop, 'unknown_number')).toBeUndefined();
     expect((await shop.get('/v1/transmission/days')).items).toMatchObject([{ platform: null }]);
@@ -281,7 +281,7 @@ describe('a file that cannot be read', () => {
     contents.forEach((content, index) => put(shop, `Unpack/BAK/${index}.ProcessResult`, content));
     put(shop, 'Unpack/BAK/notes.txt', 'not ours');
     await deliver(shop, 'a.ProcessResult', `\uFEFF${processResult(batchName(), '00000', FIRST)}`);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded']);
     expect(await alertOf(shop, 'result_unreadable')).toMatchObject({
       count: 5,
@@ -289,7 +289,7 @@ describe('a file that cannot be read', () => {
     });
 
     rmSync(inFolder(shop, 'Unpack/BAK/0.ProcessResult'));
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await alertOf(shop, 'result_unreadable')).toMatchObject({ count: 4 });
     shop.setTime('2027-01-23T10:00:00+08:00');
     expect(await alertOf(shop, 'result_unreadable')).toBeUndefined();
@@ -310,7 +310,7 @@ describe('allocations', () => {
 
     const [mistyped] = (await shop.get('/v1/tracks')).items;
     await shop.call('DELETE', `/v1/tracks/${mistyped.id}?allocated=false`);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect((await shop.get('/v1/tracks')).items).toMatchObject([
       { period: '202704', source: 'e0501', state: 'active' },
       { period: '202702', source: 'e0501', state: 'waiting' },
@@ -324,7 +324,7 @@ describe.skipIf(!hasAuthority)('the sample files', () => {
     for (const name of readdirSync(authorityPath('turnkey'))) {
       await deliver(shop, name, authorityFile(`turnkey/${name}`));
     }
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await alertOf(shop, 'result_unreadable')).toBeUndefined();
   }
 

@@ -54,10 +54,10 @@ export async function transmitTimes(shop: TestShop, times: number) {
 
 /** Plays a Turnkey that deletes what it collects, and answers only when the test does. */
 export async function takeFiles(shop: TestShop) {
-  await shop.loop.run();
+  await shop.scheduler.run();
   const names = offered(shop);
   for (const name of names) rmSync(join(source(shop), name));
-  await shop.loop.run();
+  await shop.scheduler.run();
   return names;
 }
 
@@ -75,7 +75,7 @@ export function put(shop: TestShop, path: string, content: string | Buffer) {
 /** Puts a result where Turnkey would, and has the server read it. */
 export async function deliver(shop: TestShop, name: string, content: string | Buffer) {
   put(shop, `Unpack/B2BEXCHANGE/BAK/${name}`, content);
-  await shop.loop.run();
+  await shop.scheduler.run();
 }
 
 export const batchName = (time = '20270115-100500000', type = 'F0401') =>
@@ -103,5 +103,5 @@ export const summaryResult = (messages: string) =>
 export async function answerFor(shop: TestShop, number: string, code = '00000') {
   const batch = batchName();
   put(shop, `Unpack/${batch}.ProcessResult`, processResult(batch, code, number));
-  await shop.loop.run();
+  await shop.scheduler.run();
 }

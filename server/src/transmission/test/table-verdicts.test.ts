@@ -28,7 +28,7 @@ describe("verdicts from Turnkey's database", () => {
       { state: 'failed', rejectCode: '7001', rejectReason: reason },
     ]);
     await shop.turnkey.releaseVerdicts();
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await states(shop)).toEqual(['F0401 uploaded', 'F0401 failed']);
   });
 
@@ -38,14 +38,14 @@ describe("verdicts from Turnkey's database", () => {
       const shop = await openShop({ ...QUIET, turnkeyDatabase: true });
       const [good, bad] = [await shop.issue(), await shop.issue()];
       shop.turnkey.rejectNext({ ...CERTIFICATE, reference: bad.number });
-      await shop.loop.run();
+      await shop.scheduler.run();
       await shop.turnkey.run();
       if (first === 'files') {
         await hideLog(shop)
-          .then(() => shop.loop.run())
+          .then(() => shop.scheduler.run())
           .then(() => showLog(shop));
       } else {
-        await without(inFolder(shop, 'Unpack'), () => shop.loop.run());
+        await without(inFolder(shop, 'Unpack'), () => shop.scheduler.run());
       }
       const before = [await shop.invoice(good.id), await shop.invoice(bad.id)];
       expect(before).toMatchObject([
@@ -65,11 +65,11 @@ describe("verdicts from Turnkey's database", () => {
   it('tell two attempts apart even where Turnkey logs no file names', async () => {
     const shop = await openShop({ turnkeyDatabase: true });
     async function answerInLogAlone() {
-      await shop.loop.run();
+      await shop.scheduler.run();
       await shop.turnkey.run();
       rmSync(inFolder(shop, 'Unpack/BAK'), { recursive: true, force: true });
       await inTurnkeysDatabase(shop, 'delete from turnkey_message_log_detail');
-      await shop.loop.run();
+      await shop.scheduler.run();
       return states(shop);
     }
     await shop.issue();
@@ -87,11 +87,11 @@ describe("verdicts from Turnkey's database", () => {
     for (const code of codes) {
       shop.turnkey.rejectNext({ code, reason: '退回', reference: (await shop.issue()).number });
     }
-    await shop.loop.run();
+    await shop.scheduler.run();
     await shop.turnkey.run();
     rmSync(inFolder(shop, 'Unpack/BAK'), { recursive: true });
     await inTurnkeysDatabase(shop, sql);
-    await shop.loop.run();
+    await shop.scheduler.run();
     return shop;
   }
 
@@ -117,12 +117,12 @@ describe("verdicts from Turnkey's database", () => {
   it('raise an alert for as long as the tables cannot be read', async () => {
     const shop = await openShop({ ...QUIET, turnkeyDatabase: true });
     await hideLog(shop);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect((await alertOf(shop, 'turnkey_database_unreachable')).message).toContain(
       'turnkey_message_log',
     );
     await showLog(shop);
-    await shop.loop.run();
+    await shop.scheduler.run();
     expect(await alertOf(shop, 'turnkey_database_unreachable')).toBeUndefined();
   });
 });

@@ -30,7 +30,7 @@ async function soldTwice() {
 async function accept(shop: TestShop, date?: string) {
   const batch = batchName('20270301-000500000');
   put(shop, `Unpack/${batch}.ProcessResult`, processResult(batch, '00000', FIRST, date));
-  await shop.loop.run();
+  await shop.scheduler.run();
 }
 
 describe('a number that two periods have', () => {
