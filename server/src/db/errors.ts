@@ -25,6 +25,12 @@ export const hasSqlState = (error: unknown, ...states: string[]): boolean =>
 export const isLostRace = (error: unknown): boolean =>
   hasSqlState(error, UNIQUE_VIOLATION, SERIALIZATION_FAILURE, DEADLOCK);
 
+/** For `catch`. */
+export function ifLostRace(error: unknown): null {
+  if (isLostRace(error)) return null;
+  throw error;
+}
+
 /**
  * For each error that comes out of the driver. If it is not PostgreSQL's answer, there was no answer.
  * The driver gives many of those no code, and others one that a printer's error may have too.

@@ -1,6 +1,7 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { Context } from '../context';
 import type { Transaction } from '../store/store';
+import type { NewRow } from '../store/table';
 
 type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> & Partial<StatusEvent>;
 
@@ -17,12 +18,14 @@ export const toEvent = (event: EventDraft): StatusEvent => ({
 });
 
 /** Mail and webhooks are made from the stored events afterwards, so they cost the change nothing. */
-export function recordEvents(
-  { settings }: Context,
-  trx: Transaction,
-  drafts: EventDraft[],
-): Promise<void> {
+export function eventRows({ settings }: Context, drafts: EventDraft[]): NewRow<'events'>[] {
   // A shop that sets up mail later does not send its whole past.
   const awaitsNotices = settings.mail !== null || settings.webhook !== null;
-  return trx.events.add(drafts.map((draft) => ({ awaitsNotices, ...toEvent(draft) })));
+  return drafts.map((draft) => ({ awaitsNotices, ...toEvent(draft) }));
 }
+
+export const recordEvents = (
+  context: Context,
+  trx: Transaction,
+  drafts: EventDraft[],
+): Promise<void> => trx.events.add(eventRows(context, drafts));

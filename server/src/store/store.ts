@@ -24,6 +24,7 @@ import { AllMessages, MessagesInTransit } from './messages/in-transit';
 import { Messages } from './messages/messages';
 import { Prints } from './prints';
 import { ResultFiles } from './result-files';
+import { Sales } from './sales';
 import { Sellers } from './sellers';
 import { SendingDays } from './sending-days';
 import { AllTracks, Tracks } from './tracks';
@@ -69,6 +70,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   mailedAlerts: new MailedAlerts(db, sellerId),
   messages: new Messages(db, sellerId),
   prints: new Prints(db, sellerId),
+  sales: new Sales(db, sellerId),
   sendingDays: new SendingDays(db, sellerId),
   tracks: new Tracks(db, sellerId),
   uploadTallies: new UploadTallies(db, sellerId),

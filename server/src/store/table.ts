@@ -37,16 +37,21 @@ abstract class Table<Name extends keyof Schema, Sql extends string> {
     return this.#db.raw<Result[]>(text, { ...bindings, ...this.#scope });
   }
 
-  /** Inserts rows of one shape, in order. However many they are, they travel as one parameter. */
-  protected async insert(rows: NewRow<Name>[]): Promise<void> {
-    if (!rows[0]) return;
-    const table = snakeCase(this.name);
-    const columns = Object.keys(rows[0]);
-    const values = [...columns.map(() => '??'), ...Object.values(this.#scope)].join();
-    await this.#db.raw(
-      `insert into ${table} (??) select ${values} from json_populate_recordset(null::${table}, ?)`,
-      [[...columns, ...Object.keys(this.#scope)], ...columns, asJson(rows)],
+  /** A statement that inserts rows of one shape, in order. They all travel as one parameter. */
+  protected insertion<Into extends keyof Schema>(into: Into, rows: NewRow<Into>[]): Knex.Raw {
+    if (!rows[0]) return this.#db.raw('select');
+    const table = snakeCase(into);
+    const given = Object.keys(rows[0]).map((name) => `"${snakeCase(name)}"`);
+    const columns = [...given, ...Object.keys(this.#scope).map(snakeCase)].join();
+    const values = [...given, ...Object.values(this.#scope)].join();
+    return this.#db.raw(
+      `insert into ${table} (${columns}) select ${values} from json_populate_recordset(null::${table}, ?)`,
+      [asJson(rows)],
     );
+  }
+
+  protected async insert(rows: NewRow<Name>[]): Promise<void> {
+    if (rows.length > 0) await this.insertion(this.name, rows);
   }
 
   /** An insert that says what to do on a conflict: over these columns, or without them, any. */

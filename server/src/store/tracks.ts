@@ -18,7 +18,10 @@ type NewTrackRow = Allocation &
   Pick<TrackRow, 'firstNo' | 'nextNo' | 'lastNo' | 'foreign' | 'source' | 'state' | 'createdAt'> &
   Partial<Pick<TrackRow, 'allocated' | 'deleted'>>;
 
-const toTrackRow = ({ strays, ...track }: StoredTrack): TrackRow => ({ ...track, foreign: strays });
+export const toTrackRow = ({ strays, ...track }: StoredTrack): TrackRow => ({
+  ...track,
+  foreign: strays,
+});
 
 const read = async (query: Promise<StoredTrack[]>): Promise<TrackRow[]> =>
   (await query).map(toTrackRow);
@@ -104,8 +107,8 @@ export class Tracks extends SellerTable<'tracks'> {
     return only(read(this.rows().where({ id, deleted: false }).forUpdate()), 'track');
   }
 
-  lockPeriods(periods: string[], filter: { state?: 'active' } = {}): Promise<TrackRow[]> {
-    return read(this.inPeriods(periods).where(filter).forNoKeyUpdate());
+  lockPeriods(periods: string[]): Promise<TrackRow[]> {
+    return read(this.inPeriods(periods).forNoKeyUpdate());
   }
 
   /** Gives nothing if the range overlaps a track of any seller. */
@@ -119,10 +122,6 @@ export class Tracks extends SellerTable<'tracks'> {
     const { foreign, ...columns } = changes;
     await this.updateEach([{ id: track.id, ...columns, ...(foreign && { strays: foreign }) }]);
     return { ...track, ...changes };
-  }
-
-  async saveDrawn({ id, nextNo, lastSaleAt }: TrackRow): Promise<void> {
-    await this.rows().where({ id }).update({ nextNo, lastSaleAt });
   }
 
   /** Nobody has said which numbers of a waiting track are ours, so it goes on waiting. */

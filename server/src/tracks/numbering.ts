@@ -1,19 +1,17 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { checkClock, noNumbers, saleTime } from '@einvoice/core/invoices/issuing';
 import { sum } from '@einvoice/core/money';
-import { addPeriods, periodOf } from '@einvoice/core/period';
+import { periodOf } from '@einvoice/core/period';
 import { trackLevel } from '@einvoice/core/tracks/track';
-import type { Clock, Context } from '../context';
-import type { Transaction } from '../store/store';
+import type { Context } from '../context';
 import type { TrackRow } from '../store/tracks';
 
-/** The current period's active tracks, locked and drawn on in memory. */
+/** Active tracks, drawn on in memory. */
 export interface NumberBook {
   /** The next number and its time. Refuses when there is none. */
   draw(): { number: string; issuedAt: string };
-  /** Stores how far the tracks were drawn. */
-  save(): Promise<unknown>;
-  tracks: TrackRow[];
+  /** The tracks that have been drawn on, as they stand now. */
+  drawn: Set<TrackRow>;
 }
 
 /** The number that it draws next, which is past its last if it has none. */
@@ -37,24 +35,17 @@ function lastSaleAt(tracks: TrackRow[]): Date | null {
   return latest ? new Date(latest) : null;
 }
 
-/** Takes the numbering lock, which is held until the transaction ends. */
-export async function lockNumbers(trx: Transaction, clock: Clock): Promise<NumberBook> {
-  // Midnight may pass while we wait for the lock, so the next period's tracks are locked too.
-  const expected = periodOf(clock());
-  const locked = await trx.tracks.lockPeriods([expected, addPeriods(expected, 1)], {
-    state: 'active',
-  });
-  const now = clock();
+export function openBook(active: TrackRow[], now: Date): NumberBook {
   const period = periodOf(now);
-  const tracks = locked.filter((track) => track.period === period);
+  const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
   const drawn = new Set<TrackRow>();
   let issuedAt: string | null = null;
 
   return {
-    tracks,
+    drawn,
     draw() {
       // A clock that is far behind may point to an earlier period than the last sale's.
-      if (!issuedAt) checkClock(now, lastSaleAt(locked));
+      if (!issuedAt) checkClock(now, lastSaleAt(active));
       const track = tracks.find(hasNumbers);
       if (!track) throw noNumbers(period);
       issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();
@@ -64,6 +55,5 @@ export async function lockNumbers(trx: Transaction, clock: Clock): Promise<Numbe
       drawn.add(track);
       return { number, issuedAt };
     },
-    save: () => Promise.all([...drawn].map((track) => trx.tracks.saveDrawn(track))),
   };
 }

@@ -47,6 +47,8 @@ export async function refuseIfBehind(
 interface RestoreGuard {
   /** Call it just before drawing. */
   check(store: Tables): Promise<void>;
+  /** Whether commits have followed the last check, and each other, too closely for a restore to fit in. */
+  isCheckFresh(): boolean;
   /** Call it after the commit, before replying. */
   note(tracks: TrackRow[]): Promise<void>;
 }
@@ -66,7 +68,10 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
   }
 
+  const isCheckFresh = (): boolean => performance.now() - checkedAt < TRUSTED_MS;
+
   async function note(tracks: TrackRow[]): Promise<void> {
+    if (isCheckFresh()) checkedAt = performance.now();
     latest = tracks;
     for (const track of tracks) {
       const nextNo = nextBeforeSkips(track);
@@ -77,12 +82,11 @@ export function createRestoreGuard(context: Context): RestoreGuard {
   }
 
   async function check(store: Tables): Promise<void> {
-    if (performance.now() - checkedAt < TRUSTED_MS) return;
     await refuseIfBehind(context, store).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.
     await note(latest);
     checkedAt = performance.now();
   }
 
-  return { check, note };
+  return { check, isCheckFresh, note };
 }

@@ -36,6 +36,11 @@ export const upkeep = /* sql */ `
   where problem is null and path !~* 'ProcessResult|SummaryResult|E0501';
   create index on result_files (unread_kind) where unread_kind is not null;
 
-  -- The planner knows nothing yet of the new columns.
-  analyze invoices, allowances, messages, attempts, events, submissions, prints, invoice_tallies;
+  -- The planner knows nothing yet of the new columns. A new database is left alone, or plans that
+  -- were made for empty tables would be kept while they fill.
+  do $$ begin
+    if exists (select from invoices) then
+      analyze invoices, allowances, messages, attempts, events, submissions, prints, invoice_tallies;
+    end if;
+  end $$;
 `;

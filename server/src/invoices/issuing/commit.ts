@@ -4,16 +4,18 @@ import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { newInvoice } from '@einvoice/core/invoices/issuing';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
+import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../../context';
-import { recordEvents, toEvent } from '../../events/history';
+import { eventRows, toEvent } from '../../events/history';
 import type { Idempotency } from '../../idempotency/once';
-import { queueIssues, type MessageDraft } from '../../outbox/queue';
+import { messageRow, type MessageDraft } from '../../outbox/queue';
 import type { IdempotencyRecord } from '../../store/idempotency-records';
+import type { Ground } from '../../store/sales';
 import { detailsOf } from '../../store/sellers';
-import type { Transaction } from '../../store/store';
-import type { NumberBook } from '../../tracks/numbering';
+import type { Tables } from '../../store/store';
+import { openBook, type NumberBook } from '../../tracks/numbering';
 
 export interface QueuedSale extends AcceptedSale {
   idempotency: Idempotency;
@@ -21,7 +23,6 @@ export interface QueuedSale extends AcceptedSale {
 
 /** What became of each sale in one commit. A sale in neither map repeats a recorded one. */
 export interface Commit {
-  book: NumberBook;
   invoices: Map<QueuedSale, InvoiceDocument>;
   refusals: Map<QueuedSale, Refusal>;
   records: Map<string, IdempotencyRecord>;
@@ -53,13 +54,9 @@ const issueMessage = ({ id, number, type, issuedAt }: InvoiceDocument): MessageD
 });
 
 /** Numbers the sales that are new. One sale's refusal does not touch its neighbours. */
-export function numberSales(
-  sales: QueuedSale[],
-  book: NumberBook,
-  known: IdempotencyRecord[],
-): Commit {
+function numberSales(sales: QueuedSale[], book: NumberBook, known: IdempotencyRecord[]): Commit {
   const records = new Map(known.map((record) => [recordName(record), record]));
-  const commit: Commit = { book, invoices: new Map(), refusals: new Map(), records };
+  const commit: Commit = { invoices: new Map(), refusals: new Map(), records };
   for (const sale of sales) {
     const { idempotency } = sale;
     if (records.has(recordName(idempotency))) continue;
@@ -81,15 +78,27 @@ export function numberSales(
   return commit;
 }
 
-/** In one round trip. The invoices go first, since the rest refers to them. */
-export async function save(context: Context, trx: Transaction, commit: Commit): Promise<void> {
+/** Numbers the sales on what is believed of the database, and stores them if that was right. */
+export async function tryToCommit(
+  context: Context,
+  store: Tables,
+  sales: QueuedSale[],
+  believed: Ground,
+): Promise<{ commit: Commit | null; ground: Ground }> {
+  const now = context.clock();
+  const book = openBook(believed.tracks, now);
+  const commit = numberSales(sales, book, believed.records);
   const invoices = [...commit.invoices.values()];
-  const seller = detailsOf(context.seller);
-  await Promise.all([
-    trx.invoices.add(invoices.map((invoice) => ({ ...seller, ...invoice }))),
-    trx.idempotencyRecords.add([...commit.invoices].map(recordOf)),
-    queueIssues(trx, invoices.map(issueMessage)),
-    recordEvents(context, trx, invoices.map(issueEvent)),
-    commit.book.save(),
-  ]);
+  const { sellerName, sellerAddress } = detailsOf(context.seller);
+  const { saved, ...ground } = await store.sales.saveIfUnchanged(believed, {
+    // A sale in the next period shows that the clock has been set back.
+    periods: [periodOf(now), addPeriods(periodOf(now), 1)],
+    keys: sales.map(({ idempotency }) => idempotency),
+    drawn: [...book.drawn],
+    invoices: invoices.map((invoice) => ({ sellerName, sellerAddress, ...invoice })),
+    records: [...commit.invoices].map(recordOf),
+    messages: invoices.map(issueMessage).map(messageRow),
+    events: eventRows(context, invoices.map(issueEvent)),
+  });
+  return { commit: saved ? commit : null, ground };
 }

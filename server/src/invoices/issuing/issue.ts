@@ -1,15 +1,17 @@
 import assert from 'node:assert';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { onePerServer, type Context } from '../../context';
+import { ifLostRace } from '../../db/errors';
 import { shareCommits } from '../../db/shared-commits';
 import { saleFingerprint } from '../../idempotency/fingerprint';
 import { checkRepeat, type Idempotency } from '../../idempotency/once';
+import type { Ground } from '../../store/sales';
+import type { Tables } from '../../store/store';
 import { blameClockFirst } from '../../tracks/clock-check';
-import { lockNumbers } from '../../tracks/numbering';
 import { createRestoreGuard } from '../../tracks/restore-guard';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { verifyCodes } from './code-check';
-import { issueEvent, numberSales, recordName, save, type Commit, type QueuedSale } from './commit';
+import { issueEvent, recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
 import { noteRush } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
@@ -42,22 +44,31 @@ async function answer(commit: Commit, call: Call): Promise<Issued> {
 
 function createSalesQueue(seller: Context): SalesQueue {
   const guard = createRestoreGuard(seller);
+  let ground: Ground = { tracks: [], records: [] };
+
   return shareCommits<Call, Issued>(async (calls) => {
     const { context } = calls.at(-1) ?? assert.fail();
     if (calls.length > 1) noteRush(context);
-    const commit = await context.store.transaction(async (trx) => {
-      // The keys are looked up once the lock is ours, so another server's sale cannot be missed.
-      const [book, known] = await Promise.all([
-        lockNumbers(trx, context.clock),
-        trx.idempotencyRecords.find(calls.map(({ idempotency }) => idempotency)),
-      ]);
+
+    async function attempt(store: Tables): Promise<Commit | null> {
+      const outcome = await tryToCommit(context, store, calls, ground);
+      ground = outcome.ground;
+      return outcome.commit;
+    }
+    async function insist(trx: Tables): Promise<Commit> {
       await guard.check(trx);
-      const numbered = numberSales(calls, book, known);
-      await save(context, trx, numbered);
-      return numbered;
-    });
+      return (await attempt(trx)) ?? insist(trx);
+    }
+
+    // Nearly always, the keys are new and the tracks are as our last commit left them. If not, we try
+    // again in a transaction. That keeps the lock between attempts, so no other server can get between.
+    ground.records = [];
+    if (!guard.isCheckFresh()) await guard.check(context.store);
+    const commit =
+      (await attempt(context.store).catch(ifLostRace)) ?? (await context.store.transaction(insist));
+
     // The next commit need not wait for the mark, but the answers must.
-    const marked = guard.note(commit.book.tracks);
+    const marked = guard.note(ground.tracks);
     return (call) => marked.then(() => answer(commit, call));
   }, MAX_SALES_PER_COMMIT);
 }

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { Piscina } from 'piscina';
 import type { ServerContext } from '../../context';
+import { giveWayToSales } from '../../invoices/issuing/rush';
 import { perSeller, type Pass } from '../../scheduler/job';
 import type { Settings } from '../../settings';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
@@ -46,6 +47,7 @@ export async function handOff(
   await perSeller(server, async ({ seller, store }) => {
     let more = await handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
     while (more && !pass.signal.aborted) {
+      await giveWayToSales(server);
       more = await worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
     }
     // Any folder but that of every shop's invoices is a trouble only once a message needs it.
