@@ -5,7 +5,7 @@ import { snakeCase } from '../../db/names';
 import { runsOf, type NumberRun } from '../number-runs';
 import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
-import { only, SellerTable, SharedTable, STREAMING, WHOLE_PERIOD, type NewRow } from '../table';
+import { only, SellerTable, SharedTable, STREAMING, WHOLE_PERIOD } from '../table';
 import { HEAD_COLUMNS, type InvoiceHead, type InvoiceRow } from './columns';
 
 // prettier-ignore
@@ -123,13 +123,7 @@ export class Invoices extends SellerTable<'invoices'> {
 
   /** Only in a long snapshot. */
   async *stream(period: string, { withFirstItem = false } = {}): AsyncIterable<ExportedInvoice> {
-    yield* this.sql(EXPORTED, { period, withFirstItem }).stream(
-      STREAMING,
-    );
-  }
-
-  add(invoices: NewRow<'invoices'>[]): Promise<void> {
-    return this.insert(invoices);
+    yield* this.sql(EXPORTED, { period, withFirstItem }).stream(STREAMING);
   }
 
   async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {
