@@ -20,8 +20,8 @@ export const TRANSACTIONS = {
   'a verdict': /"state":"uploaded"/,
   'an intent to withdraw': /"withdrawing":true/,
   'a withdrawal': /"state":"withdrawn"/,
-  'an allowance': /"subject":"allowance","to":"issued"/,
-  "an allowance's void": /"subject":"allowance","to":"voided"/,
+  'an allowance': /"subject":"allowance","from":null/,
+  "an allowance's void": /"subject":"allowance","from":"issued"/,
   'an annulment': /"to":"annulled"/,
 };
 
