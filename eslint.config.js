@@ -10,11 +10,11 @@ import typescript from 'typescript-eslint';
 const PROJECT_ROWS = [['dev', 'test', 'bench'], ['server/src', 'app/src'], ['core/src']];
 const SERVER_ROWS = [
   ['main.ts', 'server.ts', 'cli', 'operations'],
-  ['transmission', 'periods', 'alerts', 'notices'],
+  ['transmission', 'periods', 'takings', 'alerts', 'notices'],
   ['proofs', 'allowances'],
-  ['invoices'],
+  ['invoices', 'products', 'customers'],
   ['tracks', 'keys'],
-  ['outbox', 'events', 'http', 'idempotency', 'scheduler'],
+  ['outbox', 'events', 'filing', 'http', 'idempotency', 'scheduler'],
   ['context.ts', 'installation.ts'],
   ['mig', 'turnkey'],
   ['store'],

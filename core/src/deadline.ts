@@ -25,3 +25,7 @@ export const blankReportDueAt = (period: string): Date =>
 
 /** When the period's tax return must have been filed. */
 export const filingDueAt = (period: string): Date => lastSecondOfDay(dayAfterPeriod(period, 15));
+
+/** Whether its return has been marked as filed, or must have been filed by now. */
+export const isFiled = (period: string, filedAt: string | null, now: Instant): boolean =>
+  filedAt !== null || new Date(now) > filingDueAt(period);

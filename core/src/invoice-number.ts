@@ -1,3 +1,5 @@
+import { tidyCode } from './text';
+
 export const MAX_SERIAL = 99_999_999;
 
 export const eightDigits = (serial: number): string => String(serial).padStart(8, '0');
@@ -12,3 +14,7 @@ export const splitNumber = (number: string): { prefix: string; serial: number } 
 
 /** As paper writes it: `AB-12345678`. */
 export const hyphenated = (number: string): string => `${number.slice(0, 2)}-${number.slice(2)}`;
+
+/** A number, or its beginning, without the hyphen that paper puts in it. */
+export const tidyNumber = (typed: string): string =>
+  tidyCode(typed).replace(/^([A-Z]{2})[- ]/, '$1');

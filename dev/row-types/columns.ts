@@ -3,6 +3,7 @@
  * any table. The types are those of server/src/db/column-types.ts.
  */
 export const COLUMN_TYPES: Record<string, string> = {
+  payment: 'Payment',
   status: 'DocumentStatus',
   transmission: 'MessageState',
   void_transmission: 'MessageState',
@@ -12,6 +13,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'attempts.type': 'MessageType',
   'blank_reports.ranges': 'NumberRange[]',
   'events.subject': 'EventSubject',
+  'filings.figures_before': 'FilingFigures',
   'installation.platform': 'Platform',
   'invoice_tallies.type': 'InvoiceType',
   'invoices.carrier_type': 'CarrierType',
@@ -25,6 +27,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'messages.type': 'MessageType',
   'prints.copy': "Print['copy']",
   'prints.state': "Print['state']",
+  'products.tax_type': 'TaxType',
   'sending_days.platform': 'DayCounts',
   'tracks.skips': 'NumberRange[]',
   'tracks.source': "Track['source']",

@@ -36,6 +36,7 @@ const rowTypes = (path: string): Generator =>
     // As server/src/db/database.ts parses them.
     customTypeMap: {
       'pg_catalog.int8': 'number',
+      'pg_catalog.numeric': 'number',
       'pg_catalog.date': 'string',
       'pg_catalog.timestamptz': 'string',
     },

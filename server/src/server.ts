@@ -9,6 +9,7 @@ import {
   type Context,
   type ServerContext,
 } from './context';
+import { customerRoutes } from './customers/routes';
 import type { Database } from './db/database';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
@@ -24,11 +25,13 @@ import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
 import { closeDuePeriods } from './periods/closing';
 import { periodRoutes } from './periods/routes';
+import { productRoutes } from './products/routes';
 import { rendererOf } from './proofs/renderer';
 import { proofRoutes } from './proofs/routes';
 import { perSeller } from './scheduler/job';
 import { createScheduler, type Schedule, type Scheduler } from './scheduler/scheduler';
 import type { Settings } from './settings';
+import { takingsRoutes } from './takings/routes';
 import { trackRoutes } from './tracks/routes';
 import { followClock } from './tracks/trusted-time';
 import { transmissionRoutes } from './transmission/routes';
@@ -53,6 +56,9 @@ export interface Server {
 const ROUTES: Routes = {
   ...invoiceRoutes,
   ...allowanceRoutes,
+  ...productRoutes,
+  ...customerRoutes,
+  ...takingsRoutes,
   ...proofRoutes,
   ...trackRoutes,
   ...transmissionRoutes,

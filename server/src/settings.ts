@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import type { Features } from '@einvoice/core/api/health';
 import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
 import { isTaxId } from '@einvoice/core/tax-id';
 import { fitsXml, xmlLength } from '@einvoice/core/text';
@@ -37,6 +38,7 @@ export interface Settings {
   turnkey: { dir: string; pollMs: number; databaseUrl: string | null };
   carrierCombinations: boolean;
   voidBeforePickup: 'withdraw' | 'report';
+  voidUntil: Features['voidUntil'];
   codeCheck: { url: string; appId: string } | null;
   mail: MailSettings | null;
   webhook: WebhookSettings | null;
@@ -95,6 +97,7 @@ interface Variables {
   TURNKEY_DATABASE_URL?: string;
   CARRIER_COMBINATIONS: boolean;
   VOID_BEFORE_PICKUP: Settings['voidBeforePickup'];
+  VOID_UNTIL: Settings['voidUntil'];
   CODE_CHECK_URL?: string;
   CODE_CHECK_APP_ID: string;
   SMTP_URL?: string;
@@ -133,6 +136,7 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
   TURNKEY_DATABASE_URL: [postgresUrl, 'an address like postgres://reader:password@host/turnkey'],
   CARRIER_COMBINATIONS: [Joi.boolean().empty('').default(false), 'true or false'],
   VOID_BEFORE_PICKUP: [text.valid('withdraw', 'report').default('withdraw'), 'withdraw or report'],
+  VOID_UNTIL: [text.valid('period_end', 'filing').default('period_end'), 'period_end or filing'],
   CODE_CHECK_URL: [address('http', 'https'), "the address of the authority's code check"],
   CODE_CHECK_APP_ID: [neededWith('CODE_CHECK_URL', text), 'the app ID for CODE_CHECK_URL'],
   SMTP_URL: [
@@ -199,6 +203,7 @@ export function readSettings(environment: Environment): Settings {
     },
     carrierCombinations: env.CARRIER_COMBINATIONS,
     voidBeforePickup: env.VOID_BEFORE_PICKUP,
+    voidUntil: env.VOID_UNTIL,
     codeCheck: env.CODE_CHECK_URL
       ? { url: env.CODE_CHECK_URL, appId: env.CODE_CHECK_APP_ID }
       : null,

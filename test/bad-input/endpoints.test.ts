@@ -11,7 +11,9 @@ const PLANNED = { code: 'E0101', reason: '系統忙碌' };
 
 /** Makes the records that a path names, in a state that lets its call go all the way. */
 async function idsFor(shop: TestShop, path: string) {
+  if (path.includes('{taxId}')) return shop.ask('PUT', '/v1/customers/04595252', {});
   if (!path.includes('{id}')) return {};
+  if (path.includes('products')) return shop.post('/v1/products', { name: '拿鐵', price: 105 });
   if (path.includes('keys')) {
     await shop.addKey(randomUUID(), 'cashier');
     return (await shop.get('/v1/keys')).items[0];

@@ -8,6 +8,8 @@ const SOUND = {
   description: '拿鐵',
   quantity: 1,
   unitPrice: 105,
+  price: 105,
+  ids: '00000000-0000-7000-8000-000000000000',
   seq: 1,
   amount: 1,
   reason: '打錯',

@@ -10,7 +10,7 @@ const failedOnTls = (xhr: XMLHttpRequest): boolean =>
   xhr.responseType === 'text' && TLS_FAILURE.test(xhr.responseText);
 
 export interface HttpRequest {
-  method: 'GET' | 'POST' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   headers: Record<string, string>;
   body?: string | Uint8Array;

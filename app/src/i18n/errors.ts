@@ -13,7 +13,8 @@ const texts: Texts<Record<Cause, string>> = {
     period_over: 'Its period is over. A refund now takes an allowance.',
     has_allowance: 'It has an allowance. Void the allowance first.',
     not_uploaded: 'The platform has not confirmed it yet.',
-    filing_over: 'The filing date for its period has passed. Only an administrator can void it.',
+    filing_over:
+      'Its period has been filed, or is past its filing date. Only an administrator can void it.',
     not_own_print:
       'It was printed elsewhere, or over an hour ago. Only an administrator can take it back.',
     out_of_paper: 'The printer is out of paper. Load a new roll.',
@@ -32,7 +33,7 @@ const texts: Texts<Record<Cause, string>> = {
     period_over: '已經跨期，退款請改開折讓單。',
     has_allowance: '已開立折讓，請先作廢折讓單。',
     not_uploaded: '財政部平台還沒有確認。',
-    filing_over: '這一期已過申報期限，只有管理員可以作廢。',
+    filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
     not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',
     out_of_paper: '印表機缺紙，請換上新的紙捲。',
     cover_open: '印表機的上蓋沒有關好，請蓋上。',

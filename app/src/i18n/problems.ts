@@ -24,6 +24,7 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     track_waiting: 'Give this track’s first free number first.',
     period_closed: 'This period is closed.',
     period_not_closable: 'This period cannot be closed yet.',
+    period_not_over: 'This period has not ended yet.',
     resend_not_allowed:
       'Only a failed message, or one whose confirmation is overdue, can be resent.',
     settle_not_allowed: 'This message cannot be settled that way.',
@@ -59,6 +60,7 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     track_waiting: '請先設定這組字軌的起用號碼。',
     period_closed: '這一期已經結算。',
     period_not_closable: '這一期還不能結算。',
+    period_not_over: '這一期還沒有結束。',
     resend_not_allowed: '只有上傳失敗或逾時未獲回覆的資料可以重送。',
     settle_not_allowed: '這筆資料不能這樣結案。',
     print_not_allowed: '無法列印。',

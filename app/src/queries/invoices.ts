@@ -1,5 +1,6 @@
-import type { Invoice, InvoiceSummary, SoldItem, Takings } from '@einvoice/core/api/invoice';
+import type { Invoice, InvoiceSummary, SoldItem } from '@einvoice/core/api/invoice';
 import type { Page } from '@einvoice/core/api/page';
+import type { Takings } from '@einvoice/core/api/takings';
 import type { ScannedProof } from '@einvoice/core/invoices/proof-barcode';
 import { keepPreviousData, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../state/query-client';

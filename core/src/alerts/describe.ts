@@ -1,4 +1,5 @@
 import type { Alert, Failure } from '../api/alert';
+import type { FilingDifference } from '../api/period';
 import { ALERT_KINDS, type AlertDefinition } from './kinds';
 
 /** What a check has found. The id and the severity are the kind's, unless it gives its own. */
@@ -13,11 +14,15 @@ export interface AlertFacts extends Partial<Omit<Alert, 'message' | 'action'>> {
 const failureLine = ({ type, reference, rejectCode, rejectReason }: Failure): string =>
   `${reference} (${type}): ${[rejectCode, rejectReason].filter(Boolean).join(' ')}`;
 
+const differenceLine = ({ salesAmount, taxAmount }: FilingDifference): string =>
+  `Sales differ by ${salesAmount}, and tax by ${taxAmount}.`;
+
 const sentences = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
 
 /** The alert as the API gives it. */
 export function describeAlert({ cause, since = '', ...facts }: AlertFacts): Alert {
-  const { kind, count = null, period = null, subject = null, dueAt = null, failures } = facts;
+  const { kind, count = null, period = null, subject = null, dueAt = null } = facts;
+  const { failures, difference } = facts;
   const { severity, en, detail, hint }: AlertDefinition = ALERT_KINDS[kind];
   const printed = {
     count: String(count ?? 0),
@@ -25,7 +30,11 @@ export function describeAlert({ cause, since = '', ...facts }: AlertFacts): Aler
     subject: subject ?? '',
     since,
   };
-  const summary = sentences(en.title(printed) + (cause ? `: ${cause}` : '.'), detail?.(printed));
+  const summary = sentences(
+    en.title(printed) + (cause ? `: ${cause}` : '.'),
+    detail?.(printed),
+    difference && differenceLine(difference),
+  );
   return {
     id: facts.id ?? (period ? `${kind}:${period}` : kind),
     kind,
@@ -37,5 +46,6 @@ export function describeAlert({ cause, since = '', ...facts }: AlertFacts): Aler
     subject,
     dueAt,
     ...(failures && { failures }),
+    ...(difference && { difference }),
   };
 }

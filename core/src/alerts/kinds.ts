@@ -282,6 +282,18 @@ export const ALERT_KINDS = {
     },
     detail: ({ subject }) => `It holds the booklet ${subject}.`,
   },
+  filed_period_changed: {
+    severity: 'warning',
+    en: {
+      title: ({ period }) => `${period} has changed since it was filed`,
+      action:
+        'Tell your bookkeeper, who may have to correct the return. Then acknowledge the change on the Period screen.',
+    },
+    zh: {
+      title: ({ period }) => `${period}申報後金額有變動`,
+      action: '請告知記帳士或會計師，可能需要更正申報；處理後到「期別報表」確認這項變動。',
+    },
+  },
   filing_setting_missing: {
     severity: 'warning',
     en: {

@@ -119,7 +119,9 @@ it.each([
   ['2027-03-16T00:00:00+08:00', 'cashier', 'filing_over'],
   ['2027-06-01T00:00:00+08:00', 'admin', null],
 ])('voiding a February allowance at %s as %s meets the obstacle %s', (now, role, obstacle) => {
-  expect(allowanceVoidObstacle({ status: 'issued', period: '202702' }, role, now)).toBe(obstacle);
+  expect(
+    allowanceVoidObstacle({ status: 'issued', period: '202702' }, now, { role, filedAt: null }),
+  ).toBe(obstacle);
 });
 
 describe('pricing a refund', () => {

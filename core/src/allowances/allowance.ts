@@ -1,10 +1,11 @@
 import Big from 'big.js';
 import type { Allowance, AllowanceRequest, Refund } from '../api/allowance';
-import { roleAllows, type Role } from '../api/key';
+import { roleAllows } from '../api/key';
 import type { FieldError, Obstacle } from '../api/problem';
-import { filingDueAt } from '../deadline';
+import { isFiled } from '../deadline';
 import { FieldErrors } from '../field-errors';
 import { declared, subtotal } from '../invoices/pricing';
+import type { VoidTerms } from '../invoices/voiding';
 import { spread, sum, toDollars, total, unitPriceOf } from '../money';
 import { invalidInput, Refusal } from '../refusal';
 import type { Instant } from '../time';
@@ -15,17 +16,13 @@ import { balanceOf, type Balance, type RefundedSale } from './refundable';
 export const allowanceObstacle = ({ status }: Pick<Allowance, 'status'>): Obstacle | null =>
   status === 'voided' ? 'voided' : null;
 
-/** Whether voiding it would change a tax return that must have been filed. */
-export const isFiled = ({ period }: Pick<Allowance, 'period'>, now: Instant): boolean =>
-  new Date(now) > filingDueAt(period);
-
 export function allowanceVoidObstacle(
-  allowance: Pick<Allowance, 'status' | 'period'>,
-  role: Role,
+  { status, period }: Pick<Allowance, 'status' | 'period'>,
   now: Instant,
+  { role, filedAt }: Pick<VoidTerms, 'role' | 'filedAt'>,
 ): Obstacle | null {
-  if (allowance.status === 'voided') return 'voided';
-  return isFiled(allowance, now) && !roleAllows(role, 'admin') ? 'filing_over' : null;
+  if (status === 'voided') return 'voided';
+  return isFiled(period, filedAt, now) && !roleAllows(role, 'admin') ? 'filing_over' : null;
 }
 
 const isExcess = ({ field, code }: FieldError): boolean =>

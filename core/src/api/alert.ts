@@ -1,5 +1,6 @@
 import type { ALERT_KINDS, Severity } from '../alerts/kinds';
 import type { Message } from './message';
+import type { FilingDifference } from './period';
 
 export type AlertKind = keyof typeof ALERT_KINDS;
 
@@ -23,4 +24,6 @@ export interface Alert {
   dueAt: string | null;
   /** With `messages_failed`: the latest few. */
   failures?: Failure[];
+  /** With `filed_period_changed`, which alone has to be acknowledged. */
+  difference?: FilingDifference;
 }

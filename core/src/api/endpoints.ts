@@ -7,6 +7,9 @@ export const API_PREFIX = '/v1';
 export const SECTIONS = [
   'Invoices',
   'Allowances',
+  'Products',
+  'Customers',
+  'Takings',
   'Proofs',
   'Tracks',
   'Transmission',
@@ -15,7 +18,7 @@ export const SECTIONS = [
 ] as const;
 
 export interface Endpoint {
-  method: 'GET' | 'POST' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** Below `API_PREFIX`. Stored idempotency fingerprints hold it, with its parameters' names. */
   path: string;
   /** The least role that may call it. */
@@ -53,10 +56,6 @@ export const ENDPOINTS = {
     method: 'GET', path: '/invoices/:id', role: 'readonly', section: 'Invoices',
     reply: 'Invoice',
   },
-  getTakings: {
-    method: 'GET', path: '/takings', role: 'readonly', section: 'Invoices',
-    query: 'TakingsQuery', reply: 'Takings',
-  },
   listSoldItems: {
     method: 'GET', path: '/items', role: 'readonly', section: 'Invoices',
     query: 'SoldItemQuery', pageOf: 'SoldItem',
@@ -85,6 +84,49 @@ export const ENDPOINTS = {
   voidAllowance: {
     method: 'POST', path: '/allowances/:id/void', role: 'cashier', section: 'Allowances',
     body: 'CorrectionRequest', reply: 'Allowance', idempotencyKey: 'optional',
+  },
+
+  listProducts: {
+    method: 'GET', path: '/products', role: 'readonly', section: 'Products',
+    pageOf: 'Product',
+  },
+  addProduct: {
+    method: 'POST', path: '/products', role: 'admin', section: 'Products',
+    body: 'ProductRequest', reply: 'Product', status: 201,
+  },
+  changeProduct: {
+    method: 'PUT', path: '/products/:id', role: 'admin', section: 'Products',
+    body: 'ProductRequest', reply: 'Product',
+  },
+  deleteProduct: {
+    method: 'DELETE', path: '/products/:id', role: 'admin', section: 'Products',
+    status: 204,
+  },
+  orderProducts: {
+    method: 'POST', path: '/products/order', role: 'admin', section: 'Products',
+    body: 'MenuOrder', status: 204,
+  },
+
+  listCustomers: {
+    method: 'GET', path: '/customers', role: 'readonly', section: 'Customers',
+    query: 'CustomerQuery', pageOf: 'Customer',
+  },
+  saveCustomer: {
+    method: 'PUT', path: '/customers/:taxId', role: 'cashier', section: 'Customers',
+    body: 'CustomerRequest', reply: 'Customer',
+  },
+  deleteCustomer: {
+    method: 'DELETE', path: '/customers/:taxId', role: 'cashier', section: 'Customers',
+    status: 204,
+  },
+
+  getTakings: {
+    method: 'GET', path: '/takings', role: 'readonly', section: 'Takings',
+    query: 'TakingsQuery', reply: 'Takings',
+  },
+  listTills: {
+    method: 'GET', path: '/tills', role: 'readonly', section: 'Takings',
+    query: 'TillQuery', pageOf: 'Till',
   },
 
   getInvoicesProofPdf: {
@@ -205,6 +247,18 @@ export const ENDPOINTS = {
   closePeriod: {
     method: 'POST', path: '/periods/:period/close', role: 'admin', section: 'Periods',
     reply: 'PeriodReport',
+  },
+  markFiled: {
+    method: 'POST', path: '/periods/:period/filed', role: 'admin', section: 'Periods',
+    reply: 'PeriodReport',
+  },
+  unmarkFiled: {
+    method: 'DELETE', path: '/periods/:period/filed', role: 'admin', section: 'Periods',
+    reply: 'PeriodReport',
+  },
+  acknowledgeChanges: {
+    method: 'POST', path: '/periods/:period/acknowledge', role: 'admin', section: 'Periods',
+    body: 'Acknowledgement', reply: 'PeriodReport',
   },
   getPeriodsMediaTxt: {
     method: 'GET', path: '/periods/:period/media.txt', role: 'readonly', section: 'Periods',

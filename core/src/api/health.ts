@@ -6,6 +6,8 @@ export interface Features {
   carrierCombinations: boolean;
   /** Whether voiding a pending invoice withdraws it. */
   withdrawal: boolean;
+  /** With `filing`, an administrator may void the last period's invoices until it is filed. */
+  voidUntil: 'period_end' | 'filing';
   mail: boolean;
   codeCheck: boolean;
   /** With it, verdicts arrive within a poll. Without it, most arrive the next night. */

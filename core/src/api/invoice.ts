@@ -14,7 +14,10 @@ export type CarrierType = (typeof CARRIER_TYPES)[number];
 export const ZERO_TAX_REASONS = ['71', '72', '73', '74', '75', '76', '77', '78', '79'] as const;
 export type ZeroTaxReason = (typeof ZERO_TAX_REASONS)[number];
 
-export type InvoiceWarning = 'proof_required' | 'carrier_unverified';
+export const PAYMENTS = ['cash', 'card', 'other'] as const;
+export type Payment = (typeof PAYMENTS)[number];
+
+export type InvoiceWarning = 'proof_required' | 'carrier_unverified' | 'order_already_invoiced';
 
 export interface LineRequest {
   description: string;
@@ -34,7 +37,9 @@ export interface InvoiceRequest {
   items: LineRequest[];
   buyerTaxId?: string | null;
   buyerName?: string | null;
+  /** A business may have up to five, separated by commas. */
   buyerEmail?: string | null;
+  buyerAddress?: string | null;
   carrierType?: CarrierType | null;
   carrierCode?: string | null;
   donationCode?: string | null;
@@ -47,6 +52,10 @@ export interface InvoiceRequest {
   zeroTaxReason?: ZeroTaxReason | null;
   orderId?: string | null;
   remark?: string | null;
+  /** Only for the day's close. The platform is not told. */
+  payment?: Payment | null;
+  /** An earlier date for a business invoice: a day in Taiwan, or a time with its offset. */
+  issuedAt?: string | null;
 }
 
 export interface Line {
@@ -80,6 +89,7 @@ export interface Sale extends Amounts {
   buyerTaxId: string | null;
   buyerName: string | null;
   buyerEmail: string | null;
+  buyerAddress: string | null;
   carrierType: CarrierType;
   carrierCode: string | null;
   donationCode: string | null;
@@ -90,6 +100,7 @@ export interface Sale extends Amounts {
   zeroTaxReason: ZeroTaxReason | null;
   orderId: string | null;
   remark: string | null;
+  payment: Payment | null;
 }
 
 /** An invoice as lists give it. */
@@ -139,30 +150,16 @@ export interface InvoiceQuery extends PageQuery {
   /** Last day, inclusive. */
   to?: string;
   issuedBy?: string;
+  /** Part of a number, tax ID, order ID, buyer's name, e-mail address or carrier code. */
   q?: string;
+  number?: string;
+  orderId?: string;
+  /** The least total, inclusive. */
+  minAmount?: number;
+  maxAmount?: number;
   idempotencyKey?: string;
   /** Only live invoices that need paper and have had none. */
   awaitingPrint?: boolean;
-}
-
-export interface TakingsQuery {
-  date?: string;
-}
-
-export interface TillTakings {
-  issuedBy: string;
-  /** Live invoices only. */
-  count: number;
-  totalAmount: number;
-  voidedCount: number;
-}
-
-/** One day's sales, for closing the drawer. */
-export interface Takings {
-  date: string;
-  count: number;
-  totalAmount: number;
-  tills: TillTakings[];
 }
 
 export interface SoldItemQuery {

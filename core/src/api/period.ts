@@ -29,6 +29,26 @@ export interface FilingFigures {
   form: '401' | '403';
 }
 
+/** What has happened to a period since it was filed, or since the last acknowledgement. */
+export interface FiledChanges {
+  /** How many documents were voided or abandoned. A repair of the tallies counts as one. */
+  count: number;
+  /** The figures as they were. */
+  before: FilingFigures;
+}
+
+/** By how much a period's figures have moved, after allowances. */
+export interface FilingDifference {
+  /** Taxable, zero-rated and exempt together, before tax. */
+  salesAmount: number;
+  taxAmount: number;
+}
+
+export interface Acknowledgement {
+  /** The count of changes that was seen. If there have been more since, the alert stays. */
+  count?: number | null;
+}
+
 /** Where the numbers of a track stand. The counts add up to its size. */
 export interface NumberCounts {
   /** On the platform as issued. */
@@ -72,6 +92,11 @@ export interface PeriodReport {
   /** When the server closes it by itself. */
   closesAt: string;
   blankReportDueAt: string;
+  /** When an administrator marked it as filed. */
+  filedAt: string | null;
+  /** After this it counts as filed, marked or not. */
+  filingDueAt: string;
+  changedSinceFiling: FiledChanges | null;
   /** Live invoices. */
   sales: { count: number; totalAmount: number; voidedCount: number; days: DailySales[] };
   /** Live allowances given in this period. */

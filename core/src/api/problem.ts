@@ -18,6 +18,7 @@ export const PROBLEM_STATUS = {
   track_waiting: 409,
   period_closed: 409,
   period_not_closable: 409,
+  period_not_over: 409,
   resend_not_allowed: 409,
   settle_not_allowed: 409,
   print_not_allowed: 409,
@@ -57,6 +58,9 @@ export type FieldCode =
   | 'zero_with_exempt'
   | 'code_not_found'
   | 'period_ended'
+  | 'past_deadline'
+  | 'before_last_sale'
+  | 'in_future'
   | 'other_seller'
   | 'outside_range';
 

@@ -1,5 +1,6 @@
 import type { Alert } from './alert';
 import type { Allowance, AllowanceQuery, AllowanceRequest } from './allowance';
+import type { Customer, CustomerQuery, CustomerRequest } from './customer';
 import type { Health } from './health';
 import type {
   Invoice,
@@ -8,8 +9,6 @@ import type {
   InvoiceSummary,
   SoldItem,
   SoldItemQuery,
-  Takings,
-  TakingsQuery,
 } from './invoice';
 import type { ApiKey, KeyRequest, NewKey } from './key';
 import type {
@@ -22,9 +21,11 @@ import type {
   TransmissionSummary,
 } from './message';
 import type { PageQuery } from './page';
-import type { PeriodReport } from './period';
+import type { Acknowledgement, PeriodReport } from './period';
 import type { PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
 import type { Problem } from './problem';
+import type { MenuOrder, Product, ProductRequest } from './product';
+import type { Takings, TakingsQuery, Till, TillQuery } from './takings';
 import type { CorrectionRequest } from './terms';
 import type {
   Track,
@@ -42,18 +43,23 @@ import type { WebhookPayload } from './webhook';
  * look them up here, and the OpenAPI document in the schemas that are generated from here.
  */
 export interface ApiTypes {
+  Acknowledgement: Acknowledgement;
   Alert: Alert;
   Allowance: Allowance;
   AllowanceQuery: AllowanceQuery;
   AllowanceRequest: AllowanceRequest;
   ApiKey: ApiKey;
   CorrectionRequest: CorrectionRequest;
+  Customer: Customer;
+  CustomerQuery: CustomerQuery;
+  CustomerRequest: CustomerRequest;
   Health: Health;
   Invoice: Invoice;
   InvoiceQuery: InvoiceQuery;
   InvoiceRequest: InvoiceRequest;
   InvoiceSummary: InvoiceSummary;
   KeyRequest: KeyRequest;
+  MenuOrder: MenuOrder;
   Message: Message;
   MessageQuery: MessageQuery;
   NewKey: NewKey;
@@ -64,6 +70,8 @@ export interface ApiTypes {
   PrintCancellation: PrintCancellation;
   PrintRequest: PrintRequest;
   Problem: Problem;
+  Product: Product;
+  ProductRequest: ProductRequest;
   ReconciledDay: ReconciledDay;
   ResendReport: ResendReport;
   ResendRequest: ResendRequest;
@@ -72,6 +80,8 @@ export interface ApiTypes {
   SoldItemQuery: SoldItemQuery;
   Takings: Takings;
   TakingsQuery: TakingsQuery;
+  Till: Till;
+  TillQuery: TillQuery;
   Track: Track;
   TrackImport: TrackImport;
   TrackImportOptions: TrackImportOptions;

@@ -6,11 +6,23 @@ import { tidyCode } from '../text';
 // One bare address: nothing that a mail header would read as a name or a second recipient.
 const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[a-z\d-]{1,63}(\.[a-z\d-]{1,63}){1,4}$/i;
 
-type Buyer = Pick<Sale, 'buyerTaxId' | 'buyerName' | 'buyerEmail'>;
+/** A business often wants its invoices sent to its accounts department too. */
+export const MAX_EMAILS = 5;
 
-export function readBuyer(request: InvoiceRequest, errors: FieldErrors): Buyer {
+type Buyer = Pick<Sale, 'buyerTaxId' | 'buyerName' | 'buyerEmail' | 'buyerAddress'>;
+
+export const splitEmails = (text: string | null | undefined): string[] =>
+  (text ?? '').split(/[,;，；、]/).flatMap((part) => part.trim() || []);
+
+export const joinEmails = (emails: string[]): string => emails.join(', ');
+
+export function readBuyer(
+  request: Pick<InvoiceRequest, 'type' | keyof Buyer>,
+  errors: FieldErrors,
+): Buyer {
+  const isBusiness = request.type === 'B2B';
   const buyerTaxId = tidyCode(request.buyerTaxId ?? '') || null;
-  if (request.type === 'B2B') checkTaxId(buyerTaxId, errors);
+  if (isBusiness) checkTaxId(buyerTaxId, errors);
   else if (buyerTaxId) errors.add('buyerTaxId', 'not_allowed', 'A tax ID needs type "B2B".');
 
   const buyerName = errors.optionalText('buyerName', request.buyerName, 60);
@@ -18,11 +30,13 @@ export function readBuyer(request: InvoiceRequest, errors: FieldErrors): Buyer {
     errors.add('buyerName', 'invalid_format', 'The platform refuses a name of zeros only.');
   }
 
-  const buyerEmail = request.buyerEmail?.trim() || null;
-  if (buyerEmail && !EMAIL.test(buyerEmail)) {
-    errors.add('buyerEmail', 'invalid_format', 'Must be one e-mail address.');
+  const emails = splitEmails(request.buyerEmail);
+  if (emails.length > (isBusiness ? MAX_EMAILS : 1) || !emails.every((each) => EMAIL.test(each))) {
+    const more = isBusiness ? `, or up to ${MAX_EMAILS} with commas between them` : '';
+    errors.add('buyerEmail', 'invalid_format', `Must be one e-mail address${more}.`);
   }
-  return { buyerTaxId, buyerName, buyerEmail };
+  const buyerAddress = errors.optionalText('buyerAddress', request.buyerAddress, 100);
+  return { buyerTaxId, buyerName, buyerEmail: joinEmails(emails) || null, buyerAddress };
 }
 
 function checkTaxId(taxId: string | null, errors: FieldErrors): void {

@@ -38,7 +38,7 @@ type Numbering = Pick<
 
 /** An invoice as it stands the moment that it gets its number. */
 export const newInvoice = (
-  { sale, warnings }: AcceptedSale,
+  { sale, warnings }: Omit<AcceptedSale, 'backdate'>,
   numbering: Numbering,
 ): InvoiceDocument => ({
   period: periodOf(numbering.issuedAt),

@@ -5,6 +5,8 @@ import type { FieldErrors } from '../field-errors';
 import { readDecimal, readQuantity, toDollars } from '../money';
 
 export const MAX_LINES = 9999;
+export const MAX_DESCRIPTION_LENGTH = 256;
+export const MAX_UNIT_LENGTH = 6;
 
 // Keeps the sum of all lines among the integers that a number holds exactly.
 const MAX_LINE_AMOUNT = 99_999_999_999;
@@ -30,8 +32,12 @@ function readLine(
   errors: FieldErrors,
 ): Line | null {
   const path = `items.${index}`;
-  const description = errors.requiredText(`${path}.description`, item.description, 256);
-  const unit = errors.optionalText(`${path}.unit`, item.unit, 6);
+  const description = errors.requiredText(
+    `${path}.description`,
+    item.description,
+    MAX_DESCRIPTION_LENGTH,
+  );
+  const unit = errors.optionalText(`${path}.unit`, item.unit, MAX_UNIT_LENGTH);
   const quantity = readQuantity(`${path}.quantity`, item.quantity, errors, QUANTITY_TOO_SMALL);
   const unitPrice = readDecimal(`${path}.unitPrice`, item.unitPrice, errors);
   if (!quantity || !unitPrice) return null;

@@ -6,6 +6,7 @@ import { FieldErrors } from '../field-errors';
 import { characterCount } from '../text';
 import { MAX_TOTAL } from '../money';
 import { invalidInput } from '../refusal';
+import { readBackdate } from './backdating';
 import { readBuyer } from './buyer';
 import { readDelivery } from './carrier';
 import { readLines } from './lines';
@@ -16,13 +17,15 @@ export type SaleRules = Pick<Features, 'carrierCombinations'>;
 export interface AcceptedSale {
   sale: Sale;
   warnings: InvoiceWarning[];
+  /** An earlier day or time for its invoice. Whether that is allowed is known only as the number is drawn. */
+  backdate: string | null;
 }
 
 /** Tidies, checks and prices a request, or refuses it. */
 export function acceptSale(request: InvoiceRequest, rules: SaleRules): AcceptedSale {
-  const { sale, warnings, errors } = previewSale(request, rules);
+  const { sale, warnings, backdate, errors } = previewSale(request, rules);
   if (errors.length > 0) throw invalidInput(errors);
-  return { sale, warnings };
+  return { sale, warnings, backdate };
 }
 
 /** For a form that is being filled in: prices the lines that it can, and lists what is wrong. */
@@ -35,6 +38,7 @@ export function previewSale(
   const delivery = readDelivery(request, rules.carrierCombinations, errors);
   const items = readLines(request, errors);
   const pricesIncludeTax = readPriceBasis(request, errors);
+  const backdate = readBackdate(request, errors);
   const sale: Sale = {
     type: request.type,
     items,
@@ -42,6 +46,7 @@ export function previewSale(
     pricesIncludeTax,
     orderId: errors.optionalText('orderId', request.orderId, 100, characterCount),
     remark: errors.optionalText('remark', request.remark, 200),
+    payment: request.payment ?? null,
     ...buyer,
     ...delivery,
     ...readZeroRating(request, items, errors),
@@ -51,7 +56,7 @@ export function previewSale(
   if (items.length > 0 && items.length === request.items.length) checkSums(sale, errors);
 
   const overruled = request.printProof === false && sale.printProof;
-  return { sale, warnings: overruled ? ['proof_required'] : [], errors: errors.list };
+  return { sale, warnings: overruled ? ['proof_required'] : [], backdate, errors: errors.list };
 }
 
 function readPriceBasis({ type, pricesIncludeTax }: InvoiceRequest, errors: FieldErrors): boolean {

@@ -1,6 +1,7 @@
 import { annulObstacle, checkReason, voidObstacle } from './voiding';
 
 const NOW = '2027-01-15T02:00:00Z';
+const TERMS = { role: 'admin', voidUntil: 'period_end', filedAt: null };
 
 test.each([
   [{}, null, null],
@@ -17,7 +18,10 @@ test.each([
     allowances: [],
     ...changes,
   };
-  expect([voidObstacle(invoice, NOW), annulObstacle(invoice, NOW)]).toEqual([toVoid, toAnnul]);
+  expect([voidObstacle(invoice, NOW, TERMS), annulObstacle(invoice, NOW)]).toEqual([
+    toVoid,
+    toAnnul,
+  ]);
 });
 
 test('a reason has 1 to 20 characters', () => {

@@ -1,6 +1,9 @@
 import type { Allowance } from '../api/allowance';
+import type { Features } from '../api/health';
 import type { InvoiceSummary } from '../api/invoice';
+import { roleAllows, type Role } from '../api/key';
 import type { Obstacle, ProblemCode } from '../api/problem';
+import { isFiled } from '../deadline';
 import { checkText } from '../field-errors';
 import { periodOf } from '../period';
 import { Refusal } from '../refusal';
@@ -15,26 +18,47 @@ type Correctable = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & 
 /** Refuses what MIG would not take as the reason for a void or an annulment. */
 export const checkReason = (reason: string): void => checkText('reason', reason, MAX_REASON_LENGTH);
 
-// Ending with the period is our own rule. The law asks for an allowance once the sale has been filed
-// (統一發票使用辦法 §20).
-function correctionObstacle(invoice: Correctable, now: Instant): Obstacle | null {
-  if (invoice.period !== periodOf(now)) return 'period_over';
-  return invoice.allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;
+/** What a void depends on, besides the document and the time. */
+export interface VoidTerms extends Pick<Features, 'voidUntil'> {
+  role: Role;
+  /** When the document's period was marked as filed. */
+  filedAt: string | null;
 }
 
-export const voidObstacle = (invoice: Correctable, now: Instant): Obstacle | null =>
-  invoice.status === 'voided' ? 'voided' : correctionObstacle(invoice, now);
+// Ending with the period is our own default. The law asks for an allowance only once the sale has
+// been filed (統一發票使用辦法 §20).
+const mayVoidLate = (period: string, now: Instant, terms: VoidTerms): boolean =>
+  terms.voidUntil === 'filing' &&
+  roleAllows(terms.role, 'admin') &&
+  period < periodOf(now) &&
+  !isFiled(period, terms.filedAt, now);
+
+const allowanceInTheWay = ({ allowances }: Correctable): Obstacle | null =>
+  allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;
+
+export function voidObstacle(
+  invoice: Correctable,
+  now: Instant,
+  terms: VoidTerms,
+): Obstacle | null {
+  if (invoice.status === 'voided') return 'voided';
+  const inTime = invoice.period === periodOf(now) || mayVoidLate(invoice.period, now, terms);
+  return inTime ? allowanceInTheWay(invoice) : 'period_over';
+}
 
 /** Annulling clears the platform's record, so there must be one. A voided invoice qualifies. */
-export const annulObstacle = (invoice: Correctable, now: Instant): Obstacle | null =>
-  invoice.transmission === 'uploaded' ? correctionObstacle(invoice, now) : 'not_uploaded';
+export function annulObstacle(invoice: Correctable, now: Instant): Obstacle | null {
+  if (invoice.transmission !== 'uploaded') return 'not_uploaded';
+  return invoice.period === periodOf(now) ? allowanceInTheWay(invoice) : 'period_over';
+}
 
 const EXPLANATIONS: Record<Obstacle, string> = {
   voided: 'It is already voided.',
   period_over: 'Its period is over. Give an allowance instead.',
   has_allowance: 'It has a live allowance. Void that first.',
   not_uploaded: 'The platform has not confirmed it yet.',
-  filing_over: "Its period's tax return is past due, so only an administrator may void it.",
+  filing_over:
+    "Its period's tax return is filed or past due, so only an administrator may void it.",
   not_own_print:
     'Another key recorded this print, or it is over an hour old. An administrator may cancel it with {"confirm": true}.',
 };

@@ -1,5 +1,5 @@
 import type { Amounts, Sale } from '../api/invoice';
-import type { FilingFigures } from '../api/period';
+import type { FilingDifference, FilingFigures } from '../api/period';
 import { taxInGross, total } from '../money';
 
 /** The amounts of one document, or of many added up. */
@@ -37,3 +37,11 @@ export function filingFigures(sales: FiledSales[], refunds: FiledAmounts[]): Fil
     form: exemptSales > 0 ? '403' : '401',
   };
 }
+
+const netSales = ({ box25, exemptSales, exemptAllowances }: FilingFigures): number =>
+  box25 + exemptSales - exemptAllowances;
+
+export const filingDifference = (before: FilingFigures, now: FilingFigures): FilingDifference => ({
+  salesAmount: netSales(now) - netSales(before),
+  taxAmount: now.box22 - before.box22,
+});

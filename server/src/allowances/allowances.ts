@@ -14,6 +14,7 @@ import { periodOf } from '@einvoice/core/period';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
+import { lockFiling } from '../filing/filing';
 import { once, type Idempotency } from '../idempotency/once';
 import { toAllowance } from '../invoices/replies';
 import { queueMessage } from '../outbox/queue';
@@ -66,7 +67,11 @@ async function save(
 ): Promise<void> {
   const { id, number, issuedAt: at, issuedBy: by } = allowance;
   const about = { invoiceId: invoice.id, allowanceId: id };
-  await trx.allowances.add({ ...allowance, ...detailsOf(context.seller) });
+  await trx.allowances.add({
+    ...allowance,
+    ...detailsOf(context.seller),
+    payment: invoice.payment,
+  });
   await recordEvents(context, trx, [{ ...about, at, subject: 'allowance', to: 'issued', by }]);
   await queueMessage(trx, {
     ...about,
@@ -110,7 +115,8 @@ export async function voidAllowance(
     await once(trx, idempotency, invoiceId, async () => {
       const allowance = await trx.allowances.getHead(id);
       const now = await correctionTime(trx, context.clock);
-      refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, role, now));
+      const { filedAt } = await lockFiling(trx, allowance.period, now);
+      refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, now, { role, filedAt }));
       await markVoided(context, trx, { invoiceId, allowanceId }, command);
       await queueVoid(trx, { invoiceId, allowanceId });
       return allowanceId;

@@ -9,10 +9,12 @@ export type {
   InvoiceType,
   InvoiceWarning,
   Line,
+  Payment,
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
 export type { Role } from '@einvoice/core/api/key';
 export type { DayCounts, MessageState, MessageType } from '@einvoice/core/api/message';
+export type { FilingFigures } from '@einvoice/core/api/period';
 export type { Print } from '@einvoice/core/api/print';
 export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
 export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';

@@ -4,7 +4,8 @@ import { transact } from './transaction';
 // These locks are shared by all servers. Each belongs to a transaction and not to a session, since
 // behind PgBouncer a connection has no session of its own.
 
-export type LockName = 'migrations' | 'closing' | 'tallies' | 'tracks' | 'verdicts' | 'staging';
+export type LockName =
+  'migrations' | 'closing' | 'filing' | 'menu' | 'tallies' | 'tracks' | 'verdicts' | 'staging';
 
 /** Waits for the lock, and holds it until the transaction ends. */
 export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {

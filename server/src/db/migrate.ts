@@ -13,6 +13,7 @@ import { notices } from './migrations/008-notices';
 import { corrections } from './migrations/009-corrections';
 import { sellers } from './migrations/010-sellers';
 import { upkeep } from './migrations/011-upkeep';
+import { counter } from './migrations/012-counter';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -28,6 +29,7 @@ const MIGRATIONS = Object.entries({
   '009-corrections': corrections,
   '010-sellers': sellers,
   '011-upkeep': upkeep,
+  '012-counter': counter,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

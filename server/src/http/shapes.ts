@@ -2,6 +2,7 @@ import type { ParamName } from '@einvoice/core/api/operation';
 import { MAX_PAGE_SIZE, type PageQuery } from '@einvoice/core/api/page';
 import type { CorrectionRequest } from '@einvoice/core/api/terms';
 import { isPeriod } from '@einvoice/core/period';
+import { hasTaxIdShape } from '@einvoice/core/tax-id';
 import { fitsXml } from '@einvoice/core/text';
 import { isDate } from '@einvoice/core/time';
 import type { FastifySchema } from 'fastify';
@@ -17,6 +18,8 @@ const passing = (test: (text: string) => boolean, form: string): Joi.StringSchem
 
 /** Any text in a body: core decides what is too short or too long. */
 export const text = Joi.string().allow('');
+export const optionalText = text.allow(null);
+export const optionalFlag = Joi.boolean().allow(null);
 export const decimal = Joi.alternatives(Joi.number().unsafe(), text);
 export const oneOf = (values: readonly string[]): Joi.StringSchema => Joi.string().valid(...values);
 
@@ -39,6 +42,7 @@ const PARAMS: Record<ParamName, Joi.StringSchema> = {
   id: uuid.required(),
   printId: uuid.required(),
   period: period.required(),
+  taxId: passing(hasTaxIdShape, '8 digits').required(),
 };
 
 /** In a query string, an empty value means left out. */

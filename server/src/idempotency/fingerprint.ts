@@ -21,7 +21,10 @@ const hashedLine = (line: Line): Record<keyof Line, unknown> => ({
   unit: line.unit,
 });
 
-const hashedSale = (sale: Sale): Record<keyof Sale, unknown> => ({
+const hashedSale = (
+  sale: Sale,
+  backdate: string | null,
+): Record<keyof Sale | 'backdate', unknown> => ({
   type: sale.type,
   items: sale.items.map(hashedLine),
   taxType: sale.taxType,
@@ -43,8 +46,11 @@ const hashedSale = (sale: Sale): Record<keyof Sale, unknown> => ({
   salesAmount: sale.salesAmount,
   taxAmount: sale.taxAmount,
   totalAmount: sale.totalAmount,
+  buyerAddress: sale.buyerAddress ?? undefined,
+  payment: sale.payment ?? undefined,
+  backdate: backdate ?? undefined,
 });
 
 /** The same for a sale by whichever way it comes in. */
-export const saleFingerprint = (sale: Sale): string =>
-  fingerprint('/v1/invoices', {}, hashedSale(sale));
+export const saleFingerprint = (sale: Sale, backdate: string | null = null): string =>
+  fingerprint('/v1/invoices', {}, hashedSale(sale, backdate));

@@ -1,5 +1,7 @@
 import type { InvoiceQuery, InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Page } from '@einvoice/core/api/page';
+import { tidyNumber } from '@einvoice/core/invoice-number';
+import { MAX_TOTAL } from '@einvoice/core/money';
 import { periodEnd, periodOfDate, periodStart } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
@@ -19,7 +21,7 @@ function daysAsked({ period, from = '2000-01-01', to = '2999-12-31' }: InvoiceQu
 }
 
 async function filterOf(store: Store, query: InvoiceQuery, caller: string): Promise<InvoiceFilter> {
-  const { period, from, to, idempotencyKey: key } = query;
+  const { period, from, to, orderId, idempotencyKey: key } = query;
   const asked = EXACT_FILTERS.filter((name) => query[name]);
   const exact = Object.fromEntries(asked.map((name) => [name, query[name]]));
   const filter: InvoiceFilter = { values: [exact] };
@@ -31,6 +33,17 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
     filter.ids = records.map(({ invoiceId }) => invoiceId);
     filter.values.push({ idempotencyKey: key });
   }
+  if (orderId) filter.values.push({ orderId });
+  if (query.number) {
+    filter.values.push({ number: tidyNumber(query.number) });
+    // The index of numbers begins with the period.
+    filter.periods = await store.tracks.periods();
+  }
+  const { minAmount = 0, maxAmount = MAX_TOTAL } = query;
+  // With one amount, the index gives the invoices in order.
+  if (minAmount === maxAmount) filter.values.push({ totalAmount: minAmount });
+  else if (minAmount > 0 || maxAmount < MAX_TOTAL) filter.amounts = [minAmount, maxAmount];
+
   // Each filter has an index. Days and combinations have none, so the tallies say where to look.
   if (period || from || to || asked.length > 1) {
     const days = daysAsked(query);

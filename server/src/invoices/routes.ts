@@ -1,15 +1,13 @@
 import { acceptSale } from '@einvoice/core/invoices/sale';
-import { taiwanDate } from '@einvoice/core/time';
 import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
-import { date, queryText } from '../http/shapes';
+import { queryText } from '../http/shapes';
 import { correctionRoutes } from './corrections/routes';
 import { issueInvoice } from './issuing/issue';
 import { listInvoices } from './list';
 import { readInvoice } from './replies';
 import { invoiceBody, invoiceQuery, limitLines } from './shapes';
-import { takingsOf } from './takings';
 import { withAllowances } from './with-allowances';
 
 export const invoiceRoutes: SectionRoutes<'Invoices'> = {
@@ -38,12 +36,6 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
       await waitIfLong(reply, await store.invoices.bytes(params.id));
       return withAllowances(store, reply, await readInvoice(store, params.id));
     },
-  },
-
-  getTakings: {
-    summary: "Get a day's count and total, by till",
-    query: { date },
-    handle: (context, { query }) => takingsOf(context, query.date ?? taiwanDate(context.clock())),
   },
 
   listSoldItems: {

@@ -1,6 +1,7 @@
 import {
   CARRIER_TYPES,
   INVOICE_TYPES,
+  PAYMENTS,
   ZERO_TAX_REASONS,
   type InvoiceQuery,
   type InvoiceRequest,
@@ -11,11 +12,21 @@ import { DOCUMENT_STATUSES, TAX_TYPES } from '@einvoice/core/api/terms';
 import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import type { preValidationHookHandler } from 'fastify';
 import Joi from 'joi';
-import { date, decimal, oneOf, paging, period, queryText, text, type Shape } from '../http/shapes';
+import {
+  date,
+  decimal,
+  oneOf,
+  optionalFlag,
+  optionalText,
+  paging,
+  period,
+  queryText,
+  text,
+  type Shape,
+} from '../http/shapes';
 import { shapeRefusal } from '../http/validation';
 
-const optionalText = text.allow(null);
-const optionalFlag = Joi.boolean().allow(null);
+const dollars = Joi.number().integer().min(0);
 
 const line: Shape<LineRequest> = {
   description: text.required(),
@@ -32,6 +43,7 @@ export const invoiceBody: Shape<InvoiceRequest> = {
   buyerTaxId: optionalText,
   buyerName: optionalText,
   buyerEmail: optionalText,
+  buyerAddress: optionalText,
   carrierType: oneOf(CARRIER_TYPES).allow(null),
   carrierCode: optionalText,
   donationCode: optionalText,
@@ -42,6 +54,8 @@ export const invoiceBody: Shape<InvoiceRequest> = {
   zeroTaxReason: oneOf(ZERO_TAX_REASONS).allow(null),
   orderId: optionalText,
   remark: optionalText,
+  payment: oneOf(PAYMENTS).allow(null),
+  issuedAt: optionalText,
 };
 
 const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
@@ -64,6 +78,10 @@ export const invoiceQuery: Shape<InvoiceQuery> = {
   to: date,
   issuedBy: queryText,
   q: queryText,
+  number: queryText,
+  orderId: queryText,
+  minAmount: dollars,
+  maxAmount: dollars,
   idempotencyKey: queryText,
   awaitingPrint: Joi.boolean(),
 };

@@ -13,6 +13,9 @@ const WHO_MAY = {
     GET /v1/health
     GET /v1/alerts
     GET /v1/takings
+    GET /v1/tills
+    GET /v1/products
+    GET /v1/customers
     GET /v1/items
     GET /v1/invoices
     GET /v1/invoices/:id
@@ -44,6 +47,8 @@ const WHO_MAY = {
     POST /v1/invoices/:id/prints
     POST /v1/invoices/:id/prints/:printId/cancel
     POST /v1/invoices/:id/allowances
+    PUT /v1/customers/:taxId
+    DELETE /v1/customers/:taxId
     POST /v1/allowances/:id/void
     POST /v1/allowances/:id/prints`,
   admin: `
@@ -57,6 +62,13 @@ const WHO_MAY = {
     POST /v1/transmission/messages/:id/resend
     POST /v1/transmission/messages/:id/settle
     POST /v1/periods/:period/close
+    POST /v1/periods/:period/filed
+    DELETE /v1/periods/:period/filed
+    POST /v1/periods/:period/acknowledge
+    POST /v1/products
+    POST /v1/products/order
+    PUT /v1/products/:id
+    DELETE /v1/products/:id
     GET /v1/keys
     POST /v1/keys
     POST /v1/keys/:id/rotate

@@ -19,5 +19,7 @@ export const parties = (seller: Seller, invoice: InvoiceSummary): object => ({
   Buyer: {
     Identifier: buyerId(invoice),
     Name: invoice.buyerName ?? invoice.buyerTaxId ?? invoice.randomCode,
+    // A consumer's address is only for posting the proof, and is not the platform's business.
+    Address: (invoice.buyerTaxId && invoice.buyerAddress) ?? undefined,
   },
 });

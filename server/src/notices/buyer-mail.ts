@@ -1,4 +1,5 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
+import { splitEmails } from '@einvoice/core/invoices/buyer';
 import pLimit from 'p-limit';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import { paperOf, type Drawing } from '../proofs/paper';
@@ -42,7 +43,7 @@ export function createBuyerMail(server: ServerContext): (notice: BuyerNotice) =>
       return { context, invoice, allowance };
     });
     const seller = sellerAsIssued(context.seller, allowance ?? invoice);
-    const to = { name: '', address: invoice.buyerEmail ?? '' };
+    const to = splitEmails(invoice.buyerEmail).map((address) => ({ name: '', address }));
     const mail = { to, ...buyerText(seller, { invoice, allowance, became }) };
     if (invoice.type !== 'B2B' || allowance || became !== 'issued') return mail;
     const content = await rendererOf(server).render(() => a4Copy(context, invoice));

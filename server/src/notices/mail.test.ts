@@ -20,6 +20,16 @@ async function setUp(env = {}) {
 }
 
 describe("a buyer's mail", () => {
+  it("goes to each of a business's addresses", async () => {
+    const { shop, mails } = await setUp();
+    await shop.issue({
+      type: 'B2B',
+      buyerTaxId: '04595257',
+      buyerEmail: `${buyerEmail};books@example.com`,
+    });
+    expect(await mails(1)).toMatchObject([{ recipients: [buyerEmail, 'books@example.com'] }]);
+  });
+
   it('tells of the invoice, an allowance and their voids, and of nothing else', async () => {
     const { shop, mails } = await setUp();
     await shop.issue();

@@ -17,6 +17,7 @@ export const healthRoutes: Routes<'getHealth'> = {
       features: {
         carrierCombinations: settings.carrierCombinations,
         withdrawal: settings.voidBeforePickup === 'withdraw',
+        voidUntil: settings.voidUntil,
         mail: settings.mail !== null,
         codeCheck: settings.codeCheck !== null,
         turnkeyDatabase: settings.turnkey.databaseUrl !== null,

@@ -13,7 +13,7 @@ type Standing = Pick<AllowanceHead, 'status' | 'voidReason' | 'voidedAt'>;
 export const readDocument = (
   store: Tables,
   { invoiceId, allowanceId }: Document,
-): Promise<Standing & Pick<AllowanceHead, 'number' | 'issuedAt'>> =>
+): Promise<Standing & Pick<AllowanceHead, 'number' | 'period' | 'issuedAt'>> =>
   allowanceId ? store.allowances.getHead(allowanceId) : store.invoices.getHead(invoiceId);
 
 export const updateDocument = (

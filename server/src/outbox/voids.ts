@@ -3,6 +3,7 @@ import { uploadDueAt } from '@einvoice/core/deadline';
 import { latest } from '@einvoice/core/time';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
+import { noteChange } from '../filing/filing';
 import type { Transaction } from '../store/store';
 import { readDocument, updateDocument, type Document } from './documents';
 import { queueMessage } from './queue';
@@ -14,8 +15,9 @@ export async function markVoided(
   document: Document,
   { reason, by }: { reason: string; by: string | null },
 ): Promise<void> {
-  const { status, issuedAt } = await readDocument(trx, document);
+  const { status, period, issuedAt } = await readDocument(trx, document);
   if (status === 'voided') return;
+  await noteChange(trx, period, context.clock());
   // Whatever the clock says, a void is never dated before its document.
   const at = latest(context.clock(), issuedAt).toISOString();
   await updateDocument(trx, document, { status: 'voided', voidReason: reason, voidedAt: at });

@@ -1,10 +1,11 @@
 import type { DailySales, PeriodReport, TrackStanding } from '@einvoice/core/api/period';
-import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
+import { blankReportDueAt, closesAt, filingDueAt } from '@einvoice/core/deadline';
 import { total } from '@einvoice/core/money';
 import { filingFigures, type FiledAmounts } from '@einvoice/core/periods/filing';
 import { addCounts, trackStanding } from '@einvoice/core/periods/standing';
 import { isInDoubt } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
+import type { Filing } from '../store/filings';
 import type { InvoiceTally } from '../store/invoice-tallies';
 import type { Tables } from '../store/store';
 import { mayClose } from './closing';
@@ -16,17 +17,19 @@ interface Books {
   tracks: TrackNumbers[];
   reports: PeriodReport['blankReports'];
   closedAt?: string;
+  filing: Filing;
 }
 
 async function readBooks(store: Tables, period: string): Promise<Books> {
-  const [tallies, refunds, tracks, reports, closedAt] = await Promise.all([
+  const [tallies, refunds, tracks, reports, closedAt, filing] = await Promise.all([
     store.invoiceTallies.of(period),
     store.allowanceTallies.of(period),
     labelPeriodQuickly(store, period),
     store.blankReports.statesIn(period),
     store.closedPeriods.closedAt(period),
+    store.filings.of(period),
   ]);
-  return { tallies, refunds, tracks, reports, closedAt };
+  return { tallies, refunds, tracks, reports, closedAt, filing };
 }
 
 const dailySales = (live: InvoiceTally[]): DailySales[] =>
@@ -69,6 +72,9 @@ export async function periodReport(context: Context, period: string): Promise<Pe
       mayClose(context, period) && (!closed || unsealed.some(({ state }) => state !== 'waiting')),
     closesAt: closesAt(period).toISOString(),
     blankReportDueAt: blankReportDueAt(period).toISOString(),
+    filedAt: books.filing.filedAt,
+    filingDueAt: filingDueAt(period).toISOString(),
+    changedSinceFiling: books.filing.changes,
     sales: {
       count: total(live, 'count'),
       totalAmount: total(live, 'totalAmount'),

@@ -1,6 +1,8 @@
 import type { OperationWith } from '@einvoice/core/api/operation';
 import { MINUTE } from '@einvoice/core/time';
+import Joi from 'joi';
 import type { Context } from '../context';
+import { acknowledgeChanges, markFiled, unmarkFiled } from '../filing/filing';
 import type { Route, SectionRoutes } from '../http/route';
 import { closePeriod } from './closing';
 import { download, type Export } from './exports/downloads';
@@ -29,6 +31,13 @@ const exportRoute = (
   },
 });
 
+const thenReport =
+  (act: (context: Context, period: string) => Promise<void>): Route<'closePeriod'>['handle'] =>
+  async (context, { params }) => {
+    await act(context, params.period);
+    return periodReport(context, params.period);
+  };
+
 export const periodRoutes: SectionRoutes<'Periods'> = {
   getPeriod: {
     summary: 'Get sales, filing figures and where every number stands',
@@ -37,8 +46,18 @@ export const periodRoutes: SectionRoutes<'Periods'> = {
 
   closePeriod: {
     summary: 'Close a period and report its blank numbers',
-    async handle(context, { params }) {
-      await closePeriod(context, params.period);
+    handle: thenReport(closePeriod),
+  },
+
+  markFiled: { summary: "Mark a period's tax return as filed", handle: thenReport(markFiled) },
+
+  unmarkFiled: { summary: 'Take that mark back', handle: thenReport(unmarkFiled) },
+
+  acknowledgeChanges: {
+    summary: 'Acknowledge the changes to a filed period',
+    body: { count: Joi.number().integer().allow(null) },
+    async handle(context, { params, body }) {
+      await acknowledgeChanges(context, params.period, body.count ?? Infinity);
       return periodReport(context, params.period);
     },
   },

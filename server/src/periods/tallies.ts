@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { noteChange } from '../filing/filing';
 import type { Tables } from '../store/store';
 
 // The period's figures and form 401 come from tallies, which triggers keep. Whatever passes the
@@ -12,13 +13,15 @@ export const talliesAgree = async (store: Tables, period: string): Promise<boole
  * Makes the period's tallies agree with its invoices and allowances, and says whether they did not.
  * It adds the differences rather than starting afresh, so sales can go on beside it.
  */
-export const rebuildTallies = ({ store }: Context, period: string): Promise<boolean> =>
+export const rebuildTallies = ({ store, clock }: Context, period: string): Promise<boolean> =>
   store.transaction(async (trx) => {
     // Two at once would each add the same differences.
     await trx.lock('tallies');
     const invoices = await trx.invoiceTallies.differences(period);
     const allowances = await trx.allowanceTallies.differences(period);
+    if (invoices.length + allowances.length === 0) return false;
+    await noteChange(trx, period, clock());
     await trx.invoiceTallies.add(invoices);
     await trx.allowanceTallies.add(allowances);
-    return invoices.length + allowances.length > 0;
+    return true;
   });

@@ -1,4 +1,3 @@
-import type { TillTakings } from '@einvoice/core/api/invoice';
 import type { MessageState } from '@einvoice/core/api/message';
 import { OPEN_STATES } from '@einvoice/core/transmission/message';
 import { SellerTable, SharedTable, WHOLE_PERIOD, type NewRow, type Row } from './table';
@@ -7,12 +6,12 @@ export type Days = [from: string, to: string];
 
 export type InvoiceTally = Omit<
   Row<'invoiceTallies'>,
-  'sellerId' | 'period' | 'issuedBy' | 'firstPosition' | 'lastPosition' | 'merged'
+  'sellerId' | 'period' | 'issuedBy' | 'payment' | 'firstPosition' | 'lastPosition' | 'merged'
 >;
 
 /** What the invoices of one tally have in common. */
 const GROUP =
-  'period, day, issued_by, track_id, type, customs_clearance, status, transmission, void_transmission';
+  'period, day, issued_by, payment, track_id, type, customs_clearance, status, transmission, void_transmission';
 
 const FIGURES = 'count, taxable_amount, zero_rated_amount, exempt_amount, tax_amount, total_amount';
 
@@ -64,17 +63,6 @@ export class InvoiceTallies extends SellerTable<'invoiceTallies'> {
       { periods },
     );
     return new Map(counts.map(({ trackId, count }) => [trackId, count]));
-  }
-
-  takingsOn(day: string): Promise<TillTakings[]> {
-    return this.sql(
-      `select issued_by,
-         coalesce(sum(count) filter (where status = 'issued'), 0) as count,
-         coalesce(sum(total_amount) filter (where status = 'issued'), 0) as total_amount,
-         coalesce(sum(count) filter (where status = 'voided'), 0) as voided_count
-       from invoice_tallies where seller_id = :sellerId and day = :day group by 1 order by 1`,
-      { day },
-    );
   }
 
   /** The open ones of any period, and the uploaded ones of this. */

@@ -7,15 +7,18 @@ export type VersionedTrack = TrackRow & { version: string };
 
 /** All that numbering depends on. */
 export interface Ground {
-  /** The active tracks of the periods in question, in the order of use. */
+  /** The tracks of the periods in question, in the order of use. */
   tracks: VersionedTrack[];
   /** The records of those of the sales' idempotency keys that have been used. */
   records: IdempotencyRecord[];
+  /** Those of the sales' orders that have a live invoice. */
+  invoicedOrders: string[];
 }
 
 export interface NumberedSales {
   periods: string[];
   keys: Pick<IdempotencyRecord, 'caller' | 'key'>[];
+  orderIds: string[];
   drawn: Pick<TrackRow, 'id' | 'nextNo' | 'lastSaleAt'>[];
   invoices: NewRow<'invoices'>[];
   records: NewRow<'submissions'>[];
@@ -26,13 +29,18 @@ export interface NumberedSales {
 const SAVE = /* sql */ `
   with locked as (
     select *, xmin as version from tracks
-    where seller_id = :sellerId and period = any (:periods) and state = 'active'
+    where seller_id = :sellerId and period = any (:periods)
     order by position for no key update
   ), recorded as (
     ${FIND_RECORDS}
+  ), invoiced as (
+    select order_id from unnest(:orderIds::text[]) as asked (id), lateral (
+      select order_id from invoices
+      where seller_id = :sellerId and order_id = asked.id and status = 'issued' limit 1
+    ) as live
   ), unchanged as (
     select where array(select id from locked) = :trackIds and array(select version from locked) = :versions
-      and (select count(*) from recorded) = :recordCount
+      and (select count(*) from recorded) = :recordCount and array(table invoiced) = :invoicedOrders
   ), advanced as (
     update tracks set next_no = "nextNo", last_sale_at = "lastSaleAt"
     from json_to_recordset(:drawn) as drawn (id uuid, "nextNo" integer, "lastSaleAt" timestamptz)
@@ -43,17 +51,19 @@ const SAVE = /* sql */ `
   new_records as (:records where exists (table unchanged)),
   new_messages as (:messages where exists (table unchanged)),
   new_events as (:events where exists (table unchanged))
-  select tracks.*, exists (table unchanged) as saved, (select json_agg(recorded) from recorded) as records
+  select tracks.*, exists (table unchanged) as saved,
+    (select json_agg(recorded) from recorded) as records, array(table invoiced) as invoiced_orders
   from (select) as always left join (
     table advanced union all select * from locked where id not in (select id from advanced)
   ) as tracks on true order by position
 ` as const;
 
-type Answer = Row<'tracks'> & {
+interface Answer extends Row<'tracks'> {
   version: string;
   saved: boolean;
   records: IdempotencyRecord[] | null;
-};
+  invoicedOrders: string[];
+}
 
 /** Issuing writes to five tables. It is one statement, since each further one would slow a rush. */
 export class Sales extends SellerTable<'invoices'> {
@@ -70,9 +80,11 @@ export class Sales extends SellerTable<'invoices'> {
     const rows = await this.sql<Answer>(SAVE, {
       periods: sales.periods,
       ...keyBindings(sales.keys),
+      orderIds: sales.orderIds,
       trackIds: expected.tracks.map(({ id }) => id),
       versions: expected.tracks.map(({ version }) => version),
       recordCount: expected.records.length,
+      invoicedOrders: expected.invoicedOrders,
       drawn: JSON.stringify(sales.drawn, ['id', 'nextNo', 'lastSaleAt']),
       invoices: this.insertion('invoices', sales.invoices),
       records: this.insertion('submissions', sales.records),
@@ -82,9 +94,13 @@ export class Sales extends SellerTable<'invoices'> {
     return {
       saved: rows[0]?.saved ?? false,
       records: rows[0]?.records ?? [],
+      invoicedOrders: rows[0]?.invoicedOrders ?? [],
       tracks: rows
         .filter(({ id }) => id)
-        .map(({ saved, records, version, ...track }) => ({ ...toTrackRow(track), version })),
+        .map(({ saved, records, invoicedOrders, version, ...track }) => ({
+          ...toTrackRow(track),
+          version,
+        })),
     };
   }
 }

@@ -51,6 +51,8 @@ async function trade(shop: TestShop) {
     tracks: track,
     messages: message,
     keys: key,
+    products: await shop.post('/v1/products', { name: '拿鐵', price: 105 }),
+    customers: { id: invoice.buyerTaxId },
   };
 }
 
@@ -76,6 +78,8 @@ describe('a second seller', () => {
       'q=AB1',
       'q=WEB',
       'q=0459',
+      'orderId=WEB-1',
+      'number=AB10000000',
       'period=202702',
       'status=voided',
       'issuedBy=owner&type=B2B',
@@ -114,6 +118,7 @@ describe('a second seller', () => {
     };
     for (const { method, path } of endpoints.filter(({ path }) => path.includes(':'))) {
       const url = path.replace(/(\w+)\/:\w+/g, (_, kind) => `${kind}/${records[kind].id}`);
+      if (method === 'PUT') continue;
       const reply = await branch.call(
         method,
         url,
@@ -121,6 +126,14 @@ describe('a second seller', () => {
       );
       expect(reply.statusCode, `${method} ${path}`).toBe(404);
     }
+
+    const firsts = () => Promise.all([shop.get('/v1/products'), shop.get('/v1/customers')]);
+    const untouched = await firsts();
+    const product = `/v1/products/${records.products.id}`;
+    expect((await branch.call('PUT', product, { name: '茶', price: 1 })).statusCode).toBe(404);
+    await branch.call('PUT', `/v1/customers/${records.customers.id}`, { name: '分店的客戶' });
+    expect((await branch.get('/v1/customers')).items).toMatchObject([{ name: '分店的客戶' }]);
+    expect(await firsts()).toEqual(untouched);
   });
 
   it('has its own numbers, idempotency keys and closing, in ranges that no other seller has', async () => {

@@ -11,7 +11,9 @@ import { Batches } from './batches';
 import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
 import { ClosedPeriods } from './closed-periods';
+import { Customers } from './customers';
 import { AllEvents, Events } from './events';
+import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
 import { IdempotencyRecords } from './idempotency-records';
 import { InstallationTable } from './installation';
@@ -23,10 +25,12 @@ import { MailedAlerts } from './mailed-alerts';
 import { AllMessages, MessagesInTransit } from './messages/in-transit';
 import { Messages } from './messages/messages';
 import { Prints } from './prints';
+import { Products } from './products';
 import { ResultFiles } from './result-files';
 import { Sales } from './sales';
 import { Sellers } from './sellers';
 import { SendingDays } from './sending-days';
+import { DayTakings } from './takings';
 import { AllTracks, Tracks } from './tracks';
 import { Troubles } from './troubles';
 import { UploadTallies } from './upload-tallies';
@@ -59,7 +63,9 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   blankChanges: new BlankChanges(db, sellerId),
   blankReports: new BlankReports(db, sellerId),
   closedPeriods: new ClosedPeriods(db, sellerId),
+  customers: new Customers(db, sellerId),
   events: new Events(db, sellerId),
+  filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),
   idempotencyRecords: new IdempotencyRecords(db, sellerId),
   inTransit: new MessagesInTransit(db, sellerId),
@@ -70,8 +76,10 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   mailedAlerts: new MailedAlerts(db, sellerId),
   messages: new Messages(db, sellerId),
   prints: new Prints(db, sellerId),
+  products: new Products(db, sellerId),
   sales: new Sales(db, sellerId),
   sendingDays: new SendingDays(db, sellerId),
+  takings: new DayTakings(db, sellerId),
   tracks: new Tracks(db, sellerId),
   uploadTallies: new UploadTallies(db, sellerId),
 });

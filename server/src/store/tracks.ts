@@ -107,6 +107,10 @@ export class Tracks extends SellerTable<'tracks'> {
     return only(read(this.rows().where({ id, deleted: false }).forUpdate()), 'track');
   }
 
+  async periods(): Promise<string[]> {
+    return (await this.rows().distinct().select('period')).map(({ period }) => period);
+  }
+
   lockPeriods(periods: string[]): Promise<TrackRow[]> {
     return read(this.inPeriods(periods).forNoKeyUpdate());
   }

@@ -1,4 +1,5 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
+import { backdatedTime } from '@einvoice/core/invoices/backdating';
 import { checkClock, noNumbers, saleTime } from '@einvoice/core/invoices/issuing';
 import { sum } from '@einvoice/core/money';
 import { periodOf } from '@einvoice/core/period';
@@ -8,8 +9,8 @@ import type { TrackRow } from '../store/tracks';
 
 /** Active tracks, drawn on in memory. */
 export interface NumberBook {
-  /** The next number and its time. Refuses when there is none. */
-  draw(): { number: string; issuedAt: string };
+  /** The next number and its time. Refuses when there is none, or it cannot bear that earlier date. */
+  draw(backdate: string | null): { number: string; issuedAt: string };
   /** The tracks that have been drawn on, as they stand now. */
   drawn: Set<TrackRow>;
 }
@@ -35,20 +36,26 @@ function lastSaleAt(tracks: TrackRow[]): Date | null {
   return latest ? new Date(latest) : null;
 }
 
-export function openBook(active: TrackRow[], now: Date): NumberBook {
+/** From all the tracks of the current period and the next. */
+export function openBook(all: TrackRow[], now: Date): NumberBook {
   const period = periodOf(now);
-  const tracks = active.filter((track) => track.period === period).map((track) => ({ ...track }));
+  const isActive = ({ state }: TrackRow): boolean => state === 'active';
+  const current = all.filter((track) => track.period === period).map((track) => ({ ...track }));
+  const usable = current.filter(isActive);
   const drawn = new Set<TrackRow>();
-  let issuedAt: string | null = null;
+  let time: Date | null = null;
 
   return {
     drawn,
-    draw() {
+    draw(backdate) {
       // A clock that is far behind may point to an earlier period than the last sale's.
-      if (!issuedAt) checkClock(now, lastSaleAt(active));
-      const track = tracks.find(hasNumbers);
+      if (!time) checkClock(now, lastSaleAt(all.filter(isActive)));
+      const track = usable.find(hasNumbers);
       if (!track) throw noNumbers(period);
-      issuedAt ??= saleTime(now, lastSaleAt(tracks)).toISOString();
+      time ??= saleTime(now, lastSaleAt(usable));
+      const issuedAt = (
+        backdate ? backdatedTime(backdate, time, lastSaleAt(current)) : time
+      ).toISOString();
       track.nextNo = nextFree(track);
       const number = invoiceNumber(track.prefix, track.nextNo++);
       track.lastSaleAt = issuedAt;

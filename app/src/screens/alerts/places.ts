@@ -39,6 +39,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   no_track_next_period: 'tracks',
   track_needs_first_number: 'tracks',
   track_incomplete: 'tracks',
+  filed_period_changed: 'period',
   filing_setting_missing: null,
 };
 

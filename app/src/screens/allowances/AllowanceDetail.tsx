@@ -7,6 +7,7 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAllowance } from '../../queries/allowances';
 import { useCan, useHealth } from '../../queries/health';
+import { useVoidTerms } from '../../queries/periods';
 import { useAllowanceMessages } from '../../queries/messages';
 import { useReachable } from '../../state';
 import { Button, Card, Figure, ListRow, Loaded, Notice, Row, Ruled } from '../../ui';
@@ -69,9 +70,9 @@ function Actions({ allowance }: { allowance: Allowance }): ReactNode {
   const t = useTexts(texts);
   const reachable = useReachable();
   const words = useWords();
-  const { role, serverTime } = useHealth();
+  const { serverTime } = useHealth();
   const canWrite = useCan('cashier');
-  const obstacle = allowanceVoidObstacle(allowance, role, serverTime);
+  const obstacle = allowanceVoidObstacle(allowance, serverTime, useVoidTerms(allowance.period));
   const [open, setOpen] = useState<'slip' | 'void' | null>(null);
   const close = (): void => setOpen(null);
   return (

@@ -1,10 +1,11 @@
-import { isFiled } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
+import { isFiled } from '@einvoice/core/deadline';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useVoidAllowance } from '../../queries/allowances';
 import { useHealth } from '../../queries/health';
+import { useVoidTerms } from '../../queries/periods';
 import { Notice, ReasonDialog, Text, toast } from '../../ui';
 import { texts } from './texts';
 
@@ -18,7 +19,10 @@ export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogP
   const words = useWords();
   const { currentPeriod, serverTime } = useHealth();
   const { id, period } = allowance;
-  const warning = isFiled(allowance, serverTime) ? t.voidNeedsCorrection : t.voidChangesReturn;
+  const { filedAt } = useVoidTerms(period);
+  const warning = isFiled(period, filedAt, serverTime)
+    ? t.voidNeedsCorrection
+    : t.voidChangesReturn;
   const voiding = useVoidAllowance(id, () => {
     toast(t.voided);
     onClose();

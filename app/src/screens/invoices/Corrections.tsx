@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth } from '../../queries/health';
+import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
 import { Button, Card, FieldNote, Row } from '../../ui';
 import { CorrectionDialog, type Correction } from './CorrectionDialog';
@@ -20,7 +21,8 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const offline = !useReachable();
   const [open, setOpen] = useState<Correction | null>(null);
   const cashier = useCan('cashier');
-  const canVoid = cashier && !voidObstacle(invoice, serverTime);
+  const terms = useVoidTerms(invoice.period);
+  const canVoid = cashier && !voidObstacle(invoice, serverTime, terms);
   const canIssueAgain = cashier && invoice.status === 'voided';
   const canRefund = cashier && !allowanceObstacle(invoice) && hasRemainder(invoice);
   const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);

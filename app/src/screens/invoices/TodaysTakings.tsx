@@ -1,4 +1,4 @@
-import type { Takings } from '@einvoice/core/api/invoice';
+import type { Takings } from '@einvoice/core/api/takings';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useTodaysTakings } from '../../queries/invoices';

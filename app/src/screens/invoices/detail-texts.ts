@@ -23,6 +23,8 @@ export const detailTexts = defineTexts({
       proof_required: 'With no carrier or donation, this invoice must be printed.',
       carrier_unverified:
         'The code could not be checked with the platform. Compare it with the buyer’s.',
+      order_already_invoiced:
+        'This order already had an invoice. If it is the same sale, void one of them.',
     },
     voidReason: 'Void reason',
     transmission: 'Transmission',
@@ -88,6 +90,7 @@ export const detailTexts = defineTexts({
     warnings: {
       proof_required: '沒有載具也沒有捐贈，這張發票必須列印。',
       carrier_unverified: '無法向財政部平台驗證這個號碼，請與客人核對。',
+      order_already_invoiced: '這個訂單編號先前已開過發票。若是同一筆交易，請作廢其中一張。',
     },
     voidReason: '作廢原因',
     transmission: '上傳狀態',

@@ -30,7 +30,13 @@ const fixedKey = (key: string): Idempotency => ({ caller: CALLER, key, fingerpri
 
 async function take(context: Context, step: Step, invoiceId: string): Promise<unknown> {
   const idempotency = fixedKey(`${invoiceId}/${step}`);
-  const correction = { invoiceId, reason: '上線檢測', by: CALLER, idempotency };
+  const correction = {
+    invoiceId,
+    reason: '上線檢測',
+    by: CALLER,
+    role: 'admin',
+    idempotency,
+  } as const;
   switch (step) {
     case 'F0501':
       return voidInvoice(context, correction);

@@ -67,6 +67,9 @@ export const sellers = /* sql */ `
     where state = 'pending' and attempt_id is not null;
   create index messages_unanswered on messages (seller_id, staging_order) where state = 'taken';
 
+  -- The tallies are also kept by the method of payment, for the day's close.
+  alter table invoices add column payment text;
+  alter table invoice_tallies add column payment text;
   create or replace function tally_invoices() returns trigger language plpgsql as $$
   declare
     sign integer := tg_argv[0];
@@ -78,16 +81,16 @@ export const sellers = /* sql */ `
     )
     insert into invoice_tallies (
       seller_id, period, day, issued_by, track_id, type, customs_clearance, status, transmission,
-      void_transmission, count, taxable_amount, zero_rated_amount, exempt_amount, tax_amount,
+      void_transmission, payment, count, taxable_amount, zero_rated_amount, exempt_amount, tax_amount,
       total_amount, first_position, last_position
     )
     select seller_id, period, (issued_at at time zone interval '+08:00')::date, issued_by, track_id,
-      type, customs_clearance, status, transmission, void_transmission, sign * count(*),
+      type, customs_clearance, status, transmission, void_transmission, payment, sign * count(*),
       sign * sum(taxable_amount), sign * sum(zero_rated_amount), sign * sum(exempt_amount),
       sign * sum(tax_amount), sign * sum(total_amount), min(position), max(position)
     from changed left join ranges on track_period = period and prefix = left(number, 2)
       and right(number, 8)::integer between start_no and end_no
-    group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10;
+    group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11;
     return null;
   end $$;
 

@@ -7,16 +7,21 @@ export const upkeep = /* sql */ `
   -- has no list of pending entries that every search would have to read through.
   do $$ begin
     execute format(
-      'create index invoices_by_text on invoices
-       using gin (buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops) with (fastupdate = off)
-       where buyer_tax_id is not null or order_id is not null',
+      'create index invoices_by_text on invoices using gin (
+         buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops, buyer_name %1$s.gin_trgm_ops,
+         buyer_email %1$s.gin_trgm_ops, carrier_code %1$s.gin_trgm_ops
+       ) with (fastupdate = off)
+       where buyer_tax_id is not null or order_id is not null or buyer_name is not null
+         or buyer_email is not null or carrier_code is not null',
       (select extnamespace::regnamespace from pg_extension where extname = 'pg_trgm')
     );
   end $$;
-  -- pg_trgm is no help with fewer than three letters or digits in a row. This finds single characters.
-  create index invoices_by_character on invoices
-    using gin (string_to_array(lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '')), null))
-    with (fastupdate = off) where buyer_tax_id is not null or order_id is not null;
+  -- pg_trgm is no help with fewer than three letters or digits in a row, as in a Chinese name. This
+  -- finds single characters.
+  create index invoices_by_character on invoices using gin (string_to_array(
+    lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null
+  )) with (fastupdate = off)
+  where buyer_tax_id is not null or order_id is not null or buyer_name is not null;
 
   -- The server deletes no invoice. If anybody else does, its number must show as missing.
   create trigger tally_deleted after delete on invoices referencing old table as changed
@@ -35,12 +40,4 @@ export const upkeep = /* sql */ `
   update result_files set unread_kind = 'unnoted'
   where problem is null and path !~* 'ProcessResult|SummaryResult|E0501';
   create index on result_files (unread_kind) where unread_kind is not null;
-
-  -- The planner knows nothing yet of the new columns. A new database is left alone, or plans that
-  -- were made for empty tables would be kept while they fill.
-  do $$ begin
-    if exists (select from invoices) then
-      analyze invoices, allowances, messages, attempts, events, submissions, prints, invoice_tallies;
-    end if;
-  end $$;
 `;

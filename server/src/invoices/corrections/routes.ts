@@ -21,6 +21,7 @@ const correctionRoute = (
       invoiceId: request.params.id.toLowerCase(),
       reason: request.body.reason,
       by: request.caller.name,
+      role: request.caller.role,
       idempotency: readKey(request, request.body),
     };
     await waitIfLong(reply, await context.store.invoices.bytes(correction.invoiceId));

@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Role } from '@einvoice/core/api/key';
 import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { isAnnulment } from '@einvoice/core/transmission/message-kinds';
 import type { Context } from '../../context';
+import { lockFiling } from '../../filing/filing';
 import { once, type Idempotency } from '../../idempotency/once';
 import { markVoided, queueVoid } from '../../outbox/voids';
 import { beginWithdrawal, finishWithdrawals } from '../../outbox/withdrawal';
@@ -18,6 +20,7 @@ export interface Correction {
   invoiceId: string;
   reason: string;
   by: string;
+  role: Role;
   idempotency: Idempotency | null;
 }
 
@@ -35,14 +38,17 @@ const wasAnnulled = async (trx: Transaction, invoiceId: string): Promise<boolean
 
 export async function voidInvoice(context: Context, correction: Correction): Promise<void> {
   const { store, clock, settings, log } = context;
-  const { invoiceId, reason, idempotency } = correction;
+  const { invoiceId, reason, role, idempotency } = correction;
   const document = { invoiceId, allowanceId: null };
   checkReason(reason);
 
   await store.transaction(async (trx) => {
     const invoice = await lockWithAllowances(trx, invoiceId);
     await once(trx, idempotency, invoiceId, async () => {
-      refuseObstacle('void_not_allowed', voidObstacle(invoice, await correctionTime(trx, clock)));
+      const now = await correctionTime(trx, clock);
+      const { filedAt } = await lockFiling(trx, invoice.period, now);
+      const terms = { role, filedAt, voidUntil: settings.voidUntil };
+      refuseObstacle('void_not_allowed', voidObstacle(invoice, now, terms));
       const withdrawable =
         settings.voidBeforePickup === 'withdraw' &&
         invoice.transmission === 'pending' &&
@@ -50,6 +56,7 @@ export async function voidInvoice(context: Context, correction: Correction): Pro
       await markVoided(context, trx, document, correction);
       if (withdrawable) await beginWithdrawal(context, trx, invoiceId);
       else await queueVoid(trx, document);
+      if (invoice.buyerTaxId) await trx.customers.forget(invoice.buyerTaxId, invoiceId);
       return invoiceId;
     });
   });

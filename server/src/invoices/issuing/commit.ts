@@ -6,6 +6,7 @@ import { newInvoice } from '@einvoice/core/invoices/issuing';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
+import { latest } from '@einvoice/core/time';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../../context';
 import { eventRows, toEvent } from '../../events/history';
@@ -21,9 +22,14 @@ export interface QueuedSale extends AcceptedSale {
   idempotency: Idempotency;
 }
 
+interface NewInvoice {
+  invoice: InvoiceDocument;
+  event: StatusEvent;
+}
+
 /** What became of each sale in one commit. A sale in neither map repeats a recorded one. */
 export interface Commit {
-  invoices: Map<QueuedSale, InvoiceDocument>;
+  invoices: Map<QueuedSale, NewInvoice>;
   refusals: Map<QueuedSale, Refusal>;
   records: Map<string, IdempotencyRecord>;
 }
@@ -34,45 +40,56 @@ export const recordName = ({ caller, key }: Idempotency): string => `${caller}\n
 // Never 0000: the code doubles as a consumer's name in the XML, where zeros alone are refused.
 const randomCode = (): string => String(randomInt(1, 10_000)).padStart(4, '0');
 
-const recordOf = ([{ idempotency }, { id }]: [QueuedSale, InvoiceDocument]): IdempotencyRecord => ({
+const recordOf = ({ idempotency }: QueuedSale, { id }: InvoiceDocument): IdempotencyRecord => ({
   invoiceId: id,
   resultId: id,
   ...idempotency,
 });
 
-export const issueEvent = ({ id, issuedAt, issuedBy }: InvoiceDocument): StatusEvent =>
-  toEvent({ invoiceId: id, at: issuedAt, subject: 'invoice', to: 'issued', by: issuedBy });
-
-const issueMessage = ({ id, number, type, issuedAt }: InvoiceDocument): MessageDraft => ({
+const issueMessage = ({ invoice, event }: NewInvoice): MessageDraft => ({
   type: 'F0401',
-  reference: number,
-  invoiceId: id,
+  reference: invoice.number,
+  invoiceId: invoice.id,
   allowanceId: null,
   content: null,
-  createdAt: issuedAt,
-  dueAt: uploadDueAt(type, issuedAt).toISOString(),
+  createdAt: event.at,
+  dueAt: uploadDueAt(invoice.type, invoice.issuedAt).toISOString(),
 });
 
+function numberSale(queued: QueuedSale, book: NumberBook, now: Date): NewInvoice {
+  const { idempotency, backdate } = queued;
+  const invoice = newInvoice(queued, {
+    id: uuid(),
+    ...book.draw(backdate),
+    issuedBy: idempotency.caller,
+    idempotencyKey: idempotency.key,
+    randomCode: randomCode(),
+  });
+  // The history says when it was really issued.
+  const at = backdate ? latest(now, invoice.issuedAt).toISOString() : invoice.issuedAt;
+  const { id: invoiceId, issuedBy: by } = invoice;
+  return { invoice, event: toEvent({ invoiceId, at, subject: 'invoice', to: 'issued', by }) };
+}
+
 /** Numbers the sales that are new. One sale's refusal does not touch its neighbours. */
-function numberSales(sales: QueuedSale[], book: NumberBook, known: IdempotencyRecord[]): Commit {
-  const records = new Map(known.map((record) => [recordName(record), record]));
+function numberSales(sales: QueuedSale[], book: NumberBook, ground: Ground, now: Date): Commit {
+  const records = new Map(ground.records.map((record) => [recordName(record), record]));
+  const orders = new Set<string | null>(ground.invoicedOrders);
   const commit: Commit = { invoices: new Map(), refusals: new Map(), records };
-  for (const sale of sales) {
-    const { idempotency } = sale;
-    if (records.has(recordName(idempotency))) continue;
+  for (const queued of sales) {
+    const name = recordName(queued.idempotency);
+    if (records.has(name)) continue;
     try {
-      const invoice = newInvoice(sale, {
-        id: uuid(),
-        ...book.draw(),
-        issuedBy: idempotency.caller,
-        idempotencyKey: idempotency.key,
-        randomCode: randomCode(),
-      });
-      commit.invoices.set(sale, invoice);
-      records.set(recordName(idempotency), recordOf([sale, invoice]));
+      const numbered = numberSale(queued, book, now);
+      const { invoice } = numbered;
+      if (orders.has(invoice.orderId))
+        invoice.warnings = [...invoice.warnings, 'order_already_invoiced'];
+      if (invoice.orderId) orders.add(invoice.orderId);
+      commit.invoices.set(queued, numbered);
+      records.set(name, recordOf(queued, invoice));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      commit.refusals.set(sale, error);
+      commit.refusals.set(queued, error);
     }
   }
   return commit;
@@ -87,18 +104,22 @@ export async function tryToCommit(
 ): Promise<{ commit: Commit | null; ground: Ground }> {
   const now = context.clock();
   const book = openBook(believed.tracks, now);
-  const commit = numberSales(sales, book, believed.records);
-  const invoices = [...commit.invoices.values()];
+  const commit = numberSales(sales, book, believed, now);
+  const numbered = [...commit.invoices.values()];
   const { sellerName, sellerAddress } = detailsOf(context.seller);
   const { saved, ...ground } = await store.sales.saveIfUnchanged(believed, {
     // A sale in the next period shows that the clock has been set back.
     periods: [periodOf(now), addPeriods(periodOf(now), 1)],
     keys: sales.map(({ idempotency }) => idempotency),
+    orderIds: sales.flatMap(({ sale }) => sale.orderId ?? []),
     drawn: [...book.drawn],
-    invoices: invoices.map((invoice) => ({ sellerName, sellerAddress, ...invoice })),
-    records: [...commit.invoices].map(recordOf),
-    messages: invoices.map(issueMessage).map(messageRow),
-    events: eventRows(context, invoices.map(issueEvent)),
+    invoices: numbered.map(({ invoice }) => ({ sellerName, sellerAddress, ...invoice })),
+    records: [...commit.invoices].map(([queued, { invoice }]) => recordOf(queued, invoice)),
+    messages: numbered.map(issueMessage).map(messageRow),
+    events: eventRows(
+      context,
+      numbered.map(({ event }) => event),
+    ),
   });
   return { commit: saved ? commit : null, ground };
 }

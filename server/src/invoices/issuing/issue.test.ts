@@ -217,3 +217,17 @@ describe('bad input', () => {
     }
   });
 });
+
+it('warns when a live invoice already has the order, even one of the same commit', async () => {
+  const shop = await openShop();
+  const first = await shop.issue({ orderId: 'WEB-1' });
+  const second = await shop.issue({ orderId: 'WEB-1' });
+  expect([first.warnings, second.warnings]).toEqual([[], ['order_already_invoiced']]);
+  for (const { id } of [first, second])
+    await shop.post(`/v1/invoices/${id}/void`, { reason: '重複' });
+  expect((await shop.issue({ orderId: 'WEB-1' })).warnings).toEqual([]);
+
+  const orders = ['A', 'A', 'A', 'A', 'A', 'A', '"{B}\\', '"{B}\\', 'NULL', 'NULL', null, null];
+  const together = await Promise.all(orders.map((orderId) => shop.issue({ orderId })));
+  expect(together.filter(({ warnings }) => warnings.length === 0)).toHaveLength(5);
+});

@@ -11,7 +11,7 @@ import { blameClockFirst } from '../../tracks/clock-check';
 import { createRestoreGuard } from '../../tracks/restore-guard';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { verifyCodes } from './code-check';
-import { issueEvent, recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
+import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
 import { noteRush } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
@@ -27,10 +27,10 @@ type Call = QueuedSale & { context: Context };
 type SalesQueue = (call: Call) => Promise<Issued>;
 
 async function answer(commit: Commit, call: Call): Promise<Issued> {
-  const invoice = commit.invoices.get(call);
-  if (invoice) {
+  const numbered = commit.invoices.get(call);
+  if (numbered) {
     return {
-      invoice: { ...invoice, events: [issueEvent(invoice)] },
+      invoice: { ...numbered.invoice, events: [numbered.event] },
       hasAllowances: false,
       replayed: false,
     };
@@ -44,7 +44,7 @@ async function answer(commit: Commit, call: Call): Promise<Issued> {
 
 function createSalesQueue(seller: Context): SalesQueue {
   const guard = createRestoreGuard(seller);
-  let ground: Ground = { tracks: [], records: [] };
+  let ground: Ground = { tracks: [], records: [], invoicedOrders: [] };
 
   return shareCommits<Call, Issued>(async (calls) => {
     const { context } = calls.at(-1) ?? assert.fail();
@@ -60,9 +60,9 @@ function createSalesQueue(seller: Context): SalesQueue {
       return (await attempt(trx)) ?? insist(trx);
     }
 
-    // Nearly always, the keys are new and the tracks are as our last commit left them. If not, we try
+    // Nearly always, the keys and orders are new, and the tracks are as we left them. If not, we try
     // again in a transaction. That keeps the lock between attempts, so no other server can get between.
-    ground.records = [];
+    ground = { tracks: ground.tracks, records: [], invoicedOrders: [] };
     if (!guard.isCheckFresh()) await guard.check(context.store);
     const commit =
       (await attempt(context.store).catch(ifLostRace)) ?? (await context.store.transaction(insist));
@@ -78,11 +78,11 @@ const salesQueues = onePerServer(() => new Map<number, SalesQueue>());
 
 /** The one way to issue an invoice. It answers only once the number is committed and marked. */
 export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
-  const { sale, caller, key } = command;
-  const idempotency = { caller, key, fingerprint: saleFingerprint(sale) };
+  const { sale, backdate, caller, key } = command;
+  const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const warnings = [...command.warnings, ...(await verifyCodes(context, sale, idempotency))];
   const queues = salesQueues(context);
   const enqueue = queues.get(context.seller.id) ?? createSalesQueue(context);
   queues.set(context.seller.id, enqueue);
-  return enqueue({ sale, warnings, idempotency, context });
+  return enqueue({ sale, warnings, backdate, idempotency, context });
 }

@@ -87,6 +87,7 @@ it('describes what every call really takes and gives', async () => {
   await call('cancelPrint', { ...invoice, printId: (await call('printInvoice', invoice, {})).id });
   const allowance = await call('giveAllowance', invoice, { items: [{ seq: 1, amount: 42 }] });
   await call('printAllowance', allowance, {});
+  const product = await call('addProduct', {}, { name: '拿鐵', price: 105 });
   await shop.turnkey.summarise();
   await shop.scheduler.run();
 
@@ -106,6 +107,14 @@ it('describes what every call really takes and gives', async () => {
   const track = await call('addTrack', {}, { period, prefix: 'EF', startNo: 0, endNo: 49 });
   await call('deleteTrack', { ...track, query: { allocated: 'false' } });
   await call('closePeriod', { period });
+  await call('markFiled', { period: '202612' });
+  await call('acknowledgeChanges', { period: '202612' }, {});
+  await call('unmarkFiled', { period: '202612' });
+
+  await call('changeProduct', product, { name: '拿鐵', price: '110', barcode: '4710001' });
+  await call('orderProducts', {}, { ids: [product.id] });
+  await call('deleteProduct', product);
+  await call('deleteCustomer', await call('saveCustomer', { taxId: '04595252' }, { emails: [] }));
 
   await call('createKey', {}, { name: 'till', role: 'cashier' });
   await call('rotateKey', await newest('listKeys'));

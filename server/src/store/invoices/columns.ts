@@ -7,7 +7,7 @@ export type InvoiceRow = Row<'invoices'>;
 export const HEAD_COLUMNS = [
   'id', 'position', 'number', 'period', 'issuedAt', 'issuedBy', 'idempotencyKey', 'randomCode',
   'sellerId', 'sellerName', 'sellerAddress',
-  'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'orderId', 'remark',
+  'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'orderId', 'remark', 'payment',
   'carrierType', 'carrierCode', 'donationCode', 'printProof', 'printed',
   'taxType', 'pricesIncludeTax', 'customsClearance', 'zeroTaxReason',
   'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',

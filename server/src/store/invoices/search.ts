@@ -1,7 +1,9 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
+import { tidyNumber } from '@einvoice/core/invoice-number';
 import { tidyCode } from '@einvoice/core/text';
 import { DAY, dayStart, later } from '@einvoice/core/time';
 import type { Days } from '../invoice-tallies';
+import { containing } from '../like';
 import { readPage } from '../paging';
 import type { Query } from '../query';
 import { SellerTable } from '../table';
@@ -18,6 +20,9 @@ export interface InvoiceFilter {
   /** All of these must hold. */
   values: Partial<InvoiceRow>[];
   ids?: string[];
+  periods?: string[];
+  /** The least and the greatest total. */
+  amounts?: [number, number];
   /** The days, and two positions between which all their invoices lie. */
   span?: { days: Days; positions: [number, number] };
 }
@@ -28,6 +33,7 @@ interface Term {
   fragment: Fragment | null;
   inCode: string | null;
   inText: string;
+  inTidied: string;
   code: string;
   text: string;
 }
@@ -37,25 +43,30 @@ type Found = { position: number }[];
 // A common text fills its page from the newest invoices. The indexes are quick for a rarer one.
 const NEWEST = 1000;
 
-const MATCHES_TEXT = 'buyer_tax_id like :inCode or order_id ilike :inText';
+/** Whether pg_trgm can look it up. It pads a word that follows a sign, so `/A` will do. */
+const hasTrigram = ({ inTidied }: Term): boolean => /[A-Z\d]{3}|[/@.+][A-Z\d]/.test(inTidied);
+
+const MATCHES_SHORT =
+  'buyer_tax_id like :inCode or order_id ilike :inText or buyer_name ilike :inText';
+const MATCHES_LONG = `${MATCHES_SHORT} or buyer_email ilike :inTidied or carrier_code like :inTidied`;
+
+/** A letter or two are in most e-mail addresses and carrier codes, so those are then left out. */
+const matchesText = (term: Term): string => (hasTrigram(term) ? MATCHES_LONG : MATCHES_SHORT);
 
 // As in the index invoices_by_character.
-const CHARACTERS =
-  "string_to_array(lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '')), null)";
+const CHARACTERS = `string_to_array(
+  lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null)`;
 const HAS_ITS_CHARACTERS = `(${CHARACTERS} @> string_to_array(lower(:text), null)
   or ${CHARACTERS} @> string_to_array(lower(:code), null))`;
 
-const hasTrigram = ({ text }: Term): boolean => /[a-z\d]{3}/i.test(text);
-
-const containing = (text: string): string => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
 function readTerm(q: string): Term {
-  const code = tidyCode(q).replace(/(?<=^[A-Z]{2})[- ]/, '');
+  const code = tidyNumber(q);
   const [isPart, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
   return {
     fragment: isPart ? { letters, digits } : null,
     inCode: isPart ? containing(code) : null,
     inText: containing(q.trim()),
+    inTidied: containing(tidyCode(q)),
     code,
     text: q.trim(),
   };
@@ -65,9 +76,11 @@ function readTerm(q: string): Term {
 export class InvoiceSearch extends SellerTable<'invoices'> {
   protected readonly name = 'invoices';
 
-  private filtered({ values, ids, span }: InvoiceFilter): Query<InvoiceRow> {
-    const all = ids ? this.rows().whereIn('id', ids) : this.rows();
-    const invoices = values.reduce((query, each) => query.where(each), all);
+  private filtered({ values, ids, periods, amounts, span }: InvoiceFilter): Query<InvoiceRow> {
+    let invoices = values.reduce((query, each) => query.where(each), this.rows());
+    if (ids) invoices = invoices.whereIn('id', ids);
+    if (periods) invoices = invoices.whereIn('period', periods);
+    if (amounts) invoices = invoices.whereBetween('totalAmount', amounts);
     if (!span) return invoices;
     return invoices
       .whereBetween('position', span.positions)
@@ -79,7 +92,7 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
     return readPage(this.filtered(filter).select(...HEAD_COLUMNS), paging);
   }
 
-  /** Those with `q` in their number, tax ID or order ID. `tracks` are all that they may be from. */
+  /** Those with `q` in their number or one of their texts. `tracks` are all that they may be from. */
   async pageHolding(
     q: string,
     filter: InvoiceFilter,
@@ -114,7 +127,7 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
       `select position, place from (
          select *, row_number() over (order by position desc rows current row) as place
          from :invoices as filtered where seller_id = :sellerId order by position desc limit :depth
-       ) as newest where number like :inCode or ${MATCHES_TEXT} or place = :depth limit :limit`,
+       ) as newest where number like :inCode or ${matchesText(term)} or place = :depth limit :limit`,
       { ...term, invoices, depth, limit },
     );
     return rows.at(-1)?.place === depth ? null : rows;
@@ -139,7 +152,7 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
       : invoices.clone().whereRaw(HAS_ITS_CHARACTERS, { ...term });
     return this.sql(
       `with matches as materialized (
-         select position from :invoices as filtered where seller_id = :sellerId and (${MATCHES_TEXT})
+         select position from :invoices as filtered where seller_id = :sellerId and (${matchesText(term)})
        ) select position from matches order by position desc limit :limit`,
       { ...term, invoices: likely, limit },
     );

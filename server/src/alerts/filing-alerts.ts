@@ -1,0 +1,34 @@
+import type { AlertFacts } from '@einvoice/core/alerts/describe';
+import { filingDueAt } from '@einvoice/core/deadline';
+import { addPeriods, periodOf } from '@einvoice/core/period';
+import { filingDifference } from '@einvoice/core/periods/filing';
+import { readFigures } from '../filing/filing';
+import type { AlertCheck } from './check';
+
+/** From a period's first sale until its return is due. Nothing is filed from the test platform. */
+export const filingSetting: AlertCheck = async ({ store, clock, settings }) => {
+  if (settings.taxRegistration || settings.platform === 'test') return [];
+  const current = periodOf(clock());
+  const previous = addPeriods(current, -1);
+  const unfiledFrom = clock() <= filingDueAt(previous) ? previous : current;
+  const period = await store.invoiceTallies.firstPeriodFrom(unfiledFrom);
+  if (!period) return [];
+  const dueAt = filingDueAt(period).toISOString();
+  return [{ kind: 'filing_setting_missing', period, subject: 'SELLER_TAX_REGISTRATION', dueAt }];
+};
+
+export const filedPeriodsChanged: AlertCheck = async ({ store }) => {
+  const alerts: AlertFacts[] = [];
+  for (const { period, changes } of await store.filings.changed()) {
+    if (!changes) continue;
+    alerts.push({
+      // With the count in its id, a further change is mailed too.
+      id: `filed_period_changed:${period}:${changes.count}`,
+      kind: 'filed_period_changed',
+      period,
+      count: changes.count,
+      difference: filingDifference(changes.before, await readFigures(store, period)),
+    });
+  }
+  return alerts;
+};

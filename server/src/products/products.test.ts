@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+import { line, openShop } from '../../../test/support/shop';
+
+it('keeps a menu in its order, which sales do not change', async () => {
+  const shop = await openShop();
+  const menu = async () => (await shop.get('/v1/products')).items;
+  const latte = await shop.post('/v1/products', {
+    name: '拿鐵',
+    price: 105,
+    barcode: ' ４７１0001 ',
+  });
+  const beans = await shop.post('/v1/products', {
+    name: '生豆',
+    price: '29.5',
+    taxType: 'exempt',
+    unit: '兩',
+  });
+  const tea = await shop.post('/v1/products', { name: '紅茶', price: 30, group: '茶' });
+  await shop.issue({ items: [line(1), line(99, { description: '紅茶' })] });
+  expect(await menu()).toEqual([latte, beans, tea]);
+  expect([latte.barcode, latte.taxType, beans.price]).toEqual(['4710001', 'taxable', 29.5]);
+
+  await shop.call('POST', '/v1/products/order', { ids: [tea.id] });
+  await shop.ask('PUT', `/v1/products/${latte.id}`, {
+    name: '拿鐵',
+    price: 110,
+    barcode: '4710001',
+  });
+  expect((await menu()).map(({ price }) => price)).toEqual([30, 110, 29.5]);
+
+  expect((await shop.call('DELETE', `/v1/products/${tea.id}`)).statusCode).toBe(204);
+  expect((await shop.call('DELETE', `/v1/products/${tea.id}`)).statusCode).toBe(404);
+  expect(await menu()).toHaveLength(2);
+});
+
+it('names each bad field, and gives a barcode to one product only', async () => {
+  const shop = await openShop();
+  const add = (body) => shop.call('POST', '/v1/products', body);
+  const bad = await add({
+    name: ' ',
+    price: -1,
+    unit: '杯'.repeat(7),
+    barcode: '47 1',
+    group: '\u0000',
+  });
+  expect(bad.json().errors.map(({ field }) => field)).toEqual([
+    'name',
+    'price',
+    'unit',
+    'barcode',
+    'group',
+  ]);
+
+  const twins = await Promise.all(
+    ['拿鐵', '紅茶'].map((name) => add({ name, price: 1, barcode: 'a100' })),
+  );
+  expect(twins.flatMap((reply) => reply.json().errors ?? [])).toMatchObject([
+    { field: 'barcode', code: 'duplicate' },
+  ]);
+});

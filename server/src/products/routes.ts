@@ -1,0 +1,55 @@
+import type { ProductRequest } from '@einvoice/core/api/product';
+import { TAX_TYPES } from '@einvoice/core/api/terms';
+import { MAX_PRODUCTS } from '@einvoice/core/products/product';
+import Joi from 'joi';
+import type { SectionRoutes } from '../http/route';
+import { decimal, oneOf, optionalText, text, uuid, type Shape } from '../http/shapes';
+import { addProduct, changeProduct, editMenu, toProduct } from './menu';
+
+const body: Shape<ProductRequest> = {
+  name: text.required(),
+  price: decimal.required(),
+  taxType: oneOf(TAX_TYPES).allow(null),
+  unit: optionalText,
+  barcode: optionalText,
+  group: optionalText,
+  order: Joi.number().integer().min(0).max(1e9).allow(null),
+};
+
+const example = { name: '拿鐵', price: 105, group: '咖啡' };
+
+export const productRoutes: SectionRoutes<'Products'> = {
+  listProducts: {
+    summary: 'Get the whole menu, in its order',
+    handle: async ({ store }) => ({
+      items: (await store.products.all()).map(toProduct),
+      nextCursor: null,
+    }),
+  },
+
+  addProduct: {
+    summary: 'Add a product',
+    body,
+    example,
+    handle: ({ store }, request) => addProduct(store, request.body),
+  },
+
+  changeProduct: {
+    summary: "Replace a product's details",
+    body,
+    example,
+    handle: ({ store }, request) => changeProduct(store, request.params.id, request.body),
+  },
+
+  deleteProduct: {
+    summary: 'Take a product off the menu',
+    handle: ({ store }, { params }) => editMenu(store, (trx) => trx.products.delete(params.id)),
+  },
+
+  orderProducts: {
+    summary: "Set the menu's order",
+    body: { ids: Joi.array().items(uuid).unique().max(MAX_PRODUCTS).required() },
+    handle: ({ store }, request) =>
+      editMenu(store, (trx) => trx.products.reorder(request.body.ids)),
+  },
+};
