@@ -6,6 +6,7 @@ export { ChipRow } from './ChipRow';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Covered, Dialog, isDialogOpen, OnLeaving } from './Dialog';
 export { Field, FieldLabel, FieldNote, type FieldProps, type FieldRef } from './Field';
+export { Fold } from './Fold';
 export * from './format';
 export { Icon, type Glyph } from './Icon';
 export { LevelBar } from './LevelBar';

@@ -3,8 +3,7 @@ import { sum } from '@einvoice/core/money';
 import { rangeLabel, rangeSize } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { Card, Figure, formatNumber, Rule, Ruled, Stack, Text, ValueRow } from '../../ui';
-import { Fold } from './Fold';
+import { Card, Figure, Fold, formatNumber, Rule, Ruled, Stack, Text, ValueRow } from '../../ui';
 import { numberTexts } from './number-texts';
 
 const USUAL = ['issued', 'voided', 'unconfirmed', 'blank'] as const;

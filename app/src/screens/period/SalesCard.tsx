@@ -2,8 +2,17 @@ import type { PeriodReport } from '@einvoice/core/api/period';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { Card, Empty, Figure, formatMoney, formatNumber, Rule, Stack, ValueRow } from '../../ui';
-import { Fold } from './Fold';
+import {
+  Card,
+  Empty,
+  Figure,
+  Fold,
+  formatMoney,
+  formatNumber,
+  Rule,
+  Stack,
+  ValueRow,
+} from '../../ui';
 import { SalesChart } from './SalesChart';
 import { texts } from './texts';
 

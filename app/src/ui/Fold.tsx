@@ -1,11 +1,23 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui';
+import { Button } from './Button';
+
+interface FoldProps {
+  label: string;
+  /** Unfolds it on turning true, as when a field inside gets a value or an error. */
+  reveal?: boolean;
+  children: ReactNode;
+}
 
 /** Detail that stays folded away until it is asked for. */
-export function Fold({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const [open, setOpen] = useState(false);
+export function Fold({ label, reveal = false, children }: FoldProps): ReactNode {
+  const [open, setOpen] = useState(reveal);
+  const [revealed, setRevealed] = useState(reveal);
+  if (reveal !== revealed) {
+    setRevealed(reveal);
+    if (reveal) setOpen(true);
+  }
   return (
     <>
       <Button
