@@ -2,10 +2,8 @@ import type { Allowance, AllowanceRequest } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { AllowanceFile } from '@einvoice/core/api/print';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { v4 as uuid } from 'uuid';
 import { fileAt } from '../backend/backend';
 import type { Device, NamedFile } from '../device/device';
-import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
@@ -57,17 +55,5 @@ export function useDeliverSlip({ id, number }: Allowance): Action<[AllowanceFile
   return useAction(async ([file, deliver]) => {
     const drawn = await backend[fileAt(`/allowances/:id/${file}`)]({ id });
     await deliver({ ...drawn, name: `${number}-${file}` });
-  });
-}
-
-/** Without one of the server's printers, it opens the device's print dialog. */
-export function usePrintSlip(id: string, printer: string | null, onSent: () => void): Action {
-  const backend = useBackend();
-  const device = useDevice();
-  return useAction(async () => {
-    if (!printer) return device.print(await backend.getAllowancesSlipPdf({ id }));
-    // A slip claims no prize, so each press is a print of its own, even after an unknown outcome.
-    await backend.printAllowance({ id, body: { printer }, key: uuid() });
-    return onSent();
   });
 }

@@ -1,21 +1,22 @@
 import { allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { useState, type ReactNode } from 'react';
-import { MessageRow } from '../../components/messages/MessageRow';
+import { PrintSlip } from '../../components/PrintSlip';
 import { Screen } from '../../components/Screen';
+import { MessageRow } from '../../components/messages/MessageRow';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAllowance } from '../../queries/allowances';
 import { useCan, useHealth } from '../../queries/health';
-import { useVoidTerms } from '../../queries/periods';
 import { useAllowanceMessages } from '../../queries/messages';
+import { useVoidTerms } from '../../queries/periods';
+import { allowanceSlip } from '../../queries/slips';
 import { useReachable } from '../../state';
 import { Button, Card, Figure, ListRow, Loaded, Notice, Row, Ruled } from '../../ui';
 import { AllowanceCard } from './AllowanceCard';
-import { PrintSlip } from './PrintSlip';
 import { SlipDialog } from './SlipDialog';
-import { texts } from './texts';
 import { VoidAllowanceDialog } from './VoidAllowanceDialog';
+import { texts } from './texts';
 
 export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): ReactNode {
   const t = useTexts(texts);
@@ -80,7 +81,7 @@ function Actions({ allowance }: { allowance: Allowance }): ReactNode {
       {canWrite && obstacle === 'filing_over' && (
         <Notice text={t.voidNeedsAdmin(words.period(allowance.period))} />
       )}
-      <PrintSlip id={allowance.id} />
+      <PrintSlip slip={allowanceSlip(allowance.id)} label={t.print} />
       <Row wrap>
         <Button grow label={t.view} onPress={() => setOpen('slip')} />
         {canWrite && !obstacle && (
