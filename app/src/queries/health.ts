@@ -1,6 +1,6 @@
 import type { Health } from '@einvoice/core/api/health';
 import { roleAllows, type Role } from '@einvoice/core/api/key';
-import { later } from '@einvoice/core/time';
+import { later, taiwanDate } from '@einvoice/core/time';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useDevice, usePreferences, useReachable, useSession } from '../state';
@@ -25,6 +25,9 @@ const healthQuery = ({ backend, health }: Session) =>
 export function useHealth(): Health {
   return useQuery({ ...healthQuery(useSession()), refetchOnMount: false }).data;
 }
+
+/** `YYYY-MM-DD` in Taiwan, by the server's clock. */
+export const useToday = (): string => taiwanDate(useHealth().serverTime);
 
 /** Tells the server's time from a recent health reply, since the device's own clock may be wrong. */
 export function useServerClock(): () => Promise<Date> {

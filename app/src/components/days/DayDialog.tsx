@@ -1,0 +1,137 @@
+import { addDays, isDate } from '@einvoice/core/time';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTexts, useWords } from '../../i18n';
+import { useToday } from '../../queries/health';
+import {
+  Button,
+  Dialog,
+  Figure,
+  IconButton,
+  Row,
+  sizes,
+  space,
+  Stack,
+  Tappable,
+  Text,
+  useColors,
+} from '../../ui';
+import { monthAfter, monthBefore, monthOf, weeksOf } from './calendar';
+import { dayTexts } from './texts';
+
+interface DayChoice {
+  value: string | undefined;
+  onChoose: (date: string) => void;
+}
+
+interface DayDialogProps extends DayChoice {
+  title: string;
+  /** Offers "All", for a filter. */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** A calendar of the days up to today. Choosing one closes it. */
+export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialogProps): ReactNode {
+  const t = useTexts(dayTexts);
+  const words = useWords();
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(value && isDate(value) ? value : today));
+
+  function choose(date: string): void {
+    onClose();
+    onChoose(date);
+  }
+
+  const actions = (
+    <>
+      {onClear && <Button grow label={words.all} onPress={onClear} />}
+      <Button grow label={t.yesterday} onPress={() => choose(addDays(today, -1))} />
+      <Button grow label={t.today} onPress={() => choose(today)} />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={onClose} closeOnBackdrop actions={actions}>
+      <Row justify="space-between">
+        <IconButton
+          repeatable
+          label={t.previousMonth}
+          icon={ChevronLeft}
+          onPress={() => setMonth(monthBefore)}
+        />
+        <Text bold aria-live="polite">
+          {t.month(Number(month.slice(0, 4)), Number(month.slice(5)))}
+        </Text>
+        <IconButton
+          repeatable
+          label={t.nextMonth}
+          icon={ChevronRight}
+          disabled={month >= monthOf(today)}
+          onPress={() => setMonth(monthAfter)}
+        />
+      </Row>
+      <Month month={month} value={value} onChoose={choose} />
+    </Dialog>
+  );
+}
+
+function Month({ month, value, onChoose }: DayChoice & { month: string }): ReactNode {
+  const t = useTexts(dayTexts);
+  const colors = useColors();
+  const today = useToday();
+
+  const day = (date: string): ReactNode => (
+    <Tappable
+      key={date}
+      aria-label={date}
+      aria-pressed={date === value}
+      disabled={date > today}
+      fill={date === value ? 'ink' : undefined}
+      style={[styles.cell, date === today && { borderColor: colors.outline }]}
+      onPress={() => onChoose(date)}
+    >
+      <Figure align="center" color={date === value ? 'paper' : 'ink'} maxFontSizeMultiplier={1.5}>
+        {Number(date.slice(8))}
+      </Figure>
+    </Tappable>
+  );
+
+  return (
+    <Stack gap="none">
+      <Row gap="none" aria-hidden style={{ marginBottom: space.xs }}>
+        {t.weekdays.map((name) => (
+          <Text
+            key={name}
+            size="caption"
+            color="faded"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={{ flex: 1 }}
+          >
+            {name}
+          </Text>
+        ))}
+      </Row>
+      {weeksOf(month).map((dates, week) => (
+        <Row key={week} gap="none">
+          {dates.map((date, weekday) =>
+            date ? day(date) : <View key={weekday} style={styles.cell} />,
+          )}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: sizes.corner,
+  },
+});

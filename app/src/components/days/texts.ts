@@ -1,0 +1,36 @@
+import { defineTexts } from '../../i18n';
+
+// prettier-ignore
+const MONTHS = [
+  'January', 'February', 'March', 'April', 'May', 'June',
+  'July', 'August', 'September', 'October', 'November', 'December',
+];
+
+export const dayTexts = defineTexts({
+  en: {
+    day: 'Day',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    month: (year: number, month: number) => `${MONTHS[month - 1]} ${year}`,
+    weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    named: (date: string, name: string | undefined) => `${date} (${name})`,
+    calendarFor: (field: string) => `${field}: choose in a calendar`,
+  },
+  zh: {
+    day: '日期',
+    today: '今天',
+    yesterday: '昨天',
+    previousDay: '前一天',
+    nextDay: '後一天',
+    previousMonth: '上個月',
+    nextMonth: '下個月',
+    month: (year, month) => `${year} 年 ${month} 月`,
+    weekdays: ['日', '一', '二', '三', '四', '五', '六'],
+    named: (date, name) => `${date}（${name}）`,
+    calendarFor: (field) => `從月曆選擇${field}`,
+  },
+});
