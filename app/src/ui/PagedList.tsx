@@ -1,6 +1,6 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../i18n';
 import { Button } from './Button';
@@ -11,8 +11,17 @@ import { Stack } from './Stack';
 import { Awaiting } from './states';
 import { useColors } from './theme';
 
+type Paging = 'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError';
+
+/** A list that arrives whole has no paging. */
+interface ListQuery<Item> extends Partial<Pick<UseInfiniteQueryResult, Paging>> {
+  data: Item[] | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
 interface PagedListProps<Item> extends Pick<LegendListProps<Item>, 'onFirstVisibleItemChanged'> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: ListQuery<Item>;
   /** Shown in place of the query's items and error, such as a saved page while offline. */
   items?: Item[];
   keyOf: (item: Item) => string;
@@ -21,6 +30,7 @@ interface PagedListProps<Item> extends Pick<LegendListProps<Item>, 'onFirstVisib
   /** Scrolls with the rows. */
   header?: ReactNode;
   empty: ReactElement;
+  ref?: Ref<LegendListRef>;
 }
 
 /** Points. At two screens a second, it covers a pause of a third of a second. */
@@ -40,6 +50,7 @@ export function PagedList<Item>({
   header,
   empty,
   onFirstVisibleItemChanged,
+  ref,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
   const words = useWords();
@@ -47,7 +58,7 @@ export function PagedList<Item>({
   const shown = items ?? query.data;
 
   async function loadMore(): Promise<void> {
-    if (query.hasNextPage && !query.isFetchingNextPage) await query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage) await query.fetchNextPage?.();
   }
 
   // If its height changed as a page arrives, the list would ask for another at once.
@@ -61,6 +72,7 @@ export function PagedList<Item>({
 
   return (
     <LegendList
+      ref={ref}
       recycleItems
       showImmediately
       drawDistance={DRAWN_AHEAD}
