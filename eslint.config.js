@@ -16,7 +16,7 @@ const SERVER_ROWS = [
   ['tracks', 'keys'],
   ['outbox', 'events', 'filing', 'http', 'idempotency', 'scheduler'],
   ['context.ts', 'installation.ts'],
-  ['mig', 'turnkey'],
+  ['mig', 'turnkey', 'spreadsheets'],
   ['store'],
   ['db', 'settings.ts'],
 ].map((row) => row.map((name) => `server/src/${name}`));

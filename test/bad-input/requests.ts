@@ -26,6 +26,8 @@ export const TRACK_FILE =
   '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號\r\n' +
   '12345675,07,一般稅額計算,116/03 ~ 116/04,NQ,42519550,42522049\r\n';
 
+const FILES = { 'text/csv': TRACK_FILE, 'application/octet-stream': '品名,售價\n拿鐵,105\n' };
+
 function soundValue(schema, name = '') {
   if (schema.items) return [soundValue(schema.items)];
   if (!schema.properties) return schema.enum?.[0] ?? SOUND[name];
@@ -48,8 +50,9 @@ export const endpointsOf = ({ paths }) =>
         ...parameters.map((parameter) => [parameter.in, parameter.name]),
         ...(requestBody ? placesIn(json ?? {}, ['body']) : []),
       ];
-      const body = json ? soundValue(json) : requestBody && TRACK_FILE;
-      return { method: method.toUpperCase(), path, operationId, places, body };
+      const [type = 'application/json'] = Object.keys(requestBody?.content ?? {});
+      const body = json ? soundValue(json) : FILES[type];
+      return { method: method.toUpperCase(), path, operationId, places, type, body };
     }),
   );
 
@@ -76,10 +79,9 @@ export function send(shop: TestShop, endpoint: Endpoint, ids: object, changes: [
     name.toLowerCase(),
     asText(value),
   ]);
-  const [type, encode] =
-    endpoint.body === TRACK_FILE ? ['text/csv', asText] : ['application/json', JSON.stringify];
+  const encode = endpoint.type in FILES ? asText : JSON.stringify;
   return shop.call(endpoint.method, `${url}?${search.join('&')}`, encode(body), {
-    'content-type': type,
+    'content-type': endpoint.type,
     ...Object.fromEntries(headers),
   });
 }

@@ -26,6 +26,8 @@ const fieldTexts: Texts<Record<FieldCode, string>> = {
     past_deadline: 'At most 7 days ago, or its upload would be late',
     before_last_sale: 'Cannot be before the last sale',
     in_future: 'Cannot be after today',
+    digits_lost:
+      'The spreadsheet has rounded it, as in 4.71E+12. Format the column as text, and enter it again',
     other_seller: 'Belongs to another seller',
     outside_range: 'Outside the range',
   },
@@ -53,6 +55,7 @@ const fieldTexts: Texts<Record<FieldCode, string>> = {
     past_deadline: '最多只能往前 7 天，否則會逾期上傳',
     before_last_sale: '不能早於上一張發票',
     in_future: '不能晚於今天',
+    digits_lost: '已被試算表改成 4.71E+12 這類寫法，請將欄位格式設為「文字」後重新輸入',
     other_seller: '屬於其他營業人',
     outside_range: '不在範圍內',
   },

@@ -106,6 +106,14 @@ export const ENDPOINTS = {
     method: 'POST', path: '/products/order', role: 'admin', section: 'Products',
     body: 'MenuOrder', status: 204,
   },
+  importProducts: {
+    method: 'POST', path: '/products/import', role: 'admin', section: 'Products',
+    query: 'ProductImportOptions', upload: 'application/octet-stream', reply: 'ProductImport',
+  },
+  getProductsCsv: {
+    method: 'GET', path: '/products.csv', role: 'readonly', section: 'Products',
+    file: 'text/csv; charset=utf-8',
+  },
 
   listCustomers: {
     method: 'GET', path: '/customers', role: 'readonly', section: 'Customers',

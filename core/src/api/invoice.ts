@@ -164,8 +164,10 @@ export interface InvoiceQuery extends PageQuery {
 
 export interface SoldItemQuery {
   q?: string;
+  /** 20 when left out. */
+  limit?: number;
 }
 
-/** Something sold before, at its latest price. */
+/** Something sold before, at its usual price. */
 export type SoldItem = Pick<Line, 'description' | 'unitPrice' | 'taxType'> &
   Pick<Sale, 'pricesIncludeTax'>;

@@ -61,6 +61,7 @@ export type FieldCode =
   | 'past_deadline'
   | 'before_last_sale'
   | 'in_future'
+  | 'digits_lost'
   | 'other_seller'
   | 'outside_range';
 

@@ -31,3 +31,17 @@ export interface MenuOrder {
   /** These come first, in this order. Any others follow as they were. */
   ids: string[];
 }
+
+export type ProductDetails = Omit<Product, 'id' | 'order'>;
+
+export interface ProductImportOptions {
+  /** Only says what the file would do. */
+  preview?: boolean;
+}
+
+/** A row changes the product with its barcode, or else its name. An import deletes nothing. */
+export interface ProductImport {
+  added: ProductDetails[];
+  changed: ProductDetails[];
+  unchanged: number;
+}

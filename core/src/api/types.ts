@@ -24,7 +24,13 @@ import type { PageQuery } from './page';
 import type { Acknowledgement, PeriodReport } from './period';
 import type { PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
 import type { Problem } from './problem';
-import type { MenuOrder, Product, ProductRequest } from './product';
+import type {
+  MenuOrder,
+  Product,
+  ProductImport,
+  ProductImportOptions,
+  ProductRequest,
+} from './product';
 import type { Takings, TakingsQuery, Till, TillQuery } from './takings';
 import type { CorrectionRequest } from './terms';
 import type {
@@ -71,6 +77,8 @@ export interface ApiTypes {
   PrintRequest: PrintRequest;
   Problem: Problem;
   Product: Product;
+  ProductImport: ProductImport;
+  ProductImportOptions: ProductImportOptions;
   ProductRequest: ProductRequest;
   ReconciledDay: ReconciledDay;
   ResendReport: ResendReport;

@@ -1,4 +1,4 @@
-import type { Product, ProductRequest } from '../api/product';
+import type { ProductDetails, ProductRequest } from '../api/product';
 import { FieldErrors } from '../field-errors';
 import { MAX_DESCRIPTION_LENGTH, MAX_UNIT_LENGTH } from '../invoices/lines';
 import { readDecimal } from '../money';
@@ -10,8 +10,6 @@ export const MAX_PRODUCTS = 5000;
 // With its seven decimals, a price below this is still exact as a JSON number.
 const MAX_PRICE = 99_999_999;
 const BARCODE = /^[!-~]{3,64}$/;
-
-export type ProductDetails = Omit<Product, 'id' | 'order'>;
 
 /** Whatever passes can stand as a line of an invoice. */
 export function readProduct(request: ProductRequest, errors: FieldErrors): ProductDetails {

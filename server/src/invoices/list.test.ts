@@ -92,15 +92,15 @@ it('finds by an exact number or order, and by amount', async () => {
   expect(await found('maxAmount=105&q=web')).toEqual([105, 50]);
 });
 
-it('suggests what was sold before, most sold first, at its latest price', async () => {
+it('suggests what was sold before, most sold first, at its usual price', async () => {
   const shop = await openShop();
   await shop.issue({ items: [line(100), line(60, { description: 'Bagel' })] });
-  await shop.issue({ items: [line(110)] });
+  await shop.issue({ items: [line(10), line(10), line(10)] });
   const mistake = await shop.issue({ items: [line(1100, { taxType: 'exempt' })] });
   await shop.post(`/v1/invoices/${mistake.id}/void`, { reason: '金額打錯' });
 
   expect((await shop.get('/v1/items')).items).toMatchObject([
-    { description: '拿鐵', unitPrice: '110', taxType: 'taxable', pricesIncludeTax: true },
+    { description: '拿鐵', unitPrice: '100', taxType: 'taxable', pricesIncludeTax: true },
     { description: 'Bagel' },
   ]);
   expect((await shop.get('/v1/items?q=bag')).items).toMatchObject([{ unitPrice: '60' }]);

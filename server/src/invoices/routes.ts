@@ -1,8 +1,9 @@
 import { acceptSale } from '@einvoice/core/invoices/sale';
+import { suggestionsFrom } from '@einvoice/core/products/suggestions';
 import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
-import { queryText } from '../http/shapes';
+import { paging, queryText } from '../http/shapes';
 import { correctionRoutes } from './corrections/routes';
 import { issueInvoice } from './issuing/issue';
 import { listInvoices } from './list';
@@ -40,9 +41,9 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
 
   listSoldItems: {
     summary: 'Suggest items sold before',
-    query: { q: queryText },
-    handle: async ({ store }, { query: { q = '' } }) => ({
-      items: await store.invoices.soldItems(q.trim()),
+    query: { q: queryText, limit: paging.limit },
+    handle: async ({ store }, { query: { q = '', limit = 20 } }) => ({
+      items: suggestionsFrom(await store.invoices.soldItems(q.trim())).slice(0, limit),
       nextCursor: null,
     }),
   },

@@ -15,6 +15,7 @@ const WHO_MAY = {
     GET /v1/takings
     GET /v1/tills
     GET /v1/products
+    GET /v1/products.csv
     GET /v1/customers
     GET /v1/items
     GET /v1/invoices
@@ -66,6 +67,7 @@ const WHO_MAY = {
     DELETE /v1/periods/:period/filed
     POST /v1/periods/:period/acknowledge
     POST /v1/products
+    POST /v1/products/import
     POST /v1/products/order
     PUT /v1/products/:id
     DELETE /v1/products/:id

@@ -1,10 +1,13 @@
+import { Readable } from 'node:stream';
 import type { ProductRequest } from '@einvoice/core/api/product';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import { MAX_PRODUCTS } from '@einvoice/core/products/product';
 import Joi from 'joi';
 import type { SectionRoutes } from '../http/route';
 import { decimal, oneOf, optionalText, text, uuid, type Shape } from '../http/shapes';
+import { importMenu } from './import';
 import { addProduct, changeProduct, editMenu, toProduct } from './menu';
+import { MAX_FILE_BYTES, menuCsv, readMenu } from './spreadsheet';
 
 const body: Shape<ProductRequest> = {
   name: text.required(),
@@ -51,5 +54,22 @@ export const productRoutes: SectionRoutes<'Products'> = {
     body: { ids: Joi.array().items(uuid).unique().max(MAX_PRODUCTS).required() },
     handle: ({ store }, request) =>
       editMenu(store, (trx) => trx.products.reorder(request.body.ids)),
+  },
+
+  importProducts: {
+    summary: 'Add and change products from a CSV or XLSX file',
+    query: { preview: Joi.boolean() },
+    options: { bodyLimit: MAX_FILE_BYTES },
+    handle: async ({ store }, { body: file, query }) =>
+      importMenu(store, await readMenu(file ?? Buffer.alloc(0)), query.preview),
+  },
+
+  getProductsCsv: {
+    summary: 'Export the menu, in the form that an import takes',
+    async handle({ store }, _request, reply) {
+      const products = await store.products.all();
+      reply.header('content-disposition', 'attachment; filename="products.csv"');
+      return Readable.from(menuCsv(products));
+    },
   },
 };

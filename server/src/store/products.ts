@@ -39,6 +39,10 @@ export class Products extends SellerTable<'products'> {
     return only(this.rows().where({ id }).update(changes, '*'), 'product');
   }
 
+  replace(products: NewRow<'products'>[]): Promise<void> {
+    return this.updateEach(products);
+  }
+
   async delete(id: string): Promise<void> {
     await only(this.rows().where({ id }).delete('*'), 'product');
   }

@@ -71,7 +71,7 @@ abstract class Table<Name extends keyof Schema, Sql extends string> {
     const table = snakeCase(this.name);
     const assignments = Object.keys(rows[0])
       .filter((name) => name !== 'id')
-      .map((name) => `${snakeCase(name)} = changed.${snakeCase(name)}`);
+      .map((name) => `"${snakeCase(name)}" = changed."${snakeCase(name)}"`);
     const inScope = this.#scope.sellerId ? `and ${table}.seller_id = :sellerId` : '';
     await this.#db.raw(
       `update ${table} set ${assignments.join()}

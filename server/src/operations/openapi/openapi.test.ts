@@ -113,6 +113,7 @@ it('describes what every call really takes and gives', async () => {
 
   await call('changeProduct', product, { name: '拿鐵', price: '110', barcode: '4710001' });
   await call('orderProducts', {}, { ids: [product.id] });
+  await call('importProducts', {}, '品名,售價\n拿鐵,120\n紅茶,30');
   await call('deleteProduct', product);
   await call('deleteCustomer', await call('saveCustomer', { taxId: '04595252' }, { emails: [] }));
 

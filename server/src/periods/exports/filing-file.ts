@@ -10,7 +10,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
 import type { Tables } from '../../store/store';
 import { blankNumbers, labelPeriod } from '../numbers';
-import { inGroups } from './row-groups';
+import { inGroups } from '../../spreadsheets/row-groups';
 
 export function filerOf({ seller, settings: { taxRegistration } }: Context): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };

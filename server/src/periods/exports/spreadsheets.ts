@@ -5,7 +5,7 @@ import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import type { ExportedAllowance } from '../../store/allowances';
 import type { ExportedInvoice } from '../../store/invoices/invoices';
 import type { Tables } from '../../store/store';
-import { asText, csv, type Columns } from './csv';
+import { asText, csv, type Columns } from '../../spreadsheets/csv';
 
 type Row = ExportedInvoice | ExportedAllowance;
 

@@ -48,13 +48,10 @@ const SOLD_ITEMS = /* sql */ `
     select position, prices_include_tax, line.*
     from recent, json_to_recordset(items) as line (description text, "unitPrice" text, "taxType" text)
     where status = 'issued' limit 5000
-  ), latest as (
-    select distinct on (description) *, count(*) over (partition by description) as sold
-    from lines where strpos(lower(description), lower(:part)) > 0
-    order by description, position desc
   )
   select description, "unitPrice", "taxType", prices_include_tax
-  from latest order by sold desc, position desc limit 20
+  from lines where strpos(lower(description), lower(:part)) > 0
+  group by position, 1, 2, 3, 4 order by position desc, description
 `;
 
 export class Invoices extends SellerTable<'invoices'> {
@@ -114,8 +111,8 @@ export class Invoices extends SellerTable<'invoices'> {
   }
 
   /**
-   * What was sold lately with this in its description, most often sold first. Voided invoices are
-   * left out, since a wrong price or tax type is often why they were voided.
+   * The latest lines with this in their description, newest first. Voided invoices are left out,
+   * since a wrong price or tax type is often why they were voided.
    */
   soldItems(part: string): Promise<SoldItem[]> {
     return this.sql(SOLD_ITEMS, { part });

@@ -4,7 +4,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 const GROUP_SIZE = 150;
 
 /** Gathers streamed rows, since writing them one by one is many times slower. */
-export async function* inGroups<Row>(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
+export async function* inGroups<Row>(rows: AsyncIterable<Row> | Row[]): AsyncGenerator<Row[]> {
   const group: Row[] = [];
   for await (const row of rows) {
     if (group.push(row) < GROUP_SIZE) continue;

@@ -19,7 +19,7 @@ export const asText = (text: string | null): string | null =>
 
 export async function* csv<Row>(
   columns: Columns<Row>,
-  rows: AsyncIterable<Row>,
+  rows: AsyncIterable<Row> | Row[],
 ): AsyncGenerator<string> {
   const cells = Object.values(columns);
   // Without a byte order mark, Excel takes the file for Big5.

@@ -1,0 +1,81 @@
+import type { ProductDetails } from '@einvoice/core/api/product';
+import { TAX_TYPES, type TaxType } from '@einvoice/core/api/terms';
+import { FieldErrors } from '@einvoice/core/field-errors';
+import { MAX_PRODUCTS, readProduct } from '@einvoice/core/products/product';
+import { PRODUCT_TITLES as TITLES, TAX_TYPE_NAMES } from '@einvoice/core/products/spreadsheet';
+import { invalidField } from '@einvoice/core/refusal';
+import { asText, csv, type Columns } from '../spreadsheets/csv';
+import { readSheet, tidyMoney, type SheetRow } from '../spreadsheets/reading';
+
+export const MAX_FILE_BYTES = 2 * 1024 * 1024;
+
+type Field = keyof ProductDetails;
+
+export interface ListedProduct {
+  row: number;
+  product: ProductDetails;
+  /** The fields whose columns the file has. */
+  given: Field[];
+}
+
+function readTaxType(cell: string, errors: FieldErrors): TaxType | undefined {
+  // MIG numbers them in this order.
+  const taxType = TAX_TYPES.find((type, at) =>
+    [type, TAX_TYPE_NAMES[type], String(at + 1)].includes(cell.toLowerCase()),
+  );
+  if (cell && !taxType) errors.add('taxType', 'invalid_choice', 'Must be 應稅, 零稅率 or 免稅.');
+  return taxType;
+}
+
+function readRow({ row, cells, isShifted }: SheetRow<Field>, all: FieldErrors): ListedProduct {
+  const errors = new FieldErrors();
+  const { name = '', price = '', taxType = '', barcode = '' } = cells;
+  const request = {
+    ...cells,
+    name,
+    price: tidyMoney(price),
+    taxType: readTaxType(taxType, errors),
+  };
+  const product = readProduct(request, errors);
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(barcode)) {
+    errors.add(
+      'barcode',
+      'digits_lost',
+      `The spreadsheet has rounded it to ${barcode}. Format the column as text, and enter it again.`,
+    );
+  }
+  if (isShifted)
+    all.add(
+      `rows.${row}`,
+      'too_many',
+      'Has more cells than the header. Put quotes around a cell that has a comma.',
+    );
+  else
+    for (const { field, code, message } of errors.list)
+      all.add(`rows.${row}.${field}`, code, message);
+  return { row, product, given: Object.keys(cells) as Field[] };
+}
+
+/** Refuses the whole file if any row is bad, and names each fault. */
+export async function readMenu(file: Buffer): Promise<ListedProduct[]> {
+  const rows = await readSheet<Field>(file, TITLES, ['name', 'price']);
+  if (rows.length === 0) throw invalidField('rows', 'required', 'Has no product below its header.');
+  if (rows.length > MAX_PRODUCTS)
+    throw invalidField('rows', 'too_many', `Must be at most ${MAX_PRODUCTS} products.`);
+  const errors = new FieldErrors();
+  const listed = rows.map((row) => readRow(row, errors));
+  errors.refuseAny();
+  return listed;
+}
+
+const COLUMNS: Columns<ProductDetails> = {
+  [TITLES.name[0]]: ({ name }) => asText(name),
+  [TITLES.price[0]]: ({ price }) => price,
+  [TITLES.taxType[0]]: ({ taxType }) => TAX_TYPE_NAMES[taxType],
+  [TITLES.unit[0]]: ({ unit }) => unit,
+  [TITLES.barcode[0]]: ({ barcode }) => asText(barcode),
+  [TITLES.group[0]]: ({ group }) => asText(group),
+};
+
+export const menuCsv = (products: ProductDetails[]): AsyncIterable<string> =>
+  csv(COLUMNS, products);
