@@ -213,12 +213,12 @@ export const ALERT_KINDS = {
       title: ({ count, period }) =>
         `${counted(count, 'number')} of ${period} cannot be accounted for`,
       action:
-        'The track has gone past them, with no invoice and no record of another use. Look them up on the platform. Then, on the server, run “cli numbers settle FIRST LAST --as used” for those that are there, or “--as blank” for those that are not.',
+        'The track has gone past them, with no invoice and no record of another use. One range shows at a time. Look it up on the platform and in the tills’ records. Then, on the server, run “cli numbers settle FIRST LAST --as blank” for numbers that nobody got, or “--as used” for the others, whose sales your bookkeeper must add to the return.',
     },
     zh: {
       title: ({ count, period }) => `${period}有 ${count} 個號碼去向不明`,
       action:
-        '字軌已用過這些號碼，卻沒有發票，也沒有其他使用紀錄。請到平台查詢，再到伺服器上執行「cli numbers settle 起號 迄號 --as used」（查得到）或「--as blank」（查不到）。',
+        '字軌已用過這些號碼，卻沒有發票，也沒有其他使用紀錄。這裡一次只顯示一段號碼。請到平台及收銀紀錄查詢，再到伺服器上執行「cli numbers settle 起號 迄號 --as blank」（沒有開出）或「--as used」（已開出，銷售額須請記帳士另行併入申報）。',
     },
     detail: ({ subject }) => `The first range is ${subject}.`,
   },

@@ -33,17 +33,22 @@ talliesCommand
 export const numbersCommand = new Command('numbers').description('account for missing numbers');
 
 numbersCommand
-  .command('settle <first> <last>')
+  .command('settle <first> [last]')
   .description('say what the platform shows for a range of missing numbers; this cannot be undone')
   .addOption(
     new Option('--as <what>', 'used, if the platform has invoices for them; blank, if it has none')
       .choices(['used', 'blank'])
       .makeOptionMandatory(),
   )
-  .action((first: string, last: string, { as }: { as: 'used' | 'blank' }) =>
+  .action((from: string, to: string | undefined, { as }: { as: 'used' | 'blank' }) =>
     withContext(async (context) => {
+      // The alert writes a range with a dash, and so it may be pasted.
+      const [first = from, last = to ?? first] = from.split(/(?<=\d)[–~-]/);
       const range = await settleMissingNumbers(context, { first, last }, as);
-      const outcome = as === 'used' ? 'count as used elsewhere' : 'are reported and filed as blank';
+      const outcome =
+        as === 'used'
+          ? 'count as used elsewhere. Their sales are not in our figures, so have your bookkeeper add them to the return'
+          : 'are reported and filed as blank';
       console.log(`${rangeLabel(range)} of period ${range.period} now ${outcome}.`);
     }),
   );

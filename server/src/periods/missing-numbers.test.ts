@@ -3,6 +3,7 @@ import { runCli } from '../../../test/support/processes';
 import { openShop, type TestShop } from '../../../test/support/shop';
 import { examine } from '../cli/doctor/doctor';
 import { alertOf, refund, transmitTimes } from '../transmission/test/support';
+import { settleMissingNumbers } from './missing-numbers';
 
 const env = { SELLER_TAX_REGISTRATION: '123456789', LOG_LEVEL: 'silent' };
 
@@ -44,7 +45,7 @@ describe('numbers that a track has gone past without an invoice', () => {
     expect(tooMany.exitCode).toBe(1);
     expect(tooMany.output).toContain('AB10000001–AB10000050');
     await settle('ab-10000001', 'AB10000010', '--as', 'used');
-    await settle('AB10000011', 'AB10000050', '--as', 'blank');
+    await settle('AB10000011–AB10000050', '--as', 'blank');
     await transmitTimes(shop, 2);
     expect(await period(shop)).toMatchObject({
       numbers: { issued: 2, blank: 488, elsewhere: 10, missing: 0 },
@@ -63,6 +64,23 @@ describe('numbers that a track has gone past without an invoice', () => {
     await shop.db('invoices').where({ id }).delete();
     expect(await period(shop)).toMatchObject({ sales: { count: 1 }, numbers: { missing: 1 } });
     expect(await alertOf(shop, 'numbers_missing')).toMatchObject({ count: 1 });
+  });
+
+  it('are not blank if the platform accepted them, and are never drawn again once settled', async () => {
+    const shop = await openShop({ env });
+    await shop.issue();
+    await transmitTimes(shop, 2);
+    await shop.db.raw(`
+      alter table events drop constraint events_invoice_id_fkey;
+      alter table messages drop constraint messages_invoice_id_fkey;
+      delete from invoices; update tracks set next_no = next_no + 9`);
+    const numbers = { first: 'AB10000000', last: 'AB10000009' };
+    await expect(settleMissingNumbers(shop.context, numbers, 'blank')).rejects.toThrow(
+      'AB10000000 is not blank',
+    );
+    await settleMissingNumbers(shop.context, numbers, 'used');
+    await shop.db.raw('update tracks set next_no = next_no - 9');
+    await expect(shop.issue()).rejects.toThrow('database_behind');
   });
 });
 

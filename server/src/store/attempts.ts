@@ -51,6 +51,12 @@ export class Attempts extends SellerTable<'attempts'> {
     return rejected.map(({ id }) => id);
   }
 
+  async firstAccepted(references: [string, string], stagedFrom: Date): Promise<string | undefined> {
+    const accepted = this.rows().where({ outcome: 'accepted' }).where('stagedAt', '>=', stagedFrom);
+    return (await accepted.whereBetween('reference', references).orderBy('reference').first())
+      ?.reference;
+  }
+
   /** Whether a message that was sent on that day is still without a verdict. */
   async anyUnansweredOn(day: string): Promise<boolean> {
     const unanswered = await this.sql(
