@@ -37,7 +37,7 @@ it('reads a menu as spreadsheets save it', async () => {
   const files = {
     plain: '品名,售價,條碼\n禮盒,1200,4710001000012',
     titled:
-      '\uFEFF一月菜單,,\r\n,,\r\n條碼,商品名稱 ,售價（含稅）\r\n\'4710001000012,禮盒,"NT$1,200"\r\n,,\r\n',
+      '\uFEFF一月菜單,,\r\n,,\r\n條碼,商品名稱 ,售價（含稅）\r\n\'4710001000012,禮盒,"NT$1,200"\r\n,,\r\n,合計,1200',
     utf16: Buffer.from(
       '\uFEFF品名\t分類\t售價\t條碼\r\n禮盒\t\t1,200\t４７１０００１００００１２',
       'utf16le',

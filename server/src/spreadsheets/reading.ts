@@ -47,12 +47,15 @@ const tidyTitle = (title: string): string =>
 const tidyCell = (cell: string): string =>
   cell
     .trim()
+    .replace(/[\t\r\n]+/g, ' ')
     .replace(/^'(?=[\d.=+@-])/, '')
     .replace(/^="(.*)"$/, '$1');
 
 /** `NT$1,200` and `1200元` are `1200`. */
 export const tidyMoney = (cell: string): string =>
   tidyFigure(tidyCode(cell).replace(/^(NT\$|NTD|TWD|\$)|(元|NTD|TWD)$/g, ''));
+
+const TOTALS_ROW = /^(合計|總計|小計|(sub|grand )?total)[:：]?$/i;
 
 function rowsBelow<Field extends string>(
   grid: Grid,
@@ -63,6 +66,7 @@ function rowsBelow<Field extends string>(
   return grid.flatMap((raw, index) => {
     const cells = raw.map(tidyCell);
     if (index <= top || !cells.some(Boolean) || raw.join() === header.join()) return [];
+    if (TOTALS_ROW.test(cells.find(Boolean) ?? '')) return [];
     const isShifted =
       cells.slice(header.length).some(Boolean) ||
       (cells.length > header.length && /(^|\n)\D{0,3}\d{1,3}\n\d{3}\b/.test(cells.join('\n')));
