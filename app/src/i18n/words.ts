@@ -25,6 +25,9 @@ const words = defineTexts({
     destination: {
       Invoices: 'Invoices',
       Issue: 'Issue',
+      DayClose: 'Day’s close',
+      Products: 'Products',
+      Customers: 'Customers',
       Transmission: 'Transmission',
       Alerts: 'Alerts',
       Allowances: 'Allowances',
@@ -73,6 +76,9 @@ const words = defineTexts({
     destination: {
       Invoices: '發票',
       Issue: '開立',
+      DayClose: '日結',
+      Products: '商品',
+      Customers: '客戶',
       Transmission: '上傳狀態',
       Alerts: '提醒',
       Allowances: '折讓',

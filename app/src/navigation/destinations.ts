@@ -1,18 +1,28 @@
 import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
-const DAILY = ['Invoices', 'Issue', 'Transmission', 'Alerts'] as const;
+/** The counter's work, what needs watching, the lists that speed up a sale, and the occasional. */
+const SECTIONS = [
+  ['Invoices', 'Issue', 'DayClose', 'Allowances'],
+  ['Transmission', 'Alerts'],
+  ['Tracks', 'Period', 'Settings', 'More'],
+] as const;
 
-/** On a phone, these are reached through More. */
-export const OCCASIONAL = ['Allowances', 'Tracks', 'Period', 'Settings'] as const;
+export type Destination = (typeof SECTIONS)[number][number];
 
-export type Destination = (typeof DAILY | typeof OCCASIONAL)[number] | 'More';
+const BOTTOM_BAR: Destination[] = ['Invoices', 'Issue', 'Transmission', 'Alerts', 'More'];
 
-export const destinationsFor = (layout: Layout): Destination[] =>
-  layout === 'phone' ? [...DAILY, 'More'] : [...DAILY, ...OCCASIONAL];
+const IN_MENU: Record<Layout, string[]> = {
+  phone: BOTTOM_BAR,
+  tablet: [...BOTTOM_BAR, 'DayClose'],
+  desktop: SECTIONS.flat().filter((to) => to !== 'More'),
+};
 
 export const isDestination = (route: string, layout: Layout): route is Destination =>
-  destinationsFor(layout).some((destination) => destination === route);
+  IN_MENU[layout].includes(route);
+
+export const sectionsWith = (wanted: (to: Destination) => boolean): Destination[][] =>
+  SECTIONS.map((section) => section.filter(wanted)).filter((section) => section.length > 0);
 
 /** The screen that each inner screen is opened from. */
 export const PARENTS: Partial<Record<RouteName, RouteName>> = {
@@ -20,6 +30,13 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   Proof: 'Invoice',
   Refund: 'Invoice',
   Allowance: 'Allowances',
+  Product: 'Products',
+  AddProduct: 'Products',
+  ArrangeProducts: 'Products',
+  ImportProducts: 'Products',
+  SoldProducts: 'Products',
+  Customer: 'Customers',
+  AddCustomer: 'Customers',
   Messages: 'Transmission',
   Reconciliation: 'Transmission',
   AddTrack: 'Tracks',

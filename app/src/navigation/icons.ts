@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -13,6 +14,7 @@ import type { Destination } from './destinations';
 export const DESTINATION_ICONS: Record<Destination, Glyph> = {
   Invoices: ReceiptText,
   Issue: SquarePlus,
+  DayClose: Calculator,
   Transmission: CloudUpload,
   Alerts: Bell,
   Allowances: Undo,

@@ -19,6 +19,18 @@ export type Routes = {
   Refund: { id: string };
   Allowances: { period?: string; selected?: string } | undefined;
   Allowance: { id: string };
+  /** Today, and all tills, when left out. */
+  DayClose: { date?: string; till?: string } | undefined;
+  Products: undefined;
+  Product: { id: string };
+  /** These fill the form in. */
+  AddProduct: { name?: string; barcode?: string; group?: string } | undefined;
+  ArrangeProducts: undefined;
+  ImportProducts: undefined;
+  SoldProducts: undefined;
+  Customers: undefined;
+  Customer: { taxId: string };
+  AddCustomer: undefined;
   Transmission: undefined;
   Messages: Omit<MessageQuery, keyof PageQuery> | undefined;
   Reconciliation: undefined;

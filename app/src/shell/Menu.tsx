@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { destinationOf, destinationsFor } from '../navigation/destinations';
+import {
+  destinationOf,
+  isDestination,
+  sectionsWith,
+  type Destination,
+} from '../navigation/destinations';
 import type { RouteName } from '../navigation/routes';
 import { useCan, useHealth } from '../queries/health';
-import { Figure, Rule, space, Text, useColors, useLayout } from '../ui';
+import { Figure, Rule, Ruled, space, Text, useColors, useLayout } from '../ui';
 import { MenuItem } from './MenuItem';
 
 /** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop. */
@@ -11,17 +16,24 @@ export function Menu({ route }: { route: RouteName }): ReactNode {
   const colors = useColors();
   const layout = useLayout();
   const canIssue = useCan('cashier');
-  const items = destinationsFor(layout)
-    .filter((to) => to !== 'Issue' || canIssue)
-    .map((to) => <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />);
+  const sections = sectionsWith((to) => isDestination(to, layout) && (to !== 'Issue' || canIssue));
+  const item = (to: Destination): ReactNode => (
+    <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />
+  );
 
   return (
     <View role="navigation" style={[styles[layout], { borderColor: colors.rule }]}>
       {layout === 'desktop' && <Shop />}
       {layout === 'phone' ? (
-        items
+        sections.flat().map(item)
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">{items}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Ruled>
+            {sections.map((section) => (
+              <View key={section[0]}>{section.map(item)}</View>
+            ))}
+          </Ruled>
+        </ScrollView>
       )}
     </View>
   );

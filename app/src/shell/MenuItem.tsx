@@ -17,8 +17,11 @@ export function MenuItem({ to, current }: { to: Destination; current: boolean })
   const words = useWords();
   const layout = useLayout();
   // Returning to a screen that is already open keeps the stack short, and a list's filters.
-  // Tapping the current item clears them.
-  const action = CommonActions.navigate(to, undefined, { pop: true, merge: !current });
+  // Tapping the current item clears them, but the invoice list has its own button for that.
+  const action = CommonActions.navigate(to, undefined, {
+    pop: true,
+    merge: !current || to === 'Invoices',
+  });
   const link = useLinkProps<Pick<Routes, Destination>>({ screen: to, action });
   const color = current ? 'paper' : 'ink';
   const compact = layout !== 'desktop';

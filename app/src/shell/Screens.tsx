@@ -45,6 +45,7 @@ const shopScreens = (
     {screen('Refund', () => import('../screens/allowances/RefundScreen'))}
     {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
     {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
+    {screen('DayClose', () => import('../screens/day-close/DayCloseScreen'))}
     {screen('Transmission', () => import('../screens/transmission/TransmissionScreen'))}
     {screen('Messages', () => import('../screens/transmission/MessagesScreen'))}
     {screen('Reconciliation', () => import('../screens/transmission/ReconciliationScreen'))}

@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { defineTexts, useTexts, useWords } from '../../i18n';
-import { OCCASIONAL } from '../../navigation/destinations';
+import { isDestination, sectionsWith, type Destination } from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
-import { Card, Figure, ListRow, Stack, Text } from '../../ui';
+import { Card, Figure, ListRow, Stack, Text, useLayout } from '../../ui';
 
 const texts = defineTexts({
   en: {
+    DayClose: 'A day’s takings, for counting the drawer',
+    Products: 'The menu and its prices',
+    Customers: 'Business buyers and their details',
     Allowances: 'Refunds on issued invoices',
     Tracks: 'Number ranges and what is left of them',
     Period: 'Sales, filing figures and exports',
     Settings: 'Connection, language, printer and lock',
   },
   zh: {
+    DayClose: '每日營業額，結帳點鈔用',
+    Products: '商品清單與售價',
+    Customers: '打統編的買方資料',
     Allowances: '退貨與折讓紀錄',
     Tracks: '發票號碼區間與剩餘張數',
     Period: '銷售額、申報數字與匯出檔案',
@@ -23,9 +29,11 @@ const texts = defineTexts({
 });
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
-  const t = useTexts(texts);
+  const details: Partial<Record<Destination, string>> = useTexts(texts);
   const words = useWords();
   const { sellerName, sellerTaxId } = useHealth();
+  // A sidebar leaves nothing out, but a tablet may be turned on its side while this is open.
+  const layout = useLayout() === 'phone' ? 'phone' : 'tablet';
   return (
     <Screen title={words.destination.More} width="narrow">
       <Card>
@@ -34,18 +42,20 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           <Figure color="faded">{sellerTaxId}</Figure>
         </Stack>
       </Card>
-      <Card rows>
-        {OCCASIONAL.map((to) => (
-          <ListRow
-            key={to}
-            chevron
-            icon={DESTINATION_ICONS[to]}
-            title={words.destination[to]}
-            detail={t[to]}
-            onPress={() => navigation.navigate(to)}
-          />
-        ))}
-      </Card>
+      {sectionsWith((to) => !isDestination(to, layout)).map((section) => (
+        <Card key={section[0]} rows>
+          {section.map((to) => (
+            <ListRow
+              key={to}
+              chevron
+              icon={DESTINATION_ICONS[to]}
+              title={words.destination[to]}
+              detail={details[to]}
+              onPress={() => navigation.navigate(to)}
+            />
+          ))}
+        </Card>
+      ))}
     </Screen>
   );
 }

@@ -1,0 +1,46 @@
+import { defineTexts } from '../../i18n';
+
+export const texts = defineTexts({
+  en: {
+    till: 'Till',
+    allTills: 'All tills',
+    sales: 'Invoices',
+    allowances: 'Allowances',
+    net: 'Net',
+    voided: 'Voided',
+    voidedHint: 'Voided invoices are not in the net.',
+    counted: (what: string, count: string) => `${what} × ${count}`,
+    firstNumber: 'First number',
+    lastNumber: 'Last number',
+    seeInvoices: 'See these invoices',
+    byPayment: 'By method of payment',
+    byTill: 'By till',
+    earlierVoids: 'Earlier days’ invoices voided',
+    earlierVoidsHint:
+      'They come off their own days, not this day’s net. If the money was handed back, the drawer holds that much less.',
+    earlierVoided: 'Earlier days’ voids',
+    afterEarlierVoids: 'Net if they were refunded',
+    print: 'Print the slip',
+  },
+  zh: {
+    till: '收銀機',
+    allTills: '全部收銀機',
+    sales: '發票',
+    allowances: '折讓',
+    net: '淨額',
+    voided: '作廢',
+    voidedHint: '作廢的發票不計入淨額。',
+    counted: (what, count) => `${what} ${count} 張`,
+    firstNumber: '發票起號',
+    lastNumber: '發票迄號',
+    seeInvoices: '查看這些發票',
+    byPayment: '依付款方式',
+    byTill: '依收銀機',
+    earlierVoids: '跨日作廢',
+    earlierVoidsHint:
+      '先前開立、這天才作廢的發票，會從開立當天扣除，不影響這天的淨額。如果已經退款，實收會少這筆金額。',
+    earlierVoided: '跨日作廢',
+    afterEarlierVoids: '扣除退款後',
+    print: '列印日結單',
+  },
+});
