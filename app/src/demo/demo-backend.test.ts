@@ -46,3 +46,21 @@ test('only an unused track can be deleted, and none may overlap', async () => {
 test('other writes say that they need a server', async () => {
   await expect(demoAt().resendAll({})).rejects.toBeInstanceOf(NeedsServer);
 });
+
+test('the menu can be changed, and a business sale leaves a customer', async () => {
+  const demo = demoAt();
+  const { id } = await demo.addProduct({ body: { name: '貝果', price: '60', barcode: '4710001' } });
+  await expect(
+    demo.addProduct({ body: { name: '吐司', price: 1, barcode: '4710001' } }),
+  ).rejects.toThrow('貝果');
+  await demo.orderProducts({ body: { ids: [id] } });
+  expect((await demo.listProducts({})).items[0]).toMatchObject({ name: '貝果', price: 60 });
+
+  await demo.issueInvoice({
+    body: { ...latte, type: 'B2B', buyerTaxId: '04595252', buyerEmail: 'a@example.com' },
+    key: 'a',
+  });
+  expect((await demo.listCustomers({ query: { q: '設計' } })).items).toMatchObject([
+    { name: '範例設計有限公司', emails: ['a@example.com'] },
+  ]);
+});

@@ -2,6 +2,7 @@ import type { ProductDetails, ProductRequest } from '../api/product';
 import { FieldErrors } from '../field-errors';
 import { MAX_DESCRIPTION_LENGTH, MAX_UNIT_LENGTH } from '../invoices/lines';
 import { readDecimal } from '../money';
+import { invalidField, type Refusal } from '../refusal';
 import { characterCount, tidyCode } from '../text';
 
 /** A till loads the whole menu at once. */
@@ -29,6 +30,9 @@ export function acceptProduct(request: ProductRequest): ProductDetails {
   errors.refuseAny();
   return product;
 }
+
+export const barcodeTaken = ({ name }: ProductDetails): Refusal =>
+  invalidField('barcode', 'duplicate', `The product "${name}" has it already.`);
 
 function readPrice(input: number | string, errors: FieldErrors): number {
   const price = readDecimal('price', input, errors)?.toNumber() ?? 0;

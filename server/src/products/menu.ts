@@ -1,5 +1,5 @@
 import type { Product, ProductRequest } from '@einvoice/core/api/product';
-import { acceptProduct, MAX_PRODUCTS } from '@einvoice/core/products/product';
+import { acceptProduct, barcodeTaken, MAX_PRODUCTS } from '@einvoice/core/products/product';
 import { invalidField } from '@einvoice/core/refusal';
 import { v7 as uuid } from 'uuid';
 import type { Store, Transaction } from '../store/store';
@@ -31,9 +31,7 @@ async function refuseTakenBarcode(
   barcode: string | null,
 ): Promise<void> {
   const holder = barcode && (await trx.products.withBarcode(barcode));
-  if (holder && holder.id !== id.toLowerCase()) {
-    throw invalidField('barcode', 'duplicate', `The product "${holder.name}" has it already.`);
-  }
+  if (holder && holder.id !== id.toLowerCase()) throw barcodeTaken(holder);
 }
 
 export function addProduct(store: Store, request: ProductRequest): Promise<Product> {
