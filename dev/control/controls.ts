@@ -84,7 +84,7 @@ export function shopControls(numbersLeft: number): Html {
   </section>`;
 }
 
-export function printerControls({ mode, slips }: StandInPrinter): Html {
+export function printerControls({ mode, slips, drawerOpenings }: StandInPrinter): Html {
   const paper =
     mode === 'on'
       ? [button('remove-paper', 'Remove paper')]
@@ -96,6 +96,7 @@ export function printerControls({ mode, slips }: StandInPrinter): Html {
   return html`<section id="printer" data-live>
     <h2>Printer</h2>
     ${row('Paper', "Choose the printer in the app's Settings.", ...paper)}
+    ${row('Cash drawer', `Times opened: ${drawerOpenings}`)}
     ${slips.length > 0 && html`<div class="row">${pictures}</div>`}
   </section>`;
 }

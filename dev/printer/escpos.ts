@@ -11,8 +11,9 @@ interface Command {
 const COMMANDS: Record<string, Command> = {
   '1b40': { length: 2, run: (_, roll) => void (roll.leftMargin = 0) },
   '1d4c': { length: 4, run: (bytes, roll) => void (roll.leftMargin = bytes.readUInt16LE(2)) },
-  // A status request was answered as it arrived.
+  // A status request and the drawer's pulse were obeyed as they arrived.
   '1004': { length: 3, run: () => {} },
+  '101401': { length: 5, run: () => {} },
   '1d763000': {
     length: 8,
     dataLength: (bytes) => bytes.readUInt16LE(4) * bytes.readUInt16LE(6),

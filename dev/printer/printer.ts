@@ -24,7 +24,11 @@ export interface StandInPrinter {
   readonly mode: PrinterMode;
   readonly connections: number;
   readonly realTimeCommands: number;
+  /** How often its cash drawer has sprung open. */
+  readonly drawerOpenings: number;
   setMode(mode: PrinterMode): Promise<void>;
+  /** Has a stalled printer read what it was sent, up to the end of each connection. */
+  catchUp(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -76,7 +80,15 @@ export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPr
     get realTimeCommands() {
       return receiver.realTimeCommands;
     },
+    get drawerOpenings() {
+      return receiver.drawerOpenings;
+    },
     setMode,
+    async catchUp() {
+      const held = [...sockets].filter((socket) => socket.isPaused());
+      held.forEach(serve);
+      await Promise.allSettled(held.map((socket) => once(socket, 'close')));
+    },
     close: () => setMode('off'),
   };
 }

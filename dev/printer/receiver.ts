@@ -4,6 +4,8 @@ import type { Roll } from './roll';
 const CLEAR_BUFFERS = Buffer.from('10140801031401060208', 'hex');
 const CLEARED = [0x37, 0x25, 0x00];
 const FIXED_BITS = 0x12;
+/** DLE DC4 1 for pin 2, where the drawer is, and for 100 to 800 ms. */
+const DRAWER_PULSE = /^101401000[1-8]$/;
 
 /**
  * A printer's receive buffer, as Epson's ESC/POS reference describes it. Real-time commands act as
@@ -13,6 +15,7 @@ export class Receiver {
   coverOpen = false;
   /** How many real-time commands it has seen. */
   realTimeCommands = 0;
+  drawerOpenings = 0;
   private waiting: Buffer = Buffer.alloc(0);
   /** The last bytes before these, since a command may be split between packets. */
   private recent = Buffer.alloc(CLEAR_BUFFERS.length);
@@ -36,6 +39,8 @@ export class Receiver {
         this.clear();
         taken = end;
         answers.push(...CLEARED);
+      } else if (seen[end - 5] === 0x10 && DRAWER_PULSE.test(seen.toString('hex', end - 5, end))) {
+        this.drawerOpenings += 1;
       }
     }
     this.print(seen.subarray(taken));

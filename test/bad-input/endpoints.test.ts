@@ -3,7 +3,8 @@ import { ENDPOINTS, OPERATION_IDS, SECTIONS } from '@einvoice/core/api/endpoints
 import { addPeriods } from '@einvoice/core/period';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { openShop, type TestShop } from '../support/shop';
+import { openPrintShop } from '../support/print-shop';
+import type { TestShop } from '../support/shop';
 import { endpointsOf, send, type Endpoint, type Place } from './requests';
 import { BAD_VALUES, badValue, search } from './values';
 
@@ -71,7 +72,10 @@ async function assail(shop: TestShop, endpoint: Endpoint) {
 
 describe('bad input at every endpoint', { timeout: 300_000 }, () => {
   it.each(SECTIONS)('gets no 5xx and uses no number: %s', async (name) => {
-    const shop = await openShop({ track: false, env: { SELLER_TAX_REGISTRATION: '123456789' } });
+    const shop = await openPrintShop({
+      track: false,
+      env: { SELLER_TAX_REGISTRATION: '123456789' },
+    });
     await shop.addTrack({ endNo: 10_099_999 });
     const all = endpointsOf(await shop.get('/openapi.json'));
     const ids = OPERATION_IDS.filter((id) => ENDPOINTS[id].section === name);

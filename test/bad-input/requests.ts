@@ -20,6 +20,9 @@ const SOUND = {
   startNo: 0,
   endNo: 49,
   firstNo: 0,
+  printer: 'counter',
+  from: '2027-01-01',
+  to: '2027-01-31',
 };
 
 export const TRACK_FILE =
@@ -52,7 +55,9 @@ export const endpointsOf = ({ paths }) =>
       ];
       const [type = 'application/json'] = Object.keys(requestBody?.content ?? {});
       const body = json ? soundValue(json) : FILES[type];
-      return { method: method.toUpperCase(), path, operationId, places, type, body };
+      const needed = parameters.filter((each) => each.in === 'query' && each.required);
+      const query = Object.fromEntries(needed.map(({ name }) => [name, SOUND[name]]));
+      return { method: method.toUpperCase(), path, operationId, places, type, query, body };
     }),
   );
 
@@ -71,7 +76,12 @@ const inUrl = (value: unknown) => encodeURIComponent(asText(value).toWellFormed(
 export function send(shop: TestShop, endpoint: Endpoint, ids: object, changes: [Place, unknown][]) {
   const { path, query, header, body } = changes.reduce(
     (request, [place, value]) => withValue(request, place, value),
-    { path: { period: SOUND.period, ...ids }, query: {}, header: {}, body: endpoint.body },
+    {
+      path: { period: SOUND.period, ...ids },
+      query: endpoint.query,
+      header: {},
+      body: endpoint.body,
+    },
   );
   const url = endpoint.path.replace(/\{(\w+)\}/g, (_, name) => inUrl(path[name]));
   const search = Object.entries(query).map(([name, value]) => `${name}=${inUrl(value)}`);

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { parse } from 'csv-parse/sync';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { fromBuild } from '../support/processes';
@@ -21,11 +22,19 @@ const alertsOf = async (shop: TestShop) => (await shop.get('/v1/alerts')).items;
 const withFirstMonth = (file: string) =>
   file.replace(/(?<=^35\d{16})\d{5}(?=.{38}D)/gm, (month) => String(Number(month) - 1));
 
+/** A spreadsheet may have gained columns, after those that it had. */
+function expectOldColumns(file: string, old: string, path: string) {
+  const oldRows = parse(old);
+  const rows = parse(file).map((row) => row.slice(0, oldRows[0].length));
+  expect.soft(rows, path).toEqual(oldRows);
+}
+
 /** A reply may have gained fields, but each that 0.1.0 gave is the same. */
 async function expectOldAnswers(shop: TestShop) {
   for (const [path, old] of Object.entries(calls.reads)) {
     const reply = await shop.call('GET', path);
-    if (typeof old === 'string') expect.soft(reply.body, path).toBe(withFirstMonth(old));
+    if (path.endsWith('invoices.csv')) expectOldColumns(reply.body, old, path);
+    else if (typeof old === 'string') expect.soft(reply.body, path).toBe(withFirstMonth(old));
     else expect.soft(reply.json(), path).toMatchObject(old);
   }
   for (const [query, numbers] of Object.entries(calls.lists)) {

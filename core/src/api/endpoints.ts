@@ -132,6 +132,26 @@ export const ENDPOINTS = {
     method: 'GET', path: '/takings', role: 'readonly', section: 'Takings',
     query: 'TakingsQuery', reply: 'Takings',
   },
+  getTakingsSlipPdf: {
+    method: 'GET', path: '/takings/slip.pdf', role: 'readonly', section: 'Takings',
+    query: 'TakingsSlipQuery', file: 'application/pdf',
+  },
+  getTakingsSlipPng: {
+    method: 'GET', path: '/takings/slip.png', role: 'readonly', section: 'Takings',
+    query: 'TakingsSlipQuery', file: 'image/png',
+  },
+  getTakingsSlipEscpos: {
+    method: 'GET', path: '/takings/slip.escpos', role: 'readonly', section: 'Takings',
+    query: 'TakingsSlipQuery', file: 'application/octet-stream',
+  },
+  printTakings: {
+    method: 'POST', path: '/takings/prints', role: 'cashier', section: 'Takings',
+    body: 'TakingsPrintRequest', status: 204,
+  },
+  openDrawer: {
+    method: 'POST', path: '/drawer', role: 'cashier', section: 'Takings',
+    body: 'DrawerRequest', status: 204,
+  },
   listTills: {
     method: 'GET', path: '/tills', role: 'readonly', section: 'Takings',
     query: 'TillQuery', pageOf: 'Till',
@@ -184,6 +204,10 @@ export const ENDPOINTS = {
   getAllowancesSlipEscpos: {
     method: 'GET', path: '/allowances/:id/slip.escpos', role: 'readonly', section: 'Proofs',
     query: 'PaperQuery', file: 'application/octet-stream',
+  },
+  getAllowancesA4Pdf: {
+    method: 'GET', path: '/allowances/:id/a4.pdf', role: 'readonly', section: 'Proofs',
+    query: 'PaperQuery', file: 'application/pdf',
   },
   printAllowance: {
     method: 'POST', path: '/allowances/:id/prints', role: 'cashier', section: 'Proofs',
@@ -279,6 +303,22 @@ export const ENDPOINTS = {
   getPeriodsAllowancesCsv: {
     method: 'GET', path: '/periods/:period/allowances.csv', role: 'readonly', section: 'Periods',
     file: 'text/csv; charset=utf-8',
+  },
+  getPeriodsLinesCsv: {
+    method: 'GET', path: '/periods/:period/lines.csv', role: 'readonly', section: 'Periods',
+    file: 'text/csv; charset=utf-8',
+  },
+  getExportsInvoicesCsv: {
+    method: 'GET', path: '/exports/invoices.csv', role: 'readonly', section: 'Periods',
+    query: 'ExportRange', file: 'text/csv; charset=utf-8',
+  },
+  getExportsLinesCsv: {
+    method: 'GET', path: '/exports/lines.csv', role: 'readonly', section: 'Periods',
+    query: 'ExportRange', file: 'text/csv; charset=utf-8',
+  },
+  getExportsAllowancesCsv: {
+    method: 'GET', path: '/exports/allowances.csv', role: 'readonly', section: 'Periods',
+    query: 'ExportRange', file: 'text/csv; charset=utf-8',
   },
 
   getHealth: {

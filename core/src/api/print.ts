@@ -28,7 +28,13 @@ export interface PaperQuery {
   paperWidth?: 58 | 80;
 }
 
+export interface DrawerRequest {
+  /** The printer that the cash drawer is plugged into: a name from the server's `PRINTERS`. */
+  printer: string;
+}
+
 /** `a4.pdf` is for business buyers. */
 export type InvoiceFile = FileBelow<'/invoices/:id'>;
 
+/** `a4.pdf` is for business buyers. */
 export type AllowanceFile = FileBelow<'/allowances/:id'>;

@@ -1,9 +1,27 @@
 import type { Payment } from './invoice';
+import type { FileBelow } from './operation';
 
 export interface TakingsQuery {
   /** Today when left out. */
   date?: string;
 }
+
+export interface TakingsSlipQuery extends TakingsQuery {
+  /** One till. All of them when left out. */
+  issuedBy?: string;
+  paperWidth?: 58 | 80;
+}
+
+export interface TakingsPrintRequest {
+  /** Today when left out. */
+  date?: string | null;
+  /** One till. All of them when left out. */
+  issuedBy?: string | null;
+  /** A name from the server's `PRINTERS`. */
+  printer: string;
+}
+
+export type TakingsFile = FileBelow<'/takings'>;
 
 export interface TakingsFigures {
   /** The day's live invoices. */

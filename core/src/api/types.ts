@@ -1,6 +1,7 @@
 import type { Alert } from './alert';
 import type { Allowance, AllowanceQuery, AllowanceRequest } from './allowance';
 import type { Customer, CustomerQuery, CustomerRequest } from './customer';
+import type { ExportRange } from './export';
 import type { Health } from './health';
 import type {
   Invoice,
@@ -22,7 +23,7 @@ import type {
 } from './message';
 import type { PageQuery } from './page';
 import type { Acknowledgement, PeriodReport } from './period';
-import type { PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
+import type { DrawerRequest, PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
 import type { Problem } from './problem';
 import type {
   MenuOrder,
@@ -31,7 +32,14 @@ import type {
   ProductImportOptions,
   ProductRequest,
 } from './product';
-import type { Takings, TakingsQuery, Till, TillQuery } from './takings';
+import type {
+  Takings,
+  TakingsPrintRequest,
+  TakingsQuery,
+  TakingsSlipQuery,
+  Till,
+  TillQuery,
+} from './takings';
 import type { CorrectionRequest } from './terms';
 import type {
   Track,
@@ -59,6 +67,8 @@ export interface ApiTypes {
   Customer: Customer;
   CustomerQuery: CustomerQuery;
   CustomerRequest: CustomerRequest;
+  DrawerRequest: DrawerRequest;
+  ExportRange: ExportRange;
   Health: Health;
   Invoice: Invoice;
   InvoiceQuery: InvoiceQuery;
@@ -87,7 +97,9 @@ export interface ApiTypes {
   SoldItem: SoldItem;
   SoldItemQuery: SoldItemQuery;
   Takings: Takings;
+  TakingsPrintRequest: TakingsPrintRequest;
   TakingsQuery: TakingsQuery;
+  TakingsSlipQuery: TakingsSlipQuery;
   Till: Till;
   TillQuery: TillQuery;
   Track: Track;

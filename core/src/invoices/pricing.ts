@@ -39,7 +39,8 @@ export function declared(sale: Sale): Amounts & { items: Line[] } {
   return { ...declaredAmounts(sale), items: grossForBusiness ? netLines(sale) : sale.items };
 }
 
-const netLines = ({ items, taxableAmount }: Sale): Line[] =>
+/** Gross lines with the tax taken out of their prices, so that they come to the same sales. */
+export const netLines = ({ items, taxableAmount }: Pick<Sale, 'items' | 'taxableAmount'>): Line[] =>
   scaleTaxable(items, taxableAmount, [100, 105]);
 
 /** Net lines with their tax put into the prices, so that they come to the same total. */

@@ -13,6 +13,9 @@ const WHO_MAY = {
     GET /v1/health
     GET /v1/alerts
     GET /v1/takings
+    GET /v1/takings/slip.pdf
+    GET /v1/takings/slip.png
+    GET /v1/takings/slip.escpos
     GET /v1/tills
     GET /v1/products
     GET /v1/products.csv
@@ -33,6 +36,7 @@ const WHO_MAY = {
     GET /v1/allowances/:id/slip.pdf
     GET /v1/allowances/:id/slip.png
     GET /v1/allowances/:id/slip.escpos
+    GET /v1/allowances/:id/a4.pdf
     GET /v1/tracks
     GET /v1/transmission/summary
     GET /v1/transmission/days
@@ -41,13 +45,19 @@ const WHO_MAY = {
     GET /v1/periods/:period
     GET /v1/periods/:period/media.txt
     GET /v1/periods/:period/invoices.csv
-    GET /v1/periods/:period/allowances.csv`,
+    GET /v1/periods/:period/allowances.csv
+    GET /v1/periods/:period/lines.csv
+    GET /v1/exports/invoices.csv
+    GET /v1/exports/lines.csv
+    GET /v1/exports/allowances.csv`,
   'cashier admin': `
     POST /v1/invoices
     POST /v1/invoices/:id/void
     POST /v1/invoices/:id/prints
     POST /v1/invoices/:id/prints/:printId/cancel
     POST /v1/invoices/:id/allowances
+    POST /v1/takings/prints
+    POST /v1/drawer
     PUT /v1/customers/:taxId
     DELETE /v1/customers/:taxId
     POST /v1/allowances/:id/void

@@ -1,33 +1,55 @@
+import type { Readable } from 'node:stream';
 import type { OperationWith } from '@einvoice/core/api/operation';
+import { checkExportRange, MAX_EXPORT_DAYS } from '@einvoice/core/periods/export-range';
 import { MINUTE } from '@einvoice/core/time';
+import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { acknowledgeChanges, markFiled, unmarkFiled } from '../filing/filing';
 import type { Route, SectionRoutes } from '../http/route';
+import { date } from '../http/shapes';
 import { closePeriod } from './closing';
 import { download, type Export } from './exports/downloads';
 import { filerOf, filingFile } from './exports/filing-file';
+import { linesCsv } from './exports/lines';
 import { allowancesCsv, invoicesCsv } from './exports/spreadsheets';
 import { periodReport } from './report';
 
-interface Attachment {
-  name: string;
-  text: Export;
+const SPREADSHEETS = { invoices: invoicesCsv, lines: linesCsv, allowances: allowancesCsv };
+
+type Spreadsheet = keyof typeof SPREADSHEETS;
+
+// A HEAD request would read the whole export, only to throw it away.
+const GET_ONLY = { exposeHeadRoute: false };
+
+async function attach(
+  context: Context,
+  reply: FastifyReply,
+  name: string,
+  text: Export,
+): Promise<Readable> {
+  const stream = await download(context, text);
+  // A client that has stopped reading must give its place up.
+  reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
+  reply.header('content-disposition', `attachment; filename="${name}"`);
+  return stream;
 }
 
-const exportRoute = (
-  summary: string,
-  attach: (context: Context, period: string) => Attachment,
-): Route<OperationWith<{ section: 'Periods'; file: string }>> => ({
-  summary,
-  options: { exposeHeadRoute: false },
-  async handle(context, { params }, reply) {
-    const { name, text } = attach(context, params.period);
-    const stream = await download(context, text);
-    // A client that has stopped reading must give its place up.
-    reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
-    reply.header('content-disposition', `attachment; filename="${name}"`);
-    return stream;
+const periodSpreadsheet = (of: Spreadsheet): Route<`getPeriods${Capitalize<Spreadsheet>}Csv`> => ({
+  summary: `Export a period's ${of} for a spreadsheet`,
+  options: GET_ONLY,
+  handle: (context, { params: { period } }, reply) =>
+    attach(context, reply, `${of}-${period}.csv`, (store) => SPREADSHEETS[of](store, { period })),
+});
+
+const rangeSpreadsheet = (of: Spreadsheet): Route<OperationWith<{ query: 'ExportRange' }>> => ({
+  summary: `Export the ${of} of up to ${MAX_EXPORT_DAYS} days for a spreadsheet`,
+  options: GET_ONLY,
+  query: { from: date.required(), to: date.required() },
+  handle(context, { query: { from, to } }, reply) {
+    checkExportRange({ from, to }).refuseAny();
+    const text: Export = (store) => SPREADSHEETS[of](store, { days: [from, to] });
+    return attach(context, reply, `${of}-${from}-to-${to}.csv`, text);
   },
 });
 
@@ -62,18 +84,20 @@ export const periodRoutes: SectionRoutes<'Periods'> = {
     },
   },
 
-  getPeriodsMediaTxt: exportRoute('Export the filing file', (context, period) => {
-    const filer = filerOf(context);
-    return { name: `${filer.taxId}.TXT`, text: (store) => filingFile(store, period, filer) };
-  }),
+  getPeriodsMediaTxt: {
+    summary: 'Export the filing file',
+    options: GET_ONLY,
+    handle(context, { params }, reply) {
+      const filer = filerOf(context);
+      const text: Export = (store) => filingFile(store, params.period, filer);
+      return attach(context, reply, `${filer.taxId}.TXT`, text);
+    },
+  },
 
-  getPeriodsInvoicesCsv: exportRoute('Export invoices for a spreadsheet', (_, period) => ({
-    name: `invoices-${period}.csv`,
-    text: (store) => invoicesCsv(store, period),
-  })),
-
-  getPeriodsAllowancesCsv: exportRoute('Export allowances for a spreadsheet', (_, period) => ({
-    name: `allowances-${period}.csv`,
-    text: (store) => allowancesCsv(store, period),
-  })),
+  getPeriodsInvoicesCsv: periodSpreadsheet('invoices'),
+  getPeriodsLinesCsv: periodSpreadsheet('lines'),
+  getPeriodsAllowancesCsv: periodSpreadsheet('allowances'),
+  getExportsInvoicesCsv: rangeSpreadsheet('invoices'),
+  getExportsLinesCsv: rangeSpreadsheet('lines'),
+  getExportsAllowancesCsv: rangeSpreadsheet('allowances'),
 };

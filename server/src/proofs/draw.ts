@@ -1,13 +1,24 @@
 import { a4Pages } from './layout/a4';
+import { allowancePages } from './layout/allowance-a4';
+import type { Page } from './layout/block';
 import { rollPages, slipsOf } from './layout/slips';
-import { titleOf, type Drawing } from './paper';
+import { titleOf, type Content, type Drawing } from './paper';
+
+function pagesOf(content: Content): Iterable<Page> {
+  const { form, paper } = content;
+  if (form !== 'a4') return rollPages(slipsOf(content));
+  return paper.allowance ? allowancePages(paper, paper.allowance) : a4Pages(paper);
+}
+
+const dateOf = ({ form, paper }: Content): Date =>
+  new Date(form === 'day-close' ? paper.printedAt : (paper.allowance ?? paper.invoice).issuedAt);
 
 /**
  * The file in parts, so that a long one is never held whole. Each format's library takes about
  * 20 MB, and is loaded only when that format is asked for.
  */
 export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
-  const { paper, form, format, paperWidth } = drawing;
+  const { format, paperWidth } = drawing;
   if (format === 'escpos') {
     const { toEscPos } = await import('./output/escpos');
     yield* toEscPos(slipsOf(drawing), paperWidth);
@@ -17,8 +28,6 @@ export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
     yield await toPng(slipsOf(drawing)[0]);
   } else {
     const { toPdf } = await import('./output/pdf');
-    const { issuedAt } = paper.allowance ?? paper.invoice;
-    const pages = form === 'a4' ? a4Pages(paper) : rollPages(slipsOf(drawing));
-    yield* toPdf(pages, titleOf(paper), new Date(issuedAt));
+    yield* toPdf(pagesOf(drawing), titleOf(drawing), dateOf(drawing));
   }
 }

@@ -169,3 +169,44 @@ test('a burst past the queue is turned away, and the rest are drawn', async () =
   );
   expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200, 503]));
 });
+
+test("the A4 form shows the order, the units and the buyer's address, where there are any", async () => {
+  const shop = await openPrintShop();
+  const a4 = async (details) =>
+    pdfText(await shop.file(await shop.issue({ ...BUSINESS, ...details }), 'a4.pdf'));
+  const items = [line(100, { quantity: 3, unit: '小時' })];
+  expect(await a4({ orderId: 'PO-7', buyerAddress: '臺北市信義路1號', items })).toMatch(
+    /地址：臺北市信義路1號.*訂單編號：PO-7.*拿鐵3小時100300/,
+  );
+  expect(await a4({})).toContain('地址：第1頁/共1頁品名');
+});
+
+test("a business's allowance has an A4 form, which runs over pages and is marked once voided", async () => {
+  const shop = await openPrintShop();
+  const refund = ({ id, items }) =>
+    shop.post(`/v1/invoices/${id}/allowances`, {
+      items: items.map(({ seq }) => ({ seq, quantity: 1, amount: 105 })),
+    });
+  const items = Array.from({ length: 40 }, () => line(100, { quantity: 2, unit: '箱' }));
+  const allowance = await refund(
+    await shop.issue({ ...BUSINESS, buyerAddress: '信義路1號', items }),
+  );
+
+  const pages = await pdfPages(await shop.file(allowance, 'a4.pdf'));
+  expect(pages.map(({ size }) => size.join())).toEqual(['210,297', '210,297']);
+  for (const { text } of pages) {
+    expect(text).toContain(
+      `銷貨退回、進貨退出或折讓證明單證明聯2027-01-15折讓單號：${allowance.number}`,
+    );
+    expect(text).toMatch(/統一編號：12345675.*原發票號碼：AB10000000發票開立日期：2027-01-15/);
+  }
+  expect(pages.flatMap(({ text }) => text.match(/拿鐵（退貨）1箱1001005應稅/g))).toHaveLength(40);
+  expect(pages[1].text).toMatch(
+    /未稅金額合計4,000.*營業稅額合計200含稅總計4,200.*買方股份有限公司統一編號：04595257地址：信義路1號$/,
+  );
+
+  await shop.post(`/v1/allowances/${allowance.id}/void`, { reason: '打錯' });
+  expect(await pdfText(await shop.file(allowance, 'a4.pdf'))).toContain('作廢折讓單號');
+  const consumers = await refund(await shop.issue());
+  await expect(shop.file(consumers, 'a4.pdf')).rejects.toThrow('print_not_allowed');
+});

@@ -1,12 +1,13 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import type { Print } from '@einvoice/core/api/print';
+import type { DayClose } from '@einvoice/core/api/takings';
 import type { Seller } from '@einvoice/core/api/terms';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import type { Printer, Settings } from '../settings';
 import { sellerAsIssued, type SellerDetails } from '../store/sellers';
 
-/** What a paper is about. With an allowance, it is that allowance's slip. */
+/** What a paper is about. With an allowance, it is that allowance's slip or A4 form. */
 export interface Subject {
   invoice: InvoiceDocument;
   allowance?: Allowance;
@@ -27,15 +28,24 @@ export interface Paper extends Subject {
   marks: string[];
 }
 
+export interface DayClosePaper extends Pick<Paper, 'seller' | 'marks'> {
+  date: string;
+  /** Null for all of them. */
+  till: string | null;
+  close: DayClose;
+  printedAt: string;
+}
+
+/** The forms of an invoice or an allowance. */
 export type Form = 'proof' | 'detail' | 'a4' | 'slip';
 export type Format = 'pdf' | 'png' | 'escpos';
 
-export interface Drawing {
-  paper: Paper;
-  form: Form;
-  format: Format;
-  paperWidth?: Printer['paperWidth'];
-}
+export type Content = { form: Form; paper: Paper } | { form: 'day-close'; paper: DayClosePaper };
+
+export type Drawing = Content & { format: Format; paperWidth?: Printer['paperWidth'] };
+
+export const platformMarks = ({ platform }: Pick<Settings, 'platform'>): string[] =>
+  platform === 'test' ? ['測試'] : [];
 
 function marksOf({ invoice, allowance, isPreview }: Subject): string[] {
   const voided = (allowance ?? invoice).status === 'voided' ? ['作廢'] : [];
@@ -52,12 +62,14 @@ export function paperOf(
   context: { seller: Seller; settings: Pick<Settings, 'qrAesKey' | 'platform'> },
   subject: StoredSubject,
 ): Paper {
-  const { qrAesKey, platform } = context.settings;
+  const { qrAesKey } = context.settings;
   const seller = sellerAsIssued(context.seller, subject.allowance ?? subject.invoice);
-  const marks = [...(platform === 'test' ? ['測試'] : []), ...marksOf(subject)];
+  const marks = [...platformMarks(context.settings), ...marksOf(subject)];
   return { ...subject, seller, qrAesKey, marks };
 }
 
 /** What its files are named after. A file's name cannot hold an asterisk. */
-export const titleOf = ({ invoice, allowance }: Subject): string =>
-  allowance?.number ?? hideIfDonated(invoice, invoice.number, 'xxx');
+export function titleOf({ form, paper }: Content): string {
+  if (form === 'day-close') return paper.date;
+  return paper.allowance?.number ?? hideIfDonated(paper.invoice, paper.invoice.number, 'xxx');
+}

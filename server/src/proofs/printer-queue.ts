@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { onePerServer } from '../context';
 import type { Printer } from '../settings';
 import { unreachable } from './printer';
 
@@ -7,7 +8,7 @@ const MAX_WAIT_MS = 6000;
 type PrinterQueue = <Result>(printer: Printer, job: () => Promise<Result>) => Promise<Result>;
 
 /** A printer takes one connection at a time. A job that would wait long for it is refused. */
-export function createPrinterQueue(): PrinterQueue {
+function createPrinterQueue(): PrinterQueue {
   const lastInLine = new Map<string, Promise<unknown>>();
 
   return (printer, job) => {
@@ -24,3 +25,5 @@ export function createPrinterQueue(): PrinterQueue {
     return result;
   };
 }
+
+export const printerQueueOf = onePerServer(createPrinterQueue);

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
-import type { PrinterFault } from '@einvoice/core/api/problem';
-import { Refusal } from '@einvoice/core/refusal';
+import type { PrinterFault, ProblemExtras } from '@einvoice/core/api/problem';
+import { invalidField, Refusal } from '@einvoice/core/refusal';
 import type { Printer } from '../settings';
 import { askStatus, clearBuffers, type PrinterStatus } from './printer-status';
 
@@ -21,6 +21,13 @@ interface PrinterLink {
   close(): void;
 }
 
+export function printerNamed(printers: Printer[], name: string): Printer {
+  const printer = printers.find((candidate) => candidate.name === name);
+  if (printer) return printer;
+  const message = "Must be a name from the server's PRINTERS setting.";
+  throw invalidField('printer', 'invalid_choice', message);
+}
+
 export function unreachable({ name }: Printer, printerFault?: PrinterFault): Refusal {
   const why = printerFault
     ? TROUBLES[printerFault]
@@ -32,15 +39,16 @@ export function unreachable({ name }: Printer, printerFault?: PrinterFault): Ref
 
 export function unconfirmed(
   { name }: Printer,
-  printId: string,
-  printerFault?: PrinterFault,
+  { printId, printerFault }: Pick<ProblemExtras, 'printId' | 'printerFault'> = {},
 ): Refusal {
   const why = printerFault ? TROUBLES[printerFault] : 'did not confirm the job';
-  return new Refusal(
-    'print_outcome_unknown',
-    `Printer "${name}" ${why}. If no whole slip came out, cancel this print.`,
-    { printId, printerFault },
-  );
+  const advice = printId
+    ? 'If no whole slip came out, cancel this print.'
+    : 'Look at it before you try again.';
+  return new Refusal('print_outcome_unknown', `Printer "${name}" ${why}. ${advice}`, {
+    printId,
+    printerFault,
+  });
 }
 
 export const faultOf = (status: PrinterStatus): PrinterFault | undefined =>
@@ -62,22 +70,27 @@ async function sendAndAsk(socket: Socket, job: Buffer): Promise<PrinterStatus> {
 }
 
 /** A printer that gives no status shows that it has read all by closing its end. */
-const sendAndHangUp = (socket: Socket, job: Buffer): Promise<PrinterStatus> =>
+export const sendAndHangUp = (socket: Socket, job: Buffer): Promise<PrinterStatus> =>
   finished(socket.end(job)).then(
     () => 'ready',
     () => 'silent',
   );
 
-/** Connects, or refuses while it is still certain that nothing was printed. */
-export async function openPrinter(printer: Printer): Promise<PrinterLink> {
+export async function connectTo(printer: Printer): Promise<Socket> {
   const socket = connect({ host: printer.host, port: printer.port, timeout: SILENCE_MS });
   socket.on('timeout', () => socket.destroy(new Error('The printer is silent')));
-  // Each step below learns of a fault by itself; this keeps one between steps from being thrown.
+  // Each step learns of a fault by itself; this keeps one between steps from being thrown.
   socket.on('error', () => {}).resume();
 
   await once(socket, 'connect').catch(() => {
     throw unreachable(printer);
   });
+  return socket;
+}
+
+/** Connects, or refuses while it is still certain that nothing was printed. */
+export async function openPrinter(printer: Printer): Promise<PrinterLink> {
+  const socket = await connectTo(printer);
   const status = await checkOn(socket);
   if (faultOf(status) || !socket.writable) {
     socket.destroy();

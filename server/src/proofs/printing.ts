@@ -1,11 +1,10 @@
 import type { PrinterFault } from '@einvoice/core/api/problem';
-import { invalidField } from '@einvoice/core/refusal';
-import { onePerServer, type Context } from '../context';
+import type { Context } from '../context';
 import { isRepeat, type Idempotency } from '../idempotency/once';
 import type { Printer } from '../settings';
-import { paperOf } from './paper';
-import { faultOf, openPrinter, unconfirmed } from './printer';
-import { createPrinterQueue } from './printer-queue';
+import { paperOf, type Content } from './paper';
+import { faultOf, openPrinter, printerNamed, unconfirmed } from './printer';
+import { printerQueueOf } from './printer-queue';
 import { markSent, recordPrint, subjectOf, type PrintCommand } from './prints';
 import { rendererOf } from './renderer';
 
@@ -13,15 +12,6 @@ type Outcome = Promise<Awaited<ReturnType<typeof recordPrint>> & { fault?: Print
 
 /** A long document takes a while to draw, and its transaction waits for that. */
 const WHILE_DRAWING = { keepAliveMs: 60_000 };
-
-const printerQueueOf = onePerServer(createPrinterQueue);
-
-function printerNamed(printers: Printer[], name: string): Printer {
-  const printer = printers.find((candidate) => candidate.name === name);
-  if (printer) return printer;
-  const message = "Must be a name from the server's PRINTERS setting.";
-  throw invalidField('printer', 'invalid_choice', message);
-}
 
 const recordOnly = (context: Context, command: PrintCommand, idempotency: Idempotency): Outcome =>
   context.store.transaction((trx) => recordPrint(context, trx, command, idempotency));
@@ -86,5 +76,25 @@ export async function printDocument(
   const printer = printerNamed(context.settings.printers, command.printer);
   const outcome = await printOnce(context, printer, command, idempotency);
   if (outcome.print.state !== 'unknown') return outcome;
-  throw unconfirmed(printer, outcome.print.id, outcome.fault);
+  throw unconfirmed(printer, { printId: outcome.print.id, printerFault: outcome.fault });
+}
+
+/** For a slip that claims no prize, and so may be printed any number of times. */
+export async function printUnrecorded(
+  context: Context,
+  printerName: string,
+  content: Content,
+): Promise<void> {
+  const printer = printerNamed(context.settings.printers, printerName);
+  const { paperWidth } = printer;
+  const job = await rendererOf(context).render(() => ({
+    ...content,
+    format: 'escpos',
+    paperWidth,
+  }));
+  const status = await printerQueueOf(context)(printer, async () => {
+    const link = await openPrinter(printer);
+    return link.send(job).finally(() => link.close());
+  });
+  if (status !== 'ready') throw unconfirmed(printer, { printerFault: faultOf(status) });
 }

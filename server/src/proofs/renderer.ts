@@ -24,7 +24,8 @@ function createQueue(maxWaiting: number): <Result>(work: () => Promise<Result>) 
 }
 
 /** From about three metres of paper. */
-function isLong({ paper }: Drawing): boolean {
+function isLong({ form, paper }: Drawing): boolean {
+  if (form === 'day-close') return false;
   const { items } = paper.allowance ?? paper.invoice;
   return items.length > 400 || sum(items.map(({ description }) => description.length)) > 12_000;
 }

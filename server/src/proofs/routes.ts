@@ -1,6 +1,4 @@
-import { Readable } from 'node:stream';
 import type { OperationWith } from '@einvoice/core/api/operation';
-import { sum } from '@einvoice/core/money';
 import { Refusal } from '@einvoice/core/refusal';
 import Joi from 'joi';
 import type { Context } from '../context';
@@ -8,33 +6,36 @@ import { idempotencyOf } from '../http/idempotency';
 import type { RequestTo, Route, SectionRoutes } from '../http/route';
 import { paging, text, uuid } from '../http/shapes';
 import type { Document } from '../outbox/documents';
-import { paperOf, titleOf, type Form, type Format, type StoredSubject } from './paper';
+import { fileReply, paperWidth } from './file-reply';
+import { paperOf, type Form, type Format, type StoredSubject } from './paper';
 import { printDocument } from './printing';
 import { cancelPrint, listPrints, printToDraw, subjectOf, toPrint } from './prints';
-import { rendererOf } from './renderer';
 
 type FileId = OperationWith<{ query: 'PaperQuery' }>;
 
+/** What the id in the path is of. */
+type Kind = 'invoice' | 'allowance';
+
 const FORM_NAMES: Record<Form, string> = {
-  proof: "an invoice's proof",
-  detail: "an invoice's transaction detail",
-  a4: "a business buyer's A4 proof",
-  slip: "an allowance's slip",
+  proof: 'proof',
+  detail: 'transaction detail',
+  a4: 'A4 form, for a business buyer',
+  slip: 'slip',
 };
 
-/** The id in the path is an allowance's for a slip, and an invoice's for any other form. */
-async function documentOf({ store }: Context, form: Form, id: string): Promise<Document> {
-  if (form !== 'slip') return { invoiceId: id, allowanceId: null };
+async function documentOf({ store }: Context, kind: Kind, id: string): Promise<Document> {
+  if (kind === 'invoice') return { invoiceId: id, allowanceId: null };
   const allowance = await store.allowances.getHead(id);
   return { invoiceId: allowance.invoiceId, allowanceId: allowance.id };
 }
 
 async function subjectFor(
   context: Context,
+  kind: Kind,
   form: Form,
   { params, query, caller }: RequestTo<FileId>,
 ): Promise<StoredSubject> {
-  const document = await documentOf(context, form, params.id);
+  const document = await documentOf(context, kind, params.id);
   const print = query.print
     ? await printToDraw(context, document, query.print, caller.name)
     : undefined;
@@ -46,32 +47,27 @@ async function subjectFor(
   return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
 }
 
-const fileRoute = (form: Form, format: Format): Route<FileId> => ({
-  summary: `Draw ${FORM_NAMES[form]} (${format})`,
-  query: { print: uuid, paperWidth: Joi.number().valid(58, 80) },
-  async handle(context, request, reply) {
-    const { paperWidth } = request.query;
-    let title = '';
-    const parts = await rendererOf(context).renderParts(async () => {
-      const subject = await subjectFor(context, form, request);
-      title = titleOf(subject);
-      return { paper: paperOf(context, subject), form, format, paperWidth };
-    });
-    reply.header('content-disposition', `inline; filename="${title}-${form}.${format}"`);
-    reply.header('content-length', sum(parts.map(({ length }) => length)));
-    return Readable.from(parts);
-  },
+const fileRoute = (kind: Kind, form: Form, format: Format): Route<FileId> => ({
+  summary: `Draw an ${kind}'s ${FORM_NAMES[form]} (${format})`,
+  query: { print: uuid, paperWidth },
+  handle: (context, request, reply) =>
+    fileReply(context, reply, async () => ({
+      paper: paperOf(context, await subjectFor(context, kind, form, request)),
+      form,
+      format,
+      paperWidth: request.query.paperWidth,
+    })),
 });
 
-const printRoute = (form: Form): Route<'printInvoice' | 'printAllowance'> => ({
-  summary: `Record or send a print of ${FORM_NAMES[form]}`,
+const printRoute = (kind: Kind, form: Form): Route<'printInvoice' | 'printAllowance'> => ({
+  summary: `Record or send a print of an ${kind}'s ${FORM_NAMES[form]}`,
   body: { printer: text.allow(null), detail: Joi.boolean().allow(null) },
   example: {},
   async handle(context, request, reply) {
     const { params, body } = request;
     const asked = { printer: body.printer ?? null, detail: body.detail ?? false };
     const idempotency = idempotencyOf(request, asked);
-    const command = { ...(await documentOf(context, form, params.id)), ...asked };
+    const command = { ...(await documentOf(context, kind, params.id)), ...asked };
     const { print, replayed } = await printDocument(context, command, idempotency);
     if (replayed) reply.status(200);
     return toPrint(print);
@@ -79,18 +75,19 @@ const printRoute = (form: Form): Route<'printInvoice' | 'printAllowance'> => ({
 });
 
 export const proofRoutes: SectionRoutes<'Proofs'> = {
-  getInvoicesProofPdf: fileRoute('proof', 'pdf'),
-  getInvoicesProofPng: fileRoute('proof', 'png'),
-  getInvoicesProofEscpos: fileRoute('proof', 'escpos'),
-  getInvoicesDetailPdf: fileRoute('detail', 'pdf'),
-  getInvoicesDetailPng: fileRoute('detail', 'png'),
-  getInvoicesDetailEscpos: fileRoute('detail', 'escpos'),
-  getInvoicesA4Pdf: fileRoute('a4', 'pdf'),
-  getAllowancesSlipPdf: fileRoute('slip', 'pdf'),
-  getAllowancesSlipPng: fileRoute('slip', 'png'),
-  getAllowancesSlipEscpos: fileRoute('slip', 'escpos'),
-  printInvoice: printRoute('proof'),
-  printAllowance: printRoute('slip'),
+  getInvoicesProofPdf: fileRoute('invoice', 'proof', 'pdf'),
+  getInvoicesProofPng: fileRoute('invoice', 'proof', 'png'),
+  getInvoicesProofEscpos: fileRoute('invoice', 'proof', 'escpos'),
+  getInvoicesDetailPdf: fileRoute('invoice', 'detail', 'pdf'),
+  getInvoicesDetailPng: fileRoute('invoice', 'detail', 'png'),
+  getInvoicesDetailEscpos: fileRoute('invoice', 'detail', 'escpos'),
+  getInvoicesA4Pdf: fileRoute('invoice', 'a4', 'pdf'),
+  getAllowancesSlipPdf: fileRoute('allowance', 'slip', 'pdf'),
+  getAllowancesSlipPng: fileRoute('allowance', 'slip', 'png'),
+  getAllowancesSlipEscpos: fileRoute('allowance', 'slip', 'escpos'),
+  getAllowancesA4Pdf: fileRoute('allowance', 'a4', 'pdf'),
+  printInvoice: printRoute('invoice', 'proof'),
+  printAllowance: printRoute('allowance', 'slip'),
 
   listPrints: {
     summary: "List the prints of an invoice's proof",

@@ -1,6 +1,9 @@
 import type { Page } from '@einvoice/core/api/page';
 import { total } from '@einvoice/core/money';
-import type { ExportedInvoice, TransmissionCopy } from './invoices/invoices';
+import { issuedOn } from './days';
+import type { Days } from './invoice-tallies';
+import type { ExportedInvoice } from './invoices/exports';
+import type { TransmissionCopy } from './invoices/invoices';
 import { readPage, type Paging } from './paging';
 import type { Changes } from './query';
 import type { SellerDetails } from './sellers';
@@ -16,7 +19,10 @@ const HEAD_COLUMNS = [
 /** Without its lines, which may be megabytes. */
 export type AllowanceHead = Pick<AllowanceRow, (typeof HEAD_COLUMNS)[number]>;
 
-export interface ExportedAllowance extends Omit<ExportedInvoice, 'remark'> {
+export interface ExportedAllowance extends Omit<
+  ExportedInvoice,
+  'remark' | 'payment' | 'buyerAddress'
+> {
   invoiceNumber: string;
   invoiceIssuedAt: string;
 }
@@ -29,11 +35,11 @@ const EXPORTED = /* sql */ `
   select number, invoice_number, issued_at, issued_by, status, void_reason, transmission,
     void_transmission, taxable_amount, zero_rated_amount, exempt_amount, sales_amount, tax_amount,
     total_amount, items -> 0 ->> 'description' as first_item, invoice.*
-  from allowances, lateral (
+  from :allowances as chosen, lateral (
     select issued_at as invoice_issued_at, type, buyer_tax_id, buyer_name, order_id, customs_clearance
     from invoices where id = invoice_id
   ) as invoice
-  where seller_id = :sellerId and period = :period order by position
+  where seller_id = :sellerId order by :order:, position
 `;
 
 export class Allowances extends SellerTable<'allowances'> {
@@ -94,8 +100,12 @@ export class Allowances extends SellerTable<'allowances'> {
   }
 
   /** Only in a long snapshot. */
-  async *stream(period: string): AsyncIterable<ExportedAllowance> {
-    yield* this.sql(EXPORTED, { period }).stream(STREAMING);
+  async *stream(scope: { period: string } | { days: Days }): AsyncIterable<ExportedAllowance> {
+    const chosen =
+      'period' in scope
+        ? { allowances: this.rows().where(scope), order: 'period' }
+        : { allowances: issuedOn(this.rows(), scope.days), order: 'issuedAt' };
+    yield* this.sql(EXPORTED, chosen).stream(STREAMING);
   }
 
   add(allowance: NewRow<'allowances'>): Promise<void> {

@@ -86,7 +86,9 @@ describe('a second seller', () => {
     ];
     const lists = endpoints
       .filter(({ method, path }) => method === 'GET' && !path.includes(':'))
-      .map(({ path }) => path)
+      .map(({ path }) =>
+        path.includes('exports') ? `${path}?from=2027-01-01&to=2027-12-31` : path,
+      )
       .concat(filters.map((filter) => `/v1/invoices?${filter}`));
     const look = async () => {
       const seen = {};

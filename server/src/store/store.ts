@@ -18,6 +18,7 @@ import { ForeignNumbers } from './foreign-numbers';
 import { IdempotencyRecords } from './idempotency-records';
 import { InstallationTable } from './installation';
 import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
+import { InvoiceExports } from './invoices/exports';
 import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
 import { LostNumbers } from './lost-numbers';
@@ -69,6 +70,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   foreignNumbers: new ForeignNumbers(db, sellerId),
   idempotencyRecords: new IdempotencyRecords(db, sellerId),
   inTransit: new MessagesInTransit(db, sellerId),
+  invoiceExports: new InvoiceExports(db, sellerId),
   invoices: new Invoices(db, sellerId),
   invoiceSearch: new InvoiceSearch(db, sellerId),
   invoiceTallies: new InvoiceTallies(db, sellerId),

@@ -1,7 +1,8 @@
-import type { Takings } from '@einvoice/core/api/takings';
-import { takingsFrom } from '@einvoice/core/takings';
+import type { Takings, TakingsPrintRequest } from '@einvoice/core/api/takings';
+import { closeOfTill, takingsFrom } from '@einvoice/core/takings';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
+import { platformMarks, type Content } from '../proofs/paper';
 
 export const takingsOf = (
   { store, clock }: Context,
@@ -13,3 +14,19 @@ export const takingsOf = (
       ...(await Promise.all([takings.entriesOn(date), takings.endNumbersOn(date)])),
     ),
   );
+
+export async function takingsSlip(
+  context: Context,
+  { date, issuedBy }: Omit<TakingsPrintRequest, 'printer'>,
+): Promise<Content> {
+  const takings = await takingsOf(context, date ?? undefined);
+  const paper = {
+    seller: context.seller,
+    marks: platformMarks(context.settings),
+    date: takings.date,
+    till: issuedBy ?? null,
+    close: closeOfTill(takings, issuedBy),
+    printedAt: context.clock().toISOString(),
+  };
+  return { form: 'day-close', paper };
+}

@@ -2,6 +2,7 @@ import fastify from 'fastify';
 import { expect, it } from 'vitest';
 import { apiSchemasJson } from '../../../../dev/api-types/schemas';
 import { openPage } from '../../../../test/support/browser';
+import { openPrintShop } from '../../../../test/support/print-shop';
 import { openShop, sale } from '../../../../test/support/shop';
 import types from './types.generated.json';
 
@@ -65,7 +66,7 @@ async function openClient(shop) {
 
 it('describes what every call really takes and gives', async () => {
   const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
-  const shop = await openShop({ env });
+  const shop = await openPrintShop({ env });
   const { call, untried } = await openClient(shop);
   const [period, reason] = ['202702', { reason: '有誤' }];
   const newest = async (list: string) => (await call(list)).items[0];
@@ -87,13 +88,16 @@ it('describes what every call really takes and gives', async () => {
   await call('cancelPrint', { ...invoice, printId: (await call('printInvoice', invoice, {})).id });
   const allowance = await call('giveAllowance', invoice, { items: [{ seq: 1, amount: 42 }] });
   await call('printAllowance', allowance, {});
+  await call('printTakings', {}, { printer: 'counter' });
+  await call('openDrawer', {}, { printer: 'counter' });
   const product = await call('addProduct', {}, { name: '拿鐵', price: 105 });
   await shop.turnkey.summarise();
   await shop.scheduler.run();
 
   const ids = { invoices: invoice.id, allowances: allowance.id, transmission: message.id };
   for (const { operationId, path } of untried.filter(({ method }) => method === 'get')) {
-    await call(operationId, { id: ids[path.split('/')[2]], period });
+    const query = path.includes('exports') ? { from: '2027-01-01', to: '2027-01-31' } : {};
+    await call(operationId, { id: ids[path.split('/')[2]], period, query });
   }
   await call('voidAllowance', allowance, reason);
   await call('voidInvoice', invoice, reason);

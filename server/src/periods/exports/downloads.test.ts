@@ -15,7 +15,8 @@ const connectionsInUse = async ({ db }) =>
   ).length;
 
 async function* manyLines(store) {
-  for await (const invoice of store.invoices.stream('202702')) if (invoice) yield whole;
+  for await (const invoice of store.invoiceExports.stream({ period: '202702' }))
+    if (invoice) yield whole;
 }
 
 async function openShopWithInvoice() {

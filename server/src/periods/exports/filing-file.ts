@@ -29,10 +29,10 @@ export async function* filingFile(
   const lines = (records: FilingRecord[]): string =>
     records.map((record) => filingLine(filer, ++serial, record)).join('');
 
-  for await (const rows of inGroups(store.allowances.stream(period))) {
+  for await (const rows of inGroups(store.allowances.stream({ period }))) {
     yield lines(rows.flatMap(allowanceRecords));
   }
-  for await (const rows of inGroups(store.invoices.stream(period))) {
+  for await (const rows of inGroups(store.invoiceExports.stream({ period }))) {
     yield lines(rows.flatMap(invoiceRecords));
   }
   const blanks = blankNumbers(await labelPeriod(store, period), ({ state }) => state !== 'waiting');

@@ -1,24 +1,14 @@
 import type { Amounts } from '@einvoice/core/api/invoice';
-import type { MessageState } from '@einvoice/core/api/message';
 import { declaredAmounts } from '@einvoice/core/invoices/pricing';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
-import type { ExportedAllowance } from '../../store/allowances';
-import type { ExportedInvoice } from '../../store/invoices/invoices';
-import type { Tables } from '../../store/store';
 import { asText, csv, type Columns } from '../../spreadsheets/csv';
+import type { ExportedAllowance } from '../../store/allowances';
+import type { ExportedInvoice } from '../../store/invoices/exports';
+import type { Tables } from '../../store/store';
+import { invoicesIn, type Scope } from './scope';
+import { paymentCell, STATUSES, UPLOADS } from './wording';
 
 type Row = ExportedInvoice | ExportedAllowance;
-
-const STATUSES = { issued: '開立 issued', voided: '作廢 voided' };
-
-const UPLOADS: Record<MessageState, string> = {
-  pending: '待上傳 pending',
-  taken: '傳輸中 taken',
-  uploaded: '已上傳 uploaded',
-  failed: '失敗 failed',
-  withdrawn: '已撤回 withdrawn',
-  abandoned: '已放棄 abandoned',
-};
 
 function documentColumns(amountsOf: (row: Row) => Amounts): Columns<Row> {
   // A voided document counts as 0, so that each column adds up to the period's figure.
@@ -49,6 +39,8 @@ const INVOICE_COLUMNS: Columns<ExportedInvoice> = {
   '發票號碼 Invoice number': (row) => row.number,
   ...documentColumns(declaredAmounts),
   '備註 Remark': (row) => asText(row.remark),
+  '付款方式 Payment': (row) => paymentCell(row.payment),
+  '買方地址 Buyer address': (row) => asText(row.buyerAddress),
 };
 
 const ALLOWANCE_COLUMNS: Columns<ExportedAllowance> = {
@@ -58,8 +50,10 @@ const ALLOWANCE_COLUMNS: Columns<ExportedAllowance> = {
   ...documentColumns((row) => row),
 };
 
-export const invoicesCsv = (store: Tables, period: string): AsyncIterable<string> =>
-  csv(INVOICE_COLUMNS, store.invoices.stream(period, { withFirstItem: true }));
+export async function* invoicesCsv(store: Tables, scope: Scope): AsyncIterable<string> {
+  const invoices = await invoicesIn(store, scope);
+  yield* csv(INVOICE_COLUMNS, store.invoiceExports.stream(invoices, { withFirstItem: true }));
+}
 
-export const allowancesCsv = (store: Tables, period: string): AsyncIterable<string> =>
-  csv(ALLOWANCE_COLUMNS, store.allowances.stream(period));
+export const allowancesCsv = (store: Tables, scope: Scope): AsyncIterable<string> =>
+  csv(ALLOWANCE_COLUMNS, store.allowances.stream(scope));

@@ -2,6 +2,7 @@ import type { Line } from '@einvoice/core/api/invoice';
 import { formatNumber } from '@einvoice/core/text';
 import { block, horizontal, mm, STROKE, vertical, type Block, type Style } from './block';
 import { bold, fitted, measure, place, regular, wrap, type Span } from './text';
+import { quantityWithUnit } from './wording';
 
 // The parts that every slip on the 57 mm roll is made of.
 
@@ -30,14 +31,14 @@ export const paragraph = (text: string, align: Span['align'] = 'left'): Block[] 
   );
 
 /** Two texts at the ends of one line, or on lines of their own when they would meet. */
-export function pair(left: string, right: string): Block[] {
-  if (measure(`${left}  ${right}`, BODY) > PRINT_WIDTH) {
+export function pair(left: string, right: string, style = BODY): Block[] {
+  if (measure(`${left}  ${right}`, style) > PRINT_WIDTH) {
     return [...paragraph(left), ...paragraph(right, 'right')];
   }
   return [
     block(LINE_HEIGHT, [
-      place(left, BODY, across('left'), LINE_HEIGHT),
-      place(right, BODY, across('right'), LINE_HEIGHT),
+      place(left, style, across('left'), LINE_HEIGHT),
+      place(right, style, across('right'), LINE_HEIGHT),
     ]),
   ];
 }
@@ -53,7 +54,7 @@ export function* itemTable(lines: Line[], amountLabel: string): Slip {
   for (const { description, quantity, unit, unitPrice, amount, taxType } of lines) {
     yield* paragraph(description);
     yield* pair(
-      `    ${formatNumber(quantity)}${unit ?? ''} × ${formatNumber(unitPrice)}`,
+      `    ${quantityWithUnit({ quantity, unit })} × ${formatNumber(unitPrice)}`,
       `${formatNumber(amount)} ${TAX_MARKS[taxType]}`,
     );
   }

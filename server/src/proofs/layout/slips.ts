@@ -1,6 +1,7 @@
-import type { Drawing, Paper } from '../paper';
+import type { Content, Paper } from '../paper';
 import { allowanceSlip } from './allowance';
 import { mm, type Block, type Page } from './block';
+import { dayCloseSlip } from './day-close';
 import { attachedDetail, detailSlip } from './detail';
 import { proof } from './proof';
 import { LEADER, MARGIN, ROLL_WIDTH, type Slip } from './roll';
@@ -16,7 +17,8 @@ function* businessProof(paper: Paper): Slip {
 }
 
 /** The pieces of roll paper that a drawing comes to. */
-export function slipsOf({ paper, form }: Drawing): [Slip, ...Slip[]] {
+export function slipsOf({ paper, form }: Content): [Slip, ...Slip[]] {
+  if (form === 'day-close') return [dayCloseSlip(paper)];
   if (paper.allowance) return [allowanceSlip(paper, paper.allowance)];
   if (form === 'detail') return [detailSlip(paper)];
   if (paper.invoice.type === 'B2B') return [businessProof(paper)];

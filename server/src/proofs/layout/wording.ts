@@ -1,7 +1,8 @@
 import type { AllowanceLine, RefundKind } from '@einvoice/core/api/allowance';
-import type { InvoiceSummary, Sale } from '@einvoice/core/api/invoice';
+import type { InvoiceSummary, Line, Payment, Sale } from '@einvoice/core/api/invoice';
 import { hyphenated } from '@einvoice/core/invoice-number';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
+import { formatNumber } from '@einvoice/core/text';
 
 export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   taxable: '應稅',
@@ -9,6 +10,8 @@ export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   exempt: '免稅',
   mixed: '混合稅率',
 };
+
+export const PAYMENT_NAMES: Record<Payment, string> = { cash: '現金', card: '刷卡', other: '其他' };
 
 const REFUND_KIND_NAMES: Record<RefundKind, string> = { return: '退貨', price_cut: '折價' };
 
@@ -18,6 +21,10 @@ export const lineName = ({
   kind,
 }: Pick<AllowanceLine, 'description' | 'kind'>): string =>
   kind ? `${description}（${REFUND_KIND_NAMES[kind]}）` : description;
+
+/** The space keeps 2 of the unit `6入` from reading as 26. */
+export const quantityWithUnit = ({ quantity, unit }: Pick<Line, 'quantity' | 'unit'>): string =>
+  unit ? `${formatNumber(quantity)} ${unit}` : formatNumber(quantity);
 
 export const shownNumber = (invoice: InvoiceSummary): string =>
   hideIfDonated(invoice, hyphenated(invoice.number));

@@ -1,35 +1,17 @@
 import type { SoldItem } from '@einvoice/core/api/invoice';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
-import { snakeCase } from '../../db/names';
 import { runsOf, type NumberRun } from '../number-runs';
 import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
-import { only, SellerTable, SharedTable, STREAMING, WHOLE_PERIOD } from '../table';
+import { only, SellerTable, SharedTable, WHOLE_PERIOD } from '../table';
 import { HEAD_COLUMNS, type InvoiceHead, type InvoiceRow } from './columns';
-
-// prettier-ignore
-const EXPORTED_COLUMNS = [
-  'number', 'issuedAt', 'issuedBy', 'status', 'voidReason', 'transmission', 'voidTransmission',
-  'type', 'buyerTaxId', 'buyerName', 'orderId', 'remark', 'customsClearance',
-  'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
-] as const;
-
-export interface ExportedInvoice extends Pick<InvoiceRow, (typeof EXPORTED_COLUMNS)[number]> {
-  firstItem: string | null;
-}
 
 /** What the invoice says of its messages, so that lists need no join. */
 export type TransmissionCopy = Pick<
   InvoiceRow,
   'id' | 'transmission' | 'voidTransmission' | 'rejectCode' | 'rejectReason'
 >;
-
-const EXPORTED = /* sql */ `
-  select ${EXPORTED_COLUMNS.map(snakeCase).join()},
-    case when :withFirstItem then items -> 0 ->> 'description' end as first_item
-  from invoices where seller_id = :sellerId and period = :period order by number
-` as const;
 
 const DROPPED = /* sql */ `
   select number, exists (
@@ -116,11 +98,6 @@ export class Invoices extends SellerTable<'invoices'> {
    */
   soldItems(part: string): Promise<SoldItem[]> {
     return this.sql(SOLD_ITEMS, { part });
-  }
-
-  /** Only in a long snapshot. */
-  async *stream(period: string, { withFirstItem = false } = {}): AsyncIterable<ExportedInvoice> {
-    yield* this.sql(EXPORTED, { period, withFirstItem }).stream(STREAMING);
   }
 
   async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {

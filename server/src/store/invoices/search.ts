@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
 import { tidyNumber } from '@einvoice/core/invoice-number';
 import { tidyCode } from '@einvoice/core/text';
-import { DAY, dayStart, later } from '@einvoice/core/time';
+import { issuedOn } from '../days';
 import type { Days } from '../invoice-tallies';
 import { containing } from '../like';
 import { readPage } from '../paging';
@@ -82,10 +82,7 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
     if (periods) invoices = invoices.whereIn('period', periods);
     if (amounts) invoices = invoices.whereBetween('totalAmount', amounts);
     if (!span) return invoices;
-    return invoices
-      .whereBetween('position', span.positions)
-      .where('issuedAt', '>=', dayStart(span.days[0]))
-      .where('issuedAt', '<', later(dayStart(span.days[1]), DAY));
+    return issuedOn(invoices.whereBetween('position', span.positions), span.days);
   }
 
   page(filter: InvoiceFilter, paging: PageQuery): Promise<Page<InvoiceHead>> {
