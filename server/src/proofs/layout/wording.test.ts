@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { capitalNumerals } from './wording';
+import { capitalNumerals, quantityWithUnit } from './wording';
 
 test.each([
   [1, '壹'],
@@ -13,3 +13,11 @@ test.each([
   [100_100_000, '壹億零壹拾萬'],
   [4_294_967_295, '肆拾貳億玖仟肆佰玖拾陸萬柒仟貳佰玖拾伍'],
 ])('%i is %s', (amount, numerals) => expect(capitalNumerals(amount)).toBe(numerals));
+
+test.each([
+  [null, '1,200'],
+  ['杯', '1,200杯'],
+  ['6入', '1,200（6入）'],
+])('1200 of the unit %s is %s', (unit, shown) => {
+  expect(quantityWithUnit({ quantity: '1200', unit })).toBe(shown);
+});

@@ -22,9 +22,9 @@ export const lineName = ({
 }: Pick<AllowanceLine, 'description' | 'kind'>): string =>
   kind ? `${description}（${REFUND_KIND_NAMES[kind]}）` : description;
 
-/** The space keeps 2 of the unit `6入` from reading as 26. */
+/** A unit that begins with a digit is bracketed, or two of `6入` would read as 26. */
 export const quantityWithUnit = ({ quantity, unit }: Pick<Line, 'quantity' | 'unit'>): string =>
-  unit ? `${formatNumber(quantity)} ${unit}` : formatNumber(quantity);
+  formatNumber(quantity) + (unit ?? '').replace(/^\s*\p{Nd}.*/su, '（$&）');
 
 export const shownNumber = (invoice: InvoiceSummary): string =>
   hideIfDonated(invoice, hyphenated(invoice.number));
