@@ -5,6 +5,7 @@ import type { RouteName } from './routes';
 const SECTIONS = [
   ['Invoices', 'Issue', 'DayClose', 'Allowances'],
   ['Transmission', 'Alerts'],
+  ['Products', 'Customers'],
   ['Tracks', 'Period', 'Settings', 'More'],
 ] as const;
 
@@ -14,7 +15,7 @@ const BOTTOM_BAR: Destination[] = ['Invoices', 'Issue', 'Transmission', 'Alerts'
 
 const IN_MENU: Record<Layout, string[]> = {
   phone: BOTTOM_BAR,
-  tablet: [...BOTTOM_BAR, 'DayClose'],
+  tablet: [...BOTTOM_BAR, 'DayClose', 'Products', 'Customers'],
   desktop: SECTIONS.flat().filter((to) => to !== 'More'),
 };
 

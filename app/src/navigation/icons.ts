@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building-2';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -7,6 +8,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
+import Tag from 'lucide-react-native/icons/tag';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Glyph } from '../ui';
 import type { Destination } from './destinations';
@@ -18,6 +20,8 @@ export const DESTINATION_ICONS: Record<Destination, Glyph> = {
   Transmission: CloudUpload,
   Alerts: Bell,
   Allowances: Undo,
+  Products: Tag,
+  Customers: Building,
   Tracks: Hash,
   Period: ChartColumn,
   Settings,

@@ -24,7 +24,7 @@ export type Routes = {
   Products: undefined;
   Product: { id: string };
   /** These fill the form in. */
-  AddProduct: { name?: string; barcode?: string; group?: string } | undefined;
+  AddProduct: { barcode?: string; group?: string } | undefined;
   ArrangeProducts: undefined;
   ImportProducts: undefined;
   SoldProducts: undefined;

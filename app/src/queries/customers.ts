@@ -1,5 +1,7 @@
 import type { Customer } from '@einvoice/core/api/customer';
+import { invalidField } from '@einvoice/core/refusal';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { Backend } from '../backend/backend';
 import { useAction, type Action } from './action';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
@@ -17,25 +19,37 @@ export const useCustomerMatches = (q: string): UseQueryResult<Customer[]> =>
     { placeholderData: keepPreviousData },
   );
 
+async function findCustomer(backend: Backend, taxId: string): Promise<Customer | null> {
+  const { items } = await backend.listCustomers({ query: { q: taxId } });
+  return items.find((customer) => customer.taxId === taxId) ?? null;
+}
+
 /** Null for a buyer who is not known, and while there is no tax ID. */
 export const useCustomer = (taxId: string | null): UseQueryResult<Customer | null> =>
   useServerQuery(
     ['customer', taxId],
-    async (backend) => {
-      if (!taxId) return null;
-      const { items } = await backend.listCustomers({ query: { q: taxId } });
-      return items.find((customer) => customer.taxId === taxId) ?? null;
-    },
+    async (backend) => (taxId ? findCustomer(backend, taxId) : null),
     // It fills in a form, where details from before a correction would stay.
     { gcTime: 0 },
   );
 
-export function useSaveCustomer(onDone: (saved: Customer) => void): Action<Customer> {
+/** Adds a customer, or corrects the one who had `formerTaxId`. It overwrites nobody else. */
+export function useSaveCustomer(
+  formerTaxId: string | undefined,
+  onDone: () => void,
+): Action<Customer> {
   const backend = useBackend();
-  return useAction(({ taxId, ...body }) => backend.saveCustomer({ taxId, body }), onDone);
+  return useAction(async ({ taxId, ...body }) => {
+    const isNew = taxId !== formerTaxId;
+    if (isNew && (await findCustomer(backend, taxId))) {
+      throw invalidField('taxId', 'duplicate', 'Is a customer already.');
+    }
+    await backend.saveCustomer({ taxId, body });
+    if (isNew && formerTaxId) await backend.deleteCustomer({ taxId: formerTaxId });
+  }, onDone);
 }
 
-export function useDeleteCustomer(taxId: string, onDone: () => void): Action {
+export function useDeleteCustomer(): (taxId: string) => Promise<unknown> {
   const backend = useBackend();
-  return useAction(() => backend.deleteCustomer({ taxId }), onDone);
+  return (taxId) => backend.deleteCustomer({ taxId });
 }

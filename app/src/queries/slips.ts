@@ -16,6 +16,11 @@ export const allowanceSlip = (id: string): Slip => ({
   print: (backend, printer) => backend.printAllowance({ id, body: { printer }, key: uuid() }),
 });
 
+export const takingsSlip = (date: string, issuedBy: string | undefined): Slip => ({
+  pdf: (backend) => backend.getTakingsSlipPdf({ query: { date, issuedBy } }),
+  print: (backend, printer) => backend.printTakings({ body: { date, issuedBy, printer } }),
+});
+
 /** Without one of the server's printers, it opens the device's print dialog. */
 export function usePrintSlip(slip: Slip, printer: string | null, onSent: () => void): Action {
   const backend = useBackend();

@@ -36,6 +36,9 @@ const ConnectionScreen = onDemand(
   async () => (await import('../screens/connection/ConnectionScreen')).ConnectionScreen,
 );
 
+const products = () => import('../screens/products');
+const customers = () => import('../screens/customers');
+
 const shopScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
@@ -46,6 +49,15 @@ const shopScreens = (
     {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
     {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
     {screen('DayClose', () => import('../screens/day-close/DayCloseScreen'))}
+    {screen('Products', products)}
+    {screen('Product', products)}
+    {screen('AddProduct', products)}
+    {screen('ArrangeProducts', products)}
+    {screen('ImportProducts', products)}
+    {screen('SoldProducts', products)}
+    {screen('Customers', customers)}
+    {screen('Customer', customers)}
+    {screen('AddCustomer', customers)}
     {screen('Transmission', () => import('../screens/transmission/TransmissionScreen'))}
     {screen('Messages', () => import('../screens/transmission/MessagesScreen'))}
     {screen('Reconciliation', () => import('../screens/transmission/ReconciliationScreen'))}

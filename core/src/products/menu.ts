@@ -17,6 +17,9 @@ export function groupsOf(menu: Product[]): MenuGroup[] {
   return [...groups.values()];
 }
 
+export const byGroup = (menu: Product[]): Product[] =>
+  groupsOf(menu).flatMap(({ products }) => products);
+
 /** Case and full-width letters make no difference to whoever looks for a name. */
 export const foldName = (name: string): string => name.normalize('NFKC').trim().toLowerCase();
 

@@ -2,10 +2,12 @@ import { closeOfTill } from '@einvoice/core/takings';
 import { isDate } from '@einvoice/core/time';
 import type { ReactNode } from 'react';
 import { DayPicker } from '../../components/days/DayPicker';
+import { PrintSlip } from '../../components/PrintSlip';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useToday } from '../../queries/health';
+import { takingsSlip } from '../../queries/slips';
 import { useTakings } from '../../queries/takings';
 import { Card, Figure, formatMoney, ListRow, Loaded, Select } from '../../ui';
 import { EarlierVoidsCard, PaymentsCard, Summary } from './Figures';
@@ -23,7 +25,12 @@ export function DayCloseScreen({ route, navigation }: ScreenProps<'DayClose'>): 
     navigation.navigate('Invoices', { from: date, to: date, issuedBy: till }, { pop: true });
 
   return (
-    <Screen title={words.destination.DayClose} width="narrow" onRefresh={query.refetch}>
+    <Screen
+      title={words.destination.DayClose}
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={<PrintSlip key={`${date} ${till}`} slip={takingsSlip(date, till)} label={t.print} />}
+    >
       <DayPicker
         value={date}
         // A till that is left on today shows the new day in the morning.

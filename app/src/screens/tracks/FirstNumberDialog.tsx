@@ -4,13 +4,14 @@ import { checkPartChange, partChange } from '@einvoice/core/tracks/part-change';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { resolverOf } from '../../components/form/errors';
 import { useTexts } from '../../i18n';
 import { Button, ConfirmDialog, Figure, Notice, Text } from '../../ui';
 import { ConfirmPartDialog } from './ConfirmPartDialog';
-import { readSerial, resolverOf } from './form';
+import { TrackField } from './TrackField';
+import { readSerial } from './form';
 import { partTexts } from './part-texts';
 import { useStartPart } from './start-part';
-import { TrackField } from './TrackField';
 
 type PartForm = Record<keyof TrackPart, string>;
 

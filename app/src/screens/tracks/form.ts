@@ -2,8 +2,8 @@ import type { TrackPart, TrackRequest } from '@einvoice/core/api/track';
 import { tidyCode } from '@einvoice/core/text';
 import type { Instant } from '@einvoice/core/time';
 import { acceptTrack, type Allocation } from '@einvoice/core/tracks/track';
-import type { FieldErrors, FieldValues, Resolver } from 'react-hook-form';
-import { fieldErrors } from '../../backend/errors';
+import type { Resolver } from 'react-hook-form';
+import { resolverOf } from '../../components/form/errors';
 
 /** A track as it is typed. */
 type TrackForm = Record<keyof TrackRequest, string>;
@@ -26,22 +26,6 @@ const toRequest = ({ startNo, endNo, firstNo, lastNo, ...rest }: TrackForm): Tra
   firstNo: readOptional(firstNo),
   lastNo: readOptional(lastNo),
 });
-
-/** Checks a form by one of the server's own rules. An error's type is its `FieldCode`. */
-export const resolverOf =
-  <Form extends FieldValues, Values>(
-    accept: (form: Form) => Values,
-  ): Resolver<Form, unknown, Values> =>
-  (form) => {
-    try {
-      return { values: accept(form), errors: {} };
-    } catch (refusal) {
-      const errors = fieldErrors(refusal).map(
-        ({ field, code }) => [field, { type: code }] as const,
-      );
-      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Form> };
-    }
-  };
 
 export const trackResolver = (now: Instant): Resolver<TrackForm, unknown, TypedTrack> =>
   resolverOf((form: TrackForm) => acceptTrack(toRequest(form), now));

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import type { FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import { fieldErrors } from '../../backend/errors';
+
+/** Checks a form by one of the server's own rules. An error's type is its `FieldCode`. */
+export const resolverOf =
+  <Form extends FieldValues, Values>(
+    accept: (form: Form) => Values,
+  ): Resolver<Form, unknown, Values> =>
+  (form) => {
+    try {
+      return { values: accept(form), errors: {} };
+    } catch (refusal) {
+      const errors = fieldErrors(refusal).map(
+        ({ field, code }) => [field, { type: code }] as const,
+      );
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Form> };
+    }
+  };
+
+/** Puts what the server refused at its fields. Gives back an error that names no field. */
+export function useServerErrors<Form extends FieldValues>(
+  setError: UseFormSetError<Form>,
+  refusal: unknown,
+): unknown {
+  useEffect(() => {
+    for (const { field, code } of fieldErrors(refusal)) {
+      setError(field as Path<Form>, { type: code }, { shouldFocus: true });
+    }
+  }, [setError, refusal]);
+  return fieldErrors(refusal).length > 0 ? null : refusal;
+}

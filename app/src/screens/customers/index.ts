@@ -1,0 +1,2 @@
+export { AddCustomerScreen, CustomerScreen } from './CustomerScreen';
+export { CustomersScreen } from './CustomersScreen';

@@ -1,0 +1,5 @@
+export { ArrangeProductsScreen } from './ArrangeProductsScreen';
+export { ImportProductsScreen } from './ImportProductsScreen';
+export { AddProductScreen, ProductScreen } from './ProductScreen';
+export { ProductsScreen } from './ProductsScreen';
+export { SoldProductsScreen } from './SoldProductsScreen';

@@ -1,0 +1,91 @@
+import { defineTexts } from '../../i18n';
+import { formatNumber } from '../../ui';
+
+const products = (count: number): string =>
+  `${formatNumber(count)} product${count === 1 ? '' : 's'}`;
+
+export const texts = defineTexts({
+  en: {
+    count: products,
+    field: {
+      name: 'Name',
+      price: 'Price with tax',
+      taxType: 'Tax type',
+      unit: 'Unit',
+      barcode: 'Barcode',
+      group: 'Group',
+    },
+    search: 'Search products',
+    searchHint: 'Name or barcode',
+    scan: 'Scan a barcode',
+    groups: 'Groups',
+    allGroups: 'All groups',
+    noGroup: 'No group',
+    add: 'Add product',
+    arrange: 'Arrange',
+    importOrExport: 'Import/export',
+    fromSold: 'Add from past sales',
+    fromSheet: 'Import a spreadsheet',
+    empty: 'No products yet',
+    emptyHint: 'Each product becomes a button on Issue, at its own price.',
+    askAdmin: 'An administrator can add them.',
+    noMatch: 'No product matches',
+    showAll: 'Show all products',
+    save: 'Save',
+  },
+  zh: {
+    count: (count) => `${formatNumber(count)} 項商品`,
+    field: {
+      name: '品名',
+      price: '含稅售價',
+      taxType: '課稅別',
+      unit: '單位',
+      barcode: '條碼',
+      group: '分類',
+    },
+    search: '搜尋商品',
+    searchHint: '品名或條碼',
+    scan: '掃描商品條碼',
+    groups: '現有分類',
+    allGroups: '全部分類',
+    noGroup: '未分類',
+    add: '新增商品',
+    arrange: '調整順序',
+    importOrExport: '匯入／匯出',
+    fromSold: '從銷售紀錄加入',
+    fromSheet: '匯入試算表',
+    empty: '還沒有商品',
+    emptyHint: '每項商品都會成為「開立」畫面上的按鈕，點一下就帶入售價。',
+    askAdmin: '請管理員新增商品。',
+    noMatch: '找不到符合的商品',
+    showAll: '顯示全部商品',
+    save: '儲存',
+  },
+});
+
+export const arrangeTexts = defineTexts({
+  en: {
+    what: 'Order of',
+    theGroups: 'The groups',
+    productsIn: (group: string) => `Products: ${group}`,
+    pick: 'Choose a row, then move it. Issue shows them in this order.',
+    up: 'Move up',
+    down: 'Move down',
+    top: 'Move to the top',
+    position: 'Position',
+    range: (count: number) => `From 1 to ${count}`,
+    saved: 'Order saved',
+  },
+  zh: {
+    what: '要調整的順序',
+    theGroups: '各分類的先後',
+    productsIn: (group) => `「${group}」的商品`,
+    pick: '先點選一列再移動，「開立」畫面會照這個順序排列。',
+    up: '上移',
+    down: '下移',
+    top: '移到最前面',
+    position: '位置',
+    range: (count) => `請輸入 1 到 ${count}`,
+    saved: '已儲存順序',
+  },
+});
