@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useServerErrors } from '../../components/form/errors';
-import { useTexts } from '../../i18n';
+import { useTexts, useWords } from '../../i18n';
 import { useDeleteProduct, useSaveProduct } from '../../queries/product-edits';
 import { Button, ConfirmDialog, ErrorNotice, Row, Text, toast } from '../../ui';
 import { ProductFields } from './ProductFields';
@@ -21,6 +21,7 @@ interface ProductFormProps {
 
 export function ProductForm({ menu, product, start }: ProductFormProps): ReactNode {
   const t = { ...useTexts(texts), ...useTexts(formTexts) };
+  const words = useWords();
   const form = useForm({ defaultValues: start, resolver });
   const others = menu.filter(({ id }) => id !== product?.id);
   const [addsAnother, setAddsAnother] = useState(false);
@@ -29,7 +30,9 @@ export function ProductForm({ menu, product, start }: ProductFormProps): ReactNo
   const deleteProduct = useDeleteProduct();
 
   const save = useSaveProduct(product, ({ name, group, unit, taxType }) => {
-    toast(product ? t.saved(name) : t.added(name));
+    // An unusual tax type may have been carried over unseen, from below the keyboard.
+    const described = taxType === 'taxable' ? name : `${name} · ${words.taxType[taxType]}`;
+    toast(product ? t.saved(described) : t.added(described));
     if (!addsAnother) return setFinished(true);
     form.setFocus('name');
     // Products are mostly entered a group at a time.
