@@ -51,6 +51,10 @@ test.each([
   ['Allowances', /More/, [/Allowances/]],
   ['Allowance', /More/, [/Allowances/, /\$/]],
   ['Where every number stands', /More/, [/Period/]],
+  ['Day’s close', /More/, [/Day’s close/]],
+  ['Edit product', /More/, [/Products/, /\$/]],
+  ['Arrange', /More/, [/Products/, /Arrange/]],
+  ['Add customer', /More/, [/Customers/, /Add/]],
   ['Settings', /More/, [/Settings/]],
   ['Keys', /More/, [/Settings/, /Keys/]],
 ])('%s draws with native components', async (title, tab, buttons) => {
@@ -101,7 +105,7 @@ test('on an iPad, no scroll view spends a tap on leaving the scanner’s hidden 
   const iPad = { width: 820, height: 1180, scale: 2, fontScale: 1 };
   const size = jest.spyOn(Dimensions, 'get').mockReturnValue(iPad);
   await openDemo();
-  await screen.findByRole('link', { name: 'Settings' });
+  await screen.findByRole('link', { name: 'Products' });
   size.mockRestore();
 
   const scrollViews = screen.container.queryAll(({ type }) => type === 'RCTScrollView');

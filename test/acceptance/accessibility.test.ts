@@ -6,7 +6,7 @@ import { DEMO_SCREENS, startDemo, visit } from '../support/demo';
 
 const smallTargets = (page: Page) =>
   page
-    .locator('a, button, input, [role=radio], [role=switch]')
+    .locator('a, button, input, [role=radio], [role=switch], [role=checkbox]')
     .filter({ visible: true })
     .evaluateAll((targets: HTMLElement[]) =>
       targets
@@ -47,6 +47,8 @@ const DIALOGS = [
   ['/', [/^Today/, /^Period:/, 'Scan a proof']],
   ['/invoices/sample-10', ['Void', 'Void and reissue']],
   ['/allowances/sample-5-allowance', ['View slip', 'Void']],
+  ['/day-close', [/^Day:/]],
+  ['/customers/04595252', ['Delete']],
   ['/transmission', ['Settle by hand', 'Resend failed messages']],
   ['/tracks', ['Stop', 'Set first free number']],
   ['/periods', [/^Export/]],

@@ -26,7 +26,7 @@ test('a cashier adds, finds, corrects and deletes customers, and overwrites none
   await field(page, 'Tax ID').fill('10458575');
   await button(page, 'Save').click();
 
-  await field(page, 'Search customers').fill('設計');
+  await page.getByLabel('Search customers').fill('設計');
   await button(page, /^買方/).waitFor({ state: 'hidden' });
   await button(page, /^範例設計/).click();
   await field(page, 'Tax ID').fill('10458574');
@@ -36,7 +36,7 @@ test('a cashier adds, finds, corrects and deletes customers, and overwrites none
   await button(page, 'Save').click();
   await button(page, /^範例設計 10458574/).waitFor();
 
-  await field(page, 'Search customers').fill('0459');
+  await page.getByLabel('Search customers').fill('0459');
   await button(page, /^買方/).click();
   await button(page, 'Delete').click();
   await confirm(page, 'Delete');

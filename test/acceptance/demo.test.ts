@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
-import { button, see, sell, text } from '../support/counter';
+import { button, field, see, sell, text } from '../support/counter';
 import { DEMO_SCREENS, startDemo, visit } from '../support/demo';
 import { storedNames } from '../support/device-contents';
 
@@ -24,6 +24,13 @@ test.for(['phone', 'desktop'] as const)(
     }
     expect(titles.size).toBe(DEMO_SCREENS.length);
 
+    await visit(page, '/products/new');
+    await field(page, 'Name').fill('Scone');
+    await field(page, 'Price with tax').fill('70');
+    await button(page, 'Save and add another').click();
+    await see(page, 'Added Scone');
+
+    await visit(page, '/issue');
     await sell(page, '4321');
     await see(page, /DM-?41200010/);
     await visit(page, '/settings');

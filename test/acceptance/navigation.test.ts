@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp } from '../support/browser';
 import { writesDone } from '../support/device-contents';
@@ -28,6 +28,28 @@ test('the menu, Back, Forward and reload keep address and screen together', asyn
   await expectScreen(page, 'Tracks', '/tracks');
   await page.goBack();
   await expectScreen(page, 'Invoices', '/');
+});
+
+test('at each width, whatever the menu has no room for is under More', async () => {
+  const { page } = await openApp({ size: 'desktop', path: '/more' });
+  const links = page.getByRole('navigation').getByRole('link');
+  const rows = page.getByRole('main').getByRole('button');
+  const namesOf = async (items: Locator) =>
+    (await items.allInnerTexts()).map((text) => text.split('\n')[0]).sort();
+  await expectScreen(page, 'More', '/more');
+  const all = await namesOf(links);
+  expect(all).toEqual(expect.arrayContaining(['Day’s close', 'Products', 'Customers']));
+
+  for (const [width, inMenu] of [
+    [820, 8],
+    [375, 5],
+  ]) {
+    await page.setViewportSize({ width, height: 700 });
+    await expect.poll(() => links.count()).toBe(inMenu);
+    await expect.poll(() => namesOf(links.or(rows))).toEqual([...all, 'More'].sort());
+  }
+  await rows.filter({ hasText: 'Day’s close' }).click();
+  await expectScreen(page, 'Day’s close', '/day-close');
 });
 
 test('a link opens its screen, with a way back', async () => {

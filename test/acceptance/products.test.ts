@@ -103,7 +103,7 @@ test('groups and products are put in order, and a group keeps its place through 
   await button(page, '茶').click();
   await button(page, 'Save').click();
   await see(page, 'Saved 奶茶');
-  expect(await namesOf(shop)).toEqual(['美式', '紅茶', '奶茶', '布丁']);
+  expect(await namesOf(shop)).toEqual(['美式', '紅茶', '布丁', '奶茶']);
 });
 
 test('a menu starts from what was sold, and a lost reply adds nothing twice', async () => {
@@ -147,7 +147,7 @@ test('a spreadsheet of 2,000 is corrected, previewed, imported, searched and exp
   expect(await menuOf(shop)).toEqual([]);
   await button(page, 'Import 2,000 products').click();
 
-  await field(page, 'Search products').fill('item 1999');
+  await page.getByLabel('Search products').fill('item 1999');
   await button(page, 'Item 1999 NT$1,999').waitFor();
 
   await button(page, 'Arrange').click();
@@ -159,7 +159,8 @@ test('a spreadsheet of 2,000 is corrected, previewed, imported, searched and exp
   await button(page, 'Save').click();
 
   await button(page, 'Import/export').click();
-  const { bytes } = await download(page, 'Export the menu');
+  const { name, bytes } = await download(page, 'Export the menu');
+  expect(name).toMatch(/products.*\.csv$/);
   expect(bytes.toString().split('\n')[1500]).toMatch(/^Item 1,1,/);
 });
 

@@ -16,6 +16,9 @@ function amendMenu(amend: (menu: Product[]) => Product[]): void {
   queryClient.setQueryData<Product[]>(MENU_KEY, (menu) => menu && amend(menu));
 }
 
+/** For after many writes, so that the list does not first say that it is empty. */
+const rereadMenu = (): Promise<void> => queryClient.refetchQueries({ queryKey: MENU_KEY });
+
 const without = (menu: Product[], id: string): Product[] =>
   menu.filter((product) => product.id !== id);
 
@@ -84,6 +87,7 @@ export function useAddProducts(onDone: () => void): Action<ProductDetails[]> {
   return useAction(async (products) => {
     const names = new Set((await backend.listProducts({})).items.map(({ name }) => name));
     for (const body of products) if (!names.has(body.name)) await backend.addProduct({ body });
+    await rereadMenu();
   }, onDone);
 }
 
@@ -107,7 +111,10 @@ export function usePreviewImport(onPreview: (preview: ImportPreview) => void): A
 
 export function useImportProducts(onDone: () => void): Action<NamedFile> {
   const backend = useBackend();
-  return useAction((body) => backend.importProducts({ body }), onDone);
+  return useAction(async (body) => {
+    await backend.importProducts({ body });
+    await rereadMenu();
+  }, onDone);
 }
 
 export function useExportProducts(): Action {

@@ -80,7 +80,9 @@ export function PaymentsCard({ close: { payments } }: { close: DayClose }): Reac
                   amount={-figures.refundedAmount}
                 />
               )}
-              {figures.earlierVoidedCount > 0 && <EarlierVoids figures={figures} />}
+              {figures.earlierVoidedCount > 0 && (
+                <EarlierVoids label={t.earlierVoided} figures={figures} />
+              )}
             </Stack>
           );
         })}
@@ -95,19 +97,19 @@ export function EarlierVoidsCard({ close }: { close: DayClose }): ReactNode {
   return (
     <Card title={t.earlierVoids}>
       <Stack gap="xs">
-        <EarlierVoids figures={close} />
+        <EarlierVoids label={t.sales} figures={close} />
         <FieldNote hint={t.earlierVoidsHint} />
       </Stack>
     </Card>
   );
 }
 
-function EarlierVoids({ figures }: { figures: TakingsFigures }): ReactNode {
+function EarlierVoids({ label, figures }: { label: string; figures: TakingsFigures }): ReactNode {
   const t = useTexts(texts);
   const { earlierVoidedCount: count, earlierVoidedAmount: amount, netAmount } = figures;
   return (
     <>
-      <CountedRow label={t.earlierVoided} count={count} amount={amount} />
+      <CountedRow label={label} count={count} amount={-amount} />
       <ValueRow bold figure label={t.afterEarlierVoids} value={formatMoney(netAmount - amount)} />
     </>
   );

@@ -31,8 +31,8 @@ export const texts = defineTexts({
     voided: '作廢',
     voidedHint: '作廢的發票不計入淨額。',
     counted: (what, count) => `${what} ${count} 張`,
-    firstNumber: '發票起號',
-    lastNumber: '發票迄號',
+    firstNumber: '起號',
+    lastNumber: '迄號',
     seeInvoices: '查看這些發票',
     byPayment: '依付款方式',
     byTill: '依收銀機',
@@ -40,7 +40,7 @@ export const texts = defineTexts({
     earlierVoidsHint:
       '先前開立、這天才作廢的發票，會從開立當天扣除，不影響這天的淨額。如果已經退款，實收會少這筆金額。',
     earlierVoided: '跨日作廢',
-    afterEarlierVoids: '扣除退款後',
+    afterEarlierVoids: '扣除跨日作廢後',
     print: '列印日結單',
   },
 });

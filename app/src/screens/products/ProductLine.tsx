@@ -1,7 +1,7 @@
 import type { ProductDetails } from '@einvoice/core/api/product';
 import type { ReactNode } from 'react';
 import { useWords } from '../../i18n';
-import { Badge, Figure, formatMoney, Row, Stack, Text } from '../../ui';
+import { Badge, FieldNote, Figure, formatMoney, Row, Stack, Text } from '../../ui';
 
 interface ProductLineProps {
   product: ProductDetails;
@@ -16,27 +16,23 @@ export function ProductLine({ product, note }: ProductLineProps): ReactNode {
   return (
     <Stack gap="xs">
       <Row justify="space-between" align="flex-start" gap="md">
-        <Text>{name}</Text>
+        <Text>
+          {name}
+          {unit !== null && <Text size="caption" color="faded">{` / ${unit}`}</Text>}
+        </Text>
         <Figure bold style={{ flexShrink: 0, maxWidth: '60%' }}>
           {formatMoney(price)}
         </Figure>
       </Row>
-      {Boolean(note || barcode || unit || taxType !== 'taxable') && (
-        <Row align="flex-start">
-          <Row wrap grow>
-            {taxType !== 'taxable' && <Badge label={words.taxType[taxType]} />}
-            {note ? (
-              <Text size="caption" color="faded">
-                {note}
-              </Text>
-            ) : null}
-            {barcode !== null && (
-              <Figure size="caption" color="faded">
-                {barcode}
-              </Figure>
-            )}
-          </Row>
-          {unit !== null && <Text size="caption" color="faded">{`/ ${unit}`}</Text>}
+      {Boolean(note || barcode || taxType !== 'taxable') && (
+        <Row wrap>
+          {taxType !== 'taxable' && <Badge label={words.taxType[taxType]} />}
+          <FieldNote hint={note ?? undefined} />
+          {barcode !== null && (
+            <Figure size="caption" color="faded">
+              {barcode}
+            </Figure>
+          )}
         </Row>
       )}
     </Stack>

@@ -2,19 +2,21 @@ import type { Product } from '@einvoice/core/api/product';
 import { groupsOf, searchMenu } from '@einvoice/core/products/menu';
 import { tidyCode } from '@einvoice/core/text';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ScanButton } from '../../components/ScanButton';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher, RelayField } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { useSettled } from '../../keyboard/settled';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useMenu } from '../../queries/products';
-import { Button, Empty, ListRow, PagedList, Row, Select } from '../../ui';
+import { Button, Empty, IconButton, ListRow, PagedList, Row, Select } from '../../ui';
 import { ListColumn } from '../../ui/ListColumn';
 import { EmptyMenu } from './EmptyMenu';
 import { ProductLine } from './ProductLine';
@@ -123,15 +125,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>): ReactNo
       scroll={false}
       width="narrow"
       onRefresh={refetch}
-      actions={
-        canEdit && (
-          <Button
-            kind="plain"
-            label={t.importOrExport}
-            onPress={() => navigation.navigate('ImportProducts')}
-          />
-        )
-      }
+      actions={canEdit && <ImportButton />}
       footer={canEdit && <Button kind="main" icon={Plus} label={t.add} onPress={add} />}
     >
       <ListColumn tools={tools}>
@@ -146,5 +140,20 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>): ReactNo
       </ListColumn>
       <KeyCatcher />
     </Screen>
+  );
+}
+
+function ImportButton(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const press = {
+    label: useTexts(texts).importOrExport,
+    onPress: () => navigate('ImportProducts'),
+  };
+  // In large text, its words would leave a phone's header no room for the title.
+  const large = useWindowDimensions().fontScale > 1.2;
+  return large ? (
+    <IconButton icon={FileSpreadsheet} {...press} />
+  ) : (
+    <Button kind="plain" {...press} />
   );
 }
