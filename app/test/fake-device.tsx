@@ -35,6 +35,7 @@ export function fakeDevice(overrides: Partial<Device> = {}) {
       watchers.add(watcher);
       return () => watchers.delete(watcher);
     },
+    hasScreenKeyboard: true,
     onKey: null,
     ...overrides,
   };

@@ -13,7 +13,8 @@ import type { ScannerProps } from '../device';
 
 type CodeFormat = NonNullable<ComponentProps<typeof Camera>['allowedBarcodeTypes']>[number];
 
-const FORMATS: CodeFormat[] = ['code-39', 'qr'];
+// iOS reads UPC-A as EAN-13.
+const FORMATS: CodeFormat[] = ['code-39', 'qr', 'ean-13', 'ean-8', 'upc-e', 'code-128'];
 const REST_MS = 600;
 const START_MS = 3_000;
 

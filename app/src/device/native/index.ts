@@ -39,5 +39,6 @@ export const nativeDevice: Device = {
   claim: async () => true,
   onSecretsChange: () => () => {},
   onPresence,
+  hasScreenKeyboard: true,
   onKey: null,
 };

@@ -32,5 +32,6 @@ export const webDevice: Device = {
   pickFile,
   claim,
   onPresence,
+  hasScreenKeyboard: matchMedia('(pointer: coarse)').matches,
   onKey,
 };
