@@ -150,17 +150,23 @@ export default defineConfig(
       ],
     },
   },
-  {
-    files: ['app/src/screens/**/*.{ts,tsx}'],
+  // Another feature is one step up from a feature's folder, and two from a folder inside it.
+  ...[1, 2].map((depth) => ({
+    files: [`app/src/screens/${'*/'.repeat(depth)}*.{ts,tsx}`],
     rules: {
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ regex: '^\\.\\./[^.]', message: 'Move what screens share to components/.' }],
+          patterns: [
+            {
+              regex: `^(\\.\\./){${depth}}[^.]`,
+              message: 'Move what screens share to components/.',
+            },
+          ],
         },
       ],
     },
-  },
+  })),
   {
     files: ['**/*.js'],
     languageOptions: { globals: globals.node },
