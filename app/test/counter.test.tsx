@@ -19,6 +19,7 @@ test('where keys reach only the focused field, a scan still goes to the carrier'
   await launch(fakeDevice());
   await press('button', /^Look around/);
   await press('button', 'Issue');
+  await press('button', 'Type an amount or a tax ID');
 
   await send('Unit price', '12000', 120);
   await send('Unit price', '/ABCDEFG', 10);

@@ -22,6 +22,7 @@ test('a sale with a scanned carrier goes from the form to its proof and its void
   }
   await openDemo({ Scanner });
   await press('link', 'Issue');
+  await press('button', 'Type an amount or a tax ID');
   await fireEvent.changeText(await screen.findByLabelText('Unit price'), '105');
   await press('button', 'Scan a code');
   await press('button', 'Submit');

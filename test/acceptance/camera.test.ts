@@ -8,8 +8,8 @@ import { scratchFolder } from '../support/scratch';
 
 const [WIDTH, HEIGHT] = [640, 480];
 
-function code39(text: string) {
-  const [{ sbs: widths }] = bwip.raw('code39', text);
+function barcode(text: string, format = 'code39') {
+  const [{ sbs: widths }] = bwip.raw(format, text);
   const bars = widths.flatMap((width, index) => Array(width * 3).fill(index % 2 ? 255 : 0));
   const row = Buffer.alloc(WIDTH, 255);
   row.set(bars, Math.floor((WIDTH - bars.length) / 2));
@@ -36,7 +36,7 @@ async function cameraShowing(picture: Uint8Array) {
 
 // A reader that expands Full ASCII pairs spoils both.
 test.each(['/ABCDEFG', '/AB+C.-1'])('the camera reads the mobile barcode %s', async (code) => {
-  const args = await cameraShowing(code39(code));
+  const args = await cameraShowing(barcode(code));
   const { page, url } = await openApp({ path: '/issue', args, permissions: ['camera'] });
   const fetched: string[] = [];
   page.on('request', (request) => fetched.push(request.url()));
@@ -49,8 +49,23 @@ test.each(['/ABCDEFG', '/AB+C.-1'])('the camera reads the mobile barcode %s', as
   expect(fetched.filter((address) => !address.startsWith(url))).toEqual([]);
 });
 
+test("the camera reads a product's barcode, and adds one however long it is in view", async () => {
+  const args = await cameraShowing(barcode('036000291452', 'upca'));
+  const { page, shop } = await openApp({ path: null, args, permissions: ['camera'] });
+  await shop.post('/v1/products', { name: 'Tissues', price: 45, barcode: '036000291452' });
+  await page.goto('/issue');
+
+  await page.getByRole('button', { name: 'Scan a code' }).click();
+
+  await page.getByText('Tissues ×1').waitFor();
+  expect(await page.getByRole('dialog').count()).toBe(0);
+});
+
 test('with the camera denied, a hint points to settings and the code can be typed', async () => {
-  const { page } = await openApp({ path: '/issue', args: await cameraShowing(code39('/ABCDEFG')) });
+  const { page } = await openApp({
+    path: '/issue',
+    args: await cameraShowing(barcode('/ABCDEFG')),
+  });
   await page.getByRole('radio', { name: 'Mobile barcode' }).click();
   await page.getByRole('button', { name: 'Use the camera' }).click();
 

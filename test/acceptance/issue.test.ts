@@ -6,6 +6,7 @@ import {
   field,
   invoicesOf,
   lastInvoice,
+  priceField,
   see,
   seeValue,
   sell,
@@ -184,8 +185,8 @@ test('a half-typed sale does not outlive the demo', async () => {
     await page.getByRole('link', { name: 'Issue' }).click();
   };
   await openForm();
-  await field(page, 'Unit price').fill('105');
+  await (await priceField(page)).fill('105');
   await button(page, 'Exit demo').click();
   await openForm();
-  expect(await field(page, 'Unit price').inputValue()).toBe('');
+  expect(await (await priceField(page)).inputValue()).toBe('');
 });

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
-import { button, choose, lastInvoice, sell } from '../support/counter';
+import { button, choose, field, lastInvoice, scan, see, sell, submit } from '../support/counter';
 
 async function openWithPrinter() {
   const app = await openApp({ path: '/settings' });
@@ -68,4 +68,33 @@ test('the detail is a second slip on request, and a lost reply prints nothing tw
 
   await page.getByText('Sent to the printer').waitFor();
   expect(printer.slips).toHaveLength(2);
+});
+
+test('a cash sale opens the drawer once, with or without paper, and says if it could not', async () => {
+  const { page, shop, printer } = await openWithPrinter();
+  await button(page, /^Cash drawer/).click();
+  await choose(page, 'counter');
+  await sellOnPaper(page);
+  await see(page, /^Sent to the printer/);
+  await page.reload({ waitUntil: 'networkidle' });
+  expect(printer.drawerOpenings).toBe(1);
+
+  async function sellWithoutPaper(payment?: string) {
+    await button(page, 'Next sale').click();
+    await field(page, 'Unit price').fill('60');
+    await scan(page, '/ABC+123');
+    if (payment) await choose(page, payment);
+    return submit(page, shop);
+  }
+  expect(await sellWithoutPaper('Card')).toMatchObject({ payment: 'card' });
+  expect(await sellWithoutPaper()).toMatchObject({ payment: 'cash' });
+  await expect.poll(() => printer.drawerOpenings).toBe(2);
+
+  await printer.setMode('off');
+  await sellWithoutPaper();
+  await see(page, 'The cash drawer did not open');
+  await printer.setMode('on');
+  await button(page, 'Open the drawer').click();
+  await expect.poll(() => printer.drawerOpenings).toBe(3);
+  expect(printer.slips).toHaveLength(1);
 });

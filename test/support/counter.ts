@@ -31,8 +31,16 @@ export const isInView = (locator: Locator) =>
 /** A label and its value, on one line of a slip. */
 export const seeValue = (page: Page, label: string, value: string) => see(page, label + value);
 
+/** The first line's price, which on a phone lies behind the menu, if the shop has one. */
+export async function priceField(page: Page) {
+  const toSale = button(page, 'Type an amount or a tax ID');
+  await field(page, 'Unit price').or(toSale).waitFor();
+  if (await toSale.isVisible()) await toSale.click();
+  return field(page, 'Unit price');
+}
+
 export async function sell(page: Page, price: string) {
-  await field(page, 'Unit price').fill(price);
+  await (await priceField(page)).fill(price);
   await button(page, 'Submit').click();
 }
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { Footer } from '../ui/Footer';
 import { ScrollerContext, type Scroller } from '../ui/InView';
 import { usePullToRefresh } from '../ui/pull-to-refresh';
@@ -32,25 +32,15 @@ export function Screen({
   const colors = useColors();
   const margin = useLayout() === 'phone' ? { paddingBottom: space.xl } : { padding: space.xl };
   const refreshControl = usePullToRefresh(header.onRefresh);
-  const scroller = useRef<Scroller>(null);
   const column = [styles.column, { maxWidth: sizes[width] }];
   return (
     <Stack gap="none" grow style={{ backgroundColor: colors.ground }}>
       <Header {...header} />
       <Rule heavy />
       {scroll ? (
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={KEYBOARD_DISMISS}
-          style={{ flex: 1 }}
-          refreshControl={refreshControl}
-          contentContainerStyle={margin}
-        >
-          <ScrollerContext value={scroller}>
-            <Stack style={column}>{children}</Stack>
-          </ScrollerContext>
-        </ScrollView>
+        <Scrolling refreshControl={refreshControl} contentContainerStyle={margin}>
+          <Stack style={column}>{children}</Stack>
+        </Scrolling>
       ) : (
         <Stack gap="none" grow>
           {children}
@@ -64,6 +54,22 @@ export function Screen({
         </Footer>
       ) : null}
     </Stack>
+  );
+}
+
+/** The part of a screen that scrolls, and in which `InView` works. */
+export function Scrolling({ children, ...rest }: ScrollViewProps): ReactNode {
+  const scroller = useRef<Scroller>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS}
+      style={{ flex: 1 }}
+      {...rest}
+    >
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
+    </ScrollView>
   );
 }
 

@@ -54,6 +54,17 @@ export function useLastSale({ enabled }: { enabled: boolean }): UseQueryResult<L
   });
 }
 
+/** When the seller's newest invoice was issued, at any till. Null if it has none. */
+export const useLastSaleTime = (): UseQueryResult<string | null> =>
+  useServerQuery(
+    ['last-sale-time'],
+    async (backend) => {
+      const { items } = await backend.listInvoices({ query: { limit: 1 } });
+      return items[0]?.issuedAt ?? null;
+    },
+    { gcTime: 0 },
+  );
+
 export function noteLastSale(lastSale: LastSale): void {
   queryClient.setQueryData(LAST_SALE, lastSale);
 }

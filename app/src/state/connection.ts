@@ -109,7 +109,7 @@ async function connect(device: Device, connection: Connection): Promise<void> {
     if (!sameShop) useStores.setState(storesOf(device, saved));
     return former !== null && !sameShop;
   });
-  if (leftShop) await savePreferences({ printer: null });
+  if (leftShop) await savePreferences({ printer: null, drawer: null });
 }
 
 /** Does nothing if the device no longer has these credentials. */

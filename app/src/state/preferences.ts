@@ -1,3 +1,4 @@
+import type { Payment } from '@einvoice/core/api/invoice';
 import { create } from 'zustand';
 import type { Language } from '../i18n';
 import { useDevice } from './device';
@@ -10,10 +11,23 @@ export interface Preferences {
   printer: string | null;
   /** Whether the prices typed for a business buyer include tax. */
   pricesIncludeTax: boolean;
+  /** Whether the method of payment stands beside Submit. The next two count only if it does. */
+  asksPayment: boolean;
+  /** The method that each sale starts with. */
+  usualPayment: Payment | null;
+  /** The printer whose drawer a cash sale opens. */
+  drawer: string | null;
 }
 
 const STORED_AS = 'preferences';
-const DEFAULTS: Preferences = { language: null, printer: null, pricesIncludeTax: false };
+const DEFAULTS: Preferences = {
+  language: null,
+  printer: null,
+  pricesIncludeTax: false,
+  asksPayment: false,
+  usualPayment: 'cash',
+  drawer: null,
+};
 
 export const usePreferences = create<Preferences>(() => DEFAULTS);
 
@@ -22,6 +36,9 @@ export function usePreferredLanguage(): Language {
   const chosen = usePreferences(({ language }) => language);
   return chosen ?? (device.language.startsWith('zh') ? 'zh' : 'en');
 }
+
+export const useUsualPayment = (): Payment | null =>
+  usePreferences(({ asksPayment, usualPayment }) => (asksPayment ? usualPayment : null));
 
 export async function loadPreferences(): Promise<void> {
   const stored = await readJson<Preferences>(useStores.getState().storage, STORED_AS);

@@ -1,17 +1,11 @@
 import { useStores } from './stores';
 
-// A carrier or donation code that is scanned between sales waits here until the form opens.
-let waiting: string | undefined;
+// Codes that are scanned between sales wait here until the form opens.
+const waiting: string[] = [];
 
-// It must not reach another shop's form.
-useStores.subscribe(() => (waiting = undefined));
+export const holdScannedCode = (code: string): void => void waiting.push(code);
 
-export function holdScannedCode(code: string): void {
-  waiting = code;
-}
+export const takeScannedCodes = (): string[] => waiting.splice(0);
 
-export function takeScannedCode(): string | undefined {
-  const code = waiting;
-  waiting = undefined;
-  return code;
-}
+// They must not reach another shop's form.
+useStores.subscribe(takeScannedCodes);

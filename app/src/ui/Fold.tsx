@@ -5,14 +5,14 @@ import { Button } from './Button';
 
 interface FoldProps {
   label: string;
-  /** Unfolds it on turning true, as when a field inside gets a value or an error. */
-  reveal?: boolean;
+  /** Unfolds it on becoming another truthy value, as when a field inside gets a value or an error. */
+  reveal?: unknown;
   children: ReactNode;
 }
 
 /** Detail that stays folded away until it is asked for. */
 export function Fold({ label, reveal = false, children }: FoldProps): ReactNode {
-  const [open, setOpen] = useState(reveal);
+  const [open, setOpen] = useState(Boolean(reveal));
   const [revealed, setRevealed] = useState(reveal);
   if (reveal !== revealed) {
     setRevealed(reveal);

@@ -1,18 +1,24 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Fragment, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { PrintOutcome } from '../../components/prints/PrintOutcome';
 import { printTexts } from '../../components/prints/texts';
 import { useTexts } from '../../i18n';
 import { usePrinter } from '../../queries/health';
 import { usePrints } from '../../queries/prints';
 import { Button, Notice } from '../../ui';
+import { AutoDrawer } from './AutoDrawer';
 
-/** Prints a just-issued invoice that needs paper on the chosen printer, and says how that went. */
+/** For a just-issued invoice: opens the drawer, prints any paper, and says how that went. */
 export function AutoPrint({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const printer = usePrinter();
-  if (printer === null || !invoice.printProof || invoice.status !== 'issued') return null;
-  return <PrintOnce key={invoice.id} invoice={invoice} printer={printer} />;
+  const needsPaper = invoice.printProof && invoice.status === 'issued';
+  return (
+    <Fragment key={invoice.id}>
+      <AutoDrawer invoiceId={invoice.id} />
+      {printer !== null && needsPaper && <PrintOnce invoice={invoice} printer={printer} />}
+    </Fragment>
+  );
 }
 
 function PrintOnce({ invoice, printer }: { invoice: InvoiceSummary; printer: string }): ReactNode {

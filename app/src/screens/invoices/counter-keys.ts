@@ -1,9 +1,11 @@
 import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { readProofBarcode, type ScannedProof } from '@einvoice/core/invoices/proof-barcode';
+import { findByBarcode } from '@einvoice/core/products/barcode';
 import { useErrorText, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { useCan } from '../../queries/health';
 import { useFindInvoice } from '../../queries/invoices';
+import { useMenu } from '../../queries/products';
 import { holdScannedCode } from '../../state/scanned-code';
 import { toast } from '../../ui';
 import { listTexts } from './list-texts';
@@ -15,7 +17,7 @@ interface Destinations {
 
 /**
  * Between sales: F2 starts the next one. Gives the function that takes a scanned code, where a
- * proof's opens its invoice and a carrier or donation code starts a sale with it.
+ * proof's opens its invoice and a product's, a carrier's or a donation code starts a sale with it.
  */
 export function useCounterKeys({
   openInvoice,
@@ -25,6 +27,7 @@ export function useCounterKeys({
   const errorText = useErrorText();
   const findInvoice = useFindInvoice();
   const canIssue = useCan('cashier');
+  const menu = useMenu().data;
   useShortcut('F2', () => canIssue && startSale());
 
   async function find(proof: ScannedProof): Promise<void> {
@@ -39,7 +42,7 @@ export function useCounterKeys({
       find(proof).catch((error: unknown) => toast(errorText(error)));
       return true;
     }
-    if (!canIssue || !kindOfCode(code)) return false;
+    if (!canIssue || !(kindOfCode(code) ?? findByBarcode(menu, code))) return false;
     holdScannedCode(code);
     startSale();
     return true;

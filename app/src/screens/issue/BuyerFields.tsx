@@ -6,6 +6,8 @@ import { terms } from '../../i18n/terms';
 import { usePreferences } from '../../state';
 import { optionsOf, Segmented } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
+import { CustomerFields } from './customer/CustomerFields';
+import { useCustomerFilling } from './customer/look-up';
 import type { Draft } from './draft';
 import { chooseType } from './edits';
 import { SaleField } from './fields';
@@ -23,6 +25,7 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
   const usuallyWithTax = usePreferences(({ pricesIncludeTax }) => pricesIncludeTax);
   const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
   const [chosenByHand, setChosenByHand] = useState(false);
+  useCustomerFilling();
 
   function choose(choice: InvoiceType): void {
     if (choice === type) return;
@@ -53,12 +56,7 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
             autoFocus={chosenByHand}
             onSubmitEditing={onDone}
           />
-          <SaleField
-            name="buyerName"
-            label={term.buyerName}
-            placeholder={t.optional}
-            onSubmitEditing={onDone}
-          />
+          <CustomerFields onDone={onDone} />
         </>
       )}
     </>

@@ -9,7 +9,7 @@ import type { Draft } from './draft';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
 import { SaleField } from './fields';
 import { applyEdit, useSaleForm, useSaleRules } from './form';
-import { useTakeCode } from './scanning';
+import { useCameraCode } from './scanning';
 import { texts } from './texts';
 
 export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
@@ -26,7 +26,8 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
   const carriers = carriersFor(type, rules);
   const onPaper = carrierType === 'none';
   const mayDoBoth = type === 'B2B' && !onPaper;
-  const camera = <ScanButton label={t.useCamera} onCode={useTakeCode()} />;
+  const takeCode = useCameraCode(carrierType === 'donation');
+  const camera = <ScanButton label={t.useCamera} onCode={takeCode} />;
   const codeField = {
     trailing: camera,
     autoFocus: chosenByHand === carrierType,

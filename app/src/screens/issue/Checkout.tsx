@@ -3,35 +3,43 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { Button, FieldNote, Notice, Row, useLayout, type TappableRef } from '../../ui';
+import { Button, FieldNote, Notice, Row, type TappableRef } from '../../ui';
 import { useFeedback } from './feedback';
 import { FieldErrorsNotice } from './FieldErrorsNotice';
 import { previewOf, useDraftAfterKey, useSaleRules } from './form';
 import { useIssuing } from './issuing';
 import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
+import { UnknownCodeNotice } from './menu/UnknownCodeNotice';
+import { PaymentChoice } from './PaymentChoice';
 import { PriceBasis } from './PriceBasis';
 import { texts } from './texts';
 
 interface CheckoutProps {
   draftName: string;
+  /** On a phone, or in the column beside the menu. */
+  narrow: boolean;
   submitRef: Ref<TappableRef>;
   onSend: () => void;
 }
 
 /** The live total and Submit, with whatever stands in the way. */
-export function Checkout({ draftName, submitRef, onSend }: CheckoutProps): ReactNode {
+export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps): ReactNode {
   const t = useTexts(texts);
-  const phone = useLayout() === 'phone';
   const issuing = useIssuing(draftName, onSend);
-  const { stopped, note } = useFeedback();
-  const { sale, errors } = previewOf(useDraftAfterKey(), useSaleRules());
+  const { stopped, note, unknownCode } = useFeedback();
+  const { sale, backdate, errors } = previewOf(useDraftAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.
   useWatch({ name: 'buyerTaxId' });
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
   useShortcut('Command+Enter', issuing.submit);
 
-  const basis = sale.type === 'B2B' && <PriceBasis />;
+  const choices = (
+    <>
+      {sale.type === 'B2B' && <PriceBasis />}
+      <PaymentChoice />
+    </>
+  );
   return (
     <>
       <LastSaleNotice issuing={issuing} />
@@ -40,13 +48,14 @@ export function Checkout({ draftName, submitRef, onSend }: CheckoutProps): React
           {note.hint && <FieldNote hint={note.hint} />}
         </Notice>
       )}
+      {unknownCode ? <UnknownCodeNotice code={unknownCode} /> : null}
       {stopped && <FieldErrorsNotice stopped={stopped} errors={errors} />}
-      {phone && basis}
+      {narrow && choices}
       <Row wrap gap="md" justify="space-between">
         {/* On the far side from Submit, which a finger that misses it must not press. */}
-        {!phone && basis}
-        <LiveTotal sale={sale} badTaxId={badChecksum} />
-        <View style={phone ? styles.submit : styles.wideSubmit}>
+        {!narrow && choices}
+        <LiveTotal sale={sale} backdate={backdate} badTaxId={badChecksum} />
+        <View style={narrow ? styles.submit : styles.wideSubmit}>
           <Button
             ref={submitRef}
             kind="main"

@@ -3,7 +3,7 @@ import { ConfirmButton } from '../../components/ConfirmButton';
 import { ScanButton } from '../../components/ScanButton';
 import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
-import { useCarrierScanner, useTakeCode } from './scanning';
+import { useCameraCode, useSaleScanner } from './scanning';
 import { texts } from './texts';
 import { clearDraft, NEW_SALE, useSending } from './till';
 
@@ -11,7 +11,7 @@ export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
   const t = useTexts(texts);
   const sending = useSending();
   const text = draftName === NEW_SALE ? t.clearText : t.clearReissueText;
-  useCarrierScanner();
+  useSaleScanner();
   return (
     <>
       <KeyCatcher />
@@ -22,7 +22,7 @@ export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
         question={{ title: t.clearTitle, text, destructive: true }}
         onConfirm={() => clearDraft(draftName)}
       />
-      <ScanButton label={t.scan} disabled={sending} onCode={useTakeCode()} />
+      <ScanButton label={t.scan} disabled={sending} onCode={useCameraCode()} />
     </>
   );
 }

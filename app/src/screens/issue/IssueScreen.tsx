@@ -7,8 +7,9 @@ import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
-import { Empty, toast } from '../../ui';
+import { Empty, Loading, toast } from '../../ui';
 import { isBlank } from './line-draft';
+import { useMenuAwaited } from './menu/steady-menu';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
 import { closeDraft, NEW_SALE, startReissue, useTill } from './till';
@@ -18,6 +19,7 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const canIssue = useCan('cashier');
   const reissue = useUnfinishedReissue(props);
   const formKey = useTill((till) => till.formKey);
+  const menuAwaited = useMenuAwaited();
 
   // A covered form would go on holding a sale that has since been issued. The till keeps its draft.
   if (!useIsFocused()) return null;
@@ -25,6 +27,13 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
     return (
       <Screen title={t.title}>
         <Empty icon={Eye} title={t.readOnly} text={t.readOnlyHint} />
+      </Screen>
+    );
+  }
+  if (menuAwaited) {
+    return (
+      <Screen title={t.title}>
+        <Loading />
       </Screen>
     );
   }

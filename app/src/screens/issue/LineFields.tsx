@@ -9,7 +9,6 @@ import {
   formatNumber,
   IconButton,
   Row,
-  Rule,
   sizes,
   space,
   TEXT_SIZES,
@@ -26,7 +25,7 @@ interface LineFieldsProps {
   autoFocus: boolean;
   discount: boolean;
   saleTaxType: Draft['taxType'];
-  /** Left out for the only line. */
+  /** Left out where there is nothing to take away. */
   onRemove?: (index: number) => void;
   onPriced: (index: number) => void;
 }
@@ -43,13 +42,7 @@ export const LineFields = memo(function LineFields({
   const { setFocus } = useSaleForm();
   const toPrice = (): void => setFocus(`items.${index}.unitPrice`);
   return (
-    // A View has a layer in a browser, so a keystroke repaints no other line.
-    <View
-      role="group"
-      aria-label={(discount ? t.discountLine : t.line)(index + 1)}
-      style={styles.line}
-    >
-      {index > 0 && <Rule />}
+    <>
       {/* A form for each line: at a keystroke, a browser’s autofill reads every field of the form. */}
       <Row wrap align="flex-start" role="form">
         <View style={styles.description}>
@@ -97,7 +90,7 @@ export const LineFields = memo(function LineFields({
       </Row>
       <NegativeQuantityHint index={index} />
       <LineTaxType index={index} saleTaxType={saleTaxType} />
-    </View>
+    </>
   );
 });
 
@@ -119,7 +112,6 @@ function NegativeQuantityHint({ index }: { index: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { width: '100%', gap: space.sm },
   description: { flexGrow: 100, flexBasis: 160 },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 310 },
   quantity: { flex: 2 },

@@ -2,25 +2,29 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
-import { Button, Card, Row } from '../../ui';
+import { Button, Card, Row, Rule, space } from '../../ui';
 import type { Draft } from './draft';
 import { useEntryShortcut, useSaleForm } from './form';
 import { blankLine } from './line-draft';
 import { LineFields } from './LineFields';
+import { SaleRow } from './menu/SaleRow';
 import { BestSellers, Completions } from './Suggestions';
 import { texts } from './texts';
 
 interface LinesCardProps {
   /** Opens on the first price. */
   autoFocus: boolean;
+  /** Beside a menu, a line that comes with its price is a compact row. */
+  compact: boolean;
   onDone: () => void;
 }
 
-export function LinesCard({ autoFocus, onDone }: LinesCardProps): ReactNode {
+export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): ReactNode {
   const t = useTexts(texts);
   const { getValues, setFocus } = useSaleForm();
-  const { fields, append, remove } = useFieldArray<Draft, 'items'>({ name: 'items' });
+  const { fields, append, remove, replace } = useFieldArray<Draft, 'items'>({ name: 'items' });
   const [openingLine] = useState(fields[0]?.id);
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
 
@@ -29,6 +33,11 @@ export function LinesCard({ autoFocus, onDone }: LinesCardProps): ReactNode {
   const addDiscount = (): void =>
     append({ ...blankLine(), discount: true }, { focusName: `items.${fields.length}.unitPrice` });
   useEntryShortcut('F4', addLine);
+
+  const removeLine = useCallback(
+    (index: number) => (getValues('items').length > 1 ? remove(index) : replace(blankLine())),
+    [getValues, remove, replace],
+  );
 
   const moveOn = useCallback(
     (index: number) => {
@@ -40,20 +49,40 @@ export function LinesCard({ autoFocus, onDone }: LinesCardProps): ReactNode {
 
   return (
     <Card>
-      <BestSellers />
+      {!compact && <BestSellers />}
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
-      <Row wrap gap="md">
-        {fields.map(({ id, discount }, index) => (
-          <LineFields
-            key={id}
-            index={index}
-            autoFocus={autoFocus && id === openingLine}
-            discount={discount}
-            saleTaxType={taxType}
-            onRemove={fields.length > 1 ? remove : undefined}
-            onPriced={moveOn}
-          />
-        ))}
+      <Row wrap gap={compact ? 'xs' : 'md'}>
+        {fields.map(({ id, discount, unitPrice }, index) => {
+          const inRow = compact && unitPrice !== '';
+          const lineFields = (
+            <LineFields
+              index={index}
+              autoFocus={autoFocus && id === openingLine}
+              discount={discount}
+              saleTaxType={taxType}
+              onRemove={inRow || fields.length > 1 ? removeLine : undefined}
+              onPriced={moveOn}
+            />
+          );
+          return (
+            // A View has a layer in a browser, so a keystroke repaints no other line.
+            <View
+              key={id}
+              role="group"
+              aria-label={(discount ? t.discountLine : t.line)(index + 1)}
+              style={compact ? styles.compactLine : styles.line}
+            >
+              {index > 0 && <Rule />}
+              {inRow ? (
+                <SaleRow index={index} onRemove={removeLine}>
+                  {lineFields}
+                </SaleRow>
+              ) : (
+                lineFields
+              )}
+            </View>
+          );
+        })}
       </Row>
       <Completions />
       <Row wrap>
@@ -63,3 +92,8 @@ export function LinesCard({ autoFocus, onDone }: LinesCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { width: '100%', gap: space.sm },
+  compactLine: { width: '100%', gap: space.xs },
+});

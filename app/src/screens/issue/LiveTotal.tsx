@@ -9,11 +9,12 @@ const CODES = ['buyerTaxId', 'carrierCode', 'donationCode'] as const;
 
 interface LiveTotalProps {
   sale: Omit<Sale, 'items'>;
+  backdate: string | null;
   badTaxId: boolean;
 }
 
-/** Repeats the buyer's codes, since their own fields may be out of view. */
-export function LiveTotal({ sale, badTaxId }: LiveTotalProps): ReactNode {
+/** Repeats the buyer's codes and an earlier date, since their own fields may be out of view. */
+export function LiveTotal({ sale, backdate, badTaxId }: LiveTotalProps): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   return (
@@ -34,6 +35,11 @@ export function LiveTotal({ sale, badTaxId }: LiveTotalProps): ReactNode {
           {term[name]} {sale[name]}
         </Text>
       ))}
+      {backdate && (
+        <Text size="caption" bold color="warn">
+          {t.date} {backdate}
+        </Text>
+      )}
       <Figure size="total">{formatMoney(sale.totalAmount)}</Figure>
       <Text size="caption" color="faded">
         {t.sums(formatNumber(sale.salesAmount), formatNumber(sale.taxAmount))}

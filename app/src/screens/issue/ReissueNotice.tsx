@@ -9,8 +9,16 @@ import { useTill } from './till';
 export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const t = useTexts(texts);
   const reissuedAs = useTill((till) => till.reissuedAs[original.id]);
-  const title = t.reissuing(original.number, formatMoney(original.totalAmount));
-  if (original.status === 'issued') return <Notice tone="bad" title={title} text={t.stillValid} />;
-  if (reissuedAs) return <Notice tone="bad" title={title} text={t.alreadyReissued(reissuedAs)} />;
+  const valid = original.status === 'issued';
+  const title = (valid ? t.repeating : t.reissuing)(
+    original.number,
+    formatMoney(original.totalAmount),
+  );
+  if (reissuedAs) {
+    return (
+      <Notice tone={valid ? 'warn' : 'bad'} title={title} text={t.alreadyReissued(reissuedAs)} />
+    );
+  }
+  if (valid) return <Notice title={title} text={t.staysValid} />;
   return <Notice tone="warn" title={title} text={t.reissuingHint} />;
 }

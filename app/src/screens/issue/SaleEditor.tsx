@@ -1,5 +1,12 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Screen } from '../../components/Screen';
@@ -9,29 +16,47 @@ import { Card, formatMoney, Row, Stack, Text, useLayout, type TappableRef } from
 import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
 import { Checkout } from './Checkout';
-import { blankDraft, draftOf } from './draft';
+import { blankDraft, draftFrom, requestOf, type Draft } from './draft';
 import { Entries } from './Entries';
 import { clearFeedback, showNote } from './feedback';
 import { saleResolver, useSaleRules } from './form';
 import { HeaderActions } from './HeaderActions';
 import { LinesCard } from './LinesCard';
+import { Counter } from './menu/Counter';
+import { ShownMenu, useSteadyMenu } from './menu/steady-menu';
 import { ReissueNotice } from './ReissueNotice';
 import { TaxCard } from './TaxCard';
 import { texts } from './texts';
-import { keepDraft, NEW_SALE, useTill } from './till';
+import { closeDraft, keepDraft, NEW_SALE, useTill } from './till';
 
-/** `original` is the voided invoice that is being reissued. */
+function openingDraft(original: Invoice | undefined): Draft {
+  const kept = useTill.getState().drafts[original?.id ?? NEW_SALE];
+  if (!original) return kept ?? blankDraft();
+  // What began as a repeat lacks the order of an invoice that has since been voided.
+  const outdated = kept?.isRepeat && original.status === 'voided';
+  return kept && !outdated ? kept : draftFrom(original);
+}
+
+/** A repeat that was only looked at must not stand before the next customer's sale. */
+function dropUntouchedRepeat(original: Invoice, draft: Draft): void {
+  const { sent, reissues } = useTill.getState();
+  if (!draft.isRepeat || sent || !reissues.includes(original.id)) return;
+  const [now, then] = [draft, draftFrom(original)].map((each) => JSON.stringify(requestOf(each)));
+  if (now === then) closeDraft(original.id);
+}
+
+/** `original` is the invoice that is being issued again. */
 export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
   const t = useTexts(texts);
-  const desktop = useLayout() === 'desktop';
-  const hasShortcuts = useDevice().onKey !== null;
+  const layout = useLayout();
+  const { onKey, hasScreenKeyboard } = useDevice();
   const last = useTill(({ lastIssued }) => lastIssued);
   const draftName = original?.id ?? NEW_SALE;
-  const [defaultValues] = useState(
-    () => useTill.getState().drafts[draftName] ?? (original ? draftOf(original) : blankDraft()),
-  );
+  const [defaultValues] = useState(() => openingDraft(original));
   const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
   const { subscribe } = form;
+  const menu = useSteadyMenu(form);
+  const hasMenu = menu.length > 0;
   const submit = useRef<TappableRef>(null);
 
   // Before the children's effects, one of which may enter a scanned code.
@@ -46,7 +71,11 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
       }),
     [subscribe, draftName],
   );
-  useLayoutEffect(() => clearFeedback, []);
+  const leave = useEffectEvent(() => {
+    clearFeedback();
+    if (original) dropUntouchedRepeat(original, form.getValues());
+  });
+  useLayoutEffect(() => () => leave(), []);
 
   // Enter leads to Submit and does not press it, so one stray key cannot issue an invoice.
   const toSubmit = useCallback(() => {
@@ -54,40 +83,64 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
     submit.current?.focus();
   }, []);
 
-  const Columns = desktop ? Row : Stack;
+  // A keyboard on the screen would cover the menu.
+  const opensOnPrice = !original && !(hasMenu && (hasScreenKeyboard || layout === 'phone'));
+  const twoColumns = layout === 'desktop' && !hasMenu;
+  const Columns = twoColumns ? Row : Stack;
+  const sale = (
+    <>
+      {original && <ReissueNotice original={original} />}
+      <Entries>
+        <Columns gap="md" align={twoColumns ? 'flex-start' : 'stretch'}>
+          <Stack grow={twoColumns}>
+            <LinesCard autoFocus={opensOnPrice} compact={hasMenu} onDone={toSubmit} />
+            {twoColumns && onKey && (
+              <Text size="caption" color="faded" align="center">
+                {t.shortcuts}
+              </Text>
+            )}
+          </Stack>
+          <Stack style={twoColumns && { width: '38%' }}>
+            <Card>
+              <BuyerFields onDone={toSubmit} />
+              <CarrierFields onDone={toSubmit} />
+            </Card>
+            <TaxCard onDone={toSubmit} />
+          </Stack>
+        </Columns>
+      </Entries>
+    </>
+  );
+  const checkout = (
+    <Checkout
+      draftName={draftName}
+      narrow={hasMenu || layout === 'phone'}
+      submitRef={submit}
+      onSend={toSubmit}
+    />
+  );
+
   return (
     <FormProvider {...form}>
-      <Screen
-        title={t.title}
-        subtitle={
-          original
-            ? t.replaces(original.number)
-            : last && t.last(last.number, formatMoney(last.totalAmount))
-        }
-        actions={<HeaderActions draftName={draftName} />}
-        footer={<Checkout draftName={draftName} submitRef={submit} onSend={toSubmit} />}
-      >
-        {original && <ReissueNotice original={original} />}
-        <Entries>
-          <Columns gap="md" align={desktop ? 'flex-start' : 'stretch'}>
-            <Stack grow={desktop}>
-              <LinesCard autoFocus={!original} onDone={toSubmit} />
-              {desktop && hasShortcuts && (
-                <Text size="caption" color="faded" align="center">
-                  {t.shortcuts}
-                </Text>
-              )}
-            </Stack>
-            <Stack style={desktop && { width: '38%' }}>
-              <Card>
-                <BuyerFields onDone={toSubmit} />
-                <CarrierFields onDone={toSubmit} />
-              </Card>
-              <TaxCard onDone={toSubmit} />
-            </Stack>
-          </Columns>
-        </Entries>
-      </Screen>
+      <ShownMenu value={menu}>
+        <Screen
+          title={t.title}
+          subtitle={
+            original
+              ? t.replaces(original.number)
+              : last && t.last(last.number, formatMoney(last.totalAmount))
+          }
+          actions={<HeaderActions draftName={draftName} />}
+          scroll={!hasMenu}
+          footer={!hasMenu && checkout}
+        >
+          {hasMenu ? (
+            <Counter menu={menu} sale={sale} checkout={checkout} opensOnSale={Boolean(original)} />
+          ) : (
+            sale
+          )}
+        </Screen>
+      </ShownMenu>
     </FormProvider>
   );
 }

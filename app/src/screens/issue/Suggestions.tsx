@@ -3,11 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useSettled } from '../../keyboard/settled';
 import { useSoldItems } from '../../queries/invoices';
-import { Chip, ChipRow, formatMoney } from '../../ui';
+import { Chip, ChipRow } from '../../ui';
 import { applyEdit, useSaleForm } from './form';
 import { DISCOUNT, GOODS, type LineDraft } from './line-draft';
 import { addOffer, offerOf, takeOffer } from './offers';
 import { basisOf } from './price-basis';
+import { shortPrice } from './short-price';
 import { texts } from './texts';
 
 const MAX_CHIPS = 8;
@@ -16,7 +17,7 @@ const MAX_LABEL = 16;
 function labelOf({ description, unitPrice, discount }: LineDraft): string {
   const characters = [...description];
   const name = characters.slice(0, MAX_LABEL).join('') + (characters.length > MAX_LABEL ? '…' : '');
-  const price = formatMoney(discount ? `-${unitPrice}` : unitPrice).replace('NT', '');
+  const price = shortPrice(discount ? `-${unitPrice}` : unitPrice);
   return unitPrice ? `${name} ${price}` : name;
 }
 

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { useHealth } from '../../queries/health';
 import { Card, optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
+import { EmailField } from './EmailField';
 import { SaleChoice, SaleField } from './fields';
 import { applyEdit, useSaleForm } from './form';
+import { MoreDetails } from './MoreDetails';
 import { chooseTaxType, hasZeroRated } from './tax-types';
 import { texts } from './texts';
 
@@ -17,9 +18,9 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const words = useWords();
-  const { mail } = useHealth().features;
   const form = useSaleForm();
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
+  const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
   const zeroRated = useWatch({ compute: hasZeroRated });
   return (
     <Card>
@@ -44,19 +45,14 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
           />
         </>
       )}
-      <SaleField
-        name="buyerEmail"
-        label={term.buyerEmail}
-        keypad="email"
-        placeholder={mail ? t.mailed : t.optional}
-        onSubmitEditing={onDone}
-      />
+      {type === 'B2C' && <EmailField onDone={onDone} />}
       <SaleField
         name="remark"
         label={term.remark}
         placeholder={t.optional}
         onSubmitEditing={onDone}
       />
+      <MoreDetails onDone={onDone} />
     </Card>
   );
 }

@@ -1,22 +1,34 @@
 import type {
   CarrierType,
+  InvoiceDocument,
   InvoiceRequest,
   InvoiceType,
   LineRequest,
+  Payment,
   Sale,
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
 import { blankLine, isBlank, lineRequest, repeatedLine, type LineDraft } from './line-draft';
 import { hasZeroRated, taxTypeOf } from './tax-types';
 
+export type BuyerDetails = Record<'buyerName' | 'buyerEmail' | 'buyerAddress', string>;
+
+/** What the cashier did not type: it came with this tax ID, and goes with it. */
+export interface Filled extends Partial<BuyerDetails> {
+  taxId: string;
+  /** The sale's price basis before the customer's own took its place. */
+  formerBasis?: boolean;
+}
+
 /** The form's values. Fields that a choice has hidden keep their text, and are not sent. */
-export interface Draft {
+export interface Draft extends BuyerDetails {
   items: LineDraft[];
   type: InvoiceType;
   buyerTaxId: string;
-  buyerName: string;
-  buyerEmail: string;
+  filled: Filled | null;
   pricesIncludeTax: boolean;
+  /** Whether the cashier has chosen the price basis, which a customer's then leaves alone. */
+  basisChosen: boolean;
   carrierType: CarrierType;
   carrierCode: string;
   donationCode: string;
@@ -27,8 +39,16 @@ export interface Draft {
   taxType: Sale['taxType'];
   customsClearance: boolean | null;
   zeroTaxReason: ZeroTaxReason | null;
-  orderId: string | null;
+  orderId: string;
   remark: string;
+  /** Null leaves it to the device's usual method. */
+  payment: Payment | null;
+  /** A business invoice's earlier day. */
+  issuedAt: string | null;
+  /** Whether it was filled in from an invoice that stays valid. */
+  isRepeat: boolean;
+  /** In the menu. It is on the form so that a scan into it is undone, as in any other field. */
+  search: string;
 }
 
 /** The fields that a choice changes. */
@@ -40,7 +60,10 @@ export const blankDraft = (): Draft => ({
   buyerTaxId: '',
   buyerName: '',
   buyerEmail: '',
+  buyerAddress: '',
+  filled: null,
   pricesIncludeTax: false,
+  basisChosen: false,
   carrierType: 'none',
   carrierCode: '',
   donationCode: '',
@@ -49,27 +72,44 @@ export const blankDraft = (): Draft => ({
   taxType: 'taxable',
   customsClearance: null,
   zeroTaxReason: null,
-  orderId: null,
+  orderId: '',
   remark: '',
+  payment: null,
+  issuedAt: null,
+  isRepeat: false,
+  search: '',
+});
+
+const buyerDetailsOf = (sale: Sale): BuyerDetails => ({
+  buyerName: sale.buyerName ?? '',
+  buyerEmail: sale.buyerEmail ?? '',
+  buyerAddress: sale.buyerAddress ?? '',
 });
 
 export const draftOf = (sale: Sale): Draft => ({
+  ...blankDraft(),
   items: sale.items.map((line) => repeatedLine(line, sale.pricesIncludeTax)),
   type: sale.type,
   buyerTaxId: sale.buyerTaxId ?? '',
-  buyerName: sale.buyerName ?? '',
-  buyerEmail: sale.buyerEmail ?? '',
+  ...buyerDetailsOf(sale),
+  filled: sale.buyerTaxId ? { taxId: sale.buyerTaxId, ...buyerDetailsOf(sale) } : null,
   pricesIncludeTax: sale.pricesIncludeTax,
   carrierType: sale.carrierType,
   carrierCode: sale.carrierCode ?? '',
   donationCode: sale.donationCode ?? '',
-  setAside: null,
   printProof: sale.type === 'B2C' || sale.printProof,
   taxType: sale.taxType,
   customsClearance: sale.customsClearance,
   zeroTaxReason: sale.zeroTaxReason,
-  orderId: sale.orderId,
+  orderId: sale.orderId ?? '',
   remark: sale.remark ?? '',
+  payment: sale.payment,
+});
+
+/** A voided invoice's replacement is the same sale. A valid one's repeat is another order. */
+export const draftFrom = (original: InvoiceDocument): Draft => ({
+  ...draftOf(original),
+  ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null }),
 });
 
 export const copyOf = (draft: Draft): Draft => ({
@@ -91,7 +131,7 @@ function lineRequests(draft: Draft): LineRequest[] {
 }
 
 export function requestOf(draft: Draft): InvoiceRequest {
-  const { type, carrierType, taxType, buyerEmail, orderId, remark } = draft;
+  const { type, carrierType, taxType, buyerEmail, buyerAddress, orderId, remark, payment } = draft;
   const { buyerTaxId, buyerName, pricesIncludeTax, customsClearance, zeroTaxReason } = draft;
   return {
     type,
@@ -102,9 +142,11 @@ export function requestOf(draft: Draft): InvoiceRequest {
     donationCode: carrierType === 'none' ? null : draft.donationCode,
     printProof: carrierType === 'none' || (type === 'B2B' && draft.printProof),
     buyerEmail,
-    orderId,
+    buyerAddress,
+    orderId: orderId.trim() || null,
     remark,
-    ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax }),
+    payment,
+    ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: draft.issuedAt }),
     ...(hasZeroRated(draft) && { customsClearance, zeroTaxReason }),
   };
 }

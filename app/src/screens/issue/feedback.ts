@@ -16,6 +16,12 @@ interface Feedback {
   refused?: { errors: FieldError[]; request: InvoiceRequest };
   /** What became of a scanned code or a carrier. The next entry clears it. */
   note?: { text: string; hint?: string };
+  /** A scanned code that is not on the menu. It outlasts the next scan, or it would be missed. */
+  unknownCode?: string;
+  /** The product that was added last, whose line is brought into view. */
+  added?: { productId: string };
+  /** On a phone, whether the sale covers the menu. */
+  saleInFront?: boolean;
 }
 
 export const useFeedback = create<Feedback>(() => ({}));
@@ -26,12 +32,14 @@ export function showNote(note: Feedback['note']): void {
   if (note !== useFeedback.getState().note) useFeedback.setState({ note });
 }
 
+export const showSale = (saleInFront: boolean): void => useFeedback.setState({ saleInFront });
+
 export function showErrors(errors: FieldError[]): void {
   // The lines are at the top of the form. An error in their sum has no field.
   const first =
     errors.find(({ field }) => field.startsWith('items.')) ??
     errors.find(({ field }) => field !== 'items');
-  useFeedback.setState({ stopped: { field: first?.field }, note: undefined });
+  useFeedback.setState({ stopped: { field: first?.field }, note: undefined, saleInFront: true });
 }
 
 export function showRefusal(errors: FieldError[], request: InvoiceRequest): void {
@@ -49,6 +57,10 @@ export function stillRefused(request: InvoiceRequest): FieldError[] {
       JSON.stringify(get(request, field)) === JSON.stringify(get(refused.request, field)),
   );
 }
+
+/** The last submit, if it was stopped at one of these fields, which must then be unfolded. */
+export const useStoppedAt = (fields: RegExp): Stop | undefined =>
+  useFeedback(({ stopped }) => (fields.test(stopped?.field ?? '') ? stopped : undefined));
 
 /** A field is not blamed for being empty, or half typed, while the cashier is still at work. */
 export function useShownError({ error, isTouched }: ControllerFieldState): FieldCode | undefined {

@@ -24,7 +24,7 @@ function useScrollCue(name: string, error: FieldCode | undefined): unknown {
 }
 
 interface SaleFieldProps extends FieldProps {
-  name: FieldPathByValue<Draft, string>;
+  name: FieldPathByValue<Draft, string | null>;
   /** Shown as the hint, and as the error when the text does not fit it. */
   format?: string;
 }
@@ -42,7 +42,7 @@ export function SaleField({ name, format, ...props }: SaleFieldProps): ReactNode
       <RelayField
         readOnly={sending}
         ref={ref}
-        value={value}
+        value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}
         // A scanner's Enter must leave the cashier in the field that they were in.

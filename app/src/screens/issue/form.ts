@@ -1,5 +1,3 @@
-import type { Sale } from '@einvoice/core/api/invoice';
-import type { FieldError } from '@einvoice/core/api/problem';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { startTransition, useLayoutEffect, useReducer } from 'react';
 import {
@@ -13,7 +11,7 @@ import {
 import { useShortcut } from '../../keyboard/keys';
 import { useHealth } from '../../queries/health';
 import { requestOf, type Draft, type Edit } from './draft';
-import { stillRefused } from './feedback';
+import { showSale, stillRefused } from './feedback';
 import { useTill } from './till';
 
 export type SaleForm = UseFormReturn<Draft>;
@@ -40,10 +38,10 @@ const pathOf = (field: string): FieldPath<Draft> =>
   (field === 'items' ? 'items.root' : field) as FieldPath<Draft>;
 
 /** The sale as it stands, with all that is known to be wrong with it. */
-export function previewOf(draft: Draft, rules: SaleRules): { sale: Sale; errors: FieldError[] } {
+export function previewOf(draft: Draft, rules: SaleRules): ReturnType<typeof previewSale> {
   const request = requestOf(draft);
-  const { sale, errors } = previewSale(request, rules);
-  return { sale, errors: [...errors, ...stillRefused(request)] };
+  const preview = previewSale(request, rules);
+  return { ...preview, errors: [...preview.errors, ...stillRefused(request)] };
 }
 
 export const saleResolver =
@@ -64,5 +62,9 @@ export function applyEdit(form: SaleForm, edit: Edit): void {
 
 /** A shortcut that changes the sale, and so rests while it is being sent. */
 export function useEntryShortcut(combination: string, action: () => void): void {
-  useShortcut(combination, () => useTill.getState().sending || action());
+  useShortcut(combination, () => {
+    if (useTill.getState().sending) return;
+    showSale(true);
+    action();
+  });
 }

@@ -7,6 +7,8 @@ import { useHealth } from '../../queries/health';
 import { cacheInvoice } from '../../queries/invoices';
 import { noteLastSale, useLastSale, useSales, type LastSale } from '../../queries/sales';
 import { useReachable } from '../../state';
+import { oweDrawer } from '../../state/drawer';
+import { useUsualPayment } from '../../state/preferences';
 import { requestOf } from './draft';
 import { showErrors, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
@@ -31,6 +33,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
   const navigation = useAppNavigation();
   const sales = useSales();
   const { features } = useHealth();
+  const usualPayment = useUsualPayment();
 
   async function acknowledge(invoice: Invoice): Promise<void> {
     await sales.acknowledge();
@@ -39,6 +42,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
 
   async function showResult(invoice: Invoice): Promise<void> {
     cacheInvoice(invoice);
+    if (invoice.payment === 'cash' && invoice.status === 'issued') oweDrawer(invoice.id);
     navigation.replace('Invoice', { id: invoice.id, issued: true });
     await acknowledge(invoice);
   }
@@ -83,7 +87,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
     const { errors } = previewOf(draft, features);
     if (errors.length > 0) return showErrors(errors);
     onSend();
-    send.run(requestOf(draft));
+    send.run(requestOf({ ...draft, payment: draft.payment ?? usualPayment }));
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { Line, Sale } from '@einvoice/core/api/invoice';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
+import { withoutCustomer } from './customer/filling';
 import { blankDraft, draftOf, requestOf, type Draft } from './draft';
 import { isBlank, readLine, type LineDraft } from './line-draft';
 
@@ -8,9 +9,12 @@ const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
   ['buyerTaxId', ['buyerTaxId', 'type', 'pricesIncludeTax']],
   ['buyerName', ['buyerName']],
   ['buyerEmail', ['buyerEmail']],
+  ['buyerAddress', ['buyerAddress']],
   ['carrierCode', ['carrierCode', 'carrierType']],
   ['donationCode', ['donationCode']],
+  ['orderId', ['orderId']],
   ['remark', ['remark']],
+  ['payment', ['payment']],
 ];
 
 /** Takes out each line that was sold, or as many of its units as were. */
@@ -35,7 +39,8 @@ function unsoldLines(lines: LineDraft[], sold: Line[]): LineDraft[] {
  */
 export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
   const tidied = (values: Draft): Sale => previewSale(requestOf(values), rules).sale;
-  const now = tidied(draft);
+  // A customer's details may have arrived since, but nobody entered them.
+  const now = tidied({ ...draft, ...withoutCustomer(draft) });
   const then = tidied(draftOf(issued));
   const kept = ENTRIES.filter(
     ([entry]) => now[entry] && JSON.stringify(now[entry]) !== JSON.stringify(then[entry]),

@@ -1,4 +1,5 @@
 import type { Line, LineRequest } from '@einvoice/core/api/invoice';
+import type { Product } from '@einvoice/core/api/product';
 import type { TaxType } from '@einvoice/core/api/terms';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { readLines } from '@einvoice/core/invoices/lines';
@@ -10,18 +11,23 @@ export const DISCOUNT = '折扣';
 
 type Sold = Pick<Line, 'description' | 'unitPrice' | 'taxType'>;
 
+/** Something sold before, or a product of the menu. */
+type Suggestion = Sold & { productId?: string; unit?: string | null };
+
 export interface LineDraft {
   description: string;
   quantity: string;
   unitPrice: string;
+  /** Null leaves it to `unitOf`. */
+  unit: string | null;
   /** Its figure is taken off, whether or not a minus sign is typed. */
   discount: boolean;
   /** Counts while the sale's tax type is `mixed`. Null leaves it to `taxTypeOf`. */
   taxType: TaxType | null;
-  /** Whether the price includes tax, if it comes from an earlier invoice. */
+  /** Whether the price includes tax, if it comes from the menu or an earlier invoice. */
   withTax: boolean | null;
   /** The suggestion that filled the line. */
-  suggested?: Sold;
+  suggested?: Suggestion;
   /** Keeps a till's own amount and unit, for a line that repeats one. */
   original?: Line;
 }
@@ -30,6 +36,7 @@ export const blankLine = (): LineDraft => ({
   description: '',
   quantity: '1',
   unitPrice: '',
+  unit: null,
   discount: false,
   taxType: null,
   withTax: null,
@@ -50,6 +57,12 @@ export const suggestedLine = (suggested: Sold, withTax: boolean): LineDraft => (
   suggested,
 });
 
+export function productLine({ id, name, price, taxType, unit }: Product): LineDraft {
+  const named = { description: name, unitPrice: String(price) };
+  const suggested = { ...named, taxType, unit, productId: id };
+  return { ...blankLine(), ...named, withTax: true, suggested };
+}
+
 export const repeatedLine = (original: Line, withTax: boolean): LineDraft => ({
   ...soldLine(original, withTax),
   quantity: original.quantity,
@@ -62,12 +75,21 @@ const isStill = (line: LineDraft, sold: Sold): boolean =>
   line.description.includes(sold.description);
 
 /** The line's suggestion, until another name is typed over it. */
-export const suggestionOn = (line: LineDraft): Sold | undefined =>
+export const suggestionOn = (line: LineDraft): Suggestion | undefined =>
   line.suggested && isStill(line, line.suggested) ? line.suggested : undefined;
 
 /** Empty while the line has the price that a suggestion gave it. */
 export const ownPriceOf = ({ suggested, unitPrice }: LineDraft): string =>
   suggested && unitPrice === unsigned(suggested.unitPrice) ? '' : unitPrice;
+
+export const hasMenuPrice = (line: LineDraft): boolean =>
+  Boolean(line.suggested?.productId) && !ownPriceOf(line);
+
+/** The typed unit, or else that of the product or the earlier line that this one still names. */
+export function unitOf(line: LineDraft): string {
+  const source = line.original ?? line.suggested;
+  return line.unit ?? ((source && isStill(line, source) && source.unit) || '');
+}
 
 /** Whether nothing is left of the suggestion that filled the line. */
 export const isOverwritten = (line: LineDraft): boolean =>
@@ -92,7 +114,7 @@ export function lineRequest(line: LineDraft): LineRequest {
     quantity,
     unitPrice,
     amount: samePrice ? original.amount : null,
-    unit: original && isStill(line, original) ? original.unit : undefined,
+    unit: unitOf(line).trim() || undefined,
   };
 }
 

@@ -16,7 +16,10 @@ export function addOffer(draft: Draft, offered: LineDraft): Edit {
   const last = items.at(-1);
   if (last && lacksOnlyName(last, offered)) return takeOffer(draft, offered, items.length - 1);
   const twin = items.find((line) => isOneMore(line, offered));
-  if (!twin) return takeOffer(draft, offered, items.length);
+  return twin ? oneMore(draft, twin) : takeOffer(draft, offered, items.length);
+}
+
+export function oneMore({ items }: Draft, twin: LineDraft): Edit {
   const quantity = String(Number(twin.quantity) + 1);
   return { items: items.map((line) => (line === twin ? { ...line, quantity } : line)) };
 }
@@ -46,7 +49,7 @@ const lacksOnlyName = (line: LineDraft, offered: LineDraft): boolean =>
   line.discount === offered.discount &&
   (!offered.unitPrice || !hasOtherPrice(line, offered));
 
-const isOneMore = (line: LineDraft, offered: LineDraft): boolean =>
+export const isOneMore = (line: LineDraft, offered: LineDraft): boolean =>
   line.description === offered.description &&
   line.discount === offered.discount &&
   line.unitPrice === offered.unitPrice &&

@@ -5,13 +5,13 @@ import type { Draft } from './draft';
 
 /** What outlives the form. It is in memory only, since the device stores no sale's content. */
 interface Till {
-  /** The new sale under `NEW_SALE`, and each reissue under its voided invoice's id. */
+  /** The new sale under `NEW_SALE`, and each reissue under its original's id. */
   drafts: Record<string, Draft | undefined>;
   /** Goes up when a draft is closed, so that its form starts afresh. */
   formKey: number;
-  /** The voided invoices whose reissue is unfinished. The last one comes before any new sale. */
+  /** The invoices whose reissue is unfinished. The last one comes before any new sale. */
   reissues: string[];
-  /** The number that each voided invoice was issued again under. */
+  /** The number that each invoice was last issued again under. */
   reissuedAs: Record<string, string | undefined>;
   /** The submit that may have made an invoice. */
   sent?: { draftName: string };

@@ -8,6 +8,7 @@ import { useCan, useHealth } from '../../queries/health';
 import { Card, ListRow, Text, ValueRow } from '../../ui';
 import { ConnectionCard } from './ConnectionCard';
 import { LockCard } from './LockCard';
+import { PaymentCard } from './PaymentCard';
 import { PreferencesCard } from './PreferencesCard';
 import { texts } from './texts';
 
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const t = useTexts(texts);
   const words = useWords();
   const health = useHealth();
+  const canIssue = useCan('cashier');
   const isAdmin = useCan('admin');
   return (
     <Screen title={words.destination.Settings} width="narrow">
@@ -31,6 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </Card>
       )}
       <PreferencesCard />
+      {canIssue && <PaymentCard />}
       <LockCard />
       <Card title={t.about}>
         <ValueRow figure label={t.appVersion} value={version} />

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
+import type { Draft } from './draft';
+import { SaleField } from './fields';
+import { texts } from './texts';
+
+/** An address that came with the tax ID stands under it. Otherwise its field is folded away. */
+export const hasFilledAddress = ({ filled }: Draft): boolean => Boolean(filled?.buyerAddress);
+
+export function AddressField({ onDone }: { onDone: () => void }): ReactNode {
+  return (
+    <SaleField
+      name="buyerAddress"
+      label={useTexts(terms).buyerAddress}
+      placeholder={useTexts(texts).optional}
+      onSubmitEditing={onDone}
+    />
+  );
+}

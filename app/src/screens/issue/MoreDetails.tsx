@@ -1,0 +1,85 @@
+import { PAYMENTS } from '@einvoice/core/api/invoice';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
+import { usePreferences } from '../../state';
+import { Fold, optionsOf, Row } from '../../ui';
+import { AddressField, hasFilledAddress } from './AddressField';
+import { DateChoice } from './DateChoice';
+import type { Draft } from './draft';
+import { useStoppedAt } from './feedback';
+import { SaleChoice, SaleField } from './fields';
+import { unitOf } from './line-draft';
+import { texts } from './texts';
+
+const FOLDED_FIELDS = /^(orderId|buyerAddress|issuedAt)$|\.unit$/;
+
+/** What an office adds to an invoice, and a counter never sees. */
+export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
+  const t = useTexts(texts);
+  const term = useTexts(terms);
+  const paymentBySubmit = usePreferences(({ asksPayment }) => asksPayment);
+  const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
+  const addressAbove = useWatch({ compute: hasFilledAddress });
+  const [orderId, address, payment] = useWatch<Draft, ['orderId', 'buyerAddress', 'payment']>({
+    name: ['orderId', 'buyerAddress', 'payment'],
+  });
+  const hasEntries = orderId || (address && !addressAbove) || (payment && !paymentBySubmit);
+  const stop = useStoppedAt(FOLDED_FIELDS);
+
+  return (
+    <Fold label={t.moreDetails[type]} reveal={stop ?? Boolean(hasEntries)}>
+      <SaleField
+        name="orderId"
+        label={term.orderId}
+        autoCorrect={false}
+        placeholder={t.optional}
+        onSubmitEditing={onDone}
+      />
+      <Units onDone={onDone} />
+      {!addressAbove && <AddressField onDone={onDone} />}
+      {type === 'B2B' && <DateChoice />}
+      {!paymentBySubmit && (
+        <SaleChoice
+          name="payment"
+          label={term.payment}
+          options={[
+            { value: null, label: term.payments.none },
+            ...optionsOf(PAYMENTS, term.payments),
+          ]}
+          hint={t.paymentInSettings}
+        />
+      )}
+    </Fold>
+  );
+}
+
+function Units({ onDone }: { onDone: () => void }): ReactNode {
+  const t = useTexts(texts);
+  const term = useTexts(terms);
+  const lines = useWatch({
+    compute: ({ items }: Draft) =>
+      items.flatMap((line, index) =>
+        line.discount ? [] : { index, name: line.description.trim(), unit: unitOf(line) },
+      ),
+  });
+  return (
+    <Row wrap align="flex-start">
+      {lines.map(({ index, name, unit }) => (
+        <View key={index} style={styles.unit}>
+          <SaleField
+            name={`items.${index}.unit`}
+            value={unit}
+            label={lines.length > 1 ? t.unitOf(name || t.line(index + 1)) : term.unit}
+            placeholder={t.optional}
+            onSubmitEditing={onDone}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ unit: { flexGrow: 1, flexBasis: 140 } });

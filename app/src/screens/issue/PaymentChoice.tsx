@@ -1,0 +1,31 @@
+import { PAYMENTS, type Payment } from '@einvoice/core/api/invoice';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
+import { usePreferences, useUsualPayment } from '../../state/preferences';
+import { optionsOf, Segmented } from '../../ui';
+import type { Draft } from './draft';
+import { Entries } from './Entries';
+import { applyEdit, useSaleForm } from './form';
+
+/** Beside Submit, on a device that is set to record the method of payment. */
+export function PaymentChoice(): ReactNode {
+  const term = useTexts(terms);
+  const form = useSaleForm();
+  const asked = usePreferences(({ asksPayment }) => asksPayment);
+  const usual = useUsualPayment();
+  const chosen = useWatch<Draft, 'payment'>({ name: 'payment' });
+  if (!asked) return null;
+  return (
+    <Entries style={{ minWidth: 216 }}>
+      <Segmented<Payment | null>
+        hideLabel
+        label={term.payment}
+        options={optionsOf(PAYMENTS, term.payments)}
+        value={chosen ?? usual}
+        onChange={(payment) => applyEdit(form, { payment })}
+      />
+    </Entries>
+  );
+}

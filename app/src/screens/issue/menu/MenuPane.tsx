@@ -1,0 +1,118 @@
+import type { Product } from '@einvoice/core/api/product';
+import { findByBarcode } from '@einvoice/core/products/barcode';
+import { groupsOf, searchMenu } from '@einvoice/core/products/menu';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useTexts } from '../../../i18n';
+import { useShortcut } from '../../../keyboard/keys';
+import { useDevice } from '../../../state';
+import { Empty, IconButton, Row, Rule, Stack, Text, useLayout, useTheme } from '../../../ui';
+import type { Draft } from '../draft';
+import { showSale } from '../feedback';
+import { SaleField } from '../fields';
+import { useSaleForm } from '../form';
+import { useAddProduct } from './adding';
+import { useColumns } from './columns';
+import { GroupChips } from './GroupChips';
+import { ProductGrid } from './ProductGrid';
+import { menuTexts } from './texts';
+
+/** The menu's search, groups and grid. */
+export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): ReactNode {
+  const t = useTexts(menuTexts);
+  const { fills } = useTheme();
+  const phone = useLayout() === 'phone';
+  const { hasScreenKeyboard } = useDevice();
+  const columns = useColumns(menu);
+  const { setValue, setFocus } = useSaleForm();
+  const add = useAddProduct();
+  const typed = useWatch<Draft, 'search'>({ name: 'search' });
+  const search = useDeferredValue(typed.trim());
+  const [searchOpened, setSearchOpened] = useState(false);
+  const [groupName, setGroupName] = useState<string | null>();
+
+  const groups = useMemo(() => groupsOf(menu), [menu]);
+  // A search looks through every group.
+  const group = search ? undefined : groups.find(({ name }) => name === groupName);
+  const shown = useMemo(() => {
+    if (search) return [{ name: null, products: searchMenu(menu, search) }];
+    return group ? [group] : groups;
+  }, [menu, search, group, groups]);
+
+  function startSearch(): void {
+    showSale(false);
+    setSearchOpened(phone);
+    setFocus('search');
+  }
+  useShortcut('F3', startSearch);
+
+  function endSearch(): void {
+    setValue('search', '');
+    setSearchOpened(false);
+  }
+
+  function chooseGroup(name: string | null | undefined): void {
+    endSearch();
+    setGroupName(name);
+  }
+
+  /** Digits must be a whole barcode, since one that is not on the menu may be part of another. */
+  function addOnlyMatch(): void {
+    const matches = /^[\d\s]*$/.test(typed) ? [] : searchMenu(menu, typed);
+    const product = findByBarcode(menu, typed) ?? (matches.length === 1 && matches[0]);
+    if (!product) return;
+    add(product);
+    setValue('search', '');
+  }
+
+  // A phone has one row for both, so its search waits behind a button.
+  const hasGroups = groups.length > 1;
+  const showsSearch = !phone || !hasGroups || searchOpened || typed !== '';
+  return (
+    <View role="region" aria-label={t.menu} style={{ flex: 1 }}>
+      <Stack gap="sm" padding="sm" style={fills.paper}>
+        {showsSearch && (
+          <Row gap="xs">
+            <Stack grow>
+              <SaleField
+                hideLabel
+                name="search"
+                label={t.search}
+                keypad="search"
+                placeholder={t.searchHint}
+                autoFocus={searchOpened}
+                onSubmitEditing={addOnlyMatch}
+              />
+            </Stack>
+            {(searchOpened || typed !== '') && (
+              <IconButton label={t.endSearch} icon={X} onPress={endSearch} />
+            )}
+          </Row>
+        )}
+        {hasGroups && !(phone && showsSearch) && (
+          <Row gap="xs">
+            {phone && <IconButton label={t.search} icon={Search} onPress={startSearch} />}
+            <GroupChips groups={groups} chosen={group} onChoose={chooseGroup} />
+          </Row>
+        )}
+      </Stack>
+      <Rule />
+      {shown[0]?.products.length ? (
+        <ProductGrid groups={shown} columns={columns} onAdd={add} />
+      ) : (
+        <Empty icon={SearchX} title={t.noMatch} />
+      )}
+      {!phone && !hasScreenKeyboard && (
+        <Stack padding="xs">
+          <Text size="caption" color="faded" align="center">
+            {t.shortcuts}
+          </Text>
+        </Stack>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,44 @@
+import type { Product } from '@einvoice/core/api/product';
+import { previewSale } from '@einvoice/core/invoices/sale';
+import { blankDraft, requestOf, type Draft } from '../draft';
+import { blankLine } from '../line-draft';
+import { rebase } from '../price-basis';
+import { addProduct, countsOf, steppedQuantity } from './products';
+
+const CANDY = { id: 'candy', name: 'Candy', price: 10, taxType: 'taxable', unit: null } as Product;
+
+const add = (draft: Draft, product = CANDY) => ({ ...draft, ...addProduct(draft, product) });
+const totalOf = (draft: Draft) =>
+  previewSale(requestOf(draft), { carrierCombinations: false }).sale.totalAmount;
+
+// No price before tax comes to 10.
+test('a business pays the menu price, whenever its tax ID is given', () => {
+  const rungUp = add(blankDraft());
+  expect(totalOf({ ...rungUp, type: 'B2B', ...rebase(rungUp, 'B2B', false) })).toBe(10);
+  expect(totalOf(add({ ...blankDraft(), type: 'B2B' }))).toBe(10);
+});
+
+test('a product adds just its price to a sale that is priced before tax', () => {
+  const items = [{ ...blankLine(), unitPrice: '999' }];
+  const draft: Draft = { ...blankDraft(), type: 'B2B', items };
+  expect(totalOf(add(draft))).toBe(totalOf(draft) + 10);
+});
+
+test('a typed amount is not taken for the product of that price', () => {
+  const draft = { ...blankDraft(), items: [{ ...blankLine(), unitPrice: '10' }] };
+  expect(totalOf(add(draft))).toBe(20);
+});
+
+test('two products of one name are counted apart', () => {
+  const draft = add(add(add(blankDraft()), { ...CANDY, id: 'other', taxType: 'exempt' }));
+  expect(countsOf(draft)).toEqual({ candy: 2, other: 1 });
+});
+
+test.each([
+  ['1.1', -1, '0.1'],
+  ['0.5', -1, null],
+  ['２', 1, '3'],
+  ['', 1, '1'],
+] as const)('a quantity of "%s" steps by %i to %s', (quantity, step, stepped) => {
+  expect(steppedQuantity({ ...blankLine(), quantity }, step)).toBe(stepped);
+});

@@ -1,0 +1,133 @@
+import { expect, test } from 'vitest';
+import { accessibilityFaults, openApp } from '../support/browser';
+import { button, choose, field, focusOn, scan, see, submit, type } from '../support/counter';
+
+const MENU = [
+  { name: '拿鐵', price: 105, group: '咖啡', unit: '杯' },
+  { name: '美式', price: 65, group: '咖啡' },
+  { name: 'Bagel', price: 55, group: '輕食', barcode: '1001' },
+  { name: 'Apple', price: 30, taxType: 'exempt', barcode: '4710088412345' },
+];
+
+async function openCounter(options = {}) {
+  const app = await openApp({ ...options, path: null });
+  for (const product of MENU) await app.shop.post('/v1/products', product);
+  return app;
+}
+
+const menuOf = (page) => page.getByRole('region', { name: 'Menu' });
+const tile = (page, name: string) => menuOf(page).getByRole('button', { name: `${name} $` });
+const tileNames = async (page) =>
+  (await tile(page, '').allInnerTexts()).map((shown) => shown.split('\n')[0]);
+const linesOf = ({ items }) => items.map((line) => `${line.description} ${line.quantity}`);
+
+test('on a phone, three products and a mobile barcode are three taps, a scan and Submit', async () => {
+  const { page, shop } = await openCounter();
+  await page.goto('/issue');
+  const before = await tile(page, 'Bagel').boundingBox();
+  for (const name of ['拿鐵', '美式', 'Bagel']) await tile(page, name).tap();
+  await scan(page, '/ABC+123');
+  expect(await tile(page, 'Bagel').boundingBox()).toEqual(before);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  expect(await submit(page, shop)).toMatchObject({
+    carrierCode: '/ABC+123',
+    totalAmount: 225,
+    payment: null,
+    items: [{ unit: '杯' }, { unit: null }, { unit: null }],
+  });
+
+  await button(page, 'Next sale').click();
+  await tile(page, '美式').dblclick();
+  await button(page, /^Sale and buyer/).click();
+  await choose(page, 'B2B');
+  await button(page, 'Back to the menu').click();
+  await button(page, 'Search the menu').click();
+  await page.getByRole('searchbox').fill('app');
+  await tile(page, 'Apple').tap();
+  await button(page, 'Submit').click();
+  await focusOn(page, 'Buyer tax ID');
+  await type(page, '04595252');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  expect(await submit(page, shop)).toMatchObject({ totalAmount: 160, exemptAmount: 30 });
+});
+
+test('on a tablet, the lines beside the menu are stepped, edited, discounted and typed', async () => {
+  const { page, shop } = await openCounter({ size: 'tablet' });
+  await page.goto('/issue');
+  await tile(page, 'Bagel').tap();
+  await button(page, 'One less Bagel').tap();
+  await see(page, 'NT$0');
+
+  await button(page, '咖啡').tap();
+  await expect.poll(() => tileNames(page)).toEqual(['拿鐵', '美式']);
+  await tile(page, '拿鐵').tap();
+  await tile(page, '美式').tap();
+  await button(page, 'One more 拿鐵').dblclick();
+  await button(page, 'One less 拿鐵').tap();
+  await button(page, /^Edit 美式/).tap();
+  await field(page, 'Unit price').fill('');
+  await button(page, /^Edit 美式/).tap();
+  await button(page, 'Submit').tap();
+  await focusOn(page, 'Unit price');
+  await type(page, '50');
+  await tile(page, '美式').tap();
+  await button(page, 'Add discount').tap();
+  await field(page, 'Unit price').fill('5');
+  await button(page, 'Add line').tap();
+  await field(page, 'Description').fill('Bag');
+  await field(page, 'Unit price').fill('2');
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  const { items } = await submit(page, shop);
+  expect(items.map(({ amount }) => amount)).toEqual([210, 50, 65, -5, 2]);
+});
+
+test('a scanner adds products, and an unknown code is neither a price nor a donation', async () => {
+  const { page, shop } = await openCounter({ size: 'desktop' });
+  await page.goto('/issue');
+  await focusOn(page, 'Unit price');
+  await scan(page, '1002');
+  await scan(page, '1001');
+  await see(page, '1002 is not on the menu');
+  await page.keyboard.press('F3');
+  await focusOn(page, 'Search the menu');
+  await scan(page, '1001');
+  await type(page, 'app\n');
+  const first = await submit(page, shop);
+  expect(linesOf(first)).toEqual(['Bagel 2', 'Apple 1']);
+  expect(first).toMatchObject({ totalAmount: 140, donationCode: null });
+
+  await scan(page, '4710088412345');
+  await scan(page, '1001');
+  await scan(page, '919');
+  await button(page, 'Use as a donation code').click();
+  const second = await submit(page, shop);
+  expect(linesOf(second)).toEqual(['Apple 1', 'Bagel 1']);
+  expect(second.donationCode).toBe('919');
+
+  await scan(page, '2718');
+  await see(page, '2718 is not on the menu');
+  await choose(page, 'Donation');
+  await scan(page, '8999');
+  await scan(page, '1001');
+  await scan(page, '1002');
+  expect(await submit(page, shop)).toMatchObject({ donationCode: '8999', totalAmount: 55 });
+});
+
+test('a changed menu moves no button in mid-sale, and shows for the next', async () => {
+  const { page, shop } = await openCounter({ size: 'tablet' });
+  await page.clock.install();
+  await page.goto('/issue');
+  await tile(page, '拿鐵').tap();
+  await shop.post('/v1/products', { name: 'Mocha', price: 120, group: '咖啡', barcode: '2001' });
+  await Promise.all([page.waitForResponse('**/v1/products'), page.clock.fastForward(61_000)]);
+  await tile(page, '美式').tap();
+  await see(page, 'NT$170');
+  await scan(page, '2001');
+  await see(page, 'NT$290');
+  expect(await tile(page, 'Mocha').count()).toBe(0);
+
+  await submit(page, shop);
+  await button(page, 'Next sale').click();
+  await tile(page, 'Mocha').waitFor();
+});
