@@ -44,7 +44,7 @@ test.for([
 
 /** Where each dialog of the demo is, and the button that opens it. */
 const DIALOGS = [
-  ['/', [/^Today/, /^Period:/, 'Scan a proof']],
+  ['/', [/^Period:/, /^Day:/, /^Amount:/, /^Till:/, 'Scan a proof']],
   ['/invoices/sample-10', ['Void', 'Void and reissue']],
   ['/allowances/sample-5-allowance', ['View slip', 'Void']],
   ['/day-close', [/^Day:/]],

@@ -7,6 +7,7 @@ import { Loading } from '../ui';
  */
 export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
+  meanwhile: ReactNode = <Loading />,
 ): ComponentType<Props> {
   let loaded: { Component?: ComponentType<Props>; error?: Error } = {};
   const loadOnce = async (): Promise<typeof loaded> =>
@@ -16,6 +17,6 @@ export function onDemand<Props extends object>(
     const [{ Component, error }, setOutcome] = useState(loaded);
     useEffect(() => void loadOnce().then(setOutcome, (error: Error) => setOutcome({ error })), []);
     if (error) throw error;
-    return Component ? <Component {...props} /> : <Loading />;
+    return Component ? <Component {...props} /> : meanwhile;
   };
 }

@@ -17,7 +17,7 @@ export { PagedList } from './PagedList';
 export { ReasonDialog } from './ReasonDialog';
 export { Rule } from './Rule';
 export { Segmented } from './Segmented';
-export { Select } from './Select';
+export { Choices, FilterChip, Select } from './Select';
 export { Split } from './Split';
 export { Row, Stack } from './Stack';
 export { Empty, Failed, Loaded, Loading } from './states';

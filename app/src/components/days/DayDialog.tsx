@@ -18,7 +18,7 @@ import {
   Text,
   useColors,
 } from '../../ui';
-import { monthAfter, monthBefore, monthOf, weeksOf } from './calendar';
+import { dayOfMonth, monthAfter, monthBefore, monthOf, weeksOf } from './calendar';
 import { dayTexts } from './texts';
 
 interface DayChoice {
@@ -62,7 +62,7 @@ export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialo
           onPress={() => setMonth(monthBefore)}
         />
         <Text bold aria-live="polite">
-          {t.month(Number(month.slice(0, 4)), Number(month.slice(5)))}
+          {t.month(month)}
         </Text>
         <IconButton
           repeatable
@@ -85,7 +85,7 @@ function Month({ month, value, onChoose }: DayChoice & { month: string }): React
   const day = (date: string): ReactNode => (
     <Tappable
       key={date}
-      aria-label={date}
+      aria-label={t.inFull(t.month(month), dayOfMonth(date))}
       aria-pressed={date === value}
       disabled={date > today}
       fill={date === value ? 'ink' : undefined}
@@ -93,7 +93,7 @@ function Month({ month, value, onChoose }: DayChoice & { month: string }): React
       onPress={() => onChoose(date)}
     >
       <Figure align="center" color={date === value ? 'paper' : 'ink'} maxFontSizeMultiplier={1.5}>
-        {Number(date.slice(8))}
+        {dayOfMonth(date)}
       </Figure>
     </Tappable>
   );

@@ -5,6 +5,8 @@ import { addDays, isDate, westernYear } from '@einvoice/core/time';
 
 export const monthOf = (date: string): string => date.slice(0, 7);
 
+export const dayOfMonth = (date: string): number => Number(date.slice(8));
+
 export const monthBefore = (month: string): string => monthOf(addDays(`${month}-01`, -1));
 
 export const monthAfter = (month: string): string => monthOf(addDays(`${month}-01`, 31));

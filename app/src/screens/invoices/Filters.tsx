@@ -1,26 +1,36 @@
 import { INVOICE_TYPES } from '@einvoice/core/api/invoice';
 import { MESSAGE_STATES } from '@einvoice/core/api/message';
 import { DOCUMENT_STATUSES } from '@einvoice/core/api/terms';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { onDemand } from '../../components/on-demand';
 import { usePeriodOptions } from '../../components/period-options';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../queries/health';
-import { ChipRow, optionsOf, Select, ToggleChip } from '../../ui';
-import { ALL_PERIODS, periodShown, type Filter } from './filter';
+import { ChipRow, FilterChip, optionsOf, Select, ToggleChip } from '../../ui';
+import {
+  ALL_PERIODS,
+  amountsLabel,
+  daysLabel,
+  inPeriod,
+  periodShown,
+  type FilterProps,
+} from './filter';
+import type { FilterName } from './FilterDialog';
 import { listTexts } from './list-texts';
 
-export interface FilterProps {
-  filter: Filter;
-  onFilter: (change: Filter) => void;
-}
+const FilterDialog = onDemand(async () => (await import('./FilterDialog')).FilterDialog, null);
 
 export function Filters({ filter, onFilter }: FilterProps): ReactNode {
   const t = useTexts(listTexts);
   const words = useWords();
   const { currentPeriod } = useHealth();
   const periods = usePeriodOptions();
+  const [open, setOpen] = useState<FilterName | null>(null);
 
   const all = { value: undefined, label: words.all };
+  const chip = (name: FilterName, chosen: string | undefined): ReactNode => (
+    <FilterChip label={t[name]} chosen={chosen} onPress={() => setOpen(name)} />
+  );
 
   return (
     <ChipRow label={t.filters}>
@@ -29,8 +39,11 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
         label={t.period}
         options={[{ value: ALL_PERIODS, label: t.allPeriods }, ...periods]}
         value={periodShown(filter, currentPeriod)}
-        onChange={(period) => onFilter({ period })}
+        onChange={(period) => onFilter(inPeriod(period))}
       />
+      {chip('day', daysLabel(filter))}
+      {chip('amount', amountsLabel(filter))}
+      {chip('till', filter.issuedBy)}
       <Select
         filter
         label={t.status}
@@ -57,6 +70,15 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
         value={filter.awaitingPrint}
         onChange={(awaitingPrint) => onFilter({ awaitingPrint })}
       />
+      {open && (
+        <FilterDialog
+          name={open}
+          title={t[open]}
+          filter={filter}
+          onFilter={onFilter}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </ChipRow>
   );
 }

@@ -14,8 +14,17 @@ import { useInvoiceList } from '../../queries/invoice-list';
 import { useSavedPage } from '../../queries/saved-page';
 import { Button, Empty, formatTime, Notice, PagedList, Rule, Stack } from '../../ui';
 import { useCounterKeys } from './counter-keys';
-import { isNarrowed, queryOf, type Filter } from './filter';
-import { Filters, type FilterProps } from './Filters';
+import {
+  ALL_PERIODS,
+  cleared,
+  inPeriod,
+  isNarrowed,
+  mayBeElsewhere,
+  queryOf,
+  type FilterProps,
+} from './filter';
+import { FilterBar } from './FilterBar';
+import { Filters } from './Filters';
 import { InvoiceRow } from './InvoiceRow';
 import { listTexts } from './list-texts';
 import { SearchField } from './SearchField';
@@ -109,20 +118,22 @@ function LiveInvoices({
               {issueButton}
             </Empty>
           ) : (
-            <NoMatch filter={filter} onFilter={onFilter} />
+            <NoMatch filter={asked} onFilter={onFilter} />
           )
         }
       />
+      {!usual && !saved && <FilterBar asked={asked} onClear={() => onFilter(cleared(filter))} />}
     </Screen>
   );
 }
 
 function NoMatch({ filter, onFilter }: FilterProps): ReactNode {
   const t = useTexts(listTexts);
-  const cleared: Filter = Object.fromEntries(Object.keys(filter).map((name) => [name, undefined]));
   return (
-    <Empty icon={SearchX} title={t.noMatch}>
-      <Button label={t.clearFilters} onPress={() => onFilter(cleared)} />
+    <Empty icon={SearchX} title={t.noMatch} text={filter.q ? t.searchFinds : undefined}>
+      {mayBeElsewhere(filter) && (
+        <Button label={t.searchAllPeriods} onPress={() => onFilter(inPeriod(ALL_PERIODS))} />
+      )}
     </Empty>
   );
 }

@@ -4,7 +4,7 @@ import { onDemand } from '../../components/on-demand';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Empty, Split, useLayout } from '../../ui';
-import type { FilterProps } from './Filters';
+import type { FilterProps } from './filter';
 import { InvoiceList } from './InvoiceList';
 import { listTexts } from './list-texts';
 

@@ -5,8 +5,11 @@ import { useTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { useSettled } from '../../keyboard/settled';
-import type { FilterProps } from './Filters';
+import type { FilterProps } from './filter';
 import { listTexts } from './list-texts';
+
+// An input method shows Zhuyin symbols in the field until they make a character.
+const HALF_SPELT = /[ㄅ-ㄩ][ˊˇˋ˙]?$/;
 
 interface SearchFieldProps extends FilterProps {
   onCode: (code: string) => boolean;
@@ -24,12 +27,21 @@ export function SearchField({ filter: { q = '' }, onFilter, onCode }: SearchFiel
     if (q !== settled) setTyped(q);
   }
 
-  const search = useEffectEvent(() => settled !== q && onFilter({ q: settled || undefined }));
-  useEffect(() => void search(), [settled]);
+  function search(text: string): void {
+    if (text !== q) onFilter({ q: text.trim() ? text : undefined });
+  }
+  const searchSettled = useEffectEvent(() => HALF_SPELT.test(settled) || search(settled));
+  useEffect(() => void searchSettled(), [settled]);
 
   function take(code: string, before: string): boolean {
-    // Digits that went into this field are an order's number, though a donation code looks the same.
-    if (typed !== before && kindOfCode(code) === 'donation') return false;
+    // A code that went into this field is looked for, and starts no sale.
+    const kind = typed !== before && kindOfCode(code);
+    // Digits may also be an order's number, or the keys of a Chinese character.
+    if (kind === 'donation') return false;
+    if (kind) {
+      setTyped(code);
+      return true;
+    }
     const taken = onCode(code);
     if (taken) setTyped(before);
     return taken;
@@ -44,7 +56,7 @@ export function SearchField({ filter: { q = '' }, onFilter, onCode }: SearchFiel
       placeholder={t.searchHint}
       value={typed}
       onChangeText={setTyped}
-      onSubmitEditing={() => take(typed, '')}
+      onSubmitEditing={() => take(typed, '') || search(typed)}
       trailing={<ScanButton label={t.scanProof} onCode={onCode} />}
     />
   );
