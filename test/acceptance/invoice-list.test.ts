@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, see, seeValue } from '../support/counter';
+import { button, choose, field, scan, see, seeValue } from '../support/counter';
+import { confirm } from '../support/office';
 import { line, sale } from '../support/shop';
 
 const numbers = async (page) =>
@@ -46,7 +47,114 @@ test('filters and search narrow the list, and survive a reload', async () => {
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
-test("another till's sales and verdicts appear by themselves, with today's total by till", async () => {
+test('a sale is found by its day, amount and till, and the tab leads back to it', async () => {
+  const { page, shop } = await openApp({ now: '2026-12-30T10:00:00+08:00', path: null });
+  const kiosk = { authorization: `Bearer ${await shop.addKey('kiosk', 'cashier')}` };
+  await shop.call('POST', '/v1/invoices', sale({ items: [line(1200)] }), kiosk);
+  await shop.issue({ items: [line(1200)] });
+  await shop.issue({ items: [line(300)] });
+  await shop.issue();
+  shop.setTime('2027-01-02T10:00:00+08:00');
+  await shop.addTrack({ prefix: 'CD' });
+  await shop.issue();
+  await page.goto('/');
+
+  await button(page, /^Amount:/).click();
+  await field(page, 'Total with tax').fill('12.5');
+  await page.keyboard.press('Enter');
+  await see(page, 'Whole dollars, from 1');
+  await field(page, 'Total with tax').fill('1,200');
+  await page.keyboard.press('Enter');
+  await button(page, 'Look in all periods').click();
+  await expectRows(page, ['AB10000001', 'AB10000000']);
+
+  await button(page, /^Amount:/).click();
+  await choose(page, 'A range');
+  await field(page, 'At most').fill('200');
+  await confirm(page, 'Apply');
+  await see(page, 'Less than the lower amount');
+  await field(page, 'At least').fill('200');
+  await field(page, 'At most').clear();
+  await confirm(page, 'Apply');
+  await button(page, /^Day:/).click();
+  expect(await button(page, '3 January 2027').isDisabled()).toBe(true);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await button(page, 'Previous month').click();
+  await button(page, '30 December 2026').click();
+  await expectRows(page, ['AB10000002', 'AB10000001', 'AB10000000']);
+  await button(page, /^Till:/).click();
+  await choose(page, 'kiosk');
+  await page.getByRole('searchbox').fill('AB');
+  const summary = 'Only “AB” · 2026-12-30 · ≥ NT$200 · kiosk';
+  await see(page, summary);
+
+  await button(page, /^AB10000000/).click();
+  await seeValue(page, 'Till', 'kiosk');
+  await page.getByRole('link', { name: 'Invoices' }).click();
+  await see(page, summary);
+  await page.reload();
+  await see(page, summary);
+  await expectRows(page, ['AB10000000']);
+  await button(page, 'Clear filters').click();
+  await expectRows(page, ['CD10000000']);
+  expect(await button(page, 'Clear filters').count()).toBe(0);
+});
+
+test('search finds a carrier, an e-mail address, and a name typed through an input method', async () => {
+  const { page, shop } = await openApp({ size: 'desktop', path: null });
+  await shop.issue({
+    type: 'B2B',
+    buyerTaxId: '04595252',
+    buyerName: '大同設計有限公司',
+    buyerEmail: 'ap@example.com, amy@example.com',
+    buyerAddress: '台北市中山北路三段22號',
+    items: [line(800, { quantity: 3, unit: '小時' })],
+    payment: 'card',
+    issuedAt: '2027-01-12',
+  });
+  await shop.issue({ carrierCode: '/ABC+123' });
+  await page.goto('/');
+  const search = page.getByRole('searchbox');
+  const sought = () => new URL(page.url()).searchParams.get('q');
+
+  await search.click();
+  await scan(page, '/ABC+123');
+  await expectRows(page, ['AB10000001']);
+  await search.fill('amy@');
+  await expectRows(page, ['AB10000000']);
+  await search.fill('nobody');
+  await see(page, /buyer’s name, e-mail address or carrier code/);
+  await search.clear();
+  await expect.poll(sought).toBeNull();
+
+  const inputMethod = await page.context().newCDPSession(page);
+  const compose = (text: string) =>
+    inputMethod.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  await compose('ㄉㄚ');
+  await compose('大');
+  await expect.poll(sought).toBe('大');
+  await compose('大ㄊㄨㄥ');
+  // Longer than the pause after which typed text is looked for.
+  await page.waitForTimeout(400);
+  expect(sought()).toBe('大');
+  await page.keyboard.insertText('大同');
+  await expect.poll(sought).toBe('大同');
+  await expectRows(page, ['AB10000000']);
+
+  await button(page, /^AB10000000/).click();
+  await seeValue(page, 'Buyer address', '台北市中山北路三段22號');
+  await seeValue(page, 'Payment', 'Card');
+  await see(page, '3 小時 × 800');
+  await see(page, 'It bears an earlier date. It was issued on 2027-01-15 10:00.');
+  await button(page, 'Issue again').click();
+  await expect.poll(() => field(page, 'Buyer tax ID').inputValue()).toBe('04595252');
+});
+
+test("another till's sales and verdicts appear by themselves, and today's total leads to its close", async () => {
   const { page, shop } = await openApp();
   await see(page, 'No invoices this period');
   const till = { authorization: `Bearer ${await shop.addKey('kiosk', 'cashier')}` };
@@ -57,8 +165,7 @@ test("another till's sales and verdicts appear by themselves, with today's total
   await button(page, /^AB10000000.*Uploaded/).waitFor();
 
   await button(page, /^Today.*2 invoices.*NT\$135/).click();
-  await seeValue(page, 'kiosk', 'NT$30');
-  await seeValue(page, 'owner', 'NT$105');
+  await button(page, /^Day: 2027-01-15 \(Today\)/).waitFor();
 });
 
 test('far down a long list, only the rows in view are read again', async () => {

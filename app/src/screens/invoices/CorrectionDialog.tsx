@@ -1,8 +1,10 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
+import { ReturnNotice } from '../../components/ReturnNotice';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useHealth } from '../../queries/health';
 import { useCorrectInvoice } from '../../queries/invoices';
 import { useReachable } from '../../state';
 import { formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
@@ -21,7 +23,10 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const words = useWords();
   const navigation = useAppNavigation();
   const offline = !useReachable();
-  const { id } = invoice;
+  const { currentPeriod } = useHealth();
+  const { id, period } = invoice;
+  const late = period < currentPeriod;
+  const total = formatMoney(invoice.totalAmount);
 
   function resultOf({ transmission, voidTransmission }: Invoice): string {
     if (kind === 'annul') return t.annulQueued;
@@ -49,8 +54,15 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
       onConfirm={correct.run}
       onClose={onClose}
     >
-      <ValueRow bold figure label={invoice.number} value={formatMoney(invoice.totalAmount)} />
+      <ValueRow bold figure label={invoice.number} value={total} />
       <Text>{t.consequences[kind]}</Text>
+      {late && kind === 'reissue' && <Text>{t.reissuedToday(words.period(currentPeriod))}</Text>}
+      {late && (
+        <ReturnNotice
+          period={period}
+          title={t.leavesReturn(total, formatMoney(invoice.taxAmount))}
+        />
+      )}
       {kind !== 'annul' && invoice.printProof && <Notice tone="warn" text={t.takePaperBack} />}
       {offline && <Notice tone="bad" text={words.unreachable} />}
     </ReasonDialog>

@@ -22,9 +22,8 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const [open, setOpen] = useState<Correction | null>(null);
   const cashier = useCan('cashier');
   const terms = useVoidTerms(invoice.period);
-  const canVoid = cashier && !voidObstacle(invoice, serverTime, terms);
-  const canIssueAgain = cashier && invoice.status === 'voided';
-  const canRefund = cashier && !allowanceObstacle(invoice) && hasRemainder(invoice);
+  const canVoid = !voidObstacle(invoice, serverTime, terms);
+  const canRefund = !allowanceObstacle(invoice) && hasRemainder(invoice);
   const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);
 
   const button = (kind: Correction): ReactNode => (
@@ -39,19 +38,15 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
 
   return (
     <>
-      {(canVoid || canIssueAgain || canRefund || canAnnul) && (
+      {cashier && (
         <Card>
           <Row wrap>
-            {canVoid && button('void')}
-            {canVoid && button('reissue')}
-            {canIssueAgain && (
-              <Button
-                grow
-                label={t.issueAgain}
-                disabled={offline}
-                onPress={() => navigation.navigate('Issue', { from: invoice.id }, { pop: true })}
-              />
-            )}
+            <Button
+              grow
+              label={t.issueAgain}
+              disabled={offline}
+              onPress={() => navigation.navigate('Issue', { from: invoice.id }, { pop: true })}
+            />
             {canRefund && (
               <Button
                 grow
@@ -60,8 +55,14 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
                 onPress={() => navigation.navigate('Refund', { id: invoice.id })}
               />
             )}
-            {canAnnul && button('annul')}
           </Row>
+          {(canVoid || canAnnul) && (
+            <Row wrap>
+              {canVoid && button('void')}
+              {canVoid && button('reissue')}
+              {canAnnul && button('annul')}
+            </Row>
+          )}
           {offline && <FieldNote hint={words.unreachable} />}
         </Card>
       )}

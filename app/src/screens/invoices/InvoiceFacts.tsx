@@ -1,9 +1,10 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { awaitsPrint } from '@einvoice/core/invoices/issuing';
+import { taiwanDate } from '@einvoice/core/time';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { formatDateTime, Stack, ValueRow } from '../../ui';
+import { FieldNote, formatDateTime, Stack, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 
 function paperState(invoice: Invoice): 'printed' | 'waiting' | 'none' {
@@ -11,20 +12,29 @@ function paperState(invoice: Invoice): 'printed' | 'waiting' | 'none' {
   return awaitsPrint(invoice) ? 'waiting' : 'none';
 }
 
+/** When it was really issued, if that was on a later day than it bears. */
+function backdatedOn({ events, issuedAt }: Invoice): string | null {
+  const { at = issuedAt } = events.find(({ subject }) => subject === 'invoice') ?? {};
+  return taiwanDate(at) > taiwanDate(issuedAt) ? at : null;
+}
+
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
   const term = useTexts(terms);
   const words = useWords();
-  const { customsClearance, zeroTaxReason } = invoice;
+  const { customsClearance, zeroTaxReason, payment } = invoice;
+  const reallyAt = backdatedOn(invoice);
   return (
     <Stack gap="xs">
       <Fact label={t.voidReason} value={invoice.voidReason} />
       <Fact figure label={t.issuedAt} value={formatDateTime(invoice.issuedAt)} />
+      {reallyAt !== null && <FieldNote hint={t.backdated(formatDateTime(reallyAt))} />}
       <Fact figure label={t.randomCode} value={invoice.randomCode} />
       <Fact label={t.type} value={words.invoiceType[invoice.type]} />
       <Fact figure label={term.buyerTaxId} value={invoice.buyerTaxId} />
       <Fact label={term.buyerName} value={invoice.buyerName} />
-      <Fact label={term.buyerEmail} value={invoice.buyerEmail} />
+      <Fact label={term.buyerEmail} value={invoice.buyerEmail?.replace(/,\s*/g, '\n') ?? null} />
+      <Fact label={term.buyerAddress} value={invoice.buyerAddress} />
       <Fact label={t.carrier} value={words.carrier[invoice.carrierType]} />
       <Fact figure label={term.carrierCode} value={invoice.carrierCode} />
       <Fact figure label={term.donationCode} value={invoice.donationCode} />
@@ -42,7 +52,8 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
         label={term.zeroTaxReason}
         value={zeroTaxReason && term.zeroTaxReasons[zeroTaxReason]}
       />
-      <Fact figure label={t.orderId} value={invoice.orderId} />
+      <Fact figure label={term.orderId} value={invoice.orderId} />
+      <Fact label={term.payment} value={payment && term.payments[payment]} />
       <Fact label={term.remark} value={invoice.remark} />
       <Fact label={t.issuedBy} value={invoice.issuedBy} />
     </Stack>
