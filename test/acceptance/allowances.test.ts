@@ -23,8 +23,8 @@ async function refundLattes(page, quantity: string) {
   await field(page, 'Quantity').fill(quantity);
 }
 
-async function refundCake(shop) {
-  const { id } = await shop.issue(SALE);
+async function refundCake(shop, buyer = {}) {
+  const { id } = await shop.issue({ ...buyer, ...SALE });
   return shop.post(`/v1/invoices/${id}/allowances`, { items: [{ seq: 2, amount: 210 }] });
 }
 
@@ -149,9 +149,9 @@ test('an app that is closed before the reply shows the allowance before it offer
   expect(await button(page, /^Give allowance ·/).count()).toBe(0);
 });
 
-test('the slip is viewed, saved, and printed on the chosen printer', async () => {
+test('the slip and the A4 form are viewed and saved, and the slip goes to the chosen printer', async () => {
   const { page, shop, printer } = await openApp({ size: 'desktop', path: '/settings' });
-  const { number } = await refundCake(shop);
+  const { number } = await refundCake(shop, BUSINESS);
   await button(page, /^Printer/).click();
   await choose(page, 'counter');
   await page.getByRole('link', { name: 'Allowances' }).click();
@@ -167,6 +167,13 @@ test('the slip is viewed, saved, and printed on the chosen printer', async () =>
   const { name, bytes } = await download(page, 'Save PDF');
   expect(name).toBe(`${number}-slip.pdf`);
   expect(await pdfText(bytes)).toContain(number);
+
+  await button(page, 'Close').click();
+  await button(page, 'A4 form').click();
+  await page.getByRole('img', { name: 'A4 form' }).locator('img').first().waitFor();
+  const form = await download(page, 'Save PDF');
+  expect(form.name).toBe(`${number}-a4.pdf`);
+  expect(await pdfText(form.bytes)).toContain(BUSINESS.buyerTaxId);
 });
 
 test('voiding an earlier period’s allowance warns that its return changes', async () => {

@@ -98,7 +98,7 @@ test('what the platform lacks is resent, or abandoned after a warning and issued
   await choose(page, 'It is not there');
   await button(page, 'Abandon instead…').click();
   await see(page, /sales of .*105 leave the return for Jan–Feb 2027/);
-  await see(page, /it will need correcting/);
+  await see(page, /^This changes the tax return for Jan–Feb 2027/);
   await field(page, 'Note').fill('已到平台查詢');
   expect(await accessibilityFaults(page)).toEqual([]);
   await confirm(page, 'Abandon and void');

@@ -43,11 +43,21 @@ export function useVoidAllowance(id: string, onDone: () => void): Action<string>
   return useAction((reason, key) => backend.voidAllowance({ id, body: { reason }, key }), onDone);
 }
 
-export const useSlipPreview = (id: string): UseQueryResult<NamedFile> =>
-  useServerQuery(['slip', id], (backend) => backend.getAllowancesSlipPdf({ id }), {
-    gcTime: 0,
+/** Only its invoice knows the buyer. False until that has been read. */
+export const useIsForBusiness = ({ invoiceId: id }: Allowance): boolean =>
+  useServerQuery(['invoice-type', id], async (backend) => (await backend.getInvoice({ id })).type, {
     staleTime: 'static',
-  });
+  }).data === 'B2B';
+
+export const useSlipPreview = (id: string, file: AllowanceFile): UseQueryResult<NamedFile> =>
+  useServerQuery(
+    ['slip', id, file],
+    (backend) => backend[fileAt(`/allowances/:id/${file}`)]({ id }),
+    {
+      gcTime: 0,
+      staleTime: 'static',
+    },
+  );
 
 /** Hands a file of the slip to the device's save or share dialog. */
 export function useDeliverSlip({ id, number }: Allowance): Action<[AllowanceFile, Device['save']]> {

@@ -50,6 +50,8 @@ interface DialogProps {
   onClose: () => void;
   /** Only for dialogs in which nothing is typed. */
   closeOnBackdrop?: boolean;
+  /** For a page of A4. */
+  wide?: boolean;
   /** Buttons, which stay in view while the content scrolls. */
   actions?: ReactNode;
   children: ReactNode;
@@ -60,6 +62,7 @@ export function Dialog({
   title,
   onClose,
   closeOnBackdrop,
+  wide,
   actions,
   children,
 }: DialogProps): ReactNode {
@@ -89,6 +92,7 @@ export function Dialog({
           style={[
             styles.sheet,
             margins,
+            wide && { maxWidth: sizes.wide },
             { backgroundColor: colors.paper, borderColor: colors.rule },
           ]}
         >

@@ -3,9 +3,9 @@ import { MAX_NOTE_LENGTH } from '@einvoice/core/transmission/settlement';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useHealth } from '../../queries/health';
 import { useDocument, useSettleMessage, type Document } from '../../queries/messages';
-import { formatMoney, Notice, ReasonDialog, SwitchRow, Text, toast, ValueRow } from '../../ui';
+import { formatMoney, ReasonDialog, SwitchRow, Text, toast, ValueRow } from '../../ui';
+import { ReturnNotice } from '../ReturnNotice';
 import { remedyTexts } from './remedy-texts';
 
 interface AbandonDialogProps {
@@ -54,18 +54,13 @@ interface EffectProps {
 function Effect({ document, kind }: EffectProps): ReactNode {
   const t = useTexts(remedyTexts);
   const words = useWords();
-  const { currentPeriod } = useHealth();
   const { number, period, status } = document;
   const amount = formatMoney(document.totalAmount);
   return (
     <>
       <ValueRow bold figure label={number} value={amount} />
       {status === 'issued' && (
-        <Notice
-          tone={period === currentPeriod ? 'warn' : 'bad'}
-          title={t.leavesReturn[kind](amount, words.period(period))}
-          text={period === currentPeriod ? undefined : t.periodOver}
-        />
+        <ReturnNotice period={period} title={t.leavesReturn[kind](amount, words.period(period))} />
       )}
       <Text size="caption" color="faded">
         {t.ifAcceptedLater}

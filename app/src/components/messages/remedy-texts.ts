@@ -46,7 +46,6 @@ export const remedyTexts = defineTexts({
       allowance: (amount: string, period: string) =>
         `The allowance is voided, and its refund of ${amount} leaves the return for ${period}.`,
     },
-    periodOver: 'That period is over. If its return has been filed, it will need correcting.',
     ifAcceptedLater:
       'This cannot be undone. If the platform accepts it later, the server voids it there and alerts you.',
     issueAgain: 'Then issue the sale again',
@@ -85,7 +84,6 @@ export const remedyTexts = defineTexts({
       invoice: (amount, period) => `這張發票會作廢，${period}申報的銷售金額將減少 ${amount}。`,
       allowance: (amount, period) => `這張折讓單會作廢，${period}申報的折讓金額將減少 ${amount}。`,
     },
-    periodOver: '該期已經結束，若已完成申報，須辦理更正。',
     ifAcceptedLater: '這個動作無法復原。平台之後若收下這筆資料，伺服器會自動送出作廢並提醒您。',
     issueAgain: '接著重新開立這筆交易',
   },

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { MessageRow } from '../../components/messages/MessageRow';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAllowance } from '../../queries/allowances';
+import { useAllowance, useIsForBusiness } from '../../queries/allowances';
 import { useCan, useHealth } from '../../queries/health';
 import { useAllowanceMessages } from '../../queries/messages';
 import { useVoidTerms } from '../../queries/periods';
@@ -74,7 +74,8 @@ function Actions({ allowance }: { allowance: Allowance }): ReactNode {
   const { serverTime } = useHealth();
   const canWrite = useCan('cashier');
   const obstacle = allowanceVoidObstacle(allowance, serverTime, useVoidTerms(allowance.period));
-  const [open, setOpen] = useState<'slip' | 'void' | null>(null);
+  const forBusiness = useIsForBusiness(allowance);
+  const [open, setOpen] = useState<'slip' | 'a4' | 'void' | null>(null);
   const close = (): void => setOpen(null);
   return (
     <>
@@ -84,6 +85,7 @@ function Actions({ allowance }: { allowance: Allowance }): ReactNode {
       <PrintSlip slip={allowanceSlip(allowance.id)} label={t.print} />
       <Row wrap>
         <Button grow label={t.view} onPress={() => setOpen('slip')} />
+        {forBusiness && <Button grow label={t.a4} onPress={() => setOpen('a4')} />}
         {canWrite && !obstacle && (
           <Button
             grow
@@ -94,7 +96,9 @@ function Actions({ allowance }: { allowance: Allowance }): ReactNode {
           />
         )}
       </Row>
-      {open === 'slip' && <SlipDialog allowance={allowance} onClose={close} />}
+      {(open === 'slip' || open === 'a4') && (
+        <SlipDialog allowance={allowance} paper={open} onClose={close} />
+      )}
       {open === 'void' && <VoidAllowanceDialog allowance={allowance} onClose={close} />}
     </>
   );

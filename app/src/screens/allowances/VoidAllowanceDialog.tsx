@@ -1,12 +1,10 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import { isFiled } from '@einvoice/core/deadline';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
-import { useTexts, useWords } from '../../i18n';
+import { ReturnNotice } from '../../components/ReturnNotice';
+import { useTexts } from '../../i18n';
 import { useVoidAllowance } from '../../queries/allowances';
-import { useHealth } from '../../queries/health';
-import { useVoidTerms } from '../../queries/periods';
-import { Notice, ReasonDialog, Text, toast } from '../../ui';
+import { ReasonDialog, Text, toast } from '../../ui';
 import { texts } from './texts';
 
 interface VoidAllowanceDialogProps {
@@ -16,14 +14,7 @@ interface VoidAllowanceDialogProps {
 
 export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogProps): ReactNode {
   const t = useTexts(texts);
-  const words = useWords();
-  const { currentPeriod, serverTime } = useHealth();
-  const { id, period } = allowance;
-  const { filedAt } = useVoidTerms(period);
-  const warning = isFiled(period, filedAt, serverTime)
-    ? t.voidNeedsCorrection
-    : t.voidChangesReturn;
-  const voiding = useVoidAllowance(id, () => {
+  const voiding = useVoidAllowance(allowance.id, () => {
     toast(t.voided);
     onClose();
   });
@@ -39,7 +30,7 @@ export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogP
       onClose={onClose}
     >
       <Text>{t.voidText}</Text>
-      {period < currentPeriod && <Notice tone="warn" text={warning(words.period(period))} />}
+      <ReturnNotice period={allowance.period} />
     </ReasonDialog>
   );
 }
