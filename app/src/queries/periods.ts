@@ -1,3 +1,4 @@
+import type { ExportFile, ExportRange } from '@einvoice/core/api/export';
 import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
 import type { VoidTerms } from '@einvoice/core/invoices/voiding';
 import { addPeriods } from '@einvoice/core/period';
@@ -22,7 +23,9 @@ export function useVoidTerms(period: string): VoidTerms {
   const { data } = useServerQuery(['period', period], (backend) => backend.getPeriod({ period }), {
     enabled: period === addPeriods(currentPeriod, -1),
   });
-  return { role, voidUntil: features.voidUntil, filedAt: data?.filedAt ?? null };
+  // A late void is offered only once the period is known not to be filed.
+  const voidUntil = data ? features.voidUntil : 'period_end';
+  return { role, voidUntil, filedAt: data?.filedAt ?? null };
 }
 
 export function useClosePeriod(period: string, onDone: () => void): Action {
@@ -30,15 +33,43 @@ export function useClosePeriod(period: string, onDone: () => void): Action {
   return useAction(() => backend.closePeriod({ period }), onDone);
 }
 
+/** For `ConfirmButton`s, which make actions of them. */
+export function useFiling(period: string): Record<'mark' | 'unmark', () => Promise<PeriodReport>> {
+  const backend = useBackend();
+  return {
+    mark: () => backend.markFiled({ period }),
+    unmark: () => backend.unmarkFiled({ period }),
+  };
+}
+
+/** It runs with the count of changes that the administrator has seen. */
+export function useAcknowledgeChanges(
+  period: string,
+  onDone: (report: PeriodReport) => void,
+): Action<number> {
+  const backend = useBackend();
+  return useAction((count) => backend.acknowledgeChanges({ period, body: { count } }), onDone);
+}
+
+type Export = { file: PeriodFile; period: string } | { file: ExportFile; days: ExportRange };
+
 /** `savedAs` is the file's name, once the device has taken it. */
-export function useSavePeriodFile(period: string): Action<PeriodFile> & { savedAs: string | null } {
+export function useSaveExport(): Action<Export> & { savedAs: string | null } {
   const backend = useBackend();
   const device = useDevice();
   const [savedAs, setSavedAs] = useState<string | null>(null);
-  const save = useAction(async (name: PeriodFile) => {
+  const save = useAction(async (asked: Export) => {
     setSavedAs(null);
-    const file = await backend[fileAt(`/periods/:period/${name}`)]({ period });
+    const file = await ('period' in asked
+      ? backend[fileAt(`/periods/:period/${asked.file}`)]({ period: asked.period })
+      : backend[fileAt(`/exports/${asked.file}`)]({ query: asked.days }));
     if ((await device.save(file)) === 'done') setSavedAs(file.name);
   });
-  return { ...save, savedAs };
+
+  function reset(): void {
+    setSavedAs(null);
+    if (!save.busy) save.reset();
+  }
+
+  return { ...save, savedAs, reset };
 }

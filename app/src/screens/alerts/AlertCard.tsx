@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Deadline } from '../../components/Deadline';
 import { Failure } from '../../components/Failure';
+import { FilingDifferenceRows } from '../../components/FilingDifferenceRows';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
@@ -56,6 +57,7 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
         )}
         <Text>{action}</Text>
       </Stack>
+      {alert.difference && <FilingDifferenceRows {...alert.difference} />}
       {alert.failures?.map(({ type, reference, rejectCode, rejectReason }, index) => (
         <Failure
           key={index}

@@ -4,7 +4,18 @@ import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAlerts } from '../../queries/alerts';
 import { useCan, useHealth } from '../../queries/health';
-import { Card, Figure, formatTime, Heading, Icon, Loaded, Notice, Stack, Text } from '../../ui';
+import {
+  Card,
+  Figure,
+  formatTime,
+  Heading,
+  Icon,
+  Loaded,
+  Notice,
+  space,
+  Stack,
+  Text,
+} from '../../ui';
 import { AlertCard } from './AlertCard';
 import { placeOf } from './places';
 import { texts } from './texts';
@@ -26,8 +37,13 @@ export function AlertsScreen(): ReactNode {
               {alerts.map((alert) => (
                 <AlertCard key={alert.id} alert={alert} place={placeOf(alert, alerts)} />
               ))}
-              <Text size="caption" color="faded" align="center">
-                {t.clearsItself}
+              <Text
+                size="caption"
+                color="faded"
+                align="center"
+                style={{ marginHorizontal: space.lg }}
+              >
+                {alerts.some(({ difference }) => difference) ? t.othersClear : t.clearsItself}
               </Text>
             </>
           );

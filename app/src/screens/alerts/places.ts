@@ -3,6 +3,9 @@ import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 const { navigate } = CommonActions;
 
+const toPeriod = ({ period }: Alert): NavigationAction =>
+  navigate('Period', { period }, { pop: true });
+
 const PLACES = {
   failures: () => navigate('Transmission', undefined, { pop: true }),
   transmission: () => navigate('Transmission', undefined, { pop: true }),
@@ -10,7 +13,8 @@ const PLACES = {
   waiting: () => navigate('Messages', { state: 'pending', oldestFirst: true }),
   days: () => navigate('Reconciliation'),
   tracks: () => navigate('Tracks', undefined, { pop: true }),
-  period: ({ period }: Alert) => navigate('Period', { period }, { pop: true }),
+  period: toPeriod,
+  changes: toPeriod,
 };
 
 export type Place = keyof typeof PLACES;
@@ -39,7 +43,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   no_track_next_period: 'tracks',
   track_needs_first_number: 'tracks',
   track_incomplete: 'tracks',
-  filed_period_changed: 'period',
+  filed_period_changed: 'changes',
   filing_setting_missing: null,
 };
 

@@ -8,6 +8,8 @@ export const texts = defineTexts({
     checkedAt: (time: string) => `Checked at ${time}`,
     tellAdmin: 'Only an administrator can put these right. Let one know.',
     clearsItself: 'An alert clears by itself once its cause is gone.',
+    othersClear:
+      'A change to a filed period has to be acknowledged. Other alerts clear by themselves.',
     go: {
       failures: 'See what failed',
       transmission: 'Open Transmission',
@@ -16,6 +18,7 @@ export const texts = defineTexts({
       days: 'Open Daily reconciliation',
       tracks: 'Open Tracks',
       period: 'Open Period',
+      changes: 'See what changed',
     },
   },
   zh: {
@@ -25,6 +28,7 @@ export const texts = defineTexts({
     checkedAt: (time) => `${time} 檢查`,
     tellAdmin: '請通知管理員處理以下問題。',
     clearsItself: '問題排除後，提醒會自動消失。',
+    othersClear: '申報後的變動須由管理員確認，其他提醒會在問題排除後自動消失。',
     go: {
       failures: '查看失敗資料',
       transmission: '查看上傳狀態',
@@ -33,6 +37,7 @@ export const texts = defineTexts({
       days: '查看每日對帳',
       tracks: '前往字軌',
       period: '查看期別報表',
+      changes: '查看變動',
     },
   },
 });

@@ -1,32 +1,78 @@
-import type { PeriodFile, PeriodReport } from '@einvoice/core/api/period';
+import type { ExportFile } from '@einvoice/core/api/export';
+import type { PeriodReport } from '@einvoice/core/api/period';
+import { periodEnd, periodStart } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
+import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTexts } from '../../i18n';
-import { useSavePeriodFile } from '../../queries/periods';
-import { Dialog, ErrorNotice, ListRow, Loading, Notice, Ruled, space } from '../../ui';
+import { useTexts, useWords } from '../../i18n';
+import { useToday } from '../../queries/health';
+import { useSaveExport } from '../../queries/periods';
+import { Dialog, ErrorNotice, ListRow, Loading, Notice, Ruled, Segmented, space } from '../../ui';
+import { DayRangeFields, useDayRange } from './DayRangeFields';
 import { texts } from './texts';
 
-const FILES: PeriodFile[] = ['media.txt', 'invoices.csv', 'allowances.csv'];
+const CSV_FILES: ExportFile[] = ['invoices.csv', 'lines.csv', 'allowances.csv'];
 
 interface ExportDialogProps {
   report: PeriodReport;
   onClose: () => void;
 }
 
-export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode {
+export function ExportDialog({
+  report: { period, closedAt },
+  onClose,
+}: ExportDialogProps): ReactNode {
   const t = useTexts(texts);
-  const save = useSavePeriodFile(report.period);
+  const words = useWords();
+  const today = useToday();
+  const lastDay = taiwanDate(later(periodEnd(period), -DAY));
+  const range = useDayRange({
+    from: taiwanDate(periodStart(period)),
+    to: lastDay < today ? lastDay : today,
+  });
+  const [byDays, setByDays] = useState(false);
+  const save = useSaveExport();
   const unconfigured = save.error instanceof Refusal && save.error.code === 'setting_missing';
 
+  function saveCsv(file: ExportFile): void {
+    if (!byDays) return save.run({ file, period });
+    const days = range.check();
+    if (days) save.run({ file, days });
+    else save.reset();
+  }
+
+  function chooseScope(days: boolean): void {
+    setByDays(days);
+    save.reset();
+  }
+
   return (
-    <Dialog title={t.export} onClose={onClose} closeOnBackdrop>
-      {report.closedAt === null && <Notice text={t.provisional} />}
+    <Dialog title={t.export} onClose={onClose} closeOnBackdrop={!byDays}>
+      <Segmented
+        hideLabel
+        label={t.scope}
+        options={[
+          { value: false, label: words.period(period) },
+          { value: true, label: t.byDays },
+        ]}
+        value={byDays}
+        onChange={chooseScope}
+      />
+      {byDays && <DayRangeFields range={range} />}
+      {!byDays && closedAt === null && <Notice text={t.provisional} />}
       <View style={{ marginHorizontal: -space.lg }}>
         <Ruled>
-          {FILES.map((name) => (
-            <ListRow key={name} icon={Download} {...t.file[name]} onPress={() => save.run(name)} />
+          {!byDays && (
+            <ListRow
+              icon={Download}
+              {...t.file['media.txt']}
+              onPress={() => save.run({ file: 'media.txt', period })}
+            />
+          )}
+          {CSV_FILES.map((file) => (
+            <ListRow key={file} icon={Download} {...t.file[file]} onPress={() => saveCsv(file)} />
           ))}
         </Ruled>
       </View>

@@ -11,8 +11,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
 import { usePeriodReport } from '../../queries/periods';
 import { Button, IconButton, Loaded, Row, Select, Stack, useColors, useLayout } from '../../ui';
+import { ChangesCard } from './ChangesCard';
 import { ClosingCard } from './ClosingCard';
 import { ExportDialog } from './ExportDialog';
+import { FiledCard } from './FiledCard';
 import { FilingCard } from './FilingCard';
 import { NumbersCard } from './NumbersCard';
 import { SalesCard } from './SalesCard';
@@ -78,8 +80,10 @@ function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
 
 function Report({ report }: { report: PeriodReport }): ReactNode {
   const sideBySide = useLayout() !== 'phone';
+  const changes = report.changedSinceFiling;
   return (
     <>
+      {changes && <ChangesCard report={report} changes={changes} />}
       <SalesCard report={report} />
       <Stack style={sideBySide && { flexDirection: 'row' }}>
         <Stack grow={sideBySide}>
@@ -88,6 +92,7 @@ function Report({ report }: { report: PeriodReport }): ReactNode {
         <Stack grow={sideBySide}>
           <NumbersCard report={report} />
           <ClosingCard report={report} />
+          <FiledCard report={report} />
         </Stack>
       </Stack>
     </>
