@@ -9,9 +9,10 @@ import { capitalNumerals, lineName, quantityWithUnit, TAX_TYPE_NAMES } from './w
 
 const TITLE = '電子發票銷貨退回、進貨退出或折讓證明單證明聯';
 
+// A refund's unit price often has seven decimals, so its column is wide.
 // prettier-ignore
 const ITEMS = columns(
-  [400, 'left'], [180, 'right'], [200, 'right'], [200, 'right'], [280, 'right'], [180, 'centre'],
+  [410, 'left'], [190, 'right'], [280, 'right'], [230, 'right'], [190, 'right'], [140, 'centre'],
 );
 
 const head = (
