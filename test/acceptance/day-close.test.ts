@@ -25,7 +25,7 @@ test('a day is closed for all tills or one, and printed through the device or th
   await seeValue(page, 'First number', 'AB10000001');
   await seeValue(page, 'Last number', 'AB10000004');
   await expectText(group(page, 'Cash')).toMatch(
-    /^Cash NT\$315 .* voids × 1 NT\$50 Net if they were refunded NT\$265$/,
+    /^Cash NT\$315 .* voids × 1 -NT\$50 Net if they were refunded NT\$265$/,
   );
   expect(await accessibilityFaults(page)).toEqual([]);
 
