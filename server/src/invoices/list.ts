@@ -43,6 +43,7 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
   // With one amount, the index gives the invoices in order.
   if (minAmount === maxAmount) filter.values.push({ totalAmount: minAmount });
   else if (minAmount > 0 || maxAmount < MAX_TOTAL) filter.amounts = [minAmount, maxAmount];
+  if (filter.amounts) filter.among = await store.invoiceSearch.positionsIfFew(filter.amounts);
 
   // Each filter has an index. Days and combinations have none, so the tallies say where to look.
   if (period || from || to || asked.length > 1) {

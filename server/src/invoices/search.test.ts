@@ -33,6 +33,7 @@ it('finds every part of a number or a buyer’s details behind 1,000 newer invoi
     const { items } = await shop.get(`/v1/invoices?q=${encodeURIComponent(q)}`);
     expect(items, q).toMatchObject([{ carrierCode: '/Q.R+S-T' }]);
   }
+  expect((await shop.get('/v1/invoices?q=AB00009999&minAmount=100')).items).toHaveLength(1);
   for (const q of parts) {
     const holds = (text) => text?.toLowerCase().includes(q.toLowerCase());
     const expected = all.filter((row) =>

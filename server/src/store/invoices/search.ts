@@ -23,6 +23,8 @@ export interface InvoiceFilter {
   periods?: string[];
   /** The least and the greatest total. */
   amounts?: [number, number];
+  /** The positions of all that can match, if those are few. */
+  among?: number[];
   /** The days, and two positions between which all their invoices lie. */
   span?: { days: Days; positions: [number, number] };
 }
@@ -59,6 +61,16 @@ const CHARACTERS = `string_to_array(
 const HAS_ITS_CHARACTERS = `(${CHARACTERS} @> string_to_array(lower(:text), null)
   or ${CHARACTERS} @> string_to_array(lower(:code), null))`;
 
+const IN_RANGE_IF_FEW = /* sql */ `
+  select coalesce(json_agg(position), '[]') as positions from (
+    select position from invoices where seller_id = :sellerId and total_amount between :least and :most
+    order by total_amount limit 5000
+  ) as in_range having count(*) < 5000
+`;
+
+const INVOICES_AMONG =
+  'invoices join (select unnest(?::bigint[]) as position order by 1 desc) as few using (position)';
+
 function readTerm(q: string): Term {
   const code = tidyNumber(q);
   const [isPart, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
@@ -76,13 +88,21 @@ function readTerm(q: string): Term {
 export class InvoiceSearch extends SellerTable<'invoices'> {
   protected readonly name = 'invoices';
 
-  private filtered({ values, ids, periods, amounts, span }: InvoiceFilter): Query<InvoiceRow> {
+  private filtered(filter: InvoiceFilter): Query<InvoiceRow> {
+    const { values, ids, periods, amounts, among, span } = filter;
     let invoices = values.reduce((query, each) => query.where(each), this.rows());
     if (ids) invoices = invoices.whereIn('id', ids);
     if (periods) invoices = invoices.whereIn('period', periods);
     if (amounts) invoices = invoices.whereBetween('totalAmount', amounts);
+    if (among) invoices = invoices.fromRaw(INVOICES_AMONG, [among]);
     if (!span) return invoices;
     return issuedOn(invoices.whereBetween('position', span.positions), span.days);
+  }
+
+  /** A common range of totals fills its page from the newest invoices. A rare one would read them all. */
+  async positionsIfFew([least, most]: [number, number]): Promise<number[] | undefined> {
+    return (await this.sql<{ positions: number[] }>(IN_RANGE_IF_FEW, { least, most }))[0]
+      ?.positions;
   }
 
   page(filter: InvoiceFilter, paging: PageQuery): Promise<Page<InvoiceHead>> {
