@@ -27,7 +27,7 @@ test("each kind of sale in the guide's table is issued", async () => {
   const shop = await openShop();
   const additions = manualPage('integration.md').match(/(?<=\| `){.*}(?=` +\|)/g);
 
-  expect(additions).toHaveLength(6);
+  expect(additions).toHaveLength(8);
   for (const addition of additions) {
     const reply = await shop.call('POST', '/v1/invoices', sale(JSON.parse(addition)));
     expect(reply.statusCode, addition).toBe(201);

@@ -51,7 +51,8 @@ export class Receiver {
   /** Prints what is waiting, as far as it can. */
   print(more: Buffer = Buffer.alloc(0)): void {
     this.waiting = Buffer.concat([this.waiting, more]);
-    if (!this.coverOpen) this.waiting = interpret(this.waiting, this.roll);
+    if (this.coverOpen) return;
+    this.waiting = interpret(this.waiting, this.roll, () => (this.drawerOpenings += 1));
   }
 
   clear(): void {
