@@ -45,7 +45,7 @@ export const mayBeElsewhere = ({ period, from, to, ...sought }: InvoiceQuery): b
 function rangeLabel(least?: string, most?: string): string | undefined {
   if (least === most) return least;
   if (least && most) return `${least} – ${most}`;
-  return least ? `≥ ${least}` : `≤ ${most}`;
+  return least ? `≥\u00A0${least}` : `≤\u00A0${most}`;
 }
 
 export const daysLabel = ({ from, to }: Filter): string | undefined => rangeLabel(from, to);

@@ -9,7 +9,17 @@ import { View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
 import { useToday } from '../../queries/health';
 import { useSaveExport } from '../../queries/periods';
-import { Dialog, ErrorNotice, ListRow, Loading, Notice, Ruled, Segmented, space } from '../../ui';
+import {
+  Dialog,
+  ErrorNotice,
+  ListRow,
+  Loading,
+  Notice,
+  Ruled,
+  Segmented,
+  space,
+  Stack,
+} from '../../ui';
 import { DayRangeFields, useDayRange } from './DayRangeFields';
 import { texts } from './texts';
 
@@ -48,8 +58,20 @@ export function ExportDialog({
     save.reset();
   }
 
+  // It takes the buttons' place, so that it shows on a small phone without scrolling.
+  const outcome = (save.busy || save.savedAs !== null || save.error !== null) && (
+    <Stack grow>
+      {save.busy && <Loading />}
+      {save.savedAs !== null && <Notice tone="good" text={t.saved(save.savedAs)} />}
+      {unconfigured ? (
+        <Notice tone="bad" text={t.needsRegistration} />
+      ) : (
+        <ErrorNotice error={save.error} />
+      )}
+    </Stack>
+  );
   return (
-    <Dialog title={t.export} onClose={onClose} closeOnBackdrop={!byDays}>
+    <Dialog title={t.export} onClose={onClose} closeOnBackdrop={!byDays} actions={outcome}>
       <Segmented
         hideLabel
         label={t.scope}
@@ -76,13 +98,6 @@ export function ExportDialog({
           ))}
         </Ruled>
       </View>
-      {save.busy && <Loading />}
-      {save.savedAs !== null && <Notice tone="good" text={t.saved(save.savedAs)} />}
-      {unconfigured ? (
-        <Notice tone="bad" text={t.needsRegistration} />
-      ) : (
-        <ErrorNotice error={save.error} />
-      )}
     </Dialog>
   );
 }
