@@ -13,7 +13,8 @@ export interface Action<Input = void> {
 
 /**
  * A write. A second tap is ignored while the first is under way, one idempotency key is kept until
- * there is a definite answer, and every query is refreshed afterwards.
+ * there is a definite answer, and every query is refreshed afterwards, unless its `meta` says
+ * `ownWritesOnly`.
  */
 export function useAction<Input = void, Result = unknown>(
   perform: (input: Input, key: string) => Promise<Result>,
@@ -29,7 +30,7 @@ export function useAction<Input = void, Result = unknown>(
       running.current = false;
       // A refused API key says nothing about an earlier try that went unanswered.
       if (!failure || (isDefinite(failure) && !isKeyRefusal(failure))) key.current = null;
-      void queryClient.invalidateQueries();
+      void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.ownWritesOnly });
     },
   });
 

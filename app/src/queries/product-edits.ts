@@ -16,8 +16,10 @@ function amendMenu(amend: (menu: Product[]) => Product[]): void {
   queryClient.setQueryData<Product[]>(MENU_KEY, (menu) => menu && amend(menu));
 }
 
-/** For after many writes, so that the list does not first say that it is empty. */
-const rereadMenu = (): Promise<void> => queryClient.refetchQueries({ queryKey: MENU_KEY });
+const rereadMenu = (): Promise<void> => queryClient.invalidateQueries({ queryKey: MENU_KEY });
+
+/** For an edit that has amended the menu, and need not wait. Even a failed one may have gone through. */
+const rereadLater = (): void => void rereadMenu();
 
 const without = (menu: Product[], id: string): Product[] =>
   menu.filter((product) => product.id !== id);
@@ -34,45 +36,56 @@ async function gatherGroups(backend: Backend): Promise<number> {
   return ids.length + 1;
 }
 
-/** Adds a product, or changes `former`. In a group that is new to it, it comes last. */
+async function addProduct(backend: Backend, body: ProductDetails): Promise<Product> {
+  const added = await backend.addProduct({ body });
+  amendMenu((menu) => [...without(menu, added.id), added]);
+  return added;
+}
+
+/** In a group that is new to it, it comes last. */
+async function changeProduct(
+  backend: Backend,
+  { id, group }: Product,
+  details: ProductDetails,
+): Promise<Product> {
+  const order = details.group === group ? undefined : await gatherGroups(backend);
+  const changed = await backend.changeProduct({ id, body: { ...details, order } });
+  amendMenu((menu) => menu.map((product) => (product.id === id ? changed : product)));
+  return changed;
+}
+
+async function deleteProduct(backend: Backend, id: string): Promise<void> {
+  await gatherGroups(backend);
+  await backend.deleteProduct({ id });
+  amendMenu((menu) => without(byGroup(menu), id));
+}
+
+async function orderProducts(backend: Backend, menu: Product[]): Promise<void> {
+  await backend.orderProducts({ body: { ids: menu.map(({ id }) => id) } });
+  amendMenu(() => menu);
+}
+
+/** Adds a product, or changes `former`. */
 export function useSaveProduct(
   former: Product | undefined,
   onDone: (saved: Product) => void,
 ): Action<ProductDetails> {
   const backend = useBackend();
-  return useAction(
-    async (body) => {
-      if (!former) return backend.addProduct({ body });
-      const order = body.group === former.group ? undefined : await gatherGroups(backend);
-      return backend.changeProduct({ id: former.id, body: { ...body, order } });
-    },
-    (saved) => {
-      amendMenu((menu) =>
-        former
-          ? menu.map((product) => (product.id === saved.id ? saved : product))
-          : [...without(menu, saved.id), saved],
-      );
-      onDone(saved);
-    },
-  );
+  return useAction((details) => {
+    const saving = former ? changeProduct(backend, former, details) : addProduct(backend, details);
+    return saving.finally(rereadLater);
+  }, onDone);
 }
 
 export function useDeleteProduct(): (id: string) => Promise<void> {
   const backend = useBackend();
-  return async (id) => {
-    await gatherGroups(backend);
-    await backend.deleteProduct({ id });
-    amendMenu((menu) => without(byGroup(menu), id));
-  };
+  return (id) => deleteProduct(backend, id).finally(rereadLater);
 }
 
 /** It runs with the whole menu, in its new order. */
 export function useOrderProducts(onDone: () => void): Action<Product[]> {
   const backend = useBackend();
-  return useAction(async (menu) => {
-    await backend.orderProducts({ body: { ids: menu.map(({ id }) => id) } });
-    amendMenu(() => menu);
-  }, onDone);
+  return useAction((menu) => orderProducts(backend, menu).finally(rereadLater), onDone);
 }
 
 export const useAllSoldItems = (): UseQueryResult<SoldItem[]> =>
@@ -82,13 +95,14 @@ export const useAllSoldItems = (): UseQueryResult<SoldItem[]> =>
   );
 
 /** It skips names that the menu has, so that a second try after a broken one adds nothing twice. */
+async function addMissing(backend: Backend, products: ProductDetails[]): Promise<void> {
+  const names = new Set((await backend.listProducts({})).items.map(({ name }) => name));
+  for (const body of products) if (!names.has(body.name)) await backend.addProduct({ body });
+}
+
 export function useAddProducts(onDone: () => void): Action<ProductDetails[]> {
   const backend = useBackend();
-  return useAction(async (products) => {
-    const names = new Set((await backend.listProducts({})).items.map(({ name }) => name));
-    for (const body of products) if (!names.has(body.name)) await backend.addProduct({ body });
-    await rereadMenu();
-  }, onDone);
+  return useAction((products) => addMissing(backend, products).finally(rereadMenu), onDone);
 }
 
 export interface ImportPreview extends ProductImport {
@@ -111,10 +125,7 @@ export function usePreviewImport(onPreview: (preview: ImportPreview) => void): A
 
 export function useImportProducts(onDone: () => void): Action<NamedFile> {
   const backend = useBackend();
-  return useAction(async (body) => {
-    await backend.importProducts({ body });
-    await rereadMenu();
-  }, onDone);
+  return useAction((body) => backend.importProducts({ body }).finally(rereadMenu), onDone);
 }
 
 export function useExportProducts(): Action {

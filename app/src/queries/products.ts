@@ -13,4 +13,5 @@ export const useMenu = (): UseQueryResult<Product[]> =>
     staleTime: POLL_MS,
     refetchInterval: POLL_MS,
     gcTime: Infinity,
+    meta: { ownWritesOnly: true },
   });
