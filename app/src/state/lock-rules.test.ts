@@ -1,5 +1,6 @@
 import { pbkdf2Sync } from 'node:crypto';
-import { awayTooLong, hashPasscode, newSalt, waitAfter } from './lock-rules';
+import { awayTooLong, waitAfter } from './lock-rules';
+import { hashPasscode, newSalt } from './passcode-hash';
 
 test('the hash is salted PBKDF2-SHA256', async () => {
   const salt = newSalt();

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Store } from '../device/device';
-import { awayTooLong, hashPasscode, newSalt, waitAfter } from './lock-rules';
+import { awayTooLong, waitAfter } from './lock-rules';
 import { readJson, useStores } from './stores';
 
 export interface LockConfig {
@@ -24,6 +24,9 @@ interface LockState {
 
 const STORED_AS = 'lock';
 
+// A device without a lock never loads it.
+const loadHash = () => import('./passcode-hash');
+
 export const useLock = create<LockState>(() => ({ config: null, locked: false }));
 
 export const readLock = (secrets: Store): Promise<LockConfig | null> =>
@@ -34,6 +37,8 @@ export const readLock = (secrets: Store): Promise<LockConfig | null> =>
  * goes on asking for the passcode that it knows.
  */
 export function followLock(stored: LockConfig | null): void {
+  // Now, since the server may be away when the passcode is entered. A failure shows then.
+  if (stored) loadHash().catch(() => {});
   useLock.setState(({ config, locked }) => {
     if (!stored) return { config: locked ? config : null };
     const lockedElsewhere =
@@ -61,6 +66,7 @@ export async function changeLock(change: Partial<LockConfig>): Promise<void> {
 }
 
 export async function setPasscode(passcode: string): Promise<void> {
+  const { hashPasscode, newSalt } = await loadHash();
   const salt = newSalt();
   const passcodeHash = await hashPasscode(passcode, salt);
   await write({ ...DEFAULTS, ...(await read()), ...NO_FAILURES, salt, passcodeHash });
@@ -75,6 +81,7 @@ export async function removeLock(): Promise<void> {
 export async function checkPasscode(passcode: string): Promise<boolean> {
   const config = (await read()) ?? useLock.getState().config;
   if (!config || Date.now() < (config.lockedUntil ?? 0)) return false;
+  const { hashPasscode } = await loadHash();
   if ((await hashPasscode(passcode, config.salt)) === config.passcodeHash) {
     await changeLock(NO_FAILURES);
     return true;
