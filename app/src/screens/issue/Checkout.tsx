@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { Button, FieldNote, Notice, Row, type TappableRef } from '../../ui';
+import { usePreferences } from '../../state';
+import { Button, FieldNote, Notice, Row, Stack, type TappableRef } from '../../ui';
 import { useFeedback } from './feedback';
 import { FieldErrorsNotice } from './FieldErrorsNotice';
 import { previewOf, useDraftAfterKey, useSaleRules } from './form';
@@ -26,6 +27,7 @@ interface CheckoutProps {
 /** The live total and Submit, with whatever stands in the way. */
 export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps): ReactNode {
   const t = useTexts(texts);
+  const asksPayment = usePreferences((preferences) => preferences.asksPayment);
   const issuing = useIssuing(draftName, onSend);
   const { stopped, note, unknownCode } = useFeedback();
   const { sale, backdate, errors } = previewOf(useDraftAfterKey(), useSaleRules());
@@ -34,11 +36,11 @@ export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
   useShortcut('Command+Enter', issuing.submit);
 
-  const choices = (
-    <>
+  const choices = (sale.type === 'B2B' || asksPayment) && (
+    <Stack gap="sm" style={!narrow && styles.choices}>
       {sale.type === 'B2B' && <PriceBasis />}
-      <PaymentChoice />
-    </>
+      {asksPayment && <PaymentChoice />}
+    </Stack>
   );
   return (
     <>
@@ -51,7 +53,7 @@ export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps
       {unknownCode ? <UnknownCodeNotice code={unknownCode} /> : null}
       {stopped && <FieldErrorsNotice stopped={stopped} errors={errors} />}
       {narrow && choices}
-      <Row wrap gap="md" justify="space-between">
+      <Row wrap gap="md" justify="space-between" style={styles.row}>
         {/* On the far side from Submit, which a finger that misses it must not press. */}
         {!narrow && choices}
         <LiveTotal sale={sale} backdate={backdate} badTaxId={badChecksum} />
@@ -71,6 +73,9 @@ export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps
 }
 
 const styles = StyleSheet.create({
+  // Submit stays where it is when a code or a hint appears beside it.
+  row: { alignItems: 'flex-end' },
+  choices: { width: 208 },
   submit: { flexGrow: 1, minWidth: 128 },
-  wideSubmit: { minWidth: 280 },
+  wideSubmit: { width: '28%' },
 });

@@ -52,10 +52,11 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
       {!compact && <BestSellers />}
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
       <Row wrap gap={compact ? 'xs' : 'md'}>
-        {fields.map(({ id, discount, unitPrice }, index) => {
+        {fields.map(({ id, description, discount, unitPrice }, index) => {
           const inRow = compact && unitPrice !== '';
           const lineFields = (
             <LineFields
+              key={id}
               index={index}
               autoFocus={autoFocus && id === openingLine}
               discount={discount}
@@ -67,7 +68,8 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
           return (
             // A View has a layer in a browser, so a keystroke repaints no other line.
             <View
-              key={id}
+              // Adding a product renews every id, and rebuilding each row would slow a long sale.
+              key={inRow ? `${index} ${description} ${unitPrice}` : id}
               role="group"
               aria-label={(discount ? t.discountLine : t.line)(index + 1)}
               style={compact ? styles.compactLine : styles.line}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { usePreferences, useUsualPayment } from '../../state/preferences';
+import { useUsualPayment } from '../../state/preferences';
 import { optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
 import { Entries } from './Entries';
@@ -13,12 +13,10 @@ import { applyEdit, useSaleForm } from './form';
 export function PaymentChoice(): ReactNode {
   const term = useTexts(terms);
   const form = useSaleForm();
-  const asked = usePreferences(({ asksPayment }) => asksPayment);
   const usual = useUsualPayment();
   const chosen = useWatch<Draft, 'payment'>({ name: 'payment' });
-  if (!asked) return null;
   return (
-    <Entries style={{ minWidth: 216 }}>
+    <Entries>
       <Segmented<Payment | null>
         hideLabel
         label={term.payment}
