@@ -199,13 +199,13 @@ test("actions follow the key's role, and an administrator can annul", async () =
 
   for (const [role, actions] of [
     ['readonly', []],
-    ['cashier', ['Void', 'Void and reissue', 'Give allowance']],
-    ['admin', ['Void', 'Void and reissue', 'Give allowance', 'Annul and reissue']],
+    ['cashier', ['Issue again', 'Give allowance', 'Void', 'Void and reissue']],
+    ['admin', ['Issue again', 'Give allowance', 'Void', 'Void and reissue', 'Annul and reissue']],
   ] as const) {
     await connect(page, await shop.addKey(role, role));
     await page.goto(`/invoices/${id}`);
     await see(page, 'Original printed');
-    expect(await button(page, /^(Void|Give|Annul)/).allInnerTexts()).toEqual(actions);
+    expect(await button(page, /^(Issue again|Void|Give|Annul)/).allInnerTexts()).toEqual(actions);
   }
   await correct(page, 'Annul and reissue');
   await see(page, 'Invoice annulled');
