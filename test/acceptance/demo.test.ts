@@ -27,7 +27,7 @@ test.for(['phone', 'desktop'] as const)(
     await visit(page, '/products/new');
     await field(page, 'Name').fill('Scone');
     await field(page, 'Price with tax').fill('70');
-    await button(page, 'Save and add another').click();
+    await button(page, 'Save and add next').click();
     await see(page, 'Added Scone');
 
     await visit(page, '/issue');

@@ -31,7 +31,7 @@ test('products are added in a row by keyboard and scanner, and no slip adds a wr
   await type(page, 'Latte\n1o5\n');
   await see(page, 'Enter a number, such as 105');
   await field(page, 'Price with tax').fill('105');
-  await button(page, 'Save and add another').dblclick();
+  await button(page, 'Save and add next').dblclick();
   await see(page, 'Added Latte');
 
   await focusOn(page, 'Name');

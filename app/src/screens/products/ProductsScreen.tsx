@@ -149,9 +149,9 @@ function ImportButton(): ReactNode {
     label: useTexts(texts).importOrExport,
     onPress: () => navigate('ImportProducts'),
   };
-  // In large text, its words would leave a phone's header no room for the title.
-  const large = useWindowDimensions().fontScale > 1.2;
-  return large ? (
+  const { width, fontScale } = useWindowDimensions();
+  // On a small phone or in large text, its words would leave no room for the title.
+  return width / fontScale < 360 ? (
     <IconButton icon={FileSpreadsheet} {...press} />
   ) : (
     <Button kind="plain" {...press} />

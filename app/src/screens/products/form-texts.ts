@@ -3,7 +3,7 @@ import { defineTexts } from '../../i18n';
 export const formTexts = defineTexts({
   en: {
     edit: 'Edit product',
-    addNext: 'Save and add another',
+    addNext: 'Save and add next',
     added: (name: string) => `Added ${name}`,
     saved: (name: string) => `Saved ${name}`,
     optional: 'Optional',
