@@ -5,11 +5,13 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Print } from '@einvoice/core/api/print';
 import { DAY, later, MINUTE } from '@einvoice/core/time';
 import type { BrowserContextOptions, Page } from 'playwright-core';
+import demo from '../app/src/demo/dataset.json' with { type: 'json' };
 import { launchChromium } from '../test/support/chromium';
 import { SALES } from './sample-shop';
 import { createShop } from './shop';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
+const TABLET = { viewport: { width: 1080, height: 720 } };
 const PHONE = { viewport: { width: 390, height: 800 }, deviceScaleFactor: 2 };
 const OPENING = '2027-01-01T08:00:00+08:00';
 const DAYS = 21;
@@ -103,6 +105,11 @@ try {
   await shoot(phone, 'phone-issue', '/issue', () => ringUp(phone));
   await phone.emulateMedia({ colorScheme: 'dark' });
   await shoot(phone, 'phone-list', '/');
+
+  for (const product of demo.menu) await shop.ask('POST', '/v1/products', product);
+  const tablet = await connect(url, TABLET);
+  await shoot(tablet, 'menu', '/issue', () => ringUp(tablet));
+
   const path = `/v1/invoices/${printed?.id}`;
   const original = (await shop.ask<{ items: Print[] }>('GET', `${path}/prints`)).items.at(-1);
   if (original) await shop.ask('POST', `${path}/prints/${original.id}/cancel`, { confirm: true });
