@@ -23,6 +23,13 @@ export function acceptCustomer(taxId: string, request: CustomerRequest): Custome
     },
     errors,
   );
+  if ((request.taxId ?? taxId) !== taxId) {
+    errors.add(
+      'taxId',
+      'not_allowed',
+      'Cannot be changed. Add the other customer, and delete this one.',
+    );
+  }
   if (!buyer.buyerTaxId || errors.list.length > 0) {
     throw invalidInput(
       errors.list.map((error) => ({ ...error, field: FIELD_NAMES[error.field] ?? error.field })),

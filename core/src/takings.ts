@@ -4,7 +4,7 @@ import { total } from './money';
 
 /** Some of a day's documents, added up. */
 export interface TakingsEntry {
-  kind: 'issued' | 'voided' | 'refunded' | 'earlierVoided';
+  kind: 'issued' | 'voided' | 'refunded' | 'voidedRefund' | 'earlierVoided';
   till: string;
   payment: Payment | null;
   count: number;
@@ -29,6 +29,8 @@ function figuresOf(entries: TakingsEntry[]): TakingsFigures {
     voidedAmount: of('voided', 'amount'),
     refundedCount: of('refunded', 'count'),
     refundedAmount: of('refunded', 'amount'),
+    voidedRefundCount: of('voidedRefund', 'count'),
+    voidedRefundAmount: of('voidedRefund', 'amount'),
     netAmount: of('issued', 'amount') - of('refunded', 'amount'),
     earlierVoidedCount: of('earlierVoided', 'count'),
     earlierVoidedAmount: of('earlierVoided', 'amount'),

@@ -24,3 +24,7 @@ export const fitsXml = (text: string): boolean =>
 /** With thousands separators. It works on the text, so a long decimal loses no digit. */
 export const formatNumber = (value: number | string): string =>
   String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+/** `+NT$1,200` or `-NT$5`. */
+export const formatChange = (amount: number): string =>
+  `${['-', '', '+'][Math.sign(amount) + 1]}NT$${formatNumber(Math.abs(amount))}`;

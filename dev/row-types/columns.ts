@@ -12,6 +12,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'attempts.outcome': 'Outcome',
   'attempts.type': 'MessageType',
   'blank_reports.ranges': 'NumberRange[]',
+  'customers.previous': 'RowCopy',
   'events.subject': 'EventSubject',
   'filings.figures_before': 'FilingFigures',
   'installation.platform': 'Platform',

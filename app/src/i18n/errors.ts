@@ -11,6 +11,8 @@ const texts: Texts<Record<Cause, string>> = {
   en: {
     voided: 'It has already been voided.',
     period_over: 'Its period is over. A refund now takes an allowance.',
+    admin_only: 'Its period is over. An administrator can still void it until the period is filed.',
+    period_filed: 'Its period has been filed, so it can no longer be voided.',
     has_allowance: 'It has an allowance. Void the allowance first.',
     not_uploaded: 'The platform has not confirmed it yet.',
     filing_over:
@@ -31,6 +33,8 @@ const texts: Texts<Record<Cause, string>> = {
   zh: {
     voided: '已經作廢了。',
     period_over: '已經跨期，退款請改開折讓單。',
+    admin_only: '已經跨期，申報之前仍可請管理員作廢。',
+    period_filed: '這一期已申報，不能再作廢。',
     has_allowance: '已開立折讓，請先作廢折讓單。',
     not_uploaded: '財政部平台還沒有確認。',
     filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
@@ -52,6 +56,8 @@ const overlapTexts: Texts<(otherTrack: string) => string> = {
   en: (otherTrack) => `These numbers overlap the track ${otherTrack}.`,
   zh: (otherTrack) => `這段號碼與字軌 ${otherTrack} 重疊。`,
 };
+
+export const useObstacleTexts = (): Record<Obstacle, string> => useTexts(texts);
 
 /** Words any error that a backend or the device can throw. */
 export function useErrorText(): (error: unknown) => string {

@@ -1,5 +1,6 @@
 import type { Alert, Failure } from '../api/alert';
 import type { FilingDifference } from '../api/period';
+import { formatChange } from '../text';
 import { ALERT_KINDS, type AlertDefinition } from './kinds';
 
 /** What a check has found. The id and the severity are the kind's, unless it gives its own. */
@@ -15,7 +16,7 @@ const failureLine = ({ type, reference, rejectCode, rejectReason }: Failure): st
   `${reference} (${type}): ${[rejectCode, rejectReason].filter(Boolean).join(' ')}`;
 
 const differenceLine = ({ salesAmount, taxAmount }: FilingDifference): string =>
-  `Sales differ by ${salesAmount}, and tax by ${taxAmount}.`;
+  `Sales before tax: ${formatChange(salesAmount)}. Tax: ${formatChange(taxAmount)}.`;
 
 const sentences = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
 

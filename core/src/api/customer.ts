@@ -1,6 +1,8 @@
 import type { PageQuery } from './page';
 
 export interface CustomerRequest {
+  /** If given, the same as in the path. */
+  taxId?: string;
   name?: string | null;
   emails?: string[] | null;
   address?: string | null;

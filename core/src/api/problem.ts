@@ -74,7 +74,14 @@ export interface FieldError {
 
 /** Why a document cannot be voided, annulled or refunded, or a print cancelled. */
 export type Obstacle =
-  'voided' | 'period_over' | 'has_allowance' | 'not_uploaded' | 'filing_over' | 'not_own_print';
+  | 'voided'
+  | 'period_over'
+  | 'admin_only'
+  | 'period_filed'
+  | 'has_allowance'
+  | 'not_uploaded'
+  | 'filing_over'
+  | 'not_own_print';
 
 /** Why a printer that answers cannot print. */
 export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';

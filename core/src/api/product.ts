@@ -1,6 +1,8 @@
 import type { TaxType } from './terms';
 
 export interface ProductRequest {
+  /** Ignored. It is allowed so that a product can be sent back as it came. */
+  id?: string;
   name: string;
   /** With tax. */
   price: number | string;

@@ -33,6 +33,9 @@ export interface TakingsFigures {
   /** The live allowances given that day, with tax. */
   refundedCount: number;
   refundedAmount: number;
+  /** Voided allowances that were given or voided that day. They are not in the net. */
+  voidedRefundCount: number;
+  voidedRefundAmount: number;
   /** The total less the allowances. */
   netAmount: number;
   /** Earlier days' invoices that were voided that day. They come off their own days, not this net. */

@@ -27,11 +27,12 @@ export interface VoidTerms extends Pick<Features, 'voidUntil'> {
 
 // Ending with the period is our own default. The law asks for an allowance only once the sale has
 // been filed (統一發票使用辦法 §20).
-const mayVoidLate = (period: string, now: Instant, terms: VoidTerms): boolean =>
-  terms.voidUntil === 'filing' &&
-  roleAllows(terms.role, 'admin') &&
-  period < periodOf(now) &&
-  !isFiled(period, terms.filedAt, now);
+function lateObstacle(period: string, now: Instant, terms: VoidTerms): Obstacle | null {
+  if (period === periodOf(now)) return null;
+  if (terms.voidUntil === 'period_end' || period > periodOf(now)) return 'period_over';
+  if (isFiled(period, terms.filedAt, now)) return 'period_filed';
+  return roleAllows(terms.role, 'admin') ? null : 'admin_only';
+}
 
 const allowanceInTheWay = ({ allowances }: Correctable): Obstacle | null =>
   allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;
@@ -42,8 +43,7 @@ export function voidObstacle(
   terms: VoidTerms,
 ): Obstacle | null {
   if (invoice.status === 'voided') return 'voided';
-  const inTime = invoice.period === periodOf(now) || mayVoidLate(invoice.period, now, terms);
-  return inTime ? allowanceInTheWay(invoice) : 'period_over';
+  return lateObstacle(invoice.period, now, terms) ?? allowanceInTheWay(invoice);
 }
 
 /** Annulling clears the platform's record, so there must be one. A voided invoice qualifies. */
@@ -55,6 +55,8 @@ export function annulObstacle(invoice: Correctable, now: Instant): Obstacle | nu
 const EXPLANATIONS: Record<Obstacle, string> = {
   voided: 'It is already voided.',
   period_over: 'Its period is over. Give an allowance instead.',
+  admin_only: 'Its period is over. An administrator may void it until the period is filed.',
+  period_filed: "Its period's tax return is filed or past due. Give an allowance instead.",
   has_allowance: 'It has a live allowance. Void that first.',
   not_uploaded: 'The platform has not confirmed it yet.',
   filing_over:

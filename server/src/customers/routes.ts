@@ -25,6 +25,7 @@ export const customerRoutes: SectionRoutes<'Customers'> = {
   saveCustomer: {
     summary: 'Add or correct a customer',
     body: {
+      taxId: text,
       name: optionalText,
       emails: Joi.array().items(text).max(MAX_EMAILS).allow(null),
       address: optionalText,

@@ -26,3 +26,6 @@ export type MessageContent = { reason: string } | BlankNumbers;
 export type Outcome = 'accepted' | 'rejected' | 'refused';
 
 export type TroubleKind = 'turnkey_folder_unusable' | 'turnkey_database_unreachable';
+
+/** A row as JSON, which only SQL reads. */
+export type RowCopy = Record<string, unknown>;

@@ -40,16 +40,16 @@ describe("voiding the last period's invoice", () => {
     const [first, second, third] = [await sell(), await sell(), await sell()];
     await shop.transmit();
     await shop.runUntil('2027-03-01T09:00:00+08:00');
-    expect([await voidIt(first, cashier), await voidIt(first)]).toEqual(['period_over', 'voided']);
+    expect([await voidIt(first, cashier), await voidIt(first)]).toEqual(['admin_only', 'voided']);
 
     await shop.post(`${FEBRUARY}/filed`);
-    expect(await voidIt(second)).toBe('period_over');
+    expect(await voidIt(second)).toBe('period_filed');
     expect(await shop.ask('DELETE', `${FEBRUARY}/filed`)).toMatchObject({ filedAt: null });
     await shop.runUntil('2027-03-15T23:59:59+08:00');
     await transmitTimes(shop, 2);
     expect(await voidIt(second)).toBe('voided');
     await shop.runUntil('2027-03-16T00:00:00+08:00');
-    expect(await voidIt(third)).toBe('period_over');
+    expect(await voidIt(third)).toBe('period_filed');
 
     await transmitTimes(shop, 2);
     expect(await shop.get(FEBRUARY)).toMatchObject({
@@ -92,7 +92,7 @@ describe('a filed period', () => {
       expect(await alert()).toMatchObject({
         period: '202702',
         difference: { salesAmount: 200, taxAmount: 10 },
-        message: expect.stringContaining('Sales differ by 200, and tax by 10.'),
+        message: expect.stringContaining('Sales before tax: +NT$200. Tax: +NT$10.'),
       });
 
       await settle(shop, 'failed', 'abandoned');

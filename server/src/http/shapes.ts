@@ -31,6 +31,9 @@ export const period = passing(isPeriod, 'a year and an even month, such as 20270
 export const date = passing(isDate, 'a day, such as 2027-01-31');
 export const queryText = passing(fitsXml, 'free of control characters').max(255);
 
+/** Names one record. If it were passed over when empty, the caller would get somebody else's. */
+export const identifier = queryText.tag('identifier');
+
 export const correctionBody: Shape<CorrectionRequest> = { reason: text.required() };
 
 export const paging: Shape<PageQuery> = {
@@ -47,7 +50,9 @@ const PARAMS: Record<ParamName, Joi.StringSchema> = {
 
 /** In a query string, an empty value means left out. */
 const querySchema = (query: object): Joi.ObjectSchema =>
-  Joi.object(query).fork(Object.keys(query), (filter) => filter.empty(''));
+  Joi.object(query).fork(Object.keys(query), (filter) =>
+    filter.describe().tags?.includes('identifier') ? filter : filter.empty(''),
+  );
 
 export function requestSchemas(
   path: string,

@@ -35,10 +35,9 @@ export function useValidation(app: FastifyInstance): void {
     // A query string holds only text. A body must already have the right types.
     const strict = schema.prefs({ convert: httpPart !== 'body' });
     return (input) => {
-      const { value, error }: { value: unknown; error?: Joi.ValidationError } = strict.validate(
-        input ?? {},
-      );
-      if (!error) return { value };
+      const result: Joi.ValidationResult<unknown> = strict.validate(input ?? {});
+      if (!result.error) return { value: result.value };
+      const { error } = result;
       const badId = httpPart === 'params' && error.details[0]?.context?.name === 'UUID';
       return { error: badId ? notFound('record') : shapeRefusal(error) };
     };

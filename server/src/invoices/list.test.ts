@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { line, openShop, sale } from '../../../test/support/shop';
+import { line, openShop } from '../../../test/support/shop';
 
 const B2B = { type: 'B2B', buyerTaxId: '04595257' };
 
@@ -84,6 +84,7 @@ it('finds by an exact number or order, and by amount', async () => {
 
   expect(await found('orderId=WEB-1')).toEqual([50]);
   expect(await found('orderId=WEB')).toEqual([]);
+  expect((await shop.call('GET', '/v1/invoices?orderId=')).statusCode).toBe(422);
   expect(await found('number=ab-10000001')).toEqual([105]);
   expect(await found('number=AB1000000')).toEqual([]);
   expect(await found('number=AB10000001&period=202612')).toEqual([]);

@@ -10,7 +10,11 @@ it('finds every part of a number or a buyer’s details behind 1,000 newer invoi
   const orderIds = ["O'Neil\\&茶:*", 'Web_100%', 'web-9989', 'x'];
   for (const orderId of orderIds) await shop.issue({ orderId });
   await shop.issue({ type: 'B2B', buyerTaxId: '04595257', orderId: 'x', buyerName: '晨光3C設計' });
-  await shop.issue({ buyerEmail: 'Mei.Lin@example.com', carrierCode: '/Q.R+S-T' });
+  await shop.issue({
+    buyerEmail: 'Mei.Lin@example.com',
+    carrierCode: '/Q.R+S-T',
+    buyerName: '臺灣ＪＫＭ',
+  });
   for (const length of [54, 500, 500]) {
     await Promise.all(Array.from({ length }, () => shop.issue()));
   }
@@ -29,7 +33,7 @@ it('finds every part of a number or a buyer’s details behind 1,000 newer invoi
       for (let end = start + 1; end <= text.length; end += 1) parts.add(text.slice(start, end));
     }
   }
-  for (const q of ['mei.lin@example.com', 'LIN@', '@ex', '/Q.R+S-T', '／ｑ．ｒ']) {
+  for (const q of ['mei.lin@example.com', 'LIN@', '@ex', '/Q.R+S-T', '／ｑ．ｒ', '台灣', 'jkm']) {
     const { items } = await shop.get(`/v1/invoices?q=${encodeURIComponent(q)}`);
     expect(items, q).toMatchObject([{ carrierCode: '/Q.R+S-T' }]);
   }

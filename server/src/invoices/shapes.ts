@@ -15,6 +15,7 @@ import Joi from 'joi';
 import {
   date,
   decimal,
+  identifier,
   oneOf,
   optionalFlag,
   optionalText,
@@ -78,10 +79,10 @@ export const invoiceQuery: Shape<InvoiceQuery> = {
   to: date,
   issuedBy: queryText,
   q: queryText,
-  number: queryText,
-  orderId: queryText,
+  number: identifier,
+  orderId: identifier,
   minAmount: dollars,
   maxAmount: dollars,
-  idempotencyKey: queryText,
+  idempotencyKey: identifier,
   awaitingPrint: Joi.boolean(),
 };

@@ -2,6 +2,7 @@ import { ALERT_KINDS, type AlertDefinition } from '@einvoice/core/alerts/kinds';
 import type { Alert, Failure } from '@einvoice/core/api/alert';
 import type { Seller } from '@einvoice/core/api/terms';
 import { rocPeriodLabel } from '@einvoice/core/period';
+import { formatChange } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
@@ -31,7 +32,7 @@ function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (
 }
 
 export function alertMail(seller: Seller, alert: Alert): MailText {
-  const { kind, count, period, subject, dueAt, failures, message, action } = alert;
+  const { kind, count, period, subject, dueAt, failures, difference, message, action } = alert;
   const { zh }: AlertDefinition = ALERT_KINDS[kind];
   const headline = zh.title({ count: String(count), period: period ? rocPeriodLabel(period) : '' });
   return {
@@ -40,6 +41,8 @@ export function alertMail(seller: Seller, alert: Alert): MailText {
       [
         subject && !failures ? `${headline}：${subject}` : `${headline}。`,
         dueAt && `期限：${taiwanDateTime(dueAt)}`,
+        difference ? `銷售額差額（未稅）：${formatChange(difference.salesAmount)}` : null,
+        difference ? `稅額差額：${formatChange(difference.taxAmount)}` : null,
         zh.action,
         '請開啟電子發票 App，查看詳情與處理方式。',
       ],

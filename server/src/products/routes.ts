@@ -10,6 +10,7 @@ import { addProduct, changeProduct, editMenu, toProduct } from './menu';
 import { MAX_FILE_BYTES, menuCsv, readMenu } from './spreadsheet';
 
 const body: Shape<ProductRequest> = {
+  id: uuid,
   name: text.required(),
   price: decimal.required(),
   taxType: oneOf(TAX_TYPES).allow(null),

@@ -1,15 +1,15 @@
 import type { CustomerQuery } from '@einvoice/core/api/customer';
 import type { Page } from '@einvoice/core/api/page';
 import { tidyCode } from '@einvoice/core/text';
-import { beginningWith, containing } from './like';
+import { beginningWith, inName } from './like';
 import { readPage } from './paging';
 import { only, SellerTable, type NewRow, type Row } from './table';
 
 export type CustomerRow = Row<'customers'>;
 
 // The test of single characters adds nothing but the use of the index customers_by_character.
-const MATCHES = `(tax_id like :taxId
-  or (name ilike :name and string_to_array(lower(name), null) @> string_to_array(lower(:text), null)))`;
+const MATCHES = `(tax_id like :taxId or (searchable(name) like searchable(:name)
+  and string_to_array(searchable(name), null) @> string_to_array(searchable(:text), null)))`;
 
 const PUT_BACK = /* sql */ `
   update customers set invoice_id = null, previous = null, (name, emails, address, prices_include_tax) = (
@@ -23,7 +23,7 @@ export class Customers extends SellerTable<'customers'> {
 
   page({ q = '', ...paging }: CustomerQuery): Promise<Page<CustomerRow>> {
     const text = q.trim();
-    const patterns = { taxId: beginningWith(tidyCode(text)), name: containing(text), text };
+    const patterns = { taxId: beginningWith(tidyCode(text)), name: inName(text), text };
     return readPage(text ? this.rows().whereRaw(MATCHES, patterns) : this.rows(), paging);
   }
 

@@ -6,8 +6,11 @@ const ENTRIES = /* sql */ `
   select status as kind, issued_by as till, payment, sum(count) as count, sum(total_amount) as amount
   from invoice_tallies where seller_id = :sellerId and day = :day group by 1, 2, 3 having sum(count) > 0
   union all
-  select 'refunded', issued_by, payment, count(*), sum(total_amount) from allowances
-  where seller_id = :sellerId and issued_at >= :start and issued_at < :end and status = 'issued' group by 2, 3
+  select case status when 'issued' then 'refunded' else 'voidedRefund' end,
+    issued_by, payment, count(*), sum(total_amount) from allowances
+  where seller_id = :sellerId
+    and ((issued_at >= :start and issued_at < :end) or (voided_at >= :start and voided_at < :end))
+  group by 1, 2, 3
   union all
   select 'earlierVoided', coalesce((
     select by from events where invoice_id = invoices.id and subject = 'invoice' order by position desc limit 1

@@ -31,6 +31,7 @@ it('closes a day in all, by till and by method of payment', async () => {
     voidedAmount: 105,
     refundedCount: 1,
     refundedAmount: 50,
+    voidedRefundAmount: 21,
     netAmount: 285,
     earlierVoidedCount: 1,
     earlierVoidedAmount: 70,

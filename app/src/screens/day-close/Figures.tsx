@@ -49,7 +49,14 @@ export function Summary({ close }: { close: DayClose }): ReactNode {
         <ValueRow figure label={t.firstNumber} value={close.firstNumber ?? '—'} />
         <ValueRow figure label={t.lastNumber} value={close.lastNumber ?? '—'} />
         <CountedRow label={t.voided} count={close.voidedCount} amount={close.voidedAmount} />
-        {close.voidedCount > 0 && <FieldNote hint={t.voidedHint} />}
+        {close.voidedRefundCount > 0 && (
+          <CountedRow
+            label={t.voidedAllowances}
+            count={close.voidedRefundCount}
+            amount={close.voidedRefundAmount}
+          />
+        )}
+        {close.voidedCount + close.voidedRefundCount > 0 && <FieldNote hint={t.voidedHint} />}
       </Stack>
     </>
   );

@@ -6,6 +6,7 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
 import { useCorrectInvoice } from '../../queries/invoices';
+import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
 import { formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
@@ -25,7 +26,9 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const offline = !useReachable();
   const { currentPeriod } = useHealth();
   const { id, period } = invoice;
-  const late = period < currentPeriod;
+  // Another device may mark it while this is open.
+  const { filedAt } = useVoidTerms(period);
+  const late = period < currentPeriod && !filedAt;
   const total = formatMoney(invoice.totalAmount);
 
   function resultOf({ transmission, voidTransmission }: Invoice): string {

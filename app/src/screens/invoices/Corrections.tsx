@@ -4,6 +4,7 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { annulObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
+import { useObstacleTexts } from '../../i18n/errors';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan, useHealth } from '../../queries/health';
 import { useVoidTerms } from '../../queries/periods';
@@ -22,7 +23,9 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
   const [open, setOpen] = useState<Correction | null>(null);
   const cashier = useCan('cashier');
   const terms = useVoidTerms(invoice.period);
-  const canVoid = !voidObstacle(invoice, serverTime, terms);
+  const obstacles = useObstacleTexts();
+  const obstacle = voidObstacle(invoice, serverTime, terms);
+  const canVoid = !obstacle;
   const canRefund = !allowanceObstacle(invoice) && hasRemainder(invoice);
   const canAnnul = useCan('admin') && !annulObstacle(invoice, serverTime);
 
@@ -63,6 +66,7 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
               {canAnnul && button('annul')}
             </Row>
           )}
+          {obstacle === 'admin_only' && <FieldNote hint={obstacles.admin_only} />}
           {offline && <FieldNote hint={words.unreachable} />}
         </Card>
       )}

@@ -126,7 +126,7 @@ export const detailTexts = defineTexts({
       reissue: '作廢後無法復原，接著會帶入原內容讓您重開。',
       annul: '財政部平台會清除這張發票的紀錄，再以原號碼、原內容重新上傳。已作廢的發票會恢復有效。',
     },
-    leavesReturn: (amount, tax) => `申報金額將減少 ${amount}（含稅額 ${tax}）。`,
+    leavesReturn: (amount, tax) => `申報金額將減少 ${amount}（其中稅額 ${tax}）。`,
     reissuedToday: (period) => `重開的發票會計入 ${period}。`,
     reissueReason: '資料有誤，作廢重開',
     takePaperBack: '請向客人收回紙本證明聯。',

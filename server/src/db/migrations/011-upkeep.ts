@@ -3,12 +3,15 @@ export const upkeep = /* sql */ `
   drop index invoices_by_text;
   drop function trigrams, trigrams_holding;
   create extension if not exists pg_trgm;
+  -- A name is found however its letters and 臺 are written.
+  create function searchable(name text) returns text language sql immutable parallel safe
+  return translate(lower(normalize(name, nfkc)), '臺', '台');
   -- The extension may have been there already, in a schema of its own. Without fastupdate, the index
   -- has no list of pending entries that every search would have to read through.
   do $$ begin
     execute format(
       'create index invoices_by_text on invoices using gin (
-         buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops, buyer_name %1$s.gin_trgm_ops,
+         buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops, searchable(buyer_name) %1$s.gin_trgm_ops,
          buyer_email %1$s.gin_trgm_ops, carrier_code %1$s.gin_trgm_ops
        ) with (fastupdate = off)
        where buyer_tax_id is not null or order_id is not null or buyer_name is not null
@@ -19,7 +22,7 @@ export const upkeep = /* sql */ `
   -- pg_trgm is no help with fewer than three letters or digits in a row, as in a Chinese name. This
   -- finds single characters.
   create index invoices_by_character on invoices using gin (string_to_array(
-    lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null
+    searchable(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null
   )) with (fastupdate = off)
   where buyer_tax_id is not null or order_id is not null or buyer_name is not null;
 

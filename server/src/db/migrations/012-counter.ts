@@ -8,6 +8,7 @@ export const counter = /* sql */ `
     where (voided_at at time zone interval '+08:00')::date > (issued_at at time zone interval '+08:00')::date;
   alter table allowances add column payment text;
   create index allowances_by_time on allowances (issued_at);
+  create index allowances_voided on allowances (voided_at) where voided_at is not null;
 
   create table products (
     id uuid primary key,
@@ -44,7 +45,7 @@ export const counter = /* sql */ `
     (array_agg(prices_include_tax order by position desc))[1]
   from invoices where type = 'B2B' and status = 'issued' group by 1, 2 order by max(position);
   create index customers_in_order on customers (seller_id, position);
-  create index customers_by_character on customers using gin (string_to_array(lower(name), null))
+  create index customers_by_character on customers using gin (string_to_array(searchable(name), null))
     with (fastupdate = off);
 
   create function note_customer() returns trigger language plpgsql as $$

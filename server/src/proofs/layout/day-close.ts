@@ -17,8 +17,15 @@ const sales = ({ count, totalAmount }: TakingsFigures): Block[] =>
 const allowances = ({ refundedCount, refundedAmount }: TakingsFigures): Block[] =>
   counted('折讓', refundedCount, -refundedAmount);
 
-const earlierVoids = ({ earlierVoidedCount, earlierVoidedAmount }: TakingsFigures): Block[] =>
-  earlierVoidedCount > 0 ? counted('跨日作廢', earlierVoidedCount, earlierVoidedAmount) : [];
+function* earlierVoids({
+  earlierVoidedCount,
+  earlierVoidedAmount,
+  netAmount,
+}: TakingsFigures): Slip {
+  if (earlierVoidedCount === 0) return;
+  yield* counted('跨日作廢', earlierVoidedCount, -earlierVoidedAmount);
+  yield* pair('扣除跨日作廢後', formatNumber(netAmount - earlierVoidedAmount));
+}
 
 function* paymentSection(figures: PaymentTakings): Slip {
   yield heading(figures.payment ? PAYMENT_NAMES[figures.payment] : '未註明付款方式', bold(24), 32);
@@ -55,8 +62,10 @@ export function* dayCloseSlip({
   yield* pair('淨額（含稅）', formatNumber(close.netAmount), bold(24));
   yield rule();
   yield* counted('作廢', close.voidedCount, close.voidedAmount);
-  yield* earlierVoids(close);
+  if (close.voidedRefundCount > 0)
+    yield* counted('折讓作廢', close.voidedRefundCount, close.voidedRefundAmount);
   yield* paragraph('作廢金額不列入淨額');
+  yield* earlierVoids(close);
   yield rule();
   if (close.payments.some(({ payment }) => payment)) {
     for (const figures of close.payments) yield* paymentSection(figures);

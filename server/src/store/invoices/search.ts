@@ -3,7 +3,7 @@ import { tidyNumber } from '@einvoice/core/invoice-number';
 import { tidyCode } from '@einvoice/core/text';
 import { issuedOn } from '../days';
 import type { Days } from '../invoice-tallies';
-import { containing } from '../like';
+import { containing, inName } from '../like';
 import { readPage } from '../paging';
 import type { Query } from '../query';
 import { SellerTable } from '../table';
@@ -35,6 +35,7 @@ interface Term {
   fragment: Fragment | null;
   inCode: string | null;
   inText: string;
+  inName: string;
   inTidied: string;
   code: string;
   text: string;
@@ -49,7 +50,7 @@ const NEWEST = 1000;
 const hasTrigram = ({ inTidied }: Term): boolean => /[A-Z\d]{3}|[/@.+][A-Z\d]/.test(inTidied);
 
 const MATCHES_SHORT =
-  'buyer_tax_id like :inCode or order_id ilike :inText or buyer_name ilike :inText';
+  'buyer_tax_id like :inCode or order_id ilike :inText or searchable(buyer_name) like searchable(:inName)';
 const MATCHES_LONG = `${MATCHES_SHORT} or buyer_email ilike :inTidied or carrier_code like :inTidied`;
 
 /** A letter or two are in most e-mail addresses and carrier codes, so those are then left out. */
@@ -57,9 +58,9 @@ const matchesText = (term: Term): string => (hasTrigram(term) ? MATCHES_LONG : M
 
 // As in the index invoices_by_character.
 const CHARACTERS = `string_to_array(
-  lower(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null)`;
-const HAS_ITS_CHARACTERS = `(${CHARACTERS} @> string_to_array(lower(:text), null)
-  or ${CHARACTERS} @> string_to_array(lower(:code), null))`;
+  searchable(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null)`;
+const HAS_ITS_CHARACTERS = `(${CHARACTERS} @> string_to_array(searchable(:text), null)
+  or ${CHARACTERS} @> string_to_array(searchable(:code), null))`;
 
 const IN_RANGE_IF_FEW = /* sql */ `
   select coalesce(json_agg(position), '[]') as positions from (
@@ -78,6 +79,7 @@ function readTerm(q: string): Term {
     fragment: isPart ? { letters, digits } : null,
     inCode: isPart ? containing(code) : null,
     inText: containing(q.trim()),
+    inName: inName(q.trim()),
     inTidied: containing(tidyCode(q)),
     code,
     text: q.trim(),
