@@ -1,9 +1,9 @@
-import type { Customer, CustomerRequest } from './api/customer';
+import type { CustomerDetails, CustomerRequest } from './api/customer';
 import { FieldErrors } from './field-errors';
 import { joinEmails, readBuyer, splitEmails } from './invoices/buyer';
 import { invalidInput } from './refusal';
 
-const FIELD_NAMES: Record<string, keyof Customer> = {
+const FIELD_NAMES: Record<string, keyof CustomerDetails> = {
   buyerTaxId: 'taxId',
   buyerName: 'name',
   buyerEmail: 'emails',
@@ -11,7 +11,7 @@ const FIELD_NAMES: Record<string, keyof Customer> = {
 };
 
 /** Holds a customer to the rules for an invoice's buyer, or refuses it. */
-export function acceptCustomer(taxId: string, request: CustomerRequest): Customer {
+export function acceptCustomer(taxId: string, request: CustomerRequest): CustomerDetails {
   const errors = new FieldErrors();
   const buyer = readBuyer(
     {

@@ -1,4 +1,4 @@
-import type { Customer } from '@einvoice/core/api/customer';
+import type { Customer, CustomerDetails } from '@einvoice/core/api/customer';
 import { invalidField } from '@einvoice/core/refusal';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Backend } from '../backend/backend';
@@ -37,7 +37,7 @@ export const useCustomer = (taxId: string | null): UseQueryResult<Customer | nul
 export function useSaveCustomer(
   formerTaxId: string | undefined,
   onDone: () => void,
-): Action<Customer> {
+): Action<CustomerDetails> {
   const backend = useBackend();
   return useAction(async ({ taxId, ...body }) => {
     const isNew = taxId !== formerTaxId;

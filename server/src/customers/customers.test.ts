@@ -13,6 +13,7 @@ const known = {
   emails: ['mei@example.com', 'books@example.com'],
   address: '台北市範例路1號',
   pricesIncludeTax: false,
+  correctedAt: null,
 };
 
 async function setUp() {
@@ -67,7 +68,13 @@ it('corrects and deletes a customer, and leaves its invoices alone', async () =>
   expect(refusal.json().errors.map(({ field }) => field)).toEqual(['taxId', 'name', 'emails']);
 
   const corrected = await shop.ask('PUT', path, { name: '晨光設計有限公司' });
-  expect(corrected).toEqual({ ...known, name: '晨光設計有限公司', emails: [], address: null });
+  expect(corrected).toEqual({
+    ...known,
+    name: '晨光設計有限公司',
+    emails: [],
+    address: null,
+    correctedAt: invoice.issuedAt,
+  });
   expect(await shop.ask('PUT', path, corrected)).toEqual(corrected);
   await shop.post(`/v1/invoices/${invoice.id}/void`, { reason: '抬頭打錯' });
   expect(await find()).toEqual([corrected]);

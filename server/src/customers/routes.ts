@@ -13,6 +13,7 @@ const toCustomer = (row: CustomerRow): Customer => ({
   emails: splitEmails(row.emails),
   address: row.address,
   pricesIncludeTax: row.pricesIncludeTax,
+  correctedAt: row.correctedAt,
 });
 
 export const customerRoutes: SectionRoutes<'Customers'> = {
@@ -30,10 +31,14 @@ export const customerRoutes: SectionRoutes<'Customers'> = {
       emails: Joi.array().items(text).max(MAX_EMAILS).allow(null),
       address: optionalText,
       pricesIncludeTax: optionalFlag,
+      correctedAt: optionalText,
     },
     example: { name: '範例設計有限公司', emails: ['accounts@example.com'] },
-    async handle({ store }, { params, body }) {
-      const customer = acceptCustomer(params.taxId, body);
+    async handle({ store, clock }, { params, body }) {
+      const customer = {
+        ...acceptCustomer(params.taxId, body),
+        correctedAt: clock().toISOString(),
+      };
       await store.customers.save({ ...customer, emails: joinEmails(customer.emails) || null });
       return customer;
     },

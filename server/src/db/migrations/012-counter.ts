@@ -32,6 +32,7 @@ export const counter = /* sql */ `
     emails text,
     address text,
     prices_include_tax boolean not null,
+    corrected_at timestamptz,
     -- The invoice that last wrote the row, and the row as it was before. Voiding that invoice puts
     -- it back, since it may have had one company's details under another's tax ID.
     invoice_id uuid,
