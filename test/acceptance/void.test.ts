@@ -199,8 +199,8 @@ test("actions follow the key's role, and an administrator can annul", async () =
 
   for (const [role, actions] of [
     ['readonly', []],
-    ['cashier', ['Issue again', 'Give allowance', 'Void', 'Void and reissue']],
-    ['admin', ['Issue again', 'Give allowance', 'Void', 'Void and reissue', 'Annul and reissue']],
+    ['cashier', ['Void', 'Void and reissue', 'Give allowance', 'Issue again']],
+    ['admin', ['Void', 'Void and reissue', 'Give allowance', 'Annul and reissue', 'Issue again']],
   ] as const) {
     await connect(page, await shop.addKey(role, role));
     await page.goto(`/invoices/${id}`);

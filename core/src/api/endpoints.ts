@@ -90,6 +90,10 @@ export const ENDPOINTS = {
     method: 'GET', path: '/products', role: 'readonly', section: 'Products',
     pageOf: 'Product',
   },
+  getMenuVersion: {
+    method: 'GET', path: '/products/version', role: 'readonly', section: 'Products',
+    reply: 'MenuVersion',
+  },
   addProduct: {
     method: 'POST', path: '/products', role: 'admin', section: 'Products',
     body: 'ProductRequest', reply: 'Product', status: 201,

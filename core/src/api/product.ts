@@ -44,6 +44,11 @@ export interface ProductImportOptions {
 /** A row changes the product with its barcode, or else its name. An import deletes nothing. */
 export interface ProductImport {
   added: ProductDetails[];
-  changed: ProductDetails[];
+  changed: (ProductDetails & { formerPrice: number })[];
   unchanged: number;
+}
+
+/** Changes whenever the menu does, so that a till can watch a long one cheaply. */
+export interface MenuVersion {
+  version: string;
 }

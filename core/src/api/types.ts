@@ -27,6 +27,7 @@ import type { DrawerRequest, PaperQuery, Print, PrintCancellation, PrintRequest 
 import type { Problem } from './problem';
 import type {
   MenuOrder,
+  MenuVersion,
   Product,
   ProductImport,
   ProductImportOptions,
@@ -76,6 +77,7 @@ export interface ApiTypes {
   InvoiceSummary: InvoiceSummary;
   KeyRequest: KeyRequest;
   MenuOrder: MenuOrder;
+  MenuVersion: MenuVersion;
   Message: Message;
   MessageQuery: MessageQuery;
   NewKey: NewKey;

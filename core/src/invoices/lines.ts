@@ -8,6 +8,9 @@ export const MAX_LINES = 9999;
 export const MAX_DESCRIPTION_LENGTH = 256;
 export const MAX_UNIT_LENGTH = 6;
 
+/** What the app calls an unnamed line on the invoice, which is in Chinese whatever the app speaks. */
+export const GOODS = '商品';
+
 // Keeps the sum of all lines among the integers that a number holds exactly.
 const MAX_LINE_AMOUNT = 99_999_999_999;
 

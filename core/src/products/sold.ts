@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type { SoldItem } from '../api/invoice';
 import type { Product, ProductDetails } from '../api/product';
 import { FieldErrors } from '../field-errors';
+import { GOODS } from '../invoices/lines';
 import { foldName } from './menu';
 import { readProduct } from './product';
 
@@ -13,7 +14,7 @@ export interface SoldProduct {
 
 /** The sold items that the menu lacks and could have. A discount, for one, it could not. */
 export function productsFromSold(sold: SoldItem[], menu: Pick<Product, 'name'>[]): SoldProduct[] {
-  const names = new Set(menu.map(({ name }) => foldName(name)));
+  const names = new Set([GOODS, ...menu.map(({ name }) => foldName(name))]);
   return sold.flatMap(({ description: name, unitPrice, taxType, pricesIncludeTax }) => {
     const beforeTax = taxType === 'taxable' && !pricesIncludeTax ? unitPrice : null;
     // Not rounded, so that taking the tax off gives the same price again.

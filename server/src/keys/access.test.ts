@@ -19,6 +19,7 @@ const WHO_MAY = {
     GET /v1/tills
     GET /v1/products
     GET /v1/products.csv
+    GET /v1/products/version
     GET /v1/customers
     GET /v1/items
     GET /v1/invoices

@@ -63,6 +63,22 @@ it('reads a menu as spreadsheets save it', async () => {
   expect(await menu()).toEqual([]);
 });
 
+it('understands groups that are named once, and sizes in a column of their own', async () => {
+  const { send } = await setUp();
+  const files = [
+    '分類,品名,規格,售價\n茶,紅茶,中杯,30\n,紅茶,大杯,35\n點心,貝果,,60',
+    '產品名稱,規格,金額\n【茶】,,\n紅茶,中杯,30\n紅茶,大杯,35\n【點心】,,\n貝果,,60',
+  ];
+  for (const file of files) {
+    const { added } = await send(file, 'preview=true');
+    expect(added.map(({ group, name }) => `${group}/${name}`)).toEqual([
+      '茶/紅茶 中杯',
+      '茶/紅茶 大杯',
+      '點心/貝果',
+    ]);
+  }
+});
+
 it('changes what it knows by barcode or name, and takes its own export back unchanged', async () => {
   const { shop, send, menu } = await setUp();
   await send(

@@ -65,7 +65,7 @@ export const importMenu = (
     const added = listed.filter((entry) => !matches.has(entry)).map(({ product }) => product);
     const changed = [...matches].flatMap(([entry, known]) => {
       const product = updated(known, entry);
-      return isDeepStrictEqual(product, known) ? [] : product;
+      return isDeepStrictEqual(product, known) ? [] : { product, formerPrice: known.price };
     });
 
     const errors = new FieldErrors();
@@ -76,14 +76,17 @@ export const importMenu = (
 
     if (!preview) {
       const next = (menu.at(-1)?.order ?? 0) + 1;
-      await trx.products.replace(changed);
+      await trx.products.replace(changed.map(({ product }) => product));
       await trx.products.add(
         added.map((product, at) => ({ ...product, id: uuid(), order: next + at })),
       );
     }
     return {
       added,
-      changed: changed.map(({ id, order, ...details }) => details),
+      changed: changed.map(({ product: { id, order, ...details }, formerPrice }) => ({
+        ...details,
+        formerPrice,
+      })),
       unchanged: matches.size - changed.length,
     };
   });

@@ -16,11 +16,14 @@ it('keeps a menu in its order, which sales do not change', async () => {
     unit: '兩',
   });
   const tea = await shop.post('/v1/products', { name: '紅茶', price: 30, group: '茶' });
+  const version = await shop.get('/v1/products/version');
   await shop.issue({ items: [line(1), line(99, { description: '紅茶' })] });
   expect(await menu()).toEqual([latte, beans, tea]);
   expect([latte.barcode, latte.taxType, beans.price]).toEqual(['4710001', 'taxable', 29.5]);
 
+  expect(await shop.get('/v1/products/version')).toEqual(version);
   await shop.call('POST', '/v1/products/order', { ids: [tea.id] });
+  expect(await shop.get('/v1/products/version')).not.toEqual(version);
   await shop.ask('PUT', `/v1/products/${latte.id}`, { ...latte, price: 110, order: null });
   expect((await menu()).map(({ price }) => price)).toEqual([30, 110, 29.5]);
 

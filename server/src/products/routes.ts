@@ -31,6 +31,11 @@ export const productRoutes: SectionRoutes<'Products'> = {
     }),
   },
 
+  getMenuVersion: {
+    summary: 'Get a text that changes whenever the menu does',
+    handle: ({ store }) => store.products.version(),
+  },
+
   addProduct: {
     summary: 'Add a product',
     body,

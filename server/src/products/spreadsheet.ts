@@ -2,7 +2,11 @@ import type { ProductDetails } from '@einvoice/core/api/product';
 import { TAX_TYPES, type TaxType } from '@einvoice/core/api/terms';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { MAX_PRODUCTS, readProduct } from '@einvoice/core/products/product';
-import { PRODUCT_TITLES as TITLES, TAX_TYPE_NAMES } from '@einvoice/core/products/spreadsheet';
+import {
+  PRODUCT_TITLES as TITLES,
+  TAX_TYPE_NAMES,
+  VARIANT_TITLES,
+} from '@einvoice/core/products/spreadsheet';
 import { invalidField } from '@einvoice/core/refusal';
 import { asText, csv, type Columns } from '../spreadsheets/csv';
 import { readSheet, tidyMoney, type SheetRow } from '../spreadsheets/reading';
@@ -10,6 +14,7 @@ import { readSheet, tidyMoney, type SheetRow } from '../spreadsheets/reading';
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
 type Field = keyof ProductDetails;
+type MenuRow = SheetRow<Field | 'variant'>;
 
 export interface ListedProduct {
   row: number;
@@ -25,6 +30,24 @@ function readTaxType(cell: string, errors: FieldErrors): TaxType | undefined {
   );
   if (cell && !taxType) errors.add('taxType', 'invalid_choice', 'Must be 應稅, 零稅率 or 免稅.');
   return taxType;
+}
+
+/** A sheet may name each group just once: in a heading such as 【咖啡】, or in a merged cell at the left. */
+function withGroups(rows: MenuRow[]): MenuRow[] {
+  const named = rows.flatMap(({ cells }) => cells.group || []);
+  const isMerged =
+    Object.keys(rows[0]?.cells ?? {})[0] === 'group' && new Set(named).size === named.length;
+  let group = '';
+  return rows.flatMap((row) => {
+    const [, heading] = /^[【[]([^】\]]+)[】\]]$/.exec(Object.values(row.cells).join('')) ?? [];
+    group = heading ?? ((isMerged && row.cells.group) || group);
+    if (heading) return [];
+    return group && !row.cells.group ? { ...row, cells: { ...row.cells, group } } : row;
+  });
+}
+
+function withVariant({ cells: { variant, name, ...cells }, ...row }: MenuRow): SheetRow<Field> {
+  return { ...row, cells: { ...cells, name: name && variant ? `${name} ${variant}` : name } };
 }
 
 function readRow({ row, cells, isShifted }: SheetRow<Field>, all: FieldErrors): ListedProduct {
@@ -58,7 +81,10 @@ function readRow({ row, cells, isShifted }: SheetRow<Field>, all: FieldErrors): 
 
 /** Refuses the whole file if any row is bad, and names each fault. */
 export async function readMenu(file: Buffer): Promise<ListedProduct[]> {
-  const rows = await readSheet<Field>(file, TITLES, ['name', 'price']);
+  const titles = { ...TITLES, variant: VARIANT_TITLES };
+  const rows = withGroups(
+    await readSheet<keyof typeof titles>(file, titles, ['name', 'price']),
+  ).map(withVariant);
   if (rows.length === 0) throw invalidField('rows', 'required', 'Has no product below its header.');
   if (rows.length > MAX_PRODUCTS)
     throw invalidField('rows', 'too_many', `Must be at most ${MAX_PRODUCTS} products.`);

@@ -33,7 +33,7 @@ async function readGrids(file: Buffer): Promise<Grid[]> {
 export interface SheetRow<Field extends string> {
   /** As the spreadsheet numbers it. */
   row: number;
-  /** Only those whose column the file has. */
+  /** Only those whose column the file has, from left to right. */
   cells: Partial<Record<Field, string>>;
   /** Whether a comma seems to have cut a cell in two, as it does an unquoted 1,200. */
   isShifted: boolean;
@@ -94,7 +94,11 @@ export async function readSheet<Field extends string>(
         return name ? [[field, header.indexOf(name)]] : [];
       });
       if (required.every((field) => columns.some(([found]) => found === field))) {
-        return rowsBelow(grid, top, columns);
+        return rowsBelow(
+          grid,
+          top,
+          columns.sort(([, a], [, b]) => a - b),
+        );
       }
     }
   }

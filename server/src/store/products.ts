@@ -31,6 +31,16 @@ export class Products extends SellerTable<'products'> {
     );
   }
 
+  /** `xmin` names the transaction that last wrote a row. */
+  version(): Promise<{ version: string }> {
+    return only(
+      this.sql(
+        `select concat(count(*), '-', sum(xmin::text::bigint)) as version from products where seller_id = :sellerId`,
+      ),
+      'menu',
+    );
+  }
+
   add(products: NewRow<'products'>[]): Promise<void> {
     return this.insert(products);
   }

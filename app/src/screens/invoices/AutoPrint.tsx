@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n';
 import { usePrinter } from '../../queries/health';
 import { usePrints } from '../../queries/prints';
 import { Button, Notice } from '../../ui';
-import { AutoDrawer } from './AutoDrawer';
+import { AutoDrawer } from './Drawer';
 
 /** For a just-issued invoice: opens the drawer, prints any paper, and says how that went. */
 export function AutoPrint({ invoice }: { invoice: InvoiceSummary }): ReactNode {

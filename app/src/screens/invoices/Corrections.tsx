@@ -41,15 +41,11 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
 
   return (
     <>
-      {cashier && (
+      {cashier && (canVoid || canRefund || canAnnul) && (
         <Card>
           <Row wrap>
-            <Button
-              grow
-              label={t.issueAgain}
-              disabled={offline}
-              onPress={() => navigation.navigate('Issue', { from: invoice.id }, { pop: true })}
-            />
+            {canVoid && button('void')}
+            {canVoid && button('reissue')}
             {canRefund && (
               <Button
                 grow
@@ -58,14 +54,8 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactNode {
                 onPress={() => navigation.navigate('Refund', { id: invoice.id })}
               />
             )}
+            {canAnnul && button('annul')}
           </Row>
-          {(canVoid || canAnnul) && (
-            <Row wrap>
-              {canVoid && button('void')}
-              {canVoid && button('reissue')}
-              {canAnnul && button('annul')}
-            </Row>
-          )}
           {obstacle === 'admin_only' && <FieldNote hint={obstacles.admin_only} />}
           {offline && <FieldNote hint={words.unreachable} />}
         </Card>

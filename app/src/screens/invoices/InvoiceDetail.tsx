@@ -6,12 +6,15 @@ import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useCan } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useInvoiceMessages } from '../../queries/messages';
+import { useReachable } from '../../state';
 import { Button, Loaded, Notice, Row } from '../../ui';
 import { AutoPrint } from './AutoPrint';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
+import { RefundDrawer } from './Drawer';
 import { HistoryCard } from './HistoryCard';
 import { InvoiceCard } from './InvoiceCard';
 import { TransmissionCard } from './TransmissionCard';
@@ -28,9 +31,19 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
   const t = useTexts(detailTexts);
   const navigation = useAppNavigation();
   const query = useInvoice(id);
+  const reachable = useReachable();
+  // Beside Next sale, it would be pressed by mistake.
+  const canIssueAgain = useCan('cashier') && (!nextSale || query.data?.status === 'voided');
 
   const footer = (query.data || nextSale) && (
     <Row wrap align="stretch">
+      {canIssueAgain && (
+        <Button
+          label={t.issueAgain}
+          disabled={!reachable}
+          onPress={() => navigation.navigate('Issue', { from: id }, { pop: true })}
+        />
+      )}
       <Button
         grow={!nextSale}
         kind={pane || nextSale ? 'outline' : 'main'}
@@ -82,6 +95,7 @@ function Cards({ invoice }: { invoice: Invoice }): ReactNode {
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
       <InvoiceCard invoice={invoice} />
+      <RefundDrawer invoice={invoice} />
       <Corrections invoice={invoice} />
       <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
       <TransmissionCard invoice={invoice} messages={messages} />

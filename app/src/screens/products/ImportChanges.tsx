@@ -2,13 +2,18 @@ import type { ProductDetails, ProductImport } from '@einvoice/core/api/product';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
-import { Empty, formatNumber, ListRow, Notice, PagedList } from '../../ui';
+import { Empty, formatMoney, formatNumber, ListRow, Notice, PagedList } from '../../ui';
 import { ListColumn } from '../../ui/ListColumn';
 import { importTexts } from './import-texts';
 import { ProductLine } from './ProductLine';
 import { SectionHeading } from './SectionHeading';
 
-const section = (title: string, products: ProductDetails[]) =>
+type Listed = ProductDetails & { formerPrice?: number };
+
+const noteOn = ({ group, price, formerPrice = price }: Listed): string | null =>
+  formerPrice === price ? group : `${formatMoney(formerPrice)} → ${formatMoney(price)}`;
+
+const section = (title: string, products: Listed[]) =>
   products.map((product, at) => ({ key: `${title} ${at}`, heading: at === 0 && title, product }));
 
 /** What a file would do. Changes come first, since they replace something. */
@@ -30,7 +35,7 @@ export function ImportChanges({ preview }: { preview: ProductImport }): ReactNod
           <>
             {heading !== false && <SectionHeading>{heading}</SectionHeading>}
             <ListRow>
-              <ProductLine product={product} note={product.group} />
+              <ProductLine product={product} note={noteOn(product)} />
             </ListRow>
           </>
         )}

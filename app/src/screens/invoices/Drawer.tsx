@@ -1,10 +1,11 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
 import { Refusal } from '@einvoice/core/refusal';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { defineTexts, useErrorText, useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDrawer, useOpenDrawer } from '../../queries/drawer';
 import { claimDrawer } from '../../state/drawer';
-import { Button, Notice, toast } from '../../ui';
+import { Button, Card, Notice, toast } from '../../ui';
 
 const texts = defineTexts({
   en: {
@@ -42,5 +43,19 @@ export function AutoDrawer({ invoiceId }: { invoiceId: string }): ReactNode {
     <Notice tone="bad" title={t.failed} text={errorText(open.error)}>
       {retry}
     </Notice>
+  );
+}
+
+/** For handing cash back. The cashier decides, since a void is often only a correction. */
+export function RefundDrawer({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(texts);
+  const drawer = useDrawer();
+  const open = useOpenDrawer(() => toast(t.failed));
+  const isRefunded = invoice.status === 'voided' || invoice.allowances.length > 0;
+  if (drawer === null || invoice.payment !== 'cash' || !isRefunded) return null;
+  return (
+    <Card>
+      <Button label={t.open} busy={open.busy} onPress={() => open.run(drawer)} />
+    </Card>
   );
 }
