@@ -83,7 +83,7 @@ test('a donation code is never a price, and no key is lost between screens', asy
   await type(page, '60');
   await page.keyboard.press('F8');
   await see(page, 'Mobile barcode cannot go with a business invoice.');
-  await page.keyboard.press('F8');
+  await choose(page, 'B2C');
   expect(await submit(page, shop)).toMatchObject({
     carrierCode: '/ABC+123',
     donationCode: null,

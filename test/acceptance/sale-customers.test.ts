@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, focusOn, see, submit } from '../support/counter';
+import { button, choose, field, focusOn, see, submit, type } from '../support/counter';
 import { confirm } from '../support/office';
 import { line } from '../support/shop';
 
@@ -22,7 +22,7 @@ async function giveTaxId(page, taxId = DESIGNER.buyerTaxId) {
   await field(page, 'Buyer tax ID').fill(taxId);
 }
 
-test('a tax ID or a name fills in a customer, and changes nothing that was entered', async () => {
+test('a tax ID or a name fills in a customer, whose price basis applies to typed prices', async () => {
   const { page, shop } = await openApp({ path: null });
   await shop.issue(DESIGNER);
   await page.goto('/issue');
@@ -31,8 +31,7 @@ test('a tax ID or a name fills in a customer, and changes nothing that was enter
   await field(page, 'Buyer e-mail').fill('bob@example.com');
   await giveTaxId(page);
   await seeIn(page, 'Buyer address', DESIGNER.buyerAddress);
-  await see(page, 'This customer’s prices are usually with tax');
-  await see(page, 'NT$1,050');
+  await see(page, 'NT$1,000');
   await field(page, 'Buyer tax ID').fill('04595257');
   expect(await submit(page, shop)).toMatchObject({
     buyerName: null,
@@ -46,12 +45,27 @@ test('a tax ID or a name fills in a customer, and changes nothing that was enter
   await field(page, 'Buyer name').fill('設計');
   await button(page, /^大安設計/).waitFor();
   expect(await accessibilityFaults(page)).toEqual([]);
-  await button(page, /^大安設計/).click();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await seeIn(page, 'Buyer e-mail', DESIGNER.buyerEmail);
+  await focusOn(page, 'Buyer name');
+  await choose(page, 'B2C');
+  await seeIn(page, 'Buyer e-mail', '');
+  await choose(page, 'B2B');
   await field(page, 'Unit price').fill('1000');
   expect(await submit(page, shop)).toMatchObject({ ...DESIGNER, totalAmount: 1000 });
 
-  const lookUp = Promise.withResolvers<undefined>();
+  let lookUp = Promise.withResolvers<undefined>();
   await page.route('**/v1/customers?*', (route) => lookUp.promise.then(() => route.continue()));
+  await button(page, 'Next sale').click();
+  await field(page, 'Unit price').fill('300');
+  await giveTaxId(page);
+  await button(page, 'Submit').click();
+  lookUp.resolve(undefined);
+  await see(page, /^This customer’s price basis has changed the total/);
+  expect(await submit(page, shop)).toMatchObject({ ...DESIGNER, totalAmount: 300 });
+
+  lookUp = Promise.withResolvers<undefined>();
   await button(page, 'Next sale').click();
   await giveTaxId(page);
   await field(page, 'Unit price').fill('200');
@@ -66,10 +80,19 @@ test('a tax ID or a name fills in a customer, and changes nothing that was enter
 test('a monthly invoice is issued again with its own order and date, and its replacement keeps the order', async () => {
   const { page, shop } = await openApp({ size: 'desktop', path: null });
   const items = [line(21_000, { description: '顧問費', unit: '月' })];
-  const { id } = await shop.issue({ ...DESIGNER, items, orderId: 'JAN-7', payment: 'card' });
+  const { id } = await shop.issue({
+    ...DESIGNER,
+    items,
+    orderId: 'JAN-7',
+    remark: '1月份',
+    payment: 'card',
+  });
   await shop.runUntil('2027-03-03T10:00:00+08:00');
   await shop.addTrack({ prefix: 'CD' });
-  await shop.ask('PUT', '/v1/customers/04595252', { emails: ['new@example.com'] });
+  await shop.ask('PUT', '/v1/customers/04595252', {
+    name: DESIGNER.buyerName,
+    emails: ['new@example.com'],
+  });
 
   await page.goto(`/issue?from=${id}`);
   await see(page, /^That invoice stays valid/);
@@ -78,7 +101,10 @@ test('a monthly invoice is issued again with its own order and date, and its rep
   await seeIn(page, 'Unit price', '');
 
   await page.goto(`/issue?from=${id}`);
-  await button(page, 'Use the saved details').click();
+  await see(page, /^The customer has been corrected since/);
+  await see(page, 'The remark is copied too: 1月份');
+  await choose(page, 'B2C');
+  await choose(page, 'B2B');
   await unfold(page);
   await seeIn(page, 'Order ID', '');
   await seeIn(page, 'Unit', '月');
@@ -96,6 +122,7 @@ test('a monthly invoice is issued again with its own order and date, and its rep
   expect(await submit(page, shop)).toMatchObject({
     ...DESIGNER,
     buyerEmail: 'new@example.com',
+    buyerAddress: null,
     orderId: 'MAR-7',
     payment: null,
     issuedAt: '2027-02-28T16:00:00.000Z',
@@ -105,12 +132,16 @@ test('a monthly invoice is issued again with its own order and date, and its rep
   await button(page, 'Void and reissue').click();
   await confirm(page, 'Void and reissue');
   await seeIn(page, 'Order ID', 'MAR-7');
-  await field(page, 'Buyer tax ID').fill('04595257');
+  await page.keyboard.press('F8');
+  await type(page, '04595257');
+  await seeIn(page, 'Buyer name', '');
+  await button(page, 'Keep these details').click();
   expect(await submit(page, shop)).toMatchObject({
     orderId: 'MAR-7',
     totalAmount: 21_000,
-    buyerName: null,
-    buyerEmail: null,
-    buyerAddress: null,
+    buyerTaxId: '04595257',
+    buyerName: DESIGNER.buyerName,
+    buyerEmail: 'new@example.com',
+    issuedAt: '2027-02-28T16:00:00.000Z',
   });
 });

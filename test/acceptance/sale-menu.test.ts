@@ -72,6 +72,9 @@ test('on a tablet, the lines beside the menu are stepped, edited, discounted and
   await type(page, '50');
   await tile(page, '美式').tap();
   await button(page, 'Add discount').tap();
+  await field(page, 'Unit price').fill('10%');
+  await page.keyboard.press('Enter');
+  await see(page, /^Type the amount to take off/);
   await field(page, 'Unit price').fill('5');
   await button(page, 'Add line').tap();
   await field(page, 'Description').fill('Bag');
@@ -85,17 +88,24 @@ test('on a tablet, the lines beside the menu are stepped, edited, discounted and
 test('a scanner adds products, and an unknown code is neither a price nor a donation', async () => {
   const { page, shop } = await openCounter({ size: 'desktop' });
   await page.goto('/issue');
-  await focusOn(page, 'Unit price');
+  await focusOn(page, 'Search the menu');
   await scan(page, '1002');
+  await scan(page, '47100999');
   await scan(page, '1001');
   await see(page, '1002 is not on the menu');
+  await button(page, 'Amount for 47100999').click();
+  await focusOn(page, 'Unit price');
+  await type(page, '7');
   await page.keyboard.press('F3');
   await focusOn(page, 'Search the menu');
   await scan(page, '1001');
   await type(page, 'app\n');
+  await button(page, 'Submit').click();
+  await see(page, /^These scans are not charged/);
+  expect(await accessibilityFaults(page)).toEqual([]);
   const first = await submit(page, shop);
-  expect(linesOf(first)).toEqual(['Bagel 2', 'Apple 1']);
-  expect(first).toMatchObject({ totalAmount: 140, donationCode: null });
+  expect(linesOf(first)).toEqual(['Bagel 2', '商品 1', 'Apple 1']);
+  expect(first).toMatchObject({ totalAmount: 147, donationCode: null });
 
   await scan(page, '4710088412345');
   await scan(page, '1001');
@@ -111,7 +121,32 @@ test('a scanner adds products, and an unknown code is neither a price nor a dona
   await scan(page, '8999');
   await scan(page, '1001');
   await scan(page, '1002');
+  for (const code of ['1002', '2718']) await button(page, `Leave out ${code}`).click();
   expect(await submit(page, shop)).toMatchObject({ donationCode: '8999', totalAmount: 55 });
+});
+
+test('on a PC, a typed code is never a price, and Enter after a click sells no more', async () => {
+  const { page, shop } = await openCounter({ size: 'desktop' });
+  await page.goto('/issue');
+  await focusOn(page, 'Search the menu');
+  await type(page, '1001\n250\n\n');
+  await see(page, 'NT$55');
+  await page.keyboard.press('F4');
+  await tile(page, '美式').press('Enter');
+  await page.keyboard.press('Enter');
+  await scan(page, '1001');
+  await focusOn(page, 'Search the menu');
+  await button(page, 'One more Bagel').click();
+  await focusOn(page, 'Search the menu');
+  await type(page, 'app');
+  await tile(page, 'Apple').click();
+  await focusOn(page, 'Search the menu');
+  await type(page, '\n');
+  await page.locator(':focus', { hasText: 'Submit' }).waitFor();
+
+  const invoice = await submit(page, shop);
+  expect(linesOf(invoice)).toEqual(['Bagel 3', '商品 1', '美式 2', 'Apple 1']);
+  expect(invoice.totalAmount).toBe(575);
 });
 
 test('a changed menu moves no button in mid-sale, and shows for the next', async () => {

@@ -16,6 +16,8 @@ const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none';
 interface ScreenFrameProps extends HeaderProps {
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
+  /** In place of `footer`, for one that has its own frame. */
+  ownFooter?: ReactNode;
   /** False when the content scrolls by itself, as a list does. */
   scroll?: boolean;
   width?: 'narrow' | 'wide';
@@ -24,6 +26,7 @@ interface ScreenFrameProps extends HeaderProps {
 
 export function Screen({
   footer,
+  ownFooter,
   scroll = true,
   width = 'wide',
   children,
@@ -52,7 +55,9 @@ export function Screen({
             {footer}
           </Stack>
         </Footer>
-      ) : null}
+      ) : (
+        ownFooter
+      )}
     </Stack>
   );
 }
@@ -65,8 +70,8 @@ export function Scrolling({ children, ...rest }: ScrollViewProps): ReactNode {
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS}
-      style={{ flex: 1 }}
       {...rest}
+      style={[styles.scrolling, rest.style]}
     >
       <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </ScrollView>
@@ -89,5 +94,7 @@ export function LoadingScreen({
 }
 
 const styles = StyleSheet.create({
+  // A growing footer must leave room for the field that is being typed in.
+  scrolling: { flex: 1, minHeight: '28%' },
   column: { width: '100%', alignSelf: 'center' },
 });

@@ -28,10 +28,14 @@ export const useTodaysTakings = (): UseQueryResult<Takings> =>
     refetchInterval: TAKINGS_POLL_MS,
   });
 
-export const useSoldItems = (q: string): UseQueryResult<Page<SoldItem>> =>
-  useServerQuery(['sold-items', q], (backend) => backend.listSoldItems({ query: { q } }), {
-    placeholderData: keepPreviousData,
-  });
+export const useSoldItems = (q: string, limit?: number): UseQueryResult<Page<SoldItem>> =>
+  useServerQuery(
+    ['sold-items', q, limit],
+    (backend) => backend.listSoldItems({ query: { q, limit } }),
+    {
+      placeholderData: keepPreviousData,
+    },
+  );
 
 /** Gives the function that looks up the invoice of a scanned proof. */
 export function useFindInvoice(): (proof: ScannedProof) => Promise<InvoiceSummary | undefined> {

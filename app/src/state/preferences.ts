@@ -11,6 +11,8 @@ export interface Preferences {
   printer: string | null;
   /** Whether the prices typed for a business buyer include tax. */
   pricesIncludeTax: boolean;
+  /** Whether a business invoice's order ID, units and date were last left unfolded. */
+  unfoldsForBusiness: boolean;
   /** Whether the method of payment stands beside Submit. The next two count only if it does. */
   asksPayment: boolean;
   /** The method that each sale starts with. */
@@ -24,6 +26,7 @@ const DEFAULTS: Preferences = {
   language: null,
   printer: null,
   pricesIncludeTax: false,
+  unfoldsForBusiness: false,
   asksPayment: false,
   usualPayment: 'cash',
   drawer: null,

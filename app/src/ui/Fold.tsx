@@ -7,11 +7,13 @@ interface FoldProps {
   label: string;
   /** Unfolds it on becoming another truthy value, as when a field inside gets a value or an error. */
   reveal?: unknown;
+  /** When it is opened or closed by hand. */
+  onToggle?: (open: boolean) => void;
   children: ReactNode;
 }
 
 /** Detail that stays folded away until it is asked for. */
-export function Fold({ label, reveal = false, children }: FoldProps): ReactNode {
+export function Fold({ label, reveal = false, onToggle, children }: FoldProps): ReactNode {
   const [open, setOpen] = useState(Boolean(reveal));
   const [revealed, setRevealed] = useState(reveal);
   if (reveal !== revealed) {
@@ -25,7 +27,10 @@ export function Fold({ label, reveal = false, children }: FoldProps): ReactNode 
         icon={open ? ChevronUp : ChevronDown}
         label={label}
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={() => {
+          setOpen(!open);
+          onToggle?.(!open);
+        }}
       />
       {open && children}
     </>

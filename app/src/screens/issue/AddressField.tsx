@@ -6,7 +6,8 @@ import { SaleField } from './fields';
 import { texts } from './texts';
 
 /** An address that came with the tax ID stands under it. Otherwise its field is folded away. */
-export const hasFilledAddress = ({ filled }: Draft): boolean => Boolean(filled?.buyerAddress);
+export const hasFilledAddress = ({ type, filled }: Draft): boolean =>
+  type === 'B2B' && Boolean(filled?.buyerAddress);
 
 export function AddressField({ onDone }: { onDone: () => void }): ReactNode {
   return (

@@ -1,5 +1,5 @@
-import { INVOICE_TYPES, type InvoiceType } from '@einvoice/core/api/invoice';
-import { useState, type ReactNode } from 'react';
+import { INVOICE_TYPES, type Invoice, type InvoiceType } from '@einvoice/core/api/invoice';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
@@ -7,15 +7,22 @@ import { usePreferences } from '../../state';
 import { optionsOf, Segmented } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
 import { CustomerFields } from './customer/CustomerFields';
+import { detailsFor } from './customer/filling';
 import { useCustomerFilling } from './customer/look-up';
 import type { Draft } from './draft';
 import { chooseType } from './edits';
-import { SaleField } from './fields';
+import { SaleField, useFieldFocus } from './fields';
 import { applyEdit, useEntryShortcut, useSaleForm, useSaleRules } from './form';
 import { rebase } from './price-basis';
 import { texts } from './texts';
 
-export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
+export function BuyerFields({
+  original,
+  onDone,
+}: {
+  original?: Invoice;
+  onDone: () => void;
+}): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const words = useWords();
@@ -24,19 +31,23 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
   const notes = useCarrierNotes();
   const usuallyWithTax = usePreferences(({ pricesIncludeTax }) => pricesIncludeTax);
   const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
-  const [chosenByHand, setChosenByHand] = useState(false);
+  const [taxIdField, focusTaxId] = useFieldFocus();
   useCustomerFilling();
 
   function choose(choice: InvoiceType): void {
+    if (choice === 'B2B') focusTaxId();
     if (choice === type) return;
     const draft = form.getValues();
     const { carrierType } = draft;
-    const edit = { ...chooseType(draft, choice, rules), ...rebase(draft, choice, usuallyWithTax) };
-    setChosenByHand(true);
+    const edit = {
+      ...chooseType(draft, choice, rules),
+      ...rebase(draft, choice, usuallyWithTax),
+      ...detailsFor(draft, choice),
+    };
     applyEdit(form, edit);
     if (choice === 'B2B' && edit.carrierType !== carrierType) notes.notForBusiness(carrierType);
   }
-  useEntryShortcut('F8', () => choose(type === 'B2B' ? 'B2C' : 'B2B'));
+  useEntryShortcut('F8', () => choose('B2B'));
 
   return (
     <>
@@ -53,10 +64,10 @@ export function BuyerFields({ onDone }: { onDone: () => void }): ReactNode {
             label={term.buyerTaxId}
             keypad="digits"
             format={t.formats.buyerTaxId}
-            autoFocus={chosenByHand}
+            ref={taxIdField}
             onSubmitEditing={onDone}
           />
-          <CustomerFields onDone={onDone} />
+          <CustomerFields original={original} onDone={onDone} />
         </>
       )}
     </>

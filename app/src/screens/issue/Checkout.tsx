@@ -1,23 +1,28 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
 import type { ReactNode, Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { usePreferences } from '../../state';
-import { Button, FieldNote, Notice, Row, Stack, type TappableRef } from '../../ui';
+import { Button, Row, type TappableRef } from '../../ui';
+import { CheckoutFrame } from './CheckoutFrame';
+import { CheckoutNote } from './CheckoutNote';
 import { useFeedback } from './feedback';
 import { FieldErrorsNotice } from './FieldErrorsNotice';
 import { previewOf, useDraftAfterKey, useSaleRules } from './form';
 import { useIssuing } from './issuing';
 import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
-import { UnknownCodeNotice } from './menu/UnknownCodeNotice';
+import { UnknownCodes } from './menu/UnknownCodes';
 import { PaymentChoice } from './PaymentChoice';
 import { PriceBasis } from './PriceBasis';
 import { texts } from './texts';
 
 interface CheckoutProps {
-  draftName: string;
+  original?: Invoice;
+  /** Stands at its top. */
+  bar?: ReactNode;
   /** On a phone, or in the column beside the menu. */
   narrow: boolean;
   submitRef: Ref<TappableRef>;
@@ -25,11 +30,11 @@ interface CheckoutProps {
 }
 
 /** The live total and Submit, with whatever stands in the way. */
-export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps): ReactNode {
+export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutProps): ReactNode {
   const t = useTexts(texts);
   const asksPayment = usePreferences((preferences) => preferences.asksPayment);
-  const issuing = useIssuing(draftName, onSend);
-  const { stopped, note, unknownCode } = useFeedback();
+  const issuing = useIssuing(original, onSend);
+  const { stopped, note } = useFeedback();
   const { sale, backdate, errors } = previewOf(useDraftAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.
   useWatch({ name: 'buyerTaxId' });
@@ -37,38 +42,36 @@ export function Checkout({ draftName, narrow, submitRef, onSend }: CheckoutProps
   useShortcut('Command+Enter', issuing.submit);
 
   const choices = (sale.type === 'B2B' || asksPayment) && (
-    <Stack gap="sm" style={!narrow && styles.choices}>
+    <Row wrap style={[styles.row, !narrow && styles.choices]}>
       {sale.type === 'B2B' && <PriceBasis />}
       {asksPayment && <PaymentChoice />}
-    </Stack>
+    </Row>
+  );
+  const totalAndSubmit = (
+    <Row wrap gap="md" justify="space-between" style={styles.row}>
+      {/* On the far side from Submit, which a finger that misses it must not press. */}
+      {!narrow && choices}
+      <LiveTotal sale={sale} backdate={backdate} badTaxId={badChecksum} />
+      <View style={narrow ? styles.submit : styles.wideSubmit}>
+        <Button
+          ref={submitRef}
+          kind="main"
+          label={t.submit}
+          busy={issuing.busy}
+          disabled={!issuing.busy && (badChecksum || !issuing.ready)}
+          onPress={issuing.submit}
+        />
+      </View>
+    </Row>
   );
   return (
-    <>
+    <CheckoutFrame top={bar} bottom={totalAndSubmit}>
       <LastSaleNotice issuing={issuing} />
-      {note && (
-        <Notice tone="warn" text={note.text}>
-          {note.hint && <FieldNote hint={note.hint} />}
-        </Notice>
-      )}
-      {unknownCode ? <UnknownCodeNotice code={unknownCode} /> : null}
       {stopped && <FieldErrorsNotice stopped={stopped} errors={errors} />}
+      {note && <CheckoutNote {...note} />}
+      <UnknownCodes />
       {narrow && choices}
-      <Row wrap gap="md" justify="space-between" style={styles.row}>
-        {/* On the far side from Submit, which a finger that misses it must not press. */}
-        {!narrow && choices}
-        <LiveTotal sale={sale} backdate={backdate} badTaxId={badChecksum} />
-        <View style={narrow ? styles.submit : styles.wideSubmit}>
-          <Button
-            ref={submitRef}
-            kind="main"
-            label={t.submit}
-            busy={issuing.busy}
-            disabled={!issuing.busy && (badChecksum || !issuing.ready)}
-            onPress={issuing.submit}
-          />
-        </View>
-      </Row>
-    </>
+    </CheckoutFrame>
   );
 }
 

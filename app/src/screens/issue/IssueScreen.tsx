@@ -5,9 +5,11 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan } from '../../queries/health';
+import { useCan, useHealth } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
+import { useLastSaleTime } from '../../queries/sales';
 import { Empty, Loading, toast } from '../../ui';
+import { dayToKeep } from './earlier-days';
 import { isBlank } from './line-draft';
 import { useMenuAwaited } from './menu/steady-menu';
 import { SaleEditor } from './SaleEditor';
@@ -61,6 +63,8 @@ function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): stri
 function Reissue({ id }: { id: string }): ReactNode {
   const t = useTexts(texts);
   const query = useInvoice(id);
+  const lastSale = useLastSaleTime();
+  const { serverTime } = useHealth();
   // A mistyped address must not stand before every new sale.
   const unknown = query.error instanceof Refusal && query.error.code === 'not_found';
   useEffect(() => {
@@ -69,6 +73,8 @@ function Reissue({ id }: { id: string }): ReactNode {
     closeDraft(id);
   }, [unknown, id, t]);
 
-  if (query.data) return <SaleEditor original={query.data} />;
-  return <LoadingScreen title={t.title} query={query} />;
+  if (!query.data) return <LoadingScreen title={t.title} query={query} />;
+  if (!lastSale.isFetched) return <LoadingScreen title={t.title} query={lastSale} />;
+  const day = dayToKeep(query.data, serverTime, lastSale.data ?? null);
+  return <SaleEditor original={query.data} day={day} />;
 }

@@ -24,6 +24,8 @@ interface LineFieldsProps {
   index: number;
   autoFocus: boolean;
   discount: boolean;
+  /** Says at the price that it includes tax. */
+  withTax: boolean;
   saleTaxType: Draft['taxType'];
   /** Left out where there is nothing to take away. */
   onRemove?: (index: number) => void;
@@ -34,6 +36,7 @@ export const LineFields = memo(function LineFields({
   index,
   autoFocus,
   discount,
+  withTax,
   saleTaxType,
   onRemove,
   onPriced,
@@ -68,7 +71,9 @@ export const LineFields = memo(function LineFields({
           <View style={styles.price}>
             <SaleField
               name={`items.${index}.unitPrice`}
-              label={t.unitPrice}
+              label={withTax ? t.priceWithTax : t.unitPrice}
+              format={discount ? t.discountAmount : undefined}
+              hint={undefined}
               keypad="decimal"
               autoFocus={autoFocus}
               prefix={discount ? '−' : undefined}

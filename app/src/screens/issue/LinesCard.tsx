@@ -7,10 +7,12 @@ import { useTexts } from '../../i18n';
 import { Button, Card, Row, Rule, space } from '../../ui';
 import type { Draft } from './draft';
 import { useEntryShortcut, useSaleForm } from './form';
-import { blankLine } from './line-draft';
+import { blankLine, isBlank } from './line-draft';
 import { LineFields } from './LineFields';
+import { addAmount, amountIn } from './menu/adding';
 import { SaleRow } from './menu/SaleRow';
-import { BestSellers, Completions } from './Suggestions';
+import { isOnMenuBasis } from './price-basis';
+import { BestSellers, Completions, UsualDiscounts } from './Suggestions';
 import { texts } from './texts';
 
 interface LinesCardProps {
@@ -23,16 +25,23 @@ interface LinesCardProps {
 
 export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): ReactNode {
   const t = useTexts(texts);
-  const { getValues, setFocus } = useSaleForm();
+  const form = useSaleForm();
+  const { getValues, setFocus } = form;
   const { fields, append, remove, replace } = useFieldArray<Draft, 'items'>({ name: 'items' });
   const [openingLine] = useState(fields[0]?.id);
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
+  const onMenuBasis = useWatch({ compute: isOnMenuBasis });
 
   const addLine = (): void =>
     append(blankLine(), { focusName: `items.${fields.length}.description` });
   const addDiscount = (): void =>
     append({ ...blankLine(), discount: true }, { focusName: `items.${fields.length}.unitPrice` });
-  useEntryShortcut('F4', addLine);
+  useEntryShortcut('F4', () => {
+    const amount = amountIn(getValues('search'));
+    if (amount) addAmount(form, amount);
+    else if (compact && getValues('items').every(isBlank)) setFocus('items.0.description');
+    else addLine();
+  });
 
   const removeLine = useCallback(
     (index: number) => (getValues('items').length > 1 ? remove(index) : replace(blankLine())),
@@ -49,7 +58,7 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
 
   return (
     <Card>
-      {!compact && <BestSellers />}
+      {compact ? <UsualDiscounts /> : <BestSellers />}
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
       <Row wrap gap={compact ? 'xs' : 'md'}>
         {fields.map(({ id, description, discount, unitPrice }, index) => {
@@ -60,6 +69,7 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
               index={index}
               autoFocus={autoFocus && id === openingLine}
               discount={discount}
+              withTax={onMenuBasis}
               saleTaxType={taxType}
               onRemove={inRow || fields.length > 1 ? removeLine : undefined}
               onPriced={moveOn}
@@ -69,7 +79,7 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
             // A View has a layer in a browser, so a keystroke repaints no other line.
             <View
               // Adding a product renews every id, and rebuilding each row would slow a long sale.
-              key={inRow ? `${index} ${description} ${unitPrice}` : id}
+              key={inRow ? `${index} ${description}` : id}
               role="group"
               aria-label={(discount ? t.discountLine : t.line)(index + 1)}
               style={compact ? styles.compactLine : styles.line}

@@ -1,11 +1,15 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Figure, formatMoney, formatNumber, Stack, Text } from '../../ui';
 import { texts } from './texts';
 
 const CODES = ['buyerTaxId', 'carrierCode', 'donationCode'] as const;
+
+/** In a narrower window it would push Submit onto a line of its own. */
+const ROOM_FOR_LARGE_TOTAL = 360;
 
 interface LiveTotalProps {
   sale: Omit<Sale, 'items'>;
@@ -17,6 +21,7 @@ interface LiveTotalProps {
 export function LiveTotal({ sale, backdate, badTaxId }: LiveTotalProps): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
+  const { width } = useWindowDimensions();
   return (
     <Stack
       gap="none"
@@ -40,7 +45,9 @@ export function LiveTotal({ sale, backdate, badTaxId }: LiveTotalProps): ReactNo
           {t.date} {backdate}
         </Text>
       )}
-      <Figure size="total">{formatMoney(sale.totalAmount)}</Figure>
+      <Figure size={width < ROOM_FOR_LARGE_TOTAL ? 'title' : 'total'}>
+        {formatMoney(sale.totalAmount)}
+      </Figure>
       <Text size="caption" color="faded">
         {t.sums(formatNumber(sale.salesAmount), formatNumber(sale.taxAmount))}
       </Text>

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { usePreferences } from '../../state';
+import { savePreferences, usePreferences } from '../../state';
 import { Fold, optionsOf, Row } from '../../ui';
 import { AddressField, hasFilledAddress } from './AddressField';
 import { DateChoice } from './DateChoice';
@@ -27,10 +27,19 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
     name: ['orderId', 'buyerAddress', 'payment'],
   });
   const hasEntries = orderId || (address && !addressAbove) || (payment && !paymentBySubmit);
+  const leftOpen = usePreferences(({ unfoldsForBusiness }) => unfoldsForBusiness) && type === 'B2B';
   const stop = useStoppedAt(FOLDED_FIELDS);
 
+  function remember(open: boolean): void {
+    if (type === 'B2B') void savePreferences({ unfoldsForBusiness: open });
+  }
+
   return (
-    <Fold label={t.moreDetails[type]} reveal={stop ?? Boolean(hasEntries)}>
+    <Fold
+      label={t.moreDetails[type]}
+      reveal={stop ?? Boolean(hasEntries || leftOpen)}
+      onToggle={remember}
+    >
       <SaleField
         name="orderId"
         label={term.orderId}

@@ -16,7 +16,7 @@ export function PaymentChoice(): ReactNode {
   const usual = useUsualPayment();
   const chosen = useWatch<Draft, 'payment'>({ name: 'payment' });
   return (
-    <Entries>
+    <Entries style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Segmented<Payment | null>
         hideLabel
         label={term.payment}

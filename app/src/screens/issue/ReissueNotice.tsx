@@ -1,7 +1,12 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 import { useTexts } from '../../i18n';
-import { formatMoney, Notice } from '../../ui';
+import { formatMoney, Notice, Stack, Text } from '../../ui';
+import { detailsOf, isCorrectedSince } from './customer/filling';
+import { useKnownCustomer } from './customer/look-up';
+import { buyerDetailsOf, type Draft } from './draft';
 import { texts } from './texts';
 import { useTill } from './till';
 
@@ -14,11 +19,35 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
     original.number,
     formatMoney(original.totalAmount),
   );
+  const remark = useWatch<Draft, 'remark'>({ name: 'remark' });
+  const customer = useKnownCustomer();
+  const corrected =
+    customer?.taxId === original.buyerTaxId &&
+    isCorrectedSince(customer, original.issuedAt) &&
+    !shallow(detailsOf(customer), buyerDetailsOf(original));
+  const copied = remark === original.remark;
+  // Their fields may be out of view.
+  const toCheck = (corrected || copied) && (
+    <Stack gap="xs" grow>
+      {corrected && <Text bold>{t.customerCorrected}</Text>}
+      {copied && <Text bold>{t.remarkCopied(remark)}</Text>}
+    </Stack>
+  );
+
   if (reissuedAs) {
     return (
-      <Notice tone={valid ? 'warn' : 'bad'} title={title} text={t.alreadyReissued(reissuedAs)} />
+      <Notice tone={valid ? 'warn' : 'bad'} title={title} text={t.alreadyReissued(reissuedAs)}>
+        {toCheck}
+      </Notice>
     );
   }
-  if (valid) return <Notice title={title} text={t.staysValid} />;
-  return <Notice tone="warn" title={title} text={t.reissuingHint} />;
+  return (
+    <Notice
+      tone={valid ? 'plain' : 'warn'}
+      title={title}
+      text={valid ? t.staysValid : t.reissuingHint}
+    >
+      {toCheck}
+    </Notice>
+  );
 }

@@ -16,43 +16,54 @@ import { Card, formatMoney, Row, Stack, Text, useLayout, type TappableRef } from
 import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
 import { Checkout } from './Checkout';
+import { withoutCustomer } from './customer/filling';
 import { blankDraft, draftFrom, requestOf, type Draft } from './draft';
 import { Entries } from './Entries';
 import { clearFeedback, showNote } from './feedback';
 import { saleResolver, useSaleRules } from './form';
 import { HeaderActions } from './HeaderActions';
 import { LinesCard } from './LinesCard';
+import { useNarrowMenu } from './menu/columns';
 import { Counter } from './menu/Counter';
+import { hasBarcodes } from './menu/products';
 import { ShownMenu, useSteadyMenu } from './menu/steady-menu';
 import { ReissueNotice } from './ReissueNotice';
 import { TaxCard } from './TaxCard';
 import { texts } from './texts';
 import { closeDraft, keepDraft, NEW_SALE, useTill } from './till';
 
-function openingDraft(original: Invoice | undefined): Draft {
+interface SaleEditorProps {
+  /** The invoice that is being issued again. */
+  original?: Invoice;
+  /** The earlier day that its replacement starts with. */
+  day?: string | null;
+}
+
+function openingDraft({ original, day = null }: SaleEditorProps): Draft {
   const kept = useTill.getState().drafts[original?.id ?? NEW_SALE];
   if (!original) return kept ?? blankDraft();
   // What began as a repeat lacks the order of an invoice that has since been voided.
   const outdated = kept?.isRepeat && original.status === 'voided';
-  return kept && !outdated ? kept : draftFrom(original);
+  return kept && !outdated ? kept : { ...draftFrom(original), issuedAt: day };
 }
 
 /** A repeat that was only looked at must not stand before the next customer's sale. */
 function dropUntouchedRepeat(original: Invoice, draft: Draft): void {
   const { sent, reissues } = useTill.getState();
   if (!draft.isRepeat || sent || !reissues.includes(original.id)) return;
-  const [now, then] = [draft, draftFrom(original)].map((each) => JSON.stringify(requestOf(each)));
+  const [now, then] = [draft, draftFrom(original)].map((each) =>
+    JSON.stringify(requestOf({ ...each, ...withoutCustomer(each) })),
+  );
   if (now === then) closeDraft(original.id);
 }
 
-/** `original` is the invoice that is being issued again. */
-export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
+export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   const t = useTexts(texts);
   const layout = useLayout();
   const { onKey, hasScreenKeyboard } = useDevice();
   const last = useTill(({ lastIssued }) => lastIssued);
   const draftName = original?.id ?? NEW_SALE;
-  const [defaultValues] = useState(() => openingDraft(original));
+  const [defaultValues] = useState(() => openingDraft({ original, day }));
   const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
   const { subscribe } = form;
   const menu = useSteadyMenu(form);
@@ -84,8 +95,10 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
   }, []);
 
   // A keyboard on the screen would cover the menu.
-  const opensOnPrice = !original && !(hasMenu && (hasScreenKeyboard || layout === 'phone'));
-  const twoColumns = layout === 'desktop' && !hasMenu;
+  const opensOnField = !original && !(hasMenu && (hasScreenKeyboard || layout === 'phone'));
+  // A product's code that was typed into the price would be charged as one.
+  const opensOnSearch = hasBarcodes(menu);
+  const twoColumns = useNarrowMenu(menu) || (layout === 'desktop' && !hasMenu);
   const Columns = twoColumns ? Row : Stack;
   const sale = (
     <>
@@ -93,16 +106,20 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
       <Entries>
         <Columns gap="md" align={twoColumns ? 'flex-start' : 'stretch'}>
           <Stack grow={twoColumns}>
-            <LinesCard autoFocus={opensOnPrice} compact={hasMenu} onDone={toSubmit} />
-            {twoColumns && onKey && (
+            <LinesCard
+              autoFocus={opensOnField && !opensOnSearch}
+              compact={hasMenu}
+              onDone={toSubmit}
+            />
+            {twoColumns && !hasMenu && onKey && (
               <Text size="caption" color="faded" align="center">
                 {t.shortcuts}
               </Text>
             )}
           </Stack>
-          <Stack style={twoColumns && { width: '38%' }}>
+          <Stack style={twoColumns && { width: hasMenu ? '48%' : '38%' }}>
             <Card>
-              <BuyerFields onDone={toSubmit} />
+              <BuyerFields original={original} onDone={toSubmit} />
               <CarrierFields onDone={toSubmit} />
             </Card>
             <TaxCard onDone={toSubmit} />
@@ -111,10 +128,11 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
       </Entries>
     </>
   );
-  const checkout = (
+  const checkout = (bar?: ReactNode): ReactNode => (
     <Checkout
-      draftName={draftName}
-      narrow={hasMenu || layout === 'phone'}
+      original={original}
+      bar={bar}
+      narrow={hasMenu ? !twoColumns : layout === 'phone'}
       submitRef={submit}
       onSend={toSubmit}
     />
@@ -132,10 +150,17 @@ export function SaleEditor({ original }: { original?: Invoice }): ReactNode {
           }
           actions={<HeaderActions draftName={draftName} />}
           scroll={!hasMenu}
-          footer={!hasMenu && checkout}
+          ownFooter={!hasMenu && checkout()}
         >
           {hasMenu ? (
-            <Counter menu={menu} sale={sale} checkout={checkout} opensOnSale={Boolean(original)} />
+            <Counter
+              menu={menu}
+              sale={sale}
+              checkout={checkout}
+              opensOnSale={Boolean(original)}
+              opensOnSearch={opensOnField && opensOnSearch}
+              onDone={toSubmit}
+            />
           ) : (
             sale
           )}

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
@@ -6,6 +7,7 @@ import { useSoldItems } from '../../queries/invoices';
 import { Chip, ChipRow } from '../../ui';
 import { applyEdit, useSaleForm } from './form';
 import { DISCOUNT, GOODS, type LineDraft } from './line-draft';
+import { useKeysToSearch } from './menu/keys-to-search';
 import { addOffer, offerOf, takeOffer } from './offers';
 import { basisOf } from './price-basis';
 import { shortPrice } from './short-price';
@@ -45,6 +47,12 @@ export function BestSellers(): ReactNode {
   return <SoldItems label={useTexts(texts).bestSellers} q="" />;
 }
 
+/** Beside a menu, which has the goods and no discounts. */
+export function UsualDiscounts(): ReactNode {
+  const t = useTexts(texts);
+  return <SoldItems onlyDiscounts label={t.usualDiscounts} q="" chipProps={useKeysToSearch()} />;
+}
+
 /** Completes the description that is being typed. */
 export function Completions(): ReactNode {
   const t = useTexts(texts);
@@ -53,15 +61,24 @@ export function Completions(): ReactNode {
   return naming && q ? <SoldItems label={t.soldBefore} q={q} line={naming.index} /> : null;
 }
 
-function SoldItems({ label, q, line }: { label: string; q: string; line?: number }): ReactNode {
+interface SoldItemsProps {
+  label: string;
+  q: string;
+  /** The line that is being named. */
+  line?: number;
+  onlyDiscounts?: boolean;
+  chipProps?: object;
+}
+
+function SoldItems({ label, q, line, onlyDiscounts, chipProps }: SoldItemsProps): ReactNode {
   const form = useSaleForm();
   const basis = useWatch({ compute: basisOf });
-  const { data } = useSoldItems(q);
+  const { data } = useSoldItems(q, onlyDiscounts ? MAX_PAGE_SIZE : undefined);
   const onDiscount = line !== undefined && form.getValues(`items.${line}.discount`);
   const items = data?.items
     .filter(({ description }) => ![GOODS, DISCOUNT].includes(description))
     .map((item) => offerOf(item, basis))
-    .filter(({ discount }) => discount || !onDiscount);
+    .filter(({ discount }) => discount || !(onDiscount || onlyDiscounts));
   if (!items?.length) return null;
 
   function take(item: LineDraft): void {
@@ -77,6 +94,7 @@ function SoldItems({ label, q, line }: { label: string; q: string; line?: number
           repeatable={line === undefined}
           label={labelOf(item)}
           onPress={() => take(item)}
+          {...chipProps}
         />
       ))}
     </ChipRow>

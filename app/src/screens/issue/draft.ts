@@ -18,6 +18,8 @@ export interface Filled extends Partial<BuyerDetails> {
   taxId: string;
   /** The sale's price basis before the customer's own took its place. */
   formerBasis?: boolean;
+  /** When the invoice was issued, if they are an earlier invoice's. */
+  asOf?: string;
 }
 
 /** The form's values. Fields that a choice has hidden keep their text, and are not sent. */
@@ -80,7 +82,7 @@ export const blankDraft = (): Draft => ({
   search: '',
 });
 
-const buyerDetailsOf = (sale: Sale): BuyerDetails => ({
+export const buyerDetailsOf = (sale: Sale): BuyerDetails => ({
   buyerName: sale.buyerName ?? '',
   buyerEmail: sale.buyerEmail ?? '',
   buyerAddress: sale.buyerAddress ?? '',
@@ -92,7 +94,6 @@ export const draftOf = (sale: Sale): Draft => ({
   type: sale.type,
   buyerTaxId: sale.buyerTaxId ?? '',
   ...buyerDetailsOf(sale),
-  filled: sale.buyerTaxId ? { taxId: sale.buyerTaxId, ...buyerDetailsOf(sale) } : null,
   pricesIncludeTax: sale.pricesIncludeTax,
   carrierType: sale.carrierType,
   carrierCode: sale.carrierCode ?? '',
@@ -109,6 +110,9 @@ export const draftOf = (sale: Sale): Draft => ({
 /** A voided invoice's replacement is the same sale. A valid one's repeat is another order. */
 export const draftFrom = (original: InvoiceDocument): Draft => ({
   ...draftOf(original),
+  filled: original.buyerTaxId
+    ? { taxId: original.buyerTaxId, ...buyerDetailsOf(original), asOf: original.issuedAt }
+    : null,
   ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null }),
 });
 

@@ -1,3 +1,4 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
 import { backdatedTime } from '@einvoice/core/invoices/backdating';
 import { Refusal } from '@einvoice/core/refusal';
 import { addDays, taiwanDate } from '@einvoice/core/time';
@@ -21,4 +22,14 @@ export function earlierDays(now: string, lastSaleAt: string | null): string[] {
     day = addDays(day, -1);
   }
   return days;
+}
+
+/** A voided business invoice's replacement is the same sale, and keeps its day while it may. */
+export function dayToKeep(
+  { type, status, issuedAt }: Pick<Invoice, 'type' | 'status' | 'issuedAt'>,
+  now: string,
+  lastSaleAt: string | null,
+): string | null {
+  if (type !== 'B2B' || status !== 'voided') return null;
+  return earlierDays(now, lastSaleAt).find((day) => day === taiwanDate(issuedAt)) ?? null;
 }

@@ -14,12 +14,14 @@ interface Feedback {
   stopped?: Stop;
   /** What only the server could find wrong, and the request that it found it in. */
   refused?: { errors: FieldError[]; request: InvoiceRequest };
-  /** What became of a scanned code or a carrier. The next entry clears it. */
+  /** What became of a scanned code, a carrier or the total. The next entry clears it. */
   note?: { text: string; hint?: string };
-  /** A scanned code that is not on the menu. It outlasts the next scan, or it would be missed. */
-  unknownCode?: string;
-  /** The product that was added last, whose line is brought into view. */
-  added?: { productId: string };
+  /** Scanned codes that are not on the menu, the latest first. Each stays until it is answered. */
+  unknown?: { codes: string[]; stoppedSubmit?: boolean };
+  /** The product that was added last, whose line is brought into view, and the search at that time. */
+  added?: { name: string; search: string };
+  /** When it changes, the focused field is brought back into view. */
+  checkoutHeight?: number;
   /** On a phone, whether the sale covers the menu. */
   saleInFront?: boolean;
 }
@@ -33,6 +35,23 @@ export function showNote(note: Feedback['note']): void {
 }
 
 export const showSale = (saleInFront: boolean): void => useFeedback.setState({ saleInFront });
+
+const otherCodes = ({ unknown }: Feedback, code: string): string[] =>
+  unknown?.codes.filter((other) => other !== code) ?? [];
+
+export const showUnknownCode = (code: string): void =>
+  useFeedback.setState((now) => ({ unknown: { codes: [code, ...otherCodes(now, code)] } }));
+
+export const dropUnknownCode = (code: string): void =>
+  useFeedback.setState((now) => ({ unknown: { ...now.unknown, codes: otherCodes(now, code) } }));
+
+/** True for the first submit after an unknown scan, whose goods would leave unpaid. */
+export function stopForUnknownCodes(): boolean {
+  const { unknown } = useFeedback.getState();
+  if (!unknown?.codes.length || unknown.stoppedSubmit) return false;
+  useFeedback.setState({ unknown: { ...unknown, stoppedSubmit: true }, note: undefined });
+  return true;
+}
 
 export function showErrors(errors: FieldError[]): void {
   // The lines are at the top of the form. An error in their sum has no field.

@@ -1,5 +1,14 @@
 import type { FieldCode } from '@einvoice/core/api/problem';
-import type { ComponentProps, ReactNode } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   useController,
   type FieldPath,
@@ -8,7 +17,7 @@ import {
 } from 'react-hook-form';
 import { useFieldTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
-import { Segmented, Select, type FieldProps } from '../../ui';
+import { Segmented, Select, type FieldProps, type FieldRef } from '../../ui';
 import { InView } from '../../ui/InView';
 import type { Draft } from './draft';
 import { useFeedback, useShownError } from './feedback';
@@ -23,28 +32,52 @@ function useScrollCue(name: string, error: FieldCode | undefined): unknown {
   return error && (stop || error === 'invalid_checksum');
 }
 
+/**
+ * A field's ref, and the function that focuses it and selects its text. react-hook-form's `setFocus`
+ * waits for a timer, which the next key can beat on a busy device.
+ */
+export function useFieldFocus(): [RefObject<FieldRef | null>, () => void] {
+  const field = useRef<FieldRef & { select?: () => void }>(null);
+  const [requests, request] = useReducer((count: number) => count + 1, 0);
+  useLayoutEffect(() => {
+    if (requests === 0) return;
+    field.current?.focus();
+    field.current?.select?.();
+  }, [requests]);
+  return [field, request];
+}
+
 interface SaleFieldProps extends FieldProps {
   name: FieldPathByValue<Draft, string | null>;
   /** Shown as the hint, and as the error when the text does not fit it. */
   format?: string;
 }
 
-export function SaleField({ name, format, ...props }: SaleFieldProps): ReactNode {
+export function SaleField({ name, format, ref, ...props }: SaleFieldProps): ReactNode {
   const fieldTexts = useFieldTexts();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref: register, value, onChange, onBlur },
     fieldState,
   } = useController<Draft, typeof name>({ name });
   const error = useShownError(fieldState);
   const sending = useSending();
+  const [focused, setFocused] = useState(false);
+  const coverCue = useFeedback(({ checkoutHeight }) => focused && checkoutHeight);
+  const input = useRef<FieldRef>(null);
+  useImperativeHandle(register, () => input.current, []);
+  useImperativeHandle<FieldRef | null, FieldRef | null>(ref, () => input.current, []);
   return (
-    <InView cue={useScrollCue(name, error)}>
+    <InView cue={useScrollCue(name, error) || coverCue}>
       <RelayField
         readOnly={sending}
-        ref={ref}
+        ref={input}
         value={value ?? ''}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
         // A scanner's Enter must leave the cashier in the field that they were in.
         submitBehavior="submit"
         hint={format}

@@ -1,6 +1,7 @@
 import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
-import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { use, useLayoutEffect, useRef, type RefObject } from 'react';
 import { fieldErrors, isDefinite } from '../../backend/errors';
+import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction } from '../../queries/action';
 import { useHealth } from '../../queries/health';
@@ -9,10 +10,14 @@ import { noteLastSale, useLastSale, useSales, type LastSale } from '../../querie
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
+import { usePendingLookUp } from './customer/look-up';
 import { requestOf } from './draft';
-import { showErrors, showRefusal, useFeedback } from './feedback';
+import { showErrors, showNote, showRefusal, stopForUnknownCodes, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
+import { hasBarcodes } from './menu/products';
+import { ShownMenu } from './menu/steady-menu';
+import { texts } from './texts';
 import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
 
 export interface Issuing {
@@ -27,13 +32,23 @@ export interface Issuing {
   startAnother: (invoice: Invoice) => void;
 }
 
-export function useIssuing(draftName: string, onSend: () => void): Issuing {
+/** A replacement for the same cash total has been paid already. */
+function movesCash(invoice: Invoice, original: Invoice | undefined): boolean {
+  const paid = original?.status === 'voided' && original.payment === 'cash' && original.totalAmount;
+  return invoice.payment === 'cash' && invoice.status === 'issued' && invoice.totalAmount !== paid;
+}
+
+export function useIssuing(original: Invoice | undefined, onSend: () => void): Issuing {
+  const t = useTexts(texts);
+  const draftName = original?.id ?? NEW_SALE;
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
   const sales = useSales();
   const { features } = useHealth();
   const usualPayment = useUsualPayment();
+  const awaitCustomer = usePendingLookUp();
+  const opensOnSearch = hasBarcodes(use(ShownMenu));
 
   async function acknowledge(invoice: Invoice): Promise<void> {
     await sales.acknowledge();
@@ -42,7 +57,7 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
 
   async function showResult(invoice: Invoice): Promise<void> {
     cacheInvoice(invoice);
-    if (invoice.payment === 'cash' && invoice.status === 'issued') oweDrawer(invoice.id);
+    if (movesCash(invoice, original)) oweDrawer(invoice.id);
     navigation.replace('Invoice', { id: invoice.id, issued: true });
     await acknowledge(invoice);
   }
@@ -79,14 +94,23 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
   const outcome = lastSale.data?.outcome;
   const ready = useReachable() && (outcome === 'answered' || outcome === 'not_issued');
 
-  function submit(): void {
+  async function submit(): Promise<void> {
     if (!ready || busy) return;
     // The server may answer otherwise this time.
     useFeedback.setState({ refused: undefined });
-    const draft = form.getValues();
-    const { errors } = previewOf(draft, features);
+    const { sale, errors } = previewOf(form.getValues(), features);
     if (errors.length > 0) return showErrors(errors);
     onSend();
+    if (stopForUnknownCodes()) return;
+    if (awaitCustomer) {
+      useTill.setState({ sending: true });
+      await awaitCustomer();
+      useTill.setState({ sending: false });
+      if (!isOpen.current) return;
+      const { totalAmount } = previewOf(form.getValues(), features).sale;
+      if (totalAmount !== sale.totalAmount) return showNote({ text: t.totalChanged });
+    }
+    const draft = form.getValues();
     send.run(requestOf({ ...draft, payment: draft.payment ?? usualPayment }));
   }
 
@@ -96,10 +120,10 @@ export function useIssuing(draftName: string, onSend: () => void): Issuing {
     // An error in a field is shown there, for as long as the field has it.
     error: fieldErrors(send.error).length > 0 ? null : (send.error ?? lastSale.error),
     lastSale: busy ? undefined : lastSale.data,
-    submit,
+    submit: () => void submit(),
     openLastSale: (invoice) => void showResult(invoice),
     startAnother(invoice) {
-      form.setFocus(FIRST_PRICE);
+      form.setFocus(opensOnSearch ? 'search' : FIRST_PRICE);
       void acknowledge(invoice).then(send.reset);
     },
   };

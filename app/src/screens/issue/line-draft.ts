@@ -121,3 +121,17 @@ export function lineRequest(line: LineDraft): LineRequest {
 /** The line as the server would read it, if it can be read. */
 export const readLine = (line: LineDraft): Line | undefined =>
   readLines({ type: 'B2C', items: [lineRequest(line)] }, new FieldErrors())[0];
+
+/** The line on the other basis, if whole dollars give the same total there: 2,100 and 2,000. */
+export function repriced(line: LineDraft, withTax: boolean, taxType: TaxType): LineDraft | null {
+  if (taxType !== 'taxable') return { ...line, withTax };
+  const [from, to] = withTax ? [20, 21] : [21, 20];
+  const price = tidyFigure(line.unitPrice);
+  if (Number(price) % from !== 0 || (readLine(line)?.amount ?? 0) % from !== 0) return null;
+  const scaled = (figure: string): string => figure && String((Number(figure) / from) * to);
+  const suggested = line.suggested && {
+    ...line.suggested,
+    unitPrice: scaled(line.suggested.unitPrice),
+  };
+  return { ...line, withTax, unitPrice: scaled(price), suggested };
+}

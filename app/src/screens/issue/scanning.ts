@@ -12,9 +12,10 @@ import { toast } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
 import { copyOf, type Draft } from './draft';
 import { takeCode } from './edits';
-import { showNote, showSale, useFeedback } from './feedback';
+import { dropUnknownCode, showNote, showSale, showUnknownCode, useFeedback } from './feedback';
 import { applyEdit, FIRST_PRICE, useSaleForm, useSaleRules } from './form';
 import { useAddProduct } from './menu/adding';
+import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
 import { texts } from './texts';
 import { useTill } from './till';
@@ -30,7 +31,7 @@ function belongsIn(field: string, code: string, scansProducts: boolean): boolean
   const kind = kindOfCode(code);
   // A shop's own item and order numbers look like donation codes.
   if (TEXT_FIELD.test(field)) return !kind || kind === 'donation';
-  if (kind) return false;
+  if (kind || (field === 'search' && scansProducts)) return false;
   if (FIGURE_FIELD.test(field)) return !scansProducts && FIGURE.test(code);
   return !PRODUCT_BARCODE.test(code);
 }
@@ -52,7 +53,7 @@ export function useCodes(): Codes {
   const addProduct = useAddProduct();
   const shown = use(ShownMenu);
   const latest = useMenu().data;
-  const scansProducts = latest?.some(({ barcode }) => barcode) ?? true;
+  const scansProducts = !latest || hasBarcodes(latest);
   // A scan charges what the product's button shows, and also finds one that has no button yet.
   const productOf = (code: string) => findByBarcode(shown, code) ?? findByBarcode(latest, code);
 
@@ -75,6 +76,7 @@ export function useCodes(): Codes {
       // The label of a product that is missing from the menu must not give the invoice away.
       const doubtful = kind === 'donation' && scansProducts && !awaitsDonation;
       if (!product && (!kind || doubtful)) return false;
+      dropUnknownCode(tidyCode(code));
 
       // It may be this customer's or the next one's. A toast is still there over the result.
       if (useTill.getState().sending) toast(t.scannedTooLate);
@@ -83,7 +85,7 @@ export function useCodes(): Codes {
       return true;
     },
     refuse(code) {
-      if (scansProducts) useFeedback.setState({ unknownCode: tidyCode(code) });
+      if (scansProducts) showUnknownCode(tidyCode(code));
       else showNote({ text: t.notACarrier });
     },
   };
@@ -106,6 +108,7 @@ export function useSaleScanner(): void {
   const t = useTexts(texts);
   const { subscribe, getValues, setValue, setFocus } = useSaleForm();
   const { scansProducts, isProduct, take, refuse } = useCodes();
+  const opensOnSearch = hasBarcodes(use(ShownMenu));
   const typedInto = useRef<string>(undefined);
 
   useEffect(
@@ -152,12 +155,13 @@ export function useSaleScanner(): void {
     },
     // Without its first digit, a price of 105 would be 5.
     onTypedAhead(text) {
-      if (!FIGURE.test(text) || getValues(FIRST_PRICE)) return;
-      setValue(FIRST_PRICE, text);
+      const field = opensOnSearch ? 'search' : FIRST_PRICE;
+      if (!(opensOnSearch || FIGURE.test(text)) || getValues(field)) return;
+      setValue(field, text);
       // If the text is the start of a code, this is the field to put back.
-      typedInto.current = FIRST_PRICE;
-      showSale(true);
-      setFocus(FIRST_PRICE);
+      typedInto.current = field;
+      showSale(!opensOnSearch);
+      setFocus(field);
     },
   });
 }

@@ -1,53 +1,63 @@
-import type { Customer } from '@einvoice/core/api/customer';
+import type { Invoice } from '@einvoice/core/api/invoice';
 import { MAX_EMAILS } from '@einvoice/core/invoices/buyer';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../../i18n';
-import { terms } from '../../../i18n/terms';
+import { useCustomer } from '../../../queries/customers';
 import { Button, Notice } from '../../../ui';
 import { AddressField, hasFilledAddress } from '../AddressField';
+import { buyerDetailsOf, type BuyerDetails } from '../draft';
 import { EmailField } from '../EmailField';
-import { SaleField } from '../fields';
 import { applyEdit, useDraftAfterKey, useSaleForm } from '../form';
 import { texts } from '../texts';
-import { CustomerMatches } from './CustomerMatches';
-import { newerDetails } from './filling';
-import { useKnownCustomer } from './look-up';
+import { missingDetails, newerDetails, taxIdOf } from './filling';
+import { NameField } from './NameField';
 
 /** All that a tax ID fills in stands right under it. */
-export function CustomerFields({ onDone }: { onDone: () => void }): ReactNode {
+export function CustomerFields({
+  original,
+  onDone,
+}: {
+  original?: Invoice;
+  onDone: () => void;
+}): ReactNode {
   const t = useTexts(texts);
-  const term = useTexts(terms);
-  const customer = useKnownCustomer();
+  const taxId = useWatch({ compute: taxIdOf });
   const showsAddress = useWatch({ compute: hasFilledAddress });
   return (
     <>
-      <SaleField
-        name="buyerName"
-        label={term.buyerName}
-        placeholder={t.findsCustomers}
-        onSubmitEditing={onDone}
-      />
-      <CustomerMatches />
+      {taxId && <OtherDetails taxId={taxId} original={original} />}
+      <NameField onDone={onDone} />
       <EmailField format={t.severalEmails(MAX_EMAILS)} onDone={onDone} />
       {showsAddress && <AddressField onDone={onDone} />}
-      {customer && <NewerDetails customer={customer} />}
     </>
   );
 }
 
-/** An invoice that is issued again may be for another department, so the cashier decides. */
-function NewerDetails({ customer }: { customer: Customer }): ReactNode {
+/**
+ * Offers details that only the cashier can judge. An invoice that is issued again may be for another
+ * department, and a voided one may have had the wrong company or only the wrong tax ID.
+ */
+function OtherDetails({ taxId, original }: { taxId: string; original?: Invoice }): ReactNode {
   const t = useTexts(texts);
   const form = useSaleForm();
   const draft = useDraftAfterKey();
-  const newer = newerDetails(draft, customer);
-  const text = Object.values(newer).join('\n');
-  if (!text || draft.filled?.taxId !== customer.taxId) return null;
-  const edit = { ...newer, filled: { ...draft.filled, ...newer } };
-  return (
-    <Notice tone="warn" title={t.savedDetailsDiffer} text={text}>
-      <Button label={t.useSavedDetails} onPress={() => applyEdit(form, edit)} />
-    </Notice>
-  );
+  const { data: customer, isFetched } = useCustomer(taxId);
+
+  function offer(title: string, label: string, details: Partial<BuyerDetails>): ReactNode {
+    const text = Object.values(details).join('\n');
+    if (!text) return null;
+    const edit = { ...details, filled: { ...draft.filled, taxId, ...details } };
+    return (
+      <Notice tone="warn" title={title} text={text}>
+        <Button label={label} onPress={() => applyEdit(form, edit)} />
+      </Notice>
+    );
+  }
+
+  if (customer)
+    return offer(t.savedDetailsDiffer, t.useSavedDetails, newerDetails(draft, customer));
+  if (!isFetched || original?.status !== 'voided' || [null, taxId].includes(original.buyerTaxId))
+    return null;
+  return offer(t.sameBuyer, t.keepDetails, missingDetails(draft, buyerDetailsOf(original)));
 }

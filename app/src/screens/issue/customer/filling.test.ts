@@ -1,8 +1,8 @@
 import { previewSale } from '@einvoice/core/invoices/sale';
 import { blankDraft, requestOf, type Draft } from '../draft';
 import { leftOver } from '../left-over';
-import { blankLine } from '../line-draft';
-import { withCustomer, withoutCustomer } from './filling';
+import { blankLine, suggestedLine } from '../line-draft';
+import { followTaxId, withCustomer, withoutCustomer } from './filling';
 
 const RULES = { carrierCombinations: false };
 const CUSTOMER = {
@@ -11,6 +11,7 @@ const CUSTOMER = {
   emails: ['amy@example.com'],
   address: '台北市',
   pricesIncludeTax: true,
+  correctedAt: null,
 };
 const BLANK: Draft = { ...blankDraft(), type: 'B2B', buyerTaxId: CUSTOMER.taxId };
 const PRICED = { items: [{ ...blankLine(), unitPrice: '100' }] };
@@ -23,11 +24,34 @@ test('a customer goes without a trace, but for what the cashier has changed', ()
   expect(empty({ ...fill(BLANK), buyerName: '大安' })).toEqual({ ...BLANK, buyerName: '大安' });
 });
 
-test("a customer's price basis changes no total, and no choice of the cashier's", () => {
-  expect(fill(BLANK).pricesIncludeTax).toBe(true);
-  expect(fill({ ...BLANK, ...PRICED }).pricesIncludeTax).toBe(false);
-  expect(fill({ ...BLANK, basisChosen: true }).pricesIncludeTax).toBe(false);
-  expect(empty({ ...fill(BLANK), ...PRICED }).pricesIncludeTax).toBe(true);
+const totalOf = (draft: Draft) => previewSale(requestOf(draft), RULES).sale.totalAmount;
+
+test("a customer's price basis applies to typed prices, unless the cashier has chosen one", () => {
+  expect(totalOf(fill({ ...BLANK, ...PRICED }))).toBe(100);
+  expect(totalOf(empty(fill({ ...BLANK, ...PRICED })))).toBe(105);
+  expect(totalOf(fill({ ...BLANK, ...PRICED, basisChosen: true }))).toBe(105);
+});
+
+test.each([
+  ['2000', 2100, true],
+  ['999', 1049, false],
+])('a suggested price of %s before tax keeps its total', (unitPrice, total, withTax) => {
+  const items = [suggestedLine({ description: 'Advice', unitPrice, taxType: 'taxable' }, false)];
+  const draft = fill({ ...BLANK, items });
+  expect([totalOf(draft), draft.pricesIncludeTax]).toEqual([total, withTax]);
+});
+
+test("an earlier invoice's details give way only to a later correction", () => {
+  const details = { buyerName: '舊名', buyerEmail: 'old@example.com', buyerAddress: '' };
+  const filled = { taxId: CUSTOMER.taxId, ...details, asOf: '2027-01-05T00:00:00Z' };
+  const correctedOn = (day: string) =>
+    followTaxId({ ...BLANK, ...details, filled }, { ...CUSTOMER, emails: [], correctedAt: day });
+  expect(correctedOn('2027-01-04')).toBeNull();
+  expect(correctedOn('2027-01-06')).toMatchObject({
+    buyerName: '大安設計',
+    buyerEmail: '',
+    buyerAddress: '台北市',
+  });
 });
 
 test('details that arrive after an unanswered sale do not reach the next customer', () => {

@@ -1,13 +1,15 @@
 import type { Customer } from '@einvoice/core/api/customer';
+import type { InvoiceType } from '@einvoice/core/api/invoice';
 import { joinEmails } from '@einvoice/core/invoices/buyer';
 import { isTaxId } from '@einvoice/core/tax-id';
 import { tidyCode } from '@einvoice/core/text';
 import type { BuyerDetails, Draft, Edit } from '../draft';
-import { basisOf } from '../price-basis';
+import { preferBasis } from '../price-basis';
 
 const NO_DETAILS: BuyerDetails = { buyerName: '', buyerEmail: '', buyerAddress: '' };
+const FIELDS = Object.keys(NO_DETAILS) as (keyof BuyerDetails)[];
 
-const detailsOf = ({ name, emails, address }: Customer): BuyerDetails => ({
+export const detailsOf = ({ name, emails, address }: Customer): BuyerDetails => ({
   buyerName: name ?? '',
   buyerEmail: joinEmails(emails),
   buyerAddress: address ?? '',
@@ -18,14 +20,11 @@ const only = (
   wanted: (field: keyof BuyerDetails, value: string) => boolean,
 ): Partial<BuyerDetails> =>
   Object.fromEntries(
-    Object.entries(details).filter(([field, value]) => wanted(field as keyof BuyerDetails, value)),
+    FIELDS.filter((field) => wanted(field, details[field])).map((field) => [field, details[field]]),
   );
 
 const isAsFilled = (draft: Draft, field: keyof BuyerDetails): boolean =>
   draft[field] === draft.filled?.[field];
-
-/** Once there is a price, another basis would change a total that the cashier has seen. */
-const isBasisOpen = (draft: Draft): boolean => basisOf(draft) === null && !draft.basisChosen;
 
 /** The business buyer's tax ID, once it is whole and valid. */
 export function taxIdOf({ type, buyerTaxId }: Draft): string | null {
@@ -37,10 +36,10 @@ export function taxIdOf({ type, buyerTaxId }: Draft): string | null {
 export function withCustomer(draft: Draft, customer: Customer): Edit {
   const details = only(detailsOf(customer), (field) => !draft[field].trim());
   const filled = { taxId: customer.taxId, ...details };
-  if (!isBasisOpen(draft)) return { ...details, filled };
+  if (draft.basisChosen) return { ...details, filled };
   return {
     ...details,
-    pricesIncludeTax: customer.pricesIncludeTax,
+    ...preferBasis(draft, customer.pricesIncludeTax),
     filled: { ...filled, formerBasis: draft.pricesIncludeTax },
   };
 }
@@ -50,10 +49,37 @@ export function withoutCustomer(draft: Draft): Edit {
   const formerBasis = draft.filled?.formerBasis;
   return {
     ...only(NO_DETAILS, (field) => isAsFilled(draft, field)),
-    ...(formerBasis !== undefined && isBasisOpen(draft) && { pricesIncludeTax: formerBasis }),
+    ...(formerBasis !== undefined && !draft.basisChosen && preferBasis(draft, formerBasis)),
     filled: null,
   };
 }
+
+/** Whether the customer was corrected by hand after that time. */
+export const isCorrectedSince = ({ correctedAt }: Customer, time: string | undefined): boolean =>
+  Boolean(correctedAt && time && new Date(correctedAt) > new Date(time));
+
+/** What brings the form in step with its tax ID, whose customer this is. Null if it is in step. */
+export function followTaxId(draft: Draft, customer: Customer | null | undefined): Edit | null {
+  const { type, filled } = draft;
+  if (type === 'B2C') return null;
+  if (filled?.taxId !== taxIdOf(draft)) {
+    const cleared = filled && withoutCustomer(draft);
+    return customer ? { ...cleared, ...withCustomer({ ...draft, ...cleared }, customer) } : cleared;
+  }
+  if (!customer || !isCorrectedSince(customer, filled.asOf)) return null;
+  const corrected = only(detailsOf(customer), (field) => isAsFilled(draft, field));
+  return { ...corrected, filled: { taxId: filled.taxId, ...corrected } };
+}
+
+/** What a tax ID filled in is off the form while the buyer is a consumer, and then comes back. */
+export const detailsFor = (draft: Draft, type: InvoiceType): Edit =>
+  type === 'B2C'
+    ? only(NO_DETAILS, (field) => isAsFilled(draft, field))
+    : missingDetails(draft, { ...NO_DETAILS, ...draft.filled });
+
+/** Those of the details whose fields are empty. */
+export const missingDetails = (draft: Draft, details: BuyerDetails): Partial<BuyerDetails> =>
+  only(details, (field, value) => value !== '' && !draft[field].trim());
 
 /** For a customer who was found by name. What was typed there was only the search. */
 export function pickCustomer(draft: Draft, customer: Customer): Edit {

@@ -2,9 +2,13 @@ import type { Customer } from '@einvoice/core/api/customer';
 import { useLayoutEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCustomer } from '../../../queries/customers';
+import { showNote, useFeedback } from '../feedback';
 import { applyEdit, useSaleForm } from '../form';
 import { useSending } from '../till';
-import { taxIdOf, withCustomer, withoutCustomer } from './filling';
+import { followTaxId, taxIdOf } from './filling';
+
+/** How long a submit waits to learn who the customer is. */
+const PATIENCE_MS = 2_000;
 
 /** The customer whose tax ID is on the form. If the look-up fails, the sale goes on without. */
 export const useKnownCustomer = (): Customer | undefined =>
@@ -19,10 +23,27 @@ export function useCustomerFilling(): void {
 
   // Before the next key or tap, which could submit one company's details under another's tax ID.
   useLayoutEffect(() => {
-    if (sending) return;
-    const filled = form.getValues('filled');
-    if (filled?.taxId === taxId) return;
-    if (filled) applyEdit(form, withoutCustomer(form.getValues()));
-    if (customer) applyEdit(form, withCustomer(form.getValues(), customer));
+    const edit = !sending && followTaxId(form.getValues(), customer);
+    if (!edit) return;
+    // An entry clears the note, but this one is not the cashier's.
+    const { note } = useFeedback.getState();
+    applyEdit(form, edit);
+    showNote(note);
   }, [form, taxId, customer, sending]);
+}
+
+/** While a look-up is under way, gives the function that waits briefly for it and fills the form. */
+export function usePendingLookUp(): (() => Promise<void>) | undefined {
+  const form = useSaleForm();
+  const taxId = useWatch({ compute: taxIdOf });
+  const { isFetched, refetch } = useCustomer(taxId);
+  if (!taxId || isFetched) return undefined;
+  return async () => {
+    const answer = await Promise.race([
+      refetch({ cancelRefetch: false }),
+      new Promise<null>((resolve) => setTimeout(() => resolve(null), PATIENCE_MS)),
+    ]);
+    const edit = followTaxId(form.getValues(), answer?.data);
+    if (edit) applyEdit(form, edit);
+  };
 }

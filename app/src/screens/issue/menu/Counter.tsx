@@ -3,44 +3,57 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Scrolling } from '../../../components/Screen';
 import { Stack, useColors, useLayout } from '../../../ui';
-import { Footer } from '../../../ui/Footer';
 import { Entries } from '../Entries';
 import { useFeedback } from '../feedback';
+import { useNarrowMenu } from './columns';
 import { MenuPane } from './MenuPane';
 import { SaleBar } from './SaleBar';
 
 interface CounterProps {
   menu: Product[];
   sale: ReactNode;
-  checkout: ReactNode;
+  /** Given what stands at its top. */
+  checkout: (bar: ReactNode) => ReactNode;
   opensOnSale: boolean;
+  opensOnSearch: boolean;
+  onDone: () => void;
 }
 
 /** The menu with the sale beside it. A phone shows one of the two, above the total and Submit. */
-export function Counter({ menu, sale, checkout, opensOnSale }: CounterProps): ReactNode {
+export function Counter({
+  menu,
+  sale,
+  checkout,
+  opensOnSale,
+  opensOnSearch,
+  onDone,
+}: CounterProps): ReactNode {
   const colors = useColors();
   const layout = useLayout();
   const phone = layout === 'phone';
   const saleInFront = useFeedback((feedback) => feedback.saleInFront ?? opensOnSale);
+  const narrowMenu = useNarrowMenu(menu);
+  const menuStyle = narrowMenu ? styles.narrowMenu : styles.menu;
   const menuHidden = phone && saleInFront;
   const saleHidden = phone && !saleInFront;
   return (
     <View style={phone ? styles.fill : styles.sideBySide}>
-      <View aria-hidden={menuHidden} style={menuHidden ? styles.hiddenMenu : styles.menu}>
+      <View aria-hidden={menuHidden} style={menuHidden ? styles.hiddenMenu : menuStyle}>
         <Entries style={styles.fill}>
-          <MenuPane menu={menu} />
+          <MenuPane menu={menu} autoFocus={opensOnSearch} onDone={onDone} />
         </Entries>
       </View>
-      <View style={[styles[layout], menuHidden && styles.fill, { borderColor: colors.rule }]}>
-        <Scrolling style={saleHidden ? styles.hiddenSale : styles.fill}>
+      <View
+        style={[
+          styles[layout],
+          (menuHidden || narrowMenu) && styles.fill,
+          { borderColor: colors.rule },
+        ]}
+      >
+        <Scrolling style={saleHidden && styles.hiddenSale}>
           <Stack>{sale}</Stack>
         </Scrolling>
-        <Footer>
-          <Stack gap="sm">
-            {phone && <SaleBar saleInFront={saleInFront} />}
-            {checkout}
-          </Stack>
-        </Footer>
+        {checkout(phone && <SaleBar saleInFront={saleInFront} />)}
       </View>
     </View>
   );
@@ -51,6 +64,7 @@ const styles = StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row' },
   // The search and a row of its results stay above a keyboard.
   menu: { flex: 1, minHeight: 156 },
+  narrowMenu: { width: 300 },
   // Still laid out, so that it stays scrolled to where it was.
   hiddenMenu: {
     position: 'absolute',

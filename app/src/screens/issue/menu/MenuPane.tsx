@@ -10,25 +10,48 @@ import { View } from 'react-native';
 import { useTexts } from '../../../i18n';
 import { useShortcut } from '../../../keyboard/keys';
 import { useDevice } from '../../../state';
-import { Empty, IconButton, Row, Rule, Stack, Text, useLayout, useTheme } from '../../../ui';
+import {
+  Button,
+  Empty,
+  IconButton,
+  Row,
+  Rule,
+  Stack,
+  Text,
+  useLayout,
+  useTheme,
+} from '../../../ui';
 import type { Draft } from '../draft';
-import { showSale } from '../feedback';
-import { SaleField } from '../fields';
+import { showSale, useFeedback } from '../feedback';
+import { SaleField, useFieldFocus } from '../fields';
 import { useSaleForm } from '../form';
-import { useAddProduct } from './adding';
+import { shortPrice } from '../short-price';
+import { addAmount, amountIn, useAddProduct } from './adding';
 import { useColumns } from './columns';
 import { GroupChips } from './GroupChips';
 import { ProductGrid } from './ProductGrid';
 import { menuTexts } from './texts';
 
+interface MenuPaneProps {
+  menu: Product[];
+  /** Opens on the search. */
+  autoFocus: boolean;
+  onDone: () => void;
+}
+
 /** The menu's search, groups and grid. */
-export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): ReactNode {
+export const MenuPane = memo(function MenuPane({
+  menu,
+  autoFocus,
+  onDone,
+}: MenuPaneProps): ReactNode {
   const t = useTexts(menuTexts);
   const { fills } = useTheme();
   const phone = useLayout() === 'phone';
   const { hasScreenKeyboard } = useDevice();
   const columns = useColumns(menu);
-  const { setValue, setFocus } = useSaleForm();
+  const form = useSaleForm();
+  const [searchField, focusSearch] = useFieldFocus();
   const add = useAddProduct();
   const typed = useWatch<Draft, 'search'>({ name: 'search' });
   const search = useDeferredValue(typed.trim());
@@ -46,12 +69,12 @@ export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): R
   function startSearch(): void {
     showSale(false);
     setSearchOpened(phone);
-    setFocus('search');
+    focusSearch();
   }
   useShortcut('F3', startSearch);
 
   function endSearch(): void {
-    setValue('search', '');
+    form.setValue('search', '');
     setSearchOpened(false);
   }
 
@@ -65,10 +88,18 @@ export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): R
     const matches = /^[\d\s]*$/.test(typed) ? [] : searchMenu(menu, typed);
     const product = findByBarcode(menu, typed) ?? (matches.length === 1 && matches[0]);
     if (!product) return;
+    form.setValue('search', '');
     add(product);
-    setValue('search', '');
   }
 
+  function enter(): void {
+    // A search whose product has been clicked must not sell it again.
+    if (typed.trim() && typed !== useFeedback.getState().added?.search) return addOnlyMatch();
+    if (typed) endSearch();
+    onDone();
+  }
+
+  const amount = amountIn(search);
   // A phone has one row for both, so its search waits behind a button.
   const hasGroups = groups.length > 1;
   const showsSearch = !phone || !hasGroups || searchOpened || typed !== '';
@@ -84,8 +115,9 @@ export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): R
                 label={t.search}
                 keypad="search"
                 placeholder={t.searchHint}
-                autoFocus={searchOpened}
-                onSubmitEditing={addOnlyMatch}
+                ref={searchField}
+                autoFocus={autoFocus}
+                onSubmitEditing={enter}
               />
             </Stack>
             {(searchOpened || typed !== '') && (
@@ -105,6 +137,14 @@ export const MenuPane = memo(function MenuPane({ menu }: { menu: Product[] }): R
         <ProductGrid groups={shown} columns={columns} onAdd={add} />
       ) : (
         <Empty icon={SearchX} title={t.noMatch} />
+      )}
+      {amount && (
+        <Stack padding="sm" style={fills.paper}>
+          <Button
+            label={t.addAmount(shortPrice(amount)) + (hasScreenKeyboard ? '' : ' (F4)')}
+            onPress={() => addAmount(form, amount)}
+          />
+        </Stack>
       )}
       {!phone && !hasScreenKeyboard && (
         <Stack padding="xs">

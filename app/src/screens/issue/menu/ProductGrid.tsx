@@ -5,24 +5,29 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../i18n';
-import { Heading, space } from '../../../ui';
-import { countsOf } from './products';
+import { Heading, space, Text } from '../../../ui';
+import { countOf, countsOf } from './products';
 import { ProductTile } from './ProductTile';
 import { menuTexts } from './texts';
 
-interface GridRow {
-  /** On the first row of each group, where several groups show. */
+interface Cell {
+  product: Product;
+  /** Over the first product of each group, where several groups show. */
   heading?: string;
-  products: Product[];
 }
 
-const rowsOf = (groups: MenuGroup[], columns: number, ungrouped: string): GridRow[] =>
-  groups.flatMap(({ name, products }) =>
-    Array.from({ length: Math.ceil(products.length / columns) }, (_, row) => ({
-      heading: row === 0 && groups.length > 1 ? (name ?? ungrouped) : undefined,
-      products: products.slice(row * columns, (row + 1) * columns),
+/** One group runs on from the last, since rows that are half empty would push products out of view. */
+function rowsOf(groups: MenuGroup[], columns: number, ungrouped: string): Cell[][] {
+  const cells = groups.flatMap(({ name, products }) =>
+    products.map((product, index) => ({
+      product,
+      heading: index === 0 && groups.length > 1 ? (name ?? ungrouped) : undefined,
     })),
   );
+  return Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) =>
+    cells.slice(row * columns, (row + 1) * columns),
+  );
+}
 
 interface ProductGridProps {
   groups: MenuGroup[];
@@ -44,23 +49,17 @@ export function ProductGrid({ groups, columns, onAdd }: ProductGridProps): React
       recycleItems
       showImmediately
       data={rows}
-      keyExtractor={({ heading, products }) => `${products[0]?.id} ${heading}`}
+      keyExtractor={(row) => row.map(({ product, heading }) => `${product.id} ${heading}`).join()}
       extraData={counts}
-      renderItem={({ item: { heading, products } }) => (
-        <>
-          {heading !== undefined && (
-            <Heading size="caption" color="faded" bold style={styles.heading}>
-              {heading}
-            </Heading>
-          )}
-          <View style={styles.row}>
-            {products.map((product, column) => (
-              <View key={column} style={[styles.cell, { width: `${100 / columns}%` }]}>
-                <ProductTile product={product} count={counts[product.id]} onAdd={onAdd} />
-              </View>
-            ))}
-          </View>
-        </>
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map(({ product, heading }, column) => (
+            <View key={column} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              {row.some((cell) => cell.heading) && <GroupName name={heading} />}
+              <ProductTile product={product} count={countOf(counts, product)} onAdd={onAdd} />
+            </View>
+          ))}
+        </View>
       )}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
@@ -69,8 +68,22 @@ export function ProductGrid({ groups, columns, onAdd }: ProductGridProps): React
   );
 }
 
+/** Without a name it is a blank line, which keeps its tile level with the others. */
+function GroupName({ name }: { name?: string }): ReactNode {
+  if (!name)
+    return (
+      <Text aria-hidden size="caption">
+        {'\u00a0'}
+      </Text>
+    );
+  return (
+    <Heading size="caption" color="faded" bold numberOfLines={1}>
+      {name}
+    </Heading>
+  );
+}
+
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.sm, paddingTop: space.xs },
   row: { flexDirection: 'row', paddingHorizontal: space.xs },
   cell: { padding: space.xs },
 });

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../../i18n';
 import { Figure, sizes, space, Tappable, Text, useLayout, useTheme } from '../../../ui';
 import { shortPrice } from '../short-price';
+import { useKeysToSearch } from './keys-to-search';
 import { menuTexts } from './texts';
 
 interface ProductTileProps {
   product: Product;
   /** How many the sale has. */
-  count: number | undefined;
+  count: number;
   onAdd: (product: Product) => void;
 }
 
@@ -25,6 +26,7 @@ export const ProductTile = memo(function ProductTile({
   return (
     <Tappable
       repeatable
+      {...useKeysToSearch()}
       aria-label={`${product.name} ${price}${count ? `, ${t.inSale(count)}` : ''}`}
       onPress={() => onAdd(product)}
       style={[
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: sizes.corner,
   },
-  tall: { minHeight: 84 },
+  tall: { minHeight: 72 },
   // Out of the flow, so that a count never changes the size of its tile.
   count: {
     position: 'absolute',

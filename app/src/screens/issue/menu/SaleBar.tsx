@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useTexts } from '../../../i18n';
 import { Icon, Rule, space, Stack, Tappable, Text } from '../../../ui';
 import { showSale } from '../feedback';
@@ -30,7 +30,7 @@ export function SaleBar({ saleInFront }: { saleInFront: boolean }): ReactNode {
   }
 
   return (
-    <View style={styles.edgeToEdge}>
+    <>
       <Tappable aria-expanded={saleInFront} onPress={turn} style={styles.bar}>
         <Stack gap="none" grow>
           <Text bold>{saleInFront ? t.showMenu : toSale}</Text>
@@ -43,17 +43,15 @@ export function SaleBar({ saleInFront }: { saleInFront: boolean }): ReactNode {
         <Icon glyph={saleInFront ? ChevronDown : ChevronUp} />
       </Tappable>
       <Rule />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.lg, marginTop: -space.md },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 48,
     paddingHorizontal: space.lg,
   },
 });

@@ -22,6 +22,7 @@ import { useDraftAfterKey, useSaleForm } from '../form';
 import { lineRequest, readLine } from '../line-draft';
 import { shortPrice } from '../short-price';
 import { taxTypeOf } from '../tax-types';
+import { useKeysToSearch } from './keys-to-search';
 import { steppedQuantity } from './products';
 import { menuTexts } from './texts';
 
@@ -39,6 +40,7 @@ export function SaleRow({ index, onRemove, children }: SaleRowProps): ReactNode 
   const { getValues, setValue } = useSaleForm();
   const draft = useDraftAfterKey();
   const added = useFeedback((feedback) => feedback.added);
+  const keysToSearch = useKeysToSearch();
   const [open, setOpen] = useState(false);
   if (useStoppedAt(new RegExp(`^items\\.${index}\\.(?!unit$)`)) && !open) setOpen(true);
 
@@ -58,7 +60,7 @@ export function SaleRow({ index, onRemove, children }: SaleRowProps): ReactNode 
   }
 
   return (
-    <InView cue={added?.productId === line.suggested?.productId && added}>
+    <InView cue={added?.name === description && added}>
       <Row gap="none">
         <Tappable
           aria-label={t.edit(`${description} ${detail}`)}
@@ -79,6 +81,7 @@ export function SaleRow({ index, onRemove, children }: SaleRowProps): ReactNode 
         <IconButton
           label={t.oneLess(description)}
           icon={Minus}
+          {...keysToSearch}
           // The press that removes this row brings the next one under the finger.
           repeatable={steppedQuantity(line, -1) !== null}
           onPress={() => step(-1)}
@@ -86,7 +89,13 @@ export function SaleRow({ index, onRemove, children }: SaleRowProps): ReactNode 
         <Figure bold align="center" style={styles.quantity}>
           {quantity}
         </Figure>
-        <IconButton repeatable label={t.oneMore(description)} icon={Plus} onPress={() => step(1)} />
+        <IconButton
+          repeatable
+          label={t.oneMore(description)}
+          icon={Plus}
+          {...keysToSearch}
+          onPress={() => step(1)}
+        />
         <Figure bold align="right" style={styles.amount}>
           {amount === undefined ? '' : formatNumber(amount)}
         </Figure>

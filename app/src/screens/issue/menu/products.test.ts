@@ -1,9 +1,9 @@
 import type { Product } from '@einvoice/core/api/product';
 import { previewSale } from '@einvoice/core/invoices/sale';
-import { blankDraft, requestOf, type Draft } from '../draft';
+import { blankDraft, draftOf, requestOf, type Draft } from '../draft';
 import { blankLine } from '../line-draft';
-import { rebase } from '../price-basis';
-import { addProduct, countsOf, steppedQuantity } from './products';
+import { chooseBasis, rebase } from '../price-basis';
+import { addProduct, countOf, countsOf, steppedQuantity } from './products';
 
 const CANDY = { id: 'candy', name: 'Candy', price: 10, taxType: 'taxable', unit: null } as Product;
 
@@ -22,6 +22,28 @@ test('a product adds just its price to a sale that is priced before tax', () => 
   const items = [{ ...blankLine(), unitPrice: '999' }];
   const draft: Draft = { ...blankDraft(), type: 'B2B', items };
   expect(totalOf(add(draft))).toBe(totalOf(draft) + 10);
+});
+
+test('a sale stays before tax for as long as its products have exact prices there', () => {
+  const advice = { ...CANDY, id: 'advice', name: 'Advice', price: 2100 };
+  const net = add(add({ ...blankDraft(), type: 'B2B', basisChosen: true }, advice), advice);
+  expect(net).toMatchObject({
+    pricesIncludeTax: false,
+    items: [{ unitPrice: '2000', quantity: '2' }],
+  });
+  expect(totalOf({ ...net, ...chooseBasis(net, true) })).toBe(4200);
+
+  const gross = add(add(net), advice);
+  expect(gross.items).toMatchObject([{ unitPrice: '2100', quantity: '3' }, { unitPrice: '10' }]);
+  expect(totalOf(gross)).toBe(6310);
+  expect(chooseBasis(gross, false)).toBeNull();
+});
+
+test("a product counts an earlier invoice's line as its own", () => {
+  const { sale } = previewSale(requestOf(add(blankDraft())), { carrierCombinations: false });
+  const again = add(draftOf(sale));
+  expect(again.items).toHaveLength(1);
+  expect(countOf(countsOf(again), CANDY)).toBe(2);
 });
 
 test('a typed amount is not taken for the product of that price', () => {

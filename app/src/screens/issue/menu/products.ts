@@ -1,37 +1,63 @@
 import type { Product } from '@einvoice/core/api/product';
 import type { Draft, Edit } from '../draft';
-import { isBlank, productLine, readLine, suggestionOn, type LineDraft } from '../line-draft';
+import {
+  isBlank,
+  productLine,
+  readLine,
+  repriced,
+  suggestionOn,
+  type LineDraft,
+} from '../line-draft';
 import { isOneMore, oneMore, takeOffer } from '../offers';
-import { basisOf, withTaxAdded } from '../price-basis';
+import { basisOf, hasOwnBasis, withTaxAdded } from '../price-basis';
+import { taxTypeOf } from '../tax-types';
 
 // A quantity has at most seven decimals. More would be the error of binary arithmetic.
 const tidyQuantity = (quantity: number): number => Number(quantity.toFixed(7));
 
+const isBeforeTax = (draft: Draft): boolean =>
+  !(basisOf(draft) ?? (draft.pricesIncludeTax || !hasOwnBasis(draft)));
+
 /**
- * Counts one more of the product, or gives it a line. All of an invoice's prices have one basis, so
- * any that are before tax get their tax put in.
+ * Counts one more of the product, or gives it a line. All of an invoice's prices have one basis. A
+ * sale stays before tax if the product has an exact price there, and else gets its tax put in.
  */
 export function addProduct(before: Draft, product: Product): Edit {
-  const items = basisOf(before) === false ? withTaxAdded(before) : before.items;
+  const taxType = before.taxType === 'zero' ? 'zero' : product.taxType;
+  const net = isBeforeTax(before) ? repriced(productLine(product), false, taxType) : null;
+  const offered = net ?? productLine(product);
+  const items = !net && basisOf(before) === false ? withTaxAdded(before) : before.items;
   const draft = { ...before, items };
-  const offered = productLine(product);
-  const twin = items.find(
-    (line) => line.suggested?.productId === product.id && isOneMore(line, offered),
-  );
-  if (twin) return oneMore(draft, twin);
-  const blank = items.findIndex(isBlank);
-  return takeOffer(draft, offered, blank < 0 ? items.length : blank);
+  const isTwin = (line: LineDraft): boolean =>
+    line.suggested?.productId
+      ? line.suggested.productId === product.id
+      : taxTypeOf(line, draft) === taxType;
+  const twin = items.find((line) => isOneMore(line, offered) && isTwin(line));
+  return twin ? oneMore(draft, twin) : takeOffer(draft, offered, freeIndex(items));
 }
 
-/** How many of each product the sale has, by id. */
-export function countsOf({ items }: Draft): Record<string, number | undefined> {
-  const counts: Record<string, number | undefined> = {};
-  for (const line of items) {
-    const id = suggestionOn(line)?.productId;
-    if (id) counts[id] = tidyQuantity((counts[id] ?? 0) + quantityOf(line));
+/** The first blank line, or the place after the last. */
+export function freeIndex(items: LineDraft[]): number {
+  const blank = items.findIndex(isBlank);
+  return blank < 0 ? items.length : blank;
+}
+
+type Counts = Record<string, number | undefined>;
+
+/** How many of each product the sale has: by id, or by name for a line that is not from the menu. */
+export function countsOf({ items }: Draft): Counts {
+  const counts: Counts = {};
+  for (const line of items.filter(({ description, discount }) => description && !discount)) {
+    const key = suggestionOn(line)?.productId ?? `named ${line.description}`;
+    counts[key] = (counts[key] ?? 0) + quantityOf(line);
   }
   return counts;
 }
+
+export const countOf = (counts: Counts, { id, name }: Product): number =>
+  tidyQuantity((counts[id] ?? 0) + (counts[`named ${name}`] ?? 0));
+
+export const hasBarcodes = (menu: Product[]): boolean => menu.some(({ barcode }) => barcode);
 
 /** Zero while it cannot be read. */
 const quantityOf = (line: LineDraft): number =>
