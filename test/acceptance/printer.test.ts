@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
 import { button, choose, field, lastInvoice, scan, see, sell, submit } from '../support/counter';
+import { confirm } from '../support/office';
 
 async function openWithPrinter() {
   const app = await openApp({ path: '/settings' });
@@ -96,5 +97,14 @@ test('a cash sale opens the drawer once, with or without paper, and says if it c
   await printer.setMode('on');
   await button(page, 'Open the drawer').click();
   await expect.poll(() => printer.drawerOpenings).toBe(3);
+
+  const paid = await lastInvoice(shop);
+  await button(page, 'Void and reissue').click();
+  await confirm(page, 'Void and reissue');
+  await submit(page, shop);
+  await page.goto(`/invoices/${paid.id}`, { waitUntil: 'networkidle' });
+  expect(printer.drawerOpenings).toBe(3);
+  await button(page, 'Open the drawer').click();
+  await expect.poll(() => printer.drawerOpenings).toBe(4);
   expect(printer.slips).toHaveLength(1);
 });

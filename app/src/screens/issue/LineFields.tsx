@@ -1,3 +1,4 @@
+import { GOODS } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
@@ -13,11 +14,11 @@ import {
   space,
   TEXT_SIZES,
 } from '../../ui';
+import { LineTaxType } from './LineTaxType';
 import type { Draft } from './draft';
 import { SaleField } from './fields';
 import { useDraftAfterKey, useSaleForm } from './form';
-import { DISCOUNT, GOODS, readLine } from './line-draft';
-import { LineTaxType } from './LineTaxType';
+import { DISCOUNT, readLine } from './line-draft';
 import { texts } from './texts';
 
 interface LineFieldsProps {

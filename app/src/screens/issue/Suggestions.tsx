@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
+import { GOODS } from '@einvoice/core/invoices/lines';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
@@ -6,7 +7,7 @@ import { useSettled } from '../../keyboard/settled';
 import { useSoldItems } from '../../queries/invoices';
 import { Chip, ChipRow } from '../../ui';
 import { applyEdit, useSaleForm } from './form';
-import { DISCOUNT, GOODS, type LineDraft } from './line-draft';
+import { DISCOUNT, type LineDraft } from './line-draft';
 import { useKeysToSearch } from './menu/keys-to-search';
 import { addOffer, offerOf, takeOffer } from './offers';
 import { basisOf } from './price-basis';

@@ -2,11 +2,10 @@ import type { Line, LineRequest } from '@einvoice/core/api/invoice';
 import type { Product } from '@einvoice/core/api/product';
 import type { TaxType } from '@einvoice/core/api/terms';
 import { FieldErrors } from '@einvoice/core/field-errors';
-import { readLines } from '@einvoice/core/invoices/lines';
+import { GOODS, readLines } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 
-// What an unnamed line is called on the invoice, which is in Chinese whatever the app speaks.
-export const GOODS = '商品';
+// What an unnamed discount is called on the invoice, which is in Chinese whatever the app speaks.
 export const DISCOUNT = '折扣';
 
 type Sold = Pick<Line, 'description' | 'unitPrice' | 'taxType'>;

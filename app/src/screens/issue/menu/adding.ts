@@ -1,11 +1,12 @@
 import type { Product } from '@einvoice/core/api/product';
+import { GOODS } from '@einvoice/core/invoices/lines';
 import { tidyFigure } from '@einvoice/core/money';
 import { useCallback } from 'react';
 import { useTexts } from '../../../i18n';
 import { toast } from '../../../ui';
 import { showSale, useFeedback } from '../feedback';
 import { applyEdit, useSaleForm, type SaleForm } from '../form';
-import { blankLine, GOODS } from '../line-draft';
+import { blankLine } from '../line-draft';
 import { basisOf } from '../price-basis';
 import { addProduct, freeIndex } from './products';
 import { menuTexts } from './texts';
