@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n';
 import { Button, Card, Row, Rule, space } from '../../ui';
 import type { Draft } from './draft';
 import { useEntryShortcut, useSaleForm } from './form';
-import { blankLine, isBlank } from './line-draft';
+import { blankLine, isBlank, ownPriceOf } from './line-draft';
 import { LineFields } from './LineFields';
 import { addAmount, amountIn } from './menu/adding';
 import { SaleRow } from './menu/SaleRow';
@@ -61,7 +61,8 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
       {compact ? <UsualDiscounts /> : <BestSellers />}
       {/* A wrapping row: in a column, a browser measures every line again at each keystroke. */}
       <Row wrap gap={compact ? 'xs' : 'md'}>
-        {fields.map(({ id, description, discount, unitPrice }, index) => {
+        {fields.map((line, index) => {
+          const { id, description, discount, unitPrice } = line;
           const inRow = compact && unitPrice !== '';
           const lineFields = (
             <LineFields
@@ -79,7 +80,7 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
             // A View has a layer in a browser, so a keystroke repaints no other line.
             <View
               // Adding a product renews every id, and rebuilding each row would slow a long sale.
-              key={inRow ? `${index} ${description}` : id}
+              key={inRow ? `${index} ${description} ${ownPriceOf(line)}` : id}
               role="group"
               aria-label={(discount ? t.discountLine : t.line)(index + 1)}
               style={compact ? styles.compactLine : styles.line}
