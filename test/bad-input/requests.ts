@@ -32,7 +32,7 @@ export const TRACK_FILE =
 const FILES = { 'text/csv': TRACK_FILE, 'application/octet-stream': '品名,售價\n拿鐵,105\n' };
 
 function soundValue(schema, name = '') {
-  if (schema.items) return [soundValue(schema.items)];
+  if (schema.items) return [soundValue(schema.items, name)];
   if (!schema.properties) return schema.enum?.[0] ?? SOUND[name];
   const { required = [], properties } = schema;
   return Object.fromEntries(required.map((key) => [key, soundValue(properties[key], key)]));

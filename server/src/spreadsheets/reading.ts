@@ -2,7 +2,6 @@ import { extname } from 'node:path';
 import { tidyFigure } from '@einvoice/core/money';
 import { invalidField } from '@einvoice/core/refusal';
 import { tidyCode } from '@einvoice/core/text';
-import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { Grid } from './spreadsheet-worker';
 
@@ -10,23 +9,21 @@ import type { Grid } from './spreadsheet-worker';
 const WORKER = new URL(`spreadsheet-worker${extname(import.meta.url)}`, import.meta.url);
 const READ_WITHIN_MS = 30_000;
 
-const oneAtATime = pLimit(1);
+/** A thread with limits of its own, since a small workbook can describe billions of empty cells. */
+const worker = new Piscina<Buffer, Grid[]>({
+  filename: WORKER.href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 5000,
+  resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 96 },
+});
 
-/** In a thread with limits of its own, since a small workbook can describe billions of empty cells. */
 async function readGrids(file: Buffer): Promise<Grid[]> {
-  const worker = new Piscina<Buffer, Grid[]>({
-    filename: WORKER.href,
-    minThreads: 0,
-    maxThreads: 1,
-    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 96 },
-  });
   try {
     return await worker.run(file, { signal: AbortSignal.timeout(READ_WITHIN_MS) });
   } catch (error) {
     const advice = 'Cannot be read. Save it as XLSX without a password, or as CSV in UTF-8.';
     throw invalidField('file', 'invalid_format', `${advice} ${(error as Error).message}`);
-  } finally {
-    await worker.destroy();
   }
 }
 
@@ -86,7 +83,7 @@ export async function readSheet<Field extends string>(
 ): Promise<SheetRow<Field>[]> {
   const fields = Object.keys(titles) as Field[];
   const known = new Map(fields.map((field) => [field, titles[field].map(tidyTitle)]));
-  for (const grid of await oneAtATime(readGrids, file)) {
+  for (const grid of await readGrids(file)) {
     for (const [top, row] of grid.slice(0, 100).entries()) {
       const header = row.map(tidyTitle);
       const columns = [...known].flatMap(([field, names]): [Field, number][] => {
