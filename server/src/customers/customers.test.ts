@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { openShop } from '../../../test/support/shop';
+import { line, openShop } from '../../../test/support/shop';
 
 const business = { type: 'B2B', buyerTaxId: '04595257' };
 const details = {
@@ -41,6 +41,19 @@ it('takes what the last invoice says, and keeps what it leaves out', async () =>
   const later = { ...business, buyerEmail: 'new@example.com', pricesIncludeTax: true };
   await Promise.all([shop.issue(later), shop.issue(later), shop.issue(later)]);
   expect(await find()).toEqual([{ ...known, emails: ['new@example.com'], pricesIncludeTax: true }]);
+});
+
+it("keeps a customer's price basis after a sale at the menu's prices", async () => {
+  const { shop, find } = await setUp();
+  await shop.post('/v1/products', { name: '網站代管', price: 10_000 });
+  async function basisAfter(price) {
+    const items = [line(500), line(price, { description: '網站代管' })];
+    await shop.issue({ ...business, pricesIncludeTax: true, items });
+    return (await find())[0].pricesIncludeTax;
+  }
+  expect(await basisAfter(10_000)).toBe(false);
+  expect(await basisAfter(9_000)).toBe(true);
+  expect(await basisAfter(10_000)).toBe(true);
 });
 
 it('forgets what a voided invoice said', async () => {

@@ -57,7 +57,13 @@ export const counter = /* sql */ `
       new.prices_include_tax, new.id
     ) on conflict (tax_id, seller_id) do update set position = default,
       name = coalesce(excluded.name, known.name), emails = coalesce(excluded.emails, known.emails),
-      address = coalesce(excluded.address, known.address), prices_include_tax = excluded.prices_include_tax,
+      address = coalesce(excluded.address, known.address),
+      -- A sale at the menu's prices includes tax whoever buys, so it says nothing of the customer's basis.
+      prices_include_tax = excluded.prices_include_tax and (known.prices_include_tax or not exists (
+        select from json_array_elements(new.items) line join products
+          on products.name = line ->> 'description' and products.price = (line ->> 'unitPrice')::numeric
+        where products.seller_id = new.seller_id
+      )),
       invoice_id = excluded.invoice_id, previous = to_jsonb(known) - 'previous';
     return null;
   end $$;
