@@ -76,7 +76,8 @@ async function shoot(
 async function ringUp(page: Page): Promise<void> {
   await page.getByRole('button', { name: /手沖咖啡/ }).click();
   await page.getByRole('button', { name: /肉桂捲/ }).click();
-  await page.keyboard.type('/ABC+123\n');
+  // All at once, as a scanner sends them.
+  await Promise.all([...'/ABC+123', 'Enter'].map((key) => page.keyboard.press(key)));
 }
 
 try {

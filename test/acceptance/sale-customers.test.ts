@@ -69,6 +69,8 @@ test('a tax ID or a name fills in a customer, whose price basis applies to typed
   await button(page, 'Next sale').click();
   await giveTaxId(page);
   await field(page, 'Unit price').fill('200');
+  await button(page, 'Submit').click();
+  await see(page, /^The customer’s saved details did not load/);
   expect(await submit(page, shop)).toMatchObject({ buyerName: null, totalAmount: 210 });
   await button(page, 'Next sale').click();
   lookUp.resolve(undefined);

@@ -143,10 +143,34 @@ test('on a PC, a typed code is never a price, and Enter after a click sells no m
   await focusOn(page, 'Search the menu');
   await type(page, '\n');
   await page.locator(':focus', { hasText: 'Submit' }).waitFor();
+  await type(page, '1001\n/ABC+');
+  await scan(page, '123');
 
   const invoice = await submit(page, shop);
-  expect(linesOf(invoice)).toEqual(['Bagel 3', '商品 1', '美式 2', 'Apple 1']);
-  expect(invoice.totalAmount).toBe(575);
+  expect(linesOf(invoice)).toEqual(['Bagel 4', '商品 1', '美式 2', 'Apple 1']);
+  expect(invoice).toMatchObject({ totalAmount: 630, carrierCode: '/ABC+123' });
+});
+
+test('a mistaken tap leaves a customer before tax, and an amount left in the search is asked about', async () => {
+  const { page, shop } = await openCounter({ size: 'desktop' });
+  await shop.issue({ type: 'B2B', buyerTaxId: '04595252', buyerName: '大安設計' });
+  await page.goto('/issue');
+  await choose(page, 'B2B');
+  await field(page, 'Buyer tax ID').fill('04595252');
+  await expect.poll(() => field(page, 'Buyer name').inputValue()).toBe('大安設計');
+  await tile(page, 'Bagel').click();
+  await button(page, 'One less Bagel').click();
+  await page.getByRole('searchbox').fill('1000');
+  await page.keyboard.press('F4');
+  await see(page, 'NT$1,050');
+
+  await page.getByRole('searchbox').fill('150');
+  await button(page, 'Submit').click();
+  await see(page, '150 is not on the menu');
+  await page.getByRole('link', { name: 'Products' }).click();
+  await page.getByRole('link', { name: 'Issue' }).click();
+  await button(page, 'Leave out 150').click();
+  expect(await submit(page, shop)).toMatchObject({ totalAmount: 1050, pricesIncludeTax: false });
 });
 
 test('a changed menu moves no button in mid-sale, and shows for the next', async () => {

@@ -16,6 +16,9 @@ export const kindOfCode = (code: string): CodeKind | undefined =>
     CODES[kind].pattern.test(tidyCode(code)),
   );
 
+export const isCarrierCode = (code: string): boolean =>
+  (kindOfCode(code) ?? 'donation') !== 'donation';
+
 type Delivery = Pick<Sale, 'carrierType' | 'carrierCode' | 'donationCode' | 'printProof'>;
 
 const NEEDS_COMBINATIONS = "The server's setting CARRIER_COMBINATIONS=true allows it.";

@@ -1,6 +1,6 @@
 import type { ProductDetails, ProductRequest } from '../api/product';
 import { FieldErrors } from '../field-errors';
-import { kindOfCode } from '../invoices/carrier';
+import { isCarrierCode } from '../invoices/carrier';
 import { MAX_DESCRIPTION_LENGTH, MAX_UNIT_LENGTH } from '../invoices/lines';
 import { readDecimal } from '../money';
 import { invalidField, type Refusal } from '../refusal';
@@ -50,7 +50,7 @@ function readBarcode(input: string, errors: FieldErrors): string | null {
       'invalid_format',
       'Must be 3 to 64 letters, digits or signs, with no spaces.',
     );
-  } else if (['mobile', 'citizen'].includes(kindOfCode(barcode) ?? '')) {
+  } else if (isCarrierCode(barcode)) {
     errors.add('barcode', 'not_allowed', "Is a customer's carrier, not a product's barcode.");
   }
   return barcode || null;

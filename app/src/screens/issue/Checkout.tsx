@@ -1,5 +1,5 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
@@ -14,6 +14,9 @@ import { previewOf, useDraftAfterKey, useSaleRules } from './form';
 import { useIssuing } from './issuing';
 import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
+import { useKeysToSearch } from './menu/keys-to-search';
+import { hasBarcodes } from './menu/products';
+import { ShownMenu } from './menu/steady-menu';
 import { UnknownCodes } from './menu/UnknownCodes';
 import { PaymentChoice } from './PaymentChoice';
 import { PriceBasis } from './PriceBasis';
@@ -40,6 +43,9 @@ export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutP
   useWatch({ name: 'buyerTaxId' });
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
   useShortcut('Command+Enter', issuing.submit);
+  // The Enter that ends a typed code must not press Submit.
+  const { onKeyDown }: { onKeyDown?: unknown } = useKeysToSearch() ?? {};
+  const typing: object = hasBarcodes(use(ShownMenu)) ? { onKeyDown } : {};
 
   const choices = (sale.type === 'B2B' || asksPayment) && (
     <Row wrap style={[styles.row, !narrow && styles.choices]}>
@@ -54,6 +60,7 @@ export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutP
       <LiveTotal sale={sale} backdate={backdate} badTaxId={badChecksum} />
       <View style={narrow ? styles.submit : styles.wideSubmit}>
         <Button
+          {...typing}
           ref={submitRef}
           kind="main"
           label={t.submit}

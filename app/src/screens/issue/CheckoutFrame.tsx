@@ -1,8 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, space, useColors } from '../../ui';
 import type { Scroller } from '../../ui/InView';
 import { keepToastsAbove } from '../../ui/Toast';
+import type { Draft } from './draft';
 import { useFeedback } from './feedback';
 
 interface CheckoutFrameProps {
@@ -15,12 +17,13 @@ interface CheckoutFrameProps {
 /** The footer of the form. It gives way to the form, and its top and bottom always stay whole. */
 export function CheckoutFrame({ top, children, bottom }: CheckoutFrameProps): ReactNode {
   const colors = useColors();
-  const { checkoutHeight = 0, note, unknown, stopped } = useFeedback();
+  const { checkoutHeight = 0, note, stopped, stoppedForCodes } = useFeedback();
+  const unknown = useWatch({ compute: ({ unknownCodes }: Draft) => unknownCodes[0] });
   const scroller = useRef<Scroller>(null);
   useEffect(() => keepToastsAbove(checkoutHeight), [checkoutHeight]);
   useEffect(
     () => void scroller.current?.scrollTo({ y: 0, animated: false }),
-    [note, unknown, stopped],
+    [note, unknown, stopped, stoppedForCodes],
   );
   return (
     <View

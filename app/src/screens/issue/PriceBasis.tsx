@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
@@ -8,7 +8,7 @@ import { useKnownCustomer } from './customer/look-up';
 import type { Draft } from './draft';
 import { Entries } from './Entries';
 import { applyEdit, useSaleForm } from './form';
-import { chooseBasis, isOnMenuBasis } from './price-basis';
+import { chooseBasis, isOnMenuBasis, releaseBasis } from './price-basis';
 import { texts } from './texts';
 
 /** Whether a business buyer's prices include tax. */
@@ -22,8 +22,17 @@ export function PriceBasis(): ReactNode {
   });
   const customer = useKnownCustomer();
 
+  const released = useWatch({ compute: (draft: Draft) => releaseBasis(draft) !== null });
+  useLayoutEffect(() => {
+    if (released) applyEdit(form, releaseBasis(form.getValues()) ?? {});
+  }, [form, released]);
+
   function choose(pricesIncludeTax: boolean): void {
-    applyEdit(form, { ...chooseBasis(form.getValues(), pricesIncludeTax), basisChosen: true });
+    applyEdit(form, {
+      ...chooseBasis(form.getValues(), pricesIncludeTax),
+      basisChosen: true,
+      heldWithTax: false,
+    });
     // A known customer has a basis of its own. The device remembers the one for all others.
     if (!customer) void savePreferences({ pricesIncludeTax });
   }

@@ -31,6 +31,8 @@ export interface Draft extends BuyerDetails {
   pricesIncludeTax: boolean;
   /** Whether the cashier has chosen the price basis, which a customer's then leaves alone. */
   basisChosen: boolean;
+  /** Whether the sale would be before tax, but for the prices on it. */
+  heldWithTax: boolean;
   carrierType: CarrierType;
   carrierCode: string;
   donationCode: string;
@@ -51,6 +53,8 @@ export interface Draft extends BuyerDetails {
   isRepeat: boolean;
   /** In the menu. It is on the form so that a scan into it is undone, as in any other field. */
   search: string;
+  /** Codes that are not on the menu, the latest first. Each stays until it is answered. */
+  unknownCodes: string[];
 }
 
 /** The fields that a choice changes. */
@@ -66,6 +70,7 @@ export const blankDraft = (): Draft => ({
   filled: null,
   pricesIncludeTax: false,
   basisChosen: false,
+  heldWithTax: false,
   carrierType: 'none',
   carrierCode: '',
   donationCode: '',
@@ -80,6 +85,7 @@ export const blankDraft = (): Draft => ({
   issuedAt: null,
   isRepeat: false,
   search: '',
+  unknownCodes: [],
 });
 
 export const buyerDetailsOf = (sale: Sale): BuyerDetails => ({

@@ -16,12 +16,14 @@ interface Feedback {
   refused?: { errors: FieldError[]; request: InvoiceRequest };
   /** What became of a scanned code, a carrier or the total. The next entry clears it. */
   note?: { text: string; hint?: string };
-  /** Scanned codes that are not on the menu, the latest first. Each stays until it is answered. */
-  unknown?: { codes: string[]; stoppedSubmit?: boolean };
+  /** Whether a submit has stopped for the sale's unknown codes. */
+  stoppedForCodes?: boolean;
   /** The product that was added last, whose line is brought into view, and the search at that time. */
   added?: { name: string; search: string };
   /** When it changes, the focused field is brought back into view. */
   checkoutHeight?: number;
+  /** When it changes, the menu's search takes the focus, in time for the key that is going down. */
+  searchCue?: object;
   /** On a phone, whether the sale covers the menu. */
   saleInFront?: boolean;
 }
@@ -36,22 +38,7 @@ export function showNote(note: Feedback['note']): void {
 
 export const showSale = (saleInFront: boolean): void => useFeedback.setState({ saleInFront });
 
-const otherCodes = ({ unknown }: Feedback, code: string): string[] =>
-  unknown?.codes.filter((other) => other !== code) ?? [];
-
-export const showUnknownCode = (code: string): void =>
-  useFeedback.setState((now) => ({ unknown: { codes: [code, ...otherCodes(now, code)] } }));
-
-export const dropUnknownCode = (code: string): void =>
-  useFeedback.setState((now) => ({ unknown: { ...now.unknown, codes: otherCodes(now, code) } }));
-
-/** True for the first submit after an unknown scan, whose goods would leave unpaid. */
-export function stopForUnknownCodes(): boolean {
-  const { unknown } = useFeedback.getState();
-  if (!unknown?.codes.length || unknown.stoppedSubmit) return false;
-  useFeedback.setState({ unknown: { ...unknown, stoppedSubmit: true }, note: undefined });
-  return true;
-}
+export const goToSearch = (): void => useFeedback.setState({ searchCue: {} });
 
 export function showErrors(errors: FieldError[]): void {
   // The lines are at the top of the form. An error in their sum has no field.

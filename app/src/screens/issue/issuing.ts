@@ -12,11 +12,12 @@ import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
 import { usePendingLookUp } from './customer/look-up';
 import { requestOf } from './draft';
-import { showErrors, showNote, showRefusal, stopForUnknownCodes, useFeedback } from './feedback';
+import { showErrors, showNote, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
 import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
+import { stopForUnknownCodes } from './menu/unknown-codes';
 import { texts } from './texts';
 import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
 
@@ -101,12 +102,13 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
     const { sale, errors } = previewOf(form.getValues(), features);
     if (errors.length > 0) return showErrors(errors);
     onSend();
-    if (stopForUnknownCodes()) return;
+    if (stopForUnknownCodes(form)) return;
     if (awaitCustomer) {
       useTill.setState({ sending: true });
-      await awaitCustomer();
+      const answered = await awaitCustomer();
       useTill.setState({ sending: false });
       if (!isOpen.current) return;
+      if (!answered) return showNote({ text: t.customerUnread });
       const { totalAmount } = previewOf(form.getValues(), features).sale;
       if (totalAmount !== sale.totalAmount) return showNote({ text: t.totalChanged });
     }

@@ -29,6 +29,8 @@ export interface LineDraft {
   suggested?: Suggestion;
   /** Keeps a till's own amount and unit, for a line that repeats one. */
   original?: Line;
+  /** The price as it was before its tax was put in. */
+  beforeTax?: Pick<LineDraft, 'unitPrice' | 'withTax' | 'suggested' | 'original'>;
 }
 
 export const blankLine = (): LineDraft => ({
@@ -133,4 +135,21 @@ export function repriced(line: LineDraft, withTax: boolean, taxType: TaxType): L
     unitPrice: scaled(line.suggested.unitPrice),
   };
   return { ...line, withTax, unitPrice: scaled(price), suggested };
+}
+
+/** The line at the price of `gross`. A product's line stays that product's. */
+export function taxPutIn(line: LineDraft, gross: Line): LineDraft {
+  const { unitPrice, withTax, suggested, original } = line;
+  const atItsPrice = suggested && !ownPriceOf(line);
+  return {
+    ...repeatedLine(gross, true),
+    suggested: atItsPrice ? { ...suggested, unitPrice: gross.unitPrice } : undefined,
+    beforeTax: { unitPrice, withTax, suggested, original },
+  };
+}
+
+/** Undoes that, unless another price has been typed since. */
+export function taxTakenOut({ beforeTax, ...line }: LineDraft): LineDraft | null {
+  const untouched = line.unitPrice === unsigned(line.original?.unitPrice ?? '');
+  return beforeTax && untouched ? { ...line, ...beforeTax } : null;
 }

@@ -3,7 +3,15 @@ import { FieldErrors } from '@einvoice/core/field-errors';
 import { readLines } from '@einvoice/core/invoices/lines';
 import { grossLines } from '@einvoice/core/invoices/pricing';
 import { requestOf, type Draft, type Edit } from './draft';
-import { hasMenuPrice, isOverwritten, repeatedLine, repriced, type LineDraft } from './line-draft';
+import {
+  hasMenuPrice,
+  isBlank,
+  isOverwritten,
+  repriced,
+  taxPutIn,
+  taxTakenOut,
+  type LineDraft,
+} from './line-draft';
 import { taxTypeOf } from './tax-types';
 
 /** Whether the sale's prices include tax. Null for a business sale that has no price yet. */
@@ -34,8 +42,32 @@ function moveBasis(draft: Draft, withTax: boolean, lines: LineDraft[]): Edit | n
  * Typed prices keep their figures. Those from the menu, a suggestion or an earlier invoice keep
  * their total, and hold the sale to their own basis if they must.
  */
-export const preferBasis = (draft: Draft, withTax: boolean): Edit =>
-  moveBasis(draft, withTax, draft.items) ?? { pricesIncludeTax: !withTax };
+export function preferBasis(draft: Draft, withTax: boolean): Edit {
+  const restored = withTax ? withTypedFigures(draft) : {};
+  const { items = draft.items } = restored;
+  // An amount or a coupon that was typed beside the menu's prices includes tax, as they do.
+  const typedWithTax =
+    isOnMenuBasis(draft) && items.some((line) => line.unitPrice && basisOfLine(line) === null);
+  const moved = !withTax && typedWithTax ? null : moveBasis({ ...draft, items }, withTax, items);
+  return { ...restored, pricesIncludeTax: !withTax, ...moved, heldWithTax: !withTax && !moved };
+}
+
+/** Gives typed prices their own figures back, if a product had their tax put in. */
+function withTypedFigures({ items }: Draft): Edit {
+  const wasTyped = (line: LineDraft): boolean => line.beforeTax?.withTax === null;
+  return items.some(wasTyped)
+    ? { items: items.map((line) => (wasTyped(line) && taxTakenOut(line)) || line) }
+    : {};
+}
+
+/** Once the prices that held the sale to including tax have gone, it is before tax again. */
+export function releaseBasis({ type, heldWithTax, items: held }: Draft): Edit | null {
+  if (type === 'B2C' || !heldWithTax) return null;
+  const items = held.map((line) => (isBlank(line) ? line : taxTakenOut(line)));
+  return items.every((line) => line !== null)
+    ? { items, pricesIncludeTax: false, heldWithTax: false }
+    : null;
+}
 
 /** The cashier's choice keeps every figure but the menu's. Null if the menu's prices rule it out. */
 export const chooseBasis = (draft: Draft, withTax: boolean): Edit | null =>
@@ -53,17 +85,20 @@ export const isOnMenuBasis = ({ type, pricesIncludeTax, items }: Draft): boolean
 export function rebase(draft: Draft, type: InvoiceType, usuallyWithTax: boolean): Edit {
   const known = draft.items.map(basisOfLine);
   if (type === 'B2C') {
-    return draft.pricesIncludeTax || !known.includes(false) ? {} : { items: withTaxAdded(draft) };
+    return draft.pricesIncludeTax || !known.includes(false)
+      ? withTypedFigures(draft)
+      : { items: withTaxAdded(draft) };
   }
-  if (hasOwnBasis(draft)) return preferBasis(draft, draft.pricesIncludeTax);
+  if (hasOwnBasis(draft)) return preferBasis(draft, draft.pricesIncludeTax && !draft.heldWithTax);
   return { pricesIncludeTax: known.includes(true) || usuallyWithTax };
 }
 
 /** The lines of a sale that is priced before tax, repriced with tax to the same total. */
 export function withTaxAdded(draft: Draft): LineDraft[] {
-  const items = [...draft.items];
-  for (const line of grossLines(readLines(requestOf(draft), new FieldErrors()))) {
-    items[line.seq - 1] = repeatedLine(line, true);
-  }
-  return items;
+  const priced = grossLines(readLines(requestOf(draft), new FieldErrors()));
+  const bySeq = new Map(priced.map((line) => [line.seq, line]));
+  return draft.items.map((line, index) => {
+    const gross = bySeq.get(index + 1);
+    return gross ? taxPutIn(line, gross) : line;
+  });
 }

@@ -1,5 +1,5 @@
 import type { CarrierType } from '@einvoice/core/api/invoice';
-import { kindOfCode } from '@einvoice/core/invoices/carrier';
+import { isCarrierCode, kindOfCode } from '@einvoice/core/invoices/carrier';
 import { findByBarcode } from '@einvoice/core/products/barcode';
 import { tidyCode } from '@einvoice/core/text';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
@@ -7,16 +7,18 @@ import { get, type FieldPath } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { useMenu } from '../../queries/products';
+import { useDevice } from '../../state';
 import { takeScannedCodes } from '../../state/scanned-code';
 import { toast } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
 import { copyOf, type Draft } from './draft';
 import { takeCode } from './edits';
-import { dropUnknownCode, showNote, showSale, showUnknownCode, useFeedback } from './feedback';
+import { goToSearch, showNote, showSale, useFeedback } from './feedback';
 import { applyEdit, FIRST_PRICE, useSaleForm, useSaleRules } from './form';
 import { useAddProduct } from './menu/adding';
 import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
+import { dropUnknownCode, showUnknownCode } from './menu/unknown-codes';
 import { texts } from './texts';
 import { useTill } from './till';
 
@@ -76,7 +78,7 @@ export function useCodes(): Codes {
       // The label of a product that is missing from the menu must not give the invoice away.
       const doubtful = kind === 'donation' && scansProducts && !awaitsDonation;
       if (!product && (!kind || doubtful)) return false;
-      dropUnknownCode(tidyCode(code));
+      dropUnknownCode(form, tidyCode(code));
 
       // It may be this customer's or the next one's. A toast is still there over the result.
       if (useTill.getState().sending) toast(t.scannedTooLate);
@@ -85,7 +87,7 @@ export function useCodes(): Codes {
       return true;
     },
     refuse(code) {
-      if (scansProducts) showUnknownCode(tidyCode(code));
+      if (scansProducts) showUnknownCode(form, tidyCode(code));
       else showNote({ text: t.notACarrier });
     },
   };
@@ -109,6 +111,7 @@ export function useSaleScanner(): void {
   const { subscribe, getValues, setValue, setFocus } = useSaleForm();
   const { scansProducts, isProduct, take, refuse } = useCodes();
   const opensOnSearch = hasBarcodes(use(ShownMenu));
+  const { hasScreenKeyboard } = useDevice();
   const typedInto = useRef<string>(undefined);
 
   useEffect(
@@ -148,9 +151,14 @@ export function useSaleScanner(): void {
     },
     onCode(code, before) {
       const field = typedInto.current as FieldPath<Draft> | undefined;
+      // After a scanner has stuttered, this is only the end of the code. The search has it whole.
+      const searched = field === 'search' ? getValues(field) : code;
+      if (searched !== code && (isProduct(searched) || isCarrierCode(searched))) return false;
       if (field && !isProduct(code) && belongsIn(field, code, scansProducts)) return false;
       if (field) setValue(field, get(before, field), { shouldValidate: true });
       if (!take(code, field === 'donationCode' && !before.donationCode)) refuse(code);
+      // A product folds the line that was open, whose field would take the focus away with it.
+      else if (isProduct(code) && field?.startsWith('items.') && !hasScreenKeyboard) goToSearch();
       return true;
     },
     // Without its first digit, a price of 105 would be 5.

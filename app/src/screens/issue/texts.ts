@@ -73,6 +73,8 @@ export const texts = defineTexts({
     sameBuyer: 'Was only the tax ID wrong?',
     keepDetails: 'Keep these details',
     totalChanged: 'This customer’s price basis has changed the total. Check it, and submit again.',
+    customerUnread:
+      'The customer’s saved details did not load. Check the buyer and the total, and submit again.',
     usualBasis: (withTax: boolean): string =>
       `This customer’s prices are usually ${withTax ? 'with' : 'before'} tax`,
     menuPricesIncludeTax: 'Typed prices include tax, as the menu’s do',
@@ -161,6 +163,7 @@ export const texts = defineTexts({
     useSavedDetails: '改用最新資料',
     sameBuyer: '只是統編打錯嗎？',
     keepDetails: '沿用這些資料',
+    customerUnread: '沒有讀到這位客戶的資料，請確認買方與總計後再按一次「確認開立」。',
     totalChanged: '總計已依這位客戶的計價方式調整，請確認後再按一次「確認開立」。',
     usualBasis: (withTax) => `這位客戶平常以${withTax ? '含稅' : '未稅'}價計價`,
     menuPricesIncludeTax: '商品售價已含稅，自行輸入的單價也請含稅',

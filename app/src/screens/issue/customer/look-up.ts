@@ -1,5 +1,5 @@
 import type { Customer } from '@einvoice/core/api/customer';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCustomer } from '../../../queries/customers';
 import { showNote, useFeedback } from '../feedback';
@@ -32,12 +32,16 @@ export function useCustomerFilling(): void {
   }, [form, taxId, customer, sending]);
 }
 
-/** While a look-up is under way, gives the function that waits briefly for it and fills the form. */
-export function usePendingLookUp(): (() => Promise<void>) | undefined {
+/**
+ * While a look-up has no answer, gives the function that waits briefly for one and fills the form.
+ * That says whether one came. If none did, the next submit goes without.
+ */
+export function usePendingLookUp(): (() => Promise<boolean>) | undefined {
   const form = useSaleForm();
   const taxId = useWatch({ compute: taxIdOf });
-  const { isFetched, refetch } = useCustomer(taxId);
-  if (!taxId || isFetched) return undefined;
+  const { data, refetch } = useCustomer(taxId);
+  const [givenUpOn, giveUpOn] = useState<string>();
+  if (!taxId || data !== undefined || taxId === givenUpOn) return undefined;
   return async () => {
     const answer = await Promise.race([
       refetch({ cancelRefetch: false }),
@@ -45,5 +49,7 @@ export function usePendingLookUp(): (() => Promise<void>) | undefined {
     ]);
     const edit = followTaxId(form.getValues(), answer?.data);
     if (edit) applyEdit(form, edit);
+    if (answer?.data === undefined) giveUpOn(taxId);
+    return answer?.data !== undefined;
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTexts, useWords } from '../../../i18n';
 import { Chip, Row, sizes, space, useLayout } from '../../../ui';
+import { useKeysToSearch } from './keys-to-search';
 import { menuTexts } from './texts';
 
 interface GroupChipsProps {
@@ -17,6 +18,7 @@ export function GroupChips({ groups, chosen, onChoose }: GroupChipsProps): React
   const t = useTexts(menuTexts);
   const words = useWords();
   const phone = useLayout() === 'phone';
+  const keysToSearch = useKeysToSearch();
   return (
     <ScrollView
       horizontal={phone}
@@ -28,6 +30,7 @@ export function GroupChips({ groups, chosen, onChoose }: GroupChipsProps): React
         {[undefined, ...groups].map((group, index) => (
           <Chip
             key={index}
+            {...keysToSearch}
             label={group ? (group.name ?? t.ungrouped) : words.all}
             selected={group === chosen}
             aria-pressed={group === chosen}

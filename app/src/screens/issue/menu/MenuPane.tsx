@@ -1,10 +1,11 @@
 import type { Product } from '@einvoice/core/api/product';
+import { isCarrierCode } from '@einvoice/core/invoices/carrier';
 import { findByBarcode } from '@einvoice/core/products/barcode';
 import { groupsOf, searchMenu } from '@einvoice/core/products/menu';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTexts } from '../../../i18n';
@@ -25,6 +26,7 @@ import type { Draft } from '../draft';
 import { showSale, useFeedback } from '../feedback';
 import { SaleField, useFieldFocus } from '../fields';
 import { useSaleForm } from '../form';
+import { useCodes } from '../scanning';
 import { shortPrice } from '../short-price';
 import { addAmount, amountIn, useAddProduct } from './adding';
 import { useColumns } from './columns';
@@ -52,7 +54,10 @@ export const MenuPane = memo(function MenuPane({
   const columns = useColumns(menu);
   const form = useSaleForm();
   const [searchField, focusSearch] = useFieldFocus();
+  const searchCue = useFeedback((feedback) => feedback.searchCue);
+  useLayoutEffect(() => searchCue && focusSearch(), [searchCue, focusSearch]);
   const add = useAddProduct();
+  const { take } = useCodes();
   const typed = useWatch<Draft, 'search'>({ name: 'search' });
   const search = useDeferredValue(typed.trim());
   const [searchOpened, setSearchOpened] = useState(false);
@@ -93,6 +98,7 @@ export const MenuPane = memo(function MenuPane({
   }
 
   function enter(): void {
+    if (isCarrierCode(typed) && take(typed)) return endSearch();
     // A search whose product has been clicked must not sell it again.
     if (typed.trim() && typed !== useFeedback.getState().added?.search) return addOnlyMatch();
     if (typed) endSearch();

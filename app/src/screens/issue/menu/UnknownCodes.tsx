@@ -1,35 +1,39 @@
 import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../../i18n';
 import { useMenu } from '../../../queries/products';
 import { Button, FieldNote, IconButton, space } from '../../../ui';
 import { CheckoutNote } from '../CheckoutNote';
+import type { Draft } from '../draft';
 import { Entries } from '../Entries';
-import { dropUnknownCode, useFeedback } from '../feedback';
+import { useFeedback } from '../feedback';
 import { useSaleForm } from '../form';
 import { useCodes } from '../scanning';
 import { addAmount } from './adding';
 import { menuTexts } from './texts';
+import { dropUnknownCode } from './unknown-codes';
 
 /** The scans that added nothing. Only the cashier can tell a donation code from a shop's label. */
 export function UnknownCodes(): ReactNode {
   const t = useTexts(menuTexts);
   const form = useSaleForm();
   const { take } = useCodes();
-  const unknown = useFeedback((feedback) => feedback.unknown);
+  const codes = useWatch<Draft, 'unknownCodes'>({ name: 'unknownCodes' });
+  const stopped = useFeedback((feedback) => feedback.stoppedForCodes);
   const text = useMenu().data ? t.notOnMenu : t.menuUnread;
-  if (!unknown?.codes.length) return null;
+  if (codes.length === 0) return null;
 
   function charge(code: string): void {
-    dropUnknownCode(code);
+    dropUnknownCode(form, code);
     addAmount(form);
   }
 
   return (
     <Entries style={{ gap: space.xs }}>
-      {unknown.stoppedSubmit && <FieldNote error={t.unanswered} />}
-      {unknown.codes.map((code) => (
+      {stopped && <FieldNote error={t.unanswered} />}
+      {codes.map((code) => (
         <CheckoutNote
           key={code}
           text={text(code)}
@@ -41,7 +45,11 @@ export function UnknownCodes(): ReactNode {
                 aria-label={t.amountFor(code)}
                 onPress={() => charge(code)}
               />
-              <IconButton icon={X} label={t.leaveOut(code)} onPress={() => dropUnknownCode(code)} />
+              <IconButton
+                icon={X}
+                label={t.leaveOut(code)}
+                onPress={() => dropUnknownCode(form, code)}
+              />
             </>
           }
         >

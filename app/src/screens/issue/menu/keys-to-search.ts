@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { useDevice } from '../../../state';
-import { useSaleForm } from '../form';
+import { goToSearch } from '../feedback';
 
 interface ButtonEvent {
   key?: string;
@@ -12,12 +12,11 @@ interface ButtonEvent {
  * would press it again. So a click or a scan sends the focus to the search. Tab and Enter do not.
  */
 export function useKeysToSearch(): object | undefined {
-  const { setFocus } = useSaleForm();
   const { hasScreenKeyboard } = useDevice();
 
   function leave({ currentTarget }: ButtonEvent): void {
     currentTarget.blur();
-    if (!hasScreenKeyboard) setFocus('search', { shouldSelect: true });
+    if (!hasScreenKeyboard) goToSearch();
   }
 
   return Platform.select({

@@ -2,7 +2,7 @@ import type { Product } from '@einvoice/core/api/product';
 import { previewSale } from '@einvoice/core/invoices/sale';
 import { blankDraft, draftOf, requestOf, type Draft } from '../draft';
 import { blankLine } from '../line-draft';
-import { chooseBasis, rebase } from '../price-basis';
+import { chooseBasis, preferBasis, rebase, releaseBasis } from '../price-basis';
 import { addProduct, countOf, countsOf, steppedQuantity } from './products';
 
 const CANDY = { id: 'candy', name: 'Candy', price: 10, taxType: 'taxable', unit: null } as Product;
@@ -37,6 +37,36 @@ test('a sale stays before tax for as long as its products have exact prices ther
   expect(gross.items).toMatchObject([{ unitPrice: '2100', quantity: '3' }, { unitPrice: '10' }]);
   expect(totalOf(gross)).toBe(6310);
   expect(chooseBasis(gross, false)).toBeNull();
+});
+
+const LATTE = { ...CANDY, id: 'latte', name: 'Latte', price: 105 };
+const BEFORE_TAX: Draft = { ...blankDraft(), type: 'B2B', basisChosen: true };
+const typed = (unitPrice: string, discount = false) => ({ ...blankLine(), unitPrice, discount });
+
+test('a product that is taken off again leaves the sale as it was', () => {
+  const before = add({ ...BEFORE_TAX, items: [typed('999')] }, LATTE);
+  const held = add(before);
+  expect(releaseBasis(held)).toBeNull();
+  const without = { ...held, items: held.items.slice(0, -1) };
+  expect(releaseBasis(without)).toMatchObject({
+    pricesIncludeTax: false,
+    items: [{ unitPrice: '999', withTax: null }, { unitPrice: '100' }],
+  });
+});
+
+test('a menu price is never taxed twice, whatever it has been through', () => {
+  const held = add(add(add(BEFORE_TAX, LATTE)), LATTE);
+  const lattes = { ...held, items: held.items.slice(0, 1) };
+  expect(totalOf({ ...lattes, ...chooseBasis(lattes, false) })).toBe(210);
+});
+
+test("a customer's basis leaves a coupon beside the menu alone, and a typed price its figure", () => {
+  const { items } = add(blankDraft(), LATTE);
+  const rungUp = { ...BEFORE_TAX, pricesIncludeTax: true, items: [...items, typed('50', true)] };
+  expect(totalOf({ ...rungUp, ...preferBasis(rungUp, false) })).toBe(55);
+
+  const held = add({ ...BEFORE_TAX, items: [typed('1000')] });
+  expect(totalOf({ ...held, ...preferBasis(held, true) })).toBe(1010);
 });
 
 test("a product counts an earlier invoice's line as its own", () => {

@@ -33,7 +33,10 @@ export function addProduct(before: Draft, product: Product): Edit {
       ? line.suggested.productId === product.id
       : taxTypeOf(line, draft) === taxType;
   const twin = items.find((line) => isOneMore(line, offered) && isTwin(line));
-  return twin ? oneMore(draft, twin) : takeOffer(draft, offered, freeIndex(items));
+  const added = twin ? oneMore(draft, twin) : takeOffer(draft, offered, freeIndex(items));
+  return isBeforeTax(before) && !net
+    ? { ...added, pricesIncludeTax: true, heldWithTax: true }
+    : added;
 }
 
 /** The first blank line, or the place after the last. */
