@@ -1,4 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
+import { writesDone } from './device-contents';
 import type { TestShop } from './shop';
 
 // Screens that are covered stay in the page, hidden.
@@ -53,6 +54,7 @@ export const lastInvoice = async (shop: TestShop) => shop.invoice((await invoice
 export async function submit(page: Page, shop: TestShop) {
   await button(page, 'Submit').click();
   await see(page, 'Invoice issued');
+  await writesDone(page);
   return lastInvoice(shop);
 }
 
