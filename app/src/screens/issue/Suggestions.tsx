@@ -45,7 +45,7 @@ function useNaming(): { index: number; text: string } | undefined {
 
 /** Above the lines, where they stay under the finger as lines are added. */
 export function BestSellers(): ReactNode {
-  return <SoldItems label={useTexts(texts).bestSellers} q="" />;
+  return <SoldItems label={useTexts(texts).bestSellers} q="" chipProps={useKeysToSearch()} />;
 }
 
 /** Beside a menu, which has the goods and no discounts. */

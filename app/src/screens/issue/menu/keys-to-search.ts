@@ -9,7 +9,8 @@ interface ButtonEvent {
 
 /**
  * Props for a button that sells one more. A browser leaves the focus on a clicked button, where Enter
- * would press it again. So a click or a scan sends the focus to the search. Tab and Enter do not.
+ * would press it again. So a click or a scan takes the focus away, to the search if there is one.
+ * Tab and Enter do not.
  */
 export function useKeysToSearch(): object | undefined {
   const { hasScreenKeyboard } = useDevice();
