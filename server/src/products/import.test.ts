@@ -116,6 +116,7 @@ it('names each fault by its row, and then adds nothing', async () => {
   expect(await faults(`${header}拿鐵,105\n拿鐵,110`)).toEqual(['rows.3.name duplicate']);
   expect(await faults('品名,售價（未稅）\n拿鐵,100')).toEqual(['file required']);
   expect(await faults(header + '拿鐵,1\n'.repeat(5001))).toEqual(['rows too_many']);
+  expect(await faults(header + '拿鐵,1\n'.repeat(20_000))).toEqual(['file invalid_format']);
   expect(await menu()).toEqual([]);
 });
 

@@ -9,6 +9,7 @@ export type Grid = string[][];
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Big5'];
 const DELIMITERS = [',', '\t', ';'];
 const MAX_UNPACKED_MB = 20;
+const MAX_ROWS = 20_000;
 
 async function readSheets(file: Uint8Array<ArrayBuffer>): Promise<Grid[]> {
   let bytes = 0;
@@ -49,5 +50,10 @@ function readText(file: Uint8Array): Grid[] {
 const isZip = ([p, k, three]: Uint8Array): boolean => p === 0x50 && k === 0x4b && three === 3;
 
 export default async function readGrids(file: Uint8Array<ArrayBuffer>): Promise<Grid[]> {
-  return isZip(file) ? readSheets(file) : readText(file);
+  const grids = isZip(file) ? await readSheets(file) : readText(file);
+  return grids.map((grid) => {
+    const length = grid.findLastIndex((row) => row.some((cell) => /[^,;\s]/.test(cell))) + 1;
+    if (length > MAX_ROWS) throw new Error(`It has over ${MAX_ROWS} rows.`);
+    return grid.slice(0, length);
+  });
 }
