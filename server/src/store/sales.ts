@@ -1,3 +1,4 @@
+import type { InvoiceWarning } from '@einvoice/core/api/invoice';
 import { FIND_RECORDS, keyBindings, type IdempotencyRecord } from './idempotency-records';
 import { SellerTable, type NewRow, type Row } from './table';
 import { toTrackRow, type TrackRow } from './tracks';
@@ -11,14 +12,11 @@ export interface Ground {
   tracks: VersionedTrack[];
   /** The records of those of the sales' idempotency keys that have been used. */
   records: IdempotencyRecord[];
-  /** Those of the sales' orders that have a live invoice. */
-  invoicedOrders: string[];
 }
 
 export interface NumberedSales {
   periods: string[];
   keys: Pick<IdempotencyRecord, 'caller' | 'key'>[];
-  orderIds: string[];
   drawn: Pick<TrackRow, 'id' | 'nextNo' | 'lastSaleAt'>[];
   invoices: NewRow<'invoices'>[];
   records: NewRow<'submissions'>[];
@@ -33,36 +31,35 @@ const SAVE = /* sql */ `
     order by position for no key update
   ), recorded as (
     ${FIND_RECORDS}
-  ), invoiced as (
-    select order_id from unnest(:orderIds::text[]) as asked (id), lateral (
-      select order_id from invoices
-      where seller_id = :sellerId and order_id = asked.id and status = 'issued' limit 1
-    ) as live
   ), unchanged as (
     select where array(select id from locked) = :trackIds and array(select version from locked) = :versions
-      and (select count(*) from recorded) = :recordCount and array(table invoiced) = :invoicedOrders
+      and (select count(*) from recorded) = :recordCount
   ), advanced as (
     update tracks set next_no = "nextNo", last_sale_at = "lastSaleAt"
     from json_to_recordset(:drawn) as drawn (id uuid, "nextNo" integer, "lastSaleAt" timestamptz)
     where tracks.id = drawn.id and exists (table unchanged)
     returning tracks.*, tracks.xmin as version
   ),
-  new_invoices as (:invoices where exists (table unchanged)),
+  new_invoices as (:invoices where exists (table unchanged) returning id, warnings),
   new_records as (:records where exists (table unchanged)),
   new_messages as (:messages where exists (table unchanged)),
   new_events as (:events where exists (table unchanged))
   select tracks.*, exists (table unchanged) as saved,
-    (select json_agg(recorded) from recorded) as records, array(table invoiced) as invoiced_orders
+    (select json_agg(recorded) from recorded) as records,
+    (select json_object_agg(id, warnings) from new_invoices where json_array_length(warnings) > 0) as warnings
   from (select) as always left join (
     table advanced union all select * from locked where id not in (select id from advanced)
   ) as tracks on true order by position
 ` as const;
 
+/** By invoice id, as stored. A trigger adds the one for an order that already has an invoice. */
+type Warnings = Partial<Record<string, InvoiceWarning[]>>;
+
 interface Answer extends Row<'tracks'> {
   version: string;
   saved: boolean;
   records: IdempotencyRecord[] | null;
-  invoicedOrders: string[];
+  warnings: Warnings | null;
 }
 
 /** Issuing writes to five tables. It is one statement, since each further one would slow a rush. */
@@ -76,15 +73,13 @@ export class Sales extends SellerTable<'invoices'> {
   async saveIfUnchanged(
     expected: Ground,
     sales: NumberedSales,
-  ): Promise<Ground & { saved: boolean }> {
+  ): Promise<Ground & { saved: boolean; warnings: Warnings }> {
     const rows = await this.sql<Answer>(SAVE, {
       periods: sales.periods,
       ...keyBindings(sales.keys),
-      orderIds: sales.orderIds,
       trackIds: expected.tracks.map(({ id }) => id),
       versions: expected.tracks.map(({ version }) => version),
       recordCount: expected.records.length,
-      invoicedOrders: expected.invoicedOrders,
       drawn: JSON.stringify(sales.drawn, ['id', 'nextNo', 'lastSaleAt']),
       invoices: this.insertion('invoices', sales.invoices),
       records: this.insertion('submissions', sales.records),
@@ -94,10 +89,10 @@ export class Sales extends SellerTable<'invoices'> {
     return {
       saved: rows[0]?.saved ?? false,
       records: rows[0]?.records ?? [],
-      invoicedOrders: rows[0]?.invoicedOrders ?? [],
+      warnings: rows[0]?.warnings ?? {},
       tracks: rows
         .filter(({ id }) => id)
-        .map(({ saved, records, invoicedOrders, version, ...track }) => ({
+        .map(({ saved, records, warnings, version, ...track }) => ({
           ...toTrackRow(track),
           version,
         })),

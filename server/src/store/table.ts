@@ -39,9 +39,8 @@ abstract class Table<Name extends keyof Schema, Sql extends string> {
 
   /** A statement that inserts rows of one shape, in order. They all travel as one parameter. */
   protected insertion<Into extends keyof Schema>(into: Into, rows: NewRow<Into>[]): Knex.Raw {
-    if (!rows[0]) return this.#db.raw('select');
     const table = snakeCase(into);
-    const given = Object.keys(rows[0]).map((name) => `"${snakeCase(name)}"`);
+    const given = Object.keys(rows[0] ?? {}).map((name) => `"${snakeCase(name)}"`);
     const columns = [...given, ...Object.keys(this.#scope).map(snakeCase)].join();
     const values = [...given, ...Object.values(this.#scope)].join();
     return this.#db.raw(

@@ -6,14 +6,14 @@ export const upkeep = /* sql */ `
   -- A name is found however its letters and 臺 are written.
   create function searchable(name text) returns text language sql immutable parallel safe
   return translate(lower(normalize(name, nfkc)), '臺', '台');
-  -- The extension may have been there already, in a schema of its own. Without fastupdate, the index
-  -- has no list of pending entries that every search would have to read through.
+  -- The extension may have been there already, in a schema of its own. New entries wait in a list, which
+  -- makes sales quicker. Every search reads that list, so it is kept short.
   do $$ begin
     execute format(
       'create index invoices_by_text on invoices using gin (
          buyer_tax_id %1$s.gin_trgm_ops, order_id %1$s.gin_trgm_ops, searchable(buyer_name) %1$s.gin_trgm_ops,
          buyer_email %1$s.gin_trgm_ops, carrier_code %1$s.gin_trgm_ops
-       ) with (fastupdate = off)
+       ) with (gin_pending_list_limit = 256)
        where buyer_tax_id is not null or order_id is not null or buyer_name is not null
          or buyer_email is not null or carrier_code is not null',
       (select extnamespace::regnamespace from pg_extension where extname = 'pg_trgm')
@@ -23,7 +23,7 @@ export const upkeep = /* sql */ `
   -- finds single characters.
   create index invoices_by_character on invoices using gin (string_to_array(
     searchable(coalesce(buyer_tax_id, '') || coalesce(order_id, '') || coalesce(buyer_name, '')), null
-  )) with (fastupdate = off)
+  )) with (gin_pending_list_limit = 256)
   where buyer_tax_id is not null or order_id is not null or buyer_name is not null;
 
   -- The server deletes no invoice. If anybody else does, its number must show as missing.

@@ -3,6 +3,19 @@ export const counter = /* sql */ `
   create index invoices_by_order on invoices (order_id, seller_id, position) where order_id is not null;
   create index invoices_by_amount on invoices (total_amount, seller_id, position);
 
+  -- As a trigger, it also sees the earlier invoices of the same statement.
+  create function warn_of_order() returns trigger language plpgsql as $$
+  begin
+    if exists (
+      select from invoices where order_id = new.order_id and seller_id = new.seller_id and status = 'issued'
+    ) then
+      new.warnings := new.warnings::jsonb || '"order_already_invoiced"';
+    end if;
+    return new;
+  end $$;
+  create trigger warn_of_order before insert on invoices for each row when (new.order_id is not null)
+    execute function warn_of_order();
+
   -- For the day's close. An allowance has its invoice's method of payment.
   create index invoices_voided_later on invoices (voided_at)
     where (voided_at at time zone interval '+08:00')::date > (issued_at at time zone interval '+08:00')::date;

@@ -74,19 +74,14 @@ function numberSale(queued: QueuedSale, book: NumberBook, now: Date): NewInvoice
 /** Numbers the sales that are new. One sale's refusal does not touch its neighbours. */
 function numberSales(sales: QueuedSale[], book: NumberBook, ground: Ground, now: Date): Commit {
   const records = new Map(ground.records.map((record) => [recordName(record), record]));
-  const orders = new Set<string | null>(ground.invoicedOrders);
   const commit: Commit = { invoices: new Map(), refusals: new Map(), records };
   for (const queued of sales) {
     const name = recordName(queued.idempotency);
     if (records.has(name)) continue;
     try {
       const numbered = numberSale(queued, book, now);
-      const { invoice } = numbered;
-      if (orders.has(invoice.orderId))
-        invoice.warnings = [...invoice.warnings, 'order_already_invoiced'];
-      if (invoice.orderId) orders.add(invoice.orderId);
       commit.invoices.set(queued, numbered);
-      records.set(name, recordOf(queued, invoice));
+      records.set(name, recordOf(queued, numbered.invoice));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       commit.refusals.set(queued, error);
@@ -107,11 +102,10 @@ export async function tryToCommit(
   const commit = numberSales(sales, book, believed, now);
   const numbered = [...commit.invoices.values()];
   const { sellerName, sellerAddress } = detailsOf(context.seller);
-  const { saved, ...ground } = await store.sales.saveIfUnchanged(believed, {
+  const { saved, warnings, ...ground } = await store.sales.saveIfUnchanged(believed, {
     // A sale in the next period shows that the clock has been set back.
     periods: [periodOf(now), addPeriods(periodOf(now), 1)],
     keys: sales.map(({ idempotency }) => idempotency),
-    orderIds: sales.flatMap(({ sale }) => sale.orderId ?? []),
     drawn: [...book.drawn],
     invoices: numbered.map(({ invoice }) => ({ sellerName, sellerAddress, ...invoice })),
     records: [...commit.invoices].map(([queued, { invoice }]) => recordOf(queued, invoice)),
@@ -121,5 +115,6 @@ export async function tryToCommit(
       numbered.map(({ event }) => event),
     ),
   });
+  for (const { invoice } of numbered) invoice.warnings = warnings[invoice.id] ?? [];
   return { commit: saved ? commit : null, ground };
 }

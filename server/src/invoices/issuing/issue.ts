@@ -44,7 +44,7 @@ async function answer(commit: Commit, call: Call): Promise<Issued> {
 
 function createSalesQueue(seller: Context): SalesQueue {
   const guard = createRestoreGuard(seller);
-  let ground: Ground = { tracks: [], records: [], invoicedOrders: [] };
+  let ground: Ground = { tracks: [], records: [] };
 
   return shareCommits<Call, Issued>(async (calls) => {
     const { context } = calls.at(-1) ?? assert.fail();
@@ -60,9 +60,9 @@ function createSalesQueue(seller: Context): SalesQueue {
       return (await attempt(trx)) ?? insist(trx);
     }
 
-    // Nearly always, the keys and orders are new, and the tracks are as we left them. If not, we try
+    // Nearly always, the keys are new and the tracks are as we left them. If not, we try
     // again in a transaction. That keeps the lock between attempts, so no other server can get between.
-    ground = { tracks: ground.tracks, records: [], invoicedOrders: [] };
+    ground = { tracks: ground.tracks, records: [] };
     if (!guard.isCheckFresh()) await guard.check(context.store);
     const commit =
       (await attempt(context.store).catch(ifLostRace)) ?? (await context.store.transaction(insist));
