@@ -48,6 +48,7 @@ test('a cashier adds, finds, corrects and deletes customers, and overwrites none
       emails: ['a@example.com', 'b@example.com'],
       address: null,
       pricesIncludeTax: true,
+      correctedAt: '2027-01-15T02:00:00.000Z',
     },
   ]);
 });

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
@@ -45,18 +45,24 @@ export function InvoiceList(props: InvoiceListProps): ReactNode {
   const issueButton = useCan('cashier') && (
     <Button compact kind="main" icon={Plus} label={words.destination.Issue} onPress={startSale} />
   );
+  // A new search field also drops what has been typed and is not in the filter yet.
+  const [timesCleared, setTimesCleared] = useState(0);
+  function clear(): void {
+    onFilter(cleared(filter));
+    setTimesCleared(timesCleared + 1);
+  }
   const controls = (
     <>
       <TodaysTakings />
       <Rule />
       <Stack padding="lg" gap="sm">
-        <SearchField filter={filter} onFilter={onFilter} onCode={takeCode} />
+        <SearchField key={timesCleared} filter={filter} onFilter={onFilter} onCode={takeCode} />
         <Filters filter={filter} onFilter={onFilter} />
       </Stack>
       <Rule />
     </>
   );
-  return <LiveInvoices {...props} controls={controls} issueButton={issueButton} />;
+  return <LiveInvoices {...props} controls={controls} issueButton={issueButton} onClear={clear} />;
 }
 
 function LiveInvoices({
@@ -66,7 +72,12 @@ function LiveInvoices({
   onOpen,
   controls,
   issueButton,
-}: InvoiceListProps & { controls: ReactNode; issueButton: ReactNode }): ReactNode {
+  onClear,
+}: InvoiceListProps & {
+  controls: ReactNode;
+  issueButton: ReactNode;
+  onClear: () => void;
+}): ReactNode {
   const t = useTexts(listTexts);
   const words = useWords();
   const { currentPeriod } = useHealth();
@@ -122,7 +133,7 @@ function LiveInvoices({
           )
         }
       />
-      {!usual && !saved && <FilterBar asked={asked} onClear={() => onFilter(cleared(filter))} />}
+      {!usual && !saved && <FilterBar asked={asked} onClear={onClear} />}
     </Screen>
   );
 }
