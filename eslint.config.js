@@ -10,13 +10,14 @@ import typescript from 'typescript-eslint';
 const PROJECT_ROWS = [['dev', 'test', 'bench'], ['server/src', 'app/src'], ['core/src']];
 const SERVER_ROWS = [
   ['main.ts', 'server.ts', 'cli', 'operations'],
+  ['buyer', 'linking'],
   ['transmission', 'periods', 'takings', 'alerts', 'notices'],
-  ['proofs', 'allowances'],
+  ['proofs', 'allowances', 'winners'],
   ['invoices', 'products', 'customers'],
   ['tracks', 'keys'],
   ['outbox', 'events', 'filing', 'http', 'idempotency', 'scheduler'],
-  ['context.ts', 'installation.ts'],
-  ['mig', 'turnkey', 'spreadsheets'],
+  ['context.ts', 'installation.ts', 'features.ts'],
+  ['mig', 'turnkey', 'spreadsheets', 'html'],
   ['store'],
   ['db', 'settings.ts'],
 ].map((row) => row.map((name) => `server/src/${name}`));

@@ -10,7 +10,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 // As old as pdf.js allows, since tills are seldom new.
 const OLDEST_BROWSERS = ['chrome103', 'edge103', 'firefox115', 'safari16.4'];
 
-const SERVER_PATHS = /^\/(v1|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
+const SERVER_PATHS = /^\/(v1|buyer|healthz|metrics|docs|openapi\.json|dev)([/?]|$)/;
 
 // A window takes a new version when it next loads, which src/device/web/updates.ts offers.
 const installable = VitePWA({

@@ -4,7 +4,7 @@ import { createServer as createVite } from 'vite';
 import { mountControlPage } from './control/routes';
 import { openPlayground } from './playground';
 
-const APP_PATHS = /^\/(?!(v1|healthz|metrics|docs|openapi\.json)\b)/;
+const APP_PATHS = /^\/(?!(v1|buyer|healthz|metrics|docs|openapi\.json)\b)/;
 
 const playground = await openPlayground(Number(process.env.PORT ?? 3000));
 const { door, url, shop } = playground;

@@ -9,7 +9,7 @@ import type { Content, DayClosePaper, Paper } from '@einvoice/server/proofs/pape
 
 const sale = acceptSale(
   { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
-  { carrierCombinations: false },
+  { carrierCombinations: false, memberCarrier: false },
 );
 
 const paper: Paper = {

@@ -26,6 +26,13 @@ export const blankReportDueAt = (period: string): Date =>
 /** When the period's tax return must have been filed. */
 export const filingDueAt = (period: string): Date => lastSecondOfDay(dayAfterPeriod(period, 15));
 
+/** The lottery is drawn on the 25th of the month after the period. */
+export const drawAt = (period: string): Date => dayAfterPeriod(period, 25);
+
+/** Winners must be told within ten days, counted from the day after the draw. */
+export const winnerNoticeDueAt = (period: string): Date =>
+  lastSecondOfDay(later(drawAt(period), 10 * DAY));
+
 /** Whether its return has been marked as filed, or must have been filed by now. */
 export const isFiled = (period: string, filedAt: string | null, now: Instant): boolean =>
   filedAt !== null || new Date(now) > filingDueAt(period);

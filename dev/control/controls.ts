@@ -1,3 +1,4 @@
+import { html, type Html } from '@einvoice/server/html/html';
 import { UNKNOWN_CODES, type CodeCheck } from '../code-check';
 import type { FrontDoor } from '../front-door';
 import type { MailSink, ReceivedMail } from '../mail-sink';
@@ -5,7 +6,6 @@ import type { StandInPrinter } from '../printer/printer';
 import type { Fault } from '../turnkey/fault';
 import type { Turnkey } from '../turnkey/turnkey';
 import type { Action } from './actions';
-import { html, type Html } from './html';
 
 const SLIPS_SHOWN = 6;
 const MAILS_SHOWN = 6;

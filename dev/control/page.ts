@@ -1,6 +1,7 @@
 import type { Message } from '@einvoice/core/api/message';
 import type { Page } from '@einvoice/core/api/page';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
+import { html, type Html } from '@einvoice/server/html/html';
 import { numbersLeft } from '../numbers';
 import type { Playground } from '../playground';
 import {
@@ -11,7 +12,6 @@ import {
   shopControls,
   turnkeyControls,
 } from './controls';
-import { html, type Html } from './html';
 
 const MESSAGES_SHOWN = 10;
 

@@ -26,6 +26,8 @@ export const COLUMN_TYPES: Record<string, string> = {
   'messages.content': 'MessageContent',
   'messages.state': 'MessageState',
   'messages.type': 'MessageType',
+  'offers.items': 'AllowanceLine[]',
+  'offers.state': 'OfferState',
   'prints.copy': "Print['copy']",
   'prints.state': "Print['state']",
   'products.tax_type': 'TaxType',
@@ -35,4 +37,6 @@ export const COLUMN_TYPES: Record<string, string> = {
   'tracks.state': 'TrackState',
   'tracks.strays': 'NumberRange[]',
   'troubles.kind': 'TroubleKind',
+  'winners.claim': 'Claim',
+  'winners.post_to': 'PostalAddress',
 };

@@ -35,6 +35,7 @@ const rowTypes = (path: string): Generator =>
   makePgTsGenerator({
     // As server/src/db/database.ts parses them.
     customTypeMap: {
+      'pg_catalog.bytea': 'Buffer',
       'pg_catalog.int8': 'number',
       'pg_catalog.numeric': 'number',
       'pg_catalog.date': 'string',

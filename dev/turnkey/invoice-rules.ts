@@ -31,6 +31,9 @@ export function checkInvoice(invoice: Element): InvoiceAmounts {
   return checkAmounts(lines, amount, business);
 }
 
+const CARRIER_ID = /^\S(.{0,398}\S)?$/s;
+const CARRIERS_WITH_ONE_ID = [MOBILE_BARCODE, 'CQ0001'];
+
 function checkDelivery(main: Element, business: boolean): void {
   const printed = main.text('PrintMark', /^[YN]$/) === 'Y';
   const donated = main.text('DonateMark', /^[01]$/) === '1';
@@ -38,7 +41,8 @@ function checkDelivery(main: Element, business: boolean): void {
 
   rule(printed || donated || carrier, 'PrintMark N needs a carrier or a donation');
   if (carrier) {
-    rule(main.text('CarrierId1') === main.text('CarrierId2'), 'The carrier IDs differ');
+    const [visible, hidden] = ['CarrierId1', 'CarrierId2'].map((id) => main.text(id, CARRIER_ID));
+    rule(visible === hidden || !CARRIERS_WITH_ONE_ID.includes(carrier), 'The carrier IDs differ');
     rule(!printed || (business && carrier === MOBILE_BARCODE), 'PrintMark Y excludes a carrier');
   }
   if (donated) {

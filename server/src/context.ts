@@ -3,7 +3,7 @@ import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
 import { openInstallation } from './installation';
 import type { Settings } from './settings';
-import type { Installation } from './store/installation';
+import type { Installation, Secrets } from './store/installation';
 import { FIRST_SELLER_ID, type SellerRow } from './store/sellers';
 import { openStore, type SharedStore, type Store } from './store/store';
 import { asUnreadable, readFolderStamp, stampFolder } from './turnkey/stamp';
@@ -17,6 +17,7 @@ export interface ServerContext {
   clock: Clock;
   log: Logger;
   installation: Installation;
+  secrets: Secrets;
   store: SharedStore;
 }
 
@@ -86,7 +87,8 @@ export async function openContext(
     await stampFolder(settings, installation).catch((err: Error) =>
       log.warn({ err }, 'Cannot stamp folder'),
     );
-    return { context: { settings, clock, log, installation, store }, database };
+    const secrets = await store.installation.secrets();
+    return { context: { settings, clock, log, installation, secrets, store }, database };
   } catch (error) {
     await database.close();
     throw error;

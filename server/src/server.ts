@@ -1,7 +1,9 @@
 import { API_PREFIX } from '@einvoice/core/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 import { alertRoutes } from './alerts/routes';
+import { expireOffers } from './allowances/offers';
 import { allowanceRoutes } from './allowances/routes';
+import { useBuyerPages } from './buyer/pages';
 import {
   forFirstSeller,
   openContext,
@@ -19,7 +21,9 @@ import { serveWebApp } from './http/web-app';
 import { invoiceRoutes } from './invoices/routes';
 import { createKeyCheck } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
+import { linkingRoutes } from './linking/routes';
 import { useNotices } from './notices/notices';
+import { mailRoutes } from './notices/routes';
 import { healthRoutes } from './operations/health';
 import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
@@ -36,6 +40,7 @@ import { trackRoutes } from './tracks/routes';
 import { followClock } from './tracks/trusted-time';
 import { transmissionRoutes } from './transmission/routes';
 import { openTransmission } from './transmission/schedules';
+import { winnerRoutes } from './winners/routes';
 
 export interface ServerOptions {
   settings: Settings;
@@ -60,6 +65,9 @@ const ROUTES: Routes = {
   ...customerRoutes,
   ...takingsRoutes,
   ...proofRoutes,
+  ...mailRoutes,
+  ...linkingRoutes,
+  ...winnerRoutes,
   ...trackRoutes,
   ...transmissionRoutes,
   ...periodRoutes,
@@ -75,6 +83,7 @@ const bookkeeping = (server: ServerContext): Schedule => ({
     () => followClock(server),
     () => server.store.allSellers.invoiceTallies.merge(),
     perSeller(server, closeDuePeriods),
+    () => expireOffers(server),
   ],
 });
 
@@ -89,9 +98,9 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
   useOperations(app, server, requireKey);
   await useOpenApi(app);
 
-  const notices = await useNotices(app, server);
+  const { schedules, mailLink } = await useNotices(app, server);
   const { inbound, outbound, close } = openTransmission(server);
-  const scheduler = createScheduler(server, [inbound, bookkeeping(server), outbound, ...notices]);
+  const scheduler = createScheduler(server, [inbound, bookkeeping(server), outbound, ...schedules]);
   app.addHook('onListen', async () => scheduler.start());
   app.addHook('onClose', () => scheduler.stop().then(close));
 
@@ -104,6 +113,7 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
     },
     { prefix: API_PREFIX },
   );
+  await useBuyerPages(app, server, mailLink);
   if (webDir) await serveWebApp(app, webDir);
   return { app, context: forFirstSeller(server), database, scheduler };
 }

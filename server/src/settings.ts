@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import type { Features } from '@einvoice/core/api/health';
 import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
+import { originOf, pathOf, readServerUrl } from '@einvoice/core/connection';
+import { isOwnCarrierType } from '@einvoice/core/invoices/carrier';
 import { isTaxId } from '@einvoice/core/tax-id';
 import { fitsXml, xmlLength } from '@einvoice/core/text';
 import Joi from 'joi';
@@ -23,6 +25,14 @@ export interface WebhookSettings {
   secret: string;
 }
 
+/** The platform's side of linking a member carrier to a mobile barcode. */
+export interface LinkingSettings {
+  /** Where a buyer who starts with us is sent. Null for the platform's usual address. */
+  pageUrl: string | null;
+  /** For buyers who start on the platform. */
+  api: { url: string; key: string } | null;
+}
+
 export interface Settings {
   databaseUrl: string;
   seller: Seller;
@@ -36,6 +46,10 @@ export interface Settings {
   logLevel: string;
   stateDir: string;
   turnkey: { dir: string; pollMs: number; databaseUrl: string | null };
+  /** With no slash at its end. */
+  publicUrl: string | null;
+  memberCarrierType: string | null;
+  linking: LinkingSettings;
   carrierCombinations: boolean;
   voidBeforePickup: 'withdraw' | 'report';
   voidUntil: Features['voidUntil'];
@@ -70,6 +84,12 @@ const isWebhookSecret = (secret: string): boolean =>
     .min(32)
     .validate(secret.replace(/^whsec_/, '')).error;
 
+function readPublicUrl(value: string): string {
+  const url = readServerUrl(value);
+  if (!url || pathOf(url)) throw new Error('Not a public address');
+  return originOf(url);
+}
+
 const PRINTER = /^([^=]+)=(?:tcp:\/\/)?([\w.-]+)(?::(\d{1,5}))?(?:\/(58|80))?$/;
 
 function readPrinter(entry: string): Printer {
@@ -95,6 +115,11 @@ interface Variables {
   TURNKEY_DIR: string;
   TURNKEY_POLL_MS: number;
   TURNKEY_DATABASE_URL?: string;
+  PUBLIC_URL?: string;
+  MEMBER_CARRIER_TYPE?: string;
+  LINKING_PAGE_URL?: string;
+  LINKING_API_URL?: string;
+  LINKING_API_KEY: string;
   CARRIER_COMBINATIONS: boolean;
   VOID_BEFORE_PICKUP: Settings['voidBeforePickup'];
   VOID_UNTIL: Settings['voidUntil'];
@@ -134,13 +159,30 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
     'milliseconds, from 10 to 3600000',
   ],
   TURNKEY_DATABASE_URL: [postgresUrl, 'an address like postgres://reader:password@host/turnkey'],
+  PUBLIC_URL: [
+    neededWith('MEMBER_CARRIER_TYPE', text.custom(readPublicUrl)),
+    'the https address at which buyers reach the server, with no path, like https://invoice.example.com',
+  ],
+  MEMBER_CARRIER_TYPE: [
+    neededWith('LINKING_API_URL', passing(isOwnCarrierType).uppercase()),
+    'the six-character carrier type that the platform gave you, like EJ0185',
+  ],
+  LINKING_PAGE_URL: [
+    address('http', 'https'),
+    "the address of the platform's page for linking a carrier",
+  ],
+  LINKING_API_URL: [
+    address('http', 'https'),
+    "the address of the platform's API for linking a carrier",
+  ],
+  LINKING_API_KEY: [neededWith('LINKING_API_URL', text), 'the API key for LINKING_API_URL'],
   CARRIER_COMBINATIONS: [Joi.boolean().empty('').default(false), 'true or false'],
   VOID_BEFORE_PICKUP: [text.valid('withdraw', 'report').default('withdraw'), 'withdraw or report'],
   VOID_UNTIL: [text.valid('period_end', 'filing').default('period_end'), 'period_end or filing'],
   CODE_CHECK_URL: [address('http', 'https'), "the address of the authority's code check"],
   CODE_CHECK_APP_ID: [neededWith('CODE_CHECK_URL', text), 'the app ID for CODE_CHECK_URL'],
   SMTP_URL: [
-    neededWith('ALERT_EMAIL', address('smtp', 'smtps')),
+    neededWith('MEMBER_CARRIER_TYPE', neededWith('ALERT_EMAIL', address('smtp', 'smtps'))),
     'an address like smtps://user:password@mail.example.com',
   ],
   MAIL_FROM: [neededWith('SMTP_URL', text.pattern(/@/)), 'the address that mail is sent from'],
@@ -200,6 +242,12 @@ export function readSettings(environment: Environment): Settings {
       dir: resolve(env.TURNKEY_DIR),
       pollMs: env.TURNKEY_POLL_MS,
       databaseUrl: env.TURNKEY_DATABASE_URL ?? null,
+    },
+    publicUrl: env.PUBLIC_URL ?? null,
+    memberCarrierType: env.MEMBER_CARRIER_TYPE ?? null,
+    linking: {
+      pageUrl: env.LINKING_PAGE_URL ?? null,
+      api: env.LINKING_API_URL ? { url: env.LINKING_API_URL, key: env.LINKING_API_KEY } : null,
     },
     carrierCombinations: env.CARRIER_COMBINATIONS,
     voidBeforePickup: env.VOID_BEFORE_PICKUP,

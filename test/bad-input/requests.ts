@@ -21,6 +21,8 @@ const SOUND = {
   endNo: 49,
   firstNo: 0,
   printer: 'counter',
+  recipient: '收件人',
+  address: '臺北市範例路1號',
   from: '2027-01-01',
   to: '2027-01-31',
 };

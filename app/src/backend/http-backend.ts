@@ -33,5 +33,5 @@ const contentOf = (body: object, upload: Endpoint['upload']): Call['content'] =>
 
 function readReply({ path, file, status }: Endpoint, reply: XMLHttpRequest): unknown {
   if (file) return fileOf(reply, path.slice(path.lastIndexOf('/') + 1));
-  return status === 204 ? undefined : jsonOf(reply);
+  return status === 202 || status === 204 ? undefined : jsonOf(reply);
 }

@@ -14,6 +14,7 @@ const texts: Texts<Record<Cause, string>> = {
     admin_only: 'Its period is over. An administrator can still void it until the period is filed.',
     period_filed: 'Its period has been filed, so it can no longer be voided.',
     has_allowance: 'It has an allowance. Void the allowance first.',
+    has_offer: 'An allowance waits for the buyer. Withdraw it first.',
     not_uploaded: 'The platform has not confirmed it yet.',
     filing_over:
       'Its period has been filed, or is past its filing date. Only an administrator can void it.',
@@ -36,6 +37,7 @@ const texts: Texts<Record<Cause, string>> = {
     admin_only: '已經跨期，申報之前仍可請管理員作廢。',
     period_filed: '這一期已申報，不能再作廢。',
     has_allowance: '已開立折讓，請先作廢折讓單。',
+    has_offer: '有折讓正在等買方同意，請先撤回。',
     not_uploaded: '財政部平台還沒有確認。',
     filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
     not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',

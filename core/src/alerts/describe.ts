@@ -1,7 +1,8 @@
 import type { Alert, Failure } from '../api/alert';
 import type { FilingDifference } from '../api/period';
 import { formatChange } from '../text';
-import { ALERT_KINDS, type AlertDefinition } from './kinds';
+import type { AlertDefinition } from './definition';
+import { ALERT_KINDS } from './kinds';
 
 /** What a check has found. The id and the severity are the kind's, unless it gives its own. */
 export interface AlertFacts extends Partial<Omit<Alert, 'message' | 'action'>> {

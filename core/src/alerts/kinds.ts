@@ -1,25 +1,6 @@
-export type Severity = 'critical' | 'warning';
-
-export interface AlertWording {
-  /** The count and the period come ready to print. */
-  title: (facts: { count: string; period: string }) => string;
-  /** What clears it. */
-  action: string;
-}
-
-export interface AlertDefinition {
-  /** A check may raise it. */
-  severity: Severity;
-  en: AlertWording;
-  zh: AlertWording;
-  /** Follows the title in the API's `message`, which is also read where the other fields are not. */
-  detail?: (facts: { period: string; subject: string; since: string }) => string;
-  /** Follows the action in the API's `action`, for the same reason. */
-  hint?: string;
-}
-
-const counted = (count: string, noun: string): string =>
-  `${count} ${noun}${count === '1' ? '' : 's'}`;
+import { counted, type AlertDefinition } from './definition';
+import { MAIL_ALERTS } from './mail-kinds';
+import { WINNER_ALERTS } from './winner-kinds';
 
 /** Every kind of alert, with the words that the API, the mail and the app use for it. */
 export const ALERT_KINDS = {
@@ -306,4 +287,6 @@ export const ALERT_KINDS = {
     },
     detail: ({ period, subject }) => `Period ${period} cannot be exported without ${subject}.`,
   },
+  ...MAIL_ALERTS,
+  ...WINNER_ALERTS,
 } satisfies Record<string, AlertDefinition>;

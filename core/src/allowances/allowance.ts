@@ -75,7 +75,8 @@ const unitRefund = (amount: number, quantity: string, soldAt?: string): string =
     ? soldAt
     : unitPriceOf(amount, quantity);
 
-function priceRefund(balance: Balance, lines: UntaxedLine[]): Refund {
+/** The tax depends on the refunds before it, so lines that have waited are priced again. */
+export function priceRefund(balance: Balance, lines: UntaxedLine[]): Refund {
   const taxes = lineTaxes(balance, lines);
   const taxAmount = sum(taxes);
   const prices = new Map(

@@ -1,4 +1,5 @@
-import type { ALERT_KINDS, Severity } from '../alerts/kinds';
+import type { Severity } from '../alerts/definition';
+import type { ALERT_KINDS } from '../alerts/kinds';
 import type { Message } from './message';
 import type { FilingDifference } from './period';
 

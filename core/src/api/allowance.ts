@@ -18,6 +18,10 @@ export interface AllowanceRequest {
     /** The refund with tax, in whole dollars. */
     amount: number;
   }[];
+  /** The buyer sees it. */
+  reason?: string | null;
+  /** How the buyer agreed, such as who said so on the telephone. */
+  consent?: string | null;
 }
 
 export interface AllowanceLine {
@@ -52,7 +56,11 @@ export interface Allowance extends Refund {
   status: DocumentStatus;
   transmission: MessageState;
   voidTransmission: MessageState | null;
+  reason: string | null;
+  /** How the buyer agreed. */
+  consent: string | null;
   voidReason: string | null;
+  voidConsent: string | null;
   voidedAt: string | null;
 }
 

@@ -11,6 +11,8 @@ export const SECTIONS = [
   'Customers',
   'Takings',
   'Proofs',
+  'Buyers',
+  'Winners',
   'Tracks',
   'Transmission',
   'Periods',
@@ -34,7 +36,7 @@ export interface Endpoint {
   /** In place of `reply`: the content type of a file. */
   file?: string;
   /** 200 when left out, and for a repeat that makes nothing new. */
-  status?: 201 | 204;
+  status?: 201 | 202 | 204;
   idempotencyKey?: 'required' | 'optional';
 }
 
@@ -62,7 +64,7 @@ export const ENDPOINTS = {
   },
   voidInvoice: {
     method: 'POST', path: '/invoices/:id/void', role: 'cashier', section: 'Invoices',
-    body: 'CorrectionRequest', reply: 'Invoice', idempotencyKey: 'optional',
+    body: 'VoidRequest', reply: 'Invoice', idempotencyKey: 'optional',
   },
   annulInvoice: {
     method: 'POST', path: '/invoices/:id/annul', role: 'admin', section: 'Invoices',
@@ -83,7 +85,19 @@ export const ENDPOINTS = {
   },
   voidAllowance: {
     method: 'POST', path: '/allowances/:id/void', role: 'cashier', section: 'Allowances',
-    body: 'CorrectionRequest', reply: 'Allowance', idempotencyKey: 'optional',
+    body: 'VoidRequest', reply: 'Allowance', idempotencyKey: 'optional',
+  },
+  offerAllowance: {
+    method: 'POST', path: '/invoices/:id/offers', role: 'cashier', section: 'Allowances',
+    body: 'OfferRequest', reply: 'Offer', status: 201, idempotencyKey: 'required',
+  },
+  listOffers: {
+    method: 'GET', path: '/offers', role: 'readonly', section: 'Allowances',
+    query: 'OfferQuery', pageOf: 'Offer',
+  },
+  withdrawOffer: {
+    method: 'POST', path: '/offers/:id/withdraw', role: 'cashier', section: 'Allowances',
+    reply: 'Offer',
   },
 
   listProducts: {
@@ -220,6 +234,64 @@ export const ENDPOINTS = {
   cancelPrint: {
     method: 'POST', path: '/invoices/:id/prints/:printId/cancel', role: 'cashier', section: 'Proofs',
     body: 'PrintCancellation', reply: 'Print',
+  },
+  printBatch: {
+    method: 'POST', path: '/print-batches', role: 'cashier', section: 'Proofs',
+    body: 'PrintBatchRequest', reply: 'PrintBatch', status: 201, idempotencyKey: 'required',
+  },
+  getPrintBatchPdf: {
+    method: 'GET', path: '/print-batches/:id/proofs.pdf', role: 'cashier', section: 'Proofs',
+    file: 'application/pdf',
+  },
+  cancelPrintBatch: {
+    method: 'POST', path: '/print-batches/:id/cancel', role: 'cashier', section: 'Proofs',
+    body: 'PrintBatchCancellation', reply: 'PrintBatch',
+  },
+
+  mailInvoice: {
+    method: 'POST', path: '/invoices/:id/mail', role: 'cashier', section: 'Buyers',
+    body: 'MailRequest', status: 202, idempotencyKey: 'optional',
+  },
+  dismissMailRefusal: {
+    method: 'DELETE', path: '/invoices/:id/mail/refusal', role: 'cashier', section: 'Buyers',
+    status: 204,
+  },
+  createMemberLink: {
+    method: 'POST', path: '/member-links', role: 'cashier', section: 'Buyers',
+    body: 'MemberLinkRequest', reply: 'MemberLink', status: 201,
+  },
+
+  listWinners: {
+    method: 'GET', path: '/winners', role: 'readonly', section: 'Winners',
+    query: 'WinnerQuery', pageOf: 'Winner',
+  },
+  importWinners: {
+    method: 'POST', path: '/winners/import', role: 'admin', section: 'Winners',
+    upload: 'application/octet-stream', reply: 'WinnerImport',
+  },
+  getDraw: {
+    method: 'GET', path: '/periods/:period/draw', role: 'readonly', section: 'Winners',
+    reply: 'Draw',
+  },
+  confirmNoWinners: {
+    method: 'POST', path: '/periods/:period/draw/no-winners', role: 'admin', section: 'Winners',
+    reply: 'Draw',
+  },
+  markWinnerNotified: {
+    method: 'POST', path: '/invoices/:id/winner/notified', role: 'cashier', section: 'Winners',
+    reply: 'Winner',
+  },
+  saveWinnerAddress: {
+    method: 'PUT', path: '/invoices/:id/winner/address', role: 'cashier', section: 'Winners',
+    body: 'PostalAddress', reply: 'Winner',
+  },
+  markProofPosted: {
+    method: 'POST', path: '/invoices/:id/winner/posted', role: 'cashier', section: 'Winners',
+    reply: 'Winner',
+  },
+  unmarkProofPosted: {
+    method: 'DELETE', path: '/invoices/:id/winner/posted', role: 'cashier', section: 'Winners',
+    reply: 'Winner',
   },
 
   listTracks: {

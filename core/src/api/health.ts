@@ -2,8 +2,11 @@ import type { Role } from './key';
 import type { Platform } from './terms';
 
 export interface Features {
-  /** Carrier with donation, and a business buyer with a mobile barcode. */
+  /** Carrier with donation, and a business buyer with a mobile barcode or a member carrier. */
   carrierCombinations: boolean;
+  memberCarrier: boolean;
+  /** Whether each invoice has a `buyerUrl`, and an allowance can wait for the buyer. */
+  buyerPages: boolean;
   /** Whether voiding a pending invoice withdraws it. */
   withdrawal: boolean;
   /** With `filing`, an administrator may void the last period's invoices until it is filed. */

@@ -3,11 +3,12 @@ import type { StatusEvent } from './event';
 import type { MessageState } from './message';
 import type { PageQuery } from './page';
 import type { DocumentStatus, TaxType } from './terms';
+import type { Winner } from './winner';
 
 export const INVOICE_TYPES = ['B2C', 'B2B'] as const;
 export type InvoiceType = (typeof INVOICE_TYPES)[number];
 
-export const CARRIER_TYPES = ['none', 'mobile', 'citizen', 'donation'] as const;
+export const CARRIER_TYPES = ['none', 'mobile', 'citizen', 'donation', 'member', 'card'] as const;
 export type CarrierType = (typeof CARRIER_TYPES)[number];
 
 /** Items 1 to 9 of article 7 of the Business Tax Act. */
@@ -17,7 +18,8 @@ export type ZeroTaxReason = (typeof ZERO_TAX_REASONS)[number];
 export const PAYMENTS = ['cash', 'card', 'other'] as const;
 export type Payment = (typeof PAYMENTS)[number];
 
-export type InvoiceWarning = 'proof_required' | 'carrier_unverified' | 'order_already_invoiced';
+export type InvoiceWarning =
+  'proof_required' | 'carrier_unverified' | 'order_already_invoiced' | 'mail_not_set_up';
 
 export interface LineRequest {
   description: string;
@@ -41,7 +43,14 @@ export interface InvoiceRequest {
   buyerEmail?: string | null;
   buyerAddress?: string | null;
   carrierType?: CarrierType | null;
+  /** For a card, its visible ID (顯碼). */
   carrierCode?: string | null;
+  /** A card's hidden ID (隱碼). */
+  carrierHiddenCode?: string | null;
+  /** The platform's code for the kind of card, such as `1K0001`. */
+  carrierTypeCode?: string | null;
+  /** Your own ID for a buyer with a member carrier. Without it, the buyer is known by `buyerEmail`. */
+  memberId?: string | null;
   donationCode?: string | null;
   printProof?: boolean | null;
   /** With `mixed`, each line states its own. */
@@ -91,7 +100,12 @@ export interface Sale extends Amounts {
   buyerEmail: string | null;
   buyerAddress: string | null;
   carrierType: CarrierType;
+  /** A member's is made by the server, and tells nothing about the buyer. */
   carrierCode: string | null;
+  carrierHiddenCode: string | null;
+  /** For a member carrier or a card. */
+  carrierTypeCode: string | null;
+  memberId: string | null;
   donationCode: string | null;
   printProof: boolean;
   taxType: TaxType | 'mixed';
@@ -122,10 +136,16 @@ export interface InvoiceSummary extends Omit<Sale, 'items'> {
   rejectCode: string | null;
   rejectReason: string | null;
   voidReason: string | null;
+  /** How the buyer agreed to the void. */
+  voidConsent: string | null;
   voidedAt: string | null;
   /** Whether the original proof has been printed. */
   printed: boolean;
+  /** Whether a business has been mailed its A4, and so needs no paper. */
+  deliveredByMail: boolean;
   warnings: InvoiceWarning[];
+  /** The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer. */
+  buyerUrl?: string;
 }
 
 /** What the platform and the paper get. */
@@ -138,6 +158,8 @@ export interface Invoice extends InvoiceDocument {
   events: StatusEvent[];
   /** Oldest first, voided ones included. */
   allowances: Allowance[];
+  /** Only if it has won in the lottery. */
+  winner?: Winner;
 }
 
 export interface InvoiceQuery extends PageQuery {
@@ -160,6 +182,13 @@ export interface InvoiceQuery extends PageQuery {
   idempotencyKey?: string;
   /** Only live invoices that need paper and have had none. */
   awaitingPrint?: boolean;
+  /** Only those whose mail was refused, and has not been sent since. */
+  mailRefused?: boolean;
+}
+
+export interface MailRequest {
+  /** Takes the place of the invoice's `buyerEmail`, for later mail too. */
+  to?: string | null;
 }
 
 export interface SoldItemQuery {

@@ -23,6 +23,24 @@ export interface PrintCancellation {
   confirm?: boolean | null;
 }
 
+export interface PrintBatchRequest {
+  /** `invoices`, the default: those that wait for paper. `winners`: those that need a proof. */
+  of?: 'invoices' | 'winners' | null;
+  /** A name from the server's `PRINTERS`. Without one, the caller fetches the PDF and prints it. */
+  printer?: string | null;
+}
+
+/** The originals of many invoices, printed as one job. */
+export interface PrintBatch extends Omit<Print, 'copy'> {
+  /** In the order of printing. */
+  numbers: string[];
+}
+
+export interface PrintBatchCancellation extends PrintCancellation {
+  /** The first invoice number that did not come out. When left out, none did. */
+  from?: string | null;
+}
+
 export interface PaperQuery {
   print?: string;
   paperWidth?: 58 | 80;

@@ -13,6 +13,9 @@ export const PROBLEM_STATUS = {
   annul_not_allowed: 409,
   allowance_not_allowed: 409,
   allowance_exceeds_remaining: 409,
+  offer_closed: 409,
+  proof_not_owed: 409,
+  nothing_to_print: 409,
   track_overlap: 409,
   track_in_use: 409,
   track_waiting: 409,
@@ -79,6 +82,7 @@ export type Obstacle =
   | 'admin_only'
   | 'period_filed'
   | 'has_allowance'
+  | 'has_offer'
   | 'not_uploaded'
   | 'filing_over'
   | 'not_own_print';

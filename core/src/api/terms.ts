@@ -9,6 +9,11 @@ export interface CorrectionRequest {
   reason: string;
 }
 
+export interface VoidRequest extends CorrectionRequest {
+  /** How the buyer agreed, such as who said so on the telephone. The platform is not told. */
+  consent?: string | null;
+}
+
 export const PLATFORMS = ['production', 'test'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 

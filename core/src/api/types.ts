@@ -8,10 +8,12 @@ import type {
   InvoiceQuery,
   InvoiceRequest,
   InvoiceSummary,
+  MailRequest,
   SoldItem,
   SoldItemQuery,
 } from './invoice';
 import type { ApiKey, KeyRequest, NewKey } from './key';
+import type { MemberLink, MemberLinkRequest } from './member';
 import type {
   Message,
   MessageQuery,
@@ -21,9 +23,19 @@ import type {
   Settlement,
   TransmissionSummary,
 } from './message';
+import type { Offer, OfferQuery, OfferRequest } from './offer';
 import type { PageQuery } from './page';
 import type { Acknowledgement, PeriodReport } from './period';
-import type { DrawerRequest, PaperQuery, Print, PrintCancellation, PrintRequest } from './print';
+import type {
+  DrawerRequest,
+  PaperQuery,
+  Print,
+  PrintBatch,
+  PrintBatchCancellation,
+  PrintBatchRequest,
+  PrintCancellation,
+  PrintRequest,
+} from './print';
 import type { Problem } from './problem';
 import type {
   MenuOrder,
@@ -41,7 +53,7 @@ import type {
   Till,
   TillQuery,
 } from './takings';
-import type { CorrectionRequest } from './terms';
+import type { CorrectionRequest, VoidRequest } from './terms';
 import type {
   Track,
   TrackImport,
@@ -52,6 +64,7 @@ import type {
   TrackStart,
 } from './track';
 import type { WebhookPayload } from './webhook';
+import type { Draw, PostalAddress, Winner, WinnerImport, WinnerQuery } from './winner';
 
 /**
  * All that the API takes and gives, by name. An endpoint names its types, so that the compiler can
@@ -68,6 +81,7 @@ export interface ApiTypes {
   Customer: Customer;
   CustomerQuery: CustomerQuery;
   CustomerRequest: CustomerRequest;
+  Draw: Draw;
   DrawerRequest: DrawerRequest;
   ExportRange: ExportRange;
   Health: Health;
@@ -76,15 +90,25 @@ export interface ApiTypes {
   InvoiceRequest: InvoiceRequest;
   InvoiceSummary: InvoiceSummary;
   KeyRequest: KeyRequest;
+  MailRequest: MailRequest;
+  MemberLink: MemberLink;
+  MemberLinkRequest: MemberLinkRequest;
   MenuOrder: MenuOrder;
   MenuVersion: MenuVersion;
   Message: Message;
   MessageQuery: MessageQuery;
   NewKey: NewKey;
+  Offer: Offer;
+  OfferQuery: OfferQuery;
+  OfferRequest: OfferRequest;
   PageQuery: PageQuery;
   PaperQuery: PaperQuery;
   PeriodReport: PeriodReport;
+  PostalAddress: PostalAddress;
   Print: Print;
+  PrintBatch: PrintBatch;
+  PrintBatchCancellation: PrintBatchCancellation;
+  PrintBatchRequest: PrintBatchRequest;
   PrintCancellation: PrintCancellation;
   PrintRequest: PrintRequest;
   Problem: Problem;
@@ -112,7 +136,11 @@ export interface ApiTypes {
   TrackRetirement: TrackRetirement;
   TrackStart: TrackStart;
   TransmissionSummary: TransmissionSummary;
+  VoidRequest: VoidRequest;
   WebhookPayload: WebhookPayload;
+  Winner: Winner;
+  WinnerImport: WinnerImport;
+  WinnerQuery: WinnerQuery;
 }
 
 export type TypeName = keyof ApiTypes;

@@ -48,13 +48,19 @@ export const newInvoice = (
   rejectCode: null,
   rejectReason: null,
   voidReason: null,
+  voidConsent: null,
   voidedAt: null,
   printed: false,
+  deliveredByMail: false,
   warnings,
   ...numbering,
   ...sale,
 });
 
 /** Whether its buyer is still owed the paper proof. */
-export const awaitsPrint = ({ status, printProof, printed }: InvoiceSummary): boolean =>
-  status === 'issued' && printProof && !printed;
+export const awaitsPrint = ({
+  status,
+  printProof,
+  printed,
+  deliveredByMail,
+}: InvoiceSummary): boolean => status === 'issued' && printProof && !printed && !deliveredByMail;

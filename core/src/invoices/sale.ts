@@ -1,4 +1,3 @@
-import type { Features } from '../api/health';
 import type { InvoiceRequest, InvoiceWarning, Line, Sale } from '../api/invoice';
 import type { FieldError } from '../api/problem';
 import { TAX_TYPES } from '../api/terms';
@@ -8,11 +7,11 @@ import { MAX_TOTAL } from '../money';
 import { invalidInput } from '../refusal';
 import { readBackdate } from './backdating';
 import { readBuyer } from './buyer';
-import { readDelivery } from './carrier';
+import { readDelivery, type DeliveryRules } from './delivery';
 import { readLines } from './lines';
 import { price, subtotal } from './pricing';
 
-export type SaleRules = Pick<Features, 'carrierCombinations'>;
+export type SaleRules = DeliveryRules;
 
 export interface AcceptedSale {
   sale: Sale;
@@ -35,7 +34,7 @@ export function previewSale(
 ): AcceptedSale & { errors: FieldError[] } {
   const errors = new FieldErrors();
   const buyer = readBuyer(request, errors);
-  const delivery = readDelivery(request, rules.carrierCombinations, errors);
+  const delivery = readDelivery(request, rules, errors);
   const items = readLines(request, errors);
   const pricesIncludeTax = readPriceBasis(request, errors);
   const backdate = readBackdate(request, errors);

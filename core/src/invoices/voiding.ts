@@ -3,8 +3,10 @@ import type { Features } from '../api/health';
 import type { InvoiceSummary } from '../api/invoice';
 import { roleAllows, type Role } from '../api/key';
 import type { Obstacle, ProblemCode } from '../api/problem';
+import type { VoidRequest } from '../api/terms';
+import { readConsent } from '../consent';
 import { isFiled } from '../deadline';
-import { checkText } from '../field-errors';
+import { checkText, FieldErrors } from '../field-errors';
 import { periodOf } from '../period';
 import { Refusal } from '../refusal';
 import type { Instant } from '../time';
@@ -13,10 +15,20 @@ export const MAX_REASON_LENGTH = 20;
 
 type Correctable = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & {
   allowances: Pick<Allowance, 'status'>[];
+  /** Whether an allowance waits for the buyer. */
+  hasOffer?: boolean;
 };
 
 /** Refuses what MIG would not take as the reason for a void or an annulment. */
 export const checkReason = (reason: string): void => checkText('reason', reason, MAX_REASON_LENGTH);
+
+export function acceptVoid(request: VoidRequest): Required<VoidRequest> {
+  checkReason(request.reason);
+  const errors = new FieldErrors();
+  const consent = readConsent(request.consent, errors);
+  errors.refuseAny();
+  return { reason: request.reason, consent };
+}
 
 /** What a void depends on, besides the document and the time. */
 export interface VoidTerms extends Pick<Features, 'voidUntil'> {
@@ -34,8 +46,10 @@ function lateObstacle(period: string, now: Instant, terms: VoidTerms): Obstacle 
   return roleAllows(terms.role, 'admin') ? null : 'admin_only';
 }
 
-const allowanceInTheWay = ({ allowances }: Correctable): Obstacle | null =>
-  allowances.some(({ status }) => status === 'issued') ? 'has_allowance' : null;
+function allowanceInTheWay({ allowances, hasOffer }: Correctable): Obstacle | null {
+  if (allowances.some(({ status }) => status === 'issued')) return 'has_allowance';
+  return hasOffer ? 'has_offer' : null;
+}
 
 export function voidObstacle(
   invoice: Correctable,
@@ -58,6 +72,7 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   admin_only: 'Its period is over. An administrator may void it until the period is filed.',
   period_filed: "Its period's tax return is filed or past due. Give an allowance instead.",
   has_allowance: 'It has a live allowance. Void that first.',
+  has_offer: 'An allowance waits for the buyer to agree. Withdraw that offer first.',
   not_uploaded: 'The platform has not confirmed it yet.',
   filing_over:
     "Its period's tax return is filed or past due, so only an administrator may void it.",

@@ -2,10 +2,12 @@ import { describeAlert } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
 import { filedPeriodsChanged, filingSetting } from './filing-alerts';
+import { mailAlerts } from './mail-alerts';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, numbersMissing, trackAlerts, unclosedPeriods } from './number-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
+import { winnerAlerts } from './winner-alerts';
 
 const CHECKS = [
   databaseBehind,
@@ -18,6 +20,8 @@ const CHECKS = [
   differingDays,
   unknownNumbers,
   unreadableResults,
+  winnerAlerts,
+  mailAlerts,
   filedPeriodsChanged,
   filingSetting,
 ];

@@ -1,15 +1,12 @@
-import {
-  allowanceObstacle,
-  allowanceVoidObstacle,
-  refundFrom,
-} from '@einvoice/core/allowances/allowance';
-import { afterRefund, openingBalance, type Balance } from '@einvoice/core/allowances/refundable';
-import type { Allowance, AllowanceRequest } from '@einvoice/core/api/allowance';
+import { allowanceObstacle, allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
+import { acceptNotes, type RefundNotes } from '@einvoice/core/allowances/notes';
+import type { Allowance, AllowanceRequest, Refund } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import type { Role } from '@einvoice/core/api/key';
+import type { VoidRequest } from '@einvoice/core/api/terms';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { saleTime } from '@einvoice/core/invoices/issuing';
-import { checkReason, refuseObstacle } from '@einvoice/core/invoices/voiding';
+import { acceptVoid, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { periodOf } from '@einvoice/core/period';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
@@ -22,57 +19,36 @@ import { markVoided, queueVoid } from '../outbox/voids';
 import { detailsOf } from '../store/sellers';
 import type { Transaction } from '../store/store';
 import { correctionTime } from '../tracks/clock-check';
+import { checkAndPrice } from './balance';
 import { allowanceNumber } from './number';
 
-/** Taken allowance by allowance, since together they may not fit in memory. */
-async function readBalance(trx: Transaction, invoice: InvoiceDocument): Promise<Balance> {
-  let balance = openingBalance(invoice);
-  for await (const allowance of trx.allowances.each({ invoiceId: invoice.id, status: 'issued' })) {
-    balance = afterRefund(balance, allowance);
-  }
-  return balance;
-}
-
-function newAllowance(
-  invoice: InvoiceDocument,
-  balance: Balance,
-  request: AllowanceRequest,
-  issuedBy: string,
-  now: Date,
-): Allowance {
-  refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
-  const at = saleTime(now, new Date(invoice.issuedAt));
-  return {
-    id: uuid(),
-    number: allowanceNumber(at),
-    invoiceId: invoice.id,
-    invoiceNumber: invoice.number,
-    period: periodOf(at),
-    issuedAt: at.toISOString(),
-    issuedBy,
-    ...refundFrom(balance, request),
-    status: 'issued',
-    voidReason: null,
-    voidedAt: null,
-    transmission: 'pending',
-    voidTransmission: null,
-  };
-}
-
-async function save(
+/** Gives a refund its number and its time, and queues its message. Lock the invoice first. */
+export async function issueAllowance(
   context: Context,
   trx: Transaction,
   invoice: InvoiceDocument,
-  allowance: Allowance,
+  given: Refund & RefundNotes & Pick<Allowance, 'id' | 'issuedBy'>,
 ): Promise<void> {
-  const { id, number, issuedAt: at, issuedBy: by } = allowance;
-  const about = { invoiceId: invoice.id, allowanceId: id };
+  const now = await correctionTime(trx, context.clock);
+  const at = saleTime(now, new Date(invoice.issuedAt)).toISOString();
+  const number = allowanceNumber(at);
   await trx.allowances.add({
-    ...allowance,
+    ...given,
     ...detailsOf(context.seller),
+    number,
+    invoiceId: invoice.id,
+    invoiceNumber: invoice.number,
+    period: periodOf(at),
+    issuedAt: at,
     payment: invoice.payment,
+    status: 'issued',
+    transmission: 'pending',
   });
-  await recordEvents(context, trx, [{ ...about, at, subject: 'allowance', to: 'issued', by }]);
+  const about = { invoiceId: invoice.id, allowanceId: given.id };
+  const { reason: note, consent, issuedBy: by } = given;
+  await recordEvents(context, trx, [
+    { ...about, at, subject: 'allowance', to: 'issued', note, consent, by },
+  ]);
   await queueMessage(trx, {
     ...about,
     type: 'G0401',
@@ -83,32 +59,39 @@ async function save(
   });
 }
 
-export const giveAllowance = (
+export async function giveAllowance(
   context: Context,
   invoiceId: string,
   request: AllowanceRequest,
   idempotency: Idempotency,
-): Promise<{ allowance: Allowance; replayed: boolean }> =>
-  context.store.transaction(async (trx) => {
+): Promise<{ allowance: Allowance; replayed: boolean }> {
+  const notes = acceptNotes(request);
+  return context.store.transaction(async (trx) => {
     await trx.invoices.lock(invoiceId);
     const invoice = await trx.invoices.get(invoiceId);
     const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
-      const balance = await readBalance(trx, invoice);
-      const now = await correctionTime(trx, context.clock);
-      const allowance = newAllowance(invoice, balance, request, idempotency.caller, now);
-      await save(context, trx, invoice, allowance);
-      return allowance.id;
+      refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
+      const refund = await checkAndPrice(trx, invoice, request, context.clock());
+      const id = uuid();
+      await issueAllowance(context, trx, invoice, {
+        ...refund,
+        ...notes,
+        id,
+        issuedBy: idempotency.caller,
+      });
+      return id;
     });
     return { allowance: toAllowance(await trx.allowances.get(resultId)), replayed };
   });
+}
 
 export async function voidAllowance(
   context: Context,
   id: string,
-  { role = 'cashier', ...command }: { reason: string; by: string; role?: Role },
+  { role = 'cashier', by, ...request }: VoidRequest & { by: string; role?: Role },
   idempotency: Idempotency | null,
 ): Promise<Allowance> {
-  checkReason(command.reason);
+  const notes = acceptVoid(request);
   const { invoiceId, id: allowanceId } = await context.store.allowances.getHead(id);
   return context.store.transaction(async (trx) => {
     await trx.invoices.lock(invoiceId);
@@ -117,7 +100,7 @@ export async function voidAllowance(
       const now = await correctionTime(trx, context.clock);
       const { filedAt } = await lockFiling(trx, allowance.period, now);
       refuseObstacle('void_not_allowed', allowanceVoidObstacle(allowance, now, { role, filedAt }));
-      await markVoided(context, trx, { invoiceId, allowanceId }, command);
+      await markVoided(context, trx, { invoiceId, allowanceId }, { ...notes, by });
       await queueVoid(trx, { invoiceId, allowanceId });
       return allowanceId;
     });

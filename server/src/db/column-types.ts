@@ -14,10 +14,12 @@ export type {
 } from '@einvoice/core/api/invoice';
 export type { Role } from '@einvoice/core/api/key';
 export type { DayCounts, MessageState, MessageType } from '@einvoice/core/api/message';
+export type { OfferState } from '@einvoice/core/api/offer';
 export type { FilingFigures } from '@einvoice/core/api/period';
 export type { Print } from '@einvoice/core/api/print';
 export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
 export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';
+export type { Claim, PostalAddress } from '@einvoice/core/api/winner';
 
 /** What a message's XML needs beyond its invoice and its allowance. */
 export type MessageContent = { reason: string } | BlankNumbers;

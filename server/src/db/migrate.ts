@@ -14,6 +14,7 @@ import { corrections } from './migrations/009-corrections';
 import { sellers } from './migrations/010-sellers';
 import { upkeep } from './migrations/011-upkeep';
 import { counter } from './migrations/012-counter';
+import { online } from './migrations/013-online';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -30,6 +31,7 @@ const MIGRATIONS = Object.entries({
   '010-sellers': sellers,
   '011-upkeep': upkeep,
   '012-counter': counter,
+  '013-online': online,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

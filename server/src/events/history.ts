@@ -3,7 +3,8 @@ import type { Context } from '../context';
 import type { Transaction } from '../store/store';
 import type { NewRow } from '../store/table';
 
-type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> & Partial<StatusEvent>;
+type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
+  Partial<Omit<StatusEvent, 'consent'>> & { consent?: string | null };
 
 /** From a draft, or from a stored row. */
 export const toEvent = (event: EventDraft): StatusEvent => ({
@@ -14,6 +15,7 @@ export const toEvent = (event: EventDraft): StatusEvent => ({
   from: event.from ?? null,
   to: event.to,
   note: event.note ?? null,
+  consent: event.consent ?? undefined,
   by: event.by ?? null,
 });
 

@@ -15,7 +15,7 @@ const CODE_OF_STATUS: Record<number, ProblemCode> = {
 export const busy = (): Refusal =>
   new Refusal('unavailable', 'The server is busy. Try again with the same idempotency key.');
 
-function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+export function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(CODE_OF_STATUS[error.statusCode] ?? 'malformed_request', error.message);

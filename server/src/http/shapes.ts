@@ -1,6 +1,7 @@
 import type { ParamName } from '@einvoice/core/api/operation';
 import { MAX_PAGE_SIZE, type PageQuery } from '@einvoice/core/api/page';
-import type { CorrectionRequest } from '@einvoice/core/api/terms';
+import type { CorrectionRequest, VoidRequest } from '@einvoice/core/api/terms';
+import type { PostalAddress } from '@einvoice/core/api/winner';
 import { isPeriod } from '@einvoice/core/period';
 import { hasTaxIdShape } from '@einvoice/core/tax-id';
 import { fitsXml } from '@einvoice/core/text';
@@ -35,6 +36,13 @@ export const queryText = passing(fitsXml, 'free of control characters').max(255)
 export const identifier = queryText.tag('identifier');
 
 export const correctionBody: Shape<CorrectionRequest> = { reason: text.required() };
+export const voidBody: Shape<VoidRequest> = { ...correctionBody, consent: optionalText };
+
+export const addressBody: Shape<PostalAddress> = {
+  recipient: text.required(),
+  address: text.required(),
+  phone: optionalText,
+};
 
 export const paging: Shape<PageQuery> = {
   cursor: Joi.string().pattern(/^\d{1,15}$/, 'cursor'),

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Line, Sale } from '@einvoice/core/api/invoice';
+import type { VoidRequest } from '@einvoice/core/api/terms';
 
 // Fingerprints are stored for good, and a retry is refused if it hashes differently. So what is
 // hashed here is frozen, down to the order of the fields.
@@ -49,6 +50,17 @@ const hashedSale = (
   buyerAddress: sale.buyerAddress ?? undefined,
   payment: sale.payment ?? undefined,
   backdate: backdate ?? undefined,
+  memberId: sale.memberId ?? undefined,
+  carrierTypeCode: sale.carrierTypeCode ?? undefined,
+  carrierHiddenCode: sale.carrierHiddenCode ?? undefined,
+});
+
+export const hashedVoid = ({
+  reason,
+  consent,
+}: VoidRequest): Record<keyof VoidRequest, unknown> => ({
+  reason,
+  consent: consent || undefined,
 });
 
 /** The same for a sale by whichever way it comes in. */

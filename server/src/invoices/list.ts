@@ -6,6 +6,7 @@ import { periodEnd, periodOfDate, periodStart } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { Days } from '../store/invoice-tallies';
+import type { InvoiceHead } from '../store/invoices/columns';
 import type { InvoiceFilter } from '../store/invoices/search';
 import { mapPage } from '../store/paging';
 import type { Store } from '../store/store';
@@ -27,7 +28,12 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
   const filter: InvoiceFilter = { values: [exact] };
 
   if (query.awaitingPrint)
-    filter.values.push({ printProof: true, printed: false, status: 'issued' });
+    filter.values.push({
+      printProof: true,
+      printed: false,
+      deliveredByMail: false,
+      status: 'issued',
+    });
   if (key) {
     const records = await store.idempotencyRecords.find([{ caller, key }]);
     filter.ids = records.map(({ invoiceId }) => invoiceId);
@@ -55,18 +61,16 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
 
 /** `caller` is the asking key's name, to which an idempotency key belongs. */
 export async function listInvoices(
-  { store }: Context,
+  context: Context,
   query: InvoiceQuery,
   caller: string,
 ): Promise<Page<InvoiceSummary>> {
+  const { store } = context;
+  const toSummary = (row: InvoiceHead): InvoiceSummary => toInvoiceSummary(context, row);
   const filter = await filterOf(store, query, caller);
-  if (!query.q?.trim())
-    return mapPage(await store.invoiceSearch.page(filter, query), toInvoiceSummary);
+  if (!query.q?.trim()) return mapPage(await store.invoiceSearch.page(filter, query), toSummary);
 
   const [from, to] = daysAsked(query);
   const tracks = await store.tracks.usedBetween(periodOfDate(from), periodOfDate(to));
-  return mapPage(
-    await store.invoiceSearch.pageHolding(query.q, filter, tracks, query),
-    toInvoiceSummary,
-  );
+  return mapPage(await store.invoiceSearch.pageHolding(query.q, filter, tracks, query), toSummary);
 }

@@ -1,9 +1,13 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Invoice, InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Winner } from '@einvoice/core/api/winner';
+import { dutiesOf } from '@einvoice/core/winners/duties';
+import type { Context } from '../context';
 import { toEvent } from '../events/history';
 import type { AllowanceRow } from '../store/allowances';
 import type { InvoiceHead } from '../store/invoices/columns';
-import type { Tables } from '../store/store';
+import type { WinnerRow } from '../store/winners';
+import { buyerUrl } from './buyer-link';
 
 /** The API's invoice, but for its allowances. Those have no limit, so they are read as they are sent. */
 export interface InvoiceReply {
@@ -11,7 +15,7 @@ export interface InvoiceReply {
   hasAllowances: boolean;
 }
 
-export const toInvoiceSummary = (row: InvoiceHead): InvoiceSummary => ({
+export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSummary => ({
   id: row.id,
   number: row.number,
   period: row.period,
@@ -29,9 +33,14 @@ export const toInvoiceSummary = (row: InvoiceHead): InvoiceSummary => ({
   payment: row.payment,
   carrierType: row.carrierType,
   carrierCode: row.carrierCode,
+  carrierHiddenCode: row.carrierHiddenCode,
+  carrierTypeCode: row.carrierTypeCode,
+  memberId: row.memberId,
   donationCode: row.donationCode,
   printProof: row.printProof,
   printed: row.printed,
+  deliveredByMail: row.deliveredByMail,
+  buyerUrl: buyerUrl(context, row.id),
   taxType: row.taxType,
   pricesIncludeTax: row.pricesIncludeTax,
   customsClearance: row.customsClearance,
@@ -44,6 +53,7 @@ export const toInvoiceSummary = (row: InvoiceHead): InvoiceSummary => ({
   totalAmount: row.totalAmount,
   status: row.status,
   voidReason: row.voidReason,
+  voidConsent: row.voidConsent,
   voidedAt: row.voidedAt,
   warnings: row.warnings,
   transmission: row.transmission,
@@ -68,20 +78,48 @@ export const toAllowance = (row: AllowanceRow): Allowance => ({
   taxAmount: row.taxAmount,
   totalAmount: row.totalAmount,
   status: row.status,
+  reason: row.reason,
+  consent: row.consent,
   voidReason: row.voidReason,
+  voidConsent: row.voidConsent,
   voidedAt: row.voidedAt,
   transmission: row.transmission,
   voidTransmission: row.voidTransmission,
 });
 
-export async function readInvoice(store: Tables, id: string): Promise<InvoiceReply> {
+export const toWinner = (row: WinnerRow, invoice: InvoiceHead | undefined, now: Date): Winner => ({
+  invoiceId: row.invoiceId,
+  number: row.number,
+  period: row.period,
+  prizeAmount: row.prizeAmount,
+  claim: row.claim,
+  claimFrom: row.claimFrom,
+  claimUntil: row.claimUntil,
+  buyerEmail: invoice?.buyerEmail ?? null,
+  memberId: invoice?.memberId ?? null,
+  orderId: invoice?.orderId ?? null,
+  ...dutiesOf(row, now),
+  notifiedAt: row.notifiedAt,
+  printedAt: row.printedAt,
+  postTo: row.postTo,
+  postedAt: row.postedAt,
+});
+
+export async function readInvoice(context: Context, id: string): Promise<InvoiceReply> {
+  const { store, clock } = context;
   const row = await store.invoices.get(id);
-  const [events, allowances] = await Promise.all([
+  const [events, allowances, winner] = await Promise.all([
     store.events.of(id),
     store.allowances.headsOf(id),
+    store.winners.ofInvoice(id),
   ]);
   return {
-    invoice: { ...toInvoiceSummary(row), items: row.items, events: events.map(toEvent) },
+    invoice: {
+      ...toInvoiceSummary(context, row),
+      items: row.items,
+      events: events.map(toEvent),
+      winner: winner && toWinner(winner, row, clock()),
+    },
     hasAllowances: allowances.length > 0,
   };
 }

@@ -1,5 +1,6 @@
 import { acceptSale } from '@einvoice/core/invoices/sale';
 import { suggestionsFrom } from '@einvoice/core/products/suggestions';
+import { featuresOf } from '../features';
 import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
@@ -18,7 +19,7 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
     example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
-      const accepted = acceptSale(request.body, context.settings);
+      const accepted = acceptSale(request.body, featuresOf(context.settings));
       const issued = await issueInvoice(context, { ...accepted, ...idempotencyKeyOf(request) });
       if (issued.replayed) reply.status(200);
       return withAllowances(context.store, reply, issued);
@@ -33,9 +34,10 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
 
   getInvoice: {
     summary: 'Get an invoice with its lines and history',
-    async handle({ store }, { params }, reply) {
+    async handle(context, { params }, reply) {
+      const { store } = context;
       await waitIfLong(reply, await store.invoices.bytes(params.id));
-      return withAllowances(store, reply, await readInvoice(store, params.id));
+      return withAllowances(store, reply, await readInvoice(context, params.id));
     },
   },
 

@@ -47,6 +47,9 @@ export const invoiceBody: Shape<InvoiceRequest> = {
   buyerAddress: optionalText,
   carrierType: oneOf(CARRIER_TYPES).allow(null),
   carrierCode: optionalText,
+  carrierHiddenCode: optionalText,
+  carrierTypeCode: optionalText,
+  memberId: optionalText,
   donationCode: optionalText,
   printProof: optionalFlag,
   taxType: oneOf([...TAX_TYPES, 'mixed']).allow(null),
@@ -85,4 +88,5 @@ export const invoiceQuery: Shape<InvoiceQuery> = {
   maxAmount: dollars,
   idempotencyKey: identifier,
   awaitingPrint: Joi.boolean(),
+  mailRefused: Joi.boolean(),
 };

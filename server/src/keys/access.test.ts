@@ -38,6 +38,9 @@ const WHO_MAY = {
     GET /v1/allowances/:id/slip.png
     GET /v1/allowances/:id/slip.escpos
     GET /v1/allowances/:id/a4.pdf
+    GET /v1/offers
+    GET /v1/winners
+    GET /v1/periods/:period/draw
     GET /v1/tracks
     GET /v1/transmission/summary
     GET /v1/transmission/days
@@ -57,6 +60,18 @@ const WHO_MAY = {
     POST /v1/invoices/:id/prints
     POST /v1/invoices/:id/prints/:printId/cancel
     POST /v1/invoices/:id/allowances
+    POST /v1/invoices/:id/offers
+    POST /v1/offers/:id/withdraw
+    POST /v1/invoices/:id/mail
+    DELETE /v1/invoices/:id/mail/refusal
+    POST /v1/invoices/:id/winner/notified
+    PUT /v1/invoices/:id/winner/address
+    POST /v1/invoices/:id/winner/posted
+    DELETE /v1/invoices/:id/winner/posted
+    POST /v1/member-links
+    POST /v1/print-batches
+    GET /v1/print-batches/:id/proofs.pdf
+    POST /v1/print-batches/:id/cancel
     POST /v1/takings/prints
     POST /v1/drawer
     PUT /v1/customers/:taxId
@@ -77,6 +92,8 @@ const WHO_MAY = {
     POST /v1/periods/:period/filed
     DELETE /v1/periods/:period/filed
     POST /v1/periods/:period/acknowledge
+    POST /v1/periods/:period/draw/no-winners
+    POST /v1/winners/import
     POST /v1/products
     POST /v1/products/import
     POST /v1/products/order
@@ -100,8 +117,8 @@ const expected = Object.fromEntries(
 const routes: string[] = [];
 subscribe('fastify.initialization', ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
-    // The reference page's files, and the answer to unknown addresses.
-    if (!url.startsWith('/docs') && url !== '/v1/*') routes.push(`${method} ${url}`);
+    // The reference page's files, the buyers' pages, and the answer to unknown addresses.
+    if (!/^\/(docs|buyer\/|v1\/\*)/.test(url)) routes.push(`${method} ${url}`);
   }),
 );
 

@@ -1,11 +1,11 @@
 import type { InvoiceDocument, Line } from '@einvoice/core/api/invoice';
 import type { Seller } from '@einvoice/core/api/terms';
+import { carrierOf } from '@einvoice/core/invoices/carrier';
 import { declared } from '@einvoice/core/invoices/pricing';
 import { taiwanTime } from '@einvoice/core/time';
 import { GENERAL_TAX, migDate, parties, sequenceNumber, TAX_TYPE_CODES } from './elements';
 import { messageXml } from './xml';
 
-const CARRIER_CODES = { mobile: '3J0002', citizen: 'CQ0001', donation: undefined, none: undefined };
 const TAX_RATES = { taxable: '0.05', mixed: '0.05', zero: '0', exempt: '0' };
 
 const customsMark = (throughCustoms: boolean): number => (throughCustoms ? 2 : 1);
@@ -20,9 +20,9 @@ const main = (seller: Seller, invoice: InvoiceDocument): object => ({
     invoice.customsClearance === null ? undefined : customsMark(invoice.customsClearance),
   InvoiceType: GENERAL_TAX,
   DonateMark: invoice.donationCode ? 1 : 0,
-  CarrierType: CARRIER_CODES[invoice.carrierType],
+  CarrierType: carrierOf(invoice)?.typeCode ?? invoice.carrierTypeCode ?? undefined,
   CarrierId1: invoice.carrierCode ?? undefined,
-  CarrierId2: invoice.carrierCode ?? undefined,
+  CarrierId2: invoice.carrierHiddenCode ?? invoice.carrierCode ?? undefined,
   PrintMark: invoice.printProof ? 'Y' : 'N',
   NPOBAN: invoice.donationCode ?? undefined,
   RandomNumber: invoice.randomCode,

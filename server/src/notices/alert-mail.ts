@@ -1,4 +1,5 @@
-import { ALERT_KINDS, type AlertDefinition } from '@einvoice/core/alerts/kinds';
+import type { AlertDefinition } from '@einvoice/core/alerts/definition';
+import { ALERT_KINDS } from '@einvoice/core/alerts/kinds';
 import type { Alert, Failure } from '@einvoice/core/api/alert';
 import type { Seller } from '@einvoice/core/api/terms';
 import { rocPeriodLabel } from '@einvoice/core/period';

@@ -12,7 +12,7 @@ import type { Mail } from './mail-text';
 
 export type BuyerNotice = Pick<StatusEvent, 'invoiceId' | 'allowanceId'> & Pick<News, 'became'>;
 
-function noticeOf({ invoiceId, allowanceId, subject, from, to }: StatusEvent): BuyerNotice | [] {
+function noticeOf({ invoiceId, allowanceId, subject, from, to }: AwaitingEvent): BuyerNotice | [] {
   if (subject !== 'invoice' && subject !== 'allowance') return [];
   // An annulment is news to the buyer only when it brings a voided invoice back.
   if (from === 'annulled' || (to === 'annulled' && from !== 'voided')) return [];

@@ -4,6 +4,7 @@ import type { MailSettings } from '../settings';
 import { FIRST_SELLER_ID } from '../store/sellers';
 import { alertMail, watchAlerts, type AlertNotice } from './alert-mail';
 import { buyerNoticesOf, createBuyerMail, type BuyerNotice } from './buyer-mail';
+import type { LinkMail, MailLink } from './link-mail';
 import { markedAsTest, type Mail } from './mail-text';
 import type { Enqueue, NoticeQueues } from './queues';
 import type { Subscriber } from './relay';
@@ -14,7 +15,7 @@ export async function useMail(
   server: ServerContext,
   queues: NoticeQueues,
   { smtpUrl, from, alertsTo }: MailSettings,
-): Promise<{ subscriber: Subscriber; jobs: Job[] }> {
+): Promise<{ subscriber: Subscriber; mailLink: MailLink; jobs: Job[] }> {
   const { settings, store } = server;
   const smtp = openSmtp(smtpUrl);
   const buyerMail = createBuyerMail(server);
@@ -42,7 +43,17 @@ export async function useMail(
     close: () => smtp.close(),
   });
   const subscriber: Subscriber = (trx, events) => tellBuyers(trx, buyerNoticesOf(events));
-  if (!alertsTo) return { subscriber, jobs: [] };
+  // The buyer is waiting for these, so they have a queue of their own.
+  const mailLink = await queues.open<LinkMail>({
+    name: 'link-mail',
+    atOnce: 1,
+    async deliver({ sellerId, to, subject, paragraphs, link }, id) {
+      const { seller } = await forSellerWithId(server, sellerId);
+      const text = [...paragraphs, `${link.label}：\n${link.url}`].join('\n\n');
+      await send({ to: { name: '', address: to }, subject: `${seller.name} ${subject}`, text }, id);
+    },
+  });
+  if (!alertsTo) return { subscriber, mailLink, jobs: [] };
 
   // A queue of their own, so that no alert waits behind a thousand buyers.
   const tellMerchant: Enqueue<AlertNotice> = await queues.open<AlertNotice>({
@@ -55,5 +66,5 @@ export async function useMail(
       await store.transaction((trx) => tellMerchant(trx, [{ ...alert, to: refused.join() }]));
     },
   });
-  return { subscriber, jobs: [watchAlerts(server, tellMerchant)] };
+  return { subscriber, mailLink, jobs: [watchAlerts(server, tellMerchant)] };
 }

@@ -1,17 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Schedule } from '../scheduler/scheduler';
+import type { MailLink } from './link-mail';
 import { relayEvents, type Subscriber } from './relay';
 
 const RELAY_EVERY_MS = 500;
 
-/**
- * Mail and webhooks, for those who have set them up: nobody else loads their libraries.
- * Gives what the scheduler must run for them.
- */
-export async function useNotices(app: FastifyInstance, server: ServerContext): Promise<Schedule[]> {
+interface Notices {
+  /** What the scheduler must run for them. */
+  schedules: Schedule[];
+  mailLink?: MailLink;
+}
+
+/** Mail and webhooks, for those who have set them up: nobody else loads their libraries. */
+export async function useNotices(app: FastifyInstance, server: ServerContext): Promise<Notices> {
   const { mail, webhook, turnkey } = server.settings;
-  if (!mail && !webhook) return [];
+  if (!mail && !webhook) return { schedules: [] };
 
   const { openQueues } = await import('./queues');
   const queues = await openQueues(server);
@@ -30,11 +34,10 @@ export async function useNotices(app: FastifyInstance, server: ServerContext): P
     const { useWebhooks } = await import('./webhooks');
     subscribers.push(await useWebhooks(server, queues, webhook));
   }
-  if (mail) {
-    const { useMail } = await import('./mail');
-    const { subscriber, jobs } = await useMail(server, queues, mail);
-    subscribers.push(subscriber);
-    schedules.push({ name: 'alert mail', everyMs: turnkey.pollMs, jobs });
-  }
-  return schedules;
+  if (!mail) return { schedules };
+  const { useMail } = await import('./mail');
+  const { subscriber, mailLink, jobs } = await useMail(server, queues, mail);
+  subscribers.push(subscriber);
+  schedules.push({ name: 'alert mail', everyMs: turnkey.pollMs, jobs });
+  return { schedules, mailLink };
 }

@@ -1,5 +1,6 @@
 import { periodOf } from '@einvoice/core/period';
 import manifest from '../../package.json' with { type: 'json' };
+import { featuresOf } from '../features';
 import type { Routes } from '../http/route';
 
 export const healthRoutes: Routes<'getHealth'> = {
@@ -14,15 +15,7 @@ export const healthRoutes: Routes<'getHealth'> = {
       platform: settings.platform,
       keyName: caller.name,
       role: caller.role,
-      features: {
-        carrierCombinations: settings.carrierCombinations,
-        withdrawal: settings.voidBeforePickup === 'withdraw',
-        voidUntil: settings.voidUntil,
-        mail: settings.mail !== null,
-        codeCheck: settings.codeCheck !== null,
-        turnkeyDatabase: settings.turnkey.databaseUrl !== null,
-        printers: settings.printers.map(({ name }) => name),
-      },
+      features: featuresOf(settings),
     }),
   },
 };

@@ -8,7 +8,7 @@ export interface Document {
   allowanceId: string | null;
 }
 
-type Standing = Pick<AllowanceHead, 'status' | 'voidReason' | 'voidedAt'>;
+type Standing = Pick<AllowanceHead, 'status' | 'voidReason' | 'voidConsent' | 'voidedAt'>;
 
 export const readDocument = (
   store: Tables,

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import type { VoidRequest } from '@einvoice/core/api/terms';
 import { uploadDueAt } from '@einvoice/core/deadline';
 import { latest } from '@einvoice/core/time';
 import type { Context } from '../context';
@@ -13,17 +14,22 @@ export async function markVoided(
   context: Context,
   trx: Transaction,
   document: Document,
-  { reason, by }: { reason: string; by: string | null },
+  { reason, consent = null, by }: VoidRequest & { by: string | null },
 ): Promise<void> {
   const { status, period, issuedAt } = await readDocument(trx, document);
   if (status === 'voided') return;
   await noteChange(trx, period, context.clock());
   // Whatever the clock says, a void is never dated before its document.
   const at = latest(context.clock(), issuedAt).toISOString();
-  await updateDocument(trx, document, { status: 'voided', voidReason: reason, voidedAt: at });
+  await updateDocument(trx, document, {
+    status: 'voided',
+    voidReason: reason,
+    voidConsent: consent,
+    voidedAt: at,
+  });
   const subject = document.allowanceId ? 'allowance' : 'invoice';
   await recordEvents(context, trx, [
-    { ...document, at, subject, from: 'issued', to: 'voided', note: reason, by },
+    { ...document, at, subject, from: 'issued', to: 'voided', note: reason, consent, by },
   ]);
 }
 

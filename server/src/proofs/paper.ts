@@ -16,6 +16,8 @@ export interface Subject {
   detail: boolean;
   /** A proof for which no print was recorded. */
   isPreview?: boolean;
+  /** Handed to the buyer as the real thing, though the invoice was not issued for paper. */
+  isForBuyer?: boolean;
 }
 
 export type StoredSubject = Subject & { invoice: SellerDetails; allowance?: SellerDetails };
@@ -47,26 +49,38 @@ export type Drawing = Content & { format: Format; paperWidth?: Printer['paperWid
 export const platformMarks = ({ platform }: Pick<Settings, 'platform'>): string[] =>
   platform === 'test' ? ['測試'] : [];
 
-function marksOf({ invoice, allowance, isPreview }: Subject): string[] {
+function marksOf({ invoice, allowance, isPreview, isForBuyer }: Subject): string[] {
   const voided = (allowance ?? invoice).status === 'voided' ? ['作廢'] : [];
   if (allowance) return voided;
   return [
     ...voided,
     ...(invoice.donationCode ? ['已捐贈'] : []),
     ...(isPreview ? ['預覽 不得兌獎'] : []),
-    ...(invoice.printProof ? [] : ['副本 不得兌獎']),
+    ...(invoice.printProof || isForBuyer ? [] : ['副本 不得兌獎']),
   ];
 }
 
-export function paperOf(
-  context: { seller: Seller; settings: Pick<Settings, 'qrAesKey' | 'platform'> },
-  subject: StoredSubject,
-): Paper {
+interface Issuer {
+  seller: Seller;
+  settings: Pick<Settings, 'qrAesKey' | 'platform'>;
+}
+
+export function paperOf(context: Issuer, subject: StoredSubject): Paper {
   const { qrAesKey } = context.settings;
   const seller = sellerAsIssued(context.seller, subject.allowance ?? subject.invoice);
   const marks = [...platformMarks(context.settings), ...marksOf(subject)];
   return { ...subject, seller, qrAesKey, marks };
 }
+
+/** A business's invoice cannot win, so it may have its A4 any number of times, with no print recorded. */
+export const buyersA4 = (
+  context: Issuer,
+  documents: Pick<StoredSubject, 'invoice' | 'allowance'>,
+): Drawing => ({
+  paper: paperOf(context, { ...documents, copy: 'original', detail: false, isForBuyer: true }),
+  form: 'a4',
+  format: 'pdf',
+});
 
 /** What its files are named after. A file's name cannot hold an asterisk. */
 export function titleOf({ form, paper }: Content): string {

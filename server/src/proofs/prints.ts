@@ -105,6 +105,8 @@ export async function recordPrint(
     const print: PrintRecord = {
       ...command,
       id: uuid(),
+      forPrize: false,
+      batchId: null,
       copy: original ? 'reprint' : 'original',
       state: command.printer ? 'unknown' : 'recorded',
       printedBy: idempotency.caller,

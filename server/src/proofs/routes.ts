@@ -2,9 +2,10 @@ import type { OperationWith } from '@einvoice/core/api/operation';
 import { Refusal } from '@einvoice/core/refusal';
 import Joi from 'joi';
 import type { Context } from '../context';
+import { unknownRoute } from '../http/app';
 import { idempotencyOf } from '../http/idempotency';
 import type { RequestTo, Route, SectionRoutes } from '../http/route';
-import { paging, text, uuid } from '../http/shapes';
+import { oneOf, optionalFlag, optionalText, paging, text, uuid } from '../http/shapes';
 import type { Document } from '../outbox/documents';
 import { fileReply, paperWidth } from './file-reply';
 import { paperOf, type Form, type Format, type StoredSubject } from './paper';
@@ -103,5 +104,17 @@ export const proofRoutes: SectionRoutes<'Proofs'> = {
       const canceller = { ...caller, confirmed: body.confirm === true };
       return toPrint(await cancelPrint(context, params.id, params.printId, canceller));
     },
+  },
+
+  printBatch: {
+    summary: 'Print all that wait',
+    body: { of: oneOf(['invoices', 'winners']).allow(null), printer: text.allow(null) },
+    handle: unknownRoute,
+  },
+  getPrintBatchPdf: { summary: "Draw a batch's proofs", handle: unknownRoute },
+  cancelPrintBatch: {
+    summary: 'Cancel what did not come out of a batch',
+    body: { confirm: optionalFlag, from: optionalText },
+    handle: unknownRoute,
   },
 };

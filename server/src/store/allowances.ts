@@ -1,19 +1,18 @@
-import type { Page } from '@einvoice/core/api/page';
-import { total } from '@einvoice/core/money';
 import { issuedOn } from './days';
 import type { Days } from './invoice-tallies';
 import type { ExportedInvoice } from './invoices/exports';
 import type { TransmissionCopy } from './invoices/invoices';
-import { readPage, type Paging } from './paging';
 import type { Changes } from './query';
+import { RefundTable } from './refunds';
 import type { SellerDetails } from './sellers';
-import { only, SellerTable, STREAMING, type NewRow, type Row } from './table';
+import { only, STREAMING, type NewRow, type Row } from './table';
 
 export type AllowanceRow = Row<'allowances'>;
 
 // prettier-ignore
 const HEAD_COLUMNS = [
-  'id', 'position', 'invoiceId', 'number', 'period', 'issuedAt', 'status', 'voidReason', 'voidedAt', 'itemsBytes',
+  'id', 'position', 'invoiceId', 'number', 'period', 'issuedAt', 'status', 'voidReason', 'voidConsent',
+  'voidedAt', 'itemsBytes',
 ] as const;
 
 /** Without its lines, which may be megabytes. */
@@ -25,16 +24,14 @@ export interface ExportedAllowance extends Omit<
 > {
   invoiceNumber: string;
   invoiceIssuedAt: string;
+  reason: string | null;
+  consent: string | null;
 }
 
-type Filter = Partial<Pick<AllowanceRow, 'invoiceId' | 'period' | 'status'>>;
-
-const PAGE_BYTES = 1_000_000;
-
 const EXPORTED = /* sql */ `
-  select number, invoice_number, issued_at, issued_by, status, void_reason, transmission,
-    void_transmission, taxable_amount, zero_rated_amount, exempt_amount, sales_amount, tax_amount,
-    total_amount, items -> 0 ->> 'description' as first_item, invoice.*
+  select number, invoice_number, issued_at, issued_by, status, reason, consent, void_reason,
+    void_consent, transmission, void_transmission, taxable_amount, zero_rated_amount, exempt_amount,
+    sales_amount, tax_amount, total_amount, items -> 0 ->> 'description' as first_item, invoice.*
   from :allowances as chosen, lateral (
     select issued_at as invoice_issued_at, type, buyer_tax_id, buyer_name, order_id, customs_clearance
     from invoices where id = invoice_id
@@ -42,7 +39,7 @@ const EXPORTED = /* sql */ `
   where seller_id = :sellerId order by :order:, position
 `;
 
-export class Allowances extends SellerTable<'allowances'> {
+export class Allowances extends RefundTable<'allowances'> {
   protected readonly name = 'allowances';
 
   get(id: string): Promise<AllowanceRow> {
@@ -58,45 +55,11 @@ export class Allowances extends SellerTable<'allowances'> {
     );
   }
 
-  withIds(ids: string[]): Promise<AllowanceRow[]> {
-    return this.rows().whereRaw('id = any (?)', [ids]).orderBy('position');
-  }
-
   headsOf(invoiceId: string): Promise<AllowanceHead[]> {
     return this.rows()
       .where({ invoiceId })
       .orderBy('position')
       .select(...HEAD_COLUMNS);
-  }
-
-  /**
-   * A page that ends early once its lines pass `PAGE_BYTES`, since one allowance can have 10 MB of
-   * them. `beforeReading` is told their size.
-   */
-  async page(
-    filter: Filter,
-    paging: Paging,
-    beforeReading?: (bytes: number) => Promise<void>,
-  ): Promise<Page<AllowanceRow>> {
-    const heads = this.rows().where(filter).select('id', 'position', 'itemsBytes');
-    const { items, nextCursor } = await readPage(heads, paging);
-    const fitting = items.filter((_, at) => total(items.slice(0, at), 'itemsBytes') < PAGE_BYTES);
-    await beforeReading?.(total(fitting, 'itemsBytes'));
-    const allowances = await this.withIds(fitting.map(({ id }) => id));
-    return {
-      items: paging.oldestFirst ? allowances : allowances.reverse(),
-      nextCursor: fitting.length < items.length ? String(fitting.at(-1)?.position) : nextCursor,
-    };
-  }
-
-  /** Oldest first, with only a page of them in memory. */
-  async *each(filter: Filter): AsyncIterable<AllowanceRow> {
-    let cursor: string | undefined;
-    do {
-      const page = await this.page(filter, { cursor, oldestFirst: true });
-      yield* page.items;
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
   }
 
   /** Only in a long snapshot. */

@@ -2,6 +2,8 @@ import { only, SharedTable, type Row } from './table';
 
 export type Installation = Pick<Row<'installation'>, 'id' | 'platform' | 'sellerTaxId'>;
 
+export type Secrets = Pick<Row<'installation'>, 'linkKey' | 'carrierKey'>;
+
 // The record begins with the first track, so that a wrong date during set-up leaves no trace.
 const TRUSTED_TIME = /* sql */ `
   select greatest(
@@ -26,6 +28,10 @@ export class InstallationTable extends SharedTable<'installation'> {
   async addOnce(installation: Installation): Promise<Installation> {
     await this.upsert(installation).ignore();
     return only(this.rows().select('id', 'platform', 'sellerTaxId'), 'installation');
+  }
+
+  secrets(): Promise<Secrets> {
+    return only(this.rows().select('linkKey', 'carrierKey'), 'installation');
   }
 
   /** The latest time that has surely come: the one on record, or that of an accepted invoice. */

@@ -12,6 +12,7 @@ import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
 import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
+import { Draws } from './draws';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
@@ -21,10 +22,13 @@ import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
 import { InvoiceExports } from './invoices/exports';
 import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
+import { AllLinkingTokens, LinkingTokens } from './linking-tokens';
 import { LostNumbers } from './lost-numbers';
+import { MailRefusals } from './mail-refusals';
 import { MailedAlerts } from './mailed-alerts';
 import { AllMessages, MessagesInTransit } from './messages/in-transit';
 import { Messages } from './messages/messages';
+import { AllOffers, Offers } from './offers';
 import { Prints } from './prints';
 import { Products } from './products';
 import { ResultFiles } from './result-files';
@@ -35,6 +39,7 @@ import { DayTakings } from './takings';
 import { AllTracks, Tracks } from './tracks';
 import { Troubles } from './troubles';
 import { UploadTallies } from './upload-tallies';
+import { Winners } from './winners';
 
 const sharedTables = (db: Knex) => ({
   installation: new InstallationTable(db),
@@ -48,7 +53,9 @@ const sharedTables = (db: Knex) => ({
     events: new AllEvents(db),
     invoices: new AllInvoices(db),
     invoiceTallies: new AllInvoiceTallies(db),
+    linkingTokens: new AllLinkingTokens(db),
     messages: new AllMessages(db),
+    offers: new AllOffers(db),
     tracks: new AllTracks(db),
   },
 });
@@ -65,6 +72,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   blankReports: new BlankReports(db, sellerId),
   closedPeriods: new ClosedPeriods(db, sellerId),
   customers: new Customers(db, sellerId),
+  draws: new Draws(db, sellerId),
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),
@@ -74,9 +82,12 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   invoices: new Invoices(db, sellerId),
   invoiceSearch: new InvoiceSearch(db, sellerId),
   invoiceTallies: new InvoiceTallies(db, sellerId),
+  linkingTokens: new LinkingTokens(db, sellerId),
   lostNumbers: new LostNumbers(db, sellerId),
   mailedAlerts: new MailedAlerts(db, sellerId),
+  mailRefusals: new MailRefusals(db, sellerId),
   messages: new Messages(db, sellerId),
+  offers: new Offers(db, sellerId),
   prints: new Prints(db, sellerId),
   products: new Products(db, sellerId),
   sales: new Sales(db, sellerId),
@@ -84,6 +95,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   takings: new DayTakings(db, sellerId),
   tracks: new Tracks(db, sellerId),
   uploadTallies: new UploadTallies(db, sellerId),
+  winners: new Winners(db, sellerId),
 });
 
 export type SharedTables = ReturnType<typeof sharedTables>;

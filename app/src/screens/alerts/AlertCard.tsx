@@ -1,4 +1,5 @@
-import { ALERT_KINDS, type AlertWording } from '@einvoice/core/alerts/kinds';
+import type { AlertWording } from '@einvoice/core/alerts/definition';
+import { ALERT_KINDS } from '@einvoice/core/alerts/kinds';
 import type { Alert, AlertKind } from '@einvoice/core/api/alert';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

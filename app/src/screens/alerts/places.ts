@@ -45,6 +45,11 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   track_incomplete: 'tracks',
   filed_period_changed: 'changes',
   filing_setting_missing: null,
+  mail_refused: null,
+  mail_delayed: null,
+  winner_list_missing: null,
+  winners_not_notified: null,
+  proofs_not_posted: null,
 };
 
 const DELAYS: AlertKind[] = ['messages_failed', 'verdict_overdue', 'turnkey_not_collecting'];

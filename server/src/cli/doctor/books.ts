@@ -15,7 +15,9 @@ import { fault, ok, warning, type Check, type Finding, type Setup } from './find
 async function contextOf(setup: Setup): Promise<Context | null> {
   if ((await schemaState(setup.database)) !== 'current') return null;
   const installation = await setup.store.installation.find();
-  return installation ? forFirstSeller({ ...setup, installation, log: pino() }) : null;
+  if (!installation) return null;
+  const secrets = await setup.store.installation.secrets();
+  return forFirstSeller({ ...setup, installation, secrets, log: pino() });
 }
 
 function findingOf(facts: AlertFacts): Finding {

@@ -4,6 +4,7 @@ import { acceptSale } from '@einvoice/core/invoices/sale';
 import { periodOf } from '@einvoice/core/period';
 import { giveAllowance, voidAllowance } from '../../allowances/allowances';
 import type { Context } from '../../context';
+import { featuresOf } from '../../features';
 import type { Idempotency } from '../../idempotency/once';
 import { annulInvoice } from '../../invoices/corrections/annul';
 import { voidInvoice } from '../../invoices/corrections/void';
@@ -79,7 +80,7 @@ export function openRound(shop: Context, round: number): Round {
     unissued: async (names) => (await lookUp(names)).missing.length,
     async invoices(names, sale) {
       const { ids, missing } = await lookUp(names);
-      const accepted = acceptSale(sale, context.settings);
+      const accepted = acceptSale(sale, featuresOf(context.settings));
       const issued = await Promise.all(
         missing.map((key) => issueInvoice(context, { ...accepted, ...key })),
       );

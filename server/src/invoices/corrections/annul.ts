@@ -16,12 +16,17 @@ export async function annulInvoice(
 ): Promise<void> {
   checkReason(reason);
   await context.store.transaction(async (trx) => {
-    const invoice = await lockWithAllowances(trx, invoiceId);
+    const invoice = await lockWithAllowances(trx, invoiceId, context.clock);
     await once(trx, idempotency, invoiceId, async () => {
       const now = await correctionTime(trx, context.clock);
       refuseObstacle('annul_not_allowed', annulObstacle(invoice, now));
       const at = latest(now, invoice.voidedAt ?? invoice.issuedAt).toISOString();
-      const reissued = { status: 'issued', voidReason: null, voidedAt: null } as const;
+      const reissued = {
+        status: 'issued',
+        voidReason: null,
+        voidConsent: null,
+        voidedAt: null,
+      } as const;
       await trx.invoices.update(invoiceId, { ...reissued, ...detailsOf(context.seller) });
 
       const dueAt = uploadDueAt(invoice.type, at).toISOString();

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Role } from '@einvoice/core/api/key';
-import { checkReason, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
+import type { VoidRequest } from '@einvoice/core/api/terms';
+import { acceptVoid, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
 import { isAnnulment } from '@einvoice/core/transmission/message-kinds';
-import type { Context } from '../../context';
+import type { Clock, Context } from '../../context';
 import { lockFiling } from '../../filing/filing';
 import { once, type Idempotency } from '../../idempotency/once';
 import { markVoided, queueVoid } from '../../outbox/voids';
@@ -16,9 +17,8 @@ import { correctionTime } from '../../tracks/clock-check';
 const WITHDRAWAL_WAIT_MS = 3000;
 
 /** A request to void or annul an invoice. */
-export interface Correction {
+export interface Correction extends VoidRequest {
   invoiceId: string;
-  reason: string;
   by: string;
   role: Role;
   idempotency: Idempotency | null;
@@ -27,9 +27,11 @@ export interface Correction {
 export const lockWithAllowances = async (
   trx: Transaction,
   id: string,
-): Promise<InvoiceHead & { allowances: AllowanceHead[] }> => ({
+  clock: Clock,
+): Promise<InvoiceHead & { allowances: AllowanceHead[]; hasOffer: boolean }> => ({
   ...(await trx.invoices.lock(id)),
   allowances: await trx.allowances.headsOf(id),
+  hasOffer: await trx.offers.anyWaiting(id, clock()),
 });
 
 /** If so, the platform knows its number, whatever becomes of the reissue. */
@@ -38,12 +40,12 @@ const wasAnnulled = async (trx: Transaction, invoiceId: string): Promise<boolean
 
 export async function voidInvoice(context: Context, correction: Correction): Promise<void> {
   const { store, clock, settings, log } = context;
-  const { invoiceId, reason, role, idempotency } = correction;
+  const { invoiceId, role, idempotency } = correction;
   const document = { invoiceId, allowanceId: null };
-  checkReason(reason);
+  const notes = acceptVoid(correction);
 
   await store.transaction(async (trx) => {
-    const invoice = await lockWithAllowances(trx, invoiceId);
+    const invoice = await lockWithAllowances(trx, invoiceId, clock);
     await once(trx, idempotency, invoiceId, async () => {
       const now = await correctionTime(trx, clock);
       const { filedAt } = await lockFiling(trx, invoice.period, now);
@@ -53,7 +55,7 @@ export async function voidInvoice(context: Context, correction: Correction): Pro
         settings.voidBeforePickup === 'withdraw' &&
         invoice.transmission === 'pending' &&
         !(await wasAnnulled(trx, invoiceId));
-      await markVoided(context, trx, document, correction);
+      await markVoided(context, trx, document, { ...notes, by: correction.by });
       if (withdrawable) await beginWithdrawal(context, trx, invoiceId);
       else await queueVoid(trx, document);
       if (invoice.buyerTaxId) await trx.customers.forget(invoice.buyerTaxId, invoiceId);

@@ -9,6 +9,8 @@ import type { Ground } from '../../store/sales';
 import type { Tables } from '../../store/store';
 import { blameClockFirst } from '../../tracks/clock-check';
 import { createRestoreGuard } from '../../tracks/restore-guard';
+import { buyerUrl } from '../buyer-link';
+import { withMemberCarrier } from '../member-carrier';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { verifyCodes } from './code-check';
 import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
@@ -27,19 +29,20 @@ type Call = QueuedSale & { context: Context };
 type SalesQueue = (call: Call) => Promise<Issued>;
 
 async function answer(commit: Commit, call: Call): Promise<Issued> {
+  const { context, idempotency } = call;
   const numbered = commit.invoices.get(call);
   if (numbered) {
+    const { invoice, event } = numbered;
     return {
-      invoice: { ...numbered.invoice, events: [numbered.event] },
+      invoice: { ...invoice, events: [event], buyerUrl: buyerUrl(context, invoice.id) },
       hasAllowances: false,
       replayed: false,
     };
   }
-  const { context, idempotency } = call;
   const first = commit.records.get(recordName(idempotency));
   if (!first) return blameClockFirst(context, commit.refusals.get(call));
   await checkRepeat(context.store, first, idempotency);
-  return { ...(await readInvoice(context.store, first.invoiceId)), replayed: true };
+  return { ...(await readInvoice(context, first.invoiceId)), replayed: true };
 }
 
 function createSalesQueue(seller: Context): SalesQueue {
@@ -81,8 +84,15 @@ export async function issueInvoice(context: Context, command: IssueCommand): Pro
   const { sale, backdate, caller, key } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const warnings = [...command.warnings, ...(await verifyCodes(context, sale, idempotency))];
+  if (sale.buyerEmail && !context.settings.mail) warnings.push('mail_not_set_up');
   const queues = salesQueues(context);
   const enqueue = queues.get(context.seller.id) ?? createSalesQueue(context);
   queues.set(context.seller.id, enqueue);
-  return enqueue({ sale, warnings, backdate, idempotency, context });
+  return enqueue({
+    sale: withMemberCarrier(context, sale),
+    warnings,
+    backdate,
+    idempotency,
+    context,
+  });
 }

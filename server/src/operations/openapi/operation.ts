@@ -35,6 +35,7 @@ function repliesOf({ reply, pageOf, file, status, idempotencyKey }: Endpoint): o
   if (file)
     return { 200: { description: 'The file', ...content(new MIMEType(file).essence, BYTES) } };
   const schema = pageOf ? pageSchema(pageOf) : reply && ref(reply);
+  if (status === 202) return { 202: { description: 'Queued', type: 'null' } };
   if (!schema) return { 204: { description: 'Done', type: 'null' } };
   const body = content('application/json', schema);
   if (status !== 201) return { 200: { description: 'Done', ...body } };

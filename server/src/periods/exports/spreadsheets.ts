@@ -35,12 +35,17 @@ function documentColumns(amountsOf: (row: Row) => Amounts): Columns<Row> {
   };
 }
 
+const VOID_CONSENT: Columns<Row> = {
+  '作廢同意方式 Void consent': (row) => asText(row.voidConsent),
+};
+
 const INVOICE_COLUMNS: Columns<ExportedInvoice> = {
   '發票號碼 Invoice number': (row) => row.number,
   ...documentColumns(declaredAmounts),
   '備註 Remark': (row) => asText(row.remark),
   '付款方式 Payment': (row) => paymentCell(row.payment),
   '買方地址 Buyer address': (row) => asText(row.buyerAddress),
+  ...VOID_CONSENT,
 };
 
 const ALLOWANCE_COLUMNS: Columns<ExportedAllowance> = {
@@ -48,6 +53,9 @@ const ALLOWANCE_COLUMNS: Columns<ExportedAllowance> = {
   '發票號碼 Invoice number': (row) => row.invoiceNumber,
   '發票日期 Invoice date': (row) => taiwanDate(row.invoiceIssuedAt),
   ...documentColumns((row) => row),
+  '折讓原因 Reason': (row) => asText(row.reason),
+  '買方同意方式 Consent': (row) => asText(row.consent),
+  ...VOID_CONSENT,
 };
 
 export async function* invoicesCsv(store: Tables, scope: Scope): AsyncIterable<string> {

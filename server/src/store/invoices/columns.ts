@@ -8,10 +8,11 @@ export const HEAD_COLUMNS = [
   'id', 'position', 'number', 'period', 'issuedAt', 'issuedBy', 'idempotencyKey', 'randomCode',
   'sellerId', 'sellerName', 'sellerAddress',
   'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'orderId', 'remark', 'payment',
-  'carrierType', 'carrierCode', 'donationCode', 'printProof', 'printed',
+  'carrierType', 'carrierCode', 'carrierHiddenCode', 'carrierTypeCode', 'memberId', 'donationCode',
+  'printProof', 'printed', 'deliveredByMail',
   'taxType', 'pricesIncludeTax', 'customsClearance', 'zeroTaxReason',
   'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
-  'status', 'voidReason', 'voidedAt', 'warnings',
+  'status', 'voidReason', 'voidConsent', 'voidedAt', 'warnings',
   'transmission', 'voidTransmission', 'rejectCode', 'rejectReason',
 ] as const;
 

@@ -11,7 +11,7 @@ export type InvoiceScope = { period: string } | { days: Days; positions: [number
 
 // prettier-ignore
 const INVOICE_COLUMNS = [
-  'number', 'issuedAt', 'issuedBy', 'status', 'voidReason', 'transmission', 'voidTransmission',
+  'number', 'issuedAt', 'issuedBy', 'status', 'voidReason', 'voidConsent', 'transmission', 'voidTransmission',
   'type', 'buyerTaxId', 'buyerName', 'buyerAddress', 'orderId', 'remark', 'payment', 'customsClearance',
   'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
 ] as const;

@@ -1,0 +1,25 @@
+import type { Refund } from '../api/allowance';
+import type { Offer } from '../api/offer';
+import { Refusal } from '../refusal';
+import { HOUR, later, type Instant } from '../time';
+import { priceRefund } from './allowance';
+import { afterRefund, type Balance } from './refundable';
+
+export const OFFER_HOURS = 72;
+
+export const offerExpiresAt = (offeredAt: Instant): Date => later(offeredAt, OFFER_HOURS * HOUR);
+
+/** It goes by the time too, since an offer is marked as expired only a moment after it has. */
+export const isWaiting = (
+  { state, expiresAt }: Pick<Offer, 'state' | 'expiresAt'>,
+  now: Instant,
+): boolean => state === 'waiting' && new Date(now) < new Date(expiresAt);
+
+/** The offer's lines, with the tax that is due on them by now. */
+export function agreedRefund(balance: Balance, offer: Refund): Refund {
+  // Its amount was reserved, but not while a clock that was ahead made it look expired.
+  if (afterRefund(balance, offer).lines.some(({ remaining }) => remaining < 0)) {
+    throw new Refusal('allowance_exceeds_remaining', 'Its lines have been refunded since.');
+  }
+  return priceRefund(balance, offer.items);
+}

@@ -1,0 +1,67 @@
+import type { PageQuery } from './page';
+
+/**
+ * How a prize is collected. `proof`: with an original that the seller prints and posts.
+ * `paper`: with the proof that the buyer already has. `carrier`: through the buyer's own carrier.
+ * `paid`: it has gone to the buyer's account. `donated`: by the charity. `voided`: not at all.
+ * `unknown`: this server did not issue the number.
+ */
+export type Claim = 'proof' | 'paper' | 'carrier' | 'paid' | 'donated' | 'voided' | 'unknown';
+
+export interface PostalAddress {
+  recipient: string;
+  address: string;
+  phone?: string | null;
+}
+
+export interface Winner {
+  /** Null if this server did not issue the number. */
+  invoiceId: string | null;
+  number: string;
+  period: string;
+  prizeAmount: number;
+  claim: Claim;
+  /** The first and the last day on which the prize can be collected. */
+  claimFrom: string;
+  claimUntil: string;
+  buyerEmail: string | null;
+  memberId: string | null;
+  orderId: string | null;
+  /** Whether the seller has yet to tell the winner. */
+  needsNotice: boolean;
+  notifiedAt: string | null;
+  /** Whether the seller has yet to print the original. */
+  needsProof: boolean;
+  printedAt: string | null;
+  postTo: PostalAddress | null;
+  postedAt: string | null;
+}
+
+/** `unknown`: numbers that this server did not issue, which the list leaves out otherwise. */
+export const WINNER_TASKS = ['notify', 'print', 'post', 'unknown'] as const;
+export type WinnerTask = (typeof WINNER_TASKS)[number];
+
+export interface WinnerQuery extends PageQuery {
+  period?: string;
+  task?: WinnerTask;
+}
+
+/** Where a period's lottery stands. */
+export interface Draw {
+  period: string;
+  drawnOn: string;
+  /** By when the winners must have been told. */
+  noticeDueAt: string;
+  /** When the first list came, or an administrator said that nobody has won. */
+  listedAt: string | null;
+  winners: number;
+  prizeAmount: number;
+  tasks: Record<WinnerTask, number>;
+}
+
+export interface WinnerImport {
+  periods: string[];
+  added: number;
+  /** Those that an earlier list had named. */
+  repeated: number;
+}

@@ -1,0 +1,3 @@
+import type { AlertCheck } from './check';
+
+export const mailAlerts: AlertCheck = async () => [];

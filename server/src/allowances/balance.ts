@@ -1,0 +1,31 @@
+import { priceRefund, refundFrom } from '@einvoice/core/allowances/allowance';
+import { isWaiting } from '@einvoice/core/allowances/offer';
+import { afterRefund, openingBalance, type Balance } from '@einvoice/core/allowances/refundable';
+import type { AllowanceRequest, Refund } from '@einvoice/core/api/allowance';
+import type { InvoiceDocument } from '@einvoice/core/api/invoice';
+import type { Transaction } from '../store/store';
+
+/** Taken allowance by allowance, since together they may not fit in memory. */
+export async function readBalance(trx: Transaction, invoice: InvoiceDocument): Promise<Balance> {
+  let balance = openingBalance(invoice);
+  for await (const allowance of trx.allowances.each({ invoiceId: invoice.id, status: 'issued' })) {
+    balance = afterRefund(balance, allowance);
+  }
+  return balance;
+}
+
+/** What waiting offers have reserved cannot be refunded, but only real allowances bear on the tax. */
+export async function checkAndPrice(
+  trx: Transaction,
+  invoice: InvoiceDocument,
+  request: AllowanceRequest,
+  now: Date,
+): Promise<Refund> {
+  const balance = await readBalance(trx, invoice);
+  let unreserved = balance;
+  for await (const offer of trx.offers.each({ invoiceId: invoice.id, state: 'waiting' })) {
+    if (isWaiting(offer, now)) unreserved = afterRefund(unreserved, offer);
+  }
+  const refund = refundFrom(unreserved, request);
+  return unreserved === balance ? refund : priceRefund(balance, refund.items);
+}

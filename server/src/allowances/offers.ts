@@ -1,0 +1,148 @@
+import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
+import { acceptNotes } from '@einvoice/core/allowances/notes';
+import { agreedRefund, isWaiting, offerExpiresAt } from '@einvoice/core/allowances/offer';
+import type { Offer, OfferRequest, OfferState } from '@einvoice/core/api/offer';
+import { refuseObstacle } from '@einvoice/core/invoices/voiding';
+import { Refusal } from '@einvoice/core/refusal';
+import { v7 as uuid } from 'uuid';
+import { forSellerWithId, type Context, type ServerContext } from '../context';
+import { recordEvents } from '../events/history';
+import { once, type Idempotency } from '../idempotency/once';
+import type { OfferHead, OfferRow } from '../store/offers';
+import type { Transaction } from '../store/store';
+import { issueAllowance } from './allowances';
+import { checkAndPrice, readBalance } from './balance';
+
+export const toOffer = (row: OfferRow): Offer => ({
+  id: row.id,
+  invoiceId: row.invoiceId,
+  invoiceNumber: row.invoiceNumber,
+  state: row.state,
+  reason: row.reason,
+  offeredAt: row.offeredAt,
+  offeredBy: row.offeredBy,
+  expiresAt: row.expiresAt,
+  closedAt: row.closedAt,
+  items: row.items,
+  taxableAmount: row.taxableAmount,
+  zeroRatedAmount: row.zeroRatedAmount,
+  exemptAmount: row.exemptAmount,
+  salesAmount: row.salesAmount,
+  taxAmount: row.taxAmount,
+  totalAmount: row.totalAmount,
+});
+
+export async function offerAllowance(
+  context: Context,
+  invoiceId: string,
+  request: OfferRequest,
+  idempotency: Idempotency,
+): Promise<{ offer: Offer; replayed: boolean }> {
+  if (!context.settings.publicUrl) {
+    throw new Refusal('setting_missing', 'Without PUBLIC_URL, the buyer has no page to agree on.');
+  }
+  const { reason } = acceptNotes(request);
+  return context.store.transaction(async (trx) => {
+    await trx.invoices.lock(invoiceId);
+    const invoice = await trx.invoices.get(invoiceId);
+    const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
+      refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
+      const id = uuid();
+      const at = context.clock().toISOString();
+      const by = idempotency.caller;
+      await trx.offers.add({
+        ...(await checkAndPrice(trx, invoice, request, context.clock())),
+        id,
+        invoiceId: invoice.id,
+        invoiceNumber: invoice.number,
+        state: 'waiting',
+        reason,
+        offeredAt: at,
+        offeredBy: by,
+        expiresAt: offerExpiresAt(at).toISOString(),
+      });
+      await recordEvents(context, trx, [
+        {
+          invoiceId: invoice.id,
+          allowanceId: id,
+          at,
+          subject: 'offer',
+          to: 'waiting',
+          note: reason,
+          by,
+        },
+      ]);
+      return id;
+    });
+    return { offer: toOffer(await trx.offers.get(resultId)), replayed };
+  });
+}
+
+async function lockOffer(trx: Transaction, id: string): Promise<OfferHead> {
+  await trx.invoices.lock((await trx.offers.getHead(id)).invoiceId);
+  return trx.offers.getHead(id);
+}
+
+async function close(
+  context: Context,
+  trx: Transaction,
+  { id, invoiceId }: OfferHead,
+  to: OfferState,
+  by: string | null = null,
+): Promise<void> {
+  const at = context.clock().toISOString();
+  await trx.offers.close(id, to, at);
+  await recordEvents(context, trx, [
+    { invoiceId, allowanceId: id, at, subject: 'offer', from: 'waiting', to, by },
+  ]);
+}
+
+/** False if it has had this very answer already, as after a double tap. */
+async function answer(
+  context: Context,
+  trx: Transaction,
+  id: string,
+  to: OfferState,
+  by?: string,
+): Promise<boolean> {
+  const offer = await lockOffer(trx, id);
+  if (offer.state === to) return false;
+  if (!isWaiting(offer, context.clock())) {
+    const state = offer.state === 'waiting' ? 'expired' : offer.state;
+    throw new Refusal('offer_closed', `This offer no longer waits: its state is "${state}".`);
+  }
+  await close(context, trx, offer, to, by);
+  return true;
+}
+
+export const withdrawOffer = (context: Context, id: string, by: string): Promise<unknown> =>
+  context.store.transaction((trx) => answer(context, trx, id, 'withdrawn', by));
+
+export const declineOffer = (context: Context, id: string): Promise<unknown> =>
+  context.store.transaction((trx) => answer(context, trx, id, 'declined'));
+
+/** Only now does the allowance come to be. `consent` says how the buyer agreed. */
+export const agreeToOffer = (context: Context, id: string, consent: string): Promise<void> =>
+  context.store.transaction(async (trx) => {
+    if (!(await answer(context, trx, id, 'agreed'))) return;
+    const offer = await trx.offers.get(id);
+    const invoice = await trx.invoices.get(offer.invoiceId);
+    refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
+    await issueAllowance(context, trx, invoice, {
+      ...agreedRefund(await readBalance(trx, invoice), offer),
+      id: offer.id,
+      issuedBy: offer.offeredBy,
+      reason: offer.reason,
+      consent,
+    });
+  });
+
+export async function expireOffers(server: ServerContext): Promise<void> {
+  for (const { id, sellerId } of await server.store.allSellers.offers.overdue(server.clock())) {
+    const context = await forSellerWithId(server, sellerId);
+    await context.store.transaction(async (trx) => {
+      const offer = await lockOffer(trx, id);
+      if (offer.state === 'waiting') await close(context, trx, offer, 'expired');
+    });
+  }
+}

@@ -1,0 +1,35 @@
+import { createHmac } from 'node:crypto';
+import type { Sale } from '@einvoice/core/api/invoice';
+import { splitEmails } from '@einvoice/core/invoices/buyer';
+import type { Context } from '../context';
+
+export type Member = Pick<Sale, 'memberId' | 'buyerEmail'>;
+
+const CARRIER_ID_LENGTH = 24;
+
+/**
+ * The platform knows a member by this for good, so how it is made must never change. It is derived and
+ * not stored, so that a member who is newer than a restored backup keeps theirs too.
+ */
+export function carrierIdOf(
+  { secrets, seller }: Context,
+  { memberId, buyerEmail }: Member,
+): string {
+  const identity = memberId
+    ? ['id', memberId]
+    : ['email', splitEmails(buyerEmail)[0]?.toLowerCase()];
+  return createHmac('sha256', secrets.carrierKey)
+    .update(JSON.stringify([seller.taxId, ...identity]))
+    .digest('hex')
+    .slice(0, CARRIER_ID_LENGTH)
+    .toUpperCase();
+}
+
+export const withMemberCarrier = (context: Context, sale: Sale): Sale =>
+  sale.carrierType === 'member'
+    ? {
+        ...sale,
+        carrierCode: carrierIdOf(context, sale),
+        carrierTypeCode: context.settings.memberCarrierType,
+      }
+    : sale;

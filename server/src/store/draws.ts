@@ -1,0 +1,5 @@
+import { SellerTable } from './table';
+
+export class Draws extends SellerTable<'draws'> {
+  protected readonly name = 'draws';
+}

@@ -1,0 +1,5 @@
+import { SellerTable } from './table';
+
+export class MailRefusals extends SellerTable<'mailRefusals'> {
+  protected readonly name = 'mailRefusals';
+}
