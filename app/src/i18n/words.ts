@@ -1,8 +1,14 @@
+import { CARRIERS } from '@einvoice/core/invoices/carrier';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { messageNames } from '@einvoice/core/transmission/message-kinds';
-import { defineTexts, useTexts } from './texts';
+import { defineTexts, useTexts, type Language } from './texts';
 
 const MONTH_PAIRS = ['Jan–Feb', 'Mar–Apr', 'May–Jun', 'Jul–Aug', 'Sep–Oct', 'Nov–Dec'];
+
+const carrierNames = (language: Language) =>
+  Object.fromEntries(
+    Object.entries(CARRIERS).map(([type, { name }]) => [type, name[language]]),
+  ) as Record<keyof typeof CARRIERS, string>;
 
 const words = defineTexts({
   en: {
@@ -31,6 +37,7 @@ const words = defineTexts({
       Transmission: 'Transmission',
       Alerts: 'Alerts',
       Allowances: 'Allowances',
+      Winners: 'Winners',
       Tracks: 'Tracks',
       Period: 'Period',
       Settings: 'Settings',
@@ -49,12 +56,7 @@ const words = defineTexts({
     messageType: messageNames('en'),
     invoiceType: { B2C: 'B2C', B2B: 'B2B' },
     taxType: { taxable: 'Taxable', zero: 'Zero-rated', exempt: 'Exempt', mixed: 'Mixed' },
-    carrier: {
-      none: 'No carrier',
-      mobile: 'Mobile barcode',
-      citizen: 'Citizen certificate',
-      donation: 'Donation',
-    },
+    carrier: { none: 'No carrier', donation: 'Donation', ...carrierNames('en') },
     role: { readonly: 'Read only', cashier: 'Cashier', admin: 'Administrator' },
   },
   zh: {
@@ -82,6 +84,7 @@ const words = defineTexts({
       Transmission: '上傳狀態',
       Alerts: '提醒',
       Allowances: '折讓',
+      Winners: '中獎發票',
       Tracks: '字軌',
       Period: '期別報表',
       Settings: '設定',
@@ -100,7 +103,7 @@ const words = defineTexts({
     messageType: messageNames('zh'),
     invoiceType: { B2C: '一般消費者', B2B: '打統編' },
     taxType: { taxable: '應稅', zero: '零稅率', exempt: '免稅', mixed: '混合稅率' },
-    carrier: { none: '無載具', mobile: '手機條碼', citizen: '自然人憑證', donation: '捐贈' },
+    carrier: { none: '無載具', donation: '捐贈', ...carrierNames('zh') },
     role: { readonly: '僅供查詢', cashier: '收銀員', admin: '管理員' },
   },
 });

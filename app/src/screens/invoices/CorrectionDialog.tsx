@@ -35,7 +35,7 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
     if (kind === 'annul') return t.annulQueued;
     if (transmission === 'withdrawn') return t.withdrawn;
     // While Turnkey's folder is away, the server cannot tell yet which of the two it will be.
-    return voidTransmission ? t.voidQueued : t.events.invoice.voided;
+    return voidTransmission ? t.voidQueued : t.voided;
   }
 
   const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', (corrected) => {

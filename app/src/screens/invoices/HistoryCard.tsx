@@ -1,25 +1,23 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
-import type { MessageState } from '@einvoice/core/api/message';
+import type { MessageState, MessageType } from '@einvoice/core/api/message';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { Card, FieldNote, Figure, formatDateTime, Row, Stack, Text } from '../../ui';
-import { detailTexts } from './detail-texts';
+import { historyTexts } from './history-texts';
 
 export function HistoryCard({ events }: { events: StatusEvent[] }): ReactNode {
-  const t = useTexts(detailTexts);
+  const t = useTexts(historyTexts);
   const words = useWords();
+  const steps: Record<string, Record<string, string>> = t.events;
 
   function describe({ subject, to, allowanceId }: StatusEvent): string {
     if (subject === 'print' && allowanceId && to !== 'cancelled') return t.allowancePrinted;
-    if (subject === 'invoice' || subject === 'allowance' || subject === 'print') {
-      const steps: Record<string, string> = t.events[subject];
-      return steps[to] ?? to;
-    }
-    return `${words.messageType[subject]} → ${words.state[to as MessageState]}`;
+    if (steps[subject]) return steps[subject][to] ?? to;
+    return `${words.messageType[subject as MessageType]} → ${words.state[to as MessageState]}`;
   }
 
   return (
-    <Card title={t.history}>
+    <Card title={t.title}>
       <Stack role="list">
         {events.map((event, index) => (
           <Stack key={index} role="listitem" gap="none">
@@ -30,6 +28,7 @@ export function HistoryCard({ events }: { events: StatusEvent[] }): ReactNode {
               </Figure>
             </Row>
             <FieldNote hint={[event.by, event.note].filter(Boolean).join(' · ')} />
+            <FieldNote hint={event.consent && t.consent(event.consent)} />
           </Stack>
         ))}
       </Stack>

@@ -25,6 +25,7 @@ export const detailTexts = defineTexts({
         'The code could not be checked with the platform. Compare it with the buyer’s.',
       order_already_invoiced:
         'This order already had an invoice. If it is the same sale, void one of them.',
+      mail_not_set_up: 'The buyer was not mailed, because the server had no mail set up.',
     },
     voidReason: 'Void reason',
     transmission: 'Transmission',
@@ -45,17 +46,6 @@ export const detailTexts = defineTexts({
     allowances: 'Allowances',
     refund: 'Give allowance',
     issueAgain: 'Issue again',
-    history: 'History',
-    events: {
-      invoice: {
-        issued: 'Invoice created',
-        voided: 'Invoice voided',
-        annulled: 'Invoice annulled',
-      },
-      allowance: { issued: 'Allowance given', voided: 'Allowance voided' },
-      print: { original: 'Original printed', reprint: 'Reprinted', cancelled: 'Print cancelled' },
-    },
-    allowancePrinted: 'Allowance slip printed',
     corrections: { void: 'Void', reissue: 'Void and reissue', annul: 'Annul and reissue' },
     consequences: {
       void: 'The sale is cancelled for good, and its number is not used again.',
@@ -69,6 +59,7 @@ export const detailTexts = defineTexts({
     reissueReason: 'Details changed',
     takePaperBack: 'Take the paper proof back from the buyer.',
     withdrawn: 'Withdrawn before upload',
+    voided: 'Invoice voided',
     voidQueued: 'Void notice queued',
     annulQueued: 'Annulment queued',
   },
@@ -94,6 +85,7 @@ export const detailTexts = defineTexts({
       proof_required: '沒有載具也沒有捐贈，這張發票必須列印。',
       carrier_unverified: '無法向財政部平台驗證這個號碼，請與客人核對。',
       order_already_invoiced: '這個訂單編號先前已開過發票。若是同一筆交易，請作廢其中一張。',
+      mail_not_set_up: '開立時伺服器尚未設定郵件，所以沒有寄通知信給買方。',
     },
     voidReason: '作廢原因',
     transmission: '上傳狀態',
@@ -113,13 +105,6 @@ export const detailTexts = defineTexts({
     allowances: '折讓',
     refund: '開立折讓',
     issueAgain: '再開一張',
-    history: '異動紀錄',
-    events: {
-      invoice: { issued: '發票開立', voided: '發票作廢', annulled: '發票註銷' },
-      allowance: { issued: '折讓開立', voided: '折讓作廢' },
-      print: { original: '列印正本', reprint: '補印', cancelled: '取消列印' },
-    },
-    allowancePrinted: '列印折讓單',
     corrections: { void: '作廢', reissue: '作廢重開', annul: '註銷重開' },
     consequences: {
       void: '作廢後無法復原，這個號碼也不會再使用。',
@@ -131,6 +116,7 @@ export const detailTexts = defineTexts({
     reissueReason: '資料有誤，作廢重開',
     takePaperBack: '請向客人收回紙本證明聯。',
     withdrawn: '已在上傳前撤回',
+    voided: '發票已作廢',
     voidQueued: '作廢通知已排入上傳',
     annulQueued: '註銷已排入上傳',
   },

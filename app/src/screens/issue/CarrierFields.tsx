@@ -2,9 +2,9 @@ import type { CarrierType } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScanButton } from '../../components/ScanButton';
-import { useTexts } from '../../i18n';
+import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { optionsOf, Segmented, SwitchRow } from '../../ui';
+import { Segmented, SwitchRow } from '../../ui';
 import type { Draft } from './draft';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
 import { SaleField } from './fields';
@@ -15,6 +15,7 @@ import { texts } from './texts';
 export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
+  const words = useWords();
   const form = useSaleForm();
   const rules = useSaleRules();
   const [type, carrierType, printProof] = useWatch<Draft, ['type', 'carrierType', 'printProof']>({
@@ -34,6 +35,10 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
     onSubmitEditing: onDone,
   };
 
+  // A word to a line, so that the choices stand side by side on a phone.
+  const nameOf = (choice: CarrierType): string =>
+    choice === 'none' ? t.noCarrier : words.carrier[choice].replace(' ', '\n');
+
   function choose(choice: CarrierType): void {
     setChosenByHand(choice);
     applyEdit(form, chooseCarrier(form.getValues(), choice, rules));
@@ -49,7 +54,7 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
       {(carriers.length > 1 || !onPaper) && (
         <Segmented
           label={t.carrier}
-          options={optionsOf(carriers, t.carriers)}
+          options={carriers.map((value) => ({ value, label: nameOf(value) }))}
           value={carrierType}
           onChange={choose}
         />

@@ -17,7 +17,8 @@ export function useCarrierNotes(): CarrierNotes {
   const words = useWords();
   return {
     notForBusiness(kind) {
-      const allowable = carriersFor('B2B', { carrierCombinations: true }).includes(kind);
+      const allOn = { carrierCombinations: true, memberCarrier: true };
+      const allowable = carriersFor('B2B', allOn).includes(kind);
       const hint = allowable ? t.needsCombinations : undefined;
       showNote({ text: t.notForBusiness(words.carrier[kind]), hint });
     },

@@ -15,8 +15,11 @@ const allows = (field: string, choices: Omit<InvoiceRequest, 'items'>, rules: Sa
     (error) => error.field === field && error.code === 'not_allowed',
   );
 
+/** A card is never among them, since only a POS can read its hidden ID. */
 export const carriersFor = (type: InvoiceType, rules: SaleRules): CarrierType[] =>
-  CARRIER_TYPES.filter((carrierType) => allows('carrierType', { type, carrierType }, rules));
+  CARRIER_TYPES.filter(
+    (carrierType) => carrierType !== 'card' && allows('carrierType', { type, carrierType }, rules),
+  );
 
 export const mayAlsoDonate = (
   { type, carrierType }: Pick<Draft, 'type' | 'carrierType'>,
