@@ -1,10 +1,11 @@
+import type { Features } from '@einvoice/core/api/health';
 import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
 /** The counter's work, what needs watching, the lists that speed up a sale, and the occasional. */
 const SECTIONS = [
   ['Invoices', 'Issue', 'DayClose', 'Allowances'],
-  ['Transmission', 'Alerts'],
+  ['Transmission', 'Alerts', 'Winners'],
   ['Products', 'Customers'],
   ['Tracks', 'Period', 'Settings', 'More'],
 ] as const;
@@ -21,6 +22,10 @@ const IN_MENU: Record<Layout, string[]> = {
 
 export const isDestination = (route: string, layout: Layout): route is Destination =>
   IN_MENU[layout].includes(route);
+
+/** Only a shop with a member carrier has winners to look after. */
+export const isOffered = (to: Destination, { memberCarrier }: Features): boolean =>
+  to !== 'Winners' || memberCarrier;
 
 export const sectionsWith = (wanted: (to: Destination) => boolean): Destination[][] =>
   SECTIONS.map((section) => section.filter(wanted)).filter((section) => section.length > 0);

@@ -4,6 +4,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gift from 'lucide-react-native/icons/gift';
 import Hash from 'lucide-react-native/icons/hash';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
@@ -19,6 +20,7 @@ export const DESTINATION_ICONS: Record<Destination, Glyph> = {
   DayClose: Calculator,
   Transmission: CloudUpload,
   Alerts: Bell,
+  Winners: Gift,
   Allowances: Undo,
   Products: Tag,
   Customers: Building,

@@ -1,6 +1,7 @@
 import type { InvoiceQuery } from '@einvoice/core/api/invoice';
 import type { MessageQuery } from '@einvoice/core/api/message';
 import type { PageQuery } from '@einvoice/core/api/page';
+import type { WinnerQuery } from '@einvoice/core/api/winner';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -35,6 +36,7 @@ export type Routes = {
   Messages: Omit<MessageQuery, keyof PageQuery> | undefined;
   Reconciliation: undefined;
   Alerts: undefined;
+  Winners: Omit<WinnerQuery, keyof PageQuery> | undefined;
   Tracks: undefined;
   AddTrack: undefined;
   Period: { period?: string } | undefined;

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   destinationOf,
   isDestination,
+  isOffered,
   sectionsWith,
   type Destination,
 } from '../navigation/destinations';
@@ -16,7 +17,10 @@ export function Menu({ route }: { route: RouteName }): ReactNode {
   const colors = useColors();
   const layout = useLayout();
   const canIssue = useCan('cashier');
-  const sections = sectionsWith((to) => isDestination(to, layout) && (to !== 'Issue' || canIssue));
+  const { features } = useHealth();
+  const sections = sectionsWith(
+    (to) => isDestination(to, layout) && isOffered(to, features) && (to !== 'Issue' || canIssue),
+  );
   const item = (to: Destination): ReactNode => (
     <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />
   );

@@ -62,6 +62,7 @@ const shopScreens = (
     {screen('Messages', () => import('../screens/transmission/MessagesScreen'))}
     {screen('Reconciliation', () => import('../screens/transmission/ReconciliationScreen'))}
     {screen('Alerts', () => import('../screens/alerts/AlertsScreen'))}
+    {screen('Winners', () => import('../screens/winners/WinnersScreen'))}
     {screen('Tracks', () => import('../screens/tracks/TracksScreen'))}
     {screen('AddTrack', () => import('../screens/tracks/AddTrackScreen'))}
     {screen('Period', () => import('../screens/period/PeriodScreen'))}

@@ -8,7 +8,10 @@ const isTrue = (text: string): boolean => text === 'true';
 const screens = {
   Welcome: 'welcome',
   Connection: 'connect',
-  Invoices: { path: '', parse: { awaitingPrint: isTrue, minAmount: Number, maxAmount: Number } },
+  Invoices: {
+    path: '',
+    parse: { awaitingPrint: isTrue, mailRefused: isTrue, minAmount: Number, maxAmount: Number },
+  },
   Invoice: { path: 'invoices/:id', parse: { issued: isTrue } },
   Issue: 'issue',
   Proof: 'invoices/:id/proof',
@@ -29,6 +32,7 @@ const screens = {
   Messages: { path: 'transmission/messages', parse: { oldestFirst: isTrue } },
   Reconciliation: 'transmission/days',
   Alerts: 'alerts',
+  Winners: 'winners/:period?',
   Tracks: 'tracks',
   AddTrack: 'tracks/new',
   Period: 'periods/:period?',

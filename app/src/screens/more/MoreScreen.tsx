@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { defineTexts, useTexts, useWords } from '../../i18n';
-import { isDestination, sectionsWith, type Destination } from '../../navigation/destinations';
+import {
+  isDestination,
+  isOffered,
+  sectionsWith,
+  type Destination,
+} from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
@@ -10,6 +15,7 @@ import { Card, Figure, ListRow, Stack, Text, useLayout } from '../../ui';
 const texts = defineTexts({
   en: {
     DayClose: 'A day’s takings, for counting the drawer',
+    Winners: 'Lottery winners to tell, and proofs to post',
     Products: 'The menu and its prices',
     Customers: 'Business buyers and their details',
     Allowances: 'Refunds on issued invoices',
@@ -19,6 +25,7 @@ const texts = defineTexts({
   },
   zh: {
     DayClose: '每日營業額，結帳點鈔用',
+    Winners: '通知中獎人、寄送證明聯',
     Products: '商品清單與售價',
     Customers: '打統編的買方資料',
     Allowances: '退貨與折讓紀錄',
@@ -31,7 +38,7 @@ const texts = defineTexts({
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const details: Partial<Record<Destination, string>> = useTexts(texts);
   const words = useWords();
-  const { sellerName, sellerTaxId } = useHealth();
+  const { sellerName, sellerTaxId, features } = useHealth();
   // A sidebar leaves nothing out, but a tablet may be turned on its side while this is open.
   const layout = useLayout() === 'phone' ? 'phone' : 'tablet';
   return (
@@ -42,20 +49,22 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           <Figure color="faded">{sellerTaxId}</Figure>
         </Stack>
       </Card>
-      {sectionsWith((to) => !isDestination(to, layout)).map((section) => (
-        <Card key={section[0]} rows>
-          {section.map((to) => (
-            <ListRow
-              key={to}
-              chevron
-              icon={DESTINATION_ICONS[to]}
-              title={words.destination[to]}
-              detail={details[to]}
-              onPress={() => navigation.navigate(to)}
-            />
-          ))}
-        </Card>
-      ))}
+      {sectionsWith((to) => !isDestination(to, layout) && isOffered(to, features)).map(
+        (section) => (
+          <Card key={section[0]} rows>
+            {section.map((to) => (
+              <ListRow
+                key={to}
+                chevron
+                icon={DESTINATION_ICONS[to]}
+                title={words.destination[to]}
+                detail={details[to]}
+                onPress={() => navigation.navigate(to)}
+              />
+            ))}
+          </Card>
+        ),
+      )}
     </Screen>
   );
 }
