@@ -60,6 +60,8 @@ services:
     ports: ['80:80', '443:443']
     environment:
       SITE_ADDRESS: ${SITE_ADDRESS:?Set SITE_ADDRESS in .env}
+      BUYER_ADDRESS: ${BUYER_ADDRESS:-}
+      SHOP_NETWORKS: ${SHOP_NETWORKS:-private_ranges}
       SERVER_ADDRESS: server:3000
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro

@@ -12,10 +12,12 @@ export const hasCaddy = findProgram('caddy') !== undefined;
 export interface CaddyOptions {
   /** How long Caddy waits for a server that is away, such as `1s`, in place of our Caddyfile's. */
   patience?: string;
+  /** More of the Caddyfile's variables. */
+  variables?: Record<string, string>;
 }
 
 /** Our Caddyfile, as for a shop with no domain name, but kept to loopback and to Caddy's own authority. */
-export async function startCaddy(serverPort: string, { patience }: CaddyOptions = {}) {
+export async function startCaddy(serverPort: string, { patience, variables }: CaddyOptions = {}) {
   const home = scratchFolder();
   const port = await freePort();
   const confined = `{
@@ -31,9 +33,10 @@ export async function startCaddy(serverPort: string, { patience }: CaddyOptions 
   const addresses = { SITE_ADDRESS: '127.0.0.1', SERVER_ADDRESS: `127.0.0.1:${serverPort}` };
   const caddy = launch('caddy', ['run'], {
     cwd: home,
-    env: { PATH: process.env.PATH, HOME: home, ...addresses },
+    env: { PATH: process.env.PATH, HOME: home, ...addresses, ...variables },
   });
-  await expect.poll(() => caddy.output).toContain('certificate obtained successfully');
+  const certificates = () => caddy.output.match(/certificate obtained successfully/g) ?? [];
+  await expect.poll(certificates).toHaveLength(variables?.BUYER_ADDRESS ? 2 : 1);
 
   const authority = join(home, '.local/share/caddy/pki/authorities/local');
   const { publicKey } = new X509Certificate(await readFile(join(authority, 'intermediate.crt')));

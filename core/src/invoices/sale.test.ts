@@ -5,11 +5,16 @@ const B2B = { type: 'B2B', buyerTaxId: '04595252' };
 const MOBILE = { carrierType: 'mobile', carrierCode: '/AB+C.-1' };
 const CITIZEN = { carrierType: 'citizen', carrierCode: 'AB12345678901234' };
 const DONATED = { carrierType: 'donation', donationCode: '025' };
+const MEMBER = { carrierType: 'member', buyerEmail: 'a@example.com' };
+const CARD = { carrierTypeCode: '1K0001', carrierCode: '1234', carrierHiddenCode: 'aB+/=' };
 
 const line = (rest = {}) => ({ description: '茶', quantity: 1, unitPrice: 100, ...rest });
 const lines = (...items) => ({ items: items.map(line) });
 const preview = (request, carrierCombinations = false) =>
-  previewSale({ type: 'B2C', items: [line()], ...request }, { carrierCombinations });
+  previewSale(
+    { type: 'B2C', items: [line()], ...request },
+    { carrierCombinations, memberCarrier: true },
+  );
 const faults = (...request) =>
   preview(...request).errors.map(({ field, code }) => `${field} ${code}`);
 
@@ -28,6 +33,17 @@ test.each([
   ['printProof not_allowed', { ...MOBILE, printProof: true }],
   ['printProof not_allowed', { ...DONATED, printProof: true }],
   ['carrierType not_allowed', { ...B2B, ...MOBILE }],
+  ['buyerEmail required', { carrierType: 'member', memberId: ' ' }],
+  ['carrierCode not_allowed', { ...MEMBER, carrierCode: '/ABC+123' }],
+  ['donationCode not_allowed', { ...MEMBER, donationCode: '025' }],
+  ['carrierType not_allowed', { ...B2B, ...MEMBER }],
+  ['printProof not_allowed', { ...MEMBER, printProof: true }],
+  ['memberId not_allowed', { ...MOBILE, memberId: '7' }],
+  ['carrierHiddenCode required', { ...CARD, carrierHiddenCode: '' }],
+  ['carrierCode too_long', { ...CARD, carrierCode: '1'.repeat(401) }],
+  ['carrierTypeCode invalid_format', { ...CARD, carrierTypeCode: '1K001' }],
+  ['carrierTypeCode not_allowed', { ...CARD, carrierTypeCode: '3j0002' }],
+  ['carrierTypeCode not_allowed', { ...CARD, carrierTypeCode: '5G0001' }],
   ['items required', lines()],
   ['items.0.description required', lines({ description: '\u3000' })],
   ['items.1.description too_long', lines({}, { description: '茶'.repeat(257) })],
@@ -85,10 +101,13 @@ test('an invoice with no carrier and no donation is printed, whatever the caller
   expect(preview(CITIZEN)).toMatchObject({ sale: { printProof: false }, errors: [] });
 });
 
-test('carrier combinations allow only what the go-live test has', () => {
+test('carrier combinations allow only what the platform is known to take', () => {
   expect(faults({ ...MOBILE, donationCode: '025' }, true)).toEqual([]);
   expect(faults({ ...CITIZEN, donationCode: '025' }, true)).toEqual([]);
   expect(faults({ ...B2B, ...MOBILE, printProof: true }, true)).toEqual([]);
+  expect(faults({ ...MEMBER, donationCode: '025' }, true)).toEqual([]);
+  expect(faults({ ...B2B, ...MEMBER }, true)).toEqual([]);
+  expect(faults({ ...B2B, ...MEMBER, printProof: true }, true)).toEqual(['printProof not_allowed']);
   expect(faults({ ...B2B, ...CITIZEN }, true)).toEqual(['carrierType not_allowed']);
   expect(faults({ ...B2B, ...MOBILE, donationCode: '025' }, true)).toEqual([
     'donationCode not_allowed',
