@@ -1,5 +1,6 @@
-import type { InvoiceRequest, Sale } from '../api/invoice';
-import type { FieldErrors } from '../field-errors';
+import type { InvoiceRequest, InvoiceType, MailRequest, Sale } from '../api/invoice';
+import { FieldErrors } from '../field-errors';
+import { invalidField } from '../refusal';
 import { hasTaxIdShape, isTaxId } from '../tax-id';
 import { tidyCode } from '../text';
 
@@ -30,13 +31,40 @@ export function readBuyer(
     errors.add('buyerName', 'invalid_format', 'The platform refuses a name of zeros only.');
   }
 
-  const emails = splitEmails(request.buyerEmail);
+  const buyerEmail = readEmails('buyerEmail', request.buyerEmail, request.type, errors);
+  const buyerAddress = errors.optionalText('buyerAddress', request.buyerAddress, 100);
+  return { buyerTaxId, buyerName, buyerEmail, buyerAddress };
+}
+
+/** The invoice's `buyerEmail` from now on, or a refusal. */
+export function acceptMailRequest(
+  invoice: Pick<Sale, 'type' | 'buyerEmail'>,
+  { to }: MailRequest,
+): string {
+  const errors = new FieldErrors();
+  const buyerEmail = readEmails('to', to, invoice.type, errors) ?? invoice.buyerEmail;
+  errors.refuseAny();
+  if (buyerEmail) return buyerEmail;
+  throw invalidField('to', 'required', 'Is required, since the invoice has no e-mail address.');
+}
+
+/** For the history, which alone keeps an address that was replaced. */
+export const mailRequestNote = (before: string | null, after: string): string =>
+  before && before !== after ? `${before} → ${after}` : after;
+
+function readEmails(
+  field: string,
+  text: string | null | undefined,
+  type: InvoiceType,
+  errors: FieldErrors,
+): string | null {
+  const isBusiness = type === 'B2B';
+  const emails = splitEmails(text);
   if (emails.length > (isBusiness ? MAX_EMAILS : 1) || !emails.every((each) => EMAIL.test(each))) {
     const more = isBusiness ? `, or up to ${MAX_EMAILS} with commas between them` : '';
-    errors.add('buyerEmail', 'invalid_format', `Must be one e-mail address${more}.`);
+    errors.add(field, 'invalid_format', `Must be one e-mail address${more}.`);
   }
-  const buyerAddress = errors.optionalText('buyerAddress', request.buyerAddress, 100);
-  return { buyerTaxId, buyerName, buyerEmail: joinEmails(emails) || null, buyerAddress };
+  return joinEmails(emails) || null;
 }
 
 function checkTaxId(taxId: string | null, errors: FieldErrors): void {

@@ -25,7 +25,7 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
   const { period, from, to, orderId, idempotencyKey: key } = query;
   const asked = EXACT_FILTERS.filter((name) => query[name]);
   const exact = Object.fromEntries(asked.map((name) => [name, query[name]]));
-  const filter: InvoiceFilter = { values: [exact] };
+  const filter: InvoiceFilter = { values: [exact], mailRefused: query.mailRefused };
 
   if (query.awaitingPrint)
     filter.values.push({

@@ -32,7 +32,8 @@ const TAKE_AWAITING = /* sql */ `
   with taken as (
     update events set awaits_notices = false
     where awaits_notices and position = any (array(
-      select position from events where awaits_notices order by position limit :limit for update skip locked
+      select position from events where awaits_notices
+      order by subject = 'prize', position limit :limit for update skip locked
     ))
     returning *
   )
@@ -46,7 +47,10 @@ export type AwaitingEvent = EventRow & { hasBuyerEmail: boolean };
 export class AllEvents extends SharedTable<'events'> {
   protected readonly name = 'events';
 
-  /** The oldest that await their notices. They wait no longer once the transaction commits. */
+  /**
+   * The oldest that await their notices, but prizes last, since a whole list comes at once.
+   * They wait no longer once the transaction commits.
+   */
   takeAwaiting(limit: number): Promise<AwaitingEvent[]> {
     return this.sql(TAKE_AWAITING, { limit });
   }

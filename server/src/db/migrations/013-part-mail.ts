@@ -12,4 +12,16 @@ export const mail = /* sql */ `
     refused_at timestamptz not null,
     primary key (invoice_id, address)
   );
+
+  -- Since when the mail server has taken none of a seller's mail.
+  create table mail_delays (
+    seller_id integer primary key,
+    since timestamptz not null,
+    tried_at timestamptz not null,
+    cause text not null
+  );
+
+  -- A long list of winners must not hold up the notices of new sales.
+  drop index events_awaiting_notices;
+  create index events_awaiting_notices on events ((subject = 'prize'), position) where awaits_notices;
 `;

@@ -21,6 +21,7 @@ export interface InvoiceFilter {
   values: Partial<InvoiceRow>[];
   ids?: string[];
   periods?: string[];
+  mailRefused?: boolean;
   /** The least and the greatest total. */
   amounts?: [number, number];
   /** The positions of all that can match, if those are few. */
@@ -72,6 +73,9 @@ const IN_RANGE_IF_FEW = /* sql */ `
 const INVOICES_AMONG =
   'invoices join (select unnest(?::bigint[]) as position order by 1 desc) as few using (position)';
 
+// As an array, or the planner may walk through all the invoices in the hope of an early match.
+const MAIL_REFUSED = 'id = any (array(select invoice_id from mail_refusals))';
+
 function readTerm(q: string): Term {
   const code = tidyNumber(q);
   const [isPart, letters = '', digits = ''] = /^([A-Z]{0,2})(\d{0,8})$/.exec(code) ?? [];
@@ -91,10 +95,11 @@ export class InvoiceSearch extends SellerTable<'invoices'> {
   protected readonly name = 'invoices';
 
   private filtered(filter: InvoiceFilter): Query<InvoiceRow> {
-    const { values, ids, periods, amounts, among, span } = filter;
+    const { values, ids, periods, mailRefused, amounts, among, span } = filter;
     let invoices = values.reduce((query, each) => query.where(each), this.rows());
     if (ids) invoices = invoices.whereIn('id', ids);
     if (periods) invoices = invoices.whereIn('period', periods);
+    if (mailRefused) invoices = invoices.whereRaw(MAIL_REFUSED);
     if (amounts) invoices = invoices.whereBetween('totalAmount', amounts);
     if (among) invoices = invoices.fromRaw(INVOICES_AMONG, [among]);
     if (!span) return invoices;
