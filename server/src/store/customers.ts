@@ -34,6 +34,11 @@ export class Customers extends SellerTable<'customers'> {
     ]).merge();
   }
 
+  /** Leaves a customer alone whose addresses are others by now. */
+  async correctEmails(taxId: string, wrong: string | null, emails: string): Promise<void> {
+    await this.rows().where({ taxId, emails: wrong }).update({ emails });
+  }
+
   async delete(taxId: string): Promise<void> {
     await only(this.rows().where({ taxId }).delete('*'), 'customer');
   }

@@ -1,7 +1,7 @@
 import { SellerTable } from './table';
 
 const REPLACE = /* sql */ `
-  with cleared as (delete from mailed_alerts where seller_id = :sellerId and id <> all (:ids))
+  with cleared as (delete from mailed_alerts where seller_id = :sellerId and id <> all (:kept))
   insert into mailed_alerts (seller_id, id) select :sellerId, unnest(:ids::text[])
   on conflict do nothing returning id
 `;
@@ -10,8 +10,9 @@ const REPLACE = /* sql */ `
 export class MailedAlerts extends SellerTable<'mailedAlerts'> {
   protected readonly name = 'mailedAlerts';
 
-  /** Keeps just these, and gives those of them that are new. */
-  async replace(ids: string[]): Promise<string[]> {
-    return (await this.sql<{ id: string }>(REPLACE, { ids })).map(({ id }) => id);
+  /** Keeps just these and any that are `spared`, and gives those of them that are new. */
+  async replace(ids: string[], spared: string[] = []): Promise<string[]> {
+    const kept = [...ids, ...spared];
+    return (await this.sql<{ id: string }>(REPLACE, { ids, kept })).map(({ id }) => id);
   }
 }

@@ -24,6 +24,7 @@ import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
 import { AllLinkingTokens, LinkingTokens } from './linking-tokens';
 import { LostNumbers } from './lost-numbers';
+import { MailDelays } from './mail-delays';
 import { MailRefusals } from './mail-refusals';
 import { MailedAlerts } from './mailed-alerts';
 import { AllMessages, MessagesInTransit } from './messages/in-transit';
@@ -84,6 +85,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   invoiceTallies: new InvoiceTallies(db, sellerId),
   linkingTokens: new LinkingTokens(db, sellerId),
   lostNumbers: new LostNumbers(db, sellerId),
+  mailDelays: new MailDelays(db, sellerId),
   mailedAlerts: new MailedAlerts(db, sellerId),
   mailRefusals: new MailRefusals(db, sellerId),
   messages: new Messages(db, sellerId),
