@@ -49,5 +49,9 @@ export default defineConfig({
     outDir: '../dist',
     emptyOutDir: true,
     chunkSizeWarningLimit: 900,
+    rolldownOptions: {
+      // Otherwise all that ui/index.ts names is loaded at the start, used or not.
+      treeshake: { moduleSideEffects: [{ test: /app[\\/]src[\\/]ui[\\/]/, sideEffects: false }] },
+    },
   },
 });

@@ -1,7 +1,9 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../ui/Button';
-import { ScanDialog } from './ScanDialog';
+import { onDemand } from './on-demand';
+
+const ScanDialog = onDemand(async () => (await import('./ScanDialog')).ScanDialog, null);
 
 interface ScanButtonProps {
   label: string;
