@@ -1,4 +1,3 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Biometrics } from '../device';
 import { secrets } from './stores';
 
@@ -9,6 +8,9 @@ const RS256 = -257;
 const FLAGS_BYTE = 32;
 const USER_VERIFIED = 0b100;
 const IP_ADDRESS = /^[\d.]+$|^\[/;
+
+// On demand, since the rest of that module would come with it into the app's first load.
+const hex = () => import('@noble/hashes/utils.js');
 
 const random = (): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(32));
 
@@ -26,6 +28,7 @@ export const biometrics: Biometrics = {
   },
 
   async enrol() {
+    const { bytesToHex } = await hex();
     const credential = await answerTo(
       navigator.credentials.create({
         publicKey: {
@@ -48,6 +51,7 @@ export const biometrics: Biometrics = {
   async verify() {
     const id = await secrets.get(CREDENTIAL);
     if (id === null) return false;
+    const { hexToBytes } = await hex();
     const assertion = await answerTo(
       navigator.credentials.get({
         publicKey: {
