@@ -1,6 +1,7 @@
 import { hashSecret } from '@einvoice/server/keys/keys';
 import { startCodeCheck, type CodeCheck } from './code-check';
 import { FrontDoor } from './front-door';
+import { startLinkingPlatform, type LinkingPlatform } from './linking/platform';
 import { startMailSink, type MailSink } from './mail-sink';
 import { createPrinter, type StandInPrinter } from './printer/printer';
 import { createSampleShop } from './sample-shop';
@@ -17,6 +18,7 @@ export interface Playground {
   printer: StandInPrinter;
   mailSink: MailSink;
   codeCheck: CodeCheck;
+  linking: LinkingPlatform;
   /** Starts over with a new shop. The key stays, so that a connected app carries on. */
   reset(): Promise<void>;
   close(): Promise<void>;
@@ -29,9 +31,16 @@ export async function openPlayground(port: number): Promise<Playground> {
   const printer = await createPrinter();
   const mailSink = await startMailSink();
   const codeCheck = await startCodeCheck();
+  const linking = await startLinkingPlatform(url);
 
   async function openShop(): Promise<Shop> {
-    const shop = await createSampleShop({ ...mailSink.env, ...codeCheck.env, ...printer.env });
+    const shop = await createSampleShop({
+      ...mailSink.env,
+      ...codeCheck.env,
+      ...printer.env,
+      ...linking.env,
+      PUBLIC_URL: url,
+    });
     // Only now, or the alerts of the sample shop's past would be mailed too.
     await shop.restart({ ALERT_EMAIL: 'owner@example.com' });
     door.serverUrl = await shop.listen();
@@ -43,6 +52,8 @@ export async function openPlayground(port: number): Promise<Playground> {
     const former = playground.shop;
     door.offline = true;
     codeCheck.mood = 'answering';
+    linking.mood = 'answering';
+    linking.links.clear();
     const shop = await openShop();
     await shop.db('apiKeys').update({ secretHash: hashSecret(former.key) });
     shop.key = former.key;
@@ -61,13 +72,14 @@ export async function openPlayground(port: number): Promise<Playground> {
     printer,
     mailSink,
     codeCheck,
+    linking,
     reset: () => (resetting ??= replaceShop().finally(() => (resetting = null))),
     async close() {
       door.close();
       await resetting;
       await playground.shop.close();
       codeCheck.close();
-      await Promise.all([printer.close(), mailSink.close()]);
+      await Promise.all([printer.close(), mailSink.close(), linking.close()]);
     },
   };
   return playground;

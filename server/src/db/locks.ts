@@ -5,7 +5,15 @@ import { transact } from './transaction';
 // behind PgBouncer a connection has no session of its own.
 
 export type LockName =
-  'migrations' | 'closing' | 'filing' | 'menu' | 'tallies' | 'tracks' | 'verdicts' | 'staging';
+  | 'migrations'
+  | 'closing'
+  | 'filing'
+  | 'menu'
+  | 'tallies'
+  | 'tracks'
+  | 'verdicts'
+  | 'staging'
+  | 'linking';
 
 /** Waits for the lock, and holds it until the transaction ends. */
 export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {
