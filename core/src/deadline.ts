@@ -1,5 +1,5 @@
 import type { InvoiceType } from './api/invoice';
-import { periodEnd } from './period';
+import { addPeriods, periodEnd } from './period';
 import { DAY, dayStart, later, taiwanDate, type Instant } from './time';
 
 // Counted from the day after the event. Weekends and holidays extend nothing. The fine for a late
@@ -28,6 +28,13 @@ export const filingDueAt = (period: string): Date => lastSecondOfDay(dayAfterPer
 
 /** The lottery is drawn on the 25th of the month after the period. */
 export const drawAt = (period: string): Date => dayAfterPeriod(period, 25);
+
+/** The list of winners is ready on about the 28th or 29th, so it is late on the 30th. */
+export const winnerListLateAt = (period: string): Date => dayAfterPeriod(period, 30);
+
+/** Prizes are claimed for three months from the 6th after the draw. A list gives the exact days. */
+export const claimsEndAt = (period: string): Date =>
+  lastSecondOfDay(dayAfterPeriod(addPeriods(period, 2), 5));
 
 /** Winners must be told within ten days, counted from the day after the draw. */
 export const winnerNoticeDueAt = (period: string): Date =>

@@ -1,6 +1,7 @@
 import { faultOf } from './fault';
 import type { Installation } from './installation';
 import { Ledger } from './ledger';
+import { winnerFiles, type Win } from './lottery';
 import { strike, type PlannedFault } from './planned-faults';
 import { store } from './platform';
 import type { Batch } from './records';
@@ -46,6 +47,12 @@ export class Download {
 
   allocate(ranges: Allocation[]): void {
     this.site.folders.unpack(allocationFile(this.delivery(), ranges));
+  }
+
+  draw(wins: Win[]): string[] {
+    const files = winnerFiles(this.ledger, this.delivery(), wins);
+    for (const file of files) this.site.folders.unpack(file);
+    return files.map(({ text }) => text);
   }
 
   private judge({ message, entry }: SoundParcel): void {

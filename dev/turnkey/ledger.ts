@@ -1,8 +1,9 @@
 import type { NumberRange } from '@einvoice/core/api/track';
+import { periodOfMonth } from '@einvoice/core/period';
 import type { InvoiceAmounts } from './invoice-rules';
-import type { RefundLine } from './messages';
+import type { Holding, RefundLine } from './messages';
 
-export interface InvoiceEntry extends InvoiceAmounts {
+export interface InvoiceEntry extends InvoiceAmounts, Holding {
   state: 'issued' | 'voided' | 'annulled';
   date: string;
   time: string;
@@ -30,6 +31,10 @@ export interface AllowanceEntry {
   salesAmount: number;
   taxAmount: number;
 }
+
+/** Of a `yyyyMMdd` day. */
+export const periodOn = (date: string): string =>
+  periodOfMonth(Number(date.slice(0, 4)), Number(date.slice(4, 6)));
 
 /** What the platform has stored. */
 export class Ledger {

@@ -18,7 +18,14 @@ interface Document extends Header {
   buyerId: string;
 }
 
-export interface Issue extends Document {
+/** Where an invoice went. */
+export interface Holding {
+  carrier?: { type: string; visibleId: string; hiddenId: string };
+  donated: boolean;
+  printed: boolean;
+}
+
+export interface Issue extends Document, Holding {
   type: 'F0401';
   time: string;
   randomCode?: string;
@@ -91,6 +98,17 @@ function readParties(main: Element): Pick<Document, 'sellerId' | 'buyerId'> {
   return { sellerId: seller.partyId('Identifier'), buyerId: buyer.partyId('Identifier') };
 }
 
+function readHolding(main: Element): Holding {
+  const type = main.optional('CarrierType');
+  return {
+    carrier: type
+      ? { type, visibleId: main.text('CarrierId1'), hiddenId: main.text('CarrierId2') }
+      : undefined,
+    donated: main.text('DonateMark') === '1',
+    printed: main.text('PrintMark') === 'Y',
+  };
+}
+
 function readIssue(root: Element, checksum: number): Issue {
   const main = root.child('Main');
   return {
@@ -101,6 +119,7 @@ function readIssue(root: Element, checksum: number): Issue {
     randomCode: main.optional('RandomNumber'),
     ...readParties(main),
     amounts: checkInvoice(root),
+    ...readHolding(main),
     checksum,
   };
 }

@@ -1,9 +1,14 @@
 import type { NumberRange } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { periodOfMonth } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import { demand } from './fault';
-import type { BlankEntry, InvoiceEntry, Ledger, NumberEntry } from './ledger';
+import {
+  periodOn,
+  type BlankEntry,
+  type InvoiceEntry,
+  type Ledger,
+  type NumberEntry,
+} from './ledger';
 import type { Allowance, BlankReport, Cancellation, Issue, Message, RefundLine } from './messages';
 import { compactDate } from './time';
 
@@ -40,7 +45,7 @@ export function store(ledger: Ledger, message: Message, now: Date): void {
 }
 
 const numbersOn = (ledger: Ledger, date: string): Map<string, NumberEntry> =>
-  ledger.numbers(periodOfMonth(Number(date.slice(0, 4)), Number(date.slice(4, 6))));
+  ledger.numbers(periodOn(date));
 
 function storedInvoice(ledger: Ledger, number: string, date: string): InvoiceEntry {
   const entry = numbersOn(ledger, date).get(number);

@@ -2,6 +2,7 @@ import { DAY, HOUR, later, taiwanDate } from '@einvoice/core/time';
 import { Download } from './download';
 import { install, type Installation, type TurnkeyOptions } from './installation';
 import type { Ledger } from './ledger';
+import type { Win } from './lottery';
 import type { PlannedFault } from './planned-faults';
 import type { LogEntry } from './records';
 import type { Allocation } from './results';
@@ -111,6 +112,11 @@ export class Turnkey {
   /** Delivers number ranges in an E0501 file. */
   allocate(ranges: Allocation[]): void {
     this.download.allocate(ranges);
+  }
+
+  /** Lets invoices that the platform has stored win now. Delivers E0504 files, and gives their XML. */
+  draw(wins: Win[]): string[] {
+    return this.download.draw(wins);
   }
 
   /** Empties UpCast's BAK folders now. Left alone, they keep 30 days. */

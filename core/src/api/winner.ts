@@ -35,9 +35,14 @@ export interface Winner {
   printedAt: string | null;
   postTo: PostalAddress | null;
   postedAt: string | null;
+  /** With an unknown number on the member carrier: the system that issued it must serve its winner. */
+  owedElsewhere?: boolean;
 }
 
-/** `unknown`: numbers that this server did not issue, which the list leaves out otherwise. */
+/**
+ * `post`: originals that are printed and not yet posted.
+ * `unknown`: numbers that this server did not issue, which the list leaves out otherwise.
+ */
 export const WINNER_TASKS = ['notify', 'print', 'post', 'unknown'] as const;
 export type WinnerTask = (typeof WINNER_TASKS)[number];
 
@@ -54,6 +59,12 @@ export interface Draw {
   noticeDueAt: string;
   /** When the first list came, or an administrator said that nobody has won. */
   listedAt: string | null;
+  /**
+   * Whether invoices on the member carrier may have won, and no list of those has come. Another list,
+   * such as that of paper winners, sets `listedAt` and leaves this true.
+   */
+  awaitsList?: boolean;
+  /** Unknown numbers count neither here nor in the amount. */
   winners: number;
   prizeAmount: number;
   tasks: Record<WinnerTask, number>;

@@ -15,7 +15,7 @@ export const troubleAlerts: AlertCheck = async ({ store, settings }) => {
 
 export const unreadableResults: AlertCheck = async (context) => {
   const files = (await unreadableFiles(context)).filter(
-    ({ stuck, path }) => stuck && isNamedAsResult(path),
+    ({ stuck, damagedKind, path }) => stuck && (damagedKind !== null || isNamedAsResult(path)),
   );
   return files.slice(0, 1).map(({ path, problem }) => ({
     kind: 'result_unreadable',

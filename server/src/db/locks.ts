@@ -13,7 +13,8 @@ export type LockName =
   | 'tracks'
   | 'verdicts'
   | 'staging'
-  | 'linking';
+  | 'linking'
+  | 'winners';
 
 /** Waits for the lock, and holds it until the transaction ends. */
 export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {

@@ -5,6 +5,7 @@ import { importTracks } from '../../tracks/import';
 import type { AssignedRange } from '../../turnkey/inbox/allocations';
 import type { Inbound } from '../../turnkey/inbox/readers';
 import type { BatchResult } from '../../turnkey/inbox/results';
+import { importPrizes } from '../../winners/import';
 import { CHUNK_SIZE } from '../chunks';
 import {
   noteForeignNumbers,
@@ -17,7 +18,7 @@ const SPECIAL_TAX = 8;
 
 /** Is shown all that one of Turnkey's files holds, and records what is its seller's. */
 export interface Recorder {
-  take(inbound: Exclude<Inbound, { kind: 'unknown' }>): Promise<void>;
+  take(inbound: Exclude<Inbound, { kind: 'unknown' }>): Promise<unknown>;
   finish(): Promise<void>;
 }
 
@@ -60,6 +61,8 @@ export function createRecorder(context: Context, predatesUs: boolean): Recorder 
           return importRanges(context, inbound.ranges);
         case 'result':
           return takeResult(inbound.result, inbound.taxIds);
+        case 'winners':
+          return importPrizes(context, inbound.prizes, null);
       }
     },
     async finish() {

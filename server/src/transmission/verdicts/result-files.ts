@@ -9,6 +9,7 @@ import { pathOnDisk } from '../../turnkey/file-names';
 import { checkFolder } from '../../turnkey/folders';
 import { ifMissing, isFileError } from '../../turnkey/fs-errors';
 import { mayBeInbound, READABLE_KINDS, readInbound, watchInbound } from '../../turnkey/inbox/inbox';
+import type { Inbound } from '../../turnkey/inbox/readers';
 import { Unreadable } from '../../turnkey/inbox/unreadable';
 import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
@@ -17,6 +18,9 @@ import { createRecorder } from './recorder';
 
 /** The unread kind of a file that release 0.1.0 looked at. It recorded what it knew, and no kind. */
 const UNNOTED = 'unnoted';
+const RECORDED_UNNOTED: Inbound['kind'][] = ['result', 'allocation'];
+
+const NO_FINDINGS = { problem: null, damagedKind: null, unreadKind: null };
 
 /** Whatever a file of more than a week ago left unsettled has long had an alert of its own. */
 export const unreadableFiles = (
@@ -43,23 +47,28 @@ async function readResultFile(
   const stats = await watched(() => stat(pathOnDisk(settings.turnkey.dir, path)));
   const version = `${stats.size} ${stats.mtimeMs}`;
   const stuck = version === earlier?.version;
-  if (stuck && earlier.stuck && !pass.thorough) return;
+  // A damaged file stays so until it changes. Other problems, such as an overlap, are mended outside it.
+  if (stuck && earlier.stuck && (earlier.damagedKind || !pass.thorough)) return;
 
   const predatesUs = stats.mtime < (await stampedAt(settings));
-  const sellers = earlier?.unreadKind === UNNOTED ? [] : await forAllSellers(context);
+  const sellers = await forAllSellers(context);
   const recorders = sellers.map((seller) => createRecorder(seller, predatesUs));
+  const recorded = earlier?.unreadKind === UNNOTED ? RECORDED_UNNOTED : [];
   const readAt = stuck && earlier.problem ? earlier.readAt : clock().toISOString();
-  const file: ResultFile = { path, version, stuck, readAt, problem: null, unreadKind: null };
+  const file: ResultFile = { path, version, stuck, readAt, ...NO_FINDINGS };
   try {
     for await (const inbound of readInbound(settings.turnkey.dir, path, pass.signal)) {
       pass.signal.throwIfAborted();
       if (inbound.kind === 'unknown') file.unreadKind = inbound.name;
-      else for (const recorder of recorders) await recorder.take(inbound);
+      else if (!recorded.includes(inbound.kind)) {
+        for (const recorder of recorders) await recorder.take(inbound);
+      }
     }
     for (const recorder of recorders) await recorder.finish();
   } catch (error) {
     const problem = problemOf(error as Error);
     if (!predatesUs) file.problem = problem;
+    if (error instanceof Unreadable) file.damagedKind = error.kind;
   }
   await store.resultFiles.save(file);
 }

@@ -5,6 +5,8 @@ export interface Element {
   /** Empty if it has children. */
   text: string;
   children: Element[];
+  /** Where in the file's text it begins. */
+  start: number;
 }
 
 /** The outermost elements that pass the test, at any depth. */

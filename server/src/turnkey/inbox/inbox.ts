@@ -1,11 +1,12 @@
 import { basename } from 'node:path';
 import { isTaxId } from '@einvoice/core/tax-id';
+import { chunksOf } from '../disk';
 import { pathOnDisk } from '../file-names';
 import { createWatcher, type Watcher } from '../watcher';
 import { findAll, outermost, type Element } from './element';
 import { READERS, type Inbound, type Reader } from './readers';
 import { Unreadable } from './unreadable';
-import { readDocument, readParts, TooLarge } from './xml';
+import { newDocument, readDocument, readParts, TooLarge, type Source } from './xml';
 
 export const READABLE_KINDS: string[] = READERS.map(({ kind }) => kind);
 
@@ -13,8 +14,13 @@ export const READABLE_KINDS: string[] = READERS.map(({ kind }) => kind);
 export const watchInbound = (dir: string): Watcher =>
   createWatcher(dir, (path) => /^(Unpack(?!\/SRC$)|DownCast|RecvTarget)(\/|$)/i.test(path));
 
+/** How Turnkey names a list of winners is not known, so the kind may be anywhere in its path. */
+const isNamedAsWinners = (path: string): boolean =>
+  /(?<![\da-z])E0504(?![\da-z])/i.test(path) && /^[^.]+$|\.(xml|E0504)$/i.test(basename(path));
+
 /** Whether its name promises a result, so that somebody must be told if it cannot be read. */
 export const isNamedAsResult = (path: string): boolean =>
+  isNamedAsWinners(path) ||
   // The summary's closing file holds a bare count.
   /(\.ProcessResult|(?<!-Final)\.SummaryResult|\.E0501)(\.xml)?$|^E0501.*\.xml$/i.test(
     basename(path),
@@ -39,27 +45,21 @@ const messagesByKind = (document: Element): Map<string, Element[]> =>
     kindOf,
   );
 
+const readableKindIn = (document: Element): string | null =>
+  [...messagesByKind(document).keys()].find((kind) => READABLE_KINDS.includes(kind)) ?? null;
+
 const isPartFor = ({ kind, part }: Reader, { name, namespace }: Element): boolean =>
   name === part && (kindIn(namespace) ?? kind) === kind;
 
 const isPart = (element: Element): boolean => READERS.some((reader) => isPartFor(reader, element));
 
 /** For `catch`. Our limits suit the kinds that we read. Of another kind, the start is enough. */
-function startOfUnknown(error: unknown): Element {
-  if (!(error instanceof TooLarge)) throw error;
-  const kinds = [...messagesByKind(error.document).keys()];
-  if (kinds.length === 0 || kinds.some((kind) => READABLE_KINDS.includes(kind))) throw error;
-  return error.document;
+function unlessUnknown(error: unknown, start: Element): void {
+  const isUnknown = messagesByKind(start).size > 0 && !readableKindIn(start);
+  if (!(error instanceof TooLarge && isUnknown)) throw error;
 }
 
-/** What a file holds for us, bare or in an envelope. One that is cut short gives nothing. */
-export async function* readInbound(
-  dir: string,
-  name: string,
-  signal?: AbortSignal,
-): AsyncGenerator<Inbound> {
-  const path = pathOnDisk(dir, name);
-  const document = await readDocument(path, isPart, signal).catch(startOfUnknown);
+async function* readMessages(source: Source, document: Element): AsyncGenerator<Inbound> {
   const taxIds = findAll(document, 'PartyId')
     .map(({ text }) => text)
     .filter(isTaxId);
@@ -67,13 +67,37 @@ export async function* readInbound(
 
   const unknown = byKind.keys().find((kind) => !READABLE_KINDS.includes(kind));
   if (unknown) yield { kind: 'unknown', name: unknown };
-  if (isNamedAsResult(name) && !READABLE_KINDS.some((kind) => byKind.has(kind))) {
-    throw new Unreadable('It holds no result.');
-  }
   for (const reader of READERS) {
     const messages = byKind.get(reader.kind);
     if (!messages) continue;
-    const parts = readParts(path, (element) => isPartFor(reader, element));
+    const parts = readParts(source, (element) => isPartFor(reader, element));
     yield* reader.read({ messages, parts, taxIds });
   }
 }
+
+/** What a file holds for us, bare or in an envelope. One that is cut short gives nothing. */
+export async function* readSource(
+  source: Source,
+  name = '',
+  signal?: AbortSignal,
+): AsyncGenerator<Inbound> {
+  const document = newDocument();
+  try {
+    await readDocument(source, isPart, document, signal).catch((error) =>
+      unlessUnknown(error, document),
+    );
+    yield* readMessages(source, document);
+    if (isNamedAsResult(name) && !readableKindIn(document)) {
+      throw new Unreadable('It holds no result.');
+    }
+  } catch (error) {
+    if (error instanceof Unreadable) error.kind = readableKindIn(document);
+    throw error;
+  }
+}
+
+export const readInbound = (
+  dir: string,
+  name: string,
+  signal?: AbortSignal,
+): AsyncGenerator<Inbound> => readSource(() => chunksOf(pathOnDisk(dir, name)), name, signal);

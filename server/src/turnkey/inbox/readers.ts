@@ -1,12 +1,15 @@
+import type { ListedPrize } from '@einvoice/core/winners/claim';
 import { readAllocation, type AssignedRange } from './allocations';
 import type { Element } from './element';
+import { readPrizes } from './prizes';
 import { readProcessResult, readSummaryMessage, type BatchResult } from './results';
 
 export type Inbound =
   /** `taxIds` are the businesses between which it was routed. */
   | { kind: 'result'; result: BatchResult; taxIds: string[] }
   | { kind: 'allocation'; ranges: AssignedRange[] }
-  /** A kind of message that has no reader yet, such as `E0504`. */
+  | { kind: 'winners'; prizes: ListedPrize[] }
+  /** A kind of message that has no reader yet, such as `A0101`. */
   | { kind: 'unknown'; name: string };
 
 /** What a file holds of one kind. */
@@ -39,6 +42,10 @@ async function* results(
   }
 }
 
+async function* winners({ messages, parts }: Contents): AsyncGenerator<Inbound> {
+  yield { kind: 'winners', prizes: await readPrizes(messages, parts) };
+}
+
 /** Every kind of message that we can read. */
 export const READERS: Reader[] = [
   {
@@ -57,4 +64,5 @@ export const READERS: Reader[] = [
     root: 'InvoiceAssignNo',
     read: ({ messages }) => [{ kind: 'allocation', ranges: messages.map(readAllocation) }],
   },
+  { kind: 'E0504', root: 'Award', part: 'PrizeInvoice', read: winners },
 ];

@@ -1,6 +1,4 @@
-import type { PathLike } from 'node:fs';
 import { SaxesParser } from 'saxes';
-import { chunksOf } from '../disk';
 import type { Element } from './element';
 import { decodeXml } from './encoding';
 import { notXml, Unreadable } from './unreadable';
@@ -20,15 +18,10 @@ const MAX_TEXT_LENGTH = 600;
 
 type IsPart = (element: Element) => boolean;
 
-export class TooLarge extends Unreadable {
-  /** As much of the file as was read. */
-  readonly document: Element;
+/** Gives a file's bytes from their start, each time that it is called. */
+export type Source = () => AsyncIterable<Buffer>;
 
-  constructor(message: string, document: Element) {
-    super(message);
-    this.document = document;
-  }
-}
+export class TooLarge extends Unreadable {}
 
 interface Tree {
   root: Element;
@@ -38,7 +31,7 @@ interface Tree {
 }
 
 /** Gives the parts as they end, and puts all else into `document`. Saxes expands no entities. */
-async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncGenerator<Element> {
+async function* parse(source: Source, isPart: IsPart, document: Element): AsyncGenerator<Element> {
   const parser = new SaxesParser({ xmlns: true });
   const rest: Tree = { root: document, tags: 0, start: 0 };
   const parents: Element[] = [];
@@ -47,7 +40,7 @@ async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncG
   let element = document;
 
   function refuse(why: string): never {
-    throw new TooLarge(why, document);
+    throw new TooLarge(why);
   }
   function count(tags: number): void {
     tree.tags += tags;
@@ -58,8 +51,9 @@ async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncG
   }
 
   parser.on('opentag', ({ local, uri, isSelfClosing }) => {
-    const child: Element = { name: local, namespace: uri, text: '', children: [] };
-    if (tree === rest && isPart(child)) tree = { root: child, tags: 0, start: parser.position };
+    const start = parser.position;
+    const child: Element = { name: local, namespace: uri, text: '', children: [], start };
+    if (tree === rest && isPart(child)) tree = { root: child, tags: 0, start };
     else element.children.push(child);
     element.text = '';
     parents.push(element);
@@ -85,7 +79,7 @@ async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncG
   });
 
   let length = 0;
-  for await (const text of decodeXml(chunksOf(path))) {
+  for await (const text of decodeXml(source())) {
     // A blank line before the declaration is not well-formed, but it does no harm.
     parser.write(length === 0 ? text.trimStart() : text);
     length += text.length;
@@ -97,19 +91,24 @@ async function* parse(path: PathLike, isPart: IsPart, document: Element): AsyncG
   parser.close();
 }
 
-const newDocument = (): Element => ({ name: '', namespace: '', text: '', children: [] });
+export const newDocument = (): Element => ({
+  name: '',
+  namespace: '',
+  text: '',
+  children: [],
+  start: 0,
+});
 
-/** Reads a file to its end, and gives all but its parts. The root element is the only child. */
+/** Fills `document` with all of a file but its parts, or with what comes before its fault. */
 export async function readDocument(
-  path: PathLike,
+  source: Source,
   isPart: IsPart,
+  document: Element,
   signal?: AbortSignal,
-): Promise<Element> {
-  const document = newDocument();
-  const parts = parse(path, isPart, document);
+): Promise<void> {
+  const parts = parse(source, isPart, document);
   while (!(await parts.next()).done) signal?.throwIfAborted();
-  return document;
 }
 
-export const readParts = (path: PathLike, isPart: IsPart): AsyncGenerator<Element> =>
-  parse(path, isPart, newDocument());
+export const readParts = (source: Source, isPart: IsPart): AsyncGenerator<Element> =>
+  parse(source, isPart, newDocument());

@@ -1,0 +1,37 @@
+import type { Draw } from '@einvoice/core/api/winner';
+import { drawAt, winnerNoticeDueAt } from '@einvoice/core/deadline';
+import { Refusal } from '@einvoice/core/refusal';
+import { taiwanDate } from '@einvoice/core/time';
+import type { Context } from '../context';
+import { tasksIn } from './list';
+
+export async function readDraw({ store, clock }: Context, period: string): Promise<Draw> {
+  const [draw, awaited, tallies] = await store.snapshot(({ draws }) =>
+    Promise.all([
+      draws.of(period),
+      draws.awaitedAmong([period]),
+      draws.tallies(taiwanDate(clock())),
+    ]),
+  );
+  const tally = tallies.find((each) => each.period === period);
+  return {
+    period,
+    drawnOn: taiwanDate(drawAt(period)),
+    noticeDueAt: winnerNoticeDueAt(period).toISOString(),
+    listedAt: draw?.listedAt ?? null,
+    awaitsList: awaited.length > 0,
+    winners: tally?.winners ?? 0,
+    prizeAmount: tally?.prizeAmount ?? 0,
+    tasks: tasksIn(tally),
+  };
+}
+
+/** The platform sends no list if nobody has won. One that comes after all is still read. */
+export async function confirmNoWinners({ store, clock }: Context, period: string): Promise<void> {
+  if (clock() < drawAt(period)) {
+    const day = taiwanDate(drawAt(period));
+    throw new Refusal('period_not_over', `This period's lottery is not drawn until ${day}.`);
+  }
+  const listedAt = clock().toISOString();
+  await store.draws.note({ period, listedAt, membersListedAt: listedAt });
+}

@@ -1,0 +1,88 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { WinnerImport } from '@einvoice/core/api/winner';
+import { HOUR, later } from '@einvoice/core/time';
+import { mergePrizes, prizeOf, type ListedPrize, type Prize } from '@einvoice/core/winners/claim';
+import { hasLapsed } from '@einvoice/core/winners/duties';
+import type { Context } from '../context';
+import { recordEvents } from '../events/history';
+import { giveWayToSales } from '../invoices/issuing/rush';
+import type { Transaction } from '../store/store';
+
+const ROWS_AT_ONCE = 1000;
+const TIME_TO_MAIL = HOUR;
+
+const byNumber = <Item extends { number: string }>(items: Item[]): Map<string, Item> =>
+  new Map(items.map((item) => [item.number, item]));
+
+/** Gives how many of the rows were new. */
+async function saveRows(
+  context: Context,
+  trx: Transaction,
+  { period, rows, by }: { period: string; rows: ListedPrize[]; by: string | null },
+): Promise<number> {
+  const { mail, memberCarrierType } = context.settings;
+  const numbers = rows.map(({ number }) => number);
+  // An unknown number has no invoice to lock.
+  await trx.lock('winners');
+  const invoices = byNumber(await trx.winners.lockInvoices(period, numbers));
+  const stored = byNumber(await trx.winners.prizes(period, numbers));
+  const now = context.clock();
+
+  const merged = new Map(stored);
+  for (const row of rows) {
+    const prize = prizeOf(row, invoices.get(row.number), memberCarrierType);
+    merged.set(row.number, mergePrizes(merged.get(row.number) ?? prize, prize));
+  }
+  const changed = [...merged.values()].filter(
+    (prize) => !isDeepStrictEqual(prize, stored.get(prize.number)),
+  );
+
+  const [at, afterMail] = [now.toISOString(), later(now, TIME_TO_MAIL).toISOString()];
+  function unreachedFrom({ claim, number }: Prize): string | null {
+    if (claim !== 'proof') return null;
+    return mail && invoices.get(number)?.buyerEmail ? afterMail : at;
+  }
+  await trx.winners.save(
+    changed.map((prize) => ({ unreachedFrom: unreachedFrom(prize), ...prize })),
+  );
+
+  const isWon = (prize?: Prize): prize is Prize & { invoiceId: string } =>
+    prize !== undefined && prize.invoiceId !== null && !hasLapsed(prize, now);
+  const events = changed
+    .filter(isWon)
+    .filter(({ number }) => !stored.get(number)?.invoiceId)
+    .map(({ invoiceId, prizeAmount }) => ({
+      invoiceId,
+      at,
+      subject: 'prize' as const,
+      to: 'won',
+      note: String(prizeAmount),
+      by,
+    }));
+  await recordEvents(context, trx, events);
+  return merged.size - stored.size;
+}
+
+/** Stores the seller's own rows, a few at a time. It is harmless to repeat, also after a crash. */
+export async function importPrizes(
+  context: Context,
+  prizes: ListedPrize[],
+  by: string | null,
+): Promise<WinnerImport> {
+  const { store, seller, clock } = context;
+  const own = prizes.filter(({ sellerTaxId }) => sellerTaxId === seller.taxId);
+  const byPeriod = Map.groupBy(own, ({ period }) => period);
+  let added = 0;
+  for (const [period, listed] of byPeriod) {
+    for (let start = 0; start < listed.length; start += ROWS_AT_ONCE) {
+      const rows = listed.slice(start, start + ROWS_AT_ONCE);
+      await giveWayToSales(context);
+      added += await store.transaction((trx) => saveRows(context, trx, { period, rows, by }));
+    }
+    // Last, so that a list which was broken off still counts as missing.
+    const listedAt = clock().toISOString();
+    const hasMembers = listed.some(({ heldOn }) => heldOn === 'member');
+    await store.draws.note({ period, listedAt, membersListedAt: hasMembers ? listedAt : null });
+  }
+  return { periods: [...byPeriod.keys()].sort(), added, repeated: own.length - added };
+}
