@@ -1,4 +1,5 @@
 import type { FileBelow } from './operation';
+import type { PrinterFault } from './problem';
 
 export interface PrintRequest {
   /** A name from the server's `PRINTERS`. Without one, the caller fetches the proof and prints it. */
@@ -10,6 +11,9 @@ export interface PrintRequest {
 export interface Print {
   id: string;
   copy: 'original' | 'reprint';
+  /** Made for a winner who is owed a proof. Such prints have an original of their own. */
+  forPrize: boolean;
+  batchId: string | null;
   printer: string | null;
   /** `recorded`: the caller prints. `unknown`: paper may or may not have come out. */
   state: 'recorded' | 'sent' | 'unknown' | 'cancelled';
@@ -23,17 +27,34 @@ export interface PrintCancellation {
   confirm?: boolean | null;
 }
 
+/** How many a batch could take. Counting stops at 1,000. */
+export interface WaitingPrints {
+  /** Issued for paper, in any period, and neither printed nor delivered by mail. */
+  invoices: number;
+  /** Those who need a proof and have given an address. */
+  winners: number;
+}
+
+export type BatchKind = 'invoices' | 'winners';
+
 export interface PrintBatchRequest {
-  /** `invoices`, the default: those that wait for paper. `winners`: those that need a proof. */
-  of?: 'invoices' | 'winners' | null;
+  /** `invoices` when left out. A batch takes the oldest 100, or fewer if they are very long. */
+  of?: BatchKind | null;
   /** A name from the server's `PRINTERS`. Without one, the caller fetches the PDF and prints it. */
   printer?: string | null;
 }
 
 /** The originals of many invoices, printed as one job. */
-export interface PrintBatch extends Omit<Print, 'copy'> {
-  /** In the order of printing. */
+export interface PrintBatch extends Pick<Print, 'id' | 'printer' | 'printedBy' | 'createdAt'> {
+  /**
+   * `unknown`: the printer stopped at the last of `numbers`, which may or may not have come out.
+   * `printing`: a repeat found the first request still at work, so ask again.
+   */
+  state: Print['state'] | 'printing';
+  /** Those that count as printed, in the order of printing. All others still wait. */
   numbers: string[];
+  /** Why the printer stopped, when that is known. */
+  printerFault?: PrinterFault;
 }
 
 export interface PrintBatchCancellation extends PrintCancellation {

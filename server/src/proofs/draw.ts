@@ -10,8 +10,8 @@ function pagesOf(content: Content): Iterable<Page> {
   return paper.allowance ? allowancePages(paper, paper.allowance) : a4Pages(paper);
 }
 
-const dateOf = ({ form, paper }: Content): Date =>
-  new Date(form === 'day-close' ? paper.printedAt : (paper.allowance ?? paper.invoice).issuedAt);
+const dateOf = ({ paper }: Content): Date =>
+  new Date('printedAt' in paper ? paper.printedAt : (paper.allowance ?? paper.invoice).issuedAt);
 
 /**
  * The file in parts, so that a long one is never held whole. Each format's library takes about
@@ -25,7 +25,7 @@ export async function* draw(drawing: Drawing): AsyncIterable<Buffer> {
   } else if (format === 'png') {
     const { toPng } = await import('./output/png');
     // A picture is one piece of paper.
-    yield await toPng(slipsOf(drawing)[0]);
+    yield await toPng(slipsOf(drawing)[0] ?? []);
   } else {
     const { toPdf } = await import('./output/pdf');
     yield* toPdf(pagesOf(drawing), titleOf(drawing), dateOf(drawing));

@@ -3,7 +3,9 @@ import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import type { Print } from '@einvoice/core/api/print';
 import type { DayClose } from '@einvoice/core/api/takings';
 import type { Seller } from '@einvoice/core/api/terms';
+import type { PostalAddress } from '@einvoice/core/api/winner';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
+import { taiwanDate } from '@einvoice/core/time';
 import type { Printer, Settings } from '../settings';
 import { sellerAsIssued, type SellerDetails } from '../store/sellers';
 
@@ -18,6 +20,8 @@ export interface Subject {
   isPreview?: boolean;
   /** Handed to the buyer as the real thing, though the invoice was not issued for paper. */
   isForBuyer?: boolean;
+  /** Shown on the detail, so that the proof goes into the right envelope. */
+  postTo?: PostalAddress | null;
 }
 
 export type StoredSubject = Subject & { invoice: SellerDetails; allowance?: SellerDetails };
@@ -38,11 +42,20 @@ export interface DayClosePaper extends Pick<Paper, 'seller' | 'marks'> {
   printedAt: string;
 }
 
+/** Proofs with their details, one after another. */
+interface BatchPaper {
+  proofs: Paper[];
+  printedAt: string;
+}
+
 /** The forms of an invoice or an allowance. */
 export type Form = 'proof' | 'detail' | 'a4' | 'slip';
 export type Format = 'pdf' | 'png' | 'escpos';
 
-export type Content = { form: Form; paper: Paper } | { form: 'day-close'; paper: DayClosePaper };
+export type Content =
+  | { form: Form; paper: Paper }
+  | { form: 'day-close'; paper: DayClosePaper }
+  | { form: 'batch'; paper: BatchPaper };
 
 export type Drawing = Content & { format: Format; paperWidth?: Printer['paperWidth'] };
 
@@ -85,5 +98,6 @@ export const buyersA4 = (
 /** What its files are named after. A file's name cannot hold an asterisk. */
 export function titleOf({ form, paper }: Content): string {
   if (form === 'day-close') return paper.date;
+  if (form === 'batch') return taiwanDate(paper.printedAt);
   return paper.allowance?.number ?? hideIfDonated(paper.invoice, paper.invoice.number, 'xxx');
 }

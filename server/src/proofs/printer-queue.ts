@@ -5,7 +5,10 @@ import { unreachable } from './printer';
 
 const MAX_WAIT_MS = 6000;
 
-type PrinterQueue = <Result>(printer: Printer, job: () => Promise<Result>) => Promise<Result>;
+/** A long job can ask whether another waits behind it, and make way. */
+type Job<Result> = (isAwaited: () => boolean) => Promise<Result>;
+
+type PrinterQueue = <Result>(printer: Printer, job: Job<Result>) => Promise<Result>;
 
 /** A printer takes one connection at a time. A job that would wait long for it is refused. */
 function createPrinterQueue(): PrinterQueue {
@@ -16,12 +19,10 @@ function createPrinterQueue(): PrinterQueue {
     const wait = Promise.race([ahead, setTimeout(MAX_WAIT_MS, 'too late', { ref: false })]);
     const result = wait.then((outcome) => {
       if (outcome === 'too late') throw unreachable(printer, 'busy');
-      return job();
+      return job(() => lastInLine.get(printer.name) !== place);
     });
-    lastInLine.set(
-      printer.name,
-      Promise.allSettled([ahead, result]).then(() => 'free'),
-    );
+    const place: Promise<unknown> = Promise.allSettled([ahead, result]).then(() => 'free');
+    lastInLine.set(printer.name, place);
     return result;
   };
 }

@@ -15,9 +15,11 @@ const TROUBLES: Record<PrinterFault, string> = {
   busy: 'is still busy with earlier jobs',
 };
 
-interface PrinterLink {
+export interface PrinterLink {
   /** `ready` if the printer is known to have taken the whole job. */
   send(job: Buffer): Promise<PrinterStatus>;
+  /** Whether it takes another job. The link to a printer that gives no status ends with its first. */
+  isOpen(): boolean;
   close(): void;
 }
 
@@ -101,7 +103,8 @@ export async function openPrinter(printer: Printer): Promise<PrinterLink> {
   socket.setTimeout(0);
   const send = status === 'ready' ? sendAndAsk : sendAndHangUp;
   return {
-    send: (job) => send(socket.setTimeout(SILENCE_MS), job),
+    send: (job) => send(socket.setTimeout(SILENCE_MS), job).finally(() => socket.setTimeout(0)),
+    isOpen: () => socket.writable,
     close: () => void socket.setTimeout(SILENCE_MS).end(),
   };
 }

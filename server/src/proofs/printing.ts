@@ -2,16 +2,31 @@ import type { PrinterFault } from '@einvoice/core/api/problem';
 import type { Context } from '../context';
 import { isRepeat, type Idempotency } from '../idempotency/once';
 import type { Printer } from '../settings';
+import type { Transaction } from '../store/store';
 import { paperOf, type Content } from './paper';
 import { faultOf, openPrinter, printerNamed, unconfirmed } from './printer';
 import { printerQueueOf } from './printer-queue';
-import { markSent, recordPrint, subjectOf, type PrintCommand } from './prints';
+import { markSent, recordPrint, type PrintCommand, type PrintRecord } from './prints';
 import { rendererOf } from './renderer';
+import { subjectOf } from './subject';
 
 type Outcome = Promise<Awaited<ReturnType<typeof recordPrint>> & { fault?: PrinterFault }>;
 
 /** A long document takes a while to draw, and its transaction waits for that. */
-const WHILE_DRAWING = { keepAliveMs: 60_000 };
+export const WHILE_DRAWING = { keepAliveMs: 60_000 };
+
+export const drawJob = (
+  context: Context,
+  trx: Transaction,
+  print: PrintRecord,
+  { paperWidth }: Printer,
+): Promise<Buffer> =>
+  rendererOf(context).render(async () => ({
+    paper: paperOf(context, await subjectOf(trx, context.clock(), print, print)),
+    form: print.allowanceId ? 'slip' : 'proof',
+    format: 'escpos',
+    paperWidth,
+  }));
 
 const recordOnly = (context: Context, command: PrintCommand, idempotency: Idempotency): Outcome =>
   context.store.transaction((trx) => recordPrint(context, trx, command, idempotency));
@@ -27,14 +42,7 @@ async function printOn(
   try {
     const { print, job } = await context.store.transaction(async (trx) => {
       const { print, replayed } = await recordPrint(context, trx, command, idempotency);
-      if (replayed) return { print, job: null };
-      const job = await rendererOf(context).render(async () => ({
-        paper: paperOf(context, await subjectOf(trx, command, print)),
-        form: command.allowanceId ? 'slip' : 'proof',
-        format: 'escpos',
-        paperWidth: printer.paperWidth,
-      }));
-      return { print, job };
+      return { print, job: replayed ? null : await drawJob(context, trx, print, printer) };
     }, WHILE_DRAWING);
     if (!job) return { print, replayed: true };
     const status = await link.send(job);

@@ -26,6 +26,7 @@ function createQueue(maxWaiting: number): <Result>(work: () => Promise<Result>) 
 /** From about three metres of paper. */
 function isLong({ form, paper }: Drawing): boolean {
   if (form === 'day-close') return false;
+  if (form === 'batch') return true;
   const { items } = paper.allowance ?? paper.invoice;
   return items.length > 400 || sum(items.map(({ description }) => description.length)) > 12_000;
 }

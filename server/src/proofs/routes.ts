@@ -2,15 +2,17 @@ import type { OperationWith } from '@einvoice/core/api/operation';
 import { Refusal } from '@einvoice/core/refusal';
 import Joi from 'joi';
 import type { Context } from '../context';
-import { unknownRoute } from '../http/app';
 import { idempotencyOf } from '../http/idempotency';
 import type { RequestTo, Route, SectionRoutes } from '../http/route';
-import { oneOf, optionalFlag, optionalText, paging, text, uuid } from '../http/shapes';
+import { paging, text, uuid } from '../http/shapes';
 import type { Document } from '../outbox/documents';
+import { batchRoutes } from './batches/routes';
+import { cancelPrint } from './cancellation';
 import { fileReply, paperWidth } from './file-reply';
 import { paperOf, type Form, type Format, type StoredSubject } from './paper';
 import { printDocument } from './printing';
-import { cancelPrint, listPrints, printToDraw, subjectOf, toPrint } from './prints';
+import { listPrints, toPrint } from './prints';
+import { printToDraw, subjectOf } from './subject';
 
 type FileId = OperationWith<{ query: 'PaperQuery' }>;
 
@@ -40,7 +42,7 @@ async function subjectFor(
   const print = query.print
     ? await printToDraw(context, document, query.print, caller.name)
     : undefined;
-  const subject = await subjectOf(context.store, document, print);
+  const subject = await subjectOf(context.store, context.clock(), document, print);
   if (form === 'a4' && subject.invoice.type !== 'B2B') {
     throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
   }
@@ -102,19 +104,12 @@ export const proofRoutes: SectionRoutes<'Proofs'> = {
     example: {},
     async handle(context, { params, caller, body }) {
       const canceller = { ...caller, confirmed: body.confirm === true };
-      return toPrint(await cancelPrint(context, params.id, params.printId, canceller));
+      const print = { invoiceId: params.id, id: params.printId };
+      return toPrint(
+        await context.store.transaction((trx) => cancelPrint(context, trx, print, canceller)),
+      );
     },
   },
 
-  printBatch: {
-    summary: 'Print all that wait',
-    body: { of: oneOf(['invoices', 'winners']).allow(null), printer: text.allow(null) },
-    handle: unknownRoute,
-  },
-  getPrintBatchPdf: { summary: "Draw a batch's proofs", handle: unknownRoute },
-  cancelPrintBatch: {
-    summary: 'Cancel what did not come out of a batch',
-    body: { confirm: optionalFlag, from: optionalText },
-    handle: unknownRoute,
-  },
+  ...batchRoutes,
 };

@@ -5,4 +5,6 @@ export const paper = /* sql */ `
   create unique index one_original on prints (invoice_id, allowance_id, for_prize) nulls not distinct
     where copy = 'original' and state <> 'cancelled';
   create index prints_by_batch on prints (batch_id, position) where batch_id is not null;
+  create index winners_awaiting_print on winners (seller_id, position)
+    where claim = 'proof' and post_to is not null and printed_at is null;
 `;

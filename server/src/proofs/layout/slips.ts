@@ -17,7 +17,9 @@ function* businessProof(paper: Paper): Slip {
 }
 
 /** The pieces of roll paper that a drawing comes to. */
-export function slipsOf({ paper, form }: Content): [Slip, ...Slip[]] {
+export function slipsOf({ paper, form }: Content): Slip[] {
+  if (form === 'batch')
+    return paper.proofs.flatMap((each) => slipsOf({ form: 'proof', paper: each }));
   if (form === 'day-close') return [dayCloseSlip(paper)];
   if (paper.allowance) return [allowanceSlip(paper, paper.allowance)];
   if (form === 'detail') return [detailSlip(paper)];

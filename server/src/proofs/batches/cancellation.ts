@@ -1,0 +1,28 @@
+import type { PrintBatch } from '@einvoice/core/api/print';
+import { tidyNumber } from '@einvoice/core/invoice-number';
+import { invalidField } from '@einvoice/core/refusal';
+import type { Context } from '../../context';
+import { cancelPrint, type Canceller } from '../cancellation';
+import { lockInvoices, printsOf, readBatch } from './batch';
+
+/** Has the invoice with the number `from` wait again, and all after it. Without a number, all do. */
+export const cancelBatch = (
+  context: Context,
+  id: string,
+  from: string | null,
+  canceller: Canceller,
+): Promise<PrintBatch> =>
+  context.store.transaction(async (trx) => {
+    const prints = await printsOf(trx, id);
+    const start =
+      from === null ? 0 : prints.findLastIndex(({ number }) => number === tidyNumber(from));
+    if (start === -1)
+      throw invalidField('from', 'invalid_choice', "Must be one of the batch's numbers.");
+    const failed = prints.slice(start);
+    await lockInvoices(
+      trx,
+      failed.map(({ invoiceId }) => invoiceId),
+    );
+    for (const print of failed) await cancelPrint(context, trx, print, canceller);
+    return readBatch(trx, id);
+  });
