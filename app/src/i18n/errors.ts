@@ -20,6 +20,7 @@ const texts: Texts<Record<Cause, string>> = {
       'Its period has been filed, or is past its filing date. Only an administrator can void it.',
     not_own_print:
       'It was printed elsewhere, or over an hour ago. Only an administrator can take it back.',
+    posted: 'It is marked as posted. Undo that first.',
     out_of_paper: 'The printer is out of paper. Load a new roll.',
     cover_open: 'The printer’s cover is open. Close it.',
     offline: 'The printer has stopped. Look for jammed paper, then turn it off and on.',
@@ -41,6 +42,7 @@ const texts: Texts<Record<Cause, string>> = {
     not_uploaded: '財政部平台還沒有確認。',
     filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
     not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',
+    posted: '已標記為寄出，請先取消標記。',
     out_of_paper: '印表機缺紙，請換上新的紙捲。',
     cover_open: '印表機的上蓋沒有關好，請蓋上。',
     offline: '印表機停止運作，請檢查是否卡紙，再重新開機。',

@@ -235,6 +235,10 @@ export const ENDPOINTS = {
     method: 'POST', path: '/invoices/:id/prints/:printId/cancel', role: 'cashier', section: 'Proofs',
     body: 'PrintCancellation', reply: 'Print',
   },
+  countWaitingPrints: {
+    method: 'GET', path: '/print-batches/waiting', role: 'readonly', section: 'Proofs',
+    reply: 'WaitingPrints',
+  },
   printBatch: {
     method: 'POST', path: '/print-batches', role: 'cashier', section: 'Proofs',
     body: 'PrintBatchRequest', reply: 'PrintBatch', status: 201, idempotencyKey: 'required',

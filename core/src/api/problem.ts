@@ -85,7 +85,8 @@ export type Obstacle =
   | 'has_offer'
   | 'not_uploaded'
   | 'filing_over'
-  | 'not_own_print';
+  | 'not_own_print'
+  | 'posted';
 
 /** Why a printer that answers cannot print. */
 export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';

@@ -35,6 +35,7 @@ import type {
   PrintBatchRequest,
   PrintCancellation,
   PrintRequest,
+  WaitingPrints,
 } from './print';
 import type { Problem } from './problem';
 import type {
@@ -138,6 +139,7 @@ export interface ApiTypes {
   TransmissionSummary: TransmissionSummary;
   VoidRequest: VoidRequest;
   WebhookPayload: WebhookPayload;
+  WaitingPrints: WaitingPrints;
   Winner: Winner;
   WinnerImport: WinnerImport;
   WinnerQuery: WinnerQuery;

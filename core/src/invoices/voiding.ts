@@ -78,6 +78,7 @@ const EXPLANATIONS: Record<Obstacle, string> = {
     "Its period's tax return is filed or past due, so only an administrator may void it.",
   not_own_print:
     'Another key recorded this print, or it is over an hour old. An administrator may cancel it with {"confirm": true}.',
+  posted: "This winner's proof is marked as posted. Take that mark back first.",
 };
 
 export function refuseObstacle(code: ProblemCode, obstacle: Obstacle | null): void {

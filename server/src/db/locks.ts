@@ -9,6 +9,7 @@ export type LockName =
   | 'closing'
   | 'filing'
   | 'menu'
+  | 'prints'
   | 'tallies'
   | 'tracks'
   | 'verdicts'

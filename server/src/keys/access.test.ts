@@ -39,6 +39,7 @@ const WHO_MAY = {
     GET /v1/allowances/:id/slip.escpos
     GET /v1/allowances/:id/a4.pdf
     GET /v1/offers
+    GET /v1/print-batches/waiting
     GET /v1/winners
     GET /v1/periods/:period/draw
     GET /v1/tracks
