@@ -29,11 +29,25 @@ export const WINNER_ALERTS = {
     en: {
       title: ({ count, period }) =>
         `${counted(count, 'winning proof')} of ${period} must be posted`,
-      action: 'Print each original on the Winners screen, post it, and mark it as posted.',
+      action:
+        'Print each original on the Winners screen, post it, and mark it as posted. Ask for any address that is missing.',
     },
     zh: {
       title: ({ count, period }) => `${period}有 ${count} 張中獎證明聯尚未寄出`,
-      action: '請到「中獎發票」列印正本，寄出後註記為已寄出。',
+      action: '請到「中獎發票」列印正本，寄出後註記為已寄出；尚未提供地址的，請聯絡中獎人。',
+    },
+  },
+  winners_unknown: {
+    severity: 'warning',
+    en: {
+      title: ({ count, period }) =>
+        `${counted(count, 'winning number')} of ${period} came from another system`,
+      action:
+        'Find them on the Winners screen. Tell these members, and post their proofs, from the system that issued them.',
+    },
+    zh: {
+      title: ({ count, period }) => `${period}有 ${count} 張中獎發票不是本系統開立的`,
+      action: '請到「中獎發票」查看號碼，再由原開立系統通知會員並寄出證明聯。',
     },
   },
 } satisfies Record<string, AlertDefinition>;

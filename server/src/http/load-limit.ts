@@ -19,12 +19,16 @@ declare module 'fastify' {
   interface FastifyRequest {
     share: Share;
   }
+  interface FastifyContextConfig {
+    /** Its body takes no memory, and so none of the budget. */
+    streamed?: boolean;
+  }
 }
 
-function declaredBytes({ headers }: FastifyRequest): number {
+function declaredBytes({ headers, routeOptions }: FastifyRequest): number {
   const bytes = Number(headers['content-length'] ?? 0);
   // A body past the limit is never read.
-  return bytes > MAX_BODY_BYTES ? 0 : bytes;
+  return bytes > MAX_BODY_BYTES || routeOptions.config.streamed ? 0 : bytes;
 }
 
 /** Bounds memory: past what can be in hand at once, a request gets 503 before its body is read. */
@@ -53,8 +57,10 @@ export function useLoadLimit(app: FastifyInstance): void {
   });
 
   // A chunked body does not say how long it is, so it is counted as it is read.
-  app.addHook('preParsing', ({ headers, share }, reply, body, done) => {
-    if (!headers['transfer-encoding']) return done(null, body);
+  app.addHook('preParsing', (request, reply, body, done) => {
+    const { headers, share } = request;
+    if (!headers['transfer-encoding'] || request.routeOptions.config.streamed)
+      return done(null, body);
     async function* counted(): AsyncGenerator<Buffer> {
       let received = 0;
       for await (const chunk of body.iterator({

@@ -10,12 +10,12 @@ import { requestSchemas } from './shapes';
 
 function routeOptions<Id extends OperationId>(id: Id, route: Routes[Id]): RouteOptions {
   const { method, path, role, status, file }: Endpoint = ENDPOINTS[id];
-  const { summary, example, options, handle } = route;
+  const { summary, example, streamed, options, handle } = route;
   return {
     ...options,
     method,
     url: path,
-    config: { role, operation: { id, summary, example } },
+    config: { role, streamed, operation: { id, summary, example } },
     schema: requestSchemas(path, route),
     handler(request, reply) {
       reply.status(status ?? 200);
@@ -27,12 +27,16 @@ function routeOptions<Id extends OperationId>(id: Id, route: Routes[Id]): RouteO
 }
 
 /** In a scope of its own, so that it takes no JSON and no other route takes its file. */
-function registerUpload(api: FastifyInstance, type: string, route: RouteOptions): void {
+function registerUpload(api: FastifyInstance, types: string[], route: RouteOptions): void {
   api.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(type, { parseAs: 'buffer' }, (_, file, parsed) =>
-      parsed(null, file),
-    );
+    if (route.config?.streamed) {
+      scope.addContentTypeParser(types, (_, _file, parsed) => parsed(null));
+    } else {
+      scope.addContentTypeParser(types, { parseAs: 'buffer' }, (_, file, parsed) =>
+        parsed(null, file),
+      );
+    }
     scope.route(route);
     done();
   });
@@ -43,7 +47,7 @@ export function registerRoutes(api: FastifyInstance, routes: Routes): void {
   for (const id of OPERATION_IDS) {
     const { upload }: Endpoint = ENDPOINTS[id];
     const route = routeOptions(id, routes[id]);
-    if (upload) registerUpload(api, upload, route);
+    if (upload) registerUpload(api, [upload, ...(routes[id].otherTypes ?? [])], route);
     else api.route(route);
   }
 }

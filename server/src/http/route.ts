@@ -39,6 +39,10 @@ interface Handler<Id extends OperationId> {
   summary: string;
   /** The body that the API reference offers to send. */
   example?: BodyOf<Id>;
+  /** Media types that an upload may have besides its endpoint's. */
+  otherTypes?: string[];
+  /** The upload is not held in memory. The handler reads it from `request.raw`, and limits its size. */
+  streamed?: boolean;
   options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'exposeHeadRoute' | 'preValidation'>;
   handle: (
     context: Context,

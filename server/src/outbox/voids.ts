@@ -28,6 +28,7 @@ export async function markVoided(
     voidedAt: at,
   });
   const subject = document.allowanceId ? 'allowance' : 'invoice';
+  if (subject === 'invoice') await trx.winners.update(document.invoiceId, { claim: 'voided' });
   await recordEvents(context, trx, [
     { ...document, at, subject, from: 'issued', to: 'voided', note: reason, consent, by },
   ]);

@@ -50,6 +50,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   winner_list_missing: null,
   winners_not_notified: null,
   proofs_not_posted: null,
+  winners_unknown: null,
 };
 
 const DELAYS: AlertKind[] = ['messages_failed', 'verdict_overdue', 'turnkey_not_collecting'];
