@@ -5,6 +5,9 @@ import { listenOnLoopback } from './loopback';
 /** The one address that the sink says does not exist. */
 export const UNKNOWN_ADDRESS = 'nobody@example.com';
 
+/** The one address whose mailbox is full. */
+export const FULL_ADDRESS = 'full@example.com';
+
 /** In the moods in which it does not relay, it still takes mail for this domain. */
 export const LOCAL_DOMAIN = 'shop.example';
 
@@ -20,8 +23,9 @@ export interface MailSink {
   /**
    * `busy` has senders try again later. `not-relaying` is a server that does not know the sender,
    * and `not-relaying-tersely` one that gives no enhanced status code with its refusal.
+   * `filtering` reads each mail to its end, and then calls it spam.
    */
-  mood: 'accepting' | 'busy' | 'silent' | 'not-relaying' | 'not-relaying-tersely';
+  mood: 'accepting' | 'busy' | 'silent' | 'not-relaying' | 'not-relaying-tersely' | 'filtering';
   close(): Promise<void>;
 }
 
@@ -34,13 +38,18 @@ function refusalOf(address: string, mood: MailSink['mood']): Error | null {
   if (relayed && mood === 'not-relaying')
     return refusal(550, `5.7.1 <${address}>... Relaying denied`);
   if (relayed && mood === 'not-relaying-tersely') return refusal(550, 'relay not permitted');
+  if (address === FULL_ADDRESS) return refusal(452, `4.2.2 <${address}>... Mailbox full`);
   return address === UNKNOWN_ADDRESS ? refusal(550, `5.1.1 <${address}>... User unknown`) : null;
 }
 
 /** A real SMTP server that keeps what it is sent, and passes nothing on. */
 export async function startMailSink(): Promise<MailSink> {
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['STARTTLS'],
+    authOptional: true,
+    allowInsecureAuth: true,
+    // It asks for no password, and knows none.
+    onAuth: (_login, _session, done) => done(refusal(535, '5.7.8 Authentication failed')),
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
@@ -49,6 +58,7 @@ export async function startMailSink(): Promise<MailSink> {
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((mail) => {
+        if (sink.mood === 'filtering') return done(refusal(554, '5.7.1 Rejected as spam'));
         sink.mails.push({ ...mail, recipients });
         done();
       }, done);

@@ -19,11 +19,14 @@ export const toEvent = (event: EventDraft): StatusEvent => ({
   by: event.by ?? null,
 });
 
+/** A webhook for each mail that was sent would double a sale's notices, and ask nothing of anybody. */
+const isNews = ({ subject, to }: EventDraft): boolean => subject !== 'mail' || to !== 'sent';
+
 /** Mail and webhooks are made from the stored events afterwards, so they cost the change nothing. */
 export function eventRows({ settings }: Context, drafts: EventDraft[]): NewRow<'events'>[] {
   // A shop that sets up mail later does not send its whole past.
-  const awaitsNotices = settings.mail !== null || settings.webhook !== null;
-  return drafts.map((draft) => ({ awaitsNotices, ...toEvent(draft) }));
+  const hasNotices = settings.mail !== null || settings.webhook !== null;
+  return drafts.map((draft) => ({ awaitsNotices: hasNotices && isNews(draft), ...toEvent(draft) }));
 }
 
 export const recordEvents = (

@@ -1,4 +1,8 @@
-import type { Enqueue } from './queues';
+import { forSellerWithId, type ServerContext } from '../context';
+import { blocks, link, paragraph } from './letter';
+import type { Mailer } from './mailer';
+import type { Enqueue, NoticeQueues } from './queues';
+import { notTaken } from './smtp';
 
 /** Mail that carries one link to a buyer, and belongs to no invoice's history. */
 export interface LinkMail {
@@ -11,3 +15,21 @@ export interface LinkMail {
 }
 
 export type MailLink = Enqueue<LinkMail>;
+
+/** The buyer is waiting for these, so they have a queue of their own. */
+export const useLinkMail = (
+  server: ServerContext,
+  queues: NoticeQueues,
+  mailer: Mailer,
+): Promise<MailLink> =>
+  queues.open<LinkMail>({
+    name: 'link-mail',
+    atOnce: 1,
+    async deliver({ sellerId, to, subject, paragraphs, link: { label, url } }, { id }) {
+      const context = await forSellerWithId(server, sellerId);
+      const body = blocks(...paragraphs.map((text) => paragraph('words', text)), link(label, url));
+      const letter = { seller: context.seller, title: subject, subject, blocks: body };
+      const receipt = await mailer.send(context, { to: { name: '', address: to }, letter }, id);
+      if (receipt.accepted.length === 0) throw notTaken(receipt.rejections);
+    },
+  });

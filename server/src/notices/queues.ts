@@ -21,12 +21,19 @@ export class Undelivered extends Error {
   }
 }
 
+export interface Try {
+  /** Stays the same when a delivery is repeated. */
+  id: string;
+  isLast: boolean;
+}
+
 interface Channel<Notice> {
   name: string;
   /** How many deliveries may be under way, and so how many a crash can repeat. */
   atOnce: number;
-  /** The id stays the same when a delivery is repeated. */
-  deliver(notice: Notice, id: string): Promise<void>;
+  deliver(notice: Notice, attempt: Try): Promise<void>;
+  /** Whether later notices may pass this one. */
+  givesWay?(notice: Notice): boolean;
   close?(): void;
 }
 
@@ -49,11 +56,12 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
 
   async function attempt(channel: Channel<object>, job: Job): Promise<JobResult> {
     const { id, data, retryCount } = job;
+    const isLast = retryCount >= RETRIES.retryLimit;
     try {
-      await channel.deliver(data, id);
+      await channel.deliver(data, { id, isLast });
       return { id, status: 'completed' };
     } catch (err) {
-      const final = (err instanceof Undelivered && err.final) || retryCount >= RETRIES.retryLimit;
+      const final = (err instanceof Undelivered && err.final) || isLast;
       const facts = { err, channel: channel.name, notice: id, tries: retryCount + 1 };
       if (final) log.error(facts, 'Gave up on a notice');
       else log.warn(facts, 'A notice will be tried again');
@@ -81,7 +89,7 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
       await boss.createQueue(channel.name, QUEUE);
       channels.push(channel);
       return async (trx, notices) => {
-        const jobs = notices.map((data) => ({ data }));
+        const jobs = notices.map((data) => ({ data, priority: channel.givesWay?.(data) ? -1 : 0 }));
         if (jobs.length > 0) await boss.insert(channel.name, jobs, joining(trx));
       };
     },

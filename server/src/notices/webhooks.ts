@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { toEvent } from '../events/history';
 import type { WebhookSettings } from '../settings';
 import type { SharedStore } from '../store/store';
-import { Undelivered, type NoticeQueues } from './queues';
+import { Undelivered, type NoticeQueues, type Try } from './queues';
 import type { Subscriber } from './relay';
 
 const PATIENCE_MS = 10_000;
@@ -44,7 +44,7 @@ export async function useWebhooks(
   // So that a backlog takes only one of the connections that sales need.
   const oneAtATime = pLimit(1);
 
-  async function deliver(event: StatusEvent, id: string): Promise<void> {
+  async function deliver(event: StatusEvent, { id }: Try): Promise<void> {
     const body = JSON.stringify(await oneAtATime(payloadOf, store, event));
     const now = clock();
     const headers = {
@@ -55,6 +55,8 @@ export async function useWebhooks(
     await call(url, headers, body);
   }
 
-  const enqueue = await queues.open({ name: 'webhooks', atOnce: 16, deliver });
+  // A whole list of winners comes at once.
+  const givesWay = ({ subject }: StatusEvent): boolean => subject === 'prize';
+  const enqueue = await queues.open({ name: 'webhooks', atOnce: 16, deliver, givesWay });
   return (trx, events) => enqueue(trx, events.map(toEvent));
 }

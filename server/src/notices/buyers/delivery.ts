@@ -1,0 +1,88 @@
+import { splitEmails } from '@einvoice/core/invoices/buyer';
+import { hideIfDonated } from '@einvoice/core/invoices/donation';
+import pLimit from 'p-limit';
+import { forSellerWithId, type Context, type ServerContext } from '../../context';
+import { titleOf, type Drawing } from '../../proofs/paper';
+import { rendererOf } from '../../proofs/renderer';
+import type { InvoiceRow } from '../../store/invoices/columns';
+import type { Mail, Mailer } from '../mailer';
+import type { Enqueue, NoticeQueues, Try } from '../queues';
+import type { Subscriber } from '../relay';
+import { notTaken, SMTP_CONNECTIONS } from '../smtp';
+import { composeMail, type BuyerMail } from './compose';
+import { buyerNoticesOf, type BuyerNotice } from './notices';
+import { outcomeOf, recordOutcome } from './outcome';
+
+async function prepare(
+  server: ServerContext,
+  notice: BuyerNotice,
+): Promise<{ context: Context; invoice: InvoiceRow; mail: BuyerMail | null }> {
+  const { sellerId } = await server.store.allSellers.invoices.identify(notice.invoiceId);
+  const context = await forSellerWithId(server, sellerId);
+  const invoice = await context.store.invoices.get(notice.invoiceId);
+  return { context, invoice, mail: await composeMail(context, invoice, notice) };
+}
+
+/** An address that has been replaced is tried no more. */
+const recipientsOf = ({ buyerEmail }: InvoiceRow, { retry }: BuyerNotice): string[] =>
+  [...new Set(splitEmails(buyerEmail))].filter((address) => !retry || address === retry.address);
+
+const attach = async (context: Context, a4: Drawing): Promise<Mail['attachments']> => [
+  { filename: `${titleOf(a4)}.pdf`, content: await rendererOf(context).render(() => a4) },
+];
+
+export async function useBuyerMail(
+  server: ServerContext,
+  queues: NoticeQueues,
+  mailer: Mailer,
+): Promise<Subscriber> {
+  // So that a backlog takes only one of the connections that sales need.
+  const oneAtATime = pLimit(1);
+
+  async function deliver(notice: BuyerNotice, { id, isLast }: Try): Promise<void> {
+    const { context, invoice, mail } = await oneAtATime(prepare, server, notice);
+    const to = recipientsOf(invoice, notice);
+    if (!mail || to.length === 0) return;
+    const { letter, a4, settles } = mail;
+    const whole: Mail = {
+      to: to.map((address) => ({ name: '', address })),
+      letter,
+      attachments: a4 && (await attach(context, a4)),
+      // A cashier may have typed the number into any text.
+      conceal: (text) => hideIfDonated(invoice, text),
+    };
+    const receipt = await mailer.send(context, whole, id);
+
+    const outcome = outcomeOf(notice, to, receipt, isLast);
+    if (outcome.sent.length + outcome.refused.length === 0) throw notTaken(receipt.rejections);
+    const recorded = context.store.transaction(async (trx) => {
+      await recordOutcome(context, trx, notice, { ...outcome, settles });
+      await enqueue(trx, outcome.retries);
+    });
+    await recorded.catch((err: Error) => {
+      if (outcome.sent.length === 0) throw err;
+      // Trying again would send it again.
+      server.log.error({ err, notice: id }, 'A mail was sent, but its history does not say so');
+    });
+  }
+
+  const tellBuyers = await queues.open({
+    name: 'buyer-mail',
+    atOnce: SMTP_CONNECTIONS,
+    deliver,
+    close: () => mailer.close(),
+  });
+  // A long list then holds up no other mail, and two notices of one prize cannot both leave.
+  const tellWinners = await queues.open({ name: 'winner-mail', atOnce: 1, deliver });
+
+  const enqueue: Enqueue<BuyerNotice> = async (trx, notices) => {
+    const isWin = ({ became }: BuyerNotice): boolean => became === 'won';
+    await tellBuyers(
+      trx,
+      notices.filter((notice) => !isWin(notice)),
+    );
+    await tellWinners(trx, notices.filter(isWin));
+  };
+  return async (trx, events) =>
+    enqueue(trx, await Array.fromAsync(buyerNoticesOf(server.store, events)));
+}

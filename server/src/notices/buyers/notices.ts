@@ -1,0 +1,53 @@
+import type { StatusEvent } from '@einvoice/core/api/event';
+import type { DocumentStatus } from '@einvoice/core/api/terms';
+import type { AwaitingEvent } from '../../store/events';
+import type { SharedStore, Store } from '../../store/store';
+
+const PRIZE_NEWS = ['won', 'addressed', 'posted'] as const;
+export type PrizeNews = (typeof PRIZE_NEWS)[number];
+
+export const isPrizeNews = (became: string): became is PrizeNews =>
+  (PRIZE_NEWS as readonly string[]).includes(became);
+
+/** What is queued. The mail is written only when it leaves, from how things then stand. */
+export interface BuyerNotice extends Pick<StatusEvent, 'invoiceId' | 'allowanceId'> {
+  became: DocumentStatus | 'requested' | 'offered' | PrizeNews;
+  /** When it is tried again for one address, and whether the history has that one's refusal. */
+  retry?: { address: string; wasRefused: boolean };
+}
+
+function newsIn({ subject, from, to }: AwaitingEvent): BuyerNotice['became'] | null {
+  if (subject === 'prize') return isPrizeNews(to) ? to : null;
+  if (subject === 'offer') return to === 'waiting' ? 'offered' : null;
+  if (subject === 'mail') return to === 'requested' ? to : null;
+  if (subject !== 'invoice' && subject !== 'allowance') return null;
+  // An annulment is news to the buyer only when it brings a voided invoice back.
+  if (from === 'annulled' || (to === 'annulled' && from !== 'voided')) return null;
+  return to === 'voided' ? 'voided' : 'issued';
+}
+
+/** What a buyer who missed the invoice's mail has probably missed too, and still needs. */
+async function* missedNotices(store: Store, invoiceId: string): AsyncIterable<BuyerNotice> {
+  if (await store.winners.ofInvoice(invoiceId))
+    yield { invoiceId, allowanceId: null, became: 'won' };
+  for await (const { id } of store.offers.each({ invoiceId, state: 'waiting' })) {
+    yield { invoiceId, allowanceId: id, became: 'offered' };
+  }
+  if ((await store.invoices.getHead(invoiceId)).type !== 'B2B') return;
+  for (const { id, status } of await store.allowances.headsOf(invoiceId)) {
+    if (status === 'issued') yield { invoiceId, allowanceId: id, became: 'issued' };
+  }
+}
+
+/** What these events mean to those buyers who gave an address. */
+export async function* buyerNoticesOf(
+  store: SharedStore,
+  events: AwaitingEvent[],
+): AsyncIterable<BuyerNotice> {
+  for (const event of events) {
+    const { sellerId, invoiceId, allowanceId, hasBuyerEmail } = event;
+    const became = hasBuyerEmail && newsIn(event);
+    if (became) yield { invoiceId, allowanceId, became };
+    if (became === 'requested') yield* missedNotices(store.ofSeller(sellerId), invoiceId);
+  }
+}

@@ -1,0 +1,81 @@
+import { joinEmails, splitEmails } from '@einvoice/core/invoices/buyer';
+import type { Context } from '../../context';
+import { recordEvents } from '../../events/history';
+import type { Transaction } from '../../store/store';
+import type { Receipt, Rejection } from '../smtp';
+import type { BuyerMail } from './compose';
+import type { BuyerNotice } from './notices';
+
+/** What one try means for the invoice. */
+export interface Outcome {
+  sent: string[];
+  /** Only those that the history does not have yet. */
+  refused: Required<Rejection>[];
+  /** One for each address that may yet take the mail. */
+  retries: BuyerNotice[];
+}
+
+/** On its way out, an address may gain quotes, and its domain loses its capitals. */
+const plain = (address = ''): string => address.replaceAll('"', '').toLowerCase();
+
+function rejectionOf(address: string, { accepted, rejections }: Receipt): Required<Rejection> | [] {
+  if (accepted.some((each) => plain(each) === plain(address))) return [];
+  const its = rejections.find((each) => plain(each.address) === plain(address)) ?? rejections[0];
+  return its ? { ...its, address } : [];
+}
+
+export function outcomeOf(
+  notice: BuyerNotice,
+  to: string[],
+  receipt: Receipt,
+  isLastTry: boolean,
+): Outcome {
+  const rejected = to.flatMap((address) => rejectionOf(address, receipt));
+  const isRefusal = ({ kind }: Rejection): boolean =>
+    isLastTry || kind === 'unknown' || kind === 'refused';
+  return {
+    sent: to.filter((address) => rejected.every((each) => each.address !== address)),
+    refused: notice.retry?.wasRefused ? [] : rejected.filter(isRefusal),
+    retries: rejected
+      .filter(({ kind }) => !isLastTry && kind !== 'unknown')
+      .map((each) => ({
+        ...notice,
+        retry: { address: each.address, wasRefused: isRefusal(each) },
+      })),
+  };
+}
+
+export async function recordOutcome(
+  context: Context,
+  trx: Transaction,
+  { invoiceId, allowanceId }: BuyerNotice,
+  { sent, refused, settles }: Outcome & Pick<BuyerMail, 'settles'>,
+): Promise<void> {
+  const invoice = await trx.invoices.lock(invoiceId);
+  const at = context.clock().toISOString();
+  const record = (subject: 'mail' | 'prize', to: string, notes: string[]): Promise<void> =>
+    recordEvents(context, trx, [
+      { invoiceId, allowanceId, at, subject, to, note: joinEmails(notes) },
+    ]);
+  // They may have been corrected while the mail was under way.
+  const addresses = splitEmails(invoice.buyerEmail);
+
+  if (sent.length > 0) {
+    await record('mail', 'sent', sent);
+    await trx.mailRefusals.clear(
+      invoiceId,
+      addresses.filter((each) => !sent.includes(each)),
+    );
+    if (settles === 'delivery' && invoice.status === 'issued' && !invoice.deliveredByMail) {
+      await trx.invoices.update(invoiceId, { deliveredByMail: true });
+    }
+    if (settles === 'prize notice' && !(await trx.winners.ofInvoice(invoiceId))?.notifiedAt) {
+      await trx.winners.update(invoiceId, { notifiedAt: at });
+      await record('prize', 'notified', sent);
+    }
+  }
+  for (const { address, cause } of refused) {
+    await record('mail', 'refused', [`${address} (${cause})`]);
+    if (addresses.includes(address)) await trx.mailRefusals.add(invoiceId, address, at);
+  }
+}

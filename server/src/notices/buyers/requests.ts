@@ -1,0 +1,46 @@
+import type { MailRequest } from '@einvoice/core/api/invoice';
+import { acceptMailRequest, mailRequestNote } from '@einvoice/core/invoices/buyer';
+import { Refusal } from '@einvoice/core/refusal';
+import type { Context } from '../../context';
+import { recordEvents } from '../../events/history';
+import { once, type Idempotency } from '../../idempotency/once';
+
+interface MailCommand extends MailRequest {
+  invoiceId: string;
+  by: string;
+  idempotency: Idempotency | null;
+}
+
+/**
+ * The mail is made from the event, as any other is. A member's other invoices keep their address,
+ * since the new one may be somebody else's, who must not get their links.
+ */
+export async function requestMail(context: Context, command: MailCommand): Promise<void> {
+  const { invoiceId, by, idempotency } = command;
+  await context.store.transaction(async (trx) => {
+    const invoice = await trx.invoices.lock(invoiceId);
+    await once(trx, idempotency, invoiceId, async () => {
+      if (!context.settings.mail) {
+        throw new Refusal('setting_missing', 'Mail needs the settings SMTP_URL and MAIL_FROM.');
+      }
+      const { buyerTaxId, buyerEmail: before } = invoice;
+      const buyerEmail = acceptMailRequest(invoice, command);
+      if (buyerEmail !== before) {
+        await trx.invoices.update(invoiceId, { buyerEmail });
+        // Or the till would offer the wrong address for the next sale.
+        if (buyerTaxId) await trx.customers.correctEmails(buyerTaxId, before, buyerEmail);
+      }
+      const at = context.clock().toISOString();
+      const note = mailRequestNote(before, buyerEmail);
+      await recordEvents(context, trx, [
+        { invoiceId, at, subject: 'mail', to: 'requested', note, by },
+      ]);
+      return invoiceId;
+    });
+  });
+}
+
+export async function dismissRefusal({ store }: Context, invoiceId: string): Promise<void> {
+  const { id } = await store.invoices.getHead(invoiceId);
+  await store.mailRefusals.clear(id);
+}

@@ -1,0 +1,136 @@
+import type { Allowance } from '@einvoice/core/api/allowance';
+import type { InvoiceDocument, Line } from '@einvoice/core/api/invoice';
+import type { Offer } from '@einvoice/core/api/offer';
+import type { DocumentStatus, Seller } from '@einvoice/core/api/terms';
+import { sum } from '@einvoice/core/money';
+import { formatNumber } from '@einvoice/core/text';
+import { taiwanDateTime } from '@einvoice/core/time';
+import {
+  allowanceFacts,
+  facts,
+  invoiceFacts,
+  lineFact,
+  money,
+  totalFacts,
+  voidFacts,
+  whereItIs,
+  type Fact,
+} from '../facts';
+import { blocks, factLine, link, paragraph, table, type Block, type Letter } from '../letter';
+
+/** What every letter to a buyer is about. */
+export interface Purchase {
+  seller: Seller;
+  invoice: InvoiceDocument;
+  /** Of the invoice's page, if buyers have pages. */
+  url: string | undefined;
+}
+
+// Gmail cuts a mail off at 102 kB.
+const LINES_SHOWN = 50;
+// With no page to show the rest, a mail has all the lines, unless no mail server would take it.
+const MAX_CHARACTERS = 500_000;
+
+const VERBS: Record<DocumentStatus, string> = { issued: '開立', voided: '作廢' };
+const CLAIMS_NOTHING = '本通知不得用於兌獎。';
+
+export const letterAbout = (
+  { seller, invoice }: Purchase,
+  title: string,
+  ...body: Parameters<typeof blocks>
+): Letter => ({
+  seller,
+  title,
+  subject: `${title} ${invoice.number}`,
+  blocks: blocks(paragraph('words', '您好：'), ...body),
+});
+
+/** A business finds its name on the A4. */
+const headFacts = (invoice: InvoiceDocument): Fact[] =>
+  invoiceFacts({ ...invoice, buyerName: null });
+
+function lines({ url }: Purchase, items: Line[]): Block[] {
+  const isCut = url || sum(items.map(({ description }) => description.length)) > MAX_CHARACTERS;
+  const shown = isCut ? items.slice(0, LINES_SHOWN) : items;
+  const more = items.length - shown.length;
+  return blocks(
+    table('lines', shown.map(lineFact)),
+    more > 0 && paragraph('small', `另有 ${formatNumber(more)} 項未列出。`),
+  );
+}
+
+/** A donor is told in every letter, since it explains the hidden digits. */
+const ifDonated = (invoice: InvoiceDocument): string | null =>
+  invoice.donationCode && whereItIs(invoice);
+
+function aboutDelivery({ invoice, url }: Purchase): (string | null | undefined)[] {
+  if (invoice.donationCode || invoice.status === 'voided') return [ifDonated(invoice)];
+  if (invoice.type === 'B2B') return ['電子發票證明聯請見附件。'];
+  if (invoice.carrierType !== 'member') return [whereItIs(invoice)];
+  return [
+    '這是雲端發票，已存入您的會員載具，不另寄紙本。如果中獎，我們會主動通知您。',
+    url && '您也可以在發票頁面將它歸戶到手機條碼。',
+  ];
+}
+
+/** `since` is what has become of the invoice, for a letter that is sent again. */
+export function invoiceLetter(
+  purchase: Purchase,
+  became: DocumentStatus,
+  since: Fact[] = [],
+): Letter {
+  const { seller, invoice, url } = purchase;
+  return letterAbout(
+    purchase,
+    `電子發票${VERBS[became]}通知`,
+    paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票。`),
+    table('facts', headFacts(invoice)),
+    // Also in a notice of issue that left late, and may arrive after that of the void.
+    paragraph('bad', ...voidFacts(invoice).map(factLine)),
+    ...lines(purchase, invoice.items),
+    table('totals', totalFacts(invoice, invoice)),
+    table('facts', since),
+    paragraph('words', ...aboutDelivery(purchase), CLAIMS_NOTHING),
+    link('查看發票', url),
+  );
+}
+
+export function allowanceLetter(
+  purchase: Purchase,
+  became: DocumentStatus,
+  allowance: Allowance,
+): Letter {
+  const { seller, invoice, url } = purchase;
+  const hasForm = invoice.type === 'B2B' && became === 'issued';
+  return letterAbout(
+    purchase,
+    `電子發票折讓證明單${VERBS[became]}通知`,
+    paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票折讓證明單。`),
+    table('facts', headFacts(invoice)),
+    table('facts', allowanceFacts(allowance)),
+    paragraph('bad', ...voidFacts(allowance).map(factLine)),
+    ...lines(purchase, allowance.items),
+    table('totals', totalFacts(invoice, allowance)),
+    paragraph('words', ifDonated(invoice), hasForm && '折讓證明單請見附件。', CLAIMS_NOTHING),
+    link('查看發票', url),
+  );
+}
+
+/** It shows no tax, which is known only once the allowance is given. */
+export function offerLetter(purchase: Purchase, offer: Offer): Letter {
+  const { seller, invoice, url } = purchase;
+  return letterAbout(
+    purchase,
+    '請確認退貨或折讓',
+    paragraph(
+      'words',
+      `${seller.name}要為下列發票辦理退貨或折讓。您同意後，我們才會開立折讓證明單。`,
+    ),
+    paragraph('warn', `請在 ${taiwanDateTime(offer.expiresAt)} 前到發票頁面確認，逾期就不會辦理。`),
+    link('前往確認', url),
+    table('facts', [...headFacts(invoice), ...facts({ 折讓原因: offer.reason })]),
+    ...lines(purchase, offer.items),
+    table('totals', facts({ 折讓金額: money(offer.totalAmount) })),
+    paragraph('words', ifDonated(invoice), '退款的方式與時間請洽詢本店。'),
+  );
+}
