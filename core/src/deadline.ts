@@ -6,7 +6,7 @@ import { DAY, dayStart, later, taiwanDate, type Instant } from './time';
 // upload is in 營業稅法 §48-2.
 const UPLOAD_DAYS: Record<InvoiceType, number> = { B2C: 2, B2B: 7 };
 
-const lastSecondOfDay = (start: Date): Date => later(start, DAY - 1000);
+export const lastSecondOfDay = (start: Date): Date => later(start, DAY - 1000);
 
 const dayAfterPeriod = (period: string, dayOfMonth: number): Date =>
   later(periodEnd(period), (dayOfMonth - 1) * DAY);

@@ -1,3 +1,80 @@
+import type { AlertFacts } from '@einvoice/core/alerts/describe';
+import {
+  claimsEndAt,
+  lastSecondOfDay,
+  winnerListLateAt,
+  winnerNoticeDueAt,
+} from '@einvoice/core/deadline';
+import { addPeriods, periodOf } from '@einvoice/core/period';
+import { DAY, dayStart, later, latest, taiwanDate } from '@einvoice/core/time';
+import type { Context } from '../context';
+import type { WinnerTally } from '../store/draws';
 import type { AlertCheck } from './check';
 
-export const winnerAlerts: AlertCheck = async () => [];
+const NOTICE_NEAR = 3 * DAY;
+const TIME_TO_POST = 3 * DAY;
+/** A letter must still arrive, and its winner get to a bank. */
+const CLAIM_END_NEAR = 14 * DAY;
+const UNKNOWN_SHOWN_FOR = 7 * DAY;
+
+type DrawCheck = (context: Context, tally: WinnerTally) => Promise<AlertFacts[]>;
+
+/** With an id of its own, it is mailed once more. */
+const critical = (alert: AlertFacts): AlertFacts => ({
+  ...alert,
+  id: `${alert.kind}:${alert.period}:critical`,
+  severity: 'critical',
+});
+
+function dueByNotice(facts: AlertFacts & { period: string }, now: Date): AlertFacts {
+  const dueAt = winnerNoticeDueAt(facts.period);
+  const alert = { ...facts, dueAt: dueAt.toISOString() };
+  return later(now, NOTICE_NEAR) > dueAt ? critical(alert) : alert;
+}
+
+const missingLists: AlertCheck = async ({ store, clock }) => {
+  const now = clock();
+  const claimable = [-3, -2, -1]
+    .map((ago) => addPeriods(periodOf(now), ago))
+    .filter((period) => winnerListLateAt(period) <= now && now <= claimsEndAt(period));
+  const periods = await store.draws.awaitedAmong(claimable);
+  return periods.map((period) => dueByNotice({ kind: 'winner_list_missing', period }, now));
+};
+
+const notNotified: DrawCheck = async ({ store, clock }, { period, toNotify }) => {
+  const count = toNotify && (await store.winners.countUnreached(period, clock()));
+  return count ? [dueByNotice({ kind: 'winners_not_notified', period, count }, clock())] : [];
+};
+
+const notPosted: DrawCheck = async ({ store, clock }, { period, claimUntil, toPrint, toPost }) => {
+  const unposted = toPrint + toPost;
+  if (unposted === 0) return [];
+  const now = clock();
+  const dueAt = lastSecondOfDay(dayStart(claimUntil));
+  const alert = { kind: 'proofs_not_posted', period, dueAt: dueAt.toISOString() } as const;
+  if (later(now, CLAIM_END_NEAR) <= dueAt) {
+    const count = await store.winners.countAddressed(period, later(now, -TIME_TO_POST));
+    return count ? [{ ...alert, count }] : [];
+  }
+  // Those who have given no address now count too, but the seller can only remind them.
+  const all = { ...alert, count: unposted };
+  return [(await store.winners.countAddressed(period, now)) ? critical(all) : all];
+};
+
+/** Nothing that is done here can clear it, so it ends with the time for telling the winners. */
+const issuedElsewhere: DrawCheck = async ({ store, clock }, { period, owedElsewhere: count }) => {
+  const listedAt = count && (await store.draws.of(period))?.membersListedAt;
+  const dueAt = winnerNoticeDueAt(period);
+  if (!listedAt || clock() > latest(dueAt, later(listedAt, UNKNOWN_SHOWN_FOR))) return [];
+  return [{ kind: 'winners_unknown', period, count, dueAt: dueAt.toISOString() }];
+};
+
+export const winnerAlerts: AlertCheck = async (context) => {
+  const alerts = await missingLists(context);
+  for (const tally of await context.store.draws.tallies(taiwanDate(context.clock()))) {
+    for (const check of [notNotified, notPosted, issuedElsewhere]) {
+      alerts.push(...(await check(context, tally)));
+    }
+  }
+  return alerts;
+};

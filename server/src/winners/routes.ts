@@ -1,11 +1,10 @@
-import { Readable } from 'node:stream';
 import { WINNER_TASKS } from '@einvoice/core/api/winner';
 import type { SectionRoutes } from '../http/route';
 import { addressBody, oneOf, paging, period } from '../http/shapes';
 import { confirmNoWinners, readDraw } from './draws';
 import { listWinners } from './list';
 import { markNotified, markPosted, saveAddress, unmarkPosted } from './posting';
-import { importList } from './upload';
+import { uploadList } from './upload';
 
 export const winnerRoutes: SectionRoutes<'Winners'> = {
   listWinners: {
@@ -16,8 +15,9 @@ export const winnerRoutes: SectionRoutes<'Winners'> = {
 
   importWinners: {
     summary: "Read the platform's list of winners (E0504)",
-    handle: (context, { body, caller }) =>
-      importList(context, () => Readable.from(body ?? []), caller.name),
+    otherTypes: ['application/xml', 'text/xml'],
+    streamed: true,
+    handle: (context, { raw, caller }) => uploadList(context, raw, caller.name),
   },
 
   getDraw: {

@@ -15,7 +15,7 @@ import type { Source } from '../turnkey/inbox/xml';
 import { importPrizes } from './import';
 
 /** 100,000 rows take about 90 when they are indented. */
-export const MAX_LIST_MEGABYTES = 200;
+const MAX_LIST_MEGABYTES = 200;
 const MAX_IN_HAND = 4;
 
 /** Uploads wait on disk, and only one at a time has its rows in memory. */
@@ -46,11 +46,7 @@ async function readList(source: Source): Promise<ListedPrize[]> {
   }
 }
 
-export async function importList(
-  context: Context,
-  source: Source,
-  by: string,
-): Promise<WinnerImport> {
+async function importList(context: Context, source: Source, by: string): Promise<WinnerImport> {
   const result = await importPrizes(context, await readList(source), by);
   if (result.periods.length > 0) return result;
   const message = `It lists no winner of the seller ${context.seller.taxId}.`;
