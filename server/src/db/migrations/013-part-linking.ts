@@ -3,6 +3,15 @@ export const linking = /* sql */ `
   create table linking_tokens (
     hash text primary key,
     seller_id integer not null,
-    expires_at timestamptz not null
+    created_at timestamptz not null,
+    expires_at timestamptz not null,
+    -- Those that it may link. None for a visitor who has yet to give an address.
+    carrier_ids text[] not null,
+    -- The one of them that it was spent on.
+    spent_on text,
+    mailed_to text,
+    -- What a buyer brought along who started on the platform.
+    platform_token text
   );
+  create index linking_tokens_by_age on linking_tokens (seller_id, created_at);
 `;

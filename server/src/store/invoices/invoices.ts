@@ -1,6 +1,7 @@
 import type { SoldItem } from '@einvoice/core/api/invoice';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
+import { beginningWith } from '../like';
 import { runsOf, type NumberRun } from '../number-runs';
 import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
@@ -35,6 +36,31 @@ const SOLD_ITEMS = /* sql */ `
   from lines where strpos(lower(description), lower(:part)) > 0
   group by position, 1, 2, 3, 4 order by position desc, description
 `;
+
+// These two go by the search's index, which only a pattern uses, so that a sale has no further index to
+// keep. They are materialized, or the planner may walk through all the invoices for an early match.
+const MEMBER_CARRIERS = /* sql */ `
+  with matches as materialized (
+    select position, carrier_code, member_id from invoices
+    where seller_id = :sellerId and buyer_email ilike :pattern and lower(buyer_email) = :address
+      and carrier_type = 'member' and type = 'B2C'
+  )
+  select carrier_code as id, member_id from matches group by 1, 2 order by max(position) desc limit :limit
+`;
+const LATEST_ADDRESS = /* sql */ `
+  with matches as materialized (
+    select position, buyer_email from invoices
+    where seller_id = :sellerId and carrier_code like :carrierId and buyer_email is not null
+      and carrier_type = 'member' and type = 'B2C' and status = 'issued'
+  )
+  select lower(buyer_email) as address from matches order by position desc limit 1
+`;
+
+export interface MemberCarrier {
+  id: string;
+  /** Null for the carrier of an address. */
+  memberId: string | null;
+}
 
 export class Invoices extends SellerTable<'invoices'> {
   protected readonly name = 'invoices';
@@ -98,6 +124,20 @@ export class Invoices extends SellerTable<'invoices'> {
    */
   soldItems(part: string): Promise<SoldItem[]> {
     return this.sql(SOLD_ITEMS, { part });
+  }
+
+  /** The member carriers of consumers' invoices that have this lower-case address, latest first. */
+  memberCarriersAt(address: string, limit: number): Promise<MemberCarrier[]> {
+    return this.sql(MEMBER_CARRIERS, { address, pattern: beginningWith(address), limit });
+  }
+
+  /**
+   * In lower case. A business's invoices are left out, since they often go to its accounts department.
+   * So are voided ones, which may have named the wrong member.
+   */
+  async latestAddressOf(carrierId: string): Promise<string | null> {
+    const [latest] = await this.sql<{ address: string }>(LATEST_ADDRESS, { carrierId });
+    return latest?.address ?? null;
   }
 
   async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {
