@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { HOUR, later } from '@einvoice/core/time';
 import { expect, it, onTestFinished } from 'vitest';
 import { startCodeCheck } from '../../../../dev/code-check';
+import { goOnline } from '../../../../test/support/online';
 import { openPrintShop } from '../../../../test/support/print-shop';
 import { openPremises, runCli } from '../../../../test/support/processes';
 import { openMailSink } from '../../../../test/support/receivers';
@@ -93,6 +94,30 @@ it('names every fault at once, each with its remedy', async () => {
       /^Printers: .*out of paper/,
     ),
   );
+});
+
+it('gives the addresses for linking, and doubts those that cannot work', async () => {
+  const { env } = await openPremises();
+  const online = await goOnline();
+  const report = (more = {}) =>
+    examine(readSettings({ ...env, ...online.env, ...more }), () => new Date());
+
+  expect(await report()).toMatchObject({
+    "Buyers' pages": [{ verdict: 'ok' }],
+    'Member carrier': [
+      { verdict: 'ok', text: expect.stringContaining('EG0999') },
+      { remedy: expect.stringContaining('register https://invoice.shop.example/buyer/linking ') },
+    ],
+  });
+  expect(
+    await report({
+      PUBLIC_URL: 'https://192.168.1.20',
+      LINKING_PAGE_URL: 'https://wwwtest.einvoice.nat.gov.tw/link',
+    }),
+  ).toMatchObject({
+    "Buyers' pages": [{ verdict: 'warning' }],
+    'Member carrier': [{}, {}, { text: 'LINKING_PAGE_URL is on the test platform.' }],
+  });
 });
 
 it('finds a missing database, wrong stamps, a wrong clock and a restored backup', async () => {

@@ -3,6 +3,7 @@ import { openDatabase } from '../../db/database';
 import type { Settings } from '../../settings';
 import { openStore } from '../../store/store';
 import { checkBooks, checkTracks } from './books';
+import { checkBuyerPages, checkMemberCarrier } from './buyers';
 import { checkClock, checkDatabase } from './database';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
@@ -41,6 +42,8 @@ export async function examine(
       "Turnkey's folder": await run(checkTurnkeyFolder),
       "Turnkey's database": await run(checkTurnkeyDatabase),
       Mail: await run(checkMail),
+      "Buyers' pages": await run(checkBuyerPages),
+      'Member carrier': await run(checkMemberCarrier),
       'Code check': await run(checkCodeCheck),
       Printers: await run(checkPrinters),
     };

@@ -1,6 +1,7 @@
 import { isDropped } from '@einvoice/core/transmission/message';
 import type { MessageRow } from '../../store/messages/messages';
 import { isUploaded, type Check } from './checks';
+import { SCENARIO_COUNT } from './scenarios';
 
 export type Outcome = 'passed' | 'waiting' | 'failed';
 
@@ -23,7 +24,15 @@ export function progress(checks: Check[]): string {
   const counts = (['pending', 'taken', 'uploaded', 'failed'] as const).map(
     (state) => `${inState[state]?.length ?? 0} ${state}`,
   );
-  return `${passed.length} of ${checks.length} passed. Messages: ${counts.join(', ')}.`;
+  return `${passed.length} of ${checks.length} items passed. Messages: ${counts.join(', ')}.`;
+}
+
+/** A scenario has passed once all its parts have. */
+export function score(checks: Check[]): string {
+  const parts = checks.filter(({ id }) => /^\d/.test(id));
+  const scenarios = [...Map.groupBy(parts, ({ id }) => parseInt(id)).values()];
+  const passed = scenarios.filter((scenario) => overallOutcome(scenario) === 'passed');
+  return `${passed.length} of ${SCENARIO_COUNT} scenarios passed.`;
 }
 
 const row = (id: string, title: string, outcome: string, rest: string): string =>
@@ -59,10 +68,7 @@ const ADVICE: [applies: (message: MessageRow) => boolean, advice: string][] = [
 
 export function nextSteps(checks: Check[]): string[] {
   if (overallOutcome(checks) === 'passed') {
-    return [
-      'All passed. Enter these numbers on the test platform.',
-      'Skip scenarios 11 and 12, with the reason that you use no member carrier.',
-    ];
+    return ['Every item passed. Enter these numbers on the test platform.'];
   }
   const messages = messagesOf(checks);
   return ADVICE.filter(([applies]) => messages.some(applies)).map(([, advice]) => advice);

@@ -26,6 +26,9 @@ export interface Scenario {
   steps: Step[];
 }
 
+/** As the platform counts them: 1 and 4 have two parts each. */
+export const SCENARIO_COUNT = 18;
+
 export const VOLUME = 1000;
 
 const ITEM = { description: '上線檢測商品', quantity: 1, unitPrice: 105 };
@@ -38,12 +41,14 @@ const scenario = (
   steps: Step[] = [],
 ): Scenario => ({ id, title, sale: { ...PLAIN_SALE, ...sale }, steps });
 
-/** All of the authority's upload scenarios but 11 and 12, which need a member carrier. */
-export function scenariosWith(codes: BuyerCodes): Scenario[] {
+/** The authority's upload scenarios. 11 and 12 need a member carrier. */
+export function scenariosWith(codes: BuyerCodes, hasMemberCarrier: boolean): Scenario[] {
   const business = { type: 'B2B', buyerTaxId: codes.buyerTaxId } as const;
   const mobile = { carrierType: 'mobile', carrierCode: codes.mobileBarcode } as const;
   const citizen = { carrierType: 'citizen', carrierCode: codes.citizenCertificate } as const;
   const donation = { donationCode: codes.donationCode };
+  // With no address, so that nobody is mailed.
+  const member = { carrierType: 'member', memberId: 'self-test' } as const;
   return [
     scenario('1-1', 'Consumer buyer'),
     scenario('1-2', 'Buyer with a tax ID', business),
@@ -57,11 +62,13 @@ export function scenariosWith(codes: BuyerCodes): Scenario[] {
     scenario('8', 'Donation', donation),
     scenario('9', 'Mobile barcode, donation', { ...mobile, ...donation }),
     scenario('10', 'Tax ID, mobile barcode', { ...business, ...mobile }),
+    scenario('11', 'Member carrier', member),
+    scenario('12', 'Member carrier, donation', { ...member, ...donation }),
     scenario('13', 'Citizen certificate', citizen),
     scenario('14', 'Citizen certificate, donation', { ...citizen, ...donation }),
     scenario('15', 'Taxable'),
     scenario('16', 'Zero-rated', { taxType: 'zero', customsClearance: false, zeroTaxReason: '72' }),
     scenario('17', 'Exempt', { taxType: 'exempt' }),
     scenario('18', 'Mixed tax', { items: [ITEM, { ...ITEM, taxType: 'exempt' }] }),
-  ];
+  ].filter(({ sale }) => hasMemberCarrier || sale.carrierType !== 'member');
 }

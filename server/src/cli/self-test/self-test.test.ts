@@ -1,6 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { hasAuthority, schemaErrors } from '../../../../test/support/authority';
+import { goOnline } from '../../../../test/support/online';
 import { openShop, type TestShop } from '../../../../test/support/shop';
 import { createServer } from '../../server';
 import { readSettings } from '../../settings';
@@ -31,14 +32,27 @@ const MESSAGES = 1028;
 
 describe('the self-test', { timeout: 120_000 }, () => {
   it('passes beside a running server, whatever the shop allows, and leaves it able to sell', async () => {
-    const env = { VOID_BEFORE_PICKUP: 'report', CARRIER_COMBINATIONS: 'false' };
+    const online = await goOnline();
+    const env = { ...online.env, VOID_BEFORE_PICKUP: 'report', CARRIER_COMBINATIONS: 'false' };
     const shop = await testShop({ env, turnkeyDatabase: true });
     shop.scheduler.start();
     shop.turnkey.start(100);
     const { outcome, output } = await run(shop);
 
     expect(outcome, output).toBe('passed');
-    expect(output.match(/ passed +AB\d{8}/g)).toHaveLength(20);
+    expect(output.match(/ passed +AB\d{8}/g)).toHaveLength(22);
+    expect(output).toMatch(/18 of 18 scenarios passed.\nEvery item passed/);
+    const member = {
+      carrierTypeCode: env.MEMBER_CARRIER_TYPE,
+      printProof: false,
+      buyerEmail: null,
+    };
+    expect(
+      await shop.db('invoices').where({ carrierType: 'member' }).orderBy('position'),
+    ).toMatchObject([
+      { ...member, number: numberOf(output, '11'), donationCode: null },
+      { ...member, number: numberOf(output, '12'), donationCode: MADE_UP_CODES.donationCode },
+    ]);
     expect(sentAbout(shop, numberOf(output, '3'))).toEqual(['F0401', 'F0501']);
     expect(sentAbout(shop, numberOf(output, '4-1'))).toEqual(['F0401', 'F0501', 'F0701', 'F0401']);
     expect(sentAbout(shop, numberOf(output, '4-2'))).toEqual(['F0401', 'F0701', 'F0401']);
@@ -89,6 +103,7 @@ describe('the self-test', { timeout: 120_000 }, () => {
 
     expect(outcome).toBe('failed');
     expect(output.match(/ passed +AB\d{8}/g)).toHaveLength(19);
+    expect(output).toMatch(/16 of 18 .*\nScenarios 11 and 12 were skipped.*MEMBER_CARRIER_TYPE/);
     expect(output).toMatch(/E0613.*期別尚未結束/);
     await shop.post('/v1/transmission/resend');
     expect((await run(shop)).outcome).toBe('passed');

@@ -8,7 +8,15 @@ import { createServer, type Server, type ServerOptions } from '../../server';
 import { SetupError, type Settings } from '../../settings';
 import { numbersLeft } from '../../tracks/numbering';
 import { advance, numbersNeeded, type Check } from './checks';
-import { nextSteps, outcomeOf, overallOutcome, progress, table, type Outcome } from './results';
+import {
+  nextSteps,
+  outcomeOf,
+  overallOutcome,
+  progress,
+  score,
+  table,
+  type Outcome,
+} from './results';
 import { openRound, type Round } from './round';
 import { scenariosWith, type BuyerCodes } from './scenarios';
 
@@ -23,6 +31,10 @@ type WriteLine = (line: string) => void;
 const FILES_ONLY =
   'TURNKEY_DATABASE_URL is not set, so a verdict may come only near 01:00 the next night.\n' +
   'If none comes now, run this again each morning: scenario 4-1 then takes four nights.';
+
+const NO_MEMBER_CARRIER =
+  'Scenarios 11 and 12 were skipped, since MEMBER_CARRIER_TYPE is not set.\n' +
+  'Skip them on the platform too, with the reason that you use no member carrier.';
 
 function refuseProduction({ platform }: Settings): void {
   if (platform === 'test') return;
@@ -74,7 +86,8 @@ async function follow(
 
 async function run(server: Server, options: SelfTestOptions, print: WriteLine): Promise<Outcome> {
   const round = openRound(server.context, options.round);
-  const scenarios = scenariosWith(options);
+  const hasMemberCarrier = server.context.settings.memberCarrierType !== null;
+  const scenarios = scenariosWith(options, hasMemberCarrier);
   await refuseTooFewNumbers(round, await numbersNeeded(round, scenarios));
 
   print('You can stop this at any time. Run again, it carries on where it was.');
@@ -85,7 +98,8 @@ async function run(server: Server, options: SelfTestOptions, print: WriteLine): 
     options.wait * MINUTE,
     print,
   );
-  print(['', ...table(checks), '', ...nextSteps(checks)].join('\n'));
+  const skipped = hasMemberCarrier ? [] : [NO_MEMBER_CARRIER];
+  print(['', ...table(checks), '', score(checks), ...skipped, ...nextSteps(checks)].join('\n'));
   return overallOutcome(checks);
 }
 
