@@ -15,7 +15,7 @@ interface Cancellation {
   dismiss: () => void;
 }
 
-export function useMayCancel(): (print: Print) => boolean {
+export function useMayCancel(): (print: Pick<Print, 'printedBy' | 'createdAt'>) => boolean {
   const { keyName, serverTime } = useHealth();
   const isAdmin = useCan('admin');
   return (print) => isAdmin || isOwnPrint(print, keyName, serverTime);
@@ -42,7 +42,11 @@ export function useCancelPrint(
     // Its file may still be on its way, and must not be handed over once the original is free.
     await dropUndelivered(backend, invoiceId);
     const { items } = await backend.listPrints({ id: invoiceId });
-    const open = items.filter((print) => print.state !== 'cancelled' && mayCancel(print));
+    // A winner's copies from before the draw are not in question.
+    const forPrize = items.find(({ id }) => id === printId)?.forPrize;
+    const open = items.filter(
+      (print) => print.state !== 'cancelled' && print.forPrize === forPrize && mayCancel(print),
+    );
     const first = open.find(({ copy }) => copy === 'original');
     if (first && !(first.id === printId && isOwnPrint(first, keyName, serverTime)))
       setInDoubt(open);

@@ -9,47 +9,55 @@ import { readJson, useStores } from '../state';
 /** By idempotency key. A print is `dropped` before it is cancelled, in case its file is only slow. */
 type Undelivered = Record<string, 'awaited' | 'dropped'>;
 
-const nameFor = (invoiceId: string): string => `undelivered-prints ${invoiceId}`;
+/** `source` is an invoice's id, or a kind of batch. */
+const nameFor = (source: string): string => `undelivered-prints ${source}`;
 
-const read = async (invoiceId: string): Promise<Undelivered> =>
-  (await readJson<Undelivered>(useStores.getState().storage, nameFor(invoiceId))) ?? {};
+const read = async (source: string): Promise<Undelivered> =>
+  (await readJson<Undelivered>(useStores.getState().storage, nameFor(source))) ?? {};
 
 /** Without a state, the print is forgotten. */
-async function mark(invoiceId: string, key: string, state?: Undelivered[string]): Promise<void> {
+async function mark(source: string, key: string, state?: Undelivered[string]): Promise<void> {
   const { storage } = useStores.getState();
-  const prints = JSON.stringify({ ...(await read(invoiceId)), [key]: state });
-  if (prints === '{}') await storage.remove(nameFor(invoiceId));
-  else await storage.set(nameFor(invoiceId), prints);
+  const prints = JSON.stringify({ ...(await read(source)), [key]: state });
+  if (prints === '{}') await storage.remove(nameFor(source));
+  else await storage.set(nameFor(source), prints);
 }
 
-export const markAwaited = (invoiceId: string, key: string): Promise<void> =>
-  mark(invoiceId, key, 'awaited');
+export const markAwaited = (source: string, key: string): Promise<void> =>
+  mark(source, key, 'awaited');
 
 /** False if a later job, in any tab, has dropped the print. That job may have the original now. */
-export async function acceptDelivery(invoiceId: string, key: string): Promise<boolean> {
-  if ((await read(invoiceId))[key] !== 'awaited') return false;
-  await mark(invoiceId, key);
+export async function acceptDelivery(source: string, key: string): Promise<boolean> {
+  if ((await read(source))[key] !== 'awaited') return false;
+  await mark(source, key);
   return true;
 }
 
-/** Cancels the print. Null if its hour has passed. */
-export async function dropPrint(
-  backend: Backend,
-  invoiceId: string,
+export const undeliveredKeys = async (source: string): Promise<string[]> =>
+  Object.keys(await read(source));
+
+/** Null if the server refuses to `cancel`. */
+export async function drop<Cancelled>(
+  source: string,
   key: string,
-): Promise<Print | null> {
-  await mark(invoiceId, key, 'dropped');
-  const cancelled = await backend
-    .printInvoice({ id: invoiceId, body: {}, key })
-    .then(({ id }) => backend.cancelPrint({ id: invoiceId, printId: id, body: {} }))
-    .catch((error: unknown) => {
-      if (isDefinite(error)) return null;
-      throw error;
-    });
-  await mark(invoiceId, key);
+  cancel: () => Promise<Cancelled>,
+): Promise<Cancelled | null> {
+  await mark(source, key, 'dropped');
+  const cancelled = await cancel().catch((error: unknown) => {
+    if (isDefinite(error)) return null;
+    throw error;
+  });
+  await mark(source, key);
   return cancelled;
 }
 
+/** Cancels the print. Null if its hour has passed. */
+export const dropPrint = (backend: Backend, id: string, key: string): Promise<Print | null> =>
+  drop(id, key, async () => {
+    const print = await backend.printInvoice({ id, body: {}, key });
+    return backend.cancelPrint({ id, printId: print.id, body: {} });
+  });
+
 export async function dropUndelivered(backend: Backend, invoiceId: string): Promise<void> {
-  for (const key of Object.keys(await read(invoiceId))) await dropPrint(backend, invoiceId, key);
+  for (const key of await undeliveredKeys(invoiceId)) await dropPrint(backend, invoiceId, key);
 }

@@ -1,24 +1,76 @@
-import type { ReactNode } from 'react';
-import { defineTexts, useTexts } from '../../i18n';
-import { useAction } from '../../queries/action';
-import { useBackend } from '../../queries/server-query';
-import { useDevice } from '../../state';
-import { Button, ErrorNotice, Stack } from '../../ui';
+import type { BatchKind } from '@einvoice/core/api/print';
+import { MAX_BATCH_SIZE, MAX_WAITING_COUNT } from '@einvoice/core/invoices/prints';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactNode } from 'react';
+import { useTexts, useWords } from '../../i18n';
+import { useCan, usePrinter } from '../../queries/health';
+import { useBatchPrinting, useWaitingCount } from '../../queries/print-batches';
+import { Button, ConfirmDialog, ErrorNotice, formatNumber, Notice, Stack, Text } from '../../ui';
+import { batchTexts } from './batch-texts';
+import { BatchOutcome } from './BatchOutcome';
+import { printTexts } from './texts';
 
-const texts = defineTexts({ en: { printAll: 'Print all' }, zh: { printAll: '全部列印' } });
+/** Prints all that wait as one job, and says how that went. It is not there while none wait. */
+export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
+  const t = useTexts(batchTexts);
+  const { printOn, printing } = useTexts(printTexts);
+  const words = useWords();
+  const canPrint = useCan('cashier');
+  const printer = usePrinter();
+  const waiting = useWaitingCount(of);
+  const { last, job, progress, show } = useBatchPrinting(of);
+  const [asking, setAsking] = useState(false);
+  const count = formatNumber(waiting) + (waiting < MAX_WAITING_COUNT ? '' : '+');
+  const isSettled = !last || (last.batch && last.batch.state !== 'unknown');
 
-/** Has no padding of its own. Load it on demand, since it is too large for the start. */
-export function PrintWaiting({ of }: { of: 'invoices' | 'winners' }): ReactNode {
-  const backend = useBackend();
-  const device = useDevice();
-  const job = useAction(async (_: void, key) => {
-    const { id } = await backend.printBatch({ body: { of }, key });
-    await device.print(await backend.getPrintBatchPdf({ id }));
-  });
+  function start(): void {
+    setAsking(false);
+    job.run(printer);
+  }
+
+  if (job.busy) {
+    const title = last?.printer ? printing(last.printer) : t.preparing;
+    return (
+      <Notice icon={Printer} title={title} text={progress > 0 ? t.soFar(progress) : undefined} />
+    );
+  }
+  if (!canPrint || (waiting === 0 && !last && !job.error)) return null;
   return (
     <Stack gap="sm">
-      <Button label={useTexts(texts).printAll} busy={job.busy} onPress={job.run} />
       <ErrorNotice error={job.error} />
+      {last?.batch && (
+        <BatchOutcome
+          batch={last.batch}
+          note={waiting > 0 ? t.moreWait(count) : ''}
+          onChange={show}
+        />
+      )}
+      {last && !last.batch && (
+        <Notice tone="warn" text={last.printer ? t.unfinished(last.printer) : t.undelivered}>
+          <Button label={last.printer ? words.tryAgain : t.putBack} onPress={start} />
+        </Notice>
+      )}
+      {isSettled && waiting > 0 && (
+        <Button
+          kind={of === 'winners' ? 'main' : 'outline'}
+          icon={Printer}
+          label={t.printAll[of](count)}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {asking && (
+        <ConfirmDialog
+          title={t.question(Math.min(waiting, MAX_BATCH_SIZE))}
+          confirmLabel={printer ? printOn(printer) : t.print}
+          disabled={waiting === 0}
+          onConfirm={start}
+          onClose={() => setAsking(false)}
+        >
+          <Text>{t.takes[of]}</Text>
+          <Text>{t.eachGets}</Text>
+          {waiting > MAX_BATCH_SIZE && <Notice text={t.atMost(MAX_BATCH_SIZE, count)} />}
+        </ConfirmDialog>
+      )}
     </Stack>
   );
 }

@@ -1,10 +1,11 @@
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { isPrintForPrize } from '@einvoice/core/invoices/prints';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { PrintOutcome } from '../../components/prints/PrintOutcome';
 import { printTexts } from '../../components/prints/texts';
 import { useTexts } from '../../i18n';
-import { usePrinter } from '../../queries/health';
+import { useHealth, usePrinter } from '../../queries/health';
 import { usePrints, type DeviceJob } from '../../queries/prints';
 import { useDevice } from '../../state';
 import { Button, Row, SwitchRow, useLayout } from '../../ui';
@@ -12,7 +13,7 @@ import type { ProofDocument } from './documents';
 import { texts } from './texts';
 
 interface ProofActionsProps {
-  invoice: InvoiceSummary;
+  invoice: Invoice;
   document: ProofDocument;
 }
 
@@ -26,6 +27,9 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
   const chosenPrinter = usePrinter();
   // The server's printers take the roll only, and a detail only along with its proof.
   const printer = document === 'proof' ? chosenPrinter : null;
+  // The detail always follows a business's proof, and one that is posted to a winner.
+  const forPrize = isPrintForPrize(invoice, invoice.winner, useHealth().serverTime);
+  const hasDetail = invoice.type === 'B2B' || (forPrize && invoice.winner?.postTo);
   const pdf = `${document}.pdf` as const;
   // The outcome must not push the buttons away, or a double tap would land on "Nothing came out".
   const atBottom = useLayout() === 'phone';
@@ -38,7 +42,7 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
   return (
     <>
       {atBottom && outcome}
-      {printer !== null && invoice.type === 'B2C' && (
+      {printer !== null && !hasDetail && (
         <SwitchRow label={t.withDetail} value={detail} onChange={setDetail} />
       )}
       <Button

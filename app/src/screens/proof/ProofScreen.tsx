@@ -1,11 +1,11 @@
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Invoice } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PdfPreview } from '../../components/PdfPreview';
 import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan } from '../../queries/health';
+import { useCan, useHealth } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useProofPreview } from '../../queries/prints';
 import { useIsDemo } from '../../state';
@@ -25,12 +25,13 @@ export function ProofScreen({ route }: ScreenProps<'Proof'>): ReactNode {
   );
 }
 
-function Proof({ invoice }: { invoice: InvoiceSummary }): ReactNode {
+function Proof({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(texts);
   const colors = useColors();
   const phone = useLayout() === 'phone';
   const canPrint = useCan('cashier');
-  const copy = useIsDemo() ? 'sample' : nextCopy(invoice);
+  const { serverTime } = useHealth();
+  const copy = useIsDemo() ? 'sample' : nextCopy(invoice, serverTime);
   const [document, setDocument] = useState<ProofDocument>('proof');
   const pdf = useProofPreview(invoice.id, `${document}.pdf`);
 

@@ -1,4 +1,5 @@
-import type { InvoiceSummary, InvoiceType } from '@einvoice/core/api/invoice';
+import type { Invoice, InvoiceType } from '@einvoice/core/api/invoice';
+import { isPrintForPrize } from '@einvoice/core/invoices/prints';
 
 export type ProofDocument = 'proof' | 'detail' | 'a4';
 
@@ -8,11 +9,13 @@ export const DOCUMENTS: Record<InvoiceType, ProofDocument[]> = {
   B2B: ['proof', 'a4'],
 };
 
-export function nextCopy(
-  invoice: InvoiceSummary,
-): 'voided' | 'donated' | 'copy' | 'reprint' | 'original' {
+type NextCopy = 'voided' | 'donated' | 'copy' | 'reprint' | 'original' | 'prize';
+
+export function nextCopy(invoice: Invoice, now: string): NextCopy {
+  const { winner } = invoice;
   if (invoice.status === 'voided') return 'voided';
   if (invoice.donationCode) return 'donated';
+  if (isPrintForPrize(invoice, winner, now)) return winner?.printedAt ? 'reprint' : 'prize';
   if (!invoice.printProof) return 'copy';
   return invoice.printed ? 'reprint' : 'original';
 }

@@ -7,6 +7,8 @@ export const texts = defineTexts({
     documents: { proof: 'Proof copy', detail: 'Transaction detail', a4: 'A4 form' },
     nextCopy: {
       original: 'Printing, saving or sharing uses the one original.',
+      prize:
+        'This invoice has won. Printing, saving or sharing uses the one original that claims the prize.',
       reprint: 'The original has been printed. Further copies are titled 補印 (reprint).',
       copy: 'This invoice is not meant for paper, so its copy cannot claim a prize.',
       donated:
@@ -27,6 +29,7 @@ export const texts = defineTexts({
     documents: { proof: '證明聯', detail: '交易明細', a4: 'A4 格式' },
     nextCopy: {
       original: '正本只有一份，列印、儲存或分享都算印出正本。',
+      prize: '這張發票中獎了。可兌獎的正本只有一份，列印、儲存或分享都算印出正本。',
       reprint: '正本已經印出，之後都會標示「補印」。',
       copy: '這張是雲端發票，印出的副本不得兌獎。',
       donated: '這張發票已捐贈。證明聯的條碼含完整號碼，請改給捐贈人交易明細。',

@@ -6,5 +6,5 @@ export const paper = /* sql */ `
     where copy = 'original' and state <> 'cancelled';
   create index prints_by_batch on prints (batch_id, position) where batch_id is not null;
   create index winners_awaiting_print on winners (seller_id, position)
-    where claim = 'proof' and post_to is not null and printed_at is null;
+    where to_print and post_to is not null;
 `;

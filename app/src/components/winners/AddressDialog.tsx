@@ -1,0 +1,56 @@
+import type { PostalAddress, Winner } from '@einvoice/core/api/winner';
+import { acceptAddress } from '@einvoice/core/winners/address';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTexts } from '../../i18n';
+import { useSaveAddress } from '../../queries/winners';
+import { ConfirmDialog, Notice } from '../../ui';
+import { resolverOf, useServerErrors } from '../form/errors';
+import { FormField } from '../form/FormField';
+import { winnerTexts } from './texts';
+
+type Draft = Record<keyof PostalAddress, string>;
+
+const resolver = resolverOf((draft: Draft) => acceptAddress(draft));
+
+interface AddressDialogProps {
+  id: string;
+  winner: Winner;
+  onClose: () => void;
+}
+
+export function AddressDialog({ id, winner, onClose }: AddressDialogProps): ReactNode {
+  const t = useTexts(winnerTexts);
+  const { postTo } = winner;
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    defaultValues: { recipient: '', address: '', ...postTo, phone: postTo?.phone ?? '' },
+    resolver,
+  });
+  const save = useSaveAddress(id, onClose);
+  const failure = useServerErrors(setError, save.error);
+  const submit = (): Promise<void> => handleSubmit((checked) => save.run(checked))();
+  const before = (next: keyof Draft) =>
+    ({ control, enterKeyHint: 'next', onSubmitEditing: () => setFocus(next) }) as const;
+
+  return (
+    <ConfirmDialog
+      title={t.addressFor(winner.number)}
+      confirmLabel={t.save}
+      busy={save.busy}
+      error={failure}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <FormField {...before('address')} autoFocus name="recipient" label={t.recipient} />
+      <FormField {...before('phone')} name="address" label={t.address} />
+      <FormField
+        control={control}
+        name="phone"
+        label={t.phone}
+        inputMode="tel"
+        onSubmitEditing={submit}
+      />
+      {winner.printedAt !== null && <Notice tone="warn" text={t.slipIsOld} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,81 @@
+import { defineTexts } from '../../i18n';
+
+export const texts = defineTexts({
+  en: {
+    period: 'Period',
+    winners: (count: string) => (count === '1' ? '1 winner' : `${count} winners`),
+    drawnOn: (day: string) => `Draw of ${day}`,
+    tellBy: 'Tell every winner',
+    show: 'Show',
+    tasks: { notify: 'To tell', print: 'To print', post: 'To post', unknown: 'Other systems' },
+    allDone: {
+      notify: 'Nobody is left to tell',
+      print: 'No proof is left to print',
+      post: 'No proof is left to post',
+      unknown: 'This server issued every listed number',
+    },
+    showAll: 'Show all winners',
+    notDrawn: (day: string) => `The draw is on ${day}`,
+    notDrawnText:
+      'The list of winners comes through Turnkey a few days later, and winners on your member carrier are then mailed.',
+    turnOn:
+      'By the day before the draw, turn the list on at the platform: 設定接收方式及授權 → 中獎清冊 (E0504).',
+    noList: 'The list of winners has not come',
+    noMembersList: 'The list for your member carrier has not come',
+    noListText:
+      'It is ready about the 29th, and comes through Turnkey if 中獎清冊 (E0504) is turned on at the platform. Otherwise an administrator uploads it here.',
+    noneNeeded: 'No list is needed',
+    noneNeededText:
+      'No invoice of this period is on your member carrier. Other winners claim without you.',
+    nobody: 'No winners in this period',
+    nextDraw: (day: string) => `The next draw is on ${day}.`,
+    nobodyWon: 'Nobody has won',
+    nobodyQuestion: (period: string) => `No winners on your member carrier for ${period}?`,
+    nobodyWarning:
+      'Look it up on the platform first. This ends the reminders for the period. A list that comes later is still read.',
+    upload: 'Upload list',
+    uploaded: 'List of winners',
+    added: 'New winners',
+    repeated: 'Already known',
+    refused: 'The file was not read, and nothing has changed',
+    otherSeller: 'It lists another seller’s winners.',
+    notAList: 'Choose the platform’s list of winners (E0504), which is an XML file.',
+  },
+  zh: {
+    period: '期別',
+    winners: (count) => `${count} 張中獎`,
+    drawnOn: (day) => `開獎日 ${day}`,
+    tellBy: '通知中獎人',
+    show: '顯示',
+    tasks: { notify: '待通知', print: '待列印', post: '待寄出', unknown: '其他系統' },
+    allDone: {
+      notify: '沒有待通知的中獎人',
+      print: '沒有待列印的證明聯',
+      post: '沒有待寄出的證明聯',
+      unknown: '清冊上沒有其他系統開立的號碼',
+    },
+    showAll: '顯示全部中獎發票',
+    notDrawn: (day) => `${day} 開獎`,
+    notDrawnText: '開獎後幾天，Turnkey 會收到中獎清冊，系統隨即寄信通知會員載具的中獎人。',
+    turnOn: '最晚請在開獎前一天，到財政部平台的「設定接收方式及授權」開啟中獎清冊（E0504）。',
+    noList: '還沒有收到中獎清冊',
+    noMembersList: '還沒有收到會員載具的中獎清冊',
+    noListText:
+      '清冊約在 29 日產生。在財政部平台開啟中獎清冊（E0504）後，Turnkey 會自動接收；也可以由管理員在這裡上傳。',
+    noneNeeded: '這一期不需要中獎清冊',
+    noneNeededText: '這一期沒有存入會員載具的發票，其他中獎人會自行兌獎。',
+    nobody: '這一期沒有中獎發票',
+    nextDraw: (day) => `下一期在 ${day} 開獎。`,
+    nobodyWon: '確認無人中獎',
+    nobodyQuestion: (period) => `${period}的會員載具確定無人中獎？`,
+    nobodyWarning:
+      '請先到財政部平台查詢。確認後，這一期不會再提醒；之後如果收到清冊，仍會照常匯入。',
+    upload: '上傳清冊',
+    uploaded: '中獎清冊',
+    added: '新增中獎',
+    repeated: '先前已匯入',
+    refused: '無法匯入這個檔案，資料沒有任何變動',
+    otherSeller: '這是其他營業人的中獎清冊。',
+    notAList: '請選擇財政部平台的中獎清冊（E0504），格式為 XML。',
+  },
+});
