@@ -44,10 +44,12 @@ const addressed: PrizeLetter = (purchase, { postTo }) =>
 const posted: PrizeLetter = (purchase, winner) => {
   const { postedAt, postTo } = winner;
   if (!postedAt) return null;
+  // A winner may fetch it in person.
+  const how = postTo ? '寄出' : '寄出或當面交給您';
   return letterAbout(
     purchase,
     '證明聯寄出通知',
-    paragraph('words', `領獎用的電子發票證明聯已於 ${taiwanDate(postedAt)} 寄出。`),
+    paragraph('words', `領獎用的電子發票證明聯已於 ${taiwanDate(postedAt)} ${how}。`),
     table('facts', [...(postTo ? addressFacts(postTo) : []), ...prizeFacts(winner)]),
     paragraph('words', '正本只有一張，請妥善保管。如果一週後仍未收到，請與本店聯絡。'),
     link('查看發票', purchase.url),
