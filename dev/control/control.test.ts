@@ -86,7 +86,50 @@ test('shows the mail that was sent, and checks codes', async () => {
   expect((await sell('/NOTREAL')).json().errors).toMatchObject([{ code: 'code_not_found' }]);
   await sell('/ABC+123');
   await page.locator('#mail .row', { hasText: 'buyer@example.com' }).getByText('Read').click();
-  await page.getByText('已存入您的手機條碼載具').waitFor();
+  await page.getByText('已存入您的手機條碼').waitFor();
+});
+
+test("an online order's buyer agrees to a refund, wins, and is printed one original", async () => {
+  const { shop, url, printer } = await setUp();
+  const { page } = await openControls(url);
+  const order = sale({ carrierType: 'member', buyerEmail: 'buyer@example.com' });
+  const { id, number } = await shop.ask('POST', '/v1/invoices', order);
+  await shop.ask('POST', `/v1/invoices/${id}/offers`, { items: [{ seq: 1, amount: 21 }] });
+  await shop.transmit();
+
+  async function followMail(subject: RegExp) {
+    await page.goto('/dev');
+    await page.locator('#mail .row', { hasText: subject }).first().getByText('Read').click();
+    await page.locator('a[href*="/buyer/"]').first().click();
+    await page.getByRole('heading', { name: '交易明細' }).waitFor();
+    expect(await accessibilityFaults(page)).toEqual([]);
+  }
+
+  await followMail(/折讓/);
+  await page.getByRole('button', { name: '同意折讓' }).click();
+  await page.getByText('折讓已完成').waitFor();
+
+  await page.goto('/dev');
+  await page
+    .locator('#lottery .row', { hasText: number })
+    .getByText('Win', { exact: true })
+    .click();
+  await page.getByText('Won', { exact: true }).waitFor();
+  await followMail(/中獎.*buyer@/);
+  await page.getByLabel('收件人').fill(' ');
+  await page.getByLabel('收件地址').fill('100 臺北市範例路9號');
+  await page.keyboard.press('Enter');
+  await page.getByText('請填寫這個欄位').waitFor();
+  await page.getByLabel('收件人').fill(MARKUP);
+  await page.keyboard.press('Enter');
+  await page.getByText(MARKUP).waitFor();
+
+  const printAll = () =>
+    shop.call('POST', '/v1/print-batches', { of: 'winners', printer: 'counter' });
+  expect((await printAll()).json()).toMatchObject({ numbers: [number], state: 'sent' });
+  expect((await printAll()).json().code).toBe('nothing_to_print');
+  // The proof, and its detail with the address.
+  await expect.poll(() => printer.slips).toHaveLength(2);
 });
 
 test("does not answer another site's page", async () => {

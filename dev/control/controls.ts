@@ -1,3 +1,4 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { html, type Html } from '@einvoice/server/html/html';
 import { UNKNOWN_CODES, type CodeCheck } from '../code-check';
 import type { FrontDoor } from '../front-door';
@@ -112,10 +113,32 @@ export function codeCheckControls({ mood }: CodeCheck): Html {
   </section>`;
 }
 
+const ticketRow = ({ number, carrierType, buyerEmail }: InvoiceSummary, hasWon: boolean): Html =>
+  row(
+    number,
+    `Carrier: ${carrierType} ${buyerEmail ?? ''}`,
+    html`<input type="hidden" name="number" value="${number}" />`,
+    ...(hasWon
+      ? [html`<span class="stamp uploaded">Won</span>`]
+      : [button('win', 'Win'), button('win-paid', 'Win, paid')]),
+  );
+
+export const lotteryControls = (
+  tickets: InvoiceSummary[],
+  won: string[],
+  linkingUrl: string,
+): Html =>
+  html`<section id="lottery" data-live>
+    <h2>The lottery</h2>
+    ${row('Linking (歸戶)', 'A linked winner needs no proof from the shop.', html`<a href="${linkingUrl}" target="_blank">Start on the platform</a>`)}
+    ${tickets.map((ticket) => ticketRow(ticket, won.includes(ticket.number)))}
+  </section>`;
+
 const mailRow = ({ subject, recipients, attachments }: ReceivedMail, index: number): Html =>
   html`<div class="row">
     <p class="wide">${subject}<small>${recipients.join(', ')}</small></p>
     ${attachments.length > 0 && html`<a href="/dev/mails/${index}/attachment">PDF</a>`}
+    <a href="/dev/mails/${index}/text">Text</a>
     <a href="/dev/mails/${index}">Read</a>
   </div>`;
 

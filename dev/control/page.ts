@@ -1,11 +1,14 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Message } from '@einvoice/core/api/message';
 import type { Page } from '@einvoice/core/api/page';
+import type { Winner } from '@einvoice/core/api/winner';
 import { taiwanDate, taiwanTime } from '@einvoice/core/time';
 import { html, type Html } from '@einvoice/server/html/html';
 import { numbersLeft } from '../numbers';
 import type { Playground } from '../playground';
 import {
   codeCheckControls,
+  lotteryControls,
   mailControls,
   networkControls,
   printerControls,
@@ -14,6 +17,7 @@ import {
 } from './controls';
 
 const MESSAGES_SHOWN = 10;
+const TICKETS = '/v1/invoices?type=B2C&status=issued&transmission=uploaded&limit=4';
 
 const MESSAGE_NAMES = {
   F0401: 'Issue',
@@ -53,6 +57,9 @@ export async function controlPage(playground: Playground): Promise<Html> {
   const { shop, door, printer, mailSink, codeCheck, url } = playground;
   const newest = `/v1/transmission/messages?limit=${MESSAGES_SHOWN}`;
   const outbox = await shop.ask<Page<Message>>('GET', newest);
+  const tickets = await shop.ask<Page<InvoiceSummary>>('GET', TICKETS);
+  const winners = await shop.ask<Page<Winner>>('GET', '/v1/winners');
+  const won = winners.items.map(({ number }) => number);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -73,6 +80,7 @@ export async function controlPage(playground: Playground): Promise<Html> {
         <main>
           <div class="column">
             ${turnkeyControls(shop.turnkey)} ${networkControls(door)}
+            ${lotteryControls(tickets.items, won, playground.linking.url)}
             ${codeCheckControls(codeCheck)} ${shopControls(await numbersLeft(shop))}
           </div>
           <div class="column">

@@ -1,10 +1,9 @@
 import { createReadStream } from 'node:fs';
 import type { IncomingHttpHeaders } from 'node:http';
-import { parse } from 'node:querystring';
+import formBody from '@fastify/formbody';
 import fastify from 'fastify';
 import type { Playground } from '../playground';
-import type { Fault } from '../turnkey/fault';
-import { ACTIONS } from './actions';
+import { ACTIONS, type Form } from './actions';
 import { controlPage } from './page';
 
 interface ByIndex {
@@ -20,11 +19,7 @@ function fromAnotherSite(headers: IncomingHttpHeaders): boolean {
 
 export async function mountControlPage(playground: Playground): Promise<void> {
   const app = fastify({ routerOptions: { ignoreTrailingSlash: true } });
-  app.addContentTypeParser<string>(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    (_request, body, done) => done(null, parse(body)),
-  );
+  await app.register(formBody);
   app.addHook('onRequest', async ({ headers }, reply) => {
     reply.headers({ 'x-frame-options': 'DENY', 'cache-control': 'no-store' });
     if (fromAnotherSite(headers)) return reply.code(403).send('Open this page by its address.');
@@ -46,6 +41,11 @@ export async function mountControlPage(playground: Playground): Promise<void> {
   });
   app.get<ByIndex>('/dev/mails/:index', ({ params }, reply) => {
     const mail = playground.mailSink.mails[Number(params.index)];
+    reply.header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'");
+    return mail ? reply.type('text/html; charset=utf-8').send(mail.html) : reply.callNotFound();
+  });
+  app.get<ByIndex>('/dev/mails/:index/text', ({ params }, reply) => {
+    const mail = playground.mailSink.mails[Number(params.index)];
     return mail ? reply.send(mail.text) : reply.callNotFound();
   });
   app.get<ByIndex>('/dev/mails/:index/attachment', ({ params }, reply) => {
@@ -53,7 +53,7 @@ export async function mountControlPage(playground: Playground): Promise<void> {
     return file ? reply.type('application/pdf').send(file.content) : reply.callNotFound();
   });
   for (const [name, act] of Object.entries(ACTIONS)) {
-    app.post<{ Body: Fault }>(`/dev/${name}`, async ({ body }, reply) => {
+    app.post<{ Body: Form }>(`/dev/${name}`, async ({ body }, reply) => {
       await act(playground, body);
       return reply.redirect('/dev', 303);
     });
