@@ -192,7 +192,7 @@ test('voiding an earlier period’s allowance warns that its return changes', as
   await field(page, 'Reason').fill('退錯品項');
   await confirm(page, 'Void allowance');
 
-  await seeValue(page, 'Reason', '退錯品項');
+  await seeValue(page, 'Void reason', '退錯品項');
   expect(await button(page, 'Void').count()).toBe(0);
   expect(await shop.get(`/v1/allowances/${id}`)).toMatchObject({ status: 'voided' });
 });

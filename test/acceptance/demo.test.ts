@@ -32,7 +32,7 @@ test.for(['phone', 'desktop'] as const)(
 
     await visit(page, '/issue');
     await sell(page, '4321');
-    await see(page, /DM-?41200010/);
+    await see(page, /DM-?41200012/);
     await visit(page, '/settings');
     await page.getByRole('radio', { name: '繁體中文' }).click();
     await page.getByRole('banner').getByRole('button', { name: '結束示範' }).click();
@@ -42,7 +42,7 @@ test.for(['phone', 'desktop'] as const)(
     expect(requested.filter((address) => !OWN_FILE.test(address))).toEqual([]);
 
     await startDemo(page);
-    await see(page, /DM-?41200009/);
-    expect(await text(page, /DM-?41200010/).count()).toBe(0);
+    await see(page, /DM-?41200011/);
+    expect(await text(page, /DM-?41200012/).count()).toBe(0);
   },
 );

@@ -13,14 +13,14 @@ test.each([
   ['2028-02-29T23:59:59+08:00', '202802'],
 ])('at %s the samples lie in period %s, none in the future', async (time, period) => {
   const { items } = await demoAt(time).listInvoices({ query: { period } });
-  expect(items).toHaveLength(10);
+  expect(items).toHaveLength(12);
   expect(items.filter(({ issuedAt }) => new Date(issuedAt) > new Date(time))).toEqual([]);
 });
 
 test('a sale takes the next number, and voiding it at once withdraws it', async () => {
   const demo = demoAt();
   const invoice = await demo.issueInvoice({ body: latte, key: 'a' });
-  expect(invoice).toMatchObject({ number: 'DM41200010', salesAmount: 100, taxAmount: 5 });
+  expect(invoice).toMatchObject({ number: 'DM41200012', salesAmount: 100, taxAmount: 5 });
   const body = { reason: '打錯' };
   expect(await demo.voidInvoice({ id: invoice.id, body, key: 'b' })).toMatchObject({
     status: 'voided',
@@ -41,6 +41,33 @@ test('only an unused track can be deleted, and none may overlap', async () => {
   await expect(demo.deleteTrack({ id: '202702DM41200000' })).rejects.toMatchObject({
     code: 'track_in_use',
   });
+});
+
+test('an offer reserves its amount and holds up a void, until it is withdrawn', async () => {
+  const demo = demoAt();
+  const id = 'WEB-1036';
+  const refund = { id, body: { items: [{ seq: 1, amount: 700 }], consent: '電話同意' }, key: 'a' };
+  await expect(demo.giveAllowance(refund)).rejects.toMatchObject({
+    code: 'allowance_exceeds_remaining',
+  });
+  await expect(demo.voidInvoice({ id, body: { reason: '退貨' }, key: 'b' })).rejects.toMatchObject({
+    extras: { obstacle: 'has_offer' },
+  });
+
+  await demo.withdrawOffer({ id: 'offer-1' });
+  const given = await demo.giveAllowance(refund);
+  const refunded = async () => (await demo.getPeriod({ period: '202702' })).allowances.totalAmount;
+  expect([given.consent, await refunded()]).toEqual(['電話同意', 952]);
+  await demo.voidAllowance({ id: given.id, body: { reason: '退錯' }, key: 'c' });
+  expect(await refunded()).toBe(252);
+});
+
+test('refused mail leaves its list once it is sent to another address', async () => {
+  const demo = demoAt();
+  const refused = async () => (await demo.listInvoices({ query: { mailRefused: true } })).items;
+  expect(await refused()).toMatchObject([{ id: 'WEB-1039' }]);
+  await demo.mailInvoice({ id: 'WEB-1039', body: { to: 'buyer4@example.com' }, key: 'a' });
+  expect(await refused()).toEqual([]);
 });
 
 test('other writes say that they need a server', async () => {

@@ -1,10 +1,12 @@
 import type { Allowance, AllowanceRequest } from '@einvoice/core/api/allowance';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { AllowanceFile } from '@einvoice/core/api/print';
+import type { VoidRequest } from '@einvoice/core/api/terms';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { fileAt } from '../backend/backend';
 import type { Device, NamedFile } from '../device/device';
 import { useAction, type Action } from './action';
+import { offerEvents } from './offers';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 const POLL_MS = 5_000;
@@ -19,28 +21,38 @@ export const useAllowance = (id: string): UseQueryResult<Allowance> =>
     refetchInterval: POLL_MS,
   });
 
-/**
- * The idempotency key names the allowance's place on its invoice. So it is the same after an edit
- * or a restart, with nothing stored, until the cashier has seen the allowance that took that place.
- */
-const refundKey = ({ id, allowances }: Invoice): string =>
-  `allowance ${id} ${allowances.length + 1}`;
+/** How many were given or offered. An offer that is agreed to keeps its id, and so counts once. */
+export const refundCount = (invoice: Invoice): number =>
+  new Set([
+    ...invoice.allowances.map(({ id }) => id),
+    ...offerEvents(invoice).map(({ allowanceId }) => allowanceId),
+  ]).size;
 
-export function useGiveAllowance(
+/**
+ * The idempotency key names the refund's place on its invoice. So it is the same after an edit, a
+ * restart or a switch between giving and offering, with nothing stored, until the cashier has seen
+ * the refund that took that place.
+ */
+const refundKey = (invoice: Invoice): string =>
+  `allowance ${invoice.id} ${refundCount(invoice) + 1}`;
+
+export type RefundWay = 'give' | 'offer';
+
+export function useRefund(
   invoice: Invoice,
-  onDone: (given: Allowance) => void,
-): Action<AllowanceRequest> {
+  onDone: (id: string, way: RefundWay) => void,
+): Action<{ way: RefundWay; body: AllowanceRequest }> {
   const backend = useBackend();
   return useAction(
-    (body) => backend.giveAllowance({ id: invoice.id, body, key: refundKey(invoice) }),
-    onDone,
+    async ({ way, body }) =>
+      backend[`${way}Allowance`]({ id: invoice.id, body, key: refundKey(invoice) }),
+    ({ id }, { way }) => onDone(id, way),
   );
 }
 
-/** It runs with the reason. */
-export function useVoidAllowance(id: string, onDone: () => void): Action<string> {
+export function useVoidAllowance(id: string, onDone: () => void): Action<VoidRequest> {
   const backend = useBackend();
-  return useAction((reason, key) => backend.voidAllowance({ id, body: { reason }, key }), onDone);
+  return useAction((body, key) => backend.voidAllowance({ id, body, key }), onDone);
 }
 
 /** Only its invoice knows the buyer. False until that has been read. */

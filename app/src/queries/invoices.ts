@@ -1,6 +1,7 @@
 import type { Invoice, InvoiceSummary, SoldItem } from '@einvoice/core/api/invoice';
 import type { Page } from '@einvoice/core/api/page';
 import type { Takings } from '@einvoice/core/api/takings';
+import type { VoidRequest } from '@einvoice/core/api/terms';
 import type { ScannedProof } from '@einvoice/core/invoices/proof-barcode';
 import { keepPreviousData, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../state/query-client';
@@ -46,15 +47,14 @@ export function useFindInvoice(): (proof: ScannedProof) => Promise<InvoiceSummar
   };
 }
 
-/** It runs with the reason. */
 export function useCorrectInvoice(
   id: string,
   how: 'void' | 'annul',
   onDone: (corrected: Invoice) => void,
-): Action<string> {
+): Action<VoidRequest> {
   const backend = useBackend();
   return useAction(
-    (reason, key) => backend[`${how}Invoice`]({ id, body: { reason }, key }),
+    (body, key) => backend[`${how}Invoice`]({ id, body, key }),
     (corrected) => {
       cacheInvoice(corrected);
       onDone(corrected);

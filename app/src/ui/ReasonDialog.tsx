@@ -4,13 +4,15 @@ import { useFieldTexts, useWords } from '../i18n';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 import { Field } from './Field';
 
-interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
+export interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
   /** "Reason" when left out. */
   label?: string;
   initialReason?: string;
   /** In UTF-16 units, as Turnkey measures text: an emoji counts as two. */
   maxLength: number;
   onConfirm: (reason: string) => void;
+  /** Under the reason. */
+  moreFields?: (confirm: () => void) => ReactNode;
 }
 
 export function ReasonDialog({
@@ -18,6 +20,7 @@ export function ReasonDialog({
   initialReason = '',
   maxLength,
   onConfirm,
+  moreFields,
   children,
   ...dialog
 }: ReasonDialogProps): ReactNode {
@@ -46,6 +49,7 @@ export function ReasonDialog({
         onChangeText={setTyped}
         onSubmitEditing={confirm}
       />
+      {moreFields?.(confirm)}
     </ConfirmDialog>
   );
 }

@@ -37,6 +37,15 @@ export function ValueRow({ label, value, figure, bold, color }: ValueRowProps): 
   );
 }
 
+/** A line that is left out when there is no such value. */
+export function Fact(row: {
+  label: string;
+  value: string | false | null;
+  figure?: boolean;
+}): ReactNode {
+  return row.value ? <ValueRow {...row} /> : null;
+}
+
 export function TotalRow({ label, amount }: { label: string; amount: number }): ReactNode {
   return (
     <Stack gap="sm">

@@ -28,4 +28,4 @@ export { Figure, Heading, Text } from './Text';
 export * from './theme';
 export { toast } from './Toast';
 export { UnseenInput } from './UnseenInput';
-export { TotalRow, ValueRow } from './ValueRow';
+export { Fact, TotalRow, ValueRow } from './ValueRow';

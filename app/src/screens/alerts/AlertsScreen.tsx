@@ -1,9 +1,10 @@
+import { roleAllows } from '@einvoice/core/api/key';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAlerts } from '../../queries/alerts';
-import { useCan, useHealth } from '../../queries/health';
+import { useHealth } from '../../queries/health';
 import {
   Card,
   Figure,
@@ -17,14 +18,14 @@ import {
   Text,
 } from '../../ui';
 import { AlertCard } from './AlertCard';
-import { placeOf } from './places';
+import { placeOf, roleFor } from './places';
 import { texts } from './texts';
 
 export function AlertsScreen(): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const query = useAlerts();
-  const isAdmin = useCan('admin');
+  const { role } = useHealth();
   return (
     <Screen title={words.destination.Alerts} width="narrow" onRefresh={query.refetch}>
       <Loaded query={query}>
@@ -33,7 +34,9 @@ export function AlertsScreen(): ReactNode {
           if (alerts.length === 0) return !query.error && <AllClear />;
           return (
             <>
-              {!isAdmin && <Notice text={t.tellAdmin} />}
+              {alerts.some((alert) => !roleAllows(role, roleFor(alert))) && (
+                <Notice text={t.tellAdmin} />
+              )}
               {alerts.map((alert) => (
                 <AlertCard key={alert.id} alert={alert} place={placeOf(alert, alerts)} />
               ))}

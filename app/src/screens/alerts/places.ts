@@ -1,10 +1,17 @@
 import type { Alert, AlertKind } from '@einvoice/core/api/alert';
+import type { Role } from '@einvoice/core/api/key';
+import type { WinnerTask } from '@einvoice/core/api/winner';
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 const { navigate } = CommonActions;
 
 const toPeriod = ({ period }: Alert): NavigationAction =>
   navigate('Period', { period }, { pop: true });
+
+const toWinners =
+  (task?: WinnerTask) =>
+  ({ period }: Alert): NavigationAction =>
+    navigate('Winners', { period: period ?? undefined, task }, { pop: true });
 
 const PLACES = {
   failures: () => navigate('Transmission', undefined, { pop: true }),
@@ -15,6 +22,10 @@ const PLACES = {
   tracks: () => navigate('Tracks', undefined, { pop: true }),
   period: toPeriod,
   changes: toPeriod,
+  refusedMail: () => navigate('Invoices', { mailRefused: true }, { pop: true }),
+  winners: toWinners(),
+  winnersToTell: toWinners('notify'),
+  unknownWinners: toWinners('unknown'),
 };
 
 export type Place = keyof typeof PLACES;
@@ -45,19 +56,25 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   track_incomplete: 'tracks',
   filed_period_changed: 'changes',
   filing_setting_missing: null,
-  mail_refused: null,
+  mail_refused: 'refusedMail',
   mail_delayed: null,
-  winner_list_missing: null,
-  winners_not_notified: null,
-  proofs_not_posted: null,
-  winners_unknown: null,
+  winner_list_missing: 'winners',
+  winners_not_notified: 'winnersToTell',
+  proofs_not_posted: 'winners',
+  winners_unknown: 'unknownWinners',
 };
+
+const FOR_CASHIERS: AlertKind[] = ['mail_refused', 'winners_not_notified', 'proofs_not_posted'];
+
+export const roleFor = ({ kind }: Alert): Role =>
+  FOR_CASHIERS.includes(kind) ? 'cashier' : 'admin';
 
 const DELAYS: AlertKind[] = ['messages_failed', 'verdict_overdue', 'turnkey_not_collecting'];
 
 /** Where in the app an alert is dealt with. Null: only on the server. */
 export function placeOf({ kind, subject, dueAt }: Alert, alerts: Alert[]): Place | null {
   if (kind === 'result_unreadable' && subject?.includes('E0501')) return 'tracks';
+  if (kind === 'result_unreadable' && subject?.includes('E0504')) return 'winners';
   if (kind !== 'deadline_missed' && kind !== 'deadline_near') return PLACE_OF[kind];
   // Transmission lists only failures, so a deadline leads to whichever delay shares its date.
   const delay = alerts.find((other) => DELAYS.includes(other.kind) && other.dueAt === dueAt);

@@ -19,6 +19,10 @@ export const texts = defineTexts({
       tracks: 'Open Tracks',
       period: 'Open Period',
       changes: 'See what changed',
+      refusedMail: 'See those invoices',
+      winners: 'Open Winners',
+      winnersToTell: 'See who must be told',
+      unknownWinners: 'See those numbers',
     },
   },
   zh: {
@@ -38,6 +42,10 @@ export const texts = defineTexts({
       tracks: '前往字軌',
       period: '查看期別報表',
       changes: '查看變動',
+      refusedMail: '查看這些發票',
+      winners: '查看中獎發票',
+      winnersToTell: '查看待通知的中獎人',
+      unknownWinners: '查看這些號碼',
     },
   },
 });

@@ -2,8 +2,10 @@ import type { Allowance, Refund } from '@einvoice/core/api/allowance';
 import type { ReactNode } from 'react';
 import { DocumentBadges } from '../../components/DocumentBadges';
 import { useTexts, useWords } from '../../i18n';
+import { terms } from '../../i18n/terms';
 import {
   Card,
+  Fact,
   Figure,
   formatDateTime,
   formatNumber,
@@ -19,7 +21,8 @@ import { texts } from './texts';
 export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
-  const { voidedAt, voidReason } = allowance;
+  const term = useTexts(terms);
+  const { voidedAt } = allowance;
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -32,10 +35,11 @@ export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactNod
         <ValueRow figure label={t.issuedAt} value={formatDateTime(allowance.issuedAt)} />
         <ValueRow label={t.period} value={words.period(allowance.period)} />
         <ValueRow label={t.issuedBy} value={allowance.issuedBy} />
-        {voidedAt !== null && (
-          <ValueRow figure label={t.voidedAt} value={formatDateTime(voidedAt)} />
-        )}
-        {voidReason !== null && <ValueRow label={words.reason} value={voidReason} />}
+        <Fact label={words.reason} value={allowance.reason} />
+        <Fact label={term.consent} value={allowance.consent} />
+        <Fact figure label={t.voidedAt} value={voidedAt && formatDateTime(voidedAt)} />
+        <Fact label={term.voidReason} value={allowance.voidReason} />
+        <Fact label={term.voidConsent} value={allowance.voidConsent} />
       </Stack>
       <Rule />
       {allowance.items.map(({ seq, description, kind, quantity, amount, taxType }) => (

@@ -1,13 +1,15 @@
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AllowanceRow } from '../../components/AllowanceRow';
 import { usePeriodOptions } from '../../components/period-options';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAllowances } from '../../queries/allowances';
-import { Button, Empty, PagedList, Row, Rule, Select, Split, useLayout } from '../../ui';
+import { useHealth } from '../../queries/health';
+import { Button, Empty, PagedList, Row, Rule, Segmented, Select, Split, useLayout } from '../../ui';
 import { AllowanceDetail } from './AllowanceDetail';
+import { AllOffers, WaitingOffers } from './OfferLists';
 import { texts } from './texts';
 
 export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'>): ReactNode {
@@ -17,6 +19,8 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
   const periods = usePeriodOptions();
   const { period, selected } = route.params ?? {};
   const query = useAllowances(period);
+  const { buyerPages } = useHealth().features;
+  const [showsOffers, setShowsOffers] = useState(false);
 
   function open(id: string): void {
     if (phone) navigation.navigate('Allowance', { id });
@@ -25,18 +29,37 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
 
   const header = (
     <>
-      <Row padding="lg">
-        <Select
-          filter
-          label={t.period}
-          options={[{ value: undefined, label: words.all }, ...periods]}
-          value={period}
-          onChange={(period) => navigation.setParams({ period })}
-        />
+      <Row wrap padding="lg" justify="space-between">
+        {buyerPages && (
+          <Segmented
+            hideLabel
+            label={t.show}
+            options={[
+              { value: false, label: t.given },
+              { value: true, label: t.offered },
+            ]}
+            value={showsOffers}
+            onChange={setShowsOffers}
+          />
+        )}
+        {!showsOffers && (
+          <Select
+            filter
+            label={t.period}
+            options={[{ value: undefined, label: words.all }, ...periods]}
+            value={period}
+            onChange={(period) => navigation.setParams({ period })}
+          />
+        )}
       </Row>
       <Rule />
+      {buyerPages && !showsOffers && !period && (
+        <WaitingOffers onMore={() => setShowsOffers(true)} />
+      )}
     </>
   );
+  if (showsOffers) return <Split list={<AllOffers header={header} />} detail={null} />;
+
   const list = (
     <Screen title={words.destination.Allowances} scroll={false} onRefresh={query.refetch}>
       <PagedList

@@ -1,64 +1,74 @@
-import { previewRefund } from '@einvoice/core/allowances/allowance';
-import { balanceOf } from '@einvoice/core/allowances/refundable';
+import { previewRefund, priceRefund } from '@einvoice/core/allowances/allowance';
+import { afterRefund, balanceOf } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Offer } from '@einvoice/core/api/offer';
 import { useMemo, useState, type ReactNode } from 'react';
 import { isDefinite } from '../../backend/errors';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
+import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { useGiveAllowance } from '../../queries/allowances';
+import { useRefund, type RefundWay } from '../../queries/allowances';
+import { useIsWaiting } from '../../queries/offers';
 import { useReachable } from '../../state';
-import { Button, Card, ErrorNotice, formatMoney, Notice, Rule, Text, toast } from '../../ui';
+import { Button, Card, ErrorNotice, formatMoney, Notice, Rule, Text } from '../../ui';
+import { errorsOf, NO_AGREEMENT, notesOf } from './agreement';
+import { AgreementCard } from './AgreementCard';
 import { RefundTotals } from './AllowanceCard';
 import { fullEntry, toRequest, type Entry } from './refund-entries';
+import { refundTexts } from './refund-texts';
 import { RefundLines } from './RefundLines';
-import { refundTexts } from './texts';
 
-export function RefundForm({ invoice }: { invoice: Invoice }): ReactNode {
+interface RefundFormProps {
+  invoice: Invoice;
+  offers: Offer[];
+  onDone: (id: string, way: RefundWay) => void;
+}
+
+export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactNode {
   const t = useTexts(refundTexts);
   const words = useWords();
-  const navigation = useAppNavigation();
   const reachable = useReachable();
   const [chosen, setChosen] = useState<Entry[] | null>(null);
+  const [agreement, setAgreement] = useState(NO_AGREEMENT);
   const balance = useMemo(() => balanceOf(invoice), [invoice]);
-  const { lines } = balance;
+  const unreserved = offers.filter(useIsWaiting()).reduce(afterRefund, balance);
+  const { lines } = unreserved;
   const request = toRequest(
     chosen ?? lines.filter(({ remaining }) => remaining > 0).map(fullEntry),
   );
-  const { refund, errors } = previewRefund(balance, request);
-
-  const give = useGiveAllowance(invoice, ({ id }) => {
-    toast(t.given);
-    navigation.replace('Allowance', { id });
-  });
+  const preview = previewRefund(unreserved, request);
+  // Only real allowances bear on the tax.
+  const refund = priceRefund(balance, preview.refund.items);
+  const isSound = preview.errors.length === 0 && errorsOf(agreement).length === 0;
+  const { way } = agreement;
+  const send = useRefund(invoice, onDone);
 
   const footer = (
     <>
-      {!reachable && !give.error && <Notice tone="warn" text={words.unreachable} />}
-      <ErrorNotice error={give.error}>
-        {!isDefinite(give.error) && <Text>{t.safeToRetry}</Text>}
+      {!reachable && !send.error && <Notice tone="warn" text={words.unreachable} />}
+      <ErrorNotice error={send.error}>
+        {!isDefinite(send.error) && <Text>{t.safeToRetry}</Text>}
       </ErrorNotice>
       <Button
         kind="main"
-        label={`${t.title} · ${formatMoney(refund.totalAmount)}`}
-        disabled={errors.length > 0 || !reachable}
-        busy={give.busy}
-        onPress={() => give.run(request)}
+        label={`${t.submit[way]} · ${formatMoney(refund.totalAmount)}`}
+        disabled={!isSound || !reachable}
+        busy={send.busy}
+        onPress={() => send.run({ way, body: { ...request, ...notesOf(agreement) } })}
       />
     </>
   );
   return (
     <Screen title={t.title} subtitle={invoice.number} width="narrow" footer={footer}>
+      <InvoiceOffers invoice={invoice} offers={offers} />
       <InvoiceAllowances title={t.earlier} allowances={invoice.allowances} />
       <Card>
-        <RefundLines lines={lines} chosen={chosen} errors={errors} onChange={setChosen} />
+        <RefundLines lines={lines} chosen={chosen} errors={preview.errors} onChange={setChosen} />
         <Rule />
         <RefundTotals refund={refund} />
-        <Text size="caption" color="faded">
-          {t.consent}
-        </Text>
       </Card>
+      <AgreementCard agreement={agreement} onChange={setAgreement} />
     </Screen>
   );
 }

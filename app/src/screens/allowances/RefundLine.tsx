@@ -23,7 +23,8 @@ import {
   withQuantity,
   type Entry,
 } from './refund-entries';
-import { refundTexts, texts } from './texts';
+import { refundTexts } from './refund-texts';
+import { texts } from './texts';
 
 /** A line of a full refund. */
 export function RemainingLine({ line }: { line: RefundableLine }): ReactNode {

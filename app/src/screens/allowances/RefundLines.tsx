@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { Button, Ruled, Segmented } from '../../ui';
 import type { Entry } from './refund-entries';
 import { RefundLine, RemainingLine } from './RefundLine';
-import { refundTexts } from './texts';
+import { refundTexts } from './refund-texts';
 
 // An invoice may have thousands.
 const LINES_AT_ONCE = 100;

@@ -1,18 +1,24 @@
 import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import { hasRemainder } from '@einvoice/core/allowances/refundable';
+import { withReserved } from '@einvoice/core/allowances/reserved';
 import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Offer } from '@einvoice/core/api/offer';
 import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
+import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
 import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { refundCount, type RefundWay } from '../../queries/allowances';
 import { useCan, useHealth } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
-import { Button, Empty, Notice } from '../../ui';
+import { useInvoiceOffers, useIsWaiting } from '../../queries/offers';
+import { Button, Empty, Notice, toast } from '../../ui';
+import { OfferMade } from './OfferMade';
 import { RefundForm } from './RefundForm';
-import { refundTexts } from './texts';
+import { refundTexts } from './refund-texts';
 
 // One this new may be the cashier's own, from before the app was closed without an answer.
 const RECENT_MS = 10 * MINUTE;
@@ -21,39 +27,66 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const t = useTexts(refundTexts);
   const { id } = route.params;
   const query = useInvoice(id);
-  if (query.data) return <Refund key={id} invoice={query.data} />;
+  if (query.data) return <WithOffers key={id} invoice={query.data} />;
   return <LoadingScreen title={t.title} query={query} />;
 }
 
-/** Opens the form only once the cashier has seen every allowance that the invoice has had. */
-function Refund({ invoice }: { invoice: Invoice }): ReactNode {
+function WithOffers({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(refundTexts);
-  const obstacle = useObstacle(invoice);
+  const query = useInvoiceOffers(invoice);
+  if (query.data) return <Refund invoice={invoice} offers={query.data} />;
+  return <LoadingScreen title={t.title} query={query} />;
+}
+
+/** Opens the form only once the cashier has seen every allowance and offer that the invoice has had. */
+function Refund({ invoice, offers }: { invoice: Invoice; offers: Offer[] }): ReactNode {
+  const t = useTexts(refundTexts);
+  const navigation = useAppNavigation();
+  const waiting = offers.filter(useIsWaiting());
+  const obstacle = useObstacle(invoice, waiting);
   const { allowances } = invoice;
   const recentFrom = later(useHealth().serverTime, -RECENT_MS).toISOString();
-  const [seen, setSeen] = useState(
-    allowances.filter(({ status, issuedAt }) => status === 'voided' || issuedAt < recentFrom)
-      .length,
+  const justGiven = allowances.filter(
+    ({ status, issuedAt }) => status === 'issued' && issuedAt >= recentFrom,
   );
-  const unseen = allowances.length > seen;
+  const justOffered = waiting.filter(({ offeredAt }) => offeredAt >= recentFrom);
+  const count = refundCount(invoice);
+  const [seen, setSeen] = useState(count - justGiven.length - justOffered.length);
+  const [offerId, setOfferId] = useState<string>();
+  const unseen = count > seen;
 
-  if (!obstacle && !unseen) return <RefundForm invoice={invoice} />;
+  function showResult(id: string, way: RefundWay): void {
+    if (way === 'offer') return setOfferId(id);
+    toast(t.given);
+    navigation.replace('Allowance', { id });
+  }
+
+  if (offerId) return <OfferMade id={offerId} invoice={invoice} offers={offers} />;
+  if (!obstacle && !unseen) {
+    return <RefundForm invoice={invoice} offers={offers} onDone={showResult} />;
+  }
   return (
     <Screen title={t.title} subtitle={invoice.number} width="narrow">
       {unseen && (
-        <Notice tone="warn" title={t.overtaken} text={t.overtakenText}>
-          {!obstacle && <Button label={t.giveAnother} onPress={() => setSeen(allowances.length)} />}
+        <Notice
+          tone="warn"
+          title={justOffered.length > 0 ? t.overtakenByOffer : t.overtaken}
+          text={t.overtakenText}
+        >
+          {!obstacle && <Button label={t.giveAnother} onPress={() => setSeen(count)} />}
         </Notice>
       )}
+      <InvoiceOffers invoice={invoice} offers={offers} />
       <InvoiceAllowances title={t.earlier} allowances={allowances} />
       {obstacle !== null && <Empty icon={Ban} title={obstacle} />}
     </Screen>
   );
 }
 
-function useObstacle(invoice: Invoice): string | null {
+function useObstacle(invoice: Invoice, waiting: Offer[]): string | null {
   const t = useTexts(refundTexts);
   if (!useCan('cashier')) return t.readOnly;
   if (allowanceObstacle(invoice)) return t.voided;
-  return hasRemainder(invoice) ? null : t.nothingLeft;
+  if (hasRemainder(withReserved(invoice, waiting))) return null;
+  return waiting.length > 0 ? t.restIsOffered : t.nothingLeft;
 }

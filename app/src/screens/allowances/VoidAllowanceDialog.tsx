@@ -1,10 +1,11 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
+import { VoidDialog } from '../../components/consent/VoidDialog';
 import { ReturnNotice } from '../../components/ReturnNotice';
 import { useTexts } from '../../i18n';
 import { useVoidAllowance } from '../../queries/allowances';
-import { ReasonDialog, Text, toast } from '../../ui';
+import { Text, toast } from '../../ui';
 import { texts } from './texts';
 
 interface VoidAllowanceDialogProps {
@@ -19,18 +20,18 @@ export function VoidAllowanceDialog({ allowance, onClose }: VoidAllowanceDialogP
     onClose();
   });
   return (
-    <ReasonDialog
+    <VoidDialog
       destructive
       title={t.voidTitle}
       confirmLabel={t.voidTitle}
       maxLength={MAX_REASON_LENGTH}
       busy={voiding.busy}
       error={voiding.error}
-      onConfirm={voiding.run}
+      onConfirm={(reason, consent) => voiding.run({ reason, consent })}
       onClose={onClose}
     >
       <Text>{t.voidText}</Text>
       <ReturnNotice period={allowance.period} />
-    </ReasonDialog>
+    </VoidDialog>
   );
 }

@@ -1,6 +1,7 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
+import { VoidDialog } from '../../components/consent/VoidDialog';
 import { ReturnNotice } from '../../components/ReturnNotice';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -44,8 +45,9 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
     if (kind === 'reissue') navigation.navigate('Issue', { from: id }, { pop: true });
   });
 
+  const Asking = kind === 'annul' ? ReasonDialog : VoidDialog;
   return (
-    <ReasonDialog
+    <Asking
       destructive
       title={t.corrections[kind]}
       confirmLabel={t.corrections[kind]}
@@ -54,7 +56,7 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
       disabled={offline}
       busy={correct.busy}
       error={correct.error}
-      onConfirm={correct.run}
+      onConfirm={(reason: string, consent?: string | null) => correct.run({ reason, consent })}
       onClose={onClose}
     >
       <ValueRow bold figure label={invoice.number} value={total} />
@@ -68,6 +70,6 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
       )}
       {kind !== 'annul' && invoice.printProof && <Notice tone="warn" text={t.takePaperBack} />}
       {offline && <Notice tone="bad" text={words.unreachable} />}
-    </ReasonDialog>
+    </Asking>
   );
 }

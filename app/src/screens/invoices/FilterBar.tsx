@@ -22,6 +22,7 @@ export function FilterBar({ asked, onClear }: { asked: Filter; onClear: () => vo
     type && words.invoiceType[type],
     transmission && words.state[transmission],
     asked.awaitingPrint && t.awaitingPrint,
+    asked.mailRefused && t.mailRefused,
   ];
   return (
     <Row padding="xs" style={{ paddingLeft: space.lg, backgroundColor: colors.warnWash }}>

@@ -23,7 +23,7 @@ const FilterDialog = onDemand(async () => (await import('./FilterDialog')).Filte
 export function Filters({ filter, onFilter }: FilterProps): ReactNode {
   const t = useTexts(listTexts);
   const words = useWords();
-  const { currentPeriod } = useHealth();
+  const { currentPeriod, features } = useHealth();
   const periods = usePeriodOptions();
   const [open, setOpen] = useState<FilterName | null>(null);
 
@@ -70,6 +70,13 @@ export function Filters({ filter, onFilter }: FilterProps): ReactNode {
         value={filter.awaitingPrint}
         onChange={(awaitingPrint) => onFilter({ awaitingPrint })}
       />
+      {features.mail && (
+        <ToggleChip
+          label={t.mailRefused}
+          value={filter.mailRefused}
+          onChange={(mailRefused) => onFilter({ mailRefused })}
+        />
+      )}
       {open && (
         <FilterDialog
           name={open}

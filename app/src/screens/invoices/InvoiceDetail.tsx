@@ -3,21 +3,32 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { Failure } from '../../components/Failure';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
+import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
+import { onDemand } from '../../components/on-demand';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useInvoiceMessages } from '../../queries/messages';
+import { useInvoiceOffers } from '../../queries/offers';
 import { useReachable } from '../../state';
-import { Button, Loaded, Notice, Row } from '../../ui';
+import { Button, ErrorNotice, Loaded, Notice, Row } from '../../ui';
 import { AutoPrint } from './AutoPrint';
+import { BuyerPageCard } from './BuyerPageCard';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
 import { RefundDrawer } from './Drawer';
 import { HistoryCard } from './HistoryCard';
 import { InvoiceCard } from './InvoiceCard';
+import { MailCard } from './mail/MailCard';
+import { MailRefusal } from './mail/MailRefusal';
 import { TransmissionCard } from './TransmissionCard';
+
+const WinnerCard = onDemand(
+  async () => (await import('../../components/winners/WinnerCard')).WinnerCard,
+  null,
+);
 
 interface InvoiceDetailProps {
   id: string;
@@ -79,6 +90,7 @@ function Cards({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
   const { messageType } = useWords();
   const messages = useInvoiceMessages(invoice);
+  const { data: offers = [], error: offersError } = useInvoiceOffers(invoice);
   return (
     <>
       {messages
@@ -94,10 +106,16 @@ function Cards({ invoice }: { invoice: Invoice }): ReactNode {
       {invoice.warnings.map((warning) => (
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
+      <MailRefusal invoice={invoice} />
+      {invoice.winner && <WinnerCard winner={invoice.winner} />}
       <InvoiceCard invoice={invoice} />
       <RefundDrawer invoice={invoice} />
-      <Corrections invoice={invoice} />
+      <Corrections invoice={invoice} offers={offers} />
+      <ErrorNotice error={offersError} />
+      <InvoiceOffers invoice={invoice} offers={offers} />
       <InvoiceAllowances title={t.allowances} allowances={invoice.allowances} />
+      <MailCard invoice={invoice} />
+      <BuyerPageCard invoice={invoice} />
       <TransmissionCard invoice={invoice} messages={messages} />
       <HistoryCard events={invoice.events} />
     </>

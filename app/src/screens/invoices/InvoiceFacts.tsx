@@ -4,11 +4,12 @@ import { taiwanDate } from '@einvoice/core/time';
 import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { FieldNote, formatDateTime, Stack, ValueRow } from '../../ui';
+import { Fact, FieldNote, formatDateTime, Stack } from '../../ui';
 import { detailTexts } from './detail-texts';
 
-function paperState(invoice: Invoice): 'printed' | 'waiting' | 'none' {
+function paperState(invoice: Invoice): 'printed' | 'mailed' | 'waiting' | 'none' {
   if (invoice.printed) return 'printed';
+  if (invoice.deliveredByMail) return 'mailed';
   return awaitsPrint(invoice) ? 'waiting' : 'none';
 }
 
@@ -23,10 +24,12 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
   const term = useTexts(terms);
   const words = useWords();
   const { customsClearance, zeroTaxReason, payment } = invoice;
+  const card = invoice.carrierType === 'card' && invoice.carrierTypeCode;
   const reallyAt = backdatedOn(invoice);
   return (
     <Stack gap="xs">
-      <Fact label={t.voidReason} value={invoice.voidReason} />
+      <Fact label={term.voidReason} value={invoice.voidReason} />
+      <Fact label={term.voidConsent} value={invoice.voidConsent} />
       <Fact figure label={t.issuedAt} value={formatDateTime(invoice.issuedAt)} />
       {reallyAt !== null && <FieldNote hint={t.backdated(formatDateTime(reallyAt))} />}
       <Fact figure label={t.randomCode} value={invoice.randomCode} />
@@ -36,6 +39,8 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
       <Fact label={term.buyerEmail} value={invoice.buyerEmail?.replace(/,\s*/g, '\n') ?? null} />
       <Fact label={term.buyerAddress} value={invoice.buyerAddress} />
       <Fact label={t.carrier} value={words.carrier[invoice.carrierType]} />
+      <Fact figure label={term.memberId} value={invoice.memberId} />
+      <Fact label={term.cardType} value={card && `${term.cards[card] ?? ''} ${card}`.trim()} />
       <Fact figure label={term.carrierCode} value={invoice.carrierCode} />
       <Fact figure label={term.donationCode} value={invoice.donationCode} />
       <Fact label={t.paper} value={t.paperStates[paperState(invoice)]} />
@@ -58,9 +63,4 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
       <Fact label={t.issuedBy} value={invoice.issuedBy} />
     </Stack>
   );
-}
-
-/** Left out when the invoice has no such value. */
-function Fact(row: { label: string; value: string | false | null; figure?: boolean }): ReactNode {
-  return row.value ? <ValueRow {...row} /> : null;
 }

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
+import { onDemand } from '../../components/on-demand';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
@@ -29,6 +30,11 @@ import { InvoiceRow } from './InvoiceRow';
 import { listTexts } from './list-texts';
 import { SearchField } from './SearchField';
 import { TodaysTakings } from './TodaysTakings';
+
+const PrintWaiting = onDemand(
+  async () => (await import('../../components/prints/PrintWaiting')).PrintWaiting,
+  null,
+);
 
 interface InvoiceListProps extends FilterProps {
   selected: string | undefined;
@@ -58,6 +64,7 @@ export function InvoiceList(props: InvoiceListProps): ReactNode {
       <Stack padding="lg" gap="sm">
         <SearchField key={timesCleared} filter={filter} onFilter={onFilter} onCode={takeCode} />
         <Filters filter={filter} onFilter={onFilter} />
+        {filter.awaitingPrint && <PrintWaiting of="invoices" />}
       </Stack>
       <Rule />
     </>

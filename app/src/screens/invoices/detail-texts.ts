@@ -14,7 +14,12 @@ export const detailTexts = defineTexts({
     type: 'Type',
     carrier: 'Carrier',
     paper: 'Paper',
-    paperStates: { printed: 'Printed', waiting: 'Waiting to print', none: 'Not needed' },
+    paperStates: {
+      printed: 'Printed',
+      mailed: 'Delivered by mail',
+      waiting: 'Waiting to print',
+      none: 'Not needed',
+    },
     issuedBy: 'Till',
     sales: 'Sales',
     tax: 'Tax',
@@ -27,7 +32,6 @@ export const detailTexts = defineTexts({
         'This order already had an invoice. If it is the same sale, void one of them.',
       mail_not_set_up: 'The buyer was not mailed, because the server had no mail set up.',
     },
-    voidReason: 'Void reason',
     transmission: 'Transmission',
     messages: 'See its messages',
     progress: {
@@ -45,6 +49,8 @@ export const detailTexts = defineTexts({
     nextNight: 'The platform’s confirmation is due overnight.',
     allowances: 'Allowances',
     refund: 'Give allowance',
+    heldByOffer:
+      'It cannot be voided or annulled while an allowance waits for the buyer. Withdraw that first.',
     issueAgain: 'Issue again',
     corrections: { void: 'Void', reissue: 'Void and reissue', annul: 'Annul and reissue' },
     consequences: {
@@ -76,7 +82,12 @@ export const detailTexts = defineTexts({
     type: '類別',
     carrier: '載具',
     paper: '紙本',
-    paperStates: { printed: '已列印', waiting: '待列印', none: '不需列印' },
+    paperStates: {
+      printed: '已列印',
+      mailed: '已以電子郵件交付',
+      waiting: '待列印',
+      none: '不需列印',
+    },
     issuedBy: '收銀機',
     sales: '銷售額',
     tax: '稅額',
@@ -87,7 +98,6 @@ export const detailTexts = defineTexts({
       order_already_invoiced: '這個訂單編號先前已開過發票。若是同一筆交易，請作廢其中一張。',
       mail_not_set_up: '開立時伺服器尚未設定郵件，所以沒有寄通知信給買方。',
     },
-    voidReason: '作廢原因',
     transmission: '上傳狀態',
     messages: '查看傳送紀錄',
     progress: {
@@ -104,6 +114,7 @@ export const detailTexts = defineTexts({
     nextNight: '財政部平台預計在隔日凌晨回覆確認。',
     allowances: '折讓',
     refund: '開立折讓',
+    heldByOffer: '有折讓正在等買方同意，撤回後才能作廢或註銷。',
     issueAgain: '再開一張',
     corrections: { void: '作廢', reissue: '作廢重開', annul: '註銷重開' },
     consequences: {

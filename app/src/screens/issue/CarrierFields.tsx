@@ -2,11 +2,13 @@ import type { CarrierType } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScanButton } from '../../components/ScanButton';
-import { useTexts, useWords } from '../../i18n';
+import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { Segmented, SwitchRow } from '../../ui';
-import type { Draft } from './draft';
+import { FieldNote, SwitchRow } from '../../ui';
+import { CarrierChoice } from './CarrierChoice';
+import { hasTypedCode, mayAlsoPrint, type Draft } from './draft';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
+import { EmailField } from './EmailField';
 import { SaleField } from './fields';
 import { applyEdit, useSaleForm, useSaleRules } from './form';
 import { useCameraCode } from './scanning';
@@ -15,18 +17,18 @@ import { texts } from './texts';
 export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
-  const words = useWords();
   const form = useSaleForm();
   const rules = useSaleRules();
   const [type, carrierType, printProof] = useWatch<Draft, ['type', 'carrierType', 'printProof']>({
     name: ['type', 'carrierType', 'printProof'],
     exact: true,
   });
+  const card = useWatch<Draft, 'card'>({ name: 'card' });
   // A scanned code must not take the focus from where the cashier is typing.
   const [chosenByHand, setChosenByHand] = useState<CarrierType>();
-  const carriers = carriersFor(type, rules);
+  const carriers = carriersFor({ type, card }, rules);
   const onPaper = carrierType === 'none';
-  const mayDoBoth = type === 'B2B' && !onPaper;
+  const mayDoBoth = mayAlsoPrint({ type, carrierType });
   const takeCode = useCameraCode(carrierType === 'donation');
   const camera = <ScanButton label={t.useCamera} onCode={takeCode} />;
   const codeField = {
@@ -34,10 +36,6 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
     autoFocus: chosenByHand === carrierType,
     onSubmitEditing: onDone,
   };
-
-  // A word to a line, so that the choices stand side by side on a phone.
-  const nameOf = (choice: CarrierType): string =>
-    choice === 'none' ? t.noCarrier : words.carrier[choice].replace(' ', '\n');
 
   function choose(choice: CarrierType): void {
     setChosenByHand(choice);
@@ -52,14 +50,9 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
   return (
     <>
       {(carriers.length > 1 || !onPaper) && (
-        <Segmented
-          label={t.carrier}
-          options={carriers.map((value) => ({ value, label: nameOf(value) }))}
-          value={carrierType}
-          onChange={choose}
-        />
+        <CarrierChoice carriers={carriers} value={carrierType} onChange={choose} />
       )}
-      {(carrierType === 'mobile' || carrierType === 'citizen') && (
+      {hasTypedCode(carrierType) && (
         <SaleField
           key={carrierType}
           name="carrierCode"
@@ -68,6 +61,23 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
           format={t.formats[carrierType]}
           {...codeField}
         />
+      )}
+      {carrierType === 'member' && (
+        <>
+          {type === 'B2C' && <EmailField autoFocus={codeField.autoFocus} onDone={onDone} />}
+          <SaleField
+            name="memberId"
+            label={term.memberId}
+            autoCapitalize="none"
+            autoCorrect={false}
+            placeholder={t.optional}
+            hint={t.memberKnownBy[type]}
+            onSubmitEditing={onDone}
+          />
+        </>
+      )}
+      {carrierType === 'card' && card && (
+        <FieldNote hint={t.sameCard(`${card.carrierTypeCode} ${card.carrierCode}`)} />
       )}
       {carrierType === 'donation' && (
         <SaleField

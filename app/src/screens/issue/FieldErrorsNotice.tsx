@@ -4,8 +4,9 @@ import type { FieldPath } from 'react-hook-form';
 import { useFieldTexts, useTexts } from '../../i18n';
 import { FieldNote, Notice } from '../../ui';
 import type { Draft } from './draft';
+import { useIsMember } from './EmailField';
 import { useFeedback, type Stop } from './feedback';
-import { useSaleForm } from './form';
+import { useSaleForm, useSaleRules } from './form';
 import { texts } from './texts';
 
 /** After a submit that errors have stopped: leads to the first, and stays until all are mended. */
@@ -19,6 +20,8 @@ export function FieldErrorsNotice({
   const t = useTexts(texts);
   const fieldTexts = useFieldTexts();
   const { setFocus, trigger } = useSaleForm();
+  const { memberCarrier } = useSaleRules();
+  const setting = useIsMember() && !memberCarrier ? t.needsMemberCarrier : t.needsCombinations;
 
   useEffect(() => {
     if (stopped.field) setFocus(stopped.field as FieldPath<Draft>);
@@ -37,7 +40,7 @@ export function FieldErrorsNotice({
   if (inSum) return <Notice tone="bad" text={fieldTexts[inSum.code]} />;
   // The form offers no such choice, but a reissue may bring one from when the setting was on.
   if (errors.some(({ code }) => code === 'not_allowed')) {
-    return <Notice tone="bad" title={t.carrierNotAllowed} text={t.needsCombinations} />;
+    return <Notice tone="bad" title={t.carrierNotAllowed} text={setting} />;
   }
   // One line, which leaves room for the field above a phone's keyboard.
   return <FieldNote error={t.needsCorrecting} />;

@@ -1,4 +1,5 @@
 import type { Sale } from '@einvoice/core/api/invoice';
+import { splitEmails } from '@einvoice/core/invoices/buyer';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTexts } from '../../i18n';
@@ -40,6 +41,11 @@ export function LiveTotal({ sale, backdate, badTaxId }: LiveTotalProps): ReactNo
           {term[name]} {sale[name]}
         </Text>
       ))}
+      {sale.carrierType === 'member' && (
+        <Text size="caption" bold numberOfLines={1}>
+          {t.member} {sale.memberId ?? splitEmails(sale.buyerEmail)[0]}
+        </Text>
+      )}
       {backdate && (
         <Text size="caption" bold color="warn">
           {t.date} {backdate}

@@ -6,7 +6,7 @@ import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Card, optionsOf, Segmented } from '../../ui';
 import type { Draft } from './draft';
-import { EmailField } from './EmailField';
+import { EmailField, useIsMember } from './EmailField';
 import { SaleChoice, SaleField } from './fields';
 import { applyEdit, useSaleForm } from './form';
 import { MoreDetails } from './MoreDetails';
@@ -22,6 +22,8 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
   const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
   const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
   const zeroRated = useWatch({ compute: hasZeroRated });
+  // A business's address, and a member's, stand in the card above.
+  const asksForEmail = !useIsMember() && type === 'B2C';
   return (
     <Card>
       <Segmented<Draft['taxType']>
@@ -45,7 +47,7 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
           />
         </>
       )}
-      {type === 'B2C' && <EmailField onDone={onDone} />}
+      {asksForEmail && <EmailField onDone={onDone} />}
       <SaleField
         name="remark"
         label={term.remark}

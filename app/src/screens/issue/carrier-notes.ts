@@ -1,4 +1,5 @@
 import type { CarrierType } from '@einvoice/core/api/invoice';
+import { carrierOf } from '@einvoice/core/invoices/carrier';
 import { useTexts, useWords } from '../../i18n';
 import { requestOf, type Draft, type Edit } from './draft';
 import { carriersFor } from './edits';
@@ -11,6 +12,9 @@ interface CarrierNotes {
   anyReplaced: (before: Draft, edit: Edit) => void;
 }
 
+const namesBuyer = (draft: Draft): boolean =>
+  draft.carrierType === 'member' || Boolean(requestOf(draft).carrierCode);
+
 /** Says why a customer's code is not on the sale, and names the setting that would allow it. */
 export function useCarrierNotes(): CarrierNotes {
   const t = useTexts(texts);
@@ -18,14 +22,14 @@ export function useCarrierNotes(): CarrierNotes {
   return {
     notForBusiness(kind) {
       const allOn = { carrierCombinations: true, memberCarrier: true };
-      const allowable = carriersFor('B2B', allOn).includes(kind);
+      const allowable = carriersFor({ type: 'B2B', card: null }, allOn).includes(kind);
       const hint = allowable ? t.needsCombinations : undefined;
       showNote({ text: t.notForBusiness(words.carrier[kind]), hint });
     },
     anyReplaced(before, edit) {
-      const was = requestOf(before);
-      const now = requestOf({ ...before, ...edit });
-      if ((was.carrierCode && !now.carrierCode) || (was.donationCode && !now.donationCode)) {
+      const after = { ...before, ...edit };
+      const lostCarrier = carrierOf(before) && !carrierOf(after) && namesBuyer(before);
+      if (lostCarrier || (requestOf(before).donationCode && !requestOf(after).donationCode)) {
         showNote({ text: t.carrierOrDonation, hint: t.needsCombinations });
       }
     },

@@ -8,6 +8,7 @@ import type {
   Sale,
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
+import { carrierOf } from '@einvoice/core/invoices/carrier';
 import { blankLine, isBlank, lineRequest, repeatedLine, type LineDraft } from './line-draft';
 import { hasZeroRated, taxTypeOf } from './tax-types';
 
@@ -22,6 +23,8 @@ export interface Filled extends Partial<BuyerDetails> {
   asOf?: string;
 }
 
+type Card = Pick<Sale, 'carrierCode' | 'carrierHiddenCode' | 'carrierTypeCode'>;
+
 /** The form's values. Fields that a choice has hidden keep their text, and are not sent. */
 export interface Draft extends BuyerDetails {
   items: LineDraft[];
@@ -35,10 +38,13 @@ export interface Draft extends BuyerDetails {
   heldWithTax: boolean;
   carrierType: CarrierType;
   carrierCode: string;
+  memberId: string;
+  /** Only a POS reads one, so it can only be that of the invoice which this one replaces. */
+  card: Card | null;
   donationCode: string;
   /** A consumer's carrier choice while the buyer is a business, which cannot have it. */
   setAside: { carrierType: CarrierType; donationCode: string } | null;
-  /** Counts only for a business buyer with a carrier. Otherwise the carrier choice decides. */
+  /** Counts only for a business buyer with a mobile barcode. Otherwise the carrier choice decides. */
   printProof: boolean;
   taxType: Sale['taxType'];
   customsClearance: boolean | null;
@@ -73,6 +79,8 @@ export const blankDraft = (): Draft => ({
   heldWithTax: false,
   carrierType: 'none',
   carrierCode: '',
+  memberId: '',
+  card: null,
   donationCode: '',
   setAside: null,
   printProof: true,
@@ -94,6 +102,14 @@ export const buyerDetailsOf = (sale: Sale): BuyerDetails => ({
   buyerAddress: sale.buyerAddress ?? '',
 });
 
+const cardOf = ({
+  carrierType,
+  carrierCode,
+  carrierHiddenCode,
+  carrierTypeCode,
+}: Sale): Card | null =>
+  carrierType === 'card' ? { carrierCode, carrierHiddenCode, carrierTypeCode } : null;
+
 export const draftOf = (sale: Sale): Draft => ({
   ...blankDraft(),
   items: sale.items.map((line) => repeatedLine(line, sale.pricesIncludeTax)),
@@ -102,7 +118,9 @@ export const draftOf = (sale: Sale): Draft => ({
   ...buyerDetailsOf(sale),
   pricesIncludeTax: sale.pricesIncludeTax,
   carrierType: sale.carrierType,
-  carrierCode: sale.carrierCode ?? '',
+  carrierCode: hasTypedCode(sale.carrierType) ? (sale.carrierCode ?? '') : '',
+  memberId: sale.memberId ?? '',
+  card: cardOf(sale),
   donationCode: sale.donationCode ?? '',
   printProof: sale.type === 'B2C' || sale.printProof,
   taxType: sale.taxType,
@@ -119,7 +137,7 @@ export const draftFrom = (original: InvoiceDocument): Draft => ({
   filled: original.buyerTaxId
     ? { taxId: original.buyerTaxId, ...buyerDetailsOf(original), asOf: original.issuedAt }
     : null,
-  ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null }),
+  ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null, card: null }),
 });
 
 export const copyOf = (draft: Draft): Draft => ({
@@ -127,8 +145,12 @@ export const copyOf = (draft: Draft): Draft => ({
   items: draft.items.map((line) => ({ ...line })),
 });
 
-export const isCarried = (carrierType: CarrierType): boolean =>
+/** Whether the cashier types or scans the carrier's code. */
+export const hasTypedCode = (carrierType: CarrierType): carrierType is 'mobile' | 'citizen' =>
   carrierType === 'mobile' || carrierType === 'citizen';
+
+export const mayAlsoPrint = (draft: Pick<Draft, 'type' | 'carrierType'>): boolean =>
+  draft.type === 'B2B' && carrierOf(draft)?.forBusiness === 'yes';
 
 function lineRequests(draft: Draft): LineRequest[] {
   const { items } = draft;
@@ -148,14 +170,16 @@ export function requestOf(draft: Draft): InvoiceRequest {
     items: lineRequests(draft),
     taxType,
     carrierType,
-    carrierCode: isCarried(carrierType) ? draft.carrierCode : null,
+    carrierCode: hasTypedCode(carrierType) ? draft.carrierCode : null,
     donationCode: carrierType === 'none' ? null : draft.donationCode,
-    printProof: carrierType === 'none' || (type === 'B2B' && draft.printProof),
+    printProof: carrierType === 'none' || (mayAlsoPrint(draft) && draft.printProof),
     buyerEmail,
     buyerAddress,
     orderId: orderId.trim() || null,
     remark,
     payment,
+    ...(carrierType === 'member' && { memberId: draft.memberId }),
+    ...(carrierType === 'card' && draft.card),
     ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: draft.issuedAt }),
     ...(hasZeroRated(draft) && { customsClearance, zeroTaxReason }),
   };

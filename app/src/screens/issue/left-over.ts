@@ -11,6 +11,7 @@ const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
   ['buyerEmail', ['buyerEmail']],
   ['buyerAddress', ['buyerAddress']],
   ['carrierCode', ['carrierCode', 'carrierType']],
+  ['memberId', ['memberId', 'carrierType']],
   ['donationCode', ['donationCode']],
   ['orderId', ['orderId']],
   ['remark', ['remark']],
@@ -53,6 +54,8 @@ export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
     ...Object.fromEntries(kept),
     ...(!items.every(isBlank) && { items, taxType, customsClearance, zeroTaxReason }),
   };
+  // An address that was entered since names another member, as a new member ID does.
+  if (draft.carrierType === 'member' && left.buyerEmail) return { ...left, carrierType: 'member' };
   const onlyDonated = left.donationCode && left.carrierType === 'none';
   return onlyDonated ? { ...left, carrierType: 'donation' } : left;
 }

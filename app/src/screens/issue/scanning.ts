@@ -23,7 +23,7 @@ import { texts } from './texts';
 import { useTill } from './till';
 
 const FIGURE_FIELD = /\.(unitPrice|quantity)$/;
-const TEXT_FIELD = /(\.description|^remark|^orderId)$/;
+const TEXT_FIELD = /(\.description|^remark|^orderId|^memberId)$/;
 const FIGURE = /^-?\d{0,7}(,\d{3})*(\.\d*)?$/;
 const PRODUCT_BARCODE = /^\d{12,14}$/;
 const DIGITS = /^\d+$/;
@@ -31,7 +31,7 @@ const DIGITS = /^\d+$/;
 /** Whether a code that is no product's is meant for the field that it landed in. */
 function belongsIn(field: string, code: string, scansProducts: boolean): boolean {
   const kind = kindOfCode(code);
-  // A shop's own item and order numbers look like donation codes.
+  // A shop's own item, order and member numbers look like donation codes.
   if (TEXT_FIELD.test(field)) return !kind || kind === 'donation';
   if (kind || (field === 'search' && scansProducts)) return false;
   if (FIGURE_FIELD.test(field)) return !scansProducts && FIGURE.test(code);

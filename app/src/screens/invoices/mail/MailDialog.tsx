@@ -1,0 +1,59 @@
+import type { Invoice } from '@einvoice/core/api/invoice';
+import { splitEmails } from '@einvoice/core/invoices/buyer';
+import { useState, type ReactNode } from 'react';
+import { fieldErrors } from '../../../backend/errors';
+import { useFieldTexts, useTexts } from '../../../i18n';
+import { terms } from '../../../i18n/terms';
+import { useMailInvoice } from '../../../queries/mail';
+import { useIsDemo } from '../../../state';
+import { ConfirmDialog, Field, Notice, toast } from '../../../ui';
+import { mailTexts } from './texts';
+
+export function MailDialog({
+  invoice,
+  onClose,
+}: {
+  invoice: Invoice;
+  onClose: () => void;
+}): ReactNode {
+  const t = useTexts(mailTexts);
+  const fieldTexts = useFieldTexts();
+  const [address, setAddress] = useState(invoice.buyerEmail ?? '');
+  const mail = useMailInvoice(invoice.id, () => {
+    toast(t.queued);
+    onClose();
+  });
+  const [fault] = fieldErrors(mail.error);
+  const send = (): void => mail.run(address);
+
+  function edit(text: string): void {
+    setAddress(text);
+    if (fault) mail.reset();
+  }
+
+  // The server takes a blank for the address that it has, which has just been erased here.
+  const blank = splitEmails(address).length === 0;
+  return (
+    <ConfirmDialog
+      title={t.send}
+      confirmLabel={t.confirm}
+      disabled={blank}
+      busy={mail.busy}
+      error={fault ? null : mail.error}
+      onConfirm={send}
+      onClose={onClose}
+    >
+      <Field
+        autoFocus
+        label={useTexts(terms).buyerEmail}
+        keypad="email"
+        hint={t.laterMail}
+        error={fault && fieldTexts[fault.code]}
+        value={address}
+        onChangeText={edit}
+        onSubmitEditing={blank ? undefined : send}
+      />
+      {useIsDemo() && <Notice text={t.inDemo} />}
+    </ConfirmDialog>
+  );
+}

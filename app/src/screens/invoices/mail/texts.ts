@@ -1,0 +1,39 @@
+import { defineTexts } from '../../../i18n';
+
+export const mailTexts = defineTexts({
+  en: {
+    title: 'Mail',
+    states: {
+      none: 'No record of mail',
+      requested: 'Being sent',
+      sent: 'Sent',
+      refused: 'Refused',
+    },
+    send: 'Send by mail',
+    sendAgain: 'Send again',
+    confirm: 'Send',
+    queued: 'The mail is on its way',
+    laterMail: 'Later mail about this invoice goes here too',
+    inDemo: 'The demo only pretends to send it.',
+    refused: 'Mail to the buyer was refused',
+    correct: 'Correct the address',
+    giveUp: 'Give up',
+    giveUpTitle: 'Give up on this mail?',
+    giveUpText: 'The alert goes, and the buyer is left without it. You can still send it later.',
+  },
+  zh: {
+    title: '通知信',
+    states: { none: '尚無寄送紀錄', requested: '寄送中', sent: '已寄出', refused: '遭退回' },
+    send: '寄送通知信',
+    sendAgain: '重新寄送',
+    confirm: '寄出',
+    queued: '通知信已排入寄送',
+    laterMail: '這張發票之後的通知也會寄到這裡',
+    inDemo: '示範模式不會真的寄信。',
+    refused: '寄給買方的通知信遭退回',
+    correct: '更正信箱',
+    giveUp: '不再處理',
+    giveUpTitle: '不再處理這封退信嗎？',
+    giveUpText: '提醒會消失，但買方沒有收到這封信。之後仍可重新寄送。',
+  },
+});
