@@ -42,4 +42,8 @@ test('a cashier goes from the alert to refused mail, corrects one address and gi
   await expect
     .poll(() => sink.mails.flatMap(({ recipients }) => recipients))
     .toEqual([MEMBER.buyerEmail, 'late@example.com']);
+
+  await button(page, /^AB10000000/).click();
+  await button(page, 'Issue again').click();
+  await see(page, /^Its address was changed \(nobody@example.com → buyer@example.com\)/);
 });

@@ -1,14 +1,16 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
+import { joinEmails } from '@einvoice/core/invoices/buyer';
+import { Refusal } from '@einvoice/core/refusal';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useCan, useHealth } from '../../queries/health';
-import { mailEvents } from '../../queries/mail';
 import { useIsWaiting, useWithdrawOffer } from '../../queries/offers';
 import { useReachable } from '../../state';
-import { Card, FieldNote, formatMoney, ListRow, Notice, Stack } from '../../ui';
+import { Card, FieldNote, formatMoney, ListRow, Notice, Stack, toast } from '../../ui';
 import { BuyerLink } from '../BuyerLink';
 import { ConfirmButton } from '../ConfirmButton';
+import { deliveriesOf } from '../mail-deliveries';
 import { OfferRow } from './OfferRow';
 import { offerTexts } from './texts';
 
@@ -26,6 +28,13 @@ export function InvoiceOffers({
   const isWaiting = useIsWaiting();
   const withdraw = useWithdrawOffer();
   const shown = offers.filter(({ state }) => state !== 'agreed');
+
+  // The dialog goes with the offer, so it cannot say this itself.
+  function sayIfTooLate(error: unknown): void {
+    if (!(error instanceof Refusal && error.code === 'offer_closed')) throw error;
+    toast(t.tooLate);
+  }
+
   if (shown.length === 0) return null;
   return (
     <Card rows title={t.title}>
@@ -39,7 +48,7 @@ export function InvoiceOffers({
                 title: t.withdrawTitle,
                 text: t.withdrawText(formatMoney(offer.totalAmount)),
               }}
-              onConfirm={() => withdraw(offer.id)}
+              onConfirm={() => withdraw(offer.id).catch(sayIfTooLate)}
             />
           )}
         </OfferRow>
@@ -52,11 +61,14 @@ export function InvoiceOffers({
 function HowAsked({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(offerTexts);
   const { mail } = useHealth().features;
-  const { buyerEmail, buyerUrl } = invoice;
-  if (mail && buyerEmail && mailEvents(invoice).at(-1)?.to !== 'refused') {
+  const { buyerUrl } = invoice;
+  const addresses = deliveriesOf(invoice).flatMap(({ state, address }) =>
+    state === 'refused' ? [] : address,
+  );
+  if (mail && addresses.length > 0) {
     return (
       <ListRow>
-        <FieldNote hint={t.byMail(buyerEmail)} />
+        <FieldNote hint={t.byMail(joinEmails(addresses))} />
       </ListRow>
     );
   }

@@ -13,6 +13,7 @@ export const offerTexts = defineTexts({
     byMail: (address: string) => `The buyer is asked by mail, at ${address}.`,
     byHand: 'No mail reaches the buyer. Send them the link to their page, where they can agree.',
     withdraw: 'Withdraw',
+    tooLate: 'Not withdrawn: it had just been answered, or had expired.',
     withdrawTitle: 'Withdraw this offer?',
     withdrawText: (amount: string) =>
       `The buyer can then no longer agree to it, and its ${amount} is no longer reserved.`,
@@ -29,6 +30,7 @@ export const offerTexts = defineTexts({
     byMail: (address) => `以通知信請買方確認，收件信箱：${address}`,
     byHand: '買方收不到通知信，請把發票網頁的連結傳給對方確認。',
     withdraw: '撤回',
+    tooLate: '沒有撤回：買方剛剛已經回覆，或已超過期限。',
     withdrawTitle: '要撤回這筆折讓嗎？',
     withdrawText: (amount) => `撤回後買方就無法同意，保留的 ${amount} 會回到可折讓餘額。`,
   },

@@ -10,6 +10,12 @@ import { buyerDetailsOf, type Draft } from './draft';
 import { texts } from './texts';
 import { useTill } from './till';
 
+/** A member without an ID is known by their address, so a corrected one means another carrier. */
+function changeOfMember({ carrierType, memberId, events }: Invoice): string | null | undefined {
+  if (carrierType !== 'member' || memberId) return null;
+  return events.find(({ subject, note }) => subject === 'mail' && note?.includes('→'))?.note;
+}
+
 /** Keeps a reissue from being taken for the next customer's sale, or from being made twice. */
 export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const t = useTexts(texts);
@@ -26,10 +32,12 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
     isCorrectedSince(customer, original.issuedAt) &&
     !shallow(detailsOf(customer), buyerDetailsOf(original));
   const copied = remark === original.remark;
+  const change = changeOfMember(original);
   // Their fields may be out of view.
-  const toCheck = (corrected || copied) && (
+  const toCheck = (corrected || copied || change) && (
     <Stack gap="xs" grow>
       {corrected && <Text bold>{t.customerCorrected}</Text>}
+      {change ? <Text bold>{t.memberChanged(change)}</Text> : null}
       {copied && <Text bold>{t.remarkCopied(remark)}</Text>}
     </Stack>
   );

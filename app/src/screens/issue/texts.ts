@@ -12,6 +12,8 @@ export const texts = defineTexts({
     staysValid: 'That invoice stays valid. This is a new sale, with its own date and order ID.',
     customerCorrected: 'The customer has been corrected since, so this form has the saved details.',
     remarkCopied: (remark: string) => `The remark is copied too: ${remark}`,
+    memberChanged: (change: string) =>
+      `Its address was changed (${change}). The new invoice goes to the carrier of the address on this form.`,
     noSuchInvoice: 'The invoice to issue again is not on this server.',
     readOnly: 'This key can only read',
     readOnlyHint: 'Ask an administrator for a cashier’s key.',
@@ -114,6 +116,7 @@ export const texts = defineTexts({
     staysValid: '原發票仍然有效。這是新的一筆交易，不沿用原本的日期與訂單編號。',
     customerCorrected: '客戶資料後來修改過，已改用最新資料。',
     remarkCopied: (remark) => `備註也一併帶入：${remark}`,
+    memberChanged: (change) => `信箱曾經更正（${change}），新發票會存入下方所填信箱的會員載具。`,
     noSuchInvoice: '這台伺服器上沒有要重開的那張發票。',
     readOnly: '這組金鑰只能查詢',
     readOnlyHint: '請向管理員索取收銀員金鑰。',

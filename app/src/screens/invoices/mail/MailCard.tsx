@@ -5,11 +5,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState, type ReactNode } from 'react';
+import { deliveriesOf } from '../../../components/mail-deliveries';
 import { useTexts } from '../../../i18n';
 import { useCan, useHealth } from '../../../queries/health';
 import { useReachable } from '../../../state';
 import { Badge, Button, Card, Figure, formatDateTime, Row, Stack, Text } from '../../../ui';
-import { deliveriesOf } from './deliveries';
 import { MailDialog } from './MailDialog';
 import { mailTexts } from './texts';
 

@@ -1,11 +1,11 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { ConfirmButton } from '../../../components/ConfirmButton';
+import { deliveriesOf } from '../../../components/mail-deliveries';
 import { useTexts } from '../../../i18n';
 import { useCan, useHealth } from '../../../queries/health';
 import { useDismissMailRefusal, useIsMailRefused } from '../../../queries/mail';
 import { Button, Notice } from '../../../ui';
-import { deliveriesOf } from './deliveries';
 import { MailDialog } from './MailDialog';
 import { mailTexts } from './texts';
 

@@ -1,7 +1,7 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { splitEmails } from '@einvoice/core/invoices/buyer';
-import { mailEvents } from '../../../queries/mail';
+import { mailEvents } from '../queries/mail';
 
 /** What last happened to mail for one address. */
 export interface Delivery extends Partial<Pick<StatusEvent, 'at' | 'note'>> {
