@@ -1,3 +1,4 @@
+import { winnerListParts } from '../../dev/turnkey/lottery';
 import type { TestShop } from '../support/shop';
 
 /** A value in a request, such as `['body', 'items', 0, 'quantity']`. */
@@ -33,6 +34,19 @@ export const TRACK_FILE =
 
 const FILES = { 'text/csv': TRACK_FILE, 'application/octet-stream': '品名,售價\n拿鐵,105\n' };
 
+const WINNER = { number: 'ZZ00000001', date: '20261201', randomCode: '1234', totalAmount: 105 };
+
+/** For the calls whose sound body does not follow from their schema. */
+const BODIES = {
+  createMemberLink: { memberId: '1' },
+  importWinners: winnerListParts({
+    sellerTaxId: '12345675',
+    period: '202612',
+    type: 'Y',
+    winners: [WINNER],
+  })[0],
+};
+
 function soundValue(schema, name = '') {
   if (schema.items) return [soundValue(schema.items, name)];
   if (!schema.properties) return schema.enum?.[0] ?? SOUND[name];
@@ -56,7 +70,7 @@ export const endpointsOf = ({ paths }) =>
         ...(requestBody ? placesIn(json ?? {}, ['body']) : []),
       ];
       const [type = 'application/json'] = Object.keys(requestBody?.content ?? {});
-      const body = json ? soundValue(json) : FILES[type];
+      const body = BODIES[operationId] ?? (json ? soundValue(json) : FILES[type]);
       const needed = parameters.filter((each) => each.in === 'query' && each.required);
       const query = Object.fromEntries(needed.map(({ name }) => [name, SOUND[name]]));
       return { method: method.toUpperCase(), path, operationId, places, type, query, body };

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { startMailSink } from '../../dev/mail-sink';
-import { openShop, type TestShopOptions } from './shop';
+import { openShop, type TestShop, type TestShopOptions } from './shop';
 
 export const MEMBER = { carrierType: 'member', buyerEmail: 'buyer@example.com' };
 
@@ -21,4 +21,13 @@ export async function goOnline() {
 export async function openOnlineShop(options: TestShopOptions = {}) {
   const { sink, env } = await goOnline();
   return Object.assign(await openShop({ ...options, env: { ...env, ...options.env } }), { sink });
+}
+
+/** A member's invoice that has won NT$200, and is owed its proof. */
+export async function issueWinner(shop: TestShop) {
+  const invoice = await shop.issue(MEMBER);
+  await shop.transmit();
+  const [list] = shop.turnkey.draw([{ number: invoice.number }]);
+  await shop.scheduler.run();
+  return { ...invoice, list };
 }

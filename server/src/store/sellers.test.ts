@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { ENDPOINTS } from '@einvoice/core/api/endpoints';
 import { describe, expect, it } from 'vitest';
+import { goOnline, issueWinner } from '../../../test/support/online';
 import { pdfText } from '../../../test/support/paper';
 import { runCli } from '../../../test/support/processes';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
@@ -23,11 +24,17 @@ async function addBranch(shop: TestShop) {
   };
 }
 
+const REFUND = { items: [{ seq: 1, amount: 1 }] };
 const branchTrack = { period: '202702', prefix: 'AB', startNo: 10_000_500, endNo: 10_000_549 };
 
 /** Leaves rows in every table. */
 async function trade(shop: TestShop) {
-  const invoice = await shop.issue({ type: 'B2B', buyerTaxId: '04595257', orderId: 'WEB-1' });
+  const business = await shop.issue({ type: 'B2B', buyerTaxId: '04595257', orderId: 'WEB-1' });
+  const invoice = await issueWinner(shop);
+  const offer = await shop.post(`/v1/invoices/${invoice.id}/offers`, REFUND);
+  await shop
+    .db('mailRefusals')
+    .insert({ sellerId: 1, invoiceId: invoice.id, address: '', refusedAt: invoice.issuedAt });
   const print = await shop.post(`/v1/invoices/${invoice.id}/prints`, {});
   const allowance = await turnkey.refund(shop, invoice.id);
   await turnkey.voidIt(shop, (await shop.issue()).id);
@@ -52,7 +59,9 @@ async function trade(shop: TestShop) {
     messages: message,
     keys: key,
     products: await shop.post('/v1/products', { name: '拿鐵', price: 105 }),
-    customers: { id: invoice.buyerTaxId },
+    customers: { id: business.buyerTaxId },
+    offers: offer,
+    batches: await shop.post('/v1/print-batches', {}),
   };
 }
 
@@ -68,7 +77,7 @@ describe('a second seller', () => {
   });
 
   it("sees nothing of the first's trade on any route, and cannot reach its records", async () => {
-    const shop = await openShop({ env });
+    const shop = await openShop({ env: { ...env, ...(await goOnline()).env } });
     const branch = await addBranch(shop);
     const endpoints = Object.values(ENDPOINTS).map((endpoint) => ({
       ...endpoint,
@@ -82,6 +91,7 @@ describe('a second seller', () => {
       'number=AB10000000',
       'period=202702',
       'status=voided',
+      'mailRefused=true',
       'issuedBy=owner&type=B2B',
     ];
     const lists = endpoints
@@ -89,6 +99,7 @@ describe('a second seller', () => {
       .map(({ path }) =>
         path.includes('exports') ? `${path}?from=2027-01-01&to=2027-12-31` : path,
       )
+      .concat('/v1/periods/202702/draw')
       .concat(filters.map((filter) => `/v1/invoices?${filter}`));
     const look = async () => {
       const seen = {};
@@ -115,7 +126,8 @@ describe('a second seller', () => {
     const bodies = {
       void: { reason: '打錯了' },
       annul: { reason: '打錯了' },
-      allowances: { items: [{ seq: 1, amount: 1 }] },
+      allowances: REFUND,
+      offers: REFUND,
       settle: { as: 'uploaded', note: '查過了' },
     };
     for (const { method, path } of endpoints.filter(({ path }) => path.includes(':'))) {
@@ -133,6 +145,10 @@ describe('a second seller', () => {
     const untouched = await firsts();
     const product = `/v1/products/${records.products.id}`;
     expect((await branch.call('PUT', product, { name: '茶', price: 1 })).statusCode).toBe(404);
+    const address = `/v1/invoices/${records.invoices.id}/winner/address`;
+    expect((await branch.call('PUT', address, { recipient: '甲', address: '乙' })).statusCode).toBe(
+      404,
+    );
     await branch.call('PUT', `/v1/customers/${records.customers.id}`, { name: '分店的客戶' });
     expect((await branch.get('/v1/customers')).items).toMatchObject([{ name: '分店的客戶' }]);
     expect(await firsts()).toEqual(untouched);

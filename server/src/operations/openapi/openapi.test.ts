@@ -2,6 +2,7 @@ import fastify from 'fastify';
 import { expect, it } from 'vitest';
 import { apiSchemasJson } from '../../../../dev/api-types/schemas';
 import { openPage } from '../../../../test/support/browser';
+import { goOnline, issueWinner } from '../../../../test/support/online';
 import { openPrintShop } from '../../../../test/support/print-shop';
 import { openShop, sale } from '../../../../test/support/shop';
 import types from './types.generated.json';
@@ -66,7 +67,7 @@ async function openClient(shop) {
 
 it('describes what every call really takes and gives', async () => {
   const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
-  const shop = await openPrintShop({ env });
+  const shop = await openPrintShop({ env: { ...env, ...(await goOnline()).env } });
   const { call, untried } = await openClient(shop);
   const [period, reason] = ['202702', { reason: '有誤' }];
   const newest = async (list: string) => (await call(list)).items[0];
@@ -94,11 +95,39 @@ it('describes what every call really takes and gives', async () => {
   await shop.turnkey.summarise();
   await shop.scheduler.run();
 
-  const ids = { invoices: invoice.id, allowances: allowance.id, transmission: message.id };
+  const winner = await issueWinner(shop);
+  await call('importWinners', {}, winner.list);
+  await call('confirmNoWinners', { period: '202610' });
+  await call(
+    'withdrawOffer',
+    await call('offerAllowance', winner, { items: [{ seq: 1, amount: 1 }] }),
+  );
+  await call('mailInvoice', winner, { to: 'other@example.com' });
+  await call('createMemberLink', {}, { buyerEmail: winner.buyerEmail });
+  await call('saveWinnerAddress', winner, { recipient: '收件人', address: '臺北市' });
+  const batch = await call('printBatch', {}, { of: 'winners' });
+  for (const name of [
+    'dismissMailRefusal',
+    'markWinnerNotified',
+    'markProofPosted',
+    'unmarkProofPosted',
+    'getInvoice',
+  ]) {
+    await call(name, winner);
+  }
+  await call('getInvoice', invoice);
+
+  const ids = {
+    invoices: invoice.id,
+    allowances: allowance.id,
+    transmission: message.id,
+    'print-batches': batch.id,
+  };
   for (const { operationId, path } of untried.filter(({ method }) => method === 'get')) {
     const query = path.includes('exports') ? { from: '2027-01-01', to: '2027-01-31' } : {};
     await call(operationId, { id: ids[path.split('/')[2]], period, query });
   }
+  await call('cancelPrintBatch', batch, {});
   await call('voidAllowance', allowance, reason);
   await call('voidInvoice', invoice, reason);
 
