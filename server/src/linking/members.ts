@@ -1,5 +1,5 @@
-import { readBuyer } from '@einvoice/core/invoices/buyer';
 import type { FieldErrors } from '@einvoice/core/field-errors';
+import { readBuyer } from '@einvoice/core/invoices/buyer';
 import type { Context } from '../context';
 import { carrierIdOf } from '../invoices/member-carrier';
 import type { MemberCarrier } from '../store/invoices/invoices';
@@ -22,7 +22,7 @@ export async function ownerOf(
   { id, memberId }: MemberCarrier,
   buyerEmail: string | null,
 ): Promise<string | null> {
-  if (memberId) return context.store.invoices.latestAddressOf(id);
+  if (memberId) return context.store.invoices.latestAddressOf(memberId);
   const isItsOwn = buyerEmail && carrierIdOf(context, { memberId, buyerEmail }) === id;
   return isItsOwn ? buyerEmail.toLowerCase() : null;
 }

@@ -14,4 +14,8 @@ export const linking = /* sql */ `
     platform_token text
   );
   create index linking_tokens_by_age on linking_tokens (seller_id, created_at);
+
+  -- The search's index would read most invoices for an address such as _@gmail.com, which anybody can type.
+  create index member_invoices_by_address on invoices (lower(buyer_email)) where carrier_type = 'member';
+  create index invoices_by_member on invoices (member_id) where member_id is not null;
 `;

@@ -1,7 +1,6 @@
 import type { SoldItem } from '@einvoice/core/api/invoice';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
-import { beginningWith } from '../like';
 import { runsOf, type NumberRun } from '../number-runs';
 import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
@@ -37,23 +36,20 @@ const SOLD_ITEMS = /* sql */ `
   group by position, 1, 2, 3, 4 order by position desc, description
 `;
 
-// These two go by the search's index, which only a pattern uses, so that a sale has no further index to
-// keep. They are materialized, or the planner may walk through all the invoices for an early match.
 const MEMBER_CARRIERS = /* sql */ `
-  with matches as materialized (
-    select position, carrier_code, member_id from invoices
-    where seller_id = :sellerId and buyer_email ilike :pattern and lower(buyer_email) = :address
-      and carrier_type = 'member' and type = 'B2C'
-  )
-  select carrier_code as id, member_id from matches group by 1, 2 order by max(position) desc limit :limit
+  select carrier_code as id, member_id from invoices
+  where seller_id = :sellerId and lower(buyer_email) = :address and carrier_type = 'member' and type = 'B2C'
+  group by 1, 2 order by max(position) desc limit :limit
 `;
+
+// Materialized, or the planner may walk through all the invoices in the hope of an early match.
 const LATEST_ADDRESS = /* sql */ `
-  with matches as materialized (
+  with theirs as materialized (
     select position, buyer_email from invoices
-    where seller_id = :sellerId and carrier_code like :carrierId and buyer_email is not null
-      and carrier_type = 'member' and type = 'B2C' and status = 'issued'
+    where seller_id = :sellerId and member_id = :memberId and buyer_email is not null
+      and type = 'B2C' and status = 'issued'
   )
-  select lower(buyer_email) as address from matches order by position desc limit 1
+  select lower(buyer_email) as address from theirs order by position desc limit 1
 `;
 
 export interface MemberCarrier {
@@ -128,15 +124,15 @@ export class Invoices extends SellerTable<'invoices'> {
 
   /** The member carriers of consumers' invoices that have this lower-case address, latest first. */
   memberCarriersAt(address: string, limit: number): Promise<MemberCarrier[]> {
-    return this.sql(MEMBER_CARRIERS, { address, pattern: beginningWith(address), limit });
+    return this.sql(MEMBER_CARRIERS, { address, limit });
   }
 
   /**
    * In lower case. A business's invoices are left out, since they often go to its accounts department.
    * So are voided ones, which may have named the wrong member.
    */
-  async latestAddressOf(carrierId: string): Promise<string | null> {
-    const [latest] = await this.sql<{ address: string }>(LATEST_ADDRESS, { carrierId });
+  async latestAddressOf(memberId: string): Promise<string | null> {
+    const [latest] = await this.sql<{ address: string }>(LATEST_ADDRESS, { memberId });
     return latest?.address ?? null;
   }
 
