@@ -28,11 +28,12 @@ export class Events extends SellerTable<'events'> {
   }
 }
 
+// No index begins with the position, so the locked rows are found again by their place in the table.
 const TAKE_AWAITING = /* sql */ `
   with taken as (
     update events set awaits_notices = false
-    where awaits_notices and position = any (array(
-      select position from events where awaits_notices
+    where ctid = any (array(
+      select ctid from events where awaits_notices
       order by subject = 'prize', position limit :limit for update skip locked
     ))
     returning *
