@@ -14,7 +14,7 @@ import { Unreadable } from '../turnkey/inbox/unreadable';
 import type { Source } from '../turnkey/inbox/xml';
 import { importPrizes } from './import';
 
-/** 100,000 rows take about 90 when they are indented. */
+/** 100,000 rows take about 80 when they are indented. */
 const MAX_LIST_MEGABYTES = 200;
 const MAX_IN_HAND = 4;
 
@@ -68,7 +68,9 @@ export async function uploadList(
     try {
       // A file without a name goes when it is closed, even by a crash.
       await unlink(path);
-      await receive(request, file);
+      await receive(request, file).catch((error: Error) => {
+        throw request.errored ? new Refusal('malformed_request', 'The upload broke off.') : error;
+      });
       const source: Source = () => file.createReadStream({ start: 0, autoClose: false });
       return await reading(() => importList(context, source, by));
     } finally {

@@ -6,7 +6,7 @@ import { createWatcher, type Watcher } from '../watcher';
 import { findAll, outermost, type Element } from './element';
 import { READERS, type Inbound, type Reader } from './readers';
 import { Unreadable } from './unreadable';
-import { newDocument, readDocument, readParts, TooLarge, type Source } from './xml';
+import { newDocument, readParts, TooLarge, type Source } from './xml';
 
 export const READABLE_KINDS: string[] = READERS.map(({ kind }) => kind);
 
@@ -51,15 +51,40 @@ const readableKindIn = (document: Element): string | null =>
 const isPartFor = ({ kind, part }: Reader, { name, namespace }: Element): boolean =>
   name === part && (kindIn(namespace) ?? kind) === kind;
 
-const isPart = (element: Element): boolean => READERS.some((reader) => isPartFor(reader, element));
+const readerOfPart = (element: Element): Reader | undefined =>
+  READERS.find((reader) => isPartFor(reader, element));
 
-/** For `catch`. Our limits suit the kinds that we read. Of another kind, the start is enough. */
-function unlessUnknown(error: unknown, start: Element): void {
-  const isUnknown = messagesByKind(start).size > 0 && !readableKindIn(start);
-  if (!(error instanceof TooLarge && isUnknown)) throw error;
+/** By kind. */
+type Digests = Record<string, unknown[]>;
+
+/** Reads a file to its end, and fills `document` with all but its parts. */
+async function readThrough(
+  source: Source,
+  document: Element,
+  signal?: AbortSignal,
+): Promise<Digests> {
+  const digests: Digests = {};
+  try {
+    for await (const part of readParts(source, (element) => !!readerOfPart(element), document)) {
+      signal?.throwIfAborted();
+      const reader = readerOfPart(part);
+      if (!reader?.digest) continue;
+      const ofKind = (digests[reader.kind] ??= []);
+      ofKind.push(reader.digest(part, ofKind.length));
+    }
+  } catch (error) {
+    // Our limits suit the kinds that we read. Of another kind, the start is enough.
+    const isUnknown = messagesByKind(document).size > 0 && !readableKindIn(document);
+    if (!(error instanceof TooLarge && isUnknown)) throw error;
+  }
+  return digests;
 }
 
-async function* readMessages(source: Source, document: Element): AsyncGenerator<Inbound> {
+async function* readMessages(
+  source: Source,
+  document: Element,
+  digests: Digests,
+): AsyncGenerator<Inbound> {
   const taxIds = findAll(document, 'PartyId')
     .map(({ text }) => text)
     .filter(isTaxId);
@@ -71,7 +96,7 @@ async function* readMessages(source: Source, document: Element): AsyncGenerator<
     const messages = byKind.get(reader.kind);
     if (!messages) continue;
     const parts = readParts(source, (element) => isPartFor(reader, element));
-    yield* reader.read({ messages, parts, taxIds });
+    yield* reader.read({ messages, parts, digests: digests[reader.kind] ?? [], taxIds });
   }
 }
 
@@ -83,10 +108,7 @@ export async function* readSource(
 ): AsyncGenerator<Inbound> {
   const document = newDocument();
   try {
-    await readDocument(source, isPart, document, signal).catch((error) =>
-      unlessUnknown(error, document),
-    );
-    yield* readMessages(source, document);
+    yield* readMessages(source, document, await readThrough(source, document, signal));
     if (isNamedAsResult(name) && !readableKindIn(document)) {
       throw new Unreadable('It holds no result.');
     }

@@ -1,8 +1,17 @@
-import { isPeriod } from '@einvoice/core/period';
-import { westernYear } from '@einvoice/core/time';
 import type { ListedPrize } from '@einvoice/core/winners/claim';
-import { readDate } from '../verdict';
 import { find, textOf, type Element } from './element';
+import {
+  AMOUNT,
+  DATE,
+  fieldsOf,
+  LETTER,
+  MARK,
+  NUMBER,
+  PERIOD,
+  RANDOM_CODE,
+  ROC_DATE,
+  TAX_ID,
+} from './fields';
 import { Unreadable } from './unreadable';
 
 /** A file's rows are all held until its last has been checked. */
@@ -16,46 +25,6 @@ const ON_PAPER = 'Y';
 const OTHER_CARRIERS = ['B', 'C', 'D'];
 const ON_MEMBER_CARRIER = 'A';
 const LINKED_LIST = 'X';
-
-interface Format {
-  name: string;
-  read(text: string): string | null;
-}
-
-const matching = (name: string, pattern: RegExp): Format => ({
-  name,
-  read: (text) => (pattern.test(text) ? text : null),
-});
-
-const inWesternYear = (roc: string): string =>
-  roc.replace(/^\d{3}/, (year) => String(westernYear(Number(year))));
-
-const LETTER = matching('one letter', /^\w?$/);
-const MARK = matching('Y or N', /^[YN]$/);
-const TAX_ID = matching('a tax ID', /^\d{8,10}$/);
-const NUMBER = matching('2 letters and 8 digits', /^[A-Z]{2}\d{8}$/);
-const RANDOM_CODE = matching('4 digits', /^(\d{4})?$/);
-const AMOUNT = matching('whole dollars', /^\+?0*[1-9]\d{0,9}(\.0*)?$/);
-const DATE: Format = { name: 'a day such as 20270131', read: readDate };
-const ROC_DATE: Format = {
-  name: 'a day such as 1160406',
-  read: (text) => readDate(inWesternYear(text)),
-};
-const PERIOD: Format = {
-  name: 'a period such as 11602',
-  read: (text) => (isPeriod(inWesternYear(text)) ? inWesternYear(text) : null),
-};
-
-/** `place` is what an error calls the element. */
-const fieldsOf =
-  (element: Element | undefined, place: string) =>
-  (name: string, format: Format): string => {
-    const text = textOf(element, name);
-    const value = format.read(text.toUpperCase());
-    if (value !== null) return value;
-    const found = text ? `${name} ${JSON.stringify(text.slice(0, 40))}` : `no ${name}`;
-    throw new Unreadable(`${place} has ${found}, which must be ${format.name}.`);
-  };
 
 interface Heading extends Pick<ListedPrize, 'period' | 'claimFrom' | 'claimUntil'> {
   listType: string;
@@ -81,43 +50,41 @@ function heldOn(listType: string, redeemType: string): ListedPrize['heldOn'] {
   return [listType, redeemType].includes(ON_MEMBER_CARRIER) ? 'member' : 'carrier';
 }
 
-function readRow(row: Element, place: string, heading: Heading): ListedPrize {
-  const { period, listType, claimFrom, claimUntil } = heading;
+/** What a row says by itself. Its list's heading may come after it. */
+export interface PrizeRow
+  extends Omit<ListedPrize, keyof Heading | 'heldOn'>, Pick<Element, 'start'> {
+  redeemType: string;
+}
+
+export function readPrizeRow(row: Element, index: number): PrizeRow {
+  if (index === MAX_ROWS) throw new Unreadable(`It has more than ${MAX_ROWS} rows.`);
+  const place = `Row ${index + 1}`;
   const field = fieldsOf(row, place);
-  const [number, date] = [field('InvoiceNumber', NUMBER), field('InvoiceDate', DATE)];
   const redeemType = field('RedeemDataType', LETTER);
   return {
+    start: row.start,
+    redeemType,
+    number: field('InvoiceNumber', NUMBER),
+    date: field('InvoiceDate', DATE),
     sellerTaxId: fieldsOf(find(row, 'Seller'), `${place}'s Seller`)('Identifier', TAX_ID),
-    period,
-    number,
-    date,
     randomCode: field('RandomNumber', RANDOM_CODE) || null,
     prizeAmount: Number(field('PrizeAmount', AMOUNT)),
-    claimFrom,
-    claimUntil,
-    heldOn: heldOn(listType, redeemType),
     paid: field('DepositMark', MARK) === 'Y' || PAID.includes(redeemType),
     donated: redeemType === DONATED,
   };
 }
 
-/** The rows of all of a file's lists of winners (E0504), or none if any has a fault. */
-export async function readPrizes(
-  awards: Element[],
-  rows: AsyncIterable<Element>,
-): Promise<ListedPrize[]> {
+/** Completes each of a file's rows from the list of winners (E0504) that it lies in. */
+export function readPrizes(awards: Element[], rows: PrizeRow[]): ListedPrize[] {
   const headings = awards.map(readHeading);
-  const prizes: ListedPrize[] = [];
-  let current = -1;
-  for await (const row of rows) {
-    while (row.start > (awards[current + 1]?.start ?? Infinity)) current += 1;
-    const [heading, place] = [headings[current], `Row ${prizes.length + 1}`];
-    if (!heading) throw new Unreadable(`${place} is in no list.`);
-    if (prizes.length === MAX_ROWS) throw new Unreadable(`It has more than ${MAX_ROWS} rows.`);
-    prizes.push(readRow(row, place, heading));
-  }
-  if (prizes.length === 0 && awards.some((award) => Number(textOf(award, 'TotalRecordCnt')))) {
+  if (rows.length === 0 && awards.some((award) => Number(textOf(award, 'TotalRecordCnt')))) {
     throw new Unreadable('It counts winners, but has no PrizeInvoice.');
   }
-  return prizes;
+  let current = -1;
+  return rows.map((row, index) => {
+    while (row.start > (awards[current + 1]?.start ?? Infinity)) current += 1;
+    const heading = headings[current];
+    if (!heading) throw new Unreadable(`Row ${index + 1} is in no list.`);
+    return Object.assign(row, heading, { heldOn: heldOn(heading.listType, row.redeemType) });
+  });
 }

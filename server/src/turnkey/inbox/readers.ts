@@ -1,7 +1,7 @@
 import type { ListedPrize } from '@einvoice/core/winners/claim';
 import { readAllocation, type AssignedRange } from './allocations';
 import type { Element } from './element';
-import { readPrizes } from './prizes';
+import { readPrizeRow, readPrizes, type PrizeRow } from './prizes';
 import { readProcessResult, readSummaryMessage, type BatchResult } from './results';
 
 export type Inbound =
@@ -13,22 +13,25 @@ export type Inbound =
   | { kind: 'unknown'; name: string };
 
 /** What a file holds of one kind. */
-interface Contents {
+interface Contents<Digest> {
   /** The root element of each message. An envelope may hold many. */
   messages: Element[];
   /** The elements that the reader names as its `part`. Only using these reads them from disk. */
   parts: AsyncIterable<Element>;
+  digests: Digest[];
   taxIds: string[];
 }
 
-export interface Reader {
+export interface Reader<Digest = unknown> {
   /** Its name in its namespace. */
   kind: string;
   /** Its root element, which tells a message that has lost its namespace. */
   root: string;
   /** An element of which there may be too many to hold at once. */
   part?: string;
-  read(contents: Contents): AsyncIterable<Inbound> | Iterable<Inbound>;
+  /** Makes a part small enough to be held, so that the file need not be read a second time. */
+  digest?(part: Element, index: number): Digest;
+  read(contents: Contents<Digest>): AsyncIterable<Inbound> | Iterable<Inbound>;
 }
 
 async function* results(
@@ -40,10 +43,6 @@ async function* results(
     const result = read(element);
     if (result) yield { kind: 'result', result, taxIds };
   }
-}
-
-async function* winners({ messages, parts }: Contents): AsyncGenerator<Inbound> {
-  yield { kind: 'winners', prizes: await readPrizes(messages, parts) };
 }
 
 /** Every kind of message that we can read. */
@@ -64,5 +63,11 @@ export const READERS: Reader[] = [
     root: 'InvoiceAssignNo',
     read: ({ messages }) => [{ kind: 'allocation', ranges: messages.map(readAllocation) }],
   },
-  { kind: 'E0504', root: 'Award', part: 'PrizeInvoice', read: winners },
+  {
+    kind: 'E0504',
+    root: 'Award',
+    part: 'PrizeInvoice',
+    digest: readPrizeRow,
+    read: ({ messages, digests }) => [{ kind: 'winners', prizes: readPrizes(messages, digests) }],
+  } satisfies Reader<PrizeRow>,
 ];

@@ -30,8 +30,20 @@ interface Tree {
   start: number;
 }
 
+export const newDocument = (): Element => ({
+  name: '',
+  namespace: '',
+  text: '',
+  children: [],
+  start: 0,
+});
+
 /** Gives the parts as they end, and puts all else into `document`. Saxes expands no entities. */
-async function* parse(source: Source, isPart: IsPart, document: Element): AsyncGenerator<Element> {
+export async function* readParts(
+  source: Source,
+  isPart: IsPart,
+  document = newDocument(),
+): AsyncGenerator<Element> {
   const parser = new SaxesParser({ xmlns: true });
   const rest: Tree = { root: document, tags: 0, start: 0 };
   const parents: Element[] = [];
@@ -90,25 +102,3 @@ async function* parse(source: Source, isPart: IsPart, document: Element): AsyncG
   }
   parser.close();
 }
-
-export const newDocument = (): Element => ({
-  name: '',
-  namespace: '',
-  text: '',
-  children: [],
-  start: 0,
-});
-
-/** Fills `document` with all of a file but its parts, or with what comes before its fault. */
-export async function readDocument(
-  source: Source,
-  isPart: IsPart,
-  document: Element,
-  signal?: AbortSignal,
-): Promise<void> {
-  const parts = parse(source, isPart, document);
-  while (!(await parts.next()).done) signal?.throwIfAborted();
-}
-
-export const readParts = (source: Source, isPart: IsPart): AsyncGenerator<Element> =>
-  parse(source, isPart, newDocument());
