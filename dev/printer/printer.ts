@@ -27,6 +27,8 @@ export interface StandInPrinter {
   /** How often its cash drawer has sprung open. */
   readonly drawerOpenings: number;
   setMode(mode: PrinterMode): Promise<void>;
+  /** Leaves this much on the roll, until the mode is next set. */
+  leavePaper(millimetres: number): void;
   /** Has a stalled printer read what it was sent, up to the end of each connection. */
   catchUp(): Promise<void>;
   close(): Promise<void>;
@@ -84,6 +86,7 @@ export async function createPrinter(paperWidth: 58 | 80 = 58): Promise<StandInPr
       return receiver.drawerOpenings;
     },
     setMode,
+    leavePaper: (millimetres) => void (roll.dotsLeft = millimetres * 8),
     async catchUp() {
       const held = [...sockets].filter((socket) => socket.isPaused());
       held.forEach(serve);

@@ -13,8 +13,7 @@ const WAITING = {
     order by position limit :limit`,
   winners: /* sql */ `
     select invoice_id as id from winners
-    where seller_id = :sellerId and to_print and post_to is not null
-      and claim_until >= :today
+    where seller_id = :sellerId and to_print and post_to is not null and claim_until >= :today
     order by position limit :limit`,
 } as const;
 
