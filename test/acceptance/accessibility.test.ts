@@ -50,6 +50,7 @@ const DIALOGS = [
   ['/day-close', [/^Day:/]],
   ['/customers/04595252', ['Delete']],
   ['/transmission', ['Settle by hand', 'Resend failed messages']],
+  ['/winners', [/^Print all/, 'Enter address', 'Mark as told']],
   ['/tracks', ['Stop', 'Set first free number']],
   ['/periods', [/^Export/]],
   ['/settings/keys', ['Create a key', 'Rotate', 'Revoke']],

@@ -17,7 +17,7 @@ const TROUBLES: Record<PrinterFault, string> = {
 
 export interface PrinterLink {
   /** `ready` if the printer is known to have taken the whole job. */
-  send(job: Buffer): Promise<PrinterStatus>;
+  send(job: Buffer, morePatienceMs?: number): Promise<PrinterStatus>;
   /** Whether it takes another job. The link to a printer that gives no status ends with its first. */
   isOpen(): boolean;
   close(): void;
@@ -68,7 +68,7 @@ async function checkOn(socket: Socket, waitMs?: number): Promise<PrinterStatus> 
 
 async function sendAndAsk(socket: Socket, job: Buffer): Promise<PrinterStatus> {
   const error = await new Promise((written) => socket.write(job, written));
-  return error ? 'silent' : checkOn(socket, SILENCE_MS);
+  return error ? 'silent' : checkOn(socket, socket.timeout);
 }
 
 /** A printer that gives no status shows that it has read all by closing its end. */
@@ -103,7 +103,8 @@ export async function openPrinter(printer: Printer): Promise<PrinterLink> {
   socket.setTimeout(0);
   const send = status === 'ready' ? sendAndAsk : sendAndHangUp;
   return {
-    send: (job) => send(socket.setTimeout(SILENCE_MS), job).finally(() => socket.setTimeout(0)),
+    send: (job, morePatienceMs = 0) =>
+      send(socket.setTimeout(SILENCE_MS + morePatienceMs), job).finally(() => socket.setTimeout(0)),
     isOpen: () => socket.writable,
     close: () => void socket.setTimeout(SILENCE_MS).end(),
   };

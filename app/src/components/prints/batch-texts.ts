@@ -42,7 +42,7 @@ export const batchTexts = defineTexts({
   zh: {
     printAll: {
       invoices: (count) => `全部列印（${count}）`,
-      winners: (count) => `列印所有已填地址的（${count}）`,
+      winners: (count) => `列印已填地址的發票（${count}）`,
     },
     question: (count) => `要列印 ${count} 張證明聯嗎？`,
     takes: {

@@ -1,6 +1,6 @@
 import type { Winner } from '@einvoice/core/api/winner';
 import Check from 'lucide-react-native/icons/check';
-import Square from 'lucide-react-native/icons/square';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Figure, formatDateTime, Icon, Row, sizes, Stack, Text } from '../../ui';
 
@@ -24,7 +24,7 @@ interface StepProps {
 export function Step({ done, title, detail, at, children }: StepProps): ReactNode {
   return (
     <Row wrap justify="flex-end" style={{ minHeight: sizes.target }}>
-      <Icon glyph={done ? Check : Square} color={done ? 'good' : 'faded'} />
+      <Icon glyph={done ? Check : Clock} color={done ? 'good' : 'faded'} />
       <Stack gap="none" grow style={{ minWidth: 130 }}>
         <Text selectable>{title}</Text>
         {detail ? (

@@ -11,6 +11,9 @@ import { markSent } from '../prints';
 import { addToBatch, replay, type BatchCommand, type BatchOutcome } from './batch';
 import { nextInLine } from './waiting';
 
+/** With its buffer full, a printer reads only as fast as it prints: at the least, 50 mm a second. */
+const printingMs = (job: Buffer): number => Math.ceil(job.length / 19);
+
 /**
  * An invoice's print is recorded only once the printer has taken the one before. Whatever stops the
  * batch, a crash too, at most one is in doubt, and the rest still wait.
@@ -30,7 +33,7 @@ async function sendInTurn(
     }, WHILE_DRAWING);
     if (!next) return 'ready';
     isFirst = false;
-    const status = await link.send(next.job);
+    const status = await link.send(next.job, printingMs(next.job));
     if (status === 'ready') await markSent(context, next.print);
     return status;
   }
