@@ -70,6 +70,11 @@ test('an offer reserves its amount and holds up a void, and its answer shows by 
   await see(page, /^No mail reaches the buyer/);
   await button(page, 'Copy link').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(invoice.buyerUrl);
+  await page.context().route(invoice.buyerUrl, (route) => route.fulfill({ body: '' }));
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open page').click();
+  await (await opened).waitForURL(invoice.buyerUrl);
+  await page.bringToFront();
   await button(page, 'Done').click();
   await see(page, /^It cannot be voided or annulled while/);
   expect(await button(page, /^(Void|Annul)/).count()).toBe(0);

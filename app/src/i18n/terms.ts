@@ -15,7 +15,7 @@ export const terms = defineTexts({
       '1H0001': 'iPASS',
       '2G0001': 'icash',
       EK0002: 'Credit card',
-    } as Record<string, string>,
+    },
     donationCode: 'Donation code',
     taxType: 'Tax type',
     pricesIncludeTax: 'Prices',

@@ -25,6 +25,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
   const words = useWords();
   const { customsClearance, zeroTaxReason, payment } = invoice;
   const card = invoice.carrierType === 'card' && invoice.carrierTypeCode;
+  const cardNames: Record<string, string> = term.cards;
   const reallyAt = backdatedOn(invoice);
   return (
     <Stack gap="xs">
@@ -40,7 +41,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
       <Fact label={term.buyerAddress} value={invoice.buyerAddress} />
       <Fact label={t.carrier} value={words.carrier[invoice.carrierType]} />
       <Fact figure label={term.memberId} value={invoice.memberId} />
-      <Fact label={term.cardType} value={card && `${term.cards[card] ?? ''} ${card}`.trim()} />
+      <Fact label={term.cardType} value={card && `${cardNames[card] ?? ''} ${card}`.trim()} />
       <Fact figure label={term.carrierCode} value={invoice.carrierCode} />
       <Fact figure label={term.donationCode} value={invoice.donationCode} />
       <Fact label={t.paper} value={t.paperStates[paperState(invoice)]} />
