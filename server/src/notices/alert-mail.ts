@@ -4,7 +4,7 @@ import { listAlerts } from '../alerts/alerts';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import { perSeller, type Job } from '../scheduler/job';
 import { FIRST_SELLER_ID } from '../store/sellers';
-import { alertLetter } from './alert-wording';
+import { alertMail } from './alert-wording';
 import type { Mailer } from './mailer';
 import type { Enqueue, NoticeQueues } from './queues';
 import { notTaken } from './smtp';
@@ -73,8 +73,8 @@ export async function useAlertMail(
     atOnce: 1,
     async deliver({ to = alertsTo, ...alert }, { id }) {
       const context = await forSellerWithId(server, alert.sellerId ?? FIRST_SELLER_ID);
-      const letter = alertLetter(context.seller, alert);
-      const { accepted, rejections } = await mailer.send(context, { to, letter }, id);
+      const content = alertMail(context.seller, alert);
+      const { accepted, rejections } = await mailer.send(context, { to, content }, id);
       if (accepted.length === 0) throw notTaken(rejections);
       const rest = rejections.map(({ address }) => address).join();
       if (rest) await server.store.transaction((trx) => enqueue(trx, [{ ...alert, to: rest }]));

@@ -8,7 +8,7 @@ import { taiwanDateTime } from '@einvoice/core/time';
 import { ADVICE_ZH, adviceKey } from '@einvoice/core/transmission/error-advice';
 import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
 import { reasonIn } from '@einvoice/core/transmission/reasons';
-import { blocks, paragraph, type Letter } from './letter';
+import { blocks, paragraph, type MailContent } from './content';
 
 function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (string | null)[] {
   const advice = adviceKey(rejectCode);
@@ -19,7 +19,7 @@ function failureLines({ type, reference, rejectCode, rejectReason }: Failure): (
   ];
 }
 
-export function alertLetter(seller: Seller, alert: Alert): Letter {
+export function alertMail(seller: Seller, alert: Alert): MailContent {
   const { kind, count, period, subject, dueAt, failures, difference, message, action } = alert;
   const { zh }: AlertDefinition = ALERT_KINDS[kind];
   const headline = zh.title({ count: String(count), period: period ? rocPeriodLabel(period) : '' });

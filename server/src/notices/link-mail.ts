@@ -1,5 +1,5 @@
 import { forSellerWithId, type ServerContext } from '../context';
-import { blocks, link, paragraph } from './letter';
+import { blocks, link, paragraph } from './content';
 import type { Mailer } from './mailer';
 import type { Enqueue, NoticeQueues } from './queues';
 import { notTaken } from './smtp';
@@ -28,8 +28,8 @@ export const useLinkMail = (
     async deliver({ sellerId, to, subject, paragraphs, link: { label, url } }, { id }) {
       const context = await forSellerWithId(server, sellerId);
       const body = blocks(...paragraphs.map((text) => paragraph('words', text)), link(label, url));
-      const letter = { seller: context.seller, title: subject, subject, blocks: body };
-      const receipt = await mailer.send(context, { to: { name: '', address: to }, letter }, id);
+      const content = { seller: context.seller, title: subject, subject, blocks: body };
+      const receipt = await mailer.send(context, { to: { name: '', address: to }, content }, id);
       if (receipt.accepted.length === 0) throw notTaken(receipt.rejections);
     },
   });

@@ -1,12 +1,12 @@
 import type { SendMailOptions } from 'nodemailer';
 import type { Context } from '../context';
 import type { MailSettings } from '../settings';
-import { letterAsText, subjectOf, type Letter } from './letter';
-import { letterAsHtml } from './letter-html';
+import { textPart, subjectOf, type MailContent } from './content';
+import { htmlPart } from './content-html';
 import { handOver, openSmtp, type Receipt } from './smtp';
 
 export interface Mail extends Pick<SendMailOptions, 'to' | 'attachments'> {
-  letter: Letter;
+  content: MailContent;
   /** Takes out of the subject and of both parts what the reader must not see. */
   conceal?: (text: string) => string;
 }
@@ -29,14 +29,14 @@ export function openMailer({ smtpUrl, from }: MailSettings): Mailer {
   const smtp = openSmtp(smtpUrl);
   const [domain] = /@[^\s>]+/.exec(from) ?? [];
   return {
-    async send(context, { letter, conceal = (text) => text, ...mail }, id) {
-      const marked = { ...letter, isTest: context.settings.platform === 'test' };
+    async send(context, { content, conceal = (text) => text, ...mail }, id) {
+      const marked = { ...content, isTest: context.settings.platform === 'test' };
       const receipt = await handOver(smtp, {
         ...mail,
         from,
         subject: conceal(subjectOf(marked)),
-        text: conceal(letterAsText(marked)),
-        html: conceal(letterAsHtml(marked)),
+        text: conceal(textPart(marked)),
+        html: conceal(htmlPart(marked)),
         messageId: `<${id}${domain}>`,
         headers: { 'auto-submitted': 'auto-generated' },
       });

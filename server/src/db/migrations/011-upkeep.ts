@@ -35,7 +35,8 @@ export const upkeep = /* sql */ `
 
   -- True until the event's mail and webhook have been queued.
   alter table events add column awaits_notices boolean not null default false;
-  create index events_awaiting_notices on events (position) where awaits_notices;
+  -- Prizes come last, so that a long list of winners holds up no new sale's notices.
+  create index events_awaiting_notices on events ((subject = 'prize'), position) where awaits_notices;
 
   -- The kind of message in a file that this release cannot read, such as E0504. Release 0.1.0 passed
   -- over those without a note, so the files that may be among them are looked at again.

@@ -20,8 +20,4 @@ export const mail = /* sql */ `
     tried_at timestamptz not null,
     cause text not null
   );
-
-  -- A long list of winners must not hold up the notices of new sales.
-  drop index events_awaiting_notices;
-  create index events_awaiting_notices on events ((subject = 'prize'), position) where awaits_notices;
 `;

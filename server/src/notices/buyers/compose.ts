@@ -6,13 +6,13 @@ import { buyersA4, type Drawing } from '../../proofs/paper';
 import type { InvoiceRow } from '../../store/invoices/columns';
 import { sellerAsIssued } from '../../store/sellers';
 import { facts, money, type Fact } from '../facts';
-import type { Letter } from '../letter';
+import type { MailContent } from '../content';
 import { isPrizeNews, type BuyerNotice } from './notices';
-import { PRIZE_LETTERS } from './prize-wording';
-import { allowanceLetter, invoiceLetter, offerLetter } from './wording';
+import { PRIZE_MAILS } from './prize-wording';
+import { allowanceMail, invoiceMail, offerMail } from './wording';
 
 export interface BuyerMail {
-  letter: Letter;
+  content: MailContent;
   a4?: Drawing;
   /** Which of the seller's duties is done once the mail is accepted. */
   settles?: 'delivery' | 'prize notice';
@@ -44,12 +44,12 @@ export async function composeMail(
 
   if (isPrizeNews(became)) {
     const winner = await store.winners.ofInvoice(invoice.id);
-    const letter = winner && PRIZE_LETTERS[became](purchase, winner, clock());
-    return letter ? { letter, settles: became === 'won' ? 'prize notice' : undefined } : null;
+    const content = winner && PRIZE_MAILS[became](purchase, winner, clock());
+    return content ? { content, settles: became === 'won' ? 'prize notice' : undefined } : null;
   }
   if (became === 'offered') {
     const offer = allowanceId && (await store.offers.get(allowanceId));
-    return offer && isWaiting(offer, clock()) ? { letter: offerLetter(purchase, offer) } : null;
+    return offer && isWaiting(offer, clock()) ? { content: offerMail(purchase, offer) } : null;
   }
 
   const status = became === 'requested' ? invoice.status : became;
@@ -57,10 +57,10 @@ export async function composeMail(
   if (allowanceId) {
     const allowance = await store.allowances.get(allowanceId);
     purchase.seller = sellerAsIssued(seller, allowance);
-    const letter = allowanceLetter(purchase, status, allowance);
-    return hasA4 ? { letter, a4: buyersA4(context, { invoice, allowance }) } : { letter };
+    const content = allowanceMail(purchase, status, allowance);
+    return hasA4 ? { content, a4: buyersA4(context, { invoice, allowance }) } : { content };
   }
   const since = became === 'requested' ? await laterFacts(context, invoice.id) : [];
-  const letter = invoiceLetter(purchase, status, since);
-  return hasA4 ? { letter, a4: buyersA4(context, { invoice }), settles: 'delivery' } : { letter };
+  const content = invoiceMail(purchase, status, since);
+  return hasA4 ? { content, a4: buyersA4(context, { invoice }), settles: 'delivery' } : { content };
 }

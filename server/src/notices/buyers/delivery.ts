@@ -43,10 +43,10 @@ export async function useBuyerMail(
     const { context, invoice, mail } = await oneAtATime(prepare, server, notice);
     const to = recipientsOf(invoice, notice);
     if (!mail || to.length === 0) return;
-    const { letter, a4, settles } = mail;
+    const { content, a4, settles } = mail;
     const whole: Mail = {
       to: to.map((address) => ({ name: '', address })),
-      letter,
+      content,
       attachments: a4 && (await attach(context, a4)),
       // A cashier may have typed the number into any text.
       conceal: (text) => hideIfDonated(invoice, text),

@@ -16,9 +16,9 @@ import {
   whereItIs,
   type Fact,
 } from '../facts';
-import { blocks, factLine, link, paragraph, table, type Block, type Letter } from '../letter';
+import { blocks, factLine, link, paragraph, table, type Block, type MailContent } from '../content';
 
-/** What every letter to a buyer is about. */
+/** What every mail to a buyer is about. */
 export interface Purchase {
   seller: Seller;
   invoice: InvoiceDocument;
@@ -34,11 +34,11 @@ const MAX_CHARACTERS = 500_000;
 const VERBS: Record<DocumentStatus, string> = { issued: '開立', voided: '作廢' };
 const CLAIMS_NOTHING = '本通知不得用於兌獎。';
 
-export const letterAbout = (
+export const mailAbout = (
   { seller, invoice }: Purchase,
   title: string,
   ...body: Parameters<typeof blocks>
-): Letter => ({
+): MailContent => ({
   seller,
   title,
   subject: `${title} ${invoice.number}`,
@@ -59,7 +59,7 @@ function lines({ url }: Purchase, items: Line[]): Block[] {
   );
 }
 
-/** A donor is told in every letter, since it explains the hidden digits. */
+/** A donor is told in every mail, since it explains the hidden digits. */
 const ifDonated = (invoice: InvoiceDocument): string | null =>
   invoice.donationCode && whereItIs(invoice);
 
@@ -73,14 +73,14 @@ function aboutDelivery({ invoice, url }: Purchase): (string | null | undefined)[
   ];
 }
 
-/** `since` is what has become of the invoice, for a letter that is sent again. */
-export function invoiceLetter(
+/** `since` is what has become of the invoice, for a mail that is sent again. */
+export function invoiceMail(
   purchase: Purchase,
   became: DocumentStatus,
   since: Fact[] = [],
-): Letter {
+): MailContent {
   const { seller, invoice, url } = purchase;
-  return letterAbout(
+  return mailAbout(
     purchase,
     `電子發票${VERBS[became]}通知`,
     paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票。`),
@@ -95,14 +95,14 @@ export function invoiceLetter(
   );
 }
 
-export function allowanceLetter(
+export function allowanceMail(
   purchase: Purchase,
   became: DocumentStatus,
   allowance: Allowance,
-): Letter {
+): MailContent {
   const { seller, invoice, url } = purchase;
   const hasForm = invoice.type === 'B2B' && became === 'issued';
-  return letterAbout(
+  return mailAbout(
     purchase,
     `電子發票折讓證明單${VERBS[became]}通知`,
     paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票折讓證明單。`),
@@ -117,9 +117,9 @@ export function allowanceLetter(
 }
 
 /** It shows no tax, which is known only once the allowance is given. */
-export function offerLetter(purchase: Purchase, offer: Offer): Letter {
+export function offerMail(purchase: Purchase, offer: Offer): MailContent {
   const { seller, invoice, url } = purchase;
-  return letterAbout(
+  return mailAbout(
     purchase,
     '請確認退貨或折讓',
     paragraph(

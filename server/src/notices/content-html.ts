@@ -1,6 +1,6 @@
 import { html, type Html } from '../html/html';
 import type { Fact } from './facts';
-import { bodyOf, signatureOf, type Block, type Letter } from './letter';
+import { bodyOf, signatureOf, type Block, type MailContent } from './content';
 
 // A thermal slip, with the values in LOOK.md. Gmail may drop a style sheet, and Outlook lays out
 // only tables, so every part is a table cell that carries its own style.
@@ -65,9 +65,9 @@ function rowsOf(block: Block): Html | Html[] {
   ];
 }
 
-export function letterAsHtml(letter: Letter): string {
-  const { seller, title } = letter;
-  const body = bodyOf(letter).map((block) => row('padding-bottom:16px', grid(rowsOf(block))));
+export function htmlPart(content: MailContent): string {
+  const { seller, title } = content;
+  const body = bodyOf(content).map((block) => row('padding-bottom:16px', grid(rowsOf(block))));
   const slip = grid([
     // prettier-ignore
     row(STYLES.header, html`${seller.name}<h1 style="margin:0;font-size:22px">${title}</h1>`),

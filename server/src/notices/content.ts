@@ -7,7 +7,7 @@ export type Block =
   | { kind: 'link'; label: string; url: string };
 
 /** What a mail says. Its text part and its HTML part are both made from this. */
-export interface Letter {
+export interface MailContent {
   seller: Seller;
   title: string;
   /** Follows the seller's name. */
@@ -39,8 +39,8 @@ export const link = (label: string, url: string | undefined): Block | null =>
 
 const TEST_MARK = paragraph('warn', '這封信來自測試環境，所列發票不具效力，不得兌獎或報帳。');
 
-export const bodyOf = (letter: Letter): Block[] =>
-  blocks(letter.isTest && TEST_MARK, ...letter.blocks);
+export const bodyOf = (content: MailContent): Block[] =>
+  blocks(content.isTest && TEST_MARK, ...content.blocks);
 
 export const signatureOf = ({ name, taxId, address }: Seller): string[] => [
   name,
@@ -48,7 +48,7 @@ export const signatureOf = ({ name, taxId, address }: Seller): string[] => [
   address,
 ];
 
-export const subjectOf = ({ isTest, seller, subject }: Letter): string =>
+export const subjectOf = ({ isTest, seller, subject }: MailContent): string =>
   `${isTest ? '【測試】' : ''}${seller.name} ${subject}`;
 
 export const factLine = ([label, value]: Fact): string => `${label}：${value}`;
@@ -59,7 +59,7 @@ function linesOf(block: Block): string[] {
   return 'facts' in block ? block.facts.map(factLine) : block.lines;
 }
 
-export const letterAsText = (letter: Letter): string =>
-  [...bodyOf(letter).map(linesOf), signatureOf(letter.seller)]
+export const textPart = (content: MailContent): string =>
+  [...bodyOf(content).map(linesOf), signatureOf(content.seller)]
     .map((lines) => lines.join('\n'))
     .join('\n\n');
