@@ -42,8 +42,11 @@ const missingLists: AlertCheck = async ({ store, clock }) => {
 };
 
 const notNotified: DrawCheck = async ({ store, clock }, { period, toNotify }) => {
-  const count = toNotify && (await store.winners.countUnreached(period, clock()));
-  return count ? [dueByNotice({ kind: 'winners_not_notified', period, count }, clock())] : [];
+  if (toNotify === 0) return [];
+  const now = clock();
+  const isMailing = await store.winners.anyBeingMailed(period, now);
+  const count = isMailing ? await store.winners.countUnreached(period, now) : toNotify;
+  return count ? [dueByNotice({ kind: 'winners_not_notified', period, count }, now)] : [];
 };
 
 const notPosted: DrawCheck = async ({ store, clock }, { period, claimUntil, toPrint, toPost }) => {

@@ -3,7 +3,7 @@ import type { WinnerQuery, WinnerTask } from '@einvoice/core/api/winner';
 import type { DrawnInvoice, Prize } from '@einvoice/core/winners/claim';
 import { readPage } from './paging';
 import type { Changes } from './query';
-import { SellerTable, type Row } from './table';
+import { exists, SellerTable, type Row } from './table';
 
 export type WinnerRow = Row<'winners'>;
 
@@ -78,6 +78,12 @@ export class Winners extends SellerTable<'winners'> {
       .where({ period })
       .whereRaw('number = any (?)', [numbers])
       .select(...PRIZE_COLUMNS);
+  }
+
+  /** Whether anybody's mail may still be on its way. */
+  anyBeingMailed(period: string, now: Date): Promise<boolean> {
+    const waiting = this.rows().where({ period, toNotify: true }).where('unreachedFrom', '>', now);
+    return exists(waiting.orderBy('unreachedFrom'));
   }
 
   /** How many have not been told, and have no mail on its way to them. */
