@@ -35,7 +35,8 @@ export function BatchOutcome({ batch, note, onChange }: BatchProps & { note: str
   const stopped = state === 'unknown';
   const lines = [
     printerFault && errorText(new Refusal('printer_unreachable', '', { printerFault })),
-    stopped ? t.before(numbers.length - 1) : [...new Set([numbers[0], numbers.at(-1)])].join(' – '),
+    stopped && numbers.length > 1 && t.before(numbers.length - 1),
+    !stopped && [...new Set([numbers[0], numbers.at(-1)])].join(' – '),
     mayCancel ? t.lookAtPaper : adminTakesBack,
     note,
   ];
