@@ -21,6 +21,7 @@ export const DEMO_SCREENS = [
   '/transmission/messages',
   '/transmission/days',
   '/alerts',
+  '/winners',
   '/tracks',
   '/tracks/new',
   '/periods',
