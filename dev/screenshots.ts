@@ -7,6 +7,7 @@ import { DAY, later, MINUTE } from '@einvoice/core/time';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import demo from '../app/src/demo/dataset.json' with { type: 'json' };
 import { launchChromium } from '../test/support/chromium';
+import { startMailSink } from './mail-sink';
 import { SALES } from './sample-shop';
 import { createShop } from './shop';
 
@@ -28,6 +29,7 @@ const shop = await createShop({
   webDir: join(import.meta.dirname, '../app/dist'),
   turnkeyDatabase: true,
 });
+const mailSink = await startMailSink();
 const browser = await launchChromium();
 
 /** Three weeks of sales, with one rejection on the last day. */
@@ -50,6 +52,35 @@ async function trade(): Promise<Invoice[]> {
     await shop.transmit();
   }
   return invoices;
+}
+
+/** Three members win in the draw of March. One gave no e-mail address, and one has said where to post. */
+async function drawWinners(): Promise<void> {
+  await shop.restart({
+    ...mailSink.env,
+    PUBLIC_URL: 'https://invoice.example.com',
+    MEMBER_CARRIER_TYPE: 'EG0999',
+  });
+  const invoices: Invoice[] = [];
+  for (const [index, buyerEmail] of ['a@example.com', null, 'b@example.com'].entries()) {
+    const buyer = {
+      carrierType: 'member',
+      buyerEmail,
+      memberId: `100${index}`,
+      orderId: `WEB-20${index}`,
+    };
+    invoices.push(
+      await shop.ask('POST', '/v1/invoices', { type: 'B2C', items: SALES[0]?.items, ...buyer }),
+    );
+  }
+  await shop.ask('POST', '/v1/transmission/resend');
+  await shop.transmit();
+  now = new Date('2027-03-29T10:00:00+08:00');
+  await shop.context.store.installation.trustTime(now);
+  shop.turnkey.draw(invoices.map(({ number }) => ({ number })));
+  await shop.transmit();
+  const postTo = { recipient: '範例收件人', address: '100 臺北市中正區範例路9號' };
+  await shop.ask('PUT', `/v1/invoices/${invoices.at(-1)?.id}/winner/address`, postTo);
 }
 
 async function connect(baseURL: string, options: BrowserContextOptions): Promise<Page> {
@@ -117,7 +148,11 @@ try {
   const print = await shop.ask<Print>('POST', `${path}/prints`, {});
   const proof = await shop.call('GET', `${path}/proof.png?print=${print.id}`);
   await writeFile(image('proof'), proof.rawPayload);
+
+  await drawWinners();
+  await shoot(await connect(await shop.listen(), DESKTOP), 'winners', '/winners');
 } finally {
   await browser.close();
   await shop.close();
+  await mailSink.close();
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { finished, freePort, launch } from './support/launch';
 import { examplesIn, manualPage } from './support/manual';
+import { openOnlineShop } from './support/online';
 import { newWebhookSecret } from './support/receivers';
 import { openShop, sale } from './support/shop';
 
@@ -24,10 +25,10 @@ test("the guide's examples print what they say", async () => {
 });
 
 test("each kind of sale in the guide's table is issued", async () => {
-  const shop = await openShop();
+  const shop = await openOnlineShop();
   const additions = manualPage('integration.md').match(/(?<=\| `){.*}(?=` +\|)/g);
 
-  expect(additions).toHaveLength(8);
+  expect(additions).toHaveLength(10);
   for (const addition of additions) {
     const reply = await shop.call('POST', '/v1/invoices', sale(JSON.parse(addition)));
     expect(reply.statusCode, addition).toBe(201);
