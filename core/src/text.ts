@@ -1,12 +1,13 @@
 const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-/** Undoes what a Chinese keyboard or a careless paste does to a code. */
-export const tidyCode = (text: string): string =>
+/** Undoes what a Chinese keyboard or a careless paste does to Latin text. */
+export const halfWidth = (text: string): string =>
   text
     .trim()
-    .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
-    .toUpperCase();
+    .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET));
+
+export const tidyCode = (text: string): string => halfWidth(text).toUpperCase();
 
 /** How long a text is, for holding it against a limit. */
 export type Measure = (text: string) => number;

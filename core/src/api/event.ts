@@ -4,7 +4,8 @@ import type { MessageType } from './message';
  * What an event is about, which gives `from` and `to` their meaning:
  * `invoice`: issued, voided or annulled. `allowance`: issued or voided.
  * `offer`: an allowance offer's state. `print`: original, reprint or cancelled.
- * `mail`: requested, sent or refused. `prize`: won, notified, addressed, posted or unposted.
+ * `mail`: requested, sent, deferred, refused or dismissed.
+ * `prize`: won, changed, notified, addressed, posted or unposted.
  * A message type: that message's state.
  */
 export type EventSubject =

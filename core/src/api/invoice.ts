@@ -144,7 +144,10 @@ export interface InvoiceSummary extends Omit<Sale, 'items'> {
   /** Whether a business has been mailed its A4, and so needs no paper. */
   deliveredByMail: boolean;
   warnings: InvoiceWarning[];
-  /** The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer. */
+  /**
+   * The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer, so it
+   * changes when an address that was mailed is replaced.
+   */
   buyerUrl?: string;
 }
 
@@ -176,6 +179,7 @@ export interface InvoiceQuery extends PageQuery {
   q?: string;
   number?: string;
   orderId?: string;
+  memberId?: string;
   /** The least total, inclusive. */
   minAmount?: number;
   maxAmount?: number;

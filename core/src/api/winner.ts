@@ -32,6 +32,8 @@ export interface Winner {
   notifiedAt: string | null;
   /** Whether the seller has yet to print the original. */
   needsProof: boolean;
+  /** It was issued for paper, and no print of it has been recorded. */
+  awaitsPrint: boolean;
   printedAt: string | null;
   postTo: PostalAddress | null;
   postedAt: string | null;
@@ -73,6 +75,8 @@ export interface Draw {
 export interface WinnerImport {
   periods: string[];
   added: number;
-  /** Those that an earlier list had named. */
+  /** Those of which an earlier list had said something else. */
+  changed: number;
+  /** Those of which it says nothing new. */
   repeated: number;
 }

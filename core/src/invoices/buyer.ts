@@ -2,7 +2,7 @@ import type { InvoiceRequest, InvoiceType, MailRequest, Sale } from '../api/invo
 import { FieldErrors } from '../field-errors';
 import { invalidField } from '../refusal';
 import { hasTaxIdShape, isTaxId } from '../tax-id';
-import { tidyCode } from '../text';
+import { halfWidth, tidyCode } from '../text';
 
 // One bare address: nothing that a mail header would read as a name or a second recipient.
 const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[a-z\d-]{1,63}(\.[a-z\d-]{1,63}){1,4}$/i;
@@ -13,7 +13,7 @@ export const MAX_EMAILS = 5;
 type Buyer = Pick<Sale, 'buyerTaxId' | 'buyerName' | 'buyerEmail' | 'buyerAddress'>;
 
 export const splitEmails = (text: string | null | undefined): string[] =>
-  (text ?? '').split(/[,;，；、]/).flatMap((part) => part.trim() || []);
+  (text ?? '').split(/[,;，；、]/).flatMap((part) => halfWidth(part) || []);
 
 export const joinEmails = (emails: string[]): string => emails.join(', ');
 

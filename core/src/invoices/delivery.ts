@@ -1,7 +1,7 @@
 import type { Features } from '../api/health';
 import type { CarrierType, InvoiceRequest, Sale } from '../api/invoice';
 import type { FieldErrors } from '../field-errors';
-import { characterCount, tidyCode } from '../text';
+import { characterCount, halfWidth, tidyCode } from '../text';
 import { splitEmails } from './buyer';
 import {
   carrierOf,
@@ -39,7 +39,7 @@ export const readMemberId = (
   memberId: InvoiceRequest['memberId'],
   errors: FieldErrors,
 ): string | null =>
-  errors.optionalText('memberId', memberId?.trim(), MAX_MEMBER_ID_LENGTH, characterCount);
+  errors.optionalText('memberId', halfWidth(memberId ?? ''), MAX_MEMBER_ID_LENGTH, characterCount);
 
 /** Where the invoice goes: to a carrier, to a charity, or on paper. */
 export function readDelivery(

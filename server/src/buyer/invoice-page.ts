@@ -43,7 +43,7 @@ export async function invoicePage(
   const { store, settings, clock } = context;
   const invoice = await store.invoices.get(invoiceId);
   const winner = await store.winners.ofInvoice(invoiceId);
-  const path = buyerPath(context, invoiceId);
+  const path = buyerPath(context, invoice);
   const mayLink =
     invoice.carrierType === 'member' &&
     invoice.type === 'B2C' &&

@@ -22,7 +22,7 @@ it('opens an invoice of any age by its link alone, as text, and tells nothing of
   await shop.restart(env);
   const other = await shop.issue();
   const invoice = await shop.invoice(id);
-  expect(invoice.buyerUrl).toMatch(/^https:\/\/shop\.example\/buyer\/\w{48}$/);
+  expect(invoice.buyerUrl).toMatch(/^https:\/\/shop\.example\/buyer\/\w{64}$/);
   expect((await shop.get('/v1/invoices')).items.map(({ buyerUrl }) => buyerUrl)).toEqual([
     other.buyerUrl,
     invoice.buyerUrl,

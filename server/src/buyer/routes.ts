@@ -8,7 +8,6 @@ import { agreeToOffer, declineOffer } from '../allowances/offers';
 import type { Context, ServerContext } from '../context';
 import { waitIfLong } from '../http/long-replies';
 import { addressBody, text, uuid } from '../http/shapes';
-import { buyerPath } from '../invoices/buyer-link';
 import { fileReply } from '../proofs/file-reply';
 import { buyersA4 } from '../proofs/paper';
 import { saveAddress } from '../winners/posting';
@@ -57,7 +56,7 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
   const answering =
     (answer: (context: Context, id: string, consent: string) => Promise<unknown>) =>
     async ({ params: { token, id }, ip }: FastifyRequest<RefundLink>, reply: FastifyReply) => {
-      const { context, invoiceId } = await openToken(server, token);
+      const { context, invoiceId, path } = await openToken(server, token);
       if ((await context.store.offers.getHead(id)).invoiceId !== invoiceId) throw notFound('offer');
       await waitIfLong(reply, await context.store.invoices.bytes(invoiceId));
       await answer(
@@ -65,7 +64,7 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
         id,
         `買方於發票網頁同意（${taiwanDateTime(context.clock())}，IP ${ip}）`,
       );
-      return reply.redirect(`${buyerPath(server, invoiceId)}#${id}`, 303);
+      return reply.redirect(`${path}#${id}`, 303);
     };
 
   const withId = { schema: { params: Joi.object({ token: text, id: uuid }) } };
@@ -83,7 +82,7 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
     '/:token',
     { schema: { body: Joi.object(addressBody) } },
     async ({ params, body }, reply) => {
-      const { context, invoiceId } = await openToken(server, params.token);
+      const { context, invoiceId, path } = await openToken(server, params.token);
       try {
         await saveAddress(context, invoiceId, body, null);
       } catch (error) {
@@ -91,7 +90,7 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
         if (!errors) throw error;
         return show(params.token, reply.status(422), { typed: body, errors });
       }
-      return reply.redirect(buyerPath(server, invoiceId), 303);
+      return reply.redirect(path, 303);
     },
   );
 }

@@ -3,6 +3,7 @@ import type { Page } from '@einvoice/core/api/page';
 import { tidyNumber } from '@einvoice/core/invoice-number';
 import { MAX_TOTAL } from '@einvoice/core/money';
 import { periodEnd, periodOfDate, periodStart } from '@einvoice/core/period';
+import { halfWidth } from '@einvoice/core/text';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { Days } from '../store/invoice-tallies';
@@ -40,6 +41,7 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
     filter.values.push({ idempotencyKey: key });
   }
   if (orderId) filter.values.push({ orderId });
+  if (query.memberId) filter.values.push({ memberId: halfWidth(query.memberId) });
   if (query.number) {
     filter.values.push({ number: tidyNumber(query.number) });
     // The index of numbers begins with the period.

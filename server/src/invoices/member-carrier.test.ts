@@ -16,9 +16,10 @@ it('gives a buyer one opaque carrier ID for good, and sends it with the type of 
   await shop.restart({ MEMBER_CARRIER_TYPE: 'eg0001' });
   expect((await order()).json()).toEqual(first);
   const codeOf = async (buyer) => (await shop.issue({ ...MEMBER, ...buyer })).carrierCode;
-  expect(await codeOf({ buyerEmail: ' Buyer@Example.COM ' })).toBe(first.carrierCode);
+  expect(await codeOf({ buyerEmail: ' Ｂuyer＠Example.COM ' })).toBe(first.carrierCode);
   const member = await codeOf({ memberId: 'm7' });
-  expect(await codeOf({ memberId: 'm7 ', buyerEmail: null })).toBe(member);
+  expect(await codeOf({ memberId: 'ｍ７ ', buyerEmail: null })).toBe(member);
+  expect((await shop.get('/v1/invoices?memberId=m7')).items).toHaveLength(2);
   const others = [
     { memberId: 'M7' },
     { memberId: MEMBER.buyerEmail },
@@ -38,6 +39,9 @@ it('gives a buyer one opaque carrier ID for good, and sends it with the type of 
   );
   expect(xml).not.toContain('example.com');
   expect((await shop.get('/v1/invoices?awaitingPrint=true')).items).toEqual([]);
+
+  await shop.restart({ MEMBER_CARRIER_TYPE: '' });
+  expect((await order()).json().id).toBe(first.id);
 });
 
 it('derives the ID in a way that never changes', () => {

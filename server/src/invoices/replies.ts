@@ -1,6 +1,7 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Invoice, InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Winner } from '@einvoice/core/api/winner';
+import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import { dutiesOf } from '@einvoice/core/winners/duties';
 import type { Context } from '../context';
 import { toEvent } from '../events/history';
@@ -40,7 +41,7 @@ export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSum
   printProof: row.printProof,
   printed: row.printed,
   deliveredByMail: row.deliveredByMail,
-  buyerUrl: buyerUrl(context, row.id),
+  buyerUrl: buyerUrl(context, row),
   taxType: row.taxType,
   pricesIncludeTax: row.pricesIncludeTax,
   customsClearance: row.customsClearance,
@@ -99,6 +100,7 @@ export const toWinner = (row: WinnerRow, invoice: InvoiceHead | undefined, now: 
   memberId: invoice?.memberId ?? null,
   orderId: invoice?.orderId ?? null,
   ...dutiesOf(row, now),
+  awaitsPrint: invoice !== undefined && awaitsPrint(invoice),
   notifiedAt: row.notifiedAt,
   printedAt: row.printedAt,
   postTo: row.postTo,

@@ -1,11 +1,10 @@
-import { acceptSale } from '@einvoice/core/invoices/sale';
 import { suggestionsFrom } from '@einvoice/core/products/suggestions';
-import { featuresOf } from '../features';
 import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { paging, queryText } from '../http/shapes';
 import { correctionRoutes } from './corrections/routes';
+import { acceptRequest } from './issuing/accept';
 import { issueInvoice } from './issuing/issue';
 import { listInvoices } from './list';
 import { readInvoice } from './replies';
@@ -19,8 +18,9 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
     example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
-      const accepted = acceptSale(request.body, featuresOf(context.settings));
-      const issued = await issueInvoice(context, { ...accepted, ...idempotencyKeyOf(request) });
+      const key = idempotencyKeyOf(request);
+      const accepted = await acceptRequest(context, request.body, key);
+      const issued = await issueInvoice(context, { ...accepted, ...key });
       if (issued.replayed) reply.status(200);
       return withAllowances(context.store, reply, issued);
     },

@@ -84,6 +84,7 @@ export const invoiceQuery: Shape<InvoiceQuery> = {
   q: queryText,
   number: identifier,
   orderId: identifier,
+  memberId: identifier,
   minAmount: dollars,
   maxAmount: dollars,
   idempotencyKey: identifier,

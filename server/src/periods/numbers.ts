@@ -21,11 +21,9 @@ type Exceptions = Required<Omit<NumberRecords, 'invoices'>>;
 
 /** All the records but the invoices themselves, which are many. */
 async function readExceptions(store: Tables, period: string): Promise<Map<TrackRow, Exceptions>> {
-  const [tracks, dropped, lost] = await Promise.all([
-    store.tracks.of([period]),
-    store.invoices.droppedIn(period),
-    store.lostNumbers.in(period),
-  ]);
+  const tracks = await store.tracks.of([period]);
+  const dropped = await store.invoices.droppedIn(period);
+  const lost = await store.lostNumbers.in(period);
   const allDropped = dropped.map(({ number, isDuplicate }) => ({
     ...allocationOf(period, number),
     isDuplicate,

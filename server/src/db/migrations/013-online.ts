@@ -7,7 +7,9 @@ export const online = /* sql */ `
       default sha256(uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid()));
 
   alter table invoices add column member_id text, add column carrier_type_code text,
-    add column carrier_hidden_code text, add column void_consent text;
+    add column carrier_hidden_code text, add column void_consent text,
+    -- Raised to end a buyer's link that may have reached a stranger.
+    add column link_version integer not null default 0;
   alter table allowances add column reason text, add column consent text, add column void_consent text;
   alter table events add column consent text;
 

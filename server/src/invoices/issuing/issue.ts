@@ -34,7 +34,11 @@ async function answer(commit: Commit, call: Call): Promise<Issued> {
   if (numbered) {
     const { invoice, event } = numbered;
     return {
-      invoice: { ...invoice, events: [event], buyerUrl: buyerUrl(context, invoice.id) },
+      invoice: {
+        ...invoice,
+        events: [event],
+        buyerUrl: buyerUrl(context, { id: invoice.id, linkVersion: 0 }),
+      },
       hasAllowances: false,
       replayed: false,
     };

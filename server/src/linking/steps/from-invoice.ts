@@ -4,7 +4,6 @@ import { factList, linkButton, notice } from '../../buyer/parts';
 import { openToken } from '../../buyer/token';
 import type { ServerContext } from '../../context';
 import { html, type Html } from '../../html/html';
-import { buyerPath } from '../../invoices/buyer-link';
 import type { MailLink } from '../../notices/link-mail';
 import { mailToken } from '../mail';
 import { ownerOf } from '../members';
@@ -39,13 +38,12 @@ export function useInvoiceOffer(
     method: ['GET', 'POST'],
     url: '/:token/linking',
     async handler({ method, params, query }, reply) {
-      const { context, invoiceId } = await openToken(server, params.token);
+      const { context, invoiceId, path: invoicePath } = await openToken(server, params.token);
       const invoice = await context.store.invoices.getHead(invoiceId);
       const { carrierCode: id, memberId } = invoice;
       if (!id || invoice.carrierType !== 'member' || invoice.type !== 'B2C')
         throw notFound('member carrier');
 
-      const invoicePath = buyerPath(server, invoiceId);
       const path = `${invoicePath}/linking`;
       const show = (content: Html, status = 200): unknown =>
         sendStep(

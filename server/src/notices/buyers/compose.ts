@@ -39,7 +39,7 @@ export async function composeMail(
   { allowanceId, became }: BuyerNotice,
 ): Promise<BuyerMail | null> {
   const { store, seller, clock } = context;
-  const url = buyerUrl(context, invoice.id);
+  const url = buyerUrl(context, invoice);
   const purchase = { seller: sellerAsIssued(seller, invoice), invoice, url };
 
   if (isPrizeNews(became)) {

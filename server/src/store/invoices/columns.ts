@@ -9,7 +9,7 @@ export const HEAD_COLUMNS = [
   'sellerId', 'sellerName', 'sellerAddress',
   'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'orderId', 'remark', 'payment',
   'carrierType', 'carrierCode', 'carrierHiddenCode', 'carrierTypeCode', 'memberId', 'donationCode',
-  'printProof', 'printed', 'deliveredByMail',
+  'printProof', 'printed', 'deliveredByMail', 'linkVersion',
   'taxType', 'pricesIncludeTax', 'customsClearance', 'zeroTaxReason',
   'taxableAmount', 'zeroRatedAmount', 'exemptAmount', 'salesAmount', 'taxAmount', 'totalAmount',
   'status', 'voidReason', 'voidConsent', 'voidedAt', 'warnings',

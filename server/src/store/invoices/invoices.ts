@@ -158,7 +158,12 @@ export class Invoices extends SellerTable<'invoices'> {
 export class AllInvoices extends SharedTable<'invoices'> {
   protected readonly name = 'invoices';
 
-  identify(id: string): Promise<Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'>> {
-    return only(this.rows().where({ id }).select('sellerId', 'number', 'orderId'), 'invoice');
+  identify(
+    id: string,
+  ): Promise<Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId' | 'linkVersion'>> {
+    return only(
+      this.rows().where({ id }).select('sellerId', 'number', 'orderId', 'linkVersion'),
+      'invoice',
+    );
   }
 }
