@@ -1,5 +1,6 @@
 import { counted, type AlertDefinition } from './definition';
 import { MAIL_ALERTS } from './mail-kinds';
+import { OFFER_ALERTS } from './offer-kinds';
 import { WINNER_ALERTS } from './winner-kinds';
 
 /** Every kind of alert, with the words that the API, the mail and the app use for it. */
@@ -288,5 +289,6 @@ export const ALERT_KINDS = {
     detail: ({ period, subject }) => `Period ${period} cannot be exported without ${subject}.`,
   },
   ...MAIL_ALERTS,
+  ...OFFER_ALERTS,
   ...WINNER_ALERTS,
 } satisfies Record<string, AlertDefinition>;

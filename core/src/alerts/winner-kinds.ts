@@ -4,13 +4,14 @@ export const WINNER_ALERTS = {
   winner_list_missing: {
     severity: 'warning',
     en: {
-      title: ({ period }) => `No list of winners has come for ${period}`,
+      title: ({ period }) => `The list of winners for ${period} is missing or incomplete`,
       action:
-        'Look on the platform. Upload its list on the Winners screen, or say there that nobody has won.',
+        'Compare the Winners screen with the platform. Upload its whole list there, or say that nobody has won but those shown.',
     },
     zh: {
-      title: ({ period }) => `尚未收到${period}的中獎清冊`,
-      action: '請到平台查詢，再到「中獎發票」上傳清冊，或註明本期無人中獎。',
+      title: ({ period }) => `尚未收到${period}完整的中獎清冊`,
+      action:
+        '請到平台核對，再到「中獎發票」上傳完整的清冊；若本期無人中獎，或沒有其他中獎人，請在該頁註明。',
     },
   },
   winners_not_notified: {
@@ -36,6 +37,21 @@ export const WINNER_ALERTS = {
       title: ({ count, period }) => `${period}有 ${count} 張中獎證明聯尚未寄出`,
       action: '請到「中獎發票」列印正本，寄出後註記為已寄出；尚未提供地址的，請聯絡中獎人。',
     },
+  },
+  proof_not_owed: {
+    severity: 'critical',
+    en: {
+      title: ({ count, period }) =>
+        `${counted(count, 'printed original')} of ${period} must not be used`,
+      action:
+        'The prize is no longer collected with this original, and you must repay it if it is collected wrongly. Destroy the original, or recall it if it was posted. Then cancel its print.',
+    },
+    zh: {
+      title: ({ count, period }) => `${period}有 ${count} 張已列印的中獎證明聯不得兌獎`,
+      action:
+        '這筆獎金已不能憑這張正本領取，若遭溢領須由本店賠付。請銷毀正本；已寄出的請向中獎人收回，再取消這筆列印紀錄。',
+    },
+    detail: ({ subject }) => `The first is ${subject}.`,
   },
   winners_unknown: {
     severity: 'warning',

@@ -10,6 +10,12 @@ export const hasLapsed = ({ claimUntil }: Prize, now: Instant): boolean =>
 export const isOwedProof = (prize: Prize, now: Instant): boolean =>
   prize.claim === 'proof' && !hasLapsed(prize, now);
 
+/** Once the original and its address slip are printed, only the seller's staff may change where it goes. */
+export const winnerMayGiveAddress = (
+  winner: Prize & Pick<Winner, 'printedAt' | 'postTo' | 'postedAt'>,
+  now: Instant,
+): boolean => isOwedProof(winner, now) && !winner.postedAt && !(winner.printedAt && winner.postTo);
+
 /** A donated invoice's prize is the charity's, and the donor is not told of it. */
 export const isBuyersPrize = ({ claim }: Prize): boolean =>
   claim !== 'donated' && claim !== 'voided' && claim !== 'unknown';
