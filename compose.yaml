@@ -61,7 +61,7 @@ services:
     environment:
       SITE_ADDRESS: ${SITE_ADDRESS:?Set SITE_ADDRESS in .env}
       BUYER_ADDRESS: ${BUYER_ADDRESS:-}
-      SHOP_NETWORKS: ${SHOP_NETWORKS:-private_ranges}
+      SHOP_NETWORKS: ${SHOP_NETWORKS:-}
       SERVER_ADDRESS: server:3000
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro

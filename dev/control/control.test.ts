@@ -117,7 +117,7 @@ test("an online order's buyer agrees to a refund, wins, and is printed one origi
   await page.getByText('Won', { exact: true }).waitFor();
   await followMail(/中獎.*buyer@/);
   await page.getByLabel('收件人').fill(' ');
-  await page.getByLabel('收件地址').fill('100 臺北市範例路9號');
+  await page.getByLabel('郵寄地址').fill('100 臺北市範例路9號');
   await page.keyboard.press('Enter');
   await page.getByText('請填寫這個欄位').waitFor();
   await page.getByLabel('收件人').fill(MARKUP);

@@ -36,10 +36,19 @@ describe('settings', () => {
 
   it.each([
     { TRUST_PROXY: 'caddy' },
+    { PUBLIC_URL: 'http://invoice.example.com' },
+    { PUBLIC_URL: 'https://example.com/invoices' },
+    { MEMBER_CARRIER_TYPE: '3J0002' },
     { WEBHOOK_SECRET: `whsec_${'A'.repeat(33)}` },
     { WEBHOOK_URL: 'https://user:password@pos.example.com/' },
   ])('refuse %o, which would fail only later', (bad) => {
     expect(() => readSettings({ ...REQUIRED, ...bad })).toThrow(`${Object.keys(bad)} is wrong`);
+  });
+
+  it('say what a member carrier needs', () => {
+    expect(() => readSettings({ ...REQUIRED, MEMBER_CARRIER_TYPE: 'EG0999' })).toThrow(
+      /PUBLIC_URL is missing, and MEMBER_CARRIER_TYPE needs it.*SMTP_URL is missing, and MEMBER/s,
+    );
   });
 
   it('are each in the manual, once', () => {

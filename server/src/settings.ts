@@ -72,7 +72,7 @@ const xmlText = (limit: number): Joi.StringSchema =>
   passing((value) => fitsXml(value) && xmlLength(value) <= limit);
 const postgresUrl = text.pattern(/^postgres(ql)?:\/\//);
 const neededWith = (other: string, schema: Joi.Schema): Joi.Schema =>
-  schema.when(other, { is: Joi.exist(), then: Joi.required() });
+  schema.when(other, { is: Joi.exist(), then: Joi.required().label(other) });
 
 const proxy = Joi.string().ip().allow('loopback', 'linklocal', 'uniquelocal');
 const isProxyList = (list: string): boolean =>
@@ -205,8 +205,9 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
 };
 
 function listErrors({ details }: Joi.ValidationError): string {
-  const errors = details.map(({ path: [name = ''], type }) => {
-    const verdict = type === 'any.required' ? 'is missing' : 'is wrong';
+  const errors = details.map(({ path: [name = ''], type, context }) => {
+    const neededBy = context?.label === name ? '' : `, and ${context?.label} needs it`;
+    const verdict = type === 'any.required' ? `is missing${neededBy}` : 'is wrong';
     return `- ${name} ${verdict}. It must be ${VARIABLES[name as keyof Variables][1]}.`;
   });
   return ['Fix these settings:', ...new Set(errors)].join('\n');

@@ -102,8 +102,12 @@ it('frees the amount of an offer that is declined, withdrawn or left for 72 hour
   await shop.post(`/v1/offers/${offers[1].id}/withdraw`);
   await shop.runUntil('2027-03-02T10:00:00+08:00');
 
-  for (const each of offers) expect(await answer(each, 'agree')).toBe(409);
+  const page = async () => (await shop.app.inject(new URL(invoice.buyerUrl).pathname)).body;
+  for (const each of offers) await answer(each, 'agree');
+  expect(await page()).toMatch(/不同意 500 元.*撤回 300 元.*200 元的折讓已超過確認期限/s);
+  shop.setTime('2027-03-02T10:00:01+08:00');
   expect((await refund('allowances', 1000)).statusCode).toBe(201);
+  expect(await page()).not.toContain('如仍需辦理');
   await shop.scheduler.run();
   const { items } = await shop.get(`/v1/offers?invoiceId=${invoice.id}`);
   expect(items.map(({ state }) => state)).toEqual(['expired', 'withdrawn', 'declined']);

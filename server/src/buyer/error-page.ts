@@ -10,12 +10,14 @@ import { linkButton } from './parts';
 type Wording = [title: string, advice: string];
 
 const WORDINGS: Partial<Record<ProblemCode, Wording>> = {
-  not_found: ['找不到這個網頁', '連結可能不完整。請從通知信重新開啟，或與店家聯絡。'],
+  not_found: [
+    '找不到這個網頁',
+    '連結可能不完整，或已經更換。請從最新的通知信重新開啟，或與店家聯絡。',
+  ],
   rate_limited: ['開啟次數太多', '請等一分鐘後再試。'],
-  offer_closed: ['這筆折讓已無法回覆', '它已經回覆過、已超過期限，或已由店家撤回。'],
   proof_not_owed: [
     '收件資料無法更改',
-    '證明聯已經寄出，或領獎期間已經結束。如有問題，請與店家聯絡。',
+    '證明聯已經印出或寄出，或領獎期間已經結束。如有問題，請與店家聯絡。',
   ],
 };
 

@@ -23,6 +23,7 @@ export function sendPage(
   reply: FastifyReply,
   { title, seller, body }: BuyerPage,
 ): FastifyReply {
+  const [contact] = /[^\s<]+@[^\s>]+/.exec(settings.mail?.from ?? '') ?? [];
   const page = html`<!doctype html>
     <html lang="zh-Hant-TW">
       <head>
@@ -44,7 +45,10 @@ export function sendPage(
           ${settings.platform === 'test' && html`<p class="notice warn">這是測試環境，所列發票不具效力，不得兌獎或報帳。</p>`}
           ${body}
         </main>
-        ${seller && html`<footer>${seller.name}<br />統一編號 ${seller.taxId}<br />${seller.address}</footer>`}
+        <footer>
+          ${seller && html`<p>${seller.name}<br />統一編號 ${seller.taxId}<br />${seller.address}</p>`}
+          ${contact && html`<p>聯絡本店：<a href="mailto:${contact}">${contact}</a></p>`}
+        </footer>
       </body>
     </html>`;
   return reply.type('text/html; charset=utf-8').send(page.markup);

@@ -2,6 +2,7 @@ import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import type { Context } from '../context';
 import { html, Html } from '../html/html';
 import { buyerPath } from '../invoices/buyer-link';
+import { carrierIdOf } from '../invoices/member-carrier';
 import { facts, invoiceFacts, lineFact, totalFacts, voidFacts, whereItIs } from '../notices/facts';
 import type { InvoiceRow } from '../store/invoices/columns';
 import { sellerAsIssued } from '../store/sellers';
@@ -18,10 +19,10 @@ function invoiceSections(invoice: InvoiceRow, path: string): Html {
       ${!isLive && notice('bad', '這張發票已作廢，不得兌獎或報帳。')}
       ${factList([...invoiceFacts(invoice), ...facts({ 備註: invoice.remark }), ...voidFacts(invoice)])}
       ${where && html`<p>${where}</p>`}
-      ${invoice.type === 'B2B' ? linkButton(`${path}/a4.pdf`, '下載電子發票證明聯（PDF）') : html`<small>本頁僅供查詢，不得用於兌獎。</small>`}
+      ${invoice.type === 'B2B' ? linkButton(`${path}/a4.pdf`, `下載${isLive ? '' : '已作廢的'}電子發票證明聯（PDF）`) : html`<small>本頁僅供查詢，不得用於兌獎。</small>`}
     </section>
     <section>
-      <h2>交易明細</h2>
+      <h2>交易明細${!invoice.pricesIncludeTax && '（未稅）'}</h2>
       ${factList(invoice.items.map(lineFact), 'lines')}
       ${factList(totalFacts(invoice, invoice), 'totals')}
     </section>`;
@@ -31,6 +32,7 @@ const linkingSection = (path: string): Html =>
   html`<section>
     <h2>歸戶到手機條碼</h2>
     <p>歸戶後，您在本店的發票會由財政部自動對獎；設定領獎帳戶，獎金就直接匯入。</p>
+    <small>只需辦理一次，已歸戶者不必再辦。已經開獎的發票不適用。</small>
     ${linkButton(`${path}/linking`, '開始歸戶')}
   </section>`;
 
@@ -47,7 +49,9 @@ export async function invoicePage(
   const mayLink =
     invoice.carrierType === 'member' &&
     invoice.type === 'B2C' &&
-    settings.memberCarrierType !== null;
+    settings.memberCarrierType !== null &&
+    // Otherwise its address has been corrected, and the carrier is still the mistyped one's.
+    carrierIdOf(context, invoice) === invoice.carrierCode;
   const body = html`${[
     winner && prizeSection(winner, path, clock(), entry),
     await offerSections(context, invoice, path),

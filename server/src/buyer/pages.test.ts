@@ -52,6 +52,11 @@ it('opens an invoice of any age by its link alone, as text, and tells nothing of
   });
 
   const { buyerUrl } = invoice;
+  for (const tail of ['/', '.', '&utm_source=x', encodeURI('謝謝您的惠顧。')]) {
+    expect((await visit(shop, invoice, tail)).headers.location, tail).toBe(
+      new URL(buyerUrl).pathname,
+    );
+  }
   const wrong = [
     buyerUrl.slice(0, -1),
     buyerUrl.replace(/.$/, (last) => (last === '0' ? '1' : '0')),

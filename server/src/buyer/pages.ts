@@ -5,7 +5,7 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { unknownRoute } from '../http/app';
 import { useLoadLimit } from '../http/load-limit';
-import { BUYER_PREFIX } from '../invoices/buyer-link';
+import { BUYER_PREFIX, TOKEN_LENGTH } from '../invoices/buyer-link';
 import { useLinkingPages } from '../linking/pages';
 import type { MailLink } from '../notices/link-mail';
 import { sendErrorPage } from './error-page';
@@ -22,6 +22,15 @@ const HEADERS = {
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex, nofollow',
 };
+
+// A link that is pasted into a chat often gets a full stop or the next word stuck to its end.
+const LINK_WITH_TAIL = RegExp(
+  `^(${BUYER_PREFIX}/(?:[\\da-f]{${TOKEN_LENGTH}}|linking/links/[\\da-f]{48}))(?!$|[?]|/\\w)`,
+  'i',
+);
+
+const tidyUrl = (url: string): string =>
+  LINK_WITH_TAIL.exec(url)?.[1] ?? url.replace(/(?<=^[^?]*\/linking)\/(?=\?|$)/, '');
 
 /** The pages that take no key. Mail scanners follow links, so only a POST may change anything. */
 export async function useBuyerPages(
@@ -40,6 +49,9 @@ export async function useBuyerPages(
         if (limit.isAllowed || !limit.isExceeded) return;
         reply.header('retry-after', limit.ttlInSeconds);
         throw new Refusal('rate_limited', 'Too many requests have come from this address.');
+      });
+      pages.addHook('onRequest', async ({ url }, reply) => {
+        if (tidyUrl(url) !== url) return reply.redirect(tidyUrl(url), 307);
       });
       useLoadLimit(pages);
       pages.setErrorHandler<FastifyError>((...failure) => sendErrorPage(server, ...failure));

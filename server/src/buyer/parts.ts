@@ -1,8 +1,10 @@
 import { html, type Html } from '../html/html';
 import type { Fact } from '../notices/facts';
 
+const keepQuantityWhole = (label: string): string => label.replaceAll('× ', '×\u00A0');
+
 // prettier-ignore
-const row = ([label, value]: Fact): Html => html`<div><dt>${label}</dt><dd>${value}</dd></div>`;
+const row = ([label, value]: Fact): Html => html`<div><dt>${keepQuantityWhole(label)}</dt><dd>${value}</dd></div>`;
 
 export const factList = (facts: Fact[], kind?: 'lines' | 'totals'): Html | false =>
   facts.length > 0 && html`<dl class="facts ${kind}">${facts.map(row)}</dl>`;

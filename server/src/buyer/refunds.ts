@@ -42,7 +42,7 @@ const waitingOffer = (offer: Offer, path: string): Html =>
     <h2>請確認這筆退貨或折讓</h2>
     <p>您同意後，我們才會開立折讓證明單。退款的方式與時間請洽詢本店。</p>
     ${factList(facts({ 折讓原因: offer.reason, 確認期限: taiwanDateTime(offer.expiresAt) }))}
-    ${lines(offer)} ${factList([['折讓金額', money(offer.totalAmount)]], 'totals')}
+    ${lines(offer)} ${factList([['折讓金額（含稅）', money(offer.totalAmount)]], 'totals')}
     <form method="post" action="${path}/offers/${offer.id}/agree">
       <button class="main">同意折讓</button>
     </form>
@@ -66,19 +66,21 @@ function closedOffer({ id, state, totalAmount }: Offer): Html {
   </section>`;
 }
 
-/** Those that wait. If the latest came to nothing, a buyer who follows its mail is told why. */
+/** Those that wait, and those that came to nothing, until a later offer or allowance replaces them. */
 export async function offerSections(
   { store, clock }: Context,
   invoice: InvoiceSummary,
   path: string,
-): Promise<(Html | null)[]> {
+): Promise<Html[]> {
   if (invoice.status === 'voided') return [];
+  let replacedAt = (await store.allowances.headsOf(invoice.id)).at(-1)?.issuedAt ?? '';
   const waiting: Html[] = [];
-  let closed: Html | null = null;
+  const closed: { at: string; section: Html }[] = [];
   for await (const offer of store.offers.each({ invoiceId: invoice.id })) {
-    const waits = isWaiting(offer, clock());
-    if (waits) waiting.push(waitingOffer(offer, path));
-    closed = waits || offer.state === 'agreed' ? null : closedOffer(offer);
+    if (offer.offeredAt > replacedAt) replacedAt = offer.offeredAt;
+    if (isWaiting(offer, clock())) waiting.push(waitingOffer(offer, path));
+    else if (offer.state !== 'agreed')
+      closed.push({ at: offer.closedAt ?? offer.expiresAt, section: closedOffer(offer) });
   }
-  return [...waiting, closed];
+  return [...closed.filter(({ at }) => at >= replacedAt).map(({ section }) => section), ...waiting];
 }

@@ -59,11 +59,11 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
       const { context, invoiceId, path } = await openToken(server, token);
       if ((await context.store.offers.getHead(id)).invoiceId !== invoiceId) throw notFound('offer');
       await waitIfLong(reply, await context.store.invoices.bytes(invoiceId));
-      await answer(
-        context,
-        id,
-        `買方於發票網頁同意（${taiwanDateTime(context.clock())}，IP ${ip}）`,
-      );
+      const consent = `買方於發票網頁同意（${taiwanDateTime(context.clock())}，IP ${ip}）`;
+      await answer(context, id, consent).catch((error: unknown) => {
+        // The page says what has become of it.
+        if (!(error instanceof Refusal && error.code === 'offer_closed')) throw error;
+      });
       return reply.redirect(`${path}#${id}`, 303);
     };
 

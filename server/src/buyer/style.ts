@@ -22,6 +22,7 @@ section { display: grid; gap: 12px; margin-bottom: 12px; padding: 16px; backgrou
 header { padding: 16px; border-bottom: 2px solid; background: var(--paper); text-align: center; }
 footer { padding: 4px 16px 32px; text-align: center; }
 footer, small { color: var(--faded); font-size: 0.875rem; }
+a { color: inherit; }
 h1 { font-size: 1.375rem; }
 h2 { font-size: 1.125rem; }
 

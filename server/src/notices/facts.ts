@@ -47,13 +47,15 @@ export const totalFacts = ({ type }: InvoiceSummary, amounts: Amounts): Fact[] =
     總計: money(amounts.totalAmount),
   });
 
+const IF_NO_PAPER = '如果沒有收到，請與本店聯絡。';
+
 /** Null for a business with no carrier. */
 export function whereItIs(invoice: InvoiceSummary): string | null {
   const { donationCode, type } = invoice;
   if (donationCode) return `這張發票已捐贈（捐贈碼 ${donationCode}），因此不顯示號碼末三碼。`;
   const carrier = carrierOf(invoice);
   if (carrier) return `這張發票已存入您的${carrier.name.zh}。`;
-  return type === 'B2C' ? '兌獎請憑紙本電子發票證明聯。' : null;
+  return type === 'B2C' ? `兌獎請憑紙本電子發票證明聯。${IF_NO_PAPER}` : null;
 }
 
 type Prize = Pick<Winner, 'prizeAmount' | 'claim' | 'claimFrom' | 'claimUntil'>;
@@ -68,7 +70,7 @@ export const prizeFacts = ({ prizeAmount, claim, claimFrom, claimUntil }: Prize)
 export const HOW_TO_CLAIM: Partial<Record<Winner['claim'], string>> = {
   proof:
     '領獎須憑電子發票證明聯正本，我們會列印後寄給您。收到後，請在領獎期間內帶著身分證件到兌獎據點領取。',
-  paper: '請在領獎期間內，帶著紙本電子發票證明聯與身分證件到兌獎據點領取。',
+  paper: `請在領獎期間內，帶著紙本電子發票證明聯與身分證件到兌獎據點領取。${IF_NO_PAPER}`,
   carrier: '請在領獎期間內以「統一發票兌獎」App 領獎，或憑載具到超商多媒體機列印證明聯後領取。',
   paid: '獎金會由財政部匯入您設定的帳戶，不必另外領取。',
 };
