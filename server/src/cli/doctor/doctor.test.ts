@@ -120,6 +120,25 @@ it('gives the addresses for linking, and doubts those that cannot work', async (
   });
 });
 
+it("doubts Caddy's variables, and asks only for the mail setting that is missing", async () => {
+  const online = { ...(await openPremises()).env, ...(await goOnline()).env };
+  const env = { ...online, SITE_ADDRESS: '192.168.1.10', BUYER_ADDRESS: '' };
+  const caddy = async (more = {}) =>
+    (await examine(readSettings(env), () => new Date(), { ...env, ...more })).Caddy;
+  const BUYER_ADDRESS = 'Invoice.shop.example';
+
+  expect(await caddy({ SITE_ADDRESS: '' })).toEqual([]);
+  expect(await caddy({ SITE_ADDRESS: BUYER_ADDRESS })).toEqual([]);
+  expect(await caddy({ BUYER_ADDRESS, SHOP_NETWORKS: '10.0.0.1 10.0.0.2' })).toEqual([]);
+  expect(await caddy({ BUYER_ADDRESS })).toMatchObject([
+    { verdict: 'fault', text: expect.stringContaining('without SHOP_NETWORKS') },
+  ]);
+  const { output } = await runCli({ ...env, SHOP_NETWORKS: '10.0.0.1,10.0.0.2' }, 'doctor');
+  expect(output).toMatch(/warning +Caddy.*invoice\.shop\.example.*only at 192\.168\.1\.10/);
+  expect(output).toMatch(/FAULT +Caddy.*comma/);
+  expect(output).toContain('Set ALERT_EMAIL.');
+});
+
 it('finds a missing database, wrong stamps, a wrong clock and a restored backup', async () => {
   const { shop, faults } = await setUp();
 

@@ -4,6 +4,7 @@ import type { Settings } from '../../settings';
 import { openStore } from '../../store/store';
 import { checkBooks, checkTracks } from './books';
 import { checkBuyerPages, checkMemberCarrier } from './buyers';
+import { checkCaddy } from './caddy';
 import { checkClock, checkDatabase } from './database';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
@@ -20,11 +21,12 @@ const checkSettings: Check = async function* ({ settings: { seller, platform, ta
 export async function examine(
   settings: Settings,
   clock: Clock,
+  env: NodeJS.ProcessEnv = {},
 ): Promise<Record<string, Finding[]>> {
   const database = openDatabase(settings.databaseUrl);
   // One check that breaks off must not hide what the others find.
   const run = (check: Check): Promise<Finding[]> =>
-    Array.fromAsync(check({ settings, clock, database, store: openStore(database) })).catch(
+    Array.fromAsync(check({ settings, clock, env, database, store: openStore(database) })).catch(
       (error: Error) => [fault(error.message)],
     );
   try {
@@ -43,6 +45,7 @@ export async function examine(
       "Turnkey's database": await run(checkTurnkeyDatabase),
       Mail: await run(checkMail),
       "Buyers' pages": await run(checkBuyerPages),
+      Caddy: await run(checkCaddy),
       'Member carrier': await run(checkMemberCarrier),
       'Code check': await run(checkCodeCheck),
       Printers: await run(checkPrinters),

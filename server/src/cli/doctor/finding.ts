@@ -9,7 +9,11 @@ export interface Finding {
 }
 
 /** Less than a context, since opening one migrates and stamps. */
-export type Setup = Pick<ServerContext, 'settings' | 'clock' | 'store'> & { database: Database };
+export type Setup = Pick<ServerContext, 'settings' | 'clock' | 'store'> & {
+  database: Database;
+  /** For Caddy's variables, which are no settings of the server. */
+  env: NodeJS.ProcessEnv;
+};
 
 /** Looks, and changes nothing. */
 export type Check = (setup: Setup) => AsyncIterable<Finding>;

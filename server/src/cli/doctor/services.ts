@@ -31,7 +31,8 @@ export const checkMail: Check = async function* ({ settings: { mail } }) {
       : ok('The mail server lets us in. Nothing was sent.');
   }
   if (!mail?.alertsTo) {
-    yield warning('Alerts show only in the app.', 'Set SMTP_URL, MAIL_FROM and ALERT_EMAIL.');
+    const missing = mail ? 'ALERT_EMAIL' : 'SMTP_URL, MAIL_FROM and ALERT_EMAIL';
+    yield warning('Alerts show only in the app.', `Set ${missing}.`);
   }
 };
 
