@@ -2,7 +2,7 @@ import { HOUR, later, MINUTE } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { MailLink } from '../notices/link-mail';
 import { linkPath } from './paths';
-import { createToken, KEPT_MS, TOKEN_MINUTES, type Grant } from './tokens';
+import { createToken, KEPT_MS, requestName, TOKEN_MINUTES, type Grant } from './tokens';
 
 export const MAILS_AN_HOUR = 3;
 export const MAILS_A_DAY = 10;
@@ -15,7 +15,12 @@ const PARAGRAPHS = [
   '如果這不是您本人的申請，請忽略這封信，您的發票不會有任何變動。',
 ];
 
-/** Mails a link, unless it has just done so. False if the address or a carrier has had too many. */
+/**
+ * Mails a link, unless it has just done so. False if the address has been asked for too often.
+ *
+ * The answer must not tell who is a customer. So an address with no carrier is counted too, though it
+ * gets no mail, and starts on the platform are counted apart from those on an invoice's page.
+ */
 export function mailToken(
   { store, seller, settings, clock }: Context,
   mailLink: MailLink,
@@ -25,7 +30,9 @@ export function mailToken(
   return store.transaction(async (trx) => {
     await trx.lock('linking');
     const now = clock();
-    const mailed = await trx.linkingTokens.mailed(mailedTo, carrierIds);
+    const mailed = (await trx.linkingTokens.mailedTo(mailedTo)).filter(
+      (token) => Boolean(token.platformToken) === Boolean(platformToken),
+    );
     const within = (ms: number): typeof mailed =>
       mailed.filter(({ createdAt }) => later(createdAt, ms) > now);
 
@@ -40,12 +47,13 @@ export function mailToken(
     if (within(HOUR).length >= MAILS_AN_HOUR || within(KEPT_MS).length >= MAILS_A_DAY) return false;
 
     const { secret } = await createToken(trx, grant, now);
+    if (carrierIds.length === 0) return true;
     const link = { label: '繼續歸戶', url: `${settings.publicUrl}${linkPath(secret)}` };
     await mailLink(trx, [
       {
         sellerId: seller.id,
         to: mailedTo,
-        subject: '會員載具歸戶確認',
+        subject: `會員載具歸戶確認${platformToken ? `（${requestName(platformToken)}）` : ''}`,
         paragraphs: PARAGRAPHS,
         link,
       },

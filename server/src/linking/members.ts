@@ -14,7 +14,8 @@ export const readAddress = (
   readBuyer({ type: 'B2C', buyerEmail }, errors).buyerEmail?.toLowerCase() ?? null;
 
 /**
- * The one address that may link a carrier, given what one of its invoices says. A member's is their latest.
+ * The one address that may link a carrier, given what one of its invoices says.
+ * A member with several addresses has none, since any of them may be a friend's or a typo.
  * An address's carrier never follows a correction, since the mistyped address may be somebody else's.
  */
 export async function ownerOf(
@@ -22,7 +23,7 @@ export async function ownerOf(
   { id, memberId }: MemberCarrier,
   buyerEmail: string | null,
 ): Promise<string | null> {
-  if (memberId) return context.store.invoices.latestAddressOf(memberId);
+  if (memberId) return context.store.invoices.soleAddressOf(memberId);
   const isItsOwn = buyerEmail && carrierIdOf(context, { memberId, buyerEmail }) === id;
   return isItsOwn ? buyerEmail.toLowerCase() : null;
 }

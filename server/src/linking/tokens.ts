@@ -56,3 +56,11 @@ export const findBySecret = (server: ServerContext, secret: string): Promise<Ope
  */
 export const confirmationCode = (platformToken: string): string =>
   String(1000 + (hash('sha256', platformToken, 'buffer').readUInt32BE() % 9000));
+
+const LETTERS = 'BCDFGHJKLMNPRSTX';
+
+/** Pairs a mail with the page that shows its code. In letters, so that nobody takes it for the code. */
+export function requestName(platformToken: string): string {
+  const bytes = hash('sha256', platformToken, 'buffer').subarray(-4);
+  return `申請代號 ${Array.from(bytes, (byte) => LETTERS[byte % LETTERS.length]).join('')}`;
+}

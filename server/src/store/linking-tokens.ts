@@ -9,11 +9,8 @@ export class LinkingTokens extends SellerTable<'linkingTokens'> {
     return this.insert([token]);
   }
 
-  /** Those that were mailed to this address, or for any of these carriers. */
-  mailed(address: string, carrierIds: string[]): Promise<LinkingToken[]> {
-    return this.rows()
-      .whereNotNull('mailedTo')
-      .whereRaw('(mailed_to = :address or carrier_ids && :carrierIds)', { address, carrierIds });
+  mailedTo(address: string): Promise<LinkingToken[]> {
+    return this.rows().where({ mailedTo: address });
   }
 
   holds(platformToken: string, now: Date): Promise<boolean> {

@@ -11,11 +11,12 @@ import { carriersOwnedBy } from '../members';
 import { CALLBACK_PATH, linkPath } from '../paths';
 import { destinationsOf, formFromPlatform, formFromShop, type PlatformForm } from '../protocol';
 import { confirmationCode, findBySecret, referenceTo, type OpenToken } from '../tokens';
-import { confirmForm, departureForm } from './link-forms';
+import { confirmForm, departureForm, usedLink } from './link-forms';
 import { sendExpired, sendStep } from './parts';
 
 interface Link {
   Params: { secret: string };
+  Querystring: { confirmed?: string };
   Body: { carrier: string; code?: string };
 }
 
@@ -49,7 +50,7 @@ function platformForm(
  * linked, the page then shows only the way to the platform, so a double tap or Back does no harm.
  */
 export function useLinkPage(pages: FastifyInstance, server: ServerContext): void {
-  pages.get<Link>(ROUTE, async ({ params: { secret } }, reply) => {
+  pages.get<Link>(ROUTE, async ({ params: { secret }, query }, reply) => {
     const link = await findBySecret(server, secret);
     const carriers = link ? await carriersOf(link) : [];
     const [carrier] = carriers;
@@ -59,7 +60,8 @@ export function useLinkPage(pages: FastifyInstance, server: ServerContext): void
 
     const form = platformForm(link, carrier.id, secret);
     reply.header('content-security-policy', contentPolicy(destinationsOf(form)));
-    return sendStep(context, reply, departureForm(token, carrier, form));
+    const isReopened = token.platformToken && !('confirmed' in query);
+    return sendStep(context, reply, (isReopened ? usedLink : departureForm)(token, carrier, form));
   });
 
   const schema = { body: Joi.object({ carrier: text.required(), code: text }) };
@@ -73,6 +75,6 @@ export function useLinkPage(pages: FastifyInstance, server: ServerContext): void
     }
     const expiresAt = later(context.clock(), TIME_TO_FINISH).toISOString();
     await context.store.linkingTokens.spend(token.hash, body.carrier, expiresAt);
-    return reply.redirect(linkPath(secret), 303);
+    return reply.redirect(`${linkPath(secret)}?confirmed`, 303);
   });
 }

@@ -42,14 +42,22 @@ const MEMBER_CARRIERS = /* sql */ `
   group by 1, 2 order by max(position) desc limit :limit
 `;
 
-// Materialized, or the planner may walk through all the invoices in the hope of an early match.
-const LATEST_ADDRESS = /* sql */ `
+// The history still has a refusal that the shop has given up on. Grouping first keeps the cost to
+// about one look at the history for each address.
+const MEMBER_ADDRESSES = /* sql */ `
   with theirs as materialized (
-    select position, buyer_email from invoices
+    select lower(buyer_email) as address, array_agg(id) as ids from invoices
     where seller_id = :sellerId and member_id = :memberId and buyer_email is not null
       and type = 'B2C' and status = 'issued'
+    group by 1
   )
-  select lower(buyer_email) as address from theirs order by position desc limit 1
+  select address from theirs where exists (
+    select from unnest(ids) as invoice (id) where 'refused' is distinct from (
+      select "to" from events
+      where invoice_id = invoice.id and subject = 'mail' and "to" in ('requested', 'sent', 'refused')
+      order by position desc limit 1
+    )
+  ) limit 2
 `;
 
 export interface MemberCarrier {
@@ -128,12 +136,13 @@ export class Invoices extends SellerTable<'invoices'> {
   }
 
   /**
-   * In lower case. A business's invoices are left out, since they often go to its accounts department.
-   * So are voided ones, which may have named the wrong member.
+   * In lower case, or null unless the member's invoices have exactly one. A business's invoices are left
+   * out, since they often go to its accounts department. So are voided ones, which may have named the
+   * wrong member, and those whose last mail was refused.
    */
-  async latestAddressOf(memberId: string): Promise<string | null> {
-    const [latest] = await this.sql<{ address: string }>(LATEST_ADDRESS, { memberId });
-    return latest?.address ?? null;
+  async soleAddressOf(memberId: string): Promise<string | null> {
+    const [one, other] = await this.sql<{ address: string }>(MEMBER_ADDRESSES, { memberId });
+    return one && !other ? one.address : null;
   }
 
   async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {
