@@ -44,12 +44,12 @@ export const WINNER_ALERTS = {
       title: ({ count, period }) =>
         `${counted(count, 'printed original')} of ${period} must not be used`,
       action:
-        'The prize is no longer collected with this original, and you must repay it if it is collected wrongly. Destroy the original, or recall it if it was posted. Then cancel its print.',
+        'The prize is no longer collected with this original, and you must repay it if it is collected wrongly. Destroy the original, or recall it and take back the mark that it was posted. Then cancel its print.',
     },
     zh: {
       title: ({ count, period }) => `${period}有 ${count} 張已列印的中獎證明聯不得兌獎`,
       action:
-        '這筆獎金已不能憑這張正本領取，若遭溢領須由本店賠付。請銷毀正本；已寄出的請向中獎人收回，再取消這筆列印紀錄。',
+        '這筆獎金已不能憑這張正本領取，若遭溢領須由本店賠付。請銷毀正本；已寄出的請向中獎人收回並取消寄出註記，再取消這筆列印紀錄。',
     },
     detail: ({ subject }) => `The first is ${subject}.`,
   },

@@ -7,6 +7,8 @@ export interface ListedPrize extends Pick<
   Winner,
   'period' | 'number' | 'prizeAmount' | 'claimFrom' | 'claimUntil'
 > {
+  /** Shared by the rows of one message. `total` counts the rows of that part, or of the whole list. */
+  part: { list: string; total: number };
   sellerTaxId: string;
   date: string;
   randomCode: string | null;

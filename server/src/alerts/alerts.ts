@@ -5,6 +5,7 @@ import { filedPeriodsChanged, filingSetting } from './filing-alerts';
 import { mailAlerts } from './mail-alerts';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, numbersMissing, trackAlerts, unclosedPeriods } from './number-alerts';
+import { offersNotAgreed } from './offer-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 import { winnerAlerts } from './winner-alerts';
@@ -22,6 +23,7 @@ const CHECKS = [
   unreadableResults,
   winnerAlerts,
   mailAlerts,
+  offersNotAgreed,
   filedPeriodsChanged,
   filingSetting,
 ];

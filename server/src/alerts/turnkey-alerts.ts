@@ -1,6 +1,8 @@
+import type { AlertFacts } from '@einvoice/core/alerts/describe';
 import { periodOf } from '@einvoice/core/period';
 import { DAY, later } from '@einvoice/core/time';
-import { unreadableFiles } from '../transmission/verdicts/result-files';
+import type { ResultFile } from '../store/result-files';
+import { isWinnerList, unreadableFiles } from '../transmission/verdicts/unreadable-files';
 import { isNamedAsResult } from '../turnkey/inbox/inbox';
 import type { AlertCheck } from './check';
 
@@ -13,16 +15,28 @@ export const troubleAlerts: AlertCheck = async ({ store, settings }) => {
   }));
 };
 
-export const unreadableResults: AlertCheck = async (context) => {
-  const files = (await unreadableFiles(context)).filter(
-    ({ stuck, damagedKind, path }) => stuck && (damagedKind !== null || isNamedAsResult(path)),
-  );
-  return files.slice(0, 1).map(({ path, problem }) => ({
+const aboutFiles = (files: ResultFile[], facts?: Partial<AlertFacts>): AlertFacts[] =>
+  files.slice(0, 1).map(({ path, problem }) => ({
     kind: 'result_unreadable',
     count: files.length,
     subject: path,
     cause: `${path}: ${problem}`,
+    ...facts,
   }));
+
+export const unreadableResults: AlertCheck = async (context) => {
+  const files = (await unreadableFiles(context)).filter(
+    ({ stuck, damagedKind, path }) => stuck && (damagedKind !== null || isNamedAsResult(path)),
+  );
+  // An upload makes up for a list of winners, though the damaged file stays where it is.
+  const lists: ResultFile[] = [];
+  for (const file of files.filter(isWinnerList)) {
+    if (!(await context.store.draws.anyCheckedAfter(file.readAt))) lists.push(file);
+  }
+  return [
+    ...aboutFiles(lists, { id: 'result_unreadable:E0504', severity: 'critical' }),
+    ...aboutFiles(files.filter((file) => !isWinnerList(file))),
+  ];
 };
 
 export const unknownNumbers: AlertCheck = async ({ store, clock }) => {

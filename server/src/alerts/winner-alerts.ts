@@ -41,6 +41,14 @@ const missingLists: AlertCheck = async ({ store, clock }) => {
   return periods.map((period) => dueByNotice({ kind: 'winner_list_missing', period }, now));
 };
 
+const notOwed: AlertCheck = async ({ store, clock }) =>
+  (await store.winners.originalsNotOwed(taiwanDate(clock()))).map(({ period, count, number }) => ({
+    kind: 'proof_not_owed',
+    period,
+    count,
+    subject: number,
+  }));
+
 const notNotified: DrawCheck = async ({ store, clock }, { period, toNotify }) => {
   if (toNotify === 0) return [];
   const now = clock();
@@ -66,14 +74,15 @@ const notPosted: DrawCheck = async ({ store, clock }, { period, claimUntil, toPr
 
 /** Nothing that is done here can clear it, so it ends with the time for telling the winners. */
 const issuedElsewhere: DrawCheck = async ({ store, clock }, { period, owedElsewhere: count }) => {
-  const listedAt = count && (await store.draws.of(period))?.membersListedAt;
+  const draw = count ? await store.draws.of(period) : undefined;
+  const listedAt = draw?.membersListedAt ?? draw?.listedAt;
   const dueAt = winnerNoticeDueAt(period);
   if (!listedAt || clock() > latest(dueAt, later(listedAt, UNKNOWN_SHOWN_FOR))) return [];
   return [{ kind: 'winners_unknown', period, count, dueAt: dueAt.toISOString() }];
 };
 
 export const winnerAlerts: AlertCheck = async (context) => {
-  const alerts = await missingLists(context);
+  const alerts = [...(await missingLists(context)), ...(await notOwed(context))];
   for (const tally of await context.store.draws.tallies(taiwanDate(context.clock()))) {
     for (const check of [notNotified, notPosted, issuedElsewhere]) {
       alerts.push(...(await check(context, tally)));

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../store/store';
 import type { NewRow } from '../store/table';
 
-type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
+export type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
   Partial<Omit<StatusEvent, 'consent'>> & { consent?: string | null };
 
 /** From a draft, or from a stored row. */
@@ -19,8 +19,9 @@ export const toEvent = (event: EventDraft): StatusEvent => ({
   by: event.by ?? null,
 });
 
-/** A webhook for each mail that was sent would double a sale's notices, and ask nothing of anybody. */
-const isNews = ({ subject, to }: EventDraft): boolean => subject !== 'mail' || to !== 'sent';
+/** A webhook for each mail that was sent or put off would double a sale's notices, and ask nothing of anybody. */
+const isNews = ({ subject, to }: EventDraft): boolean =>
+  subject !== 'mail' || !['sent', 'deferred'].includes(to);
 
 /** Mail and webhooks are made from the stored events afterwards, so they cost the change nothing. */
 export function eventRows({ settings }: Context, drafts: EventDraft[]): NewRow<'events'>[] {

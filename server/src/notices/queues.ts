@@ -24,6 +24,7 @@ export class Undelivered extends Error {
 export interface Try {
   /** Stays the same when a delivery is repeated. */
   id: string;
+  isFirst: boolean;
   isLast: boolean;
 }
 
@@ -58,7 +59,7 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
     const { id, data, retryCount } = job;
     const isLast = retryCount >= RETRIES.retryLimit;
     try {
-      await channel.deliver(data, { id, isLast });
+      await channel.deliver(data, { id, isFirst: retryCount === 0, isLast });
       return { id, status: 'completed' };
     } catch (err) {
       const final = (err instanceof Undelivered && err.final) || isLast;

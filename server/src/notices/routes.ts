@@ -23,6 +23,6 @@ export const mailRoutes: Routes<'mailInvoice' | 'dismissMailRefusal'> = {
   },
   dismissMailRefusal: {
     summary: "Give up on an invoice's refused mail",
-    handle: (context, { params }) => dismissRefusal(context, params.id),
+    handle: (context, { params, caller }) => dismissRefusal(context, params.id, caller.name),
   },
 };

@@ -59,7 +59,9 @@ function kindOf(error: SmtpError): Rejection['kind'] {
   if (!recipient && code !== 'EMESSAGE') return 'trouble';
   if (UNKNOWN_RECIPIENT.includes(statusOf(error))) return 'unknown';
   if (responseCode >= 500) return 'refused';
-  return /^4\.[12]\./.test(statusOf(error)) ? 'deferred' : 'trouble';
+  const status = statusOf(error);
+  const isAboutMailbox = status ? /^4\.[12]\./.test(status) : [450, 452].includes(responseCode);
+  return isAboutMailbox ? 'deferred' : 'trouble';
 }
 
 function causeOf(error: SmtpError): string {

@@ -1,4 +1,4 @@
-import { SellerTable, SharedTable, type NewRow, type Row } from './table';
+import { exists, SellerTable, SharedTable, type NewRow, type Row } from './table';
 
 export type EventRow = Row<'events'>;
 
@@ -16,6 +16,20 @@ export class Events extends SellerTable<'events'> {
 
   of(invoiceId: string): Promise<EventRow[]> {
     return this.rows().where({ invoiceId }).orderBy('position');
+  }
+
+  /** Those of the invoices whose history says that they have won. */
+  async wonAmong(invoiceIds: string[]): Promise<string[]> {
+    const won = await this.rows()
+      .whereRaw('invoice_id = any (?)', [invoiceIds])
+      .where({ subject: 'prize', to: 'won' })
+      .select('invoiceId');
+    return won.map(({ invoiceId }) => invoiceId);
+  }
+
+  isMailRequestedAfter(invoiceId: string, position: number): Promise<boolean> {
+    const requests = this.rows().where({ invoiceId, subject: 'mail', to: 'requested' });
+    return exists(requests.where('position', '>', position));
   }
 
   /** The messages that the platform accepted after they were abandoned, with their documents. */

@@ -25,6 +25,11 @@ export class MailRefusals extends SellerTable<'mailRefusals'> {
     return (await this.sql<{ day: string }>(DAYS)).map(({ day }) => day);
   }
 
+  async addressesOf(invoiceId: string): Promise<string[]> {
+    const refusals = await this.rows().where({ invoiceId }).orderBy('address');
+    return refusals.map(({ address }) => address);
+  }
+
   async add(invoiceId: string, address: string, refusedAt: string): Promise<void> {
     await this.upsert({ invoiceId, address, refusedAt }, ['invoiceId', 'address']).merge();
   }

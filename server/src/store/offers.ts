@@ -9,6 +9,18 @@ const HEAD_COLUMNS = ['id', 'sellerId', 'invoiceId', 'state', 'expiresAt', 'item
 /** Without its lines, which may be megabytes. */
 export type OfferHead = Pick<OfferRow, (typeof HEAD_COLUMNS)[number]>;
 
+const NOT_AGREED = /* sql */ `
+  select invoice_number as number, count(*) over () as count from offers
+  where seller_id = :sellerId and state in ('declined', 'expired') and closed_at > :since
+    and (select status from invoices where id = offers.invoice_id) = 'issued'
+    and id = (
+      select allowance_id from events where invoice_id = offers.invoice_id
+        and (subject = 'offer' and "to" <> 'withdrawn' or subject = 'allowance' and "to" = 'issued')
+      order by position desc limit 1
+    )
+  order by closed_at desc, position desc limit 1
+`;
+
 export class Offers extends RefundTable<'offers'> {
   protected readonly name = 'offers';
 
@@ -29,6 +41,11 @@ export class Offers extends RefundTable<'offers'> {
     return exists(
       this.rows().where({ invoiceId, state: 'waiting' }).where('expiresAt', '>', now).select('id'),
     );
+  }
+
+  /** How many invoices have had no offer or allowance since one fell through, and the latest's number. */
+  async notAgreed(since: Date): Promise<{ count: number; number: string } | undefined> {
+    return (await this.sql<{ count: number; number: string }>(NOT_AGREED, { since }))[0];
   }
 
   add(offer: NewRow<'offers'>): Promise<void> {

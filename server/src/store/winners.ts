@@ -52,6 +52,12 @@ const ADDRESSED = /* sql */ `
   where seller_id = :sellerId and period = :period and addressed_at <= :until and (to_print or to_post)
 `;
 
+const NOT_OWED = /* sql */ `
+  select period, count(*), min(number) as number from winners
+  where seller_id = :sellerId and printed_at is not null and claim <> 'proof' and claim_until >= :today
+  group by period order by period
+`;
+
 /** A winner is changed only under its invoice's lock. */
 export class Winners extends SellerTable<'winners'> {
   protected readonly name = 'winners';
@@ -96,6 +102,11 @@ export class Winners extends SellerTable<'winners'> {
   async countAddressed(period: string, until: Date): Promise<number> {
     const [addressed] = await this.sql<{ count: number }>(ADDRESSED, { period, until });
     return addressed?.count ?? 0;
+  }
+
+  /** By period, the originals that could still claim a prize for which none is owed any more. */
+  originalsNotOwed(today: string): Promise<{ period: string; count: number; number: string }[]> {
+    return this.sql(NOT_OWED, { today });
   }
 
   lockInvoices(period: string, numbers: string[]): Promise<DrawnInvoice[]> {

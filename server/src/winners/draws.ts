@@ -26,12 +26,16 @@ export async function readDraw({ store, clock }: Context, period: string): Promi
   };
 }
 
-/** The platform sends no list if nobody has won. One that comes after all is still read. */
+/**
+ * The platform sends no list if nobody has won, and the rest of a list may be other branches' rows.
+ * What comes after all is still read.
+ */
 export async function confirmNoWinners({ store, clock }: Context, period: string): Promise<void> {
   if (clock() < drawAt(period)) {
     const day = taiwanDate(drawAt(period));
     throw new Refusal('period_not_over', `This period's lottery is not drawn until ${day}.`);
   }
   const listedAt = clock().toISOString();
-  await store.draws.note({ period, listedAt, membersListedAt: listedAt });
+  await store.draws.waiveMissingRows(period);
+  await store.draws.note({ period, listedAt, membersListedAt: listedAt, checkedAt: listedAt });
 }

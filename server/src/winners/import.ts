@@ -1,25 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { WinnerImport } from '@einvoice/core/api/winner';
-import { HOUR, later } from '@einvoice/core/time';
+import { drawAt } from '@einvoice/core/deadline';
+import { later } from '@einvoice/core/time';
 import { mergePrizes, prizeOf, type ListedPrize, type Prize } from '@einvoice/core/winners/claim';
-import { hasLapsed } from '@einvoice/core/winners/duties';
 import type { Context } from '../context';
-import { recordEvents } from '../events/history';
 import { giveWayToSales } from '../invoices/issuing/rush';
 import type { Transaction } from '../store/store';
+import { recordPrizes, TIME_TO_MAIL } from './news';
+import { countParts } from './parts';
 
 const ROWS_AT_ONCE = 1000;
-const TIME_TO_MAIL = HOUR;
 
 const byNumber = <Item extends { number: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.number, item]));
 
-/** Gives how many of the rows were new. */
 async function saveRows(
   context: Context,
   trx: Transaction,
   { period, rows, by }: { period: string; rows: ListedPrize[]; by: string | null },
-): Promise<number> {
+): Promise<Pick<WinnerImport, 'added' | 'changed'>> {
   const { mail, memberCarrierType } = context.settings;
   const numbers = rows.map(({ number }) => number);
   // An unknown number has no invoice to lock.
@@ -46,21 +45,9 @@ async function saveRows(
     changed.map((prize) => ({ unreachedFrom: unreachedFrom(prize), ...prize })),
   );
 
-  const isWon = (prize?: Prize): prize is Prize & { invoiceId: string } =>
-    prize !== undefined && prize.invoiceId !== null && !hasLapsed(prize, now);
-  const events = changed
-    .filter(isWon)
-    .filter(({ number }) => !stored.get(number)?.invoiceId)
-    .map(({ invoiceId, prizeAmount }) => ({
-      invoiceId,
-      at,
-      subject: 'prize' as const,
-      to: 'won',
-      note: String(prizeAmount),
-      by,
-    }));
-  await recordEvents(context, trx, events);
-  return merged.size - stored.size;
+  await recordPrizes(context, trx, { prizes: changed, earlier: [...stored.values()], by });
+  const added = merged.size - stored.size;
+  return { added, changed: changed.length - added };
 }
 
 /** Stores the seller's own rows, a few at a time. It is harmless to repeat, also after a crash. */
@@ -72,17 +59,26 @@ export async function importPrizes(
   const { store, seller, clock } = context;
   const own = prizes.filter(({ sellerTaxId }) => sellerTaxId === seller.taxId);
   const byPeriod = Map.groupBy(own, ({ period }) => period);
-  let added = 0;
+  let [added, changed] = [0, 0];
   for (const [period, listed] of byPeriod) {
     for (let start = 0; start < listed.length; start += ROWS_AT_ONCE) {
       const rows = listed.slice(start, start + ROWS_AT_ONCE);
       await giveWayToSales(context);
-      added += await store.transaction((trx) => saveRows(context, trx, { period, rows, by }));
+      const saved = await store.transaction((trx) => saveRows(context, trx, { period, rows, by }));
+      added += saved.added;
+      changed += saved.changed;
     }
-    // Last, so that a list which was broken off still counts as missing.
+  }
+
+  // Last, so that a list which was broken off still counts as missing.
+  await countParts(context, prizes);
+  for (const [period, listed] of byPeriod) {
     const listedAt = clock().toISOString();
     const hasMembers = listed.some(({ heldOn }) => heldOn === 'member');
-    await store.draws.note({ period, listedAt, membersListedAt: hasMembers ? listedAt : null });
+    // What comes before the draw cannot be its list.
+    const membersListedAt = hasMembers && clock() >= drawAt(period) ? listedAt : null;
+    await store.draws.note({ period, listedAt, membersListedAt, checkedAt: by && listedAt });
   }
-  return { periods: [...byPeriod.keys()].sort(), added, repeated: own.length - added };
+  const repeated = own.length - added - changed;
+  return { periods: [...byPeriod.keys()].sort(), added, changed, repeated };
 }

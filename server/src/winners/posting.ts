@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PostalAddress, Winner } from '@einvoice/core/api/winner';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import { acceptAddress } from '@einvoice/core/winners/address';
-import { isOwedProof } from '@einvoice/core/winners/duties';
+import { isOwedProof, winnerMayGiveAddress } from '@einvoice/core/winners/duties';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
 import { toWinner } from '../invoices/replies';
@@ -65,6 +65,9 @@ export async function saveAddress(
     changes(winner, now) {
       if (isDeepStrictEqual(winner.postTo, postTo)) return null;
       if (!isOwedProof(winner, now) || winner.postedAt) throw notOwed();
+      if (by === null && !winnerMayGiveAddress(winner, now)) {
+        throw notOwed('The proof is printed, so only the seller can change where it goes.');
+      }
       return { postTo, addressedAt: winner.addressedAt ?? now };
     },
   });

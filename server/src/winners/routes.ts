@@ -26,7 +26,7 @@ export const winnerRoutes: SectionRoutes<'Winners'> = {
   },
 
   confirmNoWinners: {
-    summary: 'Note that the platform lists no winner for a period',
+    summary: 'Note that the platform lists no winner, or no more, for a period',
     async handle(context, { params }) {
       await confirmNoWinners(context, params.period);
       return readDraw(context, params.period);

@@ -38,6 +38,7 @@ export const online = /* sql */ `
   create index offers_in_order on offers (seller_id, position);
   create index offers_by_state on offers (state, seller_id, position);
   create index offers_by_invoice on offers (invoice_id, position);
+  create index offers_not_agreed on offers (seller_id, closed_at) where state in ('declined', 'expired');
 
   alter table invoices add column delivered_by_mail boolean not null default false;
   drop index invoices_awaiting_print;
@@ -76,6 +77,8 @@ export const online = /* sql */ `
     -- From when it counts as not reached, unless it has been told.
     unreached_from timestamptz,
     notified_at timestamptz,
+    -- What the last mail said of the prize, since a later list may change it.
+    mailed_terms text,
     printed_at timestamptz,
     post_to json,
     addressed_at timestamptz,
@@ -92,6 +95,8 @@ export const online = /* sql */ `
   create index winners_to_notify on winners (seller_id, position) where to_notify;
   create index winners_to_print on winners (seller_id, position) where to_print;
   create index winners_to_post on winners (seller_id, position) where to_post;
+  create index winners_not_owed on winners (seller_id, claim_until)
+    where printed_at is not null and claim <> 'proof';
   create index winners_unreached on winners (period, unreached_from, seller_id) where to_notify;
   create index winners_addressed on winners (period, addressed_at, seller_id)
     where addressed_at is not null and (to_print or to_post);
@@ -149,7 +154,29 @@ export const online = /* sql */ `
     listed_at timestamptz not null,
     -- Null while no list has been about the member carrier.
     members_listed_at timestamptz,
+    -- When an administrator last uploaded a list, or said that no winner is missing.
+    checked_at timestamptz,
     primary key (seller_id, period)
+  );
+
+  -- A list may come in parts, and is whole once it has as many rows as it counts.
+  create table winner_lists (
+    seller_id integer not null,
+    period text collate "C" not null,
+    list text collate "C" not null,
+    has_members boolean not null,
+    expected integer not null,
+    -- The rows that have come, or that an administrator has said are not needed.
+    accounted_for integer not null,
+    primary key (seller_id, period, list)
+  );
+  -- Other branches' rows too, since the list counts them.
+  create table winner_list_rows (
+    seller_id integer not null,
+    period text collate "C" not null,
+    list text collate "C" not null,
+    key text collate "C" not null,
+    primary key (seller_id, period, list, key)
   );
   create index invoices_of_members on invoices (seller_id, period)
     where carrier_type = 'member' and type = 'B2C' and donation_code is null and status = 'issued';

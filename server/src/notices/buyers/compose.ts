@@ -2,34 +2,35 @@ import { isWaiting } from '@einvoice/core/allowances/offer';
 import { isBuyersPrize } from '@einvoice/core/winners/duties';
 import type { Context } from '../../context';
 import { buyerUrl } from '../../invoices/buyer-link';
+import { carrierIdOf } from '../../invoices/member-carrier';
 import { buyersA4, type Drawing } from '../../proofs/paper';
 import type { InvoiceRow } from '../../store/invoices/columns';
 import { sellerAsIssued } from '../../store/sellers';
-import { facts, money, type Fact } from '../facts';
 import type { MailContent } from '../content';
 import { isPrizeNews, type BuyerNotice } from './notices';
-import { PRIZE_MAILS } from './prize-wording';
-import { allowanceMail, invoiceMail, offerMail } from './wording';
+import { PRIZE_MAILS, termsOf } from './prize-wording';
+import { allowanceMail, invoiceMail, offerMail, withdrawalMail, type Sequel } from './wording';
 
 export interface BuyerMail {
   content: MailContent;
   a4?: Drawing;
-  /** Which of the seller's duties is done once the mail is accepted. */
-  settles?: 'delivery' | 'prize notice';
+  /** Whether the buyer needs no paper once the mail is accepted. */
+  deliversInvoice?: boolean;
+  /** What a winner has been told of their prize by then. */
+  prizeTerms?: string;
 }
 
-/** What has become of an invoice since its first mail. */
-async function laterFacts({ store }: Context, invoiceId: string): Promise<Fact[]> {
+async function sequelOf(context: Context, invoice: InvoiceRow, isResent: boolean): Promise<Sequel> {
+  const { store } = context;
+  // An address's carrier does not follow a correction.
+  const canLink =
+    invoice.carrierType === 'member' && carrierIdOf(context, invoice) === invoice.carrierCode;
+  if (!isResent) return { canLink, refunded: 0 };
   let refunded = 0;
-  for await (const { totalAmount } of store.allowances.each({ invoiceId, status: 'issued' })) {
-    refunded += totalAmount;
-  }
-  const winner = await store.winners.ofInvoice(invoiceId);
-  return facts({
-    已折讓金額: refunded > 0 && money(refunded),
-    // The prize's own mail is sent only once, and may have gone to the wrong address.
-    中獎金額: winner?.notifiedAt && isBuyersPrize(winner) && money(winner.prizeAmount),
-  });
+  const allowances = store.allowances.each({ invoiceId: invoice.id, status: 'issued' });
+  for await (const { totalAmount } of allowances) refunded += totalAmount;
+  const winner = await store.winners.ofInvoice(invoice.id);
+  return { canLink, refunded, prize: winner && isBuyersPrize(winner) ? winner : undefined };
 }
 
 /** Null if the notice has been overtaken, as when an offer was withdrawn before its mail left. */
@@ -45,7 +46,13 @@ export async function composeMail(
   if (isPrizeNews(became)) {
     const winner = await store.winners.ofInvoice(invoice.id);
     const content = winner && PRIZE_MAILS[became](purchase, winner, clock());
-    return content ? { content, settles: became === 'won' ? 'prize notice' : undefined } : null;
+    if (!content) return null;
+    const isAboutPost = became === 'addressed' || became === 'posted';
+    return isAboutPost ? { content } : { content, prizeTerms: termsOf(winner) };
+  }
+  if (became === 'withdrawn') {
+    const offer = allowanceId && (await store.offers.get(allowanceId));
+    return offer ? { content: withdrawalMail(purchase, offer) } : null;
   }
   if (became === 'offered') {
     const offer = allowanceId && (await store.offers.get(allowanceId));
@@ -60,7 +67,9 @@ export async function composeMail(
     const content = allowanceMail(purchase, status, allowance);
     return hasA4 ? { content, a4: buyersA4(context, { invoice, allowance }) } : { content };
   }
-  const since = became === 'requested' ? await laterFacts(context, invoice.id) : [];
-  const content = invoiceMail(purchase, status, since);
-  return hasA4 ? { content, a4: buyersA4(context, { invoice }), settles: 'delivery' } : { content };
+  const sequel = await sequelOf(context, invoice, became === 'requested');
+  const content = invoiceMail(purchase, status, sequel);
+  return hasA4
+    ? { content, a4: buyersA4(context, { invoice }), deliversInvoice: true }
+    : { content };
 }

@@ -10,7 +10,7 @@ import type { Enqueue, NoticeQueues, Try } from '../queues';
 import type { Subscriber } from '../relay';
 import { notTaken, SMTP_CONNECTIONS } from '../smtp';
 import { composeMail, type BuyerMail } from './compose';
-import { buyerNoticesOf, type BuyerNotice } from './notices';
+import { buyerNoticesOf, isOvertaken, type BuyerNotice } from './notices';
 import { outcomeOf, recordOutcome } from './outcome';
 
 async function prepare(
@@ -39,11 +39,13 @@ export async function useBuyerMail(
   // So that a backlog takes only one of the connections that sales need.
   const oneAtATime = pLimit(1);
 
-  async function deliver(notice: BuyerNotice, { id, isLast }: Try): Promise<void> {
+  async function deliver(notice: BuyerNotice, { id, isFirst, isLast }: Try): Promise<void> {
     const { context, invoice, mail } = await oneAtATime(prepare, server, notice);
     const to = recipientsOf(invoice, notice);
     if (!mail || to.length === 0) return;
-    const { content, a4, settles } = mail;
+    const isRetry = !isFirst || notice.retry;
+    if (isRetry && (await oneAtATime(isOvertaken, context.store, invoice, notice))) return;
+    const { content, a4 } = mail;
     const whole: Mail = {
       to: to.map((address) => ({ name: '', address })),
       content,
@@ -54,13 +56,14 @@ export async function useBuyerMail(
     const receipt = await mailer.send(context, whole, id);
 
     const outcome = outcomeOf(notice, to, receipt, isLast);
-    if (outcome.sent.length + outcome.refused.length === 0) throw notTaken(receipt.rejections);
+    const { sent, refused, deferred, retries } = outcome;
+    if (sent.length + refused.length + deferred.length === 0) throw notTaken(receipt.rejections);
     const recorded = context.store.transaction(async (trx) => {
-      await recordOutcome(context, trx, notice, { ...outcome, settles });
-      await enqueue(trx, outcome.retries);
+      await recordOutcome(context, trx, notice, outcome, mail);
+      await enqueue(trx, retries);
     });
     await recorded.catch((err: Error) => {
-      if (outcome.sent.length === 0) throw err;
+      if (sent.length === 0) throw err;
       // Trying again would send it again.
       server.log.error({ err, notice: id }, 'A mail was sent, but its history does not say so');
     });
@@ -76,7 +79,7 @@ export async function useBuyerMail(
   const tellWinners = await queues.open({ name: 'winner-mail', atOnce: 1, deliver });
 
   const enqueue: Enqueue<BuyerNotice> = async (trx, notices) => {
-    const isWin = ({ became }: BuyerNotice): boolean => became === 'won';
+    const isWin = ({ became }: BuyerNotice): boolean => became === 'won' || became === 'changed';
     await tellBuyers(
       trx,
       notices.filter((notice) => !isWin(notice)),

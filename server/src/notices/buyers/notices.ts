@@ -1,9 +1,11 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { DocumentStatus } from '@einvoice/core/api/terms';
 import type { AwaitingEvent } from '../../store/events';
+import type { InvoiceHead } from '../../store/invoices/columns';
 import type { SharedStore, Store } from '../../store/store';
 
-const PRIZE_NEWS = ['won', 'addressed', 'posted'] as const;
+/** `reminded` is `won` once more, at the seller's request. */
+const PRIZE_NEWS = ['won', 'reminded', 'changed', 'addressed', 'posted'] as const;
 export type PrizeNews = (typeof PRIZE_NEWS)[number];
 
 export const isPrizeNews = (became: string): became is PrizeNews =>
@@ -11,14 +13,17 @@ export const isPrizeNews = (became: string): became is PrizeNews =>
 
 /** What is queued. The mail is written only when it leaves, from how things then stand. */
 export interface BuyerNotice extends Pick<StatusEvent, 'invoiceId' | 'allowanceId'> {
-  became: DocumentStatus | 'requested' | 'offered' | PrizeNews;
-  /** When it is tried again for one address, and whether the history has that one's refusal. */
-  retry?: { address: string; wasRefused: boolean };
+  became: DocumentStatus | 'requested' | 'offered' | 'withdrawn' | PrizeNews;
+  /** Of its event. Absent from what release 0.1.0 queued. */
+  position?: number;
+  /** When it is tried again for one address, and what the history already says of that one. */
+  retry?: { address: string; wasRefused: boolean; wasDeferred?: boolean };
 }
 
 function newsIn({ subject, from, to }: AwaitingEvent): BuyerNotice['became'] | null {
   if (subject === 'prize') return isPrizeNews(to) ? to : null;
-  if (subject === 'offer') return to === 'waiting' ? 'offered' : null;
+  if (subject === 'offer' && to === 'waiting') return 'offered';
+  if (subject === 'offer') return to === 'withdrawn' ? to : null;
   if (subject === 'mail') return to === 'requested' ? to : null;
   if (subject !== 'invoice' && subject !== 'allowance') return null;
   // An annulment is news to the buyer only when it brings a voided invoice back.
@@ -29,7 +34,7 @@ function newsIn({ subject, from, to }: AwaitingEvent): BuyerNotice['became'] | n
 /** What a buyer who missed the invoice's mail has probably missed too, and still needs. */
 async function* missedNotices(store: Store, invoiceId: string): AsyncIterable<BuyerNotice> {
   if (await store.winners.ofInvoice(invoiceId))
-    yield { invoiceId, allowanceId: null, became: 'won' };
+    yield { invoiceId, allowanceId: null, became: 'reminded' };
   for await (const { id } of store.offers.each({ invoiceId, state: 'waiting' })) {
     yield { invoiceId, allowanceId: id, became: 'offered' };
   }
@@ -39,15 +44,31 @@ async function* missedNotices(store: Store, invoiceId: string): AsyncIterable<Bu
   }
 }
 
+/** Whether a later request has queued the same mail, as the invoice's own or as a missed notice. */
+export async function isOvertaken(
+  store: Store,
+  { type }: InvoiceHead,
+  { invoiceId, allowanceId, became, position }: BuyerNotice,
+): Promise<boolean> {
+  const isRepeated = allowanceId
+    ? became === 'offered' || (became === 'issued' && type === 'B2B')
+    : ['issued', 'voided', 'requested', 'won', 'reminded'].includes(became);
+  if (!isRepeated || position === undefined) return false;
+  return store.events.isMailRequestedAfter(invoiceId, position);
+}
+
 /** What these events mean to those buyers who gave an address. */
 export async function* buyerNoticesOf(
   store: SharedStore,
   events: AwaitingEvent[],
 ): AsyncIterable<BuyerNotice> {
   for (const event of events) {
-    const { sellerId, invoiceId, allowanceId, hasBuyerEmail } = event;
+    const { sellerId, invoiceId, allowanceId, position, hasBuyerEmail } = event;
     const became = hasBuyerEmail && newsIn(event);
-    if (became) yield { invoiceId, allowanceId, became };
-    if (became === 'requested') yield* missedNotices(store.ofSeller(sellerId), invoiceId);
+    if (became) yield { invoiceId, allowanceId, became, position };
+    if (became !== 'requested') continue;
+    for await (const missed of missedNotices(store.ofSeller(sellerId), invoiceId)) {
+      yield { ...missed, position };
+    }
   }
 }

@@ -9,8 +9,9 @@ import type { BuyerNotice } from './notices';
 /** What one try means for the invoice. */
 export interface Outcome {
   sent: string[];
-  /** Only those that the history does not have yet. */
+  /** These two have only what the history does not have yet. */
   refused: Required<Rejection>[];
+  deferred: Required<Rejection>[];
   /** One for each address that may yet take the mail. */
   retries: BuyerNotice[];
 }
@@ -18,8 +19,11 @@ export interface Outcome {
 /** On its way out, an address may gain quotes, and its domain loses its capitals. */
 const plain = (address = ''): string => address.replaceAll('"', '').toLowerCase();
 
+export const isAmong = (addresses: string[], address: string): boolean =>
+  addresses.some((each) => plain(each) === plain(address));
+
 function rejectionOf(address: string, { accepted, rejections }: Receipt): Required<Rejection> | [] {
-  if (accepted.some((each) => plain(each) === plain(address))) return [];
+  if (isAmong(accepted, address)) return [];
   const its = rejections.find((each) => plain(each.address) === plain(address)) ?? rejections[0];
   return its ? { ...its, address } : [];
 }
@@ -33,14 +37,21 @@ export function outcomeOf(
   const rejected = to.flatMap((address) => rejectionOf(address, receipt));
   const isRefusal = ({ kind }: Rejection): boolean =>
     isLastTry || kind === 'unknown' || kind === 'refused';
+  const isDeferral = ({ kind }: Rejection): boolean => !isLastTry && kind === 'deferred';
+  const { wasRefused, wasDeferred } = notice.retry ?? {};
   return {
     sent: to.filter((address) => rejected.every((each) => each.address !== address)),
-    refused: notice.retry?.wasRefused ? [] : rejected.filter(isRefusal),
+    refused: wasRefused ? [] : rejected.filter(isRefusal),
+    deferred: wasRefused || wasDeferred ? [] : rejected.filter(isDeferral),
     retries: rejected
       .filter(({ kind }) => !isLastTry && kind !== 'unknown')
       .map((each) => ({
         ...notice,
-        retry: { address: each.address, wasRefused: isRefusal(each) },
+        retry: {
+          address: each.address,
+          wasRefused: isRefusal(each),
+          wasDeferred: isDeferral(each),
+        },
       })),
   };
 }
@@ -49,7 +60,8 @@ export async function recordOutcome(
   context: Context,
   trx: Transaction,
   { invoiceId, allowanceId }: BuyerNotice,
-  { sent, refused, settles }: Outcome & Pick<BuyerMail, 'settles'>,
+  { sent, refused, deferred }: Outcome,
+  { deliversInvoice, prizeTerms }: BuyerMail,
 ): Promise<void> {
   const invoice = await trx.invoices.lock(invoiceId);
   const at = context.clock().toISOString();
@@ -66,13 +78,19 @@ export async function recordOutcome(
       invoiceId,
       addresses.filter((each) => !sent.includes(each)),
     );
-    if (settles === 'delivery' && invoice.status === 'issued' && !invoice.deliveredByMail) {
+  }
+  if (sent.some((address) => isAmong(addresses, address))) {
+    if (deliversInvoice && invoice.status === 'issued' && !invoice.deliveredByMail) {
       await trx.invoices.update(invoiceId, { deliveredByMail: true });
     }
-    if (settles === 'prize notice' && !(await trx.winners.ofInvoice(invoiceId))?.notifiedAt) {
-      await trx.winners.update(invoiceId, { notifiedAt: at });
-      await record('prize', 'notified', sent);
+    if (prizeTerms) {
+      const toldAt = (await trx.winners.ofInvoice(invoiceId))?.notifiedAt;
+      await trx.winners.update(invoiceId, { notifiedAt: toldAt ?? at, mailedTerms: prizeTerms });
+      if (!toldAt) await record('prize', 'notified', sent);
     }
+  }
+  for (const { address, cause } of deferred) {
+    await record('mail', 'deferred', [`${address} (${cause})`]);
   }
   for (const { address, cause } of refused) {
     await record('mail', 'refused', [`${address} (${cause})`]);

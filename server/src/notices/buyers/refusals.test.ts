@@ -19,7 +19,7 @@ it('shows a refused address, and sends what the buyer missed to a corrected one'
   const { shop, sink, quiet, history, alerts } = await openMailShop({ online: true });
   const order = sale({ ...MEMBER, buyerEmail: UNKNOWN_ADDRESS });
   const issue = () => shop.ask('POST', '/v1/invoices', order, { 'idempotency-key': 'order' });
-  const { id, number, carrierCode } = await issue();
+  const { id, number, carrierCode, buyerUrl } = await issue();
   await shop.issue();
   await shop.post(`/v1/invoices/${id}/allowances`, refund);
   await shop.post(`/v1/invoices/${id}/offers`, refund);
@@ -40,13 +40,14 @@ it('shows a refused address, and sends what the buyer missed to a corrected one'
     '電子發票開立通知',
   ]);
   expect(sink.mails.map(({ text }) => text).join()).toContain('已折讓金額：42 元');
+  expect(sink.mails.map(({ text }) => text).join()).not.toContain('歸戶');
   expect((await history(id)).slice(3)).toEqual([
     `requested ${UNKNOWN_ADDRESS} → ${buyerEmail} owner`,
     `sent ${buyerEmail}`,
     `sent ${buyerEmail}`,
   ]);
   expect(await alerts()).toEqual([]);
-  expect(await issue()).toMatchObject({ id, buyerEmail, carrierCode });
+  expect(await issue()).toMatchObject({ id, buyerEmail, carrierCode, buyerUrl });
 });
 
 it("follows each of a business's addresses, and corrects its customer record", async () => {
@@ -55,7 +56,11 @@ it("follows each of a business's addresses, and corrects its customer record", a
   const business = { type: 'B2B', buyerTaxId: '04595252', buyerEmail: emails.join() };
   const { id, number } = await shop.issue(business);
   await quiet();
-  expect(await history(id)).toEqual(['sent Books@Example.com', UNKNOWN]);
+  expect(await history(id)).toEqual([
+    'sent Books@Example.com',
+    `deferred ${FULL_ADDRESS} (452 4.2.2)`,
+    UNKNOWN,
+  ]);
 
   await retryNow({ retryCount: 82 });
   await expect.poll(() => history(id)).toContain(`refused ${FULL_ADDRESS} (452 4.2.2)`);
@@ -95,6 +100,39 @@ it('shows at once a refusal that an operator may mend, and outlasts it', async (
   await expect.poll(alerts).toEqual([]);
   for (const [id, refusal] of refusals) {
     expect(await history(id)).toEqual([refusal, `sent ${buyerEmail}`]);
+  }
+});
+
+it('sends a mail once that was asked for again during a fault, and notes who gave up', async () => {
+  const { shop, sink, quiet, retryNow, history } = await openMailShop();
+  sink.mood = 'not-relaying';
+  const { id } = await shop.issue({ buyerEmail });
+  await quiet();
+  await sendAgain(shop, id);
+  await quiet();
+  await Promise.all([1, 2].map(() => shop.call('DELETE', `/v1/invoices/${id}/mail/refusal`)));
+
+  sink.mood = 'accepting';
+  await retryNow();
+  await quiet();
+  expect((await history(id)).slice(3)).toEqual([
+    `dismissed ${buyerEmail} owner`,
+    `sent ${buyerEmail}`,
+  ]);
+});
+
+it('owes a business its A4 again if only a dropped address got it', async () => {
+  const { shop, sink, quiet } = await openMailShop();
+  const business = { type: 'B2B', buyerTaxId: '04595252', buyerName: '範例商行' };
+  const { id } = await shop.issue({ ...business, buyerEmail: `${buyerEmail},books@example.com` });
+  await quiet();
+  expect(sink.mails[0].text).toContain('買方名稱：範例商行');
+  for (const [to, deliveredByMail] of [
+    ['Books@example.com', true],
+    [UNKNOWN_ADDRESS, false],
+  ]) {
+    await sendAgain(shop, id, { to });
+    expect(await shop.invoice(id)).toMatchObject({ deliveredByMail });
   }
 });
 

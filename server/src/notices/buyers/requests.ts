@@ -1,9 +1,10 @@
 import type { MailRequest } from '@einvoice/core/api/invoice';
-import { acceptMailRequest, mailRequestNote } from '@einvoice/core/invoices/buyer';
+import { acceptMailRequest, joinEmails, mailRequestNote } from '@einvoice/core/invoices/buyer';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
 import { recordEvents } from '../../events/history';
 import { once, type Idempotency } from '../../idempotency/once';
+import { correctAddresses } from './correction';
 
 interface MailCommand extends MailRequest {
   invoiceId: string;
@@ -23,13 +24,9 @@ export async function requestMail(context: Context, command: MailCommand): Promi
       if (!context.settings.mail) {
         throw new Refusal('setting_missing', 'Mail needs the settings SMTP_URL and MAIL_FROM.');
       }
-      const { buyerTaxId, buyerEmail: before } = invoice;
+      const before = invoice.buyerEmail;
       const buyerEmail = acceptMailRequest(invoice, command);
-      if (buyerEmail !== before) {
-        await trx.invoices.update(invoiceId, { buyerEmail });
-        // Or the till would offer the wrong address for the next sale.
-        if (buyerTaxId) await trx.customers.correctEmails(buyerTaxId, before, buyerEmail);
-      }
+      if (buyerEmail !== before) await correctAddresses(context, trx, { invoice, buyerEmail, by });
       const at = context.clock().toISOString();
       const note = mailRequestNote(before, buyerEmail);
       await recordEvents(context, trx, [
@@ -40,7 +37,14 @@ export async function requestMail(context: Context, command: MailCommand): Promi
   });
 }
 
-export async function dismissRefusal({ store }: Context, invoiceId: string): Promise<void> {
-  const { id } = await store.invoices.getHead(invoiceId);
-  await store.mailRefusals.clear(id);
-}
+export const dismissRefusal = (context: Context, invoiceId: string, by: string): Promise<void> =>
+  context.store.transaction(async (trx) => {
+    await trx.invoices.lock(invoiceId);
+    const note = joinEmails(await trx.mailRefusals.addressesOf(invoiceId));
+    if (!note) return;
+    await trx.mailRefusals.clear(invoiceId);
+    const at = context.clock().toISOString();
+    await recordEvents(context, trx, [
+      { invoiceId, at, subject: 'mail', to: 'dismissed', note, by },
+    ]);
+  });

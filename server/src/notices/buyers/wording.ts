@@ -5,16 +5,17 @@ import type { DocumentStatus, Seller } from '@einvoice/core/api/terms';
 import { sum } from '@einvoice/core/money';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
+import type { Prize } from '@einvoice/core/winners/claim';
 import {
   allowanceFacts,
   facts,
   invoiceFacts,
   lineFact,
   money,
+  prizeFacts,
   totalFacts,
   voidFacts,
   whereItIs,
-  type Fact,
 } from '../facts';
 import { blocks, factLine, link, paragraph, table, type Block, type MailContent } from '../content';
 
@@ -26,12 +27,23 @@ export interface Purchase {
   url: string | undefined;
 }
 
+/** What has become of an invoice since it was issued. */
+export interface Sequel {
+  canLink: boolean;
+  refunded: number;
+  prize?: Prize;
+}
+
 // Gmail cuts a mail off at 102 kB.
 const LINES_SHOWN = 50;
 // With no page to show the rest, a mail has all the lines, unless no mail server would take it.
 const MAX_CHARACTERS = 500_000;
 
 const VERBS: Record<DocumentStatus, string> = { issued: '開立', voided: '作廢' };
+const ABOUT_ALLOWANCE: Record<DocumentStatus, string> = {
+  issued: '這是您退貨或退款的紀錄：下列金額已從原發票扣除。退款的方式與時間請洽詢本店。',
+  voided: '這筆退貨或退款的紀錄已取消，下列金額不再從原發票扣除。如有疑問，請與本店聯絡。',
+};
 const CLAIMS_NOTHING = '本通知不得用於兌獎。';
 
 export const mailAbout = (
@@ -44,10 +56,6 @@ export const mailAbout = (
   subject: `${title} ${invoice.number}`,
   blocks: blocks(paragraph('words', '您好：'), ...body),
 });
-
-/** A business finds its name on the A4. */
-const headFacts = (invoice: InvoiceDocument): Fact[] =>
-  invoiceFacts({ ...invoice, buyerName: null });
 
 function lines({ url }: Purchase, items: Line[]): Block[] {
   const isCut = url || sum(items.map(({ description }) => description.length)) > MAX_CHARACTERS;
@@ -63,34 +71,37 @@ function lines({ url }: Purchase, items: Line[]): Block[] {
 const ifDonated = (invoice: InvoiceDocument): string | null =>
   invoice.donationCode && whereItIs(invoice);
 
-function aboutDelivery({ invoice, url }: Purchase): (string | null | undefined)[] {
+function aboutDelivery({ invoice, url }: Purchase, { canLink, prize }: Sequel): (string | null)[] {
   if (invoice.donationCode || invoice.status === 'voided') return [ifDonated(invoice)];
   if (invoice.type === 'B2B') return ['電子發票證明聯請見附件。'];
   if (invoice.carrierType !== 'member') return [whereItIs(invoice)];
+  if (prize) return ['這是雲端發票，已存入您的會員載具。'];
   return [
     '這是雲端發票，已存入您的會員載具，不另寄紙本。如果中獎，我們會主動通知您。',
-    url && '您也可以在發票頁面將它歸戶到手機條碼。',
+    url && canLink ? '您也可以在發票頁面將它歸戶到手機條碼。' : null,
   ];
 }
 
-/** `since` is what has become of the invoice, for a mail that is sent again. */
 export function invoiceMail(
   purchase: Purchase,
   became: DocumentStatus,
-  since: Fact[] = [],
+  sequel: Sequel,
 ): MailContent {
+  const { refunded, prize } = sequel;
   const { seller, invoice, url } = purchase;
   return mailAbout(
     purchase,
     `電子發票${VERBS[became]}通知`,
     paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票。`),
-    table('facts', headFacts(invoice)),
+    table('facts', invoiceFacts(invoice)),
     // Also in a notice of issue that left late, and may arrive after that of the void.
     paragraph('bad', ...voidFacts(invoice).map(factLine)),
     ...lines(purchase, invoice.items),
     table('totals', totalFacts(invoice, invoice)),
-    table('facts', since),
-    paragraph('words', ...aboutDelivery(purchase), CLAIMS_NOTHING),
+    table('facts', facts({ 已折讓金額: refunded > 0 && money(refunded) })),
+    prize && paragraph('words', '這張發票已中獎。'),
+    prize && table('facts', prizeFacts(prize)),
+    paragraph('words', ...aboutDelivery(purchase, sequel), CLAIMS_NOTHING),
     link('查看發票', url),
   );
 }
@@ -105,8 +116,12 @@ export function allowanceMail(
   return mailAbout(
     purchase,
     `電子發票折讓證明單${VERBS[became]}通知`,
-    paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票折讓證明單。`),
-    table('facts', headFacts(invoice)),
+    paragraph(
+      'words',
+      `${seller.name}已${VERBS[became]}下列電子發票折讓證明單。`,
+      ABOUT_ALLOWANCE[became],
+    ),
+    table('facts', invoiceFacts(invoice)),
     table('facts', allowanceFacts(allowance)),
     paragraph('bad', ...voidFacts(allowance).map(factLine)),
     ...lines(purchase, allowance.items),
@@ -128,9 +143,22 @@ export function offerMail(purchase: Purchase, offer: Offer): MailContent {
     ),
     paragraph('warn', `請在 ${taiwanDateTime(offer.expiresAt)} 前到發票頁面確認，逾期就不會辦理。`),
     link('前往確認', url),
-    table('facts', [...headFacts(invoice), ...facts({ 折讓原因: offer.reason })]),
+    table('facts', [...invoiceFacts(invoice), ...facts({ 折讓原因: offer.reason })]),
     ...lines(purchase, offer.items),
     table('totals', facts({ 折讓金額: money(offer.totalAmount) })),
     paragraph('words', ifDonated(invoice), '退款的方式與時間請洽詢本店。'),
+  );
+}
+
+export function withdrawalMail(purchase: Purchase, offer: Offer): MailContent {
+  const { seller, invoice, url } = purchase;
+  return mailAbout(
+    purchase,
+    '退貨或折讓已撤回',
+    paragraph('words', `${seller.name}已撤回下列退貨或折讓的確認請求，您不必再確認。`),
+    table('facts', invoiceFacts(invoice)),
+    table('facts', facts({ 折讓原因: offer.reason, 原訂折讓金額: money(offer.totalAmount) })),
+    paragraph('words', ifDonated(invoice), '如有疑問，請與本店聯絡。'),
+    link('查看發票', url),
   );
 }

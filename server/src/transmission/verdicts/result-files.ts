@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { Refusal } from '@einvoice/core/refusal';
-import { DAY, HOUR, later } from '@einvoice/core/time';
+import { HOUR, later } from '@einvoice/core/time';
 import { forAllSellers, type ServerContext } from '../../context';
 import type { Job, Pass } from '../../scheduler/job';
 import type { ResultFile } from '../../store/result-files';
@@ -15,18 +15,13 @@ import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
 import { inChunks } from '../chunks';
 import { createRecorder } from './recorder';
+import { unreadableFiles } from './unreadable-files';
 
 /** The unread kind of a file that release 0.1.0 looked at. It recorded what it knew, and no kind. */
 const UNNOTED = 'unnoted';
 const RECORDED_UNNOTED: Inbound['kind'][] = ['result', 'allocation'];
 
 const NO_FINDINGS = { problem: null, damagedKind: null, unreadKind: null };
-
-/** Whatever a file of more than a week ago left unsettled has long had an alert of its own. */
-export const unreadableFiles = (
-  { store, clock }: ServerContext,
-  within = 7 * DAY,
-): Promise<ResultFile[]> => store.resultFiles.unreadableSince(later(clock(), -within));
 
 /** What is wrong with the file. Any other error is not its fault, and it is simply read again. */
 function problemOf(error: Error): string {
@@ -105,9 +100,10 @@ export function createResultReader(context: ServerContext): Job {
     await checkFolder(settings, installation);
     // A file is read once, so it must wait until a restored database knows what was sent.
     if (await isDatabaseBehind(context)) return;
-    for (const file of await unreadableFiles(context, pass.thorough ? undefined : HOUR)) {
-      await readAgain(file, pass);
-    }
+    const unreadable = pass.thorough
+      ? await unreadableFiles(context)
+      : await store.resultFiles.unreadableSince(later(context.clock(), -HOUR));
+    for (const file of unreadable) await readAgain(file, pass);
     await watcher.scan((paths) => readNew(paths, pass), pass.signal);
     if (!pass.thorough) return;
     // An earlier release has passed over the kinds that it could not read.

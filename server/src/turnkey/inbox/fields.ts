@@ -22,7 +22,8 @@ export const MARK = matching('Y or N', /^[YN]$/);
 export const TAX_ID = matching('a tax ID', /^\d{8,10}$/);
 export const NUMBER = matching('2 letters and 8 digits', /^[A-Z]{2}\d{8}$/);
 export const RANDOM_CODE = matching('4 digits', /^(\d{4})?$/);
-export const AMOUNT = matching('whole dollars', /^\+?0*[1-9]\d{0,9}(\.0*)?$/);
+export const AMOUNT = matching('whole dollars, and more than 0', /^\+?0*[1-9]\d{0,9}(\.0*)?$/);
+export const COUNT = matching('a count', /^(\+?0*\d{1,7}(\.0*)?)?$/);
 export const DATE: Format = { name: 'a day such as 20270131', read: readDate };
 export const ROC_DATE: Format = {
   name: 'a day such as 1160406',

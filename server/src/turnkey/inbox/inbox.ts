@@ -14,9 +14,12 @@ export const READABLE_KINDS: string[] = READERS.map(({ kind }) => kind);
 export const watchInbound = (dir: string): Watcher =>
   createWatcher(dir, (path) => /^(Unpack(?!\/SRC$)|DownCast|RecvTarget)(\/|$)/i.test(path));
 
+/** A hidden file, or an ending such as `.tmp`. The dot in a version such as 4.1 begins no ending. */
+const OTHER_FILE = /^\.|\.(?!(xml|E0504)$)\d?[a-z][^.]*$/i;
+
 /** How Turnkey names a list of winners is not known, so the kind may be anywhere in its path. */
-const isNamedAsWinners = (path: string): boolean =>
-  /(?<![\da-z])E0504(?![\da-z])/i.test(path) && /^[^.]+$|\.(xml|E0504)$/i.test(basename(path));
+export const isNamedAsWinners = (path: string): boolean =>
+  /(?<![\da-z])E0504(?![\da-z])/i.test(path) && !OTHER_FILE.test(basename(path));
 
 /** Whether its name promises a result, so that somebody must be told if it cannot be read. */
 export const isNamedAsResult = (path: string): boolean =>

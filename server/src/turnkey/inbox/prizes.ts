@@ -1,7 +1,8 @@
 import type { ListedPrize } from '@einvoice/core/winners/claim';
-import { find, textOf, type Element } from './element';
+import { find, type Element } from './element';
 import {
   AMOUNT,
+  COUNT,
   DATE,
   fieldsOf,
   LETTER,
@@ -21,20 +22,25 @@ const DONATED = 'X';
 /** To an e-payment account, or to a card. */
 const PAID = ['E', 'F'];
 const ON_PAPER = 'Y';
-/** Common carriers and those of utilities. */
-const OTHER_CARRIERS = ['B', 'C', 'D'];
+/** These say nothing of the carrier, so the list's type does. */
+const ON_ANY_CARRIER = ['', DONATED, ...PAID];
 const ON_MEMBER_CARRIER = 'A';
 const LINKED_LIST = 'X';
 
-interface Heading extends Pick<ListedPrize, 'period' | 'claimFrom' | 'claimUntil'> {
+interface Heading extends Pick<ListedPrize, 'period' | 'claimFrom' | 'claimUntil' | 'part'> {
   listType: string;
 }
 
 function readHeading(award: Element): Heading {
   const field = fieldsOf(find(award, 'Main'), 'The list');
+  const listType = field('AwardListType', LETTER);
   const heading = {
     period: field('YearMonth', PERIOD),
-    listType: field('AwardListType', LETTER),
+    listType,
+    part: {
+      list: `${field('HeadBan', TAX_ID)} ${listType}`,
+      total: Number(field('TotalRecordCnt', COUNT)),
+    },
     claimFrom: field('RecAwardBegin', ROC_DATE),
     claimUntil: field('RecAwardEnd', ROC_DATE),
   };
@@ -44,10 +50,12 @@ function readHeading(award: Element): Heading {
   return heading;
 }
 
+/** A code that we do not know may be another way to be paid, so it is owed no original. */
 function heldOn(listType: string, redeemType: string): ListedPrize['heldOn'] {
   if ([listType, redeemType].includes(ON_PAPER)) return 'paper';
-  if (listType === LINKED_LIST || OTHER_CARRIERS.includes(redeemType)) return 'carrier';
-  return [listType, redeemType].includes(ON_MEMBER_CARRIER) ? 'member' : 'carrier';
+  if (listType === LINKED_LIST) return 'carrier';
+  const carrier = ON_ANY_CARRIER.includes(redeemType) ? listType : redeemType;
+  return carrier === ON_MEMBER_CARRIER ? 'member' : 'carrier';
 }
 
 /** What a row says by itself. Its list's heading may come after it. */
@@ -77,7 +85,7 @@ export function readPrizeRow(row: Element, index: number): PrizeRow {
 /** Completes each of a file's rows from the list of winners (E0504) that it lies in. */
 export function readPrizes(awards: Element[], rows: PrizeRow[]): ListedPrize[] {
   const headings = awards.map(readHeading);
-  if (rows.length === 0 && awards.some((award) => Number(textOf(award, 'TotalRecordCnt')))) {
+  if (rows.length === 0 && headings.some(({ part }) => part.total > 0)) {
     throw new Unreadable('It counts winners, but has no PrizeInvoice.');
   }
   let current = -1;

@@ -1,0 +1,32 @@
+import { drawAt } from '@einvoice/core/deadline';
+import type { ListedPrize } from '@einvoice/core/winners/claim';
+import type { Context } from '../context';
+import { giveWayToSales } from '../invoices/issuing/rush';
+import { inChunks } from '../transmission/chunks';
+
+/** An invoice may be listed once for each of two prizes. */
+const keyOf = ({ number, prizeAmount }: ListedPrize): string => `${number} ${prizeAmount}`;
+
+/** A part that has as many rows as it counts promises no others. */
+const expectedBy = (rows: ListedPrize[]): number =>
+  [...Map.groupBy(rows, ({ part }) => part)]
+    .filter(([{ total }, ofPart]) => total > ofPart.length)
+    .reduce((most, [{ total }]) => Math.max(most, total), 0);
+
+/** Notes how much of each list has come. `prizes` has other branches' rows too, as a list's count does. */
+export async function countParts(context: Context, prizes: ListedPrize[]): Promise<void> {
+  const { store, seller, clock } = context;
+  for (const [period, ofPeriod] of Map.groupBy(prizes, (prize) => prize.period)) {
+    if (clock() < drawAt(period)) continue;
+    for (const [list, rows] of Map.groupBy(ofPeriod, ({ part }) => part.list)) {
+      for (const chunk of inChunks(rows)) {
+        await giveWayToSales(context);
+        await store.draws.addListRows(period, list, chunk.map(keyOf));
+      }
+      const hasMembers = rows.some(
+        ({ sellerTaxId, heldOn }) => sellerTaxId === seller.taxId && heldOn === 'member',
+      );
+      await store.draws.countListRows({ period, list, hasMembers, expected: expectedBy(rows) });
+    }
+  }
+}
