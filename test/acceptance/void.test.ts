@@ -90,6 +90,18 @@ test('"Void and reissue" takes a late tax ID without changing the total', async 
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
 
+test("a reissue keeps a consumer's name, and never gives them a business's", async () => {
+  const { page, shop } = await openApp({ path: null });
+  const { id } = await shop.issue({ buyerName: '收件者', buyerAddress: '臺北市範例路 9 號' });
+  await page.goto(`/invoices/${id}`);
+  await correct(page, 'Void and reissue');
+  await see(page, 'The recipient’s name is kept: 收件者');
+  await choose(page, 'B2B');
+  await field(page, 'Buyer name').fill('範例公司');
+  await choose(page, 'B2C');
+  expect(await submit(page, shop)).toMatchObject({ number: 'AB10000001', buyerName: '收件者' });
+});
+
 test('a reissue survives a look at the list, and a voided invoice of any period has one', async () => {
   const { page, shop } = await openApp({ path: '/issue' });
   const open = (name: string) => page.getByRole('link', { name }).click();

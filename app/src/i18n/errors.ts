@@ -61,6 +61,11 @@ const overlapTexts: Texts<(otherTrack: string) => string> = {
   zh: (otherTrack) => `這段號碼與字軌 ${otherTrack} 重疊。`,
 };
 
+const aboutTexts: Texts<(number: string, text: string) => string> = {
+  en: (number, text) => `${number}: ${text}`,
+  zh: (number, text) => `${number}：${text}`,
+};
+
 export const useObstacleTexts = (): Record<Obstacle, string> => useTexts(texts);
 
 /** Words any error that a backend or the device can throw. */
@@ -69,14 +74,21 @@ export function useErrorText(): (error: unknown) => string {
   const problems = useTexts(problemTexts);
   const fields = useFieldTexts();
   const overlap = useTexts(overlapTexts);
+  const about = useTexts(aboutTexts);
 
   return (error) => {
     if (error instanceof NoAnswer) return t[error.reason];
     if (error instanceof NeedsServer) return t.needs_server;
     if (!(error instanceof Refusal)) return t.unexpected;
-    const { obstacle, printerFault, otherTrack, errors: [first] = [] } = error.extras;
+    const {
+      obstacle,
+      printerFault,
+      otherTrack,
+      invoiceNumber,
+      errors: [first] = [],
+    } = error.extras;
     const cause = obstacle ?? printerFault;
-    if (cause) return t[cause];
+    if (cause) return invoiceNumber ? about(invoiceNumber, t[cause]) : t[cause];
     if (otherTrack) return overlap(otherTrack);
     return first ? `${problems[error.code]} ${fields[first.code]}` : problems[error.code];
   };

@@ -18,7 +18,7 @@ export type Routes = {
   Issue: { from?: string } | undefined;
   Proof: { id: string };
   Refund: { id: string };
-  Allowances: { period?: string; selected?: string } | undefined;
+  Allowances: { period?: string; selected?: string; offers?: boolean } | undefined;
   Allowance: { id: string };
   /** Today, and all tills, when left out. */
   DayClose: { date?: string; till?: string } | undefined;

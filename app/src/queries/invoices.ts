@@ -14,10 +14,11 @@ const TAKINGS_POLL_MS = 5_000;
 const invoiceKey = (id: string): QueryKey => ['invoice', id];
 
 /** Follows the invoice, so that a verdict or another till's void shows by itself. */
-export const useInvoice = (id: string): UseQueryResult<Invoice> =>
-  useServerQuery(invoiceKey(id), (backend) => backend.getInvoice({ id }), {
-    refetchInterval: INVOICE_POLL_MS,
-  });
+export const useInvoice = (
+  id: string,
+  refetchInterval = INVOICE_POLL_MS,
+): UseQueryResult<Invoice> =>
+  useServerQuery(invoiceKey(id), (backend) => backend.getInvoice({ id }), { refetchInterval });
 
 /** Lets `useInvoice` show a write's reply at once. */
 export function cacheInvoice(invoice: Invoice): void {

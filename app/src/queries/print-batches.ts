@@ -1,4 +1,9 @@
-import type { BatchKind, PrintBatch, PrintBatchCancellation } from '@einvoice/core/api/print';
+import type {
+  BatchKind,
+  PrintBatch,
+  PrintBatchCancellation,
+  WaitingPrints,
+} from '@einvoice/core/api/print';
 import { Refusal } from '@einvoice/core/refusal';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -23,8 +28,8 @@ export interface BatchPrinting {
   job: Action<string | null>;
   /** How many a printer that is still at work has taken. */
   progress: number;
-  /** With null, the last job is forgotten. */
-  show: (batch: PrintBatch | null) => void;
+  /** Forgets the last job, once someone has said what came out. */
+  dismiss: () => void;
 }
 
 const nameFor = (of: BatchKind): string => `print-batch ${of}`;
@@ -36,10 +41,14 @@ const printedNothing = (error: unknown): boolean =>
   (isDefinite(error) && !isKeyRefusal(error)) ||
   (error instanceof Refusal && error.code === 'printer_unreachable');
 
-export const useWaitingCount = (of: BatchKind): number =>
+/** Whether it must be settled before the next, which would take its place. */
+export const isUnanswered = (job: BatchJob | null): boolean =>
+  job !== null && job.batch?.state !== 'cancelled';
+
+export const useWaitingPrints = (): WaitingPrints | undefined =>
   useServerQuery(['waiting-prints'], (backend) => backend.countWaitingPrints({}), {
     refetchInterval: 5_000,
-  }).data?.[of] ?? 0;
+  }).data;
 
 export function useBatchPrinting(of: BatchKind): BatchPrinting {
   const backend = useBackend();
@@ -52,6 +61,11 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
   async function keep(job: BatchJob | null): Promise<void> {
     await (job ? storage.set(nameFor(of), JSON.stringify(job)) : storage.remove(nameFor(of)));
     setLast(job);
+  }
+
+  async function otherTabsJob(): Promise<BatchJob | null> {
+    const stored = await readJob(of);
+    return stored?.key !== last?.key && isUnanswered(stored) ? stored : null;
   }
 
   async function send({ key, printer }: BatchJob): Promise<void> {
@@ -92,6 +106,8 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
 
   const job = useAction(async (printer: string | null) => {
     setProgress(0);
+    const newer = await otherTabsJob();
+    if (newer) return setLast(newer);
     for (const key of await undeliveredKeys(of)) await putBack(key);
     if (!last || last.batch) await (printer ? send({ key: uuid(), printer }) : handOver(uuid()));
     else if (last.printer) await send(last);
@@ -99,12 +115,12 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
     else setLast(await readJob(of).then((stored) => (stored?.batch ? stored : null)));
   });
 
-  return { last, job, progress, show: (batch) => void keep(last && batch && { ...last, batch }) };
+  return { last, job, progress, dismiss: () => void otherTabsJob().then(keep) };
 }
 
 export function useCancelBatch(
   id: string,
-  onCancelled: (rest: PrintBatch) => void,
+  onCancelled: () => void,
 ): Action<PrintBatchCancellation> {
   const backend = useBackend();
   return useAction((body) => backend.cancelPrintBatch({ id, body }), onCancelled);

@@ -7,6 +7,7 @@ import type {
 } from '@einvoice/core/api/winner';
 import { lastDrawnPeriod } from '@einvoice/core/winners/last-draw';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { useHealth } from './health';
@@ -31,13 +32,18 @@ export const useWinners = (query: WinnerQuery): PagedQuery<Winner> =>
     backend.listWinners({ query: { ...query, cursor } }),
   );
 
-export function useImportWinners(onImported: (result: WinnerImport) => void): Action {
+export function useImportWinners(
+  onImported: (result: WinnerImport) => void,
+): Action & { fileName: string } {
   const backend = useBackend();
   const device = useDevice();
-  return useAction(async () => {
+  const [fileName, setFileName] = useState('');
+  const action = useAction(async () => {
     const file = await device.pickFile();
+    setFileName(file?.name ?? '');
     if (file) onImported(await backend.importWinners({ body: file }));
   });
+  return { ...action, fileName };
 }
 
 export function useConfirmNoWinners(period: string): () => Promise<void> {
@@ -62,4 +68,15 @@ export function useMarkPosted(id: string, onMarked: (winner: Winner) => void): A
     (posted) => (posted ? backend.markProofPosted({ id }) : backend.unmarkProofPosted({ id })),
     onMarked,
   );
+}
+
+/** The server keeps a print for as long as it is marked as posted. */
+export function useCancelPrizeOriginal(id: string): () => Promise<void> {
+  const backend = useBackend();
+  return async () => {
+    await backend.unmarkProofPosted({ id });
+    const { items } = await backend.listPrints({ id });
+    for (const print of items.filter(({ forPrize, copy }) => forPrize && copy === 'original'))
+      await backend.cancelPrint({ id, printId: print.id, body: { confirm: true } });
+  };
 }

@@ -16,7 +16,7 @@ const screens = {
   Issue: 'issue',
   Proof: 'invoices/:id/proof',
   Refund: 'invoices/:id/refund',
-  Allowances: 'allowances',
+  Allowances: { path: 'allowances', parse: { offers: isTrue } },
   Allowance: 'allowances/:id',
   DayClose: 'day-close',
   Products: 'products',

@@ -33,6 +33,8 @@ export interface WaitingPrints {
   invoices: number;
   /** Those who need a proof and have given an address. */
   winners: number;
+  /** The invoice with which the next batch of `invoices` begins. */
+  oldestInvoice?: { number: string; issuedAt: string };
 }
 
 export type BatchKind = 'invoices' | 'winners';

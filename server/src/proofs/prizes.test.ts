@@ -102,6 +102,11 @@ test('a batch of winners takes those with an address, and puts it on their slips
   expect(detail.text).toContain('訂單編號W-2收件人：收件者地址：臺北市範例路9號電話：0900000000');
   expect((await shop.printed(addressed)).copy).toBe('reprint');
 
+  const posted = `/v1/invoices/${addressed.id}/winner/posted`;
+  await shop.post(posted);
+  const refusal = await shop.call('POST', `/v1/print-batches/${batch.id}/cancel`, {});
+  expect(refusal.json()).toMatchObject({ obstacle: 'posted', invoiceNumber: addressed.number });
+  await shop.call('DELETE', posted);
   await shop.post(`/v1/print-batches/${batch.id}/cancel`);
   expect((await shop.invoice(addressed.id)).winner.needsProof).toBe(true);
 });

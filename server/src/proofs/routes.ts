@@ -12,7 +12,7 @@ import { fileReply, paperWidth } from './file-reply';
 import { paperOf, type Form, type Format, type StoredSubject } from './paper';
 import { printDocument } from './printing';
 import { listPrints, toPrint } from './prints';
-import { printToDraw, subjectOf } from './subject';
+import { asDetailAlone, printToDraw, subjectOf } from './subject';
 
 type FileId = OperationWith<{ query: 'PaperQuery' }>;
 
@@ -47,6 +47,7 @@ async function subjectFor(
     throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
   }
   // A detail or an allowance's slip claims no prize, and needs no record.
+  if (form === 'detail') return asDetailAlone(context.store, subject, document.invoiceId);
   return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
 }
 

@@ -3,12 +3,11 @@ import { isOwnPrint, isPrintForPrize } from '@einvoice/core/invoices/prints';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../context';
 import type { Document } from '../outbox/documents';
-import type { InvoiceHead } from '../store/invoices/columns';
 import type { Tables } from '../store/store';
 import type { StoredSubject } from './paper';
 import type { PrintRecord } from './prints';
 
-const addressOf = ({ buyerName, buyerAddress }: InvoiceHead): PostalAddress | null =>
+const addressOf = ({ buyerName, buyerAddress }: StoredSubject['invoice']): PostalAddress | null =>
   buyerAddress ? { recipient: buyerName ?? '', address: buyerAddress } : null;
 
 /** What a print shows, or without one, what the next print would. */
@@ -33,6 +32,16 @@ export async function subjectOf(
     isForBuyer: forPrize,
     postTo,
   };
+}
+
+/** A detail by itself may replace one that a batch lost, so it has the same address. */
+export async function asDetailAlone(
+  store: Tables,
+  subject: StoredSubject,
+  invoiceId: string,
+): Promise<StoredSubject> {
+  if (subject.isForBuyer || !(await store.prints.isInBatch(invoiceId))) return subject;
+  return { ...subject, postTo: addressOf(subject.invoice) };
 }
 
 /** A key may have the original drawn only while the print is its own. */

@@ -36,6 +36,11 @@ export class Prints extends SellerTable<'prints'> {
     return exists(originals.where('state', '<>', 'cancelled'));
   }
 
+  isInBatch(invoiceId: string): Promise<boolean> {
+    const prints = this.rows().where({ invoiceId }).whereNotNull('batchId');
+    return exists(prints.where('state', '<>', 'cancelled'));
+  }
+
   /** In the order of printing. */
   ofBatch(batchId: string): Promise<PrintRow[]> {
     return this.rows().where({ batchId }).orderBy('position');

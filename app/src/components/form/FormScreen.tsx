@@ -8,28 +8,14 @@ import {
 } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { defineTexts, useTexts } from '../../i18n';
+import { useTexts } from '../../i18n';
 import { problemTexts } from '../../i18n/problems';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useLock } from '../../state/lock';
-import { Button, Covered, Dialog, Empty, Text } from '../../ui';
+import { Covered, Empty } from '../../ui';
 import { Screen } from '../Screen';
-
-const texts = defineTexts({
-  en: {
-    question: 'Discard your changes?',
-    unsaved: (title: string) => `What you entered under “${title}” has not been saved.`,
-    keep: 'Keep editing',
-    discard: 'Discard',
-  },
-  zh: {
-    question: '要放棄變更嗎？',
-    unsaved: (title) => `「${title}」的內容還沒有儲存。`,
-    keep: '繼續編輯',
-    discard: '放棄',
-  },
-});
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormScreenProps extends ComponentProps<typeof Screen> {
   /** The least role that may use it. A link can bring anyone here. */
@@ -69,7 +55,6 @@ export function FormScreen({
 }
 
 function LeaveGuard({ title, active }: { title: string; active: boolean }): ReactNode {
-  const t = useTexts(texts);
   const navigation = useAppNavigation();
   const { name, params } = useRoute();
   const locked = useLock((lock) => lock.locked);
@@ -82,26 +67,14 @@ function LeaveGuard({ title, active }: { title: string; active: boolean }): Reac
     if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(name, params));
   }
 
-  const actions = (
-    <>
-      <Button
-        grow
-        destructive
-        label={t.discard}
-        onPress={() => {
-          setLeaving(null);
-          navigation.dispatch(leaving);
-        }}
-      />
-      <Button grow kind="main" label={t.keep} onPress={stay} />
-    </>
-  );
+  const discard = (): void => {
+    setLeaving(null);
+    navigation.dispatch(leaving);
+  };
   // The menu can put a screen over the form, and later close both. It asks then too.
   return (
     <Covered value={locked}>
-      <Dialog title={t.question} onClose={stay} actions={actions}>
-        <Text>{t.unsaved(title)}</Text>
-      </Dialog>
+      <DiscardDialog title={title} onDiscard={discard} onKeep={stay} />
     </Covered>
   );
 }

@@ -10,7 +10,7 @@ import { useReachable } from '../../state';
 import { Card, FieldNote, formatMoney, ListRow, Notice, Stack, toast } from '../../ui';
 import { BuyerLink } from '../BuyerLink';
 import { ConfirmButton } from '../ConfirmButton';
-import { deliveriesOf } from '../mail-deliveries';
+import { deliveriesOf } from '../mail/deliveries';
 import { OfferRow } from './OfferRow';
 import { offerTexts } from './texts';
 

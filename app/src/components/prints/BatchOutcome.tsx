@@ -2,20 +2,22 @@ import type { PrintBatch } from '@einvoice/core/api/print';
 import { Refusal } from '@einvoice/core/refusal';
 import { useState, type ReactNode } from 'react';
 import { useErrorText, useTexts, useWords } from '../../i18n';
-import { useCancelBatch } from '../../queries/print-batches';
 import { useMayCancel } from '../../queries/print-cancellation';
-import { Button, ConfirmDialog, Notice, Select } from '../../ui';
+import { Button, Notice, Row, Stack, Text } from '../../ui';
 import { batchTexts } from './batch-texts';
+import { PutBackDialog } from './PutBackDialog';
 import { printTexts } from './texts';
 
-interface BatchProps {
+const MAX_LISTED = 4;
+
+interface BatchOutcomeProps {
   batch: PrintBatch;
-  /** With null, it has been looked at and can go. */
-  onChange: (batch: PrintBatch | null) => void;
+  note: string;
+  onAnswered: () => void;
 }
 
-/** Says how a batch went, and lets the cashier say from where on nothing came out. */
-export function BatchOutcome({ batch, note, onChange }: BatchProps & { note: string }): ReactNode {
+/** Says how a batch went, and asks what came out. */
+export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): ReactNode {
   const t = useTexts(batchTexts);
   const { outcome, adminTakesBack } = useTexts(printTexts);
   const words = useWords();
@@ -23,68 +25,41 @@ export function BatchOutcome({ batch, note, onChange }: BatchProps & { note: str
   const mayCancel = useMayCancel()(batch);
   const [asking, setAsking] = useState(false);
   const { state, numbers, printerFault } = batch;
-  const dismiss = (): void => onChange(null);
 
   if (state === 'cancelled') {
     return (
       <Notice text={outcome.cancelled}>
-        <Button label={words.close} onPress={dismiss} />
+        <Button label={words.close} onPress={onAnswered} />
       </Notice>
     );
   }
   const stopped = state === 'unknown';
+  const [first = '', last = ''] = [numbers[0], numbers.at(-1)];
   const lines = [
     printerFault && errorText(new Refusal('printer_unreachable', '', { printerFault })),
     stopped && numbers.length > 1 && t.before(numbers.length - 1),
-    !stopped && [...new Set([numbers[0], numbers.at(-1)])].join(' – '),
-    mayCancel ? t.lookAtPaper : adminTakesBack,
-    note,
+    !stopped && (numbers.length > MAX_LISTED ? t.firstAndLast(first, last) : t.list(numbers)),
   ];
+  const notes = [stopped && t.slipAlone, !mayCancel && adminTakesBack, note].filter(Boolean);
   return (
     <Notice
       tone={stopped || printerFault ? 'warn' : 'plain'}
-      title={stopped ? t.stoppedAt(numbers.at(-1) ?? '') : t.printed(numbers.length)}
+      title={stopped ? t.stoppedAt(last) : t.printed(numbers.length)}
       text={lines.filter(Boolean).join('\n')}
     >
-      <Button label={t.allCameOut} onPress={dismiss} />
-      {mayCancel && <Button label={t.someDidNot} onPress={() => setAsking(true)} />}
+      <Stack gap="sm" grow>
+        <Text bold>{stopped ? t.isWhole(last) : t.lookAtPaper}</Text>
+        <Row wrap>
+          <Button label={stopped ? t.whole : t.allCameOut} onPress={onAnswered} />
+          {mayCancel && (
+            <Button label={stopped ? t.notWhole : t.someDidNot} onPress={() => setAsking(true)} />
+          )}
+        </Row>
+        {notes.length > 0 && <Text size="caption">{notes.join('\n')}</Text>}
+      </Stack>
       {asking && (
-        <PutBackDialog batch={batch} onChange={onChange} onClose={() => setAsking(false)} />
+        <PutBackDialog batch={batch} onPutBack={onAnswered} onClose={() => setAsking(false)} />
       )}
     </Notice>
-  );
-}
-
-function PutBackDialog({
-  batch,
-  onChange,
-  onClose,
-}: BatchProps & { onClose: () => void }): ReactNode {
-  const t = useTexts(batchTexts);
-  const { id, numbers, printer } = batch;
-  // A printer most often fails at the last that it took, and a print dialog is cancelled whole.
-  const [from, setFrom] = useState(printer ? numbers.length - 1 : 0);
-  const cancel = useCancelBatch(id, (rest) => {
-    onClose();
-    onChange(rest);
-  });
-  return (
-    <ConfirmDialog
-      destructive
-      title={t.someDidNot}
-      confirmLabel={t.putBack}
-      busy={cancel.busy}
-      error={cancel.error}
-      onConfirm={() => cancel.run({ from: numbers[from], confirm: true })}
-      onClose={onClose}
-    >
-      <Select
-        label={t.firstMissing}
-        options={numbers.map((label, value) => ({ label, value }))}
-        value={from}
-        onChange={setFrom}
-      />
-      <Notice tone="warn" title={t.waitAgain(numbers.length - from)} text={t.twoOriginals} />
-    </ConfirmDialog>
   );
 }

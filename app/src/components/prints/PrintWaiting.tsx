@@ -4,10 +4,11 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, usePrinter } from '../../queries/health';
-import { useBatchPrinting, useWaitingCount } from '../../queries/print-batches';
+import { isUnanswered, useBatchPrinting, useWaitingPrints } from '../../queries/print-batches';
 import { Button, ConfirmDialog, ErrorNotice, formatNumber, Notice, Stack, Text } from '../../ui';
 import { batchTexts } from './batch-texts';
 import { BatchOutcome } from './BatchOutcome';
+import { OldestWaiting } from './OldestWaiting';
 import { printTexts } from './texts';
 
 /** Prints all that wait as one job, and says how that went. It is not there while none wait. */
@@ -17,11 +18,11 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
   const words = useWords();
   const canPrint = useCan('cashier');
   const printer = usePrinter();
-  const waiting = useWaitingCount(of);
-  const { last, job, progress, show } = useBatchPrinting(of);
+  const prints = useWaitingPrints();
+  const waiting = prints?.[of] ?? 0;
+  const { last, job, progress, dismiss } = useBatchPrinting(of);
   const [asking, setAsking] = useState(false);
   const count = formatNumber(waiting) + (waiting < MAX_WAITING_COUNT ? '' : '+');
-  const isSettled = !last || (last.batch && last.batch.state !== 'unknown');
 
   function start(): void {
     setAsking(false);
@@ -40,9 +41,10 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
       <ErrorNotice error={job.error} />
       {last?.batch && (
         <BatchOutcome
+          key={last.key}
           batch={last.batch}
           note={waiting > 0 ? t.moreWait(count) : ''}
-          onChange={show}
+          onAnswered={dismiss}
         />
       )}
       {last && !last.batch && (
@@ -50,7 +52,7 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
           <Button label={last.printer ? words.tryAgain : t.putBack} onPress={start} />
         </Notice>
       )}
-      {isSettled && waiting > 0 && (
+      {!isUnanswered(last) && waiting > 0 && (
         <Button
           kind={of === 'winners' ? 'main' : 'outline'}
           icon={Printer}
@@ -67,6 +69,9 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
           onClose={() => setAsking(false)}
         >
           <Text>{t.takes[of]}</Text>
+          {of === 'invoices' && prints?.oldestInvoice && (
+            <OldestWaiting {...prints.oldestInvoice} />
+          )}
           <Text>{t.eachGets}</Text>
           {waiting > MAX_BATCH_SIZE && <Notice text={t.atMost(MAX_BATCH_SIZE, count)} />}
         </ConfirmDialog>

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useSaveAddress } from '../../queries/winners';
-import { ConfirmDialog, Notice } from '../../ui';
+import { Notice } from '../../ui';
 import { resolverOf, useServerErrors } from '../form/errors';
+import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { winnerTexts } from './texts';
 
@@ -22,7 +23,7 @@ interface AddressDialogProps {
 export function AddressDialog({ id, winner, onClose }: AddressDialogProps): ReactNode {
   const t = useTexts(winnerTexts);
   const { postTo } = winner;
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { recipient: '', address: '', ...postTo, phone: postTo?.phone ?? '' },
     resolver,
   });
@@ -33,7 +34,8 @@ export function AddressDialog({ id, winner, onClose }: AddressDialogProps): Reac
     ({ control, enterKeyHint: 'next', onSubmitEditing: () => setFocus(next) }) as const;
 
   return (
-    <ConfirmDialog
+    <FormDialog
+      unsaved={formState.isDirty}
       title={t.addressFor(winner.number)}
       confirmLabel={t.save}
       busy={save.busy}
@@ -51,6 +53,6 @@ export function AddressDialog({ id, winner, onClose }: AddressDialogProps): Reac
         onSubmitEditing={submit}
       />
       {winner.printedAt !== null && <Notice tone="warn" text={t.slipIsOld} />}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

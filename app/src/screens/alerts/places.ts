@@ -23,6 +23,7 @@ const PLACES = {
   period: toPeriod,
   changes: toPeriod,
   refusedMail: () => navigate('Invoices', { mailRefused: true }, { pop: true }),
+  offers: () => navigate('Allowances', { offers: true }, { pop: true }),
   winners: toWinners(),
   winnersToTell: toWinners('notify'),
   unknownWinners: toWinners('unknown'),
@@ -61,10 +62,17 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   winner_list_missing: 'winners',
   winners_not_notified: 'winnersToTell',
   proofs_not_posted: 'winners',
+  proof_not_owed: 'winners',
   winners_unknown: 'unknownWinners',
+  offers_not_agreed: 'offers',
 };
 
-const FOR_CASHIERS: AlertKind[] = ['mail_refused', 'winners_not_notified', 'proofs_not_posted'];
+const FOR_CASHIERS: AlertKind[] = [
+  'mail_refused',
+  'winners_not_notified',
+  'proofs_not_posted',
+  'offers_not_agreed',
+];
 
 export const roleFor = ({ kind }: Alert): Role =>
   FOR_CASHIERS.includes(kind) ? 'cashier' : 'admin';

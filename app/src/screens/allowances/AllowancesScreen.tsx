@@ -1,5 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AllowanceRow } from '../../components/AllowanceRow';
 import { usePeriodOptions } from '../../components/period-options';
 import { Screen } from '../../components/Screen';
@@ -17,10 +17,11 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
   const words = useWords();
   const phone = useLayout() === 'phone';
   const periods = usePeriodOptions();
-  const { period, selected } = route.params ?? {};
+  const { period, selected, offers: showsOffers = false } = route.params ?? {};
   const query = useAllowances(period);
   const { buyerPages } = useHealth().features;
-  const [showsOffers, setShowsOffers] = useState(false);
+  const setShowsOffers = (shows: boolean): void =>
+    navigation.setParams({ offers: shows || undefined });
 
   function open(id: string): void {
     if (phone) navigation.navigate('Allowance', { id });

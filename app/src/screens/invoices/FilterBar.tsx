@@ -15,6 +15,7 @@ export function FilterBar({ asked, onClear }: { asked: Filter; onClear: () => vo
     q && t.quoted(q),
     asked.number,
     asked.orderId,
+    asked.memberId && t.member(asked.memberId),
     daysLabel(asked) ?? (period && words.period(period)),
     amountsLabel(asked),
     asked.issuedBy,

@@ -2,6 +2,7 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import { taiwanDate } from '@einvoice/core/time';
 import type { ReactNode } from 'react';
+import { MemberLink } from '../../components/MemberLink';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Fact, FieldNote, formatDateTime, Stack } from '../../ui';
@@ -62,6 +63,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
       <Fact label={term.payment} value={payment && term.payments[payment]} />
       <Fact label={term.remark} value={invoice.remark} />
       <Fact label={t.issuedBy} value={invoice.issuedBy} />
+      <MemberLink memberId={invoice.memberId} />
     </Stack>
   );
 }

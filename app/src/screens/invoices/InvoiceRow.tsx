@@ -22,7 +22,8 @@ export const InvoiceRow = memo(function InvoiceRow({
   const { status, transmission, voidTransmission } = invoice;
   const voided = status === 'voided';
   const color = stale || voided ? 'faded' : 'ink';
-  const buyer = [invoice.buyerTaxId, invoice.buyerName].filter(Boolean).join(' ');
+  const membersEmail = invoice.memberId && invoice.buyerEmail;
+  const buyer = [invoice.buyerTaxId, invoice.buyerName, membersEmail].filter(Boolean).join(' ');
   return (
     <ListRow selected={selected} onPress={() => onOpen(invoice.id)}>
       <Row wrap justify="space-between">

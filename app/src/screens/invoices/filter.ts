@@ -21,12 +21,14 @@ export const cleared = (filter: Filter): Filter =>
 
 /** The list keeps to the current period, but a search or unfinished work must not stop there. */
 export function periodShown(
-  { period, q, transmission, awaitingPrint, mailRefused, from, to }: Filter,
+  { period, q, memberId, transmission, awaitingPrint, mailRefused, from, to }: Filter,
   current: string,
 ): string {
   if (period) return period;
   if (from && from === to) return periodOfDate(from);
-  return q || transmission || awaitingPrint || mailRefused || from || to ? ALL_PERIODS : current;
+  return q || memberId || transmission || awaitingPrint || mailRefused || from || to
+    ? ALL_PERIODS
+    : current;
 }
 
 export function queryOf(filter: Filter, currentPeriod: string): InvoiceQuery {

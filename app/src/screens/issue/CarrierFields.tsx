@@ -24,6 +24,9 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
     exact: true,
   });
   const card = useWatch<Draft, 'card'>({ name: 'card' });
+  const hasOnlyId = useWatch({
+    compute: ({ memberId, buyerEmail }: Draft) => Boolean(memberId) && !buyerEmail.trim(),
+  });
   // A scanned code must not take the focus from where the cashier is typing.
   const [chosenByHand, setChosenByHand] = useState<CarrierType>();
   const carriers = carriersFor({ type, card }, rules);
@@ -71,7 +74,7 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
             autoCapitalize="none"
             autoCorrect={false}
             placeholder={t.optional}
-            hint={t.memberKnownBy[type]}
+            hint={hasOnlyId ? t.memberUnreachable : t.memberKnownBy[type]}
             onSubmitEditing={onDone}
           />
         </>

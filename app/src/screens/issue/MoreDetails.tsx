@@ -14,7 +14,7 @@ import { SaleChoice, SaleField } from './fields';
 import { unitOf } from './line-draft';
 import { texts } from './texts';
 
-const FOLDED_FIELDS = /^(orderId|buyerAddress|issuedAt)$|\.unit$/;
+const FOLDED_FIELDS = /^(orderId|consumerName|buyerAddress|issuedAt)$|\.unit$/;
 
 /** What an office adds to an invoice, and a counter never sees. */
 export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
@@ -26,7 +26,11 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
   const [orderId, address, payment] = useWatch<Draft, ['orderId', 'buyerAddress', 'payment']>({
     name: ['orderId', 'buyerAddress', 'payment'],
   });
-  const hasEntries = orderId || (address && !addressAbove) || (payment && !paymentBySubmit);
+  const isNamed = useWatch({
+    compute: (draft: Draft) => draft.type === 'B2C' && Boolean(draft.consumerName),
+  });
+  const hasEntries =
+    orderId || isNamed || (address && !addressAbove) || (payment && !paymentBySubmit);
   const leftOpen = usePreferences(({ unfoldsForBusiness }) => unfoldsForBusiness) && type === 'B2B';
   const stop = useStoppedAt(FOLDED_FIELDS);
 
@@ -48,6 +52,14 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
         onSubmitEditing={onDone}
       />
       <Units onDone={onDone} />
+      {type === 'B2C' && (
+        <SaleField
+          name="consumerName"
+          label={t.consumerName}
+          placeholder={t.optional}
+          onSubmitEditing={onDone}
+        />
+      )}
       {!addressAbove && <AddressField onDone={onDone} />}
       {type === 'B2B' && <DateChoice />}
       {!paymentBySubmit && (

@@ -26,6 +26,10 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
     formatMoney(original.totalAmount),
   );
   const remark = useWatch<Draft, 'remark'>({ name: 'remark' });
+  const name = useWatch({
+    compute: ({ type, consumerName }: Draft) =>
+      type === 'B2C' && consumerName === original.buyerName && consumerName,
+  });
   const customer = useKnownCustomer();
   const corrected =
     customer?.taxId === original.buyerTaxId &&
@@ -34,10 +38,11 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const copied = remark === original.remark;
   const change = changeOfMember(original);
   // Their fields may be out of view.
-  const toCheck = (corrected || copied || change) && (
+  const toCheck = (corrected || copied || change || name) && (
     <Stack gap="xs" grow>
       {corrected && <Text bold>{t.customerCorrected}</Text>}
       {change ? <Text bold>{t.memberChanged(change)}</Text> : null}
+      {name ? <Text bold>{t.nameCopied(name)}</Text> : null}
       {copied && <Text bold>{t.remarkCopied(remark)}</Text>}
     </Stack>
   );

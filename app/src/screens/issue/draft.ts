@@ -30,6 +30,8 @@ export interface Draft extends BuyerDetails {
   items: LineDraft[];
   type: InvoiceType;
   buyerTaxId: string;
+  /** Apart from a business's `buyerName`, so that neither reaches the other's invoice. */
+  consumerName: string;
   filled: Filled | null;
   pricesIncludeTax: boolean;
   /** Whether the cashier has chosen the price basis, which a customer's then leaves alone. */
@@ -71,6 +73,7 @@ export const blankDraft = (): Draft => ({
   type: 'B2C',
   buyerTaxId: '',
   buyerName: '',
+  consumerName: '',
   buyerEmail: '',
   buyerAddress: '',
   filled: null,
@@ -97,7 +100,7 @@ export const blankDraft = (): Draft => ({
 });
 
 export const buyerDetailsOf = (sale: Sale): BuyerDetails => ({
-  buyerName: sale.buyerName ?? '',
+  buyerName: (sale.type === 'B2B' && sale.buyerName) || '',
   buyerEmail: sale.buyerEmail ?? '',
   buyerAddress: sale.buyerAddress ?? '',
 });
@@ -116,6 +119,7 @@ export const draftOf = (sale: Sale): Draft => ({
   type: sale.type,
   buyerTaxId: sale.buyerTaxId ?? '',
   ...buyerDetailsOf(sale),
+  consumerName: (sale.type === 'B2C' && sale.buyerName) || '',
   pricesIncludeTax: sale.pricesIncludeTax,
   carrierType: sale.carrierType,
   carrierCode: hasTypedCode(sale.carrierType) ? (sale.carrierCode ?? '') : '',
@@ -180,6 +184,7 @@ export function requestOf(draft: Draft): InvoiceRequest {
     payment,
     ...(carrierType === 'member' && { memberId: draft.memberId }),
     ...(carrierType === 'card' && draft.card),
+    ...(type === 'B2C' && draft.consumerName && { buyerName: draft.consumerName }),
     ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: draft.issuedAt }),
     ...(hasZeroRated(draft) && { customsClearance, zeroTaxReason }),
   };

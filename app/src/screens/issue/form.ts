@@ -41,7 +41,12 @@ const pathOf = (field: string): FieldPath<Draft> =>
 export function previewOf(draft: Draft, rules: SaleRules): ReturnType<typeof previewSale> {
   const request = requestOf(draft);
   const preview = previewSale(request, rules);
-  return { ...preview, errors: [...preview.errors, ...stillRefused(request)] };
+  const errors = [...preview.errors, ...stillRefused(request)].map((error) =>
+    draft.type === 'B2C' && error.field === 'buyerName'
+      ? { ...error, field: 'consumerName' }
+      : error,
+  );
+  return { ...preview, errors };
 }
 
 export const saleResolver =

@@ -7,7 +7,7 @@ import { isBlank, readLine, type LineDraft } from './line-draft';
 // Each entry of a sale but its lines, with the fields that stay or go with it.
 const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
   ['buyerTaxId', ['buyerTaxId', 'type', 'pricesIncludeTax']],
-  ['buyerName', ['buyerName']],
+  ['buyerName', ['buyerName', 'consumerName']],
   ['buyerEmail', ['buyerEmail']],
   ['buyerAddress', ['buyerAddress']],
   ['carrierCode', ['carrierCode', 'carrierType']],
@@ -52,6 +52,7 @@ export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
   const left: Draft = {
     ...blankDraft(),
     ...Object.fromEntries(kept),
+    ...(draft.type === 'B2B' && { consumerName: '' }),
     ...(!items.every(isBlank) && { items, taxType, customsClearance, zeroTaxReason }),
   };
   // An address that was entered since names another member, as a new member ID does.

@@ -43,6 +43,10 @@ export const texts = defineTexts({
       B2C: 'Without it, the member is known by the e-mail address',
       B2B: 'Without it, the member is known by the first e-mail address',
     },
+    memberUnreachable:
+      'With no e-mail address, you must tell this member yourself if the invoice wins',
+    consumerName: 'Recipient’s name',
+    nameCopied: (name: string) => `The recipient’s name is kept: ${name}`,
     mailedToMember: 'For the invoice and any prize',
     sameCard: (card: string) => `The voided invoice’s card: ${card}`,
     cannotBeReused: (carrier: string) =>
@@ -143,6 +147,9 @@ export const texts = defineTexts({
     noCarrier: '不使用',
     member: '會員',
     memberKnownBy: { B2C: '未填則以電子信箱識別會員', B2B: '未填則以第一個電子信箱識別會員' },
+    memberUnreachable: '沒有電子信箱，中獎時須由店家自行通知這位會員',
+    consumerName: '收件人姓名',
+    nameCopied: (name) => `沿用原發票的收件人：${name}`,
     mailedToMember: '發票與中獎通知會寄到這裡',
     sameCard: (card) => `沿用作廢發票的卡片：${card}`,
     cannotBeReused: (carrier) => `無法沿用原發票的${carrier}，請重新選擇。`,

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Deadline } from '../../components/Deadline';
 import { useTexts, useWords } from '../../i18n';
 import { useToday } from '../../queries/health';
-import { Chip, ChipRow, formatMoney, formatNumber, Notice, ValueRow } from '../../ui';
-import { NobodyWon } from './NoWinners';
+import { Chip, formatMoney, formatNumber, Notice, Row, ValueRow } from '../../ui';
+import { EndWait } from './EndWait';
 import { texts } from './texts';
 
 interface DrawSummaryProps {
@@ -38,20 +38,23 @@ export function DrawSummary({ draw, task, onTask }: DrawSummaryProps): ReactNode
         label={t.winners(formatNumber(winners))}
         value={formatMoney(draw.prizeAmount)}
       />
+      {tasks.unknown > 0 && (
+        <ValueRow figure label={t.listed} value={formatNumber(winners + tasks.unknown)} />
+      )}
       {tasks.notify > 0 && (
         <ValueRow label={t.tellBy} value={<Deadline dueAt={draw.noticeDueAt} />} />
       )}
-      {draw.awaitsList && isDrawn && winners > 0 && (
-        <Notice tone="warn" title={t.noMembersList} text={t.noListText}>
-          <NobodyWon period={draw.period} />
+      {draw.awaitsList && isDrawn && (
+        <Notice tone="warn" title={t.partMissing} text={t.partMissingText}>
+          <EndWait draw={draw} />
         </Notice>
       )}
-      <ChipRow label={t.show}>
+      <Row wrap role="group" aria-label={t.show}>
         {chip(undefined, words.all)}
         {WINNER_TASKS.filter((each) => each !== 'unknown' || tasks.unknown > 0).map((each) =>
           chip(each, `${t.tasks[each]} ${formatNumber(tasks[each])}`),
         )}
-      </ChipRow>
+      </Row>
     </>
   );
 }

@@ -6,11 +6,10 @@ import { lastDrawnPeriod } from '@einvoice/core/winners/last-draw';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
-import { ConfirmButton } from '../../components/ConfirmButton';
-import { useTexts, useWords } from '../../i18n';
-import { useCan, useHealth } from '../../queries/health';
-import { useConfirmNoWinners } from '../../queries/winners';
+import { useTexts } from '../../i18n';
+import { useHealth } from '../../queries/health';
 import { Empty } from '../../ui';
+import { EndWait } from './EndWait';
 import { texts } from './texts';
 
 /** Why a period shows no winner, and what happens next. */
@@ -29,7 +28,7 @@ export function NoWinners({ draw }: { draw: Draw }): ReactNode {
   if (draw.awaitsList) {
     return (
       <Empty icon={CalendarClock} title={t.noList} text={t.noListText}>
-        <NobodyWon period={draw.period} />
+        {draw.tasks.unknown === 0 && <EndWait draw={draw} />}
       </Empty>
     );
   }
@@ -41,15 +40,5 @@ export function NoWinners({ draw }: { draw: Draw }): ReactNode {
       title={t.noneNeeded}
       text={`${t.noneNeededText}\n\n${nextDraw}\n${t.turnOn}`}
     />
-  );
-}
-
-export function NobodyWon({ period }: { period: string }): ReactNode {
-  const t = useTexts(texts);
-  const words = useWords();
-  const confirm = useConfirmNoWinners(period);
-  const question = { title: t.nobodyQuestion(words.period(period)), text: t.nobodyWarning };
-  return (
-    useCan('admin') && <ConfirmButton label={t.nobodyWon} question={question} onConfirm={confirm} />
   );
 }

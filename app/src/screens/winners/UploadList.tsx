@@ -35,7 +35,11 @@ export function UploadList({
           onClose={close}
           actions={<Button grow kind="main" label={words.done} onPress={close} />}
         >
-          {result ? <Counts result={result} /> : <Fault error={upload.error} />}
+          {result ? (
+            <Counts result={result} />
+          ) : (
+            <Fault file={upload.fileName} error={upload.error} />
+          )}
         </Dialog>
       )}
     </>
@@ -49,23 +53,30 @@ function Counts({ result }: { result: WinnerImport }): ReactNode {
     <>
       <ValueRow label={t.period} value={result.periods.map(words.period).join('\n')} />
       <ValueRow figure label={t.added} value={formatNumber(result.added)} />
+      <ValueRow figure label={t.changed} value={formatNumber(result.changed)} />
       <ValueRow figure label={t.repeated} value={formatNumber(result.repeated)} />
     </>
   );
 }
 
-function Fault({ error }: { error: unknown }): ReactNode {
+function Fault({ file, error }: { file: string; error: unknown }): ReactNode {
   const t = useTexts(texts);
   const [fault] = fieldErrors(error);
-  if (!fault) return <ErrorNotice error={error} />;
+  if (!fault)
+    return (
+      <>
+        <ErrorNotice error={error} />
+        <FieldNote hint={file} />
+      </>
+    );
   return (
     <>
       <Notice
         tone="bad"
-        title={t.refused}
+        title={t.refused(file)}
         text={fault.code === 'other_seller' ? t.otherSeller : t.notAList}
       />
-      <FieldNote hint={fault.message} />
+      <FieldNote hint={t.detail(fault.message)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Winner } from '@einvoice/core/api/winner';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MemberLink } from '../../components/MemberLink';
 import { Duties } from '../../components/winners/Duties';
 import { winnerTexts } from '../../components/winners/texts';
 import { useTexts } from '../../i18n';
@@ -11,7 +12,7 @@ export function WinnerRow({ winner }: { winner: Winner }): ReactNode {
   const t = useTexts(winnerTexts);
   const navigation = useAppNavigation();
   const { invoiceId: id, number, buyerEmail, memberId, orderId } = winner;
-  const buyer = [buyerEmail, memberId && t.member(memberId), orderId && t.order(orderId)];
+  const buyer = [buyerEmail, orderId && t.order(orderId)];
   return (
     <View role="group" aria-label={number}>
       <ListRow
@@ -26,6 +27,7 @@ export function WinnerRow({ winner }: { winner: Winner }): ReactNode {
       </ListRow>
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
         <Duties winner={winner} />
+        <MemberLink memberId={memberId} />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { WINNER_TASKS, type WinnerTask } from '@einvoice/core/api/winner';
 import { isPeriod } from '@einvoice/core/period';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { usePeriodOptions } from '../../components/period-options';
 import { PrintWaiting } from '../../components/prints/PrintWaiting';
 import { Screen } from '../../components/Screen';
@@ -48,6 +48,9 @@ function Lottery({ period, task, onChange }: LotteryProps): ReactNode {
   const periods = usePeriodOptions();
   const draw = useDraw(period);
   const winners = useWinners({ period, task });
+  // Mail goes out a moment after it is asked for, and only the draw's counts are polled.
+  const { refetch } = winners;
+  useEffect(() => void refetch({ cancelRefetch: false }), [draw.data, refetch]);
 
   const header = (
     <>

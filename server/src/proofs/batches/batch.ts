@@ -35,7 +35,7 @@ export async function addToBatch(
   return addPrint(context, trx, invoice, command, idempotency.caller);
 }
 
-type NumberedPrint = PrintRecord & { number: string };
+export type NumberedPrint = PrintRecord & { number: string };
 
 /** In the order of printing, with the cancelled ones. */
 export async function printsOf(

@@ -65,6 +65,8 @@ test('a PDF has each original that waits with its detail, and can be cancelled f
     ].map((pattern) => expect.stringMatching(pattern)),
   );
   expect(texts.join()).not.toMatch(/補印|不得兌獎/);
+  const alone = await shop.call('GET', `/v1/invoices/${invoices[0].id}/detail.pdf`);
+  expect(await pdfPages(alone.rawPayload)).toMatchObject([{ text: texts[1] }]);
 
   const otherTill = { authorization: `Bearer ${await shop.addKey('other', 'cashier')}` };
   expect((await pages(first, otherTill)).join().match(/補印/g)).toHaveLength(3);

@@ -1,9 +1,16 @@
 import type { PrintBatch } from '@einvoice/core/api/print';
 import { tidyNumber } from '@einvoice/core/invoice-number';
-import { invalidField } from '@einvoice/core/refusal';
+import { invalidField, Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
 import { cancelPrint, type Canceller } from '../cancellation';
-import { lockInvoices, printsOf, readBatch } from './batch';
+import { lockInvoices, printsOf, readBatch, type NumberedPrint } from './batch';
+
+/** One print can hold up a hundred, so its refusal says which it is. */
+function blame({ invoiceId, number }: NumberedPrint, error: unknown): never {
+  if (!(error instanceof Refusal)) throw error;
+  const extras = { ...error.extras, invoiceId, invoiceNumber: number };
+  throw new Refusal(error.code, `${number}: ${error.message}`, extras);
+}
 
 /** Has the invoice with the number `from` wait again, and all after it. Without a number, all do. */
 export const cancelBatch = (
@@ -23,6 +30,10 @@ export const cancelBatch = (
       trx,
       failed.map(({ invoiceId }) => invoiceId),
     );
-    for (const print of failed) await cancelPrint(context, trx, print, canceller);
+    for (const print of failed) {
+      await cancelPrint(context, trx, print, canceller).catch((error: unknown) =>
+        blame(print, error),
+      );
+    }
     return readBatch(trx, id);
   });

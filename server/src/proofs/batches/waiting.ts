@@ -11,9 +11,15 @@ import type { Tables, Transaction } from '../../store/store';
 const MAX_BATCH_BYTES = 500_000;
 
 export async function countWaiting({ store, clock }: Context): Promise<WaitingPrints> {
-  const count = async (of: BatchKind): Promise<number> =>
-    (await store.prints.waiting(of, taiwanDate(clock()), MAX_WAITING_COUNT)).length;
-  return { invoices: await count('invoices'), winners: await count('winners') };
+  const waiting = (of: BatchKind): Promise<string[]> =>
+    store.prints.waiting(of, taiwanDate(clock()), MAX_WAITING_COUNT);
+  const invoices = await waiting('invoices');
+  const [oldest] = await store.invoices.heads(invoices.slice(0, 1));
+  return {
+    invoices: invoices.length,
+    winners: (await waiting('winners')).length,
+    oldestInvoice: oldest && { number: oldest.number, issuedAt: oldest.issuedAt },
+  };
 }
 
 /** The ids of the oldest that wait, as far as they fit into one batch. The first always does. */

@@ -1,17 +1,19 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { ConfirmButton } from '../../../components/ConfirmButton';
-import { deliveriesOf } from '../../../components/mail-deliveries';
+import { useCauseText } from '../../../components/mail/cause';
+import { deliveriesOf } from '../../../components/mail/deliveries';
+import { MailDialog } from '../../../components/mail/MailDialog';
+import { mailTexts } from '../../../components/mail/texts';
 import { useTexts } from '../../../i18n';
 import { useCan, useHealth } from '../../../queries/health';
 import { useDismissMailRefusal, useIsMailRefused } from '../../../queries/mail';
 import { Button, Notice } from '../../../ui';
-import { MailDialog } from './MailDialog';
-import { mailTexts } from './texts';
 
 /** Stays until the mail is sent again or given up on. */
 export function MailRefusal({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(mailTexts);
+  const causeText = useCauseText();
   const cashier = useCan('cashier');
   const { mail } = useHealth().features;
   const dismiss = useDismissMailRefusal(invoice.id);
@@ -19,11 +21,13 @@ export function MailRefusal({ invoice }: { invoice: Invoice }): ReactNode {
   const deliveries = deliveriesOf(invoice);
   const isOpen =
     useIsMailRefused(invoice) && deliveries.every(({ state }) => state !== 'requested');
-  const notes = deliveries.filter(({ state }) => state === 'refused').map(({ note }) => note);
+  const notes = deliveries
+    .filter(({ state }) => state === 'refused')
+    .flatMap(({ note }) => [causeText(note), note]);
   return (
     <>
       {isOpen && (
-        <Notice tone="warn" title={t.refused} text={notes.join('\n')}>
+        <Notice tone="warn" title={t.refused} text={notes.filter(Boolean).join('\n')}>
           {cashier && (
             <>
               {mail && <Button label={t.correct} onPress={() => setCorrecting(true)} />}

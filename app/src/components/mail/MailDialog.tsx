@@ -1,23 +1,26 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import { splitEmails } from '@einvoice/core/invoices/buyer';
 import { useState, type ReactNode } from 'react';
-import { fieldErrors } from '../../../backend/errors';
-import { useFieldTexts, useTexts } from '../../../i18n';
-import { terms } from '../../../i18n/terms';
-import { useMailInvoice } from '../../../queries/mail';
-import { useIsDemo } from '../../../state';
-import { ConfirmDialog, Field, Notice, toast } from '../../../ui';
+import { fieldErrors } from '../../backend/errors';
+import { useFieldTexts, useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
+import { useHealth } from '../../queries/health';
+import { useMailInvoice } from '../../queries/mail';
+import { useIsDemo } from '../../state';
+import { Field, Notice, toast } from '../../ui';
+import { FormDialog } from '../form/FormDialog';
 import { mailTexts } from './texts';
 
 export function MailDialog({
   invoice,
   onClose,
 }: {
-  invoice: Invoice;
+  invoice: Pick<Invoice, 'id' | 'buyerEmail'>;
   onClose: () => void;
 }): ReactNode {
   const t = useTexts(mailTexts);
   const fieldTexts = useFieldTexts();
+  const { buyerPages } = useHealth().features;
   const [address, setAddress] = useState(invoice.buyerEmail ?? '');
   const mail = useMailInvoice(invoice.id, () => {
     toast(t.queued);
@@ -33,8 +36,10 @@ export function MailDialog({
 
   // The server takes a blank for the address that it has, which has just been erased here.
   const blank = splitEmails(address).length === 0;
+  const edited = address !== (invoice.buyerEmail ?? '');
   return (
-    <ConfirmDialog
+    <FormDialog
+      unsaved={edited && !blank}
       title={t.send}
       confirmLabel={t.confirm}
       disabled={blank}
@@ -53,7 +58,10 @@ export function MailDialog({
         onChangeText={edit}
         onSubmitEditing={blank ? undefined : send}
       />
+      {buyerPages && invoice.buyerEmail !== null && (
+        <Notice tone={edited ? 'warn' : 'plain'} text={t.endsOldLink} />
+      )}
       {useIsDemo() && <Notice text={t.inDemo} />}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { defineTexts } from '../../../i18n';
+import { defineTexts } from '../../i18n';
 
 export const mailTexts = defineTexts({
   en: {
@@ -7,8 +7,16 @@ export const mailTexts = defineTexts({
       none: 'No record of mail',
       requested: 'Being sent',
       sent: 'Sent',
+      deferred: 'Being tried again',
       refused: 'Refused',
     },
+    causes: {
+      noSuchAddress: 'The address does not exist.',
+      mailboxFull: 'The mailbox is full.',
+      notAllowed: 'The shop’s own mail server would not send it, so the address may be right.',
+    },
+    endsOldLink:
+      'If the old address was mailed, correcting it ends that link, and removes any postal address given through it.',
     send: 'Send by mail',
     sendAgain: 'Send again',
     confirm: 'Send',
@@ -23,7 +31,19 @@ export const mailTexts = defineTexts({
   },
   zh: {
     title: '通知信',
-    states: { none: '尚無寄送紀錄', requested: '寄送中', sent: '已寄出', refused: '遭退回' },
+    states: {
+      none: '尚無寄送紀錄',
+      requested: '寄送中',
+      sent: '已寄出',
+      deferred: '重試中',
+      refused: '遭退回',
+    },
+    causes: {
+      noSuchAddress: '這個信箱不存在。',
+      mailboxFull: '對方的信箱已滿。',
+      notAllowed: '店家自己的郵件伺服器拒絕寄出，買方的信箱不一定有誤。',
+    },
+    endsOldLink: '如果已寄信到原信箱，更正後原本的連結會失效，透過該連結填寫的收件地址也會移除。',
     send: '寄送通知信',
     sendAgain: '重新寄送',
     confirm: '寄出',
