@@ -96,6 +96,9 @@ test('a printer that runs out of paper goes on from where it stopped, even after
   await see(page, 'Did the proof of AB10000001, the piece with the QR codes, come out whole?');
   expect(printer.slips).toHaveLength(3);
   await printer.setMode('on');
+  await button(page, 'Print the slip alone').click();
+  await page.getByRole('radio', { name: 'Transaction detail', checked: true }).waitFor();
+  await page.goBack();
   await button(page, 'Yes, it is whole').click();
   door.loseNextReply('cut');
   await printAll(1);

@@ -16,7 +16,8 @@ export type Routes = {
   Invoice: { id: string; issued?: boolean };
   /** `from` is the invoice that fills the form in. */
   Issue: { from?: string } | undefined;
-  Proof: { id: string };
+  /** `detail` opens it on the transaction detail. */
+  Proof: { id: string; detail?: boolean };
   Refund: { id: string };
   Allowances: { period?: string; selected?: string; offers?: boolean } | undefined;
   Allowance: { id: string };

@@ -1,3 +1,4 @@
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type {
   BatchKind,
   PrintBatch,
@@ -125,3 +126,9 @@ export function useCancelBatch(
   const backend = useBackend();
   return useAction((body) => backend.cancelPrintBatch({ id, body }), onCancelled);
 }
+
+/** The newest with this number, since a batch names only numbers. */
+export const useNumberedInvoice = (number: string): InvoiceSummary | undefined =>
+  useServerQuery(['numbered-invoice', number], (backend) =>
+    backend.listInvoices({ query: { number, limit: 1 } }),
+  ).data?.items[0];

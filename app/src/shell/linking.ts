@@ -14,7 +14,7 @@ const screens = {
   },
   Invoice: { path: 'invoices/:id', parse: { issued: isTrue } },
   Issue: 'issue',
-  Proof: 'invoices/:id/proof',
+  Proof: { path: 'invoices/:id/proof', parse: { detail: isTrue } },
   Refund: 'invoices/:id/refund',
   Allowances: { path: 'allowances', parse: { offers: isTrue } },
   Allowance: 'allowances/:id',

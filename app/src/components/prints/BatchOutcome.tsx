@@ -6,6 +6,7 @@ import { useMayCancel } from '../../queries/print-cancellation';
 import { Button, Notice, Row, Stack, Text } from '../../ui';
 import { batchTexts } from './batch-texts';
 import { PutBackDialog } from './PutBackDialog';
+import { SlipButton } from './SlipButton';
 import { printTexts } from './texts';
 
 const MAX_LISTED = 4;
@@ -40,7 +41,7 @@ export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): Re
     stopped && numbers.length > 1 && t.before(numbers.length - 1),
     !stopped && (numbers.length > MAX_LISTED ? t.firstAndLast(first, last) : t.list(numbers)),
   ];
-  const notes = [stopped && t.slipAlone, !mayCancel && adminTakesBack, note].filter(Boolean);
+  const notes = [note, !mayCancel && adminTakesBack].filter(Boolean);
   return (
     <Notice
       tone={stopped || printerFault ? 'warn' : 'plain'}
@@ -56,6 +57,7 @@ export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): Re
           )}
         </Row>
         {notes.length > 0 && <Text size="caption">{notes.join('\n')}</Text>}
+        {stopped && <SlipButton number={last} />}
       </Stack>
       {asking && (
         <PutBackDialog batch={batch} onPutBack={onAnswered} onClose={() => setAsking(false)} />

@@ -44,7 +44,7 @@ export const texts = defineTexts({
       period: '查看期別報表',
       changes: '查看變動',
       refusedMail: '查看這些發票',
-      offers: '查看請買方確認的折讓',
+      offers: '查看線上確認紀錄',
       winners: '查看中獎發票',
       winnersToTell: '查看待通知的中獎人',
       unknownWinners: '查看這些號碼',

@@ -16,23 +16,31 @@ import { texts } from './texts';
 
 export function ProofScreen({ route }: ScreenProps<'Proof'>): ReactNode {
   const t = useTexts(texts);
-  const { id } = route.params;
+  const { id, detail } = route.params;
   const query = useInvoice(id);
   return (
     <Screen title={t.title} subtitle={query.data?.number} scroll={false}>
-      <Loaded query={query}>{(invoice) => <Proof key={id} invoice={invoice} />}</Loaded>
+      <Loaded query={query}>
+        {(invoice) => (
+          <Proof
+            key={id}
+            invoice={invoice}
+            first={detail && invoice.type === 'B2C' ? 'detail' : 'proof'}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }
 
-function Proof({ invoice }: { invoice: Invoice }): ReactNode {
+function Proof({ invoice, first }: { invoice: Invoice; first: ProofDocument }): ReactNode {
   const t = useTexts(texts);
   const colors = useColors();
   const phone = useLayout() === 'phone';
   const canPrint = useCan('cashier');
   const { serverTime } = useHealth();
   const copy = useIsDemo() ? 'sample' : nextCopy(invoice, serverTime);
-  const [document, setDocument] = useState<ProofDocument>('proof');
+  const [document, setDocument] = useState(first);
   const pdf = useProofPreview(invoice.id, `${document}.pdf`);
 
   return (
