@@ -2,7 +2,8 @@ import { drawAt } from '@einvoice/core/deadline';
 import type { ListedPrize } from '@einvoice/core/winners/claim';
 import type { Context } from '../context';
 import { giveWayToSales } from '../invoices/issuing/rush';
-import { inChunks } from '../transmission/chunks';
+
+const ROWS_AT_ONCE = 5000;
 
 /** An invoice may be listed once for each of two prizes. */
 const keyOf = ({ number, prizeAmount }: ListedPrize): string => `${number} ${prizeAmount}`;
@@ -19,9 +20,10 @@ export async function countParts(context: Context, prizes: ListedPrize[]): Promi
   for (const [period, ofPeriod] of Map.groupBy(prizes, (prize) => prize.period)) {
     if (clock() < drawAt(period)) continue;
     for (const [list, rows] of Map.groupBy(ofPeriod, ({ part }) => part.list)) {
-      for (const chunk of inChunks(rows)) {
+      for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+        const keys = rows.slice(start, start + ROWS_AT_ONCE).map(keyOf);
         await giveWayToSales(context);
-        await store.draws.addListRows(period, list, chunk.map(keyOf));
+        await store.draws.addListRows(period, list, keys);
       }
       const hasMembers = rows.some(
         ({ sellerTaxId, heldOn }) => sellerTaxId === seller.taxId && heldOn === 'member',
