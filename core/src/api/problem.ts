@@ -94,7 +94,7 @@ export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';
 export interface ProblemExtras {
   errors?: FieldError[];
   obstacle?: Obstacle;
-  /** With `idempotency_key_reused`: the invoice that the key was first used for. */
+  /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch: the one in the way. */
   invoiceId?: string;
   invoiceNumber?: string;
   /** With `track_overlap`: the other track, as `AB10000000–AB10000499`. */

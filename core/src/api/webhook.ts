@@ -5,7 +5,7 @@ export interface WebhookEvent extends StatusEvent {
   orderId: string | null;
 }
 
-/** What the server posts to `WEBHOOK_URL`, for each step in an invoice's history but `mail.sent`. */
+/** What the server posts to `WEBHOOK_URL`, for each step in an invoice's history but mail that was sent or deferred. */
 export interface WebhookPayload {
   /** The event's `subject` and `to`, such as `invoice.voided` or `F0401.uploaded`. */
   type: string;

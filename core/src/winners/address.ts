@@ -24,6 +24,8 @@ export function acceptAddress(request: PostalAddress): PostalAddress {
       characterCount,
     ),
   };
+  if (address.address.includes('@'))
+    errors.add('address', 'invalid_format', 'Must be a postal address.');
   errors.refuseAny();
   return address;
 }
