@@ -167,12 +167,12 @@ export const ALERT_KINDS = {
     en: {
       title: ({ count }) => `${counted(count, 'file')} from Turnkey cannot be used`,
       action:
-        'If it is a list of winners (E0504), winners may be missing: get a sound copy from the platform, and upload it on the Winners screen. If another file is damaged, replace it on the server or move it out of Turnkey’s folder. If its numbers overlap a mistyped track, delete that track.',
+        'If the file is damaged, replace it on the server or move it out of Turnkey’s folder. If its numbers overlap a mistyped track, delete that track.',
     },
     zh: {
       title: ({ count }) => `Turnkey 收到的 ${count} 個檔案無法使用`,
       action:
-        '若是中獎清冊（E0504），可能有中獎人被遺漏，請到平台下載完整的清冊，再到「中獎發票」上傳。若是其他檔案毀損，請在伺服器上換成完整的檔案，或移出 Turnkey 的資料夾；若是號碼與輸入錯誤的字軌重疊，請刪除那組字軌。',
+        '若是檔案毀損，請在伺服器上換成完整的檔案，或移出 Turnkey 的資料夾；若是號碼與輸入錯誤的字軌重疊，請刪除那組字軌。',
     },
   },
   unknown_number: {

@@ -14,6 +14,19 @@ export const WINNER_ALERTS = {
         '請到平台核對，再到「中獎發票」上傳完整的清冊；若本期無人中獎，或沒有其他中獎人，請在該頁註明。',
     },
   },
+  winner_list_unreadable: {
+    severity: 'critical',
+    en: {
+      title: () => 'A list of winners cannot be read',
+      action:
+        'Winners may be missing. Get a sound copy from the platform, and upload it on the Winners screen. If none is missing, say so there.',
+    },
+    zh: {
+      title: () => '中獎清冊無法讀取',
+      action:
+        '可能有中獎人被遺漏。請到平台下載完整的清冊，再到「中獎發票」上傳；若確定沒有遺漏，請在該處確認。',
+    },
+  },
   winners_not_notified: {
     severity: 'warning',
     en: {
@@ -44,12 +57,12 @@ export const WINNER_ALERTS = {
       title: ({ count, period }) =>
         `${counted(count, 'printed original')} of ${period} must not be used`,
       action:
-        'The prize is no longer collected with this original, and you must repay it if it is collected wrongly. Destroy the original, or recall it and take back the mark that it was posted. Then cancel its print.',
+        'The prize is no longer collected with this original, and you must repay it if it is collected wrongly. Destroy the original, or recall it if it was posted. Then cancel its print.',
     },
     zh: {
       title: ({ count, period }) => `${period}有 ${count} 張已列印的中獎證明聯不得兌獎`,
       action:
-        '這筆獎金已不能憑這張正本領取，若遭溢領須由本店賠付。請銷毀正本；已寄出的請向中獎人收回並取消寄出註記，再取消這筆列印紀錄。',
+        '這筆獎金已不能憑這張正本領取，若遭溢領須由本店賠付。請銷毀正本；已寄出的請向中獎人收回，再取消這筆列印紀錄。',
     },
     detail: ({ subject }) => `The first is ${subject}.`,
   },

@@ -36,6 +36,8 @@ export interface Winner {
   awaitsPrint: boolean;
   printedAt: string | null;
   postTo: PostalAddress | null;
+  /** Whether `postTo` has changed since the original and its slip were printed. */
+  slipIsOutdated: boolean;
   postedAt: string | null;
   /** With an unknown number on the member carrier: the system that issued it must serve its winner. */
   owedElsewhere?: boolean;

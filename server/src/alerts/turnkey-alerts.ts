@@ -15,27 +15,29 @@ export const troubleAlerts: AlertCheck = async ({ store, settings }) => {
   }));
 };
 
-const aboutFiles = (files: ResultFile[], facts?: Partial<AlertFacts>): AlertFacts[] =>
+const aboutFiles = (kind: AlertFacts['kind'], files: ResultFile[]): AlertFacts[] =>
   files.slice(0, 1).map(({ path, problem }) => ({
-    kind: 'result_unreadable',
+    kind,
     count: files.length,
     subject: path,
     cause: `${path}: ${problem}`,
-    ...facts,
   }));
 
 export const unreadableResults: AlertCheck = async (context) => {
   const files = (await unreadableFiles(context)).filter(
     ({ stuck, damagedKind, path }) => stuck && (damagedKind !== null || isNamedAsResult(path)),
   );
-  // An upload makes up for a list of winners, though the damaged file stays where it is.
+  // An upload with news makes up for a list of winners, though the damaged file stays where it is.
   const lists: ResultFile[] = [];
   for (const file of files.filter(isWinnerList)) {
     if (!(await context.store.draws.anyCheckedAfter(file.readAt))) lists.push(file);
   }
   return [
-    ...aboutFiles(lists, { id: 'result_unreadable:E0504', severity: 'critical' }),
-    ...aboutFiles(files.filter((file) => !isWinnerList(file))),
+    ...aboutFiles('winner_list_unreadable', lists),
+    ...aboutFiles(
+      'result_unreadable',
+      files.filter((file) => !isWinnerList(file)),
+    ),
   ];
 };
 

@@ -15,10 +15,6 @@ const WORDINGS: Partial<Record<ProblemCode, Wording>> = {
     '連結可能不完整，或已經更換。請從最新的通知信重新開啟，或與店家聯絡。',
   ],
   rate_limited: ['開啟次數太多', '請等一分鐘後再試。'],
-  proof_not_owed: [
-    '收件資料無法更改',
-    '證明聯已經印出或寄出，或領獎期間已經結束。如有問題，請與店家聯絡。',
-  ],
 };
 
 const OTHERWISE: Wording = ['目前無法處理', '請稍後再試。若仍然不行，請與店家聯絡。'];

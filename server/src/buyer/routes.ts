@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { PROBLEM_STATUS } from '@einvoice/core/api/problem';
 import type { PostalAddress } from '@einvoice/core/api/winner';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import { taiwanDateTime } from '@einvoice/core/time';
@@ -86,9 +87,13 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
       try {
         await saveAddress(context, invoiceId, body, null);
       } catch (error) {
-        const errors = error instanceof Refusal && error.extras.errors;
-        if (!errors) throw error;
-        return show(params.token, reply.status(422), { typed: body, errors });
+        if (!(error instanceof Refusal)) throw error;
+        // If it is too late for an address, the page says why.
+        const { errors = [] } = error.extras;
+        return show(params.token, reply.status(PROBLEM_STATUS[error.code]), {
+          typed: body,
+          errors,
+        });
       }
       return reply.redirect(path, 303);
     },

@@ -104,6 +104,7 @@ export const toWinner = (row: WinnerRow, invoice: InvoiceHead | undefined, now: 
   notifiedAt: row.notifiedAt,
   printedAt: row.printedAt,
   postTo: row.postTo,
+  slipIsOutdated: row.slipIsOutdated,
   postedAt: row.postedAt,
 });
 

@@ -51,7 +51,11 @@ export async function announce(
   if (copy === 'original' && !allowanceId) {
     const printed = isLive || (await trx.prints.hasOriginal({ invoiceId, allowanceId }));
     await trx.invoices.update(invoiceId, { printed });
-    if (forPrize) await trx.winners.update(invoiceId, { printedAt: isLive ? createdAt : null });
+    if (forPrize)
+      await trx.winners.update(invoiceId, {
+        printedAt: isLive ? createdAt : null,
+        slipIsOutdated: false,
+      });
   }
   const step = isLive ? { to: copy } : { from: copy, to: state };
   const at = context.clock().toISOString();

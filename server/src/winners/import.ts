@@ -77,7 +77,12 @@ export async function importPrizes(
     const hasMembers = listed.some(({ heldOn }) => heldOn === 'member');
     // What comes before the draw cannot be its list.
     const membersListedAt = hasMembers && clock() >= drawAt(period) ? listedAt : null;
-    await store.draws.note({ period, listedAt, membersListedAt, checkedAt: by && listedAt });
+    await store.draws.note({
+      period,
+      listedAt,
+      membersListedAt,
+      checkedAt: by && added + changed > 0 ? listedAt : null,
+    });
   }
   const repeated = own.length - added - changed;
   return { periods: [...byPeriod.keys()].sort(), added, changed, repeated };

@@ -68,7 +68,11 @@ export async function saveAddress(
       if (by === null && !winnerMayGiveAddress(winner, now)) {
         throw notOwed('The proof is printed, so only the seller can change where it goes.');
       }
-      return { postTo, addressedAt: winner.addressedAt ?? now };
+      return {
+        postTo,
+        addressedAt: winner.addressedAt ?? now,
+        slipIsOutdated: winner.printedAt !== null,
+      };
     },
   });
 }

@@ -82,6 +82,8 @@ export const online = /* sql */ `
     printed_at timestamptz,
     post_to json,
     addressed_at timestamptz,
+    -- True if the address has changed since the original and its slip were printed.
+    slip_is_outdated boolean not null default false,
     posted_at timestamptz,
     -- The seller's tasks, for as long as the prize can be claimed.
     to_notify boolean not null generated always as (claim = 'proof' and notified_at is null) stored,
@@ -154,7 +156,7 @@ export const online = /* sql */ `
     listed_at timestamptz not null,
     -- Null while no list has been about the member carrier.
     members_listed_at timestamptz,
-    -- When an administrator last uploaded a list, or said that no winner is missing.
+    -- When an administrator last uploaded a list with news, or said that no winner is missing.
     checked_at timestamptz,
     primary key (seller_id, period)
   );

@@ -34,16 +34,20 @@ async function resetWinner(
   history: EventRow[],
 ): Promise<void> {
   const winner = await trx.winners.ofInvoice(invoiceId);
-  if (!winner || winner.postedAt) return;
+  if (!winner) return;
   const at = context.clock().toISOString();
   const isByStaff = (step: string): boolean =>
     Boolean(history.findLast(({ subject, to }) => subject === 'prize' && to === step)?.by);
 
   if (winner.postTo && !isByStaff('addressed')) {
-    await trx.winners.update(invoiceId, { postTo: null, addressedAt: null });
+    await trx.winners.update(invoiceId, {
+      postTo: null,
+      addressedAt: null,
+      slipIsOutdated: winner.printedAt !== null,
+    });
     await recordEvents(context, trx, [{ invoiceId, at, subject: 'prize', to: 'addressed', by }]);
   }
-  if (winner.notifiedAt && !isByStaff('notified')) {
+  if (winner.notifiedAt && !winner.postedAt && !isByStaff('notified')) {
     const unreachedFrom = later(at, TIME_TO_MAIL).toISOString();
     await trx.winners.update(invoiceId, { notifiedAt: null, mailedTerms: null, unreachedFrom });
   }

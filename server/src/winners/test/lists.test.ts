@@ -196,14 +196,14 @@ it('names what is wrong with a file, and takes none of it', async () => {
   }
   put(shop, 'Unpack/BAK/any.xml', badLastRow);
   await shop.transmit();
-  expect((await alertOf(shop, 'result_unreadable')).message).toMatch(
+  expect((await alertOf(shop, 'winner_list_unreadable')).message).toMatch(
     /any\.xml: Row 2 has PrizeAmount/,
   );
   expect(await shop.get('/v1/periods/202702/draw')).toMatchObject({ winners: 0, listedAt: null });
 
   put(shop, 'Unpack/BAK/any.xml', list);
   await shop.scheduler.run();
-  expect(await alertOf(shop, 'result_unreadable')).toBeUndefined();
+  expect(await alertOf(shop, 'winner_list_unreadable')).toBeUndefined();
   expect(await winners(shop)).toHaveLength(1);
 });
 

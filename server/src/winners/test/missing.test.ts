@@ -40,7 +40,7 @@ it('says that a damaged list may hide winners, until a sound one is uploaded or 
   await shop.transmit();
   const alertOn = (day: string) => {
     shop.setTime(`2027-${day}T12:00:00+08:00`);
-    return alertOf(shop, 'result_unreadable');
+    return alertOf(shop, 'winner_list_unreadable');
   };
 
   expect(await alertOn('07-06')).toBeUndefined();
