@@ -83,8 +83,8 @@ it('takes the link, the address and the notice from a stranger who got the mail'
   for (const { id } of [byPage, byStaff]) await mailTo(id, UNKNOWN_ADDRESS);
   expect((await shop.app.inject(new URL(byPage.buyerUrl).pathname)).statusCode).toBe(404);
   expect(await winners(shop)).toMatchObject([
-    { needsNotice: true, postTo: null },
-    { needsNotice: true, postTo: { recipient: '中獎人' } },
+    { needsNotice: true, postTo: null, slipIsOutdated: false },
+    { needsNotice: true, postTo: { recipient: '中獎人' }, slipIsOutdated: true },
   ]);
   await quiet();
   await mailTo(byPage.id, 'right@example.com');

@@ -35,7 +35,9 @@ it("awaits a members' list until all its rows have come, or somebody has checked
 it('says that a damaged list may hide winners, until a sound one is uploaded or claims end', async () => {
   const shop = await openOnlineShop();
   const list = listXml([row(await shop.issue(MEMBER))]);
+  const earlier = listXml([row(await shop.issue(MEMBER))]);
   await shop.runUntil(AFTER_DRAW);
+  await upload(shop, earlier);
   put(shop, 'Unpack/BAK/any.xml', list.slice(0, -20));
   await shop.transmit();
   const alertOn = (day: string) => {
@@ -46,8 +48,10 @@ it('says that a damaged list may hide winners, until a sound one is uploaded or 
   expect(await alertOn('07-06')).toBeUndefined();
   expect(await alertOn('07-05')).toMatchObject({
     severity: 'critical',
-    action: expect.stringContaining('winners may be missing'),
+    action: expect.stringContaining('Winners may be missing'),
   });
+  await upload(shop, earlier);
+  expect(await alertOn('07-05')).toBeDefined();
   await upload(shop, list);
   expect(await alertOn('07-05')).toBeUndefined();
 });
