@@ -96,10 +96,17 @@ test('a printer that runs out of paper goes on from where it stopped, even after
   await see(page, 'Did the proof of AB10000001, the piece with the QR codes, come out whole?');
   expect(printer.slips).toHaveLength(3);
   await printer.setMode('on');
+  expect(await button(page, 'Print the slip alone').count()).toBe(0);
+  await button(page, 'Yes, it is whole').click();
+  await see(page, /^A slip alone goes through this device’s own print dialog/);
   await button(page, 'Print the slip alone').click();
   await page.getByRole('radio', { name: 'Transaction detail', checked: true }).waitFor();
+  await choose(page, 'Proof copy');
+  await see(page, /^Did the proof, the piece with the QR codes/);
+  await button(page, 'No whole proof came out').waitFor();
+  await choose(page, 'Transaction detail');
+  await button(page, /came out/).waitFor({ state: 'hidden' });
   await page.goBack();
-  await button(page, 'Yes, it is whole').click();
   door.loseNextReply('cut');
   await printAll(1);
   await see(page, '1 proof printed');

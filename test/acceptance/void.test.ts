@@ -90,16 +90,26 @@ test('"Void and reissue" takes a late tax ID without changing the total', async 
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
 
-test("a reissue keeps a consumer's name, and never gives them a business's", async () => {
+test("a reissue keeps a consumer's name and address apart from a business's", async () => {
   const { page, shop } = await openApp({ path: null });
-  const { id } = await shop.issue({ buyerName: '收件者', buyerAddress: '臺北市範例路 9 號' });
+  const home = { buyerName: '收件者', buyerAddress: '臺北市範例路 9 號' };
+  const { id } = await shop.issue(home);
   await page.goto(`/invoices/${id}`);
   await correct(page, 'Void and reissue');
   await see(page, 'The recipient’s name is kept: 收件者');
   await choose(page, 'B2B');
   await field(page, 'Buyer name').fill('範例公司');
+  await field(page, 'Buyer address').fill('臺北市公司路 1 號');
   await choose(page, 'B2C');
-  expect(await submit(page, shop)).toMatchObject({ number: 'AB10000001', buyerName: '收件者' });
+  const again = await submit(page, shop);
+  expect(again).toMatchObject({ number: 'AB10000001', ...home });
+
+  await page.goto(`/invoices/${again.id}`);
+  await correct(page, 'Void and reissue');
+  await choose(page, 'B2B');
+  await field(page, 'Buyer tax ID').fill('04595252');
+  expect(await submit(page, shop)).toMatchObject({ type: 'B2B', buyerAddress: null });
+  expect((await shop.get('/v1/customers')).items).toMatchObject([{ address: null }]);
 });
 
 test('a reissue survives a look at the list, and a voided invoice of any period has one', async () => {

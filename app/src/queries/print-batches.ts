@@ -1,4 +1,3 @@
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type {
   BatchKind,
   PrintBatch,
@@ -126,9 +125,3 @@ export function useCancelBatch(
   const backend = useBackend();
   return useAction((body) => backend.cancelPrintBatch({ id, body }), onCancelled);
 }
-
-/** The newest with this number, since a batch names only numbers. */
-export const useNumberedInvoice = (number: string): InvoiceSummary | undefined =>
-  useServerQuery(['numbered-invoice', number], (backend) =>
-    backend.listInvoices({ query: { number, limit: 1 } }),
-  ).data?.items[0];

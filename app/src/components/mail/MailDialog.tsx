@@ -9,15 +9,17 @@ import { useMailInvoice } from '../../queries/mail';
 import { useIsDemo } from '../../state';
 import { Field, Notice, toast } from '../../ui';
 import { FormDialog } from '../form/FormDialog';
+import { addressLine } from '../winners/address-line';
 import { mailTexts } from './texts';
 
 export function MailDialog({
   invoice,
   onClose,
 }: {
-  invoice: Pick<Invoice, 'id' | 'buyerEmail'>;
+  invoice: Pick<Invoice, 'id' | 'buyerEmail' | 'winner'>;
   onClose: () => void;
 }): ReactNode {
+  const { winner } = invoice;
   const t = useTexts(mailTexts);
   const fieldTexts = useFieldTexts();
   const { buyerPages } = useHealth().features;
@@ -58,7 +60,14 @@ export function MailDialog({
         onChangeText={edit}
         onSubmitEditing={blank ? undefined : send}
       />
-      {buyerPages && invoice.buyerEmail !== null && (
+      {winner?.postedAt && (
+        <Notice
+          tone="warn"
+          title={t.originalGone}
+          text={winner.postTo ? t.postedTo(addressLine(winner.postTo)) : t.postedWithoutAddress}
+        />
+      )}
+      {buyerPages && invoice.buyerEmail !== null && !winner?.postedAt && (
         <Notice tone={edited ? 'warn' : 'plain'} text={t.endsOldLink} />
       )}
       {useIsDemo() && <Notice text={t.inDemo} />}

@@ -17,6 +17,11 @@ export const mailTexts = defineTexts({
     },
     endsOldLink:
       'If the old address was mailed, correcting it ends that link, and removes any postal address given through it.',
+    originalGone: 'The only original has already gone',
+    postedTo: (whom: string) =>
+      `It was posted to ${whom}. A new e-mail address does not change that.`,
+    postedWithoutAddress:
+      'It was marked as posted with no address, so it may have been fetched in person.',
     send: 'Send by mail',
     sendAgain: 'Send again',
     confirm: 'Send',
@@ -44,6 +49,9 @@ export const mailTexts = defineTexts({
       notAllowed: '店家自己的郵件伺服器拒絕寄出，買方的信箱不一定有誤。',
     },
     endsOldLink: '如果已寄信到原信箱，更正後原本的連結會失效，透過該連結填寫的收件地址也會移除。',
+    originalGone: '唯一的證明聯正本已經交出',
+    postedTo: (whom) => `已寄給：${whom}。更正信箱不會改變這筆寄送。`,
+    postedWithoutAddress: '標記寄出時沒有收件地址，可能是親自領取。',
     send: '寄送通知信',
     sendAgain: '重新寄送',
     confirm: '寄出',

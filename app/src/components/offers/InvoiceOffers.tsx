@@ -63,7 +63,7 @@ function HowAsked({ invoice }: { invoice: Invoice }): ReactNode {
   const { mail } = useHealth().features;
   const { buyerUrl } = invoice;
   const addresses = deliveriesOf(invoice).flatMap(({ state, address }) =>
-    state === 'refused' ? [] : address,
+    state === 'refused' || state === 'deferred' ? [] : address,
   );
   if (mail && addresses.length > 0) {
     return (

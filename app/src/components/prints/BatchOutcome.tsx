@@ -6,7 +6,6 @@ import { useMayCancel } from '../../queries/print-cancellation';
 import { Button, Notice, Row, Stack, Text } from '../../ui';
 import { batchTexts } from './batch-texts';
 import { PutBackDialog } from './PutBackDialog';
-import { SlipButton } from './SlipButton';
 import { printTexts } from './texts';
 
 const MAX_LISTED = 4;
@@ -15,10 +14,12 @@ interface BatchOutcomeProps {
   batch: PrintBatch;
   note: string;
   onAnswered: () => void;
+  /** The printer stopped at this number, but after its proof. */
+  onWhole: (number: string) => void;
 }
 
 /** Says how a batch went, and asks what came out. */
-export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): ReactNode {
+export function BatchOutcome({ batch, note, onAnswered, onWhole }: BatchOutcomeProps): ReactNode {
   const t = useTexts(batchTexts);
   const { outcome, adminTakesBack } = useTexts(printTexts);
   const words = useWords();
@@ -42,6 +43,12 @@ export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): Re
     !stopped && (numbers.length > MAX_LISTED ? t.firstAndLast(first, last) : t.list(numbers)),
   ];
   const notes = [note, !mayCancel && adminTakesBack].filter(Boolean);
+
+  function sayYes(): void {
+    if (stopped) onWhole(last);
+    onAnswered();
+  }
+
   return (
     <Notice
       tone={stopped || printerFault ? 'warn' : 'plain'}
@@ -51,13 +58,12 @@ export function BatchOutcome({ batch, note, onAnswered }: BatchOutcomeProps): Re
       <Stack gap="sm" grow>
         <Text bold>{stopped ? t.isWhole(last) : t.lookAtPaper}</Text>
         <Row wrap>
-          <Button label={stopped ? t.whole : t.allCameOut} onPress={onAnswered} />
+          <Button label={stopped ? t.whole : t.allCameOut} onPress={sayYes} />
           {mayCancel && (
             <Button label={stopped ? t.notWhole : t.someDidNot} onPress={() => setAsking(true)} />
           )}
         </Row>
         {notes.length > 0 && <Text size="caption">{notes.join('\n')}</Text>}
-        {stopped && <SlipButton number={last} />}
       </Stack>
       {asking && (
         <PutBackDialog batch={batch} onPutBack={onAnswered} onClose={() => setAsking(false)} />

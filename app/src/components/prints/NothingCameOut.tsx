@@ -6,12 +6,14 @@ import { Button, Dialog, ErrorNotice, formatDateTime, Notice, Stack, Text } from
 import { printTexts } from './texts';
 
 interface NothingCameOutProps {
+  label: string;
   invoiceId: string;
   printId: string;
   onCancelled: (print: Print) => void;
 }
 
 export function NothingCameOut({
+  label,
   invoiceId,
   printId,
   onCancelled,
@@ -38,11 +40,12 @@ export function NothingCameOut({
   );
   return (
     <Stack gap="sm" style={{ flexShrink: 1 }}>
-      <Button label={t.nothingCameOut} busy={start.busy} onPress={start.run} />
+      <Button label={label} busy={start.busy} onPress={start.run} />
       <ErrorNotice error={start.error} />
       {original && (
         <Dialog title={t.askOriginal} onClose={dismiss} actions={actions}>
           <Text>{t.originalWas(formatDateTime(original.createdAt), original.printedBy)}</Text>
+          {original.batchId && <Text bold>{t.inBatch.question}</Text>}
           <Notice tone="warn" text={t.twoOriginals} />
           <ErrorNotice error={answer.error} />
         </Dialog>

@@ -27,12 +27,19 @@ export function PrintOutcome({ prints, retry }: PrintOutcomeProps): ReactNode {
   }
   const title = earlier && t.lastPrint(formatDateTime(earlier.createdAt), earlier.printedBy);
   if (earlier && !mayCancel(earlier)) return <Notice title={title} text={t.adminTakesBack} />;
+  // A batch follows each proof with a slip, and the paper may have run out in either.
+  const asked = earlier?.batchId ? t.inBatch : { ...t, question: t.outcome[latest.state] };
   return (
     <>
       <ErrorNotice error={job.error ?? prints.latest?.printerError} />
-      <Notice tone={TONES[latest.state]} title={title} text={t.outcome[latest.state]}>
-        {latest.state === 'unknown' && <Button label={t.itPrinted} onPress={dismiss} />}
-        <NothingCameOut invoiceId={invoiceId} printId={latest.id} onCancelled={showCancelled} />
+      <Notice tone={TONES[latest.state]} title={title} text={asked.question}>
+        {latest.state === 'unknown' && <Button label={asked.itPrinted} onPress={dismiss} />}
+        <NothingCameOut
+          label={asked.nothingCameOut}
+          invoiceId={invoiceId}
+          printId={latest.id}
+          onCancelled={showCancelled}
+        />
       </Notice>
     </>
   );

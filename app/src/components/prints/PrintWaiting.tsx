@@ -8,6 +8,7 @@ import { isUnanswered, useBatchPrinting, useWaitingPrints } from '../../queries/
 import { Button, ConfirmDialog, ErrorNotice, formatNumber, Notice, Stack, Text } from '../../ui';
 import { batchTexts } from './batch-texts';
 import { BatchOutcome } from './BatchOutcome';
+import { MissingSlip } from './MissingSlip';
 import { OldestWaiting } from './OldestWaiting';
 import { printTexts } from './texts';
 
@@ -22,6 +23,7 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
   const waiting = prints?.[of] ?? 0;
   const { last, job, progress, dismiss } = useBatchPrinting(of);
   const [asking, setAsking] = useState(false);
+  const [slipOf, setSlipOf] = useState<string | null>(null);
   const count = formatNumber(waiting) + (waiting < MAX_WAITING_COUNT ? '' : '+');
 
   function start(): void {
@@ -35,7 +37,7 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
       <Notice icon={Printer} title={title} text={progress > 0 ? t.soFar(progress) : undefined} />
     );
   }
-  if (!canPrint || (waiting === 0 && !last && !job.error)) return null;
+  if (!canPrint || (waiting === 0 && !last && !slipOf && !job.error)) return null;
   return (
     <Stack gap="sm">
       <ErrorNotice error={job.error} />
@@ -45,12 +47,16 @@ export function PrintWaiting({ of }: { of: BatchKind }): ReactNode {
           batch={last.batch}
           note={waiting > 0 ? t.moreWait(count) : ''}
           onAnswered={dismiss}
+          onWhole={setSlipOf}
         />
       )}
       {last && !last.batch && (
         <Notice tone="warn" text={last.printer ? t.unfinished(last.printer) : t.undelivered}>
           <Button label={last.printer ? words.tryAgain : t.putBack} onPress={start} />
         </Notice>
+      )}
+      {!isUnanswered(last) && slipOf && (
+        <MissingSlip number={slipOf} onClose={() => setSlipOf(null)} />
       )}
       {!isUnanswered(last) && waiting > 0 && (
         <Button

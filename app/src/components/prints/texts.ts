@@ -22,6 +22,12 @@ export const printTexts = defineTexts({
     noneCameOut: 'None came out',
     itPrinted: 'It printed',
     nothingCameOut: 'Nothing came out',
+    inBatch: {
+      question:
+        'Did the proof, the piece with the QR codes, come out whole? A missing detail slip does not count.',
+      itPrinted: 'The proof is whole',
+      nothingCameOut: 'No whole proof came out',
+    },
   },
   zh: {
     printOn: (printer) => `列印（${printer}）`,
@@ -41,5 +47,10 @@ export const printTexts = defineTexts({
     noneCameOut: '都沒有印出來',
     itPrinted: '有印出來',
     nothingCameOut: '沒有印出來',
+    inBatch: {
+      question: '證明聯（有 QR Code 的那一張）完整印出了嗎？只缺交易明細的不算。',
+      itPrinted: '證明聯完整印出',
+      nothingCameOut: '證明聯沒有完整印出',
+    },
   },
 });

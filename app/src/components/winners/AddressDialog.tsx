@@ -3,8 +3,9 @@ import { acceptAddress } from '@einvoice/core/winners/address';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTexts } from '../../i18n';
+import { useHealth } from '../../queries/health';
 import { useSaveAddress } from '../../queries/winners';
-import { Notice } from '../../ui';
+import { FieldNote, Notice } from '../../ui';
 import { resolverOf, useServerErrors } from '../form/errors';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
@@ -22,7 +23,8 @@ interface AddressDialogProps {
 
 export function AddressDialog({ id, winner, onClose }: AddressDialogProps): ReactNode {
   const t = useTexts(winnerTexts);
-  const { postTo } = winner;
+  const { mail } = useHealth().features;
+  const { postTo, buyerEmail } = winner;
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { recipient: '', address: '', ...postTo, phone: postTo?.phone ?? '' },
     resolver,
@@ -52,6 +54,7 @@ export function AddressDialog({ id, winner, onClose }: AddressDialogProps): Reac
         inputMode="tel"
         onSubmitEditing={submit}
       />
+      {mail && buyerEmail && <FieldNote hint={t.addressIsMailed(buyerEmail)} />}
       {winner.printedAt !== null && <Notice tone="warn" text={t.slipIsOld} />}
     </FormDialog>
   );

@@ -28,7 +28,7 @@ export function Duties({ winner }: { winner: Winner }): ReactNode {
     );
   }
   if (id && claim !== 'proof' && winner.printedAt && !lapsed) {
-    return <UnwantedOriginal id={id} number={winner.number} reason={t.claims[claim]} />;
+    return <UnwantedOriginal id={id} winner={winner} reason={t.claims[claim]} />;
   }
   if (claim !== 'proof') return <Text color="faded">{t.claims[claim]}</Text>;
   if (!id) return null;
@@ -37,6 +37,13 @@ export function Duties({ winner }: { winner: Winner }): ReactNode {
       {lapsed && <Text color="faded">{t.lapsed(winner.claimUntil)}</Text>}
       <NoticeStep {...{ id, winner, canAct }} />
       <AddressStep {...{ id, winner, canAct }} />
+      {winner.slipIsOutdated && !winner.postedAt && !lapsed && (
+        <Notice
+          tone="warn"
+          title={t.slipOutdated}
+          text={winner.postTo ? t.useThisAddress : t.addressRemoved}
+        />
+      )}
       <ProofStep {...{ id, winner, canAct }} />
     </Stack>
   );

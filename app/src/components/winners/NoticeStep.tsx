@@ -46,7 +46,9 @@ export function NoticeStep({ id, winner, canAct }: DutyProps): ReactNode {
           )}
         </Row>
       )}
-      {mailing && <MailDialog invoice={{ id, buyerEmail }} onClose={() => setMailing(false)} />}
+      {mailing && (
+        <MailDialog invoice={{ id, buyerEmail, winner }} onClose={() => setMailing(false)} />
+      )}
     </>
   );
 }

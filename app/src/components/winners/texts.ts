@@ -52,6 +52,10 @@ export const winnerTexts = defineTexts({
     address: 'Address, with postal code',
     phone: 'Phone (optional)',
     slipIsOld: 'The proof has been printed already, so its slip does not show this address.',
+    addressIsMailed: (email: string) => `The winner is mailed this address, at ${email}.`,
+    slipOutdated: 'The address has changed since the slip was printed',
+    useThisAddress: 'The slip has another address, or none. Post the proof to the one shown here.',
+    addressRemoved: 'It was removed. Do not post the proof to an address on the slip.',
     save: 'Save',
     notPrinted: 'Proof not printed',
     print: 'Print',
@@ -62,6 +66,7 @@ export const winnerTexts = defineTexts({
     fetchedText:
       'There is no postal address. Mark it only if the winner has the proof, or you have posted it to an address from elsewhere. They can then no longer give one.',
     posted: 'Proof posted',
+    notPosted: 'Not marked as posted',
     undo: 'Undo',
   },
   zh: {
@@ -113,6 +118,10 @@ export const winnerTexts = defineTexts({
     address: '地址（含郵遞區號）',
     phone: '電話（選填）',
     slipIsOld: '證明聯已經印出，交易明細上不會有這個地址。',
+    addressIsMailed: (email) => `系統會寄信到 ${email}，告知中獎人這個地址。`,
+    slipOutdated: '收件地址在列印後有變動',
+    useThisAddress: '已印出的交易明細上是舊地址，或沒有地址。請寄到這裡顯示的地址。',
+    addressRemoved: '地址已經移除，請不要寄到交易明細上的地址。',
     save: '儲存',
     notPrinted: '證明聯未列印',
     print: '列印',
@@ -123,6 +132,7 @@ export const winnerTexts = defineTexts({
     fetchedText:
       '這張發票沒有收件地址。請確定中獎人已拿到證明聯，或已另外問到地址並寄出；標記後，中獎人就不能再填寫地址。',
     posted: '證明聯已寄出',
+    notPosted: '尚未標記寄出',
     undo: '取消標記',
   },
 });

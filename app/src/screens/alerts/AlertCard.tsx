@@ -11,6 +11,7 @@ import { FilingDifferenceRows } from '../../components/FilingDifferenceRows';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
+import { InvoiceButton } from './InvoiceButton';
 import { linkTo, type Place } from './places';
 import { texts } from './texts';
 
@@ -67,7 +68,8 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
           reason={rejectReason}
         />
       ))}
-      {place && (
+      {place === 'invoice' && <InvoiceButton alert={alert} />}
+      {place && place !== 'invoice' && (
         <Row>
           <Button
             icon={ArrowRight}

@@ -29,9 +29,11 @@ const PLACES = {
   unknownWinners: toWinners('unknown'),
 };
 
-export type Place = keyof typeof PLACES;
+/** An `invoice` has no link until it has been looked up by its number. */
+export type Place = keyof typeof PLACES | 'invoice';
 
-export const linkTo = (place: Place, alert: Alert): NavigationAction => PLACES[place](alert);
+export const linkTo = (place: keyof typeof PLACES, alert: Alert): NavigationAction =>
+  PLACES[place](alert);
 
 const PLACE_OF: Record<AlertKind, Place | null> = {
   database_behind: null,
@@ -60,9 +62,10 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   mail_refused: 'refusedMail',
   mail_delayed: null,
   winner_list_missing: 'winners',
+  winner_list_unreadable: 'winners',
   winners_not_notified: 'winnersToTell',
   proofs_not_posted: 'winners',
-  proof_not_owed: 'winners',
+  proof_not_owed: 'invoice',
   winners_unknown: 'unknownWinners',
   offers_not_agreed: 'offers',
 };
@@ -82,7 +85,6 @@ const DELAYS: AlertKind[] = ['messages_failed', 'verdict_overdue', 'turnkey_not_
 /** Where in the app an alert is dealt with. Null: only on the server. */
 export function placeOf({ kind, subject, dueAt }: Alert, alerts: Alert[]): Place | null {
   if (kind === 'result_unreadable' && subject?.includes('E0501')) return 'tracks';
-  if (kind === 'result_unreadable' && subject?.includes('E0504')) return 'winners';
   if (kind !== 'deadline_missed' && kind !== 'deadline_near') return PLACE_OF[kind];
   // Transmission lists only failures, so a deadline leads to whichever delay shares its date.
   const delay = alerts.find((other) => DELAYS.includes(other.kind) && other.dueAt === dueAt);

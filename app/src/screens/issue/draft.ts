@@ -32,6 +32,8 @@ export interface Draft extends BuyerDetails {
   buyerTaxId: string;
   /** Apart from a business's `buyerName`, so that neither reaches the other's invoice. */
   consumerName: string;
+  /** A consumer's address while the buyer is a business, and the other way round. */
+  addressSetAside: string;
   filled: Filled | null;
   pricesIncludeTax: boolean;
   /** Whether the cashier has chosen the price basis, which a customer's then leaves alone. */
@@ -76,6 +78,7 @@ export const blankDraft = (): Draft => ({
   consumerName: '',
   buyerEmail: '',
   buyerAddress: '',
+  addressSetAside: '',
   filled: null,
   pricesIncludeTax: false,
   basisChosen: false,

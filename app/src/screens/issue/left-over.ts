@@ -55,6 +55,7 @@ export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
     ...(draft.type === 'B2B' && { consumerName: '' }),
     ...(!items.every(isBlank) && { items, taxType, customsClearance, zeroTaxReason }),
   };
+  if (left.type !== draft.type) left.buyerAddress = '';
   // An address that was entered since names another member, as a new member ID does.
   if (draft.carrierType === 'member' && left.buyerEmail) return { ...left, carrierType: 'member' };
   const onlyDonated = left.donationCode && left.carrierType === 'none';

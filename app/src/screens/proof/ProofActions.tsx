@@ -8,7 +8,7 @@ import { useTexts } from '../../i18n';
 import { useHealth, usePrinter } from '../../queries/health';
 import { usePrints, type DeviceJob } from '../../queries/prints';
 import { useDevice } from '../../state';
-import { Button, Row, SwitchRow, useLayout } from '../../ui';
+import { Button, ErrorNotice, Row, SwitchRow, useLayout } from '../../ui';
 import type { ProofDocument } from './documents';
 import { texts } from './texts';
 
@@ -22,7 +22,7 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
   const { printOn } = useTexts(printTexts);
   const { print, save, share } = useDevice();
   const prints = usePrints(invoice);
-  const { run, busy } = prints.job;
+  const { run, busy, error } = prints.job;
   const [detail, setDetail] = useState(false);
   const chosenPrinter = usePrinter();
   // The server's printers take the roll only, and a detail only along with its proof.
@@ -33,7 +33,9 @@ export function ProofActions({ invoice, document }: ProofActionsProps): ReactNod
   const pdf = `${document}.pdf` as const;
   // The outcome must not push the buttons away, or a double tap would land on "Nothing came out".
   const atBottom = useLayout() === 'phone';
-  const outcome = <PrintOutcome prints={prints} />;
+  // Under a detail slip, that would seem to be about the slip, and would free the proof's original.
+  const outcome =
+    document === 'detail' ? <ErrorNotice error={error} /> : <PrintOutcome prints={prints} />;
 
   const button = (label: string, job: DeviceJob): ReactNode => (
     <Button grow label={label} disabled={busy} onPress={() => run(job)} />

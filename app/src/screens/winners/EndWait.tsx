@@ -8,15 +8,19 @@ import { formatNumber } from '../../ui';
 import { texts } from './texts';
 
 /** An administrator's word that no list, or no further part of one, will come. */
-export function EndWait({ draw }: { draw: Draw }): ReactNode {
+export function EndWait({ draw, label }: { draw: Draw; label?: string }): ReactNode {
   const t = useTexts(texts);
   const period = useWords().period(draw.period);
   const confirm = useConfirmNoWinners(draw.period);
   const listed = draw.winners + draw.tasks.unknown;
-  const [label, title] =
+  const [usualLabel, title] =
     listed > 0
       ? [t.noMore, t.noMoreQuestion(period, formatNumber(listed))]
       : [t.nobodyWon, t.nobodyQuestion(period)];
   const question = { title, text: t.nobodyWarning };
-  return useCan('admin') && <ConfirmButton label={label} question={question} onConfirm={confirm} />;
+  return (
+    useCan('admin') && (
+      <ConfirmButton label={label ?? usualLabel} question={question} onConfirm={confirm} />
+    )
+  );
 }

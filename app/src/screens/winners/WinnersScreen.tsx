@@ -7,6 +7,7 @@ import { PrintWaiting } from '../../components/prints/PrintWaiting';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { Routes, ScreenProps } from '../../navigation/routes';
+import { useAlerts } from '../../queries/alerts';
 import { useCan } from '../../queries/health';
 import { useDraw, useLatestLottery, useWinners } from '../../queries/winners';
 import { Button, Empty, FieldNote, Loaded, PagedList, Row, Rule, Select, Stack } from '../../ui';
@@ -15,6 +16,7 @@ import { Awaiting } from '../../ui/states';
 import { DrawSummary } from './DrawSummary';
 import { NoWinners } from './NoWinners';
 import { texts } from './texts';
+import { UnreadableList } from './UnreadableList';
 import { UploadList } from './UploadList';
 import { WinnerRow } from './WinnerRow';
 
@@ -48,6 +50,7 @@ function Lottery({ period, task, onChange }: LotteryProps): ReactNode {
   const periods = usePeriodOptions();
   const draw = useDraw(period);
   const winners = useWinners({ period, task });
+  const unreadable = useAlerts().data?.find(({ kind }) => kind === 'winner_list_unreadable');
   // Mail goes out a moment after it is asked for, and only the draw's counts are polled.
   const { refetch } = winners;
   useEffect(() => void refetch({ cancelRefetch: false }), [draw.data, refetch]);
@@ -65,6 +68,7 @@ function Lottery({ period, task, onChange }: LotteryProps): ReactNode {
           />
           <FieldNote hint={draw.data && t.drawnOn(draw.data.drawnOn)} />
         </Row>
+        {unreadable?.subject && <UnreadableList file={unreadable.subject} />}
         {draw.data && (
           <DrawSummary draw={draw.data} task={task} onTask={(task) => onChange({ period, task })} />
         )}

@@ -25,6 +25,9 @@ export const texts = defineTexts({
     partMissing: 'A part of the list seems to be missing',
     partMissingText:
       'Winners on your member carrier may be yet to come. Compare the count with the platform’s. An administrator can upload what is missing, or end the wait.',
+    unreadable: 'A list of winners cannot be read',
+    unreadableText:
+      'Winners may be missing. Compare the count with the platform’s. An administrator can upload a sound copy, or say that no more will come.',
     noMore: 'No more will come',
     noMoreQuestion: (period: string, count: string) =>
       `Does the platform list only ${count} for ${period}?`,
@@ -72,6 +75,9 @@ export const texts = defineTexts({
     partMissing: '中獎清冊可能還沒有收齊',
     partMissingText:
       '可能還有會員載具的中獎發票沒有收到，請與財政部平台核對張數。管理員可以上傳缺少的清冊，或確認已收齊。',
+    unreadable: '中獎清冊無法讀取',
+    unreadableText:
+      '可能有中獎人被遺漏，請與財政部平台核對張數。管理員可以上傳完整的清冊，或確認已收齊。',
     noMore: '確認已收齊',
     noMoreQuestion: (period, count) => `${period}確定只有這 ${count} 張中獎？`,
     noListText:

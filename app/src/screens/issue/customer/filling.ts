@@ -71,11 +71,17 @@ export function followTaxId(draft: Draft, customer: Customer | null | undefined)
   return { ...corrected, filled: { taxId: filled.taxId, ...corrected } };
 }
 
-/** What a tax ID filled in is off the form while the buyer is a consumer, and then comes back. */
-export const detailsFor = (draft: Draft, type: InvoiceType): Edit =>
-  type === 'B2C'
+/**
+ * For a change of the buyer's type. What a tax ID filled in is off the form while the buyer is a
+ * consumer, and then comes back. Each type keeps its own address, wherever that came from.
+ */
+export const detailsFor = (draft: Draft, type: InvoiceType): Edit => ({
+  ...(type === 'B2C'
     ? only(NO_DETAILS, (field) => isAsFilled(draft, field))
-    : missingDetails(draft, { ...NO_DETAILS, ...draft.filled });
+    : missingDetails(draft, { ...NO_DETAILS, ...draft.filled })),
+  buyerAddress: draft.addressSetAside,
+  addressSetAside: draft.buyerAddress,
+});
 
 /** Those of the details whose fields are empty. */
 export const missingDetails = (draft: Draft, details: BuyerDetails): Partial<BuyerDetails> =>
