@@ -21,7 +21,7 @@ export const mailTexts = defineTexts({
     postedTo: (whom: string) =>
       `It was posted to ${whom}. A new e-mail address does not change that.`,
     postedWithoutAddress:
-      'It was marked as posted with no address, so it may have been fetched in person.',
+      'It is marked as posted, with no address. The invoice’s history shows any that it had.',
     send: 'Send by mail',
     sendAgain: 'Send again',
     confirm: 'Send',
@@ -51,7 +51,7 @@ export const mailTexts = defineTexts({
     endsOldLink: '如果已寄信到原信箱，更正後原本的連結會失效，透過該連結填寫的收件地址也會移除。',
     originalGone: '唯一的證明聯正本已經交出',
     postedTo: (whom) => `已寄給：${whom}。更正信箱不會改變這筆寄送。`,
-    postedWithoutAddress: '標記寄出時沒有收件地址，可能是親自領取。',
+    postedWithoutAddress: '已標記寄出，但目前沒有收件地址。先前填過的地址，請查看異動紀錄。',
     send: '寄送通知信',
     sendAgain: '重新寄送',
     confirm: '寄出',

@@ -25,6 +25,7 @@ const QUOTED: AlertKind[] = [
   'turnkey_folder_unusable',
   'turnkey_database_unreachable',
   'result_unreadable',
+  'winner_list_unreadable',
 ];
 
 function detailOf({ kind, subject, message, failures }: Alert): string | null {
