@@ -56,23 +56,23 @@ it('mails a member only at their sole address, and never follows a correction of
 
   const first = await buy(null);
   expect((await pageOf(first)).text).toContain('請登入本店網站');
-  const amys = await buy('amy@example.com');
-  await buy('AMY@example.com');
+  const own = await buy('member@example.com');
+  await buy('MEMBER@example.com');
   await buy('accounts@example.com', { type: 'B2B', buyerTaxId: '04595257' });
   const voided = await buy('wrong@example.com');
   await shop.post(`/v1/invoices/${voided.id}/void`, { reason: '誤植' });
   const refused = await buy(UNKNOWN_ADDRESS);
   await expect.poll(() => shop.db('mailRefusals')).toHaveLength(1);
   await shop.context.store.mailRefusals.clear(refused.id); // As giving up does.
-  expect((await pageOf(voided)).text).not.toMatch(/(\*|amy|friend)@/);
+  expect((await pageOf(voided)).text).not.toMatch(/(\*|member|friend)@/);
   await (await pageOf(first)).press('寄出');
-  const link = await linkMailedTo('amy@example.com');
+  const link = await linkMailedTo('member@example.com');
   expect((await visit(link)).status).toBe(200);
 
-  for (const { buyerUrl } of [amys, await buy('friend@example.com')]) {
+  for (const { buyerUrl } of [own, await buy('friend@example.com')]) {
     const { text } = await visit(`${buyerUrl}/linking`, {});
     expect(text).toContain('請登入本店網站');
-    expect(text).not.toMatch(/(\*|amy|friend)@/);
+    expect(text).not.toMatch(/(\*|member|friend)@/);
   }
   expect((await visit(link)).status).toBe(410);
 

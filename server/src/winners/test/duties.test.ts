@@ -80,14 +80,12 @@ it('alerts of winners who were not reached, and of proofs that wait', async () =
 
   const unknown = 'warning winners_unknown 1';
   expect(await alertsAt(shop, '03-29T10:00')).toEqual(['warning winners_not_notified 1', unknown]);
-  await shop
-    .db('mailRefusals')
-    .insert({
-      sellerId: 1,
-      invoiceId: refused.id,
-      address: MEMBER.buyerEmail,
-      refusedAt: AFTER_DRAW,
-    });
+  await shop.db('mailRefusals').insert({
+    sellerId: 1,
+    invoiceId: refused.id,
+    address: MEMBER.buyerEmail,
+    refusedAt: AFTER_DRAW,
+  });
   expect(await alertsAt(shop, '03-29T10:59')).toEqual(['warning winners_not_notified 2', unknown]);
   expect(await alertsAt(shop, '03-29T11:00')).toEqual(['warning winners_not_notified 3', unknown]);
   expect(await alertsAt(shop, '04-02T00:00')).toEqual(['critical winners_not_notified 3', unknown]);
