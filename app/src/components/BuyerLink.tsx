@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { defineTexts, useTexts } from '../i18n';
+import { defineTexts, useTexts, useWords } from '../i18n';
 import { useAction } from '../queries/action';
 import { useDevice } from '../state';
 import { Button, ErrorNotice, FieldNote, Figure, Row, Stack } from '../ui';
@@ -13,14 +13,12 @@ const texts = defineTexts({
     copy: 'Copy link',
     copied: 'Copied',
     open: 'Open page',
-    notCopied: 'It could not be copied. Select it, and copy it by hand.',
     forBuyerOnly: 'Give it only to the buyer: whoever has it can act as them.',
   },
   zh: {
     copy: '複製連結',
     copied: '已複製',
     open: '開啟網頁',
-    notCopied: '無法自動複製，請選取後自行複製。',
     forBuyerOnly: '持有連結就能以買方身分操作，請只交給買方。',
   },
 });
@@ -28,6 +26,7 @@ const texts = defineTexts({
 /** Copies or opens the buyer's page. */
 export function BuyerLink({ url }: { url: string }): ReactNode {
   const t = useTexts(texts);
+  const words = useWords();
   const [copied, setCopied] = useState(false);
   const copy = useAction(useDevice().copy, () => setCopied(true));
   const open = useAction(() => Linking.openURL(url));
@@ -38,7 +37,7 @@ export function BuyerLink({ url }: { url: string }): ReactNode {
         <Button grow {...look} onPress={() => copy.run(url)} />
         <Button grow icon={ExternalLink} label={t.open} onPress={open.run} />
       </Row>
-      <FieldNote error={copy.error ? t.notCopied : undefined} hint={t.forBuyerOnly} />
+      <FieldNote error={copy.error ? words.notCopied : undefined} hint={t.forBuyerOnly} />
       {copy.error && (
         <Figure selectable size="caption">
           {url}

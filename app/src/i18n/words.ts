@@ -25,6 +25,7 @@ const words = defineTexts({
     loading: 'Loading',
     exitDemo: 'Exit demo',
     unreachable: 'Server unreachable',
+    notCopied: 'It could not be copied. Select it, and copy it by hand.',
     atMost: (length: number) => `Up to ${length} characters`,
     period: (period: string) =>
       `${MONTH_PAIRS[Number(period.slice(4)) / 2 - 1]} ${period.slice(0, 4)}`,
@@ -73,6 +74,7 @@ const words = defineTexts({
     loading: '載入中',
     exitDemo: '結束示範',
     unreachable: '無法連線到伺服器',
+    notCopied: '無法自動複製，請選取後自行複製。',
     atMost: (length) => `最多 ${length} 個字`,
     period: rocPeriodLabel,
     destination: {

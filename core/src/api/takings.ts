@@ -1,5 +1,4 @@
 import type { Payment } from './invoice';
-import type { FileBelow } from './operation';
 
 export interface TakingsQuery {
   /** Today when left out. */
@@ -20,8 +19,6 @@ export interface TakingsPrintRequest {
   /** A name from the server's `PRINTERS`. */
   printer: string;
 }
-
-export type TakingsFile = FileBelow<'/takings'>;
 
 export interface TakingsFigures {
   /** The day's live invoices. */

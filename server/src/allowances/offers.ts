@@ -8,6 +8,7 @@ import { v7 as uuid } from 'uuid';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import { recordEvents } from '../events/history';
 import { once, type Idempotency } from '../idempotency/once';
+import { toAmounts } from '../invoices/replies';
 import type { OfferHead, OfferRow } from '../store/offers';
 import type { Transaction } from '../store/store';
 import { issueAllowance } from './allowances';
@@ -24,12 +25,7 @@ export const toOffer = (row: OfferRow): Offer => ({
   expiresAt: row.expiresAt,
   closedAt: row.closedAt,
   items: row.items,
-  taxableAmount: row.taxableAmount,
-  zeroRatedAmount: row.zeroRatedAmount,
-  exemptAmount: row.exemptAmount,
-  salesAmount: row.salesAmount,
-  taxAmount: row.taxAmount,
-  totalAmount: row.totalAmount,
+  ...toAmounts(row),
 });
 
 export async function offerAllowance(

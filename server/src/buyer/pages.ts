@@ -7,6 +7,7 @@ import { unknownRoute } from '../http/app';
 import { useLoadLimit } from '../http/load-limit';
 import { BUYER_PREFIX, TOKEN_LENGTH } from '../invoices/buyer-link';
 import { useLinkingPages } from '../linking/pages';
+import { SECRET_LENGTH } from '../linking/tokens';
 import type { MailLink } from '../notices/link-mail';
 import { sendErrorPage } from './error-page';
 import { contentPolicy } from './frame';
@@ -25,10 +26,11 @@ const HEADERS = {
 
 // A link that is pasted into a chat often gets a full stop or the next word stuck to its end.
 const LINK_WITH_TAIL = RegExp(
-  `^(${BUYER_PREFIX}/(?:[\\da-f]{${TOKEN_LENGTH}}|linking/links/[\\da-f]{48}))(?!$|[?]|/\\w)`,
+  `^(${BUYER_PREFIX}/(?:[\\da-f]{${TOKEN_LENGTH}}|linking/links/[\\da-f]{${SECRET_LENGTH}}))(?!$|[?]|/\\w)`,
   'i',
 );
 
+/** Drops such a tail, or a slash after the linking page's address. */
 const tidyUrl = (url: string): string =>
   LINK_WITH_TAIL.exec(url)?.[1] ?? url.replace(/(?<=^[^?]*\/linking)\/(?=\?|$)/, '');
 
@@ -51,7 +53,8 @@ export async function useBuyerPages(
         throw new Refusal('rate_limited', 'Too many requests have come from this address.');
       });
       pages.addHook('onRequest', async ({ url }, reply) => {
-        if (tidyUrl(url) !== url) return reply.redirect(tidyUrl(url), 307);
+        const tidy = tidyUrl(url);
+        if (tidy !== url) return reply.redirect(tidy, 307);
       });
       useLoadLimit(pages);
       pages.setErrorHandler<FastifyError>((...failure) => sendErrorPage(server, ...failure));

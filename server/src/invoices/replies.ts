@@ -1,5 +1,5 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import type { Invoice, InvoiceSummary } from '@einvoice/core/api/invoice';
+import type { Amounts, Invoice, InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Winner } from '@einvoice/core/api/winner';
 import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import { dutiesOf } from '@einvoice/core/winners/duties';
@@ -15,6 +15,15 @@ export interface InvoiceReply {
   invoice: Omit<Invoice, 'allowances'>;
   hasAllowances: boolean;
 }
+
+export const toAmounts = (row: Amounts): Amounts => ({
+  taxableAmount: row.taxableAmount,
+  zeroRatedAmount: row.zeroRatedAmount,
+  exemptAmount: row.exemptAmount,
+  salesAmount: row.salesAmount,
+  taxAmount: row.taxAmount,
+  totalAmount: row.totalAmount,
+});
 
 export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSummary => ({
   id: row.id,
@@ -46,12 +55,7 @@ export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSum
   pricesIncludeTax: row.pricesIncludeTax,
   customsClearance: row.customsClearance,
   zeroTaxReason: row.zeroTaxReason,
-  taxableAmount: row.taxableAmount,
-  zeroRatedAmount: row.zeroRatedAmount,
-  exemptAmount: row.exemptAmount,
-  salesAmount: row.salesAmount,
-  taxAmount: row.taxAmount,
-  totalAmount: row.totalAmount,
+  ...toAmounts(row),
   status: row.status,
   voidReason: row.voidReason,
   voidConsent: row.voidConsent,
@@ -72,12 +76,7 @@ export const toAllowance = (row: AllowanceRow): Allowance => ({
   issuedAt: row.issuedAt,
   issuedBy: row.issuedBy,
   items: row.items,
-  taxableAmount: row.taxableAmount,
-  zeroRatedAmount: row.zeroRatedAmount,
-  exemptAmount: row.exemptAmount,
-  salesAmount: row.salesAmount,
-  taxAmount: row.taxAmount,
-  totalAmount: row.totalAmount,
+  ...toAmounts(row),
   status: row.status,
   reason: row.reason,
   consent: row.consent,

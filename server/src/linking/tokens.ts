@@ -6,6 +6,9 @@ import type { Tables } from '../store/store';
 
 export const TOKEN_MINUTES = 30;
 
+/** In hex digits. */
+export const SECRET_LENGTH = 48;
+
 /** For the limits on mail, which count expired tokens too. */
 export const KEPT_MS = DAY;
 
@@ -26,7 +29,7 @@ export async function createToken(
   grant: Grant,
   now: Date,
 ): Promise<{ secret: string; expiresAt: string }> {
-  const secret = randomBytes(24).toString('hex');
+  const secret = randomBytes(SECRET_LENGTH / 2).toString('hex');
   const expiresAt = later(now, TOKEN_MINUTES * MINUTE).toISOString();
   await linkingTokens.deleteMadeBefore(later(now, -KEPT_MS));
   await linkingTokens.add({

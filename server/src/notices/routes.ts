@@ -9,8 +9,6 @@ export const mailRoutes: Routes<'mailInvoice' | 'dismissMailRefusal'> = {
     summary: "Send an invoice's mail again",
     body: { to: optionalText },
     example: {},
-    // With nothing to say, a caller may well send no body.
-    options: { preValidation: async (request) => void (request.body ??= {}) },
     handle(context, request) {
       const { params, body, caller } = request;
       return requestMail(context, {

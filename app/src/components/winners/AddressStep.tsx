@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useTexts } from '../../i18n';
+import { useTexts, useWords } from '../../i18n';
 import { useAction } from '../../queries/action';
 import { useDevice } from '../../state';
 import { Button, FieldNote, IconButton, toast } from '../../ui';
@@ -11,6 +11,7 @@ import { winnerTexts } from './texts';
 
 export function AddressStep({ id, winner, canAct }: DutyProps): ReactNode {
   const t = useTexts(winnerTexts);
+  const words = useWords();
   const [editing, setEditing] = useState(false);
   const copy = useAction(useDevice().copy, () => toast(t.copied));
   const { postTo } = winner;
@@ -33,7 +34,7 @@ export function AddressStep({ id, winner, canAct }: DutyProps): ReactNode {
           {canEdit && <Button label={t.enterAddress} onPress={edit} />}
         </Step>
       )}
-      <FieldNote error={copy.error ? t.notCopied : undefined} />
+      <FieldNote error={copy.error ? words.notCopied : undefined} />
       {editing && <AddressDialog id={id} winner={winner} onClose={() => setEditing(false)} />}
     </>
   );
