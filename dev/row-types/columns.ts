@@ -17,6 +17,8 @@ export const COLUMN_TYPES: Record<string, string> = {
   'filings.figures_before': 'FilingFigures',
   'installation.platform': 'Platform',
   'invoice_tallies.type': 'InvoiceType',
+  'invoice_versions.items': 'Line[]',
+  'invoice_versions.sale': 'SaleHead',
   'invoices.carrier_type': 'CarrierType',
   'invoices.items': 'Line[]',
   'invoices.tax_type': "TaxType | 'mixed'",

@@ -16,6 +16,8 @@ const texts: Texts<Record<Cause, string>> = {
     has_allowance: 'It has an allowance. Void the allowance first.',
     has_offer: 'An allowance waits for the buyer. Withdraw it first.',
     not_uploaded: 'The platform has not confirmed it yet.',
+    original_printed: 'Its original has been printed. Void it and issue a new invoice.',
+    original_mailed: 'The buyer has been mailed its original. Void it and issue a new invoice.',
     filing_over:
       'Its period has been filed, or is past its filing date. Only an administrator can void it.',
     not_own_print:
@@ -40,6 +42,8 @@ const texts: Texts<Record<Cause, string>> = {
     has_allowance: '已開立折讓，請先作廢折讓單。',
     has_offer: '有折讓正在等買方同意，請先撤回。',
     not_uploaded: '財政部平台還沒有確認。',
+    original_printed: '證明聯正本已列印，請作廢後另開新發票。',
+    original_mailed: '證明聯已寄給買方，請作廢後另開新發票。',
     filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
     not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',
     posted: '已標記為寄出，請先取消標記。',

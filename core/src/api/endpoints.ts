@@ -68,7 +68,11 @@ export const ENDPOINTS = {
   },
   annulInvoice: {
     method: 'POST', path: '/invoices/:id/annul', role: 'admin', section: 'Invoices',
-    body: 'CorrectionRequest', reply: 'Invoice', idempotencyKey: 'required',
+    body: 'AnnulRequest', reply: 'Invoice', idempotencyKey: 'required',
+  },
+  listInvoiceVersions: {
+    method: 'GET', path: '/invoices/:id/versions', role: 'readonly', section: 'Invoices',
+    query: 'PageQuery', pageOf: 'InvoiceVersion',
   },
 
   giveAllowance: {

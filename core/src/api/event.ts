@@ -2,7 +2,7 @@ import type { MessageType } from './message';
 
 /**
  * What an event is about, which gives `from` and `to` their meaning:
- * `invoice`: issued, voided or annulled. `allowance`: issued or voided.
+ * `invoice`: issued, voided, annulled or corrected. `allowance`: issued or voided.
  * `offer`: an allowance offer's state. `print`: original, reprint or cancelled.
  * `mail`: requested, sent, deferred, refused or dismissed.
  * `prize`: won, changed, notified, addressed, posted or unposted.

@@ -2,7 +2,7 @@ import type { Allowance } from './allowance';
 import type { StatusEvent } from './event';
 import type { MessageState } from './message';
 import type { PageQuery } from './page';
-import type { DocumentStatus, TaxType } from './terms';
+import type { CorrectionRequest, DocumentStatus, TaxType } from './terms';
 import type { Winner } from './winner';
 
 export const INVOICE_TYPES = ['B2C', 'B2B'] as const;
@@ -128,6 +128,8 @@ export interface InvoiceSummary extends Omit<Sale, 'items'> {
   issuedBy: string;
   idempotencyKey: string;
   randomCode: string;
+  /** 1, and one more with each correction. */
+  version: number;
   status: DocumentStatus;
   /** The state of its issue message. */
   transmission: MessageState;
@@ -146,7 +148,7 @@ export interface InvoiceSummary extends Omit<Sale, 'items'> {
   warnings: InvoiceWarning[];
   /**
    * The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer, so it
-   * changes when an address that was mailed is replaced.
+   * changes when an address that was mailed is replaced, or a correction changes the buyer.
    */
   buyerUrl?: string;
 }
@@ -163,6 +165,21 @@ export interface Invoice extends InvoiceDocument {
   allowances: Allowance[];
   /** Only if it has won in the lottery. */
   winner?: Winner;
+}
+
+export interface AnnulRequest extends CorrectionRequest {
+  /** The whole sale as it should have been. Without it, the invoice is sent again as it is. */
+  corrected?: InvoiceRequest | null;
+}
+
+/** What an invoice said until a correction replaced it. */
+export interface InvoiceVersion extends Sale {
+  version: number;
+  randomCode: string;
+  replacedAt: string;
+  /** The name of the key that corrected it. */
+  replacedBy: string;
+  reason: string;
 }
 
 export interface InvoiceQuery extends PageQuery {

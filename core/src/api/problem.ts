@@ -84,6 +84,8 @@ export type Obstacle =
   | 'has_allowance'
   | 'has_offer'
   | 'not_uploaded'
+  | 'original_printed'
+  | 'original_mailed'
   | 'filing_over'
   | 'not_own_print'
   | 'posted';

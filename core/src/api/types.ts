@@ -4,10 +4,12 @@ import type { Customer, CustomerQuery, CustomerRequest } from './customer';
 import type { ExportRange } from './export';
 import type { Health } from './health';
 import type {
+  AnnulRequest,
   Invoice,
   InvoiceQuery,
   InvoiceRequest,
   InvoiceSummary,
+  InvoiceVersion,
   MailRequest,
   SoldItem,
   SoldItemQuery,
@@ -54,7 +56,7 @@ import type {
   Till,
   TillQuery,
 } from './takings';
-import type { CorrectionRequest, VoidRequest } from './terms';
+import type { VoidRequest } from './terms';
 import type {
   Track,
   TrackImport,
@@ -78,7 +80,7 @@ export interface ApiTypes {
   AllowanceQuery: AllowanceQuery;
   AllowanceRequest: AllowanceRequest;
   ApiKey: ApiKey;
-  CorrectionRequest: CorrectionRequest;
+  AnnulRequest: AnnulRequest;
   Customer: Customer;
   CustomerQuery: CustomerQuery;
   CustomerRequest: CustomerRequest;
@@ -90,6 +92,7 @@ export interface ApiTypes {
   InvoiceQuery: InvoiceQuery;
   InvoiceRequest: InvoiceRequest;
   InvoiceSummary: InvoiceSummary;
+  InvoiceVersion: InvoiceVersion;
   KeyRequest: KeyRequest;
   MailRequest: MailRequest;
   MemberLink: MemberLink;

@@ -42,6 +42,7 @@ export const newInvoice = (
   numbering: Numbering,
 ): InvoiceDocument => ({
   period: periodOf(numbering.issuedAt),
+  version: 1,
   status: 'issued',
   transmission: 'pending',
   voidTransmission: null,

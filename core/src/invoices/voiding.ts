@@ -66,6 +66,17 @@ export function annulObstacle(invoice: Correctable, now: Instant): Obstacle | nu
   return invoice.period === periodOf(now) ? allowanceInTheWay(invoice) : 'period_over';
 }
 
+/** An original in the buyer's hands would no longer agree with the platform. */
+export function correctObstacle(
+  invoice: Correctable & Pick<InvoiceSummary, 'printed' | 'deliveredByMail'>,
+  now: Instant,
+): Obstacle | null {
+  // What waiting will not clear is said first.
+  if (invoice.period !== periodOf(now)) return 'period_over';
+  if (invoice.deliveredByMail) return 'original_mailed';
+  return invoice.printed ? 'original_printed' : annulObstacle(invoice, now);
+}
+
 const EXPLANATIONS: Record<Obstacle, string> = {
   voided: 'It is already voided.',
   period_over: 'Its period is over. Give an allowance instead.',
@@ -74,6 +85,9 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   has_allowance: 'It has a live allowance. Void that first.',
   has_offer: 'An allowance waits for the buyer to agree. Withdraw that offer first.',
   not_uploaded: 'The platform has not confirmed it yet.',
+  original_printed:
+    'Its original has been printed. Void it and issue a new invoice, or cancel the print if no paper came out.',
+  original_mailed: 'The buyer has been mailed its original. Void it and issue a new invoice.',
   filing_over:
     "Its period's tax return is filed or past due, so only an administrator may void it.",
   not_own_print:

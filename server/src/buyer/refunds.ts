@@ -32,7 +32,8 @@ export async function allowanceSections(
   invoice: InvoiceSummary,
   path: string,
 ): Promise<Html[]> {
-  const allowances = store.allowances.each({ invoiceId: invoice.id });
+  // Those from before a correction may be another buyer's.
+  const allowances = store.allowances.each({ invoiceId: invoice.id, versionId: null });
   return Array.fromAsync(allowances, (allowance) => allowanceSection(invoice, allowance, path));
 }
 
@@ -76,7 +77,7 @@ export async function offerSections(
   let replacedAt = (await store.allowances.headsOf(invoice.id)).at(-1)?.issuedAt ?? '';
   const waiting: Html[] = [];
   const closed: { at: string; section: Html }[] = [];
-  for await (const offer of store.offers.each({ invoiceId: invoice.id })) {
+  for await (const offer of store.offers.each({ invoiceId: invoice.id, versionId: null })) {
     if (offer.offeredAt > replacedAt) replacedAt = offer.offeredAt;
     if (isWaiting(offer, clock())) waiting.push(waitingOffer(offer, path));
     else if (offer.state !== 'agreed')

@@ -44,7 +44,8 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
   ): Promise<Readable> {
     const { context, invoiceId } = await openToken(server, token);
     const { invoices, allowances } = context.store;
-    const isOwn = !allowanceId || (await allowances.getHead(allowanceId)).invoiceId === invoiceId;
+    const allowance = allowanceId && (await allowances.getHead(allowanceId));
+    const isOwn = !allowance || (allowance.invoiceId === invoiceId && !allowance.versionId);
     if (!isOwn || (await invoices.getHead(invoiceId)).type !== 'B2B') throw notFound('A4 form');
     return fileReply(context, reply, async () =>
       buyersA4(context, {

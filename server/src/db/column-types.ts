@@ -1,3 +1,4 @@
+import type { Sale } from '@einvoice/core/api/invoice';
 import type { BlankNumbers } from '@einvoice/core/api/period';
 
 // What the text and JSON columns hold. dev/row-types/columns.ts says which column holds which.
@@ -23,6 +24,9 @@ export type { Claim, PostalAddress } from '@einvoice/core/api/winner';
 
 /** What a message's XML needs beyond its invoice and its allowance. */
 export type MessageContent = { reason: string } | BlankNumbers;
+
+/** A sale without its lines. */
+export type SaleHead = Omit<Sale, 'items'>;
 
 /** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
 export type Outcome = 'accepted' | 'rejected' | 'refused';

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
-import type { Line, Sale } from '@einvoice/core/api/invoice';
+import type { AnnulRequest, Line, Sale } from '@einvoice/core/api/invoice';
 import type { VoidRequest } from '@einvoice/core/api/terms';
+import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 
 // Fingerprints are stored for good, and a retry is refused if it hashes differently. So what is
 // hashed here is frozen, down to the order of the fields.
@@ -61,6 +62,14 @@ export const hashedVoid = ({
 }: VoidRequest): Record<keyof VoidRequest, unknown> => ({
   reason,
   consent: consent || undefined,
+});
+
+export const hashedAnnulment = (
+  reason: string,
+  corrected?: AcceptedSale,
+): Record<keyof AnnulRequest, unknown> => ({
+  reason,
+  corrected: corrected && hashedSale(corrected.sale, corrected.backdate),
 });
 
 /** The same for a sale by whichever way it comes in. */

@@ -4,6 +4,7 @@ import type { Winner } from '@einvoice/core/api/winner';
 import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import { dutiesOf } from '@einvoice/core/winners/duties';
 import type { Context } from '../context';
+import type { SaleHead } from '../db/column-types';
 import { toEvent } from '../events/history';
 import type { AllowanceRow } from '../store/allowances';
 import type { InvoiceHead } from '../store/invoices/columns';
@@ -25,14 +26,7 @@ export const toAmounts = (row: Amounts): Amounts => ({
   totalAmount: row.totalAmount,
 });
 
-export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSummary => ({
-  id: row.id,
-  number: row.number,
-  period: row.period,
-  issuedAt: row.issuedAt,
-  issuedBy: row.issuedBy,
-  idempotencyKey: row.idempotencyKey,
-  randomCode: row.randomCode,
+export const toSaleHead = (row: SaleHead): SaleHead => ({
   orderId: row.orderId,
   type: row.type,
   buyerTaxId: row.buyerTaxId,
@@ -48,14 +42,26 @@ export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSum
   memberId: row.memberId,
   donationCode: row.donationCode,
   printProof: row.printProof,
-  printed: row.printed,
-  deliveredByMail: row.deliveredByMail,
-  buyerUrl: buyerUrl(context, row),
   taxType: row.taxType,
   pricesIncludeTax: row.pricesIncludeTax,
   customsClearance: row.customsClearance,
   zeroTaxReason: row.zeroTaxReason,
   ...toAmounts(row),
+});
+
+export const toInvoiceSummary = (context: Context, row: InvoiceHead): InvoiceSummary => ({
+  id: row.id,
+  number: row.number,
+  period: row.period,
+  issuedAt: row.issuedAt,
+  issuedBy: row.issuedBy,
+  idempotencyKey: row.idempotencyKey,
+  randomCode: row.randomCode,
+  version: row.version,
+  ...toSaleHead(row),
+  printed: row.printed,
+  deliveredByMail: row.deliveredByMail,
+  buyerUrl: buyerUrl(context, row),
   status: row.status,
   voidReason: row.voidReason,
   voidConsent: row.voidConsent,

@@ -64,13 +64,22 @@ export const invoiceBody: Shape<InvoiceRequest> = {
 
 const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
 
-/** Joi counts a list only after checking every entry, which is too late to refuse it quickly. */
-export const limitLines: preValidationHookHandler = ({ body }, _reply, done) => {
-  const { items } = Object(body) as { items?: unknown };
-  const tooMany = Array.isArray(items) && items.length > MAX_LINES;
-  const error = tooMany ? lineCount.validate(body).error : undefined;
-  done(error && shapeRefusal(error));
-};
+/**
+ * Joi counts a list only after checking every entry, which is too late to refuse it quickly.
+ * `field` holds the sale, unless the sale is the whole body.
+ */
+export function limitLinesOf(field?: string): preValidationHookHandler {
+  const schema = field ? Joi.object({ [field]: lineCount }).unknown() : lineCount;
+  return ({ body }, _reply, done) => {
+    const sale = field ? (Object(body) as Record<string, unknown>)[field] : body;
+    const { items } = Object(sale) as { items?: unknown };
+    const tooMany = Array.isArray(items) && items.length > MAX_LINES;
+    const error = tooMany ? schema.validate(body).error : undefined;
+    done(error && shapeRefusal(error));
+  };
+}
+
+export const limitLines = limitLinesOf();
 
 export const invoiceQuery: Shape<InvoiceQuery> = {
   ...paging,

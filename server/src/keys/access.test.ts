@@ -24,6 +24,7 @@ const WHO_MAY = {
     GET /v1/items
     GET /v1/invoices
     GET /v1/invoices/:id
+    GET /v1/invoices/:id/versions
     GET /v1/invoices/:id/prints
     GET /v1/invoices/:id/proof.pdf
     GET /v1/invoices/:id/proof.png

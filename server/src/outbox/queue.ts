@@ -7,7 +7,8 @@ import { refresh } from './refresh';
 export type MessageDraft = Pick<
   MessageRow,
   'type' | 'reference' | 'invoiceId' | 'allowanceId' | 'content' | 'createdAt' | 'dueAt'
->;
+> &
+  Partial<Pick<MessageRow, 'versionId'>>;
 
 export const messageRow = (draft: MessageDraft): NewRow<'messages'> => ({
   id: uuid(),

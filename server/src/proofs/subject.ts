@@ -3,6 +3,7 @@ import { isOwnPrint, isPrintForPrize } from '@einvoice/core/invoices/prints';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../context';
 import type { Document } from '../outbox/documents';
+import { asOf } from '../store/invoices/versions';
 import type { Tables } from '../store/store';
 import type { StoredSubject } from './paper';
 import type { PrintRecord } from './prints';
@@ -24,9 +25,13 @@ export async function subjectOf(
   const printed = forPrize ? winner?.printedAt : invoice.printed;
   const buyersAddress = print?.batchId ? addressOf(invoice) : null;
   const postTo = forPrize ? winner?.postTo : buyersAddress;
+  const allowance = allowanceId ? await store.allowances.get(allowanceId) : undefined;
+  const [earlier] = allowance?.versionId
+    ? await store.invoiceVersions.withIds([allowance.versionId])
+    : [];
   return {
-    invoice,
-    allowance: allowanceId ? await store.allowances.get(allowanceId) : undefined,
+    invoice: asOf(invoice, earlier),
+    allowance,
     copy: print?.copy ?? (printed ? 'reprint' : 'original'),
     detail: Boolean(print?.detail || postTo),
     isForBuyer: forPrize,

@@ -3,7 +3,7 @@ import type { Days } from './invoice-tallies';
 import type { ExportedInvoice } from './invoices/exports';
 import type { TransmissionCopy } from './invoices/invoices';
 import type { Changes } from './query';
-import { RefundTable } from './refunds';
+import { TableWithLines } from './with-lines';
 import type { SellerDetails } from './sellers';
 import { only, STREAMING, type NewRow, type Row } from './table';
 
@@ -12,7 +12,7 @@ export type AllowanceRow = Row<'allowances'>;
 // prettier-ignore
 const HEAD_COLUMNS = [
   'id', 'position', 'invoiceId', 'number', 'period', 'issuedAt', 'status', 'voidReason', 'voidConsent',
-  'voidedAt', 'itemsBytes',
+  'voidedAt', 'itemsBytes', 'versionId',
 ] as const;
 
 /** Without its lines, which may be megabytes. */
@@ -34,12 +34,17 @@ const EXPORTED = /* sql */ `
     sales_amount, tax_amount, total_amount, items -> 0 ->> 'description' as first_item, invoice.*
   from :allowances as chosen, lateral (
     select issued_at as invoice_issued_at, type, buyer_tax_id, buyer_name, order_id, customs_clearance
-    from invoices where id = invoice_id
+    from invoices where id = invoice_id and version_id is null
+    -- One that was voided before its invoice was corrected keeps the buyer that it had.
+    union all
+    select (select issued_at from invoices where id = invoice_id), sale ->> 'type', sale ->> 'buyerTaxId',
+      sale ->> 'buyerName', sale ->> 'orderId', (sale ->> 'customsClearance')::boolean
+    from invoice_versions where id = version_id
   ) as invoice
   where seller_id = :sellerId order by :order:, position
 `;
 
-export class Allowances extends RefundTable<'allowances'> {
+export class Allowances extends TableWithLines<'allowances'> {
   protected readonly name = 'allowances';
 
   get(id: string): Promise<AllowanceRow> {

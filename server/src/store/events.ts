@@ -32,6 +32,11 @@ export class Events extends SellerTable<'events'> {
     return exists(requests.where('position', '>', position));
   }
 
+  isCorrectedAfter(invoiceId: string, position: number): Promise<boolean> {
+    const corrections = this.rows().where({ invoiceId, subject: 'invoice', to: 'corrected' });
+    return exists(corrections.where('position', '>', position));
+  }
+
   /** The messages that the platform accepted after they were abandoned, with their documents. */
   acceptedAfterAll(since: Date): Promise<(Pick<EventRow, 'subject'> & { number: string })[]> {
     return this.sql(ACCEPTED_AFTER_ALL, { since });

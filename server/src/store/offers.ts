@@ -1,5 +1,5 @@
 import type { OfferState } from '@einvoice/core/api/offer';
-import { RefundTable } from './refunds';
+import { TableWithLines } from './with-lines';
 import { exists, only, SharedTable, type NewRow, type Row } from './table';
 
 export type OfferRow = Row<'offers'>;
@@ -11,7 +11,7 @@ export type OfferHead = Pick<OfferRow, (typeof HEAD_COLUMNS)[number]>;
 
 const NOT_AGREED = /* sql */ `
   select invoice_number as number, count(*) over () as count from offers
-  where seller_id = :sellerId and state in ('declined', 'expired') and closed_at > :since
+  where seller_id = :sellerId and state in ('declined', 'expired') and closed_at > :since and version_id is null
     and (select status from invoices where id = offers.invoice_id) = 'issued'
     and id = (
       select allowance_id from events where invoice_id = offers.invoice_id
@@ -21,7 +21,7 @@ const NOT_AGREED = /* sql */ `
   order by closed_at desc, position desc limit 1
 `;
 
-export class Offers extends RefundTable<'offers'> {
+export class Offers extends TableWithLines<'offers'> {
   protected readonly name = 'offers';
 
   get(id: string): Promise<OfferRow> {

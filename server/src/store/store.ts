@@ -22,6 +22,7 @@ import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
 import { InvoiceExports } from './invoices/exports';
 import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
+import { InvoiceVersions } from './invoices/versions';
 import { AllLinkingTokens, LinkingTokens } from './linking-tokens';
 import { LostNumbers } from './lost-numbers';
 import { MailDelays } from './mail-delays';
@@ -83,6 +84,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   invoices: new Invoices(db, sellerId),
   invoiceSearch: new InvoiceSearch(db, sellerId),
   invoiceTallies: new InvoiceTallies(db, sellerId),
+  invoiceVersions: new InvoiceVersions(db, sellerId),
   linkingTokens: new LinkingTokens(db, sellerId),
   lostNumbers: new LostNumbers(db, sellerId),
   mailDelays: new MailDelays(db, sellerId),

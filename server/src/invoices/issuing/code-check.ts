@@ -66,14 +66,14 @@ export async function codeExists(service: Service, question: Question): Promise<
 export async function verifyCodes(
   { store, settings, log }: Context,
   sale: Sale,
-  idempotency: Idempotency,
+  idempotency: Idempotency | null,
 ): Promise<InvoiceWarning[]> {
   const service = settings.codeCheck;
   if (!service) return [];
   const questions = [...questionsAbout(sale)];
   if (questions.length === 0) return [];
   // A repeat gets its first invoice, whatever the authority says by now.
-  if (await isRepeat(store, idempotency)) return [];
+  if (idempotency && (await isRepeat(store, idempotency))) return [];
 
   const answers = await Promise.all(
     questions.map((question) =>

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
@@ -17,6 +16,7 @@ import type { Ground } from '../../store/sales';
 import { detailsOf } from '../../store/sellers';
 import type { Tables } from '../../store/store';
 import { openBook, type NumberBook } from '../../tracks/numbering';
+import { randomCode } from './random-code';
 
 export interface QueuedSale extends AcceptedSale {
   idempotency: Idempotency;
@@ -36,9 +36,6 @@ export interface Commit {
 
 // A key cannot hold a line break, so no two pairs give the same text.
 export const recordName = ({ caller, key }: Idempotency): string => `${caller}\n${key}`;
-
-// Never 0000: the code doubles as a consumer's name in the XML, where zeros alone are refused.
-const randomCode = (): string => String(randomInt(1, 10_000)).padStart(4, '0');
 
 const recordOf = ({ idempotency }: QueuedSale, { id }: InvoiceDocument): IdempotencyRecord => ({
   invoiceId: id,

@@ -10,10 +10,9 @@ import type { Tables } from '../../store/store';
 import { blameClockFirst } from '../../tracks/clock-check';
 import { createRestoreGuard } from '../../tracks/restore-guard';
 import { buyerUrl } from '../buyer-link';
-import { withMemberCarrier } from '../member-carrier';
 import { readInvoice, type InvoiceReply } from '../replies';
-import { verifyCodes } from './code-check';
 import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
+import { prepareSale } from './prepare';
 import { noteRush } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
@@ -87,16 +86,9 @@ const salesQueues = onePerServer(() => new Map<number, SalesQueue>());
 export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
   const { sale, backdate, caller, key } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
-  const warnings = [...command.warnings, ...(await verifyCodes(context, sale, idempotency))];
-  if (sale.buyerEmail && !context.settings.mail) warnings.push('mail_not_set_up');
+  const prepared = await prepareSale(context, command, idempotency);
   const queues = salesQueues(context);
   const enqueue = queues.get(context.seller.id) ?? createSalesQueue(context);
   queues.set(context.seller.id, enqueue);
-  return enqueue({
-    sale: withMemberCarrier(context, sale),
-    warnings,
-    backdate,
-    idempotency,
-    context,
-  });
+  return enqueue({ ...prepared, idempotency, context });
 }

@@ -9,13 +9,20 @@ import { sellerAsIssued } from '../../store/sellers';
 import type { MailContent } from '../content';
 import { isPrizeNews, type BuyerNotice } from './notices';
 import { PRIZE_MAILS, termsOf } from './prize-wording';
-import { allowanceMail, invoiceMail, offerMail, withdrawalMail, type Sequel } from './wording';
+import {
+  allowanceMail,
+  invoiceMail,
+  offerMail,
+  replacementMail,
+  withdrawalMail,
+  type Sequel,
+} from './wording';
 
 export interface BuyerMail {
   content: MailContent;
   a4?: Drawing;
-  /** Whether the buyer needs no paper once the mail is accepted. */
-  deliversInvoice?: boolean;
+  /** The version of the invoice for which the buyer needs no paper once the mail is accepted. */
+  deliversVersion?: number;
   /** What a winner has been told of their prize by then. */
   prizeTerms?: string;
 }
@@ -37,11 +44,16 @@ async function sequelOf(context: Context, invoice: InvoiceRow, isResent: boolean
 export async function composeMail(
   context: Context,
   invoice: InvoiceRow,
-  { allowanceId, became }: BuyerNotice,
+  { allowanceId, became, position = 0 }: BuyerNotice,
 ): Promise<BuyerMail | null> {
   const { store, seller, clock } = context;
   const url = buyerUrl(context, invoice);
   const purchase = { seller: sellerAsIssued(seller, invoice), invoice, url };
+
+  if (became === 'replaced') return { content: replacementMail(purchase) };
+  // It was about content that is gone, and the invoice may be somebody else's by now.
+  if (invoice.version > 1 && (await store.events.isCorrectedAfter(invoice.id, position)))
+    return null;
 
   if (isPrizeNews(became)) {
     const winner = await store.winners.ofInvoice(invoice.id);
@@ -59,7 +71,7 @@ export async function composeMail(
     return offer && isWaiting(offer, clock()) ? { content: offerMail(purchase, offer) } : null;
   }
 
-  const status = became === 'requested' ? invoice.status : became;
+  const status = became === 'requested' || became === 'corrected' ? invoice.status : became;
   const hasA4 = invoice.type === 'B2B' && status === 'issued';
   if (allowanceId) {
     const allowance = await store.allowances.get(allowanceId);
@@ -70,6 +82,6 @@ export async function composeMail(
   const sequel = await sequelOf(context, invoice, became === 'requested');
   const content = invoiceMail(purchase, status, sequel);
   return hasA4
-    ? { content, a4: buyersA4(context, { invoice }), deliversInvoice: true }
+    ? { content, a4: buyersA4(context, { invoice }), deliversVersion: invoice.version }
     : { content };
 }

@@ -22,7 +22,7 @@ const wasSentTo = (history: EventRow[], address: string): boolean =>
   isAmong(mailNotes(history, 'sent').flatMap(splitEmails), address);
 
 /** With no outcome in the history, its mail may be leaving at this moment. */
-const mayHaveLink = (history: EventRow[], address: string): boolean =>
+export const mayHaveLink = (history: EventRow[], address: string): boolean =>
   wasSentTo(history, address) ||
   !mailNotes(history, 'refused').some((note) => note.startsWith(`${address} (`));
 

@@ -10,6 +10,7 @@ import type { Enqueue, NoticeQueues, Try } from '../queues';
 import type { Subscriber } from '../relay';
 import { notTaken, SMTP_CONNECTIONS } from '../smtp';
 import { composeMail, type BuyerMail } from './compose';
+import { asFormerBuyerKnewIt } from './former-buyer';
 import { buyerNoticesOf, isOvertaken, type BuyerNotice } from './notices';
 import { outcomeOf, recordOutcome } from './outcome';
 
@@ -19,7 +20,11 @@ async function prepare(
 ): Promise<{ context: Context; invoice: InvoiceRow; mail: BuyerMail | null }> {
   const { sellerId } = await server.store.allSellers.invoices.identify(notice.invoiceId);
   const context = await forSellerWithId(server, sellerId);
-  const invoice = await context.store.invoices.get(notice.invoiceId);
+  const current = await context.store.invoices.get(notice.invoiceId);
+  const invoice =
+    notice.became === 'replaced'
+      ? await asFormerBuyerKnewIt(context.store, current, notice)
+      : current;
   return { context, invoice, mail: await composeMail(context, invoice, notice) };
 }
 

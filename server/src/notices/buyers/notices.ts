@@ -13,7 +13,9 @@ export const isPrizeNews = (became: string): became is PrizeNews =>
 
 /** What is queued. The mail is written only when it leaves, from how things then stand. */
 export interface BuyerNotice extends Pick<StatusEvent, 'invoiceId' | 'allowanceId'> {
-  became: DocumentStatus | 'requested' | 'offered' | 'withdrawn' | PrizeNews;
+  /** `replaced` is for those whom a correction has taken off the invoice. */
+  became:
+    DocumentStatus | 'corrected' | 'replaced' | 'requested' | 'offered' | 'withdrawn' | PrizeNews;
   /** Of its event. Absent from what release 0.1.0 queued. */
   position?: number;
   /** When it is tried again for one address, and what the history already says of that one. */
@@ -26,7 +28,8 @@ function newsIn({ subject, from, to }: AwaitingEvent): BuyerNotice['became'] | n
   if (subject === 'offer') return to === 'withdrawn' ? to : null;
   if (subject === 'mail') return to === 'requested' ? to : null;
   if (subject !== 'invoice' && subject !== 'allowance') return null;
-  // An annulment is news to the buyer only when it brings a voided invoice back.
+  if (to === 'corrected') return to;
+  // Any other annulment is news to the buyer only when it brings a voided invoice back.
   if (from === 'annulled' || (to === 'annulled' && from !== 'voided')) return null;
   return to === 'voided' ? 'voided' : 'issued';
 }
@@ -52,7 +55,7 @@ export async function isOvertaken(
 ): Promise<boolean> {
   const isRepeated = allowanceId
     ? became === 'offered' || (became === 'issued' && type === 'B2B')
-    : ['issued', 'voided', 'requested', 'won', 'reminded'].includes(became);
+    : ['issued', 'voided', 'corrected', 'requested', 'won', 'reminded'].includes(became);
   if (!isRepeated || position === undefined) return false;
   return store.events.isMailRequestedAfter(invoiceId, position);
 }
@@ -66,6 +69,7 @@ export async function* buyerNoticesOf(
     const { sellerId, invoiceId, allowanceId, position, hasBuyerEmail } = event;
     const became = hasBuyerEmail && newsIn(event);
     if (became) yield { invoiceId, allowanceId, became, position };
+    if (event.to === 'corrected') yield { invoiceId, allowanceId, became: 'replaced', position };
     if (became !== 'requested') continue;
     for await (const missed of missedNotices(store.ofSeller(sellerId), invoiceId)) {
       yield { ...missed, position };

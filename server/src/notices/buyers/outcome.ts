@@ -61,7 +61,7 @@ export async function recordOutcome(
   trx: Transaction,
   { invoiceId, allowanceId }: BuyerNotice,
   { sent, refused, deferred }: Outcome,
-  { deliversInvoice, prizeTerms }: BuyerMail,
+  { deliversVersion, prizeTerms }: BuyerMail,
 ): Promise<void> {
   const invoice = await trx.invoices.lock(invoiceId);
   const at = context.clock().toISOString();
@@ -80,7 +80,11 @@ export async function recordOutcome(
     );
   }
   if (sent.some((address) => isAmong(addresses, address))) {
-    if (deliversInvoice && invoice.status === 'issued' && !invoice.deliveredByMail) {
+    if (
+      deliversVersion === invoice.version &&
+      invoice.status === 'issued' &&
+      !invoice.deliveredByMail
+    ) {
       await trx.invoices.update(invoiceId, { deliveredByMail: true });
     }
     if (prizeTerms) {

@@ -44,6 +44,7 @@ const ABOUT_ALLOWANCE: Record<DocumentStatus, string> = {
   issued: '這是您退貨或退款的紀錄：下列金額已從原發票扣除。退款的方式與時間請洽詢本店。',
   voided: '這筆退貨或退款的紀錄已取消，下列金額不再從原發票扣除。如有疑問，請與本店聯絡。',
 };
+const WAS_CORRECTED = '這張發票的內容經過更正，號碼不變，請以本通知為準。';
 const CLAIMS_NOTHING = '本通知不得用於兌獎。';
 
 export const mailAbout = (
@@ -92,7 +93,11 @@ export function invoiceMail(
   return mailAbout(
     purchase,
     `電子發票${VERBS[became]}通知`,
-    paragraph('words', `${seller.name}已${VERBS[became]}下列電子發票。`),
+    paragraph(
+      'words',
+      `${seller.name}已${VERBS[became]}下列電子發票。`,
+      became === 'issued' && invoice.version > 1 && WAS_CORRECTED,
+    ),
     table('facts', invoiceFacts(invoice)),
     // Also in a notice of issue that left late, and may arrive after that of the void.
     paragraph('bad', ...voidFacts(invoice).map(factLine)),
@@ -105,6 +110,17 @@ export function invoiceMail(
     link('查看發票', url),
   );
 }
+
+/** It has no link and no reason, since either could tell of the new buyer. */
+export const replacementMail = (purchase: Purchase): MailContent =>
+  mailAbout(
+    purchase,
+    '電子發票註銷通知',
+    paragraph('words', `下列電子發票的資料有誤，${purchase.seller.name}已將它註銷。`),
+    table('facts', invoiceFacts(purchase.invoice)),
+    table('totals', totalFacts(purchase.invoice, purchase.invoice)),
+    paragraph('words', '先前寄到這個信箱的通知已失效，不得兌獎或報帳。如有疑問，請與本店聯絡。'),
+  );
 
 export function allowanceMail(
   purchase: Purchase,

@@ -6,7 +6,7 @@ export type InvoiceRow = Row<'invoices'>;
 // prettier-ignore
 export const HEAD_COLUMNS = [
   'id', 'position', 'number', 'period', 'issuedAt', 'issuedBy', 'idempotencyKey', 'randomCode',
-  'sellerId', 'sellerName', 'sellerAddress',
+  'version', 'sellerId', 'sellerName', 'sellerAddress',
   'type', 'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'orderId', 'remark', 'payment',
   'carrierType', 'carrierCode', 'carrierHiddenCode', 'carrierTypeCode', 'memberId', 'donationCode',
   'printProof', 'printed', 'deliveredByMail', 'linkVersion',

@@ -4,7 +4,7 @@ import { DROPPED_STATES } from '@einvoice/core/transmission/message';
 import { runsOf, type NumberRun } from '../number-runs';
 import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
-import { only, SellerTable, SharedTable, WHOLE_PERIOD } from '../table';
+import { only, SellerTable, SharedTable, WHOLE_PERIOD, type NewRow } from '../table';
 import { HEAD_COLUMNS, type InvoiceHead, type InvoiceRow } from './columns';
 
 /** What the invoice says of its messages, so that lists need no join. */
@@ -147,6 +147,11 @@ export class Invoices extends SellerTable<'invoices'> {
 
   async update(id: string, changes: Changes<InvoiceRow>): Promise<void> {
     await this.rows().where({ id }).update(changes);
+  }
+
+  /** Unlike `update`, it takes lists for the JSON columns. */
+  correct(content: Partial<NewRow<'invoices'>> & { id: string }): Promise<void> {
+    return this.updateEach([content]);
   }
 
   copyTransmission(copies: TransmissionCopy[]): Promise<void> {

@@ -7,6 +7,7 @@ import { blankXml } from '../../mig/blank';
 import { allowanceVoidXml, annulXml, voidXml } from '../../mig/cancellation';
 import { issueXml } from '../../mig/invoice';
 import type { MessageDraft } from '../../outbox/queue';
+import { asOf, type VersionHead } from '../../store/invoices/versions';
 import { sellerAsIssued } from '../../store/sellers';
 import type { Tables } from '../../store/store';
 
@@ -21,6 +22,22 @@ async function loader<Row extends { id: string }>(
   const rows = await load(messages.flatMap((message) => message[key] ?? []));
   const found = new Map<string | null, Row>(rows.map((row) => [row.id, row]));
   return (message) => found.get(message[key]) ?? assert.fail(`No document ${message[key]}`);
+}
+
+/** Gives a function that finds each message's invoice, in the version that the message is about. */
+async function invoiceLoader<Row extends { id: string }>(
+  messages: MessageDraft[],
+  load: (ids: string[]) => Promise<Row[]>,
+  loadVersions: (ids: string[]) => Promise<VersionHead[]>,
+): Promise<(message: MessageDraft) => Row> {
+  const current = await loader(messages, 'invoiceId', load);
+  const ids = messages.flatMap(({ versionId }) => versionId ?? []);
+  const versions = ids.length > 0 ? await loadVersions(ids) : [];
+  return (message) =>
+    asOf(
+      current(message),
+      versions.find(({ id }) => id === message.versionId),
+    );
 }
 
 function cancellation({ content, createdAt }: MessageDraft): { reason: string; at: string } {
@@ -39,8 +56,16 @@ export async function xmlWriter(
     issuesInvoice(type) ? 'issues' : 'others',
   );
   const [withLines, invoice, allowance] = await Promise.all([
-    loader(issues, 'invoiceId', (ids) => store.invoices.withIds(ids)),
-    loader(others, 'invoiceId', (ids) => store.invoices.heads(ids)),
+    invoiceLoader(
+      issues,
+      (ids) => store.invoices.withIds(ids),
+      (ids) => store.invoiceVersions.withIds(ids),
+    ),
+    invoiceLoader(
+      others,
+      (ids) => store.invoices.heads(ids),
+      (ids) => store.invoiceVersions.heads(ids),
+    ),
     loader(others, 'allowanceId', (ids) => store.allowances.withIds(ids)),
   ]);
   const writers: Record<MessageType, XmlWriter> = {

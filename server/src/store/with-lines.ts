@@ -8,8 +8,10 @@ type Sized = Pick<Row<'allowances'>, 'id' | 'position' | 'itemsBytes'>;
 
 const PAGE_BYTES = 1_000_000;
 
-/** Allowances and offers are read alike, since one of either can have 10 MB of lines. */
-export abstract class RefundTable<Name extends 'allowances' | 'offers'> extends SellerTable<Name> {
+/** These are read alike, since one row of any of them can have 10 MB of lines. */
+export abstract class TableWithLines<
+  Name extends 'allowances' | 'offers' | 'invoiceVersions',
+> extends SellerTable<Name> {
   withIds(ids: string[]): Promise<Row<Name>[]> {
     return this.rows().whereRaw('id = any (?)', [ids]).orderBy('position');
   }
