@@ -1,4 +1,4 @@
-import type { FieldCode, FieldError, ProblemCode, ProblemExtras } from './api/problem';
+import type { Setback, FieldCode, FieldError, ProblemCode, ProblemExtras } from './api/problem';
 
 /** A rule's "no". The server sends it as a problem, and the app's backends throw it again. */
 export class Refusal extends Error {
@@ -11,6 +11,12 @@ export class Refusal extends Error {
     this.code = code;
     this.extras = extras;
   }
+}
+
+/** A refusal as it can be stored. Any other error is thrown on. */
+export function toSetback(error: unknown): Setback {
+  if (!(error instanceof Refusal)) throw error;
+  return { code: error.code, detail: error.message, ...error.extras };
 }
 
 // A request of 9,999 bad lines must not get a reply larger than itself.

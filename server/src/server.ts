@@ -13,11 +13,15 @@ import {
 } from './context';
 import { customerRoutes } from './customers/routes';
 import type { Database } from './db/database';
+import { issueDueDrafts } from './drafts/issuing';
+import { draftRoutes } from './drafts/routes';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
 import { registerRoutes } from './http/register';
 import type { Routes } from './http/route';
 import { serveWebApp } from './http/web-app';
+import { importSchedules } from './imports/imports';
+import { importRoutes } from './imports/routes';
 import { invoiceRoutes } from './invoices/routes';
 import { createKeyCheck } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
@@ -60,6 +64,8 @@ export interface Server {
 
 const ROUTES: Routes = {
   ...invoiceRoutes,
+  ...draftRoutes,
+  ...importRoutes,
   ...allowanceRoutes,
   ...productRoutes,
   ...customerRoutes,
@@ -84,6 +90,7 @@ const bookkeeping = (server: ServerContext): Schedule => ({
     () => server.store.allSellers.invoiceTallies.merge(),
     perSeller(server, closeDuePeriods),
     () => expireOffers(server),
+    (pass) => issueDueDrafts(server, pass),
   ],
 });
 
@@ -100,7 +107,13 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
 
   const { schedules, mailLink } = await useNotices(app, server);
   const { inbound, outbound, close } = openTransmission(server);
-  const scheduler = createScheduler(server, [inbound, bookkeeping(server), outbound, ...schedules]);
+  const scheduler = createScheduler(server, [
+    inbound,
+    bookkeeping(server),
+    ...importSchedules(server),
+    outbound,
+    ...schedules,
+  ]);
   app.addHook('onListen', async () => scheduler.start());
   app.addHook('onClose', () => scheduler.stop().then(close));
 

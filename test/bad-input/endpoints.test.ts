@@ -3,9 +3,10 @@ import { ENDPOINTS, OPERATION_IDS, SECTIONS } from '@einvoice/core/api/endpoints
 import { addPeriods } from '@einvoice/core/period';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { bring, orderFile } from '../support/imports';
 import { goOnline, issueWinner, MEMBER } from '../support/online';
 import { openPrintShop } from '../support/print-shop';
-import type { TestShop } from '../support/shop';
+import { sale, type TestShop } from '../support/shop';
 import { endpointsOf, send, type Endpoint, type Place } from './requests';
 import { BAD_VALUES, badValue, search } from './values';
 
@@ -16,6 +17,8 @@ async function idsFor(shop: TestShop, path: string) {
   if (path.includes('{taxId}')) return shop.ask('PUT', '/v1/customers/04595252', {});
   if (!path.includes('{id}')) return {};
   if (path.includes('products')) return shop.post('/v1/products', { name: '拿鐵', price: 105 });
+  if (path.includes('drafts')) return shop.post('/v1/drafts', sale());
+  if (path.includes('imports')) return bring(shop, orderFile([`${randomUUID()},拿鐵,1,105`]));
   if (path.includes('keys')) {
     await shop.addKey(randomUUID(), 'cashier');
     return (await shop.get('/v1/keys')).items[0];

@@ -1,6 +1,7 @@
 import { counted, type AlertDefinition } from './definition';
 import { MAIL_ALERTS } from './mail-kinds';
 import { OFFER_ALERTS } from './offer-kinds';
+import { ORDER_ALERTS } from './order-kinds';
 import { WINNER_ALERTS } from './winner-kinds';
 
 /** Every kind of alert, with the words that the API, the mail and the app use for it. */
@@ -290,5 +291,6 @@ export const ALERT_KINDS = {
   },
   ...MAIL_ALERTS,
   ...OFFER_ALERTS,
+  ...ORDER_ALERTS,
   ...WINNER_ALERTS,
 } satisfies Record<string, AlertDefinition>;

@@ -6,6 +6,8 @@ export const API_PREFIX = '/v1';
 /** The sections of the API reference, in order. */
 export const SECTIONS = [
   'Invoices',
+  'Drafts',
+  'Imports',
   'Allowances',
   'Products',
   'Customers',
@@ -38,6 +40,8 @@ export interface Endpoint {
   /** 200 when left out, and for a repeat that makes nothing new. */
   status?: 201 | 202 | 204;
   idempotencyKey?: 'required' | 'optional';
+  /** It needs no idempotency key, since a repeat always gets what the first request made. */
+  repeatable?: true;
 }
 
 /**
@@ -73,6 +77,76 @@ export const ENDPOINTS = {
   listInvoiceVersions: {
     method: 'GET', path: '/invoices/:id/versions', role: 'readonly', section: 'Invoices',
     query: 'PageQuery', pageOf: 'InvoiceVersion',
+  },
+
+  createDraft: {
+    method: 'POST', path: '/drafts', role: 'cashier', section: 'Drafts',
+    body: 'DraftRequest', reply: 'Draft', status: 201, idempotencyKey: 'optional',
+  },
+  listDrafts: {
+    method: 'GET', path: '/drafts', role: 'readonly', section: 'Drafts',
+    query: 'DraftQuery', pageOf: 'DraftSummary',
+  },
+  getDraft: {
+    method: 'GET', path: '/drafts/:id', role: 'readonly', section: 'Drafts',
+    reply: 'Draft',
+  },
+  changeDraft: {
+    method: 'PUT', path: '/drafts/:id', role: 'cashier', section: 'Drafts',
+    body: 'DraftRequest', reply: 'Draft',
+  },
+  scheduleDraft: {
+    method: 'POST', path: '/drafts/:id/schedule', role: 'cashier', section: 'Drafts',
+    body: 'DraftSchedule', reply: 'Draft',
+  },
+  issueDraft: {
+    method: 'POST', path: '/drafts/:id/issue', role: 'cashier', section: 'Drafts',
+    reply: 'Invoice', status: 201, repeatable: true,
+  },
+  dropDraft: {
+    method: 'DELETE', path: '/drafts/:id', role: 'cashier', section: 'Drafts',
+    status: 204,
+  },
+
+  createImport: {
+    method: 'POST', path: '/imports', role: 'cashier', section: 'Imports',
+    query: 'ImportOptions', upload: 'application/octet-stream', reply: 'Import', status: 201,
+  },
+  listImports: {
+    method: 'GET', path: '/imports', role: 'readonly', section: 'Imports',
+    query: 'PageQuery', pageOf: 'ImportSummary',
+  },
+  getImportTemplate: {
+    method: 'GET', path: '/imports/template.csv', role: 'readonly', section: 'Imports',
+    file: 'text/csv; charset=utf-8',
+  },
+  getImport: {
+    method: 'GET', path: '/imports/:id', role: 'readonly', section: 'Imports',
+    reply: 'Import',
+  },
+  listImportOrders: {
+    method: 'GET', path: '/imports/:id/orders', role: 'readonly', section: 'Imports',
+    query: 'ImportOrderQuery', pageOf: 'ImportOrder',
+  },
+  answerImport: {
+    method: 'POST', path: '/imports/:id/input', role: 'cashier', section: 'Imports',
+    body: 'ImportInput', reply: 'Import', status: 202,
+  },
+  issueImport: {
+    method: 'POST', path: '/imports/:id/issue', role: 'cashier', section: 'Imports',
+    reply: 'Import', status: 202,
+  },
+  stopImport: {
+    method: 'POST', path: '/imports/:id/stop', role: 'cashier', section: 'Imports',
+    reply: 'Import', status: 202,
+  },
+  discardImport: {
+    method: 'DELETE', path: '/imports/:id', role: 'cashier', section: 'Imports',
+    status: 204,
+  },
+  getImportResult: {
+    method: 'GET', path: '/imports/:id/result.csv', role: 'readonly', section: 'Imports',
+    file: 'text/csv; charset=utf-8',
   },
 
   giveAllowance: {

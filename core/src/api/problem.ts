@@ -14,6 +14,9 @@ export const PROBLEM_STATUS = {
   allowance_not_allowed: 409,
   allowance_exceeds_remaining: 409,
   offer_closed: 409,
+  draft_closed: 409,
+  order_taken: 409,
+  import_not_ready: 409,
   proof_not_owed: 409,
   nothing_to_print: 409,
   track_overlap: 409,
@@ -99,6 +102,8 @@ export interface ProblemExtras {
   /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch: the one in the way. */
   invoiceId?: string;
   invoiceNumber?: string;
+  /** With `idempotency_key_reused`: the draft that the key was first used for. */
+  draftId?: string;
   /** With `track_overlap`: the other track, as `AB10000000–AB10000499`. */
   otherTrack?: string;
   /** With `print_outcome_unknown`: the print to cancel if nothing came out. */
@@ -107,11 +112,15 @@ export interface ProblemExtras {
   printerFault?: PrinterFault;
 }
 
+/** A refusal that the server met while it worked by itself. */
+export interface Setback extends ProblemExtras {
+  code: ProblemCode;
+  detail: string;
+}
+
 /** RFC 9457. */
-export interface Problem extends ProblemExtras {
+export interface Problem extends Setback {
   type: string;
   title: string;
   status: number;
-  code: ProblemCode;
-  detail: string;
 }

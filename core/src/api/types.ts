@@ -1,8 +1,17 @@
 import type { Alert } from './alert';
 import type { Allowance, AllowanceQuery, AllowanceRequest } from './allowance';
 import type { Customer, CustomerQuery, CustomerRequest } from './customer';
+import type { Draft, DraftQuery, DraftRequest, DraftSchedule, DraftSummary } from './draft';
 import type { ExportRange } from './export';
 import type { Health } from './health';
+import type {
+  Import,
+  ImportInput,
+  ImportOptions,
+  ImportOrder,
+  ImportOrderQuery,
+  ImportSummary,
+} from './import';
 import type {
   AnnulRequest,
   Invoice,
@@ -84,10 +93,21 @@ export interface ApiTypes {
   Customer: Customer;
   CustomerQuery: CustomerQuery;
   CustomerRequest: CustomerRequest;
+  Draft: Draft;
+  DraftQuery: DraftQuery;
+  DraftRequest: DraftRequest;
+  DraftSchedule: DraftSchedule;
+  DraftSummary: DraftSummary;
   Draw: Draw;
   DrawerRequest: DrawerRequest;
   ExportRange: ExportRange;
   Health: Health;
+  Import: Import;
+  ImportInput: ImportInput;
+  ImportOptions: ImportOptions;
+  ImportOrder: ImportOrder;
+  ImportOrderQuery: ImportOrderQuery;
+  ImportSummary: ImportSummary;
   Invoice: Invoice;
   InvoiceQuery: InvoiceQuery;
   InvoiceRequest: InvoiceRequest;

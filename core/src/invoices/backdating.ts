@@ -3,11 +3,7 @@ import { uploadDueAt } from '../deadline';
 import type { FieldErrors } from '../field-errors';
 import { periodOf } from '../period';
 import { invalidField } from '../refusal';
-import { tidyCode } from '../text';
 import { dayStart, isDate, later, MINUTE, taiwanDate, taiwanDateTime } from '../time';
-
-const TIME_WITH_OFFSET =
-  /^T([01]\d|2[0-3])(:[0-5]\d)(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 
 /** A caller that sends its own present time may have a clock this far ahead of ours. */
 const CLOCK_SKEW = MINUTE;
@@ -17,19 +13,9 @@ export function readBackdate(
   { type, issuedAt }: InvoiceRequest,
   errors: FieldErrors,
 ): string | null {
-  const asked = tidyCode(issuedAt ?? '');
-  if (!asked) return null;
-  const [date, time] = [asked.slice(0, 10), asked.slice(10)];
-  if (type !== 'B2B') {
+  if (type === 'B2B') return errors.optionalMoment('issuedAt', issuedAt);
+  if (issuedAt?.trim()) {
     errors.add('issuedAt', 'not_allowed', 'Only a business invoice may bear an earlier date.');
-  } else if (!isDate(date) || (time && !TIME_WITH_OFFSET.test(time))) {
-    errors.add(
-      'issuedAt',
-      'invalid_format',
-      'Must be like 2027-01-31 or 2027-01-31T09:30:00+08:00.',
-    );
-  } else {
-    return time ? new Date(asked).toISOString() : date;
   }
   return null;
 }

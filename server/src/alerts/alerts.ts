@@ -6,6 +6,7 @@ import { mailAlerts } from './mail-alerts';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, numbersMissing, trackAlerts, unclosedPeriods } from './number-alerts';
 import { offersNotAgreed } from './offer-alerts';
+import { draftsFailed, importsStalled } from './order-alerts';
 import { acceptedAfterAll, differingDays } from './platform-alerts';
 import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
 import { winnerAlerts } from './winner-alerts';
@@ -15,6 +16,8 @@ const CHECKS = [
   unclosedPeriods,
   trackAlerts,
   numbersMissing,
+  draftsFailed,
+  importsStalled,
   troubleAlerts,
   messageAlerts,
   acceptedAfterAll,

@@ -4,29 +4,34 @@ import type { BlankNumbers } from '@einvoice/core/api/period';
 // What the text and JSON columns hold. dev/row-types/columns.ts says which column holds which.
 
 export type { AllowanceLine } from '@einvoice/core/api/allowance';
+export type { DraftState } from '@einvoice/core/api/draft';
 export type { EventSubject } from '@einvoice/core/api/event';
+export type { ImportState, OrderState, SkipReason } from '@einvoice/core/api/import';
 export type {
   CarrierType,
   InvoiceType,
   InvoiceWarning,
   Line,
   Payment,
+  Sale,
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
 export type { Role } from '@einvoice/core/api/key';
 export type { DayCounts, MessageState, MessageType } from '@einvoice/core/api/message';
 export type { OfferState } from '@einvoice/core/api/offer';
+export type { ImportChoices, OrderFile, RowError } from '@einvoice/core/api/order-file';
 export type { FilingFigures } from '@einvoice/core/api/period';
 export type { Print } from '@einvoice/core/api/print';
+export type { Setback } from '@einvoice/core/api/problem';
 export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
 export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';
 export type { Claim, PostalAddress } from '@einvoice/core/api/winner';
 
+/** A sale without its lines, which may be megabytes. */
+export type SaleHead = Omit<Sale, 'items'>;
+
 /** What a message's XML needs beyond its invoice and its allowance. */
 export type MessageContent = { reason: string } | BlankNumbers;
-
-/** A sale without its lines. */
-export type SaleHead = Omit<Sale, 'items'>;
 
 /** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
 export type Outcome = 'accepted' | 'rejected' | 'refused';

@@ -16,6 +16,7 @@ import { upkeep } from './migrations/011-upkeep';
 import { counter } from './migrations/012-counter';
 import { online } from './migrations/013-online';
 import { invoiceVersions } from './migrations/016-invoice-versions';
+import { orders } from './migrations/014-orders';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -34,6 +35,7 @@ const MIGRATIONS = Object.entries({
   '012-counter': counter,
   '013-online': online,
   '016-invoice-versions': invoiceVersions,
+  '014-orders': orders,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

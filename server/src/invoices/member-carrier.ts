@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import type { Sale } from '@einvoice/core/api/invoice';
 import { splitEmails } from '@einvoice/core/invoices/buyer';
+import { invalidField } from '@einvoice/core/refusal';
 import type { Context } from '../context';
 
 export type Member = Pick<Sale, 'memberId' | 'buyerEmail'>;
@@ -33,3 +34,9 @@ export const withMemberCarrier = (context: Context, sale: Sale): Sale =>
         carrierTypeCode: context.settings.memberCarrierType,
       }
     : sale;
+
+/** A draft or an imported order may have been accepted before the setting was taken away. */
+export function checkMemberCarrier({ carrierType, carrierTypeCode }: Sale): void {
+  if (carrierType !== 'member' || carrierTypeCode) return;
+  throw invalidField('carrierType', 'not_allowed', 'MEMBER_CARRIER_TYPE is no longer set.');
+}

@@ -38,7 +38,7 @@ const line: Shape<LineRequest> = {
   unit: optionalText,
 };
 
-export const invoiceBody: Shape<InvoiceRequest> = {
+export const saleBody: Shape<Omit<InvoiceRequest, 'issuedAt'>> = {
   type: oneOf(INVOICE_TYPES).required(),
   items: Joi.array().items(Joi.object(line)).max(MAX_LINES).required(),
   buyerTaxId: optionalText,
@@ -59,8 +59,9 @@ export const invoiceBody: Shape<InvoiceRequest> = {
   orderId: optionalText,
   remark: optionalText,
   payment: oneOf(PAYMENTS).allow(null),
-  issuedAt: optionalText,
 };
+
+export const invoiceBody: Shape<InvoiceRequest> = { ...saleBody, issuedAt: optionalText };
 
 const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
 

@@ -33,6 +33,13 @@ const WHO_MAY = {
     GET /v1/invoices/:id/detail.png
     GET /v1/invoices/:id/detail.escpos
     GET /v1/invoices/:id/a4.pdf
+    GET /v1/drafts
+    GET /v1/drafts/:id
+    GET /v1/imports
+    GET /v1/imports/template.csv
+    GET /v1/imports/:id
+    GET /v1/imports/:id/orders
+    GET /v1/imports/:id/result.csv
     GET /v1/allowances
     GET /v1/allowances/:id
     GET /v1/allowances/:id/slip.pdf
@@ -70,6 +77,16 @@ const WHO_MAY = {
     PUT /v1/invoices/:id/winner/address
     POST /v1/invoices/:id/winner/posted
     DELETE /v1/invoices/:id/winner/posted
+    POST /v1/drafts
+    PUT /v1/drafts/:id
+    POST /v1/drafts/:id/schedule
+    POST /v1/drafts/:id/issue
+    DELETE /v1/drafts/:id
+    POST /v1/imports
+    POST /v1/imports/:id/input
+    POST /v1/imports/:id/issue
+    POST /v1/imports/:id/stop
+    DELETE /v1/imports/:id
     POST /v1/member-links
     POST /v1/print-batches
     GET /v1/print-batches/:id/proofs.pdf

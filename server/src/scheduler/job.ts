@@ -10,13 +10,17 @@ export interface Pass {
 
 export type Job = (pass: Pass) => Promise<void>;
 
-/** Does the work for each seller. A failure for one does not keep the others from theirs. */
+/** A failure for one item does not keep the others from their turn. */
+export async function eachInTurn<Item>(
+  items: Item[],
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  const failures: unknown[] = [];
+  for (const item of items) await work(item).catch((error) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
+
 export const perSeller =
   (server: ServerContext, work: (context: Context, pass: Pass) => Promise<void>): Job =>
-  async (pass) => {
-    const failures: unknown[] = [];
-    for (const context of await forAllSellers(server)) {
-      await work(context, pass).catch((error) => failures.push(error));
-    }
-    if (failures.length > 0) throw failures[0];
-  };
+  async (pass) =>
+    eachInTurn(await forAllSellers(server), (context) => work(context, pass));

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@einvoice/core/time';
 import pLimit from 'p-limit';
-import type { ServerContext } from '../context';
+import { onePerServer, type ServerContext } from '../context';
 import type { Job, Pass } from './job';
 
 const THOROUGH_EVERY_MS = MINUTE;
@@ -20,6 +20,13 @@ export interface Scheduler {
   start: () => void;
   stop: () => Promise<void>;
 }
+
+/** By schedule: what cuts short its wait for the next pass. */
+const waitsOf = onePerServer(() => new Map<string, AbortController>());
+
+/** Has a schedule make its next pass at once, since there is work that somebody is waiting for. */
+export const wake = (context: ServerContext, name: string): void =>
+  waitsOf(context).get(name)?.abort();
 
 /** Gives a function that makes one pass. That gives false if another server was making one. */
 function passMaker(
@@ -50,12 +57,14 @@ export function createScheduler(server: ServerContext, schedules: Schedule[]): S
   async function repeat({ name, everyMs, makePass }: (typeof scheduled)[number]): Promise<void> {
     let thoroughAt = 0;
     while (!signal.aborted) {
+      const wait = new AbortController();
+      waitsOf(server).set(name, wait);
       const thorough = performance.now() >= thoroughAt;
       const ran = await makePass({ thorough, signal }).catch((err: Error) =>
         server.log.error({ err, schedule: name }, 'Cannot run the background jobs'),
       );
       if (ran && thorough) thoroughAt = performance.now() + THOROUGH_EVERY_MS;
-      await sleep(everyMs, null, { signal }).catch(() => {});
+      await sleep(everyMs, null, { signal: wait.signal }).catch(() => {});
     }
   }
 
@@ -68,6 +77,7 @@ export function createScheduler(server: ServerContext, schedules: Schedule[]): S
     start: () => void running.push(...scheduled.map(repeat)),
     async stop() {
       stopping.abort();
+      for (const { name } of schedules) wake(server, name);
       await Promise.all(running);
     },
   };

@@ -1,4 +1,5 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@einvoice/core/api/page';
+import { total } from '@einvoice/core/money';
 import type { Query } from './query';
 
 export type Paging = PageQuery & { oldestFirst?: boolean };
@@ -33,7 +34,32 @@ export const readPage = async <Row extends Positioned, Item extends Positioned>(
   paging: Paging,
 ): Promise<Page<Item>> => toPage(await pageOf(query, paging), paging);
 
+const PAGE_BYTES = 1_000_000;
+
+/** Ends a page early, once the lines of its documents pass `PAGE_BYTES`. */
+export function withinBytes<Item extends Positioned & { itemsBytes: number }>(
+  page: Page<Item>,
+): Page<Item> {
+  const bytesBefore = (at: number): number => total(page.items.slice(0, at), 'itemsBytes');
+  const items = page.items.filter((_, at) => bytesBefore(at) < PAGE_BYTES);
+  return items.length < page.items.length
+    ? { items, nextCursor: String(items.at(-1)?.position) }
+    : page;
+}
+
 export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
   ...page,
   items: page.items.map(toItem),
 });
+
+/** Goes through a whole list, with only a page of it in memory. */
+export async function* eachItem<Item>(
+  read: (cursor: string | undefined) => Promise<Page<Item>>,
+): AsyncIterable<Item> {
+  let cursor: string | undefined;
+  do {
+    const page = await read(cursor);
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { ENDPOINTS } from '@einvoice/core/api/endpoints';
 import { describe, expect, it } from 'vitest';
+import { bring, orderFile } from '../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../test/support/online';
 import { pdfText } from '../../../test/support/paper';
 import { runCli } from '../../../test/support/processes';
@@ -61,6 +62,8 @@ async function trade(shop: TestShop) {
     products: await shop.post('/v1/products', { name: '拿鐵', price: 105 }),
     customers: { id: business.buyerTaxId },
     offers: offer,
+    drafts: await shop.post('/v1/drafts', sale()),
+    imports: await bring(shop, orderFile(['A-1,拿鐵,1,105'])),
     batches: await shop.post('/v1/print-batches', {}),
   };
 }

@@ -12,11 +12,15 @@ import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
 import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
+import { AllDrafts, Drafts } from './drafts';
 import { Draws } from './draws';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
 import { IdempotencyRecords } from './idempotency-records';
+import { RememberedChoices } from './imports/choices';
+import { AllImports, Imports } from './imports/imports';
+import { ImportOrders } from './imports/orders';
 import { InstallationTable } from './installation';
 import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
 import { InvoiceExports } from './invoices/exports';
@@ -31,6 +35,7 @@ import { MailedAlerts } from './mailed-alerts';
 import { AllMessages, MessagesInTransit } from './messages/in-transit';
 import { Messages } from './messages/messages';
 import { AllOffers, Offers } from './offers';
+import { Orders } from './orders';
 import { Prints } from './prints';
 import { Products } from './products';
 import { ResultFiles } from './result-files';
@@ -52,7 +57,9 @@ const sharedTables = (db: Knex) => ({
   allSellers: {
     apiKeys: new AllApiKeys(db),
     attempts: new AllAttempts(db),
+    drafts: new AllDrafts(db),
     events: new AllEvents(db),
+    imports: new AllImports(db),
     invoices: new AllInvoices(db),
     invoiceTallies: new AllInvoiceTallies(db),
     linkingTokens: new AllLinkingTokens(db),
@@ -74,11 +81,15 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   blankReports: new BlankReports(db, sellerId),
   closedPeriods: new ClosedPeriods(db, sellerId),
   customers: new Customers(db, sellerId),
+  drafts: new Drafts(db, sellerId),
   draws: new Draws(db, sellerId),
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),
   idempotencyRecords: new IdempotencyRecords(db, sellerId),
+  importChoices: new RememberedChoices(db, sellerId),
+  importOrders: new ImportOrders(db, sellerId),
+  imports: new Imports(db, sellerId),
   inTransit: new MessagesInTransit(db, sellerId),
   invoiceExports: new InvoiceExports(db, sellerId),
   invoices: new Invoices(db, sellerId),
@@ -92,6 +103,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   mailRefusals: new MailRefusals(db, sellerId),
   messages: new Messages(db, sellerId),
   offers: new Offers(db, sellerId),
+  orders: new Orders(db, sellerId),
   prints: new Prints(db, sellerId),
   products: new Products(db, sellerId),
   sales: new Sales(db, sellerId),

@@ -59,6 +59,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   track_incomplete: 'tracks',
   filed_period_changed: 'changes',
   filing_setting_missing: null,
+  drafts_failed: null,
   mail_refused: 'refusedMail',
   mail_delayed: null,
   winner_list_missing: 'winners',
@@ -68,6 +69,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   proof_not_owed: 'invoice',
   winners_unknown: 'unknownWinners',
   offers_not_agreed: 'offers',
+  import_stalled: null,
 };
 
 const FOR_CASHIERS: AlertKind[] = [

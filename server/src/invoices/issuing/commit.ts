@@ -11,14 +11,17 @@ import type { Context } from '../../context';
 import { eventRows, toEvent } from '../../events/history';
 import type { Idempotency } from '../../idempotency/once';
 import { messageRow, type MessageDraft } from '../../outbox/queue';
+import type { DraftChange } from '../../store/drafts';
 import type { IdempotencyRecord } from '../../store/idempotency-records';
 import type { Ground } from '../../store/sales';
 import { detailsOf } from '../../store/sellers';
 import type { Tables } from '../../store/store';
 import { openBook, type NumberBook } from '../../tracks/numbering';
+import { checkMemberCarrier } from '../member-carrier';
+import { openGate, type Conditions, type Gate } from './conditions';
 import { randomCode } from './random-code';
 
-export interface QueuedSale extends AcceptedSale {
+export interface QueuedSale extends AcceptedSale, Conditions {
   idempotency: Idempotency;
 }
 
@@ -55,6 +58,7 @@ const issueMessage = ({ invoice, event }: NewInvoice): MessageDraft => ({
 
 function numberSale(queued: QueuedSale, book: NumberBook, now: Date): NewInvoice {
   const { idempotency, backdate } = queued;
+  checkMemberCarrier(queued.sale);
   const invoice = newInvoice(queued, {
     id: uuid(),
     ...book.draw(backdate),
@@ -69,14 +73,22 @@ function numberSale(queued: QueuedSale, book: NumberBook, now: Date): NewInvoice
 }
 
 /** Numbers the sales that are new. One sale's refusal does not touch its neighbours. */
-function numberSales(sales: QueuedSale[], book: NumberBook, ground: Ground, now: Date): Commit {
+function numberSales(
+  sales: QueuedSale[],
+  book: NumberBook,
+  ground: Ground,
+  gate: Gate,
+  now: Date,
+): Commit {
   const records = new Map(ground.records.map((record) => [recordName(record), record]));
   const commit: Commit = { invoices: new Map(), refusals: new Map(), records };
   for (const queued of sales) {
     const name = recordName(queued.idempotency);
     if (records.has(name)) continue;
     try {
+      gate.check(queued);
       const numbered = numberSale(queued, book, now);
+      gate.note(queued, numbered.invoice);
       commit.invoices.set(queued, numbered);
       records.set(name, recordOf(queued, numbered.invoice));
     } catch (error) {
@@ -87,6 +99,13 @@ function numberSales(sales: QueuedSale[], book: NumberBook, ground: Ground, now:
   return commit;
 }
 
+const issuedDrafts = ({ invoices }: Commit): DraftChange[] =>
+  [...invoices].flatMap(([{ draft }, { invoice }]) => {
+    if (!draft) return [];
+    const { id: invoiceId, number: invoiceNumber, issuedAt: closedAt } = invoice;
+    return { id: draft.id, state: 'issued', invoiceId, invoiceNumber, closedAt, failure: null };
+  });
+
 /** Numbers the sales on what is believed of the database, and stores them if that was right. */
 export async function tryToCommit(
   context: Context,
@@ -94,9 +113,10 @@ export async function tryToCommit(
   sales: QueuedSale[],
   believed: Ground,
 ): Promise<{ commit: Commit | null; ground: Ground }> {
+  const gate = await openGate(store, sales);
   const now = context.clock();
   const book = openBook(believed.tracks, now);
-  const commit = numberSales(sales, book, believed, now);
+  const commit = numberSales(sales, book, believed, gate, now);
   const numbered = [...commit.invoices.values()];
   const { sellerName, sellerAddress } = detailsOf(context.seller);
   const { saved, warnings, ...ground } = await store.sales.saveIfUnchanged(believed, {
@@ -113,5 +133,6 @@ export async function tryToCommit(
     ),
   });
   for (const { invoice } of numbered) invoice.warnings = warnings[invoice.id] ?? [];
+  if (saved) await store.drafts.update(issuedDrafts(commit));
   return { commit: saved ? commit : null, ground };
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import type { Setback } from '@einvoice/core/api/problem';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { onePerServer, type Context } from '../../context';
 import { ifLostRace } from '../../db/errors';
@@ -12,13 +13,14 @@ import { createRestoreGuard } from '../../tracks/restore-guard';
 import { buyerUrl } from '../buyer-link';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
+import type { Conditions } from './conditions';
 import { prepareSale } from './prepare';
 import { noteRush } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
 
 /** A sale that core has accepted, with who issues it and their idempotency key. */
-export type IssueCommand = AcceptedSale & Pick<Idempotency, 'caller' | 'key'>;
+export type IssueCommand = AcceptedSale & Conditions & Pick<Idempotency, 'caller' | 'key'>;
 
 export interface Issued extends InvoiceReply {
   replayed: boolean;
@@ -70,8 +72,9 @@ function createSalesQueue(seller: Context): SalesQueue {
     // again in a transaction. That keeps the lock between attempts, so no other server can get between.
     ground = { tracks: ground.tracks, records: [] };
     if (!guard.isCheckFresh()) await guard.check(context.store);
-    const commit =
-      (await attempt(context.store).catch(ifLostRace)) ?? (await context.store.transaction(insist));
+    const locksDrafts = calls.some(({ draft }) => draft);
+    const quick = locksDrafts ? null : await attempt(context.store).catch(ifLostRace);
+    const commit = quick ?? (await context.store.transaction(insist));
 
     // The next commit need not wait for the mark, but the answers must.
     const marked = guard.note(ground.tracks);
@@ -79,16 +82,20 @@ function createSalesQueue(seller: Context): SalesQueue {
   }, MAX_SALES_PER_COMMIT);
 }
 
+/** Whether a refusal is about that sale alone. Any other, such as a lack of numbers, meets the next too. */
+export const isOwnFault = ({ code }: Setback): boolean =>
+  ['invalid_input', 'order_taken', 'draft_closed', 'idempotency_key_reused'].includes(code);
+
 /** By seller, since each has its own tracks to lock. */
 const salesQueues = onePerServer(() => new Map<number, SalesQueue>());
 
 /** The one way to issue an invoice. It answers only once the number is committed and marked. */
 export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
-  const { sale, backdate, caller, key } = command;
+  const { sale, backdate, caller, key, oncePerOrder, draft } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const prepared = await prepareSale(context, command, idempotency);
   const queues = salesQueues(context);
   const enqueue = queues.get(context.seller.id) ?? createSalesQueue(context);
   queues.set(context.seller.id, enqueue);
-  return enqueue({ ...prepared, idempotency, context });
+  return enqueue({ ...prepared, idempotency, oncePerOrder, draft, context });
 }

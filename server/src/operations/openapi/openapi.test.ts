@@ -2,6 +2,7 @@ import fastify from 'fastify';
 import { expect, it } from 'vitest';
 import { apiSchemasJson } from '../../../../dev/api-types/schemas';
 import { openPage } from '../../../../test/support/browser';
+import { orderFile } from '../../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../../test/support/online';
 import { openPrintShop } from '../../../../test/support/print-shop';
 import { openShop, sale } from '../../../../test/support/shop';
@@ -117,7 +118,22 @@ it('describes what every call really takes and gives', async () => {
   }
   await call('getInvoice', invoice);
 
+  const draft = await call('createDraft', {}, sale());
+  await call('changeDraft', draft, sale({ orderId: 'WEB-1' }));
+  await call('scheduleDraft', draft, { issueAt: '2027-03-01' });
+  await call('issueDraft', draft);
+  await call('dropDraft', await call('createDraft', {}, sale()));
+  const file = orderFile(['WEB-1,拿鐵,1,105', 'WEB-2,拿鐵,1,105', 'WEB-3,拿鐵,0,105']);
+  await call('discardImport', await call('createImport', {}, file));
+  const orders = await call('answerImport', await call('createImport', {}, file), {});
+  await shop.scheduler.run();
+  await call('issueImport', orders);
+  await shop.scheduler.run();
+  await call('stopImport', orders);
+
   const ids = {
+    drafts: draft.id,
+    imports: orders.id,
     invoices: invoice.id,
     allowances: allowance.id,
     transmission: message.id,

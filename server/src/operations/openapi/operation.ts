@@ -31,17 +31,16 @@ const idempotencyHeader = (need: Endpoint['idempotencyKey']): object => ({
   required: need === 'required' ? ['Idempotency-Key'] : [],
 });
 
-function repliesOf({ reply, pageOf, file, status, idempotencyKey }: Endpoint): object {
+function repliesOf({ reply, pageOf, file, status, repeatable, idempotencyKey }: Endpoint): object {
   if (file)
     return { 200: { description: 'The file', ...content(new MIMEType(file).essence, BYTES) } };
   const schema = pageOf ? pageSchema(pageOf) : reply && ref(reply);
-  if (status === 202) return { 202: { description: 'Queued', type: 'null' } };
-  if (!schema) return { 204: { description: 'Done', type: 'null' } };
-  const body = content('application/json', schema);
-  if (status !== 201) return { 200: { description: 'Done', ...body } };
+  const body = schema ? content('application/json', schema) : { type: 'null' };
+  if (status === 202) return { 202: { description: 'Queued', ...body } };
+  if (status !== 201) return { [status ?? 200]: { description: 'Done', ...body } };
   return {
     201: { description: 'Created', ...body },
-    ...(idempotencyKey && {
+    ...((idempotencyKey ?? repeatable) && {
       200: { description: 'A repeat: what the first request made', ...body },
     }),
   };

@@ -1,0 +1,57 @@
+import type { FieldCode } from './problem';
+
+/** Whose template or export a file is. `mapped` is any other, once its columns have been named. */
+export const ORDER_LAYOUTS = [
+  'own',
+  'ecpay',
+  'ezpay',
+  'amego',
+  'shopee',
+  'shopline',
+  'momo',
+  'mapped',
+] as const;
+export type OrderLayout = (typeof ORDER_LAYOUTS)[number];
+
+/** What a column of any other file may hold. */
+// prettier-ignore
+export const ORDER_FIELDS = [
+  'orderId', 'description', 'quantity', 'unitPrice', 'amount', 'unit', 'taxType',
+  'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'carrierCode', 'donationCode', 'memberId',
+  'remark', 'shipping', 'discount', 'total', 'status',
+] as const;
+export type OrderField = (typeof ORDER_FIELDS)[number];
+
+/** An order's amounts, beyond its goods, that a seller may or may not put on the invoice. */
+export const AMOUNT_PARTS = ['shipping', 'discount', 'marketplaceDiscount', 'credit'] as const;
+export type AmountPart = (typeof AMOUNT_PARTS)[number];
+
+/** How to read a kind of file. The server remembers it for the next file of that kind. */
+export interface ImportChoices {
+  /** The title of each field's column. */
+  columns?: Partial<Record<OrderField, string>>;
+  /** The parts that go on the invoice, each as a line. */
+  amounts?: AmountPart[];
+}
+
+/** What a file has turned out to be, and what its user may say about it. */
+export interface OrderFile {
+  layout: OrderLayout | null;
+  /** What must be given before there can be a preview. */
+  needs: 'password' | 'columns' | 'amounts' | null;
+  /** Its columns from left to right, each with a few of its values. */
+  columns: { title: string; samples: string[] }[];
+  /** The parts that it has, each with its sum over all the orders. */
+  amounts: { part: AmountPart; sum: number }[];
+  /** Those in force, or else those that are suggested. */
+  choices: ImportChoices;
+}
+
+export interface RowError {
+  /** As a spreadsheet numbers it. Null for a fault of the whole file. */
+  row: number | null;
+  /** The column's title, or `file`. */
+  field: string;
+  code: FieldCode;
+  message: string;
+}

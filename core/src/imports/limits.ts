@@ -1,0 +1,5 @@
+export const MAX_ORDER_FILE_MEGABYTES = 20;
+export const MAX_ORDER_ROWS = 100_000;
+
+/** How long an import is kept while nobody confirms it, and how long once it is done. */
+export const KEPT_DAYS = { unconfirmed: 7, done: 90 };

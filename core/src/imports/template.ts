@@ -1,0 +1,14 @@
+/** The columns of our own template. The first four are required. */
+export const TEMPLATE_TITLES = {
+  orderId: '訂單編號',
+  description: '品名',
+  quantity: '數量',
+  unitPrice: '單價',
+  buyerTaxId: '買方統編',
+  buyerName: '買方名稱',
+  buyerEmail: '買方信箱',
+  carrierCode: '載具號碼',
+  donationCode: '捐贈碼',
+  taxType: '課稅別',
+  remark: '備註',
+};

@@ -1,0 +1,93 @@
+import type { Draft, DraftSummary } from '@einvoice/core/api/draft';
+import { checkHeld } from '@einvoice/core/drafts/draft';
+import type { AcceptedSale } from '@einvoice/core/invoices/sale';
+import { Refusal } from '@einvoice/core/refusal';
+import { v7 as uuid } from 'uuid';
+import type { Context } from '../context';
+import { fingerprint, saleFingerprint } from '../idempotency/fingerprint';
+import { verifyCodes } from '../invoices/issuing/code-check';
+import type { DraftHead, DraftRow } from '../store/drafts';
+import type { Transaction } from '../store/store';
+
+export const toDraftSummary = (row: DraftHead): DraftSummary => ({
+  id: row.id,
+  state: row.state,
+  description: row.description,
+  issueAt: row.issueAt,
+  createdAt: row.createdAt,
+  createdBy: row.createdBy,
+  closedAt: row.closedAt,
+  invoiceId: row.invoiceId,
+  invoiceNumber: row.invoiceNumber,
+  warnings: row.warnings,
+  failure: row.failure,
+  ...row.sale,
+});
+
+export const toDraft = (row: DraftRow): Draft => ({ ...toDraftSummary(row), items: row.items });
+
+export type DraftContent = Pick<
+  DraftRow,
+  'sale' | 'items' | 'orderId' | 'description' | 'warnings' | 'issueAt'
+>;
+
+/** Makes the checks that core cannot. They may take seconds, so call it outside a transaction. */
+export async function draftContent(
+  context: Context,
+  accepted: AcceptedSale,
+  issueAt: string | null,
+): Promise<DraftContent> {
+  const { items, ...sale } = accepted.sale;
+  const { orderId } = sale;
+  const warnings = [...accepted.warnings, ...(await verifyCodes(context, accepted.sale, null))];
+  const use = (await context.store.orders.uses([sale])).get(orderId);
+  if (use?.invoice?.status === 'issued') warnings.push('order_already_invoiced');
+  return { sale, items, orderId, description: items[0]?.description ?? '', warnings, issueAt };
+}
+
+/** With an idempotency key, a repeat gets the first draft as it now stands. */
+export async function createDraft(
+  { clock }: Context,
+  trx: Transaction,
+  content: DraftContent,
+  { caller, key }: { caller: string; key?: string },
+): Promise<{ id: string; replayed: boolean }> {
+  const sale = saleFingerprint({ ...content.sale, items: content.items });
+  const asked = fingerprint('/v1/drafts', {}, [sale, content.issueAt]);
+  const first = key ? await trx.drafts.madeWith(caller, key) : undefined;
+  if (first?.fingerprint === asked) return { id: first.id, replayed: true };
+  if (first) {
+    const detail = `This Idempotency-Key was used for a different draft, ${first.id}.`;
+    throw new Refusal('idempotency_key_reused', detail, { draftId: first.id });
+  }
+  const id = uuid();
+  await trx.drafts.add({
+    ...content,
+    id,
+    state: 'held',
+    createdAt: clock().toISOString(),
+    createdBy: caller,
+    idempotencyKey: key ?? null,
+    fingerprint: asked,
+  });
+  return { id, replayed: false };
+}
+
+/** Changes its content, or only its time. */
+export async function changeDraft(
+  trx: Transaction,
+  id: string,
+  changes: DraftContent | Pick<DraftContent, 'issueAt'>,
+): Promise<void> {
+  const draft = await trx.drafts.lock(id);
+  checkHeld(draft);
+  await trx.drafts.update([{ ...changes, id, revision: draft.revision + 1, failure: null }]);
+}
+
+export async function dropDraft({ clock }: Context, trx: Transaction, id: string): Promise<void> {
+  const draft = await trx.drafts.lock(id);
+  if (draft.state === 'dropped') return;
+  checkHeld(draft);
+  const closedAt = clock().toISOString();
+  await trx.drafts.update([{ id, state: 'dropped', closedAt, failure: null }]);
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink, type FileHandle } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { Refusal } from '@einvoice/core/refusal';
+import pLimit from 'p-limit';
+import { onePerServer, type ServerContext } from '../context';
+import { busy } from './problems';
+
+const MAX_IN_HAND = 4;
+
+/** Uploads wait on disk, and only one at a time is read into memory. */
+const queuesOf = onePerServer(() => ({ inHand: pLimit(MAX_IN_HAND), reading: pLimit(1) }));
+
+function checkSize(bytes: number, maxMegabytes: number): void {
+  if (bytes <= maxMegabytes * 2 ** 20) return;
+  throw new Refusal('too_large', `The file is larger than ${maxMegabytes} MB.`);
+}
+
+async function receive(
+  request: IncomingMessage,
+  file: FileHandle,
+  maxMegabytes: number,
+): Promise<void> {
+  let bytes = 0;
+  for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    checkSize((bytes += chunk.length), maxMegabytes);
+    await file.appendFile(chunk);
+  }
+}
+
+/** For a route whose body is `streamed`: keeps the body in a temporary file while `read` runs. */
+export async function withUpload<Result>(
+  context: ServerContext,
+  request: IncomingMessage,
+  maxMegabytes: number,
+  read: (open: () => Readable) => Promise<Result>,
+): Promise<Result> {
+  const { inHand, reading } = queuesOf(context);
+  checkSize(Number(request.headers['content-length'] ?? 0), maxMegabytes);
+  if (inHand.activeCount >= MAX_IN_HAND) throw busy();
+  return inHand(async () => {
+    const path = join(tmpdir(), `einvoice-upload-${randomUUID()}`);
+    const file = await open(path, 'ax+', 0o600);
+    try {
+      // A file without a name goes when it is closed, even by a crash.
+      await unlink(path);
+      await receive(request, file, maxMegabytes).catch((error: Error) => {
+        throw request.errored ? new Refusal('malformed_request', 'The upload broke off.') : error;
+      });
+      return await reading(read, () => file.createReadStream({ start: 0, autoClose: false }));
+    } finally {
+      await file.close();
+    }
+  });
+}

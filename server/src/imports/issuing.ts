@@ -1,0 +1,138 @@
+import assert from 'node:assert';
+import type { Setback } from '@einvoice/core/api/problem';
+import { KEPT_DAYS } from '@einvoice/core/imports/limits';
+import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
+import { toSetback } from '@einvoice/core/refusal';
+import { DAY, later } from '@einvoice/core/time';
+import { forSellerWithId, type Context, type ServerContext } from '../context';
+import type { Idempotency } from '../idempotency/once';
+import { isOwnFault, issueInvoice } from '../invoices/issuing/issue';
+import { eachInTurn, type Pass } from '../scheduler/job';
+import type { ImportHead } from '../store/imports/imports';
+import type { OrderOutcome, OrderRow } from '../store/imports/orders';
+import { count, withErrorsOf } from './counts';
+
+/** A till's sale may have to wait for this many. */
+const ORDERS_AT_ONCE = 100;
+
+const NOTHING = { skipReason: null, errors: [], invoiceId: null, invoiceNumber: null };
+const TITLES: Partial<Record<string, string>> = TEMPLATE_TITLES;
+
+function outcomeOf({ position: row }: OrderRow, setback: Setback): OrderOutcome {
+  const { code, detail, invoiceId = null, invoiceNumber = null } = setback;
+  if (code === 'order_taken') {
+    const skipReason = invoiceId ? 'invoiced' : 'held';
+    return { ...NOTHING, state: 'skipped', skipReason, invoiceId, invoiceNumber };
+  }
+  const faults = setback.errors ?? [{ field: 'orderId', code: 'not_allowed', message: detail }];
+  const errors = faults.map((fault) => ({
+    ...fault,
+    row,
+    field: TITLES[fault.field] ?? fault.field,
+  }));
+  return { ...NOTHING, state: 'faulty', errors };
+}
+
+/** Each order has its own idempotency key, so after a crash it gets the invoice that it had. */
+const keyOf = (from: ImportHead, { position }: OrderRow): Pick<Idempotency, 'caller' | 'key'> => ({
+  caller: from.confirmedBy ?? assert.fail(),
+  key: `import:${from.id}:${position}`,
+});
+
+/** Of a stopped import, the orders that a crash has not left with an invoice. */
+async function calledOff(
+  { store }: Context,
+  from: ImportHead,
+  orders: OrderRow[],
+): Promise<OrderRow[]> {
+  if (!from.stopped) return [];
+  const records = await store.idempotencyRecords.find(orders.map((order) => keyOf(from, order)));
+  return orders.filter((order) => !records.some(({ key }) => key === keyOf(from, order).key));
+}
+
+async function issueOrder(
+  context: Context,
+  from: ImportHead,
+  order: OrderRow,
+): Promise<OrderOutcome> {
+  const key = keyOf(from, order);
+  const sale = order.sale ?? assert.fail();
+  const accepted = { sale, warnings: [], backdate: null };
+  const { invoice } = await issueInvoice(context, {
+    ...accepted,
+    ...key,
+    oncePerOrder: 'unless_voided',
+  });
+  return { ...NOTHING, state: 'issued', invoiceId: invoice.id, invoiceNumber: invoice.number };
+}
+
+async function record(
+  { store, clock }: Context,
+  id: string,
+  settled: OrderRow[],
+  failure: Setback | null,
+): Promise<void> {
+  await store.transaction(async (trx) => {
+    const { ready, skipped, faulty, issued, totalAmount } = await trx.imports.lock(id);
+    const counts = { ready, skipped, faulty, issued, totalAmount };
+    const orders = await trx.importOrders.settle(id, settled);
+    for (const order of orders) {
+      count(counts, { ...order, state: 'ready' }, -1);
+      count(counts, order);
+    }
+    if (counts.faulty > faulty) {
+      const errors = withErrorsOf((await trx.imports.get(id)).errors, orders);
+      await trx.imports.update(id, { errors });
+    }
+    const expiresAt = later(clock(), KEPT_DAYS.done * DAY).toISOString();
+    await trx.imports.update(id, {
+      ...counts,
+      failure,
+      ...(counts.ready === 0 && { state: 'done', expiresAt }),
+    });
+  });
+}
+
+/** Gives whether the import can go on. */
+async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
+  const { items } = await context.store.importOrders.page(from.id, {
+    state: 'ready',
+    limit: ORDERS_AT_ONCE,
+  });
+  const stopped = await calledOff(context, from, items);
+  const settled = stopped.map((order): OrderRow => ({
+    ...order,
+    state: 'skipped',
+    skipReason: 'stopped',
+  }));
+  const setbacks: Setback[] = [];
+  await Promise.all(
+    items
+      .filter((order) => !stopped.includes(order))
+      .map(async (order) => {
+        try {
+          settled.push({ ...order, ...(await issueOrder(context, from, order)) });
+        } catch (error) {
+          const setback = toSetback(error);
+          if (isOwnFault(setback)) settled.push({ ...order, ...outcomeOf(order, setback) });
+          else setbacks.push(setback);
+        }
+      }),
+  );
+  await record(context, from.id, settled, setbacks[0] ?? null);
+  return setbacks.length === 0;
+}
+
+/** Confirmed imports take turns, so that a short one need not wait for a long one. */
+export async function issueImports(server: ServerContext, { signal }: Pass): Promise<void> {
+  const stuck = new Set<string>();
+  while (!signal.aborted) {
+    const confirmed = await server.store.allSellers.imports.inState('issuing');
+    const moving = confirmed.filter(({ id }) => !stuck.has(id));
+    if (moving.length === 0) return;
+    await eachInTurn(moving, async (each) => {
+      const context = await forSellerWithId(server, each.sellerId);
+      if (!(await issueSome(context, each))) stuck.add(each.id);
+    });
+  }
+}

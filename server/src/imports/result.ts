@@ -1,0 +1,37 @@
+import type { OrderState, SkipReason } from '@einvoice/core/api/import';
+import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
+import { asText, csv, type Columns } from '../spreadsheets/csv';
+import type { OrderRow } from '../store/imports/orders';
+
+const STATES: Record<OrderState, string> = {
+  ready: '尚未開立',
+  skipped: '略過',
+  faulty: '資料有誤',
+  issued: '已開立',
+};
+
+const SKIPS: Record<SkipReason, string> = {
+  invoiced: '先前已開立',
+  held: '已有暫存發票',
+  stopped: '匯入已停止',
+  cancelled: '訂單已取消',
+  marketplace: '由平台開立',
+  invoiced_elsewhere: '已在其他系統開立',
+};
+
+const why = ({ skipReason, errors }: OrderRow): string =>
+  skipReason
+    ? SKIPS[skipReason]
+    : errors.map(({ row, field, message }) => `第 ${row} 列 ${field}：${message}`).join(' ');
+
+const COLUMNS: Columns<OrderRow> = {
+  [TEMPLATE_TITLES.orderId]: ({ orderId }) => asText(orderId),
+  發票號碼: ({ invoiceNumber }) => invoiceNumber,
+  結果: ({ state }) => STATES[state],
+  原因: why,
+  金額: ({ sale }) => sale?.totalAmount ?? null,
+  列號: ({ position }) => position,
+};
+
+export const resultCsv = (orders: AsyncIterable<OrderRow>): AsyncIterable<string> =>
+  csv(COLUMNS, orders);

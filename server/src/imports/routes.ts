@@ -1,0 +1,122 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { ORDER_STATES, type Import } from '@einvoice/core/api/import';
+import { AMOUNT_PARTS, ORDER_FIELDS } from '@einvoice/core/api/order-file';
+import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
+import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
+import Joi from 'joi';
+import type { Context } from '../context';
+import type { SectionRoutes } from '../http/route';
+import { oneOf, paging, queryText } from '../http/shapes';
+import { withUpload } from '../http/upload';
+import { csv } from '../spreadsheets/csv';
+import { mapPage } from '../store/paging';
+import {
+  answerImport,
+  checkState,
+  confirmImport,
+  createImport,
+  discardImport,
+  stopImport,
+} from './imports';
+import { toImport, toImportOrder, toImportSummary } from './replies';
+import { resultCsv } from './result';
+
+const readImport = async ({ store }: Context, id: string): Promise<Import> =>
+  toImport(await store.imports.get(id));
+
+export const importRoutes: SectionRoutes<'Imports'> = {
+  createImport: {
+    summary: 'Upload a CSV or XLSX file of orders, to be read into a preview',
+    query: { name: queryText },
+    streamed: true,
+    otherTypes: [
+      'text/csv',
+      'text/plain',
+      'application/vnd.ms-excel',
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    ],
+    async handle(context, { raw, query: { name = null }, caller }) {
+      const id = await withUpload(context, raw, MAX_ORDER_FILE_MEGABYTES, async (open) =>
+        createImport(context, { name, createdBy: caller.name, bytes: await buffer(open()) }),
+      );
+      return readImport(context, id);
+    },
+  },
+
+  listImports: {
+    summary: 'List imports',
+    query: paging,
+    handle: async ({ store }, { query }) =>
+      mapPage(await store.imports.page(query), toImportSummary),
+  },
+
+  getImportTemplate: {
+    summary: 'Get our template for order files',
+    handle(_context, _request, reply) {
+      reply.header('content-disposition', 'attachment; filename="orders.csv"');
+      // It has no sample row, since one that was left in would become an invoice.
+      const titles = Object.values(TEMPLATE_TITLES);
+      return Readable.from(csv(Object.fromEntries(titles.map((title) => [title, String])), []));
+    },
+  },
+
+  getImport: {
+    summary: "Get an import's state, counts and faults",
+    handle: (context, { params }) => readImport(context, params.id),
+  },
+
+  listImportOrders: {
+    summary: "List an import's orders",
+    query: { ...paging, state: oneOf(ORDER_STATES) },
+    async handle({ store }, { params: { id }, query }) {
+      const { state } = await store.imports.getHead(id);
+      if (state === 'reading') return { items: [], nextCursor: null };
+      return mapPage(await store.importOrders.page(id, query), toImportOrder);
+    },
+  },
+
+  answerImport: {
+    summary: "Give a file's password, columns or amounts, and have it read again",
+    body: {
+      password: queryText,
+      columns: Joi.object(Object.fromEntries(ORDER_FIELDS.map((field) => [field, queryText]))),
+      amounts: Joi.array().items(oneOf(AMOUNT_PARTS)).unique(),
+    },
+    example: { amounts: ['shipping', 'discount'] },
+    async handle(context, { params: { id }, body }) {
+      await answerImport(context, id, body);
+      return readImport(context, id);
+    },
+  },
+
+  issueImport: {
+    summary: 'Confirm a preview, and have its ready orders issued',
+    async handle(context, { params: { id }, caller }) {
+      await confirmImport(context, id, caller.name);
+      return readImport(context, id);
+    },
+  },
+
+  stopImport: {
+    summary: 'Skip the orders that have not been issued yet',
+    async handle(context, { params: { id } }) {
+      await stopImport(context, id);
+      return readImport(context, id);
+    },
+  },
+
+  discardImport: {
+    summary: 'Delete an import that has not been confirmed',
+    handle: (context, { params }) => discardImport(context, params.id),
+  },
+
+  getImportResult: {
+    summary: 'Get each order with its invoice number, or why it has none',
+    async handle({ store }, { params: { id } }, reply) {
+      checkState(await store.imports.getHead(id), ['previewed', 'issuing', 'done'], 'exported');
+      reply.header('content-disposition', 'attachment; filename="result.csv"');
+      return Readable.from(resultCsv(store.importOrders.each(id)));
+    },
+  },
+};

@@ -1,0 +1,35 @@
+import { SellerTable, type Row } from './table';
+
+/** What an order has here: its newest live invoice or else a voided one, and a draft that is held. */
+export interface OrderUse {
+  orderId: string;
+  invoice: Pick<Row<'invoices'>, 'id' | 'number' | 'status' | 'idempotencyKey'> | null;
+  draftId: string | null;
+}
+
+// The limits keep this to index probes, whatever the planner believes of the tables.
+const USES = /* sql */ `
+  select asked as order_id, to_json(invoice) as invoice, draft.id as draft_id
+  from unnest(:orderIds::text[]) as asked
+  left join lateral (
+    select id, number, status, idempotency_key as "idempotencyKey" from invoices
+    where order_id = asked and seller_id = :sellerId order by status <> 'issued', position desc limit 1
+  ) as invoice on true
+  left join lateral (
+    select id, state from drafts
+    where order_id = asked and seller_id = :sellerId order by state <> 'held' limit 1
+  ) as draft on draft.state = 'held'
+  where invoice.id is not null or draft.id is not null
+`;
+
+/** An order has no table. It is what invoices and drafts name. */
+export class Orders extends SellerTable<'invoices'> {
+  protected readonly name = 'invoices';
+
+  /** By order ID, for those that have anything. */
+  async uses(named: { orderId: string | null }[]): Promise<Map<string | null, OrderUse>> {
+    const orderIds = named.flatMap(({ orderId }) => orderId ?? []);
+    const uses = orderIds.length > 0 ? await this.sql<OrderUse>(USES, { orderIds }) : [];
+    return new Map(uses.map((use) => [use.orderId, use]));
+  }
+}
