@@ -39,6 +39,9 @@ describe('settings', () => {
     { PUBLIC_URL: 'http://invoice.example.com' },
     { PUBLIC_URL: 'https://example.com/invoices' },
     { MEMBER_CARRIER_TYPE: '3J0002' },
+    { SECRET_KEY: 'a password' },
+    { CALLBACK_ORIGINS: 'https://shop.example.com,https://example.com/shop' },
+    { CALLBACK_ORIGINS: 'https://*.example.com' },
     { WEBHOOK_SECRET: `whsec_${'A'.repeat(33)}` },
     { WEBHOOK_URL: 'https://user:password@pos.example.com/' },
   ])('refuse %o, which would fail only later', (bad) => {

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import type { Features } from '@einvoice/core/api/health';
+import { ZERO_TAX_REASONS, type ZeroTaxReason } from '@einvoice/core/api/invoice';
 import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
 import { originOf, pathOf, readServerUrl } from '@einvoice/core/connection';
 import { isOwnCarrierType } from '@einvoice/core/invoices/carrier';
@@ -39,6 +40,10 @@ export interface Settings {
   /** The nine-digit 稅籍編號, which only the filing file needs. */
   taxRegistration: string | null;
   qrAesKey: string;
+  /** For zero-rated sales from order files and ECPay's clients, which often give no reason. */
+  zeroTaxReason: ZeroTaxReason | null;
+  /** In hex. It encrypts the stored secrets that must be read back. */
+  secretKey: string | null;
   platform: Platform;
   host: string;
   port: number;
@@ -56,6 +61,8 @@ export interface Settings {
   codeCheck: { url: string; appId: string } | null;
   mail: MailSettings | null;
   webhook: WebhookSettings | null;
+  /** Each as `URL.origin` writes it. */
+  callbackOrigins: string[];
   printers: Printer[];
 }
 
@@ -90,6 +97,12 @@ function readPublicUrl(value: string): string {
   return originOf(url);
 }
 
+function readOrigin(entry: string): string {
+  const { origin, href } = new URL(entry);
+  if (!/^https?:[^*]+$/.test(origin) || href !== `${origin}/`) throw new Error('Not an origin');
+  return origin;
+}
+
 const PRINTER = /^([^=]+)=(?:tcp:\/\/)?([\w.-]+)(?::(\d{1,5}))?(?:\/(58|80))?$/;
 
 function readPrinter(entry: string): Printer {
@@ -106,6 +119,8 @@ interface Variables {
   SELLER_ADDRESS: string;
   SELLER_TAX_REGISTRATION?: string;
   QR_AES_KEY: string;
+  ZERO_TAX_REASON?: ZeroTaxReason;
+  SECRET_KEY?: string;
   EINVOICE_PLATFORM: Platform;
   HOST: string;
   PORT: number;
@@ -130,6 +145,7 @@ interface Variables {
   ALERT_EMAIL?: string;
   WEBHOOK_URL?: string;
   WEBHOOK_SECRET: string;
+  CALLBACK_ORIGINS?: string[];
   PRINTERS?: Printer[];
 }
 
@@ -141,6 +157,8 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
   SELLER_ADDRESS: [xmlText(100).required(), 'your registered address, up to 100 characters'],
   SELLER_TAX_REGISTRATION: [text.pattern(/^\d{9}$/), 'your 9-digit tax registration number'],
   QR_AES_KEY: [text.hex().length(32).required(), "the 32 hex digits from the authority's genKey"],
+  ZERO_TAX_REASON: [text.valid(...ZERO_TAX_REASONS), 'a reason from 71 to 79'],
+  SECRET_KEY: [text.hex().length(64), '64 hex digits, as from: openssl rand -hex 32'],
   EINVOICE_PLATFORM: [text.valid(...PLATFORMS).default('production'), 'production or test'],
   HOST: [text.hostname().default('127.0.0.1'), 'the host name or address to listen on'],
   PORT: [Joi.number().port().empty('').default(3000), 'a port number'],
@@ -198,6 +216,10 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
     neededWith('WEBHOOK_URL', passing(isWebhookSecret)),
     'whsec_ and at least 24 bytes in Base64, as from: openssl rand -base64 32',
   ],
+  CALLBACK_ORIGINS: [
+    text.custom((value: string) => value.split(',').map(readOrigin)),
+    'origins with no path, like https://shop.example.com, separated by commas',
+  ],
   PRINTERS: [
     text.custom((value: string) => value.split(',').map(readPrinter)),
     'a list like counter=192.168.1.50:9100,kitchen=192.168.1.51:9100/80',
@@ -226,6 +248,9 @@ function readVariables(environment: Environment, rules: Partial<typeof VARIABLES
 export const readDatabaseUrl = (environment: Environment): string =>
   readVariables(environment, { DATABASE_URL: VARIABLES.DATABASE_URL }).DATABASE_URL;
 
+export const readSecretKey = (environment: Environment): string | null =>
+  readVariables(environment, { SECRET_KEY: VARIABLES.SECRET_KEY }).SECRET_KEY ?? null;
+
 export function readSettings(environment: Environment): Settings {
   const env = readVariables(environment, VARIABLES);
   return {
@@ -233,6 +258,8 @@ export function readSettings(environment: Environment): Settings {
     seller: { taxId: env.SELLER_TAX_ID, name: env.SELLER_NAME, address: env.SELLER_ADDRESS },
     taxRegistration: env.SELLER_TAX_REGISTRATION ?? null,
     qrAesKey: env.QR_AES_KEY,
+    zeroTaxReason: env.ZERO_TAX_REASON ?? null,
+    secretKey: env.SECRET_KEY ?? null,
     platform: env.EINVOICE_PLATFORM,
     host: env.HOST,
     port: env.PORT,
@@ -260,6 +287,7 @@ export function readSettings(environment: Environment): Settings {
       ? { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM, alertsTo: env.ALERT_EMAIL ?? null }
       : null,
     webhook: env.WEBHOOK_URL ? { url: env.WEBHOOK_URL, secret: env.WEBHOOK_SECRET } : null,
+    callbackOrigins: env.CALLBACK_ORIGINS ?? [],
     printers: env.PRINTERS ?? [],
   };
 }
