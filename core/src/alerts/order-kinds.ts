@@ -6,12 +6,12 @@ export const ORDER_ALERTS = {
     en: {
       title: ({ count }) => `${counted(count, 'draft')} could not be issued when due`,
       action:
-        'Each draft says why. Mend the cause or the draft, or drop it. Until then the server keeps trying.',
+        'Each draft says why. Mend the cause or the draft, or drop it. The server keeps trying those that have a time.',
     },
     zh: {
       title: ({ count }) => `${count} 張暫存發票到期卻無法開立`,
       action:
-        '每張暫存發票都會說明原因。請排除原因，或修改、刪除該張暫存發票。在此之前，伺服器會持續重試。',
+        '每張暫存發票都會說明原因。請排除原因，或修改、刪除該張暫存發票。已排定時間的，伺服器會持續重試。',
     },
   },
   import_stalled: {

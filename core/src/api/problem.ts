@@ -15,6 +15,7 @@ export const PROBLEM_STATUS = {
   allowance_exceeds_remaining: 409,
   offer_closed: 409,
   draft_closed: 409,
+  maybe_issued: 409,
   order_taken: 409,
   import_not_ready: 409,
   proof_not_owed: 409,

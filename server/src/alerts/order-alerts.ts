@@ -2,8 +2,8 @@ import { total } from '@einvoice/core/money';
 import type { AlertCheck } from './check';
 
 export const draftsFailed: AlertCheck = async ({ store, clock }) => {
-  const overdue = await store.drafts.overdue(clock());
-  return overdue ? [{ kind: 'drafts_failed', ...overdue }] : [];
+  const count = await store.drafts.countFailed(clock());
+  return count > 0 ? [{ kind: 'drafts_failed', count }] : [];
 };
 
 export const importsStalled: AlertCheck = async ({ store }) => {

@@ -20,11 +20,10 @@ export type DraftRevision = Pick<DraftRow, 'id' | 'revision'>;
 
 export type DraftChange = Partial<NewRow<'drafts'>> & { id: string };
 
-const OVERDUE = /* sql */ `
-  select count(*), min(issue_at) as since from drafts
-  where seller_id = :sellerId and state = 'held' and issue_at <= :now
+const COUNT_FAILED = /* sql */ `
+  select count(*) from drafts
+  where seller_id = :sellerId and (failure is not null or state = 'held' and issue_at <= :now)
     and exists (select from drafts where seller_id = :sellerId and failure is not null)
-  having count(*) > 0
 `;
 
 export class Drafts extends SellerTable<'drafts'> {
@@ -62,9 +61,9 @@ export class Drafts extends SellerTable<'drafts'> {
     return withinBytes(await readPage(due, { ...paging, oldestFirst: true }));
   }
 
-  /** All that are due, once any has failed: those behind it may not have been tried. */
-  async overdue(now: Date): Promise<{ count: number; since: string } | undefined> {
-    return (await this.sql<{ count: number; since: string }>(OVERDUE, { now }))[0];
+  /** Once any has failed, all that are due count, since those behind it may not have been tried. */
+  async countFailed(now: Date): Promise<number> {
+    return (await this.sql<{ count: number }>(COUNT_FAILED, { now }))[0]?.count ?? 0;
   }
 
   lock(id: string): Promise<DraftHead> {
@@ -87,6 +86,12 @@ export class Drafts extends SellerTable<'drafts'> {
   /** Does nothing if the draft has been changed, issued or dropped since. */
   async noteFailure({ id, revision }: DraftRevision, failure: Setback): Promise<void> {
     await this.rows().where({ id, revision, state: 'held' }).update({ failure });
+  }
+
+  /** Makes those that are due wait for a call, and gives how many they are. */
+  pauseDue(now: Date, failure: Setback): Promise<number> {
+    const due = this.rows().where({ state: 'held' }).where('issueAt', '<=', now);
+    return due.update({ issueAt: null, failure });
   }
 
   #heads(): Query<DraftRow, DraftHead> {

@@ -50,17 +50,35 @@ export async function skipThrough(trx: Transaction, mark: Mark): Promise<Passage
   return passages;
 }
 
+/** How many drafts and imports were kept from going on by themselves. */
+export type Paused = Record<'drafts' | 'imports', number>;
+
+/** The lost invoices may be theirs, and the XML names no order by which to tell. */
+async function pauseIssuing(trx: Transaction, now: Date): Promise<Paused> {
+  const detail =
+    'A backup was restored, and this may have been issued since. Look on the platform.';
+  return {
+    drafts: await trx.drafts.pauseDue(now, { code: 'maybe_issued', detail }),
+    imports: await trx.imports.stopAll(),
+  };
+}
+
 /** Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank. */
-export async function skipLostNumbers(context: Context, marks: Mark[]): Promise<Allocation[]> {
-  const passages = await context.store.transaction(async (trx) => {
+export async function skipLostNumbers(
+  context: Context,
+  marks: Mark[],
+): Promise<{ skipped: Allocation[]; paused: Paused | null }> {
+  const { passages, ...outcome } = await context.store.transaction(async (trx) => {
     const made: Passage[] = [];
     for (const mark of marks) {
       await recoverTrack(trx, mark, context.clock());
       made.push(...(await skipThrough(trx, mark)));
     }
-    return made;
+    const skipped = made.flatMap((passage) => passage.skipped);
+    const paused = skipped.length > 0 ? await pauseIssuing(trx, context.clock()) : null;
+    return { passages: made, skipped, paused };
   });
   // STATE_DIR may have been lost, and it is what keeps a first free number from going back too far.
   for (const { mark } of passages) await writeMark(context, mark);
-  return passages.flatMap(({ skipped }) => skipped);
+  return outcome;
 }

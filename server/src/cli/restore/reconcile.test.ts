@@ -1,6 +1,7 @@
 import { glob, readFile, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
+import { bring, orderFile } from '../../../../test/support/imports';
 import { openShop, sale } from '../../../../test/support/shop';
 import { alertOf, transmitTimes } from '../../transmission/test/support';
 import { reconcile } from './reconcile';
@@ -45,6 +46,31 @@ it('stops after an old backup is restored, then skips the lost numbers for good'
   await shop.transmit();
   const states = [0, 1, 2, 3, 4].map((last) => shop.turnkey.ledger.find(`AB1000000${last}`)?.state);
   expect(states).toEqual(['voided', 'issued', undefined, 'issued', 'blank']);
+});
+
+it('lets no draft or import be issued a second time', async () => {
+  const shop = await openShop();
+  const due = await shop.post('/v1/drafts', sale({ issueAt: '2027-01-15' }));
+  const { id } = await bring(shop, orderFile(['A-1,拿鐵,1,105']));
+  const soon = await shop.post('/v1/drafts', sale({ issueAt: '2027-01-16' }));
+  const later = await shop.post('/v1/drafts', sale({ issueAt: '2027-01-17' }));
+  await shop.post(`/v1/imports/${id}/issue`);
+  const restore = await backUp(shop);
+  shop.setTime('2027-01-16T09:00:00+08:00');
+  await shop.transmit();
+  await restore();
+
+  await shop.scheduler.run();
+  expect((await reconcile(shop.context)).paused).toEqual({ drafts: 1, imports: 1 });
+  shop.setTime('2027-01-17T09:00:00+08:00');
+  await shop.scheduler.run();
+  expect((await shop.get('/v1/drafts')).items).toMatchObject([
+    { id: later.id, invoiceNumber: 'AB10000003' },
+    { id: soon.id, state: 'held', issueAt: null, failure: { code: 'maybe_issued' } },
+    { id: due.id, invoiceNumber: 'AB10000000' },
+  ]);
+  expect(await shop.get(`/v1/imports/${id}`)).toMatchObject({ state: 'done', issued: 0 });
+  expect(await alertOf(shop, 'drafts_failed')).toMatchObject({ count: 1 });
 });
 
 it('does not send again what was pending in the backup and has gone since', async () => {

@@ -7,7 +7,7 @@ import { rangeSize, type Allocation } from '@einvoice/core/tracks/track';
 import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
 import type { Context } from '../../context';
 import { SetupError } from '../../settings';
-import { skipLostNumbers } from '../../tracks/lost-numbers';
+import { skipLostNumbers, type Paused } from '../../tracks/lost-numbers';
 import type { Mark } from '../../tracks/marks';
 import { findMarksAhead } from '../../tracks/restore-guard';
 import { unusableSources } from '../../turnkey/folders';
@@ -20,6 +20,7 @@ export interface Reconciliation {
   untraced: string[];
   /** All that is known of the tracks that must be imported again. */
   booklets: Allocation[];
+  paused: Paused | null;
 }
 
 /** The marks that Turnkey's files imply, for when STATE_DIR was lost or restored too. */
@@ -66,10 +67,11 @@ export async function reconcile(
   const files = await recoverUnknownFiles(context);
   const invoices = files.filter(({ type }) => issuesInvoice(type));
   const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices)), ...stated];
-  const skipped = await skipLostNumbers(context, marks);
+  const { skipped, paused } = await skipLostNumbers(context, marks);
   const traced = new Set(invoices.map(({ reference }) => reference));
   return {
     skipped,
+    paused,
     files,
     untraced: skipped.flatMap(numbersOf).filter((number) => !traced.has(number)),
     booklets: await context.store.tracks.recovered(),

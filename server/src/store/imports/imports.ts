@@ -87,6 +87,11 @@ export class Imports extends SellerTable<'imports'> {
     return this.updateEach([{ ...changes, id }]);
   }
 
+  /** Gives how many were being issued. */
+  stopAll(): Promise<number> {
+    return this.rows().where({ state: 'issuing' }).update({ stopped: true });
+  }
+
   async replaceBytes(id: string, bytes: Buffer | null): Promise<void> {
     await this.rows().where({ id }).update({ bytes });
   }

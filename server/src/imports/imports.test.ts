@@ -1,0 +1,151 @@
+import { parse } from 'csv-parse/sync';
+import { expect, it, onTestFinished } from 'vitest';
+import { startCodeCheck } from '../../../dev/code-check';
+import { bring, confirm, orderFile, ordersOf } from '../../../test/support/imports';
+import { openShop, sale, type TestShop } from '../../../test/support/shop';
+import { createServer } from '../server';
+import { alertOf, voidIt } from '../transmission/test/support';
+import { issueImports } from './issuing';
+
+const manyOrders = (count: number) =>
+  orderFile(Array.from({ length: count }, (_, at) => `A-${at},拿鐵,1,105`));
+const read = (shop: TestShop, { id }) => shop.get(`/v1/imports/${id}`);
+const invoicedOrders = async (shop: TestShop) =>
+  (await shop.db('invoices').orderBy('number')).map(({ orderId }) => orderId);
+
+it('previews without drawing a number, issues the ready orders, and says why the rest have none', async () => {
+  const authority = await startCodeCheck();
+  onTestFinished(authority.close);
+  const shop = await openShop({ env: authority.env });
+  await shop.issue({ orderId: 'OLD' });
+  await voidIt(shop, (await shop.issue({ orderId: 'VOIDED' })).id);
+  await shop.post('/v1/drafts', sale({ orderId: 'HELD' }));
+  const preview = await bring(
+    shop,
+    orderFile([
+      'NEW,拿鐵,2,105',
+      'BAD,拿鐵,1,105',
+      'NEW,蛋糕,1,90',
+      'BAD,蛋糕,0,90',
+      'OLD,拿鐵,1,105',
+      'HELD,拿鐵,1,105',
+      'VOIDED,拿鐵,1,100',
+      'LATE,拿鐵,1,50',
+      '=1+1,拿鐵,1,20,,,,/NOTREAL',
+    ]),
+  );
+  expect(preview).toMatchObject({
+    state: 'previewed',
+    ready: 4,
+    skipped: 2,
+    faulty: 1,
+    issued: 0,
+    voidedBefore: 1,
+    totalAmount: 470,
+    errors: [{ row: 5, field: '數量' }],
+  });
+  expect((await shop.issue({ orderId: 'LATE' })).number).toBe('AB10000002');
+
+  const done = await confirm(shop, preview);
+  expect(done).toMatchObject({
+    state: 'done',
+    ready: 0,
+    skipped: 3,
+    faulty: 2,
+    issued: 2,
+    totalAmount: 400,
+  });
+  expect(done.errors[1]).toMatchObject({ row: 10, field: '載具號碼', code: 'code_not_found' });
+  expect(await confirm(shop, preview)).toEqual(done);
+  const result = await shop.call('GET', `/v1/imports/${done.id}/result.csv`);
+  expect(parse(result.body, { from: 2 }).map((row) => row.slice(0, 3).join())).toEqual([
+    'NEW,AB10000003,已開立',
+    'BAD,,資料有誤',
+    'OLD,AB10000000,略過',
+    'HELD,,略過',
+    'VOIDED,AB10000004,已開立',
+    'LATE,AB10000002,略過',
+    "'=1+1,,資料有誤",
+  ]);
+  expect((await shop.call('DELETE', `/v1/imports/${done.id}`)).json().code).toBe(
+    'import_not_ready',
+  );
+  expect(await shop.db('imports')).toMatchObject([{ bytes: null }]);
+});
+
+it('gives an order one invoice, though two servers issue two imports of it at once', async () => {
+  const shop = await openShop();
+  const other = await createServer(shop.context);
+  onTestFinished(() => other.app.close());
+  const twins = [await bring(shop, manyOrders(250)), await bring(shop, manyOrders(250))];
+  for (const { id } of twins) await shop.post(`/v1/imports/${id}/issue`);
+
+  const pass = { thorough: true, signal: new AbortController().signal };
+  await Promise.all([shop, other].map(({ context }) => issueImports(context, pass)));
+  const [first, second] = await Promise.all(twins.map((twin) => read(shop, twin)));
+  expect([first, second]).toMatchObject([{ state: 'done' }, { state: 'done' }]);
+  expect([first.issued + second.issued, first.skipped + second.skipped]).toEqual([250, 250]);
+  const orders = await invoicedOrders(shop);
+  expect([orders.length, new Set(orders).size]).toEqual([250, 250]);
+});
+
+it.for(['carries on', 'is stopped'])(
+  'knows the invoices that a crash left unrecorded, and %s',
+  async (then) => {
+    const shop = await openShop({ env: { LOG_LEVEL: 'silent' } });
+    const preview = await bring(shop, manyOrders(450));
+    await shop.db.raw("alter table import_orders add constraint crash check (state <> 'issued')");
+    expect(await confirm(shop, preview)).toMatchObject({ state: 'issuing', issued: 0 });
+    const before = (await invoicedOrders(shop)).length;
+    expect(before).toBeGreaterThan(0);
+    expect(before).toBeLessThan(450);
+
+    await shop.db.raw('alter table import_orders drop constraint crash');
+    await shop.restart();
+    if (then === 'is stopped') await shop.post(`/v1/imports/${preview.id}/stop`);
+    await shop.scheduler.run();
+    const issued = then === 'is stopped' ? before : 450;
+    expect(await read(shop, preview)).toMatchObject({
+      state: 'done',
+      issued,
+      skipped: 450 - issued,
+    });
+    expect(await invoicedOrders(shop)).toEqual(
+      Array.from({ length: issued }, (_, at) => `A-${at}`),
+    );
+    expect((await ordersOf(shop, preview))[0].invoiceNumber).toBe('AB10000000');
+  },
+);
+
+it('waits with an alert when the numbers run out, and goes on by itself', async () => {
+  const shop = await openShop({ track: false });
+  await shop.addTrack({ endNo: 10_000_049 });
+  const stalled = await confirm(shop, await bring(shop, manyOrders(60)));
+  expect(stalled).toMatchObject({
+    state: 'issuing',
+    issued: 50,
+    failure: { code: 'no_numbers_available' },
+  });
+  expect(await alertOf(shop, 'import_stalled')).toMatchObject({ count: 10 });
+
+  await shop.addTrack({ prefix: 'CD' });
+  await shop.scheduler.run();
+  expect(await read(shop, stalled)).toMatchObject({ state: 'done', issued: 60, failure: null });
+  expect(await alertOf(shop, 'import_stalled')).toBeUndefined();
+});
+
+it('starts work without waiting for a poll, and forgets a preview that nobody confirms', async () => {
+  const shop = await openShop({ env: { TURNKEY_POLL_MS: '3600000' } });
+  await shop.listen();
+  const upload = (file) =>
+    shop.call('POST', '/v1/imports?name=一月.csv', file, { 'content-type': 'text/csv' });
+  expect((await upload('')).json()).toMatchObject({ status: 422, errors: [{ field: 'file' }] });
+  expect((await upload(Buffer.alloc(20 * 2 ** 20 + 1))).statusCode).toBe(413);
+  const made = (await upload(manyOrders(1))).json();
+  await expect.poll(() => read(shop, made)).toMatchObject({ name: '一月.csv', state: 'previewed' });
+
+  shop.setTime('2027-01-22T10:00:01+08:00');
+  await shop.scheduler.run();
+  expect((await shop.get('/v1/imports')).items).toEqual([]);
+  expect(await shop.db('importOrders')).toEqual([]);
+});
