@@ -13,7 +13,14 @@ export type OrderState = (typeof ORDER_STATES)[number];
  * before its turn. The others are what the file says of it.
  */
 export type SkipReason =
-  'invoiced' | 'held' | 'stopped' | 'cancelled' | 'marketplace' | 'invoiced_elsewhere';
+  | 'invoiced'
+  | 'held'
+  | 'stopped'
+  | 'cancelled'
+  | 'unpaid'
+  | 'refunded'
+  | 'marketplace'
+  | 'invoiced_elsewhere';
 
 export interface ImportOptions {
   /** The file's name, to know it by in the list. */

@@ -13,17 +13,24 @@ export const ORDER_LAYOUTS = [
 ] as const;
 export type OrderLayout = (typeof ORDER_LAYOUTS)[number];
 
-/** What a column of any other file may hold. */
+/** What a column of any other file may hold. It needs `orderId`, and `unitPrice`, `amount` or `total`. */
 // prettier-ignore
 export const ORDER_FIELDS = [
-  'orderId', 'description', 'quantity', 'unitPrice', 'amount', 'unit', 'taxType',
+  'orderId', 'description', 'variant', 'quantity', 'unitPrice', 'amount', 'unit', 'taxType',
   'buyerTaxId', 'buyerName', 'buyerEmail', 'buyerAddress', 'carrierCode', 'donationCode', 'memberId',
-  'remark', 'shipping', 'discount', 'total', 'status',
+  'remark', 'shipping', 'surcharge', 'discount', 'credit', 'total',
+  'status', 'paymentStatus', 'refund', 'invoiceNumber',
 ] as const;
 export type OrderField = (typeof ORDER_FIELDS)[number];
 
 /** An order's amounts, beyond its goods, that a seller may or may not put on the invoice. */
-export const AMOUNT_PARTS = ['shipping', 'discount', 'marketplaceDiscount', 'credit'] as const;
+export const AMOUNT_PARTS = [
+  'shipping',
+  'surcharge',
+  'discount',
+  'marketplaceDiscount',
+  'credit',
+] as const;
 export type AmountPart = (typeof AMOUNT_PARTS)[number];
 
 /** How to read a kind of file. The server remembers it for the next file of that kind. */
@@ -54,4 +61,8 @@ export interface RowError {
   field: string;
   code: FieldCode;
   message: string;
+  /** More exact than the code, for saying it in another language. */
+  cause?: string;
+  /** What the message quotes, such as the cell. */
+  values?: string[];
 }

@@ -1,4 +1,5 @@
 import type { OrderState, SkipReason } from '@einvoice/core/api/import';
+import { describeRowError } from '@einvoice/core/imports/row-errors';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import { asText, csv, type Columns } from '../spreadsheets/csv';
 import type { OrderRow } from '../store/imports/orders';
@@ -15,6 +16,8 @@ const SKIPS: Record<SkipReason, string> = {
   held: '已有暫存發票',
   stopped: '匯入已停止',
   cancelled: '訂單已取消',
+  unpaid: '訂單尚未付款',
+  refunded: '訂單已全額退款',
   marketplace: '由平台開立',
   invoiced_elsewhere: '已在其他系統開立',
 };
@@ -22,7 +25,9 @@ const SKIPS: Record<SkipReason, string> = {
 const why = ({ skipReason, errors }: OrderRow): string =>
   skipReason
     ? SKIPS[skipReason]
-    : errors.map(({ row, field, message }) => `第 ${row} 列 ${field}：${message}`).join(' ');
+    : errors
+        .map((error) => `第 ${error.row} 列 ${error.field}：${describeRowError(error, 'zh')}`)
+        .join(' ');
 
 const COLUMNS: Columns<OrderRow> = {
   [TEMPLATE_TITLES.orderId]: ({ orderId }) => asText(orderId),

@@ -1,0 +1,140 @@
+import type { FieldCode } from '../api/problem';
+
+type Wording = [code: FieldCode, en: string, zh: string];
+
+/** What can be wrong with an order file or one of its rows. `{0}` is a fault's first value. */
+export const FAULTS = {
+  unreadable: [
+    'invalid_format',
+    'Cannot be read. Open it in a spreadsheet, and save it as XLSX or as CSV in UTF-8.',
+    '無法讀取這個檔案。請用試算表開啟，另存為 XLSX 或 CSV UTF-8。',
+  ],
+  old_workbook: [
+    'invalid_format',
+    'Is in the old .xls format. Open it in a spreadsheet, and save it as XLSX.',
+    '這是舊版的 .xls 格式。請用試算表開啟，另存為 XLSX。',
+  ],
+  locked: [
+    'invalid_format',
+    'Has a password. Save it without one.',
+    '檔案設有密碼，請移除密碼後另存。',
+  ],
+  wrong_password: ['invalid_format', 'Does not open this file.', '密碼不正確，無法開啟檔案。'],
+  open_quote: ['invalid_format', 'A quote is not closed in row {0}.', '第 {0} 列的引號沒有成對。'],
+  too_many_rows: ['too_many', 'Has over {0} rows. Split it.', '檔案超過 {0} 列，請分成幾個檔案。'],
+  unpacks_too_large: [
+    'too_large',
+    'Unpacks to over {0} MB. Split it, or save it as CSV.',
+    '活頁簿解壓縮後超過 {0} MB，請分成幾個檔案，或另存為 CSV。',
+  ],
+  too_heavy: [
+    'too_large',
+    'Takes too much memory or time to read. Split it.',
+    '讀取這個檔案所需的記憶體或時間過多，請分成幾個檔案。',
+  ],
+  no_header: [
+    'required',
+    'Needs a header row that names its columns, as our template has.',
+    '找不到標題列。請比照範本，在資料上方加上欄位名稱。',
+  ],
+  no_orders: ['required', 'Has no order below its header.', '標題列下方沒有任何訂單。'],
+  several_sheets: [
+    'too_many',
+    'The sheets "{0}" and "{1}" both hold orders. Bring each as a file of its own.',
+    '工作表「{0}」和「{1}」都有訂單，請分別存成檔案再匯入。',
+  ],
+
+  no_order_id: [
+    'required',
+    'Is empty, so the row belongs to no order.',
+    '沒有填寫，無法判斷這一列屬於哪一筆訂單。',
+  ],
+  stray_row: [
+    'required',
+    'Row {0} has no sure order number, and may be a line of this order.',
+    '第 {0} 列的訂單編號無法確定，可能是這筆訂單的品項。',
+  ],
+  no_head: [
+    'required',
+    'Order "{0}" has lines but no S record.',
+    '訂單「{0}」只有明細，沒有 S 開頭的發票資料。',
+  ],
+  repeated_order: [
+    'duplicate',
+    '"{0}" is also the number of the invoice in row {1}.',
+    '「{0}」與第 {1} 列的發票重複。',
+  ],
+  shifted: [
+    'too_many',
+    'The row has more cells than the header. Put quotes around a cell that has a comma, such as 1,200.',
+    '這一列的欄位比標題列多。含逗號的內容（例如 1,200）請加上引號。',
+  ],
+  cut_short: [
+    'required',
+    'The row has fewer cells than the others, so the file may have been cut off.',
+    '這一列的欄位比其他列少，檔案可能不完整。',
+  ],
+  rounded: [
+    'digits_lost',
+    'The spreadsheet has rounded it to {0}. Format the column as text, and enter or export it again.',
+    '試算表把它變成了科學記號 {0}，原本的數字已遺失。請將欄位設為文字後重新輸入，或重新匯出。',
+  ],
+  too_many_digits: [
+    'digits_lost',
+    '{0} is stored as a number, of which a spreadsheet keeps only 15 digits. Format the column as text, and enter or export it again.',
+    '{0} 被存成數字，而試算表只保留前 15 位。請將欄位設為文字後重新輸入，或重新匯出。',
+  ],
+  became_date: [
+    'invalid_format',
+    'The spreadsheet has turned it into the date {0}. Format the column as text, and enter it again.',
+    '試算表把它變成了日期 {0}。請將欄位設為文字後重新輸入。',
+  ],
+  formula_failed: [
+    'invalid_format',
+    'Holds a formula without a result ({0}). Mend it, and save the file again.',
+    '公式沒有算出結果（{0}）。請修正後重新存檔。',
+  ],
+  garbled: [
+    'invalid_character',
+    '"{0}" has lost characters. Save the original as XLSX or as CSV in UTF-8.',
+    '「{0}」含有亂碼。請將原始檔案另存為 XLSX 或 CSV UTF-8。',
+  ],
+  two_columns: [
+    'duplicate',
+    'Two columns have this title, and say "{0}" and "{1}".',
+    '有兩欄同名，內容分別是「{0}」和「{1}」。',
+  ],
+  rows_differ: [
+    'not_allowed',
+    'Is "{0}", but row {2} of the same order says "{1}".',
+    '這一列是「{0}」，但同一筆訂單的第 {2} 列是「{1}」。',
+  ],
+  not_a_number: [
+    'invalid_format',
+    '"{0}" is not a number such as 1200 or 12.5.',
+    '「{0}」不是數字，請填寫如 1200 或 12.5。',
+  ],
+  unknown_choice: ['invalid_choice', '"{0}" is not one of: {1}.', '無法辨識「{0}」，可填寫：{1}。'],
+  line_mismatch: [
+    'amount_mismatch',
+    'Is {0}, but quantity × price is {1}.',
+    '金額是 {0}，但數量 × 單價是 {1}。',
+  ],
+  sum_mismatch: [
+    'amount_mismatch',
+    'Is {0}, but the order adds up to {1}.',
+    '檔案上是 {0}，但訂單各項加總是 {1}。',
+  ],
+  unknown_status: [
+    'invalid_choice',
+    '"{0}" does not tell us whether the order is to be invoiced. If it is, change it to 已完成.',
+    '無法從「{0}」判斷這筆訂單是否該開立發票。若要開立，請改為「已完成」。',
+  ],
+  returned: [
+    'not_allowed',
+    '"{0}" shows a return or a refund. Issue what the buyer kept by hand or with our template.',
+    '「{0}」表示有退貨或退款。請依買方實際保留的商品，手動開立或改用範本匯入。',
+  ],
+} satisfies Record<string, Wording>;
+
+export type Cause = keyof typeof FAULTS;
