@@ -7,6 +7,10 @@ export const eightDigits = (serial: number): string => String(serial).padStart(8
 export const invoiceNumber = (prefix: string, serial: number): string =>
   prefix + eightDigits(serial);
 
+export const isInvoiceNumber = (text: string): boolean => /^[A-Z]{2}\d{8}$/.test(text);
+
+export const NUMBER_SHAPE = 'Must be 2 letters and 8 digits, as AB10000001.';
+
 export const splitNumber = (number: string): { prefix: string; serial: number } => ({
   prefix: number.slice(0, 2),
   serial: Number(number.slice(2)),

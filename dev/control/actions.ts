@@ -3,7 +3,7 @@ import type { Playground } from '../playground';
 import type { Fault } from '../turnkey/fault';
 
 /** The fields of all the page's forms. Each action reads only its own. */
-export type Form = Fault & { number: string };
+export type Form = Fault & Record<'number' | 'date' | 'buyerTaxId' | 'total', string>;
 
 function draw({ shop: { turnkey }, linking }: Playground, number: string, paid: boolean): void {
   const entry = turnkey.ledger.find(number);
@@ -20,6 +20,8 @@ export const ACTIONS = {
   reject: ({ shop }, { code, reason }) => shop.turnkey.rejectNext({ code, reason }),
   refuse: ({ shop }, { code, reason }) => shop.turnkey.refuseNext({ code, reason }),
   summarise: ({ shop }) => shop.turnkey.summarise(),
+  'add-outside': ({ shop }, form) =>
+    shop.turnkey.ledger.addSentElsewhere({ ...form, totalAmount: Number(form.total) }),
   win: (playground, { number }) => draw(playground, number, false),
   'win-paid': (playground, { number }) => draw(playground, number, true),
   'time-out': ({ door }) => door.loseNextReply('silence'),

@@ -35,6 +35,20 @@ const faultForm = (action: Action, label: string, hint: string, example: Fault):
     ${button(action, label)}
   </form>`;
 
+const OUTSIDE_INVOICE = html`<form method="post" class="row">
+  <p class="wide">Another system's invoice<small>The platform needs it for an allowance.</small></p>
+  <label>
+    <small>Number</small>
+    <input name="number" value="ZY20000001" pattern="[A-Z]{2}[0-9]{8}" size="10" required />
+  </label>
+  <label><small>Date</small><input name="date" type="date" required /></label>
+  <label><small>Buyer's tax ID</small><input name="buyerTaxId" size="8" /></label>
+  <label
+    ><small>Total</small><input name="total" value="840" pattern="[0-9]+" size="6" required
+  /></label>
+  ${button('add-outside', 'Store')}
+</form>`;
+
 export function turnkeyControls({ paused, holdingVerdicts, plannedFaults }: Turnkey): Html {
   const collecting = paused
     ? [trouble('Paused'), button('resume', 'Resume Turnkey')]
@@ -60,6 +74,7 @@ export function turnkeyControls({ paused, holdingVerdicts, plannedFaults }: Turn
     <h2>Turnkey and the platform</h2>
     ${rows}
     <p id="planned" data-live>${planned}</p>
+    ${OUTSIDE_INVOICE}
   </section>`;
 }
 

@@ -2,6 +2,7 @@ import type { NumberRange } from '@einvoice/core/api/track';
 import { periodOfMonth } from '@einvoice/core/period';
 import type { InvoiceAmounts } from './invoice-rules';
 import type { Holding, RefundLine } from './messages';
+import { compactDate } from './time';
 
 export interface InvoiceEntry extends InvoiceAmounts, Holding {
   state: 'issued' | 'voided' | 'annulled';
@@ -32,6 +33,14 @@ export interface AllowanceEntry {
   taxAmount: number;
 }
 
+export interface SentElsewhere {
+  number: string;
+  /** `YYYY-MM-DD`. */
+  date: string;
+  buyerTaxId?: string | null;
+  totalAmount: number;
+}
+
 /** Of a `yyyyMMdd` day. */
 export const periodOn = (date: string): string =>
   periodOfMonth(Number(date.slice(0, 4)), Number(date.slice(4, 6)));
@@ -46,6 +55,21 @@ export class Ledger {
     const numbers = this.periods.get(period) ?? new Map<string, NumberEntry>();
     this.periods.set(period, numbers);
     return numbers;
+  }
+
+  /** Stores an invoice that reached the platform by another way, so that no result of ours names it. */
+  addSentElsewhere({ number, buyerTaxId, totalAmount, ...invoice }: SentElsewhere): void {
+    const date = compactDate(invoice.date);
+    const taxAmount = buyerTaxId ? Math.round(totalAmount / 21) : 0;
+    this.numbers(periodOn(date)).set(number, {
+      state: 'issued',
+      date,
+      time: '12:00:00',
+      buyerId: buyerTaxId || '0000000000',
+      ...{ salesAmount: totalAmount - taxAmount, zeroRatedAmount: 0, exemptAmount: 0 },
+      ...{ taxAmount, totalAmount, refunded: 0 },
+      ...{ donated: false, printed: true, checksum: 0 },
+    });
   }
 
   /** Looks a number up in whichever period has it. */

@@ -5,9 +5,10 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { bring, orderFile } from '../support/imports';
 import { goOnline, issueWinner, MEMBER } from '../support/online';
+import { refundOutside } from '../support/outside';
 import { openPrintShop } from '../support/print-shop';
 import { sale, type TestShop } from '../support/shop';
-import { endpointsOf, send, type Endpoint, type Place } from './requests';
+import { endpointsOf, OUTSIDE, send, type Endpoint, type Place } from './requests';
 import { BAD_VALUES, badValue, search } from './values';
 
 const PLANNED = { code: 'E0101', reason: '系統忙碌' };
@@ -19,6 +20,8 @@ async function idsFor(shop: TestShop, path: string) {
   if (path.includes('products')) return shop.post('/v1/products', { name: '拿鐵', price: 105 });
   if (path.includes('drafts')) return shop.post('/v1/drafts', sale());
   if (path.includes('imports')) return bring(shop, orderFile([`${randomUUID()},拿鐵,1,105`]));
+  if (path.includes('outside'))
+    return { id: (await refundOutside(shop, { number: 'ZX30000002' })).invoiceId };
   if (path.includes('keys')) {
     await shop.addKey(randomUUID(), 'cashier');
     return (await shop.get('/v1/keys')).items[0];
@@ -87,6 +90,7 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
       env: { SELLER_TAX_REGISTRATION: '123456789', ...(await goOnline()).env },
     });
     await shop.addTrack({ endNo: 10_099_999 });
+    shop.turnkey.ledger.addSentElsewhere(OUTSIDE.invoice);
     const all = endpointsOf(await shop.get('/openapi.json'));
     const ids = OPERATION_IDS.filter((id) => ENDPOINTS[id].section === name);
     const endpoints = ids.map((id) => all.find(({ operationId }) => operationId === id));

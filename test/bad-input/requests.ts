@@ -1,5 +1,6 @@
 import { winnerListParts } from '../../dev/turnkey/lottery';
-import type { TestShop } from '../support/shop';
+import { outsideRefund } from '../support/outside';
+import { line, type TestShop } from '../support/shop';
 
 /** A value in a request, such as `['body', 'items', 0, 'quantity']`. */
 export type Place = (string | number)[];
@@ -36,8 +37,11 @@ const FILES = { 'text/csv': TRACK_FILE, 'application/octet-stream': '品名,售�
 
 const WINNER = { number: 'ZZ00000001', date: '20261201', randomCode: '1234', totalAmount: 105 };
 
+export const OUTSIDE = outsideRefund({ items: [line(10_000)], totalAmount: 10_000 }, 1);
+
 /** For the calls whose sound body does not follow from their schema. */
 const BODIES = {
+  giveOutsideAllowance: OUTSIDE,
   createMemberLink: { memberId: '1' },
   importWinners: winnerListParts({
     sellerTaxId: '12345675',

@@ -8,6 +8,7 @@ export const DEMO_SCREENS = [
   '/invoices/sample-5/proof',
   '/invoices/sample-5/refund',
   '/allowances',
+  '/allowances/outside',
   '/allowances/sample-5-allowance',
   '/day-close',
   '/products',

@@ -31,6 +31,29 @@ test('a sale takes the next number, and voiding it at once withdraws it', async 
   });
 });
 
+test('an allowance on an outside invoice is a refund, and its invoice no sale', async () => {
+  const demo = demoAt();
+  const before = await demo.getTakings({});
+  const invoice = { ...latte, number: 'ZX30000001', date: '2027-01-20', totalAmount: 105 };
+  const give = (changes = {}) =>
+    demo.giveOutsideAllowance({
+      body: { invoice: { ...invoice, ...changes }, items: [{ seq: 1, amount: 105 }] },
+      key: 'a',
+    });
+  const { id, invoiceId } = await give();
+  expect(await demo.getTakings({})).toMatchObject({
+    totalAmount: before.totalAmount,
+    netAmount: before.netAmount - 105,
+  });
+  await expect(give()).rejects.toMatchObject({ code: 'allowance_exceeds_remaining' });
+  await expect(give({ number: 'DM41200001' })).rejects.toMatchObject({
+    extras: { obstacle: 'own_invoice' },
+  });
+  await demo.voidAllowance({ id, body: { reason: '打錯' }, key: 'b' });
+  await give({ date: '2027-01-02' });
+  expect((await demo.listMessages({ query: { invoiceId } })).items).toHaveLength(3);
+});
+
 test('only an unused track can be deleted, and none may overlap', async () => {
   const demo = demoAt();
   const range = { period: '202704', prefix: 'zz', startNo: 0, endNo: 49 };

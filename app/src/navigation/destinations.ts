@@ -36,6 +36,7 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   Proof: 'Invoice',
   Refund: 'Invoice',
   Allowance: 'Allowances',
+  OutsideRefund: 'Allowances',
   Product: 'Products',
   AddProduct: 'Products',
   ArrangeProducts: 'Products',

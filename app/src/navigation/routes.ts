@@ -21,6 +21,7 @@ export type Routes = {
   Refund: { id: string };
   Allowances: { period?: string; selected?: string; offers?: boolean } | undefined;
   Allowance: { id: string };
+  OutsideRefund: undefined;
   /** Today, and all tills, when left out. */
   DayClose: { date?: string; till?: string } | undefined;
   Products: undefined;

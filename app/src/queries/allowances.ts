@@ -56,10 +56,12 @@ export function useVoidAllowance(id: string, onDone: () => void): Action<VoidReq
 }
 
 /** Only its invoice knows the buyer. False until that has been read. */
-export const useIsForBusiness = ({ invoiceId: id }: Allowance): boolean =>
-  useServerQuery(['invoice-type', id], async (backend) => (await backend.getInvoice({ id })).type, {
-    staleTime: 'static',
-  }).data === 'B2B';
+export const useIsForBusiness = ({ id, invoiceId, outsideInvoice }: Allowance): boolean =>
+  useServerQuery(
+    ['buyer-type', id],
+    async (backend) => (outsideInvoice ?? (await backend.getInvoice({ id: invoiceId }))).type,
+    { staleTime: 'static' },
+  ).data === 'B2B';
 
 export const useSlipPreview = (id: string, file: AllowanceFile): UseQueryResult<NamedFile> =>
   useServerQuery(

@@ -46,6 +46,7 @@ const shopScreens = (
     {screen('Invoice', () => import('../screens/invoices/InvoiceScreen'))}
     {screen('Proof', () => import('../screens/proof/ProofScreen'))}
     {screen('Refund', () => import('../screens/allowances/RefundScreen'))}
+    {screen('OutsideRefund', () => import('../screens/allowances/outside/OutsideRefundScreen'))}
     {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
     {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
     {screen('DayClose', () => import('../screens/day-close/DayCloseScreen'))}

@@ -18,6 +18,7 @@ const screens = {
   Refund: 'invoices/:id/refund',
   Allowances: { path: 'allowances', parse: { offers: isTrue } },
   Allowance: 'allowances/:id',
+  OutsideRefund: 'allowances/outside',
   DayClose: 'day-close',
   Products: 'products',
   Product: 'products/:id',

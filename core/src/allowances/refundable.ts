@@ -1,16 +1,16 @@
 import Big from 'big.js';
 import type { Allowance, AllowanceLine, Refund } from '../api/allowance';
-import type { Sale } from '../api/invoice';
 import { TAX_TYPES, type TaxType } from '../api/terms';
+import type { PricedSale } from '../invoices/pricing';
 import { spread } from '../money';
 import { impliedKind, type RefundableLine } from './returns';
 
 /** A sale with the allowances that it has had. */
-export type RefundedSale = Sale & { allowances: (Refund & Pick<Allowance, 'status'>)[] };
+export type RefundedSale = PricedSale & { allowances: (Refund & Pick<Allowance, 'status'>)[] };
 
 /** What live allowances have left of a sale. */
 export interface Balance {
-  sale: Sale;
+  sale: PricedSale;
   /** Those that can be refunded, which leaves out discounts and free lines. */
   lines: RefundableLine[];
   taxRefunded: number;
@@ -19,13 +19,13 @@ export interface Balance {
 export const liveRefunds = (sale: RefundedSale): Refund[] =>
   sale.allowances.filter(({ status }) => status === 'issued');
 
-const paidByTaxType = (sale: Sale): Record<TaxType, number> => ({
+const paidByTaxType = (sale: PricedSale): Record<TaxType, number> => ({
   taxable: sale.taxableAmount + sale.taxAmount,
   zero: sale.zeroRatedAmount,
   exempt: sale.exemptAmount,
 });
 
-export function openingBalance(sale: Sale): Balance {
+export function openingBalance(sale: PricedSale): Balance {
   const lines = TAX_TYPES.flatMap((taxType) => {
     const ofType = sale.items.filter((line) => line.taxType === taxType && line.amount > 0);
     const amounts = ofType.map((line) => line.amount);

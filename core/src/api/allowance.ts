@@ -1,5 +1,6 @@
 import type { Amounts } from './invoice';
 import type { MessageState } from './message';
+import type { OutsideInvoiceHead } from './outside-invoice';
 import type { PageQuery } from './page';
 import type { DocumentStatus, TaxType } from './terms';
 
@@ -49,6 +50,8 @@ export interface Allowance extends Refund {
   number: string;
   invoiceId: string;
   invoiceNumber: string;
+  /** Only if another system issued the invoice. `invoiceId` is then found under `/v1/outside-invoices`. */
+  outsideInvoice?: OutsideInvoiceHead | null;
   /** The period in which it was given, which may be later than the invoice's. */
   period: string;
   issuedAt: string;

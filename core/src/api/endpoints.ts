@@ -165,6 +165,18 @@ export const ENDPOINTS = {
     method: 'POST', path: '/allowances/:id/void', role: 'cashier', section: 'Allowances',
     body: 'VoidRequest', reply: 'Allowance', idempotencyKey: 'optional',
   },
+  giveOutsideAllowance: {
+    method: 'POST', path: '/outside-invoices/allowances', role: 'admin', section: 'Allowances',
+    body: 'OutsideAllowanceRequest', reply: 'Allowance', status: 201, idempotencyKey: 'required',
+  },
+  listOutsideInvoices: {
+    method: 'GET', path: '/outside-invoices', role: 'readonly', section: 'Allowances',
+    query: 'OutsideInvoiceQuery', pageOf: 'OutsideInvoiceSummary',
+  },
+  getOutsideInvoice: {
+    method: 'GET', path: '/outside-invoices/:id', role: 'readonly', section: 'Allowances',
+    reply: 'OutsideInvoice',
+  },
   offerAllowance: {
     method: 'POST', path: '/invoices/:id/offers', role: 'cashier', section: 'Allowances',
     body: 'OfferRequest', reply: 'Offer', status: 201, idempotencyKey: 'required',

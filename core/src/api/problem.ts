@@ -87,6 +87,9 @@ export type Obstacle =
   | 'period_filed'
   | 'has_allowance'
   | 'has_offer'
+  | 'own_invoice'
+  | 'own_number'
+  | 'entered_differently'
   | 'not_uploaded'
   | 'original_printed'
   | 'original_mailed'
@@ -100,7 +103,7 @@ export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';
 export interface ProblemExtras {
   errors?: FieldError[];
   obstacle?: Obstacle;
-  /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch: the one in the way. */
+  /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch, or with `own_invoice`: the one in the way. */
   invoiceId?: string;
   invoiceNumber?: string;
   /** With `idempotency_key_reused`: the draft that the key was first used for. */

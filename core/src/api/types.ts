@@ -35,6 +35,12 @@ import type {
   TransmissionSummary,
 } from './message';
 import type { Offer, OfferQuery, OfferRequest } from './offer';
+import type {
+  OutsideAllowanceRequest,
+  OutsideInvoice,
+  OutsideInvoiceQuery,
+  OutsideInvoiceSummary,
+} from './outside-invoice';
 import type { PageQuery } from './page';
 import type { Acknowledgement, PeriodReport } from './period';
 import type {
@@ -125,6 +131,10 @@ export interface ApiTypes {
   Offer: Offer;
   OfferQuery: OfferQuery;
   OfferRequest: OfferRequest;
+  OutsideAllowanceRequest: OutsideAllowanceRequest;
+  OutsideInvoice: OutsideInvoice;
+  OutsideInvoiceQuery: OutsideInvoiceQuery;
+  OutsideInvoiceSummary: OutsideInvoiceSummary;
   PageQuery: PageQuery;
   PaperQuery: PaperQuery;
   PeriodReport: PeriodReport;

@@ -3,6 +3,8 @@ import type { StatusEvent } from './event';
 export interface WebhookEvent extends StatusEvent {
   invoiceNumber: string;
   orderId: string | null;
+  /** Only there if another system issued the invoice. `invoiceId` is then found under `/v1/outside-invoices`. */
+  isOutsideInvoice?: boolean;
 }
 
 /** What the server posts to `WEBHOOK_URL`, for each step in an invoice's history but mail that was sent or deferred. */

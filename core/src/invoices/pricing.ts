@@ -33,8 +33,11 @@ export function declaredAmounts(sale: Amounts & Pick<Sale, 'type'>): Amounts {
   };
 }
 
+/** As much of a sale as its prices depend on. */
+export type PricedSale = Amounts & Pick<Sale, 'type' | 'items' | 'pricesIncludeTax'>;
+
 /** The declared amounts, with lines that add up to them: a business buyer's are always net. */
-export function declared(sale: Sale): Amounts & { items: Line[] } {
+export function declared(sale: PricedSale): Amounts & { items: Line[] } {
   const grossForBusiness = sale.type === 'B2B' && sale.pricesIncludeTax;
   return { ...declaredAmounts(sale), items: grossForBusiness ? netLines(sale) : sale.items };
 }

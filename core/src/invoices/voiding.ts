@@ -2,7 +2,7 @@ import type { Allowance } from '../api/allowance';
 import type { Features } from '../api/health';
 import type { InvoiceSummary } from '../api/invoice';
 import { roleAllows, type Role } from '../api/key';
-import type { Obstacle, ProblemCode } from '../api/problem';
+import type { Obstacle, ProblemCode, ProblemExtras } from '../api/problem';
 import type { VoidRequest } from '../api/terms';
 import { readConsent } from '../consent';
 import { isFiled } from '../deadline';
@@ -83,6 +83,11 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   admin_only: 'Its period is over. An administrator may void it until the period is filed.',
   period_filed: "Its period's tax return is filed or past due. Give an allowance instead.",
   has_allowance: 'It has a live allowance. Void that first.',
+  own_invoice: 'This server issued that invoice. Give the allowance on the invoice itself.',
+  own_number:
+    "That number is among the unused ones of your own tracks. If the other system used it, set the track's first free number past it.",
+  entered_differently:
+    'This invoice has a live allowance, for which it was entered with another date, buyer or lines. Enter it the same way, or void its allowances first.',
   has_offer: 'An allowance waits for the buyer to agree. Withdraw that offer first.',
   not_uploaded: 'The platform has not confirmed it yet.',
   original_printed:
@@ -95,6 +100,10 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   posted: "This winner's proof is marked as posted. Take that mark back first.",
 };
 
-export function refuseObstacle(code: ProblemCode, obstacle: Obstacle | null): void {
-  if (obstacle) throw new Refusal(code, EXPLANATIONS[obstacle], { obstacle });
+export function refuseObstacle(
+  code: ProblemCode,
+  obstacle: Obstacle | null,
+  extras?: ProblemExtras,
+): void {
+  if (obstacle) throw new Refusal(code, EXPLANATIONS[obstacle], { obstacle, ...extras });
 }

@@ -14,6 +14,7 @@ import { recordEvents } from '../events/history';
 import { lockFiling } from '../filing/filing';
 import { once, type Idempotency } from '../idempotency/once';
 import { toAllowance } from '../invoices/replies';
+import { lockEither } from '../outbox/documents';
 import { queueMessage } from '../outbox/queue';
 import { markVoided, queueVoid } from '../outbox/voids';
 import { detailsOf } from '../store/sellers';
@@ -26,8 +27,8 @@ import { allowanceNumber } from './number';
 export async function issueAllowance(
   context: Context,
   trx: Transaction,
-  invoice: InvoiceDocument,
-  given: Refund & RefundNotes & Pick<Allowance, 'id' | 'issuedBy'>,
+  invoice: Pick<InvoiceDocument, 'id' | 'number' | 'issuedAt' | 'type' | 'payment'>,
+  given: Refund & RefundNotes & Pick<Allowance, 'id' | 'issuedBy' | 'outsideInvoice'>,
 ): Promise<void> {
   const now = await correctionTime(trx, context.clock);
   const at = saleTime(now, new Date(invoice.issuedAt)).toISOString();
@@ -94,7 +95,7 @@ export async function voidAllowance(
   const notes = acceptVoid(request);
   const { invoiceId, id: allowanceId } = await context.store.allowances.getHead(id);
   return context.store.transaction(async (trx) => {
-    await trx.invoices.lock(invoiceId);
+    await lockEither(trx, invoiceId);
     await once(trx, idempotency, invoiceId, async () => {
       const allowance = await trx.allowances.getHead(id);
       const now = await correctionTime(trx, context.clock);

@@ -6,13 +6,20 @@ import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import type { Transaction } from '../store/store';
 
 /** Taken allowance by allowance, since together they may not fit in memory. */
-export async function readBalance(trx: Transaction, invoice: InvoiceDocument): Promise<Balance> {
-  let balance = openingBalance(invoice);
-  for await (const allowance of trx.allowances.each({ invoiceId: invoice.id, status: 'issued' })) {
+export async function afterAllowances(
+  trx: Transaction,
+  invoiceId: string,
+  opening: Balance,
+): Promise<Balance> {
+  let balance = opening;
+  for await (const allowance of trx.allowances.each({ invoiceId, status: 'issued' })) {
     balance = afterRefund(balance, allowance);
   }
   return balance;
 }
+
+export const readBalance = (trx: Transaction, invoice: InvoiceDocument): Promise<Balance> =>
+  afterAllowances(trx, invoice.id, openingBalance(invoice));
 
 /** What waiting offers have reserved cannot be refunded, but only real allowances bear on the tax. */
 export async function checkAndPrice(

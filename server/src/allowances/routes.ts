@@ -1,54 +1,18 @@
-import { REFUND_KINDS, type AllowanceRequest } from '@einvoice/core/api/allowance';
-import { OFFER_STATES, type OfferRequest } from '@einvoice/core/api/offer';
-import { FieldErrors } from '@einvoice/core/field-errors';
-import { MAX_LINES } from '@einvoice/core/invoices/lines';
-import { readDecimal } from '@einvoice/core/money';
+import { OFFER_STATES } from '@einvoice/core/api/offer';
 import type { FastifyReply } from 'fastify';
-import Joi from 'joi';
 import type { Context } from '../context';
 import { idempotencyOf, optionalIdempotencyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
-import {
-  decimal,
-  oneOf,
-  optionalText,
-  paging,
-  period,
-  uuid,
-  voidBody,
-  type Shape,
-} from '../http/shapes';
+import { oneOf, paging, period, uuid, voidBody } from '../http/shapes';
 import { hashedVoid } from '../idempotency/fingerprint';
 import { toAllowance } from '../invoices/replies';
 import { limitLines } from '../invoices/shapes';
 import { mapPage } from '../store/paging';
 import { giveAllowance, voidAllowance } from './allowances';
 import { offerAllowance, toOffer, withdrawOffer } from './offers';
-
-const item: Shape<AllowanceRequest['items'][number]> = {
-  seq: Joi.number().required(),
-  kind: oneOf(REFUND_KINDS).allow(null),
-  quantity: decimal.allow(null),
-  amount: Joi.number().required(),
-};
-
-const offerBody: Shape<OfferRequest> = {
-  items: Joi.array().items(Joi.object(item)).max(MAX_LINES).required(),
-  reason: optionalText,
-};
-
-/** So that a retry which writes a quantity as "2.0" rather than 2 is the same request. */
-const tidied = ({ items, reason, consent }: AllowanceRequest): unknown => [
-  // Without a kind or a note, the fingerprint is the one that version 0.1.0 stored.
-  ...items.map(({ seq, quantity, amount, kind }) => [
-    seq,
-    readDecimal('quantity', quantity ?? '', new FieldErrors())?.toFixed() ?? quantity ?? null,
-    amount,
-    ...(kind ? [kind] : []),
-  ]),
-  ...(reason || consent ? [reason || null, consent || null] : []),
-];
+import { outsideRoutes } from './outside/routes';
+import { allowanceBody, offerBody, tidied } from './shapes';
 
 const waitForAllowance = async (
   { store }: Context,
@@ -59,7 +23,7 @@ const waitForAllowance = async (
 export const allowanceRoutes: SectionRoutes<'Allowances'> = {
   giveAllowance: {
     summary: 'Refund lines of an invoice',
-    body: { ...offerBody, consent: optionalText },
+    body: allowanceBody,
     example: { items: [{ seq: 1, amount: 50 }] },
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
@@ -101,6 +65,8 @@ export const allowanceRoutes: SectionRoutes<'Allowances'> = {
       return voidAllowance(context, params.id, correction, idempotency);
     },
   },
+
+  ...outsideRoutes,
 
   offerAllowance: {
     summary: 'Offer an allowance, for the buyer to agree to within 72 hours',

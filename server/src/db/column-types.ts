@@ -20,6 +20,7 @@ export type { Role } from '@einvoice/core/api/key';
 export type { DayCounts, MessageState, MessageType } from '@einvoice/core/api/message';
 export type { OfferState } from '@einvoice/core/api/offer';
 export type { ImportChoices, OrderFile, RowError } from '@einvoice/core/api/order-file';
+export type { OutsideInvoiceHead, OutsideSale } from '@einvoice/core/api/outside-invoice';
 export type { FilingFigures } from '@einvoice/core/api/period';
 export type { Print } from '@einvoice/core/api/print';
 export type { Setback } from '@einvoice/core/api/problem';

@@ -15,8 +15,9 @@ import { sellers } from './migrations/010-sellers';
 import { upkeep } from './migrations/011-upkeep';
 import { counter } from './migrations/012-counter';
 import { online } from './migrations/013-online';
-import { invoiceVersions } from './migrations/016-invoice-versions';
 import { orders } from './migrations/014-orders';
+import { outsideInvoices } from './migrations/015-outside-invoices';
+import { invoiceVersions } from './migrations/016-invoice-versions';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -34,8 +35,9 @@ const MIGRATIONS = Object.entries({
   '011-upkeep': upkeep,
   '012-counter': counter,
   '013-online': online,
-  '016-invoice-versions': invoiceVersions,
   '014-orders': orders,
+  '015-outside-invoices': outsideInvoices,
+  '016-invoice-versions': invoiceVersions,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

@@ -22,11 +22,11 @@ export async function checkRepeat(
   repeat: Idempotency,
 ): Promise<void> {
   if (first.fingerprint === repeat.fingerprint) return;
-  const { number } = await store.invoices.getHead(first.invoiceId);
+  const { number, isOutside } = await store.allSellers.invoices.identifyEither(first.invoiceId);
   throw new Refusal(
     'idempotency_key_reused',
     `This Idempotency-Key was used for a different request, about invoice ${number}.`,
-    { invoiceId: first.invoiceId, invoiceNumber: number },
+    { invoiceId: isOutside ? undefined : first.invoiceId, invoiceNumber: number },
   );
 }
 

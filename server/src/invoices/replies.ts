@@ -78,6 +78,7 @@ export const toAllowance = (row: AllowanceRow): Allowance => ({
   number: row.number,
   invoiceId: row.invoiceId,
   invoiceNumber: row.invoiceNumber,
+  outsideInvoice: row.outsideInvoice ?? undefined,
   period: row.period,
   issuedAt: row.issuedAt,
   issuedBy: row.issuedBy,

@@ -29,7 +29,7 @@ import { shapeRefusal } from '../http/validation';
 
 const dollars = Joi.number().integer().min(0);
 
-const line: Shape<LineRequest> = {
+export const line: Shape<LineRequest> = {
   description: text.required(),
   quantity: decimal.required(),
   unitPrice: decimal.required(),

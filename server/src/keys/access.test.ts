@@ -42,6 +42,8 @@ const WHO_MAY = {
     GET /v1/imports/:id/result.csv
     GET /v1/allowances
     GET /v1/allowances/:id
+    GET /v1/outside-invoices
+    GET /v1/outside-invoices/:id
     GET /v1/allowances/:id/slip.pdf
     GET /v1/allowances/:id/slip.png
     GET /v1/allowances/:id/slip.escpos
@@ -99,6 +101,7 @@ const WHO_MAY = {
     POST /v1/allowances/:id/prints`,
   admin: `
     POST /v1/invoices/:id/annul
+    POST /v1/outside-invoices/allowances
     POST /v1/tracks
     POST /v1/tracks/import
     POST /v1/tracks/:id/start

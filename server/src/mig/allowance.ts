@@ -1,6 +1,6 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Seller } from '@einvoice/core/api/terms';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { migDate, parties, sequenceNumber, TAX_TYPE_CODES } from './elements';
 import { messageXml } from './xml';
 
@@ -9,7 +9,7 @@ export const GIVEN_BY_SELLER = 2;
 /** Unlike an invoice, it shows tax to a consumer too, and its total leaves the tax out. */
 export const allowanceXml = (
   seller: Seller,
-  invoice: InvoiceSummary,
+  invoice: InvoiceHeading,
   allowance: Allowance,
 ): string =>
   messageXml('G0401', 'Allowance', {
@@ -23,7 +23,8 @@ export const allowanceXml = (
       ProductItem: allowance.items.map((line, index) => ({
         OriginalInvoiceDate: migDate(invoice.issuedAt),
         OriginalInvoiceNumber: invoice.number,
-        OriginalSequenceNumber: sequenceNumber(line.seq),
+        // It is optional, and we cannot know how another system numbered its lines.
+        OriginalSequenceNumber: allowance.outsideInvoice ? undefined : sequenceNumber(line.seq),
         OriginalDescription: line.description,
         Quantity: line.quantity,
         Unit: line.unit ?? undefined,

@@ -1,6 +1,6 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
-import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Seller } from '@einvoice/core/api/terms';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { taiwanTime, type Instant } from '@einvoice/core/time';
 import { GIVEN_BY_SELLER } from './allowance';
 import { buyerId, migDate } from './elements';
@@ -16,7 +16,7 @@ interface Cancellation {
 const particulars = (
   verb: 'Cancel' | 'Void',
   seller: Seller,
-  invoice: InvoiceSummary,
+  invoice: InvoiceHeading,
   { reason, at }: Cancellation,
 ): object => ({
   BuyerId: buyerId(invoice),
@@ -28,7 +28,7 @@ const particulars = (
 
 export const voidXml = (
   seller: Seller,
-  invoice: InvoiceSummary,
+  invoice: InvoiceHeading,
   cancellation: Cancellation,
 ): string =>
   messageXml('F0501', 'CancelInvoice', {
@@ -39,7 +39,7 @@ export const voidXml = (
 
 export const annulXml = (
   seller: Seller,
-  invoice: InvoiceSummary,
+  invoice: InvoiceHeading,
   cancellation: Cancellation,
 ): string =>
   messageXml('F0701', 'VoidInvoice', {
@@ -50,7 +50,7 @@ export const annulXml = (
 
 export const allowanceVoidXml = (
   seller: Seller,
-  invoice: InvoiceSummary,
+  invoice: InvoiceHeading,
   allowance: Allowance,
   cancellation: Cancellation,
 ): string =>

@@ -2,6 +2,7 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Amounts, InvoiceSummary, Line } from '@einvoice/core/api/invoice';
 import type { PostalAddress, Winner } from '@einvoice/core/api/winner';
 import { carrierOf } from '@einvoice/core/invoices/carrier';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { rocPeriodLabel } from '@einvoice/core/period';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
@@ -17,11 +18,12 @@ export const facts = (all: Record<string, string | false | null | undefined>): F
 
 export const money = (amount: number): string => `${formatNumber(amount)} 元`;
 
-export const invoiceFacts = (invoice: InvoiceSummary): Fact[] =>
+export const invoiceFacts = (invoice: InvoiceHeading): Fact[] =>
   facts({
     發票號碼: invoice.number,
     發票期別: rocPeriodLabel(invoice.period),
-    開立時間: taiwanDateTime(invoice.issuedAt),
+    開立日期: invoice.date,
+    開立時間: !invoice.date && taiwanDateTime(invoice.issuedAt),
     隨機碼: !invoice.donationCode && invoice.randomCode,
     買方名稱: invoice.buyerTaxId && invoice.buyerName,
     買方統一編號: invoice.buyerTaxId,
@@ -40,7 +42,7 @@ export const lineFact = (line: Line): Fact => [
 ];
 
 /** The last is the total. A consumer is not shown the tax apart (營業稅法 §32). */
-export const totalFacts = ({ type }: InvoiceSummary, amounts: Amounts): Fact[] =>
+export const totalFacts = ({ type }: InvoiceHeading, amounts: Amounts): Fact[] =>
   facts({
     未稅金額: type === 'B2B' && money(amounts.salesAmount),
     營業稅: type === 'B2B' && money(amounts.taxAmount),
@@ -49,10 +51,13 @@ export const totalFacts = ({ type }: InvoiceSummary, amounts: Amounts): Fact[] =
 
 const IF_NO_PAPER = '如果沒有收到，請與本店聯絡。';
 
+export const donatedTo = (donationCode: string): string =>
+  `這張發票已捐贈（捐贈碼 ${donationCode}），因此不顯示號碼末三碼。`;
+
 /** Null for a business with no carrier. */
 export function whereItIs(invoice: InvoiceSummary): string | null {
   const { donationCode, type } = invoice;
-  if (donationCode) return `這張發票已捐贈（捐贈碼 ${donationCode}），因此不顯示號碼末三碼。`;
+  if (donationCode) return donatedTo(donationCode);
   const carrier = carrierOf(invoice);
   if (carrier) return `這張發票已存入您的${carrier.name.zh}。`;
   return type === 'B2C' ? `兌獎請憑紙本電子發票證明聯。${IF_NO_PAPER}` : null;

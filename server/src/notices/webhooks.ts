@@ -12,11 +12,13 @@ import type { Subscriber } from './relay';
 const PATIENCE_MS = 10_000;
 
 async function payloadOf(store: SharedStore, event: StatusEvent): Promise<WebhookPayload> {
-  const invoice = await store.allSellers.invoices.identify(event.invoiceId);
+  const { number, orderId, isOutside } = await store.allSellers.invoices.identifyEither(
+    event.invoiceId,
+  );
   return {
     type: `${event.subject}.${event.to}`,
     timestamp: event.at,
-    data: { ...event, invoiceNumber: invoice.number, orderId: invoice.orderId },
+    data: { ...event, invoiceNumber: number, orderId, isOutsideInvoice: isOutside || undefined },
   };
 }
 

@@ -1,11 +1,33 @@
+import { outsideHeading, type InvoiceHeading } from '@einvoice/core/invoices/heading';
 import type { AllowanceHead } from '../store/allowances';
+import type { InvoiceHead } from '../store/invoices/columns';
+import { asOf } from '../store/invoices/versions';
 import type { SellerDetails } from '../store/sellers';
-import type { Tables } from '../store/store';
+import type { Tables, Transaction } from '../store/store';
 
-/** An invoice, or one of its allowances. */
+/** An invoice, or one of its allowances. An allowance's invoice may be an outside one. */
 export interface Document {
   invoiceId: string;
   allowanceId: string | null;
+}
+
+/** Locks an invoice of ours and gives it, or else locks an outside one. */
+export async function lockEither(trx: Transaction, id: string): Promise<InvoiceHead | null> {
+  const [own] = await trx.invoices.lockIfAny(id);
+  if (!own) await trx.outsideInvoices.lock(id);
+  return own ?? null;
+}
+
+/** For an allowance, it is the invoice as it was when that was given. */
+export async function invoiceOf(
+  store: Tables,
+  { invoiceId, allowanceId }: Document,
+): Promise<InvoiceHeading> {
+  if (!allowanceId) return store.invoices.getHead(invoiceId);
+  const { outsideInvoice, versionId } = await store.allowances.getHead(allowanceId);
+  if (outsideInvoice) return outsideHeading(outsideInvoice);
+  const [earlier] = versionId ? await store.invoiceVersions.heads([versionId]) : [];
+  return asOf(await store.invoices.getHead(invoiceId), earlier);
 }
 
 type Standing = Pick<AllowanceHead, 'status' | 'voidReason' | 'voidConsent' | 'voidedAt'>;

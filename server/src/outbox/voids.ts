@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { recordEvents } from '../events/history';
 import { noteChange } from '../filing/filing';
 import type { Transaction } from '../store/store';
-import { readDocument, updateDocument, type Document } from './documents';
+import { invoiceOf, readDocument, updateDocument, type Document } from './documents';
 import { queueMessage } from './queue';
 
 /** Voids it in our own books, unless it is voided already. */
@@ -38,7 +38,7 @@ export async function markVoided(
 export async function queueVoid(trx: Transaction, document: Document): Promise<void> {
   const { number, voidReason, voidedAt } = await readDocument(trx, document);
   assert(voidReason && voidedAt, `${number} is not voided`);
-  const invoice = await trx.invoices.getHead(document.invoiceId);
+  const invoice = await invoiceOf(trx, document);
   await queueMessage(trx, {
     ...document,
     type: document.allowanceId ? 'G0501' : 'F0501',

@@ -71,8 +71,7 @@ describe('numbers that a track has gone past without an invoice', () => {
     await shop.issue();
     await transmitTimes(shop, 2);
     await shop.db.raw(`
-      alter table events drop constraint events_invoice_id_fkey;
-      alter table messages drop constraint messages_invoice_id_fkey;
+      alter table invoices disable trigger keep;
       delete from invoices; update tracks set next_no = next_no + 9`);
     const numbers = { first: 'AB10000000', last: 'AB10000009' };
     await expect(settleMissingNumbers(shop.context, numbers, 'blank')).rejects.toThrow(

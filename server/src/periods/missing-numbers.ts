@@ -1,4 +1,10 @@
-import { invoiceNumber, splitNumber, tidyNumber } from '@einvoice/core/invoice-number';
+import {
+  invoiceNumber,
+  isInvoiceNumber,
+  NUMBER_SHAPE,
+  splitNumber,
+  tidyNumber,
+} from '@einvoice/core/invoice-number';
 import { periodStart } from '@einvoice/core/period';
 import { invalidField, Refusal } from '@einvoice/core/refusal';
 import { contains, rangeLabel, type Allocation } from '@einvoice/core/tracks/track';
@@ -13,8 +19,8 @@ type Numbers = Omit<Allocation, 'period'>;
 
 function readNumber(field: string, typed: string): { prefix: string; serial: number } {
   const number = tidyNumber(typed);
-  if (/^[A-Z]{2}\d{8}$/.test(number)) return splitNumber(number);
-  throw invalidField(field, 'invalid_format', 'Must be 2 letters and 8 digits, as AB10000001.');
+  if (isInvoiceNumber(number)) return splitNumber(number);
+  throw invalidField(field, 'invalid_format', NUMBER_SHAPE);
 }
 
 function readRange(first: string, last: string): Numbers {

@@ -2,6 +2,7 @@ import { roleAllows, type Role } from '@einvoice/core/api/key';
 import { isOwnPrint } from '@einvoice/core/invoices/prints';
 import { refuseObstacle } from '@einvoice/core/invoices/voiding';
 import type { Context } from '../context';
+import { lockEither } from '../outbox/documents';
 import type { Transaction } from '../store/store';
 import { announce, type PrintRecord } from './prints';
 
@@ -18,7 +19,7 @@ export async function cancelPrint(
   { invoiceId, id }: Pick<PrintRecord, 'invoiceId' | 'id'>,
   { name: by, role, confirmed }: Canceller,
 ): Promise<PrintRecord> {
-  await trx.invoices.lock(invoiceId);
+  await lockEither(trx, invoiceId);
   const print = await trx.prints.get(invoiceId, id);
   if (print.state === 'cancelled') return print;
   if (!isOwnPrint(print, by, context.clock())) {

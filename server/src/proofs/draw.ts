@@ -7,7 +7,7 @@ import { titleOf, type Content, type Drawing } from './paper';
 function pagesOf(content: Content): Iterable<Page> {
   const { form, paper } = content;
   if (form !== 'a4') return rollPages(slipsOf(content));
-  return paper.allowance ? allowancePages(paper, paper.allowance) : a4Pages(paper);
+  return paper.allowance ? allowancePages(paper) : a4Pages(paper);
 }
 
 const dateOf = ({ paper }: Content): Date =>

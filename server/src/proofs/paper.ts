@@ -5,14 +5,15 @@ import type { DayClose } from '@einvoice/core/api/takings';
 import type { Seller } from '@einvoice/core/api/terms';
 import type { PostalAddress } from '@einvoice/core/api/winner';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { taiwanDate } from '@einvoice/core/time';
 import type { Printer, Settings } from '../settings';
 import { sellerAsIssued, type SellerDetails } from '../store/sellers';
 
-/** What a paper is about. With an allowance, it is that allowance's slip or A4 form. */
+/** What an invoice's paper is about. */
 export interface Subject {
   invoice: InvoiceDocument;
-  allowance?: Allowance;
+  allowance?: undefined;
   copy: Print['copy'];
   /** Whether a consumer's detail follows the proof, as a second slip. */
   detail: boolean;
@@ -24,7 +25,13 @@ export interface Subject {
   postTo?: PostalAddress | null;
 }
 
-export type StoredSubject = Subject & { invoice: SellerDetails; allowance?: SellerDetails };
+/** What a slip or an allowance's A4 form is about. */
+interface AllowanceSubject {
+  invoice: InvoiceHeading;
+  allowance: Allowance & SellerDetails;
+}
+
+export type StoredSubject = (Subject & { invoice: SellerDetails }) | AllowanceSubject;
 
 /** All that a layout needs. */
 export interface Paper extends Subject {
@@ -33,6 +40,8 @@ export interface Paper extends Subject {
   /** Warnings that this paper claims no prize. */
   marks: string[];
 }
+
+export type AllowancePaper = AllowanceSubject & Pick<Paper, 'seller' | 'marks'>;
 
 export interface DayClosePaper extends Pick<Paper, 'seller' | 'marks'> {
   date: string;
@@ -44,7 +53,7 @@ export interface DayClosePaper extends Pick<Paper, 'seller' | 'marks'> {
 
 /** Proofs with their details, one after another. */
 interface BatchPaper {
-  proofs: Paper[];
+  proofs: (Paper | AllowancePaper)[];
   printedAt: string;
 }
 
@@ -53,7 +62,7 @@ export type Form = 'proof' | 'detail' | 'a4' | 'slip';
 export type Format = 'pdf' | 'png' | 'escpos';
 
 export type Content =
-  | { form: Form; paper: Paper }
+  | { form: Form; paper: Paper | AllowancePaper }
   | { form: 'day-close'; paper: DayClosePaper }
   | { form: 'batch'; paper: BatchPaper };
 
@@ -62,11 +71,14 @@ export type Drawing = Content & { format: Format; paperWidth?: Printer['paperWid
 export const platformMarks = ({ platform }: Pick<Settings, 'platform'>): string[] =>
   platform === 'test' ? ['測試'] : [];
 
-function marksOf({ invoice, allowance, isPreview, isForBuyer }: Subject): string[] {
-  const voided = (allowance ?? invoice).status === 'voided' ? ['作廢'] : [];
-  if (allowance) return voided;
+const voidMarks = ({ status }: Pick<Allowance, 'status'>): string[] =>
+  status === 'voided' ? ['作廢'] : [];
+
+function marksOf(subject: StoredSubject): string[] {
+  if (subject.allowance) return voidMarks(subject.allowance);
+  const { invoice, isPreview, isForBuyer } = subject;
   return [
-    ...voided,
+    ...voidMarks(invoice),
     ...(invoice.donationCode ? ['已捐贈'] : []),
     ...(isPreview ? ['預覽 不得兌獎'] : []),
     ...(invoice.printProof || isForBuyer ? [] : ['副本 不得兌獎']),
@@ -78,19 +90,23 @@ interface Issuer {
   settings: Pick<Settings, 'qrAesKey' | 'platform'>;
 }
 
-export function paperOf(context: Issuer, subject: StoredSubject): Paper {
+export function paperOf(context: Issuer, subject: StoredSubject): Paper | AllowancePaper {
   const { qrAesKey } = context.settings;
   const seller = sellerAsIssued(context.seller, subject.allowance ?? subject.invoice);
   const marks = [...platformMarks(context.settings), ...marksOf(subject)];
-  return { ...subject, seller, qrAesKey, marks };
+  return subject.allowance
+    ? { ...subject, seller, marks }
+    : { ...subject, seller, qrAesKey, marks };
 }
+
+const FOR_BUYER = { copy: 'original', detail: false, isForBuyer: true } as const;
 
 /** A business's invoice cannot win, so it may have its A4 any number of times, with no print recorded. */
 export const buyersA4 = (
   context: Issuer,
-  documents: Pick<StoredSubject, 'invoice' | 'allowance'>,
+  documents: { invoice: InvoiceDocument & SellerDetails } | AllowanceSubject,
 ): Drawing => ({
-  paper: paperOf(context, { ...documents, copy: 'original', detail: false, isForBuyer: true }),
+  paper: paperOf(context, { ...documents, ...FOR_BUYER }),
   form: 'a4',
   format: 'pdf',
 });

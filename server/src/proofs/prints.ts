@@ -5,7 +5,7 @@ import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
 import { once, type Idempotency } from '../idempotency/once';
-import type { Document } from '../outbox/documents';
+import { lockEither, type Document } from '../outbox/documents';
 import type { InvoiceHead } from '../store/invoices/columns';
 import { mapPage } from '../store/paging';
 import type { PrintRow } from '../store/prints';
@@ -66,19 +66,22 @@ export async function announce(
 
 /**
  * Only the first live print is the original, since the seller repays a prize that is claimed twice
- * (統一發票給獎辦法 §15-1). One for a printer is `unknown` until it is `markSent`.
+ * (統一發票給獎辦法 §15-1). One for a printer is `unknown` until it is `markSent`. `locked` is null
+ * for the slip of an outside invoice's allowance.
  */
 export async function addPrint(
   context: Context,
   trx: Transaction,
-  locked: InvoiceHead,
+  locked: InvoiceHead | null,
   command: PrintCommand,
   by: string,
 ): Promise<PrintRecord> {
   const { invoiceId, allowanceId } = command;
   const now = context.clock();
   const forPrize =
-    !allowanceId && isPrintForPrize(locked, await trx.winners.ofInvoice(invoiceId), now);
+    locked !== null &&
+    !allowanceId &&
+    isPrintForPrize(locked, await trx.winners.ofInvoice(invoiceId), now);
   const original = await trx.prints.hasOriginal({ invoiceId, allowanceId, forPrize });
   const print: PrintRecord = {
     batchId: null,
@@ -101,12 +104,13 @@ export async function recordPrint(
   command: PrintCommand,
   idempotency: Idempotency,
 ): Promise<{ print: PrintRecord; replayed: boolean }> {
-  const invoice = await trx.invoices.lock(command.invoiceId);
-  const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
+  const { invoiceId, allowanceId } = command;
+  const invoice = await (allowanceId ? lockEither(trx, invoiceId) : trx.invoices.lock(invoiceId));
+  const { resultId, replayed } = await once(trx, idempotency, invoiceId, async () => {
     const print = await addPrint(context, trx, invoice, command, idempotency.caller);
     return print.id;
   });
-  return { print: await trx.prints.get(invoice.id, resultId), replayed };
+  return { print: await trx.prints.get(invoiceId, resultId), replayed };
 }
 
 export const markSent = (

@@ -47,6 +47,7 @@ async function subjectFor(
     throw new Refusal('print_not_allowed', 'The A4 form is only for business buyers.');
   }
   // A detail or an allowance's slip claims no prize, and needs no record.
+  if (subject.allowance) return subject;
   if (form === 'detail') return asDetailAlone(context.store, subject, document.invoiceId);
   return { ...subject, isPreview: !print && (form === 'proof' || form === 'a4') };
 }

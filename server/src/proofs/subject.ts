@@ -2,8 +2,7 @@ import type { PostalAddress } from '@einvoice/core/api/winner';
 import { isOwnPrint, isPrintForPrize } from '@einvoice/core/invoices/prints';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../context';
-import type { Document } from '../outbox/documents';
-import { asOf } from '../store/invoices/versions';
+import { invoiceOf, type Document } from '../outbox/documents';
 import type { Tables } from '../store/store';
 import type { StoredSubject } from './paper';
 import type { PrintRecord } from './prints';
@@ -18,6 +17,10 @@ export async function subjectOf(
   { invoiceId, allowanceId }: Document,
   print?: PrintRecord,
 ): Promise<StoredSubject> {
+  if (allowanceId) {
+    const allowance = await store.allowances.get(allowanceId);
+    return { allowance, invoice: await invoiceOf(store, { invoiceId, allowanceId }) };
+  }
   const invoice = await store.invoices.get(invoiceId);
   const winner = await store.winners.ofInvoice(invoiceId);
   // A print from before the draw stays a copy, and so becomes one whose prize has since been paid.
@@ -25,13 +28,8 @@ export async function subjectOf(
   const printed = forPrize ? winner?.printedAt : invoice.printed;
   const buyersAddress = print?.batchId ? addressOf(invoice) : null;
   const postTo = forPrize ? winner?.postTo : buyersAddress;
-  const allowance = allowanceId ? await store.allowances.get(allowanceId) : undefined;
-  const [earlier] = allowance?.versionId
-    ? await store.invoiceVersions.withIds([allowance.versionId])
-    : [];
   return {
-    invoice: asOf(invoice, earlier),
-    allowance,
+    invoice,
     copy: print?.copy ?? (printed ? 'reprint' : 'original'),
     detail: Boolean(print?.detail || postTo),
     isForBuyer: forPrize,
@@ -45,8 +43,9 @@ export async function asDetailAlone(
   subject: StoredSubject,
   invoiceId: string,
 ): Promise<StoredSubject> {
-  if (subject.isForBuyer || !(await store.prints.isInBatch(invoiceId))) return subject;
-  return { ...subject, postTo: addressOf(subject.invoice) };
+  if (subject.allowance || subject.isForBuyer) return subject;
+  const isInBatch = await store.prints.isInBatch(invoiceId);
+  return isInBatch ? { ...subject, postTo: addressOf(subject.invoice) } : subject;
 }
 
 /** A key may have the original drawn only while the print is its own. */

@@ -12,7 +12,7 @@ export type AllowanceRow = Row<'allowances'>;
 // prettier-ignore
 const HEAD_COLUMNS = [
   'id', 'position', 'invoiceId', 'number', 'period', 'issuedAt', 'status', 'voidReason', 'voidConsent',
-  'voidedAt', 'itemsBytes', 'versionId',
+  'voidedAt', 'itemsBytes', 'versionId', 'outsideInvoice',
 ] as const;
 
 /** Without its lines, which may be megabytes. */
@@ -40,6 +40,11 @@ const EXPORTED = /* sql */ `
     select (select issued_at from invoices where id = invoice_id), sale ->> 'type', sale ->> 'buyerTaxId',
       sale ->> 'buyerName', sale ->> 'orderId', (sale ->> 'customsClearance')::boolean
     from invoice_versions where id = version_id
+    union all
+    select date::timestamp at time zone interval '+08:00', type, "buyerTaxId", "buyerName", "orderId", "customsClearance"
+    from json_to_record(outside_invoice) as outside (
+      date date, type text, "buyerTaxId" text, "buyerName" text, "orderId" text, "customsClearance" boolean
+    ) where outside_invoice is not null
   ) as invoice
   where seller_id = :sellerId order by :order:, position
 `;

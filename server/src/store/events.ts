@@ -57,7 +57,10 @@ const TAKE_AWAITING = /* sql */ `
     ))
     returning *
   )
-  select *, (select buyer_email is not null from invoices where id = invoice_id) as has_buyer_email
+  select *, coalesce(
+    (select buyer_email is not null from invoices where id = invoice_id),
+    (select outside_invoice ->> 'buyerEmail' is not null from allowances where id = allowance_id)
+  ) as has_buyer_email
   from taken order by position
 `;
 

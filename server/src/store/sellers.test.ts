@@ -4,6 +4,7 @@ import { ENDPOINTS } from '@einvoice/core/api/endpoints';
 import { describe, expect, it } from 'vitest';
 import { bring, orderFile } from '../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../test/support/online';
+import { refundOutside } from '../../../test/support/outside';
 import { pdfText } from '../../../test/support/paper';
 import { runCli } from '../../../test/support/processes';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
@@ -38,6 +39,7 @@ async function trade(shop: TestShop) {
     .insert({ sellerId: 1, invoiceId: invoice.id, address: '', refusedAt: invoice.issuedAt });
   const print = await shop.post(`/v1/invoices/${invoice.id}/prints`, {});
   const allowance = await turnkey.refund(shop, invoice.id);
+  const outside = await refundOutside(shop);
   await turnkey.voidIt(shop, (await shop.issue()).id);
   await turnkey.transmitTimes(shop, 2);
   shop.turnkey.rejectNext(turnkey.CERTIFICATE);
@@ -64,7 +66,8 @@ async function trade(shop: TestShop) {
     offers: offer,
     drafts: await shop.post('/v1/drafts', sale()),
     imports: await bring(shop, orderFile(['A-1,拿鐵,1,105'])),
-    batches: await shop.post('/v1/print-batches', {}),
+    'outside-invoices': { id: outside.invoiceId },
+    'print-batches': await shop.post('/v1/print-batches', {}),
   };
 }
 
@@ -134,7 +137,7 @@ describe('a second seller', () => {
       settle: { as: 'uploaded', note: '查過了' },
     };
     for (const { method, path } of endpoints.filter(({ path }) => path.includes(':'))) {
-      const url = path.replace(/(\w+)\/:\w+/g, (_, kind) => `${kind}/${records[kind].id}`);
+      const url = path.replace(/([\w-]+)\/:\w+/g, (_, kind) => `${kind}/${records[kind].id}`);
       if (method === 'PUT') continue;
       const reply = await branch.call(
         method,

@@ -36,6 +36,7 @@ import { AllMessages, MessagesInTransit } from './messages/in-transit';
 import { Messages } from './messages/messages';
 import { AllOffers, Offers } from './offers';
 import { Orders } from './orders';
+import { OutsideInvoices } from './outside-invoices';
 import { Prints } from './prints';
 import { Products } from './products';
 import { ResultFiles } from './result-files';
@@ -104,6 +105,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   messages: new Messages(db, sellerId),
   offers: new Offers(db, sellerId),
   orders: new Orders(db, sellerId),
+  outsideInvoices: new OutsideInvoices(db, sellerId),
   prints: new Prints(db, sellerId),
   products: new Products(db, sellerId),
   sales: new Sales(db, sellerId),

@@ -5,7 +5,7 @@ import { latest } from '@einvoice/core/time';
 import { isDuplicate } from '@einvoice/core/transmission/error-advice';
 import { isIssue } from '@einvoice/core/transmission/message-kinds';
 import type { Clock, Context } from '../context';
-import { readDocument, updateDocument } from '../outbox/documents';
+import { invoiceOf, readDocument, updateDocument } from '../outbox/documents';
 import type { MessageRow } from '../store/messages/messages';
 import { detailsOf } from '../store/sellers';
 import type { Transaction } from '../store/store';
@@ -32,7 +32,7 @@ async function restateCancellation(
 
   const document = { invoiceId, allowanceId };
   const { issuedAt } = await readDocument(trx, document);
-  const { type } = await trx.invoices.getHead(invoiceId);
+  const { type } = await invoiceOf(trx, document);
   // A right time seems to lie ahead too, if it is the clock that has been set back since.
   const isAhead = new Date(message.createdAt) > clock();
   const createdAt = latest(

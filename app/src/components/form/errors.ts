@@ -1,5 +1,12 @@
 import { useEffect } from 'react';
-import type { FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import {
+  set,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormSetError,
+} from 'react-hook-form';
 import { fieldErrors } from '../../backend/errors';
 
 /** Checks a form by one of the server's own rules. An error's type is its `FieldCode`. */
@@ -11,10 +18,9 @@ export const resolverOf =
     try {
       return { values: accept(form), errors: {} };
     } catch (refusal) {
-      const errors = fieldErrors(refusal).map(
-        ({ field, code }) => [field, { type: code }] as const,
-      );
-      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Form> };
+      const errors: FieldErrors<Form> = {};
+      for (const { field, code } of fieldErrors(refusal)) set(errors, `${field}.type`, code);
+      return { values: {}, errors };
     }
   };
 

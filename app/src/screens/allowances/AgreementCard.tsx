@@ -10,9 +10,11 @@ import { refundTexts } from './refund-texts';
 interface AgreementCardProps {
   agreement: Agreement;
   onChange: (agreement: Agreement) => void;
+  /** For an invoice that has no page on which its buyer could agree. */
+  withoutPage?: boolean;
 }
 
-export function AgreementCard({ agreement, onChange }: AgreementCardProps): ReactNode {
+export function AgreementCard({ agreement, onChange, withoutPage }: AgreementCardProps): ReactNode {
   const t = useTexts(refundTexts);
   const words = useWords();
   const fieldTexts = useFieldTexts();
@@ -28,7 +30,7 @@ export function AgreementCard({ agreement, onChange }: AgreementCardProps): Reac
         error={error && fieldTexts[error.code]}
         onChangeText={(reason) => onChange({ ...agreement, reason })}
       />
-      {(buyerPages || offering) && (
+      {!withoutPage && (buyerPages || offering) && (
         <Segmented
           label={t.way}
           options={optionsOf(['give', 'offer'] as const, t.ways)}

@@ -14,6 +14,7 @@ import { allowanceSlip } from '../../queries/slips';
 import { useReachable } from '../../state';
 import { Button, Card, Figure, ListRow, Loaded, Notice, Row, Ruled } from '../../ui';
 import { AllowanceCard } from './AllowanceCard';
+import { OutsideInvoiceCard } from './outside/OutsideInvoiceCard';
 import { SlipDialog } from './SlipDialog';
 import { VoidAllowanceDialog } from './VoidAllowanceDialog';
 import { texts } from './texts';
@@ -33,14 +34,18 @@ export function AllowanceDetail({ id, pane }: { id: string; pane?: boolean }): R
         {(allowance) => (
           <>
             <AllowanceCard allowance={allowance} />
-            <Card rows>
-              <ListRow
-                chevron
-                title={t.forInvoice}
-                trailing={<Figure>{allowance.invoiceNumber}</Figure>}
-                onPress={() => navigation.navigate('Invoice', { id: allowance.invoiceId })}
-              />
-            </Card>
+            {allowance.outsideInvoice ? (
+              <OutsideInvoiceCard invoice={allowance.outsideInvoice} allowance={allowance} />
+            ) : (
+              <Card rows>
+                <ListRow
+                  chevron
+                  title={t.forInvoice}
+                  trailing={<Figure>{allowance.invoiceNumber}</Figure>}
+                  onPress={() => navigation.navigate('Invoice', { id: allowance.invoiceId })}
+                />
+              </Card>
+            )}
             <Messages allowance={allowance} />
           </>
         )}

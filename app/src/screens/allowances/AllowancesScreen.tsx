@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAllowances } from '../../queries/allowances';
-import { useHealth } from '../../queries/health';
+import { useCan, useHealth } from '../../queries/health';
 import { Button, Empty, PagedList, Row, Rule, Segmented, Select, Split, useLayout } from '../../ui';
 import { AllowanceDetail } from './AllowanceDetail';
 import { AllOffers, WaitingOffers } from './OfferLists';
@@ -28,6 +28,13 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
     else navigation.setParams({ selected: id });
   }
 
+  const actions = useCan('admin') && (
+    <Button
+      kind="plain"
+      label={t.onOutsideInvoice}
+      onPress={() => navigation.navigate('OutsideRefund')}
+    />
+  );
   const header = (
     <>
       <Row wrap padding="lg" justify="space-between">
@@ -62,7 +69,12 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
   if (showsOffers) return <Split list={<AllOffers header={header} />} detail={null} />;
 
   const list = (
-    <Screen title={words.destination.Allowances} scroll={false} onRefresh={query.refetch}>
+    <Screen
+      title={words.destination.Allowances}
+      actions={actions}
+      scroll={false}
+      onRefresh={query.refetch}
+    >
       <PagedList
         query={query}
         header={header}

@@ -3,21 +3,21 @@ import { afterRefund, balanceOf } from '@einvoice/core/allowances/refundable';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
 import { useMemo, useState, type ReactNode } from 'react';
-import { isDefinite } from '../../backend/errors';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
 import { Screen } from '../../components/Screen';
-import { useTexts, useWords } from '../../i18n';
+import { useTexts } from '../../i18n';
 import { useRefund, type RefundWay } from '../../queries/allowances';
 import { useIsWaiting } from '../../queries/offers';
 import { useReachable } from '../../state';
-import { Button, Card, ErrorNotice, formatMoney, Notice, Rule, Text } from '../../ui';
+import { Button, Card, formatMoney, Rule } from '../../ui';
 import { errorsOf, NO_AGREEMENT, notesOf } from './agreement';
 import { AgreementCard } from './AgreementCard';
 import { RefundTotals } from './AllowanceCard';
-import { fullEntry, toRequest, type Entry } from './refund-entries';
+import { fullEntries, toRequest, type Entry } from './refund-entries';
 import { refundTexts } from './refund-texts';
 import { RefundLines } from './RefundLines';
+import { SendingNotice } from './SendingNotice';
 
 interface RefundFormProps {
   invoice: Invoice;
@@ -27,16 +27,13 @@ interface RefundFormProps {
 
 export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactNode {
   const t = useTexts(refundTexts);
-  const words = useWords();
   const reachable = useReachable();
   const [chosen, setChosen] = useState<Entry[] | null>(null);
   const [agreement, setAgreement] = useState(NO_AGREEMENT);
   const balance = useMemo(() => balanceOf(invoice), [invoice]);
   const unreserved = offers.filter(useIsWaiting()).reduce(afterRefund, balance);
   const { lines } = unreserved;
-  const request = toRequest(
-    chosen ?? lines.filter(({ remaining }) => remaining > 0).map(fullEntry),
-  );
+  const request = toRequest(chosen ?? fullEntries(lines));
   const preview = previewRefund(unreserved, request);
   // Only real allowances bear on the tax.
   const refund = priceRefund(balance, preview.refund.items);
@@ -46,10 +43,7 @@ export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactN
 
   const footer = (
     <>
-      {!reachable && !send.error && <Notice tone="warn" text={words.unreachable} />}
-      <ErrorNotice error={send.error}>
-        {!isDefinite(send.error) && <Text>{t.safeToRetry}</Text>}
-      </ErrorNotice>
+      <SendingNotice error={send.error} />
       <Button
         kind="main"
         label={`${t.submit[way]} · ${formatMoney(refund.totalAmount)}`}

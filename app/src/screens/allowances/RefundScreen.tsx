@@ -3,7 +3,6 @@ import { hasRemainder } from '@einvoice/core/allowances/refundable';
 import { withReserved } from '@einvoice/core/allowances/reserved';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
-import { later, MINUTE } from '@einvoice/core/time';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
@@ -12,16 +11,14 @@ import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { refundCount, type RefundWay } from '../../queries/allowances';
-import { useCan, useHealth } from '../../queries/health';
+import { useCan } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useInvoiceOffers, useIsWaiting } from '../../queries/offers';
 import { Button, Empty, Notice, toast } from '../../ui';
+import { useRecentFrom } from './just-given';
 import { OfferMade } from './OfferMade';
 import { RefundForm } from './RefundForm';
 import { refundTexts } from './refund-texts';
-
-// One this new may be the cashier's own, from before the app was closed without an answer.
-const RECENT_MS = 10 * MINUTE;
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const t = useTexts(refundTexts);
@@ -45,7 +42,7 @@ function Refund({ invoice, offers }: { invoice: Invoice; offers: Offer[] }): Rea
   const waiting = offers.filter(useIsWaiting());
   const obstacle = useObstacle(invoice, waiting);
   const { allowances } = invoice;
-  const recentFrom = later(useHealth().serverTime, -RECENT_MS).toISOString();
+  const recentFrom = useRecentFrom();
   const justGiven = allowances.filter(
     ({ status, issuedAt }) => status === 'issued' && issuedAt >= recentFrom,
   );

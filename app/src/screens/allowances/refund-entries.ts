@@ -30,10 +30,13 @@ export const fullEntry = (line: RefundableLine): Entry => ({
   stated: false,
 });
 
+export const fullEntries = (lines: RefundableLine[]): Entry[] =>
+  lines.filter(({ remaining }) => remaining > 0).map(fullEntry);
+
 const typedUnits = (quantity: string): ReturnType<typeof readQuantity> =>
   readQuantity('quantity', tidyFigure(quantity), new FieldErrors());
 
-const typedAmount = (amount: string): number => Number(tidyFigure(amount));
+export const typedAmount = (amount: string): number => Number(tidyFigure(amount));
 
 /** A return suggests what its units are worth. Only the cashier knows the size of a price cut. */
 export function withQuantity(line: RefundableLine, entry: Entry, quantity: string): Entry {

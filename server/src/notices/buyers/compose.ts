@@ -1,4 +1,6 @@
 import { isWaiting } from '@einvoice/core/allowances/offer';
+import type { DocumentStatus } from '@einvoice/core/api/terms';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { isBuyersPrize } from '@einvoice/core/winners/duties';
 import type { Context } from '../../context';
 import { buyerUrl } from '../../invoices/buyer-link';
@@ -15,6 +17,7 @@ import {
   offerMail,
   replacementMail,
   withdrawalMail,
+  type Purchase,
   type Sequel,
 } from './wording';
 
@@ -38,6 +41,23 @@ async function sequelOf(context: Context, invoice: InvoiceRow, isResent: boolean
   for await (const { totalAmount } of allowances) refunded += totalAmount;
   const winner = await store.winners.ofInvoice(invoice.id);
   return { canLink, refunded, prize: winner && isBuyersPrize(winner) ? winner : undefined };
+}
+
+const hasA4 = ({ type }: InvoiceHeading, status: DocumentStatus): boolean =>
+  type === 'B2B' && status === 'issued';
+
+export async function composeAllowanceMail(
+  context: Context,
+  { invoice, url }: Omit<Purchase<InvoiceHeading>, 'seller'>,
+  allowanceId: string,
+  status: DocumentStatus,
+): Promise<BuyerMail> {
+  const allowance = await context.store.allowances.get(allowanceId);
+  const seller = sellerAsIssued(context.seller, allowance);
+  const content = allowanceMail({ seller, invoice, url }, status, allowance);
+  return hasA4(invoice, status)
+    ? { content, a4: buyersA4(context, { invoice, allowance }) }
+    : { content };
 }
 
 /** Null if the notice has been overtaken, as when an offer was withdrawn before its mail left. */
@@ -72,16 +92,10 @@ export async function composeMail(
   }
 
   const status = became === 'requested' || became === 'corrected' ? invoice.status : became;
-  const hasA4 = invoice.type === 'B2B' && status === 'issued';
-  if (allowanceId) {
-    const allowance = await store.allowances.get(allowanceId);
-    purchase.seller = sellerAsIssued(seller, allowance);
-    const content = allowanceMail(purchase, status, allowance);
-    return hasA4 ? { content, a4: buyersA4(context, { invoice, allowance }) } : { content };
-  }
+  if (allowanceId) return composeAllowanceMail(context, purchase, allowanceId, status);
   const sequel = await sequelOf(context, invoice, became === 'requested');
   const content = invoiceMail(purchase, status, sequel);
-  return hasA4
+  return hasA4(invoice, status)
     ? { content, a4: buyersA4(context, { invoice }), deliversVersion: invoice.version }
     : { content };
 }

@@ -1,15 +1,16 @@
 import { splitEmails } from '@einvoice/core/invoices/buyer';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import pLimit from 'p-limit';
 import { forSellerWithId, type Context, type ServerContext } from '../../context';
+import { invoiceOf } from '../../outbox/documents';
 import { titleOf, type Drawing } from '../../proofs/paper';
 import { rendererOf } from '../../proofs/renderer';
-import type { InvoiceRow } from '../../store/invoices/columns';
 import type { Mail, Mailer } from '../mailer';
 import type { Enqueue, NoticeQueues, Try } from '../queues';
 import type { Subscriber } from '../relay';
 import { notTaken, SMTP_CONNECTIONS } from '../smtp';
-import { composeMail, type BuyerMail } from './compose';
+import { composeAllowanceMail, composeMail, type BuyerMail } from './compose';
 import { asFormerBuyerKnewIt } from './former-buyer';
 import { buyerNoticesOf, isOvertaken, type BuyerNotice } from './notices';
 import { outcomeOf, recordOutcome } from './outcome';
@@ -17,10 +18,23 @@ import { outcomeOf, recordOutcome } from './outcome';
 async function prepare(
   server: ServerContext,
   notice: BuyerNotice,
-): Promise<{ context: Context; invoice: InvoiceRow; mail: BuyerMail | null }> {
-  const { sellerId } = await server.store.allSellers.invoices.identify(notice.invoiceId);
+): Promise<{ context: Context; invoice: InvoiceHeading; mail: BuyerMail | null }> {
+  const { invoiceId, allowanceId, became } = notice;
+  const { sellerId, isOutside } = await server.store.allSellers.invoices.identifyEither(invoiceId);
   const context = await forSellerWithId(server, sellerId);
-  const current = await context.store.invoices.get(notice.invoiceId);
+  if (isOutside && allowanceId) {
+    // An outside invoice has no page, and no news but of its allowances.
+    const invoice = await invoiceOf(context.store, notice);
+    const status = became === 'voided' ? became : 'issued';
+    const mail = await composeAllowanceMail(
+      context,
+      { invoice, url: undefined },
+      allowanceId,
+      status,
+    );
+    return { context, invoice, mail };
+  }
+  const current = await context.store.invoices.get(invoiceId);
   const invoice =
     notice.became === 'replaced'
       ? await asFormerBuyerKnewIt(context.store, current, notice)
@@ -29,7 +43,7 @@ async function prepare(
 }
 
 /** An address that has been replaced is tried no more. */
-const recipientsOf = ({ buyerEmail }: InvoiceRow, { retry }: BuyerNotice): string[] =>
+const recipientsOf = ({ buyerEmail }: InvoiceHeading, { retry }: BuyerNotice): string[] =>
   [...new Set(splitEmails(buyerEmail))].filter((address) => !retry || address === retry.address);
 
 const attach = async (context: Context, a4: Drawing): Promise<Mail['attachments']> => [

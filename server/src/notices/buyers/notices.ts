@@ -50,7 +50,7 @@ async function* missedNotices(store: Store, invoiceId: string): AsyncIterable<Bu
 /** Whether a later request has queued the same mail, as the invoice's own or as a missed notice. */
 export async function isOvertaken(
   store: Store,
-  { type }: InvoiceHead,
+  { type }: Pick<InvoiceHead, 'type'>,
   { invoiceId, allowanceId, became, position }: BuyerNotice,
 ): Promise<boolean> {
   const isRepeated = allowanceId

@@ -1,6 +1,7 @@
 import { joinEmails, splitEmails } from '@einvoice/core/invoices/buyer';
 import type { Context } from '../../context';
 import { recordEvents } from '../../events/history';
+import { lockEither } from '../../outbox/documents';
 import type { Transaction } from '../../store/store';
 import type { Receipt, Rejection } from '../smtp';
 import type { BuyerMail } from './compose';
@@ -63,14 +64,14 @@ export async function recordOutcome(
   { sent, refused, deferred }: Outcome,
   { deliversVersion, prizeTerms }: BuyerMail,
 ): Promise<void> {
-  const invoice = await trx.invoices.lock(invoiceId);
+  const invoice = await lockEither(trx, invoiceId);
   const at = context.clock().toISOString();
   const record = (subject: 'mail' | 'prize', to: string, notes: string[]): Promise<void> =>
     recordEvents(context, trx, [
       { invoiceId, allowanceId, at, subject, to, note: joinEmails(notes) },
     ]);
-  // They may have been corrected while the mail was under way.
-  const addresses = splitEmails(invoice.buyerEmail);
+  // They may have been corrected while the mail was under way. An outside invoice keeps only a history.
+  const addresses = splitEmails(invoice?.buyerEmail);
 
   if (sent.length > 0) {
     await record('mail', 'sent', sent);
@@ -79,7 +80,7 @@ export async function recordOutcome(
       addresses.filter((each) => !sent.includes(each)),
     );
   }
-  if (sent.some((address) => isAmong(addresses, address))) {
+  if (invoice && sent.some((address) => isAmong(addresses, address))) {
     if (
       deliversVersion === invoice.version &&
       invoice.status === 'issued' &&

@@ -2,12 +2,14 @@ import type { Allowance } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument, Line } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
 import type { DocumentStatus, Seller } from '@einvoice/core/api/terms';
+import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { sum } from '@einvoice/core/money';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
 import type { Prize } from '@einvoice/core/winners/claim';
 import {
   allowanceFacts,
+  donatedTo,
   facts,
   invoiceFacts,
   lineFact,
@@ -20,9 +22,9 @@ import {
 import { blocks, factLine, link, paragraph, table, type Block, type MailContent } from '../content';
 
 /** What every mail to a buyer is about. */
-export interface Purchase {
+export interface Purchase<Invoice = InvoiceDocument> {
   seller: Seller;
-  invoice: InvoiceDocument;
+  invoice: Invoice;
   /** Of the invoice's page, if buyers have pages. */
   url: string | undefined;
 }
@@ -48,7 +50,7 @@ const WAS_CORRECTED = '這張發票的內容經過更正，號碼不變，請以
 const CLAIMS_NOTHING = '本通知不得用於兌獎。';
 
 export const mailAbout = (
-  { seller, invoice }: Purchase,
+  { seller, invoice }: Purchase<InvoiceHeading>,
   title: string,
   ...body: Parameters<typeof blocks>
 ): MailContent => ({
@@ -58,7 +60,7 @@ export const mailAbout = (
   blocks: blocks(paragraph('words', '您好：'), ...body),
 });
 
-function lines({ url }: Purchase, items: Line[]): Block[] {
+function lines({ url }: Pick<Purchase, 'url'>, items: Line[]): Block[] {
   const isCut = url || sum(items.map(({ description }) => description.length)) > MAX_CHARACTERS;
   const shown = isCut ? items.slice(0, LINES_SHOWN) : items;
   const more = items.length - shown.length;
@@ -69,8 +71,8 @@ function lines({ url }: Purchase, items: Line[]): Block[] {
 }
 
 /** A donor is told in every mail, since it explains the hidden digits. */
-const ifDonated = (invoice: InvoiceDocument): string | null =>
-  invoice.donationCode && whereItIs(invoice);
+const ifDonated = ({ donationCode }: InvoiceHeading): string | null =>
+  donationCode && donatedTo(donationCode);
 
 function aboutDelivery({ invoice, url }: Purchase, { canLink, prize }: Sequel): (string | null)[] {
   if (invoice.donationCode || invoice.status === 'voided') return [ifDonated(invoice)];
@@ -123,7 +125,7 @@ export const replacementMail = (purchase: Purchase): MailContent =>
   );
 
 export function allowanceMail(
-  purchase: Purchase,
+  purchase: Purchase<InvoiceHeading>,
   became: DocumentStatus,
   allowance: Allowance,
 ): MailContent {

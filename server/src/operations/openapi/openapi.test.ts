@@ -4,6 +4,7 @@ import { apiSchemasJson } from '../../../../dev/api-types/schemas';
 import { openPage } from '../../../../test/support/browser';
 import { orderFile } from '../../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../../test/support/online';
+import { outsideRefund } from '../../../../test/support/outside';
 import { openPrintShop } from '../../../../test/support/print-shop';
 import { openShop, sale } from '../../../../test/support/shop';
 import types from './types.generated.json';
@@ -117,6 +118,7 @@ it('describes what every call really takes and gives', async () => {
     await call(name, winner);
   }
   await call('getInvoice', invoice);
+  const outside = await call('giveOutsideAllowance', {}, outsideRefund());
 
   const draft = await call('createDraft', {}, sale());
   await call('changeDraft', draft, sale({ orderId: 'WEB-1' }));
@@ -136,6 +138,7 @@ it('describes what every call really takes and gives', async () => {
     imports: orders.id,
     invoices: invoice.id,
     allowances: allowance.id,
+    'outside-invoices': outside.invoiceId,
     transmission: message.id,
     'print-batches': batch.id,
   };

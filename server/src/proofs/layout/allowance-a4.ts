@@ -1,7 +1,7 @@
-import type { Allowance, AllowanceLine } from '@einvoice/core/api/allowance';
+import type { AllowanceLine } from '@einvoice/core/api/allowance';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
-import type { Paper } from '../paper';
+import type { AllowancePaper } from '../paper';
 import type { Block, Page } from './block';
 import { fieldRows, letterhead, sheetPages, totalsTable } from './sheet';
 import { columns, wrapCells } from './table';
@@ -16,8 +16,7 @@ const ITEMS = columns(
 );
 
 const head = (
-  { invoice, seller, marks }: Paper,
-  allowance: Allowance,
+  { invoice, allowance, seller, marks }: AllowancePaper,
   pageLabel: string,
 ): Block[] => [
   ...letterhead(seller.name, TITLE, taiwanDate(allowance.issuedAt), marks),
@@ -41,7 +40,8 @@ const itemRows = (line: AllowanceLine): string[][] =>
     TAX_TYPE_NAMES[line.taxType],
   ]);
 
-function foot({ invoice }: Paper, { salesAmount, taxAmount, totalAmount }: Allowance): Block[] {
+function foot({ invoice, allowance }: AllowancePaper): Block[] {
+  const { salesAmount, taxAmount, totalAmount } = allowance;
   const totals = [
     ['未稅金額合計', formatNumber(salesAmount)],
     ['營業稅額合計', formatNumber(taxAmount)],
@@ -61,11 +61,11 @@ function foot({ invoice }: Paper, { salesAmount, taxAmount, totalAmount }: Allow
 }
 
 /** The A4 form that a business buyer stamps for a refund. */
-export const allowancePages = (paper: Paper, allowance: Allowance): Iterable<Page> =>
+export const allowancePages = (paper: AllowancePaper): Iterable<Page> =>
   sheetPages({
-    head: (pageLabel) => head(paper, allowance, pageLabel),
+    head: (pageLabel) => head(paper, pageLabel),
     spans: ITEMS,
     titles: ['品名', '數量', '單價', '未稅金額', '營業稅額', '課稅別'],
-    rows: () => allowance.items.values().flatMap(itemRows),
-    foot: foot(paper, allowance),
+    rows: () => paper.allowance.items.values().flatMap(itemRows),
+    foot: foot(paper),
   });

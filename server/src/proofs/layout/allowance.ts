@@ -1,14 +1,13 @@
-import type { Allowance } from '@einvoice/core/api/allowance';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDate } from '@einvoice/core/time';
-import type { Paper } from '../paper';
+import type { AllowancePaper } from '../paper';
 import { block, mm } from './block';
 import { heading, itemTable, markFrame, pair, paragraph, rule, tail, type Slip } from './roll';
 import { bold, regular } from './text';
 import { lineName, shownNumber, TAX_TYPE_NAMES } from './wording';
 
 /** The slip that a buyer signs for a refund. */
-export function* allowanceSlip({ invoice, seller, marks }: Paper, allowance: Allowance): Slip {
+export function* allowanceSlip({ invoice, allowance, seller, marks }: AllowancePaper): Slip {
   const netLines = allowance.items.map((line) => ({
     ...line,
     description: lineName(line),

@@ -21,7 +21,7 @@ export function slipsOf({ paper, form }: Content): Slip[] {
   if (form === 'batch')
     return paper.proofs.flatMap((each) => slipsOf({ form: 'proof', paper: each }));
   if (form === 'day-close') return [dayCloseSlip(paper)];
-  if (paper.allowance) return [allowanceSlip(paper, paper.allowance)];
+  if (paper.allowance) return [allowanceSlip(paper)];
   if (form === 'detail') return [detailSlip(paper)];
   if (paper.invoice.type === 'B2B') return [businessProof(paper)];
   return paper.detail ? [proof(paper), detailSlip(paper)] : [proof(paper)];

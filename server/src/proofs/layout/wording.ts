@@ -26,7 +26,7 @@ export const lineName = ({
 export const quantityWithUnit = ({ quantity, unit }: Pick<Line, 'quantity' | 'unit'>): string =>
   formatNumber(quantity) + (unit ?? '').replace(/^\s*\p{Nd}.*/su, '（$&）');
 
-export const shownNumber = (invoice: InvoiceSummary): string =>
+export const shownNumber = (invoice: Pick<InvoiceSummary, 'number' | 'donationCode'>): string =>
   hideIfDonated(invoice, hyphenated(invoice.number));
 
 export const shownRandomCode = ({ donationCode, randomCode }: InvoiceSummary): string =>

@@ -21,6 +21,13 @@ const DROPPED = /* sql */ `
   from invoices where seller_id = :sellerId and period = :period and transmission = any (:dropped)
 `;
 
+const BYTES = /* sql */ `
+  select octet_length(items::text)
+    + (select coalesce(sum(items_bytes), 0) from allowances where invoice_id = :id) as bytes
+  from (select id, seller_id, items from invoices union all select id, seller_id, sale from outside_invoices) as either
+  where seller_id = :sellerId and id = :id
+`;
+
 // The limits keep the cost the same however much, and however long, the shop has sold.
 const SOLD_ITEMS = /* sql */ `
   with recent as (
@@ -89,24 +96,29 @@ export class Invoices extends SellerTable<'invoices'> {
 
   /** Whatever changes an invoice, its allowances, its messages or its prints takes this lock first. */
   lock(id: string): Promise<InvoiceHead> {
-    return only(
-      this.rows()
-        .where({ id })
-        .forNoKeyUpdate()
-        .select(...HEAD_COLUMNS),
-      'invoice',
-    );
+    return only(this.lockIfAny(id), 'invoice');
   }
 
-  /** The size of its lines and its allowances' lines. Zero if there is no such invoice. */
+  lockIfAny(id: string): Promise<InvoiceHead[]> {
+    return this.rows()
+      .where({ id })
+      .forNoKeyUpdate()
+      .select(...HEAD_COLUMNS);
+  }
+
+  numbered(
+    number: string,
+    periods: string[],
+  ): Promise<Pick<InvoiceRow, 'id' | 'number' | 'period'>[]> {
+    return this.rows()
+      .where({ number })
+      .whereIn('period', periods)
+      .select('id', 'number', 'period');
+  }
+
+  /** The size of its lines and its allowances' lines, for an outside invoice too. Zero if there is none. */
   async bytes(id: string | null): Promise<number> {
-    const [invoice] = await this.sql<{ bytes: number }>(
-      `select octet_length(items::text)
-         + (select coalesce(sum(items_bytes), 0) from allowances where invoice_id = :id) as bytes
-       from invoices where seller_id = :sellerId and id = :id`,
-      { id },
-    );
-    return invoice?.bytes ?? 0;
+    return (await this.sql<{ bytes: number }>(BYTES, { id }))[0]?.bytes ?? 0;
   }
 
   /** The numbers that have an invoice. */
@@ -168,16 +180,24 @@ export class Invoices extends SellerTable<'invoices'> {
   }
 }
 
-/** A queued notice names only its invoice. */
+const IDENTIFY_EITHER = /* sql */ `
+  select seller_id, number, order_id, false as is_outside from invoices where id = :id
+  union all
+  select seller_id, number, sale ->> 'orderId', true from outside_invoices where id = :id
+`;
+
+type Identity = Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'> & { isOutside: boolean };
+
+/** A queued notice or a buyer's link names only its invoice. */
 export class AllInvoices extends SharedTable<'invoices'> {
   protected readonly name = 'invoices';
 
-  identify(
-    id: string,
-  ): Promise<Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId' | 'linkVersion'>> {
-    return only(
-      this.rows().where({ id }).select('sellerId', 'number', 'orderId', 'linkVersion'),
-      'invoice',
-    );
+  /** Finds an outside invoice too. */
+  identifyEither(id: string): Promise<Identity> {
+    return only(this.sql<Identity>(IDENTIFY_EITHER, { id }), 'invoice');
+  }
+
+  identify(id: string): Promise<Pick<InvoiceRow, 'sellerId' | 'linkVersion'>> {
+    return only(this.rows().where({ id }).select('sellerId', 'linkVersion'), 'invoice');
   }
 }

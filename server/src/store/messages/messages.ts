@@ -37,9 +37,14 @@ const PAGE_OF_EACH = /* sql */ `
 `;
 
 const LOCK_INVOICES = /* sql */ `
-  select from invoices
-  where id = any (array(select invoice_id from messages where seller_id = :sellerId and id = any (:ids)))
-  order by id for no key update
+  with named as (
+    select invoice_id from messages where seller_id = :sellerId and id = any (:ids)
+  ), own as (
+    select from invoices where id = any (array(table named)) order by id for no key update
+  ), outside as (
+    select from outside_invoices where id = any (array(table named)) order by id for no key update
+  )
+  select from own union all select from outside
 `;
 
 export class Messages extends SellerTable<'messages'> {

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import type { MessageType } from '@einvoice/core/api/message';
 import type { Seller } from '@einvoice/core/api/terms';
+import { outsideHeading, type InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
 import { allowanceXml } from '../../mig/allowance';
 import { blankXml } from '../../mig/blank';
@@ -68,12 +69,16 @@ export async function xmlWriter(
     ),
     loader(others, 'allowanceId', (ids) => store.allowances.withIds(ids)),
   ]);
+  function refunded(message: MessageDraft): InvoiceHeading {
+    const { outsideInvoice } = allowance(message);
+    return outsideInvoice ? outsideHeading(outsideInvoice) : invoice(message);
+  }
   const writers: Record<MessageType, XmlWriter> = {
     F0401: (it) => issueXml(sellerAsIssued(seller, withLines(it)), withLines(it)),
     F0501: (it) => voidXml(seller, invoice(it), cancellation(it)),
     F0701: (it) => annulXml(seller, invoice(it), cancellation(it)),
-    G0401: (it) => allowanceXml(sellerAsIssued(seller, allowance(it)), invoice(it), allowance(it)),
-    G0501: (it) => allowanceVoidXml(seller, invoice(it), allowance(it), cancellation(it)),
+    G0401: (it) => allowanceXml(sellerAsIssued(seller, allowance(it)), refunded(it), allowance(it)),
+    G0501: (it) => allowanceVoidXml(seller, refunded(it), allowance(it), cancellation(it)),
     E0402: ({ content }) => {
       assert(content && 'ranges' in content);
       return blankXml(seller, content);
