@@ -19,7 +19,6 @@ export const FAULTS = {
     'Has a password. Save it without one.',
     '檔案設有密碼，請移除密碼後另存。',
   ],
-  wrong_password: ['invalid_format', 'Does not open this file.', '密碼不正確，無法開啟檔案。'],
   open_quote: ['invalid_format', 'A quote is not closed in row {0}.', '第 {0} 列的引號沒有成對。'],
   too_many_rows: ['too_many', 'Has over {0} rows. Split it.', '檔案超過 {0} 列，請分成幾個檔案。'],
   unpacks_too_large: [
@@ -69,11 +68,6 @@ export const FAULTS = {
     'The row has more cells than the header. Put quotes around a cell that has a comma, such as 1,200.',
     '這一列的欄位比標題列多。含逗號的內容（例如 1,200）請加上引號。',
   ],
-  cut_short: [
-    'required',
-    'The row has fewer cells than the others, so the file may have been cut off.',
-    '這一列的欄位比其他列少，檔案可能不完整。',
-  ],
   rounded: [
     'digits_lost',
     'The spreadsheet has rounded it to {0}. Format the column as text, and enter or export it again.',
@@ -115,6 +109,11 @@ export const FAULTS = {
     '「{0}」不是數字，請填寫如 1200 或 12.5。',
   ],
   unknown_choice: ['invalid_choice', '"{0}" is not one of: {1}.', '無法辨識「{0}」，可填寫：{1}。'],
+  no_total: [
+    'required',
+    'Is empty, so the amount to invoice is not known.',
+    '沒有填寫，無法得知要開立的金額。',
+  ],
   line_mismatch: [
     'amount_mismatch',
     'Is {0}, but quantity × price is {1}.',

@@ -40,10 +40,9 @@ const RULES: Partial<Record<string, string>> = {
 
 const QUOTED_LENGTH = 40;
 
-const shorten = (value: string): string =>
-  value.length > QUOTED_LENGTH
-    ? `${value.slice(0, QUOTED_LENGTH).replace(/[\uD800-\uDBFF]$/, '')}…`
-    : value;
+/** Cuts a text to this length, the ellipsis included, and never within a character. */
+export const shorten = (text: string, length = QUOTED_LENGTH): string =>
+  text.length > length ? `${text.slice(0, length - 1).replace(/[\uD800-\uDBFF]$/, '')}…` : text;
 
 const fill = (text: string, values: string[] = []): string =>
   text.replace(/\{(\d)\}/g, (_, at: string) => values[Number(at)] ?? '');

@@ -69,6 +69,7 @@ async function readImport(
     choices: started.choices,
     remembered: await store.importChoices.byKind(),
     rules: featuresOf(settings),
+    zeroTaxReason: settings.zeroTaxReason,
   };
   try {
     const { file, kind } = await readOrderFile(job, take);

@@ -1,72 +1,43 @@
-import type { SkipReason } from '@einvoice/core/api/import';
-import type { Sale } from '@einvoice/core/api/invoice';
-import type { ImportChoices, OrderFile, RowError } from '@einvoice/core/api/order-file';
-import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
-import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
-import { invalidField } from '@einvoice/core/refusal';
-import { readSheet } from '../spreadsheets/reading';
+import { MessageChannel } from 'node:worker_threads';
+import { asBuffer } from '../spreadsheets/outcome';
+import { limitedThread } from '../spreadsheets/thread';
+import type { Reading, ReadingJob, ReadOrder, Take } from './job';
+import type { ReadingTask } from './order-file-worker';
+import type { UnlockingTask } from './unlocking-worker';
 
-export interface ReadingJob {
-  bytes: Buffer;
-  /** What the user has said of this file. It comes before what is remembered. */
-  choices: ImportChoices;
-  /** By kind of file. */
-  remembered: Map<string, ImportChoices>;
-  rules: SaleRules;
-}
+export type { Reading, ReadingJob, ReadOrder };
 
-/** It has a sale that core has accepted, or a reason to be skipped, or errors. */
-export interface ReadOrder {
-  /** Its first row, which no other order has. */
-  row: number;
-  orderId: string | null;
-  sale: Sale | null;
-  skipReason: SkipReason | null;
-  errors: RowError[];
-}
-
-export interface Reading {
-  file: OrderFile;
-  /** Under which to remember its choices, if it has any. */
-  kind: string | null;
-}
+const read = limitedThread<ReadingTask, Reading>('order-file-worker', import.meta.url, {
+  heapMegabytes: 128,
+  seconds: 600,
+});
+const unlock = limitedThread<UnlockingTask, Uint8Array>('unlocking-worker', import.meta.url, {
+  heapMegabytes: 64,
+  seconds: 30,
+});
 
 /**
  * Gives `take` the file's orders, a few hundred at a time, unless the file needs an answer first.
  * A file that cannot be read at all is refused, with the field `file`.
  */
-export async function readOrderFile(
-  { bytes, rules }: ReadingJob,
-  take: (orders: ReadOrder[]) => Promise<void>,
-): Promise<Reading> {
-  const fields = ['orderId', 'description', 'quantity', 'unitPrice'] as const;
-  const titles = Object.fromEntries(fields.map((field) => [field, [TEMPLATE_TITLES[field]]]));
-  const rows = await readSheet<string>(bytes, titles, [...fields]);
-  const orders = [...Map.groupBy(rows, ({ cells }) => cells.orderId ?? '')].map(
-    ([orderId, lines]) => {
-      const row = lines[0]?.row ?? 0;
-      const items = lines.map(({ cells: { description = '', quantity = '', unitPrice = '' } }) => ({
-        description,
-        quantity,
-        unitPrice,
-      }));
-      const { sale, errors } = previewSale({ type: 'B2C', orderId, items }, rules);
-      return {
-        row,
-        orderId,
-        sale: errors.length > 0 ? null : sale,
-        skipReason: null,
-        errors: errors.map((error) => ({ row, ...error })),
-      };
-    },
-  );
-  await take(orders);
-  return {
-    file: { layout: 'own', needs: null, columns: [], amounts: [], choices: {} },
-    kind: null,
-  };
+export async function readOrderFile(job: ReadingJob, take: Take): Promise<Reading> {
+  const { port1: ours, port2: port } = new MessageChannel();
+  const failure = new AbortController();
+  let taking = Promise.resolve();
+  ours.on('message', (orders: ReadOrder[]) => {
+    taking = take(orders).then(
+      () => ours.postMessage('taken'),
+      (error: unknown) => failure.abort(error),
+    );
+  });
+  try {
+    return await read({ job, port }, { stop: failure.signal, transferList: [port] });
+  } finally {
+    ours.close();
+    await taking;
+  }
 }
 
 /** A protected workbook without its protection. A wrong password is refused, with the field `password`. */
-export const unlockWorkbook: (bytes: Buffer, password: string) => Promise<Buffer> = () =>
-  Promise.reject(invalidField('password', 'not_allowed', 'This file has no password.'));
+export const unlockWorkbook = async (bytes: Buffer, password: string): Promise<Buffer> =>
+  asBuffer(await unlock({ bytes, password }));

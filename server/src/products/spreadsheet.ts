@@ -1,5 +1,5 @@
 import type { ProductDetails } from '@einvoice/core/api/product';
-import { TAX_TYPES, type TaxType } from '@einvoice/core/api/terms';
+import type { TaxType } from '@einvoice/core/api/terms';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { MAX_PRODUCTS, readProduct } from '@einvoice/core/products/product';
 import {
@@ -8,8 +8,9 @@ import {
   VARIANT_TITLES,
 } from '@einvoice/core/products/spreadsheet';
 import { invalidField } from '@einvoice/core/refusal';
+import { isRounded, taxTypeNamed, tidyMoney } from '../spreadsheets/cells';
 import { asText, csv, type Columns } from '../spreadsheets/csv';
-import { readSheet, tidyMoney, type SheetRow } from '../spreadsheets/reading';
+import { readSheet, type SheetRow } from '../spreadsheets/reading';
 
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
@@ -24,10 +25,7 @@ export interface ListedProduct {
 }
 
 function readTaxType(cell: string, errors: FieldErrors): TaxType | undefined {
-  // MIG numbers them in this order.
-  const taxType = TAX_TYPES.find((type, at) =>
-    [type, TAX_TYPE_NAMES[type], String(at + 1)].includes(cell.toLowerCase()),
-  );
+  const taxType = taxTypeNamed(cell);
   if (cell && !taxType) errors.add('taxType', 'invalid_choice', 'Must be 應稅, 零稅率 or 免稅.');
   return taxType;
 }
@@ -60,7 +58,7 @@ function readRow({ row, cells, isShifted }: SheetRow<Field>, all: FieldErrors): 
     taxType: readTaxType(taxType, errors),
   };
   const product = readProduct(request, errors);
-  if (/^\d([.,]\d+)?E\+\d+$/i.test(barcode)) {
+  if (isRounded(barcode)) {
     errors.add(
       'barcode',
       'digits_lost',

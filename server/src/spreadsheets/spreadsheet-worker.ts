@@ -1,59 +1,72 @@
-import { analyse } from 'chardet';
-import { CsvError, parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
+import { formatNumber } from '@einvoice/core/text';
+import { isShifted, isSummary, tidyCell, tidyTitle } from './cells';
+import { openSheets } from './opening';
+import { asBuffer, outcomeOf, type Outcome } from './outcome';
+import { badFile, type Row, type Sheet } from './sheet';
+import { topRows } from './top-rows';
 
-/** Rows of cells. Empty rows are kept, so that a row's number is the one that its user sees. */
-export type Grid = string[][];
+export interface SheetTask {
+  file: Uint8Array;
+  titles: Record<string, string[]>;
+  required: string[];
+}
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Big5'];
-const DELIMITERS = [',', '\t', ';'];
-const MAX_UNPACKED_MB = 20;
+export interface SheetRow<Field extends string> {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  /** Only those whose column the file has, from left to right. */
+  cells: Partial<Record<Field, string>>;
+  /** Whether a comma seems to have cut a cell in two. */
+  isShifted: boolean;
+}
+
+type Column = [field: string, at: number];
+
+const MAX_UNPACKED_MEGABYTES = 20;
 const MAX_ROWS = 20_000;
 
-async function readSheets(file: Uint8Array<ArrayBuffer>): Promise<Grid[]> {
-  let bytes = 0;
-  // This only lists the parts. The same library unpacks them, and never beyond these sizes.
-  unzipSync(file, {
-    filter({ originalSize }) {
-      bytes += originalSize;
-      return false;
-    },
+function columnsOf({ cells }: Row, titles: SheetTask['titles']): Column[] {
+  const header = cells.map(tidyTitle);
+  const columns = Object.entries(titles).flatMap(([field, names]): Column[] => {
+    const name = names.map(tidyTitle).find((each) => header.includes(each));
+    return name ? [[field, header.indexOf(name)]] : [];
   });
-  if (bytes > MAX_UNPACKED_MB * 2 ** 20)
-    throw new Error(`It unpacks to over ${MAX_UNPACKED_MB} MB.`);
-  const sheets = await readWorkbook(new Blob([file]));
-  return sheets.map(({ data }) =>
-    data.map((row) => row.map((cell) => String((cell as string | null) ?? ''))),
-  );
+  return columns.sort(([, a], [, b]) => a - b);
 }
 
-/** Once for each delimiter, since only the header can show which is right. */
-function readText(file: Uint8Array): Grid[] {
-  const encoding = analyse(file).find(({ name }) => ENCODINGS.includes(name));
-  const text = new TextDecoder(encoding?.name, { fatal: true }).decode(file);
-  const options = {
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-  };
-  try {
-    return DELIMITERS.map((delimiter) => parse(text, { ...options, delimiter }));
-  } catch (error) {
-    throw error instanceof CsvError
-      ? new Error(`A quote is not closed in row ${Number(error.records) + 1}.`)
-      : error;
+async function rowsBelow(
+  sheet: Sheet,
+  header: Row,
+  columns: Column[],
+): Promise<SheetRow<string>[]> {
+  const rows: SheetRow<string>[] = [];
+  for await (const { number, cells } of sheet.rows()) {
+    if (number > MAX_ROWS) throw badFile('too_many_rows', formatNumber(MAX_ROWS));
+    if (number <= header.number || isSummary(cells, header.cells)) continue;
+    rows.push({
+      row: number,
+      cells: Object.fromEntries(columns.map(([field, at]) => [field, tidyCell(cells[at] ?? '')])),
+      isShifted: sheet.name === null && isShifted(cells, header.cells.length),
+    });
   }
+  return rows;
 }
 
-const isZip = ([p, k, three]: Uint8Array): boolean => p === 0x50 && k === 0x4b && three === 3;
-
-export default async function readGrids(file: Uint8Array<ArrayBuffer>): Promise<Grid[]> {
-  const grids = isZip(file) ? await readSheets(file) : readText(file);
-  return grids.map((grid) => {
-    const length = grid.findLastIndex((row) => row.some((cell) => /[^,;\s]/.test(cell))) + 1;
-    if (length > MAX_ROWS) throw new Error(`It has over ${MAX_ROWS} rows.`);
-    return grid.slice(0, length);
-  });
+/** Null if no sheet has such a header. */
+async function readSheet({
+  file,
+  titles,
+  required,
+}: SheetTask): Promise<SheetRow<string>[] | null> {
+  for (const sheet of await openSheets(asBuffer(file), MAX_UNPACKED_MEGABYTES)) {
+    for (const row of await topRows(sheet)) {
+      const columns = columnsOf(row, titles);
+      if (required.every((field) => columns.some(([found]) => found === field)))
+        return rowsBelow(sheet, row, columns);
+    }
+  }
+  return null;
 }
+
+export default (task: SheetTask): Promise<Outcome<SheetRow<string>[] | null>> =>
+  outcomeOf(readSheet(task));
