@@ -28,7 +28,7 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
     else navigation.setParams({ selected: id });
   }
 
-  const actions = useCan('admin') && (
+  const outsideButton = useCan('admin') && (
     <Button
       kind="plain"
       label={t.onOutsideInvoice}
@@ -59,6 +59,7 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
             onChange={(period) => navigation.setParams({ period })}
           />
         )}
+        {!showsOffers && outsideButton}
       </Row>
       <Rule />
       {buyerPages && !showsOffers && !period && (
@@ -69,12 +70,7 @@ export function AllowancesScreen({ route, navigation }: ScreenProps<'Allowances'
   if (showsOffers) return <Split list={<AllOffers header={header} />} detail={null} />;
 
   const list = (
-    <Screen
-      title={words.destination.Allowances}
-      actions={actions}
-      scroll={false}
-      onRefresh={query.refetch}
-    >
+    <Screen title={words.destination.Allowances} scroll={false} onRefresh={query.refetch}>
       <PagedList
         query={query}
         header={header}

@@ -1,17 +1,15 @@
 import type { OutsideSale } from '@einvoice/core/api/outside-invoice';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { InvoiceAllowances } from '../../../components/InvoiceAllowances';
 import { useTexts } from '../../../i18n';
 import { problemTexts } from '../../../i18n/problems';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useOutsideInvoice, useOutsideRefund } from '../../../queries/outside-invoices';
+import { useOutsideInvoice } from '../../../queries/outside-invoices';
 import { useReachable } from '../../../state';
-import { Button, Card, FieldNote, formatMoney, Notice, Rule, toast } from '../../../ui';
+import { Button, Card, FieldNote, formatMoney, Notice, Rule } from '../../../ui';
 import { errorsOf, NO_AGREEMENT, notesOf } from '../agreement';
 import { AgreementCard } from '../AgreementCard';
 import { RefundTotals } from '../AllowanceCard';
-import { useRecentFrom } from '../just-given';
 import { refundTexts } from '../refund-texts';
 import { RefundLines } from '../RefundLines';
 import { SendingNotice } from '../SendingNotice';
@@ -21,11 +19,12 @@ import { useInvoiceForm } from './form';
 import { NumberFields } from './NumberFields';
 import { Particulars } from './OutsideInvoiceCard';
 import { useChosenRefund } from './refund';
+import { useSending } from './sending';
 import { SoldLinesCard } from './SoldLinesCard';
 import { outsideTexts } from './texts';
 
 /** An allowance on an invoice that another system issued. */
-export function OutsideRefundScreen({ navigation }: ScreenProps<'OutsideRefund'>): ReactNode {
+export function OutsideRefundScreen(): ReactNode {
   const t = { ...useTexts(refundTexts), ...useTexts(outsideTexts) };
   const problems = useTexts(problemTexts);
   const reachable = useReachable();
@@ -36,58 +35,37 @@ export function OutsideRefundScreen({ navigation }: ScreenProps<'OutsideRefund'>
   const lookUp = useOutsideInvoice(typed);
   const known = lookUp.data;
   const allowances = known?.allowances ?? [];
-  const live = allowances.filter(({ status }) => status === 'issued');
   // While it has a live allowance, it stays as it was entered for that one.
-  const fixed = live.length > 0 ? known : null;
+  const fixed = allowances.some(({ status }) => status === 'issued') ? known : null;
   const hasLines = !errors.some(({ field }) => field.startsWith('items'));
   const choice = useChosenRefund(fixed ?? (hasLines ? typed : null), allowances);
+  const hasRemainder = choice?.lines.some(({ remaining }) => remaining > 0);
 
-  const [givenId, setGivenId] = useState<string>();
-  const send = useOutsideRefund((id) => {
-    toast(t.given);
-    setGivenId(id);
-  });
-  useEffect(() => {
-    if (givenId) navigation.replace('Allowance', { id: givenId });
-  }, [givenId, navigation]);
-
-  // After a lost reply, the next tap would give a second allowance, so the first must be seen.
-  const [sentPlace, setSentPlace] = useState(Infinity);
-  const [seenId, setSeenId] = useState<string>();
-  const recentFrom = useRecentFrom();
-  const last = live.at(-1);
-  const isUnseen =
-    last && last.id !== seenId && (last.issuedAt >= recentFrom || allowances.length >= sentPlace);
+  const { send, isGiven, hasUnseen, markSeen } = useSending(allowances);
 
   function give(sale: OutsideSale): void {
-    if (!choice) return;
-    const place = allowances.length + 1;
-    setSentPlace(place);
-    send.run({
-      place,
-      body: { invoice: requestFor(sale), ...choice.request, ...notesOf(agreement) },
-    });
+    if (choice) send.run({ invoice: requestFor(sale), ...choice.request, ...notesOf(agreement) });
   }
 
   const isSound =
     !choice?.errors.length &&
     errorsOf(agreement).length === 0 &&
     (fixed ?? typed).date === typed.date;
-  const footer = isUnseen ? (
+  const footer = hasUnseen ? (
     <Notice tone="warn" title={t.overtaken} text={t.overtakenText}>
-      <Button
-        label={t.giveAnother}
-        onPress={() => {
-          send.reset();
-          setSeenId(last.id);
-        }}
-      />
+      {hasRemainder && <Button label={t.giveAnother} onPress={markSeen} />}
     </Notice>
   ) : (
     <>
       <SendingNotice error={send.error ?? lookUp.error} />
       {formState.isSubmitted && !fixed && errors.length > 0 && (
-        <FieldNote error={problems.invalid_input} />
+        <FieldNote
+          error={
+            errors[0]?.field === 'totalAmount'
+              ? t.linesComeTo(formatMoney(typed.totalAmount))
+              : problems.invalid_input
+          }
+        />
       )}
       <Button
         kind="main"
@@ -103,7 +81,7 @@ export function OutsideRefundScreen({ navigation }: ScreenProps<'OutsideRefund'>
       role="admin"
       title={t.title}
       subtitle={t.subtitle}
-      unsaved={formState.isDirty && !givenId}
+      unsaved={formState.isDirty && !isGiven}
       finished={false}
       footer={footer}
     >
@@ -124,7 +102,8 @@ export function OutsideRefundScreen({ navigation }: ScreenProps<'OutsideRefund'>
       </Card>
       {!fixed && <SoldLinesCard control={control} sale={typed} errors={errors} />}
       <InvoiceAllowances title={t.earlier} allowances={allowances} />
-      {choice && (
+      {choice && !hasRemainder && <Notice text={t.nothingLeft} />}
+      {choice && hasRemainder && (
         <>
           <Card title={t.scope}>
             <RefundLines {...choice} />

@@ -33,7 +33,7 @@ export const outsideTexts = defineTexts({
     totalHint: 'As on the invoice, to check the lines against.',
     linesComeTo: (total: string) => `The lines come to ${total}. Check them against the invoice.`,
     ifMistyped:
-      'The upload failed. If these details are mistyped, abandon it below, and give the allowance again.',
+      'The upload failed. If these details are mistyped, choose “Settle by hand” below, abandon it, and give the allowance again.',
     mailRefused: 'The mail to the buyer was refused. Save the slip and send it yourself.',
   },
   zh: {
@@ -67,7 +67,8 @@ export const outsideTexts = defineTexts({
     total: '發票總計',
     totalHint: '請照發票填寫，用來核對品項。',
     linesComeTo: (total) => `品項合計為 ${total}，請與原發票核對。`,
-    ifMistyped: '上傳失敗。如果是原發票的資料填錯，請在下方放棄上傳，再重新開立折讓。',
+    ifMistyped:
+      '上傳失敗。如果是原發票的資料填錯，請在下方按「手動結案」放棄上傳，再重新開立折讓。',
     mailRefused: '寄給買方的通知被退回，請儲存折讓單後自行寄送。',
   },
 });
