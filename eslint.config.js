@@ -10,13 +10,14 @@ import typescript from 'typescript-eslint';
 const PROJECT_ROWS = [['dev', 'test', 'bench'], ['server/src', 'app/src'], ['core/src']];
 const SERVER_ROWS = [
   ['main.ts', 'server.ts', 'cli', 'operations'],
+  ['ecpay'],
   ['buyer', 'linking'],
   ['transmission', 'periods', 'takings', 'alerts', 'notices'],
   ['proofs', 'allowances', 'winners', 'drafts', 'imports'],
   ['invoices', 'products', 'customers', 'order-files'],
   ['tracks', 'keys'],
   ['outbox', 'events', 'filing', 'http', 'idempotency', 'scheduler'],
-  ['context.ts', 'installation.ts', 'features.ts'],
+  ['context.ts', 'installation.ts', 'features.ts', 'encryption.ts'],
   ['mig', 'turnkey', 'spreadsheets', 'html'],
   ['store'],
   ['db', 'settings.ts'],

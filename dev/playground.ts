@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { hashSecret } from '@einvoice/server/keys/keys';
 import { startCodeCheck, type CodeCheck } from './code-check';
 import { FrontDoor } from './front-door';
@@ -40,6 +41,7 @@ export async function openPlayground(port: number): Promise<Playground> {
       ...printer.env,
       ...linking.env,
       PUBLIC_URL: url,
+      SECRET_KEY: randomBytes(32).toString('hex'),
     });
     // Only now, or the alerts of the sample shop's past would be mailed too.
     await shop.restart({ ALERT_EMAIL: 'owner@example.com' });

@@ -97,8 +97,7 @@ export async function createShop(options: ShopOptions): Promise<Shop> {
     get db() {
       return shop.database.db;
     },
-    addKey: async (name, role) =>
-      (await createKey(shop.context.store, { name, role }, clock())).key,
+    addKey: async (name, role) => (await createKey(shop.context, { name, role }, clock())).key,
     call: (method, url, body, headers) =>
       shop.app.inject({
         method,

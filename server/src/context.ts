@@ -58,6 +58,19 @@ export function onePerServer<Thing>(create: () => Thing): (context: ServerContex
   };
 }
 
+/** The same, for a thing of which each seller has its own. */
+export function onePerSeller<Thing>(
+  create: (context: Context) => Thing,
+): (context: Context) => Thing {
+  const madeFor = onePerServer(() => new Map<number, Thing>());
+  return (context) => {
+    const made = madeFor(context);
+    const thing = made.get(context.seller.id) ?? create(context);
+    made.set(context.seller.id, thing);
+    return thing;
+  };
+}
+
 // A database error's other fields quote the row, with the buyer's details in it.
 const loggedError = ({ name, message, stack, code }: NodeJS.ErrnoException): object => ({
   name,

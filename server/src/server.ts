@@ -15,6 +15,8 @@ import { customerRoutes } from './customers/routes';
 import type { Database } from './db/database';
 import { issueDueDrafts } from './drafts/issuing';
 import { draftRoutes } from './drafts/routes';
+import { useCallbacks } from './ecpay/callbacks';
+import { useEcpay } from './ecpay/routes';
 import { createApp, unknownRoute } from './http/app';
 import { useLoadLimit } from './http/load-limit';
 import { registerRoutes } from './http/register';
@@ -23,7 +25,8 @@ import { serveWebApp } from './http/web-app';
 import { importSchedules } from './imports/imports';
 import { importRoutes } from './imports/routes';
 import { invoiceRoutes } from './invoices/routes';
-import { createKeyCheck } from './keys/key-check';
+import { checkSecretKey } from './keys/ecpay-credentials';
+import { createKeyChecks } from './keys/key-check';
 import { keyRoutes } from './keys/routes';
 import { linkingRoutes } from './linking/routes';
 import { useNotices } from './notices/notices';
@@ -96,16 +99,20 @@ const bookkeeping = (server: ServerContext): Schedule => ({
 
 export async function createServer({ settings, clock, webDir }: ServerOptions): Promise<Server> {
   const { context: server, database } = await openContext(settings, clock);
+  await checkSecretKey(server.store, settings).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
   const app = createApp(server);
   // These hooks run last to first, so the database outlasts all that uses it.
   app.addHook('onClose', () => database.close());
   app.addHook('onClose', () => rendererOf(server).close());
 
-  const requireKey = await createKeyCheck(app, server);
+  const { requireKey, countWrongKey } = await createKeyChecks(app, server);
   useOperations(app, server, requireKey);
   await useOpenApi(app);
 
-  const { schedules, mailLink } = await useNotices(app, server);
+  const { schedules, mailLink, queues } = await useNotices(app, server);
   const { inbound, outbound, close } = openTransmission(server);
   const scheduler = createScheduler(server, [
     inbound,
@@ -113,6 +120,7 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
     ...importSchedules(server),
     outbound,
     ...schedules,
+    ...(await useCallbacks(server, queues)),
   ]);
   app.addHook('onListen', async () => scheduler.start());
   app.addHook('onClose', () => scheduler.stop().then(close));
@@ -126,6 +134,7 @@ export async function createServer({ settings, clock, webDir }: ServerOptions): 
     },
     { prefix: API_PREFIX },
   );
+  await useEcpay(app, server, countWrongKey);
   await useBuyerPages(app, server, mailLink);
   if (webDir) await serveWebApp(app, webDir);
   return { app, context: forFirstSeller(server), database, scheduler };

@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { readKeyLink } from '@einvoice/core/connection';
 import { expect, test } from 'vitest';
+import { envelopeOf } from '../../dev/ecpay-client';
 import { accessibilityFaults, openApp } from '../support/browser';
 import { button, choose, field, see } from '../support/counter';
 import { confirm, expectText, group, openAppAs, press } from '../support/office';
@@ -58,6 +59,28 @@ test('a key is created, shown once as a QR code, copied, used and revoked', asyn
   await see(page, 'Revoked 2027-01-15');
   await expectRefused(shop, apiKey);
   expect(await accessibilityFaults(page)).toEqual([]);
+});
+
+test('credentials for ECPay’s interface need SECRET_KEY, are shown once, and work', async () => {
+  const { page, shop, door } = await openApp({ path: '/settings/keys' });
+  await button(page, 'Create a key').click();
+  await field(page, 'Name').fill('web shop');
+  await page.getByRole('switch', { name: /ECPay/ }).click();
+  await confirm(page, 'Create');
+  await see(page, /SECRET_KEY/);
+  await shop.restart({ SECRET_KEY: '5e'.repeat(32) });
+  door.serverUrl = await shop.listen();
+  await confirm(page, 'Create');
+
+  const shown = async (label: string) => (await group(page, label).innerText()).split(/\s+/)[1];
+  const [merchantId, hashKey, hashIV] = await Promise.all(
+    ['MerchantID', 'HashKey', 'HashIV'].map(shown),
+  );
+  const envelope = envelopeOf({ merchantId, hashKey, hashIV }, {}, shop.context.clock());
+  expect(await shop.post('/B2CInvoice/GetIssue', envelope)).toMatchObject({ TransCode: 1 });
+  await confirm(page, 'Done');
+  await expectText(group(page, 'web shop')).toContain(`MerchantID ${merchantId}`);
+  expect(await page.content()).not.toContain(hashKey);
 });
 
 test('the oldest of more keys than a page holds can be revoked', async () => {

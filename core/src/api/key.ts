@@ -5,19 +5,33 @@ export type Role = (typeof ROLES)[number];
 export const roleAllows = (role: Role, needed: Role): boolean =>
   ROLES.indexOf(role) >= ROLES.indexOf(needed);
 
-export interface KeyRequest {
+interface KeyHolder {
   name: string;
   role: Role;
 }
 
-export interface ApiKey extends KeyRequest {
+export interface KeyRequest extends KeyHolder {
+  /** Also gives it credentials for ECPay's interface. The server needs a `SECRET_KEY` for that. */
+  ecpay?: boolean;
+}
+
+/** What a client that was written for ECPay asks for. */
+export interface EcpayCredentials {
+  merchantId: string;
+  hashKey: string;
+  hashIV: string;
+}
+
+export interface ApiKey extends KeyHolder {
   id: string;
+  /** Only if it has credentials for ECPay's interface. */
+  merchantId?: string;
   createdAt: string;
   lastUsedAt: string | null;
   revokedAt: string | null;
 }
 
-/** The only time that the secret is shown. */
-export interface NewKey extends KeyRequest {
+/** The only time that the secrets are shown. */
+export interface NewKey extends KeyHolder, Partial<EcpayCredentials> {
   key: string;
 }

@@ -1,4 +1,4 @@
-import { allowanceObstacle, allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
+import { allowanceVoidObstacle } from '@einvoice/core/allowances/allowance';
 import { acceptNotes, type RefundNotes } from '@einvoice/core/allowances/notes';
 import type { Allowance, AllowanceRequest, Refund } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
@@ -10,6 +10,7 @@ import { acceptVoid, refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { periodOf } from '@einvoice/core/period';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
+import type { Mailing } from '../db/column-types';
 import { recordEvents } from '../events/history';
 import { lockFiling } from '../filing/filing';
 import { once, type Idempotency } from '../idempotency/once';
@@ -23,16 +24,23 @@ import { correctionTime } from '../tracks/clock-check';
 import { checkAndPrice } from './balance';
 import { allowanceNumber } from './number';
 
+/** What a caller may choose for an allowance or an offer, besides its content. */
+export interface Handling {
+  number?: string;
+  mailing?: Mailing;
+}
+
 /** Gives a refund its number and its time, and queues its message. Lock the invoice first. */
 export async function issueAllowance(
   context: Context,
   trx: Transaction,
   invoice: Pick<InvoiceDocument, 'id' | 'number' | 'issuedAt' | 'type' | 'payment'>,
   given: Refund & RefundNotes & Pick<Allowance, 'id' | 'issuedBy' | 'outsideInvoice'>,
+  handling: Handling = {},
 ): Promise<void> {
   const now = await correctionTime(trx, context.clock);
   const at = saleTime(now, new Date(invoice.issuedAt)).toISOString();
-  const number = allowanceNumber(at);
+  const { number = allowanceNumber(at), mailing } = handling;
   await trx.allowances.add({
     ...given,
     ...detailsOf(context.seller),
@@ -48,7 +56,7 @@ export async function issueAllowance(
   const about = { invoiceId: invoice.id, allowanceId: given.id };
   const { reason: note, consent, issuedBy: by } = given;
   await recordEvents(context, trx, [
-    { ...about, at, subject: 'allowance', to: 'issued', note, consent, by },
+    { ...about, at, subject: 'allowance', to: 'issued', note, consent, by, mailing },
   ]);
   await queueMessage(trx, {
     ...about,
@@ -71,8 +79,7 @@ export async function giveAllowance(
     await trx.invoices.lock(invoiceId);
     const invoice = await trx.invoices.get(invoiceId);
     const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
-      refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
-      const refund = await checkAndPrice(trx, invoice, request, context.clock());
+      const refund = await checkAndPrice(trx, invoice, () => request, context.clock());
       const id = uuid();
       await issueAllowance(context, trx, invoice, {
         ...refund,

@@ -1,8 +1,9 @@
-import { priceRefund, refundFrom } from '@einvoice/core/allowances/allowance';
+import { allowanceObstacle, priceRefund, refundFrom } from '@einvoice/core/allowances/allowance';
 import { isWaiting } from '@einvoice/core/allowances/offer';
 import { afterRefund, openingBalance, type Balance } from '@einvoice/core/allowances/refundable';
 import type { AllowanceRequest, Refund } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
+import { refuseObstacle } from '@einvoice/core/invoices/voiding';
 import type { Transaction } from '../store/store';
 
 /** Taken allowance by allowance, since together they may not fit in memory. */
@@ -25,14 +26,15 @@ export const readBalance = (trx: Transaction, invoice: InvoiceDocument): Promise
 export async function checkAndPrice(
   trx: Transaction,
   invoice: InvoiceDocument,
-  request: AllowanceRequest,
+  requestFor: (left: Balance) => AllowanceRequest,
   now: Date,
 ): Promise<Refund> {
+  refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
   const balance = await readBalance(trx, invoice);
   let unreserved = balance;
   for await (const offer of trx.offers.each({ invoiceId: invoice.id, state: 'waiting' })) {
     if (isWaiting(offer, now)) unreserved = afterRefund(unreserved, offer);
   }
-  const refund = refundFrom(unreserved, request);
+  const refund = refundFrom(unreserved, requestFor(unreserved));
   return unreserved === balance ? refund : priceRefund(balance, refund.items);
 }

@@ -1,6 +1,8 @@
 import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import { acceptNotes } from '@einvoice/core/allowances/notes';
 import { agreedRefund, isWaiting, offerExpiresAt } from '@einvoice/core/allowances/offer';
+import type { Refund } from '@einvoice/core/api/allowance';
+import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Offer, OfferRequest, OfferState } from '@einvoice/core/api/offer';
 import { refuseObstacle } from '@einvoice/core/invoices/voiding';
 import { Refusal } from '@einvoice/core/refusal';
@@ -11,7 +13,7 @@ import { once, type Idempotency } from '../idempotency/once';
 import { toAmounts } from '../invoices/replies';
 import type { OfferHead, OfferRow } from '../store/offers';
 import type { Transaction } from '../store/store';
-import { issueAllowance } from './allowances';
+import { issueAllowance, type Handling } from './allowances';
 import { checkAndPrice, readBalance } from './balance';
 
 export const toOffer = (row: OfferRow): Offer => ({
@@ -28,6 +30,30 @@ export const toOffer = (row: OfferRow): Offer => ({
   ...toAmounts(row),
 });
 
+/** Reserves a refund, and asks the buyer. Lock the invoice first. */
+export async function addOffer(
+  context: Context,
+  trx: Transaction,
+  { id: invoiceId, number: invoiceNumber }: InvoiceSummary,
+  offer: Refund & Pick<Offer, 'id' | 'reason' | 'offeredBy'>,
+  { number, mailing }: Handling = {},
+): Promise<void> {
+  const at = context.clock().toISOString();
+  await trx.offers.add({
+    ...offer,
+    invoiceId,
+    invoiceNumber,
+    allowanceNumber: number,
+    state: 'waiting',
+    offeredAt: at,
+    expiresAt: offerExpiresAt(at).toISOString(),
+  });
+  const { id: allowanceId, reason: note, offeredBy: by } = offer;
+  await recordEvents(context, trx, [
+    { invoiceId, allowanceId, at, subject: 'offer', to: 'waiting', note, by, mailing },
+  ]);
+}
+
 export async function offerAllowance(
   context: Context,
   invoiceId: string,
@@ -42,32 +68,14 @@ export async function offerAllowance(
     await trx.invoices.lock(invoiceId);
     const invoice = await trx.invoices.get(invoiceId);
     const { resultId, replayed } = await once(trx, idempotency, invoice.id, async () => {
-      refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
+      const refund = await checkAndPrice(trx, invoice, () => request, context.clock());
       const id = uuid();
-      const at = context.clock().toISOString();
-      const by = idempotency.caller;
-      await trx.offers.add({
-        ...(await checkAndPrice(trx, invoice, request, context.clock())),
+      await addOffer(context, trx, invoice, {
+        ...refund,
         id,
-        invoiceId: invoice.id,
-        invoiceNumber: invoice.number,
-        state: 'waiting',
         reason,
-        offeredAt: at,
-        offeredBy: by,
-        expiresAt: offerExpiresAt(at).toISOString(),
+        offeredBy: idempotency.caller,
       });
-      await recordEvents(context, trx, [
-        {
-          invoiceId: invoice.id,
-          allowanceId: id,
-          at,
-          subject: 'offer',
-          to: 'waiting',
-          note: reason,
-          by,
-        },
-      ]);
       return id;
     });
     return { offer: toOffer(await trx.offers.get(resultId)), replayed };
@@ -124,12 +132,16 @@ export const agreeToOffer = (context: Context, id: string, consent: string): Pro
     const offer = await trx.offers.get(id);
     const invoice = await trx.invoices.get(offer.invoiceId);
     refuseObstacle('allowance_not_allowed', allowanceObstacle(invoice));
-    await issueAllowance(context, trx, invoice, {
-      ...agreedRefund(await readBalance(trx, invoice), offer),
+    const refund = agreedRefund(await readBalance(trx, invoice), offer);
+    const given = {
+      ...refund,
       id: offer.id,
       issuedBy: offer.offeredBy,
       reason: offer.reason,
       consent,
+    };
+    await issueAllowance(context, trx, invoice, given, {
+      number: offer.allowanceNumber ?? undefined,
     });
   });
 

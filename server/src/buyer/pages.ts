@@ -11,6 +11,7 @@ import { SECRET_LENGTH } from '../linking/tokens';
 import type { MailLink } from '../notices/link-mail';
 import { sendErrorPage } from './error-page';
 import { contentPolicy } from './frame';
+import { usePrintPages } from './prints';
 import { useInvoicePages } from './routes';
 
 const REQUESTS_PER_MINUTE = 60;
@@ -61,6 +62,7 @@ export async function useBuyerPages(
       pages.removeAllContentTypeParsers();
       await pages.register(formBody, { bodyLimit: MAX_FORM_BYTES });
 
+      usePrintPages(pages, server);
       if (publicUrl) useInvoicePages(pages, server);
       if (memberCarrierType && mailLink) useLinkingPages(pages, server, mailLink);
       // Or the app would answer here, at an address that is open to the world.

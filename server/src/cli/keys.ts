@@ -1,21 +1,22 @@
-import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
+import { ROLES, type KeyRequest, type NewKey } from '@einvoice/core/api/key';
 import { Command, Option } from 'commander';
 import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
-import { createKey, revokeKey, rotateKey, toApiKey } from '../keys/keys';
-import { readDatabaseUrl } from '../settings';
+import { createKey, revokeKey, rotateKey, toApiKey, type KeyContext } from '../keys/keys';
+import { readDatabaseUrl, readSecretKey } from '../settings';
 import { FIRST_SELLER_ID } from '../store/sellers';
-import { openStore, type Store } from '../store/store';
+import { openStore } from '../store/store';
 
 interface Output {
   json?: boolean;
 }
 
-async function withStore<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
+async function withStore<Result>(work: (context: KeyContext) => Promise<Result>): Promise<Result> {
+  const settings = { secretKey: readSecretKey(process.env) };
   const database = openDatabase(readDatabaseUrl(process.env));
   try {
     await migrate(database);
-    return await work(openStore(database).ofSeller(FIRST_SELLER_ID));
+    return await work({ store: openStore(database).ofSeller(FIRST_SELLER_ID), settings });
   } finally {
     await database.close();
   }
@@ -23,7 +24,10 @@ async function withStore<Result>(work: (store: Store) => Promise<Result>): Promi
 
 function show(made: NewKey, { json }: Output): void {
   const notice = `The key of "${made.name}" (${made.role}). It is shown only now:\n${made.key}`;
-  console.log(json ? JSON.stringify(made) : notice);
+  const forEcpay = made.merchantId
+    ? `\n\nFor ECPay's interface:\nMerchantID  ${made.merchantId}\nHashKey     ${made.hashKey}\nHashIV      ${made.hashIV}`
+    : '';
+  console.log(json ? JSON.stringify(made) : notice + forEcpay);
 }
 
 export const keysCommand = new Command('keys').description('manage API keys');
@@ -32,12 +36,11 @@ keysCommand
   .command('create <name>')
   .description('make a key')
   .addOption(new Option('--role <role>', 'what it may do').choices(ROLES).default('cashier'))
+  .option('--ecpay', "also make credentials for ECPay's interface")
   .option('--json', 'print JSON')
-  .action(async (name: string, options: Output & { role: Role }) => {
-    show(
-      await withStore((store) => createKey(store, { name, role: options.role }, new Date())),
-      options,
-    );
+  .action(async (name: string, { role, ecpay, json }: Output & Omit<KeyRequest, 'name'>) => {
+    const request = { name, role, ecpay };
+    show(await withStore((context) => createKey(context, request, new Date())), { json });
   });
 
 keysCommand
@@ -45,9 +48,10 @@ keysCommand
   .description('list keys, with their last use')
   .option('--json', 'print JSON')
   .action(async ({ json }: Output) => {
-    const keys = (await withStore((store) => store.apiKeys.all())).map(toApiKey);
+    const keys = (await withStore(({ store }) => store.apiKeys.all())).map(toApiKey);
+    const forEcpay = keys.some(({ merchantId }) => merchantId) ? ['merchantId'] : [];
     if (json) console.log(JSON.stringify(keys));
-    else console.table(keys, ['name', 'role', 'lastUsedAt', 'revokedAt']);
+    else console.table(keys, ['name', 'role', ...forEcpay, 'lastUsedAt', 'revokedAt']);
   });
 
 keysCommand
@@ -55,13 +59,13 @@ keysCommand
   .description('give a key a new secret, and stop the old one')
   .option('--json', 'print JSON')
   .action(async (name: string, options: Output) => {
-    show(await withStore((store) => rotateKey(store, { name })), options);
+    show(await withStore((context) => rotateKey(context, { name })), options);
   });
 
 keysCommand
   .command('revoke <name>')
   .description('stop a key for good')
   .action(async (name: string) => {
-    await withStore((store) => revokeKey(store, { name }, new Date()));
+    await withStore(({ store }) => revokeKey(store, { name }, new Date()));
     console.log(`Revoked "${name}".`);
   });

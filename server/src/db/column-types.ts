@@ -27,6 +27,7 @@ export type { Setback } from '@einvoice/core/api/problem';
 export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
 export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';
 export type { Claim, PostalAddress } from '@einvoice/core/api/winner';
+export type { WholeLine } from '@einvoice/core/invoices/stated-lines';
 
 /** A sale without its lines, which may be megabytes. */
 export type SaleHead = Omit<Sale, 'items'>;
@@ -41,3 +42,20 @@ export type TroubleKind = 'turnkey_folder_unusable' | 'turnkey_database_unreacha
 
 /** A row as JSON, which only SQL reads. */
 export type RowCopy = Record<string, unknown>;
+
+/** The mail that a caller has asked for, in place of the one that an event would bring by itself. */
+export interface Mailing {
+  /** The addresses, for this mail only. Empty for nobody. */
+  to: string;
+  became: 'issued' | 'voided' | 'offered' | 'requested' | 'reminded';
+}
+
+/** What ECPay's clients say of a sale beyond what an invoice holds. */
+export interface SaleExtras {
+  customerId?: string;
+  phone?: string;
+  /** Whether its prices were stated without tax. */
+  isNet?: boolean;
+  /** One for each line. */
+  remarks?: string[];
+}

@@ -7,6 +7,7 @@ import { transact } from './transaction';
 export type LockName =
   | 'migrations'
   | 'closing'
+  | 'delays'
   | 'filing'
   | 'menu'
   | 'prints'

@@ -18,6 +18,7 @@ import { online } from './migrations/013-online';
 import { orders } from './migrations/014-orders';
 import { outsideInvoices } from './migrations/015-outside-invoices';
 import { invoiceVersions } from './migrations/016-invoice-versions';
+import { ecpay } from './migrations/017-ecpay';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -38,6 +39,7 @@ const MIGRATIONS = Object.entries({
   '014-orders': orders,
   '015-outside-invoices': outsideInvoices,
   '016-invoice-versions': invoiceVersions,
+  '017-ecpay': ecpay,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

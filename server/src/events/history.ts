@@ -1,10 +1,11 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { Context } from '../context';
+import type { Mailing } from '../db/column-types';
 import type { Transaction } from '../store/store';
 import type { NewRow } from '../store/table';
 
 export type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
-  Partial<Omit<StatusEvent, 'consent'>> & { consent?: string | null };
+  Partial<Omit<StatusEvent, 'consent'>> & { consent?: string | null; mailing?: Mailing | null };
 
 /** From a draft, or from a stored row. */
 export const toEvent = (event: EventDraft): StatusEvent => ({
@@ -27,7 +28,11 @@ const isNews = ({ subject, to }: EventDraft): boolean =>
 export function eventRows({ settings }: Context, drafts: EventDraft[]): NewRow<'events'>[] {
   // A shop that sets up mail later does not send its whole past.
   const hasNotices = settings.mail !== null || settings.webhook !== null;
-  return drafts.map((draft) => ({ awaitsNotices: hasNotices && isNews(draft), ...toEvent(draft) }));
+  return drafts.map((draft) => ({
+    awaitsNotices: hasNotices && isNews(draft),
+    mailing: draft.mailing,
+    ...toEvent(draft),
+  }));
 }
 
 export const recordEvents = (

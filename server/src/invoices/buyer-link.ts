@@ -18,28 +18,35 @@ type Linked = Pick<InvoiceHead, 'id' | 'linkVersion'>;
 const CIPHER = 'id-aes256-wrap';
 const STANDARD_IV = Buffer.alloc(8, 0xa6);
 
-export function buyerPath({ secrets }: ServerContext, { id, linkVersion }: Linked): string {
-  const plain = id.replaceAll('-', '') + linkVersion.toString(16).padStart(16, '0');
-  const token = createCipheriv(CIPHER, secrets.linkKey, STANDARD_IV).update(plain, 'hex', 'hex');
-  return `${BUYER_PREFIX}/${token}`;
+/** The parts are UUIDs, and numbers, which take 16 digits each. */
+export function wrapToken({ secrets }: ServerContext, ...parts: (string | number)[]): string {
+  const plain = parts.map((part) => part.toString(16).replaceAll('-', '').padStart(16, '0'));
+  return createCipheriv(CIPHER, secrets.linkKey, STANDARD_IV).update(plain.join(''), 'hex', 'hex');
 }
+
+/** Each kind of token has a length of its own, so none can pass for another. */
+export function unwrapToken({ secrets }: ServerContext, token: string, length: number): Buffer {
+  const wrapped = Buffer.from(token, 'hex');
+  if (token.length !== length || wrapped.length * 2 !== length) throw notFound('invoice');
+  try {
+    return createDecipheriv(CIPHER, secrets.linkKey, STANDARD_IV).update(wrapped);
+  } catch {
+    throw notFound('invoice');
+  }
+}
+
+export const uuidAt = (plain: Buffer, start: number): string =>
+  plain.toString('hex', start, start + 16).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+export const buyerPath = (server: ServerContext, { id, linkVersion }: Linked): string =>
+  `${BUYER_PREFIX}/${wrapToken(server, id, linkVersion)}`;
 
 export function buyerUrl(server: ServerContext, invoice: Linked): string | undefined {
   const { publicUrl } = server.settings;
   return publicUrl ? publicUrl + buyerPath(server, invoice) : undefined;
 }
 
-export function readToken({ secrets }: ServerContext, token: string): Linked {
-  const wrapped = Buffer.from(token, 'hex');
-  if (token.length !== TOKEN_LENGTH || wrapped.length * 2 !== TOKEN_LENGTH)
-    throw notFound('invoice');
-  try {
-    const plain = createDecipheriv(CIPHER, secrets.linkKey, STANDARD_IV).update(wrapped);
-    return {
-      id: plain.toString('hex', 0, 16).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
-      linkVersion: Number(plain.readBigUInt64BE(16)),
-    };
-  } catch {
-    throw notFound('invoice');
-  }
+export function readToken(server: ServerContext, token: string): Linked {
+  const plain = unwrapToken(server, token, TOKEN_LENGTH);
+  return { id: uuidAt(plain, 0), linkVersion: Number(plain.readBigUInt64BE(16)) };
 }

@@ -139,8 +139,8 @@ const expected = Object.fromEntries(
 const routes: string[] = [];
 subscribe('fastify.initialization', ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
-    // The reference page's files, the buyers' pages, and the answer to unknown addresses.
-    if (!/^\/(docs|buyer\/|v1\/\*)/.test(url)) routes.push(`${method} ${url}`);
+    // The reference page's files, the buyers' pages, ECPay's calls, and the answer to unknown addresses.
+    if (!/^\/(docs|buyer\/|B2CInvoice\/|v1\/\*)/.test(url)) routes.push(`${method} ${url}`);
   }),
 );
 

@@ -3,73 +3,49 @@ import { Refusal } from '@einvoice/core/refusal';
 import { MINUTE } from '@einvoice/core/time';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import { forSellerWithId, type Context, type ServerContext } from '../context';
-import { shareCommits } from '../db/shared-commits';
-import type { Caller } from '../http/access';
+import type { ServerContext } from '../context';
 import { hashSecret } from './keys';
+import { createLookUp } from './look-up';
 
-// A revoked key stops within this time on every server.
-const TRUSTED_MS = 1000;
 const WRONG_KEYS_PER_MINUTE = 30;
-const MAX_KEYS = 1000;
 
 export type KeyCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
-interface Admission {
-  caller: Caller;
-  /** That of the key's seller. */
-  context: Context;
+interface KeyChecks {
+  /** An `onRequest` hook that admits only a key whose role allows the route. */
+  requireKey: KeyCheck;
+  /** Refuses an address that has sent too many. */
+  countWrongKey: KeyCheck;
 }
 
-function createLookUp(server: ServerContext): (key: string) => Promise<Admission | undefined> {
-  const { store, clock } = server;
-  const admitted = new LRUCache<string, Admission>({ max: MAX_KEYS, ttl: TRUSTED_MS });
-  // Look-ups share one query, so a flood of wrong keys takes one connection and delays nobody.
-  const findAndTouch = shareCommits<string, Admission | undefined>(async (hashes) => {
-    const keys = await store.transaction((trx) => trx.allSellers.apiKeys.use(hashes, clock()));
-    const found = new Map<string, Admission>();
-    for (const { secretHash, name, role, sellerId } of keys) {
-      found.set(secretHash, {
-        caller: { name, role },
-        context: await forSellerWithId(server, sellerId),
-      });
-    }
-    for (const [secretHash, admission] of found) admitted.set(secretHash, admission);
-    return (secretHash) => found.get(secretHash);
-  }, MAX_KEYS);
-
-  return async (key) => {
-    const secretHash = hashSecret(key);
-    return admitted.get(secretHash) ?? findAndTouch(secretHash);
-  };
-}
-
-/** An `onRequest` hook that admits only a key whose role allows the route. */
-export async function createKeyCheck(
+export async function createKeyChecks(
   app: FastifyInstance,
   server: ServerContext,
-): Promise<KeyCheck> {
+): Promise<KeyChecks> {
   await app.register(rateLimit, { global: false });
   // Only wrong keys count, so a right one gets in even from an address that is over the limit.
-  const countWrongKey = app.createRateLimit({ max: WRONG_KEYS_PER_MINUTE, timeWindow: MINUTE });
-  const lookUp = createLookUp(server);
+  const count = app.createRateLimit({ max: WRONG_KEYS_PER_MINUTE, timeWindow: MINUTE });
+  const lookUp = createLookUp(server, 'secretHash', (keys, hashes) =>
+    keys.use(hashes, server.clock()),
+  );
   app.decorateRequest('caller');
   app.decorateRequest('sellerContext');
 
-  async function refusalOf(request: FastifyRequest, reply: FastifyReply): Promise<Refusal> {
-    const limit = request.headers.authorization && (await countWrongKey(request));
-    if (!limit || limit.isAllowed || !limit.isExceeded) {
-      return new Refusal('unauthorized', 'Send a valid key as Authorization: Bearer KEY.');
-    }
+  const countWrongKey: KeyCheck = async (request, reply) => {
+    const limit = await count(request);
+    if (limit.isAllowed || !limit.isExceeded) return;
     reply.header('retry-after', limit.ttlInSeconds);
-    return new Refusal('rate_limited', 'Too many wrong keys have come from this address.');
-  }
+    throw new Refusal('rate_limited', 'Too many wrong keys have come from this address.');
+  };
 
-  return async (request, reply) => {
-    const [, key] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    const admission = key && (await lookUp(key));
-    if (!admission) throw await refusalOf(request, reply);
+  const requireKey: KeyCheck = async (request, reply) => {
+    const { authorization } = request.headers;
+    const [, key] = /^Bearer +(\S+)$/i.exec(authorization ?? '') ?? [];
+    const admission = key && (await lookUp(hashSecret(key)));
+    if (!admission) {
+      if (authorization) await countWrongKey(request, reply);
+      throw new Refusal('unauthorized', 'Send a valid key as Authorization: Bearer KEY.');
+    }
     request.caller = admission.caller;
     request.sellerContext = admission.context;
     const { role = 'admin' } = request.routeOptions.config;
@@ -77,4 +53,6 @@ export async function createKeyCheck(
       throw new Refusal('forbidden', `This needs the role ${role}.`);
     }
   };
+
+  return { requireKey, countWrongKey };
 }

@@ -1,4 +1,5 @@
 import { ROLES } from '@einvoice/core/api/key';
+import Joi from 'joi';
 import type { Routes } from '../http/route';
 import { oneOf, paging, text } from '../http/shapes';
 import { mapPage } from '../store/paging';
@@ -13,13 +14,13 @@ export const keyRoutes: Routes<'listKeys' | 'createKey' | 'rotateKey' | 'revokeK
 
   createKey: {
     summary: 'Create a key',
-    body: { name: text.required(), role: oneOf(ROLES).required() },
-    handle: ({ store, clock }, { body }) => createKey(store, body, clock()),
+    body: { name: text.required(), role: oneOf(ROLES).required(), ecpay: Joi.boolean() },
+    handle: (context, { body }) => createKey(context, body, context.clock()),
   },
 
   rotateKey: {
     summary: 'Give a key a new secret',
-    handle: ({ store }, { params: { id }, caller }) => rotateKey(store, { id }, caller),
+    handle: (context, { params: { id }, caller }) => rotateKey(context, { id }, caller),
   },
 
   revokeKey: {

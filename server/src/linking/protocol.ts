@@ -1,5 +1,6 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import type { Platform } from '@einvoice/core/api/terms';
+import { postTo } from '../http/outbound';
 import type { LinkingSettings, Settings } from '../settings';
 
 // All that we believe of how the platform links a carrier to a mobile barcode (歸戶). Its specification
@@ -131,14 +132,11 @@ interface TokenReply {
 /** Null if the token is the platform's own, or else its reason. Without a clear answer, it throws. */
 export async function objectionTo(api: Api, token: string): Promise<string | null> {
   const nonce = randomBytes(8).toString('hex');
-  const response = await fetch(endpoint(api, 'carrierJsonPost'), {
-    method: 'POST',
+  const response = await postTo(endpoint(api, 'carrierJsonPost'), {
+    name: 'LINKING_API_URL',
+    patienceMs: PATIENCE_MS,
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ token, nonce }),
-    redirect: 'error',
-    signal: AbortSignal.timeout(PATIENCE_MS),
-  }).catch(({ message, cause }: Error & { cause?: NodeJS.ErrnoException }) => {
-    throw new Error(`LINKING_API_URL does not answer: ${cause?.code ?? message}.`);
   });
   const reply = (await response.json().catch(() => null)) as TokenReply | null;
   if (reply?.token_flag === 'N') return String(reply.err_msg);

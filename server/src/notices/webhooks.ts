@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { Webhook } from 'standardwebhooks';
 import type { ServerContext } from '../context';
 import { toEvent } from '../events/history';
+import { postTo } from '../http/outbound';
 import type { WebhookSettings } from '../settings';
 import type { SharedStore } from '../store/store';
 import { Undelivered, type NoticeQueues, type Try } from './queues';
@@ -23,14 +24,11 @@ async function payloadOf(store: SharedStore, event: StatusEvent): Promise<Webhoo
 }
 
 async function call(url: string, headers: Record<string, string>, body: string): Promise<void> {
-  const response = await fetch(url, {
-    method: 'POST',
+  const response = await postTo(url, {
+    name: 'WEBHOOK_URL',
+    patienceMs: PATIENCE_MS,
     headers: { 'content-type': 'application/json', ...headers },
     body,
-    redirect: 'manual',
-    signal: AbortSignal.timeout(PATIENCE_MS),
-  }).catch((error: Error & { cause?: NodeJS.ErrnoException }) => {
-    throw new Undelivered(`WEBHOOK_URL does not answer: ${error.cause?.code ?? error.name}`);
   });
   await response.body?.cancel();
   if (!response.ok) throw new Undelivered(`WEBHOOK_URL answered ${response.status}`);

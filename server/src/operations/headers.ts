@@ -34,7 +34,7 @@ const API_HEADERS = {
 
 export function useSecurityHeaders(app: FastifyInstance): void {
   app.addHook('onRequest', (request, reply, done) => {
-    if (request.routeOptions.url?.startsWith('/v1/')) {
+    if (/^\/(v1|B2CInvoice)\//.test(request.routeOptions.url ?? '')) {
       reply.headers(API_HEADERS);
       return done();
     }

@@ -65,6 +65,13 @@ export class Allowances extends TableWithLines<'allowances'> {
     );
   }
 
+  withNumber(number: string): Promise<AllowanceHead | undefined> {
+    return this.rows()
+      .where({ number })
+      .select(...HEAD_COLUMNS)
+      .first();
+  }
+
   headsOf(invoiceId: string): Promise<AllowanceHead[]> {
     return this.rows()
       .where({ invoiceId })

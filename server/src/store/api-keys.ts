@@ -21,9 +21,9 @@ export class ApiKeys extends SellerTable<'apiKeys'> {
     return readPage(this.rows(), paging);
   }
 
-  /** False if a live key has the name. */
-  async add(key: NewRow<'apiKeys'>): Promise<boolean> {
-    return (await this.upsert(key).ignore().returning('*')).length > 0;
+  /** Gives nothing if a live key has the name. */
+  async add(key: NewRow<'apiKeys'>): Promise<KeyRow | undefined> {
+    return (await this.upsert(key).ignore().returning('*'))[0];
   }
 
   lockLive(which: WhichKey): Promise<KeyRow> {
@@ -51,11 +51,18 @@ export class AllApiKeys extends SharedTable<'apiKeys'> {
          where next_secret_hash = any (:hashes) and revoked_at is null`,
         { hashes },
       ),
-      this.rows()
-        .where({ revokedAt: null })
-        .whereIn('secretHash', hashes)
-        .update({ lastUsedAt: now.toISOString() }, '*'),
+      this.useBy('secretHash', hashes, now),
     ]);
     return found;
+  }
+
+  useBy(column: 'secretHash' | 'merchantId', values: string[], now: Date): Promise<KeyRow[]> {
+    const keys = this.rows().where({ revokedAt: null }).whereIn(column, values);
+    return keys.update({ lastUsedAt: now.toISOString() }, '*');
+  }
+
+  /** The live keys that have credentials for ECPay's interface. */
+  merchants(): Promise<KeyRow[]> {
+    return this.rows().where({ revokedAt: null }).whereNotNull('merchantId').orderBy('position');
   }
 }

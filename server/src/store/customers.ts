@@ -27,6 +27,10 @@ export class Customers extends SellerTable<'customers'> {
     return readPage(text ? this.rows().whereRaw(MATCHES, patterns) : this.rows(), paging);
   }
 
+  find(taxId: string): Promise<CustomerRow | undefined> {
+    return this.rows().where({ taxId }).first();
+  }
+
   async save(customer: NewRow<'customers'>): Promise<void> {
     await this.upsert({ ...customer, invoiceId: null, previous: null }, [
       'taxId',

@@ -28,7 +28,12 @@ export class Events extends SellerTable<'events'> {
   }
 
   isMailRequestedAfter(invoiceId: string, position: number): Promise<boolean> {
-    const requests = this.rows().where({ invoiceId, subject: 'mail', to: 'requested' });
+    const requests = this.rows().where({
+      invoiceId,
+      subject: 'mail',
+      to: 'requested',
+      mailing: null,
+    });
     return exists(requests.where('position', '>', position));
   }
 

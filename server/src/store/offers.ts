@@ -37,6 +37,13 @@ export class Offers extends TableWithLines<'offers'> {
     );
   }
 
+  withNumber(invoiceId: string, allowanceNumber: string): Promise<OfferHead | undefined> {
+    return this.rows()
+      .where({ invoiceId, allowanceNumber })
+      .select(...HEAD_COLUMNS)
+      .first();
+  }
+
   anyWaiting(invoiceId: string, now: Date): Promise<boolean> {
     return exists(
       this.rows().where({ invoiceId, state: 'waiting' }).where('expiresAt', '>', now).select('id'),

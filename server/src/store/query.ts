@@ -20,6 +20,7 @@ export interface Query<Row, Result = Row> extends Promise<Result[]> {
 
   orderBy(column: Column<Row>, direction?: 'asc' | 'desc'): this;
   limit(count: number): this;
+  offset(count: number): this;
   distinct(): this;
   distinctOn(column: Column<Row>): this;
   forUpdate(): this;

@@ -14,6 +14,11 @@ import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
 import { AllDrafts, Drafts } from './drafts';
 import { Draws } from './draws';
+import { EcpayAllowances } from './ecpay/allowances';
+import { AllEcpayCallbacks, EcpayCallbacks } from './ecpay/callbacks';
+import { EcpayDelays } from './ecpay/delays';
+import { EcpayExtras } from './ecpay/extras';
+import { EcpayInvoices } from './ecpay/invoices';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
@@ -59,6 +64,7 @@ const sharedTables = (db: Knex) => ({
     apiKeys: new AllApiKeys(db),
     attempts: new AllAttempts(db),
     drafts: new AllDrafts(db),
+    ecpayCallbacks: new AllEcpayCallbacks(db),
     events: new AllEvents(db),
     imports: new AllImports(db),
     invoices: new AllInvoices(db),
@@ -84,6 +90,11 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   customers: new Customers(db, sellerId),
   drafts: new Drafts(db, sellerId),
   draws: new Draws(db, sellerId),
+  ecpayAllowances: new EcpayAllowances(db, sellerId),
+  ecpayCallbacks: new EcpayCallbacks(db, sellerId),
+  ecpayDelays: new EcpayDelays(db, sellerId),
+  ecpayExtras: new EcpayExtras(db, sellerId),
+  ecpayInvoices: new EcpayInvoices(db, sellerId),
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),

@@ -39,7 +39,8 @@ export async function openRig(servers: number, bundle?: Bundle) {
   if (!(await until(() => fleet.listening().length === servers))) {
     throw new Error([...fleet.seen.errors.keys()].join('\n'));
   }
-  const { key } = await createKey(store, { name: 'owner', role: 'admin' }, clock());
+  const keys = { store, settings: { secretKey: null } };
+  const { key } = await createKey(keys, { name: 'owner', role: 'admin' }, clock());
   const client = parts.use(createClient(fleet, key));
 
   const opened = parts.move();

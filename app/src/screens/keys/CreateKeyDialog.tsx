@@ -1,9 +1,10 @@
 import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
+import { Refusal } from '@einvoice/core/refusal';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
 import { useCreateKey } from '../../queries/keys';
-import { ConfirmDialog, Field, optionsOf, Segmented } from '../../ui';
+import { ConfirmDialog, Field, Notice, optionsOf, Segmented, SwitchRow } from '../../ui';
 import { texts } from './texts';
 
 interface CreateKeyDialogProps {
@@ -17,14 +18,16 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
   const fieldTexts = useFieldTexts();
   const [name, setName] = useState('');
   const [role, setRole] = useState<Role>('cashier');
-  const create = useCreateKey({ name: name.trim(), role }, onCreated);
+  const [ecpay, setEcpay] = useState(false);
+  const create = useCreateKey({ name: name.trim(), role, ecpay }, onCreated);
+  const lacksSetting = create.error instanceof Refusal && create.error.code === 'setting_missing';
   const [nameError] = fieldErrors(create.error);
   return (
     <ConfirmDialog
       title={t.create}
       confirmLabel={t.createConfirm}
       busy={create.busy}
-      error={!nameError && create.error}
+      error={!nameError && !lacksSetting && create.error}
       onConfirm={create.run}
       onClose={onClose}
     >
@@ -43,6 +46,8 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
         value={role}
         onChange={setRole}
       />
+      <SwitchRow label={t.ecpay} hint={t.ecpayHint} value={ecpay} onChange={setEcpay} />
+      {lacksSetting && <Notice tone="bad" text={t.needsSecretKey} />}
     </ConfirmDialog>
   );
 }

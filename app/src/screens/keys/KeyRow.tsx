@@ -15,7 +15,7 @@ interface KeyRowProps {
 export function KeyRow({ apiKey, onAsk }: KeyRowProps): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
-  const { name, role, createdAt, lastUsedAt, revokedAt } = apiKey;
+  const { name, role, merchantId, createdAt, lastUsedAt, revokedAt } = apiKey;
   const live = revokedAt === null;
   // Revoking its own key would lock this device out, so that is done from another.
   const own = useHealth().keyName === name && live;
@@ -29,6 +29,7 @@ export function KeyRow({ apiKey, onAsk }: KeyRowProps): ReactNode {
           {own && <Badge icon={Smartphone} label={t.thisDevice} />}
         </Row>
         <Text color="faded">{words.role[role]}</Text>
+        {merchantId && <Text color="faded">{t.merchant(merchantId)}</Text>}
         <Text size="caption" color="faded">
           {lastUsedAt ? t.lastUsed(formatDateTime(lastUsedAt)) : t.neverUsed}
         </Text>

@@ -13,11 +13,15 @@ interface NewKeyDialogProps {
   onClose: () => void;
 }
 
-export function NewKeyDialog({ newKey: { name, key }, onClose }: NewKeyDialogProps): ReactNode {
+export function NewKeyDialog({ newKey, onClose }: NewKeyDialogProps): ReactNode {
+  const { name, key, merchantId, hashKey, hashIV } = newKey;
   const t = useTexts(texts);
   const words = useWords();
   const serverUrl = useSession().credentials?.serverUrl ?? '';
   const [copied, setCopied] = useState<string | null>(null);
+  const field = (label: string, value = ''): ReactNode => (
+    <CopyField label={label} value={value} copied={copied} onCopied={setCopied} />
+  );
   return (
     <Dialog
       title={t.newKey(name)}
@@ -25,12 +29,23 @@ export function NewKeyDialog({ newKey: { name, key }, onClose }: NewKeyDialogPro
       actions={<Button grow kind="main" label={words.done} onPress={onClose} />}
     >
       <Notice tone="warn" text={t.shownOnce} />
-      <CopyField label={t.key} value={key} copied={copied} onCopied={setCopied} />
-      <QrCode text={keyLink({ serverUrl, apiKey: key })} label={t.qrCode} />
-      <Text size="caption" color="faded" align="center">
-        {t.scanIt}
-      </Text>
-      <CopyField label={t.server} value={serverUrl} copied={copied} onCopied={setCopied} />
+      {merchantId ? (
+        <>
+          <Text>{t.ecpayNext}</Text>
+          {field('MerchantID', merchantId)}
+          {field('HashKey', hashKey)}
+          {field('HashIV', hashIV)}
+        </>
+      ) : (
+        <>
+          {field(t.key, key)}
+          <QrCode text={keyLink({ serverUrl, apiKey: key })} label={t.qrCode} />
+          <Text size="caption" color="faded" align="center">
+            {t.scanIt}
+          </Text>
+        </>
+      )}
+      {field(t.server, serverUrl)}
     </Dialog>
   );
 }

@@ -26,6 +26,7 @@ export function RotateDialog({ apiKey, onRotated, onClose }: RotateDialogProps):
       onClose={onClose}
     >
       <Text>{t.rotateText}</Text>
+      {apiKey.merchantId && <Notice tone="warn" text={t.rotateEcpay} />}
       {own && <Notice text={t.rotateOwn} />}
     </ConfirmDialog>
   );

@@ -21,6 +21,14 @@ export const texts = defineTexts({
       cashier: 'Also issues, voids, prints and gives allowances. For a till or POS.',
       admin: 'Also manages tracks, keys and messages, annuls, and closes periods.',
     },
+    ecpay: 'For a shop written for ECPay',
+    ecpayHint: 'Gives a MerchantID, HashKey and HashIV to put into its invoice plug-in.',
+    needsSecretKey: 'The server needs the setting SECRET_KEY for this. Ask whoever runs it.',
+    merchant: (merchantId: string) => `ECPay MerchantID ${merchantId}`,
+    ecpayNext:
+      'Put these into the shop’s ECPay invoice settings, and point it to this server in place of einvoice.ecpay.com.tw.',
+    rotateEcpay:
+      'HashKey and HashIV change, and the shop issues nothing until it has the new ones.',
     rotate: 'Rotate',
     rotateTitle: (name: string) => `Rotate ${name}?`,
     rotateText:
@@ -61,6 +69,12 @@ export const texts = defineTexts({
       cashier: '還可以開立、作廢、列印與折讓，適合收銀機或 POS。',
       admin: '還可以管理字軌與金鑰、重送、註銷與結算。',
     },
+    ecpay: '給串接綠界的網站使用',
+    ecpayHint: '產生 MerchantID、HashKey 與 HashIV，填入網站的發票外掛即可。',
+    needsSecretKey: '伺服器要先設定 SECRET_KEY，請洽管理伺服器的人。',
+    merchant: (merchantId) => `綠界介面 MerchantID ${merchantId}`,
+    ecpayNext: '請填入網站的綠界電子發票設定，並把 einvoice.ecpay.com.tw 換成這台伺服器的網址。',
+    rotateEcpay: 'HashKey 與 HashIV 都會更換，網站填入新的之前無法開立發票。',
     rotate: '更換',
     rotateTitle: (name) => `更換「${name}」的金鑰？`,
     rotateText: '更換後舊金鑰就會失效，使用它的裝置或系統都要重新連接。',

@@ -6,6 +6,7 @@ import { checkBooks, checkTracks } from './books';
 import { checkBuyerPages, checkMemberCarrier } from './buyers';
 import { checkCaddy } from './caddy';
 import { checkClock, checkDatabase } from './database';
+import { checkEcpay } from './ecpay';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
 import { checkCodeCheck, checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
@@ -39,6 +40,7 @@ export async function examine(
         Clock: await run(checkClock),
         Tracks: await run(checkTracks),
         Books: await run(checkBooks),
+        "ECPay's interface": await run(checkEcpay),
       }),
       'Own folders': await run(checkOwnFolders),
       "Turnkey's folder": await run(checkTurnkeyFolder),

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import type { Context } from '../../context';
+import { postTo } from '../../http/outbound';
 import { isRepeat, type Idempotency } from '../../idempotency/once';
 import type { Settings } from '../../settings';
 
@@ -27,21 +28,21 @@ export const aboutBarcode = (barCode: string): Question => ({
   form: { action: 'bcv', barCode },
 });
 
+export const aboutDonationCode = (pCode: string): Question => ({
+  field: 'donationCode',
+  form: { action: 'preserveCodeCheck', pCode },
+});
+
 function* questionsAbout({ carrierType, carrierCode, donationCode }: Sale): Generator<Question> {
   if (carrierType === 'mobile' && carrierCode) yield aboutBarcode(carrierCode);
-  if (donationCode) {
-    yield { field: 'donationCode', form: { action: 'preserveCodeCheck', pCode: donationCode } };
-  }
+  if (donationCode) yield aboutDonationCode(donationCode);
 }
 
 async function post({ url, appId }: Service, { form }: Question): Promise<Reply> {
-  const response = await fetch(url, {
-    method: 'POST',
+  const response = await postTo(url, {
+    name: 'CODE_CHECK_URL',
+    patienceMs: PATIENCE_MS,
     body: new URLSearchParams({ version: '1.0', ...form, TxID: String(randomInt(1e9)), appId }),
-    redirect: 'error',
-    signal: AbortSignal.timeout(PATIENCE_MS),
-  }).catch(({ message, cause }: Error & { cause?: NodeJS.ErrnoException }) => {
-    throw new Error(`CODE_CHECK_URL does not answer: ${cause?.code ?? cause?.message ?? message}.`);
   });
   const reply = (await response.json().catch(() => null)) as Reply | null;
   if (response.ok && reply?.code) return reply;

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import type { Setback } from '@einvoice/core/api/problem';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
-import { onePerServer, type Context } from '../../context';
+import { onePerSeller, type Context } from '../../context';
 import { ifLostRace } from '../../db/errors';
 import { shareCommits } from '../../db/shared-commits';
 import { saleFingerprint } from '../../idempotency/fingerprint';
@@ -87,15 +87,13 @@ export const isOwnFault = ({ code }: Setback): boolean =>
   ['invalid_input', 'order_taken', 'draft_closed', 'idempotency_key_reused'].includes(code);
 
 /** By seller, since each has its own tracks to lock. */
-const salesQueues = onePerServer(() => new Map<number, SalesQueue>());
+const salesQueueOf = onePerSeller(createSalesQueue);
 
 /** The one way to issue an invoice. It answers only once the number is committed and marked. */
 export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
   const { sale, backdate, caller, key, oncePerOrder, draft } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const prepared = await prepareSale(context, command, idempotency);
-  const queues = salesQueues(context);
-  const enqueue = queues.get(context.seller.id) ?? createSalesQueue(context);
-  queues.set(context.seller.id, enqueue);
+  const enqueue = salesQueueOf(context);
   return enqueue({ ...prepared, idempotency, oncePerOrder, draft, context });
 }

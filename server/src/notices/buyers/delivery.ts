@@ -43,8 +43,10 @@ async function prepare(
 }
 
 /** An address that has been replaced is tried no more. */
-const recipientsOf = ({ buyerEmail }: InvoiceHeading, { retry }: BuyerNotice): string[] =>
-  [...new Set(splitEmails(buyerEmail))].filter((address) => !retry || address === retry.address);
+const recipientsOf = ({ buyerEmail }: InvoiceHeading, { to, retry }: BuyerNotice): string[] =>
+  [...new Set(splitEmails(to ?? buyerEmail))].filter(
+    (address) => !retry || address === retry.address,
+  );
 
 const attach = async (context: Context, a4: Drawing): Promise<Mail['attachments']> => [
   { filename: `${titleOf(a4)}.pdf`, content: await rendererOf(context).render(() => a4) },

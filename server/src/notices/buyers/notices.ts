@@ -16,6 +16,8 @@ export interface BuyerNotice extends Pick<StatusEvent, 'invoiceId' | 'allowanceI
   /** `replaced` is for those whom a correction has taken off the invoice. */
   became:
     DocumentStatus | 'corrected' | 'replaced' | 'requested' | 'offered' | 'withdrawn' | PrizeNews;
+  /** In place of the invoice's addresses. */
+  to?: string;
   /** Of its event. Absent from what release 0.1.0 queued. */
   position?: number;
   /** When it is tried again for one address, and what the history already says of that one. */
@@ -51,12 +53,12 @@ async function* missedNotices(store: Store, invoiceId: string): AsyncIterable<Bu
 export async function isOvertaken(
   store: Store,
   { type }: Pick<InvoiceHead, 'type'>,
-  { invoiceId, allowanceId, became, position }: BuyerNotice,
+  { invoiceId, allowanceId, became, position, to }: BuyerNotice,
 ): Promise<boolean> {
   const isRepeated = allowanceId
     ? became === 'offered' || (became === 'issued' && type === 'B2B')
     : ['issued', 'voided', 'corrected', 'requested', 'won', 'reminded'].includes(became);
-  if (!isRepeated || position === undefined) return false;
+  if (!isRepeated || to || position === undefined) return false;
   return store.events.isMailRequestedAfter(invoiceId, position);
 }
 
@@ -66,8 +68,9 @@ export async function* buyerNoticesOf(
   events: AwaitingEvent[],
 ): AsyncIterable<BuyerNotice> {
   for (const event of events) {
-    const { sellerId, invoiceId, allowanceId, position, hasBuyerEmail } = event;
-    const became = hasBuyerEmail && newsIn(event);
+    const { sellerId, invoiceId, allowanceId, position, hasBuyerEmail, mailing } = event;
+    if (mailing?.to) yield { invoiceId, allowanceId, position, ...mailing };
+    const became = hasBuyerEmail && !mailing && newsIn(event);
     if (became) yield { invoiceId, allowanceId, became, position };
     if (event.to === 'corrected') yield { invoiceId, allowanceId, became: 'replaced', position };
     if (became !== 'requested') continue;
