@@ -63,6 +63,11 @@ export const FAULTS = {
     '"{0}" is also the number of the invoice in row {1}.',
     '「{0}」與第 {1} 列的發票重複。',
   ],
+  too_many_lines: [
+    'too_many',
+    'The order has over {0} lines, which no invoice can hold.',
+    '這筆訂單超過 {0} 個品項，一張發票無法容納。',
+  ],
   shifted: [
     'too_many',
     'The row has more cells than the header. Put quotes around a cell that has a comma, such as 1,200.',
@@ -75,7 +80,7 @@ export const FAULTS = {
   ],
   too_many_digits: [
     'digits_lost',
-    '{0} is stored as a number, of which a spreadsheet keeps only 15 digits. Format the column as text, and enter or export it again.',
+    '{0} has been saved as a number, of which a spreadsheet keeps only 15 digits. Format the column as text, and enter or export it again.',
     '{0} 被存成數字，而試算表只保留前 15 位。請將欄位設為文字後重新輸入，或重新匯出。',
   ],
   became_date: [
@@ -108,11 +113,21 @@ export const FAULTS = {
     '"{0}" is not a number such as 1200 or 12.5.',
     '「{0}」不是數字，請填寫如 1200 或 12.5。',
   ],
+  point_or_thousands: [
+    'invalid_format',
+    'The point in "{0}" may mark decimals or thousands. Write it like 1200 or 1.2.',
+    '無法判斷「{0}」的點是小數點還是千分位，請寫成 1200 或 1.2 的形式。',
+  ],
   unknown_choice: ['invalid_choice', '"{0}" is not one of: {1}.', '無法辨識「{0}」，可填寫：{1}。'],
   no_total: [
     'required',
     'Is empty, so the amount to invoice is not known.',
     '沒有填寫，無法得知要開立的金額。',
+  ],
+  sum_as_line: [
+    'not_allowed',
+    '"{0}" would be invoiced on top of the lines that it adds up. Delete the row.',
+    '「{0}」會被當成品項重複開立，請刪除這一列。',
   ],
   line_mismatch: [
     'amount_mismatch',

@@ -1,4 +1,4 @@
-import { tidyCell, tidyTitle } from '../spreadsheets/cells';
+import { asTitle, tidyTitle } from '../spreadsheets/cells';
 import type { Field, Titles } from './layouts/layout';
 
 export interface Column {
@@ -22,7 +22,7 @@ export function columnsOf(header: string[], titles: Titles): Column[] {
   return (Object.keys(titles) as Field[]).flatMap((field) => {
     const tests = (titles[field] ?? []).map(goesBy);
     return tidied.flatMap((title, at) =>
-      tests.some((test) => test(title)) ? { field, title: tidyCell(header[at] ?? ''), at } : [],
+      tests.some((test) => test(title)) ? { field, title: asTitle(header[at]), at } : [],
     );
   });
 }

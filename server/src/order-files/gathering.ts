@@ -9,8 +9,8 @@ import type { Table } from './recognition';
 /** Words by themselves at the left, such as who made the report. */
 const isNote = ([first = '', ...rest]: string[], reader: RowReader): boolean =>
   !rest.some(isFilled) &&
-  /\S\s+\S|[:：。]|\p{sc=Han}{4}|共.*筆/u.test(first) &&
-  reader.placeOf('description') !== 0;
+  /\S\s+\S|[:：。]|\p{sc=Han}{4}|共\d/u.test(first) &&
+  reader.columnOf('description')?.at !== 0;
 
 /** Rows may just end with a comma too many. A number that is cut in two also pushes one out of place. */
 const hasShifted = (cells: string[], { header, sheet }: Table, reader: RowReader): boolean =>
@@ -23,7 +23,7 @@ const hasShifted = (cells: string[], { header, sheet }: Table, reader: RowReader
 export async function gatherRows(table: Table, reader: RowReader): Promise<Group[]> {
   const { sheet, header } = table;
   const groups = new Groups(reader);
-  const keyAt = reader.placeOf(reader.key) ?? 0;
+  const keyAt = reader.columnOf(reader.key)?.at ?? 0;
   let count = 0;
   for await (const row of sheet.rows()) {
     const { number, cells } = row;
@@ -40,5 +40,6 @@ export async function gatherRows(table: Table, reader: RowReader): Promise<Group
       );
     }
   }
+  if (sheet.name === null) groups.markRounded();
   return groups.finish();
 }

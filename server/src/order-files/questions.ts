@@ -5,7 +5,7 @@ import {
   type OrderFile,
 } from '@einvoice/core/api/order-file';
 import { shorten } from '@einvoice/core/imports/row-errors';
-import { isSummary, tidyCell } from '../spreadsheets/cells';
+import { asTitle, isSummary, tidyCell } from '../spreadsheets/cells';
 import { columnsOf } from './columns';
 import type { Layout } from './layouts/layout';
 import { guessMapping, isUsable, mapped } from './layouts/mapped';
@@ -42,7 +42,7 @@ function withAddable(layout: Layout): Layout {
 
 function sampleColumns({ header, rows }: Table): OrderFile['columns'] {
   const orders = rows.filter(({ cells }) => !isSummary(cells, header.cells));
-  const titles = header.cells.map(tidyCell);
+  const titles = header.cells.map(asTitle);
   return titles.flatMap((title, at) => {
     if (!title || titles.indexOf(title) < at) return [];
     const values = new Set(orders.flatMap(({ cells }) => tidyCell(cells[at] ?? '') || []));

@@ -24,8 +24,8 @@ export async function readOrderFile(job: ReadingJob, take: Take): Promise<Readin
   const { port1: ours, port2: port } = new MessageChannel();
   const failure = new AbortController();
   let taking = Promise.resolve();
-  ours.on('message', (orders: ReadOrder[]) => {
-    taking = take(orders).then(
+  ours.on('message', (orders: string) => {
+    taking = take(JSON.parse(orders) as ReadOrder[]).then(
       () => ours.postMessage('taken'),
       (error: unknown) => failure.abort(error),
     );

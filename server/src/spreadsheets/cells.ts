@@ -4,22 +4,30 @@ import { TAX_TYPE_NAMES } from '@einvoice/core/products/spreadsheet';
 import { tidyCode } from '@einvoice/core/text';
 import { isFilled } from './sheet';
 
+const MAX_TITLE_LENGTH = 100;
+
 /** Marks of no width come along when text is copied from a web page. */
-export const visible = (text: string): string => text.replace(/[\p{Cf}]/gu, '');
+export const visible = (text: string): string => text.replace(/\p{Cf}/gu, '');
 
 /** Spreadsheets keep a cell as text by writing '0123 or ="0123". */
-export const tidyCell = (cell: string): string =>
-  cell
-    .trim()
-    .replace(/[\t\r\n]+/g, ' ')
-    .replace(/^'(?=[\d.=+@/-])/, '')
-    .replace(/^="(.*)"$/, '$1')
-    // PostgreSQL can store neither a NUL nor half a surrogate pair.
-    .replace(/[\0\p{Cs}]/gu, '\uFFFD');
+export function tidyCell(cell: string): string {
+  if (!/^[\s'=]|[\p{Cc}\p{Cs}]|\s$/u.test(cell)) return cell;
+  return (
+    cell
+      .trim()
+      .replace(/[\t\r\n]+/g, ' ')
+      .replace(/^'(?=[\d.=+@/-])/, '')
+      .replace(/^="(.*)"$/, '$1')
+      // PostgreSQL can store neither a NUL nor half a surrogate pair.
+      .replace(/[\0\p{Cs}]/gu, '\uFFFD')
+  );
+}
+
+export const asTitle = (cell = ''): string => tidyCell(cell.slice(0, MAX_TITLE_LENGTH));
 
 /** `售價（含稅）*` is `售價`. */
 export const tidyTitle = (title: string): string =>
-  tidyCode(visible(tidyCell(title))).replace(/\((含稅|元|必填|選填|NT\$|NTD|TWD)\)|[\s_*]/g, '');
+  tidyCode(visible(asTitle(title))).replace(/\((含稅|元|必填|選填|NT\$|NTD|TWD)\)|[\s_*]/g, '');
 
 /** `NT$1,200` and `1200元` are `1200`. `-NT$50` and the accountant's `(50)` are `-50`. */
 export const tidyMoney = (cell: string): string =>
@@ -27,6 +35,7 @@ export const tidyMoney = (cell: string): string =>
     tidyCode(visible(cell))
       .replace(/^\((.*)\)$/, '-$1')
       .replace('−', '-')
+      .replace(/(?<=\d)[\u00A0\u202F](?=\d)/g, ',')
       .replace(/^(-?)(?:NT\$|NTD|TWD|\$|\+)\s*|(?:元|NTD|TWD)$/g, '$1'),
   );
 

@@ -6,6 +6,7 @@ import { badFile, isFilled, LAST_COLUMN, LAST_ROW, type Row, type Sheet } from '
 
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Big5'];
 const DELIMITERS = [',', '\t', ';'];
+const SAMPLE_BYTES = 2048;
 const PIECE_BYTES = 16_384;
 
 const OPTIONS: Options = {
@@ -49,7 +50,7 @@ export function openText(file: Buffer): Sheet[] {
     0,
     file.findIndex((byte) => byte > 127),
   );
-  const sample = file.subarray(start, start + PIECE_BYTES);
+  const sample = file.subarray(start, start + SAMPLE_BYTES);
   const encoding = analyse(sample).find(({ name }) => ENCODINGS.includes(name));
   const text = Buffer.from(new TextDecoder(encoding?.name, { fatal: true }).decode(file));
   return DELIMITERS.map((delimiter) => ({ name: null, rows: () => rowsOf(text, delimiter) }));

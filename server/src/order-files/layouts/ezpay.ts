@@ -1,4 +1,4 @@
-import { tidyMoney, tidyTitle } from '../../spreadsheets/cells';
+import { isSummary, tidyMoney, tidyTitle } from '../../spreadsheets/cells';
 import type { Layout } from './layout';
 
 // The file has no header. After an H record, each invoice has an S record and its lines I records.
@@ -56,10 +56,10 @@ export const isEzpayStart = (cells: string[]): boolean =>
 const hasCustomsMark = (cells: string[]): boolean =>
   /^[0-2]?$/.test(tidyMoney(cells[CUSTOMS] ?? '')) && /^\d/.test(tidyMoney(cells[TOTAL] ?? ''));
 
-/** The column of each of a record's cells. A cell too many lies beyond the header. H has none. */
+/** The column of each of a record's cells. A cell too many lies beyond the header. H and totals have none. */
 export function ezpayColumns(cells: string[]): number[] {
   const record = tidyTitle(cells[0] ?? '');
-  if (record === 'H') return [];
+  if (record === 'H' || isSummary(cells, [])) return [];
   if (record !== 'S') return cells.map((_, at) => [-1, 1][at] ?? INVOICE.length + at - 2);
   const gap = hasCustomsMark(cells) ? 0 : 1;
   return cells

@@ -27,6 +27,7 @@ export type Field =
   | 'subtotal'
   /** Amounts of which no source says whether the total has them. */
   | 'unsureAmount'
+  | 'currency'
   | 'returnedQuantity'
   /** Columns that may say that the marketplace issues the invoice. */
   | 'issuer';
@@ -52,6 +53,8 @@ export interface Layout {
   /** Keeps a marketplace's accounts apart from the seller's own members. */
   memberPrefix?: string;
 }
+
+export const CURRENCY_TITLES = ['貨幣', '幣別', 'currency', 'order_currency'];
 
 /** No export is known to have such a column, so any that speaks of invoices is looked at. */
 export const ISSUER_TITLES = [

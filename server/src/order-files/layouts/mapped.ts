@@ -1,6 +1,6 @@
 import { ORDER_FIELDS, type ImportChoices, type OrderField } from '@einvoice/core/api/order-file';
-import { tidyCell, tidyTitle } from '../../spreadsheets/cells';
-import { ISSUER_TITLES, type Layout } from './layout';
+import { asTitle, tidyTitle } from '../../spreadsheets/cells';
+import { CURRENCY_TITLES, ISSUER_TITLES, type Layout } from './layout';
 import { own } from './own';
 
 export type Mapping = NonNullable<ImportChoices['columns']>;
@@ -47,7 +47,7 @@ const GUESSES = ORDER_FIELDS.map((field) => ({
 }));
 
 export function guessMapping(header: string[]): Mapping {
-  const titles = new Map(header.map((title) => [tidyTitle(title), tidyCell(title)]));
+  const titles = new Map(header.map((title) => [tidyTitle(title), asTitle(title)]));
   const mapping: Mapping = {};
   for (const { field, usual } of GUESSES) {
     const found = usual.find((title) => titles.has(title));
@@ -75,6 +75,7 @@ export const mapped = (mapping: Mapping): Layout => ({
     ),
     // Pinkoi tells of refunds in two columns, and a mapping can name only one.
     ...(mapping.refund && { refund: [mapping.refund, '全額退款', '已完成退款'] }),
+    currency: CURRENCY_TITLES,
     issuer: ISSUER_TITLES,
     customsClearance: own.titles.customsClearance,
     zeroTaxReason: own.titles.zeroTaxReason,

@@ -1,4 +1,4 @@
-import type { Layout } from './layout';
+import { CURRENCY_TITLES, type Layout } from './layout';
 
 /** The seller picks the export's columns. The total shows when one that holds money is missing. */
 export const shopline: Layout = {
@@ -28,6 +28,7 @@ export const shopline: Layout = {
     surcharge: ['附加費', '稅費'],
     discount: ['優惠折扣', '自訂折扣合計'],
     credit: ['折抵購物金', '點數折現'],
+    currency: CURRENCY_TITLES,
     total: ['訂單合計'],
   },
 };

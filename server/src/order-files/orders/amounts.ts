@@ -9,6 +9,7 @@ import { spread, sum, total } from '@einvoice/core/money';
 import type { Field } from '../layouts/layout';
 import type { OrderCells } from './order-cells';
 import type { Terms } from './terms';
+import { NEW_TAIWAN_DOLLAR } from './words';
 
 /** In whole dollars. A discount is above zero too. */
 export type Amounts = Record<AmountPart, number>;
@@ -23,12 +24,14 @@ const PARTS: Record<AmountPart, { description: string; sign: 1 | -1 }> = {
 
 /** One for each of a field's columns. An order's amounts count once, however many rows repeat them. */
 function figuresOf(order: OrderCells, field: Field): number[] {
-  if (!order.reader.has(field)) return [];
+  if (order.everywhere(field).every(({ value }) => value === '0')) return [];
   const columns = Map.groupBy(order.everywhere(field), ({ title }) => title).values();
   return [...columns].map((cells) => Number(order.agreed(cells)?.value ?? 0));
 }
 
 export function readAmounts(order: OrderCells): Amounts {
+  const currency = order.ofOrder('currency');
+  if (currency && !NEW_TAIWAN_DOLLAR.test(currency.value)) order.refuse(currency, ['TWD']);
   const amounts = {} as Amounts;
   for (const part of AMOUNT_PARTS) {
     const figures = figuresOf(order, part);

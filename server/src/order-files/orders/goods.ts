@@ -4,11 +4,11 @@ import { GOODS, MAX_DESCRIPTION_LENGTH } from '@einvoice/core/invoices/lines';
 import { unitPriceOf } from '@einvoice/core/money';
 import type { Field } from '../layouts/layout';
 import type { OrderCells } from './order-cells';
-import type { KeptRow, RowReader } from './row-reader';
+import type { Cell, OrderRow, RowReader } from './row-reader';
 import { readTaxType } from './tax';
 
 export interface Item extends LineRequest {
-  row: KeptRow;
+  row: OrderRow;
 }
 
 const LINE: Field[] = ['description', 'quantity', 'unitPrice', 'amount'];
@@ -21,7 +21,7 @@ export const priceField = (reader: RowReader): Field =>
 const priceOf = (amount: number, quantity: string): string =>
   unitPriceOf(amount, Number(quantity) > 0 ? quantity : '1');
 
-function readItem(order: OrderCells, row: KeptRow): Item {
+function readItem(order: OrderCells, row: OrderRow, orderTaxType?: Cell): Item {
   const { reader } = order;
   const read = (field: Field, without: string): string =>
     reader.has(field) ? (order.ofRow(row, field)?.value ?? '') : without;
@@ -30,14 +30,16 @@ function readItem(order: OrderCells, row: KeptRow): Item {
     read('quantity', '1'),
     read('unitPrice', ''),
   ];
-  const variants = order.sound(reader.cells(row, 'variant')).map(({ value }) => value);
+  const variants = order
+    .sound(row.cells.filter(({ field }) => field === 'variant'))
+    .map(({ value }) => value);
   const item: Item = {
     row,
     description: name && [name, ...variants].join(' '),
     quantity,
     unitPrice: price,
     unit: read('unit', ''),
-    taxType: readTaxType(order, row),
+    taxType: readTaxType(order, order.ofRow(row, 'taxType') ?? orderTaxType),
     amount: null,
   };
 
@@ -75,11 +77,12 @@ export function readGoods(order: OrderCells, fromTotal: number | null): Item[] {
   const { rows, reader } = order;
   // A row may speak only of the order. If all do, the first is told what it lacks.
   const [first = rows[0], ...others] = rows.filter((row) =>
-    LINE.some((field) => reader.cell(row, field)),
+    row.cells.some(({ field }) => LINE.includes(field)),
   );
+  const taxType = order.ofOrder('orderTaxType');
   const items: [Item, ...Item[]] = [
-    readItem(order, first),
-    ...others.map((row) => readItem(order, row)),
+    readItem(order, first, taxType),
+    ...others.map((row) => readItem(order, row, taxType)),
   ];
   return priceField(reader) === 'total' ? [asOneLine(order, items, fromTotal)] : items;
 }

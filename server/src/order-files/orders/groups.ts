@@ -1,5 +1,6 @@
 import type { Field } from '../layouts/layout';
-import type { KeptRow, RowReader } from './row-reader';
+import { OrderCells } from './order-cells';
+import { cellOf, type Cell, type KeptRow, type RowReader } from './row-reader';
 import { tidyId } from './values';
 
 /** The rows of one order. */
@@ -9,15 +10,13 @@ export interface Group {
   strayRow?: number;
   /** The first row of another group with the same order number. */
   twinRow?: number;
+  /** Whether its number seems to have lost its last digits, so that it may be several orders. */
+  isRounded?: boolean;
 }
 
-const BUYER: Field[] = [
-  'buyerTaxId',
-  'buyerName',
-  'buyerEmail',
-  'carrierCode',
-  'donationCode',
-  'memberId',
+// prettier-ignore
+const MARKS: Field[] = [
+  'orderId', 'importNumber', 'total', 'buyerTaxId', 'buyerName', 'buyerEmail', 'carrierCode', 'donationCode', 'memberId',
 ];
 
 /** Sorts rows into orders, in the order of their first rows. */
@@ -35,11 +34,11 @@ export class Groups {
   }
 
   add(row: KeptRow): void {
-    const key = this.#reader.cell(row, this.#reader.key);
-    if (!key || key.flaw === 'formula_failed') return this.#addStray(row);
-    let group = this.#byKey.get(key.value);
+    const key = this.#reader.keyOf(row);
+    if (!key) return this.#addStray(row);
+    let group = this.#byKey.get(key);
     if (group) group.rows.push(row);
-    else this.#byKey.set(key.value, (group = this.#start(row)));
+    else this.#byKey.set(key, (group = this.#start(row)));
     if (this.#strayAbove) this.#suspect(group, this.#strayAbove);
     [this.#above, this.#strayAbove] = [group, undefined];
   }
@@ -47,6 +46,13 @@ export class Groups {
   /** A comma before the order number has moved it to one of these cells. */
   addShifted(row: KeptRow, keys: string[]): void {
     for (const key of keys) this.#strays.set(tidyId(key), row.number);
+  }
+
+  /** Text does not say what has been a number. It shows when all long numbers end in zeros. */
+  markRounded(): void {
+    const long = [...this.#byKey.entries().filter(([key]) => /^\d{16,}$/.test(key))];
+    if (long.every(([key]) => /^\d{15}0+$/.test(key)))
+      for (const [, group] of long) group.isRounded = true;
   }
 
   finish(): Group[] {
@@ -64,17 +70,16 @@ export class Groups {
     return group;
   }
 
-  #value(row: KeptRow, field: Field): string | undefined {
-    return this.#reader.cell(row, field)?.value;
+  /** Its cells that tell one order from another. */
+  #marks(row: KeptRow): Cell[] {
+    return this.#reader.open(row).cells.filter(({ field }) => MARKS.includes(field));
   }
 
   #addStray(row: KeptRow): void {
     const above = this.#above;
     // Some exports name an order only on its first row. Its total will show whether that is so.
-    const isBare = [this.#reader.key, 'total' as const, ...BUYER].every(
-      (field) => !this.#value(row, field),
-    );
-    if (above && isBare && !this.#strayAbove && this.#value(above.rows[0], 'total')) {
+    const isBare = !this.#strayAbove && this.#marks(row).length === 0;
+    if (above && isBare && cellOf(this.#reader.open(above.rows[0]), 'total')) {
       above.rows.push(row);
       return;
     }
@@ -85,17 +90,17 @@ export class Groups {
 
   /** A row may belong to the order above or below it, unless it is plainly another's. */
   #suspect(group: Group, stray: KeptRow): void {
-    const differs = [...BUYER, 'total' as const].some((field) => {
-      const [ours, theirs] = [this.#value(group.rows[0], field), this.#value(stray, field)];
-      return ours && theirs && ours !== theirs;
-    });
+    const theirs = this.#marks(stray).filter(({ flaw }) => !flaw);
+    const differs = this.#marks(group.rows[0]).some((ours) =>
+      theirs.some(({ field, value }) => field === ours.field && value !== ours.value),
+    );
     if (!differs) group.strayRow ??= stray.number;
   }
 
   #markTwins(): void {
     const firsts = new Map<string, Group>();
     for (const group of this.#all) {
-      const orderId = this.#reader.orderId(group.rows)?.value;
+      const orderId = new OrderCells(group.rows, this.#reader).id?.value;
       const twin = orderId && firsts.get(orderId);
       if (twin) [group.twinRow, twin.twinRow] = [twin.rows[0].number, group.rows[0].number];
       else if (orderId) firsts.set(orderId, group);

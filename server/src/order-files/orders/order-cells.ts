@@ -1,11 +1,14 @@
 import type { RowError } from '@einvoice/core/api/order-file';
 import { fault, type Fault } from '@einvoice/core/imports/row-errors';
+import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import type { Field } from '../layouts/layout';
 import { own } from '../layouts/own';
-import type { Group } from './groups';
-import type { Cell, KeptRow, RowReader } from './row-reader';
+import { cellOf, type Cell, type KeptRow, type OrderRow, type RowReader } from './row-reader';
 
 export type Place = Pick<Cell, 'row' | 'title' | 'text'>;
+
+/** An invoice's lines, and a row of its own. An order with more is faulty, and is read no further. */
+export const MAX_ROWS = MAX_LINES + 1;
 
 /** More would only repeat themselves. */
 const MAX_ERRORS = 100;
@@ -13,13 +16,28 @@ const MAX_ERRORS = 100;
 /** One order's cells, and what has been found wrong with them. */
 export class OrderCells {
   readonly errors: RowError[] = [];
-  readonly rows: Group['rows'];
+  readonly rows: [OrderRow, ...OrderRow[]];
   readonly reader: RowReader;
-  readonly #ofOrder = new Map<Field, Cell | undefined>();
+  readonly #byField = new Map<Field, Cell[]>();
 
-  constructor(rows: Group['rows'], reader: RowReader) {
-    this.rows = rows;
+  constructor(kept: [KeptRow, ...KeptRow[]], reader: RowReader) {
+    this.rows = [reader.open(kept[0]), ...kept.slice(1, MAX_ROWS).map((row) => reader.open(row))];
     this.reader = reader;
+    for (const { cells } of this.rows) {
+      for (const cell of cells) {
+        const others = this.#byField.get(cell.field);
+        if (others) others.push(cell);
+        else this.#byField.set(cell.field, [cell]);
+      }
+    }
+  }
+
+  /** An import number stands in for it, but not a mere count, which the next file will have too. */
+  get id(): Cell | undefined {
+    return (
+      this.everywhere('orderId')[0] ??
+      this.everywhere('importNumber').find(({ value }) => !/^\d{1,6}$/.test(value))
+    );
   }
 
   /** A cell gets only its first fault, since the others follow from it. */
@@ -30,16 +48,18 @@ export class OrderCells {
   }
 
   /** Where a field is, or should have been. A column that is missing goes by its title in our template. */
-  placeOf(field: Field, row?: KeptRow): Place {
+  placeOf(field: Field, row?: OrderRow): Place {
     const title =
-      this.reader.titleOf(field) ?? own.titles[field]?.[0] ?? this.reader.titleOf('orderId');
-    const cell = row ? this.reader.cell(row, field) : this.everywhere(field)[0];
+      this.reader.columnOf(field)?.title ??
+      own.titles[field]?.[0] ??
+      this.reader.columnOf('orderId')?.title;
+    const cell = row ? cellOf(row, field) : this.everywhere(field)[0];
     return cell ?? { row: (row ?? this.rows[0]).number, title: String(title), text: '' };
   }
 
   /** A field's cells in all rows, unchecked. */
   everywhere(field: Field): Cell[] {
-    return this.reader.has(field) ? this.rows.flatMap((row) => this.reader.cells(row, field)) : [];
+    return this.#byField.get(field) ?? [];
   }
 
   /** Those that can be trusted. The others are faults. */
@@ -49,19 +69,17 @@ export class OrderCells {
   }
 
   /** What one row says. */
-  ofRow(row: KeptRow, field: Field): Cell | undefined {
-    return this.agreed(this.reader.cells(row, field));
+  ofRow({ cells }: OrderRow, field: Field): Cell | undefined {
+    return this.agreed(cells.filter((cell) => cell.field === field));
   }
 
   /** What holds for the whole order. It may stand on one row or on each. */
   ofOrder(field: Field): Cell | undefined {
-    if (!this.reader.has(field)) return undefined;
-    if (!this.#ofOrder.has(field)) this.#ofOrder.set(field, this.agreed(this.everywhere(field)));
-    return this.#ofOrder.get(field);
+    return this.agreed(this.everywhere(field));
   }
 
   agreed(cells: Cell[]): Cell | undefined {
-    if (cells.length === 0) return undefined;
+    if (cells.length < 2 && !cells[0]?.flaw) return cells[0];
     const [first, ...others] = this.sound(cells);
     for (const cell of others) {
       if (!first || cell.value === first.value) continue;

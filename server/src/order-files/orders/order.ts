@@ -1,14 +1,16 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import type { FieldError } from '@einvoice/core/api/problem';
 import { fault, ruleFault, shorten } from '@einvoice/core/imports/row-errors';
+import { MAX_LINES } from '@einvoice/core/invoices/lines';
 import { previewSale } from '@einvoice/core/invoices/sale';
+import { formatNumber } from '@einvoice/core/text';
 import type { ReadOrder } from '../job';
 import type { Field } from '../layouts/layout';
 import { checkSums, netOf, partLines, readAmounts, type Amounts } from './amounts';
 import { readBuyer } from './buyer';
 import { priceField, readGoods, type Item } from './goods';
 import type { Group } from './groups';
-import { OrderCells } from './order-cells';
+import { MAX_ROWS, OrderCells } from './order-cells';
 import type { RowReader } from './row-reader';
 import { readSkipReason } from './standing';
 import { checkTaxScheme, readZeroRating } from './tax';
@@ -18,13 +20,12 @@ import type { Terms } from './terms';
 const SHOWN_ID_LENGTH = 120;
 
 /** Whether these rows are known to be one order, and all of it. */
-function checkRows(order: OrderCells, { rows, strayRow, twinRow }: Group): void {
-  const { reader } = order;
-  const id = reader.orderId(rows);
-  const place = id ?? order.placeOf(reader.cell(rows[0], reader.key) ? 'orderId' : reader.key);
-  order.ofOrder('orderId');
+function checkRows(order: OrderCells, { strayRow, twinRow, isRounded }: Group): void {
+  const { reader, id } = order;
+  const place = id ?? order.placeOf('orderId');
   if (!order.ofOrder(reader.key)) order.add(order.placeOf(reader.key), fault('no_order_id'));
-  else if (!id) order.add(place, fault('no_order_id'));
+  else if (!order.ofOrder('orderId') && !id) order.add(place, fault('no_order_id'));
+  if (isRounded) order.add(place, fault('too_many_digits', place.text));
   if (strayRow) order.add(place, fault('stray_row', strayRow));
   if (twinRow) order.add(place, fault('repeated_order', place.text, twinRow));
   if (!reader.has('head')) return;
@@ -74,35 +75,38 @@ function readSale(order: OrderCells, orderId: string | null, amounts: Amounts, t
   return sale;
 }
 
+/** Whether the cells are worth reading. In a shifted row, none is what its column says. */
+function isLegible(order: OrderCells, { rows }: Group): boolean {
+  const { key } = order.reader;
+  if (rows.length > MAX_ROWS)
+    order.add(order.placeOf(key), fault('too_many_lines', formatNumber(MAX_LINES)));
+  for (const row of order.rows)
+    if (row.isShifted) order.add(order.placeOf(key, row), fault('shifted'));
+  return order.errors.length === 0;
+}
+
 /** With the amounts of an order that is not skipped. */
 export function readOrder(
   group: Group,
   reader: RowReader,
   terms: Terms,
 ): { order: ReadOrder; amounts?: Amounts } {
-  const { rows } = group;
-  const cells = new OrderCells(rows, reader);
-  const id = reader.orderId(rows)?.value;
-  const orderId = id ? shorten(id, SHOWN_ID_LENGTH) : null;
+  const cells = new OrderCells(group.rows, reader);
+  const id = cells.id?.value ?? null;
   const order: ReadOrder = {
-    row: rows[0].number,
-    orderId,
+    row: group.rows[0].number,
+    orderId: id && shorten(id, SHOWN_ID_LENGTH),
     sale: null,
     skipReason: null,
     errors: cells.errors,
   };
-
-  // Nothing in a shifted row is what its column says, so its other faults would mislead.
-  for (const row of rows)
-    if (row.isShifted) cells.add(cells.placeOf(reader.key, row), fault('shifted'));
-  if (cells.errors.length > 0) return { order };
-
-  const skipReason = readSkipReason(cells);
-  if (skipReason) return { order: { ...order, skipReason } };
+  if (!isLegible(cells, group)) return { order };
+  order.skipReason = readSkipReason(cells);
+  if (order.skipReason) return { order };
 
   checkRows(cells, group);
   const amounts = readAmounts(cells);
-  const sale = readSale(cells, id ?? null, amounts, terms);
+  const sale = readSale(cells, id, amounts, terms);
   if (cells.errors.length === 0) order.sale = sale;
   cells.errors.sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
   return { order, amounts };

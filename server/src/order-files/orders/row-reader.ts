@@ -5,15 +5,16 @@ import type { Column } from '../columns';
 import type { Field } from '../layouts/layout';
 import { FIGURES, flawOf, valueOf } from './values';
 
+/** A row while it waits for the rest of the file. */
 export interface KeptRow extends Omit<Row, 'cells'> {
   /** The cells that are read, one to a line. One string takes far less memory than a list of them. */
   lines: string;
   isShifted: boolean;
 }
 
-/** A cell that is not empty. */
 export interface Cell {
   row: number;
+  field: Field;
   title: string;
   /** As the file has it. */
   text: string;
@@ -21,23 +22,29 @@ export interface Cell {
   flaw?: Cause;
 }
 
-/** Finds a row's cells by their fields. */
+export interface OrderRow extends Pick<KeptRow, 'number' | 'isShifted'> {
+  /** Those that are not empty. */
+  cells: Cell[];
+}
+
+export const cellOf = ({ cells }: OrderRow, field: Field): Cell | undefined =>
+  cells.find((cell) => cell.field === field);
+
+/** Knows which of a row's cells holds what. */
 export class RowReader {
   /** The field that ties an order's rows together. */
   readonly key: 'orderId' | 'importNumber';
   /** The place of the last column that holds numbers. */
   readonly lastFigure: number;
   readonly #columns: Column[];
-  readonly #byField: Map<Field, (Column & { line: number })[]>;
-  #opened: { row?: KeptRow; texts: string[] } = { texts: [] };
+  readonly #byField: Map<Field, Column[]>;
+  readonly #keyLine: number;
 
   constructor(columns: Column[]) {
     this.#columns = columns;
-    this.#byField = Map.groupBy(
-      columns.map((column, line) => ({ ...column, line })),
-      ({ field }) => field,
-    );
+    this.#byField = Map.groupBy(columns, ({ field }) => field);
     this.key = this.has('importNumber') ? 'importNumber' : 'orderId';
+    this.#keyLine = columns.findIndex(({ field }) => field === this.key);
     this.lastFigure = Math.max(...columns.map(({ field, at }) => (FIGURES.has(field) ? at : 0)));
   }
 
@@ -45,12 +52,8 @@ export class RowReader {
     return this.#byField.has(field);
   }
 
-  placeOf(field: Field): number | undefined {
-    return this.#byField.get(field)?.[0]?.at;
-  }
-
-  titleOf(field: Field): string | undefined {
-    return this.#byField.get(field)?.[0]?.title;
+  columnOf(field: Field): Column | undefined {
+    return this.#byField.get(field)?.[0];
   }
 
   /** Null if none of the cells that are read has anything. */
@@ -60,33 +63,21 @@ export class RowReader {
     return lines.trim() ? { number, lines, isShifted, flaws: isFlawed ? flaws : undefined } : null;
   }
 
-  cells(row: KeptRow, field: Field): Cell[] {
+  /** Empty if the row does not say which order it belongs to. */
+  keyOf({ lines }: KeptRow): string {
+    const key = valueOf(this.key, lines.split('\n', this.#keyLine + 1).pop() ?? '');
+    return flawOf(this.key, key) === 'formula_failed' ? '' : key;
+  }
+
+  open({ number: row, lines, flaws, isShifted }: KeptRow): OrderRow {
+    const texts = lines.split('\n');
     const cells: Cell[] = [];
-    for (const { title, at, line } of this.#byField.get(field) ?? []) {
-      if (this.#opened.row !== row) this.#opened = { row, texts: row.lines.split('\n') };
-      const text = this.#opened.texts[line];
+    this.#columns.forEach(({ field, title, at }, line) => {
+      const text = texts[line];
       const value = text && valueOf(field, text);
       if (value)
-        cells.push({
-          row: row.number,
-          title,
-          text,
-          value,
-          flaw: flawOf(field, value, row.flaws?.[at]),
-        });
-    }
-    return cells;
-  }
-
-  cell(row: KeptRow, field: Field): Cell | undefined {
-    return this.cells(row, field)[0];
-  }
-
-  /** An import number stands in for it, but not a mere count, which the next file will have too. */
-  orderId(rows: [KeptRow, ...KeptRow[]]): Cell | undefined {
-    const named = rows.find((row) => this.cell(row, 'orderId'));
-    if (named) return this.cell(named, 'orderId');
-    const other = this.cell(rows[0], 'importNumber');
-    return other && !/^\d{1,6}$/.test(other.value) ? other : undefined;
+        cells.push({ row, field, title, text, value, flaw: flawOf(field, value, flaws?.[at]) });
+    });
+    return { number: row, cells, isShifted };
   }
 }

@@ -7,15 +7,14 @@ import type { TaxType } from '@einvoice/core/api/terms';
 import { TAX_TYPE_NAMES } from '@einvoice/core/products/spreadsheet';
 import { taxTypeNamed } from '../../spreadsheets/cells';
 import type { OrderCells } from './order-cells';
-import type { KeptRow } from './row-reader';
+import type { Cell } from './row-reader';
 import type { Terms } from './terms';
 
 const CUSTOMS_WORDS = { 非經海關: false, 經海關: true, 非經海關出口: false, 經海關出口: true };
 const MIG_CUSTOMS_MARKS = { 1: false, 2: true };
 const REASONS = Object.fromEntries(ZERO_TAX_REASONS.map((reason) => [reason, reason]));
 
-export function readTaxType(order: OrderCells, row: KeptRow): TaxType {
-  const cell = order.ofRow(row, 'taxType') ?? order.ofOrder('orderTaxType');
+export function readTaxType(order: OrderCells, cell: Cell | undefined): TaxType {
   const taxType = cell && taxTypeNamed(cell.value);
   if (cell && !taxType) order.refuse(cell, Object.values(TAX_TYPE_NAMES));
   return taxType ?? 'taxable';

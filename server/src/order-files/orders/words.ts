@@ -6,6 +6,8 @@ import type { CarrierType } from '@einvoice/core/api/invoice';
 export const YES = /^(1|Y|YES|TRUE|V|是)$/;
 export const NO = /^(0|N|NO|FALSE|否)$/;
 
+export const NEW_TAIWAN_DOLLAR = /TWD|NT[D$]|[台臺]幣/;
+
 export const BY_MARKETPLACE = /(?<!非)(代收轉付|(蝦皮|平台|MOMO)已?(代開|開立))/;
 
 /** A return that was never asked for, or that came to nothing. */

@@ -131,6 +131,7 @@ it('invoices no order that is unpaid, returned, in doubt or not ours to invoice'
     row('G', '取消申請中'),
     row('H', '已完成', { goods: 450 }),
     row('I', '已完成', { paid: 290 }),
+    ...['已完成', '不成立'].map((status) => row('J', status, { goods: 600, paid: 600 })),
   );
   expect(await briefs(file)).toEqual([
     'A: unpaid',
@@ -142,6 +143,7 @@ it('invoices no order that is unpaid, returned, in doubt or not ours to invoice'
     'G: 8 訂單狀態 unknown_status',
     'H: 9 商品總價 sum_mismatch',
     'I: 10 買家總支付金額 sum_mismatch',
+    'J: 12 訂單狀態 rows_differ',
   ]);
 });
 
@@ -155,6 +157,9 @@ it('guesses the columns of other shops, also where there is only a total', async
   expect(await briefs('訂單編號,買家帳號,商品名稱,結帳總金額\nR1,a,杯,300\nR2,b,盤,')).toEqual([
     'R1: 杯 300 = 300 for none',
     'R2: 3 結帳總金額 unitPrice.required',
+  ]);
+  expect(await briefs('Order ID,Currency,Total\n7,USD,30')).toEqual([
+    '7: 2 Currency unknown_choice',
   ]);
 
   // It has our four titles, names each order once, and has a discount on two tax types.
