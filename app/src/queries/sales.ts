@@ -21,14 +21,14 @@ interface SaleKey {
   /** The API key's name, within which the server knows the key. */
   issuedBy: string;
   /** A reissue outlasts a reload, and must end if it was issued. Version 0.1.0 stored none. */
-  draftName?: string;
+  formName?: string;
   /** Whether any submit has gone without a definite answer. */
   inDoubt: boolean;
 }
 
 export type LastSale =
   | { outcome: 'answered' | 'unknown' | 'not_issued' }
-  | { outcome: 'issued'; invoice: Invoice; draftName?: string };
+  | { outcome: 'issued'; invoice: Invoice; formName?: string };
 
 const LAST_SALE = ['last-sale'];
 const LOOK_UP_MS = 2_000;
@@ -70,7 +70,7 @@ export function noteLastSale(lastSale: LastSale): void {
 }
 
 interface Sales {
-  submit: (request: InvoiceRequest, draftName: string) => Promise<Invoice>;
+  submit: (request: InvoiceRequest, formName: string) => Promise<Invoice>;
   /** The cashier has seen the invoice, so the next sale gets a new idempotency key. */
   acknowledge: () => Promise<void>;
 }
@@ -80,7 +80,7 @@ export function useSales(): Sales {
   const slot = useKeySlot();
   const issuedBy = useHealth().keyName;
   return {
-    submit: (request, draftName) => submitSale(backend, slot, request, { issuedBy, draftName }),
+    submit: (request, formName) => submitSale(backend, slot, request, { issuedBy, formName }),
     async acknowledge() {
       await slot.clear();
       await queryClient.cancelQueries({ queryKey: LAST_SALE });
@@ -93,7 +93,7 @@ async function submitSale(
   backend: Backend,
   slot: Slot<SaleKey>,
   request: InvoiceRequest,
-  sender: Pick<SaleKey, 'issuedBy' | 'draftName'>,
+  sender: Pick<SaleKey, 'issuedBy' | 'formName'>,
 ): Promise<Invoice> {
   const held = (await slot.read()) ?? { key: uuid(), inDoubt: false };
   await slot.write({ ...held, ...sender, inDoubt: true });
@@ -115,7 +115,7 @@ async function lookUpLastSale(
   if (!held) return { outcome: 'answered' };
   try {
     const invoice = await findInvoice(backend, held, caller);
-    if (invoice) return { outcome: 'issued', invoice, draftName: held.draftName };
+    if (invoice) return { outcome: 'issued', invoice, formName: held.formName };
     return { outcome: held.inDoubt ? 'not_issued' : 'answered' };
   } catch {
     return { outcome: held.inDoubt ? 'unknown' : 'answered' };

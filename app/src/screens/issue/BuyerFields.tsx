@@ -9,7 +9,7 @@ import { useCarrierNotes } from './carrier-notes';
 import { CustomerFields } from './customer/CustomerFields';
 import { detailsFor } from './customer/filling';
 import { useCustomerFilling } from './customer/look-up';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { chooseType } from './edits';
 import { SaleField, useFieldFocus } from './fields';
 import { applyEdit, useEntryShortcut, useSaleForm, useSaleRules } from './form';
@@ -30,19 +30,19 @@ export function BuyerFields({
   const rules = useSaleRules();
   const notes = useCarrierNotes();
   const usuallyWithTax = usePreferences(({ pricesIncludeTax }) => pricesIncludeTax);
-  const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
+  const type = useWatch<SaleValues, 'type'>({ name: 'type', exact: true });
   const [taxIdField, focusTaxId] = useFieldFocus();
   useCustomerFilling();
 
   function choose(choice: InvoiceType): void {
     if (choice === 'B2B') focusTaxId();
     if (choice === type) return;
-    const draft = form.getValues();
-    const { carrierType } = draft;
+    const values = form.getValues();
+    const { carrierType } = values;
     const edit = {
-      ...chooseType(draft, choice, rules),
-      ...rebase(draft, choice, usuallyWithTax),
-      ...detailsFor(draft, choice),
+      ...chooseType(values, choice, rules),
+      ...rebase(values, choice, usuallyWithTax),
+      ...detailsFor(values, choice),
     };
     applyEdit(form, edit);
     if (choice === 'B2B' && edit.carrierType !== carrierType) notes.notForBusiness(carrierType);

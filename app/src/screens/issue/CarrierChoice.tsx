@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { Segmented } from '../../ui';
 import { InView } from '../../ui/InView';
-import { hasTypedCode } from './draft';
+import { hasTypedCode } from './values';
 import { useStoppedAt } from './feedback';
 import { texts } from './texts';
 

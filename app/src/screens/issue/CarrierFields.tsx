@@ -6,7 +6,7 @@ import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { FieldNote, SwitchRow } from '../../ui';
 import { CarrierChoice } from './CarrierChoice';
-import { hasTypedCode, mayAlsoPrint, type Draft } from './draft';
+import { hasTypedCode, mayAlsoPrint, type SaleValues } from './values';
 import { carriersFor, chooseCarrier, mayAlsoDonate } from './edits';
 import { EmailField } from './EmailField';
 import { SaleField } from './fields';
@@ -19,13 +19,16 @@ export function CarrierFields({ onDone }: { onDone: () => void }): ReactNode {
   const term = useTexts(terms);
   const form = useSaleForm();
   const rules = useSaleRules();
-  const [type, carrierType, printProof] = useWatch<Draft, ['type', 'carrierType', 'printProof']>({
+  const [type, carrierType, printProof] = useWatch<
+    SaleValues,
+    ['type', 'carrierType', 'printProof']
+  >({
     name: ['type', 'carrierType', 'printProof'],
     exact: true,
   });
-  const card = useWatch<Draft, 'card'>({ name: 'card' });
+  const card = useWatch<SaleValues, 'card'>({ name: 'card' });
   const hasOnlyId = useWatch({
-    compute: ({ memberId, buyerEmail }: Draft) => Boolean(memberId) && !buyerEmail.trim(),
+    compute: ({ memberId, buyerEmail }: SaleValues) => Boolean(memberId) && !buyerEmail.trim(),
   });
   // A scanned code must not take the focus from where the cashier is typing.
   const [chosenByHand, setChosenByHand] = useState<CarrierType>();

@@ -10,7 +10,7 @@ import { CheckoutFrame } from './CheckoutFrame';
 import { CheckoutNote } from './CheckoutNote';
 import { useFeedback } from './feedback';
 import { FieldErrorsNotice } from './FieldErrorsNotice';
-import { previewOf, useDraftAfterKey, useSaleRules } from './form';
+import { previewOf, useValuesAfterKey, useSaleRules } from './form';
 import { useIssuing } from './issuing';
 import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
@@ -38,7 +38,7 @@ export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutP
   const asksPayment = usePreferences((preferences) => preferences.asksPayment);
   const issuing = useIssuing(original, onSend);
   const { stopped, note } = useFeedback();
-  const { sale, backdate, errors } = previewOf(useDraftAfterKey(), useSaleRules());
+  const { sale, backdate, errors } = previewOf(useValuesAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.
   useWatch({ name: 'buyerTaxId' });
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, space, useColors } from '../../ui';
 import type { Scroller } from '../../ui/InView';
 import { keepToastsAbove } from '../../ui/Toast';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useFeedback } from './feedback';
 
 interface CheckoutFrameProps {
@@ -18,7 +18,7 @@ interface CheckoutFrameProps {
 export function CheckoutFrame({ top, children, bottom }: CheckoutFrameProps): ReactNode {
   const colors = useColors();
   const { checkoutHeight = 0, note, stopped, stoppedForCodes } = useFeedback();
-  const unknown = useWatch({ compute: ({ unknownCodes }: Draft) => unknownCodes[0] });
+  const unknown = useWatch({ compute: ({ unknownCodes }: SaleValues) => unknownCodes[0] });
   const scroller = useRef<Scroller>(null);
   useEffect(() => keepToastsAbove(checkoutHeight), [checkoutHeight]);
   useEffect(

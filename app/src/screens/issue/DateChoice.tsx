@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { useHealth } from '../../queries/health';
 import { useLastSaleTime } from '../../queries/sales';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { earlierDays } from './earlier-days';
 import { SaleChoice } from './fields';
 import { texts } from './texts';
@@ -13,7 +13,7 @@ export function DateChoice(): ReactNode {
   const t = useTexts(texts);
   const { serverTime } = useHealth();
   const lastSaleAt = useLastSaleTime().data;
-  const chosen = useWatch<Draft, 'issuedAt'>({ name: 'issuedAt' });
+  const chosen = useWatch<SaleValues, 'issuedAt'>({ name: 'issuedAt' });
   const days = new Set(lastSaleAt === undefined ? [] : earlierDays(serverTime, lastSaleAt));
   // Another till's sale may have ruled it out since. The server then says so, at this field.
   if (chosen) days.add(chosen);

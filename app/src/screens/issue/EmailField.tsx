@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useHealth } from '../../queries/health';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { SaleField } from './fields';
 import { texts } from './texts';
 
@@ -14,7 +14,7 @@ interface EmailFieldProps {
 }
 
 export const useIsMember = (): boolean =>
-  useWatch<Draft, 'carrierType'>({ name: 'carrierType', exact: true }) === 'member';
+  useWatch<SaleValues, 'carrierType'>({ name: 'carrierType', exact: true }) === 'member';
 
 export function EmailField({ onDone, ...field }: EmailFieldProps): ReactNode {
   const t = useTexts(texts);

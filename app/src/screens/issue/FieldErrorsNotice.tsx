@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useFieldTexts, useTexts } from '../../i18n';
 import { FieldNote, Notice } from '../../ui';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useIsMember } from './EmailField';
 import { useFeedback, type Stop } from './feedback';
 import { useSaleForm, useSaleRules } from './form';
@@ -24,7 +24,7 @@ export function FieldErrorsNotice({
   const setting = useIsMember() && !memberCarrier ? t.needsMemberCarrier : t.needsCombinations;
 
   useEffect(() => {
-    if (stopped.field) setFocus(stopped.field as FieldPath<Draft>);
+    if (stopped.field) setFocus(stopped.field as FieldPath<SaleValues>);
   }, [stopped, setFocus]);
 
   // react-hook-form checks only the field that has changed, which may have mended another.

@@ -5,12 +5,12 @@ import { useTexts } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useCameraCode, useSaleScanner } from './scanning';
 import { texts } from './texts';
-import { clearDraft, NEW_SALE, useSending } from './till';
+import { clearForm, NEW_SALE, useSending } from './till';
 
-export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
+export function HeaderActions({ formName }: { formName: string }): ReactNode {
   const t = useTexts(texts);
   const sending = useSending();
-  const text = draftName === NEW_SALE ? t.clearText : t.clearReissueText;
+  const text = formName === NEW_SALE ? t.clearText : t.clearReissueText;
   useSaleScanner();
   return (
     <>
@@ -20,7 +20,7 @@ export function HeaderActions({ draftName }: { draftName: string }): ReactNode {
         label={t.clear}
         disabled={sending}
         question={{ title: t.clearTitle, text, destructive: true }}
-        onConfirm={() => clearDraft(draftName)}
+        onConfirm={() => clearForm(formName)}
       />
       <ScanButton label={t.scan} disabled={sending} onCode={useCameraCode()} />
     </>

@@ -10,11 +10,11 @@ import { useInvoice } from '../../queries/invoices';
 import { useLastSaleTime } from '../../queries/sales';
 import { Empty, Loading, toast } from '../../ui';
 import { dayToKeep } from './earlier-days';
-import { isBlank } from './line-draft';
+import { isBlank } from './line-values';
 import { useMenuAwaited } from './menu/steady-menu';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
-import { closeDraft, NEW_SALE, startReissue, useTill } from './till';
+import { closeForm, NEW_SALE, startReissue, useTill } from './till';
 
 export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const t = useTexts(texts);
@@ -23,7 +23,7 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const formKey = useTill((till) => till.formKey);
   const menuAwaited = useMenuAwaited();
 
-  // A covered form would go on holding a sale that has since been issued. The till keeps its draft.
+  // A covered form would go on holding a sale that has since been issued. The till keeps its values.
   if (!useIsFocused()) return null;
   if (!canIssue) {
     return (
@@ -50,7 +50,7 @@ function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): stri
   useLayoutEffect(() => {
     if (!from) return;
     // A barcode that came too late for this invoice has started a sale. The next customer would get it.
-    if (useTill.getState().drafts[NEW_SALE]?.items.every(isBlank)) closeDraft(NEW_SALE);
+    if (useTill.getState().forms[NEW_SALE]?.items.every(isBlank)) closeForm(NEW_SALE);
     startReissue(from);
   }, [from]);
   useLayoutEffect(() => {
@@ -70,7 +70,7 @@ function Reissue({ id }: { id: string }): ReactNode {
   useEffect(() => {
     if (!unknown) return;
     toast(t.noSuchInvoice);
-    closeDraft(id);
+    closeForm(id);
   }, [unknown, id, t]);
 
   if (!query.data) return <LoadingScreen title={t.title} query={query} />;

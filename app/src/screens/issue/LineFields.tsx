@@ -15,10 +15,10 @@ import {
   TEXT_SIZES,
 } from '../../ui';
 import { LineTaxType } from './LineTaxType';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { SaleField } from './fields';
-import { useDraftAfterKey, useSaleForm } from './form';
-import { DISCOUNT, readLine } from './line-draft';
+import { useValuesAfterKey, useSaleForm } from './form';
+import { DISCOUNT, readLine } from './line-values';
 import { texts } from './texts';
 
 interface LineFieldsProps {
@@ -27,7 +27,7 @@ interface LineFieldsProps {
   discount: boolean;
   /** Says at the price that it includes tax. */
   withTax: boolean;
-  saleTaxType: Draft['taxType'];
+  saleTaxType: SaleValues['taxType'];
   /** Left out where there is nothing to take away. */
   onRemove?: (index: number) => void;
   onPriced: (index: number) => void;
@@ -101,7 +101,7 @@ export const LineFields = memo(function LineFields({
 });
 
 function LineAmount({ index }: { index: number }): ReactNode {
-  const line = useDraftAfterKey(`items.${index}`).items[index];
+  const line = useValuesAfterKey(`items.${index}`).items[index];
   const priced = line && readLine(line);
   return (
     <Figure bold align="right" style={styles.amount}>
@@ -113,7 +113,7 @@ function LineAmount({ index }: { index: number }): ReactNode {
 /** Other tills take off a deposit with a negative quantity, which an invoice cannot have. */
 function NegativeQuantityHint({ index }: { index: number }): ReactNode {
   const t = useTexts(texts);
-  const quantity = useDraftAfterKey(`items.${index}.quantity`).items[index]?.quantity ?? '';
+  const quantity = useValuesAfterKey(`items.${index}.quantity`).items[index]?.quantity ?? '';
   return tidyFigure(quantity).startsWith('-') && <FieldNote error={t.negativeQuantity} />;
 }
 

@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Badge, optionsOf, Row, Segmented } from '../../ui';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useSaleForm } from './form';
 import { taxTypeOf } from './tax-types';
 
 interface LineTaxTypeProps {
   index: number;
-  saleTaxType: Draft['taxType'];
+  saleTaxType: SaleValues['taxType'];
 }
 
 /** Shows nothing only when the whole sale is taxable. */
@@ -29,7 +29,7 @@ function OwnTaxType({ index }: { index: number }): ReactNode {
   const words = useWords();
   const { setValue } = useSaleForm();
   const taxType = useWatch({
-    compute: (draft: Draft) => draft.items[index] && taxTypeOf(draft.items[index], draft),
+    compute: (values: SaleValues) => values.items[index] && taxTypeOf(values.items[index], values),
   });
   return (
     <Segmented

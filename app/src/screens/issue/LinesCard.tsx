@@ -5,9 +5,9 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { Button, Card, Row, Rule, space } from '../../ui';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useEntryShortcut, useSaleForm } from './form';
-import { blankLine, isBlank, ownPriceOf } from './line-draft';
+import { blankLine, isBlank, ownPriceOf } from './line-values';
 import { LineFields } from './LineFields';
 import { addAmount, amountIn } from './menu/adding';
 import { SaleRow } from './menu/SaleRow';
@@ -27,9 +27,9 @@ export function LinesCard({ autoFocus, compact, onDone }: LinesCardProps): React
   const t = useTexts(texts);
   const form = useSaleForm();
   const { getValues, setFocus } = form;
-  const { fields, append, remove, replace } = useFieldArray<Draft, 'items'>({ name: 'items' });
+  const { fields, append, remove, replace } = useFieldArray<SaleValues, 'items'>({ name: 'items' });
   const [openingLine] = useState(fields[0]?.id);
-  const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
+  const taxType = useWatch<SaleValues, 'taxType'>({ name: 'taxType' });
   const onMenuBasis = useWatch({ compute: isOnMenuBasis });
 
   const addLine = (): void =>

@@ -8,10 +8,10 @@ import { savePreferences, usePreferences } from '../../state';
 import { Fold, optionsOf, Row } from '../../ui';
 import { AddressField, hasFilledAddress } from './AddressField';
 import { DateChoice } from './DateChoice';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useStoppedAt } from './feedback';
 import { SaleChoice, SaleField } from './fields';
-import { unitOf } from './line-draft';
+import { unitOf } from './line-values';
 import { texts } from './texts';
 
 const FOLDED_FIELDS = /^(orderId|consumerName|buyerAddress|issuedAt)$|\.unit$/;
@@ -21,13 +21,13 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const paymentBySubmit = usePreferences(({ asksPayment }) => asksPayment);
-  const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
+  const type = useWatch<SaleValues, 'type'>({ name: 'type', exact: true });
   const addressAbove = useWatch({ compute: hasFilledAddress });
-  const [orderId, address, payment] = useWatch<Draft, ['orderId', 'buyerAddress', 'payment']>({
+  const [orderId, address, payment] = useWatch<SaleValues, ['orderId', 'buyerAddress', 'payment']>({
     name: ['orderId', 'buyerAddress', 'payment'],
   });
   const isNamed = useWatch({
-    compute: (draft: Draft) => draft.type === 'B2C' && Boolean(draft.consumerName),
+    compute: (values: SaleValues) => values.type === 'B2C' && Boolean(values.consumerName),
   });
   const hasEntries =
     orderId || isNamed || (address && !addressAbove) || (payment && !paymentBySubmit);
@@ -81,7 +81,7 @@ function Units({ onDone }: { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const lines = useWatch({
-    compute: ({ items }: Draft) =>
+    compute: ({ items }: SaleValues) =>
       items.flatMap((line, index) =>
         line.discount ? [] : { index, name: line.description.trim(), unit: unitOf(line) },
       ),

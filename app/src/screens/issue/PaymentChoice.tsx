@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useUsualPayment } from '../../state/preferences';
 import { optionsOf, Segmented } from '../../ui';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { Entries } from './Entries';
 import { applyEdit, useSaleForm } from './form';
 
@@ -14,7 +14,7 @@ export function PaymentChoice(): ReactNode {
   const term = useTexts(terms);
   const form = useSaleForm();
   const usual = useUsualPayment();
-  const chosen = useWatch<Draft, 'payment'>({ name: 'payment' });
+  const chosen = useWatch<SaleValues, 'payment'>({ name: 'payment' });
   return (
     <Entries style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Segmented<Payment | null>

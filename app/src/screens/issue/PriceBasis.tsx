@@ -5,7 +5,7 @@ import { terms } from '../../i18n/terms';
 import { savePreferences } from '../../state';
 import { Segmented, space, Text } from '../../ui';
 import { useKnownCustomer } from './customer/look-up';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { Entries } from './Entries';
 import { applyEdit, useSaleForm } from './form';
 import { chooseBasis, isOnMenuBasis, releaseBasis } from './price-basis';
@@ -16,13 +16,13 @@ export function PriceBasis(): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const form = useSaleForm();
-  const withTax = useWatch<Draft, 'pricesIncludeTax'>({ name: 'pricesIncludeTax' });
+  const withTax = useWatch<SaleValues, 'pricesIncludeTax'>({ name: 'pricesIncludeTax' });
   const forced = useWatch({
-    compute: (draft: Draft) => isOnMenuBasis(draft) && !chooseBasis(draft, false),
+    compute: (values: SaleValues) => isOnMenuBasis(values) && !chooseBasis(values, false),
   });
   const customer = useKnownCustomer();
 
-  const released = useWatch({ compute: (draft: Draft) => releaseBasis(draft) !== null });
+  const released = useWatch({ compute: (values: SaleValues) => releaseBasis(values) !== null });
   useLayoutEffect(() => {
     if (released) applyEdit(form, releaseBasis(form.getValues()) ?? {});
   }, [form, released]);

@@ -6,7 +6,7 @@ import { useTexts } from '../../i18n';
 import { formatMoney, Notice, Stack, Text } from '../../ui';
 import { detailsOf, isCorrectedSince } from './customer/filling';
 import { useKnownCustomer } from './customer/look-up';
-import { buyerDetailsOf, type Draft } from './draft';
+import { buyerDetailsOf, type SaleValues } from './values';
 import { texts } from './texts';
 import { useTill } from './till';
 
@@ -25,9 +25,9 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
     original.number,
     formatMoney(original.totalAmount),
   );
-  const remark = useWatch<Draft, 'remark'>({ name: 'remark' });
+  const remark = useWatch<SaleValues, 'remark'>({ name: 'remark' });
   const name = useWatch({
-    compute: ({ type, consumerName }: Draft) =>
+    compute: ({ type, consumerName }: SaleValues) =>
       type === 'B2C' && consumerName === original.buyerName && consumerName,
   });
   const customer = useKnownCustomer();

@@ -17,7 +17,7 @@ import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
 import { Checkout } from './Checkout';
 import { withoutCustomer } from './customer/filling';
-import { blankDraft, draftFrom, requestOf, type Draft } from './draft';
+import { blankValues, valuesFrom, requestOf, type SaleValues } from './values';
 import { Entries } from './Entries';
 import { clearFeedback, showNote } from './feedback';
 import { saleResolver, useSaleRules } from './form';
@@ -30,7 +30,7 @@ import { ShownMenu, useSteadyMenu } from './menu/steady-menu';
 import { ReissueNotice } from './ReissueNotice';
 import { TaxCard } from './TaxCard';
 import { texts } from './texts';
-import { closeDraft, keepDraft, NEW_SALE, useTill } from './till';
+import { closeForm, keepForm, NEW_SALE, useTill } from './till';
 
 interface SaleEditorProps {
   /** The invoice that is being issued again. */
@@ -39,22 +39,22 @@ interface SaleEditorProps {
   day?: string | null;
 }
 
-function openingDraft({ original, day = null }: SaleEditorProps): Draft {
-  const kept = useTill.getState().drafts[original?.id ?? NEW_SALE];
-  if (!original) return kept ?? blankDraft();
+function openingValues({ original, day = null }: SaleEditorProps): SaleValues {
+  const kept = useTill.getState().forms[original?.id ?? NEW_SALE];
+  if (!original) return kept ?? blankValues();
   // What began as a repeat lacks the order of an invoice that has since been voided.
   const outdated = kept?.isRepeat && original.status === 'voided';
-  return kept && !outdated ? kept : { ...draftFrom(original), issuedAt: day };
+  return kept && !outdated ? kept : { ...valuesFrom(original), issuedAt: day };
 }
 
 /** A repeat that was only looked at must not stand before the next customer's sale. */
-function dropUntouchedRepeat(original: Invoice, draft: Draft): void {
+function dropUntouchedRepeat(original: Invoice, values: SaleValues): void {
   const { sent, reissues } = useTill.getState();
-  if (!draft.isRepeat || sent || !reissues.includes(original.id)) return;
-  const [now, then] = [draft, draftFrom(original)].map((each) =>
+  if (!values.isRepeat || sent || !reissues.includes(original.id)) return;
+  const [now, then] = [values, valuesFrom(original)].map((each) =>
     JSON.stringify(requestOf({ ...each, ...withoutCustomer(each) })),
   );
-  if (now === then) closeDraft(original.id);
+  if (now === then) closeForm(original.id);
 }
 
 export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
@@ -62,8 +62,8 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   const layout = useLayout();
   const { onKey, hasScreenKeyboard } = useDevice();
   const last = useTill(({ lastIssued }) => lastIssued);
-  const draftName = original?.id ?? NEW_SALE;
-  const [defaultValues] = useState(() => openingDraft({ original, day }));
+  const formName = original?.id ?? NEW_SALE;
+  const [defaultValues] = useState(() => openingValues({ original, day }));
   const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
   const { subscribe } = form;
   const menu = useSteadyMenu(form);
@@ -76,11 +76,11 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
       subscribe({
         formState: { values: true },
         callback({ values }) {
-          keepDraft(draftName, values);
+          keepForm(formName, values);
           showNote(undefined);
         },
       }),
-    [subscribe, draftName],
+    [subscribe, formName],
   );
   const leave = useEffectEvent(() => {
     clearFeedback();
@@ -148,7 +148,7 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
               ? t.replaces(original.number)
               : last && t.last(last.number, formatMoney(last.totalAmount))
           }
-          actions={<HeaderActions draftName={draftName} />}
+          actions={<HeaderActions formName={formName} />}
           scroll={!hasMenu}
           ownFooter={!hasMenu && checkout()}
         >

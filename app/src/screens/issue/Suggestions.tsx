@@ -7,7 +7,7 @@ import { useSettled } from '../../keyboard/settled';
 import { useSoldItems } from '../../queries/invoices';
 import { Chip, ChipRow } from '../../ui';
 import { applyEdit, useSaleForm } from './form';
-import { DISCOUNT, type LineDraft } from './line-draft';
+import { DISCOUNT, type LineValues } from './line-values';
 import { useKeysToSearch } from './menu/keys-to-search';
 import { addOffer, offerOf, takeOffer } from './offers';
 import { basisOf } from './price-basis';
@@ -17,7 +17,7 @@ import { texts } from './texts';
 const MAX_CHIPS = 8;
 const MAX_LABEL = 16;
 
-function labelOf({ description, unitPrice, discount }: LineDraft): string {
+function labelOf({ description, unitPrice, discount }: LineValues): string {
   const characters = [...description];
   const name = characters.slice(0, MAX_LABEL).join('') + (characters.length > MAX_LABEL ? '…' : '');
   const price = shortPrice(discount ? `-${unitPrice}` : unitPrice);
@@ -82,9 +82,9 @@ function SoldItems({ label, q, line, onlyDiscounts, chipProps }: SoldItemsProps)
     .filter(({ discount }) => discount || !(onDiscount || onlyDiscounts));
   if (!items?.length) return null;
 
-  function take(item: LineDraft): void {
-    const draft = form.getValues();
-    applyEdit(form, line === undefined ? addOffer(draft, item) : takeOffer(draft, item, line));
+  function take(item: LineValues): void {
+    const values = form.getValues();
+    applyEdit(form, line === undefined ? addOffer(values, item) : takeOffer(values, item, line));
   }
 
   return (

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Card, optionsOf, Segmented } from '../../ui';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { EmailField, useIsMember } from './EmailField';
 import { SaleChoice, SaleField } from './fields';
 import { applyEdit, useSaleForm } from './form';
@@ -19,14 +19,14 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
   const term = useTexts(terms);
   const words = useWords();
   const form = useSaleForm();
-  const taxType = useWatch<Draft, 'taxType'>({ name: 'taxType' });
-  const type = useWatch<Draft, 'type'>({ name: 'type', exact: true });
+  const taxType = useWatch<SaleValues, 'taxType'>({ name: 'taxType' });
+  const type = useWatch<SaleValues, 'type'>({ name: 'type', exact: true });
   const zeroRated = useWatch({ compute: hasZeroRated });
   // A business's address, and a member's, stand in the card above.
   const asksForEmail = !useIsMember() && type === 'B2C';
   return (
     <Card>
-      <Segmented<Draft['taxType']>
+      <Segmented<SaleValues['taxType']>
         value={taxType}
         onChange={(choice) => applyEdit(form, chooseTaxType(form.getValues(), choice))}
         label={term.taxType}

@@ -1,7 +1,7 @@
 import type { CarrierType } from '@einvoice/core/api/invoice';
 import { carrierOf } from '@einvoice/core/invoices/carrier';
 import { useTexts, useWords } from '../../i18n';
-import { requestOf, type Draft, type Edit } from './draft';
+import { requestOf, type SaleValues, type Edit } from './values';
 import { carriersFor } from './edits';
 import { showNote } from './feedback';
 import { texts } from './texts';
@@ -9,11 +9,11 @@ import { texts } from './texts';
 interface CarrierNotes {
   notForBusiness: (kind: CarrierType) => void;
   /** Speaks only if the edit has put a donation in a carrier's place, or the other way round. */
-  anyReplaced: (before: Draft, edit: Edit) => void;
+  anyReplaced: (before: SaleValues, edit: Edit) => void;
 }
 
-const namesBuyer = (draft: Draft): boolean =>
-  draft.carrierType === 'member' || Boolean(requestOf(draft).carrierCode);
+const namesBuyer = (values: SaleValues): boolean =>
+  values.carrierType === 'member' || Boolean(requestOf(values).carrierCode);
 
 /** Says why a customer's code is not on the sale, and names the setting that would allow it. */
 export function useCarrierNotes(): CarrierNotes {

@@ -7,7 +7,7 @@ import {
 import { carrierOf, kindOfCode } from '@einvoice/core/invoices/carrier';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { tidyCode } from '@einvoice/core/text';
-import type { Draft, Edit } from './draft';
+import type { SaleValues, Edit } from './values';
 
 // The form offers whatever the tax rules do not refuse.
 const allows = (field: string, choices: Omit<InvoiceRequest, 'items'>, rules: SaleRules): boolean =>
@@ -16,7 +16,7 @@ const allows = (field: string, choices: Omit<InvoiceRequest, 'items'>, rules: Sa
   );
 
 export const carriersFor = (
-  { type, card }: Pick<Draft, 'type' | 'card'>,
+  { type, card }: Pick<SaleValues, 'type' | 'card'>,
   rules: SaleRules,
 ): CarrierType[] =>
   CARRIER_TYPES.filter((carrierType) => carrierType !== 'card' || card).filter((carrierType) =>
@@ -24,39 +24,43 @@ export const carriersFor = (
   );
 
 export const mayAlsoDonate = (
-  { type, carrierType }: Pick<Draft, 'type' | 'carrierType'>,
+  { type, carrierType }: Pick<SaleValues, 'type' | 'carrierType'>,
   rules: SaleRules,
 ): boolean =>
   carrierOf({ carrierType }) !== null &&
   allows('donationCode', { type, carrierType, donationCode: '0' }, rules);
 
 /** Choosing a business by mistake, and then a consumer again, loses no code. */
-export function chooseType(draft: Draft, type: InvoiceType, rules: SaleRules): Edit {
-  const { carrierType, donationCode } = draft;
-  if (type === 'B2C') return { type, ...draft.setAside, setAside: null };
-  const allowed = carriersFor({ ...draft, type }, rules).includes(carrierType)
+export function chooseType(values: SaleValues, type: InvoiceType, rules: SaleRules): Edit {
+  const { carrierType, donationCode } = values;
+  if (type === 'B2C') return { type, ...values.setAside, setAside: null };
+  const allowed = carriersFor({ ...values, type }, rules).includes(carrierType)
     ? carrierType
     : 'none';
   return {
     type,
-    ...chooseCarrier({ ...draft, type }, allowed, rules),
+    ...chooseCarrier({ ...values, type }, allowed, rules),
     setAside: { carrierType, donationCode },
   };
 }
 
-export function chooseCarrier(draft: Draft, carrierType: CarrierType, rules: SaleRules): Edit {
-  const donates = carrierType === 'donation' || mayAlsoDonate({ ...draft, carrierType }, rules);
+export function chooseCarrier(
+  values: SaleValues,
+  carrierType: CarrierType,
+  rules: SaleRules,
+): Edit {
+  const donates = carrierType === 'donation' || mayAlsoDonate({ ...values, carrierType }, rules);
   return { carrierType, setAside: null, ...(!donates && { donationCode: '' }) };
 }
 
 /** The code's shape picks the carrier. Null for a code that this sale cannot take. */
-export function takeCode(draft: Draft, scanned: string, rules: SaleRules): Edit | null {
+export function takeCode(values: SaleValues, scanned: string, rules: SaleRules): Edit | null {
   const kind = kindOfCode(scanned);
   const code = tidyCode(scanned);
-  if (!kind || !carriersFor(draft, rules).includes(kind)) return null;
-  if (kind !== 'donation') return { ...chooseCarrier(draft, kind, rules), carrierCode: code };
+  if (!kind || !carriersFor(values, rules).includes(kind)) return null;
+  if (kind !== 'donation') return { ...chooseCarrier(values, kind, rules), carrierCode: code };
   return {
-    carrierType: mayAlsoDonate(draft, rules) ? draft.carrierType : kind,
+    carrierType: mayAlsoDonate(values, rules) ? values.carrierType : kind,
     donationCode: code,
   };
 }

@@ -19,7 +19,7 @@ import { useFieldTexts } from '../../i18n';
 import { RelayField } from '../../keyboard/relays';
 import { Segmented, Select, type FieldProps, type FieldRef } from '../../ui';
 import { InView } from '../../ui/InView';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 import { useFeedback, useShownError } from './feedback';
 import { useSending } from './till';
 
@@ -48,7 +48,7 @@ export function useFieldFocus(): [RefObject<FieldRef | null>, () => void] {
 }
 
 interface SaleFieldProps extends FieldProps {
-  name: FieldPathByValue<Draft, string | null>;
+  name: FieldPathByValue<SaleValues, string | null>;
   /** Shown as the hint, and as the error when the text does not fit it. */
   format?: string;
 }
@@ -58,7 +58,7 @@ export function SaleField({ name, format, ref, ...props }: SaleFieldProps): Reac
   const {
     field: { ref: register, value, onChange, onBlur },
     fieldState,
-  } = useController<Draft, typeof name>({ name });
+  } = useController<SaleValues, typeof name>({ name });
   const error = useShownError(fieldState);
   const sending = useSending();
   const [focused, setFocused] = useState(false);
@@ -88,8 +88,8 @@ export function SaleField({ name, format, ref, ...props }: SaleFieldProps): Reac
   );
 }
 
-interface SaleChoiceProps<Name extends FieldPath<Draft>> extends Omit<
-  ComponentProps<typeof Segmented<FieldPathValue<Draft, Name>>>,
+interface SaleChoiceProps<Name extends FieldPath<SaleValues>> extends Omit<
+  ComponentProps<typeof Segmented<FieldPathValue<SaleValues, Name>>>,
   'value' | 'onChange'
 > {
   name: Name;
@@ -97,7 +97,7 @@ interface SaleChoiceProps<Name extends FieldPath<Draft>> extends Omit<
   inDialog?: boolean;
 }
 
-export function SaleChoice<Name extends FieldPath<Draft>>({
+export function SaleChoice<Name extends FieldPath<SaleValues>>({
   name,
   inDialog,
   ...props
@@ -106,7 +106,7 @@ export function SaleChoice<Name extends FieldPath<Draft>>({
   const {
     field: { value, onChange },
     fieldState,
-  } = useController<Draft, Name>({ name });
+  } = useController<SaleValues, Name>({ name });
   const error = useShownError(fieldState);
   const Choice = inDialog ? Select : Segmented;
   return (

@@ -10,20 +10,20 @@ import {
 } from 'react-hook-form';
 import { useShortcut } from '../../keyboard/keys';
 import { useHealth } from '../../queries/health';
-import { requestOf, type Draft, type Edit } from './draft';
+import { requestOf, type SaleValues, type Edit } from './values';
 import { showSale, stillRefused } from './feedback';
 import { useTill } from './till';
 
-export type SaleForm = UseFormReturn<Draft>;
+export type SaleForm = UseFormReturn<SaleValues>;
 
 export const FIRST_PRICE = 'items.0.unitPrice';
 
-export const useSaleForm = (): SaleForm => useFormContext<Draft>();
+export const useSaleForm = (): SaleForm => useFormContext<SaleValues>();
 
 export const useSaleRules = (): SaleRules => useHealth().features;
 
 /** For sums. Unlike `useWatch`, it lets a key show before anything is worked out from it. */
-export function useDraftAfterKey(name?: FieldPath<Draft>): Draft {
+export function useValuesAfterKey(name?: FieldPath<SaleValues>): SaleValues {
   const { subscribe, getValues } = useSaleForm();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   useLayoutEffect(
@@ -34,15 +34,15 @@ export function useDraftAfterKey(name?: FieldPath<Draft>): Draft {
 }
 
 // react-hook-form keeps an error about a whole list under its `root`.
-const pathOf = (field: string): FieldPath<Draft> =>
-  (field === 'items' ? 'items.root' : field) as FieldPath<Draft>;
+const pathOf = (field: string): FieldPath<SaleValues> =>
+  (field === 'items' ? 'items.root' : field) as FieldPath<SaleValues>;
 
 /** The sale as it stands, with all that is known to be wrong with it. */
-export function previewOf(draft: Draft, rules: SaleRules): ReturnType<typeof previewSale> {
-  const request = requestOf(draft);
+export function previewOf(values: SaleValues, rules: SaleRules): ReturnType<typeof previewSale> {
+  const request = requestOf(values);
   const preview = previewSale(request, rules);
   const errors = [...preview.errors, ...stillRefused(request)].map((error) =>
-    draft.type === 'B2C' && error.field === 'buyerName'
+    values.type === 'B2C' && error.field === 'buyerName'
       ? { ...error, field: 'consumerName' }
       : error,
   );
@@ -50,17 +50,17 @@ export function previewOf(draft: Draft, rules: SaleRules): ReturnType<typeof pre
 }
 
 export const saleResolver =
-  (rules: SaleRules): Resolver<Draft> =>
+  (rules: SaleRules): Resolver<SaleValues> =>
   (values) => {
     const { errors } = previewOf(values, rules);
     if (errors.length === 0) return { values, errors: {} };
-    const byField: FieldErrors<Draft> = {};
+    const byField: FieldErrors<SaleValues> = {};
     for (const { field, code } of errors) set(byField, pathOf(field), { type: code });
     return { values: {}, errors: byField };
   };
 
 export function applyEdit(form: SaleForm, edit: Edit): void {
-  for (const [name, value] of Object.entries(edit)) form.setValue(name as keyof Draft, value);
+  for (const [name, value] of Object.entries(edit)) form.setValue(name as keyof SaleValues, value);
   // A choice can mend or spoil fields other than its own.
   void form.trigger();
 }

@@ -11,7 +11,7 @@ import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
 import { usePendingLookUp } from './customer/look-up';
-import { requestOf } from './draft';
+import { requestOf } from './values';
 import { showErrors, showNote, showRefusal, useFeedback } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
@@ -19,7 +19,7 @@ import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
 import { stopForUnknownCodes } from './menu/unknown-codes';
 import { texts } from './texts';
-import { closeSentDraft, NEW_SALE, useSending, useTill } from './till';
+import { closeSentForm, NEW_SALE, useSending, useTill } from './till';
 
 export interface Issuing {
   /** False while the server is away, or the last sale is not accounted for. */
@@ -41,7 +41,7 @@ function movesCash(invoice: Invoice, original: Invoice | undefined): boolean {
 
 export function useIssuing(original: Invoice | undefined, onSend: () => void): Issuing {
   const t = useTexts(texts);
-  const draftName = original?.id ?? NEW_SALE;
+  const formName = original?.id ?? NEW_SALE;
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
@@ -65,12 +65,12 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
 
   const send = useAction(async (request: InvoiceRequest) => {
     const earlier = useTill.getState().sent;
-    const sent = { draftName };
+    const sent = { formName };
     // A look-up may find the invoice first, and the till may have gone on to the next sale.
     const isAwaited = (): boolean => useTill.getState().sent === sent;
     useTill.setState({ sent, sending: true });
 
-    const invoice = await sales.submit(request, draftName).catch((error: unknown) => {
+    const invoice = await sales.submit(request, formName).catch((error: unknown) => {
       if (!isAwaited()) throw error;
       useTill.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
       if (!isDefinite(error)) noteLastSale({ outcome: 'unknown' });
@@ -78,7 +78,7 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
       throw error;
     });
     if (!isAwaited()) return;
-    closeSentDraft(draftName, invoice);
+    closeSentForm(formName, invoice);
     // If the cashier has gone elsewhere, the key stays, and the next look-up tells them.
     if (isOpen.current) await showResult(invoice);
   });
@@ -87,8 +87,8 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
   const found = lastSale.data?.outcome === 'issued' && lastSale.data;
   useLayoutEffect(() => {
     if (!found) return;
-    const { invoice, draftName: name = NEW_SALE } = found;
-    closeSentDraft(name, invoice, (draft) => leftOver(draft, invoice, features));
+    const { invoice, formName: name = NEW_SALE } = found;
+    closeSentForm(name, invoice, (values) => leftOver(values, invoice, features));
   }, [found, features]);
 
   const busy = useSending() || send.busy;
@@ -112,8 +112,8 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
       const { totalAmount } = previewOf(form.getValues(), features).sale;
       if (totalAmount !== sale.totalAmount) return showNote({ text: t.totalChanged });
     }
-    const draft = form.getValues();
-    send.run(requestOf({ ...draft, payment: draft.payment ?? usualPayment }));
+    const values = form.getValues();
+    send.run(requestOf({ ...values, payment: values.payment ?? usualPayment }));
   }
 
   return {

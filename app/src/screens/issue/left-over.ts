@@ -1,11 +1,11 @@
 import type { Line, Sale } from '@einvoice/core/api/invoice';
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { withoutCustomer } from './customer/filling';
-import { blankDraft, draftOf, requestOf, type Draft } from './draft';
-import { isBlank, readLine, type LineDraft } from './line-draft';
+import { blankValues, valuesOf, requestOf, type SaleValues } from './values';
+import { isBlank, readLine, type LineValues } from './line-values';
 
 // Each entry of a sale but its lines, with the fields that stay or go with it.
-const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
+const ENTRIES: [keyof Sale, (keyof SaleValues)[]][] = [
   ['buyerTaxId', ['buyerTaxId', 'type', 'pricesIncludeTax']],
   ['buyerName', ['buyerName', 'consumerName']],
   ['buyerEmail', ['buyerEmail']],
@@ -19,7 +19,7 @@ const ENTRIES: [keyof Sale, (keyof Draft)[]][] = [
 ];
 
 /** Takes out each line that was sold, or as many of its units as were. */
-function unsoldLines(lines: LineDraft[], sold: Line[]): LineDraft[] {
+function unsoldLines(lines: LineValues[], sold: Line[]): LineValues[] {
   const unmatched = [...sold];
   return lines.flatMap((line) => {
     const now = readLine(line);
@@ -38,26 +38,26 @@ function unsoldLines(lines: LineDraft[], sold: Line[]): LineDraft[] {
  * What remains of a form whose sale turns out to have been issued: only what was entered since.
  * The rest is the last customer's, and must not reach the next one's invoice.
  */
-export function leftOver(draft: Draft, issued: Sale, rules: SaleRules): Draft {
-  const tidied = (values: Draft): Sale => previewSale(requestOf(values), rules).sale;
+export function leftOver(values: SaleValues, issued: Sale, rules: SaleRules): SaleValues {
+  const tidied = (values: SaleValues): Sale => previewSale(requestOf(values), rules).sale;
   // A customer's details may have arrived since, but nobody entered them.
-  const now = tidied({ ...draft, ...withoutCustomer(draft) });
-  const then = tidied(draftOf(issued));
+  const now = tidied({ ...values, ...withoutCustomer(values) });
+  const then = tidied(valuesOf(issued));
   const kept = ENTRIES.filter(
     ([entry]) => now[entry] && JSON.stringify(now[entry]) !== JSON.stringify(then[entry]),
-  ).flatMap(([, fields]) => fields.map((field) => [field, draft[field]] as const));
+  ).flatMap(([, fields]) => fields.map((field) => [field, values[field]] as const));
 
-  const items = unsoldLines(draft.items, issued.items);
-  const { taxType, customsClearance, zeroTaxReason } = draft;
-  const left: Draft = {
-    ...blankDraft(),
+  const items = unsoldLines(values.items, issued.items);
+  const { taxType, customsClearance, zeroTaxReason } = values;
+  const left: SaleValues = {
+    ...blankValues(),
     ...Object.fromEntries(kept),
-    ...(draft.type === 'B2B' && { consumerName: '' }),
+    ...(values.type === 'B2B' && { consumerName: '' }),
     ...(!items.every(isBlank) && { items, taxType, customsClearance, zeroTaxReason }),
   };
-  if (left.type !== draft.type) left.buyerAddress = '';
+  if (left.type !== values.type) left.buyerAddress = '';
   // An address that was entered since names another member, as a new member ID does.
-  if (draft.carrierType === 'member' && left.buyerEmail) return { ...left, carrierType: 'member' };
+  if (values.carrierType === 'member' && left.buyerEmail) return { ...left, carrierType: 'member' };
   const onlyDonated = left.donationCode && left.carrierType === 'none';
   return onlyDonated ? { ...left, carrierType: 'donation' } : left;
 }

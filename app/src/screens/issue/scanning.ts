@@ -11,7 +11,7 @@ import { useDevice } from '../../state';
 import { takeScannedCodes } from '../../state/scanned-code';
 import { toast } from '../../ui';
 import { useCarrierNotes } from './carrier-notes';
-import { copyOf, type Draft } from './draft';
+import { copyOf, type SaleValues } from './values';
 import { takeCode } from './edits';
 import { goToSearch, showNote, showSale, useFeedback } from './feedback';
 import { applyEdit, FIRST_PRICE, useSaleForm, useSaleRules } from './form';
@@ -150,7 +150,7 @@ export function useSaleScanner(): void {
       return copyOf(getValues());
     },
     onCode(code, before) {
-      const field = typedInto.current as FieldPath<Draft> | undefined;
+      const field = typedInto.current as FieldPath<SaleValues> | undefined;
       // After a scanner has stuttered, this is only the end of the code. The search has it whole.
       const searched = field === 'search' ? getValues(field) : code;
       if (searched !== code && (isProduct(searched) || isCarrierCode(searched))) return false;

@@ -1,23 +1,23 @@
 import type { TaxType } from '@einvoice/core/api/terms';
-import type { Draft, Edit } from './draft';
-import { isBlank, isDiscount, suggestionOn, type LineDraft } from './line-draft';
+import type { SaleValues, Edit } from './values';
+import { isBlank, isDiscount, suggestionOn, type LineValues } from './line-values';
 
-type TaxedLines = Pick<Draft, 'items' | 'taxType'>;
+type TaxedLines = Pick<SaleValues, 'items' | 'taxType'>;
 
-const taxTypeOfGoods = (line: LineDraft): TaxType =>
+const taxTypeOfGoods = (line: LineValues): TaxType =>
   line.taxType ?? suggestionOn(line)?.taxType ?? 'taxable';
 
 /** Unless the cashier says otherwise, typed goods are taxable and a discount comes off taxable goods first. */
-export function taxTypeOf(line: LineDraft, { items, taxType }: TaxedLines): TaxType {
+export function taxTypeOf(line: LineValues, { items, taxType }: TaxedLines): TaxType {
   if (taxType !== 'mixed') return taxType;
   if (!isDiscount(line)) return taxTypeOfGoods(line);
   const sold = items.filter((other) => !isBlank(other) && !isDiscount(other)).map(taxTypeOfGoods);
   return line.taxType ?? (sold.includes('taxable') ? 'taxable' : (sold[0] ?? 'taxable'));
 }
 
-export const hasZeroRated = (draft: Draft): boolean =>
-  draft.taxType === 'zero' ||
-  draft.items.some((line) => !isBlank(line) && taxTypeOf(line, draft) === 'zero');
+export const hasZeroRated = (values: SaleValues): boolean =>
+  values.taxType === 'zero' ||
+  values.items.some((line) => !isBlank(line) && taxTypeOf(line, values) === 'zero');
 
 /** Lets each line have its own tax type, starting from the one that it has now. */
 export function byLine({ items, taxType }: TaxedLines): TaxedLines {
@@ -29,10 +29,10 @@ export function byLine({ items, taxType }: TaxedLines): TaxedLines {
 }
 
 /** Choosing one type for the whole sale by mistake, and then By line again, loses no line's own. */
-export function chooseTaxType(draft: Draft, taxType: Draft['taxType']): Edit {
-  if ((taxType === 'mixed') === (draft.taxType === 'mixed')) return { taxType };
-  const items = draft.items.map((line) =>
-    line.taxType || isDiscount(line) ? line : { ...line, taxType: taxTypeOf(line, draft) },
+export function chooseTaxType(values: SaleValues, taxType: SaleValues['taxType']): Edit {
+  if ((taxType === 'mixed') === (values.taxType === 'mixed')) return { taxType };
+  const items = values.items.map((line) =>
+    line.taxType || isDiscount(line) ? line : { ...line, taxType: taxTypeOf(line, values) },
   );
   return { items, taxType };
 }

@@ -1,20 +1,20 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { create } from 'zustand';
 import { useStores } from '../../state';
-import type { Draft } from './draft';
+import type { SaleValues } from './values';
 
 /** What outlives the form. It is in memory only, since the device stores no sale's content. */
 interface Till {
   /** The new sale under `NEW_SALE`, and each reissue under its original's id. */
-  drafts: Record<string, Draft | undefined>;
-  /** Goes up when a draft is closed, so that its form starts afresh. */
+  forms: Record<string, SaleValues | undefined>;
+  /** Goes up when a form is closed, so that the next starts afresh. */
   formKey: number;
   /** The invoices whose reissue is unfinished. The last one comes before any new sale. */
   reissues: string[];
   /** The number that each invoice was last issued again under. */
   reissuedAs: Record<string, string | undefined>;
   /** The submit that may have made an invoice. */
-  sent?: { draftName: string };
+  sent?: { formName: string };
   /** Whether its reply is still awaited. */
   sending: boolean;
   lastIssued?: InvoiceSummary;
@@ -23,7 +23,7 @@ interface Till {
 export const NEW_SALE = 'new';
 
 export const useTill = create<Till>(() => ({
-  drafts: {},
+  forms: {},
   formKey: 0,
   reissues: [],
   reissuedAs: {},
@@ -35,39 +35,39 @@ useStores.subscribe(() => useTill.setState(useTill.getInitialState(), true));
 /** The form takes no entries meanwhile, since they could not be on the invoice. */
 export const useSending = (): boolean => useTill(({ sending }) => sending);
 
-export const keepDraft = (name: string, draft: Draft): void =>
-  useTill.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: draft } }));
+export const keepForm = (name: string, values: SaleValues): void =>
+  useTill.setState(({ forms }) => ({ forms: { ...forms, [name]: values } }));
 
 export const startReissue = (id: string): void =>
   useTill.setState(({ reissues }) => ({ reissues: [...without(reissues, id), id] }));
 
 /** `next` is what the form then starts from. */
-export const closeDraft = (name: string, next?: Draft): void =>
-  useTill.setState(({ drafts, formKey, reissues }) => ({
-    drafts: { ...drafts, [name]: next },
+export const closeForm = (name: string, next?: SaleValues): void =>
+  useTill.setState(({ forms, formKey, reissues }) => ({
+    forms: { ...forms, [name]: next },
     formKey: formKey + 1,
     reissues: without(reissues, name),
   }));
 
 /** What is entered from now on is the next customer's, even if an unanswered sale had the same. */
-export function clearDraft(name: string): void {
-  if (useTill.getState().sent?.draftName === name) useTill.setState({ sent: undefined });
-  closeDraft(name);
+export function clearForm(name: string): void {
+  if (useTill.getState().sent?.formName === name) useTill.setState({ sent: undefined });
+  closeForm(name);
 }
 
-/** Closes, once, the draft that this invoice was made from. `leftOver` saves what the next sale needs. */
-export function closeSentDraft(
+/** Closes, once, the form that this invoice was made from. `leftOver` saves what the next sale needs. */
+export function closeSentForm(
   name: string,
   { number }: InvoiceSummary,
-  leftOver?: (draft: Draft) => Draft,
+  leftOver?: (values: SaleValues) => SaleValues,
 ): void {
-  const { sent, drafts, reissuedAs } = useTill.getState();
+  const { sent, forms, reissuedAs } = useTill.getState();
   useTill.setState({ sent: undefined, sending: false });
   if (name === NEW_SALE) {
-    if (sent) closeDraft(name, drafts[name] && leftOver?.(drafts[name]));
+    if (sent) closeForm(name, forms[name] && leftOver?.(forms[name]));
   } else if (reissuedAs[name] !== number) {
     useTill.setState({ reissuedAs: { ...reissuedAs, [name]: number } });
-    closeDraft(name);
+    closeForm(name);
   }
 }
 

@@ -6,9 +6,9 @@ import { useTexts } from '../../../i18n';
 import { useCustomer } from '../../../queries/customers';
 import { Button, Notice } from '../../../ui';
 import { AddressField, hasFilledAddress } from '../AddressField';
-import { buyerDetailsOf, type BuyerDetails } from '../draft';
+import { buyerDetailsOf, type BuyerDetails } from '../values';
 import { EmailField } from '../EmailField';
-import { applyEdit, useDraftAfterKey, useSaleForm } from '../form';
+import { applyEdit, useValuesAfterKey, useSaleForm } from '../form';
 import { texts } from '../texts';
 import { missingDetails, newerDetails, taxIdOf } from './filling';
 import { NameField } from './NameField';
@@ -41,13 +41,13 @@ export function CustomerFields({
 function OtherDetails({ taxId, original }: { taxId: string; original?: Invoice }): ReactNode {
   const t = useTexts(texts);
   const form = useSaleForm();
-  const draft = useDraftAfterKey();
+  const values = useValuesAfterKey();
   const { data: customer, isFetched } = useCustomer(taxId);
 
   function offer(title: string, label: string, details: Partial<BuyerDetails>): ReactNode {
     const text = Object.values(details).join('\n');
     if (!text) return null;
-    const edit = { ...details, filled: { ...draft.filled, taxId, ...details } };
+    const edit = { ...details, filled: { ...values.filled, taxId, ...details } };
     return (
       <Notice tone="warn" title={title} text={text}>
         <Button label={label} onPress={() => applyEdit(form, edit)} />
@@ -56,8 +56,8 @@ function OtherDetails({ taxId, original }: { taxId: string; original?: Invoice }
   }
 
   if (customer)
-    return offer(t.savedDetailsDiffer, t.useSavedDetails, newerDetails(draft, customer));
+    return offer(t.savedDetailsDiffer, t.useSavedDetails, newerDetails(values, customer));
   if (!isFetched || original?.status !== 'voided' || [null, taxId].includes(original.buyerTaxId))
     return null;
-  return offer(t.sameBuyer, t.keepDetails, missingDetails(draft, buyerDetailsOf(original)));
+  return offer(t.sameBuyer, t.keepDetails, missingDetails(values, buyerDetailsOf(original)));
 }

@@ -10,13 +10,13 @@ import { useCustomerMatches } from '../../../queries/customers';
 import { useDevice } from '../../../state';
 import { Figure, ListRow, Ruled, useColors } from '../../../ui';
 import { InView } from '../../../ui/InView';
-import type { Draft } from '../draft';
+import type { SaleValues } from '../values';
 import { SaleField } from '../fields';
 import { applyEdit, useSaleForm } from '../form';
 import { texts } from '../texts';
 import { pickCustomer, taxIdOf } from './filling';
 
-const typedName = ({ buyerName, filled }: Draft): string =>
+const typedName = ({ buyerName, filled }: SaleValues): string =>
   buyerName === filled?.buyerName ? '' : buyerName.trim();
 
 /** The buyer's name, over the customers whose names hold what is being typed. */

@@ -1,7 +1,7 @@
 import { previewSale } from '@einvoice/core/invoices/sale';
-import { blankDraft, requestOf, type Draft } from '../draft';
+import { blankValues, requestOf, type SaleValues } from '../values';
 import { leftOver } from '../left-over';
-import { blankLine, suggestedLine } from '../line-draft';
+import { blankLine, suggestedLine } from '../line-values';
 import { followTaxId, withCustomer, withoutCustomer } from './filling';
 
 const RULES = { carrierCombinations: false };
@@ -13,18 +13,18 @@ const CUSTOMER = {
   pricesIncludeTax: true,
   correctedAt: null,
 };
-const BLANK: Draft = { ...blankDraft(), type: 'B2B', buyerTaxId: CUSTOMER.taxId };
+const BLANK: SaleValues = { ...blankValues(), type: 'B2B', buyerTaxId: CUSTOMER.taxId };
 const PRICED = { items: [{ ...blankLine(), unitPrice: '100' }] };
 
-const fill = (draft: Draft) => ({ ...draft, ...withCustomer(draft, CUSTOMER) });
-const empty = (draft: Draft) => ({ ...draft, ...withoutCustomer(draft) });
+const fill = (values: SaleValues) => ({ ...values, ...withCustomer(values, CUSTOMER) });
+const empty = (values: SaleValues) => ({ ...values, ...withoutCustomer(values) });
 
 test('a customer goes without a trace, but for what the cashier has changed', () => {
   expect(empty(fill(BLANK))).toEqual(BLANK);
   expect(empty({ ...fill(BLANK), buyerName: '大安' })).toEqual({ ...BLANK, buyerName: '大安' });
 });
 
-const totalOf = (draft: Draft) => previewSale(requestOf(draft), RULES).sale.totalAmount;
+const totalOf = (values: SaleValues) => previewSale(requestOf(values), RULES).sale.totalAmount;
 
 test("a customer's price basis applies to typed prices, unless the cashier has chosen one", () => {
   expect(totalOf(fill({ ...BLANK, ...PRICED }))).toBe(100);
@@ -37,8 +37,8 @@ test.each([
   ['999', 1049, false],
 ])('a suggested price of %s before tax keeps its total', (unitPrice, total, withTax) => {
   const items = [suggestedLine({ description: 'Advice', unitPrice, taxType: 'taxable' }, false)];
-  const draft = fill({ ...BLANK, items });
-  expect([totalOf(draft), draft.pricesIncludeTax]).toEqual([total, withTax]);
+  const values = fill({ ...BLANK, items });
+  expect([totalOf(values), values.pricesIncludeTax]).toEqual([total, withTax]);
 });
 
 test("an earlier invoice's details give way only to a later correction", () => {
@@ -57,5 +57,5 @@ test("an earlier invoice's details give way only to a later correction", () => {
 test('details that arrive after an unanswered sale do not reach the next customer', () => {
   const sent = { ...BLANK, ...PRICED };
   const { sale } = previewSale(requestOf(sent), RULES);
-  expect(leftOver(fill(sent), sale, RULES)).toEqual(blankDraft());
+  expect(leftOver(fill(sent), sale, RULES)).toEqual(blankValues());
 });

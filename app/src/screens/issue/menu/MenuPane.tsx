@@ -22,7 +22,7 @@ import {
   useLayout,
   useTheme,
 } from '../../../ui';
-import type { Draft } from '../draft';
+import type { SaleValues } from '../values';
 import { showSale, useFeedback } from '../feedback';
 import { SaleField, useFieldFocus } from '../fields';
 import { useSaleForm } from '../form';
@@ -58,7 +58,7 @@ export const MenuPane = memo(function MenuPane({
   useLayoutEffect(() => searchCue && focusSearch(), [searchCue, focusSearch]);
   const add = useAddProduct();
   const { take } = useCodes();
-  const typed = useWatch<Draft, 'search'>({ name: 'search' });
+  const typed = useWatch<SaleValues, 'search'>({ name: 'search' });
   const search = useDeferredValue(typed.trim());
   const [searchOpened, setSearchOpened] = useState(false);
   const [groupName, setGroupName] = useState<string | null>();

@@ -5,12 +5,12 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useTexts } from '../../../i18n';
 import { Icon, Rule, space, Stack, Tappable, Text } from '../../../ui';
 import { showSale } from '../feedback';
-import { useDraftAfterKey } from '../form';
-import { isBlank, lineRequest, type LineDraft } from '../line-draft';
+import { useValuesAfterKey } from '../form';
+import { isBlank, lineRequest, type LineValues } from '../line-values';
 import { menuTexts } from './texts';
 
 /** The newest line comes first, since a long sale is cut off. */
-const summaryOf = (items: LineDraft[]): string =>
+const summaryOf = (items: LineValues[]): string =>
   items
     .filter((line) => !isBlank(line))
     .map(lineRequest)
@@ -21,7 +21,7 @@ const summaryOf = (items: LineDraft[]): string =>
 /** On a phone: says what has been rung up, and turns between the menu and the sale. */
 export function SaleBar({ saleInFront }: { saleInFront: boolean }): ReactNode {
   const t = useTexts(menuTexts);
-  const summary = summaryOf(useDraftAfterKey().items);
+  const summary = summaryOf(useValuesAfterKey().items);
   const toSale = summary ? t.showSale : t.emptySale;
 
   function turn(): void {

@@ -18,8 +18,8 @@ import {
 } from '../../../ui';
 import { InView } from '../../../ui/InView';
 import { useFeedback, useStoppedAt } from '../feedback';
-import { useDraftAfterKey, useSaleForm } from '../form';
-import { lineRequest, readLine } from '../line-draft';
+import { useValuesAfterKey, useSaleForm } from '../form';
+import { lineRequest, readLine } from '../line-values';
 import { shortPrice } from '../short-price';
 import { taxTypeOf } from '../tax-types';
 import { useKeysToSearch } from './keys-to-search';
@@ -38,17 +38,17 @@ export function SaleRow({ index, onRemove, children }: SaleRowProps): ReactNode 
   const t = useTexts(menuTexts);
   const words = useWords();
   const { getValues, setValue } = useSaleForm();
-  const draft = useDraftAfterKey();
+  const values = useValuesAfterKey();
   const added = useFeedback((feedback) => feedback.added);
   const keysToSearch = useKeysToSearch();
   const [open, setOpen] = useState(false);
   if (useStoppedAt(new RegExp(`^items\\.${index}\\.(?!unit$)`)) && !open) setOpen(true);
 
-  const line = draft.items[index];
+  const line = values.items[index];
   if (!line) return null;
   const { description, quantity, unitPrice, unit } = lineRequest(line);
   const amount = readLine(line)?.amount;
-  const taxType = taxTypeOf(line, draft);
+  const taxType = taxTypeOf(line, values);
   const price = shortPrice(unitPrice) + (unit ? `/${unit}` : '');
   const detail = taxType === 'taxable' ? price : `${price} ${words.taxType[taxType]}`;
 

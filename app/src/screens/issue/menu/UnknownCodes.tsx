@@ -6,7 +6,7 @@ import { useTexts } from '../../../i18n';
 import { useMenu } from '../../../queries/products';
 import { Button, FieldNote, IconButton, space } from '../../../ui';
 import { CheckoutNote } from '../CheckoutNote';
-import type { Draft } from '../draft';
+import type { SaleValues } from '../values';
 import { Entries } from '../Entries';
 import { useFeedback } from '../feedback';
 import { useSaleForm } from '../form';
@@ -20,7 +20,7 @@ export function UnknownCodes(): ReactNode {
   const t = useTexts(menuTexts);
   const form = useSaleForm();
   const { take } = useCodes();
-  const codes = useWatch<Draft, 'unknownCodes'>({ name: 'unknownCodes' });
+  const codes = useWatch<SaleValues, 'unknownCodes'>({ name: 'unknownCodes' });
   const stopped = useFeedback((feedback) => feedback.stoppedForCodes);
   const text = useMenu().data ? t.notOnMenu : t.menuUnread;
   if (codes.length === 0) return null;

@@ -6,7 +6,7 @@ import { useTexts } from '../../../i18n';
 import { toast } from '../../../ui';
 import { showSale, useFeedback } from '../feedback';
 import { applyEdit, useSaleForm, type SaleForm } from '../form';
-import { blankLine } from '../line-draft';
+import { blankLine } from '../line-values';
 import { basisOf } from '../price-basis';
 import { addProduct, freeIndex } from './products';
 import { menuTexts } from './texts';
@@ -17,11 +17,11 @@ export function useAddProduct(): (product: Product) => void {
   const form = useSaleForm();
   return useCallback(
     (product) => {
-      const draft = form.getValues();
-      const edit = addProduct(draft, product);
-      if (basisOf(draft) === false && edit.pricesIncludeTax) toast(t.taxPutIn);
+      const values = form.getValues();
+      const edit = addProduct(values, product);
+      if (basisOf(values) === false && edit.pricesIncludeTax) toast(t.taxPutIn);
       applyEdit(form, edit);
-      useFeedback.setState({ added: { name: product.name, search: draft.search } });
+      useFeedback.setState({ added: { name: product.name, search: values.search } });
     },
     [form, t],
   );

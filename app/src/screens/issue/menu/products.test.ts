@@ -1,32 +1,35 @@
 import type { Product } from '@einvoice/core/api/product';
 import { previewSale } from '@einvoice/core/invoices/sale';
-import { blankDraft, draftOf, requestOf, type Draft } from '../draft';
-import { blankLine } from '../line-draft';
+import { blankValues, valuesOf, requestOf, type SaleValues } from '../values';
+import { blankLine } from '../line-values';
 import { chooseBasis, preferBasis, rebase, releaseBasis } from '../price-basis';
 import { addProduct, countOf, countsOf, steppedQuantity } from './products';
 
 const CANDY = { id: 'candy', name: 'Candy', price: 10, taxType: 'taxable', unit: null } as Product;
 
-const add = (draft: Draft, product = CANDY) => ({ ...draft, ...addProduct(draft, product) });
-const totalOf = (draft: Draft) =>
-  previewSale(requestOf(draft), { carrierCombinations: false }).sale.totalAmount;
+const add = (values: SaleValues, product = CANDY) => ({
+  ...values,
+  ...addProduct(values, product),
+});
+const totalOf = (values: SaleValues) =>
+  previewSale(requestOf(values), { carrierCombinations: false }).sale.totalAmount;
 
 // No price before tax comes to 10.
 test('a business pays the menu price, whenever its tax ID is given', () => {
-  const rungUp = add(blankDraft());
+  const rungUp = add(blankValues());
   expect(totalOf({ ...rungUp, type: 'B2B', ...rebase(rungUp, 'B2B', false) })).toBe(10);
-  expect(totalOf(add({ ...blankDraft(), type: 'B2B' }))).toBe(10);
+  expect(totalOf(add({ ...blankValues(), type: 'B2B' }))).toBe(10);
 });
 
 test('a product adds just its price to a sale that is priced before tax', () => {
   const items = [{ ...blankLine(), unitPrice: '999' }];
-  const draft: Draft = { ...blankDraft(), type: 'B2B', items };
-  expect(totalOf(add(draft))).toBe(totalOf(draft) + 10);
+  const values: SaleValues = { ...blankValues(), type: 'B2B', items };
+  expect(totalOf(add(values))).toBe(totalOf(values) + 10);
 });
 
 test('a sale stays before tax for as long as its products have exact prices there', () => {
   const advice = { ...CANDY, id: 'advice', name: 'Advice', price: 2100 };
-  const net = add(add({ ...blankDraft(), type: 'B2B', basisChosen: true }, advice), advice);
+  const net = add(add({ ...blankValues(), type: 'B2B', basisChosen: true }, advice), advice);
   expect(net).toMatchObject({
     pricesIncludeTax: false,
     items: [{ unitPrice: '2000', quantity: '2' }],
@@ -40,7 +43,7 @@ test('a sale stays before tax for as long as its products have exact prices ther
 });
 
 const LATTE = { ...CANDY, id: 'latte', name: 'Latte', price: 105 };
-const BEFORE_TAX: Draft = { ...blankDraft(), type: 'B2B', basisChosen: true };
+const BEFORE_TAX: SaleValues = { ...blankValues(), type: 'B2B', basisChosen: true };
 const typed = (unitPrice: string, discount = false) => ({ ...blankLine(), unitPrice, discount });
 
 test('a product that is taken off again leaves the sale as it was', () => {
@@ -61,7 +64,7 @@ test('a menu price is never taxed twice, whatever it has been through', () => {
 });
 
 test("a customer's basis leaves a coupon beside the menu alone, and a typed price its figure", () => {
-  const { items } = add(blankDraft(), LATTE);
+  const { items } = add(blankValues(), LATTE);
   const rungUp = { ...BEFORE_TAX, pricesIncludeTax: true, items: [...items, typed('50', true)] };
   expect(totalOf({ ...rungUp, ...preferBasis(rungUp, false) })).toBe(55);
 
@@ -70,20 +73,20 @@ test("a customer's basis leaves a coupon beside the menu alone, and a typed pric
 });
 
 test("a product counts an earlier invoice's line as its own", () => {
-  const { sale } = previewSale(requestOf(add(blankDraft())), { carrierCombinations: false });
-  const again = add(draftOf(sale));
+  const { sale } = previewSale(requestOf(add(blankValues())), { carrierCombinations: false });
+  const again = add(valuesOf(sale));
   expect(again.items).toHaveLength(1);
   expect(countOf(countsOf(again), CANDY)).toBe(2);
 });
 
 test('a typed amount is not taken for the product of that price', () => {
-  const draft = { ...blankDraft(), items: [{ ...blankLine(), unitPrice: '10' }] };
-  expect(totalOf(add(draft))).toBe(20);
+  const values = { ...blankValues(), items: [{ ...blankLine(), unitPrice: '10' }] };
+  expect(totalOf(add(values))).toBe(20);
 });
 
 test('two products of one name are counted apart', () => {
-  const draft = add(add(add(blankDraft()), { ...CANDY, id: 'other', taxType: 'exempt' }));
-  expect(countsOf(draft)).toEqual({ candy: 2, other: 1 });
+  const values = add(add(add(blankValues()), { ...CANDY, id: 'other', taxType: 'exempt' }));
+  expect(countsOf(values)).toEqual({ candy: 2, other: 1 });
 });
 
 test.each([

@@ -2,7 +2,7 @@ import type { Product } from '@einvoice/core/api/product';
 import { createContext, useEffect, useState } from 'react';
 import { useMenu } from '../../../queries/products';
 import type { SaleForm } from '../form';
-import { isBlank } from '../line-draft';
+import { isBlank } from '../line-values';
 
 const NO_MENU: Product[] = [];
 

@@ -9,7 +9,7 @@ import type {
   ZeroTaxReason,
 } from '@einvoice/core/api/invoice';
 import { carrierOf } from '@einvoice/core/invoices/carrier';
-import { blankLine, isBlank, lineRequest, repeatedLine, type LineDraft } from './line-draft';
+import { blankLine, isBlank, lineRequest, repeatedLine, type LineValues } from './line-values';
 import { hasZeroRated, taxTypeOf } from './tax-types';
 
 export type BuyerDetails = Record<'buyerName' | 'buyerEmail' | 'buyerAddress', string>;
@@ -26,8 +26,8 @@ export interface Filled extends Partial<BuyerDetails> {
 type Card = Pick<Sale, 'carrierCode' | 'carrierHiddenCode' | 'carrierTypeCode'>;
 
 /** The form's values. Fields that a choice has hidden keep their text, and are not sent. */
-export interface Draft extends BuyerDetails {
-  items: LineDraft[];
+export interface SaleValues extends BuyerDetails {
+  items: LineValues[];
   type: InvoiceType;
   buyerTaxId: string;
   /** Apart from a business's `buyerName`, so that neither reaches the other's invoice. */
@@ -68,9 +68,9 @@ export interface Draft extends BuyerDetails {
 }
 
 /** The fields that a choice changes. */
-export type Edit = Partial<Draft>;
+export type Edit = Partial<SaleValues>;
 
-export const blankDraft = (): Draft => ({
+export const blankValues = (): SaleValues => ({
   items: [blankLine()],
   type: 'B2C',
   buyerTaxId: '',
@@ -116,8 +116,8 @@ const cardOf = ({
 }: Sale): Card | null =>
   carrierType === 'card' ? { carrierCode, carrierHiddenCode, carrierTypeCode } : null;
 
-export const draftOf = (sale: Sale): Draft => ({
-  ...blankDraft(),
+export const valuesOf = (sale: Sale): SaleValues => ({
+  ...blankValues(),
   items: sale.items.map((line) => repeatedLine(line, sale.pricesIncludeTax)),
   type: sale.type,
   buyerTaxId: sale.buyerTaxId ?? '',
@@ -139,56 +139,56 @@ export const draftOf = (sale: Sale): Draft => ({
 });
 
 /** A voided invoice's replacement is the same sale. A valid one's repeat is another order. */
-export const draftFrom = (original: InvoiceDocument): Draft => ({
-  ...draftOf(original),
+export const valuesFrom = (original: InvoiceDocument): SaleValues => ({
+  ...valuesOf(original),
   filled: original.buyerTaxId
     ? { taxId: original.buyerTaxId, ...buyerDetailsOf(original), asOf: original.issuedAt }
     : null,
   ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null, card: null }),
 });
 
-export const copyOf = (draft: Draft): Draft => ({
-  ...draft,
-  items: draft.items.map((line) => ({ ...line })),
+export const copyOf = (values: SaleValues): SaleValues => ({
+  ...values,
+  items: values.items.map((line) => ({ ...line })),
 });
 
 /** Whether the cashier types or scans the carrier's code. */
 export const hasTypedCode = (carrierType: CarrierType): carrierType is 'mobile' | 'citizen' =>
   carrierType === 'mobile' || carrierType === 'citizen';
 
-export const mayAlsoPrint = (draft: Pick<Draft, 'type' | 'carrierType'>): boolean =>
-  draft.type === 'B2B' && carrierOf(draft)?.forBusiness === 'yes';
+export const mayAlsoPrint = (values: Pick<SaleValues, 'type' | 'carrierType'>): boolean =>
+  values.type === 'B2B' && carrierOf(values)?.forBusiness === 'yes';
 
-function lineRequests(draft: Draft): LineRequest[] {
-  const { items } = draft;
+function lineRequests(values: SaleValues): LineRequest[] {
+  const { items } = values;
   // Lines that were added and never filled in do not hold the sale up.
   const filled = items.map(isBlank).lastIndexOf(false) + 1;
   return items.slice(0, Math.max(filled, 1)).map((line) => ({
     ...lineRequest(line),
-    taxType: taxTypeOf(line, draft),
+    taxType: taxTypeOf(line, values),
   }));
 }
 
-export function requestOf(draft: Draft): InvoiceRequest {
-  const { type, carrierType, taxType, buyerEmail, buyerAddress, orderId, remark, payment } = draft;
-  const { buyerTaxId, buyerName, pricesIncludeTax, customsClearance, zeroTaxReason } = draft;
+export function requestOf(values: SaleValues): InvoiceRequest {
+  const { type, carrierType, taxType, buyerEmail, buyerAddress, orderId, remark, payment } = values;
+  const { buyerTaxId, buyerName, pricesIncludeTax, customsClearance, zeroTaxReason } = values;
   return {
     type,
-    items: lineRequests(draft),
+    items: lineRequests(values),
     taxType,
     carrierType,
-    carrierCode: hasTypedCode(carrierType) ? draft.carrierCode : null,
-    donationCode: carrierType === 'none' ? null : draft.donationCode,
-    printProof: carrierType === 'none' || (mayAlsoPrint(draft) && draft.printProof),
+    carrierCode: hasTypedCode(carrierType) ? values.carrierCode : null,
+    donationCode: carrierType === 'none' ? null : values.donationCode,
+    printProof: carrierType === 'none' || (mayAlsoPrint(values) && values.printProof),
     buyerEmail,
     buyerAddress,
     orderId: orderId.trim() || null,
     remark,
     payment,
-    ...(carrierType === 'member' && { memberId: draft.memberId }),
-    ...(carrierType === 'card' && draft.card),
-    ...(type === 'B2C' && draft.consumerName && { buyerName: draft.consumerName }),
-    ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: draft.issuedAt }),
-    ...(hasZeroRated(draft) && { customsClearance, zeroTaxReason }),
+    ...(carrierType === 'member' && { memberId: values.memberId }),
+    ...(carrierType === 'card' && values.card),
+    ...(type === 'B2C' && values.consumerName && { buyerName: values.consumerName }),
+    ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: values.issuedAt }),
+    ...(hasZeroRated(values) && { customsClearance, zeroTaxReason }),
   };
 }

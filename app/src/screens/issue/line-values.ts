@@ -13,7 +13,7 @@ type Sold = Pick<Line, 'description' | 'unitPrice' | 'taxType'>;
 /** Something sold before, or a product of the menu. */
 type Suggestion = Sold & { productId?: string; unit?: string | null };
 
-export interface LineDraft {
+export interface LineValues {
   description: string;
   quantity: string;
   unitPrice: string;
@@ -30,10 +30,10 @@ export interface LineDraft {
   /** Keeps a till's own amount and unit, for a line that repeats one. */
   original?: Line;
   /** The price as it was before its tax was put in. */
-  beforeTax?: Pick<LineDraft, 'unitPrice' | 'withTax' | 'suggested' | 'original'>;
+  beforeTax?: Pick<LineValues, 'unitPrice' | 'withTax' | 'suggested' | 'original'>;
 }
 
-export const blankLine = (): LineDraft => ({
+export const blankLine = (): LineValues => ({
   description: '',
   quantity: '1',
   unitPrice: '',
@@ -45,7 +45,7 @@ export const blankLine = (): LineDraft => ({
 
 const unsigned = (figure: string): string => figure.replace(/^-/, '');
 
-const soldLine = ({ description, unitPrice, taxType }: Sold, withTax: boolean): LineDraft => ({
+const soldLine = ({ description, unitPrice, taxType }: Sold, withTax: boolean): LineValues => ({
   ...blankLine(),
   description,
   unitPrice: unsigned(unitPrice),
@@ -53,18 +53,18 @@ const soldLine = ({ description, unitPrice, taxType }: Sold, withTax: boolean): 
   withTax: taxType === 'taxable' ? withTax : null,
 });
 
-export const suggestedLine = (suggested: Sold, withTax: boolean): LineDraft => ({
+export const suggestedLine = (suggested: Sold, withTax: boolean): LineValues => ({
   ...soldLine(suggested, withTax),
   suggested,
 });
 
-export function productLine({ id, name, price, taxType, unit }: Product): LineDraft {
+export function productLine({ id, name, price, taxType, unit }: Product): LineValues {
   const named = { description: name, unitPrice: String(price) };
   const suggested = { ...named, taxType, unit, productId: id };
   return { ...blankLine(), ...named, withTax: true, suggested };
 }
 
-export const repeatedLine = (original: Line, withTax: boolean): LineDraft => ({
+export const repeatedLine = (original: Line, withTax: boolean): LineValues => ({
   ...soldLine(original, withTax),
   quantity: original.quantity,
   taxType: original.taxType,
@@ -72,38 +72,38 @@ export const repeatedLine = (original: Line, withTax: boolean): LineDraft => ({
 });
 
 // A name that was only added to, as with a size, is still the same item's.
-const isStill = (line: LineDraft, sold: Sold): boolean =>
+const isStill = (line: LineValues, sold: Sold): boolean =>
   line.description.includes(sold.description);
 
 /** The line's suggestion, until another name is typed over it. */
-export const suggestionOn = (line: LineDraft): Suggestion | undefined =>
+export const suggestionOn = (line: LineValues): Suggestion | undefined =>
   line.suggested && isStill(line, line.suggested) ? line.suggested : undefined;
 
 /** Empty while the line has the price that a suggestion gave it. */
-export const ownPriceOf = ({ suggested, unitPrice }: LineDraft): string =>
+export const ownPriceOf = ({ suggested, unitPrice }: LineValues): string =>
   suggested && unitPrice === unsigned(suggested.unitPrice) ? '' : unitPrice;
 
-export const hasMenuPrice = (line: LineDraft): boolean =>
+export const hasMenuPrice = (line: LineValues): boolean =>
   Boolean(line.suggested?.productId) && !ownPriceOf(line);
 
 /** The typed unit, or else that of the product or the earlier line that this one still names. */
-export function unitOf(line: LineDraft): string {
+export function unitOf(line: LineValues): string {
   const source = line.original ?? line.suggested;
   return line.unit ?? ((source && isStill(line, source) && source.unit) || '');
 }
 
 /** Whether nothing is left of the suggestion that filled the line. */
-export const isOverwritten = (line: LineDraft): boolean =>
+export const isOverwritten = (line: LineValues): boolean =>
   Boolean(line.suggested && !suggestionOn(line) && ownPriceOf(line));
 
 /** A discount is never blank, so that a sale cannot go out with its figure forgotten. */
-export const isBlank = (line: LineDraft): boolean =>
+export const isBlank = (line: LineValues): boolean =>
   !line.discount && !(line.description + line.unitPrice).trim();
 
-export const isDiscount = (line: LineDraft): boolean =>
+export const isDiscount = (line: LineValues): boolean =>
   line.discount || tidyFigure(line.unitPrice).startsWith('-');
 
-export function lineRequest(line: LineDraft): LineRequest {
+export function lineRequest(line: LineValues): LineRequest {
   const { description, original } = line;
   const quantity = tidyFigure(line.quantity);
   const figure = tidyFigure(line.unitPrice);
@@ -120,11 +120,11 @@ export function lineRequest(line: LineDraft): LineRequest {
 }
 
 /** The line as the server would read it, if it can be read. */
-export const readLine = (line: LineDraft): Line | undefined =>
+export const readLine = (line: LineValues): Line | undefined =>
   readLines({ type: 'B2C', items: [lineRequest(line)] }, new FieldErrors())[0];
 
 /** The line on the other basis, if whole dollars give the same total there: 2,100 and 2,000. */
-export function repriced(line: LineDraft, withTax: boolean, taxType: TaxType): LineDraft | null {
+export function repriced(line: LineValues, withTax: boolean, taxType: TaxType): LineValues | null {
   if (taxType !== 'taxable') return { ...line, withTax };
   const [from, to] = withTax ? [20, 21] : [21, 20];
   const price = tidyFigure(line.unitPrice);
@@ -138,7 +138,7 @@ export function repriced(line: LineDraft, withTax: boolean, taxType: TaxType): L
 }
 
 /** The line at the price of `gross`. A product's line stays that product's. */
-export function taxPutIn(line: LineDraft, gross: Line): LineDraft {
+export function taxPutIn(line: LineValues, gross: Line): LineValues {
   const { unitPrice, withTax, suggested, original } = line;
   const atItsPrice = suggested && !ownPriceOf(line);
   return {
@@ -149,7 +149,7 @@ export function taxPutIn(line: LineDraft, gross: Line): LineDraft {
 }
 
 /** Undoes that, unless another price has been typed since. */
-export function taxTakenOut({ beforeTax, ...line }: LineDraft): LineDraft | null {
+export function taxTakenOut({ beforeTax, ...line }: LineValues): LineValues | null {
   const untouched = line.unitPrice === unsigned(line.original?.unitPrice ?? '');
   return beforeTax && untouched ? { ...line, ...beforeTax } : null;
 }
