@@ -4,7 +4,7 @@ import type { RouteName } from './routes';
 
 /** The counter's work, what needs watching, the lists that speed up a sale, and the occasional. */
 const SECTIONS = [
-  ['Invoices', 'Issue', 'DayClose', 'Allowances'],
+  ['Invoices', 'Issue', 'DayClose', 'Allowances', 'Drafts'],
   ['Transmission', 'Alerts', 'Winners'],
   ['Products', 'Customers'],
   ['Tracks', 'Period', 'Settings', 'More'],
@@ -35,6 +35,9 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   Invoice: 'Invoices',
   Proof: 'Invoice',
   Refund: 'Invoice',
+  Correct: 'Invoice',
+  Draft: 'Drafts',
+  EditDraft: 'Draft',
   Allowance: 'Allowances',
   OutsideRefund: 'Allowances',
   Product: 'Products',

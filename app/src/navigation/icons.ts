@@ -4,6 +4,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import Gift from 'lucide-react-native/icons/gift';
 import Hash from 'lucide-react-native/icons/hash';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -22,6 +23,7 @@ export const DESTINATION_ICONS: Record<Destination, Glyph> = {
   Alerts: Bell,
   Winners: Gift,
   Allowances: Undo,
+  Drafts: FileClock,
   Products: Tag,
   Customers: Building,
   Tracks: Hash,

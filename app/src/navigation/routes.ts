@@ -1,3 +1,4 @@
+import type { DraftQuery } from '@einvoice/core/api/draft';
 import type { InvoiceQuery } from '@einvoice/core/api/invoice';
 import type { MessageQuery } from '@einvoice/core/api/message';
 import type { PageQuery } from '@einvoice/core/api/page';
@@ -19,6 +20,11 @@ export type Routes = {
   /** `detail` opens it on the transaction detail. */
   Proof: { id: string; detail?: boolean };
   Refund: { id: string };
+  Correct: { id: string };
+  /** Those that are held, when `state` is left out. */
+  Drafts: (Pick<DraftQuery, 'state' | 'failed'> & { selected?: string }) | undefined;
+  Draft: { id: string };
+  EditDraft: { id: string };
   Allowances: { period?: string; selected?: string; offers?: boolean } | undefined;
   Allowance: { id: string };
   OutsideRefund: undefined;

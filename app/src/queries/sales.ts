@@ -4,10 +4,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
 import type { Backend } from '../backend/backend';
 import { isDefinite } from '../backend/errors';
-import type { Store } from '../device/device';
-import { useDevice, useStores } from '../state';
 import { queryClient } from '../state/query-client';
-import { windowSlot, type Slot } from '../state/slot';
+import { slotHook, type Slot } from '../state/slot';
 import { useHealth } from './health';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -30,18 +28,13 @@ export type LastSale =
   | { outcome: 'answered' | 'unknown' | 'not_issued' }
   | { outcome: 'issued'; invoice: Invoice; formName?: string };
 
+export const isAccountedFor = (last: LastSale | undefined): boolean =>
+  last?.outcome === 'answered' || last?.outcome === 'not_issued';
+
 const LAST_SALE = ['last-sale'];
 const LOOK_UP_MS = 2_000;
 
-const slots = new WeakMap<Store, Slot<SaleKey>>();
-
-function useKeySlot(): Slot<SaleKey> {
-  const { storage } = useStores();
-  const { claim } = useDevice();
-  const slot = slots.get(storage) ?? windowSlot<SaleKey>('sale-key', storage, claim);
-  slots.set(storage, slot);
-  return slot;
-}
+const useKeySlot = slotHook<SaleKey>('sale-key');
 
 /** What became of this window's last sale. It asks until the cashier has been told. */
 export function useLastSale({ enabled }: { enabled: boolean }): UseQueryResult<LastSale> {

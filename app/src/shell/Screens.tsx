@@ -36,6 +36,8 @@ const ConnectionScreen = onDemand(
   async () => (await import('../screens/connection/ConnectionScreen')).ConnectionScreen,
 );
 
+const revising = () => import('../screens/issue/revising');
+const drafts = () => import('../screens/drafts');
 const products = () => import('../screens/products');
 const customers = () => import('../screens/customers');
 
@@ -47,6 +49,10 @@ const shopScreens = (
     {screen('Proof', () => import('../screens/proof/ProofScreen'))}
     {screen('Refund', () => import('../screens/allowances/RefundScreen'))}
     {screen('OutsideRefund', () => import('../screens/allowances/outside/OutsideRefundScreen'))}
+    {screen('Correct', revising)}
+    {screen('Drafts', drafts)}
+    {screen('Draft', drafts)}
+    {screen('EditDraft', revising)}
     {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
     {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
     {screen('DayClose', () => import('../screens/day-close/DayCloseScreen'))}

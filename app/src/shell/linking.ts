@@ -16,6 +16,10 @@ const screens = {
   Issue: 'issue',
   Proof: { path: 'invoices/:id/proof', parse: { detail: isTrue } },
   Refund: 'invoices/:id/refund',
+  Correct: 'invoices/:id/correct',
+  Drafts: { path: 'drafts', parse: { failed: isTrue } },
+  Draft: 'drafts/:id',
+  EditDraft: 'drafts/:id/edit',
   Allowances: { path: 'allowances', parse: { offers: isTrue } },
   Allowance: 'allowances/:id',
   OutsideRefund: 'allowances/outside',
@@ -50,7 +54,7 @@ interface LinkedRoute {
 function withParents(route: LinkedRoute): LinkedRoute[] {
   const name = PARENTS[route.name as RouteName];
   if (!name) return route.name === 'Invoices' ? [route] : [{ name: 'Invoices' }, route];
-  const params = name === 'Invoice' ? { id: route.params?.id } : undefined;
+  const params = name === 'Invoice' || name === 'Draft' ? { id: route.params?.id } : undefined;
   return [...withParents({ name, params }), route];
 }
 

@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import type { Device, Store } from '../device/device';
-import { readJson } from './stores';
+import { useDevice } from './device';
+import { readJson, useStores } from './stores';
 
 /** A place in storage that no other open window uses, and that a restart finds again. */
 export interface Slot<Value> {
@@ -11,7 +12,7 @@ export interface Slot<Value> {
 
 const MAX_WINDOWS = 16;
 
-export function windowSlot<Value>(
+function windowSlot<Value>(
   prefix: string,
   storage: Store,
   claim: Device['claim'],
@@ -22,6 +23,18 @@ export function windowSlot<Value>(
     read: async () => readJson<Value>(storage, await name()),
     write: async (value) => storage.set(await name(), JSON.stringify(value)),
     clear: async () => storage.remove(await name()),
+  };
+}
+
+/** Makes the hook that gives this window's one slot of that kind. */
+export function slotHook<Value>(prefix: string): () => Slot<Value> {
+  const slots = new WeakMap<Store, Slot<Value>>();
+  return function useSlot() {
+    const { storage } = useStores();
+    const { claim } = useDevice();
+    const slot = slots.get(storage) ?? windowSlot<Value>(prefix, storage, claim);
+    slots.set(storage, slot);
+    return slot;
   };
 }
 

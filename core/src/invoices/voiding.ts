@@ -66,6 +66,14 @@ export function annulObstacle(invoice: Correctable, now: Instant): Obstacle | nu
   return invoice.period === periodOf(now) ? allowanceInTheWay(invoice) : 'period_over';
 }
 
+/** How an invoice stands after an annulment, whatever it was before. */
+export const NOT_VOIDED = {
+  status: 'issued',
+  voidReason: null,
+  voidConsent: null,
+  voidedAt: null,
+} as const;
+
 /** An original in the buyer's hands would no longer agree with the platform. */
 export function correctObstacle(
   invoice: Correctable & Pick<InvoiceSummary, 'printed' | 'deliveredByMail'>,

@@ -24,6 +24,8 @@ import { dayTexts } from './texts';
 interface DayChoice {
   value: string | undefined;
   onChoose: (date: string) => void;
+  /** Offers the days from today on, in place of those up to today. */
+  ahead?: boolean;
 }
 
 interface DayDialogProps extends DayChoice {
@@ -33,8 +35,15 @@ interface DayDialogProps extends DayChoice {
   onClose: () => void;
 }
 
-/** A calendar of the days up to today. Choosing one closes it. */
-export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialogProps): ReactNode {
+/** A calendar. Choosing a day closes it. */
+export function DayDialog({
+  title,
+  value,
+  onChoose,
+  ahead,
+  onClear,
+  onClose,
+}: DayDialogProps): ReactNode {
   const t = useTexts(dayTexts);
   const words = useWords();
   const today = useToday();
@@ -48,8 +57,9 @@ export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialo
   const actions = (
     <>
       {onClear && <Button grow label={words.all} onPress={onClear} />}
-      <Button grow label={t.yesterday} onPress={() => choose(addDays(today, -1))} />
+      {!ahead && <Button grow label={t.yesterday} onPress={() => choose(addDays(today, -1))} />}
       <Button grow label={t.today} onPress={() => choose(today)} />
+      {ahead && <Button grow label={t.tomorrow} onPress={() => choose(addDays(today, 1))} />}
     </>
   );
   return (
@@ -59,6 +69,7 @@ export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialo
           repeatable
           label={t.previousMonth}
           icon={ChevronLeft}
+          disabled={ahead && month <= monthOf(today)}
           onPress={() => setMonth(monthBefore)}
         />
         <Text bold aria-live="polite">
@@ -68,16 +79,16 @@ export function DayDialog({ title, value, onChoose, onClear, onClose }: DayDialo
           repeatable
           label={t.nextMonth}
           icon={ChevronRight}
-          disabled={month >= monthOf(today)}
+          disabled={!ahead && month >= monthOf(today)}
           onPress={() => setMonth(monthAfter)}
         />
       </Row>
-      <Month month={month} value={value} onChoose={choose} />
+      <Month month={month} ahead={ahead} value={value} onChoose={choose} />
     </Dialog>
   );
 }
 
-function Month({ month, value, onChoose }: DayChoice & { month: string }): ReactNode {
+function Month({ month, value, onChoose, ahead }: DayChoice & { month: string }): ReactNode {
   const t = useTexts(dayTexts);
   const colors = useColors();
   const today = useToday();
@@ -87,7 +98,7 @@ function Month({ month, value, onChoose }: DayChoice & { month: string }): React
       key={date}
       aria-label={t.inFull(t.month(month), dayOfMonth(date))}
       aria-pressed={date === value}
-      disabled={date > today}
+      disabled={ahead ? date < today : date > today}
       fill={date === value ? 'ink' : undefined}
       style={[styles.cell, date === today && { borderColor: colors.outline }]}
       onPress={() => onChoose(date)}

@@ -12,10 +12,12 @@ interface DayFieldProps {
   value: string;
   onChangeText: (typed: string) => void;
   error?: string;
+  /** For a day from today on. */
+  ahead?: boolean;
 }
 
 /** A day that is typed, or chosen in a calendar. */
-export function DayField(field: DayFieldProps): ReactNode {
+export function DayField({ ahead, ...field }: DayFieldProps): ReactNode {
   const t = useTexts(dayTexts);
   const [open, setOpen] = useState(false);
   const { label, value, onChangeText } = field;
@@ -38,6 +40,7 @@ export function DayField(field: DayFieldProps): ReactNode {
       {open && (
         <DayDialog
           title={label}
+          ahead={ahead}
           value={date}
           onChoose={onChangeText}
           onClose={() => setOpen(false)}

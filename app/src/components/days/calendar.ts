@@ -37,3 +37,9 @@ export function readTypedDay(typed: string): string | null {
   const date = `${western}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isDate(date) ? date : null;
 }
+
+/** Takes `9:30`, `0930` or `14`, and gives `hh:mm`. */
+export function readTypedTime(typed: string): string | null {
+  const [, hour, minute = '00'] = /^([01]?\d|2[0-3])(?::?([0-5]\d))?$/.exec(tidyCode(typed)) ?? [];
+  return hour ? `${hour.padStart(2, '0')}:${minute}` : null;
+}

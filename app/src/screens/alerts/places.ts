@@ -22,6 +22,7 @@ const PLACES = {
   tracks: () => navigate('Tracks', undefined, { pop: true }),
   period: toPeriod,
   changes: toPeriod,
+  drafts: () => navigate('Drafts', { failed: true }, { pop: true }),
   refusedMail: () => navigate('Invoices', { mailRefused: true }, { pop: true }),
   offers: () => navigate('Allowances', { offers: true }, { pop: true }),
   winners: toWinners(),
@@ -59,7 +60,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   track_incomplete: 'tracks',
   filed_period_changed: 'changes',
   filing_setting_missing: null,
-  drafts_failed: null,
+  drafts_failed: 'drafts',
   mail_refused: 'refusedMail',
   mail_delayed: null,
   winner_list_missing: 'winners',
@@ -73,6 +74,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
 };
 
 const FOR_CASHIERS: AlertKind[] = [
+  'drafts_failed',
   'mail_refused',
   'winners_not_notified',
   'proofs_not_posted',

@@ -1,15 +1,16 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
+import { correctObstacle, MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
 import type { ReactNode } from 'react';
 import { VoidDialog } from '../../components/consent/VoidDialog';
 import { ReturnNotice } from '../../components/ReturnNotice';
 import { useTexts, useWords } from '../../i18n';
+import { useObstacleTexts } from '../../i18n/errors';
 import { useAppNavigation } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
 import { useCorrectInvoice } from '../../queries/invoices';
 import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
-import { formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
+import { Button, formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 
 export type Correction = 'void' | 'reissue' | 'annul';
@@ -68,8 +69,32 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
           title={t.leavesReturn(total, formatMoney(invoice.taxAmount))}
         />
       )}
-      {kind !== 'annul' && invoice.printProof && <Notice tone="warn" text={t.takePaperBack} />}
+      {kind === 'annul' ? <OtherContent invoice={invoice} /> : <BuyersCopy invoice={invoice} />}
       {offline && <Notice tone="bad" text={words.unreachable} />}
     </Asking>
+  );
+}
+
+/** A till may have printed the proof without telling us, so only a mailed one is known not to be paper. */
+function BuyersCopy({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(detailTexts);
+  const { printProof, printed, deliveredByMail } = invoice;
+  if (deliveredByMail && !printed) return <Notice tone="warn" text={t.discardMailed} />;
+  return printProof && <Notice tone="warn" text={t.takePaperBack} />;
+}
+
+function OtherContent({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useTexts(detailTexts);
+  const obstacles = useObstacleTexts();
+  const navigation = useAppNavigation();
+  const obstacle = correctObstacle(invoice, useHealth().serverTime);
+  if (obstacle) return <Notice text={t.cannotCorrect(obstacles[obstacle])} />;
+  return (
+    <Notice text={t.wrongContent}>
+      <Button
+        label={t.correctContent}
+        onPress={() => navigation.navigate('Correct', { id: invoice.id })}
+      />
+    </Notice>
   );
 }

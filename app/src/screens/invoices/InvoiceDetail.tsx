@@ -19,6 +19,7 @@ import { BuyerPageCard } from './BuyerPageCard';
 import { Corrections } from './Corrections';
 import { detailTexts } from './detail-texts';
 import { RefundDrawer } from './Drawer';
+import { EarlierVersions } from './EarlierVersions';
 import { HistoryCard } from './HistoryCard';
 import { InvoiceCard } from './InvoiceCard';
 import { MailCard } from './mail/MailCard';
@@ -117,6 +118,7 @@ function Cards({ invoice }: { invoice: Invoice }): ReactNode {
       <MailCard invoice={invoice} />
       <BuyerPageCard invoice={invoice} />
       <TransmissionCard invoice={invoice} messages={messages} />
+      {invoice.version > 1 && <EarlierVersions invoice={invoice} />}
       <HistoryCard events={invoice.events} />
     </>
   );

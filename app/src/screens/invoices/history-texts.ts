@@ -8,6 +8,7 @@ export const historyTexts = defineTexts({
         issued: 'Invoice created',
         voided: 'Invoice voided',
         annulled: 'Invoice annulled',
+        corrected: 'Content corrected',
       },
       allowance: { issued: 'Allowance given', voided: 'Allowance voided' },
       offer: {
@@ -49,7 +50,12 @@ export const historyTexts = defineTexts({
   zh: {
     title: '異動紀錄',
     events: {
-      invoice: { issued: '發票開立', voided: '發票作廢', annulled: '發票註銷' },
+      invoice: {
+        issued: '發票開立',
+        voided: '發票作廢',
+        annulled: '發票註銷',
+        corrected: '內容更正',
+      },
       allowance: { issued: '折讓開立', voided: '折讓作廢' },
       offer: {
         waiting: '請買方確認折讓',

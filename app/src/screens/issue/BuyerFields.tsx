@@ -1,4 +1,4 @@
-import { INVOICE_TYPES, type Invoice, type InvoiceType } from '@einvoice/core/api/invoice';
+import { INVOICE_TYPES, type InvoiceType, type Sale } from '@einvoice/core/api/invoice';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
@@ -17,10 +17,10 @@ import { rebase } from './price-basis';
 import { texts } from './texts';
 
 export function BuyerFields({
-  original,
+  replaced,
   onDone,
 }: {
-  original?: Invoice;
+  replaced?: Sale;
   onDone: () => void;
 }): ReactNode {
   const t = useTexts(texts);
@@ -67,7 +67,7 @@ export function BuyerFields({
             ref={taxIdField}
             onSubmitEditing={onDone}
           />
-          <CustomerFields original={original} onDone={onDone} />
+          <CustomerFields replaced={replaced} onDone={onDone} />
         </>
       )}
     </>

@@ -1,18 +1,13 @@
-import type { Invoice } from '@einvoice/core/api/invoice';
 import { use, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
-import { usePreferences } from '../../state';
 import { Button, Row, type TappableRef } from '../../ui';
 import { CheckoutFrame } from './CheckoutFrame';
 import { CheckoutNote } from './CheckoutNote';
 import { useFeedback } from './feedback';
 import { FieldErrorsNotice } from './FieldErrorsNotice';
 import { previewOf, useValuesAfterKey, useSaleRules } from './form';
-import { useIssuing } from './issuing';
-import { LastSaleNotice } from './LastSaleNotice';
 import { LiveTotal } from './LiveTotal';
 import { useKeysToSearch } from './menu/keys-to-search';
 import { hasBarcodes } from './menu/products';
@@ -20,10 +15,9 @@ import { ShownMenu } from './menu/steady-menu';
 import { UnknownCodes } from './menu/UnknownCodes';
 import { PaymentChoice } from './PaymentChoice';
 import { PriceBasis } from './PriceBasis';
-import { texts } from './texts';
 
-interface CheckoutProps {
-  original?: Invoice;
+/** What the layout tells its checkout. */
+export interface CheckoutPlace {
   /** Stands at its top. */
   bar?: ReactNode;
   /** On a phone, or in the column beside the menu. */
@@ -32,17 +26,30 @@ interface CheckoutProps {
   onSend: () => void;
 }
 
+interface CheckoutProps extends CheckoutPlace {
+  label: string;
+  action: { ready: boolean; busy: boolean; submit: () => void };
+  asksPayment?: boolean;
+  /** Notices, above those about the form. */
+  children: ReactNode;
+}
+
 /** The live total and Submit, with whatever stands in the way. */
-export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutProps): ReactNode {
-  const t = useTexts(texts);
-  const asksPayment = usePreferences((preferences) => preferences.asksPayment);
-  const issuing = useIssuing(original, onSend);
+export function Checkout({
+  bar,
+  narrow,
+  submitRef,
+  label,
+  action,
+  asksPayment,
+  children,
+}: CheckoutProps): ReactNode {
   const { stopped, note } = useFeedback();
   const { sale, backdate, errors } = previewOf(useValuesAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.
   useWatch({ name: 'buyerTaxId' });
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
-  useShortcut('Command+Enter', issuing.submit);
+  useShortcut('Command+Enter', action.submit);
   // The Enter that ends a typed code must not press Submit.
   const { onKeyDown }: { onKeyDown?: unknown } = useKeysToSearch() ?? {};
   const typing: object = hasBarcodes(use(ShownMenu)) ? { onKeyDown } : {};
@@ -63,17 +70,17 @@ export function Checkout({ original, bar, narrow, submitRef, onSend }: CheckoutP
           {...typing}
           ref={submitRef}
           kind="main"
-          label={t.submit}
-          busy={issuing.busy}
-          disabled={!issuing.busy && (badChecksum || !issuing.ready)}
-          onPress={issuing.submit}
+          label={label}
+          busy={action.busy}
+          disabled={!action.busy && (badChecksum || !action.ready)}
+          onPress={action.submit}
         />
       </View>
     </Row>
   );
   return (
     <CheckoutFrame top={bar} bottom={totalAndSubmit}>
-      <LastSaleNotice issuing={issuing} />
+      {children}
       {stopped && <FieldErrorsNotice stopped={stopped} errors={errors} />}
       {note && <CheckoutNote {...note} />}
       <UnknownCodes />

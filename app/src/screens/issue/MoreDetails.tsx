@@ -11,16 +11,27 @@ import { DateChoice } from './DateChoice';
 import type { SaleValues } from './values';
 import { useStoppedAt } from './feedback';
 import { SaleChoice, SaleField } from './fields';
+import { HoldButton } from './holding/HoldButton';
 import { unitOf } from './line-values';
 import { texts } from './texts';
 
 const FOLDED_FIELDS = /^(orderId|consumerName|buyerAddress|issuedAt)$|\.unit$/;
 
+export interface DetailsOffered {
+  /** Whether it is to get a number now. Only then may it have an earlier date, or the usual payment. */
+  isNew?: boolean;
+  mayHold?: boolean;
+}
+
 /** What an office adds to an invoice, and a counter never sees. */
-export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
+export function MoreDetails({
+  isNew,
+  mayHold,
+  onDone,
+}: DetailsOffered & { onDone: () => void }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
-  const paymentBySubmit = usePreferences(({ asksPayment }) => asksPayment);
+  const paymentBySubmit = usePreferences(({ asksPayment }) => asksPayment) && isNew;
   const type = useWatch<SaleValues, 'type'>({ name: 'type', exact: true });
   const addressAbove = useWatch({ compute: hasFilledAddress });
   const [orderId, address, payment] = useWatch<SaleValues, ['orderId', 'buyerAddress', 'payment']>({
@@ -40,7 +51,7 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
 
   return (
     <Fold
-      label={t.moreDetails[type]}
+      label={isNew && type === 'B2B' ? t.moreDetailsAndDate : t.moreDetails}
       reveal={stop ?? Boolean(hasEntries || leftOpen)}
       onToggle={remember}
     >
@@ -61,7 +72,7 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
         />
       )}
       {!addressAbove && <AddressField onDone={onDone} />}
-      {type === 'B2B' && <DateChoice />}
+      {isNew && type === 'B2B' && <DateChoice />}
       {!paymentBySubmit && (
         <SaleChoice
           name="payment"
@@ -73,6 +84,7 @@ export function MoreDetails({ onDone }: { onDone: () => void }): ReactNode {
           hint={t.paymentInSettings}
         />
       )}
+      {mayHold && <HoldButton />}
     </Fold>
   );
 }

@@ -1,36 +1,16 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import {
-  useCallback,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { useTexts } from '../../i18n';
-import { useDevice } from '../../state';
-import { Card, formatMoney, Row, Stack, Text, useLayout, type TappableRef } from '../../ui';
-import { BuyerFields } from './BuyerFields';
-import { CarrierFields } from './CarrierFields';
-import { Checkout } from './Checkout';
+import { formatMoney } from '../../ui';
 import { withoutCustomer } from './customer/filling';
-import { blankValues, valuesFrom, requestOf, type SaleValues } from './values';
-import { Entries } from './Entries';
-import { clearFeedback, showNote } from './feedback';
-import { saleResolver, useSaleRules } from './form';
-import { HeaderActions } from './HeaderActions';
-import { LinesCard } from './LinesCard';
-import { useNarrowMenu } from './menu/columns';
-import { Counter } from './menu/Counter';
-import { hasBarcodes } from './menu/products';
-import { ShownMenu, useSteadyMenu } from './menu/steady-menu';
+import { useNewSaleForm } from './form';
+import { IssueCheckout } from './IssueCheckout';
 import { ReissueNotice } from './ReissueNotice';
-import { TaxCard } from './TaxCard';
+import { SaleLayout } from './SaleLayout';
 import { texts } from './texts';
-import { closeForm, keepForm, NEW_SALE, useTill } from './till';
+import { clearForm, closeForm, keepForm, NEW_SALE, useSending, useTill } from './till';
+import { blankValues, requestOf, valuesFrom, type SaleValues } from './values';
 
 interface SaleEditorProps {
   /** The invoice that is being issued again. */
@@ -57,115 +37,55 @@ function dropUntouchedRepeat(original: Invoice, values: SaleValues): void {
   if (now === then) closeForm(original.id);
 }
 
+/** The form of a sale that is to get a new number. The till keeps its values. */
 export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   const t = useTexts(texts);
-  const layout = useLayout();
-  const { onKey, hasScreenKeyboard } = useDevice();
   const last = useTill(({ lastIssued }) => lastIssued);
   const formName = original?.id ?? NEW_SALE;
-  const [defaultValues] = useState(() => openingValues({ original, day }));
-  const form = useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
+  const form = useNewSaleForm(() => openingValues({ original, day }));
   const { subscribe } = form;
-  const menu = useSteadyMenu(form);
-  const hasMenu = menu.length > 0;
-  const submit = useRef<TappableRef>(null);
 
-  // Before the children's effects, one of which may enter a scanned code.
   useLayoutEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback({ values }) {
-          keepForm(formName, values);
-          showNote(undefined);
-        },
+        callback: ({ values }) => keepForm(formName, values),
       }),
     [subscribe, formName],
   );
   const leave = useEffectEvent(() => {
-    clearFeedback();
     if (original) dropUntouchedRepeat(original, form.getValues());
   });
   useLayoutEffect(() => () => leave(), []);
 
-  // Enter leads to Submit and does not press it, so one stray key cannot issue an invoice.
-  const toSubmit = useCallback(() => {
-    Keyboard.dismiss();
-    submit.current?.focus();
-  }, []);
-
-  // A keyboard on the screen would cover the menu.
-  const opensOnField = !original && !(hasMenu && (hasScreenKeyboard || layout === 'phone'));
-  // A product's code that was typed into the price would be charged as one.
-  const opensOnSearch = hasBarcodes(menu);
-  const twoColumns = useNarrowMenu(menu) || (layout === 'desktop' && !hasMenu);
-  const Columns = twoColumns ? Row : Stack;
-  const sale = (
-    <>
-      {original && <ReissueNotice original={original} />}
-      <Entries>
-        <Columns gap="md" align={twoColumns ? 'flex-start' : 'stretch'}>
-          <Stack grow={twoColumns}>
-            <LinesCard
-              autoFocus={opensOnField && !opensOnSearch}
-              compact={hasMenu}
-              onDone={toSubmit}
-            />
-            {twoColumns && !hasMenu && onKey && (
-              <Text size="caption" color="faded" align="center">
-                {t.shortcuts}
-              </Text>
-            )}
-          </Stack>
-          <Stack style={twoColumns && { width: hasMenu ? '48%' : '38%' }}>
-            <Card>
-              <BuyerFields original={original} onDone={toSubmit} />
-              <CarrierFields onDone={toSubmit} />
-            </Card>
-            <TaxCard onDone={toSubmit} />
-          </Stack>
-        </Columns>
-      </Entries>
-    </>
-  );
-  const checkout = (bar?: ReactNode): ReactNode => (
-    <Checkout
-      original={original}
-      bar={bar}
-      narrow={hasMenu ? !twoColumns : layout === 'phone'}
-      submitRef={submit}
-      onSend={toSubmit}
+  return (
+    <SaleLayout
+      form={form}
+      title={t.title}
+      subtitle={
+        original
+          ? t.replaces(original.number)
+          : last && t.last(last.number, formatMoney(last.totalAmount))
+      }
+      actions={<ClearButton formName={formName} />}
+      notice={original && <ReissueNotice original={original} />}
+      replaced={original?.status === 'voided' ? original : undefined}
+      details={{ isNew: true, mayHold: !original }}
+      footer={(place) => <IssueCheckout {...place} original={original} />}
     />
   );
+}
 
+function ClearButton({ formName }: { formName: string }): ReactNode {
+  const t = useTexts(texts);
+  const text = formName === NEW_SALE ? t.clearText : t.clearReissueText;
   return (
-    <FormProvider {...form}>
-      <ShownMenu value={menu}>
-        <Screen
-          title={t.title}
-          subtitle={
-            original
-              ? t.replaces(original.number)
-              : last && t.last(last.number, formatMoney(last.totalAmount))
-          }
-          actions={<HeaderActions formName={formName} />}
-          scroll={!hasMenu}
-          ownFooter={!hasMenu && checkout()}
-        >
-          {hasMenu ? (
-            <Counter
-              menu={menu}
-              sale={sale}
-              checkout={checkout}
-              opensOnSale={Boolean(original)}
-              opensOnSearch={opensOnField && opensOnSearch}
-              onDone={toSubmit}
-            />
-          ) : (
-            sale
-          )}
-        </Screen>
-      </ShownMenu>
-    </FormProvider>
+    <ConfirmButton
+      kind="plain"
+      label={t.clear}
+      disabled={useSending()}
+      question={{ title: t.clearTitle, text, destructive: true }}
+      onConfirm={() => clearForm(formName)}
+    />
   );
 }

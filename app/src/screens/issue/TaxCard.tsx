@@ -9,12 +9,17 @@ import type { SaleValues } from './values';
 import { EmailField, useIsMember } from './EmailField';
 import { SaleChoice, SaleField } from './fields';
 import { applyEdit, useSaleForm } from './form';
-import { MoreDetails } from './MoreDetails';
 import { chooseTaxType, hasZeroRated } from './tax-types';
 import { texts } from './texts';
 
 /** What most sales leave alone. */
-export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
+export function TaxCard({
+  onDone,
+  children,
+}: {
+  onDone: () => void;
+  children: ReactNode;
+}): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const words = useWords();
@@ -54,7 +59,7 @@ export function TaxCard({ onDone }: { onDone: () => void }): ReactNode {
         placeholder={t.optional}
         onSubmitEditing={onDone}
       />
-      <MoreDetails onDone={onDone} />
+      {children}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
-import { startTransition, useLayoutEffect, useReducer } from 'react';
+import { startTransition, useLayoutEffect, useReducer, useState } from 'react';
 import {
   set,
+  useForm,
   useFormContext,
   type FieldErrors,
   type FieldPath,
@@ -21,6 +22,11 @@ export const FIRST_PRICE = 'items.0.unitPrice';
 export const useSaleForm = (): SaleForm => useFormContext<SaleValues>();
 
 export const useSaleRules = (): SaleRules => useHealth().features;
+
+export function useNewSaleForm(opening: () => SaleValues): SaleForm {
+  const [defaultValues] = useState(opening);
+  return useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
+}
 
 /** For sums. Unlike `useWatch`, it lets a key show before anything is worked out from it. */
 export function useValuesAfterKey(name?: FieldPath<SaleValues>): SaleValues {

@@ -6,18 +6,24 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAction } from '../../queries/action';
 import { useHealth } from '../../queries/health';
 import { cacheInvoice } from '../../queries/invoices';
-import { noteLastSale, useLastSale, useSales, type LastSale } from '../../queries/sales';
+import {
+  isAccountedFor,
+  noteLastSale,
+  useLastSale,
+  useSales,
+  type LastSale,
+} from '../../queries/sales';
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
+import { checkedSale } from './checks';
 import { usePendingLookUp } from './customer/look-up';
 import { requestOf } from './values';
-import { showErrors, showNote, showRefusal, useFeedback } from './feedback';
+import { showNote, showRefusal } from './feedback';
 import { FIRST_PRICE, previewOf, useSaleForm } from './form';
 import { leftOver } from './left-over';
 import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
-import { stopForUnknownCodes } from './menu/unknown-codes';
 import { texts } from './texts';
 import { closeSentForm, NEW_SALE, useSending, useTill } from './till';
 
@@ -91,18 +97,14 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
     closeSentForm(name, invoice, (values) => leftOver(values, invoice, features));
   }, [found, features]);
 
-  const busy = useSending() || send.busy;
-  const outcome = lastSale.data?.outcome;
-  const ready = useReachable() && (outcome === 'answered' || outcome === 'not_issued');
+  const isHolding = useTill(({ holding }) => Boolean(holding));
+  const busy = (useSending() && !isHolding) || send.busy;
+  const ready = useReachable() && isAccountedFor(lastSale.data) && !isHolding;
 
   async function submit(): Promise<void> {
     if (!ready || busy) return;
-    // The server may answer otherwise this time.
-    useFeedback.setState({ refused: undefined });
-    const { sale, errors } = previewOf(form.getValues(), features);
-    if (errors.length > 0) return showErrors(errors);
-    onSend();
-    if (stopForUnknownCodes(form)) return;
+    const sale = checkedSale(form, features, onSend);
+    if (!sale) return;
     if (awaitCustomer) {
       useTill.setState({ sending: true });
       const answered = await awaitCustomer();

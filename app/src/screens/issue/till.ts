@@ -1,3 +1,4 @@
+import type { DraftRequest } from '@einvoice/core/api/draft';
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { create } from 'zustand';
 import { useStores } from '../../state';
@@ -15,7 +16,9 @@ interface Till {
   reissuedAs: Record<string, string | undefined>;
   /** The submit that may have made an invoice. */
   sent?: { formName: string };
-  /** Whether its reply is still awaited. */
+  /** The new sale, from when it is sent to be held until the server has answered. */
+  holding?: { request: DraftRequest; key: string };
+  /** Whether the reply to either is still awaited. */
   sending: boolean;
   lastIssued?: InvoiceSummary;
 }

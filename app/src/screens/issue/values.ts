@@ -1,3 +1,4 @@
+import type { DraftRequest } from '@einvoice/core/api/draft';
 import type {
   CarrierType,
   InvoiceDocument,
@@ -138,12 +139,15 @@ export const valuesOf = (sale: Sale): SaleValues => ({
   payment: sale.payment,
 });
 
+/** The buyer's details go with their tax ID, if that is changed. */
+export const valuesWithBuyer = (sale: Sale, asOf?: string): SaleValues => ({
+  ...valuesOf(sale),
+  filled: sale.buyerTaxId ? { taxId: sale.buyerTaxId, ...buyerDetailsOf(sale), asOf } : null,
+});
+
 /** A voided invoice's replacement is the same sale. A valid one's repeat is another order. */
 export const valuesFrom = (original: InvoiceDocument): SaleValues => ({
-  ...valuesOf(original),
-  filled: original.buyerTaxId
-    ? { taxId: original.buyerTaxId, ...buyerDetailsOf(original), asOf: original.issuedAt }
-    : null,
+  ...valuesWithBuyer(original, original.issuedAt),
   ...(original.status === 'issued' && { isRepeat: true, orderId: '', payment: null, card: null }),
 });
 
@@ -191,4 +195,10 @@ export function requestOf(values: SaleValues): InvoiceRequest {
     ...(type === 'B2B' && { buyerTaxId, buyerName, pricesIncludeTax, issuedAt: values.issuedAt }),
     ...(hasZeroRated(values) && { customsClearance, zeroTaxReason }),
   };
+}
+
+/** A draft's invoice is dated when it is issued, so an earlier date is left out. */
+export function draftRequestOf(request: InvoiceRequest, issueAt: string | null): DraftRequest {
+  const { issuedAt, ...sale } = request;
+  return { ...sale, issueAt };
 }

@@ -5,6 +5,7 @@ import {
   annulObstacle,
   checkReason,
   correctObstacle,
+  NOT_VOIDED,
   refuseObstacle,
 } from '@einvoice/core/invoices/voiding';
 import { invalidField } from '@einvoice/core/refusal';
@@ -57,13 +58,7 @@ export async function annulInvoice(context: Context, annulment: Annulment): Prom
       if (corrected) {
         await replaceContent(trx, { invoiceId, replacedAt: at, replacedBy: by, reason }, corrected);
       }
-      await trx.invoices.update(invoiceId, {
-        status: 'issued',
-        voidReason: null,
-        voidConsent: null,
-        voidedAt: null,
-        ...detailsOf(context.seller),
-      });
+      await trx.invoices.update(invoiceId, { ...NOT_VOIDED, ...detailsOf(context.seller) });
       const { type } = corrected?.sale ?? invoice;
       await queueMessage(trx, { ...about(type), type: 'F0401', content: null });
 

@@ -1,4 +1,4 @@
-import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Sale } from '@einvoice/core/api/invoice';
 import { MAX_EMAILS } from '@einvoice/core/invoices/buyer';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,10 +15,10 @@ import { NameField } from './NameField';
 
 /** All that a tax ID fills in stands right under it. */
 export function CustomerFields({
-  original,
+  replaced,
   onDone,
 }: {
-  original?: Invoice;
+  replaced?: Sale;
   onDone: () => void;
 }): ReactNode {
   const t = useTexts(texts);
@@ -26,7 +26,7 @@ export function CustomerFields({
   const showsAddress = useWatch({ compute: hasFilledAddress });
   return (
     <>
-      {taxId && <OtherDetails taxId={taxId} original={original} />}
+      {taxId && <OtherDetails taxId={taxId} replaced={replaced} />}
       <NameField onDone={onDone} />
       <EmailField format={t.severalEmails(MAX_EMAILS)} onDone={onDone} />
       {showsAddress && <AddressField onDone={onDone} />}
@@ -36,9 +36,9 @@ export function CustomerFields({
 
 /**
  * Offers details that only the cashier can judge. An invoice that is issued again may be for another
- * department, and a voided one may have had the wrong company or only the wrong tax ID.
+ * department, and a replaced one may have had the wrong company or only the wrong tax ID.
  */
-function OtherDetails({ taxId, original }: { taxId: string; original?: Invoice }): ReactNode {
+function OtherDetails({ taxId, replaced }: { taxId: string; replaced?: Sale }): ReactNode {
   const t = useTexts(texts);
   const form = useSaleForm();
   const values = useValuesAfterKey();
@@ -57,7 +57,6 @@ function OtherDetails({ taxId, original }: { taxId: string; original?: Invoice }
 
   if (customer)
     return offer(t.savedDetailsDiffer, t.useSavedDetails, newerDetails(values, customer));
-  if (!isFetched || original?.status !== 'voided' || [null, taxId].includes(original.buyerTaxId))
-    return null;
-  return offer(t.sameBuyer, t.keepDetails, missingDetails(values, buyerDetailsOf(original)));
+  if (!isFetched || !replaced || [null, taxId].includes(replaced.buyerTaxId)) return null;
+  return offer(t.sameBuyer, t.keepDetails, missingDetails(values, buyerDetailsOf(replaced)));
 }

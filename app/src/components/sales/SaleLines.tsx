@@ -1,20 +1,20 @@
-import type { Invoice, Line } from '@einvoice/core/api/invoice';
+import type { Line, Sale } from '@einvoice/core/api/invoice';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
 import { Button, Figure, formatNumber, Row, Stack, Text } from '../../ui';
-import { detailTexts } from './detail-texts';
+import { saleTexts } from './texts';
 
 // An invoice may have 9,999.
 const LINES_AT_A_TIME = 200;
 
-export function InvoiceLines({ invoice }: { invoice: Invoice }): ReactNode {
-  const t = useTexts(detailTexts);
+export function SaleLines({ items, taxType }: Pick<Sale, 'items' | 'taxType'>): ReactNode {
+  const t = useTexts(saleTexts);
   const [shown, setShown] = useState(LINES_AT_A_TIME);
-  const left = invoice.items.length - shown;
+  const left = items.length - shown;
   return (
     <Stack gap="sm">
-      {invoice.items.slice(0, shown).map((line) => (
-        <LineRow key={line.seq} line={line} ownTaxType={invoice.taxType === 'mixed'} />
+      {items.slice(0, shown).map((line) => (
+        <LineRow key={line.seq} line={line} ownTaxType={taxType === 'mixed'} />
       ))}
       {left > 0 && (
         <Button

@@ -1,0 +1,21 @@
+import type { Setback } from '@einvoice/core/api/problem';
+import { Refusal } from '@einvoice/core/refusal';
+import { useErrorText, useFieldTexts, useTexts } from '../../i18n';
+import { terms } from '../../i18n/terms';
+import { texts } from './texts';
+
+/** Why a draft could not be issued. No form is open, so a field at fault is named. */
+export function useFailureText(failure: Setback | null): string | null {
+  const t = useTexts(texts);
+  const term = useTexts(terms);
+  const fieldTexts = useFieldTexts();
+  const errorText = useErrorText();
+  if (!failure) return null;
+  const { code, detail, ...extras } = failure;
+  if (code === 'order_taken' && extras.invoiceNumber) return t.orderInvoiced(extras.invoiceNumber);
+  const [fault] = extras.errors ?? [];
+  if (fault?.field === 'carrierCode' || fault?.field === 'donationCode') {
+    return t.fault(term[fault.field], fieldTexts[fault.code]);
+  }
+  return errorText(new Refusal(code, detail, extras));
+}

@@ -1,0 +1,2 @@
+export { DraftScreen } from './DraftDetail';
+export { DraftsScreen } from './DraftsScreen';

@@ -1,0 +1,2 @@
+export { CorrectScreen } from './CorrectScreen';
+export { EditDraftScreen } from './EditDraftScreen';
