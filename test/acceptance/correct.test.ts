@@ -9,7 +9,12 @@ const BUSINESS = { type: 'B2B', buyerTaxId: '04595257', buyerName: '範例公司
 test('a correction shows what changes, keeps both versions, and leaves the sale in hand alone', async () => {
   const { page, shop } = await openApp({ path: '/issue' });
   const items = [line(100), line(40, { description: '司康' })];
-  const { id, number } = await shop.issue({ ...BUSINESS, items, orderId: 'WEB-1', payment: 'card' });
+  const { id, number } = await shop.issue({
+    ...BUSINESS,
+    items,
+    orderId: 'WEB-1',
+    payment: 'card',
+  });
   await shop.transmit();
   const go = (name: string) => page.getByRole('link', { name, exact: true }).click();
 
@@ -32,7 +37,7 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
   await page.goBack();
   await button(page, 'Review changes').click();
   await expectText(page.getByRole('dialog')).toMatch(
-    /Lines before 拿鐵 1 × 100 100 Lines after 拿鐵 1 × 200 200 Buyer tax ID 04595257 → 10458575 Tax NT\$7 → NT\$12 Total NT\$147 → NT\$252/,
+    /Lines taken off 拿鐵 1 × 100 100 Lines added 拿鐵 1 × 200 200 Buyer tax ID 04595257 → 10458575 Tax NT\$7 → NT\$12 Total NT\$147 → NT\$252/,
   );
   expect(await accessibilityFaults(page)).toEqual([]);
   await field(page, 'Reason').fill('統編打錯');
@@ -42,7 +47,14 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
   await button(page, 'Version 1 · NT$147').click();
   await seeValue(page, 'Buyer tax ID', '04595257');
   expect(await invoicesOf(shop)).toMatchObject([
-    { id, version: 2, buyerTaxId: '10458575', buyerName: '範例公司', orderId: 'WEB-1', payment: 'card' },
+    {
+      id,
+      version: 2,
+      buyerTaxId: '10458575',
+      buyerName: '範例公司',
+      orderId: 'WEB-1',
+      payment: 'card',
+    },
   ]);
   await go('Issue');
   expect(await submit(page, shop)).toMatchObject({ type: 'B2C', totalAmount: 777, orderId: null });

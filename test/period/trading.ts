@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { line, type TestShop } from '../support/shop';
+import { line, sale, type TestShop } from '../support/shop';
 
 const business = { type: 'B2B', buyerTaxId: '04595252' };
 const zeroRated = { taxType: 'zero', zeroTaxReason: '71' };
@@ -85,7 +85,13 @@ export function trading(shop: TestShop) {
   const actions = {
     sell: async ({ pick, size }) => invoices.push(await shop.issue(saleOf(pick, size))),
     void: ({ pick }) => correct('void', invoices, pick, 'invoices/:id/void', 'voided'),
-    annul: ({ pick }) => correct('annul', invoices, pick, 'invoices/:id/annul', 'issued'),
+    async annul({ pick, size }) {
+      if (size % 2) return correct('annul', invoices, pick, 'invoices/:id/annul', 'issued');
+      const invoice = recent(invoices, pick);
+      if (!invoice) return;
+      const body = { ...why, corrected: sale(saleOf(size / 2, size)) };
+      Object.assign(invoice, await attempt('annul', `invoices/${invoice.id}/annul`, body));
+    },
     voidRefund: ({ pick }) =>
       correct('voidRefund', allowances, pick, 'allowances/:id/void', 'voided'),
     async refund({ pick, size }) {

@@ -114,3 +114,21 @@ test('the menu can be changed, and a business sale leaves a customer', async () 
     { name: '範例設計有限公司', emails: ['a@example.com'] },
   ]);
 });
+
+test('a draft gets one invoice, and a corrected invoice keeps what it said', async () => {
+  const demo = demoAt();
+  const { number } = await demo.issueDraft({ id: 'draft-1' });
+  expect(await demo.issueDraft({ id: 'draft-1' })).toMatchObject({ number, totalAmount: 1680 });
+  await expect(demo.dropDraft({ id: 'draft-1' })).rejects.toMatchObject({ code: 'draft_closed' });
+
+  const id = 'WEB-1039';
+  const { totalAmount } = await demo.getInvoice({ id });
+  const body = { reason: '打錯', corrected: latte };
+  expect(await demo.annulInvoice({ id, body, key: 'a' })).toMatchObject({
+    version: 2,
+    totalAmount: 105,
+  });
+  expect((await demo.listInvoiceVersions({ id })).items).toMatchObject([
+    { version: 1, totalAmount },
+  ]);
+});

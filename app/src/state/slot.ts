@@ -12,11 +12,7 @@ export interface Slot<Value> {
 
 const MAX_WINDOWS = 16;
 
-function windowSlot<Value>(
-  prefix: string,
-  storage: Store,
-  claim: Device['claim'],
-): Slot<Value> {
+function windowSlot<Value>(prefix: string, storage: Store, claim: Device['claim']): Slot<Value> {
   let claimed: Promise<string> | undefined;
   const name = (): Promise<string> => (claimed ??= claimName(prefix, storage, claim));
   return {

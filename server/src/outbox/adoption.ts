@@ -1,5 +1,17 @@
 import type { Context } from '../context';
+import type { Tables } from '../store/store';
 import type { OutboundFile } from '../turnkey/folders';
+
+/** An invoice that was corrected has a file for each version. Their random codes tell them apart. */
+async function isOfAnotherVersion(
+  store: Tables,
+  invoiceId: string | null,
+  xml: string,
+): Promise<boolean> {
+  const [, randomCode] = /<RandomNumber>(\d{4})</.exec(xml) ?? [];
+  if (!invoiceId || !randomCode) return false;
+  return randomCode !== (await store.invoices.getHead(invoiceId)).randomCode;
+}
 
 /**
  * A message that had no file when a backup was made may have been sent since. This gives it that
@@ -12,7 +24,7 @@ export const adoptFile = (
 ): Promise<boolean> =>
   store.transaction(async (trx) => {
     const message = await trx.inTransit.lockFileless(type, reference);
-    if (!message) return false;
+    if (!message || (await isOfAnotherVersion(trx, message.invoiceId, xml))) return false;
     const attempt = { id, type, reference, messageId: message.id, stagedAt: message.createdAt };
     await trx.attempts.add([attempt]);
     await trx.attemptFiles.add([{ id, xml }]);

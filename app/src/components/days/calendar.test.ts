@@ -1,4 +1,4 @@
-import { monthAfter, monthBefore, readTypedDay, weeksOf } from './calendar';
+import { monthAfter, monthBefore, readTypedDay, readTypedTime, weeksOf } from './calendar';
 
 test('a month lies under its weekdays, with a leap day where it has one', () => {
   const weeks = weeksOf('2028-02');
@@ -25,3 +25,8 @@ test.each(['', '2027-02-29', '2027-13-01', '1/5', '2027011', '2021101', '1999-01
   '"%s" is no day',
   (typed) => expect(readTypedDay(typed)).toBeNull(),
 );
+
+test('a time is read with or without its colon', () => {
+  const typed = ['9:30', '930', '０９３０', '14', '123', '2400', '9:60', ''];
+  expect(typed.map(readTypedTime).join()).toBe('09:30,09:30,09:30,14:00,01:23,,,');
+});

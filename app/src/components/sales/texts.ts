@@ -10,8 +10,8 @@ export const saleTexts = defineTexts({
     paper: 'Paper',
     needsPaper: 'To be printed',
     none: '(none)',
-    linesBefore: 'Lines before',
-    linesAfter: 'Lines after',
+    linesRemoved: 'Lines taken off',
+    linesAdded: 'Lines added',
   },
   zh: {
     type: '類別',
@@ -22,7 +22,7 @@ export const saleTexts = defineTexts({
     paper: '紙本',
     needsPaper: '需列印',
     none: '（無）',
-    linesBefore: '修改前的品項',
-    linesAfter: '修改後的品項',
+    linesRemoved: '移除的品項',
+    linesAdded: '加入的品項',
   },
 });

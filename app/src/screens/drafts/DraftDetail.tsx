@@ -54,6 +54,8 @@ export function DraftDetail({ id, pane }: { id: string; pane?: boolean }): React
 function Cautions({ draft }: { draft: Draft }): ReactNode {
   const t = useTexts(texts);
   const failure = useFailureText(draft.failure);
+  // A restore takes its time away, so it is not tried again.
+  if (failure && !draft.issueAt) return <Notice tone="bad" text={failure} />;
   if (failure)
     return <Notice tone="bad" title={t.failedTitle} text={`${failure}\n${t.keepsTrying}`} />;
   const isSecond = draft.state === 'held' && draft.warnings.includes('order_already_invoiced');

@@ -78,7 +78,9 @@ export function RevisionCheckout({
           maxLength={MAX_REASON_LENGTH}
           busy={save.busy}
           error={save.error}
-          onConfirm={(reason?: string) => save.run({ request: shown.request, reason: reason ?? '' })}
+          onConfirm={(reason?: string) =>
+            save.run({ request: shown.request, reason: reason ?? '' })
+          }
           onClose={close}
         >
           <SaleChanges {...shown.comparison} />

@@ -33,8 +33,8 @@ export function SaleChanges({ before, after }: Comparison): ReactNode {
     );
   return (
     <Stack gap="sm">
-      {lines(t.linesBefore, before)}
-      {lines(t.linesAfter, after)}
+      {lines(t.linesRemoved, before)}
+      {lines(t.linesAdded, after)}
       {useComparedFacts(after).map((fact, index) => {
         const old = oldFacts[index]?.value;
         return (
