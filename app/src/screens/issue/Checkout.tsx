@@ -1,8 +1,9 @@
-import { use, type ReactNode, type Ref } from 'react';
+import { use, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useShortcut } from '../../keyboard/keys';
-import { Button, Row, type TappableRef } from '../../ui';
+import { Button, Row } from '../../ui';
+import { CheckoutPlace } from './checkout-place';
 import { CheckoutFrame } from './CheckoutFrame';
 import { CheckoutNote } from './CheckoutNote';
 import { useFeedback } from './feedback';
@@ -16,17 +17,7 @@ import { UnknownCodes } from './menu/UnknownCodes';
 import { PaymentChoice } from './PaymentChoice';
 import { PriceBasis } from './PriceBasis';
 
-/** What the layout tells its checkout. */
-export interface CheckoutPlace {
-  /** Stands at its top. */
-  bar?: ReactNode;
-  /** On a phone, or in the column beside the menu. */
-  narrow: boolean;
-  submitRef: Ref<TappableRef>;
-  onSend: () => void;
-}
-
-interface CheckoutProps extends CheckoutPlace {
+interface CheckoutProps {
   label: string;
   action: { ready: boolean; busy: boolean; submit: () => void };
   asksPayment?: boolean;
@@ -35,15 +26,8 @@ interface CheckoutProps extends CheckoutPlace {
 }
 
 /** The live total and Submit, with whatever stands in the way. */
-export function Checkout({
-  bar,
-  narrow,
-  submitRef,
-  label,
-  action,
-  asksPayment,
-  children,
-}: CheckoutProps): ReactNode {
+export function Checkout({ label, action, asksPayment, children }: CheckoutProps): ReactNode {
+  const { bar, narrow, submitRef } = use(CheckoutPlace);
   const { stopped, note } = useFeedback();
   const { sale, backdate, errors } = previewOf(useValuesAfterKey(), useSaleRules());
   // Submit follows the tax ID at once, where the sums wait for the key to show.

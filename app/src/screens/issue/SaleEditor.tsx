@@ -71,7 +71,7 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
       notice={original && <ReissueNotice original={original} />}
       replaced={original?.status === 'voided' ? original : undefined}
       details={{ isNew: true, mayHold: !original }}
-      footer={(place) => <IssueCheckout {...place} original={original} />}
+      footer={<IssueCheckout original={original} />}
     />
   );
 }

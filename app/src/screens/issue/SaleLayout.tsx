@@ -9,7 +9,7 @@ import { useDevice } from '../../state';
 import { Card, Row, Stack, Text, useLayout, type TappableRef } from '../../ui';
 import { BuyerFields } from './BuyerFields';
 import { CarrierFields } from './CarrierFields';
-import type { CheckoutPlace } from './Checkout';
+import { CheckoutPlace } from './checkout-place';
 import { Entries } from './Entries';
 import { clearFeedback, showNote } from './feedback';
 import type { SaleForm } from './form';
@@ -30,7 +30,7 @@ interface SaleLayoutProps extends Pick<HeaderProps, 'title' | 'subtitle' | 'acti
   /** The sale that this one takes the place of. */
   replaced?: Sale;
   details?: DetailsOffered;
-  footer: (place: CheckoutPlace) => ReactNode;
+  footer: ReactNode;
 }
 
 /** The fields of a sale, whatever is to become of it. Only one may be mounted at a time. */
@@ -102,8 +102,9 @@ export function SaleLayout({
     </>
   );
   const narrow = hasMenu ? !twoColumns : layout === 'phone';
-  const checkout = (bar?: ReactNode): ReactNode =>
-    footer({ bar, narrow, submitRef: submit, onSend: toSubmit });
+  const checkout = (bar?: ReactNode): ReactNode => (
+    <CheckoutPlace value={{ bar, narrow, submitRef: submit, toSubmit }}>{footer}</CheckoutPlace>
+  );
 
   return (
     <FormProvider {...form}>

@@ -16,6 +16,7 @@ import {
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
+import { CheckoutPlace } from './checkout-place';
 import { checkedSale } from './checks';
 import { usePendingLookUp } from './customer/look-up';
 import { requestOf } from './values';
@@ -45,9 +46,10 @@ function movesCash(invoice: Invoice, original: Invoice | undefined): boolean {
   return invoice.payment === 'cash' && invoice.status === 'issued' && invoice.totalAmount !== paid;
 }
 
-export function useIssuing(original: Invoice | undefined, onSend: () => void): Issuing {
+export function useIssuing(original: Invoice | undefined): Issuing {
   const t = useTexts(texts);
   const formName = original?.id ?? NEW_SALE;
+  const { toSubmit } = use(CheckoutPlace);
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
@@ -103,7 +105,7 @@ export function useIssuing(original: Invoice | undefined, onSend: () => void): I
 
   async function submit(): Promise<void> {
     if (!ready || busy) return;
-    const sale = checkedSale(form, features, onSend);
+    const sale = checkedSale(form, features, toSubmit);
     if (!sale) return;
     if (awaitCustomer) {
       useTill.setState({ sending: true });

@@ -1,12 +1,13 @@
 import type { InvoiceRequest } from '@einvoice/core/api/invoice';
 import { MAX_REASON_LENGTH } from '@einvoice/core/invoices/voiding';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../../backend/errors';
 import { useTexts, useWords } from '../../../i18n';
 import { useAction } from '../../../queries/action';
 import { useReachable } from '../../../state';
 import { ConfirmDialog, Notice, ReasonDialog, Text, toast } from '../../../ui';
-import { Checkout, type CheckoutPlace } from '../Checkout';
+import { Checkout } from '../Checkout';
+import { CheckoutPlace } from '../checkout-place';
 import { checkedSale } from '../checks';
 import { showNote, showRefusal } from '../feedback';
 import { useSaleForm, useSaleRules } from '../form';
@@ -16,19 +17,16 @@ import type { Change, Revision } from './revision';
 import { SaleChanges } from './SaleChanges';
 import { revisionTexts } from './texts';
 
-interface RevisionCheckoutProps extends CheckoutPlace {
+interface RevisionCheckoutProps {
   revision: Revision;
   onSaved: () => void;
 }
 
 /** Leads to a confirmation that shows what changes. Just what it showed is sent. */
-export function RevisionCheckout({
-  revision,
-  onSaved,
-  ...place
-}: RevisionCheckoutProps): ReactNode {
+export function RevisionCheckout({ revision, onSaved }: RevisionCheckoutProps): ReactNode {
   const t = useTexts(revisionTexts);
   const words = useWords();
+  const { toSubmit } = use(CheckoutPlace);
   const form = useSaleForm();
   const rules = useSaleRules();
   const obstacle = useReachable() ? revision.obstacle : words.unreachable;
@@ -55,7 +53,7 @@ export function RevisionCheckout({
   );
 
   function review(): void {
-    const sale = !obstacle && !save.busy && checkedSale(form, rules, place.onSend);
+    const sale = !obstacle && !save.busy && checkedSale(form, rules, toSubmit);
     if (!sale) return;
     const comparison = compare(revision.current, sale);
     if (!comparison) return showNote({ text: t.unchanged });
@@ -65,11 +63,7 @@ export function RevisionCheckout({
 
   const Asking = revision.needsReason ? ReasonDialog : ConfirmDialog;
   return (
-    <Checkout
-      {...place}
-      label={t.review}
-      action={{ ready: !obstacle, busy: save.busy, submit: review }}
-    >
+    <Checkout label={t.review} action={{ ready: !obstacle, busy: save.busy, submit: review }}>
       {obstacle && <Notice tone="bad" text={obstacle} />}
       {shown && (
         <Asking

@@ -41,9 +41,7 @@ export function RevisionEditor(revision: Revision): ReactNode {
           subtitle={t.notANewSale}
           notice={<Notice tone="warn" text={explanation} />}
           replaced={current}
-          footer={(place) => (
-            <RevisionCheckout {...place} revision={revision} onSaved={() => setSaved(true)} />
-          )}
+          footer={<RevisionCheckout revision={revision} onSaved={() => setSaved(true)} />}
         />
       )}
       <LeaveGuard title={title} unsaved={edited} finished={saved} />
