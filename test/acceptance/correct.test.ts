@@ -7,7 +7,7 @@ import { line } from '../support/shop';
 const BUSINESS = { type: 'B2B', buyerTaxId: '04595257', buyerName: '範例公司' };
 
 test('a correction shows what changes, keeps both versions, and leaves the sale in hand alone', async () => {
-  const { page, shop } = await openApp({ path: '/issue' });
+  const { page, shop, door } = await openApp({ path: '/issue' });
   const items = [line(100), line(40, { description: '司康' })];
   const { id, number } = await shop.issue({
     ...BUSINESS,
@@ -41,6 +41,10 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
   );
   expect(await accessibilityFaults(page)).toEqual([]);
   await field(page, 'Reason').fill('統編打錯');
+  door.loseNextReply('crash');
+  await confirm(page, 'Annul and correct');
+  await see(page, /may or may not/);
+  door.mend();
   await confirm(page, 'Annul and correct');
 
   await see(page, 'Content corrected');

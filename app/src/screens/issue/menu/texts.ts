@@ -37,7 +37,7 @@ export const menuTexts = defineTexts({
     endSearch: '結束搜尋',
     shortcuts: 'F3 搜尋 · F4 新增品項 · F8 打統編 · Ctrl+Enter 開立 · 隨時可掃條碼',
     noMatch: '沒有符合的商品',
-    inSale: (count) => `已點 ${count}`,
+    inSale: (count) => `${count} 份已加入`,
     emptySale: '輸入金額或統編',
     showSale: '明細與買受人',
     showMenu: '回到商品',
