@@ -52,6 +52,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'prints.copy': "Print['copy']",
   'prints.state': "Print['state']",
   'products.tax_type': 'TaxType',
+  'sellers.options': 'StoredOptions',
   'sending_days.platform': 'DayCounts',
   'tracks.skips': 'NumberRange[]',
   'tracks.source': "Track['source']",

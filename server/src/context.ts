@@ -1,8 +1,10 @@
+import type { Seller } from '@einvoice/core/api/terms';
 import { destination, pino, type Logger } from 'pino';
 import { openDatabase, type Database } from './db/database';
 import { migrate } from './db/migrate';
 import { openInstallation } from './installation';
-import type { Settings } from './settings';
+import { settingsOf } from './seller-settings';
+import type { ServerSettings, Settings } from './settings';
 import type { Installation, Secrets } from './store/installation';
 import { FIRST_SELLER_ID, type SellerRow } from './store/sellers';
 import { openStore, type SharedStore, type Store } from './store/store';
@@ -13,7 +15,9 @@ export type Clock = () => Date;
 
 /** For work that is no one seller's. Its store has none of the sellers' tables. */
 export interface ServerContext {
-  settings: Settings;
+  settings: ServerSettings;
+  /** Only for making a seller's context. Anything else would get the first seller's settings from it. */
+  environment: Settings;
   clock: Clock;
   log: Logger;
   installation: Installation;
@@ -21,21 +25,35 @@ export interface ServerContext {
   store: SharedStore;
 }
 
+export type KnownSeller = Seller & Pick<SellerRow, 'id' | 'retiredAt'>;
+
 /** What a feature works with. Its store holds this seller's records and no other's. */
 export interface Context extends ServerContext {
-  seller: SellerRow;
+  settings: Settings;
+  seller: KnownSeller;
   store: Store;
 }
 
-const forSeller = (server: ServerContext, seller: SellerRow): Context => ({
-  ...server,
-  seller,
-  store: server.store.ofSeller(seller.id),
-});
+function contextOf(
+  server: ServerContext,
+  settings: Settings,
+  known: Omit<KnownSeller, keyof Seller>,
+): Context {
+  const seller = { ...known, ...settings.seller };
+  return { ...server, settings, seller, store: server.store.ofSeller(seller.id) };
+}
 
-/** Our own settings describe it, even if another process has stored other details since. */
+/** Our own environment describes it, even if another process has stored other details since. */
 export const forFirstSeller = (server: ServerContext): Context =>
-  forSeller(server, { id: FIRST_SELLER_ID, ...server.settings.seller });
+  contextOf(server, server.environment, { id: FIRST_SELLER_ID, retiredAt: null });
+
+export const forSeller = (server: ServerContext, row: SellerRow): Context =>
+  row.id === FIRST_SELLER_ID
+    ? forFirstSeller(server)
+    : contextOf(server, settingsOf(server.environment, row), {
+        id: row.id,
+        retiredAt: row.retiredAt,
+      });
 
 export const forSellerWithId = async (server: ServerContext, id: number): Promise<Context> =>
   id === FIRST_SELLER_ID
@@ -43,10 +61,8 @@ export const forSellerWithId = async (server: ServerContext, id: number): Promis
     : forSeller(server, await server.store.sellers.get(id));
 
 /** The first seller comes first. */
-export async function forAllSellers(server: ServerContext): Promise<Context[]> {
-  const others = (await server.store.sellers.all()).filter(({ id }) => id !== FIRST_SELLER_ID);
-  return [forFirstSeller(server), ...others.map((seller) => forSeller(server, seller))];
-}
+export const forAllSellers = async (server: ServerContext): Promise<Context[]> =>
+  (await server.store.sellers.all()).map((row) => forSeller(server, row));
 
 /** For a thing that all of a server's contexts share, such as a queue. It is made at its first use. */
 export function onePerServer<Thing>(create: () => Thing): (context: ServerContext) => Thing {
@@ -101,7 +117,10 @@ export async function openContext(
       log.warn({ err }, 'Cannot stamp folder'),
     );
     const secrets = await store.installation.secrets();
-    return { context: { settings, clock, log, installation, secrets, store }, database };
+    return {
+      context: { settings, environment: settings, clock, log, installation, secrets, store },
+      database,
+    };
   } catch (error) {
     await database.close();
     throw error;

@@ -46,7 +46,7 @@ export async function openInstallation(
     trx.installation.addOnce({
       id,
       platform: settings.platform,
-      sellerTaxId: settings.seller.taxId,
+      sellerTaxId: settings.stampTaxId,
     }),
   );
   checkStamp('The database', installation, settings);

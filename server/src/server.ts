@@ -41,6 +41,7 @@ import { rendererOf } from './proofs/renderer';
 import { proofRoutes } from './proofs/routes';
 import { perSeller } from './scheduler/job';
 import { createScheduler, type Schedule, type Scheduler } from './scheduler/scheduler';
+import { sellerRoutes } from './sellers/routes';
 import type { Settings } from './settings';
 import { takingsRoutes } from './takings/routes';
 import { trackRoutes } from './tracks/routes';
@@ -80,6 +81,7 @@ const ROUTES: Routes = {
   ...trackRoutes,
   ...transmissionRoutes,
   ...periodRoutes,
+  ...sellerRoutes,
   ...healthRoutes,
   ...alertRoutes,
   ...keyRoutes,

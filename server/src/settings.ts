@@ -1,9 +1,15 @@
 import { resolve } from 'node:path';
-import type { Features } from '@einvoice/core/api/health';
 import { ZERO_TAX_REASONS, type ZeroTaxReason } from '@einvoice/core/api/invoice';
+import { VOID_BEFORE_PICKUP, VOID_UNTIL, type SellerOptions } from '@einvoice/core/api/seller';
 import { PLATFORMS, type Platform, type Seller } from '@einvoice/core/api/terms';
 import { originOf, pathOf, readServerUrl } from '@einvoice/core/connection';
 import { isOwnCarrierType } from '@einvoice/core/invoices/carrier';
+import {
+  isQrAesKey,
+  isTaxRegistration,
+  MAX_SELLER_ADDRESS_LENGTH,
+  MAX_SELLER_NAME_LENGTH,
+} from '@einvoice/core/seller';
 import { isTaxId } from '@einvoice/core/tax-id';
 import { fitsXml, xmlLength } from '@einvoice/core/text';
 import Joi from 'joi';
@@ -34,17 +40,12 @@ export interface LinkingSettings {
   api: { url: string; key: string } | null;
 }
 
-export interface Settings {
+/** What all sellers share. */
+export interface ServerSettings {
   databaseUrl: string;
-  seller: Seller;
-  /** The nine-digit 稅籍編號, which only the filing file needs. */
-  taxRegistration: string | null;
-  qrAesKey: string;
-  /** For zero-rated sales from order files and ECPay's clients, which often give no reason. */
-  zeroTaxReason: ZeroTaxReason | null;
-  /** In hex. It encrypts the stored secrets that must be read back. */
-  secretKey: string | null;
   platform: Platform;
+  /** The first seller's, with which the database and Turnkey's folder are stamped. */
+  stampTaxId: string;
   host: string;
   port: number;
   trustProxy: string;
@@ -53,16 +54,20 @@ export interface Settings {
   turnkey: { dir: string; pollMs: number; databaseUrl: string | null };
   /** With no slash at its end. */
   publicUrl: string | null;
-  memberCarrierType: string | null;
-  linking: LinkingSettings;
-  carrierCombinations: boolean;
-  voidBeforePickup: 'withdraw' | 'report';
-  voidUntil: Features['voidUntil'];
+  /** In hex. It encrypts the stored secrets that must be read back. */
+  secretKey: string | null;
+  /** Each as `URL.origin` writes it. */
+  callbackOrigins: string[];
   codeCheck: { url: string; appId: string } | null;
   mail: MailSettings | null;
   webhook: WebhookSettings | null;
-  /** Each as `URL.origin` writes it. */
-  callbackOrigins: string[];
+}
+
+/** All that holds for one seller. The environment gives those of the first. */
+export interface Settings extends ServerSettings, SellerOptions {
+  seller: Seller;
+  qrAesKey: string;
+  linking: LinkingSettings;
   printers: Printer[];
 }
 
@@ -118,6 +123,7 @@ interface Variables {
   SELLER_NAME: string;
   SELLER_ADDRESS: string;
   SELLER_TAX_REGISTRATION?: string;
+  SELLER_HEAD_TAX_ID?: string;
   QR_AES_KEY: string;
   ZERO_TAX_REASON?: ZeroTaxReason;
   SECRET_KEY?: string;
@@ -153,10 +159,17 @@ interface Variables {
 export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
   DATABASE_URL: [postgresUrl.required(), 'an address like postgres://user:password@host/einvoice'],
   SELLER_TAX_ID: [passing(isTaxId).required(), 'your 8-digit tax ID, with a valid checksum'],
-  SELLER_NAME: [xmlText(60).required(), 'your name as in the tax register, up to 60 characters'],
-  SELLER_ADDRESS: [xmlText(100).required(), 'your registered address, up to 100 characters'],
-  SELLER_TAX_REGISTRATION: [text.pattern(/^\d{9}$/), 'your 9-digit tax registration number'],
-  QR_AES_KEY: [text.hex().length(32).required(), "the 32 hex digits from the authority's genKey"],
+  SELLER_NAME: [
+    xmlText(MAX_SELLER_NAME_LENGTH).required(),
+    'your name as in the tax register, up to 60 characters',
+  ],
+  SELLER_ADDRESS: [
+    xmlText(MAX_SELLER_ADDRESS_LENGTH).required(),
+    'your registered address, up to 100 characters',
+  ],
+  SELLER_TAX_REGISTRATION: [passing(isTaxRegistration), 'your 9-digit tax registration number'],
+  SELLER_HEAD_TAX_ID: [passing(isTaxId), "your head office's 8-digit tax ID"],
+  QR_AES_KEY: [passing(isQrAesKey).required(), "the 32 hex digits from the authority's genKey"],
   ZERO_TAX_REASON: [text.valid(...ZERO_TAX_REASONS), 'a reason from 71 to 79'],
   SECRET_KEY: [text.hex().length(64), '64 hex digits, as from: openssl rand -hex 32'],
   EINVOICE_PLATFORM: [text.valid(...PLATFORMS).default('production'), 'production or test'],
@@ -195,8 +208,8 @@ export const VARIABLES: Record<keyof Variables, [Joi.Schema, string]> = {
   ],
   LINKING_API_KEY: [neededWith('LINKING_API_URL', text), 'the API key for LINKING_API_URL'],
   CARRIER_COMBINATIONS: [Joi.boolean().empty('').default(false), 'true or false'],
-  VOID_BEFORE_PICKUP: [text.valid('withdraw', 'report').default('withdraw'), 'withdraw or report'],
-  VOID_UNTIL: [text.valid('period_end', 'filing').default('period_end'), 'period_end or filing'],
+  VOID_BEFORE_PICKUP: [text.valid(...VOID_BEFORE_PICKUP).default('withdraw'), 'withdraw or report'],
+  VOID_UNTIL: [text.valid(...VOID_UNTIL).default('period_end'), 'period_end or filing'],
   CODE_CHECK_URL: [address('http', 'https'), "the address of the authority's code check"],
   CODE_CHECK_APP_ID: [neededWith('CODE_CHECK_URL', text), 'the app ID for CODE_CHECK_URL'],
   SMTP_URL: [
@@ -257,10 +270,12 @@ export function readSettings(environment: Environment): Settings {
     databaseUrl: env.DATABASE_URL,
     seller: { taxId: env.SELLER_TAX_ID, name: env.SELLER_NAME, address: env.SELLER_ADDRESS },
     taxRegistration: env.SELLER_TAX_REGISTRATION ?? null,
+    headTaxId: env.SELLER_HEAD_TAX_ID ?? null,
     qrAesKey: env.QR_AES_KEY,
     zeroTaxReason: env.ZERO_TAX_REASON ?? null,
     secretKey: env.SECRET_KEY ?? null,
     platform: env.EINVOICE_PLATFORM,
+    stampTaxId: env.SELLER_TAX_ID,
     host: env.HOST,
     port: env.PORT,
     trustProxy: env.TRUST_PROXY,

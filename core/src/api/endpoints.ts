@@ -18,6 +18,7 @@ export const SECTIONS = [
   'Tracks',
   'Transmission',
   'Periods',
+  'Sellers',
   'Server',
 ] as const;
 
@@ -27,6 +28,8 @@ export interface Endpoint {
   path: string;
   /** The least role that may call it. */
   role: Role;
+  /** Unless it is about one seller: whether it is about all that the key may see, or needs a key for all. */
+  sellers?: 'visible' | 'all';
   section: (typeof SECTIONS)[number];
   query?: TypeName;
   body?: TypeName;
@@ -489,6 +492,31 @@ export const ENDPOINTS = {
   getExportsAllowancesCsv: {
     method: 'GET', path: '/exports/allowances.csv', role: 'readonly', section: 'Periods',
     query: 'ExportRange', file: 'text/csv; charset=utf-8',
+  },
+
+  listSellers: {
+    method: 'GET', path: '/sellers', role: 'readonly', sellers: 'visible', section: 'Sellers',
+    pageOf: 'SellerProfile',
+  },
+  getSellersOverview: {
+    method: 'GET', path: '/sellers/overview', role: 'readonly', sellers: 'visible', section: 'Sellers',
+    pageOf: 'SellerOverview',
+  },
+  addSeller: {
+    method: 'POST', path: '/sellers', role: 'admin', sellers: 'all', section: 'Sellers',
+    body: 'SellerRequest', reply: 'SellerProfile', status: 201,
+  },
+  changeSeller: {
+    method: 'PUT', path: '/sellers/:taxId', role: 'admin', sellers: 'all', section: 'Sellers',
+    body: 'SellerChanges', reply: 'SellerProfile',
+  },
+  retireSeller: {
+    method: 'POST', path: '/sellers/:taxId/retired', role: 'admin', sellers: 'all', section: 'Sellers',
+    reply: 'SellerProfile',
+  },
+  reinstateSeller: {
+    method: 'DELETE', path: '/sellers/:taxId/retired', role: 'admin', sellers: 'all', section: 'Sellers',
+    reply: 'SellerProfile',
   },
 
   getHealth: {

@@ -28,5 +28,7 @@ export interface Health {
   /** The calling key's name and role. */
   keyName: string;
   role: Role;
+  /** Only for a key that serves all sellers. */
+  allSellers?: true;
   features: Features;
 }

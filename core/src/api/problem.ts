@@ -2,6 +2,7 @@
 export const PROBLEM_STATUS = {
   malformed_request: 400,
   idempotency_key_required: 400,
+  seller_required: 400,
   unauthorized: 401,
   forbidden: 403,
   not_found: 404,
@@ -29,6 +30,9 @@ export const PROBLEM_STATUS = {
   resend_not_allowed: 409,
   settle_not_allowed: 409,
   print_not_allowed: 409,
+  seller_exists: 409,
+  seller_is_first: 409,
+  seller_retired: 409,
   key_name_taken: 409,
   last_admin_key: 409,
   setting_missing: 409,

@@ -63,6 +63,7 @@ import type {
   ProductImportOptions,
   ProductRequest,
 } from './product';
+import type { SellerChanges, SellerOverview, SellerProfile, SellerRequest } from './seller';
 import type {
   Takings,
   TakingsPrintRequest,
@@ -153,6 +154,10 @@ export interface ApiTypes {
   ReconciledDay: ReconciledDay;
   ResendReport: ResendReport;
   ResendRequest: ResendRequest;
+  SellerChanges: SellerChanges;
+  SellerOverview: SellerOverview;
+  SellerProfile: SellerProfile;
+  SellerRequest: SellerRequest;
   Settlement: Settlement;
   SoldItem: SoldItem;
   SoldItemQuery: SoldItemQuery;

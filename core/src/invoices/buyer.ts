@@ -1,7 +1,7 @@
 import type { InvoiceRequest, InvoiceType, MailRequest, Sale } from '../api/invoice';
 import { FieldErrors } from '../field-errors';
 import { invalidField } from '../refusal';
-import { hasTaxIdShape, isTaxId } from '../tax-id';
+import { checkTaxId } from '../tax-id';
 import { halfWidth, tidyCode } from '../text';
 
 // One bare address: nothing that a mail header would read as a name or a second recipient.
@@ -23,7 +23,7 @@ export function readBuyer(
 ): Buyer {
   const isBusiness = request.type === 'B2B';
   const buyerTaxId = tidyCode(request.buyerTaxId ?? '') || null;
-  if (isBusiness) checkTaxId(buyerTaxId, errors);
+  if (isBusiness) checkTaxId('buyerTaxId', buyerTaxId, errors);
   else if (buyerTaxId) errors.add('buyerTaxId', 'not_allowed', 'A tax ID needs type "B2B".');
 
   const buyerName = errors.optionalText('buyerName', request.buyerName, 60);
@@ -65,10 +65,4 @@ function readEmails(
     errors.add(field, 'invalid_format', `Must be one e-mail address${more}.`);
   }
   return joinEmails(emails) || null;
-}
-
-function checkTaxId(taxId: string | null, errors: FieldErrors): void {
-  if (!taxId) errors.add('buyerTaxId', 'required', 'Is required for a business buyer.');
-  else if (!hasTaxIdShape(taxId)) errors.add('buyerTaxId', 'invalid_format', 'Must be 8 digits.');
-  else if (!isTaxId(taxId)) errors.add('buyerTaxId', 'invalid_checksum', 'Fails the checksum.');
 }

@@ -41,7 +41,7 @@ export async function useBuyerPages(
   server: ServerContext,
   mailLink?: MailLink,
 ): Promise<void> {
-  const { publicUrl, memberCarrierType } = server.settings;
+  const { publicUrl } = server.settings;
   const count = app.createRateLimit({ max: REQUESTS_PER_MINUTE, timeWindow: MINUTE });
 
   await app.register(
@@ -64,7 +64,7 @@ export async function useBuyerPages(
 
       usePrintPages(pages, server);
       if (publicUrl) useInvoicePages(pages, server);
-      if (memberCarrierType && mailLink) useLinkingPages(pages, server, mailLink);
+      if (publicUrl && mailLink) useLinkingPages(pages, server, mailLink);
       // Or the app would answer here, at an address that is open to the world.
       pages.all('/*', unknownRoute);
     },

@@ -1,5 +1,6 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import type { BlankNumbers } from '@einvoice/core/api/period';
+import type { SellerOptions } from '@einvoice/core/api/seller';
 
 // What the text and JSON columns hold. dev/row-types/columns.ts says which column holds which.
 
@@ -59,3 +60,4 @@ export interface SaleExtras {
   /** One for each line. */
   remarks?: string[];
 }
+export type StoredOptions = SellerOptions & { printers: string[] };

@@ -11,6 +11,7 @@ export type LockName =
   | 'filing'
   | 'menu'
   | 'prints'
+  | 'sellers'
   | 'tallies'
   | 'tracks'
   | 'verdicts'

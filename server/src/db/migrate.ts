@@ -19,6 +19,7 @@ import { orders } from './migrations/014-orders';
 import { outsideInvoices } from './migrations/015-outside-invoices';
 import { invoiceVersions } from './migrations/016-invoice-versions';
 import { ecpay } from './migrations/017-ecpay';
+import { branches } from './migrations/020-branches';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -40,6 +41,7 @@ const MIGRATIONS = Object.entries({
   '015-outside-invoices': outsideInvoices,
   '016-invoice-versions': invoiceVersions,
   '017-ecpay': ecpay,
+  '020-branches': branches,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

@@ -1,4 +1,4 @@
-import type { Settings } from '../settings';
+import type { ServerSettings } from '../settings';
 import type { Transaction } from '../store/store';
 import type { Asking } from './call';
 import { badInput } from './faults';
@@ -6,7 +6,10 @@ import { badInput } from './faults';
 const MAX_URL_LENGTH = 2000;
 
 /** The address as it will be called, or null unless it lies under one of `CALLBACK_ORIGINS`. */
-export function allowedAddress({ callbackOrigins }: Settings, address: string): string | null {
+export function allowedAddress(
+  { callbackOrigins }: ServerSettings,
+  address: string,
+): string | null {
   const href = URL.parse(address)?.href ?? '';
   // With a user's name in it, or under another host or port, it would begin otherwise.
   const isAllowed = callbackOrigins.some((origin) => href.startsWith(`${origin}/`));

@@ -1,4 +1,4 @@
-import type { OperationId } from '@einvoice/core/api/endpoints';
+import type { Endpoint, OperationId } from '@einvoice/core/api/endpoints';
 import type { Role } from '@einvoice/core/api/key';
 import type { Context } from '../context';
 
@@ -6,6 +6,7 @@ import type { Context } from '../context';
 export interface Caller {
   name: string;
   role: Role;
+  allSellers: boolean;
 }
 
 declare module 'fastify' {
@@ -16,6 +17,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The least role that may call the route. A route that names none is for administrators. */
     role?: Role;
+    sellers?: Endpoint['sellers'];
     /** For the API reference, which leaves out a route that has none. */
     operation?: { id: OperationId; summary: string; example?: unknown };
   }

@@ -9,13 +9,13 @@ import type { RequestTo, Routes } from './route';
 import { requestSchemas } from './shapes';
 
 function routeOptions<Id extends OperationId>(id: Id, route: Routes[Id]): RouteOptions {
-  const { method, path, role, status, file }: Endpoint = ENDPOINTS[id];
+  const { method, path, role, sellers, status, file }: Endpoint = ENDPOINTS[id];
   const { summary, example, streamed, options, handle } = route;
   return {
     ...options,
     method,
     url: path,
-    config: { role, streamed, operation: { id, summary, example } },
+    config: { role, sellers, streamed, operation: { id, summary, example } },
     schema: requestSchemas(path, route),
     handler(request, reply) {
       reply.status(status ?? 200);

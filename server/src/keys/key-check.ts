@@ -6,6 +6,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { hashSecret } from './keys';
 import { createLookUp } from './look-up';
+import { chooseSeller } from './seller-choice';
 
 const WRONG_KEYS_PER_MINUTE = 30;
 
@@ -47,7 +48,7 @@ export async function createKeyChecks(
       throw new Refusal('unauthorized', 'Send a valid key as Authorization: Bearer KEY.');
     }
     request.caller = admission.caller;
-    request.sellerContext = admission.context;
+    request.sellerContext = await chooseSeller(request, admission);
     const { role = 'admin' } = request.routeOptions.config;
     if (!roleAllows(admission.caller.role, role)) {
       throw new Refusal('forbidden', `This needs the role ${role}.`);

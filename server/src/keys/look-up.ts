@@ -4,8 +4,8 @@ import { shareCommits } from '../db/shared-commits';
 import type { Caller } from '../http/access';
 import type { AllApiKeys, KeyRow } from '../store/api-keys';
 
-// A revoked key stops within this time on every server.
-const TRUSTED_MS = 1000;
+// A revoked key stops, and a change to a seller holds, within this time on every server.
+export const TRUSTED_MS = 1000;
 const MAX_KEYS = 1000;
 
 export interface Admission {
@@ -29,7 +29,7 @@ export function createLookUp(
     for (const key of keys) {
       found.set(key[column] ?? '', {
         key,
-        caller: { name: key.name, role: key.role },
+        caller: { name: key.name, role: key.role, allSellers: key.allSellers },
         context: await forSellerWithId(server, key.sellerId),
       });
     }

@@ -15,6 +15,7 @@ export const healthRoutes: Routes<'getHealth'> = {
       platform: settings.platform,
       keyName: caller.name,
       role: caller.role,
+      allSellers: caller.allSellers || undefined,
       features: featuresOf(settings),
     }),
   },

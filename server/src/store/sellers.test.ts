@@ -7,24 +7,11 @@ import { goOnline, issueWinner } from '../../../test/support/online';
 import { refundOutside } from '../../../test/support/outside';
 import { pdfText } from '../../../test/support/paper';
 import { runCli } from '../../../test/support/processes';
+import { addBranch, BRANCH, WITH_BRANCHES } from '../../../test/support/sellers';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import * as turnkey from '../transmission/test/support';
 
-const BRANCH = { taxId: '04595257', name: '範例分店', address: '高雄市範例路2號' };
-const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
-
-/** The same shop, as a second seller's administrator sees it. */
-async function addBranch(shop: TestShop) {
-  const [{ id }] = await shop.db('sellers').insert(BRANCH, 'id');
-  const key = await shop.addKey('branch', 'admin');
-  await shop.db('apiKeys').where({ name: 'branch' }).update({ sellerId: id, name: 'owner' });
-  const headers = { authorization: `Bearer ${key}` };
-  return {
-    call: (method, url, body?, more?) => shop.call(method, url, body, { ...headers, ...more }),
-    get: (url) => shop.ask('GET', url, undefined, headers),
-    post: (url, body?) => shop.ask('POST', url, body, headers),
-  };
-}
+const env = { ...WITH_BRANCHES, EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
 
 const REFUND = { items: [{ seq: 1, amount: 1 }] };
 const branchTrack = { period: '202702', prefix: 'AB', startNo: 10_000_500, endNo: 10_000_549 };

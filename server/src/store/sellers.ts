@@ -1,5 +1,6 @@
 import type { Seller } from '@einvoice/core/api/terms';
-import { only, SharedTable, type Row } from './table';
+import type { Changes } from './query';
+import { only, SharedTable, type NewRow, type Row } from './table';
 
 export type SellerRow = Row<'sellers'>;
 
@@ -31,7 +32,15 @@ export class Sellers extends SharedTable<'sellers'> {
     return only(this.rows().where({ id }), 'seller');
   }
 
-  async update(id: number, { taxId, name, address }: Seller): Promise<void> {
-    await this.rows().where({ id }).update({ taxId, name, address });
+  find(taxId: string): Promise<SellerRow | undefined> {
+    return this.rows().where({ taxId }).first();
+  }
+
+  add(seller: NewRow<'sellers'>): Promise<void> {
+    return this.insert([seller]);
+  }
+
+  update(id: number, changes: Changes<SellerRow>): Promise<SellerRow> {
+    return only(this.rows().where({ id }).update(changes, '*'), 'seller');
   }
 }

@@ -2,7 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { MESSAGE_TYPES, type MessageType } from '@einvoice/core/api/message';
 import { MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
-import type { Settings } from '../settings';
+import type { ServerSettings } from '../settings';
 import type { Installation } from '../store/installation';
 import { ignoring } from './fs-errors';
 import { stampFolder } from './stamp';
@@ -32,7 +32,10 @@ export const sourceDir = (dir: string, type: MessageType): string =>
   join(dir, 'UpCast', MESSAGE_KINDS[type].folder, type, 'SRC');
 
 /** Throws unless Turnkey's folder is there, is stamped as ours and has our two folders. */
-export async function checkFolder(settings: Settings, installation: Installation): Promise<void> {
+export async function checkFolder(
+  settings: ServerSettings,
+  installation: Installation,
+): Promise<void> {
   const missing: string[] = [];
   for (const path of [stagingDir(settings.turnkey.dir), withdrawnDir(settings.turnkey.dir)]) {
     await watched(() => access(path)).catch(() => missing.push(path));

@@ -1,25 +1,25 @@
 import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { v4 as uuid } from 'uuid';
-import { SetupError, type Settings } from '../settings';
+import { SetupError, type ServerSettings } from '../settings';
 import type { Installation } from '../store/installation';
 import { ifMissing, isFileError } from './fs-errors';
 import { watched } from './watchdog';
 
-const stampPath = ({ turnkey }: Settings): string => join(turnkey.dir, 'einvoice-stamp.json');
+const stampPath = ({ turnkey }: ServerSettings): string => join(turnkey.dir, 'einvoice-stamp.json');
 
 /** So that no test track numbers a real sale, and no seller's track another's. */
-export function checkStamp(place: string, stamp: Installation, settings: Settings): void {
+export function checkStamp(place: string, stamp: Installation, settings: ServerSettings): void {
   if (stamp.platform !== settings.platform) {
     throw new SetupError(
       `${place} is stamped for the ${stamp.platform} platform, but EINVOICE_PLATFORM is ` +
         `${settings.platform}. Each platform needs its own database and Turnkey folder.`,
     );
   }
-  if (stamp.sellerTaxId !== settings.seller.taxId) {
+  if (stamp.sellerTaxId !== settings.stampTaxId) {
     throw new SetupError(
       `${place} belongs to seller ${stamp.sellerTaxId}, but SELLER_TAX_ID is ` +
-        `${settings.seller.taxId}. Each seller needs its own database and Turnkey folder.`,
+        `${settings.stampTaxId}. The first seller cannot change. Add another with "sellers add".`,
     );
   }
 }
@@ -41,7 +41,7 @@ function parseStamp(text: string, path: string): Installation {
 }
 
 /** The folder's stamp, checked against the settings. Null if it is new, or not mounted. */
-export async function readFolderStamp(settings: Settings): Promise<Installation | null> {
+export async function readFolderStamp(settings: ServerSettings): Promise<Installation | null> {
   const text = await watched(() => readFile(stampPath(settings), 'utf8')).catch(ifMissing);
   if (text === null) return null;
   const stamp = parseStamp(text, stampPath(settings));
@@ -50,7 +50,10 @@ export async function readFolderStamp(settings: Settings): Promise<Installation 
 }
 
 /** Stamps a new folder, and checks the stamp of a used one. A bare mount point is refused. */
-export async function stampFolder(settings: Settings, installation: Installation): Promise<void> {
+export async function stampFolder(
+  settings: ServerSettings,
+  installation: Installation,
+): Promise<void> {
   if (await readFolderStamp(settings)) return;
   await watched(() => stat(join(settings.turnkey.dir, 'UpCast')));
   const draft = `${stampPath(settings)}.${uuid()}`;
@@ -59,5 +62,5 @@ export async function stampFolder(settings: Settings, installation: Installation
 }
 
 /** When we began to use the folder, by the clock that dates its other files. */
-export const stampedAt = async (settings: Settings): Promise<Date> =>
+export const stampedAt = async (settings: ServerSettings): Promise<Date> =>
   (await watched(() => stat(stampPath(settings)))).mtime;

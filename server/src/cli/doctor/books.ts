@@ -17,7 +17,13 @@ async function contextOf(setup: Setup): Promise<Context | null> {
   const installation = await setup.store.installation.find();
   if (!installation) return null;
   const secrets = await setup.store.installation.secrets();
-  return forFirstSeller({ ...setup, installation, secrets, log: pino() });
+  return forFirstSeller({
+    ...setup,
+    environment: setup.settings,
+    installation,
+    secrets,
+    log: pino(),
+  });
 }
 
 function findingOf(facts: AlertFacts): Finding {

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import type { Settings } from '../../settings';
 
 export interface Finding {
   /** A warning needs a look, but stops nothing now. */
@@ -9,7 +10,8 @@ export interface Finding {
 }
 
 /** Less than a context, since opening one migrates and stamps. */
-export type Setup = Pick<ServerContext, 'settings' | 'clock' | 'store'> & {
+export type Setup = Pick<ServerContext, 'clock' | 'store'> & {
+  settings: Settings;
   database: Database;
   /** For Caddy's variables, which are no settings of the server. */
   env: NodeJS.ProcessEnv;

@@ -113,7 +113,7 @@ export async function tryToCommit(
   sales: QueuedSale[],
   believed: Ground,
 ): Promise<{ commit: Commit | null; ground: Ground }> {
-  const gate = await openGate(store, sales);
+  const gate = await openGate(context.seller, store, sales);
   const now = context.clock();
   const book = openBook(believed.tracks, now);
   const commit = numberSales(sales, book, believed, gate, now);

@@ -1,5 +1,6 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import { Refusal } from '@einvoice/core/refusal';
+import type { KnownSeller } from '../../context';
 import type { DraftRevision } from '../../store/drafts';
 import type { OrderUse } from '../../store/orders';
 import type { Tables } from '../../store/store';
@@ -37,7 +38,11 @@ export function checkOrderIsFree(use: OrderUse | undefined, rule: OncePerOrder):
  * Reads what the conditions of one commit's sales depend on. Drafts are locked, so they need a
  * transaction. Orders do not: any new invoice changes its track, and the commit then starts over.
  */
-export async function openGate(store: Tables, sales: Conditional[]): Promise<Gate> {
+export async function openGate(
+  seller: KnownSeller,
+  store: Tables,
+  sales: Conditional[],
+): Promise<Gate> {
   const draftIds = sales.flatMap(({ draft }) => draft?.id ?? []);
   const drafts = draftIds.length > 0 ? await store.drafts.lockAll(draftIds) : [];
   const held = drafts.filter(({ state }) => state === 'held');
@@ -47,6 +52,8 @@ export async function openGate(store: Tables, sales: Conditional[]): Promise<Gat
 
   return {
     check({ sale, oncePerOrder, draft }) {
+      if (seller.retiredAt)
+        throw new Refusal('seller_retired', `The seller ${seller.taxId} has been retired.`);
       if (oncePerOrder) checkOrderIsFree(uses.get(sale.orderId), oncePerOrder);
       if (draft && revisions.get(draft.id) !== draft.revision) {
         throw new Refusal('draft_closed', 'This draft has just been changed, issued or dropped.');

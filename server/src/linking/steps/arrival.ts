@@ -48,13 +48,13 @@ export function useArrivalPage(pages: FastifyInstance, server: ServerContext): v
     method: ['GET', 'POST'],
     url: '/linking',
     async handler(request, reply) {
-      const { api } = server.settings.linking;
       const arrival = readArrival(receivedBy(request));
-      if (!api) return sendStep(server, reply, NOT_OFFERED);
       if (!arrival) return sendStep(server, reply, HOW_TO_START);
 
       const context = await forTaxId(server, arrival.taxId);
       if (!context) return sendStep(server, reply.status(403), REFUSED);
+      const { api } = context.settings.linking;
+      if (!api) return sendStep(context, reply, NOT_OFFERED);
       if (request.method !== 'POST') return sendStep(context, reply, welcome(arrival));
 
       const { platformToken } = arrival;

@@ -20,7 +20,7 @@ async function isOurs(server: ServerContext, { card, token }: Callback): Promise
   return (
     card.carrierId === link.token.spentOn &&
     card.taxId === link.context.seller.taxId &&
-    card.typeCode === server.settings.memberCarrierType
+    card.typeCode === link.context.settings.memberCarrierType
   );
 }
 

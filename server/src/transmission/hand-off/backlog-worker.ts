@@ -1,10 +1,10 @@
 import { workerData } from 'piscina';
 import { openDatabase } from '../../db/database';
-import type { Settings } from '../../settings';
+import type { ServerSettings } from '../../settings';
 import { openStore } from '../../store/store';
 import { handOffChunk, type HandOffCommand } from './staging';
 
-const settings = workerData as Settings;
+const settings = workerData as ServerSettings;
 const store = openStore(openDatabase(settings.databaseUrl));
 
 export default (command: HandOffCommand): Promise<boolean> =>

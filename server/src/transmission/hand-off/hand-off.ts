@@ -4,7 +4,7 @@ import { Piscina } from 'piscina';
 import type { ServerContext } from '../../context';
 import { giveWayToSales } from '../../invoices/issuing/rush';
 import { perSeller, type Pass } from '../../scheduler/job';
-import type { Settings } from '../../settings';
+import type { ServerSettings } from '../../settings';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
 import { checkFolder, unusableSources } from '../../turnkey/folders';
 import { CHUNK_SIZE } from '../chunks';
@@ -19,7 +19,7 @@ const WORKER = new URL(`backlog-worker${extname(import.meta.url)}`, import.meta.
 type BacklogWorker = Piscina<HandOffCommand, boolean>;
 
 /** A thread that comes and goes with a backlog, so that the main one is left to the sales. */
-export const createBacklogWorker = (settings: Settings): BacklogWorker =>
+export const createBacklogWorker = (settings: ServerSettings): BacklogWorker =>
   new Piscina({
     filename: WORKER.href,
     workerData: settings,

@@ -1,10 +1,9 @@
 import type { MessageType } from '@einvoice/core/api/message';
 import { isReport } from '@einvoice/core/transmission/message-kinds';
 import { v7 as uuid } from 'uuid';
-import type { ServerContext } from '../../context';
+import type { KnownSeller, ServerContext } from '../../context';
 import { fileOf, WITH_FILES } from '../../outbox/attempts';
 import type { UnstagedMessage } from '../../store/messages/in-transit';
-import type { SellerRow } from '../../store/sellers';
 import { allEnded } from '../../turnkey/disk';
 import { discardStaged, offerFiles, stagedNames, stageFiles } from '../../turnkey/files';
 import { attemptIdIn } from '../../turnkey/folders';
@@ -19,7 +18,7 @@ import { xmlWriter } from './message-xml';
 type Site = Pick<ServerContext, 'store' | 'settings'>;
 
 export interface HandOffCommand {
-  seller: SellerRow;
+  seller: KnownSeller;
   /** Those whose SRC can be used. */
   types: MessageType[];
   size: number;

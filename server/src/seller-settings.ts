@@ -1,0 +1,30 @@
+import assert from 'node:assert';
+import { decryptSecret, encryptSecret, type Keyring } from './encryption';
+import type { Settings } from './settings';
+import type { SellerRow } from './store/sellers';
+
+export interface SellerSecrets {
+  qrAesKey: string;
+  linkingApiKey: string | null;
+}
+
+export const sealSecrets = (keyring: Keyring, taxId: string, secrets: SellerSecrets): string =>
+  encryptSecret(keyring, `seller ${taxId}`, JSON.stringify(secrets));
+
+export const readSecrets = (keyring: Keyring, { taxId, secrets }: SellerRow): SellerSecrets =>
+  JSON.parse(decryptSecret(keyring, `seller ${taxId}`, secrets ?? '')) as SellerSecrets;
+
+/** The settings of a seller other than the first: the environment's, with what its row says in their place. */
+export function settingsOf(environment: Settings, row: SellerRow): Settings {
+  const { printers, ...options } = row.options ?? assert.fail();
+  const { qrAesKey, linkingApiKey: key } = readSecrets(environment, row);
+  const { pageUrl, api } = environment.linking;
+  return {
+    ...environment,
+    ...options,
+    seller: { taxId: row.taxId, name: row.name, address: row.address },
+    qrAesKey,
+    linking: { pageUrl, api: api && key ? { url: api.url, key } : null },
+    printers: environment.printers.filter(({ name }) => printers.includes(name)),
+  };
+}
