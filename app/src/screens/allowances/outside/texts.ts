@@ -2,6 +2,7 @@ import { defineTexts } from '../../../i18n';
 
 export const outsideTexts = defineTexts({
   en: {
+    title: 'New allowance',
     subtitle: 'On an old system’s invoice',
     invoice: 'Invoice from the old system',
     intro: 'Copy the invoice as it was issued. It does not count as a sale here.',
@@ -37,6 +38,7 @@ export const outsideTexts = defineTexts({
     mailRefused: 'The mail to the buyer was refused. Save the slip and send it yourself.',
   },
   zh: {
+    title: '新增折讓',
     subtitle: '舊系統發票',
     invoice: '原發票（舊系統開立）',
     intro: '請照原發票填寫。這張發票不會計入本系統的銷售額。',
