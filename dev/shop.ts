@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Role } from '@einvoice/core/api/key';
+import type { KeyRequest, Role } from '@einvoice/core/api/key';
 import type { Clock } from '@einvoice/server/context';
 import { createKey } from '@einvoice/server/keys/keys';
 import { createServer, type Server } from '@einvoice/server/server';
@@ -35,7 +35,7 @@ export interface Shop extends Premises, Server {
   key: string;
   /** For a look behind the store. */
   readonly db: Knex;
-  addKey(name: string, role: Role): Promise<string>;
+  addKey(name: string, role: Role, options?: Partial<KeyRequest>): Promise<string>;
   /** Calls the API without a socket, with a fresh idempotency key unless the headers give one. */
   call(
     method: InjectOptions['method'],
@@ -97,7 +97,8 @@ export async function createShop(options: ShopOptions): Promise<Shop> {
     get db() {
       return shop.database.db;
     },
-    addKey: async (name, role) => (await createKey(shop.context, { name, role }, clock())).key,
+    addKey: async (name, role, options) =>
+      (await createKey(shop.context, { name, role, ...options }, clock())).key,
     call: (method, url, body, headers) =>
       shop.app.inject({
         method,

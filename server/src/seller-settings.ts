@@ -17,14 +17,20 @@ export const readSecrets = (keyring: Keyring, { taxId, secrets }: SellerRow): Se
 /** The settings of a seller other than the first: the environment's, with what its row says in their place. */
 export function settingsOf(environment: Settings, row: SellerRow): Settings {
   const { printers, ...options } = row.options ?? assert.fail();
-  const { qrAesKey, linkingApiKey: key } = readSecrets(environment, row);
   const { pageUrl, api } = environment.linking;
   return {
     ...environment,
     ...options,
     seller: { taxId: row.taxId, name: row.name, address: row.address },
-    qrAesKey,
-    linking: { pageUrl, api: api && key ? { url: api.url, key } : null },
+    // These are read only when they are used. A seller that was added under another SECRET_KEY
+    // then stops no hand-off, and no other seller.
+    get qrAesKey() {
+      return readSecrets(environment, row).qrAesKey;
+    },
+    get linking() {
+      const key = api && readSecrets(environment, row).linkingApiKey;
+      return { pageUrl, api: key ? { url: api.url, key } : null };
+    },
     printers: environment.printers.filter(({ name }) => printers.includes(name)),
   };
 }

@@ -7,6 +7,7 @@ import { bring, orderFile } from '../support/imports';
 import { goOnline, issueWinner, MEMBER } from '../support/online';
 import { refundOutside } from '../support/outside';
 import { openPrintShop } from '../support/print-shop';
+import { BRANCH, WITH_BRANCHES } from '../support/sellers';
 import { sale, type TestShop } from '../support/shop';
 import { endpointsOf, OUTSIDE, send, type Endpoint, type Place } from './requests';
 import { BAD_VALUES, badValue, search } from './values';
@@ -15,6 +16,10 @@ const PLANNED = { code: 'E0101', reason: '系統忙碌' };
 
 /** Makes the records that a path names, in a state that lets its call go all the way. */
 async function idsFor(shop: TestShop, path: string) {
+  if (path.includes('sellers/{taxId}')) {
+    await shop.call('POST', '/v1/sellers', BRANCH);
+    return BRANCH;
+  }
   if (path.includes('{taxId}')) return shop.ask('PUT', '/v1/customers/04595252', {});
   if (!path.includes('{id}')) return {};
   if (path.includes('products')) return shop.post('/v1/products', { name: '拿鐵', price: 105 });
@@ -87,10 +92,11 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
   it.each(SECTIONS)('gets no 5xx and uses no number: %s', async (name) => {
     const shop = await openPrintShop({
       track: false,
-      env: { SELLER_TAX_REGISTRATION: '123456789', ...(await goOnline()).env },
+      env: { ...WITH_BRANCHES, SELLER_TAX_REGISTRATION: '123456789', ...(await goOnline()).env },
     });
     await shop.addTrack({ endNo: 10_099_999 });
     shop.turnkey.ledger.addSentElsewhere(OUTSIDE.invoice);
+    if (name === 'Sellers') shop.key = await shop.addKey('group', 'admin', { allSellers: true });
     const all = endpointsOf(await shop.get('/openapi.json'));
     const ids = OPERATION_IDS.filter((id) => ENDPOINTS[id].section === name);
     const endpoints = ids.map((id) => all.find(({ operationId }) => operationId === id));

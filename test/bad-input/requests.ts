@@ -17,6 +17,8 @@ const SOUND = {
   reason: '打錯',
   note: '平台查無',
   name: 'till',
+  taxId: '04595252',
+  qrAesKey: '00112233445566778899AABBCCDDEEFF',
   period: '202702',
   prefix: 'CD',
   startNo: 0,
@@ -70,7 +72,10 @@ export const endpointsOf = ({ paths }) =>
       const { parameters = [], requestBody, operationId } = paths[path][method];
       const json = requestBody?.content['application/json']?.schema;
       const places: Place[] = [
-        ...parameters.map((parameter) => [parameter.in, parameter.name]),
+        // One hook reads that header for every call, so one call is enough to try it.
+        ...parameters
+          .filter(({ name }) => name !== 'X-Seller' || operationId === 'getHealth')
+          .map((parameter) => [parameter.in, parameter.name]),
         ...(requestBody ? placesIn(json ?? {}, ['body']) : []),
       ];
       const [type = 'application/json'] = Object.keys(requestBody?.content ?? {});

@@ -30,3 +30,11 @@ export async function addBranch(shop: TestShop, details = {}, role: Role = 'admi
   const { key } = await createKey(context, { name: 'owner', role }, context.clock());
   return { ...seenWith(shop, { authorization: `Bearer ${key}` }), key, context };
 }
+
+/** The shop as a key for all sellers sees it. `at` names a seller. */
+export async function addKeyForAll(shop: TestShop, role: Role = 'admin') {
+  const key = await shop.addKey(`group ${role}`, role, { allSellers: true });
+  const authorization = `Bearer ${key}`;
+  const at = (taxId: string) => seenWith(shop, { authorization, 'x-seller': taxId });
+  return { ...seenWith(shop, { authorization }), key, at };
+}

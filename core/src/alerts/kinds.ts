@@ -289,6 +289,18 @@ export const ALERT_KINDS = {
     },
     detail: ({ period, subject }) => `Period ${period} cannot be exported without ${subject}.`,
   },
+  tax_registration_missing: {
+    severity: 'warning',
+    en: {
+      title: () => "The filing file needs this seller's tax registration number",
+      action:
+        'An administrator for all sellers enters the nine-digit number (稅籍編號) under Sellers.',
+    },
+    zh: {
+      title: () => '媒體申報檔需要這個營業人的稅籍編號',
+      action: '請可管理所有營業人的管理員，到「營業人」填入 9 碼的稅籍編號。',
+    },
+  },
   ...MAIL_ALERTS,
   ...OFFER_ALERTS,
   ...ORDER_ALERTS,

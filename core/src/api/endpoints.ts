@@ -502,6 +502,10 @@ export const ENDPOINTS = {
     method: 'GET', path: '/sellers/overview', role: 'readonly', sellers: 'visible', section: 'Sellers',
     pageOf: 'SellerOverview',
   },
+  getSellersFiles: {
+    method: 'GET', path: '/sellers/periods/:period/files.zip', role: 'readonly', sellers: 'visible',
+    section: 'Sellers', file: 'application/zip',
+  },
   addSeller: {
     method: 'POST', path: '/sellers', role: 'admin', sellers: 'all', section: 'Sellers',
     body: 'SellerRequest', reply: 'SellerProfile', status: 201,
@@ -509,6 +513,10 @@ export const ENDPOINTS = {
   changeSeller: {
     method: 'PUT', path: '/sellers/:taxId', role: 'admin', sellers: 'all', section: 'Sellers',
     body: 'SellerChanges', reply: 'SellerProfile',
+  },
+  deleteSeller: {
+    method: 'DELETE', path: '/sellers/:taxId', role: 'admin', sellers: 'all', section: 'Sellers',
+    status: 204,
   },
   retireSeller: {
     method: 'POST', path: '/sellers/:taxId/retired', role: 'admin', sellers: 'all', section: 'Sellers',

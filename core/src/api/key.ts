@@ -8,6 +8,8 @@ export const roleAllows = (role: Role, needed: Role): boolean =>
 interface KeyHolder {
   name: string;
   role: Role;
+  /** Whether it serves all sellers. Only such a key can see or make another. */
+  allSellers?: boolean;
 }
 
 export interface KeyRequest extends KeyHolder {

@@ -31,6 +31,7 @@ export const PROBLEM_STATUS = {
   settle_not_allowed: 409,
   print_not_allowed: 409,
   seller_exists: 409,
+  seller_has_records: 409,
   seller_is_first: 409,
   seller_retired: 409,
   key_name_taken: 409,

@@ -1,6 +1,7 @@
 import type { StatusEvent } from './event';
 
 export interface WebhookEvent extends StatusEvent {
+  sellerTaxId: string;
   invoiceNumber: string;
   orderId: string | null;
   /** Only there if another system issued the invoice. `invoiceId` is then found under `/v1/outside-invoices`. */

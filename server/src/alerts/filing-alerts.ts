@@ -3,10 +3,11 @@ import { filingDueAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import { filingDifference } from '@einvoice/core/periods/filing';
 import { readFigures } from '../filing/filing';
+import { FIRST_SELLER_ID } from '../store/sellers';
 import type { AlertCheck } from './check';
 
 /** From a period's first sale until its return is due. Nothing is filed from the test platform. */
-export const filingSetting: AlertCheck = async ({ store, clock, settings }) => {
+export const filingSetting: AlertCheck = async ({ store, clock, settings, seller }) => {
   if (settings.taxRegistration || settings.platform === 'test') return [];
   const current = periodOf(clock());
   const previous = addPeriods(current, -1);
@@ -14,6 +15,7 @@ export const filingSetting: AlertCheck = async ({ store, clock, settings }) => {
   const period = await store.invoiceTallies.firstPeriodFrom(unfiledFrom);
   if (!period) return [];
   const dueAt = filingDueAt(period).toISOString();
+  if (seller.id !== FIRST_SELLER_ID) return [{ kind: 'tax_registration_missing', period, dueAt }];
   return [{ kind: 'filing_setting_missing', period, subject: 'SELLER_TAX_REGISTRATION', dueAt }];
 };
 

@@ -132,10 +132,10 @@ const incompleteTracks = (booklets: TrackRow[]): AlertFacts[] =>
       dueAt: blankReportDueAt(booklet.period).toISOString(),
     }));
 
-export const trackAlerts: AlertCheck = async ({ store, clock }) => {
+export const trackAlerts: AlertCheck = async ({ store, clock, seller }) => {
   const now = clock();
   const tracks = await store.tracks.activeOrWaiting();
-  const shortages = [supply(tracks, now), nextPeriod(tracks, now)].flat();
+  const shortages = seller.retiredAt ? [] : [supply(tracks, now), nextPeriod(tracks, now)].flat();
   return [
     clockBehind(await store.tracks.latestEntryAt(periodOf(now)), now),
     // Starting a track that waits cures a shortage, so nobody should fetch new numbers first.

@@ -3,7 +3,7 @@ import { Command, Option } from 'commander';
 import { forAllSellers } from '../context';
 import { settleMissingNumbers } from '../periods/missing-numbers';
 import { rebuildTallies } from '../periods/tallies';
-import { withContext } from './with-context';
+import { sellerOption, withContext } from './with-context';
 
 export const talliesCommand = new Command('tallies').description(
   "mend the sums behind the periods' figures",
@@ -16,7 +16,9 @@ talliesCommand
   )
   .action(() =>
     withContext(async (first) => {
-      for (const context of await forAllSellers(first)) {
+      const sellers = await forAllSellers(first);
+      for (const context of sellers) {
+        if (sellers.length > 1) console.log(`Seller ${context.seller.taxId}`);
         for (const period of await context.store.closedPeriods.withOpenOnes()) {
           const wereWrong = await rebuildTallies(context, period);
           console.log(
@@ -40,15 +42,21 @@ numbersCommand
       .choices(['used', 'blank'])
       .makeOptionMandatory(),
   )
-  .action((from: string, to: string | undefined, { as }: { as: 'used' | 'blank' }) =>
-    withContext(async (context) => {
-      // The alert writes a range with a dash, and so it may be pasted.
-      const [first = from, last = to ?? first] = from.split(/(?<=\d)[–~-]/);
-      const range = await settleMissingNumbers(context, { first, last }, as);
-      const outcome =
-        as === 'used'
-          ? 'count as used elsewhere. Their sales are not in our figures, so have your bookkeeper add them to the return'
-          : 'are reported and filed as blank';
-      console.log(`${rangeLabel(range)} of period ${range.period} now ${outcome}.`);
-    }),
+  .addOption(sellerOption())
+  .action(
+    (
+      from: string,
+      to: string | undefined,
+      { as, seller }: { as: 'used' | 'blank'; seller?: string },
+    ) =>
+      withContext(async (context) => {
+        // The alert writes a range with a dash, and so it may be pasted.
+        const [first = from, last = to ?? first] = from.split(/(?<=\d)[–~-]/);
+        const range = await settleMissingNumbers(context, { first, last }, as);
+        const outcome =
+          as === 'used'
+            ? 'count as used elsewhere. Their sales are not in our figures, so have your bookkeeper add them to the return'
+            : 'are reported and filed as blank';
+        console.log(`${rangeLabel(range)} of period ${range.period} now ${outcome}.`);
+      }, seller),
   );

@@ -6,10 +6,12 @@ import { exitWith } from './exit';
 import { keysCommand } from './keys';
 import { restoreCommand } from './restore/command';
 import { selfTestCommand } from './self-test/command';
+import { sellersCommand } from './sellers';
 
 new Command('cli')
   .description('Administer the e-invoice server. Settings come from the environment.')
   .addCommand(keysCommand)
+  .addCommand(sellersCommand)
   .addCommand(doctorCommand)
   .addCommand(restoreCommand)
   .addCommand(numbersCommand)

@@ -4,25 +4,31 @@ import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
 import { createKey, revokeKey, rotateKey, toApiKey, type KeyContext } from '../keys/keys';
 import { readDatabaseUrl, readSecretKey } from '../settings';
-import { FIRST_SELLER_ID } from '../store/sellers';
 import { openStore } from '../store/store';
+import { sellerIdOf, sellerOption } from './with-context';
 
-interface Output {
+interface Options {
+  seller?: string;
   json?: boolean;
 }
 
-async function withStore<Result>(work: (context: KeyContext) => Promise<Result>): Promise<Result> {
+async function withStore<Result>(
+  { seller }: Options,
+  work: (context: KeyContext, sellerId: number) => Promise<Result>,
+): Promise<Result> {
   const settings = { secretKey: readSecretKey(process.env) };
   const database = openDatabase(readDatabaseUrl(process.env));
   try {
     await migrate(database);
-    return await work({ store: openStore(database).ofSeller(FIRST_SELLER_ID), settings });
+    const store = openStore(database);
+    const id = await sellerIdOf(store, seller);
+    return await work({ store: store.ofSeller(id), settings }, id);
   } finally {
     await database.close();
   }
 }
 
-function show(made: NewKey, { json }: Output): void {
+function show(made: NewKey, { json }: Options): void {
   const notice = `The key of "${made.name}" (${made.role}). It is shown only now:\n${made.key}`;
   const forEcpay = made.merchantId
     ? `\n\nFor ECPay's interface:\nMerchantID  ${made.merchantId}\nHashKey     ${made.hashKey}\nHashIV      ${made.hashIV}`
@@ -32,40 +38,38 @@ function show(made: NewKey, { json }: Output): void {
 
 export const keysCommand = new Command('keys').description('manage API keys');
 
-keysCommand
-  .command('create <name>')
-  .description('make a key')
+const command = (usage: string, description: string): Command =>
+  keysCommand.command(usage).description(description).addOption(sellerOption());
+
+command('create <name>', 'make a key')
   .addOption(new Option('--role <role>', 'what it may do').choices(ROLES).default('cashier'))
+  .addOption(new Option('--all-sellers', 'let it serve every seller').conflicts('seller'))
   .option('--ecpay', "also make credentials for ECPay's interface")
   .option('--json', 'print JSON')
-  .action(async (name: string, { role, ecpay, json }: Output & Omit<KeyRequest, 'name'>) => {
-    const request = { name, role, ecpay };
-    show(await withStore((context) => createKey(context, request, new Date())), { json });
+  .action(async (name: string, options: Options & Omit<KeyRequest, 'name'>) => {
+    const request = { ...options, name };
+    show(await withStore(options, (context) => createKey(context, request, new Date())), options);
   });
 
-keysCommand
-  .command('list')
-  .description('list keys, with their last use')
+command('list', 'list keys, with their last use')
   .option('--json', 'print JSON')
-  .action(async ({ json }: Output) => {
-    const keys = (await withStore(({ store }) => store.apiKeys.all())).map(toApiKey);
-    const forEcpay = keys.some(({ merchantId }) => merchantId) ? ['merchantId'] : [];
-    if (json) console.log(JSON.stringify(keys));
-    else console.table(keys, ['name', 'role', ...forEcpay, 'lastUsedAt', 'revokedAt']);
+  .action(async (options: Options) => {
+    const rows = await withStore(options, ({ store }, id) => store.allSellers.apiKeys.serving(id));
+    const keys = rows.map(toApiKey);
+    const inUse = (['allSellers', 'merchantId'] as const).filter((field) =>
+      keys.some((key) => key[field]),
+    );
+    if (options.json) console.log(JSON.stringify(keys));
+    else console.table(rows, ['name', 'role', ...inUse, 'lastUsedAt', 'revokedAt']);
   });
 
-keysCommand
-  .command('rotate <name>')
-  .description('give a key a new secret, and stop the old one')
+command('rotate <name>', 'give a key a new secret, and stop the old one')
   .option('--json', 'print JSON')
-  .action(async (name: string, options: Output) => {
-    show(await withStore((context) => rotateKey(context, { name })), options);
+  .action(async (name: string, options: Options) => {
+    show(await withStore(options, (context) => rotateKey(context, { name })), options);
   });
 
-keysCommand
-  .command('revoke <name>')
-  .description('stop a key for good')
-  .action(async (name: string) => {
-    await withStore(({ store }) => revokeKey(store, { name }, new Date()));
-    console.log(`Revoked "${name}".`);
-  });
+command('revoke <name>', 'stop a key for good').action(async (name: string, options: Options) => {
+  await withStore(options, ({ store }) => revokeKey(store, { name }, new Date()));
+  console.log(`Revoked "${name}".`);
+});

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { ORDER_STATES, type Import } from '@einvoice/core/api/import';
 import { AMOUNT_PARTS, ORDER_FIELDS } from '@einvoice/core/api/order-file';
@@ -6,6 +5,7 @@ import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import Joi from 'joi';
 import type { Context } from '../context';
+import { asAttachment } from '../http/attachment';
 import type { SectionRoutes } from '../http/route';
 import { oneOf, paging, queryText } from '../http/shapes';
 import { withUpload } from '../http/upload';
@@ -54,10 +54,13 @@ export const importRoutes: SectionRoutes<'Imports'> = {
   getImportTemplate: {
     summary: 'Get our template for order files',
     handle(_context, _request, reply) {
-      reply.header('content-disposition', 'attachment; filename="orders.csv"');
       // It has no sample row, since one that was left in would become an invoice.
       const titles = Object.values(TEMPLATE_TITLES);
-      return Readable.from(csv(Object.fromEntries(titles.map((title) => [title, String])), []));
+      return asAttachment(
+        reply,
+        'orders.csv',
+        csv(Object.fromEntries(titles.map((title) => [title, String])), []),
+      );
     },
   },
 
@@ -115,8 +118,7 @@ export const importRoutes: SectionRoutes<'Imports'> = {
     summary: 'Get each order with its invoice number, or why it has none',
     async handle({ store }, { params: { id } }, reply) {
       checkState(await store.imports.getHead(id), ['previewed', 'issuing', 'done'], 'exported');
-      reply.header('content-disposition', 'attachment; filename="result.csv"');
-      return Readable.from(resultCsv(store.importOrders.each(id)));
+      return asAttachment(reply, 'result.csv', resultCsv(store.importOrders.each(id)));
     },
   },
 };

@@ -11,6 +11,9 @@ const WHO_MAY = {
   'readonly cashier admin': `
     GET /metrics
     GET /v1/health
+    GET /v1/sellers
+    GET /v1/sellers/overview
+    GET /v1/sellers/periods/:period/files.zip
     GET /v1/alerts
     GET /v1/takings
     GET /v1/takings/slip.pdf
@@ -127,14 +130,24 @@ const WHO_MAY = {
     DELETE /v1/keys/:id`,
 };
 
-const expected = Object.fromEntries(
-  Object.entries(WHO_MAY).flatMap(([who, routes]) =>
-    routes
-      .trim()
-      .split(/\n\s*/)
-      .map((route) => [route, who]),
-  ),
-);
+const ONLY_FOR_ALL_SELLERS = {
+  admin: `
+    POST /v1/sellers
+    PUT /v1/sellers/:taxId
+    DELETE /v1/sellers/:taxId
+    POST /v1/sellers/:taxId/retired
+    DELETE /v1/sellers/:taxId/retired`,
+};
+
+const byRoute = (table: Record<string, string>) =>
+  Object.fromEntries(
+    Object.entries(table).flatMap(([who, routes]) =>
+      routes
+        .trim()
+        .split(/\n\s*/)
+        .map((route) => [route, who]),
+    ),
+  );
 
 const routes: string[] = [];
 subscribe('fastify.initialization', ({ fastify }) =>
@@ -144,28 +157,33 @@ subscribe('fastify.initialization', ({ fastify }) =>
   }),
 );
 
-it('admits to each route exactly the roles that the table names', async () => {
-  const shop = await openShop();
-  const callers = { anybody: {} };
-  for (const role of ROLES) {
-    callers[role] = { authorization: `Bearer ${await shop.addKey(role, role)}` };
-  }
-
-  async function admittedTo(route: string) {
-    const [method, pattern] = route.split(' ');
-    const url = pattern.replace(':period', '202702').replace(/:\w+/g, randomUUID());
-    const admitted = [];
-    for (const [who, headers] of Object.entries(callers)) {
-      const { statusCode } = await shop.app.inject({ method, url, headers });
-      expect(statusCode, route).toBeLessThan(500);
-      if (statusCode !== (who === 'anybody' ? 401 : 403)) admitted.push(who);
+it.for([{ allSellers: false }, { allSellers: true }])(
+  'admits to each route exactly the roles that the table names, with %o',
+  async (reach) => {
+    const further = reach.allSellers ? ONLY_FOR_ALL_SELLERS : { '': ONLY_FOR_ALL_SELLERS.admin };
+    const expected = { ...byRoute(WHO_MAY), ...byRoute(further) };
+    const shop = await openShop();
+    const callers = { anybody: {} };
+    for (const role of ROLES) {
+      callers[role] = { authorization: `Bearer ${await shop.addKey(role, role, reach)}` };
     }
-    return admitted.join(' ');
-  }
 
-  expect(routes).toEqual(expect.arrayContaining(Object.keys(expected)));
-  for (const route of routes) {
-    expect(await admittedTo(route), route).toBe(expected[route.replace('HEAD', 'GET')]);
-  }
-  expect(await admittedTo('GET /v1/unknown')).toBe('readonly cashier admin');
-});
+    async function admittedTo(route: string) {
+      const [method, pattern] = route.split(' ');
+      const url = pattern.replace(':period', '202702').replace(/:\w+/g, randomUUID());
+      const admitted = [];
+      for (const [who, headers] of Object.entries(callers)) {
+        const { statusCode } = await shop.app.inject({ method, url, headers });
+        expect(statusCode, route).toBeLessThan(500);
+        if (statusCode !== (who === 'anybody' ? 401 : 403)) admitted.push(who);
+      }
+      return admitted.join(' ');
+    }
+
+    expect(routes).toEqual(expect.arrayContaining(Object.keys(expected)));
+    for (const route of routes) {
+      expect(await admittedTo(route), route).toBe(expected[route.replace('HEAD', 'GET')]);
+    }
+    expect(await admittedTo('GET /v1/unknown')).toBe('readonly cashier admin');
+  },
+);

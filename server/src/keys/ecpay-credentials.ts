@@ -1,9 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { EcpayCredentials } from '@einvoice/core/api/key';
 import { decryptSecret, encryptSecret, type Keyring } from '../encryption';
-import { SetupError } from '../settings';
-import type { KeyRow } from '../store/api-keys';
-import type { SharedTables, Transaction } from '../store/store';
+import type { ApiKeys, KeyRow } from '../store/api-keys';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const LENGTH = 16;
@@ -15,7 +13,7 @@ const purposeOf = ({ id }: KeyRow): string => `ecpay ${id}`;
 
 /** Gives a key a new HashKey and HashIV. Its MerchantID stays, since callbacks still to come name it. */
 export async function renewCredentials(
-  trx: Transaction,
+  keys: ApiKeys,
   keyring: Keyring,
   key: KeyRow,
 ): Promise<EcpayCredentials> {
@@ -23,7 +21,7 @@ export async function renewCredentials(
   const merchantId = key.merchantId ?? String(randomInt(1e6, 1e7));
   const [hashKey, hashIV] = [newSecret(), newSecret()];
   const ecpaySecrets = encryptSecret(keyring, purposeOf(key), hashKey + hashIV);
-  await trx.apiKeys.update(key.id, { merchantId, ecpaySecrets });
+  await keys.update(key.id, { merchantId, ecpaySecrets });
   return { merchantId, hashKey, hashIV };
 }
 
@@ -31,19 +29,4 @@ export function readCredentials(keyring: Keyring, key: KeyRow): EcpayCredentials
   const secrets = decryptSecret(keyring, purposeOf(key), key.ecpaySecrets ?? '');
   const merchantId = key.merchantId ?? '';
   return { merchantId, hashKey: secrets.slice(0, LENGTH), hashIV: secrets.slice(LENGTH) };
-}
-
-/** Refuses a SECRET_KEY that cannot read the live keys' credentials. Gives how many there are. */
-export async function checkSecretKey(store: SharedTables, keyring: Keyring): Promise<number> {
-  const keys = await store.allSellers.apiKeys.merchants();
-  for (const key of keys) {
-    try {
-      readCredentials(keyring, key);
-    } catch (error) {
-      throw new SetupError(
-        `${(error as Error).message} Put the earlier one back. If it is lost, set a new one, run "keys rotate ${key.name}", and give the shop its new ECPay credentials.`,
-      );
-    }
-  }
-  return keys.length;
 }

@@ -1,12 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
 import { checkText } from '@einvoice/core/field-errors';
-import { Refusal } from '@einvoice/core/refusal';
+import { invalidField, Refusal } from '@einvoice/core/refusal';
 import { characterCount } from '@einvoice/core/text';
 import type { Keyring } from '../encryption';
 import type { Caller } from '../http/access';
-import type { KeyRow, WhichKey } from '../store/api-keys';
-import type { Store } from '../store/store';
+import type { ApiKeys, KeyRow, WhichKey } from '../store/api-keys';
+import type { Store, Transaction } from '../store/store';
 import { renewCredentials } from './ecpay-credentials';
 
 const MAX_NAME_LENGTH = 60;
@@ -22,12 +22,20 @@ export function toApiKey(row: KeyRow): ApiKey {
     id,
     name,
     role,
+    allSellers: row.allSellers || undefined,
     merchantId: row.merchantId ?? undefined,
     createdAt,
     lastUsedAt,
     revokedAt,
   };
 }
+
+const toNewKey = ({ name, role, allSellers }: KeyRow, key: string): NewKey => ({
+  name,
+  role,
+  allSellers: allSellers || undefined,
+  key,
+});
 
 /** Less than a context, since keys can be made before the rest is set up. */
 export interface KeyContext {
@@ -40,25 +48,42 @@ export async function createKey(
   request: KeyRequest,
   now: Date,
 ): Promise<NewKey> {
-  const { role } = request;
+  const { role, ecpay, allSellers } = request;
   const name = request.name.trim();
   checkText('name', name, MAX_NAME_LENGTH, characterCount);
+  if (ecpay && allSellers) {
+    throw invalidField(
+      'ecpay',
+      'not_allowed',
+      "ECPay's calls name no seller, so they need one seller's key.",
+    );
+  }
 
   const key = newSecret();
   const row = { name, role, secretHash: hashSecret(key), createdAt: now.toISOString() };
   return store.transaction(async (trx) => {
-    const added = await trx.apiKeys.add(row);
+    await trx.lock('sellers');
+    const keys = allSellers ? trx.keysForAll : trx.apiKeys;
+    // Two keys that served one seller under one name would share their idempotency keys.
+    const clashes = await (allSellers
+      ? trx.allSellers.apiKeys.isLive(name)
+      : trx.keysForAll.isLive({ name }));
+    const added = !clashes && (await keys.add(row));
     if (!added) {
       throw new Refusal('key_name_taken', `A key named "${name}" exists. Rotate or revoke it.`);
     }
     return {
-      name,
-      role,
-      key,
-      ...(request.ecpay && (await renewCredentials(trx, settings, added))),
+      ...toNewKey(added, key),
+      ...(ecpay && (await renewCredentials(keys, settings, added))),
     };
   });
 }
+
+/** Where to look for a key. With no caller, it is the operator who asks, and may reach any. */
+const keysWith = async (trx: Transaction, which: WhichKey, caller?: Caller): Promise<ApiKeys> =>
+  caller?.allSellers !== false && (await trx.keysForAll.isLive(which))
+    ? trx.keysForAll
+    : trx.apiKeys;
 
 /**
  * The name stays, and with it the key's idempotency keys. A caller that rotates its own key keeps
@@ -70,15 +95,19 @@ export const rotateKey = (
   caller?: Caller,
 ): Promise<NewKey> =>
   store.transaction(async (trx) => {
-    const row = await trx.apiKeys.lockLive(which);
-    const { id, name, role } = row;
+    const keys = await keysWith(trx, which, caller);
+    const row = await keys.lockLive(which);
+    const { id, name } = row;
     const key = newSecret();
     const secrets =
       name === caller?.name
         ? { nextSecretHash: hashSecret(key) }
         : { secretHash: hashSecret(key), nextSecretHash: null };
-    await trx.apiKeys.update(id, secrets);
-    return { name, role, key, ...(row.merchantId && (await renewCredentials(trx, settings, row))) };
+    await keys.update(id, secrets);
+    return {
+      ...toNewKey(row, key),
+      ...(row.merchantId && (await renewCredentials(keys, settings, row))),
+    };
   });
 
 /** The API keeps an administrator, since without one nobody could make another key there. */
@@ -86,16 +115,17 @@ export const revokeKey = (
   store: Store,
   which: WhichKey,
   now: Date,
-  { keepAnAdmin = false } = {},
+  caller?: Caller,
 ): Promise<void> =>
   store.transaction(async (trx) => {
-    const admins = await trx.apiKeys.lockAdmins();
-    const { id } = await trx.apiKeys.lockLive(which);
-    if (keepAnAdmin && admins.every((admin) => admin.id === id)) {
+    const keys = await keysWith(trx, which, caller);
+    const admins = await keys.lockAdmins();
+    const { id, allSellers } = await keys.lockLive(which);
+    if (allSellers === caller?.allSellers && admins.every((admin) => admin.id === id)) {
       throw new Refusal(
         'last_admin_key',
         "This is the last administrator's key. Make another first.",
       );
     }
-    await trx.apiKeys.update(id, { revokedAt: now.toISOString() });
+    await keys.update(id, { revokedAt: now.toISOString() });
   });

@@ -4,18 +4,32 @@ import type { Routes } from '../http/route';
 import { oneOf, paging, text } from '../http/shapes';
 import { mapPage } from '../store/paging';
 import { createKey, revokeKey, rotateKey, toApiKey } from './keys';
+import { needsAllSellers } from './seller-choice';
 
 export const keyRoutes: Routes<'listKeys' | 'createKey' | 'rotateKey' | 'revokeKey'> = {
   listKeys: {
     summary: 'List keys',
     query: paging,
-    handle: async ({ store }, { query }) => mapPage(await store.apiKeys.page(query), toApiKey),
+    async handle({ store, seller }, { query, caller }) {
+      const page = caller.allSellers
+        ? store.allSellers.apiKeys.pageServing(seller.id, query)
+        : store.apiKeys.page(query);
+      return mapPage(await page, toApiKey);
+    },
   },
 
   createKey: {
     summary: 'Create a key',
-    body: { name: text.required(), role: oneOf(ROLES).required(), ecpay: Joi.boolean() },
-    handle: (context, { body }) => createKey(context, body, context.clock()),
+    body: {
+      name: text.required(),
+      role: oneOf(ROLES).required(),
+      ecpay: Joi.boolean(),
+      allSellers: Joi.boolean(),
+    },
+    handle(context, { body, caller }) {
+      if (body.allSellers && !caller.allSellers) throw needsAllSellers();
+      return createKey(context, body, context.clock());
+    },
   },
 
   rotateKey: {
@@ -25,7 +39,7 @@ export const keyRoutes: Routes<'listKeys' | 'createKey' | 'rotateKey' | 'revokeK
 
   revokeKey: {
     summary: 'Revoke a key',
-    handle: ({ store, clock }, { params: { id } }) =>
-      revokeKey(store, { id }, clock(), { keepAnAdmin: true }),
+    handle: ({ store, clock }, { params: { id }, caller }) =>
+      revokeKey(store, { id }, clock(), caller),
   },
 };

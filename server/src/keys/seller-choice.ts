@@ -25,6 +25,9 @@ function recentSellers(server: ServerContext): Promise<Context[]> {
   return known.sellers;
 }
 
+export const needsAllSellers = (): Refusal =>
+  new Refusal('forbidden', 'This needs a key for all sellers.');
+
 /** The seller that a request is about: its key's, or for a key for all, the one that it names. */
 export async function chooseSeller(
   { headers, routeOptions }: FastifyRequest,
@@ -34,7 +37,7 @@ export async function chooseSeller(
   const { sellers: about } = routeOptions.config;
   if (!caller.allSellers) {
     if (about !== 'all' && (!named || named === context.seller.taxId)) return context;
-    throw new Refusal('forbidden', 'This needs a key for all sellers.');
+    throw needsAllSellers();
   }
   if (about) return context;
   const sellers = await recentSellers(context);

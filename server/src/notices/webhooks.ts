@@ -13,13 +13,18 @@ import type { Subscriber } from './relay';
 const PATIENCE_MS = 10_000;
 
 async function payloadOf(store: SharedStore, event: StatusEvent): Promise<WebhookPayload> {
-  const { number, orderId, isOutside } = await store.allSellers.invoices.identifyEither(
-    event.invoiceId,
-  );
+  const { number, orderId, sellerTaxId, isOutside } =
+    await store.allSellers.invoices.identifyEither(event.invoiceId);
   return {
     type: `${event.subject}.${event.to}`,
     timestamp: event.at,
-    data: { ...event, invoiceNumber: number, orderId, isOutsideInvoice: isOutside || undefined },
+    data: {
+      ...event,
+      sellerTaxId,
+      invoiceNumber: number,
+      orderId,
+      isOutsideInvoice: isOutside || undefined,
+    },
   };
 }
 

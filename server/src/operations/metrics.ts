@@ -2,6 +2,7 @@ import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Counter, Gauge, Histogram, Registry } from '@prometheus-io/client';
 import { listAlerts } from '../alerts/alerts';
 import type { Context } from '../context';
+import type { Caller } from '../http/access';
 import { numbersLeft } from '../tracks/numbering';
 import { summarise } from '../transmission/summary';
 import type { Visit } from './request-log';
@@ -9,7 +10,7 @@ import type { Visit } from './request-log';
 type Sample = [labels: Record<string, string>, value: number];
 
 interface Metrics {
-  read: (context: Context) => Promise<Registry>;
+  read: (context: Context, caller: Caller) => Promise<Registry>;
   count: (visit: Visit) => void;
 }
 
@@ -78,7 +79,11 @@ export function createMetrics(): Metrics {
     registers,
   });
   return {
-    read: async (context) => Registry.merge([await readGauges(context), ...registers]),
+    async read(context, caller) {
+      // The counts of requests are the whole server's, and would show one seller another's trade.
+      const seesAll = caller.allSellers || (await context.store.sellers.all()).length === 1;
+      return Registry.merge([await readGauges(context), ...(seesAll ? registers : [])]);
+    },
     count({ method, route, status, ms }) {
       requests.inc({ method, route, status });
       durations.observe({ method, route }, ms / 1000);

@@ -44,7 +44,7 @@ export function useOperations(
     config: { role: 'readonly' },
     onRequest: requireKey,
     handler: async (request, reply) => {
-      const registry = await read(request.sellerContext);
+      const registry = await read(request.sellerContext, request.caller);
       const text = await registry.metrics();
       return reply.type(registry.contentType).header('cache-control', 'no-store').send(text);
     },

@@ -23,7 +23,8 @@ export function useRequestLog(app: FastifyInstance, onVisit: (visit: Visit) => v
         status: reply.raw.writableEnded ? reply.statusCode : CALLER_LEFT,
         ms: Math.round((performance.now() - startedAt) * 10) / 10,
       };
-      request.log.info({ ...visit, ip, caller: request.caller?.name }, 'Request');
+      const who = { caller: request.caller?.name, seller: request.sellerContext?.seller.taxId };
+      request.log.info({ ...visit, ip, ...who }, 'Request');
       onVisit(visit);
     });
     done();

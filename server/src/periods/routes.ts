@@ -1,11 +1,11 @@
 import type { Readable } from 'node:stream';
 import type { OperationWith } from '@einvoice/core/api/operation';
 import { checkExportRange, MAX_EXPORT_DAYS } from '@einvoice/core/periods/export-range';
-import { MINUTE } from '@einvoice/core/time';
 import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { acknowledgeChanges, markFiled, unmarkFiled } from '../filing/filing';
+import { asAttachment, GET_ONLY } from '../http/attachment';
 import type { Route, SectionRoutes } from '../http/route';
 import { date } from '../http/shapes';
 import { closePeriod } from './closing';
@@ -15,25 +15,16 @@ import { linesCsv } from './exports/lines';
 import { allowancesCsv, invoicesCsv } from './exports/spreadsheets';
 import { periodReport } from './report';
 
-const SPREADSHEETS = { invoices: invoicesCsv, lines: linesCsv, allowances: allowancesCsv };
+export const SPREADSHEETS = { invoices: invoicesCsv, lines: linesCsv, allowances: allowancesCsv };
 
 type Spreadsheet = keyof typeof SPREADSHEETS;
 
-// A HEAD request would read the whole export, only to throw it away.
-const GET_ONLY = { exposeHeadRoute: false };
-
-async function attach(
+const attach = async (
   context: Context,
   reply: FastifyReply,
   name: string,
   text: Export,
-): Promise<Readable> {
-  const stream = await download(context, text);
-  // A client that has stopped reading must give its place up.
-  reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
-  reply.header('content-disposition', `attachment; filename="${name}"`);
-  return stream;
-}
+): Promise<Readable> => asAttachment(reply, name, await download(context, text));
 
 const periodSpreadsheet = (of: Spreadsheet): Route<`getPeriods${Capitalize<Spreadsheet>}Csv`> => ({
   summary: `Export a period's ${of} for a spreadsheet`,

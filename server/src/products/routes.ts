@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
 import type { ProductRequest } from '@einvoice/core/api/product';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
 import { MAX_PRODUCTS } from '@einvoice/core/products/product';
 import Joi from 'joi';
+import { asAttachment } from '../http/attachment';
 import type { SectionRoutes } from '../http/route';
 import { decimal, oneOf, optionalText, text, uuid, type Shape } from '../http/shapes';
 import { importMenu } from './import';
@@ -74,8 +74,7 @@ export const productRoutes: SectionRoutes<'Products'> = {
     summary: 'Export the menu, in the form that an import takes',
     async handle({ store }, _request, reply) {
       const products = await store.products.all();
-      reply.header('content-disposition', 'attachment; filename="products.csv"');
-      return Readable.from(menuCsv(products));
+      return asAttachment(reply, 'products.csv', menuCsv(products));
     },
   },
 };

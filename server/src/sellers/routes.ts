@@ -8,12 +8,14 @@ import {
 import Joi from 'joi';
 import { forAllSellers, forSeller, type Context } from '../context';
 import type { Caller } from '../http/access';
+import { asAttachment, GET_ONLY } from '../http/attachment';
 import type { SectionRoutes } from '../http/route';
 import { oneOf, optionalText, text, type Shape } from '../http/shapes';
 import { forgetSellers } from '../keys/seller-choice';
 import type { SellerRow } from '../store/sellers';
 import { overviewOf } from './overview';
-import { addSeller, changeSeller, setRetired, toSellerProfile } from './sellers';
+import { periodFiles } from './period-files';
+import { addSeller, changeSeller, deleteSeller, setRetired, toSellerProfile } from './sellers';
 
 const changes: Shape<SellerChanges> = {
   name: text,
@@ -57,6 +59,15 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
     }),
   },
 
+  getSellersFiles: {
+    summary: "Export every seller's filing file and spreadsheets for a period",
+    options: GET_ONLY,
+    async handle(context, { caller, params: { period } }, reply) {
+      const files = periodFiles(await visibleTo(context, caller), period);
+      return asAttachment(reply, `sellers-${period}.zip`, files);
+    },
+  },
+
   addSeller: {
     summary: 'Add a seller, such as a branch',
     body: {
@@ -74,6 +85,14 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
     body: changes,
     handle: (context, { params, body }) =>
       profile(context, changeSeller(context, params.taxId, body)),
+  },
+
+  deleteSeller: {
+    summary: 'Delete a seller that has no records, with its keys',
+    async handle(context, { params }) {
+      await deleteSeller(context, params.taxId);
+      forgetSellers(context);
+    },
   },
 
   retireSeller: {

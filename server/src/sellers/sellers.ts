@@ -4,7 +4,7 @@ import { FieldErrors } from '@einvoice/core/field-errors';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import { MAX_SELLERS, readSeller } from '@einvoice/core/seller';
 import type { Context, ServerContext } from '../context';
-import { readSecrets, sealSecrets } from '../seller-settings';
+import { readSecrets, sealSecrets, type SellerSecrets } from '../seller-settings';
 import type { Settings } from '../settings';
 import { FIRST_SELLER_ID, type SellerRow } from '../store/sellers';
 import type { SharedTables } from '../store/store';
@@ -101,6 +101,20 @@ export const withFurtherSeller = <Result>(
     return work(trx, row);
   });
 
+/** After SECRET_KEY has been lost, giving the QR key again is the way back. */
+function secretsBefore(
+  environment: Settings,
+  row: SellerRow,
+  { qrAesKey }: SellerChanges,
+): SellerSecrets {
+  try {
+    return readSecrets(environment, row);
+  } catch (error) {
+    if (qrAesKey) return { qrAesKey, linkingApiKey: null };
+    throw error;
+  }
+}
+
 export async function changeSeller(
   server: ServerContext,
   taxId: string,
@@ -118,7 +132,7 @@ export async function changeSeller(
       name,
       address,
       ...(options ?? assert.fail()),
-      ...readSecrets(environment, row),
+      ...secretsBefore(environment, row, given),
     };
     return trx.sellers.update(row.id, toRow(environment, { ...before, ...given }));
   });
@@ -134,3 +148,9 @@ export const setRetired = (
       retiredAt: retired ? (retiredAt ?? server.clock().toISOString()) : null,
     }),
   );
+
+export const deleteSeller = (server: ServerContext, taxId: string): Promise<SellerRow> =>
+  withFurtherSeller(server, taxId, async (trx, row) => {
+    if (await trx.sellers.deleteIfUnused(row.id)) return row;
+    throw new Refusal('seller_has_records', 'This seller has records, so it can only be retired.');
+  });

@@ -1,20 +1,23 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
+import type { Knex } from 'knex';
 import { readPage } from './paging';
 import type { Changes, Query } from './query';
-import { only, SellerTable, SharedTable, type NewRow, type Row } from './table';
+import { FIRST_SELLER_ID } from './sellers';
+import { exists, only, SellerTable, SharedTable, type NewRow, type Row } from './table';
 
 export type KeyRow = Row<'apiKeys'>;
 export type WhichKey = Pick<KeyRow, 'id'> | Pick<KeyRow, 'name'>;
 
 export class ApiKeys extends SellerTable<'apiKeys'> {
   protected readonly name = 'apiKeys';
+  protected readonly allSellers: boolean = false;
+
+  protected override rows(): Query<KeyRow> {
+    return super.rows().where({ allSellers: this.allSellers });
+  }
 
   private live(): Query<KeyRow> {
     return this.rows().where({ revokedAt: null });
-  }
-
-  all(): Promise<KeyRow[]> {
-    return this.rows().orderBy('position');
   }
 
   page(paging: PageQuery): Promise<Page<KeyRow>> {
@@ -23,7 +26,15 @@ export class ApiKeys extends SellerTable<'apiKeys'> {
 
   /** Gives nothing if a live key has the name. */
   async add(key: NewRow<'apiKeys'>): Promise<KeyRow | undefined> {
-    return (await this.upsert(key).ignore().returning('*'))[0];
+    return (
+      await this.upsert({ ...key, allSellers: this.allSellers })
+        .ignore()
+        .returning('*')
+    )[0];
+  }
+
+  isLive(which: WhichKey): Promise<boolean> {
+    return exists(this.live().where(which));
   }
 
   lockLive(which: WhichKey): Promise<KeyRow> {
@@ -36,6 +47,15 @@ export class ApiKeys extends SellerTable<'apiKeys'> {
 
   async update(id: string, changes: Changes<KeyRow>): Promise<void> {
     await this.rows().where({ id }).update(changes);
+  }
+}
+
+/** The keys that serve all sellers. They are stored under the first, whose own keys cannot see them. */
+export class KeysForAll extends ApiKeys {
+  protected override readonly allSellers = true;
+
+  constructor(db: Knex) {
+    super(db, FIRST_SELLER_ID);
   }
 }
 
@@ -59,6 +79,23 @@ export class AllApiKeys extends SharedTable<'apiKeys'> {
   useBy(column: 'secretHash' | 'merchantId', values: string[], now: Date): Promise<KeyRow[]> {
     const keys = this.rows().where({ revokedAt: null }).whereIn(column, values);
     return keys.update({ lastUsedAt: now.toISOString() }, '*');
+  }
+
+  isLive(name: string): Promise<boolean> {
+    return exists(this.rows().where({ name, revokedAt: null }));
+  }
+
+  /** A seller's own keys, and those for all sellers. */
+  serving(sellerId: number): Promise<KeyRow[]> {
+    return this.#serving(sellerId).orderBy('position');
+  }
+
+  pageServing(sellerId: number, paging: PageQuery): Promise<Page<KeyRow>> {
+    return readPage(this.#serving(sellerId), paging);
+  }
+
+  #serving(sellerId: number): Query<KeyRow> {
+    return this.rows().whereRaw('(all_sellers or seller_id = ?)', [sellerId]);
   }
 
   /** The live keys that have credentials for ECPay's interface. */

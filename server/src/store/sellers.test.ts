@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { ENDPOINTS } from '@einvoice/core/api/endpoints';
+import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { bring, orderFile } from '../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../test/support/online';
@@ -72,10 +73,12 @@ describe('a second seller', () => {
   it("sees nothing of the first's trade on any route, and cannot reach its records", async () => {
     const shop = await openShop({ env: { ...env, ...(await goOnline()).env } });
     const branch = await addBranch(shop);
-    const endpoints = Object.values(ENDPOINTS).map((endpoint) => ({
-      ...endpoint,
-      path: `/v1${endpoint.path.replace(':period', '202702')}`,
-    }));
+    const endpoints = Object.values(ENDPOINTS)
+      .filter(({ sellers }) => sellers !== 'all')
+      .map((endpoint) => ({
+        ...endpoint,
+        path: `/v1${endpoint.path.replace(':period', '202702')}`,
+      }));
     const filters = [
       'q=AB1',
       'q=WEB',
@@ -97,13 +100,13 @@ describe('a second seller', () => {
     const look = async () => {
       const seen = {};
       for (const path of lists) {
-        const { statusCode, body } = await branch.call('GET', path);
+        const { statusCode, body, rawPayload } = await branch.call('GET', path);
         expect(statusCode, path).toBe(200);
-        seen[path] = body;
+        seen[path] = path.endsWith('.zip') ? unzipSync(rawPayload) : body;
       }
       return {
         seen,
-        gauges: (await branch.call('GET', '/metrics')).body.match(/^einvoice_(?!request).*/gm),
+        gauges: (await branch.call('GET', '/metrics')).body,
       };
     };
 
@@ -133,11 +136,17 @@ describe('a second seller', () => {
       );
       expect(reply.statusCode, `${method} ${path}`).toBe(404);
     }
+    for (const { method, path } of [...endpoints, { method: 'GET', path: '/metrics' }]) {
+      const reply = await branch.call(method, path, undefined, { 'x-seller': '12345675' });
+      expect(reply.statusCode, `${method} ${path}`).toBe(403);
+    }
 
     const firsts = () => Promise.all([shop.get('/v1/products'), shop.get('/v1/customers')]);
     const untouched = await firsts();
     const product = `/v1/products/${records.products.id}`;
     expect((await branch.call('PUT', product, { name: '茶', price: 1 })).statusCode).toBe(404);
+    const draft = `/v1/drafts/${records.drafts.id}`;
+    expect((await branch.call('PUT', draft, sale())).statusCode).toBe(404);
     const address = `/v1/invoices/${records.invoices.id}/winner/address`;
     expect((await branch.call('PUT', address, { recipient: '甲', address: '乙' })).statusCode).toBe(
       404,

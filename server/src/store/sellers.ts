@@ -21,6 +21,13 @@ export const sellerAsIssued = ({ taxId }: Seller, document: SellerDetails): Sell
   address: document.sellerAddress,
 });
 
+// Every other record comes from one of these.
+const RECORDS = ['tracks', 'allowances', 'drafts', 'imports', 'products', 'customers'];
+// prettier-ignore
+const INCIDENTALS = [
+  'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'linking_tokens', 'mail_delays', 'mailed_alerts',
+];
+
 export class Sellers extends SharedTable<'sellers'> {
   protected readonly name = 'sellers';
 
@@ -38,6 +45,22 @@ export class Sellers extends SharedTable<'sellers'> {
 
   add(seller: NewRow<'sellers'>): Promise<void> {
     return this.insert([seller]);
+  }
+
+  /** False, with nothing done, if it has records. */
+  async deleteIfUnused(id: number): Promise<boolean> {
+    await this.rows().where({ id }).forUpdate();
+    for (const table of RECORDS) {
+      const found = await this.sql('select from :table: where seller_id = :id limit 1', {
+        table,
+        id,
+      });
+      if (found.length > 0) return false;
+    }
+    for (const table of INCIDENTALS)
+      await this.sql('delete from :table: where seller_id = :id', { table, id });
+    await this.rows().where({ id }).delete();
+    return true;
   }
 
   update(id: number, changes: Changes<SellerRow>): Promise<SellerRow> {

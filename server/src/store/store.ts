@@ -4,7 +4,7 @@ import { takeLock, unlessRunningElsewhere, type LockName } from '../db/locks';
 import { inSnapshot, transact, untilCut, type TransactionOptions } from '../db/transaction';
 import { AllowanceTallies } from './allowance-tallies';
 import { Allowances } from './allowances';
-import { AllApiKeys, ApiKeys } from './api-keys';
+import { AllApiKeys, ApiKeys, KeysForAll } from './api-keys';
 import { AttemptFiles } from './attempt-files';
 import { AllAttempts, Attempts } from './attempts';
 import { Batches } from './batches';
@@ -56,6 +56,7 @@ import { Winners } from './winners';
 
 const sharedTables = (db: Knex) => ({
   installation: new InstallationTable(db),
+  keysForAll: new KeysForAll(db),
   resultFiles: new ResultFiles(db),
   sellers: new Sellers(db),
   troubles: new Troubles(db),

@@ -60,6 +60,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   track_incomplete: 'tracks',
   filed_period_changed: 'changes',
   filing_setting_missing: null,
+  tax_registration_missing: null,
   drafts_failed: 'drafts',
   mail_refused: 'refusedMail',
   mail_delayed: null,

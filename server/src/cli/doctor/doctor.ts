@@ -9,6 +9,7 @@ import { checkClock, checkDatabase } from './database';
 import { checkEcpay } from './ecpay';
 import { fault, ok, warning, type Check, type Finding } from './finding';
 import { checkOwnFolders, checkTurnkeyFolder } from './folders';
+import { checkFurtherSellers, checkStoredSecrets } from './sellers';
 import { checkCodeCheck, checkMail, checkPrinters, checkTurnkeyDatabase } from './services';
 
 const checkSettings: Check = async function* ({ settings: { seller, platform, taxRegistration } }) {
@@ -38,6 +39,8 @@ export async function examine(
       Database: ofDatabase,
       ...(usable && {
         Clock: await run(checkClock),
+        'Stored secrets': await run(checkStoredSecrets),
+        Sellers: await run(checkFurtherSellers),
         Tracks: await run(checkTracks),
         Books: await run(checkBooks),
         "ECPay's interface": await run(checkEcpay),

@@ -6,6 +6,7 @@ import { orderFile } from '../../../../test/support/imports';
 import { goOnline, issueWinner } from '../../../../test/support/online';
 import { outsideRefund } from '../../../../test/support/outside';
 import { openPrintShop } from '../../../../test/support/print-shop';
+import { BRANCH, WITH_BRANCHES } from '../../../../test/support/sellers';
 import { openShop, sale } from '../../../../test/support/shop';
 import types from './types.generated.json';
 
@@ -69,7 +70,10 @@ async function openClient(shop) {
 
 it('describes what every call really takes and gives', async () => {
   const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
-  const shop = await openPrintShop({ env: { ...env, ...(await goOnline()).env } });
+  const shop = await openPrintShop({
+    env: { ...env, ...WITH_BRANCHES, ...(await goOnline()).env },
+  });
+  shop.key = await shop.addKey('group', 'admin', { allSellers: true });
   const { call, untried } = await openClient(shop);
   const [period, reason] = ['202702', { reason: '有誤' }];
   const newest = async (list: string) => (await call(list)).items[0];
@@ -172,6 +176,9 @@ it('describes what every call really takes and gives', async () => {
   await call('createKey', {}, { name: 'till', role: 'cashier' });
   await call('rotateKey', await newest('listKeys'));
   await call('revokeKey', await newest('listKeys'));
+  const branch = await call('addSeller', {}, BRANCH);
+  await call('changeSeller', branch, { printers: ['counter'] });
+  for (const name of ['retireSeller', 'reinstateSeller', 'deleteSeller']) await call(name, branch);
   expect(untried).toEqual([]);
 });
 

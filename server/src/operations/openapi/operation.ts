@@ -18,17 +18,27 @@ function rolesFrom(least: Role): string {
   return `Roles: ${roles.map((role) => `\`${role}\``).join(', ')}.`;
 }
 
-const idempotencyHeader = (need: Endpoint['idempotencyKey']): object => ({
-  type: 'object',
-  properties: {
-    'Idempotency-Key': {
-      type: 'string',
-      minLength: 1,
-      maxLength: 255,
-      description: 'Your own name for this request, in printable ASCII. A repeat does nothing new.',
-    },
+const IDEMPOTENCY_HEADER = {
+  'Idempotency-Key': {
+    type: 'string',
+    minLength: 1,
+    maxLength: 255,
+    description: 'Your own name for this request, in printable ASCII. A repeat does nothing new.',
   },
-  required: need === 'required' ? ['Idempotency-Key'] : [],
+};
+
+const SELLER_HEADER = {
+  'X-Seller': {
+    type: 'string',
+    description:
+      "The seller's tax ID. Only a key for all sellers needs it, and only if there are several.",
+  },
+};
+
+const headersOf = ({ idempotencyKey, sellers }: Endpoint): object => ({
+  type: 'object',
+  properties: { ...(idempotencyKey && IDEMPOTENCY_HEADER), ...(!sellers && SELLER_HEADER) },
+  required: idempotencyKey === 'required' ? ['Idempotency-Key'] : [],
 });
 
 function repliesOf({ reply, pageOf, file, status, repeatable, idempotencyKey }: Endpoint): object {
@@ -55,11 +65,13 @@ export function describeRoute({ schema = {}, config }: RouteOptions): FastifySch
   return {
     operationId: id,
     summary,
-    description: rolesFrom(endpoint.role),
+    description:
+      rolesFrom(endpoint.role) +
+      (endpoint.sellers === 'all' ? ' It needs a key for all sellers.' : ''),
     tags: [endpoint.section],
     params: requestSchema(schema.params),
     querystring: requestSchema(schema.querystring, endpoint.query),
-    headers: endpoint.idempotencyKey && idempotencyHeader(endpoint.idempotencyKey),
+    headers: headersOf(endpoint),
     body: example ? { ...body, examples: [example] } : body,
     ...(endpoint.upload && { consumes: [endpoint.upload], body: BYTES }),
     response: { ...repliesOf(endpoint), default: PROBLEM },

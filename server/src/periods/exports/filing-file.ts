@@ -8,15 +8,18 @@ import {
 } from '@einvoice/core/periods/filing-record';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
+import { FIRST_SELLER_ID } from '../../store/sellers';
 import type { Tables } from '../../store/store';
 import { blankNumbers, labelPeriod } from '../numbers';
 import { inGroups } from '../../spreadsheets/row-groups';
 
 export function filerOf({ seller, settings: { taxRegistration } }: Context): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };
+  const setting =
+    seller.id === FIRST_SELLER_ID ? 'SELLER_TAX_REGISTRATION' : "this seller's taxRegistration";
   throw new Refusal(
     'setting_missing',
-    'The filing file needs SELLER_TAX_REGISTRATION, your 9-digit tax registration number.',
+    `The filing file needs ${setting}, your 9-digit tax registration number.`,
   );
 }
 

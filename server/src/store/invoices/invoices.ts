@@ -181,12 +181,17 @@ export class Invoices extends SellerTable<'invoices'> {
 }
 
 const IDENTIFY_EITHER = /* sql */ `
-  select seller_id, number, order_id, false as is_outside from invoices where id = :id
-  union all
-  select seller_id, number, sale ->> 'orderId', true from outside_invoices where id = :id
+  select found.*, tax_id as seller_tax_id from (
+    select seller_id, number, order_id, false as is_outside from invoices where id = :id
+    union all
+    select seller_id, number, sale ->> 'orderId', true from outside_invoices where id = :id
+  ) as found join sellers on sellers.id = seller_id
 `;
 
-type Identity = Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'> & { isOutside: boolean };
+type Identity = Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'> & {
+  sellerTaxId: string;
+  isOutside: boolean;
+};
 
 /** A queued notice or a buyer's link names only its invoice. */
 export class AllInvoices extends SharedTable<'invoices'> {
