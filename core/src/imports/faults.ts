@@ -70,8 +70,8 @@ export const FAULTS = {
   ],
   shifted: [
     'too_many',
-    'The row has more cells than the header. Put quotes around a cell that has a comma, such as 1,200.',
-    '這一列的欄位比標題列多。含逗號的內容（例如 1,200）請加上引號。',
+    'A comma seems to have cut one of the row’s cells in two. Write 1,200 as 1200, or put it in quotes.',
+    '這一列似乎有內容被逗號拆成兩欄。請把 1,200 寫成 1200，或加上引號。',
   ],
   rounded: [
     'digits_lost',

@@ -20,9 +20,9 @@ export function goesBy(name: string | RegExp): (title: string) => boolean {
 export function columnsOf(header: string[], titles: Titles): Column[] {
   const tidied = header.map(tidyTitle);
   return (Object.keys(titles) as Field[]).flatMap((field) => {
-    const tests = (titles[field] ?? []).map(goesBy);
-    return tidied.flatMap((title, at) =>
-      tests.some((test) => test(title)) ? { field, title: asTitle(header[at]), at } : [],
-    );
+    const places = (titles[field] ?? [])
+      .map(goesBy)
+      .flatMap((test) => tidied.flatMap((title, at) => (test(title) ? at : [])));
+    return [...new Set(places)].map((at) => ({ field, title: asTitle(header[at]), at }));
   });
 }

@@ -12,12 +12,17 @@ const isNote = ([first = '', ...rest]: string[], reader: RowReader): boolean =>
   /\S\s+\S|[:：。]|\p{sc=Han}{4}|共\d/u.test(first) &&
   reader.columnOf('description')?.at !== 0;
 
-/** Rows may just end with a comma too many. A number that is cut in two also pushes one out of place. */
-const hasShifted = (cells: string[], { header, sheet }: Table, reader: RowReader): boolean =>
-  sheet.name === null &&
-  isShifted(cells, header.cells.length) &&
-  (cells.slice(header.cells.length).some(isFilled) ||
-    /^\d/.test(cells[reader.lastFigure + 1] ?? ''));
+/** A number that a comma has cut in two pushes something into the column after the last figure. */
+function hasShifted(cells: string[], { header, sheet }: Table, reader: RowReader): boolean {
+  const [width, after] = [header.cells.length, reader.lastFigure + 1];
+  const pushed = cells[after] ?? '';
+  // The row need not be too wide, since people leave out the commas at its end and Excel adds some.
+  const takesAnything = !header.cells[after] || reader.columnOf('remark')?.at === after;
+  if (takesAnything && /^\d{3}$/.test(pushed) && /^\D*\d{1,3}$/.test(cells[after - 1] ?? ''))
+    return true;
+  if (sheet.name !== null || !isShifted(cells, width)) return false;
+  return /^\d/.test(pushed) || cells.slice(width).some(isFilled);
+}
 
 /** Reads to the end before it gives any order, since the last row may belong to the first. */
 export async function gatherRows(table: Table, reader: RowReader): Promise<Group[]> {

@@ -36,7 +36,7 @@ export const tidyMoney = (cell: string): string =>
       .replace(/^\((.*)\)$/, '-$1')
       .replace('−', '-')
       .replace(/(?<=\d)[\u00A0\u202F](?=\d)/g, ',')
-      .replace(/^(-?)(?:NT\$|NTD|TWD|\$|\+)\s*|(?:元|NTD|TWD)$/g, '$1'),
+      .replace(/^(-?)(?:NT[D$]?|TWD|\$|\+)\s*|(?:元|NTD|TWD)$/g, '$1'),
   );
 
 /** By its name, or by its number in MIG. */

@@ -36,8 +36,9 @@ const SHOWN_AS_DATE = new RegExp(
 
 /** An ID that a spreadsheet has formatted as a number, `1,001` or `1001.00`, is still `1001`. */
 export const tidyId = (text: string): string =>
-  halfWidth(visible(text)).replace(/^(\d+|\d{1,3}(?:,\d{3})+)(\.0+)?$/, (_, whole: string) =>
-    whole.replaceAll(',', ''),
+  halfWidth(visible(text)).replace(
+    /^(\d+|\d{1,3}(?:[,\u00A0\u202F]\d{3})+)(\.0+)?$/,
+    (_, whole: string) => whole.replace(/\D/g, ''),
   );
 
 /**

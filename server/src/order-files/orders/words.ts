@@ -29,7 +29,7 @@ const STATUSES: [RegExp, Standing][] = [
     /[未待](完成)?(付|繳|匯|收)款|付款(失敗|逾期)|超過付款|^(WC-)?(UNPAID|PENDING|ON.HOLD|FAILED|EXPIRED)/,
     'unpaid',
   ],
-  [/取消|失敗|逾期|異常|部分付|未完成|未確認|未成立|未取/, 'unknown_status'],
+  [/[不無拒]|未(?!出貨)|取消|作廢|失敗|逾期|異常|部分付/, 'unknown_status'],
   [
     /完成|已付|已收|付款成功|貨到付款|出貨|備貨|運送|配送|送達|取貨|處理中|已確認|成立|結案|^(WC-)?(COMPLETED?|PROCESSING|PAID|SHIPPED|DELIVERED|FULFILLED|CONFIRMED)$/,
     'sold',

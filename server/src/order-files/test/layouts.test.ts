@@ -128,7 +128,7 @@ it('invoices no order that is unpaid, returned, in doubt or not ours to invoice'
     row('D', '運送中', { refund: '申請處理中' }),
     row('E', '待出貨', { refund: '申請已取消' }),
     row('F', '已完成', { note: '代收轉付' }),
-    row('G', '取消申請中'),
+    row('G', '不成立（買家未取貨）'),
     row('H', '已完成', { goods: 450 }),
     row('I', '已完成', { paid: 290 }),
     ...['已完成', '不成立'].map((status) => row('J', status, { goods: 600, paid: 600 })),

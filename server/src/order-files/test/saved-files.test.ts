@@ -119,6 +119,9 @@ it('leaves no order ready that may lack a line', async () => {
     'C: 6 訂單編號 shifted',
     'D: 7 買方統編 buyerTaxId.invalid_format',
   ]);
+  expect(await briefs('訂單編號,品名,數量,單價,備註\nA,禮盒,1,1,200')).toEqual([
+    'A: 2 訂單編號 shifted',
+  ]);
   expect(await briefs('品名,訂單編號,數量,單價\n茶,A,1,30\n茶,B,1,30\n餅,大,A,1,20')).toEqual([
     'A: 2 訂單編號 stray_row',
     'B: 茶 30 = 30 for none',
