@@ -4,6 +4,7 @@
  */
 export const COLUMN_TYPES: Record<string, string> = {
   failure: 'Setback',
+  extras: 'SaleExtras',
   payment: 'Payment',
   status: 'DocumentStatus',
   transmission: 'MessageState',
@@ -20,7 +21,6 @@ export const COLUMN_TYPES: Record<string, string> = {
   'drafts.state': 'DraftState',
   'drafts.warnings': 'InvoiceWarning[]',
   'ecpay_allowances.items': 'WholeLine[]',
-  'ecpay_extras.extras': 'SaleExtras',
   'events.mailing': 'Mailing',
   'events.subject': 'EventSubject',
   'filings.figures_before': 'FilingFigures',

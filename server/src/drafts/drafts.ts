@@ -28,7 +28,7 @@ export const toDraft = (row: DraftRow): Draft => ({ ...toDraftSummary(row), item
 
 export type DraftContent = Pick<
   DraftRow,
-  'sale' | 'items' | 'orderId' | 'description' | 'warnings' | 'issueAt'
+  'sale' | 'items' | 'orderId' | 'description' | 'warnings' | 'issueAt' | 'extras'
 >;
 
 /** Makes the checks that core cannot. They may take seconds, so call it outside a transaction. */
@@ -42,7 +42,8 @@ export async function draftContent(
   const warnings = [...accepted.warnings, ...(await verifyCodes(context, accepted.sale, null))];
   const use = (await context.store.orders.uses([sale])).get(orderId);
   if (use?.invoice?.status === 'issued') warnings.push('order_already_invoiced');
-  return { sale, items, orderId, description: items[0]?.description ?? '', warnings, issueAt };
+  const description = items[0]?.description ?? '';
+  return { sale, items, orderId, description, warnings, issueAt, extras: null };
 }
 
 /** With an idempotency key, a repeat gets the first draft as it now stands. */

@@ -12,9 +12,6 @@ import type { OrderUse } from '../store/orders';
 const KEY_PREFIX = 'draft:';
 const DRAFTS_AT_ONCE = 100;
 
-/** The idempotency key of a draft's invoice. */
-export const keyOfDraft = (id: string): string => KEY_PREFIX + id;
-
 const issueAsRead = (context: Context, draft: DraftRow, caller: string): Promise<Issued> =>
   issueInvoice(context, {
     sale: { ...draft.sale, items: draft.items },
@@ -23,7 +20,8 @@ const issueAsRead = (context: Context, draft: DraftRow, caller: string): Promise
     backdate: null,
     draft: { id: draft.id, revision: draft.revision },
     caller,
-    key: keyOfDraft(draft.id),
+    key: KEY_PREFIX + draft.id,
+    extras: draft.extras,
   });
 
 /** Gives the draft's one invoice, however often it is asked, and by whom. */

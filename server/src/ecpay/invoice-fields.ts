@@ -82,24 +82,17 @@ const stateFields = (invoice: InvoiceHead, standing?: Standing): Answer => ({
 export async function describeInvoices(
   { context: { store, clock }, credentials }: Asking,
   invoices: InvoiceHead[],
-): Promise<{ fields: Answer; extras: SaleExtras }[]> {
+): Promise<Answer[]> {
   const ids = invoices.map(({ id }) => id);
   const standings = await store.ecpayInvoices.standings(ids, clock());
-  const kept = await store.ecpayExtras.withKeys(invoices.map((each) => each.idempotencyKey));
   const messages = (await store.messages.about(ids)).filter(({ type }) => type === 'F0401');
-  return invoices.map((invoice, index) => {
-    const { id, idempotencyKey, version } = invoice;
-    const { extras = {} } =
-      kept.find((row) => row.key === idempotencyKey && row.version === version) ?? {};
-    const fields = {
-      IIS_Mer_ID: Number(credentials.merchantId),
-      ...saleFields(invoice, extras),
-      ...stateFields(invoice, standings[index]),
-      ...uploadFields(
-        'IIS',
-        messages.findLast(({ invoiceId }) => invoiceId === id),
-      ),
-    };
-    return { fields, extras };
-  });
+  return invoices.map((invoice, index) => ({
+    IIS_Mer_ID: Number(credentials.merchantId),
+    ...saleFields(invoice, standings[index]?.extras ?? {}),
+    ...stateFields(invoice, standings[index]),
+    ...uploadFields(
+      'IIS',
+      messages.findLast(({ invoiceId }) => invoiceId === invoice.id),
+    ),
+  }));
 }

@@ -1,6 +1,7 @@
 import type { InvoiceRequest, Sale } from '@einvoice/core/api/invoice';
 import { acceptSale, type AcceptedSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import { inWholeDollars, type StatedLine } from '@einvoice/core/invoices/stated-lines';
+import type { SaleExtras } from '../db/column-types';
 import type { Settings } from '../settings';
 import { readBuyer } from './buyer';
 import { badInput, Fault } from './faults';
@@ -71,4 +72,15 @@ export function readSale(settings: Settings, data: SaleData): AcceptedSale {
   const accepted = net?.sale.totalAmount === data.SalesAmount ? net : priced(true);
   checkAmounts(accepted.sale, data);
   return accepted;
+}
+
+/** What to keep for `GetIssue`. */
+export function readExtras(data: SaleData): SaleExtras {
+  const remarks = data.Items.map(({ ItemRemark = '' }) => ItemRemark);
+  return {
+    customerId: data.CustomerID,
+    phone: data.CustomerPhone,
+    isNet: data.vat === '0' || undefined,
+    remarks: remarks.some(Boolean) ? remarks : undefined,
+  };
 }

@@ -8,7 +8,7 @@ export interface OrderUse {
 }
 
 // The limits keep this to index probes, whatever the planner believes of the tables.
-const USES = /* sql */ `
+export const USES = /* sql */ `
   select asked as order_id, to_json(invoice) as invoice, draft.id as draft_id
   from unnest(:orderIds::text[]) as asked
   left join lateral (

@@ -1,5 +1,6 @@
 import type { InvoiceWarning } from '@einvoice/core/api/invoice';
 import { FIND_RECORDS, keyBindings, type IdempotencyRecord } from './idempotency-records';
+import { USES } from './orders';
 import { SellerTable, type NewRow, type Row } from './table';
 import { toTrackRow, type TrackRow } from './tracks';
 
@@ -17,6 +18,8 @@ export interface Ground {
 export interface NumberedSales {
   periods: string[];
   keys: Pick<IdempotencyRecord, 'caller' | 'key'>[];
+  /** Orders that are believed to have no invoice and no draft. */
+  freeOrders: string[];
   drawn: Pick<TrackRow, 'id' | 'nextNo' | 'lastSaleAt'>[];
   invoices: NewRow<'invoices'>[];
   records: NewRow<'submissions'>[];
@@ -33,7 +36,7 @@ const SAVE = /* sql */ `
     ${FIND_RECORDS}
   ), unchanged as (
     select where array(select id from locked) = :trackIds and array(select version from locked) = :versions
-      and (select count(*) from recorded) = :recordCount
+      and (select count(*) from recorded) = :recordCount and :areOrdersFree
   ), advanced as (
     update tracks set next_no = "nextNo", last_sale_at = "lastSaleAt"
     from json_to_recordset(:drawn) as drawn (id uuid, "nextNo" integer, "lastSaleAt" timestamptz)
@@ -74,12 +77,15 @@ export class Sales extends SellerTable<'invoices'> {
     expected: Ground,
     sales: NumberedSales,
   ): Promise<Ground & { saved: boolean; warnings: Warnings }> {
+    const orderIds = sales.freeOrders;
     const rows = await this.sql<Answer>(SAVE, {
       periods: sales.periods,
       ...keyBindings(sales.keys),
       trackIds: expected.tracks.map(({ id }) => id),
       versions: expected.tracks.map(({ version }) => version),
       recordCount: expected.records.length,
+      // So that a till's sales do not pay for planning it.
+      areOrdersFree: orderIds.length === 0 || this.sql(`not exists (${USES})`, { orderIds }),
       drawn: JSON.stringify(sales.drawn, ['id', 'nextNo', 'lastSaleAt']),
       invoices: this.insertion('invoices', sales.invoices),
       records: this.insertion('submissions', sales.records),

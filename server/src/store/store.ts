@@ -17,7 +17,6 @@ import { Draws } from './draws';
 import { EcpayAllowances } from './ecpay/allowances';
 import { AllEcpayCallbacks, EcpayCallbacks } from './ecpay/callbacks';
 import { EcpayDelays } from './ecpay/delays';
-import { EcpayExtras } from './ecpay/extras';
 import { EcpayInvoices } from './ecpay/invoices';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
@@ -94,7 +93,6 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   ecpayAllowances: new EcpayAllowances(db, sellerId),
   ecpayCallbacks: new EcpayCallbacks(db, sellerId),
   ecpayDelays: new EcpayDelays(db, sellerId),
-  ecpayExtras: new EcpayExtras(db, sellerId),
   ecpayInvoices: new EcpayInvoices(db, sellerId),
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),

@@ -7,15 +7,9 @@ export const ecpay = /* sql */ `
 
   alter table events add column mailing json;
 
-  -- What a client said of a sale that no invoice holds, kept only to be given back.
-  create table ecpay_extras (
-    seller_id integer not null,
-    -- The invoice's idempotency key, which is known before the invoice exists.
-    key text not null,
-    version integer not null,
-    extras json not null,
-    primary key (key, version, seller_id)
-  );
+  -- What a client said of a sale that is no part of the invoice, kept only to be given back.
+  alter table invoices add column extras json;
+  alter table drafts add column extras json;
 
   create table ecpay_delays (
     seller_id integer not null,

@@ -1,17 +1,22 @@
 import { DAY, later } from '@einvoice/core/time';
 import Joi from 'joi';
 import type { Context } from '../../context';
-import { changeDraft, createDraft, draftContent, dropDraft } from '../../drafts/drafts';
-import { issueDraft, keyOfDraft } from '../../drafts/issuing';
+import {
+  changeDraft,
+  createDraft,
+  draftContent,
+  dropDraft,
+  type DraftContent,
+} from '../../drafts/drafts';
+import { issueDraft } from '../../drafts/issuing';
 import { oneOf, queryText } from '../../http/shapes';
 import { checkOrderIsFree } from '../../invoices/issuing/conditions';
 import type { DraftHead } from '../../store/drafts';
 import type { Transaction } from '../../store/store';
-import { defineCall, wholeNumber, type Asking } from '../call';
+import { defineCall, wholeNumber } from '../call';
 import { expectCallback } from '../callback-address';
-import { extrasRows } from '../extras';
 import { Fault } from '../faults';
-import { readSale } from '../sale';
+import { readExtras, readSale } from '../sale';
 import { saleShape, type SaleData } from '../sale-shape';
 
 // A delayed invoice is one of our drafts. `Tsr` is the client's name for it.
@@ -72,23 +77,27 @@ async function checkOrder(
   checkOrderIsFree(use && own?.orderId === orderId ? { ...use, draftId: null } : use, 'ever');
 }
 
-async function keepRest(asking: Asking, trx: Transaction, id: string, data: Edit): Promise<void> {
-  await trx.ecpayExtras.add(extrasRows(data, keyOfDraft(id)));
-  await expectCallback(asking, trx, id, 'NotifyURL', data.NotifyURL);
-}
+const contentOf = async (
+  context: Context,
+  data: Edit,
+  issueAt: string | null,
+): Promise<DraftContent> => ({
+  ...(await draftContent(context, readSale(context.settings, data), issueAt)),
+  extras: readExtras(data),
+});
 
 const DelayIssue = defineCall<Delay>('cashier', delayShape, async (asking, data) => {
   const { context, caller } = asking;
   const { Tsr: tsr, DelayDay: days } = data;
   const issueAt = data.DelayFlag === '1' ? inDays(context, days) : null;
-  const content = await draftContent(context, readSale(context.settings, data), issueAt);
+  const content = await contentOf(context, data, issueAt);
   await context.store.transaction(async (trx) => {
     await trx.lock('delays');
     await checkOrder(trx, content.orderId);
     if (await lockDelay(trx, tsr)) throw new Fault(5070357, 'Tsr 重覆，每張發票要用不同的 Tsr。');
     const { id } = await createDraft(context, trx, content, { caller: caller.name });
     await trx.ecpayDelays.save({ tsr, draftId: id, days });
-    await keepRest(asking, trx, id, data);
+    await expectCallback(asking, trx, id, 'NotifyURL', data.NotifyURL);
   });
   return { OrderNumber: tsr };
 });
@@ -96,14 +105,13 @@ const DelayIssue = defineCall<Delay>('cashier', delayShape, async (asking, data)
 /** Its time stays as it is. */
 const EditDelayIssue = defineCall<Edit>('cashier', editShape, async (asking, data) => {
   const { context } = asking;
-  const content = await draftContent(context, readSale(context.settings, data), null);
+  const content = await contentOf(context, data, null);
   await context.store.transaction(async (trx) => {
     await trx.lock('delays');
     const draft = await lockHeld(trx, data.Tsr);
     await checkOrder(trx, content.orderId, draft);
     await changeDraft(trx, draft.id, { ...content, issueAt: draft.issueAt });
-    await trx.ecpayExtras.remove(keyOfDraft(draft.id));
-    await keepRest(asking, trx, draft.id, data);
+    await expectCallback(asking, trx, draft.id, 'NotifyURL', data.NotifyURL);
   });
   return { OrderNumber: data.Tsr };
 });
@@ -112,7 +120,6 @@ const CancelDelayIssue = defineCall<Named>('cashier', named, ({ context }, { Tsr
   context.store.transaction(async (trx) => {
     const { id } = await lockHeld(trx, Tsr);
     await dropDraft(context, trx, id);
-    await trx.ecpayExtras.remove(keyOfDraft(id));
     await trx.ecpayCallbacks.remove(id);
     return {};
   }),

@@ -37,8 +37,8 @@ const GetIssue = defineCall<Asked>('readonly', shape, async (asking, data) => {
   const head = qrHead(invoice, seller.taxId, settings.qrAesKey);
   const { left, right } = qrTexts(head, declared(invoice).items, QR_BYTES);
   return {
-    ...described?.fields,
-    Items: toItems(invoice.items, described?.extras.remarks),
+    ...described,
+    Items: toItems(invoice.items, invoice.extras?.remarks),
     PosBarCode: proofBarcode(invoice),
     QRCode_Left: left,
     QRCode_Right: right,

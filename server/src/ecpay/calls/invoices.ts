@@ -1,5 +1,4 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
-import { Refusal } from '@einvoice/core/refusal';
 import { taiwanDateTime } from '@einvoice/core/time';
 import Joi from 'joi';
 import { v7 as uuid } from 'uuid';
@@ -7,9 +6,8 @@ import { annulInvoice } from '../../invoices/corrections/annul';
 import { voidInvoice, type Correction } from '../../invoices/corrections/void';
 import { issueInvoice } from '../../invoices/issuing/issue';
 import { defineCall, type Answer, type Asking } from '../call';
-import { extrasRows, keepExtras } from '../extras';
 import { findInvoice, whichInvoice, type WhichInvoice } from '../find';
-import { readSale } from '../sale';
+import { readExtras, readSale } from '../sale';
 import { saleShape, type SaleData } from '../sale-shape';
 
 type Numbered = Pick<InvoiceSummary, 'number' | 'issuedAt' | 'randomCode'>;
@@ -24,16 +22,14 @@ const issued = ({ number, issuedAt, randomCode }: Numbered): Answer => ({
 /** The order makes a retry safe: as at ECPay, it is refused, and `GetIssue` finds the first invoice. */
 const Issue = defineCall<SaleData>('cashier', saleShape, async ({ context, caller }, data) => {
   const accepted = readSale(context.settings, data);
-  const key = `ecpay:${uuid()}`;
-  const extras = extrasRows(data, key);
-  const kept = keepExtras(context, extras);
-  try {
-    const command = { ...accepted, caller: caller.name, key, oncePerOrder: 'ever' } as const;
-    return issued((await issueInvoice(context, command).finally(() => kept)).invoice);
-  } catch (error) {
-    if (error instanceof Refusal && extras.length > 0) await context.store.ecpayExtras.remove(key);
-    throw error;
-  }
+  const { invoice } = await issueInvoice(context, {
+    ...accepted,
+    extras: readExtras(data),
+    caller: caller.name,
+    key: `ecpay:${uuid()}`,
+    oncePerOrder: 'ever',
+  });
+  return issued(invoice);
 });
 
 const correction = ({ caller }: Asking, invoiceId: string, reason: string): Correction => ({
@@ -71,10 +67,12 @@ const VoidWithReIssue = defineCall<Reissue>(
     const { id, orderId } = await findInvoice(asking, VoidModel);
     const accepted = readSale(context.settings, IssueModel);
     const corrected = { ...accepted, sale: { ...accepted.sale, orderId } };
-    await annulInvoice(context, { ...correction(asking, id, VoidModel.VoidReason), corrected });
-    const invoice = await context.store.invoices.getHead(id);
-    await keepExtras(context, extrasRows(IssueModel, invoice.idempotencyKey, invoice.version));
-    return issued(invoice);
+    await annulInvoice(context, {
+      ...correction(asking, id, VoidModel.VoidReason),
+      corrected,
+      extras: readExtras(IssueModel),
+    });
+    return issued(await context.store.invoices.getHead(id));
   },
 );
 

@@ -68,7 +68,7 @@ const list = defineCall<ListData>('readonly', shape, async (asking, data) => {
   return {
     TotalCount: count,
     ShowingPage: data.ShowingPage,
-    InvoiceData: (await describeInvoices(asking, invoices)).map(({ fields }) => fields),
+    InvoiceData: await describeInvoices(asking, invoices),
   };
 });
 

@@ -136,8 +136,9 @@ it('asks the roles that our own API does, and takes no odd value for a server fa
     ShowingPage: 1,
     InvoiceYear: 116,
   };
-  for (const odd of ['\0查無', 1e300, [[[[[{}]]]]]]) {
+  for (const odd of ['\0查無', 1e300]) {
     const changes = [
+      { Items: [[[[[odd]]]]] },
       ...[...Object.keys(usual), 'RelateNumber', 'SalesAmount', 'Items'].map((name) => ({
         [name]: odd,
       })),

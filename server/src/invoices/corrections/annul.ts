@@ -11,6 +11,7 @@ import {
 import { invalidField } from '@einvoice/core/refusal';
 import { latest } from '@einvoice/core/time';
 import type { Context } from '../../context';
+import type { SaleExtras } from '../../db/column-types';
 import { recordEvents } from '../../events/history';
 import { once } from '../../idempotency/once';
 import { queueMessage, type MessageDraft } from '../../outbox/queue';
@@ -23,6 +24,7 @@ import { lockWithAllowances, type Correction } from './void';
 export interface Annulment extends Correction {
   /** The whole sale as it should have been. The idempotency's fingerprint must cover it. */
   corrected?: AcceptedSale;
+  extras?: SaleExtras | null;
 }
 
 /**
@@ -56,7 +58,8 @@ export async function annulInvoice(context: Context, annulment: Annulment): Prom
       // The annulment is queued first, so that it stays with the content that it clears.
       await queueMessage(trx, { ...about(invoice.type), type: 'F0701', content: { reason } });
       if (corrected) {
-        await replaceContent(trx, { invoiceId, replacedAt: at, replacedBy: by, reason }, corrected);
+        const replacement = { invoiceId, replacedAt: at, replacedBy: by, reason };
+        await replaceContent(trx, replacement, corrected, annulment.extras);
       }
       await trx.invoices.update(invoiceId, { ...NOT_VOIDED, ...detailsOf(context.seller) });
       const { type } = corrected?.sale ?? invoice;

@@ -1,6 +1,7 @@
 import type { InvoiceVersion, Sale } from '@einvoice/core/api/invoice';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { v7 as uuid } from 'uuid';
+import type { SaleExtras } from '../../db/column-types';
 import type { VersionRow } from '../../store/invoices/versions';
 import type { Transaction } from '../../store/store';
 import { randomCode } from '../issuing/random-code';
@@ -19,6 +20,7 @@ export async function replaceContent(
   trx: Transaction,
   replacement: Replacement,
   { sale, warnings }: AcceptedSale,
+  extras: SaleExtras | null = null,
 ): Promise<void> {
   const old = await trx.invoices.get(replacement.invoiceId);
   await trx.invoiceVersions.add({
@@ -37,6 +39,7 @@ export async function replaceContent(
     ...sale,
     id: old.id,
     warnings,
+    extras,
     version: old.version + 1,
     randomCode: randomCode(old.randomCode),
     linkVersion: old.linkVersion + Number(hasNewBuyer),

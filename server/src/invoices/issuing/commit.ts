@@ -8,6 +8,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { latest } from '@einvoice/core/time';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../../context';
+import type { SaleExtras } from '../../db/column-types';
 import { eventRows, toEvent } from '../../events/history';
 import type { Idempotency } from '../../idempotency/once';
 import { messageRow, type MessageDraft } from '../../outbox/queue';
@@ -23,6 +24,7 @@ import { randomCode } from './random-code';
 
 export interface QueuedSale extends AcceptedSale, Conditions {
   idempotency: Idempotency;
+  extras?: SaleExtras | null;
 }
 
 interface NewInvoice {
@@ -112,8 +114,9 @@ export async function tryToCommit(
   store: Tables,
   sales: QueuedSale[],
   believed: Ground,
+  isQuick: boolean,
 ): Promise<{ commit: Commit | null; ground: Ground }> {
-  const gate = await openGate(context.seller, store, sales);
+  const gate = await openGate(context.seller, store, sales, isQuick);
   const now = context.clock();
   const book = openBook(believed.tracks, now);
   const commit = numberSales(sales, book, believed, gate, now);
@@ -123,8 +126,14 @@ export async function tryToCommit(
     // A sale in the next period shows that the clock has been set back.
     periods: [periodOf(now), addPeriods(periodOf(now), 1)],
     keys: sales.map(({ idempotency }) => idempotency),
+    freeOrders: gate.presumedFree,
     drawn: [...book.drawn],
-    invoices: numbered.map(({ invoice }) => ({ sellerName, sellerAddress, ...invoice })),
+    invoices: [...commit.invoices].map(([{ extras }, { invoice }]) => ({
+      sellerName,
+      sellerAddress,
+      extras,
+      ...invoice,
+    })),
     records: [...commit.invoices].map(([queued, { invoice }]) => recordOf(queued, invoice)),
     messages: numbered.map(issueMessage).map(messageRow),
     events: eventRows(

@@ -19,6 +19,8 @@ export interface Conditions {
 type Conditional = Conditions & { sale: Sale };
 
 export interface Gate {
+  /** The orders that it has not looked up. The commit must find them unused. */
+  presumedFree: string[];
   /** Refuses a sale whose conditions do not hold. */
   check(sale: Conditional): void;
   /** Tells of a sale that got its number, since the next in the same commit may be its twin. */
@@ -37,20 +39,23 @@ export function checkOrderIsFree(use: OrderUse | undefined, rule: OncePerOrder):
 /**
  * Reads what the conditions of one commit's sales depend on. Drafts are locked, so they need a
  * transaction. Orders do not: any new invoice changes its track, and the commit then starts over.
+ * A quick attempt leaves the orders to the commit's own statement, which saves a round trip.
  */
 export async function openGate(
   seller: KnownSeller,
   store: Tables,
   sales: Conditional[],
+  isQuick: boolean,
 ): Promise<Gate> {
   const draftIds = sales.flatMap(({ draft }) => draft?.id ?? []);
   const drafts = draftIds.length > 0 ? await store.drafts.lockAll(draftIds) : [];
   const held = drafts.filter(({ state }) => state === 'held');
   const revisions = new Map(held.map(({ id, revision }) => [id, revision]));
   const orders = sales.flatMap(({ sale, oncePerOrder }) => (oncePerOrder ? sale : []));
-  const uses = await store.orders.uses(orders);
+  const uses = await store.orders.uses(isQuick ? [] : orders);
 
   return {
+    presumedFree: isQuick ? orders.flatMap(({ orderId }) => orderId ?? []) : [],
     check({ sale, oncePerOrder, draft }) {
       if (seller.retiredAt)
         throw new Refusal('seller_retired', `The seller ${seller.taxId} has been retired.`);

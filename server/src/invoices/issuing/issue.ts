@@ -1,6 +1,5 @@
 import assert from 'node:assert';
 import type { Setback } from '@einvoice/core/api/problem';
-import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { onePerSeller, type Context } from '../../context';
 import { ifLostRace } from '../../db/errors';
 import { shareCommits } from '../../db/shared-commits';
@@ -13,14 +12,13 @@ import { createRestoreGuard } from '../../tracks/restore-guard';
 import { buyerUrl } from '../buyer-link';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
-import type { Conditions } from './conditions';
 import { prepareSale } from './prepare';
 import { noteRush } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
 
 /** A sale that core has accepted, with who issues it and their idempotency key. */
-export type IssueCommand = AcceptedSale & Conditions & Pick<Idempotency, 'caller' | 'key'>;
+export type IssueCommand = Omit<QueuedSale, 'idempotency'> & Pick<Idempotency, 'caller' | 'key'>;
 
 export interface Issued extends InvoiceReply {
   replayed: boolean;
@@ -58,8 +56,8 @@ function createSalesQueue(seller: Context): SalesQueue {
     const { context } = calls.at(-1) ?? assert.fail();
     if (calls.length > 1) noteRush(context);
 
-    async function attempt(store: Tables): Promise<Commit | null> {
-      const outcome = await tryToCommit(context, store, calls, ground);
+    async function attempt(store: Tables, isQuick = false): Promise<Commit | null> {
+      const outcome = await tryToCommit(context, store, calls, ground, isQuick);
       ground = outcome.ground;
       return outcome.commit;
     }
@@ -68,12 +66,12 @@ function createSalesQueue(seller: Context): SalesQueue {
       return (await attempt(trx)) ?? insist(trx);
     }
 
-    // Nearly always, the keys are new and the tracks are as we left them. If not, we try
+    // Nearly always, the keys and orders are new and the tracks are as we left them. If not, we try
     // again in a transaction. That keeps the lock between attempts, so no other server can get between.
     ground = { tracks: ground.tracks, records: [] };
     if (!guard.isCheckFresh()) await guard.check(context.store);
     const locksDrafts = calls.some(({ draft }) => draft);
-    const quick = locksDrafts ? null : await attempt(context.store).catch(ifLostRace);
+    const quick = locksDrafts ? null : await attempt(context.store, true).catch(ifLostRace);
     const commit = quick ?? (await context.store.transaction(insist));
 
     // The next commit need not wait for the mark, but the answers must.
@@ -91,9 +89,9 @@ const salesQueueOf = onePerSeller(createSalesQueue);
 
 /** The one way to issue an invoice. It answers only once the number is committed and marked. */
 export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
-  const { sale, backdate, caller, key, oncePerOrder, draft } = command;
+  const { sale, backdate, caller, key, oncePerOrder, draft, extras } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const prepared = await prepareSale(context, command, idempotency);
   const enqueue = salesQueueOf(context);
-  return enqueue({ ...prepared, idempotency, oncePerOrder, draft, context });
+  return enqueue({ ...prepared, idempotency, oncePerOrder, draft, extras, context });
 }

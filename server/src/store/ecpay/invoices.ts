@@ -1,3 +1,4 @@
+import type { SaleExtras } from '../../db/column-types';
 import { issuedOn } from '../days';
 import type { Days } from '../invoice-tallies';
 import { HEAD_COLUMNS, type InvoiceHead } from '../invoices/columns';
@@ -13,10 +14,13 @@ export interface Standing {
   /** By live allowances, with what waiting offers have reserved. */
   refunded: number;
   prizeAmount: number | null;
+  /** Without the lines' remarks, which may be megabytes. */
+  extras: SaleExtras | null;
 }
 
 const STANDINGS = /* sql */ `
   select (select prize_amount from winners where invoice_id = asked and seller_id = :sellerId) as prize_amount,
+    (select extras::jsonb - 'remarks' from invoices where id = asked) as extras,
     (select coalesce(sum(total_amount), 0) from allowances where invoice_id = asked and status = 'issued')
     + (select coalesce(sum(total_amount), 0) from offers
        where invoice_id = asked and state = 'waiting' and expires_at > :now) as refunded
