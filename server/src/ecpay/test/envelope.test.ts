@@ -178,7 +178,7 @@ it('stores credentials encrypted, and names a SECRET_KEY that cannot read them',
   await expect(createServer({ settings: wrong, clock })).rejects.toThrow(
     /SECRET_KEY is not.*keys rotate web/,
   );
-  expect((await examine(wrong, clock))["ECPay's interface"]).toMatchObject([{ verdict: 'fault' }]);
+  expect((await examine(wrong, clock))['Stored secrets']).toMatchObject([{ verdict: 'fault' }]);
 
   const rotated = JSON.parse(
     (await runCli({ ...shop.env, ...second }, 'keys', 'rotate', 'web', '--json')).output,
