@@ -9,6 +9,7 @@ import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
 import { count, noCounts, withErrorsOf } from './counts';
+import { usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;
 
@@ -53,10 +54,10 @@ async function readImport(
   const found = { ...noCounts(), voidedBefore: 0, errors: [] as ImportRow['errors'] };
   async function take(read: ReadOrder[]): Promise<void> {
     signal.throwIfAborted();
-    const uses = await store.orders.uses(read);
-    const orders = read.map((order) => ({
+    const uses = await usesOf(store, read);
+    const orders = read.map((order, at) => ({
       importId: id,
-      ...preview(order, uses.get(order.orderId)),
+      ...preview(order, uses[at]),
     }));
     for (const order of orders) count(found, order);
     found.voidedBefore += orders.filter(({ voidedNumber }) => voidedNumber).length;

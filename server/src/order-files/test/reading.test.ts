@@ -55,6 +55,13 @@ it('remembers a mapping for files with the same titles', async () => {
   });
 });
 
+it('knows an order whose number has lost its leading zeros, or has them again', async () => {
+  const shop = await openShop();
+  await confirm(shop, await bring(shop, orderFile(['00123,茶,1,30', '45,茶,1,30'])));
+  const mended = orderFile(['123,茶,1,30', '0045,茶,1,30', '450,茶,1,30']);
+  expect(await bring(shop, mended)).toMatchObject({ skipped: 2, ready: 1 });
+});
+
 it('refuses a file as a whole, and says why', async () => {
   const shop = await openShop();
   const rows = cellsOf(SAMPLES.own);

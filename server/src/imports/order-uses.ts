@@ -1,0 +1,28 @@
+import type { Context } from '../context';
+import type { ReadOrder } from '../order-files/reading';
+import type { OrderUse } from '../store/orders';
+
+const PADDED_LENGTH = 10;
+
+/** Excel saves order 00123 as 123, so a file that was mended in it may spell a number either way. */
+function spellingsOf(orderId: string | null): (string | null)[] {
+  const [, bare] = /^0*(\d{1,15})$/.exec(orderId ?? '') ?? [];
+  if (!bare) return [orderId];
+  const length = Math.max(PADDED_LENGTH - bare.length, 2) + 1;
+  return [...new Set([orderId, ...Array.from({ length }, (_, zeros) => '0'.repeat(zeros) + bare)])];
+}
+
+/** What each order has here, under any spelling of its number. */
+export async function usesOf(
+  store: Context['store'],
+  orders: ReadOrder[],
+): Promise<(OrderUse | undefined)[]> {
+  const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
+  const uses = await store.orders.uses(spellings.flat().map((orderId) => ({ orderId })));
+  return spellings.map((ids) => {
+    const found = ids.flatMap((id) => uses.get(id) ?? []);
+    return (
+      found.find(({ invoice, draftId }) => invoice?.status === 'issued' || draftId) ?? found[0]
+    );
+  });
+}
