@@ -137,7 +137,7 @@ export const ENDPOINTS = {
   },
   issueImport: {
     method: 'POST', path: '/imports/:id/issue', role: 'cashier', section: 'Imports',
-    reply: 'Import', status: 202,
+    query: 'ImportConfirmation', reply: 'Import', status: 202,
   },
   stopImport: {
     method: 'POST', path: '/imports/:id/stop', role: 'cashier', section: 'Imports',

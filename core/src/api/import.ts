@@ -32,6 +32,12 @@ export interface ImportInput extends ImportChoices {
   password?: string;
 }
 
+/** The preview as it was shown. If somebody has changed it since, the confirmation is refused. */
+export interface ImportConfirmation {
+  ready?: number;
+  totalAmount?: number;
+}
+
 /** An import as lists give it. Its counts are of orders, and each order is in one of them. */
 export interface ImportSummary {
   id: string;
@@ -50,7 +56,7 @@ export interface ImportSummary {
   totalAmount: number;
   /** How many orders of the preview were ready only because their invoice had been voided. */
   voidedBefore: number;
-  /** Why issuing cannot go on just now. The server keeps trying. */
+  /** Why issuing cannot go on just now. The server keeps trying, unless it is `maybe_issued`. */
   failure: Setback | null;
 }
 

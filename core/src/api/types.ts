@@ -6,6 +6,7 @@ import type { ExportRange } from './export';
 import type { Health } from './health';
 import type {
   Import,
+  ImportConfirmation,
   ImportInput,
   ImportOptions,
   ImportOrder,
@@ -110,6 +111,7 @@ export interface ApiTypes {
   ExportRange: ExportRange;
   Health: Health;
   Import: Import;
+  ImportConfirmation: ImportConfirmation;
   ImportInput: ImportInput;
   ImportOptions: ImportOptions;
   ImportOrder: ImportOrder;

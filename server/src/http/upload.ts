@@ -4,6 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { checkFileSize } from '@einvoice/core/file-size';
 import { Refusal } from '@einvoice/core/refusal';
 import pLimit from 'p-limit';
 import { onePerServer, type ServerContext } from '../context';
@@ -14,11 +15,6 @@ const MAX_IN_HAND = 4;
 /** Uploads wait on disk, and only one at a time is read into memory. */
 const queuesOf = onePerServer(() => ({ inHand: pLimit(MAX_IN_HAND), reading: pLimit(1) }));
 
-function checkSize(bytes: number, maxMegabytes: number): void {
-  if (bytes <= maxMegabytes * 2 ** 20) return;
-  throw new Refusal('too_large', `The file is larger than ${maxMegabytes} MB.`);
-}
-
 async function receive(
   request: IncomingMessage,
   file: FileHandle,
@@ -26,7 +22,7 @@ async function receive(
 ): Promise<void> {
   let bytes = 0;
   for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    checkSize((bytes += chunk.length), maxMegabytes);
+    checkFileSize((bytes += chunk.length), maxMegabytes);
     await file.appendFile(chunk);
   }
 }
@@ -39,7 +35,7 @@ export async function withUpload<Result>(
   read: (open: () => Readable) => Promise<Result>,
 ): Promise<Result> {
   const { inHand, reading } = queuesOf(context);
-  checkSize(Number(request.headers['content-length'] ?? 0), maxMegabytes);
+  checkFileSize(Number(request.headers['content-length'] ?? 0), maxMegabytes);
   if (inHand.activeCount >= MAX_IN_HAND) throw busy();
   return inHand(async () => {
     const path = join(tmpdir(), `einvoice-upload-${randomUUID()}`);

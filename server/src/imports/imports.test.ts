@@ -45,6 +45,10 @@ it('previews without drawing a number, issues the ready orders, and says why the
     errors: [{ row: 5, field: '數量' }],
   });
   expect((await shop.issue({ orderId: 'LATE' })).number).toBe('AB10000002');
+  for (const outdated of ['ready=5&totalAmount=470', 'ready=4&totalAmount=410']) {
+    const refused = await shop.call('POST', `/v1/imports/${preview.id}/issue?${outdated}`);
+    expect(refused.json().code).toBe('import_not_ready');
+  }
 
   const done = await confirm(shop, preview);
   expect(done).toMatchObject({

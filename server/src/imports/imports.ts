@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import type { ImportInput, ImportState } from '@einvoice/core/api/import';
+import type { ImportConfirmation, ImportInput, ImportState } from '@einvoice/core/api/import';
 import { KEPT_DAYS } from '@einvoice/core/imports/limits';
 import { invalidField, Refusal } from '@einvoice/core/refusal';
 import { DAY, later } from '@einvoice/core/time';
@@ -86,7 +86,8 @@ export async function answerImport(
       file: null,
       state: 'reading',
       reading: before.reading + 1,
-      choices: { ...before.choices, ...choices },
+      // Other columns may bring other amounts, so those are asked about again.
+      choices: choices.columns ? choices : { ...before.choices, ...choices },
     });
   });
   wake(context, PREVIEWING);
@@ -96,11 +97,15 @@ export async function confirmImport(
   context: Context,
   id: string,
   confirmedBy: string,
+  shown: ImportConfirmation,
 ): Promise<void> {
   await context.store.transaction(async (trx) => {
     const before = await trx.imports.lock(id);
     if (before.confirmedBy && !before.stopped) return;
     checkState(before, ['previewed'], 'confirmed');
+    const { ready = before.ready, totalAmount = before.totalAmount } = shown;
+    if (ready !== before.ready || totalAmount !== before.totalAmount)
+      throw new Refusal('import_not_ready', 'The preview has another count or total now.');
     await trx.imports.update(id, { state: 'issuing', confirmedBy, expiresAt: null });
     await trx.imports.replaceBytes(id, null);
   });

@@ -73,7 +73,8 @@ async function record(
   failure: Setback | null,
 ): Promise<void> {
   await store.transaction(async (trx) => {
-    const { ready, skipped, faulty, issued, totalAmount } = await trx.imports.lock(id);
+    const before = await trx.imports.lock(id);
+    const { ready, skipped, faulty, issued, totalAmount } = before;
     const counts = { ready, skipped, faulty, issued, totalAmount };
     const orders = await trx.importOrders.settle(id, settled);
     for (const order of orders) {
@@ -87,7 +88,8 @@ async function record(
     const expiresAt = later(clock(), KEPT_DAYS.done * DAY).toISOString();
     await trx.imports.update(id, {
       ...counts,
-      failure,
+      // After a restore, this warns whoever would bring the file again.
+      failure: before.failure?.code === 'maybe_issued' ? before.failure : failure,
       ...(counts.ready === 0 && { state: 'done', expiresAt }),
     });
   });

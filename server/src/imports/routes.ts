@@ -95,8 +95,9 @@ export const importRoutes: SectionRoutes<'Imports'> = {
 
   issueImport: {
     summary: 'Confirm a preview, and have its ready orders issued',
-    async handle(context, { params: { id }, caller }) {
-      await confirmImport(context, id, caller.name);
+    query: { ready: Joi.number().integer(), totalAmount: Joi.number().integer() },
+    async handle(context, { params: { id }, query, caller }) {
+      await confirmImport(context, id, caller.name, query);
       return readImport(context, id);
     },
   },

@@ -57,9 +57,10 @@ export type Paused = Record<'drafts' | 'imports', number>;
 async function pauseIssuing(trx: Transaction, now: Date): Promise<Paused> {
   const detail =
     'A backup was restored, and this may have been issued since. Look on the platform.';
+  const doubt = { code: 'maybe_issued', detail } as const;
   return {
-    drafts: await trx.drafts.pauseDue(now, { code: 'maybe_issued', detail }),
-    imports: await trx.imports.stopAll(),
+    drafts: await trx.drafts.pauseDue(now, doubt),
+    imports: await trx.imports.stopAll(doubt),
   };
 }
 

@@ -70,7 +70,11 @@ it('lets no draft or import be issued a second time', async () => {
     { id: soon.id, state: 'held', issueAt: null, failure: { code: 'maybe_issued' } },
     { id: due.id, invoiceNumber: 'AB10000000' },
   ]);
-  expect(await shop.get(`/v1/imports/${id}`)).toMatchObject({ state: 'done', issued: 0 });
+  expect(await shop.get(`/v1/imports/${id}`)).toMatchObject({
+    state: 'done',
+    issued: 0,
+    failure: { code: 'maybe_issued' },
+  });
   expect(await alertOf(shop, 'drafts_failed')).toMatchObject({ count: 1 });
 });
 

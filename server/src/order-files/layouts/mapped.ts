@@ -1,4 +1,5 @@
 import { ORDER_FIELDS, type ImportChoices, type OrderField } from '@einvoice/core/api/order-file';
+import { missingFields } from '@einvoice/core/imports/columns';
 import { asTitle, tidyTitle } from '../../spreadsheets/cells';
 import { CURRENCY_TITLES, ISSUER_TITLES, type Layout } from './layout';
 import { own } from './own';
@@ -59,9 +60,8 @@ export function guessMapping(header: string[]): Mapping {
 /** Whether it says enough to make invoices, and names only columns that the file has. */
 export function isUsable(mapping: Mapping, header: string[]): boolean {
   const titles = header.map(tidyTitle).filter(Boolean);
-  const { orderId, unitPrice, amount, total } = mapping;
   return (
-    Boolean(orderId && (unitPrice || amount || total)) &&
+    missingFields(mapping).length === 0 &&
     Object.values(mapping).every((title) => !title || titles.includes(tidyTitle(title)))
   );
 }

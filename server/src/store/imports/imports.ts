@@ -1,5 +1,6 @@
 import type { ImportState } from '@einvoice/core/api/import';
 import type { Page, PageQuery } from '@einvoice/core/api/page';
+import type { Setback } from '@einvoice/core/api/problem';
 import { readPage } from '../paging';
 import type { Query } from '../query';
 import {
@@ -88,8 +89,8 @@ export class Imports extends SellerTable<'imports'> {
   }
 
   /** Gives how many were being issued. */
-  stopAll(): Promise<number> {
-    return this.rows().where({ state: 'issuing' }).update({ stopped: true });
+  stopAll(failure: Setback): Promise<number> {
+    return this.rows().where({ state: 'issuing' }).update({ stopped: true, failure });
   }
 
   async replaceBytes(id: string, bytes: Buffer | null): Promise<void> {
