@@ -47,6 +47,7 @@ const DIALOGS = [
   ['/', [/^Period:/, /^Day:/, /^Amount:/, /^Till:/, 'Scan a proof']],
   ['/invoices/sample-10', ['Void', 'Void and reissue']],
   ['/allowances/sample-5-allowance', ['View slip', 'Void']],
+  ['/imports/sample-previewed', [/^Issue \d/]],
   ['/day-close', [/^Day:/]],
   ['/customers/04595252', ['Delete']],
   ['/transmission', ['Settle by hand', 'Resend failed messages']],

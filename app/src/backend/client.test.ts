@@ -53,6 +53,19 @@ test('after 15 s of silence a sale is repeated with its key, and is never called
   expect(await outcome).toMatchObject({ reason: 'unknown_outcome' });
 });
 
+test('an upload is not given up while its bytes are leaving', async () => {
+  failingNetwork();
+  const gaveUp = jest.fn();
+  void callServer(credentials, { method: 'POST', path: '/imports' }).catch(gaveUp);
+  for (const sent of [1, 2, 3]) {
+    await jest.advanceTimersByTimeAsync(14_000);
+    DeviceEventEmitter.emit('didSendNetworkData', [1, sent, 4]);
+  }
+  expect(gaveUp).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(gaveUp).toHaveBeenCalled();
+});
+
 test('a write without a key is not repeated', async () => {
   const sent = failingNetwork('The network connection was lost.');
   await expect(callServer(credentials, { method: 'POST', path: '/keys' })).rejects.toMatchObject({

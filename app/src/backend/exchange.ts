@@ -18,7 +18,7 @@ export interface HttpRequest {
 }
 
 /**
- * One request and its reply, given up after 15 s of silence, so a long export may take longer.
+ * One request and its reply, given up after 15 s of silence, so a large file may take longer.
  * A phone's `fetch` hides why a request failed; `XMLHttpRequest` leaves the system's words behind.
  */
 export function exchange(request: HttpRequest): Promise<XMLHttpRequest> {
@@ -33,7 +33,7 @@ export function exchange(request: HttpRequest): Promise<XMLHttpRequest> {
     xhr.open(request.method, request.url);
     xhr.responseType = request.responseType;
     for (const [name, value] of Object.entries(request.headers)) xhr.setRequestHeader(name, value);
-    xhr.onprogress = waitAgain;
+    xhr.onprogress = xhr.upload.onprogress = waitAgain;
     xhr.onload = () => resolve(xhr);
     // When iOS gives up on a connection, React Native fires `timeout` and no `error`.
     xhr.onabort = xhr.ontimeout = () => reject(new NoAnswer('unreachable'));

@@ -31,7 +31,8 @@ const contentOf = (body: object, upload: Endpoint['upload']): Call['content'] =>
     ? { type: upload, body: (body as NamedFile).bytes }
     : { type: 'application/json', body: JSON.stringify(body) };
 
-function readReply({ path, file, status }: Endpoint, reply: XMLHttpRequest): unknown {
+function readReply(endpoint: Endpoint, reply: XMLHttpRequest): unknown {
+  const { path, file, status } = endpoint;
   if (file) return fileOf(reply, path.slice(path.lastIndexOf('/') + 1));
-  return status === 202 || status === 204 ? undefined : jsonOf(reply);
+  return status === 204 || (status === 202 && !endpoint.reply) ? undefined : jsonOf(reply);
 }

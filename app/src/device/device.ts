@@ -86,8 +86,8 @@ export interface Device {
   share: ((file: NamedFile) => Promise<DialogOutcome>) | null;
   /** Puts the text on the clipboard. */
   copy: (text: string) => Promise<void>;
-  /** Null when the user picks none. */
-  pickFile: () => Promise<NamedFile | null>;
+  /** Null when the user picks none. One that is too large is refused before it is read into memory. */
+  pickFile: (maxMegabytes?: number) => Promise<NamedFile | null>;
   /** Takes a name for as long as this window lives. False while another window has it. */
   claim: (name: string) => Promise<boolean>;
   /** Returns the function that stops listening. */

@@ -2,9 +2,13 @@ import type { Features } from '@einvoice/core/api/health';
 import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
-/** The counter's work, what needs watching, the lists that speed up a sale, and the occasional. */
+/**
+ * The counter's work, orders that await their invoices, what needs watching, the lists that speed
+ * up a sale, and the occasional.
+ */
 const SECTIONS = [
-  ['Invoices', 'Issue', 'DayClose', 'Allowances', 'Drafts'],
+  ['Invoices', 'Issue', 'DayClose', 'Allowances'],
+  ['Imports', 'Drafts'],
   ['Transmission', 'Alerts', 'Winners'],
   ['Products', 'Customers'],
   ['Tracks', 'Period', 'Settings', 'More'],
@@ -40,6 +44,9 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   EditDraft: 'Draft',
   Allowance: 'Allowances',
   OutsideRefund: 'Allowances',
+  Import: 'Imports',
+  ImportColumns: 'Import',
+  ImportAmounts: 'Import',
   Product: 'Products',
   AddProduct: 'Products',
   ArrangeProducts: 'Products',

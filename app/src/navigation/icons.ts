@@ -5,6 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Gift from 'lucide-react-native/icons/gift';
 import Hash from 'lucide-react-native/icons/hash';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -24,6 +25,7 @@ export const DESTINATION_ICONS: Record<Destination, Glyph> = {
   Winners: Gift,
   Allowances: Undo,
   Drafts: FileClock,
+  Imports: FileSpreadsheet,
   Products: Tag,
   Customers: Building,
   Tracks: Hash,

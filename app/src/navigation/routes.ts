@@ -1,4 +1,5 @@
 import type { DraftQuery } from '@einvoice/core/api/draft';
+import type { OrderState } from '@einvoice/core/api/import';
 import type { InvoiceQuery } from '@einvoice/core/api/invoice';
 import type { MessageQuery } from '@einvoice/core/api/message';
 import type { PageQuery } from '@einvoice/core/api/page';
@@ -30,6 +31,11 @@ export type Routes = {
   OutsideRefund: undefined;
   /** Today, and all tills, when left out. */
   DayClose: { date?: string; till?: string } | undefined;
+  Imports: undefined;
+  /** `orders` narrows its list. */
+  Import: { id: string; orders?: OrderState };
+  ImportColumns: { id: string };
+  ImportAmounts: { id: string };
   Products: undefined;
   Product: { id: string };
   /** These fill the form in. */

@@ -6,14 +6,26 @@ import type {
   TrackRetirement,
   TrackStart,
 } from '@einvoice/core/api/track';
+import { total } from '@einvoice/core/money';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
-import { useBackend, usePagedQuery, type PagedQuery } from './server-query';
+import { useHealth } from './health';
+import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 export const useTracks = (): PagedQuery<Track> =>
   usePagedQuery(['tracks'], (backend, cursor) =>
     backend.listTracks({ query: { cursor, limit: MAX_PAGE_SIZE } }),
   );
+
+/** How many more invoices this period's tracks can number. */
+export function useNumbersLeft(): number | undefined {
+  const period = useHealth().currentPeriod;
+  return useServerQuery(['numbers-left', period], async (backend) => {
+    const { items } = await backend.listTracks({ query: { period, limit: MAX_PAGE_SIZE } });
+    const active = items.filter(({ state }) => state === 'active');
+    return total(active, 'remaining');
+  }).data;
+}
 
 export function useAddTrack(track: TrackRequest, onDone: () => void): Action {
   const backend = useBackend();

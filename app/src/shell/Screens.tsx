@@ -38,6 +38,7 @@ const ConnectionScreen = onDemand(
 
 const revising = () => import('../screens/issue/revising');
 const drafts = () => import('../screens/drafts');
+const imports = () => import('../screens/imports');
 const products = () => import('../screens/products');
 const customers = () => import('../screens/customers');
 
@@ -56,6 +57,10 @@ const shopScreens = (
     {screen('Allowances', () => import('../screens/allowances/AllowancesScreen'))}
     {screen('Allowance', () => import('../screens/allowances/AllowanceScreen'))}
     {screen('DayClose', () => import('../screens/day-close/DayCloseScreen'))}
+    {screen('Imports', imports)}
+    {screen('Import', imports)}
+    {screen('ImportColumns', imports)}
+    {screen('ImportAmounts', imports)}
     {screen('Products', products)}
     {screen('Product', products)}
     {screen('AddProduct', products)}

@@ -24,6 +24,10 @@ const screens = {
   Allowance: 'allowances/:id',
   OutsideRefund: 'allowances/outside',
   DayClose: 'day-close',
+  Imports: 'imports',
+  Import: 'imports/:id',
+  ImportColumns: 'imports/:id/columns',
+  ImportAmounts: 'imports/:id/amounts',
   Products: 'products',
   Product: 'products/:id',
   AddProduct: 'products/new',
@@ -54,7 +58,9 @@ interface LinkedRoute {
 function withParents(route: LinkedRoute): LinkedRoute[] {
   const name = PARENTS[route.name as RouteName];
   if (!name) return route.name === 'Invoices' ? [route] : [{ name: 'Invoices' }, route];
-  const params = name === 'Invoice' || name === 'Draft' ? { id: route.params?.id } : undefined;
+  const params = ['Invoice', 'Draft', 'Import'].includes(name)
+    ? { id: route.params?.id }
+    : undefined;
   return [...withParents({ name, params }), route];
 }
 

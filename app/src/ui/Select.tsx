@@ -96,7 +96,10 @@ export function Choices<Value>({ label, options, value, onChange }: ChoiceProps<
             onPress={() => onChange(option.value)}
           >
             <Row padding="md" justify="space-between">
-              <Text bold={option.value === value}>{option.label}</Text>
+              <Stack gap="none" grow>
+                <Text bold={option.value === value}>{option.label}</Text>
+                <FieldNote hint={option.detail} />
+              </Stack>
               {option.value === value && <Icon glyph={Check} />}
             </Row>
           </Tappable>

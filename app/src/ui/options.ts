@@ -1,6 +1,8 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Under the label, in a `Select`'s dialog. */
+  detail?: string;
 }
 
 export interface ChoiceProps<Value> {

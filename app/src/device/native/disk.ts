@@ -20,9 +20,11 @@ export async function withTemporaryFile<T>(
   }
 }
 
-export async function readAndDelete(url: string): Promise<Uint8Array<ArrayBuffer>> {
-  const path = decodeURIComponent(url.replace('file://', ''));
-  const binary = atob((await fs.readFile(path, 'base64')) as string);
-  await fs.unlink(path);
+const pathOf = (url: string): string => decodeURIComponent(url.replace('file://', ''));
+
+export async function readFile(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const binary = atob((await fs.readFile(pathOf(url), 'base64')) as string);
   return Uint8Array.from(binary, (character) => character.charCodeAt(0));
 }
+
+export const deleteFile = (url: string): Promise<void> => fs.unlink(pathOf(url));

@@ -1,7 +1,8 @@
+import { checkFileSize } from '@einvoice/core/file-size';
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { DialogOutcome, NamedFile } from '../device';
-import { readAndDelete, withTemporaryFile } from './disk';
+import { deleteFile, readFile, withTemporaryFile } from './disk';
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -22,10 +23,15 @@ export async function save(file: NamedFile): Promise<DialogOutcome> {
   return saved ? 'done' : 'cancelled';
 }
 
-export async function pickFile(): Promise<NamedFile | null> {
+export async function pickFile(maxMegabytes = Infinity): Promise<NamedFile | null> {
   // In this mode iOS hands over a copy, which is ours to delete.
   const picked = await pick({ mode: 'import' }).catch(nullIfCancelled);
   if (!picked) return null;
-  const [{ name, type, uri }] = picked;
-  return { name: name ?? '', mimeType: type ?? '', bytes: await readAndDelete(uri) };
+  const [{ name, type, size, uri }] = picked;
+  try {
+    checkFileSize(size ?? 0, maxMegabytes);
+    return { name: name ?? '', mimeType: type ?? '', bytes: await readFile(uri) };
+  } finally {
+    await deleteFile(uri);
+  }
 }

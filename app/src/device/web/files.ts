@@ -1,3 +1,4 @@
+import { checkFileSize } from '@einvoice/core/file-size';
 import type { DialogOutcome, NamedFile } from '../device';
 
 /** Safari reads a download's address only after its user has agreed to the download. */
@@ -31,7 +32,7 @@ const somePdf = toFile({ name: 'proof.pdf', mimeType: 'application/pdf', bytes: 
 export const share =
   'canShare' in navigator && navigator.canShare({ files: [somePdf] }) ? openShareSheet : null;
 
-export async function pickFile(): Promise<NamedFile | null> {
+export async function pickFile(maxMegabytes = Infinity): Promise<NamedFile | null> {
   const input = document.createElement('input');
   input.type = 'file';
   await new Promise((resolve) => {
@@ -41,5 +42,6 @@ export async function pickFile(): Promise<NamedFile | null> {
   });
   const file = input.files?.[0];
   if (!file) return null;
+  checkFileSize(file.size, maxMegabytes);
   return { name: file.name, mimeType: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
 }

@@ -25,6 +25,7 @@ const PLACES = {
   drafts: () => navigate('Drafts', { failed: true }, { pop: true }),
   refusedMail: () => navigate('Invoices', { mailRefused: true }, { pop: true }),
   offers: () => navigate('Allowances', { offers: true }, { pop: true }),
+  imports: () => navigate('Imports', undefined, { pop: true }),
   winners: toWinners(),
   winnersToTell: toWinners('notify'),
   unknownWinners: toWinners('unknown'),
@@ -71,7 +72,7 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   proof_not_owed: 'invoice',
   winners_unknown: 'unknownWinners',
   offers_not_agreed: 'offers',
-  import_stalled: null,
+  import_stalled: 'imports',
 };
 
 const FOR_CASHIERS: AlertKind[] = [

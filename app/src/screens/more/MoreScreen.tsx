@@ -16,6 +16,7 @@ const texts = defineTexts({
   en: {
     DayClose: 'A day’s takings, for counting the drawer',
     Winners: 'Lottery winners to tell, and proofs to post',
+    Imports: 'Invoices from a file of orders',
     Products: 'The menu and its prices',
     Customers: 'Business buyers and their details',
     Allowances: 'Refunds on issued invoices',
@@ -27,6 +28,7 @@ const texts = defineTexts({
   zh: {
     DayClose: '每日營業額，結帳點鈔用',
     Winners: '通知中獎人、寄送證明聯',
+    Imports: '用訂單檔批次開立發票',
     Products: '商品清單與售價',
     Customers: '打統編的買方資料',
     Allowances: '退貨與折讓紀錄',

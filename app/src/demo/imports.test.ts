@@ -1,0 +1,29 @@
+import { demoBackend } from './demo-backend';
+
+const openDemo = () => demoBackend(() => new Date('2027-01-20T12:00:00+08:00'));
+
+test('two imports that share an order give it one invoice', async () => {
+  jest.useFakeTimers();
+  const demo = openDemo();
+  const body = { name: '', mimeType: '', bytes: new Uint8Array() };
+  const ids = ['sample-previewed', (await demo.createImport({ body })).id];
+  for (const id of ids) await demo.issueImport({ id });
+  jest.runAllTimers();
+
+  expect(await Promise.all(ids.map((id) => demo.getImport({ id })))).toMatchObject([
+    { state: 'done', issued: 3, skipped: 2, errors: [{ row: 6, code: 'invalid_checksum' }] },
+    { state: 'done', issued: 4, skipped: 0, errors: [{ row: 6, field: '載具號碼' }] },
+  ]);
+  const { items } = await demo.listInvoices({ query: { q: 'WEB-1075' } });
+  expect(items).toMatchObject([{ totalAmount: 950 }]);
+});
+
+test('the answers about a file decide its total', async () => {
+  const demo = openDemo();
+  const id = 'sample-locked';
+  const unlocked = await demo.answerImport({ id, body: { password: '1' } });
+  expect(unlocked).toMatchObject({ state: 'needs_input', file: { needs: 'amounts' } });
+  expect((await demo.answerImport({ id, body: { amounts: [] } })).totalAmount).toBe(1730);
+  const all = await demo.answerImport({ id, body: { amounts: ['shipping', 'discount'] } });
+  expect(all.totalAmount).toBe(1730 + 165 - 50);
+});

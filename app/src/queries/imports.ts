@@ -1,0 +1,117 @@
+import type {
+  Import,
+  ImportInput,
+  ImportOrder,
+  ImportState,
+  ImportSummary,
+  OrderState,
+} from '@einvoice/core/api/import';
+import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
+import { Refusal } from '@einvoice/core/refusal';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { NamedFile } from '../device/device';
+import { useDevice, useIsDemo } from '../state';
+import { queryClient } from '../state/query-client';
+import { useAction, type Action } from './action';
+import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
+
+/** One that waits for its user is followed too, since another device may answer it. */
+const POLL_MS: Record<ImportState, number | false> = {
+  reading: 500,
+  needs_input: 5_000,
+  previewed: 5_000,
+  issuing: 1_000,
+  done: false,
+  failed: false,
+};
+
+/** The demo reads no file, and takes its own sample in place of this. */
+const NO_FILE: NamedFile = { name: '', mimeType: '', bytes: new Uint8Array() };
+
+const keep = (found: Import): void => void queryClient.setQueryData(['import', found.id], found);
+
+export const useImports = (): PagedQuery<ImportSummary> =>
+  usePagedQuery(['imports'], (backend, cursor) => backend.listImports({ query: { cursor } }));
+
+function nullIfGone(error: unknown): null {
+  if (error instanceof Refusal && error.code === 'not_found') return null;
+  throw error;
+}
+
+/** Null once it has been discarded, or has expired. */
+export const useImport = (id: string): UseQueryResult<Import | null> =>
+  useServerQuery(['import', id], (backend) => backend.getImport({ id }).catch(nullIfGone), {
+    refetchInterval: ({ state: { data } }) => (data ? POLL_MS[data.state] : false),
+  });
+
+/** Orders change only while they are issued, so at other times each page is read just once. */
+export function useImportOrders(of: Import, state?: OrderState): PagedQuery<ImportOrder> {
+  const moving = of.state === 'issuing' && !of.failure;
+  const version = moving ? null : [of.state, of.file?.choices, of.ready, of.faulty];
+  return usePagedQuery(
+    ['import-orders', of.id, state, version],
+    (backend, cursor) => backend.listImportOrders({ id: of.id, query: { state, cursor } }),
+    { gcTime: 0, ...(!moving && { refetchInterval: false, staleTime: 'static' }) },
+  );
+}
+
+/** Asks for a file and sends it. `fileName` is null until one has been picked. */
+export function useUploadOrders(
+  onUploaded: (id: string) => void,
+): Action & { fileName: string | null } {
+  const backend = useBackend();
+  const device = useDevice();
+  const demo = useIsDemo();
+  const [fileName, setFileName] = useState<string | null>(null);
+  const action = useAction(async () => {
+    setFileName(null);
+    const file = demo ? NO_FILE : await device.pickFile(MAX_ORDER_FILE_MEGABYTES);
+    if (!file) return;
+    setFileName(file.name);
+    const made = await backend.createImport({ query: { name: file.name }, body: file });
+    keep(made);
+    onUploaded(made.id);
+  });
+  return { ...action, fileName };
+}
+
+export function useAnswerImport(id: string, onAnswered?: () => void): Action<ImportInput> {
+  const backend = useBackend();
+  return useAction(async (body) => keep(await backend.answerImport({ id, body })), onAnswered);
+}
+
+/** The server refuses if the preview no longer has this count and total. */
+export function useConfirmImport({ id, ready, totalAmount }: ImportSummary): Action {
+  const backend = useBackend();
+  return useAction(async () =>
+    keep(await backend.issueImport({ id, query: { ready, totalAmount } })),
+  );
+}
+
+/** For `ConfirmButton`s, which make actions of them. */
+export function useEndImport(id: string): Record<'stop' | 'discard', () => Promise<void>> {
+  const backend = useBackend();
+  return {
+    stop: async () => keep(await backend.stopImport({ id })),
+    // After a lost reply, the second try finds it gone.
+    discard: async () => void (await backend.discardImport({ id }).catch(nullIfGone)),
+  };
+}
+
+export function useSaveTemplate(): Action {
+  const backend = useBackend();
+  const device = useDevice();
+  return useAction(async () => device.save(await backend.getImportTemplate({})));
+}
+
+/** It is named after the order file, so that one evening's result is not taken for another's. */
+export function useSaveResult({ id, name }: ImportSummary): Action {
+  const backend = useBackend();
+  const device = useDevice();
+  return useAction(async () => {
+    const file = await backend.getImportResult({ id });
+    const stem = name?.replace(/\.\w+$/, '').replace(/[/\\#?]/g, '_');
+    await device.save(stem ? { ...file, name: `${stem}-${file.name}` } : file);
+  });
+}

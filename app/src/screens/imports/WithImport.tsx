@@ -1,0 +1,35 @@
+import type { Import } from '@einvoice/core/api/import';
+import { KEPT_DAYS } from '@einvoice/core/imports/limits';
+import { Fragment, type ReactNode } from 'react';
+import { LoadingScreen, Screen } from '../../components/Screen';
+import { useTexts, useWords } from '../../i18n';
+import { DESTINATION_ICONS } from '../../navigation/icons';
+import { useImport } from '../../queries/imports';
+import { Empty, ErrorNotice } from '../../ui';
+import { texts } from './texts';
+
+interface WithImportProps {
+  id: string;
+  children: (found: Import) => ReactNode;
+}
+
+/** Draws a screen once its import has been read, and says so while its figures may be old. */
+export function WithImport({ id, children }: WithImportProps): ReactNode {
+  const t = useTexts(texts);
+  const title = useWords().destination.Imports;
+  const query = useImport(id);
+  if (query.data === undefined) return <LoadingScreen title={title} query={query} />;
+  if (query.data === null) {
+    return (
+      <Screen title={title}>
+        <Empty icon={DESTINATION_ICONS.Imports} title={t.gone} text={t.kept(KEPT_DAYS)} />
+      </Screen>
+    );
+  }
+  return (
+    <Fragment key={id}>
+      {children(query.data)}
+      <ErrorNotice error={query.error} />
+    </Fragment>
+  );
+}
