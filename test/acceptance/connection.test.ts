@@ -4,6 +4,7 @@ import { connect, openApp, openSite } from '../support/browser';
 import { button, field, see } from '../support/counter';
 import { storedNames } from '../support/device-contents';
 import { openAppAs } from '../support/office';
+import { withoutPolls } from '../support/polls';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
@@ -82,11 +83,12 @@ test('a revoked key opens Connection Setup, and a new key leads back', async () 
   const { page, shop } = await openApp({ connected: false, size: 'desktop' });
   await connect(page, await shop.addKey('till', 'cashier'));
   const { items } = await shop.get('/v1/keys');
-  const { key } = await shop.post(
-    `/v1/keys/${items.find(({ name }) => name === 'till').id}/rotate`,
-  );
-
-  await page.getByRole('link', { name: 'Tracks' }).click();
+  let key = '';
+  await withoutPolls(page, async () => {
+    await see(page, 'No invoices this period');
+    ({ key } = await shop.post(`/v1/keys/${items.find(({ name }) => name === 'till').id}/rotate`));
+    await page.getByRole('link', { name: 'Tracks' }).click();
+  });
   await heading(page, 'Connection Setup').waitFor();
   await page.getByText('no longer accepts this device’s key').waitFor();
 
@@ -136,10 +138,12 @@ test('a revoked key is known for one where wrong keys are being limited, and a b
 
 test('another shop at the same address starts on its own list, with nothing of the last', async () => {
   const { page, door } = await openApp({ path: '/issue', env: { EINVOICE_PLATFORM: 'test' } });
-  await field(page, 'Unit price').fill('105');
   const live = await openSite();
-  door.serverUrl = live.door.serverUrl;
-  await page.getByRole('link', { name: 'Alerts' }).click();
+  await withoutPolls(page, async () => {
+    await field(page, 'Unit price').fill('105');
+    door.serverUrl = live.door.serverUrl;
+    await page.getByRole('link', { name: 'Alerts' }).click();
+  });
 
   await page.getByLabel('API key').fill(live.shop.key);
   await button(page, 'Test').click();
@@ -157,10 +161,12 @@ test('a 5xx says so, and trying again recovers', async () => {
   );
 
   await page.goto('/tracks');
-  await page.getByText('Server error, try again').waitFor();
-  broken = false;
-  await button(page, 'Try again').click();
-  await page.getByText('10000499').first().waitFor();
+  await withoutPolls(page, async () => {
+    await page.getByText('Server error, try again').waitFor();
+    broken = false;
+    await button(page, 'Try again').click();
+    await page.getByText('10000499').first().waitFor();
+  });
 });
 
 test('without the camera, the key can still be typed', async () => {

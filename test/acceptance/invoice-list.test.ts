@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
 import { button, choose, field, scan, see, seeValue } from '../support/counter';
 import { confirm } from '../support/office';
+import { withoutPolls } from '../support/polls';
 import { line, sale } from '../support/shop';
 
 const numbers = async (page) =>
@@ -193,16 +194,33 @@ test('far down a long list, only the rows in view are read again', async () => {
 });
 
 test('a scrolled list keeps its place and its order, and a page that failed can be tried again', async () => {
-  const { page, shop } = await openApp();
+  const { page, shop } = await openApp({ path: null });
   await Promise.all(Array.from({ length: 70 }, () => shop.issue()));
-  await page.route(/cursor=/, (route) => route.fulfill({ status: 500 }));
-  await button(page, /^AB10000069/).hover();
-  await page.mouse.wheel(0, 10_000);
-  await see(page, 'Server error, try again');
-  await page.unrouteAll();
-  await button(page, 'Load more').click();
-
+  // Any scroll makes the list ask again by itself, so the page fails until the very press.
+  await page.route(/cursor=/, async (route) =>
+    (await page.evaluate(() => 'pressed' in window))
+      ? route.continue()
+      : route.fulfill({ status: 500 }),
+  );
+  const pressIfIdle = () =>
+    button(page, 'Load more').evaluate((loadMore: HTMLElement) => {
+      if (loadMore.ariaBusy === 'true') return false;
+      Object.assign(window, { pressed: true });
+      loadMore.click();
+      return true;
+    });
   const row = button(page, /^AB10000018/);
+  await page.goto('/');
+  await withoutPolls(page, async () => {
+    await button(page, /^AB10000069/).hover();
+    await page.mouse.wheel(0, 10_000);
+    await see(page, 'Server error, try again');
+    await button(page, 'Load more').click({ trial: true });
+    await expect.poll(pressIfIdle).toBe(true);
+    await row.waitFor();
+    await page.unrouteAll({ behavior: 'wait' });
+  });
+
   await row.click();
   await seeValue(page, 'Total', 'NT$105');
   await shop.transmit();

@@ -178,8 +178,9 @@ test('a changed menu moves no button in mid-sale, and shows for the next', async
   await page.clock.install();
   await page.goto('/issue');
   await tile(page, '拿鐵').tap();
+  const menuRead = page.waitForResponse('**/v1/products');
   await shop.post('/v1/products', { name: 'Mocha', price: 120, group: '咖啡', barcode: '2001' });
-  await Promise.all([page.waitForResponse('**/v1/products'), page.clock.fastForward(61_000)]);
+  await Promise.all([menuRead, page.clock.fastForward(61_000)]);
   await tile(page, '美式').tap();
   await see(page, 'NT$170');
   await scan(page, '2001');
