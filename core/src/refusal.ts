@@ -19,6 +19,9 @@ export function toSetback(error: unknown): Setback {
   return { code: error.code, detail: error.message, ...error.extras };
 }
 
+export const fromSetback = ({ code, detail, ...extras }: Setback): Refusal =>
+  new Refusal(code, detail, extras);
+
 // A request of 9,999 bad lines must not get a reply larger than itself.
 const MAX_ERRORS = 100;
 

@@ -1,5 +1,5 @@
 import type { Setback } from '@einvoice/core/api/problem';
-import { Refusal } from '@einvoice/core/refusal';
+import { fromSetback } from '@einvoice/core/refusal';
 import { useErrorText, useFieldTexts, useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { texts } from './texts';
@@ -11,11 +11,11 @@ export function useFailureText(failure: Setback | null): string | null {
   const fieldTexts = useFieldTexts();
   const errorText = useErrorText();
   if (!failure) return null;
-  const { code, detail, ...extras } = failure;
-  if (code === 'order_taken' && extras.invoiceNumber) return t.orderInvoiced(extras.invoiceNumber);
-  const [fault] = extras.errors ?? [];
+  const { code, invoiceNumber, errors } = failure;
+  if (code === 'order_taken' && invoiceNumber) return t.orderInvoiced(invoiceNumber);
+  const [fault] = errors ?? [];
   if (fault?.field === 'carrierCode' || fault?.field === 'donationCode') {
     return t.fault(term[fault.field], fieldTexts[fault.code]);
   }
-  return errorText(new Refusal(code, detail, extras));
+  return errorText(fromSetback(failure));
 }

@@ -1,6 +1,6 @@
 import type { Import } from '@einvoice/core/api/import';
 import type { Setback } from '@einvoice/core/api/problem';
-import { Refusal } from '@einvoice/core/refusal';
+import { fromSetback } from '@einvoice/core/refusal';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ComponentProps, ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
@@ -54,16 +54,13 @@ function Issuing({ found }: { found: Import }): ReactNode {
   );
 }
 
-const refusalOf = ({ code, detail, ...extras }: Setback): Refusal =>
-  new Refusal(code, detail, extras);
-
 function HeldUp({ failure }: { failure: Setback }): ReactNode {
   const t = useTexts(progressTexts);
   const errorText = useErrorText();
   const navigation = useAppNavigation();
   const cure = failure.code === 'no_numbers_available' ? 'Tracks' : 'Alerts';
   return (
-    <Notice tone="bad" title={errorText(refusalOf(failure))} text={t.resumes}>
+    <Notice tone="bad" title={errorText(fromSetback(failure))} text={t.resumes}>
       <Button label={t.open[cure]} onPress={() => navigation.navigate(cure)} />
     </Notice>
   );
@@ -81,7 +78,7 @@ function Done({ found }: { found: Import }): ReactNode {
         {issued > 0 && <Notice tone="good" title={t.issued(formatNumber(issued))} />}
         <Counts found={found} total={t.total} />
         {failure && (
-          <Notice tone="bad" title={t.stopped.title} text={errorText(refusalOf(failure))} />
+          <Notice tone="bad" title={t.stopped.title} text={errorText(fromSetback(failure))} />
         )}
         {stopped && !failure && <Notice tone="warn" {...t.stopped} />}
         {faulty > 0 && <Notice tone="bad" {...t.faulty(formatNumber(faulty))} />}
