@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { encrypt } from 'officecrypto-tool';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
@@ -5,14 +7,17 @@ import { accessibilityFaults, connect, openApp, openPage } from '../support/brow
 import { button, choose, invoicesOf, see, seeValue } from '../support/counter';
 import { bring, orderFile } from '../support/imports';
 import { confirm, download } from '../support/office';
+import { scratchFolder } from '../support/scratch';
 import { workbook } from '../support/workbook';
 
 async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const path = join(scratchFolder(), name);
+  await writeFile(path, content);
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, /^Choose an(other| order) file$/).click(),
   ]);
-  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await chooser.setFiles(path);
 }
 
 const reach = (page: Page, name: string) =>
