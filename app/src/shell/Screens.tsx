@@ -8,7 +8,6 @@ import { onDemand } from '../components/on-demand';
 import { isDestination } from '../navigation/destinations';
 import type { RouteName, Routes, ScreenProps } from '../navigation/routes';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
-import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useDevice, useIsDemo } from '../state';
 import type { Session } from '../state/session';
 import { useLayout } from '../ui';
@@ -23,7 +22,7 @@ const Stack = createNavigatorFactory(DeviceNavigator)() as ReturnType<
   typeof createNativeStackNavigator<Routes>
 >;
 
-// Only the two screens that the app opens on are loaded at the start.
+// Only the invoice list, which the app opens on, is loaded at the start.
 function screen<Name extends RouteName>(
   name: Name,
   load: () => Promise<NoInfer<Record<`${Name}Screen`, ComponentType<ScreenProps<Name>>>>>,
@@ -41,6 +40,8 @@ const drafts = () => import('../screens/drafts');
 const imports = () => import('../screens/imports');
 const products = () => import('../screens/products');
 const customers = () => import('../screens/customers');
+
+const welcome = screen('Welcome', () => import('../screens/welcome/WelcomeScreen'));
 
 const shopScreens = (
   <>
@@ -96,7 +97,7 @@ export function Screens({ session }: { session: Session | null }): ReactNode {
       })}
     >
       <Stack.Group navigationKey={session?.id ?? 'none'}>
-        {session ? shopScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {session ? shopScreens : welcome}
         {!demo && <Stack.Screen name="Connection" component={ConnectionScreen} />}
       </Stack.Group>
     </Stack.Navigator>
