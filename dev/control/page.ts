@@ -26,6 +26,7 @@ const MESSAGE_NAMES = {
   G0401: 'Allowance',
   G0501: 'Allowance void',
   E0402: 'Blank numbers',
+  E0401: 'Branch share',
 };
 
 const messageRow = (message: Message): Html =>

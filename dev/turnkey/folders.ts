@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { MESSAGE_TYPES, type MessageType } from '@einvoice/core/api/message';
+import { isReport } from './reports';
 import { dayOf, hourOf } from './time';
 
 // These calls are synchronous: for small files that is several times quicker than the thread pool.
 
-const groupOf = (type: MessageType): string => (type === 'E0402' ? 'B2PMESSAGE' : 'B2SSTORAGE');
+const groupOf = (type: MessageType): string => (isReport(type) ? 'B2PMESSAGE' : 'B2SSTORAGE');
 
 /** The server may withdraw a file at any moment. */
 function unlessGone<Result>(step: () => Result): Result | undefined {

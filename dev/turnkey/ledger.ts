@@ -2,6 +2,7 @@ import type { NumberRange } from '@einvoice/core/api/track';
 import { periodOfMonth } from '@einvoice/core/period';
 import type { InvoiceAmounts } from './invoice-rules';
 import type { Holding, RefundLine } from './messages';
+import type { ShareReport } from './reports';
 import { compactDate } from './time';
 
 export interface InvoiceEntry extends InvoiceAmounts, Holding {
@@ -19,6 +20,8 @@ export interface InvoiceEntry extends InvoiceAmounts, Holding {
 /** The numbers of one reported range share one entry. */
 export interface BlankEntry extends NumberRange {
   state: 'blank';
+  /** Who reported them. */
+  branchId: string;
 }
 
 export type NumberEntry = InvoiceEntry | BlankEntry;
@@ -48,6 +51,8 @@ export const periodOn = (date: string): string =>
 /** What the platform has stored. */
 export class Ledger {
   readonly allowances = new Map<string, AllowanceEntry>();
+  /** What head offices have said of their ranges, by period and prefix (`202702AB`). */
+  readonly shares = new Map<string, ShareReport[]>();
   private readonly periods = new Map<string, Map<string, NumberEntry>>();
 
   /** Every number of a period, such as `202702`, that the platform knows of. */

@@ -1,18 +1,14 @@
 import { crc32 } from 'node:zlib';
 import type { MessageType } from '@einvoice/core/api/message';
-import type { NumberRange } from '@einvoice/core/api/track';
-import { westernYear } from '@einvoice/core/time';
 import { parseXml, sumOf, type Element } from './element';
 import { demand, rule } from './fault';
 import { checkInvoice, type InvoiceAmounts } from './invoice-rules';
+import { readBlankReport, readShareReport, type BlankReport, type ShareReport } from './reports';
 
-interface Header {
-  /** The invoice or allowance number; for a blank report, the period and prefix (`202702AB`). */
+interface Document {
+  /** The invoice or allowance number. */
   reference: string;
   sellerId: string;
-}
-
-interface Document extends Header {
   /** The invoice's or allowance's own date, `yyyyMMdd`. */
   date: string;
   buyerId: string;
@@ -52,14 +48,7 @@ export interface Allowance extends Document {
   taxAmount: number;
 }
 
-export interface BlankReport extends Header {
-  type: 'E0402';
-  period: string;
-  prefix: string;
-  ranges: NumberRange[];
-}
-
-export type Message = Issue | Cancellation | Allowance | BlankReport;
+export type Message = Issue | Cancellation | Allowance | BlankReport | ShareReport;
 
 const ROOTS: Record<MessageType, string> = {
   F0401: 'Invoice',
@@ -68,6 +57,7 @@ const ROOTS: Record<MessageType, string> = {
   G0401: 'Allowance',
   G0501: 'CancelAllowance',
   E0402: 'BranchTrackBlank',
+  E0401: 'BranchTrack',
 };
 
 /** A shorter one would not fit a SummaryResult. */
@@ -84,6 +74,8 @@ export function readMessage(type: MessageType, bytes: Buffer): Message {
       return readAllowance(root);
     case 'E0402':
       return readBlankReport(root);
+    case 'E0401':
+      return readShareReport(root);
     default:
       return readCancellation(type, root);
   }
@@ -161,18 +153,4 @@ function readAllowance(root: Element): Allowance {
     salesAmount,
     taxAmount,
   };
-}
-
-function readBlankReport(root: Element): BlankReport {
-  const main = root.child('Main');
-  const rocPeriod = main.text('YearMonth', /^\d{3}(0[2468]|1[02])$/);
-  const period = westernYear(Number(rocPeriod.slice(0, 3))) + rocPeriod.slice(3);
-  const prefix = main.text('InvoiceTrack', /^[A-Z]{2}$/);
-  const ranges = root.child('Details').children.map((item) => ({
-    startNo: Number(item.text('InvoiceBeginNo', /^\d{8}$/)),
-    endNo: Number(item.text('InvoiceEndNo', /^\d{8}$/)),
-  }));
-  rule(ranges.length <= 10_000, 'More than 10,000 ranges');
-  const sellerId = main.partyId('BranchBan');
-  return { type: 'E0402', reference: period + prefix, sellerId, period, prefix, ranges };
 }

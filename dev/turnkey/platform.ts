@@ -9,7 +9,9 @@ import {
   type Ledger,
   type NumberEntry,
 } from './ledger';
-import type { Allowance, BlankReport, Cancellation, Issue, Message, RefundLine } from './messages';
+import type { Allowance, Cancellation, Issue, Message, RefundLine } from './messages';
+import type { BlankReport } from './reports';
+import { checkHolder, storeShare } from './share-rules';
 import { compactDate } from './time';
 
 export const BOOKLET = 50;
@@ -40,7 +42,10 @@ export function store(ledger: Ledger, message: Message, now: Date): void {
     case 'G0501':
       return cancelAllowance(ledger, message);
     case 'E0402':
+      checkHolder(ledger, message);
       return reportBlank(ledger, message);
+    case 'E0401':
+      return storeShare(ledger, message);
   }
 }
 
@@ -115,7 +120,7 @@ export const numbersIn = (prefix: string, { startNo, endNo }: NumberRange): stri
 const inOneBooklet = ({ startNo, endNo }: NumberRange): boolean =>
   startNo <= endNo && Math.floor(startNo / BOOKLET) === Math.floor(endNo / BOOKLET);
 
-function reportBlank(ledger: Ledger, { period, prefix, ranges }: BlankReport): void {
+function reportBlank(ledger: Ledger, { period, prefix, ranges, branchId }: BlankReport): void {
   demand(ranges.every(inOneBooklet), BAD_BLANK_REPORT, 'A range crosses booklets');
   const numbers = ledger.numbers(period);
   const reported = ranges.flatMap((range) => numbersIn(prefix, range));
@@ -133,7 +138,7 @@ function reportBlank(ledger: Ledger, { period, prefix, ranges }: BlankReport): v
     for (const number of numbersIn(prefix, range)) numbers.delete(number);
   }
   for (const range of ranges) {
-    const entry: BlankEntry = { state: 'blank', ...range };
+    const entry: BlankEntry = { state: 'blank', branchId, ...range };
     for (const number of numbersIn(prefix, range)) numbers.set(number, entry);
   }
 }

@@ -5,6 +5,7 @@ import XmlBuilder from 'fast-xml-builder';
 import type { ResultFile } from './folders';
 import { BOOKLET } from './platform';
 import { batchId, chunks, failureText, type Batch, type LogEntry } from './records';
+import { isReport } from './reports';
 import { dayOf, hourOf } from './time';
 
 export const ROUTING_ID = 'PO000000';
@@ -102,7 +103,7 @@ export function summaryResults(
     }),
   }));
   const count = batches
-    .filter(({ type }) => type !== 'E0402')
+    .filter(({ type }) => !isReport(type))
     .reduce((sum, { entries }) => sum + entries.length, 0);
   return [...parts, { path: `${stem}-Final.SummaryResult`, text: String(count) }];
 }

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Fault } from './fault';
 import type { Message } from './messages';
 import { batchId, chunks, failureText, type Batch, type Parcel } from './records';
+import { isReport } from './reports';
 import { PLATFORM_ID, ROUTING_ID } from './results';
 
 const LOCAL_RULE_FAILED = '-008';
@@ -20,7 +21,7 @@ export interface Tables {
 }
 
 function identifier(message: Message): string {
-  if (message.type === 'E0402') return `E0402${message.sellerId}-${message.prefix}-07`;
+  if ('prefix' in message) return `${message.type}${message.branchId}-${message.prefix}-07`;
   const date = 'cancelDate' in message ? message.cancelDate : message.date;
   return message.type + message.reference + date;
 }
@@ -84,8 +85,8 @@ export async function openTables(
       status,
       message_dts: now,
       message_type: parcel.entry.type,
-      category_type: parcel.entry.type === 'E0402' ? 'B2P' : 'B2S',
-      process_type: parcel.entry.type === 'E0402' ? 'MESSAGE' : 'STORAGE',
+      category_type: isReport(parcel.entry.type) ? 'B2P' : 'B2S',
+      process_type: isReport(parcel.entry.type) ? 'MESSAGE' : 'STORAGE',
       from_party_id: sellerTaxId,
       to_party_id: PLATFORM_ID,
       in_out_bound: 'O',

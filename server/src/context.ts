@@ -25,7 +25,9 @@ export interface ServerContext {
   store: SharedStore;
 }
 
-export type KnownSeller = Seller & Pick<SellerRow, 'id' | 'retiredAt'>;
+export type KnownSeller = Seller &
+  Pick<SellerRow, 'id' | 'retiredAt'> &
+  Pick<Settings, 'headTaxId'>;
 
 /** What a feature works with. Its store holds this seller's records and no other's. */
 export interface Context extends ServerContext {
@@ -37,9 +39,9 @@ export interface Context extends ServerContext {
 function contextOf(
   server: ServerContext,
   settings: Settings,
-  known: Omit<KnownSeller, keyof Seller>,
+  known: Pick<SellerRow, 'id' | 'retiredAt'>,
 ): Context {
-  const seller = { ...known, ...settings.seller };
+  const seller = { ...known, ...settings.seller, headTaxId: settings.headTaxId };
   return { ...server, settings, seller, store: server.store.ofSeller(seller.id) };
 }
 

@@ -29,6 +29,9 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     nothing_to_print: 'Nothing is waiting to print.',
     track_overlap: 'These numbers overlap a track that is already here.',
     track_in_use: 'Numbers of this track have been used. Stop it instead.',
+    track_shared: 'Branches hold booklets of this range. Take those back first.',
+    assign_not_allowed:
+      'Only numbers that the platform allocated to you can be handed to a branch.',
     track_waiting: 'Give this track’s first free number first.',
     period_closed: 'This period is closed.',
     period_not_closable: 'This period cannot be closed yet.',
@@ -77,6 +80,8 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     nothing_to_print: '沒有待列印的發票。',
     track_overlap: '號碼區間與現有字軌重疊。',
     track_in_use: '這組字軌已經開過發票，請改為停用。',
+    track_shared: '這段號碼已有部分配給分支機構，請先收回。',
+    assign_not_allowed: '只有平台配給您的號碼，才能再配給分支機構。',
     track_waiting: '請先設定這組字軌的起用號碼。',
     period_closed: '這一期已經結算。',
     period_not_closable: '這一期還不能結算。',

@@ -1,6 +1,9 @@
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type {
+  BookletCount,
+  Branch,
   Track,
+  TrackAssignment,
   TrackImport,
   TrackRequest,
   TrackRetirement,
@@ -10,6 +13,7 @@ import { total } from '@einvoice/core/money';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { useHealth } from './health';
+import { useCan } from './health';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 export const useTracks = (): PagedQuery<Track> =>
@@ -71,4 +75,27 @@ export function useRetireTrack(
     if (how === 'stop') await backend.stopTrack({ id, body: retirement });
     else await backend.deleteTrack({ id, query: retirement });
   }, onDone);
+}
+
+const BRANCHES_POLL_MS = 5000;
+
+/** None unless this is a head office's administrator. */
+export function useBranches(): Branch[] {
+  const isAdmin = useCan('admin');
+  const { data } = useServerQuery(['branches', isAdmin], (backend) => backend.listBranches({}), {
+    enabled: isAdmin,
+    refetchInterval: ({ state }) => !!state.data?.items.length && BRANCHES_POLL_MS,
+  });
+  return data?.items ?? [];
+}
+
+export function useAssignBooklets(id: string, onDone: () => void): Action<TrackAssignment> {
+  const backend = useBackend();
+  return useAction((body, key) => backend.assignBooklets({ id, body, key }), onDone);
+}
+
+/** `id` is the branch's track's. */
+export function useTakeBackBooklets(id: string, onDone: () => void): Action<BookletCount> {
+  const backend = useBackend();
+  return useAction((body, key) => backend.takeBackBooklets({ id, body, key }), onDone);
 }

@@ -412,8 +412,20 @@ export const ENDPOINTS = {
     query: 'TrackRetirement', status: 204,
   },
   importTracks: {
-    method: 'POST', path: '/tracks/import', role: 'admin', section: 'Tracks',
+    method: 'POST', path: '/tracks/import', role: 'admin', sellers: 'visible', section: 'Tracks',
     query: 'TrackImportOptions', upload: 'text/csv', reply: 'TrackImport',
+  },
+  listBranches: {
+    method: 'GET', path: '/tracks/branches', role: 'admin', section: 'Tracks',
+    pageOf: 'Branch',
+  },
+  assignBooklets: {
+    method: 'POST', path: '/tracks/:id/assign', role: 'admin', section: 'Tracks',
+    body: 'TrackAssignment', reply: 'Track', status: 201, idempotencyKey: 'optional',
+  },
+  takeBackBooklets: {
+    method: 'POST', path: '/tracks/:id/take-back', role: 'admin', section: 'Tracks',
+    body: 'BookletCount', reply: 'Track', idempotencyKey: 'optional',
   },
 
   getTransmissionSummary: {

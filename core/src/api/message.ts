@@ -1,7 +1,15 @@
 import type { PageQuery } from './page';
 
-/** Issue, void, annulment, allowance, allowance void and blank-number report. */
-export const MESSAGE_TYPES = ['F0401', 'F0501', 'F0701', 'G0401', 'G0501', 'E0402'] as const;
+/** Issue, void, annulment, allowance, allowance void, blank-number report and share report. */
+export const MESSAGE_TYPES = [
+  'F0401',
+  'F0501',
+  'F0701',
+  'G0401',
+  'G0501',
+  'E0402',
+  'E0401',
+] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 /**
@@ -23,8 +31,10 @@ export interface Message {
   id: string;
   type: MessageType;
   state: MessageState;
-  /** The invoice or allowance number; for a blank report, the period and prefix (`202702AB`). */
+  /** The invoice or allowance number; for a report, the period and prefix (`202702AB`). */
   reference: string;
+  /** With E0401: the tax ID of the seller whose share it reports. */
+  shareOf?: string;
   invoiceId: string | null;
   allowanceId: string | null;
   createdAt: string;
@@ -83,7 +93,7 @@ export interface StateCounts {
 
 /** The top-level counts are of invoices. */
 export interface TransmissionSummary extends StateCounts {
-  /** Voids, annulments, allowances and blank reports. */
+  /** Voids, annulments, allowances and reports. */
   others: StateCounts;
 }
 

@@ -78,6 +78,29 @@ export interface BlankNumbers {
   ranges: NumberRange[];
 }
 
+/** What one share report (E0401) says: the parts of an allocated range that one seller holds. */
+export interface Share extends NumberRange {
+  period: string;
+  prefix: string;
+  /** A branch, or the head office itself. */
+  sellerTaxId: string;
+  parts: NumberRange[];
+}
+
+export interface ReportStanding {
+  /** Its message's. */
+  id: string;
+  prefix: string;
+  /** How many numbers it stands for. */
+  count: number;
+  state: MessageState;
+}
+
+export interface ShareStanding extends ReportStanding {
+  sellerTaxId: string;
+  sellerName: string;
+}
+
 export interface DailySales {
   date: string;
   count: number;
@@ -106,8 +129,10 @@ export interface PeriodReport {
   tracks: TrackStanding[];
   /** Tracks that wait for their first free number, or to be imported again after a restore. */
   tracksInDoubt: number;
-  blankReports: { id: string; prefix: string; count: number; state: MessageState }[];
-  /** Closed, with every number confirmed by the platform as issued, voided or blank. */
+  blankReports: ReportStanding[];
+  /** The E0401 for each share of the ranges that a head office has split. Left out if it has split none. */
+  shareReports?: ShareStanding[];
+  /** Closed, with every number confirmed by the platform as issued, voided, blank or a branch's. */
   accountedFor: boolean;
 }
 

@@ -24,6 +24,8 @@ export const PROBLEM_STATUS = {
   track_overlap: 409,
   track_in_use: 409,
   track_waiting: 409,
+  track_shared: 409,
+  assign_not_allowed: 409,
   period_closed: 409,
   period_not_closable: 409,
   period_not_over: 409,

@@ -50,8 +50,13 @@ export interface Track extends NumberRange, TrackPart, TrackLevel {
   nextNo: number;
   /** Moves of the first free number that can still be undone, oldest first. */
   skips: NumberRange[];
-  /** `recovered`: a booklet that a restore brought back, of a track that must be imported again. */
-  source: 'typed' | 'csv' | 'e0501' | 'recovered';
+  /**
+   * `recovered`: a booklet that a restore brought back, of a track that must be imported again.
+   * `assigned`: booklets that a head office handed to this branch.
+   */
+  source: 'typed' | 'csv' | 'e0501' | 'recovered' | 'assigned';
+  /** With `assigned`: the head office's tax ID. */
+  assignedBy?: string;
   state: TrackState;
   createdAt: string;
 }
@@ -65,9 +70,14 @@ export interface TrackImportOptions {
   wait?: boolean;
 }
 
+export interface ImportedTrack extends Track {
+  /** Whose it is. Only where the key is for several sellers. */
+  seller?: { taxId: string; name: string };
+}
+
 export interface TrackImport {
-  added: Track[];
-  unchanged: Track[];
+  added: ImportedTrack[];
+  unchanged: ImportedTrack[];
   /** Rows of periods that have ended. */
   warnings: { code: 'period_ended'; row: number; period: string; prefix: string }[];
 }
@@ -76,4 +86,24 @@ export interface TrackImport {
 export interface TrackRetirement {
   /** Whether the platform really allocated the range, so that its rest must be reported blank. */
   allocated?: boolean;
+}
+
+export interface BookletCount {
+  /** Whole booklets of 50 numbers, taken from the track's unused end. */
+  booklets: number;
+}
+
+export interface TrackAssignment extends BookletCount {
+  /** The branch that gets them. */
+  sellerTaxId: string;
+}
+
+/** A branch, as its head office sees it. */
+export interface Branch {
+  taxId: string;
+  name: string;
+  /** False once it is retired, or names another head office. */
+  assignable: boolean;
+  /** What it holds of the head office's numbers, in the periods that the head office has not closed. */
+  tracks: Track[];
 }

@@ -75,7 +75,10 @@ import type {
 } from './takings';
 import type { VoidRequest } from './terms';
 import type {
+  BookletCount,
+  Branch,
   Track,
+  TrackAssignment,
   TrackImport,
   TrackImportOptions,
   TrackQuery,
@@ -169,7 +172,10 @@ export interface ApiTypes {
   TakingsSlipQuery: TakingsSlipQuery;
   Till: Till;
   TillQuery: TillQuery;
+  BookletCount: BookletCount;
+  Branch: Branch;
   Track: Track;
+  TrackAssignment: TrackAssignment;
   TrackImport: TrackImport;
   TrackImportOptions: TrackImportOptions;
   TrackQuery: TrackQuery;

@@ -47,7 +47,17 @@ export const MESSAGE_KINDS: Record<MessageType, MessageKind> = {
     folder: 'B2PMESSAGE',
     name: { en: 'Blank-number report', zh: '空白未使用字軌' },
   },
+  E0401: {
+    document: null,
+    action: 'report',
+    folder: 'B2PMESSAGE',
+    name: { en: 'Share report', zh: '分支機構配號' },
+  },
 };
+
+/** Only a head office that hands booklets to its branches sends E0401. */
+export const typesSent = (hasBranches: boolean): MessageType[] =>
+  MESSAGE_TYPES.filter((type) => hasBranches || type !== 'E0401');
 
 export const isMessageType = (text: string | null): text is MessageType =>
   MESSAGE_TYPES.some((type) => type === text);

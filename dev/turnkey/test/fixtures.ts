@@ -96,7 +96,13 @@ export const voidAllowance = (number: string) =>
 
 export const blanks = (...ranges: [number, number][]) =>
   message('E0402', 'BranchTrackBlank', {
-    Main: tags({ BranchBan: SELLER, YearMonth: '11602', InvoiceTrack: 'AB' }),
+    Main: tags({
+      HeadBan: SELLER,
+      BranchBan: SELLER,
+      InvoiceType: '07',
+      YearMonth: '11602',
+      InvoiceTrack: 'AB',
+    }),
     Details: ranges
       .map((range) => range.map((serial) => String(serial).padStart(8, '0')))
       .map(([InvoiceBeginNo, InvoiceEndNo]) =>
@@ -115,7 +121,7 @@ export async function setUp(options: { sellerTaxId?: string; databaseUrl?: strin
 
   let offered = 0;
   function offer(xml: string, type = /Message:(\w+)/.exec(xml)?.[1] ?? 'F0401') {
-    const group = type === 'E0402' ? 'B2PMESSAGE' : 'B2SSTORAGE';
+    const group = type.startsWith('E') ? 'B2PMESSAGE' : 'B2SSTORAGE';
     const name = `${String(++offered).padStart(4, '0')}.xml`;
     const path = join(dir, 'UpCast', group, type, 'SRC', name);
     writeFileSync(path, xml);

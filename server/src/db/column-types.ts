@@ -1,6 +1,7 @@
 import type { Sale } from '@einvoice/core/api/invoice';
-import type { BlankNumbers } from '@einvoice/core/api/period';
+import type { BlankNumbers, Share } from '@einvoice/core/api/period';
 import type { SellerOptions } from '@einvoice/core/api/seller';
+import type { NumberRange, Track } from '@einvoice/core/api/track';
 
 // What the text and JSON columns hold. dev/row-types/columns.ts says which column holds which.
 
@@ -33,8 +34,16 @@ export type { WholeLine } from '@einvoice/core/invoices/stated-lines';
 /** A sale without its lines, which may be megabytes. */
 export type SaleHead = Omit<Sale, 'items'>;
 
+/** A range as the platform allocated it, and how we learnt of it. */
+export type Allotment = NumberRange & Pick<Track, 'source'>;
+
+export interface BlankReport extends BlankNumbers {
+  /** The head office that handed these numbers over, whichever the branch may name by now. */
+  assignedBy?: string;
+}
+
 /** What a message's XML needs beyond its invoice and its allowance. */
-export type MessageContent = { reason: string } | BlankNumbers;
+export type MessageContent = { reason: string } | BlankReport | Share;
 
 /** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
 export type Outcome = 'accepted' | 'rejected' | 'refused';

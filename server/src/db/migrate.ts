@@ -20,6 +20,7 @@ import { outsideInvoices } from './migrations/015-outside-invoices';
 import { invoiceVersions } from './migrations/016-invoice-versions';
 import { ecpay } from './migrations/017-ecpay';
 import { branches } from './migrations/020-branches';
+import { shares } from './migrations/023-shares';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -42,6 +43,7 @@ const MIGRATIONS = Object.entries({
   '016-invoice-versions': invoiceVersions,
   '017-ecpay': ecpay,
   '020-branches': branches,
+  '023-shares': shares,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

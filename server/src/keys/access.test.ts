@@ -109,6 +109,9 @@ const WHO_MAY = {
     POST /v1/tracks/import
     POST /v1/tracks/:id/start
     POST /v1/tracks/:id/stop
+    GET /v1/tracks/branches
+    POST /v1/tracks/:id/assign
+    POST /v1/tracks/:id/take-back
     DELETE /v1/tracks/:id
     POST /v1/transmission/resend
     POST /v1/transmission/messages/:id/resend

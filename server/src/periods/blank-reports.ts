@@ -1,13 +1,13 @@
 import type { BlankNumbers } from '@einvoice/core/api/period';
 import type { NumberRange } from '@einvoice/core/api/track';
-import { blankReportDueAt } from '@einvoice/core/deadline';
 import { splitAtBooklets, subtract, wholeBooklets } from '@einvoice/core/tracks/ranges';
 import type { Context } from '../context';
-import { queueMessage } from '../outbox/queue';
 import { changeStates } from '../outbox/states';
 import type { MessageRow } from '../store/messages/messages';
 import type { Transaction } from '../store/store';
+import { assignerOf } from '../tracks/replies';
 import { blankNumbers, labelPeriod } from './numbers';
+import { isUnderWay, queueReport } from './report-messages';
 
 const MAX_RANGES = 10_000;
 
@@ -24,24 +24,6 @@ function* inMessages(ranges: NumberRange[]): Generator<NumberRange[]> {
   if (message.length > 0) yield message;
 }
 
-async function queueReport(
-  { clock }: Context,
-  trx: Transaction,
-  content: BlankNumbers,
-): Promise<void> {
-  const { period, prefix } = content;
-  const messageId = await queueMessage(trx, {
-    type: 'E0402',
-    reference: period + prefix,
-    invoiceId: null,
-    allowanceId: null,
-    content,
-    createdAt: clock().toISOString(),
-    dueAt: blankReportDueAt(period).toISOString(),
-  });
-  await trx.blankReports.save(messageId, content);
-}
-
 /**
  * A report goes wrong when an invoice that was withdrawn or abandoned turns up on the platform after
  * all. If the platform has stored the report, it no longer stands for that booklet, whose next report
@@ -54,14 +36,13 @@ async function revise(
   report: BlankNumbers,
   blanks: BlankNumbers[],
 ): Promise<void> {
-  const { state, attemptId } = message;
   // It is on its way, and its verdict brings us back here.
-  if (state === 'taken' || (state === 'pending' && attemptId)) return;
+  if (isUnderWay(message)) return;
   const { prefix, ranges } = report;
   const wrong = subtract(ranges, rangesOf(prefix, blanks));
   if (wrong.length === 0) return;
 
-  const stored = state === 'uploaded';
+  const stored = message.state === 'uploaded';
   const sound = stored ? subtract(ranges, wrong.map(wholeBooklets)) : [];
   await trx.blankReports.save(message.id, { ...report, ranges: sound });
   if (!stored) await changeStates(context, trx, [{ message, to: 'abandoned' }]);
@@ -77,8 +58,14 @@ export async function reportNumbers(
   { period, prefix, ranges: blank }: BlankNumbers,
 ): Promise<void> {
   const reported = rangesOf(prefix, await trx.blankReports.of(period));
-  for (const ranges of inMessages(subtract(blank, reported))) {
-    await queueReport(context, trx, { period, prefix, ranges });
+  const tracks = (await trx.tracks.of([period])).filter((track) => track.prefix === prefix);
+  // A report names one head office.
+  for (const [assignedBy, own] of Map.groupBy(tracks, assignerOf)) {
+    const others = subtract(tracks, own);
+    for (const ranges of inMessages(subtract(blank, [...reported, ...others]))) {
+      const report = { period, prefix, ranges, assignedBy };
+      await trx.blankReports.save(await queueReport(context, trx, 'E0402', report), report);
+    }
   }
 }
 

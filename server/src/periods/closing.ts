@@ -5,8 +5,10 @@ import { taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { Tables, Transaction } from '../store/store';
 import { isDatabaseBehind, refuseIfBehind } from '../tracks/restore-guard';
+import { markSealedShares } from '../tracks/shares/holdings';
 import { trustedNow } from '../tracks/trusted-time';
 import { reportBlanks } from './blank-reports';
+import { reportShares } from './share-reports';
 import { rebuildTallies } from './tallies';
 
 export const mayClose = ({ settings, clock }: Context, period: string): boolean =>
@@ -36,10 +38,13 @@ export async function closePeriod(context: Context, period: string): Promise<voi
   }
   await whileClosing(context, async (trx) => {
     await trx.tracks.seal(period);
+    await trx.allSellers.tracks.sealShares(context.seller.taxId, period);
     await refuseIfBehind(context, trx);
     await trx.closedPeriods.addOnce(period, context.clock());
+    await reportShares(context, trx, period);
     await reportBlanks(context, trx, period);
   });
+  await markSealedShares(context, period);
 }
 
 const reportChanges = (context: Context): Promise<void> =>

@@ -10,26 +10,29 @@ import type { InvoiceTally } from '../store/invoice-tallies';
 import type { Tables } from '../store/store';
 import { mayClose } from './closing';
 import { labelPeriodQuickly, type TrackNumbers } from './numbers';
+import { sharesOf, shareStandings, type ReportedShare } from './share-reports';
 
 interface Books {
   tallies: InvoiceTally[];
   refunds: (FiledAmounts & { count: number })[];
   tracks: TrackNumbers[];
   reports: PeriodReport['blankReports'];
+  shares: ReportedShare[];
   closedAt?: string;
   filing: Filing;
 }
 
-async function readBooks(store: Tables, period: string): Promise<Books> {
-  const [tallies, refunds, tracks, reports, closedAt, filing] = await Promise.all([
+async function readBooks(context: Context, store: Tables, period: string): Promise<Books> {
+  const [tallies, refunds, tracks, reports, shares, closedAt, filing] = await Promise.all([
     store.invoiceTallies.of(period),
     store.allowanceTallies.of(period),
     labelPeriodQuickly(store, period),
     store.blankReports.statesIn(period),
+    sharesOf(context, store, period),
     store.closedPeriods.closedAt(period),
     store.filings.of(period),
   ]);
-  return { tallies, refunds, tracks, reports, closedAt, filing };
+  return { tallies, refunds, tracks, reports, shares, closedAt, filing };
 }
 
 const dailySales = (live: InvoiceTally[]): DailySales[] =>
@@ -52,8 +55,8 @@ function closingTime({ closedAt, tracks }: Books, period: string, now: Date): st
 }
 
 export async function periodReport(context: Context, period: string): Promise<PeriodReport> {
-  const books = await context.store.snapshot((store) => readBooks(store, period));
-  const { tallies, refunds, reports } = books;
+  const books = await context.store.snapshot((store) => readBooks(context, store, period));
+  const { tallies, refunds, reports, shares } = books;
   const live = tallies.filter(({ status }) => status === 'issued');
   const tracks = standings(books);
   const numbers = addCounts(tracks);
@@ -64,6 +67,7 @@ export async function periodReport(context: Context, period: string): Promise<Pe
   const settled = closed !== null && unsealed.length === 0 && inDoubt.length === 0;
   const blanksConfirmed =
     reports.every(({ state }) => state === 'uploaded') && total(reports, 'count') === numbers.blank;
+  const reported = blanksConfirmed && shares.every(({ message }) => message?.state === 'uploaded');
 
   return {
     period,
@@ -87,6 +91,7 @@ export async function periodReport(context: Context, period: string): Promise<Pe
     tracks,
     tracksInDoubt: inDoubt.length,
     blankReports: reports,
-    accountedFor: settled && numbers.unconfirmed === 0 && numbers.missing === 0 && blanksConfirmed,
+    ...(shares.length > 0 && { shareReports: shareStandings(shares) }),
+    accountedFor: settled && numbers.unconfirmed === 0 && numbers.missing === 0 && reported,
   };
 }

@@ -8,7 +8,7 @@ import { goOnline, issueWinner } from '../../../test/support/online';
 import { refundOutside } from '../../../test/support/outside';
 import { pdfText } from '../../../test/support/paper';
 import { runCli } from '../../../test/support/processes';
-import { addBranch, BRANCH, WITH_BRANCHES } from '../../../test/support/sellers';
+import { addBranch, WITH_BRANCHES } from '../../../test/support/sellers';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import * as turnkey from '../transmission/test/support';
 
@@ -66,7 +66,7 @@ describe('a second seller', () => {
       select table_name as name from information_schema.columns where table_schema = 'public' group by 1
       having not bool_or(column_name = 'seller_id' and is_nullable = 'NO' and column_default is null) order by 1`);
     expect(unowned.map(({ name }) => name).join()).toBe(
-      'installation,knex_migrations,knex_migrations_lock,result_files,sellers,troubles',
+      'blank_results,installation,knex_migrations,knex_migrations_lock,result_files,sellers,troubles',
     );
   });
 
@@ -124,6 +124,8 @@ describe('a second seller', () => {
       annul: { reason: '打錯了' },
       allowances: REFUND,
       offers: REFUND,
+      assign: { sellerTaxId: '12345675', booklets: 1 },
+      'take-back': { booklets: 1 },
       settle: { as: 'uploaded', note: '查過了' },
     };
     for (const { method, path } of endpoints.filter(({ path }) => path.includes(':'))) {

@@ -21,11 +21,15 @@ export const sellerAsIssued = ({ taxId }: Seller, document: SellerDetails): Sell
   address: document.sellerAddress,
 });
 
+// A head office may have handed all its numbers to its branches.
+const HANDED_OVER = /* sql */ `
+  select from tracks where head_tax_id = (select tax_id from sellers where id = :id) limit 1
+`;
 // Every other record comes from one of these.
 const RECORDS = ['tracks', 'allowances', 'drafts', 'imports', 'products', 'customers'];
 // prettier-ignore
 const INCIDENTALS = [
-  'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'linking_tokens', 'mail_delays', 'mailed_alerts',
+  'api_keys', 'closed_periods', 'draws', 'filings', 'handovers', 'import_choices', 'linking_tokens', 'mail_delays', 'mailed_alerts',
 ];
 
 export class Sellers extends SharedTable<'sellers'> {
@@ -57,6 +61,7 @@ export class Sellers extends SharedTable<'sellers'> {
       });
       if (found.length > 0) return false;
     }
+    if ((await this.sql(HANDED_OVER, { id })).length > 0) return false;
     for (const table of INCIDENTALS)
       await this.sql('delete from :table: where seller_id = :id', { table, id });
     await this.rows().where({ id }).delete();

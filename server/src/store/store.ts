@@ -10,6 +10,7 @@ import { AllAttempts, Attempts } from './attempts';
 import { Batches } from './batches';
 import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
+import { BlankResults } from './blank-results';
 import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
 import { AllDrafts, Drafts } from './drafts';
@@ -21,6 +22,7 @@ import { EcpayInvoices } from './ecpay/invoices';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
+import { Handovers } from './handovers';
 import { IdempotencyRecords } from './idempotency-records';
 import { RememberedChoices } from './imports/choices';
 import { AllImports, Imports } from './imports/imports';
@@ -54,6 +56,7 @@ import { UploadTallies } from './upload-tallies';
 import { Winners } from './winners';
 
 const sharedTables = (db: Knex) => ({
+  blankResults: new BlankResults(db),
   installation: new InstallationTable(db),
   keysForAll: new KeysForAll(db),
   resultFiles: new ResultFiles(db),
@@ -97,6 +100,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),
+  handovers: new Handovers(db, sellerId),
   idempotencyRecords: new IdempotencyRecords(db, sellerId),
   importChoices: new RememberedChoices(db, sellerId),
   importOrders: new ImportOrders(db, sellerId),
@@ -135,6 +139,8 @@ export interface InTransaction {
   lock(name: LockName): Promise<void>;
   /** Only for a library that joins the transaction. */
   connection: unknown;
+  /** The same transaction, for work that must hold for several sellers or for none. */
+  ofSeller(sellerId: number): Transaction;
 }
 
 export type Transaction = Tables & InTransaction;
@@ -157,16 +163,18 @@ interface Access<Its> {
 export type SharedStore = SharedTables & Access<SharedTables>;
 export type Store = Tables & Access<Tables>;
 
+const inTransaction = (trx: Knex.Transaction): InTransaction => ({
+  lock: (name) => takeLock(trx, name),
+  connection: trx,
+  ofSeller: (sellerId) => ({ ...sellerTables(trx, sellerId), ...inTransaction(trx) }),
+});
+
 function storeOver<Its>(database: Database, tablesOn: (db: Knex) => Its): Its & Access<Its> {
   const { db, longRunning } = database;
   return {
     ...tablesOn(db),
     transaction: (work, options) =>
-      transact(
-        db,
-        (trx) => work({ ...tablesOn(trx), lock: (name) => takeLock(trx, name), connection: trx }),
-        options,
-      ),
+      transact(db, (trx) => work({ ...tablesOn(trx), ...inTransaction(trx) }), options),
     snapshot: (read) => inSnapshot(db, (trx) => read(tablesOn(trx))),
     longSnapshot: (read) =>
       inSnapshot(longRunning, (trx) => Promise.race([read(tablesOn(trx)), untilCut(trx)])),

@@ -16,7 +16,9 @@ export type TrackChanges = Partial<Omit<TrackRow, 'id' | 'position' | 'sellerId'
 
 type NewTrackRow = Allocation &
   Pick<TrackRow, 'firstNo' | 'nextNo' | 'lastNo' | 'foreign' | 'source' | 'state' | 'createdAt'> &
-  Partial<Pick<TrackRow, 'allocated' | 'deleted'>>;
+  Partial<Pick<TrackRow, 'allocated' | 'deleted' | 'allotment' | 'headTaxId'>>;
+
+type AssignedFilter = Partial<Pick<TrackRow, 'id' | 'period' | 'shareSealed'>>;
 
 export const toTrackRow = ({ strays, ...track }: StoredTrack): TrackRow => ({
   ...track,
@@ -42,10 +44,15 @@ const LATEST_ENTRY = /* sql */ `
   ) as at
 `;
 
+// A head office that has handed all its numbers over has no track, and must still report the shares.
 const UNCLOSED_PERIODS = /* sql */ `
-  select distinct period from tracks
+  select period from tracks
   where seller_id = :sellerId and period <= :last and state <> 'sealed' and (state <> 'waiting'
     or not exists (select from closed_periods where seller_id = :sellerId and period = tracks.period))
+  union
+  select period from tracks
+  where source = 'assigned' and head_tax_id = (select tax_id from sellers where id = :sellerId)
+    and period <= :last and not share_sealed
   order by period
 `;
 
@@ -103,6 +110,10 @@ export class Tracks extends SellerTable<'tracks'> {
     return rows.map(({ period }) => period);
   }
 
+  async find(id: string): Promise<TrackRow | undefined> {
+    return (await read(this.rows().where({ id })))[0];
+  }
+
   lock(id: string): Promise<TrackRow> {
     return only(read(this.rows().where({ id, deleted: false }).forUpdate()), 'track');
   }
@@ -146,9 +157,32 @@ export class Tracks extends SellerTable<'tracks'> {
   }
 }
 
-/** For the clock, which all sellers share. */
+/** For the clock, which all sellers share, and for the ranges that a head office shares with its branches. */
 export class AllTracks extends SharedTable<'tracks'> {
   protected readonly name = 'tracks';
+
+  private assigned(headTaxId: string, filter: AssignedFilter): Query<StoredTrack> {
+    return this.rows().where({ source: 'assigned', headTaxId, ...filter });
+  }
+
+  /** The branches' tracks, with those that they have deleted. */
+  assignedBy(headTaxId: string, filter: AssignedFilter): Promise<TrackRow[]> {
+    return read(this.assigned(headTaxId, filter).orderBy('position'));
+  }
+
+  /** The same, of one range. */
+  assignedFrom(headTaxId: string, range: Allocation): Promise<TrackRow[]> {
+    return read(overlapping(this.assigned(headTaxId, {}), range).orderBy('startNo'));
+  }
+
+  async sealShares(headTaxId: string, period: string): Promise<void> {
+    await this.assigned(headTaxId, { period, shareSealed: false }).update({ shareSealed: true });
+  }
+
+  /** Lowest first. */
+  overlapping(range: Allocation): Promise<TrackRow[]> {
+    return read(overlapping(this.rows(), range).orderBy('startNo'));
+  }
 
   async redateSalesAfter(limit: Date, now: Date): Promise<void> {
     await this.rows()

@@ -1,9 +1,15 @@
 import type { Track, TrackPart } from '@einvoice/core/api/track';
 import { Refusal } from '@einvoice/core/refusal';
 import { subtract } from '@einvoice/core/tracks/ranges';
-import { overlapRefusal, rangeLabel, within, type Allocation } from '@einvoice/core/tracks/track';
+import {
+  contains,
+  overlapRefusal,
+  rangeLabel,
+  within,
+  type Allocation,
+} from '@einvoice/core/tracks/track';
 import type { Transaction } from '../store/store';
-import type { TrackRow } from '../store/tracks';
+import type { TrackChanges, TrackRow } from '../store/tracks';
 import { foreignIn } from './foreign-numbers';
 import { toTrack } from './replies';
 
@@ -48,14 +54,31 @@ function ownPart(track: NewTrack, deleted: TrackRow[]): TrackPart {
   return { firstNo, lastNo: Math.max(Math.min(track.lastNo, ...limits), firstNo - 1) };
 }
 
+/** Numbers of a shared range are still part of it when they come back, or its report would miss them. */
+function formerOrigin(track: NewTrack, deleted: TrackRow[]): TrackChanges {
+  const shared = deleted.find(({ source }) => source === 'assigned') ?? deleted[0];
+  if (!shared?.allotment) return {};
+  const { source, headTaxId, allotment } = shared;
+  const fits = contains(allotment, track);
+  if (source !== 'assigned') return fits ? { headTaxId, allotment } : {};
+  // A branch cannot make its share larger than it was.
+  if (!fits || subtract([track], deleted).length > 0) throw overlapRefusal(track, shared);
+  return { source, headTaxId, allotment };
+}
+
 export async function insertTrack(trx: Transaction, track: NewTrack, now: Date): Promise<Track> {
-  const part = ownPart(track, await reclaimDeleted(trx, track));
+  const deleted = await reclaimDeleted(trx, track);
+  const part = { ...formerOrigin(track, deleted), ...ownPart(track, deleted) };
   const foreign = await foreignIn(trx, track);
   const createdAt = now.toISOString();
   const row = await trx.tracks.add({ ...track, ...part, nextNo: part.firstNo, foreign, createdAt });
   if (row) return toTrack(row, now);
   const [other] = await trx.tracks.overlapping(track);
+  // Of another seller's track, not even the range is told.
   throw other
     ? overlapRefusal(track, other)
-    : new Refusal('track_overlap', `${rangeLabel(track)} overlaps another seller's track.`);
+    : new Refusal(
+        'track_overlap',
+        `${rangeLabel(track)} is not free. Check it against the platform's allocation.`,
+      );
 }

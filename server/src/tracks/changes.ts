@@ -1,6 +1,7 @@
 import type { Track, TrackPart, TrackRetirement } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
+import { spareBooklets } from '@einvoice/core/tracks/booklets';
 import { nextBeforeSkips, skipsAt } from '@einvoice/core/tracks/skips';
 import { checkPart } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
@@ -11,6 +12,19 @@ import { toTrack } from './replies';
 
 const isUsed = ({ firstNo, nextNo }: TrackRow): boolean => nextNo > firstNo;
 
+/** A range cannot be called mistyped while a branch may go on selling from it. */
+async function refuseIfShared(trx: Transaction, track: TrackRow): Promise<void> {
+  if (!track.headTaxId) return;
+  const range = { ...track, ...track.allotment };
+  const held = await trx.allSellers.tracks.assignedFrom(track.headTaxId, range);
+  if (held.some((each) => spareBooklets(each) > 0)) {
+    throw new Refusal(
+      'track_shared',
+      'Branches hold booklets of this range. Take those back first.',
+    );
+  }
+}
+
 function changeTrack(
   { store, clock }: Context,
   id: string,
@@ -20,6 +34,7 @@ function changeTrack(
     const track = await trx.tracks.lock(id);
     if (track.state === 'sealed') throw new Refusal('period_closed', 'Its period is closed.');
     const changes = await change(track, trx);
+    if (changes.allocated === false) await refuseIfShared(trx, track);
     const leavesNothing = changes.deleted && !changes.allocated;
     if (leavesNothing) await trx.tracks.remove(id);
     else await trx.tracks.update(track, changes);

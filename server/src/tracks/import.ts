@@ -1,8 +1,12 @@
-import type { Track, TrackImport, TrackImportOptions } from '@einvoice/core/api/track';
+import type {
+  ImportedTrack,
+  Track,
+  TrackImport,
+  TrackImportOptions,
+} from '@einvoice/core/api/track';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import { periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
-import { subtract } from '@einvoice/core/tracks/ranges';
 import {
   contains,
   overlapRefusal,
@@ -10,11 +14,10 @@ import {
   readAllocation,
   type Allocation,
 } from '@einvoice/core/tracks/track';
-import type { Context } from '../context';
+import type { Context, KnownSeller } from '../context';
 import type { Transaction } from '../store/store';
-import type { TrackRow } from '../store/tracks';
-import { allOf, insertTrack, type NewTrack } from './adding';
-import { completeTrack, lastRecovered } from './recovered';
+import { allOf, type NewTrack } from './adding';
+import { fillRange, tracksIn } from './filling';
 import { toTrack } from './replies';
 import { trustedNow } from './trusted-time';
 
@@ -27,42 +30,30 @@ export interface AllocationRow extends Allocation {
   invoiceType: number;
 }
 
-function checkRows(rows: AllocationRow[], taxId: string): (Allocation & { row: number })[] {
+interface CheckedRow {
+  row: number;
+  seller: KnownSeller;
+  range: Allocation;
+}
+
+function checkRows(rows: AllocationRow[], sellers: KnownSeller[]): CheckedRow[] {
   const errors = new FieldErrors();
-  const ranges = rows.map(({ row, sellerTaxId, invoiceType, ...range }) => {
+  const wanted =
+    sellers.length > 1
+      ? 'Must be the tax ID of a seller on this server.'
+      : `Must be this seller's tax ID, ${sellers[0]?.taxId}.`;
+  const checked = rows.flatMap(({ row, sellerTaxId, invoiceType, ...given }) => {
     const path = `rows.${row}.`;
-    if (sellerTaxId !== taxId) {
-      errors.add(`${path}sellerTaxId`, 'other_seller', `Must be this seller's tax ID, ${taxId}.`);
-    }
+    const seller = sellers.find(({ taxId }) => taxId === sellerTaxId);
+    if (!seller) errors.add(`${path}sellerTaxId`, 'other_seller', wanted);
     if (invoiceType !== 7) {
       errors.add(`${path}invoiceType`, 'not_allowed', 'Must be 07, for general tax.');
     }
-    return { row, ...readAllocation(range, errors, path) };
+    const range = readAllocation(given, errors, path);
+    return seller ? { row, seller, range } : [];
   });
   errors.refuseAny();
-  return ranges;
-}
-
-type ImportSource = 'csv' | 'e0501';
-
-/** A typed track that the platform lists was really allocated, so its rest must be reported. */
-const confirm = async (
-  trx: Transaction,
-  track: TrackRow,
-  source: Track['source'],
-): Promise<TrackRow> =>
-  track.source === 'typed' ? trx.tracks.update(track, { source, allocated: true }) : track;
-
-/** The tracks in a range's way. A typed one that sticks out loses any end that is not ours. */
-async function tracksIn(trx: Transaction, range: Allocation): Promise<TrackRow[]> {
-  for (const track of await trx.tracks.overlapping(range, { deleted: false })) {
-    if (contains(range, track) || track.source !== 'typed') continue;
-    const ownEnd = track.allocated ? track.lastNo : track.nextNo - 1;
-    if (track.startNo <= ownEnd && ownEnd < track.endNo) {
-      await trx.tracks.update(track, { endNo: ownEnd, lastNo: ownEnd });
-    }
-  }
-  return trx.tracks.overlapping(range, { deleted: false });
+  return checked;
 }
 
 function refuseRow(row: number, { code, message, extras }: Refusal): never {
@@ -72,62 +63,77 @@ function refuseRow(row: number, { code, message, extras }: Refusal): never {
   });
 }
 
-/** Adds what is missing of a range, given the tracks that lie in it. */
-async function fillRange(
-  trx: Transaction,
-  range: NewTrack,
-  known: TrackRow[],
-  now: Date,
-): Promise<Pick<TrackImport, 'added' | 'unchanged'>> {
-  const booklet = lastRecovered(known);
-  const added = booklet ? [await completeTrack(trx, booklet, range, now)] : [];
-  const parts = booklet ? await trx.tracks.overlapping(range, { deleted: false }) : known;
-  const unchanged: Track[] = [];
-  for (const part of parts.filter(({ id }) => id !== booklet?.id)) {
-    unchanged.push(toTrack(await confirm(trx, part, range.source), now));
-  }
-  // Where somebody has added only a part of the range, the rest may be another system's.
-  const state = parts.length > 0 ? 'waiting' : range.state;
-  for (const gap of subtract([range], parts)) {
-    added.push(await insertTrack(trx, allOf({ ...range, ...gap, state }), now));
-  }
-  return { added, unchanged };
+export interface ImportOptions extends TrackImportOptions {
+  /** Those whom the rows may name, if that is more than the context's own seller. */
+  sellers?: KnownSeller[];
 }
 
-/** Adds all of a file's ranges or none. A track that is there already keeps its numbers and state. */
+/** `trx` holds the row's seller's records, and `earlier` are the rows before it. */
+async function importRow(
+  trx: Transaction,
+  { row, seller }: CheckedRow,
+  track: NewTrack,
+  { earlier, sellers, now }: { earlier: CheckedRow[]; sellers: KnownSeller[]; now: Date },
+): Promise<Pick<TrackImport, 'added' | 'unchanged'>> {
+  const known = await tracksIn(trx, track);
+  const assigned = await trx.allSellers.tracks.assignedFrom(seller.taxId, track);
+  const clash =
+    [...known, ...assigned].find((other) => !contains(track, other)) ??
+    earlier.find(({ range }) => overlaps(range, track) && !contains(range, track))?.range;
+  if (clash) refuseRow(row, overlapRefusal(track, clash));
+
+  const { added, unchanged } = await fillRange(trx, track, known, assigned, now).catch(
+    (error: Error) => (error instanceof Refusal ? refuseRow(row, error) : Promise.reject(error)),
+  );
+  function heldBy(sellerId: number, held: Track): ImportedTrack {
+    const holder = sellers.length > 1 && sellers.find(({ id }) => id === sellerId);
+    return holder ? { ...held, seller: { taxId: holder.taxId, name: holder.name } } : held;
+  }
+  return {
+    added: added.map((each) => heldBy(seller.id, each)),
+    unchanged: [
+      ...unchanged.map((each) => heldBy(seller.id, each)),
+      ...assigned.map((each) => heldBy(each.sellerId, toTrack(each, now))),
+    ],
+  };
+}
+
+/**
+ * Adds each of a file's ranges to the seller that it names: all of them or none. A track that is
+ * there already keeps its numbers and state, and booklets that were handed to a branch stay its own.
+ */
 export async function importTracks(
   context: Context,
   rows: AllocationRow[],
-  source: ImportSource,
-  { wait }: TrackImportOptions = {},
+  source: 'csv' | 'e0501',
+  { wait, sellers = [context.seller] }: ImportOptions = {},
 ): Promise<TrackImport> {
-  const { store, clock, seller } = context;
-  const ranges = checkRows(rows, seller.taxId);
-  const now = clock();
+  const checked = checkRows(rows, sellers);
+  const now = context.clock();
   // An E0501 is read only once, so a clock that has leapt must not make it seem too late.
   const earliest = periodOf(source === 'e0501' ? await trustedNow(context) : now);
-  return store.transaction(async (trx) => {
-    await trx.lock('tracks');
-    await trx.tracks.lockPeriods([...new Set(ranges.map(({ period }) => period))]);
-    const booklets = await trx.tracks.recovered();
+  return context.store.transaction(async (all) => {
+    await all.lock('tracks');
+    for (const [{ id }, own] of Map.groupBy(checked, ({ seller }) => seller)) {
+      await all.ofSeller(id).tracks.lockPeriods([...new Set(own.map(({ range }) => range.period))]);
+    }
     const report: TrackImport = { added: [], unchanged: [], warnings: [] };
-    for (const { row, ...range } of ranges) {
+    for (const [index, current] of checked.entries()) {
+      const { row, seller, range } = current;
       const { period, prefix } = range;
-      if (period < earliest && !booklets.some((booklet) => overlaps(booklet, range))) {
+      const trx = all.ofSeller(seller.id);
+      const isWanted =
+        period >= earliest ||
+        (await trx.tracks.recovered()).some((booklet) => overlaps(booklet, range));
+      if (!isWanted) {
         report.warnings.push({ code: 'period_ended', row, period, prefix });
         continue;
       }
-      const known = await tracksIn(trx, range);
-      const clash =
-        known.find((track) => !contains(range, track)) ??
-        ranges.find(
-          (other) => other.row < row && overlaps(other, range) && !contains(other, range),
-        );
-      if (clash) refuseRow(row, overlapRefusal(range, clash));
       // An E0501 arrives unasked, so nobody has yet said whether another system used part of it.
       const waits = wait || (source === 'e0501' && period <= periodOf(now));
       const track: NewTrack = { ...allOf(range), source, state: waits ? 'waiting' : 'active' };
-      const { added, unchanged } = await fillRange(trx, track, known, now);
+      const earlier = checked.slice(0, index);
+      const { added, unchanged } = await importRow(trx, current, track, { earlier, sellers, now });
       report.added.push(...added);
       report.unchanged.push(...unchanged);
     }

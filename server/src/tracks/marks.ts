@@ -35,14 +35,18 @@ const append = promisify(appendFile);
 const marksDir = ({ settings, installation, seller }: Context): string =>
   join(settings.stateDir, installation.id, seller.id === FIRST_SELLER_ID ? '' : seller.taxId);
 
-export async function writeMark(context: Context, mark: Mark): Promise<void> {
-  const name = [mark.period, mark.prefix, mark.startNo, mark.endNo].join('-');
+export async function appendSerial(path: string, serial: number): Promise<void> {
   // Only the write waits for the disk, so only the write is worth waking a thread for.
-  const file = openSync(join(marksDir(context), name), 'as');
-  await append(file, `\n${eightDigits(mark.highestNo)}`).finally(() => closeSync(file));
+  const file = openSync(path, 'as');
+  await append(file, `\n${eightDigits(serial)}`).finally(() => closeSync(file));
 }
 
-async function readHighest(path: string): Promise<number> {
+export function writeMark(context: Context, mark: Mark): Promise<void> {
+  const name = [mark.period, mark.prefix, mark.startNo, mark.endNo].join('-');
+  return appendSerial(join(marksDir(context), name), mark.highestNo);
+}
+
+export async function readHighest(path: string): Promise<number> {
   await using file = await open(path);
   const position = Math.max(0, (await file.stat()).size - TAIL_BYTES);
   const { buffer } = await file.read(Buffer.alloc(TAIL_BYTES), { position });

@@ -1,5 +1,6 @@
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { Refusal } from '@einvoice/core/refusal';
+import { wholeBooklets } from '@einvoice/core/tracks/ranges';
 import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps } from '@einvoice/core/tracks/track';
 import { forAllSellers, type Context, type ServerContext } from '../context';
@@ -7,6 +8,7 @@ import type { Tables } from '../store/store';
 import type { TrackRow } from '../store/tracks';
 import { isFileError } from '../turnkey/fs-errors';
 import { markOf, readMarks, writeMark, type Mark } from './marks';
+import { holdingsInTheWay, writeHolding } from './shares/holdings';
 
 /** The marks of numbers that were given out, and that the database does not know. */
 export async function findMarksAhead(
@@ -16,10 +18,12 @@ export async function findMarksAhead(
   // A mark is written after its commit, so reading the marks first can raise no false alarm.
   const marks = await readMarks(context);
   const tracks = await store.tracks.of([...new Set(marks.map(({ period }) => period))]);
-  return marks.filter(({ period, prefix, highestNo }) => {
+  const ahead = marks.filter(({ period, prefix, highestNo }) => {
     const highest = { period, prefix, startNo: highestNo, endNo: highestNo };
     return !tracks.some((track) => overlaps(track, highest) && track.nextNo > highestNo);
   });
+  const others = await holdingsInTheWay(context, store);
+  return [...ahead, ...others.map((holding) => ({ ...holding, highestNo: holding.startNo }))];
 }
 
 /** A restore turns all sellers back, so any one's marks show it. */
@@ -76,6 +80,12 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     for (const track of tracks) {
       const nextNo = nextBeforeSkips(track);
       if (nextNo <= (noted.get(track.id) ?? track.firstNo)) continue;
+      const booklet = wholeBooklets({ startNo: nextNo - 1, endNo: nextNo - 1 });
+      if ((noted.get(track.id) ?? 0) <= booklet.startNo) {
+        await writeHolding(context, context.seller.taxId, track, booklet.endNo).catch(
+          refuseUnusable,
+        );
+      }
       await writeMark(context, markOf(track, nextNo - 1)).catch(refuseUnusable);
       noted.set(track.id, nextNo);
     }

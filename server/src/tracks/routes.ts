@@ -1,4 +1,6 @@
 import Joi from 'joi';
+import { forAllSellers } from '../context';
+import { optionalIdempotencyOf } from '../http/idempotency';
 import type { SectionRoutes } from '../http/route';
 import { paging, period, text } from '../http/shapes';
 import { mapPage } from '../store/paging';
@@ -6,6 +8,8 @@ import { deleteTrack, startTrack, stopTrack } from './changes';
 import { MAX_CSV_BYTES, readTrackCsv } from './csv';
 import { importTracks } from './import';
 import { toTrack } from './replies';
+import { listBranches } from './shares/branches';
+import { assignBooklets, takeBackBooklets } from './shares/handing-over';
 import { addTrack } from './typed';
 
 export const trackRoutes: SectionRoutes<'Tracks'> = {
@@ -53,7 +57,36 @@ export const trackRoutes: SectionRoutes<'Tracks'> = {
     summary: "Import the platform's track file",
     query: { wait: Joi.boolean() },
     options: { bodyLimit: MAX_CSV_BYTES },
-    handle: (context, { body, query }) =>
-      importTracks(context, readTrackCsv(body ?? Buffer.alloc(0)), 'csv', query),
+    async handle(context, { body, query, caller }) {
+      const rows = readTrackCsv(body ?? Buffer.alloc(0));
+      const visible = caller.allSellers ? await forAllSellers(context) : [context];
+      const sellers = visible.map(({ seller }) => seller);
+      return importTracks(context, rows, 'csv', { ...query, sellers });
+    },
+  },
+
+  listBranches: {
+    summary: "List a head office's branches, with the booklets that each holds",
+    handle: async (context) => ({ items: await listBranches(context), nextCursor: null }),
+  },
+
+  assignBooklets: {
+    summary: "Hand whole booklets from a track's unused end to a branch",
+    body: { sellerTaxId: text.required(), booklets: Joi.number().required() },
+    handle(context, request) {
+      const { params, body } = request;
+      const idempotency = optionalIdempotencyOf(request, [body.sellerTaxId, body.booklets]);
+      return assignBooklets(context, params.id, body, idempotency);
+    },
+  },
+
+  takeBackBooklets: {
+    summary: "Take whole booklets back from the unused end of a branch's track",
+    body: { booklets: Joi.number().required() },
+    handle(context, request) {
+      const { params, body } = request;
+      const idempotency = optionalIdempotencyOf(request, body.booklets);
+      return takeBackBooklets(context, params.id, body, idempotency);
+    },
   },
 };

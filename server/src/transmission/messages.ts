@@ -27,6 +27,7 @@ function toMessage({ settings }: Context, row: MessageRow, chain: MessageRow[]):
     type: row.type,
     state: row.state,
     reference: row.reference,
+    shareOf: row.content && 'parts' in row.content ? row.content.sellerTaxId : undefined,
     invoiceId: row.invoiceId,
     allowanceId: row.allowanceId,
     createdAt: row.createdAt,

@@ -39,17 +39,20 @@ interface LogRow {
 
 // A file that Turnkey could not read has no identifier, and one of its options drops the file names,
 // so rows are sought by both. A report names no document, so it is sought by its type.
+// A branch's report may be logged as sent by its head office.
 const VERDICTS = /* sql */ `
-  with asked as (
-    select seqno, subseqno from turnkey_message_log
-    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = any ($5))
-    union
+  with named as (
     select seqno, subseqno from turnkey_message_log_detail
     where process_dts >= $1 and right(filename, 40) = any ($3)
+  ), asked as (
+    select seqno, subseqno from turnkey_message_log
+    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = any ($5))
+    union table named
   ), concluded as (
     select * from asked join turnkey_message_log using (seqno, subseqno)
     where status in ('C', 'E', 'I') and in_out_bound is distinct from 'I'
-      and coalesce(nullif(from_party_id, ''), $4) = $4
+      and (coalesce(nullif(from_party_id, ''), $4) = $4
+        or (message_type = any ($5) and (seqno, subseqno) in (table named)))
   )
   select seqno || '-' || subseqno as key, status, nullif(uuid, '') as uuid, message_type as type,
     coalesce(message_dts, '') as time, invoice_identifier as identifier,

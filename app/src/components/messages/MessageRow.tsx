@@ -16,7 +16,8 @@ export function MessageRow({ message }: { message: Message }): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
   const [unfolded, setUnfolded] = useState(false);
-  const { reference, state, type } = message;
+  const { state, type, shareOf } = message;
+  const reference = shareOf ? `${message.reference} · ${shareOf}` : message.reference;
   const stuck = canResend(message, useHealth().serverTime);
   return (
     <Stack

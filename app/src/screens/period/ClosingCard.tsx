@@ -60,6 +60,13 @@ export function ClosingCard({ report }: { report: PeriodReport }): ReactNode {
             value={<StateBadge state={state} />}
           />
         ))}
+        {report.shareReports?.map(({ id, sellerName, prefix, count, state }) => (
+          <ValueRow
+            key={id}
+            label={t.shareReport(sellerName, prefix, formatNumber(count))}
+            value={<StateBadge state={state} />}
+          />
+        ))}
       </Stack>
       {isAdmin && closable && (
         <Button icon={Lock} label={t.close} onPress={() => setAsking(true)} />

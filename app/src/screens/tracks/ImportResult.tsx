@@ -17,7 +17,7 @@ export function ImportResult({ result }: { result: TrackImport }): ReactNode {
             <Row key={index} wrap justify="space-between">
               <Figure size="caption">{rangeLabel(track)}</Figure>
               <Text size="caption" color="faded">
-                {words.period(track.period)}
+                {[track.seller?.name, words.period(track.period)].filter(Boolean).join(' · ')}
               </Text>
             </Row>
           ))}

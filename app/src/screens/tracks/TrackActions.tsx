@@ -3,12 +3,20 @@ import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import type { Retirement } from '../../queries/tracks';
 import { Button, Row } from '../../ui';
+import { branchTexts } from './branches/texts';
 import { FirstNumberDialog } from './FirstNumberDialog';
 import { partTexts } from './part-texts';
 import { RetireDialog } from './RetireDialog';
 import { texts } from './texts';
 
-export function TrackActions({ track }: { track: Track }): ReactNode {
+export interface TrackActionsProps {
+  track: Track;
+  /** Given if some of its booklets can be handed to a branch. */
+  onAssign?: () => void;
+}
+
+export function TrackActions({ track, onAssign }: TrackActionsProps): ReactNode {
+  const branch = useTexts(branchTexts);
   const t = useTexts(texts);
   const part = useTexts(partTexts);
   const [asking, setAsking] = useState<Retirement | 'firstNo' | null>(null);
@@ -20,6 +28,7 @@ export function TrackActions({ track }: { track: Track }): ReactNode {
 
   return (
     <Row wrap justify="flex-end" style={{ flexGrow: 1, maxWidth: '100%' }}>
+      {onAssign && <Button kind="plain" label={branch.assign} onPress={onAssign} />}
       {canStart && (
         <Button
           kind={state === 'waiting' ? 'outline' : 'plain'}

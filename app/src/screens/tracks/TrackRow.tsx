@@ -21,12 +21,12 @@ import {
 import { partTexts } from './part-texts';
 import { SkipNotice } from './SkipNotice';
 import { texts } from './texts';
-import { TrackActions } from './TrackActions';
+import { TrackActions, type TrackActionsProps } from './TrackActions';
 
 const WARNING = { icon: CircleAlert, tone: 'warn' } as const;
 const LOOKS = { waiting: WARNING, stopped: { icon: Ban }, sealed: { icon: Lock } };
 
-export function TrackRow({ track }: { track: Track }): ReactNode {
+export function TrackRow({ track, onAssign }: TrackActionsProps): ReactNode {
   const t = useTexts(texts);
   const part = useTexts(partTexts);
   const isAdmin = useCan('admin');
@@ -34,14 +34,16 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
   const drawing = state === 'active' && remaining > 0;
   const elsewhere = outsidePart(track);
   const low = track.warnings.includes('numbers_low');
-  const origin = `${t.source[track.source]} · ${formatDateTime(track.createdAt)}`;
+  const origin = [t.source[track.source], track.assignedBy, formatDateTime(track.createdAt)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Stack role="group" aria-label={rangeLabel(track)} gap="sm" padding="lg">
       <Row wrap>
         <Figure size="heading" style={{ flexGrow: 1 }}>
           {prefix} {eightDigits(startNo)}–{eightDigits(endNo)}
         </Figure>
-        <Badges track={track} />
+        <TrackBadges track={track} />
         {track.source === 'recovered' && <Badge label={t.importAgain} {...WARNING} />}
       </Row>
       <LevelBar label={t.used} value={used} max={total} color={low && drawing ? 'warn' : 'ink'} />
@@ -58,13 +60,17 @@ export function TrackRow({ track }: { track: Track }): ReactNode {
         <Text size="caption" color="faded">
           {origin}
         </Text>
-        {isAdmin && state !== 'sealed' && <TrackActions track={track} />}
+        {isAdmin && state !== 'sealed' && <TrackActions track={track} onAssign={onAssign} />}
       </Row>
     </Stack>
   );
 }
 
-function Badges({ track: { state, total, remaining, warnings } }: { track: Track }): ReactNode {
+export function TrackBadges({
+  track: { state, total, remaining, warnings },
+}: {
+  track: Track;
+}): ReactNode {
   const t = useTexts(texts);
   if (state === 'active' && remaining === 0) {
     return <Badge label={total > 0 ? t.usedUp : t.notOurs} icon={Ban} />;

@@ -6,7 +6,7 @@ import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth } from '../../queries/health';
 import type { PagedQuery } from '../../queries/server-query';
-import { useTracks } from '../../queries/tracks';
+import { useBranches, useTracks } from '../../queries/tracks';
 import { Button, Loaded, Row } from '../../ui';
 import { addTexts } from './add-texts';
 import { ImportButton } from './ImportButton';
@@ -41,7 +41,9 @@ function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> 
   const t = useTexts(texts);
   const { currentPeriod } = useHealth();
   const [withPast, setWithPast] = useState(false);
-  const periods = [...new Set([currentPeriod, ...tracks.map(({ period }) => period)])].sort();
+  const branches = useBranches();
+  const all = [...tracks, ...branches.flatMap((branch) => branch.tracks)];
+  const periods = [...new Set([currentPeriod, ...all.map(({ period }) => period)])].sort();
   const coming = periods.filter((period) => period >= currentPeriod);
   const past = periods.filter((period) => period < currentPeriod).reverse();
   const inOrderOfUse = (period: string): Track[] =>
@@ -56,7 +58,12 @@ function Periods({ tracks, query }: { tracks: Track[]; query: PagedQuery<Track> 
   return (
     <>
       {[...coming, ...shownPast].map((period) => (
-        <PeriodTracks key={period} period={period} tracks={inOrderOfUse(period)} />
+        <PeriodTracks
+          key={period}
+          period={period}
+          tracks={inOrderOfUse(period)}
+          branches={branches}
+        />
       ))}
       {(query.hasNextPage || shownPast.length < past.length) && (
         <Button

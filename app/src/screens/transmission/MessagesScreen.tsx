@@ -1,4 +1,5 @@
-import { MESSAGE_STATES, MESSAGE_TYPES } from '@einvoice/core/api/message';
+import { MESSAGE_STATES } from '@einvoice/core/api/message';
+import { typesSent } from '@einvoice/core/transmission/message-kinds';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { MessageRow } from '../../components/messages/MessageRow';
@@ -6,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMessages } from '../../queries/messages';
+import { useBranches } from '../../queries/tracks';
 import { Button, Empty, optionsOf, PagedList, Row, Rule, Select, ToggleChip } from '../../ui';
 import { texts } from './texts';
 
@@ -15,6 +17,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
   const { state, type, invoiceId, oldestFirst } = route.params ?? {};
   const filters = { state, type, invoiceId, oldestFirst };
   const query = useMessages(filters);
+  const hasBranches = useBranches().length > 0 || !!query.data?.some(({ shareOf }) => shareOf);
   const all = { value: undefined, label: words.all };
 
   const header = (
@@ -32,7 +35,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>): 
           label={t.type}
           options={[
             all,
-            ...optionsOf(MESSAGE_TYPES, words.messageType),
+            ...optionsOf(typesSent(hasBranches), words.messageType),
             { value: 'others' as const, label: t.allButInvoices },
           ]}
           value={type}

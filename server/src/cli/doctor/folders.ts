@@ -2,10 +2,12 @@ import { existsSync } from 'node:fs';
 import { access, constants, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join, sep } from 'node:path';
-import { MESSAGE_TYPES } from '@einvoice/core/api/message';
+import type { MessageType } from '@einvoice/core/api/message';
+import { typesSent } from '@einvoice/core/transmission/message-kinds';
 import { sourceDir, stagingDir, withdrawnDir } from '../../turnkey/folders';
 import { asUnreadable, readFolderStamp } from '../../turnkey/stamp';
 import { failureOf, fault, ok, type Check, type Finding } from './finding';
+import { hasHeadOffice } from './sellers';
 
 const { R_OK, W_OK, X_OK } = constants;
 const MODES = { read: R_OK | X_OK, write: R_OK | W_OK | X_OK };
@@ -30,20 +32,24 @@ async function* checkTurnkeysOwn(path: string, need: keyof typeof MODES): AsyncI
   );
 }
 
-async function* turnkeyFolderFaults(dir: string): AsyncIterable<Finding> {
+async function* checkSource(dir: string, type: MessageType): AsyncIterable<Finding> {
+  const source = sourceDir(dir, type);
+  yield* checkTurnkeysOwn(source, 'write');
+  if (existsSync(source) && (await stat(source)).dev !== (await stat(dir)).dev) {
+    yield fault(`${source} is on another file system.`, 'Mount TURNKEY_DIR as a whole.');
+  }
+}
+
+async function* turnkeyFolderFaults(dir: string, types: MessageType[]): AsyncIterable<Finding> {
   for (const ours of [dir, stagingDir(dir), withdrawnDir(dir)].filter(existsSync)) {
     yield* checkAccess(ours, 'write');
   }
-  for (const source of MESSAGE_TYPES.map((type) => sourceDir(dir, type))) {
-    yield* checkTurnkeysOwn(source, 'write');
-    if (existsSync(source) && (await stat(source)).dev !== (await stat(dir)).dev) {
-      yield fault(`${source} is on another file system.`, 'Mount TURNKEY_DIR as a whole.');
-    }
-  }
+  for (const type of types) yield* checkSource(dir, type);
   yield* checkTurnkeysOwn(join(dir, 'Unpack'), 'read');
 }
 
-export const checkTurnkeyFolder: Check = async function* ({ settings }) {
+export const checkTurnkeyFolder: Check = async function* (setup) {
+  const { settings } = setup;
   const { dir } = settings.turnkey;
   // This comes first, since it alone gives up on a folder that hangs.
   const stamp = await readFolderStamp(settings).catch(asUnreadable);
@@ -61,7 +67,9 @@ export const checkTurnkeyFolder: Check = async function* ({ settings }) {
     );
     return;
   }
-  const faults = await Array.fromAsync(turnkeyFolderFaults(dir));
+  // A database that cannot be read is another check's finding.
+  const types = typesSent(await hasHeadOffice(setup).catch(() => false));
+  const faults = await Array.fromAsync(turnkeyFolderFaults(dir, types));
   yield* faults.length > 0 ? faults : [ok(`${dir} takes every kind of message.`)];
 };
 

@@ -20,6 +20,12 @@ async function sellersOf(setup: Setup): Promise<Context[]> {
   });
 }
 
+/** Whether a head office and a branch of it are both here. */
+export async function hasHeadOffice(setup: Setup): Promise<boolean> {
+  const sellers = (await sellersOf(setup)).map(({ seller }) => seller);
+  return sellers.some((head) => sellers.some(({ headTaxId }) => headTaxId === head.taxId));
+}
+
 /** With several sellers, each finding begins with a tax ID. */
 export const ofEachSeller = (check: (context: Context) => AsyncIterable<Finding>): Check =>
   async function* (setup) {

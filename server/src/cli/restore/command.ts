@@ -10,7 +10,7 @@ import { recoveredDir } from './unknown-files';
 const section = (title: string, lines: string[]): string =>
   lines.length > 0 ? `${title}\n${lines.map((line) => `  ${line}\n`).join('')}\n` : '';
 
-const describe = ({ skipped, files, untraced, booklets, paused }: Reconciliation): string =>
+const describe = ({ skipped, files, untraced, booklets, paused, moved }: Reconciliation): string =>
   section(
     'Skipped. These are never issued again, nor reported as blank:',
     skipped.map(rangeLabel),
@@ -26,6 +26,10 @@ const describe = ({ skipped, files, untraced, booklets, paused }: Reconciliation
   section(
     "Parts of tracks that the backup lacks. Import the platform's track file again:",
     booklets.map(rangeLabel),
+  ) +
+  section(
+    'Moved to the seller that used them. Hand over or take back any unused booklets again:',
+    moved.map((holding) => `${rangeLabel(holding)}: ${holding.holderTaxId}`),
   ) +
   section(
     'Stopped, since their invoices may be among these. Check before you issue them again:',

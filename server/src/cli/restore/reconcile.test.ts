@@ -1,20 +1,12 @@
 import { glob, readFile, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
+import { backUp } from '../../../../test/support/backup';
 import { bring, orderFile } from '../../../../test/support/imports';
 import { refundOutside } from '../../../../test/support/outside';
 import { openShop, sale } from '../../../../test/support/shop';
 import { alertOf, transmitTimes } from '../../transmission/test/support';
 import { reconcile } from './reconcile';
-
-/** Copies the database, and gives the function that restores the copy. */
-async function backUp(shop) {
-  await shop.app.close();
-  const backup = await createDatabase('backup', shop.env.DATABASE_URL);
-  onTestFinished(backup.drop);
-  await shop.restart();
-  return () => shop.restart({ DATABASE_URL: backup.url });
-}
 
 const tryToIssue = async (shop) => (await shop.call('POST', '/v1/invoices', sale())).json();
 

@@ -10,6 +10,8 @@ import { SetupError } from '../../settings';
 import { skipLostNumbers, type Paused } from '../../tracks/lost-numbers';
 import type { Mark } from '../../tracks/marks';
 import { findMarksAhead } from '../../tracks/restore-guard';
+import type { Holding } from '../../tracks/shares/holdings';
+import { restoreShares } from '../../tracks/shares/restoring';
 import { unusableSources } from '../../turnkey/folders';
 import { recoverUnknownFiles, type UnknownFile } from './unknown-files';
 
@@ -21,6 +23,8 @@ export interface Reconciliation {
   /** All that is known of the tracks that must be imported again. */
   booklets: Allocation[];
   paused: Paused | null;
+  /** Booklets that had changed hands since the backup. */
+  moved: Holding[];
 }
 
 /** The marks that Turnkey's files imply, for when STATE_DIR was lost or restored too. */
@@ -66,12 +70,15 @@ export async function reconcile(
   const stated = await Promise.all(lastUsed.map((number) => markAt(context, number)));
   const files = await recoverUnknownFiles(context);
   const invoices = files.filter(({ type }) => issuesInvoice(type));
-  const marks = [...(await findMarksAhead(context)), ...(await marksIn(invoices)), ...stated];
+  const sold = await marksIn(invoices);
+  const moved = await restoreShares(context, sold);
+  const marks = [...(await findMarksAhead(context)), ...sold, ...stated];
   const { skipped, paused } = await skipLostNumbers(context, marks);
   const traced = new Set(invoices.map(({ reference }) => reference));
   return {
     skipped,
     paused,
+    moved,
     files,
     untraced: skipped.flatMap(numbersOf).filter((number) => !traced.has(number)),
     booklets: await context.store.tracks.recovered(),

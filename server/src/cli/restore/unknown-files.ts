@@ -17,6 +17,8 @@ export interface UnknownFile {
 
 /** In each of our messages, the first of these elements has the seller's tax ID. */
 const SELLER = /<(?:Identifier|SellerId|BranchBan)>(\d{8})</;
+/** But a head office sends the E0401 about each of its branches. */
+const HEAD_OFFICE = /<HeadBan>(\d{8})</;
 
 export const recoveredDir = ({ settings }: Context): string => join(settings.stateDir, 'recovered');
 
@@ -45,7 +47,11 @@ export async function recoverUnknownFiles(context: Context): Promise<UnknownFile
     const [type, reference] = basename(path).split('-') as [MessageType, string];
     const xml = await readFile(path, 'utf8');
     // A file that was cut short names nobody, and goes into the first seller's report.
-    if ((SELLER.exec(xml)?.[1] ?? context.settings.seller.taxId) !== context.seller.taxId) continue;
+    if (
+      ((type === 'E0401' ? HEAD_OFFICE : SELLER).exec(xml)?.[1] ??
+        context.settings.seller.taxId) !== context.seller.taxId
+    )
+      continue;
     if (await adoptFile(context, { id, type, reference }, xml)) continue;
     const copy = join(recoveredDir(context), basename(path));
     await copyFile(path, copy);

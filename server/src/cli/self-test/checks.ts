@@ -2,17 +2,9 @@ import { splitNumber } from '@einvoice/core/invoice-number';
 import { reportNumbers } from '../../periods/blank-reports';
 import { whileClosing } from '../../periods/closing';
 import type { MessageRow } from '../../store/messages/messages';
-import type { Round } from './round';
+import type { Check, Round } from './round';
 import { PLAIN_SALE, VOLUME, type Scenario } from './scenarios';
-
-/** One line of the test, with the messages that it has queued so far. */
-export interface Check {
-  id: string;
-  title: string;
-  /** What the merchant enters on the platform. */
-  numbers: string;
-  messages: MessageRow[];
-}
+import { advanceShares, numbersToShare } from './shares';
 
 const VOLUME_SALES = Array.from({ length: VOLUME }, (_, index) => `volume-${index + 1}`);
 const spareSale = (attempt: number): string => `blank-${attempt}`;
@@ -66,12 +58,18 @@ async function advanceVolume(round: Round): Promise<Check> {
   return { id: 'Volume', title, numbers: `${numbers[0]} to ${numbers.at(-1)}`, messages };
 }
 
-export const numbersNeeded = (round: Round, scenarios: Scenario[]): Promise<number> =>
-  round.unissued([...scenarios.map(({ id }) => id), spareSale(1), ...VOLUME_SALES]);
+export const numbersNeeded = async (round: Round, scenarios: Scenario[]): Promise<number> =>
+  (await round.unissued([...scenarios.map(({ id }) => id), spareSale(1), ...VOLUME_SALES])) +
+  (await numbersToShare(round));
 
 /** Does whatever can be done now, and says where each check stands. */
 export async function advance(round: Round, scenarios: Scenario[]): Promise<Check[]> {
   const checks: Check[] = [];
   for (const scenario of scenarios) checks.push(await advanceScenario(round, scenario));
-  return [...checks, await advanceBlankReport(round), await advanceVolume(round)];
+  return [
+    ...checks,
+    await advanceBlankReport(round),
+    ...(await advanceShares(round)),
+    await advanceVolume(round),
+  ];
 }

@@ -1,5 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { readSettings } from '../../settings';
+import { sellerOption } from '../with-context';
 import type { Outcome } from './results';
 import { MADE_UP_CODES } from './scenarios';
 import { selfTest, type SelfTestOptions } from './self-test';
@@ -13,6 +14,7 @@ function wholeNumber(text: string): number {
 
 export const selfTestCommand = new Command('self-test')
   .description("run the authority's go-live scenarios and volume test through your Turnkey")
+  .addOption(sellerOption())
   .option('--wait <minutes>', 'stop after this long without news', wholeNumber, 30)
   .option('--round <number>', 'another number starts afresh, with new invoices', wholeNumber, 1)
   .option('--buyer-tax-id <id>', 'of the business buyer', MADE_UP_CODES.buyerTaxId)

@@ -1,6 +1,7 @@
 import { isDropped } from '@einvoice/core/transmission/message';
 import type { MessageRow } from '../../store/messages/messages';
-import { isUploaded, type Check } from './checks';
+import { isUploaded } from './checks';
+import type { Check } from './round';
 import { SCENARIO_COUNT } from './scenarios';
 
 export type Outcome = 'passed' | 'waiting' | 'failed';

@@ -9,9 +9,19 @@ import type { Idempotency } from '../../idempotency/once';
 import { annulInvoice } from '../../invoices/corrections/annul';
 import { voidInvoice } from '../../invoices/corrections/void';
 import { issueInvoice } from '../../invoices/issuing/issue';
+import type { MessageRow } from '../../store/messages/messages';
 import type { Step } from './scenarios';
 
 const CALLER = 'self-test';
+
+/** One line of the test, with the messages that it has queued so far. */
+export interface Check {
+  id: string;
+  title: string;
+  /** What the merchant enters on the platform. */
+  numbers: string;
+  messages: MessageRow[];
+}
 
 /**
  * One go at the test. All that it does has a fixed idempotency key, so running it again finds what

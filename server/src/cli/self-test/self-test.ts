@@ -3,11 +3,12 @@ import { rocPeriodLabel } from '@einvoice/core/period';
 import { MINUTE, taiwanTime } from '@einvoice/core/time';
 import { BOOKLET } from '@einvoice/core/tracks/track';
 import { listAlerts } from '../../alerts/alerts';
-import type { Context } from '../../context';
+import { forSellerWithId, type Context } from '../../context';
 import { createServer, type Server, type ServerOptions } from '../../server';
 import { SetupError, type Settings } from '../../settings';
 import { numbersLeft } from '../../tracks/numbering';
-import { advance, numbersNeeded, type Check } from './checks';
+import { sellerIdOf } from '../with-context';
+import { advance, numbersNeeded } from './checks';
 import {
   nextSteps,
   outcomeOf,
@@ -17,10 +18,12 @@ import {
   table,
   type Outcome,
 } from './results';
-import { openRound, type Round } from './round';
+import { openRound, type Check, type Round } from './round';
 import { scenariosWith, type BuyerCodes } from './scenarios';
 
 export interface SelfTestOptions extends BuyerCodes {
+  /** Its tax ID, if it is not the first. */
+  seller?: string;
   round: number;
   /** Minutes without news, after which it stops. */
   wait: number;
@@ -85,15 +88,17 @@ async function follow(
 }
 
 async function run(server: Server, options: SelfTestOptions, print: WriteLine): Promise<Outcome> {
-  const round = openRound(server.context, options.round);
-  const hasMemberCarrier = server.context.settings.memberCarrierType !== null;
+  const sellerId = await sellerIdOf(server.context.store, options.seller);
+  const context = await forSellerWithId(server.context, sellerId);
+  const round = openRound(context, options.round);
+  const hasMemberCarrier = context.settings.memberCarrierType !== null;
   const scenarios = scenariosWith(options, hasMemberCarrier);
   await refuseTooFewNumbers(round, await numbersNeeded(round, scenarios));
 
   print('You can stop this at any time. Run again, it carries on where it was.');
-  if (!server.context.settings.turnkey.databaseUrl) print(FILES_ONLY);
+  if (!context.settings.turnkey.databaseUrl) print(FILES_ONLY);
   const checks = await follow(
-    server,
+    { ...server, context },
     () => advance(round, scenarios),
     options.wait * MINUTE,
     print,

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { authorityFile, hasAuthority, schemaErrors } from '../../../../test/support/authority';
 import { line } from '../../../../test/support/shop';
 import { allowanceXml } from '../allowance';
-import { blankXml } from '../blank';
+import { blankXml, shareXml } from '../reports';
 import { allowanceVoidXml, annulXml, voidXml } from '../cancellation';
 import { issueXml } from '../invoice';
 import { allowanceOf, business, invoiceOf, leaves } from './fixtures';
@@ -94,6 +94,12 @@ const REBUILD = {
         endNo: Number(item.InvoiceEndNo),
       })),
     }),
+  E0401: (sample) =>
+    shareXml(sample['Main.HeadBan'], {
+      ...{ period: '202308', prefix: 'AA', startNo: 1000, endNo: 1999 },
+      sellerTaxId: sample['Main.BranchBan'],
+      parts: [{ startNo: 1000, endNo: 1249 }],
+    }),
 };
 
 describe.skipIf(!hasAuthority)("the authority's samples", () => {
@@ -110,6 +116,7 @@ describe.skipIf(!hasAuthority)("the authority's samples", () => {
     'G0501-ALW10000003-b2b',
     'G0501-ALW10000013-b2c',
     'E0402-blank-numbers',
+    'E0401-branch-ranges',
   ])('%s agrees with ours on every element that we write', (name) => {
     const type = name.slice(0, 5);
     const sample = leaves(authorityFile(`messages/${name}.xml`).toString());

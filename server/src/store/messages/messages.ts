@@ -1,4 +1,4 @@
-import type { MessageState, MessageType } from '@einvoice/core/api/message';
+import { MESSAGE_STATES, type MessageState, type MessageType } from '@einvoice/core/api/message';
 import type { Page } from '@einvoice/core/api/page';
 import { OPEN_STATES } from '@einvoice/core/transmission/message';
 import { pageOf, toPage, type Paging } from '../paging';
@@ -79,6 +79,15 @@ export class Messages extends SellerTable<'messages'> {
     const page = pageOf(messages.whereRaw('state = states.name and type = types.name'), paging);
     const pages = this.sql(PAGE_OF_EACH, { states, types, page });
     return toPage(await pageOf(this.rows().fromRaw('(?) as messages', [pages]), paging), paging);
+  }
+
+  /** Oldest first. Naming every state lets the index find them. */
+  reportsOn(period: string, type: MessageType): Promise<MessageRow[]> {
+    return this.rows()
+      .whereIn('state', MESSAGE_STATES)
+      .where({ type })
+      .whereRaw('starts_with(reference, ?)', [period])
+      .orderBy('position');
   }
 
   hasPending(type: MessageType): Promise<boolean> {

@@ -1,12 +1,12 @@
 import assert from 'node:assert';
 import type { MessageType } from '@einvoice/core/api/message';
-import type { Seller } from '@einvoice/core/api/terms';
 import { outsideHeading, type InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
+import type { KnownSeller } from '../../context';
 import { allowanceXml } from '../../mig/allowance';
-import { blankXml } from '../../mig/blank';
 import { allowanceVoidXml, annulXml, voidXml } from '../../mig/cancellation';
 import { issueXml } from '../../mig/invoice';
+import { blankXml, shareXml } from '../../mig/reports';
 import type { MessageDraft } from '../../outbox/queue';
 import { asOf, type VersionHead } from '../../store/invoices/versions';
 import { sellerAsIssued } from '../../store/sellers';
@@ -49,7 +49,7 @@ function cancellation({ content, createdAt }: MessageDraft): { reason: string; a
 /** Loads the messages' documents, and gives a function that writes each one's XML. */
 export async function xmlWriter(
   store: Tables,
-  seller: Seller,
+  seller: KnownSeller,
   messages: MessageDraft[],
 ): Promise<XmlWriter> {
   // Only an invoice's own message needs its lines, which may be megabytes.
@@ -81,7 +81,11 @@ export async function xmlWriter(
     G0501: (it) => allowanceVoidXml(seller, refunded(it), allowance(it), cancellation(it)),
     E0402: ({ content }) => {
       assert(content && 'ranges' in content);
-      return blankXml(seller, content);
+      return blankXml({ ...seller, headTaxId: content.assignedBy ?? seller.headTaxId }, content);
+    },
+    E0401: ({ content }) => {
+      assert(content && 'parts' in content);
+      return shareXml(seller.taxId, content);
     },
   };
   return (message) => writers[message.type](message);

@@ -13,7 +13,7 @@ export const inFolder = (shop: TestShop, ...path: string[]) =>
   join(shop.context.settings.turnkey.dir, ...path);
 
 export const source = (shop: TestShop, type: MessageType = 'F0401') =>
-  inFolder(shop, 'UpCast', type === 'E0402' ? 'B2PMESSAGE' : 'B2SSTORAGE', type, 'SRC');
+  inFolder(shop, 'UpCast', type.startsWith('E') ? 'B2PMESSAGE' : 'B2SSTORAGE', type, 'SRC');
 
 export const offered = (shop: TestShop, type?: MessageType) => readdirSync(source(shop, type));
 

@@ -1,4 +1,5 @@
 import { sum } from '@einvoice/core/money';
+import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
 import { FIRST_SELLER_ID } from '../../store/sellers';
 import { importTracks } from '../../tracks/import';
@@ -28,7 +29,7 @@ async function importRanges(context: Context, ranges: AssignedRange[]): Promise<
     .map((range, index) => ({ ...range, row: index + 1 }))
     .filter(({ sellerTaxId }) => sellerTaxId === context.seller.taxId)
     .filter(({ invoiceType }) => invoiceType !== SPECIAL_TAX);
-  await importTracks(context, rows, 'e0501');
+  if (rows.length > 0) await importTracks(context, rows, 'e0501');
 }
 
 const isAddressedTo = ({ seller }: Context, taxIds: string[]): boolean =>
@@ -38,6 +39,13 @@ const isAddressedTo = ({ seller }: Context, taxIds: string[]): boolean =>
 export function createRecorder(context: Context, predatesUs: boolean): Recorder {
   const unrecorded: BatchResult[] = [];
   const counted: CountedBatch[] = [];
+  let refusal: Refusal | undefined;
+
+  // It is told at the end, so that the other sellers in the file still get their ranges.
+  function keepRefusal(error: Error): void {
+    if (!(error instanceof Refusal)) throw error;
+    refusal ??= error;
+  }
 
   async function takeResult(result: BatchResult, taxIds: string[]): Promise<void> {
     const { batch, counts, verdicts } = result;
@@ -58,7 +66,7 @@ export function createRecorder(context: Context, predatesUs: boolean): Recorder 
     take(inbound) {
       switch (inbound.kind) {
         case 'allocation':
-          return importRanges(context, inbound.ranges);
+          return importRanges(context, inbound.ranges).catch(keepRefusal);
         case 'result':
           return takeResult(inbound.result, inbound.taxIds);
         case 'winners':
@@ -68,6 +76,7 @@ export function createRecorder(context: Context, predatesUs: boolean): Recorder 
     async finish() {
       await recordResults(context, unrecorded);
       await recordCounts(context, counted);
+      if (refusal) throw refusal;
     },
   };
 }

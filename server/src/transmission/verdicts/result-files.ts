@@ -14,6 +14,7 @@ import { Unreadable } from '../../turnkey/inbox/unreadable';
 import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
 import { inChunks } from '../chunks';
+import { settleBlankReports, takeBlankResult } from './blank-results';
 import { createRecorder } from './recorder';
 import { unreadableFiles } from './unreadable-files';
 
@@ -56,6 +57,8 @@ async function readResultFile(
       pass.signal.throwIfAborted();
       if (inbound.kind === 'unknown') file.unreadKind = inbound.name;
       else if (!recorded.includes(inbound.kind)) {
+        if (inbound.kind === 'result' && (await takeBlankResult(context, sellers, inbound)))
+          continue;
         for (const recorder of recorders) await recorder.take(inbound);
       }
     }
@@ -106,6 +109,7 @@ export function createResultReader(context: ServerContext): Job {
     for (const file of unreadable) await readAgain(file, pass);
     await watcher.scan((paths) => readNew(paths, pass), pass.signal);
     if (!pass.thorough) return;
+    await settleBlankReports(context, await forAllSellers(context));
     // An earlier release has passed over the kinds that it could not read.
     for (const file of await store.resultFiles.passedOver([...READABLE_KINDS, UNNOTED])) {
       await readAgain(file, pass);

@@ -4,6 +4,7 @@ import { fileOf } from '../../outbox/attempts';
 import { perSeller, type Pass } from '../../scheduler/job';
 import type { StagedFilter } from '../../store/messages/in-transit';
 import type { TurnkeyTables } from '../../turnkey/tables';
+import { withoutBranches } from './blank-results';
 import { applyVerdicts } from './verdicts';
 
 // Turnkey's tables may have no index that helps us, so each question may read them whole.
@@ -33,7 +34,11 @@ async function askAbout(
       messages.map(fileOf),
       later(oldest, -DAY),
     );
-    if ((await applyVerdicts(context, verdicts)) === 0 && !pass.thorough) return;
+    if (
+      (await applyVerdicts(context, await withoutBranches(context, verdicts))) === 0 &&
+      !pass.thorough
+    )
+      return;
     after = last.stagingOrder;
   }
 }

@@ -24,6 +24,8 @@ export interface BatchResult {
   rejection: Rejection | null;
   /** A SummaryResult's counts. */
   counts: DayCounts | null;
+  /** How many reports the batch held, if it was one of reports. */
+  reports?: number;
 }
 
 /** Null for a type that we never send. */
@@ -33,6 +35,9 @@ function readHeading(info: Element | undefined): { batch: Batch; type: MessageTy
   const type = MESSAGE_TYPES.find((known) => (textOf(info, 'MessageType') || name).includes(known));
   return type ? { type, batch: { id: batchIdOf(name), sentAt: readTime(name) } } : null;
 }
+
+const reportsIn = (info: Element | undefined, type: MessageType): number | undefined =>
+  isReport(type) ? Number(/^\d{1,9}$/.exec(textOf(info, 'Size'))?.[0]) || 1 : undefined;
 
 /** That Parameter0 is the document's number and Parameter1 its date is a guess, so we look wider. */
 function namedIn(info: Element, type: MessageType): Pick<BatchVerdict, 'reference' | 'date'> {
@@ -72,6 +77,7 @@ export function readProcessResult(root: Element): BatchResult | null {
     verdicts,
     rejection: joinRejections(unnamedFailures),
     counts: null,
+    reports: reportsIn(find(root, 'MessageInfo'), heading.type),
   };
 }
 
@@ -103,5 +109,6 @@ export function readSummaryMessage(message: Element): BatchResult | null {
     counts: isReport(heading.type)
       ? null
       : { sent: countIn(total), accepted: countIn(good), failed: countIn(failed) },
+    reports: reportsIn(find(message, 'Info'), heading.type),
   };
 }
