@@ -1,4 +1,5 @@
 import { faultOf } from './fault';
+import type { ResultFile } from './folders';
 import type { Installation } from './installation';
 import { Ledger } from './ledger';
 import { winnerFiles, type Win } from './lottery';
@@ -15,6 +16,7 @@ export class Download {
   readonly ledger = new Ledger();
   readonly rejections: PlannedFault[] = [];
   namesInvoices = true;
+  namesParties = true;
   private readonly answered: Batch[] = [];
   private readonly unsummarisedDays = new Set<string>();
 
@@ -24,7 +26,7 @@ export class Download {
   async answer(queue: Shipment[]): Promise<void> {
     for (const { batch, parcels } of [...queue]) {
       for (const parcel of parcels) if (parcel.entry.verdict === 'waiting') this.judge(parcel);
-      this.site.folders.unpack(processResult(this.delivery(), batch, this.namesInvoices));
+      this.deliverResult(processResult(this.delivery(batch.sender), batch, this.namesInvoices));
       await this.site.tables?.answered(batch, parcels);
       this.answered.push(batch);
       this.unsummarisedDays.add(dayOf(batch.stamp));
@@ -39,8 +41,9 @@ export class Download {
 
   summarise(day: string): void {
     const batches = this.answered.filter(({ stamp }) => dayOf(stamp) === day);
-    for (const file of summaryResults(this.delivery(), day, batches)) {
-      this.site.folders.unpack(file);
+    for (const sender of new Set(this.site.senders.values())) {
+      const sent = batches.filter((batch) => batch.sender === sender);
+      for (const file of summaryResults(this.delivery(sender), day, sent)) this.deliverResult(file);
     }
     this.unsummarisedDays.delete(day);
   }
@@ -66,7 +69,12 @@ export class Download {
     }
   }
 
-  private delivery(): Delivery {
-    return { sellerTaxId: this.site.sellerTaxId, stamp: this.site.stamp() };
+  private deliverResult({ path, text }: ResultFile): void {
+    const unnamed = (): string => text.replace(/<PartyId>\d*<\/PartyId>/g, '<PartyId/>');
+    this.site.folders.unpack({ path, text: this.namesParties ? text : unnamed() });
+  }
+
+  private delivery(sellerTaxId = this.site.sellerTaxId): Delivery {
+    return { sellerTaxId, stamp: this.site.stamp() };
   }
 }

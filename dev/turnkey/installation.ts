@@ -13,6 +13,8 @@ export interface TurnkeyOptions {
 /** What Turnkey's tasks share. */
 export interface Installation {
   sellerTaxId: string;
+  /** By a seller's tax ID: the party under which its messages go. Any other seller's are refused. */
+  senders: Map<string, string>;
   clock: () => Date;
   stamp: () => string;
   folders: Folders;
@@ -24,5 +26,6 @@ export async function install(options: TurnkeyOptions): Promise<Installation> {
   const stamp = createStamper(clock);
   const folders = new Folders(dir);
   const tables = databaseUrl ? await openTables(databaseUrl, sellerTaxId, stamp) : null;
-  return { sellerTaxId, clock, stamp, folders, tables };
+  const senders = new Map([[sellerTaxId, sellerTaxId]]);
+  return { sellerTaxId, senders, clock, stamp, folders, tables };
 }

@@ -10,6 +10,7 @@ export interface InvoiceEntry extends InvoiceAmounts, Holding {
   date: string;
   time: string;
   randomCode?: string;
+  sellerId?: string;
   buyerId: string;
   /** Its live allowances, with tax. */
   refunded: number;

@@ -31,7 +31,7 @@ export interface Win {
 /** A win, with what the platform knows of its invoice. */
 export type WinningInvoice = Win &
   Pick<InvoiceEntry, 'date' | 'randomCode' | 'totalAmount' | 'carrier'> &
-  Partial<Pick<InvoiceEntry, 'time' | 'donated' | 'printed'>>;
+  Partial<Pick<InvoiceEntry, 'time' | 'donated' | 'printed' | 'sellerId'>>;
 
 export interface WinnerList {
   sellerTaxId: string;
@@ -62,7 +62,7 @@ const prizeInvoice = (sellerTaxId: string, winner: WinningInvoice): object => ({
   InvoiceNumber: winner.number,
   InvoiceDate: winner.date,
   InvoiceTime: winner.time,
-  Seller: { Identifier: sellerTaxId, Name: '範例咖啡有限公司' },
+  Seller: { Identifier: winner.sellerId ?? sellerTaxId, Name: '範例咖啡有限公司' },
   BuyerId: '0000000000',
   TotalAmount: winner.totalAmount,
   CarrierType: winner.carrier?.type,

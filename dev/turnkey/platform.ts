@@ -60,7 +60,7 @@ function storedInvoice(ledger: Ledger, number: string, date: string): InvoiceEnt
 }
 
 function issue(ledger: Ledger, message: Issue, lastDay: string): void {
-  const { type, reference, sellerId, amounts, ...invoice } = message;
+  const { type, reference, amounts, ...invoice } = message;
   const { date, checksum } = invoice;
   demand(date <= lastDay, ...DATED_AHEAD);
   const numbers = numbersOn(ledger, date);

@@ -19,6 +19,8 @@ export interface LogEntry {
 export interface Batch {
   uuid: string;
   type: MessageType;
+  /** The tax ID of the party that sent it. */
+  sender: string;
   /** When it was sent. */
   stamp: string;
   entries: LogEntry[];

@@ -87,7 +87,7 @@ export async function openTables(
       message_type: parcel.entry.type,
       category_type: isReport(parcel.entry.type) ? 'B2P' : 'B2S',
       process_type: isReport(parcel.entry.type) ? 'MESSAGE' : 'STORAGE',
-      from_party_id: sellerTaxId,
+      from_party_id: batch?.sender ?? sellerTaxId,
       to_party_id: PLATFORM_ID,
       in_out_bound: 'O',
       from_routing_id: ROUTING_ID,

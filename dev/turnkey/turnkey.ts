@@ -98,6 +98,16 @@ export class Turnkey {
     this.download.namesInvoices = on;
   }
 
+  /** Whether a result says who sent its batch. */
+  nameParties(on: boolean): void {
+    this.download.namesParties = on;
+  }
+
+  /** Takes a further seller's messages, and sends them as its own or as another party's. */
+  addSender(sellerTaxId: string, { under = sellerTaxId } = {}): void {
+    this.site.senders.set(sellerTaxId, under);
+  }
+
   /** Reads what is in SRC and leaves it there. The next pass sends it, withdrawn or not. */
   readAhead(): void {
     this.upload.readAhead();

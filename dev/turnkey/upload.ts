@@ -66,7 +66,7 @@ export class Upload {
     let fault = null;
     try {
       message = readMessage(type, bytes);
-      demand(message.sellerId === this.site.sellerTaxId, '-003', '找不到送方繞送代碼');
+      demand(this.site.senders.has(message.sellerId), '-003', '找不到送方繞送代碼');
       strike(this.refusals, message);
     } catch (error) {
       fault = faultOf(error);
@@ -81,18 +81,18 @@ export class Upload {
   }
 
   private async dispatch(type: MessageType, all: Parcel[]): Promise<void> {
-    const { folders, tables } = this.site;
+    const { folders, tables, senders } = this.site;
     const stamp = this.site.stamp();
-    const parcels = all.filter(isSound);
-    const entries = parcels.map(({ entry }) => entry);
-    const batch = { uuid: randomUUID(), type, stamp, entries };
+    const senderOf = ({ message }: SoundParcel): string => senders.get(message.sellerId) ?? '';
 
     for (const [place, some] of Map.groupBy(all, (one) => (isSound(one) ? 'BAK' : 'ERR'))) {
       const files = some.map(({ entry }) => entry.file);
       folders.putAway(type, files, place, stamp);
     }
     this.log.push(...all.map(({ entry }) => entry));
-    if (parcels.length) {
+    for (const [sender, parcels] of Map.groupBy(all.filter(isSound), senderOf)) {
+      const entries = parcels.map(({ entry }) => entry);
+      const batch = { uuid: randomUUID(), type, sender, stamp, entries };
       this.unanswered.push({ batch, parcels });
       await tables?.sent(batch, parcels);
     }

@@ -33,12 +33,11 @@ import { mailRoutes } from './notices/routes';
 import { healthRoutes } from './operations/health';
 import { useOpenApi } from './operations/openapi/openapi';
 import { useOperations } from './operations/operations';
-import { closeDuePeriods } from './periods/closing';
+import { closeAllDue } from './periods/closing';
 import { periodRoutes } from './periods/routes';
 import { productRoutes } from './products/routes';
 import { rendererOf } from './proofs/renderer';
 import { proofRoutes } from './proofs/routes';
-import { perSeller } from './scheduler/job';
 import { createScheduler, type Schedule, type Scheduler } from './scheduler/scheduler';
 import { sellerRoutes } from './sellers/routes';
 import { checkSecretKey } from './sellers/secret-key';
@@ -93,7 +92,7 @@ const bookkeeping = (server: ServerContext): Schedule => ({
   jobs: [
     () => followClock(server),
     () => server.store.allSellers.invoiceTallies.merge(),
-    perSeller(server, closeDuePeriods),
+    (pass) => closeAllDue(server, pass),
     () => expireOffers(server),
     (pass) => issueDueDrafts(server, pass),
   ],

@@ -363,7 +363,7 @@ export const ENDPOINTS = {
     query: 'WinnerQuery', pageOf: 'Winner',
   },
   importWinners: {
-    method: 'POST', path: '/winners/import', role: 'admin', section: 'Winners',
+    method: 'POST', path: '/winners/import', role: 'admin', sellers: 'visible', section: 'Winners',
     upload: 'application/octet-stream', reply: 'WinnerImport',
   },
   getDraw: {

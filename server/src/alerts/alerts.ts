@@ -1,29 +1,29 @@
 import { describeAlert } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
+import type { AlertCheck } from './check';
 import { filedPeriodsChanged, filingSetting } from './filing-alerts';
 import { mailAlerts } from './mail-alerts';
 import { messageAlerts } from './message-alerts';
 import { databaseBehind, numbersMissing, trackAlerts, unclosedPeriods } from './number-alerts';
 import { offersNotAgreed } from './offer-alerts';
 import { draftsFailed, importsStalled } from './order-alerts';
-import { acceptedAfterAll, differingDays } from './platform-alerts';
-import { troubleAlerts, unknownNumbers, unreadableResults } from './turnkey-alerts';
+import { acceptedAfterAll, differingDays, unknownNumbers } from './platform-alerts';
+import { turnkeyAlertsFor } from './turnkey-alerts';
 import { winnerAlerts } from './winner-alerts';
 
-const CHECKS = [
+const checksWith = (aboutTurnkey: AlertCheck): AlertCheck[] => [
   databaseBehind,
   unclosedPeriods,
   trackAlerts,
   numbersMissing,
   draftsFailed,
   importsStalled,
-  troubleAlerts,
+  aboutTurnkey,
   messageAlerts,
   acceptedAfterAll,
   differingDays,
   unknownNumbers,
-  unreadableResults,
   winnerAlerts,
   mailAlerts,
   offersNotAgreed,
@@ -31,11 +31,17 @@ const CHECKS = [
   filingSetting,
 ];
 
-/** All that needs attention now, the critical first. */
-export async function listAlerts(context: Context): Promise<Alert[]> {
+/** A seller's own alerts, and those that `aboutTurnkey` finds. The critical come first. */
+export async function gatherAlerts(context: Context, aboutTurnkey: AlertCheck): Promise<Alert[]> {
   const alerts: Alert[] = [];
   // One after another, so that asking never takes the connections that sales need.
-  for (const check of CHECKS) alerts.push(...(await check(context)).map(describeAlert));
+  for (const check of checksWith(aboutTurnkey)) {
+    alerts.push(...(await check(context)).map(describeAlert));
+  }
   const { critical = [], warning = [] } = Object.groupBy(alerts, ({ severity }) => severity);
   return [...critical, ...warning];
 }
+
+/** All that needs attention now, as far as the caller may know of it. */
+export const listAlerts = (context: Context, { allSellers = false } = {}): Promise<Alert[]> =>
+  gatherAlerts(context, () => turnkeyAlertsFor(context, allSellers));

@@ -1,4 +1,5 @@
 import type { ReconciledDay } from '@einvoice/core/api/message';
+import { periodOf } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import { isIssue, isMessageType } from '@einvoice/core/transmission/message-kinds';
 import type { Store } from '../store/store';
@@ -39,6 +40,19 @@ export const acceptedAfterAll: AlertCheck = async ({ store, clock }) => {
   return documents.map(({ number }) => ({
     id: `abandoned_but_accepted:${number}`,
     kind: 'abandoned_but_accepted',
+    subject: number,
+  }));
+};
+
+export const unknownNumbers: AlertCheck = async ({ store, clock }) => {
+  const periods = await store.foreignNumbers.undeclared(
+    periodOf(clock()),
+    later(clock(), -NOTICE_DAYS * DAY),
+  );
+  return periods.map(({ period, number, count }) => ({
+    kind: 'unknown_number',
+    count,
+    period,
     subject: number,
   }));
 };

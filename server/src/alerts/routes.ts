@@ -4,6 +4,9 @@ import { listAlerts } from './alerts';
 export const alertRoutes: Routes<'listAlerts'> = {
   listAlerts: {
     summary: 'List what needs attention',
-    handle: async (context) => ({ items: await listAlerts(context), nextCursor: null }),
+    handle: async (context, { caller }) => ({
+      items: await listAlerts(context, caller),
+      nextCursor: null,
+    }),
   },
 };

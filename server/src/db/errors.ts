@@ -40,6 +40,8 @@ export function markIfUnreachable(error: NodeJS.ErrnoException): Error {
   return Object.assign(error, { message: error.message || error.code, code: UNREACHABLE });
 }
 
+export const isUnreachable = ({ code }: NodeJS.ErrnoException): boolean => code === UNREACHABLE;
+
 /** Whether the database cannot be used just now, so that trying again later may work. */
 export const isOutage = (error: NodeJS.ErrnoException): boolean =>
-  error.code === UNREACHABLE || hasSqlState(error, ...OUTAGE_STATES);
+  isUnreachable(error) || hasSqlState(error, ...OUTAGE_STATES);

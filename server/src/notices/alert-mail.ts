@@ -1,8 +1,10 @@
 import type { Alert } from '@einvoice/core/api/alert';
 import { taiwanDate } from '@einvoice/core/time';
-import { listAlerts } from '../alerts/alerts';
+import { gatherAlerts } from '../alerts/alerts';
+import type { AlertCheck } from '../alerts/check';
+import { turnkeyAlerts } from '../alerts/turnkey-alerts';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
-import { perSeller, type Job } from '../scheduler/job';
+import { eachSeller, type Job } from '../scheduler/job';
 import { FIRST_SELLER_ID } from '../store/sellers';
 import { alertMail } from './alert-wording';
 import type { Mailer } from './mailer';
@@ -10,6 +12,8 @@ import type { Enqueue, NoticeQueues } from './queues';
 import { notTaken } from './smtp';
 
 const LOOK_EVERY_MS = 10_000;
+/** A look takes some thirty queries, so the more sellers there are, the longer each waits for its next. */
+const WAIT_PER_SELLER_MS = 2000;
 
 interface AlertNotice extends Alert {
   /** Absent from what release 0.1.0 queued. */
@@ -34,11 +38,15 @@ async function newsIn({ store }: Context, alert: Alert): Promise<string[]> {
   );
 }
 
+/** What all sellers share is mailed once, with the first seller's alerts. */
+const aboutTurnkey: AlertCheck = async (context) =>
+  context.seller.id === FIRST_SELLER_ID ? turnkeyAlerts(context) : [];
+
 /** Sends each alert when it appears. One that has cleared is news again if it comes back. */
 function watchAlerts(server: ServerContext, enqueue: Enqueue<AlertNotice>): Job {
-  const look = perSeller(server, async (context) => {
+  async function look(context: Context): Promise<void> {
     const news = new Map<string, Alert>();
-    for (const alert of await listAlerts(context)) {
+    for (const alert of await gatherAlerts(context, aboutTurnkey)) {
       for (const id of await newsIn(context, alert)) news.set(id, alert);
     }
     await context.store.transaction(async (trx) => {
@@ -51,13 +59,14 @@ function watchAlerts(server: ServerContext, enqueue: Enqueue<AlertNotice>): Job 
         [...appeared].map((alert) => ({ ...alert, sellerId: context.seller.id })),
       );
     });
-  });
-  let lookedAt = 0;
-  return async (pass) => {
+  }
+  let [lookedAt, wait] = [0, 0];
+  return async () => {
     const now = server.clock().getTime();
-    if (Math.abs(now - lookedAt) < LOOK_EVERY_MS) return;
-    lookedAt = now;
-    await look(pass);
+    if (Math.abs(now - lookedAt) < wait) return;
+    const sellers = await server.store.sellers.all();
+    [lookedAt, wait] = [now, Math.max(LOOK_EVERY_MS, sellers.length * WAIT_PER_SELLER_MS)];
+    await eachSeller(server, sellers, look);
   };
 }
 

@@ -2,7 +2,8 @@ import { closableFrom, closesAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
 import { Refusal } from '@einvoice/core/refusal';
 import { taiwanDate } from '@einvoice/core/time';
-import type { Context } from '../context';
+import type { Context, ServerContext } from '../context';
+import { eachSeller, type Pass } from '../scheduler/job';
 import type { Tables, Transaction } from '../store/store';
 import { isDatabaseBehind, refuseIfBehind } from '../tracks/restore-guard';
 import { markSealedShares } from '../tracks/shares/holdings';
@@ -53,14 +54,15 @@ const reportChanges = (context: Context): Promise<void> =>
       await reportBlanks(context, trx, period);
   });
 
-export function duePeriods(store: Tables, now: Date): Promise<string[]> {
+function lastDuePeriod(now: Date): string {
   const previous = addPeriods(periodOf(now), -1);
-  return store.tracks.unclosedPeriods(
-    now >= closesAt(previous) ? previous : addPeriods(previous, -1),
-  );
+  return now >= closesAt(previous) ? previous : addPeriods(previous, -1);
 }
 
-export async function closeDuePeriods(context: Context): Promise<void> {
+export const duePeriods = (store: Tables, now: Date): Promise<string[]> =>
+  store.tracks.unclosedPeriods(lastDuePeriod(now));
+
+async function closeDuePeriods(context: Context): Promise<void> {
   const due = await duePeriods(context.store, await trustedNow(context));
   const changed = await context.store.blankChanges.any();
   if (due.length === 0 && !changed) return;
@@ -68,4 +70,12 @@ export async function closeDuePeriods(context: Context): Promise<void> {
   if (await isDatabaseBehind(context)) return;
   for (const period of due) await closePeriod(context, period);
   if (changed) await reportChanges(context);
+}
+
+export async function closeAllDue(server: ServerContext, { thorough }: Pass): Promise<void> {
+  const { store, clock } = server;
+  const sellers = thorough
+    ? await store.sellers.all()
+    : await store.allSellers.busy.closing(lastDuePeriod(clock()));
+  await eachSeller(server, sellers, closeDuePeriods);
 }

@@ -1,4 +1,6 @@
-import { forAllSellers, type Context, type ServerContext } from '../context';
+import { forSeller, type Context, type ServerContext } from '../context';
+import { isUnreachable } from '../db/errors';
+import type { SellerRow } from '../store/sellers';
 
 /** What a job is told each time that it runs. */
 export interface Pass {
@@ -10,17 +12,24 @@ export interface Pass {
 
 export type Job = (pass: Pass) => Promise<void>;
 
-/** A failure for one item does not keep the others from their turn. */
+/** A failure for one item does not keep the others from their turn, unless the database is away. */
 export async function eachInTurn<Item>(
   items: Item[],
   work: (item: Item) => Promise<void>,
 ): Promise<void> {
   const failures: unknown[] = [];
-  for (const item of items) await work(item).catch((error) => failures.push(error));
+  for (const item of items) {
+    await work(item).catch((error: Error) => {
+      if (isUnreachable(error)) throw error;
+      failures.push(error);
+    });
+  }
   if (failures.length > 0) throw failures[0];
 }
 
-export const perSeller =
-  (server: ServerContext, work: (context: Context, pass: Pass) => Promise<void>): Job =>
-  async (pass) =>
-    eachInTurn(await forAllSellers(server), (context) => work(context, pass));
+/** Gives each of these sellers a turn. A job finds them in `store.allSellers.busy`. */
+export const eachSeller = (
+  server: ServerContext,
+  sellers: SellerRow[],
+  work: (context: Context) => Promise<void>,
+): Promise<void> => eachInTurn(sellers, async (seller) => work(forSeller(server, seller)));

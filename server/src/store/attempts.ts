@@ -91,6 +91,13 @@ export class Attempts extends SellerTable<'attempts'> {
 export class AllAttempts extends SharedTable<'attempts'> {
   protected readonly name = 'attempts';
 
+  /** By the number of an allowance, which no two sellers share. */
+  async sellersOf(references: string[]): Promise<Map<string, number>> {
+    const sent = this.rows().whereRaw('reference = any (?)', [references]);
+    const found = await sent.select('reference', 'sellerId');
+    return new Map(found.map(({ reference, sellerId }) => [reference, sellerId]));
+  }
+
   async knownAmong(ids: string[]): Promise<string[]> {
     return (await this.rows().whereRaw('id = any (?)', [ids]).select('id')).map(({ id }) => id);
   }

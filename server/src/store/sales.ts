@@ -56,7 +56,9 @@ const SAVE = /* sql */ `
 ` as const;
 
 /** By invoice id, as stored. A trigger adds the one for an order that already has an invoice. */
-type Warnings = Partial<Record<string, InvoiceWarning[]>>;
+export type Warnings = Partial<Record<string, InvoiceWarning[]>>;
+
+export type SaveOutcome = Ground & { saved: boolean; warnings: Warnings };
 
 interface Answer extends Row<'tracks'> {
   version: string;
@@ -73,10 +75,7 @@ export class Sales extends SellerTable<'invoices'> {
    * Takes the numbering lock, and stores the sales if the ground is still as they were numbered on.
    * Otherwise it stores nothing. Either way, it gives the ground as it is now.
    */
-  async saveIfUnchanged(
-    expected: Ground,
-    sales: NumberedSales,
-  ): Promise<Ground & { saved: boolean; warnings: Warnings }> {
+  async saveIfUnchanged(expected: Ground, sales: NumberedSales): Promise<SaveOutcome> {
     const orderIds = sales.freeOrders;
     const rows = await this.sql<Answer>(SAVE, {
       periods: sales.periods,

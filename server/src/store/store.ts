@@ -11,6 +11,7 @@ import { Batches } from './batches';
 import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
 import { BlankResults } from './blank-results';
+import { BusySellers } from './busy-sellers';
 import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
 import { AllDrafts, Drafts } from './drafts';
@@ -33,6 +34,7 @@ import { InvoiceExports } from './invoices/exports';
 import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
 import { InvoiceVersions } from './invoices/versions';
+import { JointSales } from './joint-sales';
 import { AllLinkingTokens, LinkingTokens } from './linking-tokens';
 import { LostNumbers } from './lost-numbers';
 import { MailDelays } from './mail-delays';
@@ -66,6 +68,7 @@ const sharedTables = (db: Knex) => ({
   allSellers: {
     apiKeys: new AllApiKeys(db),
     attempts: new AllAttempts(db),
+    busy: new BusySellers(db),
     drafts: new AllDrafts(db),
     ecpayCallbacks: new AllEcpayCallbacks(db),
     events: new AllEvents(db),
@@ -75,6 +78,7 @@ const sharedTables = (db: Knex) => ({
     linkingTokens: new AllLinkingTokens(db),
     messages: new AllMessages(db),
     offers: new AllOffers(db),
+    sales: new JointSales(db),
     tracks: new AllTracks(db),
   },
 });

@@ -190,4 +190,9 @@ export class AllTracks extends SharedTable<'tracks'> {
       .where('lastSaleAt', '>', limit)
       .update({ lastSaleAt: now.toISOString() });
   }
+
+  /** To tell whose a number is. The latest period comes first. */
+  withPrefixes(prefixes: string[]): Promise<TrackRow[]> {
+    return read(this.rows().whereIn('prefix', prefixes).orderBy('period', 'desc'));
+  }
 }

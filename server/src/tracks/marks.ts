@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { TrackPart } from '@einvoice/core/api/track';
 import { eightDigits } from '@einvoice/core/invoice-number';
+import { hasTaxIdShape } from '@einvoice/core/tax-id';
 import { overlaps, type Allocation } from '@einvoice/core/tracks/track';
-import type { Context } from '../context';
+import type { Context, ServerContext } from '../context';
 import { FIRST_SELLER_ID } from '../store/sellers';
 
 // Each track has a file in STATE_DIR that lists the highest numbers given out. Servers only ever
@@ -69,3 +70,10 @@ export async function readMarks(context: Context): Promise<Mark[]> {
   // A file is empty between its creation and its first line.
   return marks.filter(({ highestNo }) => highestNo >= 0);
 }
+
+/** The tax IDs of the further sellers that have a folder for their marks. */
+export const sellersWithMarks = async ({
+  settings,
+  installation,
+}: ServerContext): Promise<string[]> =>
+  (await readdir(join(settings.stateDir, installation.id))).filter(hasTaxIdShape);

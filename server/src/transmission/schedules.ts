@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import { finishWithdrawals } from '../outbox/withdrawal';
-import { perSeller, type Job } from '../scheduler/job';
+import { eachSeller, type Job } from '../scheduler/job';
 import type { Schedule } from '../scheduler/scheduler';
 import { openTurnkeyTables } from '../turnkey/tables';
 import { createBacklogWorker, handOff } from './hand-off/hand-off';
@@ -22,7 +22,8 @@ export function openTransmission(server: ServerContext): Transmission {
   const tables = databaseUrl ? openTurnkeyTables(databaseUrl) : null;
 
   const receiving = Object.entries<Job>({
-    withdrawals: perSeller(server, (context) => finishWithdrawals(context)),
+    withdrawals: async () =>
+      eachSeller(server, await server.store.allSellers.busy.withdrawing(), finishWithdrawals),
     pickups: createPickupTracker(server),
     tables: async (pass) => {
       if (tables) await readTables(server, tables, pass);

@@ -22,8 +22,11 @@ export class TablesError extends Error {}
 export interface TurnkeyTables {
   /** Throws unless all three tables can be read. */
   check(): Promise<unknown>;
-  /** What Turnkey has concluded since that day about a seller's files and their documents. */
-  verdictsOn(sellerTaxId: string, files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
+  /**
+   * What Turnkey has concluded since that day about a seller's files and their documents.
+   * `senders` are the tax IDs under which it may have sent them, the seller's own first.
+   */
+  verdictsOn(senders: string[], files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
   close(): Promise<void>;
 }
 
@@ -52,7 +55,8 @@ const VERDICTS = /* sql */ `
     select * from asked join turnkey_message_log using (seqno, subseqno)
     where status in ('C', 'E', 'I') and in_out_bound is distinct from 'I'
       and (coalesce(nullif(from_party_id, ''), $4) = $4
-        or (message_type = any ($5) and (seqno, subseqno) in (table named)))
+        or (message_type = any ($5) and (seqno, subseqno) in (table named))
+        or (from_party_id = any ($6) and coalesce(message_type, '') <> all ($5)))
   )
   select seqno || '-' || subseqno as key, status, nullif(uuid, '') as uuid, message_type as type,
     coalesce(message_dts, '') as time, invoice_identifier as identifier,
@@ -160,13 +164,14 @@ export function openTurnkeyTables(url: string): TurnkeyTables {
       query(
         'select from turnkey_message_log, turnkey_message_log_detail, turnkey_sysevent_log limit 0',
       ),
-    async verdictsOn(sellerTaxId, files, since) {
+    async verdictsOn(senders, files, since) {
       const rows = await query<LogRow>(VERDICTS, [
         taiwanDate(since).replaceAll('-', ''),
         files.map(({ type, reference }) => type + reference),
         files.map(({ id }) => `${id}.xml`),
-        sellerTaxId,
+        senders[0],
         MESSAGE_TYPES.filter(isReport),
+        senders,
       ]);
       const loggedRejection = rejectionFinder(
         await eventsAbout(rows.filter(({ status }) => status !== 'C')),

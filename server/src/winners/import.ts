@@ -7,12 +7,15 @@ import type { Context } from '../context';
 import { giveWayToSales } from '../invoices/issuing/rush';
 import type { Transaction } from '../store/store';
 import { recordPrizes, TIME_TO_MAIL } from './news';
-import { countParts } from './parts';
+import { countParts, isListFor } from './parts';
 
 const ROWS_AT_ONCE = 1000;
 
 const byNumber = <Item extends { number: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.number, item]));
+
+const byPeriod = (prizes: ListedPrize[]): Map<string, ListedPrize[]> =>
+  Map.groupBy(prizes, ({ period }) => period);
 
 async function saveRows(
   context: Context,
@@ -58,9 +61,8 @@ export async function importPrizes(
 ): Promise<WinnerImport> {
   const { store, seller, clock } = context;
   const own = prizes.filter(({ sellerTaxId }) => sellerTaxId === seller.taxId);
-  const byPeriod = Map.groupBy(own, ({ period }) => period);
   let [added, changed] = [0, 0];
-  for (const [period, listed] of byPeriod) {
+  for (const [period, listed] of byPeriod(own)) {
     for (let start = 0; start < listed.length; start += ROWS_AT_ONCE) {
       const rows = listed.slice(start, start + ROWS_AT_ONCE);
       await giveWayToSales(context);
@@ -72,18 +74,20 @@ export async function importPrizes(
 
   // Last, so that a list which was broken off still counts as missing.
   await countParts(context, prizes);
-  for (const [period, listed] of byPeriod) {
+  const lists = byPeriod(prizes.filter((prize) => isListFor(context, prize)));
+  for (const [period, listed] of lists) {
     const listedAt = clock().toISOString();
     const hasMembers = listed.some(({ heldOn }) => heldOn === 'member');
     // What comes before the draw cannot be its list.
     const membersListedAt = hasMembers && clock() >= drawAt(period) ? listedAt : null;
+    const isNews = added + changed > 0 || !(await store.draws.of(period));
     await store.draws.note({
       period,
       listedAt,
       membersListedAt,
-      checkedAt: by && added + changed > 0 ? listedAt : null,
+      checkedAt: by && isNews ? listedAt : null,
     });
   }
   const repeated = own.length - added - changed;
-  return { periods: [...byPeriod.keys()].sort(), added, changed, repeated };
+  return { periods: [...lists.keys()].sort(), added, changed, repeated };
 }

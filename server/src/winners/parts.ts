@@ -14,9 +14,16 @@ const expectedBy = (rows: ListedPrize[]): number =>
     .filter(([{ total }, ofPart]) => total > ofPart.length)
     .reduce((most, [{ total }]) => Math.max(most, total), 0);
 
+/** A head office's list is its branches' too, so it is also news to one that has no winner in it. */
+export const isListFor = (
+  { seller, settings }: Context,
+  { sellerTaxId, part }: ListedPrize,
+): boolean =>
+  sellerTaxId === seller.taxId || part.list.startsWith(settings.headTaxId ?? seller.taxId);
+
 /** Notes how much of each list has come. `prizes` has other branches' rows too, as a list's count does. */
 export async function countParts(context: Context, prizes: ListedPrize[]): Promise<void> {
-  const { store, seller, clock } = context;
+  const { store, clock } = context;
   for (const [period, ofPeriod] of Map.groupBy(prizes, (prize) => prize.period)) {
     if (clock() < drawAt(period)) continue;
     for (const [list, rows] of Map.groupBy(ofPeriod, ({ part }) => part.list)) {
@@ -25,9 +32,7 @@ export async function countParts(context: Context, prizes: ListedPrize[]): Promi
         await giveWayToSales(context);
         await store.draws.addListRows(period, list, keys);
       }
-      const hasMembers = rows.some(
-        ({ sellerTaxId, heldOn }) => sellerTaxId === seller.taxId && heldOn === 'member',
-      );
+      const hasMembers = rows.some((row) => isListFor(context, row) && row.heldOn === 'member');
       await store.draws.countListRows({ period, list, hasMembers, expected: expectedBy(rows) });
     }
   }

@@ -17,7 +17,7 @@ export const winnerRoutes: SectionRoutes<'Winners'> = {
     summary: "Read the platform's list of winners (E0504)",
     otherTypes: ['application/xml', 'text/xml'],
     streamed: true,
-    handle: (context, { raw, caller }) => uploadList(context, raw, caller.name),
+    handle: (context, { raw, caller }) => uploadList(context, raw, caller),
   },
 
   getDraw: {

@@ -1,8 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 import type { WinnerImport } from '@einvoice/core/api/winner';
+import { total } from '@einvoice/core/money';
 import { invalidField } from '@einvoice/core/refusal';
 import type { ListedPrize } from '@einvoice/core/winners/claim';
-import type { Context } from '../context';
+import { forAllSellers, type Context } from '../context';
+import type { Caller } from '../http/access';
 import { withUpload } from '../http/upload';
 import { readSource } from '../turnkey/inbox/inbox';
 import { Unreadable } from '../turnkey/inbox/unreadable';
@@ -24,17 +26,30 @@ async function readList(source: Source): Promise<ListedPrize[]> {
   }
 }
 
-async function importList(context: Context, source: Source, by: string): Promise<WinnerImport> {
-  const result = await importPrizes(context, await readList(source), by);
-  if (result.periods.length > 0) return result;
-  const message = `It lists no winner of the seller ${context.seller.taxId}.`;
-  throw invalidField('file', 'other_seller', message);
+/** A seller's own key stores, and is told of, that seller's rows alone. */
+async function importList(context: Context, source: Source, caller: Caller): Promise<WinnerImport> {
+  const prizes = await readList(source);
+  const sellers = caller.allSellers ? await forAllSellers(context) : [context];
+  const results = await Array.fromAsync(sellers, (seller) =>
+    importPrizes(seller, prizes, caller.name),
+  );
+  const periods = [...new Set(results.flatMap((result) => result.periods))].sort();
+  if (periods.length === 0) {
+    const whom = sellers.length > 1 ? 'any seller here' : `the seller ${context.seller.taxId}`;
+    throw invalidField('file', 'other_seller', `It lists no winner of ${whom}.`);
+  }
+  return {
+    periods,
+    added: total(results, 'added'),
+    changed: total(results, 'changed'),
+    repeated: total(results, 'repeated'),
+  };
 }
 
 /** Reads the request's body as a file from Turnkey would be read. */
 export const uploadList = (
   context: Context,
   request: IncomingMessage,
-  by: string,
+  caller: Caller,
 ): Promise<WinnerImport> =>
-  withUpload(context, request, MAX_LIST_MEGABYTES, (source) => importList(context, source, by));
+  withUpload(context, request, MAX_LIST_MEGABYTES, (source) => importList(context, source, caller));

@@ -2,23 +2,27 @@ import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
-import { forAllSellers } from '../../context';
+import { forAllSellers, type Context } from '../../context';
 import { withContext } from '../with-context';
 import { reconcile, type Reconciliation } from './reconcile';
-import { recoveredDir } from './unknown-files';
+import { numbersBySeller, traceMissingSellers, type MissingSeller } from './sellers';
+import { findUnknownFiles, recoveredDir, type UnknownFile } from './unknown-files';
 
 const section = (title: string, lines: string[]): string =>
   lines.length > 0 ? `${title}\n${lines.map((line) => `  ${line}\n`).join('')}\n` : '';
+
+const filesSection = (files: UnknownFile[]): string =>
+  section(
+    'Written after the backup, and missing from your figures. Give them to your bookkeeper:',
+    files.map(({ type, reference, fate }) => `${type} ${reference}: ${fate}`),
+  );
 
 const describe = ({ skipped, files, untraced, booklets, paused, moved }: Reconciliation): string =>
   section(
     'Skipped. These are never issued again, nor reported as blank:',
     skipped.map(rangeLabel),
   ) +
-  section(
-    'Written after the backup, and missing from your figures. Give them to your bookkeeper:',
-    files.map(({ type, reference, fate }) => `${type} ${reference}: ${fate}`),
-  ) +
+  filesSection(files) +
   section(
     "Given out, with no file in Turnkey's folders. Look these up on the platform:",
     untraced,
@@ -36,22 +40,39 @@ const describe = ({ skipped, files, untraced, booklets, paused, moved }: Reconci
     Object.entries(paused ?? {}).flatMap(([what, count]) => (count ? `${what}: ${count}` : [])),
   );
 
+const describeMissing = ({ taxId, files, lastNumbers }: MissingSeller): string =>
+  `Seller ${taxId} is not in the backup. Add it again with "sellers add", then run this again.\n\n` +
+  section('The last numbers that it gave out:', lastNumbers) +
+  filesSection(files);
+
+/** Each seller's part of the report, as soon as its work is done. */
+async function* reconcileAll(first: Context, through: string[]): AsyncIterable<string> {
+  const lastUsed = await numbersBySeller(first, through);
+  const found = await findUnknownFiles(first);
+  const sellers = await forAllSellers(first);
+  for (const context of sellers) {
+    const { id, taxId, name } = context.seller;
+    const part = describe(await reconcile(context, lastUsed.get(id), found));
+    if (part) yield sellers.length > 1 ? `Seller ${taxId} ${name}\n\n${part}` : part;
+  }
+  yield* (await traceMissingSellers(first, found)).map(describeMissing);
+}
+
 export const restoreCommand = new Command('restore').description('recover from a restored backup');
 
 restoreCommand
   .command('reconcile')
   .description('skip the numbers that were issued after the backup, so that issuing can go on')
   .option('--through <numbers...>', "each track's last used number, where no file shows it")
-  .action(({ through }: { through?: string[] }) =>
+  .action(({ through = [] }: { through?: string[] }) =>
     withContext(async (context) => {
-      let report = describe(await reconcile(context, through));
-      for (const other of (await forAllSellers(context)).slice(1))
-        report += describe(await reconcile(other));
-      if (!report)
-        return console.log('The database knows every number and message. Nothing to do.');
-      await appendFile(join(recoveredDir(context), 'report.txt'), report);
-      console.log(
-        `${report}This report and the files are in ${recoveredDir(context)}. Issuing can go on.`,
-      );
+      const dir = recoveredDir(context);
+      let ending = 'The database knows every number and message. Nothing to do.';
+      for await (const part of reconcileAll(context, through)) {
+        await appendFile(join(dir, 'report.txt'), part);
+        process.stdout.write(part);
+        ending = `This report and the files are in ${dir}. Issuing can go on.`;
+      }
+      console.log(ending);
     }),
   );

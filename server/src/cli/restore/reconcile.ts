@@ -13,7 +13,7 @@ import { findMarksAhead } from '../../tracks/restore-guard';
 import type { Holding } from '../../tracks/shares/holdings';
 import { restoreShares } from '../../tracks/shares/restoring';
 import { unusableSources } from '../../turnkey/folders';
-import { recoverUnknownFiles, type UnknownFile } from './unknown-files';
+import { findUnknownFiles, recoverFiles, type FoundFiles, type UnknownFile } from './unknown-files';
 
 export interface Reconciliation {
   skipped: Allocation[];
@@ -28,7 +28,7 @@ export interface Reconciliation {
 }
 
 /** The marks that Turnkey's files imply, for when STATE_DIR was lost or restored too. */
-async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
+export async function marksIn(invoices: UnknownFile[]): Promise<Mark[]> {
   const marks = new Map<string, Mark>();
   for (const { reference, copy } of invoices) {
     const [, year, month] = /<InvoiceDate>(\d{4})(\d\d)/.exec(await readFile(copy, 'utf8')) ?? [];
@@ -60,6 +60,7 @@ const numbersOf = (range: Allocation): string[] =>
 export async function reconcile(
   context: Context,
   lastUsed: string[] = [],
+  found?: FoundFiles,
 ): Promise<Reconciliation> {
   const cause = (await unusableSources(context.settings.turnkey.dir)).get('F0401');
   if (cause) {
@@ -68,7 +69,7 @@ export async function reconcile(
     );
   }
   const stated = await Promise.all(lastUsed.map((number) => markAt(context, number)));
-  const files = await recoverUnknownFiles(context);
+  const files = await recoverFiles(context, found ?? (await findUnknownFiles(context)));
   const invoices = files.filter(({ type }) => issuesInvoice(type));
   const sold = await marksIn(invoices);
   const moved = await restoreShares(context, sold);

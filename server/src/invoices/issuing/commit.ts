@@ -14,12 +14,13 @@ import type { Idempotency } from '../../idempotency/once';
 import { messageRow, type MessageDraft } from '../../outbox/queue';
 import type { DraftChange } from '../../store/drafts';
 import type { IdempotencyRecord } from '../../store/idempotency-records';
-import type { Ground } from '../../store/sales';
+import type { Ground, NumberedSales, SaveOutcome } from '../../store/sales';
 import { detailsOf } from '../../store/sellers';
 import type { Tables } from '../../store/store';
 import { openBook, type NumberBook } from '../../tracks/numbering';
 import { checkMemberCarrier } from '../member-carrier';
 import { openGate, type Conditions, type Gate } from './conditions';
+import { saveWithOthers } from './joint-commits';
 import { randomCode } from './random-code';
 
 export interface QueuedSale extends AcceptedSale, Conditions {
@@ -122,7 +123,9 @@ export async function tryToCommit(
   const commit = numberSales(sales, book, believed, gate, now);
   const numbered = [...commit.invoices.values()];
   const { sellerName, sellerAddress } = detailsOf(context.seller);
-  const { saved, warnings, ...ground } = await store.sales.saveIfUnchanged(believed, {
+  const save = (made: NumberedSales): Promise<SaveOutcome> =>
+    isQuick ? saveWithOthers(context, believed, made) : store.sales.saveIfUnchanged(believed, made);
+  const { saved, warnings, ...ground } = await save({
     // A sale in the next period shows that the clock has been set back.
     periods: [periodOf(now), addPeriods(periodOf(now), 1)],
     keys: sales.map(({ idempotency }) => idempotency),

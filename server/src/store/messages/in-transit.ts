@@ -1,6 +1,6 @@
 import type { MessageType } from '@einvoice/core/api/message';
 import type { Query } from '../query';
-import { only, SellerTable, SharedTable } from '../table';
+import { exists, only, SellerTable, SharedTable } from '../table';
 import type { MessageRow } from './messages';
 
 export type UnstagedMessage = MessageRow & { bytes: number };
@@ -14,6 +14,8 @@ export interface StagedMessage extends Pick<MessageRow, 'id' | 'type' | 'referen
 
 /** Those in one state, or those whose outcome may yet change and that have changed since a time. */
 export type StagedFilter = { state: 'pending' | 'taken' } | { inDoubtSince: Date };
+
+export const IN_DOUBT = "(state in ('failed', 'withdrawn', 'abandoned') or settled_by is not null)";
 
 const staged = (messages: Query<MessageRow>): Query<MessageRow, StagedMessage> =>
   messages
@@ -91,19 +93,11 @@ export class MessagesInTransit extends SellerTable<'messages'> {
     const messages =
       'state' in filter
         ? this.rows().where(filter)
-        : this.rows()
-            .whereRaw("(state in ('failed', 'withdrawn', 'abandoned') or settled_by is not null)")
-            .where('updatedAt', '>', filter.inDoubtSince);
+        : this.rows().whereRaw(IN_DOUBT).where('updatedAt', '>', filter.inDoubtSince);
     return staged(messages)
       .where('stagingOrder', '>', stagingOrder)
       .orderBy('stagingOrder')
       .limit(limit);
-  }
-
-  lastOnOffer(): Promise<StagedMessage | undefined> {
-    return staged(this.rows().where({ state: 'pending' }))
-      .orderBy('stagingOrder', 'desc')
-      .first();
   }
 
   withdrawing(filter: { invoiceId?: string }): Promise<Pick<MessageRow, 'id'>[]> {
@@ -123,6 +117,10 @@ export class AllMessages extends SharedTable<'messages'> {
       ])
       .whereRaw('attempt_id = any (?)', [attemptIds])
       .whereRaw("state not in ('uploaded', 'failed', 'withdrawn', 'abandoned')");
+  }
+
+  hasPending(type: MessageType): Promise<boolean> {
+    return exists(this.rows().where({ state: 'pending', type }).select('id'));
   }
 
   wanting(attemptIds: string[]): Promise<StagedMessage[]> {

@@ -2,7 +2,7 @@ import { MESSAGE_STATES, type MessageState, type MessageType } from '@einvoice/c
 import type { Page } from '@einvoice/core/api/page';
 import { OPEN_STATES } from '@einvoice/core/transmission/message';
 import { pageOf, toPage, type Paging } from '../paging';
-import { exists, only, SellerTable, type NewRow, type Row } from '../table';
+import { only, SellerTable, type NewRow, type Row } from '../table';
 
 export type MessageRow = Row<'messages'>;
 export type MessageChanges = Partial<NewRow<'messages'>> & { id: string };
@@ -88,10 +88,6 @@ export class Messages extends SellerTable<'messages'> {
       .where({ type })
       .whereRaw('starts_with(reference, ?)', [period])
       .orderBy('position');
-  }
-
-  hasPending(type: MessageType): Promise<boolean> {
-    return exists(this.rows().where({ state: 'pending', type }).select('id'));
   }
 
   async failedIds(): Promise<string[]> {

@@ -1,11 +1,13 @@
 import { extname } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { Piscina } from 'piscina';
-import type { ServerContext } from '../../context';
+import { forSeller, type Context, type ServerContext } from '../../context';
 import { giveWayToSales } from '../../invoices/issuing/rush';
-import { perSeller, type Pass } from '../../scheduler/job';
+import type { Pass } from '../../scheduler/job';
 import type { ServerSettings } from '../../settings';
+import type { SellerRow } from '../../store/sellers';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
+import { stagedNames } from '../../turnkey/files';
 import { checkFolder, unusableSources } from '../../turnkey/folders';
 import { CHUNK_SIZE } from '../chunks';
 import { handOffChunk, recoverStaged, type HandOffCommand } from './staging';
@@ -31,28 +33,58 @@ export const createBacklogWorker = (settings: ServerSettings): BacklogWorker =>
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 192 },
   });
 
+/**
+ * Sellers take turns, a chunk each, so that no backlog holds up another seller's sales. `turn` says
+ * whether its seller has more. One whose turn fails is left for the next pass.
+ */
+async function inRounds(
+  server: ServerContext,
+  sellers: SellerRow[],
+  { signal }: Pass,
+  turn: (context: Context, hasBacklog: boolean) => Promise<boolean>,
+): Promise<void> {
+  const failures = new Map<number, unknown>();
+  let backlogged = new Set<number>();
+  for (;;) {
+    const earlier = backlogged;
+    backlogged = new Set();
+    for (const seller of sellers.filter(({ id }) => !failures.has(id))) {
+      try {
+        const more = await turn(forSeller(server, seller), earlier.has(seller.id));
+        if (more) backlogged.add(seller.id);
+      } catch (error) {
+        failures.set(seller.id, error);
+      }
+    }
+    if (backlogged.size === 0 || signal.aborted) break;
+    sellers = await server.store.allSellers.busy.sending();
+  }
+  if (failures.size > 0) throw [...failures.values()][0];
+}
+
 export async function handOff(
   server: ServerContext,
   worker: BacklogWorker,
   pass: Pass,
 ): Promise<void> {
-  const { clock, settings, installation } = server;
+  const { store, clock, settings, installation } = server;
   await checkFolder(settings, installation);
+  const sellers = await store.allSellers.busy.sending();
+  const hasLeftovers = (await stagedNames(settings.turnkey.dir)).length > 0;
   // A restored database does not know what was sent after its backup. That has an alert of its own.
-  if (await isDatabaseBehind(server)) return;
+  if ((sellers.length > 0 || hasLeftovers) && (await isDatabaseBehind(server))) return;
 
   const unusable = await unusableSources(settings.turnkey.dir);
   const types = MESSAGE_TYPES.filter((type) => !unusable.has(type));
-  await recoverStaged(server, types);
-  await perSeller(server, async ({ seller, store }) => {
-    let more = await handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
-    while (more && !pass.signal.aborted) {
-      await giveWayToSales(server);
-      more = await worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
-    }
-    // Any folder but that of every shop's invoices is a trouble only once a message needs it.
-    for (const [type, error] of unusable) {
-      if (type === 'F0401' || (await store.messages.hasPending(type))) throw error;
-    }
-  })(pass);
+  if (hasLeftovers) await recoverStaged(server, types);
+  await inRounds(server, sellers, pass, async ({ seller }, hasBacklog) => {
+    if (!hasBacklog) return handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
+    if (pass.signal.aborted) return true;
+    await giveWayToSales(server);
+    return worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
+  });
+  // Any folder but that of every shop's invoices is a trouble only once a message needs it.
+  for (const [type, error] of unusable) {
+    if (type === 'F0401' || (await store.allSellers.messages.hasPending(type))) throw error;
+  }
 }

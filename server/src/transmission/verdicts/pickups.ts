@@ -1,9 +1,9 @@
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
-import { forAllSellers, type Context, type ServerContext } from '../../context';
+import { forSeller, type Context, type ServerContext } from '../../context';
 import { fileOf, markTaken } from '../../outbox/attempts';
 import { changeStates } from '../../outbox/states';
-import type { Job, Pass } from '../../scheduler/job';
+import { eachInTurn, eachSeller, type Job, type Pass } from '../../scheduler/job';
 import type { StagedMessage } from '../../store/messages/in-transit';
 import type { MessageRow } from '../../store/messages/messages';
 import { isInErrorFolder, watchErrors } from '../../turnkey/error-folders';
@@ -49,14 +49,10 @@ async function listFolders({ settings, installation }: ServerContext): Promise<P
   return async (message) => (unusable.has(message.type) ? 'ours' : placeOf(fileOf(message)));
 }
 
-/** A seller's last file on offer. Names are committed in order, so all before it are staged too. */
-interface Offer {
-  context: Context;
-  last: number;
-}
-
+/** `last` is the seller's last file on offer. Names are committed in order, so all before it are staged too. */
 async function recordPickups(
-  { context, last }: Offer,
+  context: Context,
+  last: number,
   placeOf: PlaceOf,
   pass: Pass,
 ): Promise<void> {
@@ -80,11 +76,17 @@ async function recordPickups(
   }
 }
 
-async function recordRefusals(sellers: Context[], paths: string[]): Promise<void> {
+async function recordRefusals(server: ServerContext, paths: string[]): Promise<void> {
   const ids = paths.filter(isInErrorFolder).flatMap((path) => attemptIdIn(path) ?? []);
   const refusal = { outcome: 'refused', batch: null, ...NO_REJECTION } as const;
   const verdicts = ids.map((attemptId) => ({ attemptId, ...refusal }));
-  for (const context of sellers) await applyVerdicts(context, verdicts);
+  if (verdicts.length === 0) return;
+  const sellers = await server.store.sellers.all();
+  await eachSeller(
+    server,
+    sellers,
+    async (context) => void (await applyVerdicts(context, verdicts)),
+  );
 }
 
 /** Finds the files that have left SRC: failed if they lie in an ERR folder, and otherwise taken. */
@@ -92,18 +94,17 @@ export function createPickupTracker(server: ServerContext): Job {
   const errors = watchErrors(server.settings.turnkey.dir);
 
   return async (pass) => {
-    const sellers = await forAllSellers(server);
-    const offers: Offer[] = [];
-    for (const context of sellers) {
-      const last = await context.store.inTransit.lastOnOffer();
-      if (last) offers.push({ context, last: last.stagingOrder });
-    }
-    const placeOf = offers.length > 0 && (await listFolders(server));
+    const sellers = await server.store.allSellers.busy.offering();
+    const placeOf = sellers.length > 0 && (await listFolders(server));
     try {
       // ERR is read between the listing and its recording, so that a refused file never shows as taken.
-      await errors.scan((paths) => recordRefusals(sellers, paths), pass.signal);
+      await errors.scan((paths) => recordRefusals(server, paths), pass.signal);
     } finally {
-      if (placeOf) for (const offer of offers) await recordPickups(offer, placeOf, pass);
+      if (placeOf) {
+        await eachInTurn(sellers, async ({ lastOnOffer, ...seller }) =>
+          recordPickups(forSeller(server, seller), lastOnOffer, placeOf, pass),
+        );
+      }
     }
   };
 }

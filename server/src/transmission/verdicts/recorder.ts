@@ -1,7 +1,5 @@
 import { sum } from '@einvoice/core/money';
-import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
-import { FIRST_SELLER_ID } from '../../store/sellers';
 import { importTracks } from '../../tracks/import';
 import type { AssignedRange } from '../../turnkey/inbox/allocations';
 import type { Inbound } from '../../turnkey/inbox/readers';
@@ -14,12 +12,13 @@ import {
   recordResults,
   type CountedBatch,
 } from './batch-results';
+import type { Portion } from './division';
 
 const SPECIAL_TAX = 8;
 
-/** Is shown all that one of Turnkey's files holds, and records what is its seller's. */
+/** Is shown what one of Turnkey's files holds, and records what is its seller's. */
 export interface Recorder {
-  take(inbound: Exclude<Inbound, { kind: 'unknown' }>): Promise<unknown>;
+  take(inbound: Portion | Exclude<Inbound, { kind: 'unknown' | 'result' }>): Promise<unknown>;
   finish(): Promise<void>;
 }
 
@@ -32,30 +31,17 @@ async function importRanges(context: Context, ranges: AssignedRange[]): Promise<
   if (rows.length > 0) await importTracks(context, rows, 'e0501');
 }
 
-const isAddressedTo = ({ seller }: Context, taxIds: string[]): boolean =>
-  taxIds.length > 0 ? taxIds.includes(seller.taxId) : seller.id === FIRST_SELLER_ID;
-
 /** `predatesUs`: the file is from before we used the folder, so its unknown numbers are no surprise. */
 export function createRecorder(context: Context, predatesUs: boolean): Recorder {
   const unrecorded: BatchResult[] = [];
   const counted: CountedBatch[] = [];
-  let refusal: Refusal | undefined;
 
-  // It is told at the end, so that the other sellers in the file still get their ranges.
-  function keepRefusal(error: Error): void {
-    if (!(error instanceof Refusal)) throw error;
-    refusal ??= error;
-  }
-
-  async function takeResult(result: BatchResult, taxIds: string[]): Promise<void> {
-    const { batch, counts, verdicts } = result;
-    if (isAddressedTo(context, taxIds)) {
-      unrecorded.push(result);
+  async function takeResult({ result, isOurs }: Portion): Promise<void> {
+    const { batch, counts } = result;
+    unrecorded.push(result);
+    if (isOurs) {
       if (counts) counted.push({ batch, counts });
       await noteForeignNumbers(context, result, predatesUs);
-    } else {
-      // Another's counts and blank reports are not ours, but a head office may send our documents.
-      unrecorded.push({ ...result, verdicts: verdicts.filter(({ reference }) => reference) });
     }
     if (sum(unrecorded.map((each) => each.verdicts.length || 1)) >= CHUNK_SIZE) {
       await recordResults(context, unrecorded.splice(0));
@@ -66,9 +52,9 @@ export function createRecorder(context: Context, predatesUs: boolean): Recorder 
     take(inbound) {
       switch (inbound.kind) {
         case 'allocation':
-          return importRanges(context, inbound.ranges).catch(keepRefusal);
+          return importRanges(context, inbound.ranges);
         case 'result':
-          return takeResult(inbound.result, inbound.taxIds);
+          return takeResult(inbound);
         case 'winners':
           return importPrizes(context, inbound.prizes, null);
       }
@@ -76,7 +62,6 @@ export function createRecorder(context: Context, predatesUs: boolean): Recorder 
     async finish() {
       await recordResults(context, unrecorded);
       await recordCounts(context, counted);
-      if (refusal) throw refusal;
     },
   };
 }

@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises';
 import { Refusal } from '@einvoice/core/refusal';
 import { HOUR, later } from '@einvoice/core/time';
 import { forAllSellers, type ServerContext } from '../../context';
-import type { Job, Pass } from '../../scheduler/job';
+import { eachInTurn, type Job, type Pass } from '../../scheduler/job';
 import type { ResultFile } from '../../store/result-files';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
 import { pathOnDisk } from '../../turnkey/file-names';
@@ -13,9 +13,10 @@ import type { Inbound } from '../../turnkey/inbox/readers';
 import { Unreadable } from '../../turnkey/inbox/unreadable';
 import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
+import type { Watcher } from '../../turnkey/watcher';
 import { inChunks } from '../chunks';
-import { settleBlankReports, takeBlankResult } from './blank-results';
-import { createRecorder } from './recorder';
+import { settleBlankReports } from './blank-results';
+import { createJointRecorder } from './joint-recorder';
 import { unreadableFiles } from './unreadable-files';
 
 /** The unread kind of a file that release 0.1.0 looked at. It recorded what it knew, and no kind. */
@@ -48,7 +49,7 @@ async function readResultFile(
 
   const predatesUs = stats.mtime < (await stampedAt(settings));
   const sellers = await forAllSellers(context);
-  const recorders = sellers.map((seller) => createRecorder(seller, predatesUs));
+  const recorder = createJointRecorder(context, sellers, predatesUs);
   const recorded = earlier?.unreadKind === UNNOTED ? RECORDED_UNNOTED : [];
   const readAt = stuck && earlier.problem ? earlier.readAt : clock().toISOString();
   const file: ResultFile = { path, version, stuck, readAt, ...NO_FINDINGS };
@@ -57,12 +58,10 @@ async function readResultFile(
       pass.signal.throwIfAborted();
       if (inbound.kind === 'unknown') file.unreadKind = inbound.name;
       else if (!recorded.includes(inbound.kind)) {
-        if (inbound.kind === 'result' && (await takeBlankResult(context, sellers, inbound)))
-          continue;
-        for (const recorder of recorders) await recorder.take(inbound);
+        await recorder.take(inbound);
       }
     }
-    for (const recorder of recorders) await recorder.finish();
+    await recorder.finish();
   } catch (error) {
     const problem = problemOf(error as Error);
     if (!predatesUs) file.problem = problem;
@@ -71,48 +70,58 @@ async function readResultFile(
   await store.resultFiles.save(file);
 }
 
-/** Reads Turnkey's new result files and allocations, and those again that could not be read. */
-export function createResultReader(context: ServerContext): Job {
-  const { store, settings, installation } = context;
-  const watcher = watchInbound(settings.turnkey.dir);
+/** Leaves the files for a later pass. */
+class DatabaseBehind extends Error {}
 
-  async function readNew(paths: string[], pass: Pass): Promise<void> {
-    let failure: Error | undefined;
-    for (const chunk of inChunks(paths.filter(mayBeInbound))) {
-      const known = new Set(await store.resultFiles.knownAmong(chunk));
-      for (const path of chunk.filter((path) => !known.has(path))) {
-        // A file that cannot even be looked at must not hold up those after it.
-        await readResultFile(context, path, pass).catch((error: Error) => {
-          if (!isFileError(error)) throw error;
-          failure ??= error;
-        });
-      }
-    }
-    if (failure) throw failure;
+/** Reads Turnkey's new result files and allocations, and those again that could not be read. */
+async function readInbox(context: ServerContext, watcher: Watcher, pass: Pass): Promise<void> {
+  const { store, settings, installation } = context;
+  // Asked only once there is a file to read, since it takes every seller's marks.
+  let isBehind: Promise<boolean> | undefined;
+
+  async function read(path: string, earlier?: ResultFile): Promise<void> {
+    // A file is read once, so it must wait until a restored database knows what was sent.
+    if (await (isBehind ??= isDatabaseBehind(context))) throw new DatabaseBehind();
+    pass.signal.throwIfAborted();
+    await readResultFile(context, path, pass, earlier);
   }
 
-  async function readAgain(file: ResultFile, pass: Pass): Promise<void> {
-    const isGone = (await readResultFile(context, file.path, pass, file).catch(ifMissing)) === null;
+  // A file that cannot be looked at, or that fails for one seller, must not hold up those after it.
+  const readNew = (paths: string[]): Promise<void> =>
+    eachInTurn(inChunks(paths.filter(mayBeInbound)), async (chunk) => {
+      const known = new Set(await store.resultFiles.knownAmong(chunk));
+      await eachInTurn(
+        chunk.filter((path) => !known.has(path)),
+        read,
+      );
+    });
+
+  async function readAgain(file: ResultFile): Promise<void> {
+    const isGone = (await read(file.path, file).catch(ifMissing)) === null;
     if (!isGone) return;
     // This fails if it is the whole folder that has gone.
     await checkFolder(settings, installation);
     await store.resultFiles.remove(file.path);
   }
 
-  return async (pass) => {
-    await checkFolder(settings, installation);
-    // A file is read once, so it must wait until a restored database knows what was sent.
-    if (await isDatabaseBehind(context)) return;
-    const unreadable = pass.thorough
-      ? await unreadableFiles(context)
-      : await store.resultFiles.unreadableSince(later(context.clock(), -HOUR));
-    for (const file of unreadable) await readAgain(file, pass);
-    await watcher.scan((paths) => readNew(paths, pass), pass.signal);
-    if (!pass.thorough) return;
-    await settleBlankReports(context, await forAllSellers(context));
-    // An earlier release has passed over the kinds that it could not read.
-    for (const file of await store.resultFiles.passedOver([...READABLE_KINDS, UNNOTED])) {
-      await readAgain(file, pass);
-    }
-  };
+  await checkFolder(settings, installation);
+  const unreadable = pass.thorough
+    ? await unreadableFiles(context)
+    : await store.resultFiles.unreadableSince(later(context.clock(), -HOUR));
+  for (const file of unreadable) await readAgain(file);
+  await watcher.scan(readNew, pass.signal);
+  if (!pass.thorough) return;
+  await settleBlankReports(context, await forAllSellers(context));
+  // An earlier release has passed over the kinds that it could not read.
+  for (const file of await store.resultFiles.passedOver([...READABLE_KINDS, UNNOTED])) {
+    await readAgain(file);
+  }
+}
+
+export function createResultReader(context: ServerContext): Job {
+  const watcher = watchInbound(context.settings.turnkey.dir);
+  return (pass) =>
+    readInbox(context, watcher, pass).catch((error: unknown) => {
+      if (!(error instanceof DatabaseBehind)) throw error;
+    });
 }

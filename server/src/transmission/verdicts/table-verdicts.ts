@@ -1,9 +1,10 @@
 import { DAY, HOUR, later } from '@einvoice/core/time';
 import type { Context, ServerContext } from '../../context';
 import { fileOf } from '../../outbox/attempts';
-import { perSeller, type Pass } from '../../scheduler/job';
+import { eachSeller, type Pass } from '../../scheduler/job';
 import type { StagedFilter } from '../../store/messages/in-transit';
 import type { TurnkeyTables } from '../../turnkey/tables';
+import { sendersOf } from '../senders';
 import { withoutBranches } from './blank-results';
 import { applyVerdicts } from './verdicts';
 
@@ -30,7 +31,7 @@ async function askAbout(
       last.createdAt,
     );
     const verdicts = await tables.verdictsOn(
-      context.seller.taxId,
+      sendersOf(context),
       messages.map(fileOf),
       later(oldest, -DAY),
     );
@@ -50,11 +51,12 @@ export async function readTables(
   pass: Pass,
 ): Promise<void> {
   await tables.check();
-  await perSeller(server, async (context) => {
+  // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
+  const inDoubtSince = later(server.clock(), pass.thorough ? -7 * DAY : -HOUR);
+  const sellers = await server.store.allSellers.busy.awaitingVerdicts(inDoubtSince);
+  await eachSeller(server, sellers, async (context) => {
     await askAbout(context, tables, { state: 'taken' }, pass);
     if (pass.thorough) await askAbout(context, tables, { state: 'pending' }, pass);
-    // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
-    const inDoubtSince = later(context.clock(), pass.thorough ? -7 * DAY : -HOUR);
     await askAbout(context, tables, { inDoubtSince }, pass);
-  })(pass);
+  });
 }

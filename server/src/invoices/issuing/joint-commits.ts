@@ -1,0 +1,61 @@
+import assert from 'node:assert';
+import { onePerServer, type Context } from '../../context';
+import { isOutage } from '../../db/errors';
+import { shareCommits } from '../../db/shared-commits';
+import type { JointOutcome, SellersSales } from '../../store/joint-sales';
+import type { Ground, NumberedSales, SaveOutcome } from '../../store/sales';
+import { noteRush } from './rush';
+
+// Each seller numbers its sales in a queue of its own. While one of them is committing, the others'
+// commits go together, in the same way as one seller's sales do.
+
+const MAX_SELLERS_PER_COMMIT = 32;
+
+type Call = SellersSales & { context: Context };
+
+const saveAlone = ({ context, tracks, sales }: Call): Promise<SaveOutcome> =>
+  context.store.sales.saveIfUnchanged({ tracks, records: [] }, sales);
+
+function outcomeOf({ sellerId, tracks, sales }: Call, joint: JointOutcome): SaveOutcome {
+  return {
+    saved: !joint.passedOver.includes(sellerId),
+    records: [],
+    warnings: joint.warnings ?? {},
+    tracks: tracks.map((track) => {
+      const version = joint.versions?.[track.id];
+      const drawn = sales.drawn.find(({ id }) => id === track.id);
+      return version ? { ...track, ...drawn, version } : track;
+    }),
+  };
+}
+
+const laneOf = onePerServer(() => ({
+  committing: 0,
+  saveJointly: shareCommits<Call, SaveOutcome>(async (calls) => {
+    const { context } = calls[0] ?? assert.fail();
+    if (calls.length > 1) noteRush(context);
+    try {
+      const joint = await context.store.allSellers.sales.saveUnchanged(calls);
+      return (call) => outcomeOf(call, joint);
+    } catch (error) {
+      if (isOutage(error as Error)) throw error;
+      // Nothing was stored. Each tries alone, so that only the seller at fault fails.
+      return saveAlone;
+    }
+  }, MAX_SELLERS_PER_COMMIT),
+}));
+
+/** Like `saveIfUnchanged`, outside a transaction and for new keys. If it stores nothing, the ground may be stale. */
+export function saveWithOthers(
+  context: Context,
+  { tracks }: Ground,
+  sales: NumberedSales,
+): Promise<SaveOutcome> {
+  const lane = laneOf(context);
+  // The joint statement checks no orders.
+  const save = lane.committing > 0 && sales.freeOrders.length === 0 ? lane.saveJointly : saveAlone;
+  lane.committing += 1;
+  return save({ context, sellerId: context.seller.id, tracks, sales }).finally(() => {
+    lane.committing -= 1;
+  });
+}
