@@ -4,6 +4,7 @@ import { KEPT_DAYS } from '@einvoice/core/imports/limits';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import { toSetback } from '@einvoice/core/refusal';
 import { DAY, later } from '@einvoice/core/time';
+import pLimit from 'p-limit';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import type { Idempotency } from '../idempotency/once';
 import { isOwnFault, issueInvoice } from '../invoices/issuing/issue';
@@ -12,8 +13,11 @@ import type { ImportHead } from '../store/imports/imports';
 import type { OrderOutcome, OrderRow } from '../store/imports/orders';
 import { count, withErrorsOf } from './counts';
 
+/** Progress is recorded, and a stop is noticed, after this many. */
+const ORDERS_PER_TURN = 400;
+
 /** A till's sale may have to wait for this many. */
-const ORDERS_AT_ONCE = 100;
+const ORDERS_AT_ONCE = 80;
 
 const NOTHING = { skipReason: null, errors: [], invoiceId: null, invoiceNumber: null };
 const TITLES: Partial<Record<string, string>> = TEMPLATE_TITLES;
@@ -99,7 +103,7 @@ async function record(
 async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
   const { items } = await context.store.importOrders.page(from.id, {
     state: 'ready',
-    limit: ORDERS_AT_ONCE,
+    limit: ORDERS_PER_TURN,
   });
   const stopped = await calledOff(context, from, items);
   const settled = stopped.map((order): OrderRow => ({
@@ -108,18 +112,18 @@ async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
     skipReason: 'stopped',
   }));
   const setbacks: Setback[] = [];
-  await Promise.all(
-    items
-      .filter((order) => !stopped.includes(order))
-      .map(async (order) => {
-        try {
-          settled.push({ ...order, ...(await issueOrder(context, from, order)) });
-        } catch (error) {
-          const setback = toSetback(error);
-          if (isOwnFault(setback)) settled.push({ ...order, ...outcomeOf(order, setback) });
-          else setbacks.push(setback);
-        }
-      }),
+  await pLimit(ORDERS_AT_ONCE).map(
+    items.filter((order) => !stopped.includes(order)),
+    async (order) => {
+      if (setbacks.length > 0) return;
+      try {
+        settled.push({ ...order, ...(await issueOrder(context, from, order)) });
+      } catch (error) {
+        const setback = toSetback(error);
+        if (isOwnFault(setback)) settled.push({ ...order, ...outcomeOf(order, setback) });
+        else setbacks.push(setback);
+      }
+    },
   );
   await record(context, from.id, settled, setbacks[0] ?? null);
   return setbacks.length === 0;

@@ -1,6 +1,6 @@
 import type { ImportOrderQuery } from '@einvoice/core/api/import';
-import type { Page } from '@einvoice/core/api/page';
-import { eachItem, readPage } from '../paging';
+import { DEFAULT_PAGE_SIZE, type Page } from '@einvoice/core/api/page';
+import { eachItem, toPage } from '../paging';
 import { SellerTable, type NewRow, type Row } from '../table';
 
 export type OrderRow = Row<'importOrders'>;
@@ -10,6 +10,22 @@ export type OrderOutcome = Pick<
   OrderRow,
   'state' | 'skipReason' | 'errors' | 'invoiceId' | 'invoiceNumber'
 >;
+
+// The planner takes a new import for a few rows, and would sort them all for each page. Asking for
+// whatever follows in the index, and filtering afterwards, keeps it from that.
+const PAGE = /* sql */ `
+  select * from (
+    select * from import_orders where (import_id, position) > (:importId, :cursor::bigint)
+    order by import_id, position limit :limit
+  ) as following where import_id = :importId and seller_id = :sellerId order by position
+`;
+
+const PAGE_IN_STATE = /* sql */ `
+  select * from (
+    select * from import_orders where (import_id, state, position) > (:importId, :state, :cursor::bigint)
+    order by import_id, state, position limit :limit
+  ) as following where import_id = :importId and state = :state and seller_id = :sellerId order by position
+`;
 
 const SETTLE = /* sql */ `
   update import_orders set state = outcome.state, skip_reason = "skipReason", errors = outcome.errors,
@@ -27,9 +43,10 @@ export class ImportOrders extends SellerTable<'importOrders'> {
   protected readonly name = 'importOrders';
 
   /** In the file's order. */
-  page(importId: string, { state, ...paging }: ImportOrderQuery): Promise<Page<OrderRow>> {
-    const orders = this.rows().where({ importId, ...(state && { state }) });
-    return readPage(orders, { ...paging, oldestFirst: true });
+  async page(importId: string, query: ImportOrderQuery): Promise<Page<OrderRow>> {
+    const { state, cursor = 0, limit = DEFAULT_PAGE_SIZE } = query;
+    const bindings = { importId, state, cursor, limit: limit + 1 };
+    return toPage(await this.sql<OrderRow>(state ? PAGE_IN_STATE : PAGE, bindings), query);
   }
 
   each(importId: string): AsyncIterable<OrderRow> {
