@@ -16,6 +16,8 @@ const BATCHES_PER_SUMMARY_PART = 5000;
 export interface Allocation extends NumberRange {
   period: string;
   prefix: string;
+  /** If it is not for the seller that the file goes to. */
+  sellerTaxId?: string;
 }
 
 /** Whose file it is, and when it arrives. */
@@ -118,9 +120,9 @@ export function allocationFile({ sellerTaxId, stamp }: Delivery, ranges: Allocat
         '@_count': ranges.length,
         '@_messageType': 'E0501',
         '@_version': '4.1',
-        InvoiceAssignNo: ranges.map(({ period, prefix, startNo, endNo }) => ({
+        InvoiceAssignNo: ranges.map(({ period, prefix, startNo, endNo, ...range }) => ({
           '@_xmlns': 'urn:GEINV:E0501:4.1',
-          Ban: sellerTaxId,
+          Ban: range.sellerTaxId ?? sellerTaxId,
           InvoiceType: '07',
           YearMonth: rocPeriod(period),
           InvoiceTrack: prefix,

@@ -132,3 +132,19 @@ test('a draft gets one invoice, and a corrected invoice keeps what it said', asy
     { version: 1, totalAmount },
   ]);
 });
+
+test('a booklet goes to the branch, and comes back', async () => {
+  const demo = demoAt();
+  const left = async () => (await demo.getPeriod({ period: '202702' })).numbers.blank;
+  const [{ id }] = (await demo.listTracks({})).items;
+  const assign = (booklets: number) =>
+    demo.assignBooklets({ id, body: { sellerTaxId: '04595257', booklets }, key: 'a' });
+  await expect(assign(2)).rejects.toMatchObject({ code: 'invalid_input' });
+
+  const before = await left();
+  const held = await assign(1);
+  expect((await demo.listBranches({})).items).toMatchObject([{ tracks: [{ remaining: 50 }] }]);
+  expect(await left()).toBe(before - 50);
+  await demo.takeBackBooklets({ id: held.id, body: { booklets: 1 }, key: 'b' });
+  expect(await left()).toBe(before);
+});

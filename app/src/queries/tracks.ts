@@ -12,8 +12,7 @@ import type {
 import { total } from '@einvoice/core/money';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
-import { useHealth } from './health';
-import { useCan } from './health';
+import { useCan, useHealth } from './health';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 export const useTracks = (): PagedQuery<Track> =>

@@ -94,20 +94,35 @@ export const voidAllowance = (number: string) =>
     ...cancelled('Cancel'),
   });
 
-export const blanks = (...ranges: [number, number][]) =>
+type Range = [start: number, end: number, booklets?: number];
+
+const bounds = ([start, end]: Range) => ({
+  InvoiceBeginNo: String(start).padStart(8, '0'),
+  InvoiceEndNo: String(end).padStart(8, '0'),
+});
+
+const REPORT = {
+  HeadBan: SELLER,
+  BranchBan: SELLER,
+  InvoiceType: '07',
+  YearMonth: '11602',
+  InvoiceTrack: 'AB',
+};
+
+export const blanksOf = (parties: object, ...ranges: Range[]) =>
   message('E0402', 'BranchTrackBlank', {
-    Main: tags({
-      HeadBan: SELLER,
-      BranchBan: SELLER,
-      InvoiceType: '07',
-      YearMonth: '11602',
-      InvoiceTrack: 'AB',
-    }),
-    Details: ranges
-      .map((range) => range.map((serial) => String(serial).padStart(8, '0')))
-      .map(([InvoiceBeginNo, InvoiceEndNo]) =>
-        tags({ BranchTrackBlankItem: tags({ InvoiceBeginNo, InvoiceEndNo }) }),
-      )
+    Main: tags({ ...REPORT, ...parties }),
+    Details: ranges.map((range) => tags({ BranchTrackBlankItem: tags(bounds(range)) })).join(''),
+  });
+
+export const blanks = (...ranges: Range[]) => blanksOf({}, ...ranges);
+
+/** A seller's parts of AB00000000 to AB00000199. */
+export const share = (BranchBan: string, ...parts: Range[]) =>
+  message('E0401', 'BranchTrack', {
+    Main: tags({ ...REPORT, BranchBan, ...bounds([0, 199]) }),
+    Details: parts
+      .map((part) => tags({ BranchTrackItem: tags({ ...bounds(part), InvoiceBooklet: part[2] }) }))
       .join(''),
   });
 

@@ -52,10 +52,12 @@ export class BusySellers extends SharedTable<'sellers'> {
     );
   }
 
-  /** Those with an open track up to that period, or with blank reports that need another look. */
+  /** Those with an open track or share up to that period, or with blank reports that need another look. */
   closing(lastPeriod: string): Promise<SellerRow[]> {
     return this.having(
       `id in (select seller_id from tracks where period <= :lastPeriod and state <> 'sealed')
+        or tax_id in (select head_tax_id from tracks
+          where source = 'assigned' and period <= :lastPeriod and not share_sealed)
         or id in (select seller_id from blank_changes)`,
       { lastPeriod },
     );

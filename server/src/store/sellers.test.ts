@@ -66,7 +66,7 @@ describe('a second seller', () => {
       select table_name as name from information_schema.columns where table_schema = 'public' group by 1
       having not bool_or(column_name = 'seller_id' and is_nullable = 'NO' and column_default is null) order by 1`);
     expect(unowned.map(({ name }) => name).join()).toBe(
-      'blank_results,installation,knex_migrations,knex_migrations_lock,result_files,sellers,troubles',
+      'installation,knex_migrations,knex_migrations_lock,report_results,result_files,sellers,troubles',
     );
   });
 

@@ -10,7 +10,6 @@ import { AllAttempts, Attempts } from './attempts';
 import { Batches } from './batches';
 import { BlankChanges } from './blank-changes';
 import { BlankReports } from './blank-reports';
-import { BlankResults } from './blank-results';
 import { BusySellers } from './busy-sellers';
 import { ClosedPeriods } from './closed-periods';
 import { Customers } from './customers';
@@ -47,6 +46,7 @@ import { Orders } from './orders';
 import { OutsideInvoices } from './outside-invoices';
 import { Prints } from './prints';
 import { Products } from './products';
+import { ReportResults } from './report-results';
 import { ResultFiles } from './result-files';
 import { Sales } from './sales';
 import { Sellers } from './sellers';
@@ -58,9 +58,9 @@ import { UploadTallies } from './upload-tallies';
 import { Winners } from './winners';
 
 const sharedTables = (db: Knex) => ({
-  blankResults: new BlankResults(db),
   installation: new InstallationTable(db),
   keysForAll: new KeysForAll(db),
+  reportResults: new ReportResults(db),
   resultFiles: new ResultFiles(db),
   sellers: new Sellers(db),
   troubles: new Troubles(db),

@@ -2,6 +2,7 @@ import { globSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { hasAuthority, schemaErrors } from '../../../../test/support/authority';
 import { goOnline } from '../../../../test/support/online';
+import { addBranch, BRANCH, WITH_BRANCHES } from '../../../../test/support/sellers';
 import { openShop, type TestShop } from '../../../../test/support/shop';
 import { createServer } from '../../server';
 import { readSettings } from '../../settings';
@@ -95,8 +96,11 @@ describe('the self-test', { timeout: 120_000 }, () => {
     expect(files.flatMap(errorsIn)).toEqual([]);
   });
 
-  it('keeps the other results when the blank report is rejected, and passes after a resend', async () => {
-    const shop = await testShop();
+  it("keeps a head office's other results when the blank report is rejected, and passes after a resend", async () => {
+    const shop = await testShop({ env: WITH_BRANCHES });
+    await addBranch(shop);
+    await expect(run(shop)).rejects.toThrow(/needs 1069 numbers .* 1050 are free/);
+    await shop.addTrack({ prefix: 'CD', startNo: 0, endNo: 99 });
     shop.turnkey.rejectNext({ type: 'E0402', code: 'E0613', reason: '期別尚未結束' });
     shop.turnkey.start(100);
     const { outcome, output } = await run(shop);
@@ -105,8 +109,11 @@ describe('the self-test', { timeout: 120_000 }, () => {
     expect(output.match(/ passed +AB\d{8}/g)).toHaveLength(19);
     expect(output).toMatch(/16 of 18 .*\nScenarios 11 and 12 were skipped.*MEMBER_CARRIER_TYPE/);
     expect(output).toMatch(/E0613.*期別尚未結束/);
+    expect(output).toMatch(/^A8 .* passed +CD00000000–CD00000099$/m);
     await shop.post('/v1/transmission/resend');
     expect((await run(shop)).outcome).toBe('passed');
+    expect(sentAbout(shop, '202702CD')).toEqual(['E0401', 'E0401']);
+    await expect(run(shop, { seller: BRANCH.taxId })).rejects.toThrow(/needs 1019 .* 50 are free/);
   });
 
   it('says how many booklets are lacking, before it issues anything', async () => {

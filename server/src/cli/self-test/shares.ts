@@ -1,4 +1,4 @@
-import { spareBooklets } from '@einvoice/core/tracks/booklets';
+import { assignObstacle, spareBooklets } from '@einvoice/core/tracks/booklets';
 import { BOOKLET, rangeLabel } from '@einvoice/core/tracks/track';
 import { whileClosing } from '../../periods/closing';
 import { reportShares, sharesOf } from '../../periods/share-reports';
@@ -18,7 +18,10 @@ export const numbersToShare = async (round: Round): Promise<number> =>
 
 async function handOver({ context, period }: Round, sellerTaxId: string): Promise<void> {
   const tracks = await context.store.tracks.of([period]);
-  const track = tracks.findLast((each) => each.state === 'active' && spareBooklets(each) > 0);
+  const track = tracks.findLast(
+    (each) =>
+      each.state === 'active' && spareBooklets(each) > 0 && !assignObstacle(each, context.clock()),
+  );
   if (!track)
     throw new SetupError('Item A8 needs a whole unused booklet. Add one, and run this again.');
   await assignBooklets(context, track.id, { sellerTaxId, booklets: 1 }, null);

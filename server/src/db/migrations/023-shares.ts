@@ -16,9 +16,11 @@ export const shares = /* sql */ `
     primary key (seller_id, caller, key)
   );
 
-  -- The results for blank reports on a server with several sellers, kept until it is known whose they are.
-  create table blank_results (
+  -- The results for reports on a server with several sellers, kept until it is known whose they are.
+  create table report_results (
+    type text not null,
     batch_id text not null,
+    -- The tax ID of the sender that it names, or empty if it names none.
     addressee text not null,
     -- Its place among the attempts when we first heard of it. No later one can have been in it.
     position bigint not null default nextval('attempts_position_seq'),

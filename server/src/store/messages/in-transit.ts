@@ -1,5 +1,6 @@
 import type { MessageType } from '@einvoice/core/api/message';
 import type { Query } from '../query';
+import { UNCLAIMED_RESULTS } from '../report-results';
 import { exists, only, SellerTable, SharedTable } from '../table';
 import type { MessageRow } from './messages';
 
@@ -43,15 +44,21 @@ const MARK_STAGED = /* sql */ `
   where seller_id = :sellerId and messages.id = staged.id
 `;
 
+// A report whose result may be another seller's can stay in doubt, and must not hold the next one back.
 const RELEASE_NEXT = /* sql */ `
   with open as (
     select id, position, waiting from messages
     where seller_id = :sellerId and type = :type and state in ('pending', 'taken')
+      and not (state = 'taken' and exists (
+        select from (${UNCLAIMED_RESULTS}) as results
+        where type = :type and addressee in ('', (select tax_id from sellers where id = :sellerId))
+          and position > (select position from attempts where id = attempt_id)
+      ))
   )
   update messages set waiting = false
   where id = (select id from open order by position limit 1)
     and not exists (select from open where not waiting)
-`;
+` as const;
 
 /** The messages on their way to Turnkey and back. */
 export class MessagesInTransit extends SellerTable<'messages'> {

@@ -1,9 +1,9 @@
 import type { Context, ServerContext } from '../../context';
 import { isUnreachable } from '../../db/errors';
 import type { Inbound } from '../../turnkey/inbox/readers';
-import { takeBlankResult } from './blank-results';
 import { divideResult } from './division';
 import { createRecorder, type Recorder } from './recorder';
+import { takeReportResult } from './reports/taking';
 
 interface JointRecorder {
   take(inbound: Exclude<Inbound, { kind: 'unknown' }>): Promise<void>;
@@ -34,7 +34,7 @@ export function createJointRecorder(
   return {
     async take(inbound) {
       if (inbound.kind !== 'result') return each((recorder) => recorder.take(inbound));
-      if (await takeBlankResult(server, sellers, inbound)) return;
+      if (await takeReportResult(server, sellers, inbound)) return;
       const portions = await divideResult(server, sellers, inbound);
       await each(async (recorder, seller) => {
         const portion = portions.get(seller);

@@ -15,8 +15,8 @@ import { stampedAt } from '../../turnkey/stamp';
 import { watched } from '../../turnkey/watchdog';
 import type { Watcher } from '../../turnkey/watcher';
 import { inChunks } from '../chunks';
-import { settleBlankReports } from './blank-results';
 import { createJointRecorder } from './joint-recorder';
+import { settleReports } from './reports/settling';
 import { unreadableFiles } from './unreadable-files';
 
 /** The unread kind of a file that release 0.1.0 looked at. It recorded what it knew, and no kind. */
@@ -111,7 +111,7 @@ async function readInbox(context: ServerContext, watcher: Watcher, pass: Pass): 
   for (const file of unreadable) await readAgain(file);
   await watcher.scan(readNew, pass.signal);
   if (!pass.thorough) return;
-  await settleBlankReports(context, await forAllSellers(context));
+  await settleReports(context, await forAllSellers(context));
   // An earlier release has passed over the kinds that it could not read.
   for (const file of await store.resultFiles.passedOver([...READABLE_KINDS, UNNOTED])) {
     await readAgain(file);

@@ -5,7 +5,7 @@ import { eachSeller, type Pass } from '../../scheduler/job';
 import type { StagedFilter } from '../../store/messages/in-transit';
 import type { TurnkeyTables } from '../../turnkey/tables';
 import { sendersOf } from '../senders';
-import { withoutBranches } from './blank-results';
+import { withoutOthersReports } from './reports/taking';
 import { applyVerdicts } from './verdicts';
 
 // Turnkey's tables may have no index that helps us, so each question may read them whole.
@@ -36,7 +36,7 @@ async function askAbout(
       later(oldest, -DAY),
     );
     if (
-      (await applyVerdicts(context, await withoutBranches(context, verdicts))) === 0 &&
+      (await applyVerdicts(context, await withoutOthersReports(context, verdicts))) === 0 &&
       !pass.thorough
     )
       return;
