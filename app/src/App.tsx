@@ -8,17 +8,21 @@ import { Shell } from './shell/Shell';
 import { catchUp, restore } from './state/connection';
 import { DeviceContext, useDevice } from './state/device';
 import { usePreferredLanguage } from './state/preferences';
-import { queryClient } from './state/query-client';
+import { queryClientOf } from './state/query-client';
+import { scopeOf, useSessionStore } from './state/session';
+import { followAddress } from './state/switching';
 import { Failed, TapShield } from './ui';
 
 export function App({ device }: { device: Device }): ReactNode {
+  const scope = useSessionStore(({ session }) => scopeOf(session));
   return (
     <DeviceContext value={device}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={queryClientOf(scope)}>
         <SafeAreaProvider>
           <Launch>
             <LockGate>
-              <Shell />
+              {/* No screen outlives a change of seller. */}
+              <Shell key={scope} />
             </LockGate>
           </Launch>
           <TapShield />
@@ -45,6 +49,7 @@ function Launch({ children }: { children: ReactNode }): ReactNode {
     () => device.onPresence((presence) => focusManager.setFocused(presence !== 'background')),
     [device],
   );
+  useEffect(() => device.addresses?.onMove(() => followAddress(device)), [device]);
   useEffect(() => device.onSecretsChange(() => void catchUp(device)), [device]);
   // A tab that the browser had suspended may have missed that news.
   useEffect(

@@ -1,7 +1,7 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import type { Device } from '../src/device/device';
-import { queryClient } from '../src/state/query-client';
+import { queryClientOf } from '../src/state/query-client';
 
 // A screen is compiled when it is first opened.
 jest.setTimeout(120_000);
@@ -11,7 +11,7 @@ jest.useFakeTimers();
 
 afterEach(async () => {
   await cleanup();
-  queryClient.clear();
+  queryClientOf('').clear();
 });
 
 /** Starts the app as iOS would, which includes reporting the safe area. */

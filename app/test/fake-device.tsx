@@ -22,6 +22,7 @@ export function fakeDevice(overrides: Partial<Device> = {}) {
     declareLanguage: () => {},
     suggestedServerUrl: null,
     updates: null,
+    addresses: null,
     Navigator: createNativeStackNavigator().Navigator,
     Scanner: () => null,
     PdfView: ({ file, label }) => <Text aria-label={label}>{file.name}</Text>,

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import type { Device, ScannerProps } from '../src/device/device';
-import { queryClient } from '../src/state/query-client';
+import { queryClientOf } from '../src/state/query-client';
 import { useSessionStore } from '../src/state/session';
 import { heading, launch, press } from './app';
 import { fakeDevice } from './fake-device';
@@ -84,7 +84,7 @@ test('an alert of missing numbers leads to its period, and no other period shows
     if (asked.period !== period) return report;
     return { ...report, accountedFor: false, numbers: { ...report.numbers, missing: 50 } };
   };
-  await act(() => queryClient.invalidateQueries());
+  await act(() => queryClientOf('').invalidateQueries());
 
   await press('link', /Alerts/);
   await press('button', 'Open Period');

@@ -1,4 +1,5 @@
 import { API_PREFIX } from '@einvoice/core/api/endpoints';
+import { SELLER_HEADER } from '@einvoice/core/api/seller';
 import type { Credentials } from '@einvoice/core/connection';
 import { Refusal } from '@einvoice/core/refusal';
 import { isKeyRefusal, NoAnswer } from './errors';
@@ -16,6 +17,8 @@ export interface Call {
   query?: object;
   content?: { type: string; body: string | Uint8Array };
   idempotencyKey?: string;
+  /** A key for all sellers names one by its tax ID. */
+  seller?: string;
   responseType?: HttpRequest['responseType'];
 }
 
@@ -34,6 +37,7 @@ function requestFor({ serverUrl, apiKey }: Credentials, call: Call): HttpRequest
       Authorization: `Bearer ${apiKey}`,
       ...(call.content && { 'Content-Type': call.content.type }),
       ...(call.idempotencyKey && { 'Idempotency-Key': call.idempotencyKey }),
+      ...(call.seller && { [SELLER_HEADER]: call.seller }),
     },
     body: call.content?.body,
     responseType: call.responseType ?? 'text',

@@ -5,13 +5,16 @@ import { backendOf, type AnyInput, type Backend } from './backend';
 import { callServer, type Call, type Contact } from './client';
 import { fileOf, jsonOf } from './replies';
 
+/** It keeps its `seller` for good, so a switch cannot redirect a call that is under way. */
 export const httpBackend = (
   credentials: Credentials,
   onContact?: (contact: Contact) => void,
+  seller?: string,
 ): Backend =>
   backendOf(async (id, input) => {
     const endpoint = ENDPOINTS[id];
-    return readReply(endpoint, await callServer(credentials, callFor(endpoint, input), onContact));
+    const call = { ...callFor(endpoint, input), seller };
+    return readReply(endpoint, await callServer(credentials, call, onContact));
   });
 
 function callFor({ method, path, upload, file }: Endpoint, input: AnyInput): Call {

@@ -7,12 +7,15 @@ import { Text } from '../ui/Text';
 interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
   /** Its `confirmLabel` is the button's own label when left out. */
   question: { title: string; text: string; confirmLabel?: string; destructive?: boolean };
+  /** Above the question's text. */
+  preface?: ReactNode;
   onConfirm: () => Promise<void> | void;
 }
 
 /** A button that asks before it acts. */
 export function ConfirmButton({
   question: { text, ...dialog },
+  preface,
   onConfirm,
   ...button
 }: ConfirmButtonProps): ReactNode {
@@ -37,6 +40,7 @@ export function ConfirmButton({
           onConfirm={action.run}
           onClose={close}
         >
+          {preface}
           <Text>{text}</Text>
         </ConfirmDialog>
       )}

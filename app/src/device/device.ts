@@ -55,6 +55,16 @@ export interface Updates {
   restart: () => void;
 }
 
+/** A browser's address bar and history. */
+export interface Addresses {
+  /** The present address's query string. */
+  query: () => string;
+  /** Starts a new entry, so that Back returns to the present one. */
+  push: () => void;
+  /** Hears Back and Forward. Returns the function that stops listening. */
+  onMove: (listener: () => void) => () => void;
+}
+
 /** All that differs between a phone and a browser. Each entry point hands in its own. */
 export interface Device {
   /** For the connection and the lock. */
@@ -74,6 +84,7 @@ export interface Device {
   suggestedServerUrl: string | null;
   /** Null where a store updates the app. */
   updates: Updates | null;
+  addresses: Addresses | null;
   /** The stack of screens. */
   Navigator: ComponentType<NativeStackNavigatorProps>;
   /** A camera view that reads barcodes and QR codes. It fills its parent, and may report a code often. */

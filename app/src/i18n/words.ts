@@ -30,6 +30,7 @@ const words = defineTexts({
     period: (period: string) =>
       `${MONTH_PAIRS[Number(period.slice(4)) / 2 - 1]} ${period.slice(0, 4)}`,
     destination: {
+      Sellers: 'Sellers',
       Invoices: 'Invoices',
       Issue: 'Issue',
       DayClose: 'Day’s close',
@@ -80,6 +81,7 @@ const words = defineTexts({
     atMost: (length) => `最多 ${length} 個字`,
     period: rocPeriodLabel,
     destination: {
+      Sellers: '營業人',
       Invoices: '發票',
       Issue: '開立',
       DayClose: '日結',

@@ -3,10 +3,11 @@ import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
 /**
- * The counter's work, orders that await their invoices, what needs watching, the lists that speed
- * up a sale, and the occasional.
+ * The whole business, the counter's work, orders that await their invoices, what needs watching,
+ * the lists that speed up a sale, and the occasional.
  */
 const SECTIONS = [
+  ['Sellers'],
   ['Invoices', 'Issue', 'DayClose', 'Allowances'],
   ['Imports', 'Drafts'],
   ['Transmission', 'Alerts', 'Winners'],
@@ -28,8 +29,11 @@ export const isDestination = (route: string, layout: Layout): route is Destinati
   IN_MENU[layout].includes(route);
 
 /** Only a shop with a member carrier has winners to look after. */
-export const isOffered = (to: Destination, { memberCarrier }: Features): boolean =>
-  to !== 'Winners' || memberCarrier;
+export const isOffered = (
+  to: Destination,
+  { memberCarrier }: Features,
+  severalSellers: boolean,
+): boolean => (to !== 'Winners' || memberCarrier) && (to !== 'Sellers' || severalSellers);
 
 export const sectionsWith = (wanted: (to: Destination) => boolean): Destination[][] =>
   SECTIONS.map((section) => section.filter(wanted)).filter((section) => section.length > 0);
@@ -57,6 +61,9 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   Messages: 'Transmission',
   Reconciliation: 'Transmission',
   AddTrack: 'Tracks',
+  Seller: 'Sellers',
+  AddSeller: 'Sellers',
+  EditSeller: 'Sellers',
   Keys: 'Settings',
   Connection: 'Settings',
 };

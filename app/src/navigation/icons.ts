@@ -11,12 +11,14 @@ import Hash from 'lucide-react-native/icons/hash';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
+import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Glyph } from '../ui';
 import type { Destination } from './destinations';
 
 export const DESTINATION_ICONS: Record<Destination, Glyph> = {
+  Sellers: Store,
   Invoices: ReceiptText,
   Issue: SquarePlus,
   DayClose: Calculator,

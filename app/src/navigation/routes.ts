@@ -54,12 +54,21 @@ export type Routes = {
   Tracks: undefined;
   AddTrack: undefined;
   Period: { period?: string } | undefined;
+  Sellers: undefined;
+  Seller: { taxId: string; added?: boolean };
+  AddSeller: undefined;
+  EditSeller: { taxId: string };
   Settings: undefined;
   Keys: undefined;
   More: undefined;
 };
 
 export type RouteName = keyof Routes;
+
+export interface Place {
+  name: RouteName;
+  params?: object;
+}
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
 

@@ -2,7 +2,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { NoAnswer } from '../backend/errors';
-import { queryClient } from '../state/query-client';
+import { queryClientOf } from '../state/query-client';
 import { useAction } from './action';
 
 jest.useFakeTimers();
@@ -14,7 +14,7 @@ test('an unanswered write keeps its idempotency key through a refused API key, u
     .mockRejectedValueOnce(new Refusal('unauthorized', 'Send a valid key.'))
     .mockResolvedValue();
   const { result } = await renderHook(() => useAction(perform), {
-    wrapper: (props) => <QueryClientProvider client={queryClient} {...props} />,
+    wrapper: (props) => <QueryClientProvider client={queryClientOf('')} {...props} />,
   });
 
   for (let taps = 0; taps < 4; taps++) {

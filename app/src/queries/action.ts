@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isDefinite, isKeyRefusal } from '../backend/errors';
-import { queryClient } from '../state/query-client';
+import { shownScope, useScope } from '../state/session';
+import { dismissToast } from '../ui/Toast';
 
 export interface Action<Input = void> {
   run: (input: Input) => void;
@@ -20,6 +21,8 @@ export function useAction<Input = void, Result = unknown>(
   perform: (input: Input, key: string) => Promise<Result>,
   onDone?: (result: Result, input: Input) => void,
 ): Action<Input> {
+  const queryClient = useQueryClient();
+  const scope = useScope();
   const key = useRef<string | null>(null);
   const running = useRef(false);
 
@@ -28,6 +31,8 @@ export function useAction<Input = void, Result = unknown>(
     onSuccess: (result, input) => void onDone?.(result, input),
     onSettled(_result, failure) {
       running.current = false;
+      // Its news must not show under another seller's name.
+      if (scope !== shownScope()) dismissToast();
       // A refused API key says nothing about an earlier try that went unanswered.
       if (!failure || (isDefinite(failure) && !isKeyRefusal(failure))) key.current = null;
       void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.ownWritesOnly });

@@ -1,5 +1,5 @@
 import type { AnnulRequest, Invoice, InvoiceVersion } from '@einvoice/core/api/invoice';
-import { cacheInvoice } from './invoices';
+import { useCacheInvoice } from './invoices';
 import { useBackend, usePagedQuery, type PagedQuery } from './server-query';
 
 /** They never change, so they are read again only after another correction. */
@@ -12,5 +12,6 @@ export const useEarlierVersions = ({ id, version }: Invoice): PagedQuery<Invoice
 
 export function useCorrectContent(id: string): (body: AnnulRequest, key: string) => Promise<void> {
   const backend = useBackend();
+  const cacheInvoice = useCacheInvoice();
   return async (body, key) => cacheInvoice(await backend.annulInvoice({ id, body, key }));
 }

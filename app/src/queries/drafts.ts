@@ -1,7 +1,6 @@
 import type { Draft, DraftQuery, DraftRequest, DraftSummary } from '@einvoice/core/api/draft';
 import type { Invoice } from '@einvoice/core/api/invoice';
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '../state/query-client';
+import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 const DRAFT_POLL_MS = 2_000;
@@ -29,6 +28,7 @@ interface DraftWrites {
 /** Each is safe to repeat, so none needs an idempotency key. */
 export function useDraftWrites(id: string): DraftWrites {
   const backend = useBackend();
+  const queryClient = useQueryClient();
   const show = (draft: Draft): void => void queryClient.setQueryData(draftKey(id), draft);
   return {
     issue: () => backend.issueDraft({ id }),

@@ -1,11 +1,13 @@
 import { usePreferences } from '../state';
+import { useEquipment } from '../state/equipment';
 import { useAction, type Action } from './action';
 import { useHealth } from './health';
 import { useBackend } from './server-query';
 
 /** The printer whose drawer a cash sale opens, while the server still has it. */
 export function useDrawer(): string | null {
-  const chosen = usePreferences(({ asksPayment, drawer }) => asksPayment && drawer);
+  const drawer = useEquipment('drawer');
+  const chosen = usePreferences(({ asksPayment }) => asksPayment && drawer);
   return useHealth().features.printers.find((name) => name === chosen) ?? null;
 }
 

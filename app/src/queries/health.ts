@@ -1,11 +1,12 @@
 import type { Health } from '@einvoice/core/api/health';
 import { roleAllows, type Role } from '@einvoice/core/api/key';
 import { later, taiwanDate } from '@einvoice/core/time';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useDevice, usePreferences, useReachable, useSession } from '../state';
+import { useDevice, useReachable, useSession } from '../state';
 import { amendConnection } from '../state/connection';
-import { HEALTH_QUERY_KEY, queryClient } from '../state/query-client';
+import { useEquipment } from '../state/equipment';
+import { HEALTH_QUERY_KEY } from '../state/query-client';
 import type { Session } from '../state/session';
 import { useBackend } from './server-query';
 
@@ -31,6 +32,7 @@ export const useToday = (): string => taiwanDate(useHealth().serverTime);
 
 /** Tells the server's time from a recent health reply, since the device's own clock may be wrong. */
 export function useServerClock(): () => Promise<Date> {
+  const queryClient = useQueryClient();
   const query = healthQuery(useSession());
   return async () => {
     const { serverTime } = await queryClient.query({ ...query, staleTime: 2 * POLL_MS });
@@ -56,13 +58,22 @@ export function useHealthWatch(): void {
 /** Reads everything again with a new key, once the screens have been handed it. */
 export function useRefreshOnNewKey(): void {
   const backend = useBackend();
-  useEffect(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }), [backend]);
+  const queryClient = useQueryClient();
+  useEffect(
+    () => void queryClient.invalidateQueries({}, { cancelRefetch: false }),
+    [queryClient, backend],
+  );
 }
 
 export const useCan = (role: Role): boolean => roleAllows(useHealth().role, role);
 
+export function useManagesSellers(): boolean {
+  const { allSellers, role } = useHealth();
+  return allSellers === true && role === 'admin';
+}
+
 /** The chosen printer, while the server still has it. Null is the system's print dialog. */
 export function usePrinter(): string | null {
-  const chosen = usePreferences(({ printer }) => printer);
+  const chosen = useEquipment('printer');
   return useHealth().features.printers.find((name) => name === chosen) ?? null;
 }

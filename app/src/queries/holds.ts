@@ -1,5 +1,5 @@
 import type { Draft, DraftRequest } from '@einvoice/core/api/draft';
-import { queryClient } from '../state/query-client';
+import { useQueryClient } from '@tanstack/react-query';
 import { slotHook } from '../state/slot';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -17,6 +17,7 @@ interface Holds {
 
 export function useHolds(): Holds {
   const backend = useBackend();
+  const queryClient = useQueryClient();
   const slot = useKeySlot();
   const { data = false } = useServerQuery(IN_DOUBT, async () => (await slot.read()) !== null);
   return {

@@ -8,11 +8,10 @@ import type {
 } from '@einvoice/core/api/import';
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
 import { Refusal } from '@einvoice/core/refusal';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { NamedFile } from '../device/device';
 import { useDevice, useIsDemo } from '../state';
-import { queryClient } from '../state/query-client';
 import { useAction, type Action } from './action';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
@@ -29,7 +28,10 @@ const POLL_MS: Record<ImportState, number | false> = {
 /** The demo reads no file, and takes its own sample in place of this. */
 const NO_FILE: NamedFile = { name: '', mimeType: '', bytes: new Uint8Array() };
 
-const keep = (found: Import): void => void queryClient.setQueryData(['import', found.id], found);
+function useKeep(): (found: Import) => void {
+  const queryClient = useQueryClient();
+  return (found) => void queryClient.setQueryData(['import', found.id], found);
+}
 
 export const useImports = (): PagedQuery<ImportSummary> =>
   usePagedQuery(['imports'], (backend, cursor) => backend.listImports({ query: { cursor } }));
@@ -61,6 +63,7 @@ export function useUploadOrders(
   onUploaded: (id: string) => void,
 ): Action & { fileName: string | null } {
   const backend = useBackend();
+  const keep = useKeep();
   const device = useDevice();
   const demo = useIsDemo();
   const [fileName, setFileName] = useState<string | null>(null);
@@ -78,12 +81,14 @@ export function useUploadOrders(
 
 export function useAnswerImport(id: string, onAnswered?: () => void): Action<ImportInput> {
   const backend = useBackend();
+  const keep = useKeep();
   return useAction(async (body) => keep(await backend.answerImport({ id, body })), onAnswered);
 }
 
 /** The server refuses if the preview no longer has this count and total. */
 export function useConfirmImport({ id, ready, totalAmount }: ImportSummary): Action {
   const backend = useBackend();
+  const keep = useKeep();
   return useAction(async () =>
     keep(await backend.issueImport({ id, query: { ready, totalAmount } })),
   );
@@ -92,6 +97,7 @@ export function useConfirmImport({ id, ready, totalAmount }: ImportSummary): Act
 /** For `ConfirmButton`s, which make actions of them. */
 export function useEndImport(id: string): Record<'stop' | 'discard', () => Promise<void>> {
   const backend = useBackend();
+  const keep = useKeep();
   return {
     stop: async () => keep(await backend.stopImport({ id })),
     // After a lost reply, the second try finds it gone.

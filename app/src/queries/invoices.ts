@@ -3,8 +3,12 @@ import type { Page } from '@einvoice/core/api/page';
 import type { Takings } from '@einvoice/core/api/takings';
 import type { VoidRequest } from '@einvoice/core/api/terms';
 import type { ScannedProof } from '@einvoice/core/invoices/proof-barcode';
-import { keepPreviousData, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '../state/query-client';
+import {
+  keepPreviousData,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useAction, type Action } from './action';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -21,8 +25,9 @@ export const useInvoice = (
   useServerQuery(invoiceKey(id), (backend) => backend.getInvoice({ id }), { refetchInterval });
 
 /** Lets `useInvoice` show a write's reply at once. */
-export function cacheInvoice(invoice: Invoice): void {
-  queryClient.setQueryData(invoiceKey(invoice.id), invoice);
+export function useCacheInvoice(): (invoice: Invoice) => void {
+  const queryClient = useQueryClient();
+  return (invoice) => void queryClient.setQueryData(invoiceKey(invoice.id), invoice);
 }
 
 export const useTodaysTakings = (): UseQueryResult<Takings> =>
@@ -54,6 +59,7 @@ export function useCorrectInvoice(
   onDone: (corrected: Invoice) => void,
 ): Action<VoidRequest> {
   const backend = useBackend();
+  const cacheInvoice = useCacheInvoice();
   return useAction(
     (body, key) => backend[`${how}Invoice`]({ id, body, key }),
     (corrected) => {

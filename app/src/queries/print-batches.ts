@@ -9,7 +9,8 @@ import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isDefinite, isKeyRefusal } from '../backend/errors';
 import type { DialogOutcome } from '../device/device';
-import { readJson, useDevice, useStores } from '../state';
+import { readJson, useDevice } from '../state';
+import { useSellerStorage, type SellerStorage } from '../state/per-seller';
 import { useAction, type Action } from './action';
 import { useBackend, useServerQuery } from './server-query';
 import { acceptDelivery, drop, markAwaited, undeliveredKeys } from './undelivered-prints';
@@ -34,8 +35,8 @@ export interface BatchPrinting {
 
 const nameFor = (of: BatchKind): string => `print-batch ${of}`;
 
-const readJob = (of: BatchKind): Promise<BatchJob | null> =>
-  readJson(useStores.getState().storage, nameFor(of));
+const readJob = (storage: SellerStorage, of: BatchKind): Promise<BatchJob | null> =>
+  readJson(storage, nameFor(of));
 
 const printedNothing = (error: unknown): boolean =>
   (isDefinite(error) && !isKeyRefusal(error)) ||
@@ -53,10 +54,10 @@ export const useWaitingPrints = (): WaitingPrints | undefined =>
 export function useBatchPrinting(of: BatchKind): BatchPrinting {
   const backend = useBackend();
   const device = useDevice();
-  const storage = useStores((stores) => stores.storage);
+  const storage = useSellerStorage();
   const [last, setLast] = useState<BatchJob | null>(null);
   const [progress, setProgress] = useState(0);
-  useEffect(() => void readJob(of).then(setLast), [of]);
+  useEffect(() => void readJob(storage, of).then(setLast), [storage, of]);
 
   async function keep(job: BatchJob | null): Promise<void> {
     await (job ? storage.set(nameFor(of), JSON.stringify(job)) : storage.remove(nameFor(of)));
@@ -64,7 +65,7 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
   }
 
   async function otherTabsJob(): Promise<BatchJob | null> {
-    const stored = await readJob(of);
+    const stored = await readJob(storage, of);
     return stored?.key !== last?.key && isUnanswered(stored) ? stored : null;
   }
 
@@ -83,7 +84,7 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
   /** A batch that is too old to cancel stays in view, for an administrator. */
   async function putBack(key: string): Promise<void> {
     let batch: PrintBatch | undefined;
-    await drop(of, key, async () => {
+    await drop(storage, of, key, async () => {
       batch = await backend.printBatch({ body: { of }, key });
       batch = await backend.cancelPrintBatch({ id: batch.id, body: {} });
     });
@@ -91,14 +92,14 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
   }
 
   async function handOver(key: string): Promise<void> {
-    await markAwaited(of, key);
+    await markAwaited(storage, of, key);
     await keep({ key, printer: null });
     let outcome: DialogOutcome = 'cancelled';
     try {
       const batch = await backend.printBatch({ body: { of }, key });
       const pdf = await backend.getPrintBatchPdf({ id: batch.id });
       await keep({ key, printer: null, batch });
-      if (await acceptDelivery(of, key)) outcome = await device.print(pdf);
+      if (await acceptDelivery(storage, of, key)) outcome = await device.print(pdf);
     } finally {
       if (outcome !== 'done') await putBack(key);
     }
@@ -108,11 +109,11 @@ export function useBatchPrinting(of: BatchKind): BatchPrinting {
     setProgress(0);
     const newer = await otherTabsJob();
     if (newer) return setLast(newer);
-    for (const key of await undeliveredKeys(of)) await putBack(key);
+    for (const key of await undeliveredKeys(storage, of)) await putBack(key);
     if (!last || last.batch) await (printer ? send({ key: uuid(), printer }) : handOver(uuid()));
     else if (last.printer) await send(last);
     // Another tab may have had the PDF after all.
-    else setLast(await readJob(of).then((stored) => (stored?.batch ? stored : null)));
+    else setLast(await readJob(storage, of).then((stored) => (stored?.batch ? stored : null)));
   });
 
   return { last, job, progress, dismiss: () => void otherTabsJob().then(keep) };

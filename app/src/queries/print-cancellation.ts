@@ -1,6 +1,7 @@
 import type { Print } from '@einvoice/core/api/print';
 import { isOwnPrint } from '@einvoice/core/invoices/prints';
 import { useState } from 'react';
+import { useSellerStorage } from '../state/per-seller';
 import { useAction, type Action } from './action';
 import { useCan, useHealth } from './health';
 import { useBackend } from './server-query';
@@ -31,6 +32,7 @@ export function useCancelPrint(
   onCancelled: (print: Print) => void,
 ): Cancellation {
   const backend = useBackend();
+  const storage = useSellerStorage();
   const { keyName, serverTime } = useHealth();
   const mayCancel = useMayCancel();
   const [inDoubt, setInDoubt] = useState<Print[]>([]);
@@ -40,7 +42,7 @@ export function useCancelPrint(
 
   const start = useAction(async () => {
     // Its file may still be on its way, and must not be handed over once the original is free.
-    await dropUndelivered(backend, invoiceId);
+    await dropUndelivered(backend, storage, invoiceId);
     const { items } = await backend.listPrints({ id: invoiceId });
     // A winner's copies from before the draw are not in question.
     const forPrize = items.find(({ id }) => id === printId)?.forPrize;

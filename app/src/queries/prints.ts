@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { fileAt, type Backend } from '../backend/backend';
 import type { DialogOutcome, NamedFile } from '../device/device';
+import { useSellerStorage } from '../state/per-seller';
 import { useAction, type Action } from './action';
 import { useBackend, useServerQuery } from './server-query';
 import { acceptDelivery, dropPrint, dropUndelivered, markAwaited } from './undelivered-prints';
@@ -48,6 +49,7 @@ export const useProofPreview = (id: string, file: InvoiceFile): UseQueryResult<N
 /** Puts an invoice on paper or in a file. A proof is recorded first, so there is one original. */
 export function usePrints({ id, printed }: InvoiceSummary): Prints {
   const backend = useBackend();
+  const storage = useSellerStorage();
   const [latest, setLatest] = useState<Prints['latest']>(null);
   const [acted, setActed] = useState(false);
   const history = useServerQuery(['prints', id], () => backend.listPrints({ id }), {
@@ -74,15 +76,15 @@ export function usePrints({ id, printed }: InvoiceSummary): Prints {
 
   async function recordAndHandOver({ file, deliver }: DeviceJob): Promise<void> {
     const key = uuid();
-    await markAwaited(id, key);
+    await markAwaited(storage, id, key);
     const print = await backend.printInvoice({ id, body: {}, key });
     let outcome: DialogOutcome = 'cancelled';
     try {
       const drawn = await readFile(backend, id, file, print.id);
       // From here paper may exist, even if the app is closed before the dialog answers.
-      if (await acceptDelivery(id, key)) outcome = await deliver(drawn);
+      if (await acceptDelivery(storage, id, key)) outcome = await deliver(drawn);
     } finally {
-      setLatest(outcome === 'done' ? print : await dropPrint(backend, id, key));
+      setLatest(outcome === 'done' ? print : await dropPrint(backend, storage, id, key));
     }
   }
 
@@ -98,7 +100,7 @@ export function usePrints({ id, printed }: InvoiceSummary): Prints {
       await asked.deliver(await readFile(backend, id, asked.file));
       return;
     }
-    await dropUndelivered(backend, id);
+    await dropUndelivered(backend, storage, id);
     await ('file' in asked ? recordAndHandOver(asked) : record(asked));
   });
 

@@ -2,24 +2,34 @@ import type { SoldItem } from '@einvoice/core/api/invoice';
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type { Product, ProductDetails, ProductImport } from '@einvoice/core/api/product';
 import { byGroup } from '@einvoice/core/products/menu';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Backend } from '../backend/backend';
 import type { NamedFile } from '../device/device';
 import { useDevice } from '../state';
-import { queryClient } from '../state/query-client';
 import { useAction, type Action } from './action';
 import { MENU_KEY } from './products';
 import { useBackend, useServerQuery } from './server-query';
 
-/** Shows a write at once, since a long menu takes a while to read again. */
-function amendMenu(amend: (menu: Product[]) => Product[]): void {
-  queryClient.setQueryData<Product[]>(MENU_KEY, (menu) => menu && amend(menu));
+interface MenuWriter {
+  backend: Backend;
+  /** Shows a write at once, since a long menu takes a while to read again. */
+  amendMenu: (amend: (menu: Product[]) => Product[]) => void;
+  reread: () => Promise<void>;
+  /** For an edit that has amended the menu, and need not wait. Even a failed one may have gone through. */
+  rereadLater: () => void;
 }
 
-const rereadMenu = (): Promise<void> => queryClient.invalidateQueries({ queryKey: MENU_KEY });
-
-/** For an edit that has amended the menu, and need not wait. Even a failed one may have gone through. */
-const rereadLater = (): void => void rereadMenu();
+function useMenuWriter(): MenuWriter {
+  const queryClient = useQueryClient();
+  const reread = (): Promise<void> => queryClient.invalidateQueries({ queryKey: MENU_KEY });
+  return {
+    backend: useBackend(),
+    amendMenu: (amend) =>
+      queryClient.setQueryData<Product[]>(MENU_KEY, (menu) => menu && amend(menu)),
+    reread,
+    rereadLater: () => void reread(),
+  };
+}
 
 const without = (menu: Product[], id: string): Product[] =>
   menu.filter((product) => product.id !== id);
@@ -36,7 +46,10 @@ async function gatherGroups(backend: Backend): Promise<number> {
   return ids.length + 1;
 }
 
-async function addProduct(backend: Backend, body: ProductDetails): Promise<Product> {
+async function addProduct(
+  { backend, amendMenu }: MenuWriter,
+  body: ProductDetails,
+): Promise<Product> {
   const added = await backend.addProduct({ body });
   amendMenu((menu) => [...without(menu, added.id), added]);
   return added;
@@ -44,7 +57,7 @@ async function addProduct(backend: Backend, body: ProductDetails): Promise<Produ
 
 /** In a group that is new to it, it comes last. */
 async function changeProduct(
-  backend: Backend,
+  { backend, amendMenu }: MenuWriter,
   { id, group }: Product,
   details: ProductDetails,
 ): Promise<Product> {
@@ -54,13 +67,13 @@ async function changeProduct(
   return changed;
 }
 
-async function deleteProduct(backend: Backend, id: string): Promise<void> {
+async function deleteProduct({ backend, amendMenu }: MenuWriter, id: string): Promise<void> {
   await gatherGroups(backend);
   await backend.deleteProduct({ id });
   amendMenu((menu) => without(byGroup(menu), id));
 }
 
-async function orderProducts(backend: Backend, menu: Product[]): Promise<void> {
+async function orderProducts({ backend, amendMenu }: MenuWriter, menu: Product[]): Promise<void> {
   await backend.orderProducts({ body: { ids: menu.map(({ id }) => id) } });
   amendMenu(() => menu);
 }
@@ -70,22 +83,22 @@ export function useSaveProduct(
   former: Product | undefined,
   onDone: (saved: Product) => void,
 ): Action<ProductDetails> {
-  const backend = useBackend();
+  const writer = useMenuWriter();
   return useAction((details) => {
-    const saving = former ? changeProduct(backend, former, details) : addProduct(backend, details);
-    return saving.finally(rereadLater);
+    const saving = former ? changeProduct(writer, former, details) : addProduct(writer, details);
+    return saving.finally(writer.rereadLater);
   }, onDone);
 }
 
 export function useDeleteProduct(): (id: string) => Promise<void> {
-  const backend = useBackend();
-  return (id) => deleteProduct(backend, id).finally(rereadLater);
+  const writer = useMenuWriter();
+  return (id) => deleteProduct(writer, id).finally(writer.rereadLater);
 }
 
 /** It runs with the whole menu, in its new order. */
 export function useOrderProducts(onDone: () => void): Action<Product[]> {
-  const backend = useBackend();
-  return useAction((menu) => orderProducts(backend, menu).finally(rereadLater), onDone);
+  const writer = useMenuWriter();
+  return useAction((menu) => orderProducts(writer, menu).finally(writer.rereadLater), onDone);
 }
 
 export const useAllSoldItems = (): UseQueryResult<SoldItem[]> =>
@@ -101,8 +114,8 @@ async function addMissing(backend: Backend, products: ProductDetails[]): Promise
 }
 
 export function useAddProducts(onDone: () => void): Action<ProductDetails[]> {
-  const backend = useBackend();
-  return useAction((products) => addMissing(backend, products).finally(rereadMenu), onDone);
+  const { backend, reread } = useMenuWriter();
+  return useAction((products) => addMissing(backend, products).finally(reread), onDone);
 }
 
 export interface ImportPreview extends ProductImport {
@@ -124,8 +137,8 @@ export function usePreviewImport(onPreview: (preview: ImportPreview) => void): A
 }
 
 export function useImportProducts(onDone: () => void): Action<NamedFile> {
-  const backend = useBackend();
-  return useAction((body) => backend.importProducts({ body }).finally(rereadMenu), onDone);
+  const { backend, reread } = useMenuWriter();
+  return useAction((body) => backend.importProducts({ body }).finally(reread), onDone);
 }
 
 export function useExportProducts(): Action {

@@ -1,8 +1,7 @@
 import type { Product } from '@einvoice/core/api/product';
 import { MINUTE } from '@einvoice/core/time';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Backend } from '../backend/backend';
-import { queryClient } from '../state/query-client';
 import { useServerQuery } from './server-query';
 
 // A menu may be long and seldom changes. So after each sale, and in between, a till asks only for its version.
@@ -12,7 +11,7 @@ const MENU_POLL_MS = 5 * MINUTE;
 export const MENU_KEY = ['menu'];
 const VERSION_KEY = ['menu-version'];
 
-async function followVersion(backend: Backend): Promise<string> {
+async function followVersion(backend: Backend, queryClient: QueryClient): Promise<string> {
   const { version } = await backend.getMenuVersion({});
   const known = queryClient.getQueryData(VERSION_KEY) ?? version;
   if (version !== known) void queryClient.invalidateQueries({ queryKey: MENU_KEY });
@@ -21,7 +20,8 @@ async function followVersion(backend: Backend): Promise<string> {
 
 /** Every product, in the menu's order. */
 export function useMenu(): UseQueryResult<Product[]> {
-  useServerQuery(VERSION_KEY, followVersion, {
+  const queryClient = useQueryClient();
+  useServerQuery(VERSION_KEY, (backend) => followVersion(backend, queryClient), {
     refetchInterval: VERSION_POLL_MS,
     gcTime: Infinity,
   });

@@ -1,10 +1,9 @@
 import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
 import type { Backend } from '../backend/backend';
 import { isDefinite } from '../backend/errors';
-import { queryClient } from '../state/query-client';
 import { slotHook, type Slot } from '../state/slot';
 import { useHealth } from './health';
 import { useBackend, useServerQuery } from './server-query';
@@ -58,26 +57,26 @@ export const useLastSaleTime = (): UseQueryResult<string | null> =>
     { gcTime: 0 },
   );
 
-export function noteLastSale(lastSale: LastSale): void {
-  queryClient.setQueryData(LAST_SALE, lastSale);
-}
-
 interface Sales {
   submit: (request: InvoiceRequest, formName: string) => Promise<Invoice>;
   /** The cashier has seen the invoice, so the next sale gets a new idempotency key. */
   acknowledge: () => Promise<void>;
+  note: (lastSale: LastSale) => void;
 }
 
 export function useSales(): Sales {
   const backend = useBackend();
   const slot = useKeySlot();
   const issuedBy = useHealth().keyName;
+  const queryClient = useQueryClient();
+  const note = (lastSale: LastSale): void => void queryClient.setQueryData(LAST_SALE, lastSale);
   return {
+    note,
     submit: (request, formName) => submitSale(backend, slot, request, { issuedBy, formName }),
     async acknowledge() {
       await slot.clear();
       await queryClient.cancelQueries({ queryKey: LAST_SALE });
-      noteLastSale({ outcome: 'answered' });
+      note({ outcome: 'answered' });
     },
   };
 }

@@ -2,7 +2,8 @@ import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { DEFAULT_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { readJson, useReachable, useStores } from '../state';
+import { readJson, useReachable } from '../state';
+import { useSellerStorage } from '../state/per-seller';
 import type { LiveList } from './invoice-list';
 
 const STORED_AS = 'last-page';
@@ -33,7 +34,7 @@ function useOverdue(pending: boolean): boolean {
  * gives the rows that were last read.
  */
 export function useSavedPage(list: LiveList | null): OldRows | null {
-  const { storage } = useStores();
+  const storage = useSellerStorage();
   const offline = !useReachable();
   const waiting = useOverdue(list?.query.isPending ?? false);
   const [items, asOf] = [list?.query.data, list?.readAt];

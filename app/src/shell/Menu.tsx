@@ -9,17 +9,20 @@ import {
 } from '../navigation/destinations';
 import type { RouteName } from '../navigation/routes';
 import { useCan, useHealth } from '../queries/health';
+import { useSeveralSellers } from '../state';
 import { Figure, Rule, Ruled, space, Text, useColors, useLayout } from '../ui';
 import { MenuItem } from './MenuItem';
 
-/** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop. */
-export function Menu({ route }: { route: RouteName }): ReactNode {
+/** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop, which has the `heading`. */
+export function Menu({ route, heading }: { route: RouteName; heading?: ReactNode }): ReactNode {
   const colors = useColors();
   const layout = useLayout();
   const canIssue = useCan('cashier');
   const { features } = useHealth();
+  const several = useSeveralSellers();
   const sections = sectionsWith(
-    (to) => isDestination(to, layout) && isOffered(to, features) && (to !== 'Issue' || canIssue),
+    (to) =>
+      isDestination(to, layout) && isOffered(to, features, several) && (to !== 'Issue' || canIssue),
   );
   const item = (to: Destination): ReactNode => (
     <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />
@@ -27,7 +30,7 @@ export function Menu({ route }: { route: RouteName }): ReactNode {
 
   return (
     <View role="navigation" style={[styles[layout], { borderColor: colors.rule }]}>
-      {layout === 'desktop' && <Shop />}
+      {layout === 'desktop' && (heading || <Shop />)}
       {layout === 'phone' ? (
         sections.flat().map(item)
       ) : (

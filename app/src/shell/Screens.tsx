@@ -39,6 +39,7 @@ const revising = () => import('../screens/issue/revising');
 const drafts = () => import('../screens/drafts');
 const imports = () => import('../screens/imports');
 const products = () => import('../screens/products');
+const sellers = () => import('../screens/sellers');
 const customers = () => import('../screens/customers');
 
 const welcome = screen('Welcome', () => import('../screens/welcome/WelcomeScreen'));
@@ -79,6 +80,10 @@ const shopScreens = (
     {screen('Tracks', () => import('../screens/tracks/TracksScreen'))}
     {screen('AddTrack', () => import('../screens/tracks/AddTrackScreen'))}
     {screen('Period', () => import('../screens/period/PeriodScreen'))}
+    {screen('Sellers', sellers)}
+    {screen('Seller', sellers)}
+    {screen('AddSeller', sellers)}
+    {screen('EditSeller', sellers)}
     {screen('Settings', () => import('../screens/settings/SettingsScreen'))}
     {screen('Keys', () => import('../screens/keys/KeysScreen'))}
     {screen('More', () => import('../screens/more/MoreScreen'))}

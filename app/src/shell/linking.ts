@@ -1,7 +1,8 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { PARENTS } from '../navigation/destinations';
 import type { RouteName, Routes } from '../navigation/routes';
-import { useSessionStore } from '../state/session';
+import { sellerIn, withoutSeller, withSeller } from '../navigation/seller-link';
+import { hasSeveralSellers, useSessionStore } from '../state/session';
 
 const isTrue = (text: string): boolean => text === 'true';
 
@@ -45,6 +46,10 @@ const screens = {
   Tracks: 'tracks',
   AddTrack: 'tracks/new',
   Period: 'periods/:period?',
+  Sellers: 'sellers',
+  Seller: { path: 'sellers/:taxId', parse: { added: isTrue } },
+  AddSeller: 'sellers/new',
+  EditSeller: 'sellers/:taxId/edit',
   Settings: 'settings',
   Keys: 'settings/keys',
   More: 'more',
@@ -55,7 +60,7 @@ interface LinkedRoute {
   params?: { id?: string };
 }
 
-function withParents(route: LinkedRoute): LinkedRoute[] {
+export function withParents(route: LinkedRoute): LinkedRoute[] {
   const name = PARENTS[route.name as RouteName];
   if (!name) return route.name === 'Invoices' ? [route] : [{ name: 'Invoices' }, route];
   const params = ['Invoice', 'Draft', 'Import'].includes(name)
@@ -69,12 +74,24 @@ export const linking: LinkingOptions<Routes> = {
   config: { screens },
   // A link opens its screen on top of those that lead to it, so that Back has somewhere to go.
   getStateFromPath(path, config) {
-    const route = getStateFromPath(path, config)?.routes[0];
-    if (!useSessionStore.getState().session) {
+    const { session } = useSessionStore.getState();
+    const route = getStateFromPath(withoutSeller(path), config)?.routes[0];
+    if (!session) {
       return { routes: [{ name: 'Welcome' }, ...(route?.name === 'Connection' ? [route] : [])] };
     }
-    return {
-      routes: withParents(route && route.name !== 'Welcome' ? route : { name: 'Invoices' }),
-    };
+    // A link to a seller that is not known here must not open as another seller's screen.
+    const { allSellers, sellerTaxId } = session.health;
+    if (allSellers && (sellerIn(path) ?? sellerTaxId) !== sellerTaxId) {
+      return { routes: withParents({ name: 'Sellers' }) };
+    }
+    const { name, params }: LinkedRoute =
+      route && route.name !== 'Welcome' ? route : { name: 'Invoices' };
+    return { routes: withParents({ name, params }) };
+  },
+  getPathFromState(state, config) {
+    const path = getPathFromState(state, config);
+    const shown = useSessionStore.getState();
+    const taxId = hasSeveralSellers(shown) && shown.session?.health.sellerTaxId;
+    return taxId ? withSeller(path, taxId) : path;
   },
 };

@@ -1,56 +1,64 @@
-import type { Health } from '@einvoice/core/api/health';
 import type { Credentials } from '@einvoice/core/connection';
 import { v4 as uuid } from 'uuid';
-import { NoAnswer } from '../backend/errors';
+import type { Contact } from '../backend/client';
 import { httpBackend } from '../backend/http-backend';
 import type { Device } from '../device/device';
+import type { Place } from '../navigation/routes';
+import { sellerIn } from '../navigation/seller-link';
 import { followLock, readLock, useLock, type LockConfig } from './lock';
 import { loadPreferences, savePreferences } from './preferences';
+import {
+  healthAt,
+  isSameShop,
+  readConnection,
+  saveConnection,
+  type Connection,
+  type SavedConnection,
+} from './saved-connection';
 import { begin, noteContact, useSessionStore, type Session } from './session';
-import { guardWrites, readJson, useStores, type Stores } from './stores';
+import { guardWrites, useStores, type Stores } from './stores';
 
 // The saved connection belongs to the device. Every window follows it, and one at a time changes it.
-
-interface Connection extends Credentials {
-  health: Health;
-}
-
-type SavedConnection = Connection & Pick<Session, 'id'>;
+// Which seller it shows is each window's own affair.
 
 interface Held {
   saved: SavedConnection | null;
   lock: LockConfig | null;
 }
 
-const STORED_AS = 'connection';
-
-async function read({ secrets }: Device): Promise<Held> {
-  const [connection, lock] = await Promise.all([
-    readJson<Connection>(secrets, STORED_AS),
-    readLock(secrets),
-  ]);
-  // Version 0.1.0 saved no id.
-  return { saved: connection && { id: 'first', ...connection }, lock };
+async function read(device: Device): Promise<Held> {
+  const [saved, lock] = await Promise.all([readConnection(device), readLock(device.secrets)]);
+  return { saved, lock };
 }
-
-const save = ({ secrets }: Device, connection: SavedConnection): Promise<void> =>
-  secrets.set(STORED_AS, JSON.stringify(connection));
-
-// One server is one seller on one platform, whatever address it has moved to.
-const isSameShop = (a: Health, b: Health): boolean =>
-  a.sellerTaxId === b.sellerTaxId && a.platform === b.platform;
 
 const hasCredentials = (saved: Credentials, credentials?: Credentials | null): boolean =>
   saved.serverUrl === credentials?.serverUrl && saved.apiKey === credentials.apiKey;
 
-function sessionOf(device: Device, { id, health, ...credentials }: SavedConnection): Session {
-  const backend = httpBackend(credentials, (contact) => {
-    const note = (): void => noteContact(backend, contact);
+export function sessionOf(
+  device: Device,
+  credentials: Credentials,
+  { id, home, health }: Pick<Session, 'id' | 'home' | 'health'>,
+): Session {
+  function onContact(contact: Contact): void {
+    const note = (): void => noteContact(credentials, contact);
     // Another window may have rotated the key a moment ago.
     if (contact === 'key_refused') void catchUp(device).finally(note);
     else note();
-  });
-  return { id, backend, credentials, health };
+  }
+  const backend = httpBackend(credentials, onContact, health.allSellers && health.sellerTaxId);
+  return { id, home, backend, credentials, health };
+}
+
+/** The window stays with its seller if it can. Otherwise it gets the one that was shown last. */
+function takeUp(device: Device, saved: SavedConnection | null): void {
+  const { session } = useSessionStore.getState();
+  useSessionStore.setState({ sellers: saved?.sellers ?? [] });
+  if (!saved) return begin(null);
+  const { serverUrl, apiKey } = saved;
+  const seller = session?.health.sellerTaxId ?? sellerIn(device.addresses?.query());
+  const health = healthAt(saved, seller) ?? saved.health;
+  const opening: Place | null = session && { name: 'Invoices' };
+  begin(sessionOf(device, { serverUrl, apiKey }, { ...saved, health }), opening);
 }
 
 /** They take no write once their connection has gone, even if this window has yet to hear of it. */
@@ -65,7 +73,7 @@ const storesOf = (device: Device, saved: SavedConnection | null): Stores =>
 
 async function startAfresh(device: Device, { saved, lock }: Held): Promise<void> {
   // All in one render, so that no screen shows before its lock or holds another session's stores.
-  begin(saved && sessionOf(device, saved));
+  takeUp(device, saved);
   useStores.setState(storesOf(device, saved));
   useLock.setState({ config: lock, locked: lock !== null });
   await loadPreferences();
@@ -77,7 +85,8 @@ async function follow(device: Device): Promise<void> {
   const inDemo = session?.credentials === null;
   if (inDemo) return;
   if (saved?.id !== session?.id) return startAfresh(device, { saved, lock });
-  if (saved && !hasCredentials(saved, session?.credentials)) begin(sessionOf(device, saved));
+  if (saved && !hasCredentials(saved, session?.credentials)) takeUp(device, saved);
+  else if (saved) useSessionStore.setState({ sellers: saved.sellers });
   followLock(lock);
 }
 
@@ -88,24 +97,16 @@ export const restore = (device: Device): Promise<void> =>
 /** Takes up what other windows have done: connecting, rotating the key, locking or erasing. */
 export const catchUp = (device: Device): Promise<void> => device.runExclusive(() => follow(device));
 
-/** Saves the credentials only if an invoice server accepts them. */
-export async function testAndConnect(device: Device, credentials: Credentials): Promise<Health> {
-  // A copy, since the session's own credentials are not sent again once refused.
-  const health = await httpBackend({ ...credentials }).getHealth({});
-  if (!health?.sellerTaxId) throw new NoAnswer('not_our_server');
-  await connect(device, { ...credentials, health });
-  return health;
-}
-
-async function connect(device: Device, connection: Connection): Promise<void> {
+export async function connect(device: Device, connection: Connection): Promise<void> {
   const leftShop = await device.runExclusive(async () => {
     const { saved: former } = await read(device);
-    const sameShop = former !== null && isSameShop(former.health, connection.health);
-    const saved = { ...connection, id: sameShop ? former.id : uuid() };
+    const sameShop = former !== null && isSameShop(former, connection);
+    const { id, home } = sameShop ? former : { id: uuid(), home: connection.health.sellerTaxId };
+    const saved = { ...connection, id, home };
     // The list, the printer and an unanswered sale belong to the shop that is being left.
     if (!sameShop) await device.storage.clear();
-    await save(device, saved);
-    begin(sessionOf(device, saved));
+    await saveConnection(device, saved);
+    takeUp(device, saved);
     if (!sameShop) useStores.setState(storesOf(device, saved));
     return former !== null && !sameShop;
   });
@@ -120,7 +121,8 @@ export const amendConnection = (
 ): Promise<void> =>
   device.runExclusive(async () => {
     const { saved } = await read(device);
-    if (saved && hasCredentials(saved, credentials)) await save(device, { ...saved, ...change });
+    if (saved && hasCredentials(saved, credentials))
+      await saveConnection(device, { ...saved, ...change });
     await follow(device);
   });
 

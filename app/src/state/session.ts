@@ -1,27 +1,48 @@
 import type { Health } from '@einvoice/core/api/health';
+import type { SellerProfile } from '@einvoice/core/api/seller';
 import type { Credentials } from '@einvoice/core/connection';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import type { Backend } from '../backend/backend';
 import type { Contact } from '../backend/client';
-import { HEALTH_QUERY_KEY, queryClient } from './query-client';
+import type { Place } from '../navigation/routes';
+import { HEALTH_QUERY_KEY, queryClientOf, queryClients } from './query-client';
 import { memoryStores, useStores } from './stores';
 
-/** This window's tie to a server, or to the demo. */
+/** This window's tie to one seller on a server, or to the demo. */
 export interface Session {
-  /** Stays the same through a new key or address for the same shop. Screens last as long as it. */
+  /** Stays the same through a new key, a new address or another seller on the same server. */
   id: string;
   backend: Backend;
   /** Null in the demo. */
   credentials: Credentials | null;
   /** As last saved, so that the app knows its shop and role when it opens offline. */
   health: Health;
+  /** The tax ID of the seller that the device was first connected to. */
+  home: string;
 }
 
-export const useSessionStore = create<{ session: Session | null; contact: Contact }>(() => ({
+interface SessionState {
+  session: Session | null;
+  contact: Contact;
+  /** As last saved. Empty unless the key is for all sellers. */
+  sellers: SellerProfile[];
+  /** Where the screens start after a change of seller. Null is wherever the address leads. */
+  opening: Place | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
   session: null,
   contact: 'answered',
+  sellers: [],
+  opening: null,
 }));
+
+/** Sets apart what each seller keeps. The home seller's is empty, as in version 0.1.0. */
+export const scopeOf = (session: Session | null): string =>
+  !session || session.health.sellerTaxId === session.home ? '' : `${session.health.sellerTaxId} `;
+
+export const shownScope = (): string => scopeOf(useSessionStore.getState().session);
 
 // Handed down as context, so that screens are gone before their session is.
 export const SessionContext = createContext<Session | null>(null);
@@ -32,6 +53,18 @@ export function useSession(): Session {
   return session;
 }
 
+export const useScope = (): string => scopeOf(use(SessionContext));
+
+/** Only then does the app mention sellers. */
+export const hasSeveralSellers = ({ sellers }: SessionState): boolean => sellers.length > 1;
+
+export const useSeveralSellers = (): boolean => useSessionStore(hasSeveralSellers);
+
+export const useSellers = (): SellerProfile[] => useSessionStore(({ sellers }) => sellers);
+
+export const useSeller = (taxId: string | null): SellerProfile | undefined =>
+  useSellers().find((seller) => seller.taxId === taxId);
+
 export const useIsDemo = (): boolean => use(SessionContext)?.credentials === null;
 
 export const useReachable = (): boolean => useSessionStore(({ contact }) => contact !== 'silent');
@@ -39,23 +72,27 @@ export const useReachable = (): boolean => useSessionStore(({ contact }) => cont
 export const useKeyRefused = (): boolean =>
   useSessionStore(({ contact }) => contact === 'key_refused');
 
-export function begin(session: Session | null): void {
-  if (session && session.id === useSessionStore.getState().session?.id) {
-    // Under a new key, screens keep their data until it is read again, and so what was typed.
-    void queryClient.cancelQueries();
-    queryClient.removeQueries({ queryKey: HEALTH_QUERY_KEY });
-  } else {
-    queryClient.clear();
+export function begin(session: Session | null, opening: Place | null = null): void {
+  const sameShop = session && session.id === useSessionStore.getState().session?.id;
+  for (const client of queryClients.values()) {
+    if (sameShop) {
+      // Under a new key, screens keep their data until it is read again, and so what was typed.
+      void client.cancelQueries();
+      client.removeQueries({ queryKey: HEALTH_QUERY_KEY });
+    } else {
+      client.clear();
+    }
   }
-  useSessionStore.setState({ session, contact: 'answered' });
+  useSessionStore.setState({ session, contact: 'answered', opening });
 }
 
-export function noteContact(backend: Backend, contact: Contact): void {
+export function noteContact(credentials: Credentials, contact: Contact): void {
   const before = useSessionStore.getState();
   // A reply may come after its session has ended, or after a later call was refused.
-  if (before.session?.backend !== backend || before.contact === 'key_refused') return;
+  if (before.session?.credentials !== credentials || before.contact === 'key_refused') return;
   useSessionStore.setState({ contact });
-  if (before.contact === 'silent' && contact === 'answered') void queryClient.invalidateQueries();
+  if (before.contact === 'silent' && contact === 'answered')
+    void queryClientOf(shownScope()).invalidateQueries();
 }
 
 export async function startDemo(): Promise<void> {
@@ -63,5 +100,5 @@ export async function startDemo(): Promise<void> {
   const backend = demoBackend(() => new Date());
   const health = await backend.getHealth({});
   useStores.setState(memoryStores());
-  begin({ id: 'demo', backend, credentials: null, health });
+  begin({ id: 'demo', backend, credentials: null, health, home: health.sellerTaxId });
 }

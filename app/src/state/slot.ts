@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
-import type { Device, Store } from '../device/device';
-import { useDevice } from './device';
-import { readJson, useStores } from './stores';
+import type { Device } from '../device/device';
+import { perSeller, type SellerStorage } from './per-seller';
+import { readJson } from './stores';
 
 /** A place in storage that no other open window uses, and that a restart finds again. */
 export interface Slot<Value> {
@@ -12,7 +12,11 @@ export interface Slot<Value> {
 
 const MAX_WINDOWS = 16;
 
-function windowSlot<Value>(prefix: string, storage: Store, claim: Device['claim']): Slot<Value> {
+function windowSlot<Value>(
+  prefix: string,
+  storage: SellerStorage,
+  claim: Device['claim'],
+): Slot<Value> {
   let claimed: Promise<string> | undefined;
   const name = (): Promise<string> => (claimed ??= claimName(prefix, storage, claim));
   return {
@@ -22,20 +26,16 @@ function windowSlot<Value>(prefix: string, storage: Store, claim: Device['claim'
   };
 }
 
-/** Makes the hook that gives this window's one slot of that kind. */
-export function slotHook<Value>(prefix: string): () => Slot<Value> {
-  const slots = new WeakMap<Store, Slot<Value>>();
-  return function useSlot() {
-    const { storage } = useStores();
-    const { claim } = useDevice();
-    const slot = slots.get(storage) ?? windowSlot<Value>(prefix, storage, claim);
-    slots.set(storage, slot);
-    return slot;
-  };
-}
+/** Makes the hook that gives this window's one slot of that kind, for the seller that it shows. */
+export const slotHook = <Value>(prefix: string): (() => Slot<Value>) =>
+  perSeller((storage, claim) => windowSlot<Value>(prefix, storage, claim));
 
 /** Prefers a name under which a closed window has left something. */
-async function claimName(prefix: string, storage: Store, claim: Device['claim']): Promise<string> {
+async function claimName(
+  prefix: string,
+  storage: SellerStorage,
+  claim: Device['claim'],
+): Promise<string> {
   const names = Array.from({ length: MAX_WINDOWS }, (_, index) => `${prefix}-${index}`);
   const values = await Promise.all(names.map((name) => storage.get(name)));
   for (const name of [...names.filter((_, index) => values[index]), ...names]) {

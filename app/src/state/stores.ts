@@ -35,6 +35,9 @@ export function guardWrites(
  */
 export const useStores = create<Stores>(memoryStores);
 
-export async function readJson<Value>(store: Store, name: string): Promise<Value | null> {
+export async function readJson<Value>(
+  store: Pick<Store, 'get'>,
+  name: string,
+): Promise<Value | null> {
   return JSON.parse((await store.get(name)) ?? 'null') as Value | null;
 }

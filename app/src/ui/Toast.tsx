@@ -15,6 +15,8 @@ export function toast(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export const dismissToast = (): void => useToast.setState({ text: null });
+
 /** Returns the function that lets them down again. */
 export function keepToastsAbove(footerHeight: number): () => void {
   useFooterHeight.setState((total) => total + footerHeight);
@@ -28,7 +30,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (current.text === null) return;
-    const timer = setTimeout(() => useToast.setState({ text: null }), SHOWN_MS);
+    const timer = setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [current]);
 

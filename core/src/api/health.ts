@@ -21,6 +21,8 @@ export interface Features {
 export interface Health {
   sellerTaxId: string;
   sellerName: string;
+  /** Only for a seller that has been retired, and so issues nothing new. */
+  sellerRetired?: true;
   version: string;
   serverTime: string;
   currentPeriod: string;

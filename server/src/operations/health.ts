@@ -9,6 +9,7 @@ export const healthRoutes: Routes<'getHealth'> = {
     handle: ({ seller, settings, clock }, { caller }) => ({
       sellerTaxId: seller.taxId,
       sellerName: seller.name,
+      sellerRetired: seller.retiredAt !== null || undefined,
       version: manifest.version,
       serverTime: clock().toISOString(),
       currentPeriod: periodOf(clock()),

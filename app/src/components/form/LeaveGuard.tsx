@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useLock } from '../../state/lock';
 import { Covered } from '../../ui';
 import { DiscardDialog } from './DiscardDialog';
+import { noteUnsaved } from './unsaved';
 
 export interface LeaveGuardProps {
   /** The form's. */
@@ -27,6 +28,7 @@ export function LeaveGuard({ title, unsaved = false, finished }: LeaveGuardProps
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const active = unsaved && !finished;
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
+  useEffect(() => (active ? noteUnsaved(title) : undefined), [active, title]);
 
   const focused = useIsFocused();
   useEffect(() => {

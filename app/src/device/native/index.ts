@@ -26,6 +26,7 @@ export const nativeDevice: Device = {
   declareLanguage: () => {},
   suggestedServerUrl: null,
   updates: null,
+  addresses: null,
   Navigator: createNativeStackNavigator().Navigator,
   Scanner,
   PdfView,

@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+import { addresses } from './addresses';
 import { biometrics } from './biometrics';
 import { claim } from './claim';
 import { pickFile, save, share } from './files';
@@ -22,6 +23,7 @@ export const webDevice: Device = {
   declareLanguage: (tag) => document.documentElement.setAttribute('lang', tag),
   suggestedServerUrl: location.origin,
   updates: watchForUpdates(),
+  addresses,
   Navigator,
   Scanner,
   PdfView,

@@ -9,7 +9,7 @@ import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction } from '../../queries/action';
 import { useDevice, useKeyRefused } from '../../state';
-import { testAndConnect } from '../../state/connection';
+import { testAndConnect } from '../../state/connecting';
 import { useSessionStore } from '../../state/session';
 import { Button, Card, Notice, Text, toast } from '../../ui';
 import { CredentialFields } from './CredentialFields';
@@ -25,7 +25,12 @@ function useLeaveOnReconnecting(): void {
   useEffect(
     () =>
       useSessionStore.subscribe(({ session }, { session: former, contact }) => {
-        if (session === former || session?.id !== former?.id || !navigation.isFocused()) return;
+        if (
+          session?.credentials === former?.credentials ||
+          session?.id !== former?.id ||
+          !navigation.isFocused()
+        )
+          return;
         const sameAddress = session?.credentials?.serverUrl === former?.credentials?.serverUrl;
         if (contact === 'key_refused' && sameAddress) navigation.goBack();
         else navigation.reset({ routes: [{ name: 'Invoices' }] });

@@ -4,7 +4,7 @@ import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction } from '../../queries/action';
 import { useDraftWrites } from '../../queries/drafts';
-import { cacheInvoice } from '../../queries/invoices';
+import { useCacheInvoice } from '../../queries/invoices';
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { Button, ConfirmDialog, formatMoney, Notice, Text, ValueRow } from '../../ui';
@@ -14,6 +14,7 @@ import { texts } from './texts';
 /** Leads to a draft's invoice, and first issues it if it is still held. */
 export function InvoiceButton({ draft }: { draft: Draft }): ReactNode {
   const t = useTexts(texts);
+  const cacheInvoice = useCacheInvoice();
   const navigation = useAppNavigation();
   const reachable = useReachable();
   const failure = useFailureText(draft.failure);

@@ -1,5 +1,6 @@
 import type { Import } from '@einvoice/core/api/import';
 import { useState, type ReactNode } from 'react';
+import { ForSeller } from '../../components/sellers/ForSeller';
 import { useTexts } from '../../i18n';
 import { useToday } from '../../queries/health';
 import { useConfirmImport } from '../../queries/imports';
@@ -34,6 +35,7 @@ function Question({ found, onClose }: { found: Import; onClose: () => void }): R
       onConfirm={confirm.run}
       onClose={onClose}
     >
+      <ForSeller />
       <Text>{t.dated(today) + t.final}</Text>
       <Cautions brief found={found} />
     </ConfirmDialog>

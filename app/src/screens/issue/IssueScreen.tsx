@@ -1,5 +1,6 @@
 import { Refusal } from '@einvoice/core/refusal';
 import { useIsFocused } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { LoadingScreen, Screen } from '../../components/Screen';
@@ -14,21 +15,26 @@ import { isBlank } from './line-values';
 import { useMenuAwaited } from './menu/steady-menu';
 import { SaleEditor } from './SaleEditor';
 import { texts } from './texts';
-import { closeForm, NEW_SALE, startReissue, useTill } from './till';
+import { closeForm, NEW_SALE, startReissue, useTill, useTillStore } from './till';
 
 export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
   const t = useTexts(texts);
   const canIssue = useCan('cashier');
+  const isRetired = useHealth().sellerRetired;
   const reissue = useUnfinishedReissue(props);
   const formKey = useTill((till) => till.formKey);
   const menuAwaited = useMenuAwaited();
 
   // A covered form would go on holding a sale that has since been issued. The till keeps its values.
   if (!useIsFocused()) return null;
-  if (!canIssue) {
+  if (!canIssue || isRetired) {
     return (
       <Screen title={t.title}>
-        <Empty icon={Eye} title={t.readOnly} text={t.readOnlyHint} />
+        {isRetired ? (
+          <Empty icon={Ban} title={t.retired} text={t.retiredHint} />
+        ) : (
+          <Empty icon={Eye} title={t.readOnly} text={t.readOnlyHint} />
+        )}
       </Screen>
     );
   }
@@ -44,24 +50,26 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
 
 /** The address starts a reissue, and then follows the till, so that a reload finds it again. */
 function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): string | undefined {
+  const till = useTillStore();
   const from = route.params?.from;
   const unfinished = useTill(({ reissues }) => reissues.at(-1));
 
   useLayoutEffect(() => {
     if (!from) return;
     // A barcode that came too late for this invoice has started a sale. The next customer would get it.
-    if (useTill.getState().forms[NEW_SALE]?.items.every(isBlank)) closeForm(NEW_SALE);
-    startReissue(from);
-  }, [from]);
+    if (till.getState().forms[NEW_SALE]?.items.every(isBlank)) closeForm(till, NEW_SALE);
+    startReissue(till, from);
+  }, [till, from]);
   useLayoutEffect(() => {
-    const latest = useTill.getState().reissues.at(-1);
+    const latest = till.getState().reissues.at(-1);
     if (latest !== from) navigation.setParams({ from: latest });
-  }, [navigation, from, unfinished]);
+  }, [navigation, till, from, unfinished]);
   return unfinished;
 }
 
 function Reissue({ id }: { id: string }): ReactNode {
   const t = useTexts(texts);
+  const till = useTillStore();
   const query = useInvoice(id);
   const lastSale = useLastSaleTime();
   const { serverTime } = useHealth();
@@ -70,8 +78,8 @@ function Reissue({ id }: { id: string }): ReactNode {
   useEffect(() => {
     if (!unknown) return;
     toast(t.noSuchInvoice);
-    closeForm(id);
-  }, [unknown, id, t]);
+    closeForm(till, id);
+  }, [unknown, till, id, t]);
 
   if (!query.data) return <LoadingScreen title={t.title} query={query} />;
   if (!lastSale.isFetched) return <LoadingScreen title={t.title} query={lastSale} />;

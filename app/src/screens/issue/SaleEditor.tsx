@@ -9,7 +9,16 @@ import { IssueCheckout } from './IssueCheckout';
 import { ReissueNotice } from './ReissueNotice';
 import { SaleLayout } from './SaleLayout';
 import { texts } from './texts';
-import { clearForm, closeForm, keepForm, NEW_SALE, useSending, useTill } from './till';
+import {
+  clearForm,
+  closeForm,
+  keepForm,
+  NEW_SALE,
+  useSending,
+  useTill,
+  useTillStore,
+  type TillStore,
+} from './till';
 import { blankValues, requestOf, valuesFrom, type SaleValues } from './values';
 
 interface SaleEditorProps {
@@ -19,8 +28,8 @@ interface SaleEditorProps {
   day?: string | null;
 }
 
-function openingValues({ original, day = null }: SaleEditorProps): SaleValues {
-  const kept = useTill.getState().forms[original?.id ?? NEW_SALE];
+function openingValues(till: TillStore, { original, day = null }: SaleEditorProps): SaleValues {
+  const kept = till.getState().forms[original?.id ?? NEW_SALE];
   if (!original) return kept ?? blankValues();
   // What began as a repeat lacks the order of an invoice that has since been voided.
   const outdated = kept?.isRepeat && original.status === 'voided';
@@ -28,33 +37,34 @@ function openingValues({ original, day = null }: SaleEditorProps): SaleValues {
 }
 
 /** A repeat that was only looked at must not stand before the next customer's sale. */
-function dropUntouchedRepeat(original: Invoice, values: SaleValues): void {
-  const { sent, reissues } = useTill.getState();
+function dropUntouchedRepeat(till: TillStore, original: Invoice, values: SaleValues): void {
+  const { sent, reissues } = till.getState();
   if (!values.isRepeat || sent || !reissues.includes(original.id)) return;
   const [now, then] = [values, valuesFrom(original)].map((each) =>
     JSON.stringify(requestOf({ ...each, ...withoutCustomer(each) })),
   );
-  if (now === then) closeForm(original.id);
+  if (now === then) closeForm(till, original.id);
 }
 
 /** The form of a sale that is to get a new number. The till keeps its values. */
 export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   const t = useTexts(texts);
+  const till = useTillStore();
   const last = useTill(({ lastIssued }) => lastIssued);
   const formName = original?.id ?? NEW_SALE;
-  const form = useNewSaleForm(() => openingValues({ original, day }));
+  const form = useNewSaleForm(() => openingValues(till, { original, day }));
   const { subscribe } = form;
 
   useLayoutEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => keepForm(formName, values),
+        callback: ({ values }) => keepForm(till, formName, values),
       }),
-    [subscribe, formName],
+    [subscribe, till, formName],
   );
   const leave = useEffectEvent(() => {
-    if (original) dropUntouchedRepeat(original, form.getValues());
+    if (original) dropUntouchedRepeat(till, original, form.getValues());
   });
   useLayoutEffect(() => () => leave(), []);
 
@@ -78,6 +88,7 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
 
 function ClearButton({ formName }: { formName: string }): ReactNode {
   const t = useTexts(texts);
+  const till = useTillStore();
   const text = formName === NEW_SALE ? t.clearText : t.clearReissueText;
   return (
     <ConfirmButton
@@ -85,7 +96,7 @@ function ClearButton({ formName }: { formName: string }): ReactNode {
       label={t.clear}
       disabled={useSending()}
       question={{ title: t.clearTitle, text, destructive: true }}
-      onConfirm={() => clearForm(formName)}
+      onConfirm={() => clearForm(till, formName)}
     />
   );
 }

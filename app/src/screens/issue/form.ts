@@ -13,7 +13,7 @@ import { useShortcut } from '../../keyboard/keys';
 import { useHealth } from '../../queries/health';
 import { requestOf, type SaleValues, type Edit } from './values';
 import { showSale, stillRefused } from './feedback';
-import { useTill } from './till';
+import { useTillStore } from './till';
 
 export type SaleForm = UseFormReturn<SaleValues>;
 
@@ -73,8 +73,9 @@ export function applyEdit(form: SaleForm, edit: Edit): void {
 
 /** A shortcut that changes the sale, and so rests while it is being sent. */
 export function useEntryShortcut(combination: string, action: () => void): void {
+  const till = useTillStore();
   useShortcut(combination, () => {
-    if (useTill.getState().sending) return;
+    if (till.getState().sending) return;
     showSale(true);
     action();
   });

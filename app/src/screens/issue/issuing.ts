@@ -5,14 +5,8 @@ import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAction } from '../../queries/action';
 import { useHealth } from '../../queries/health';
-import { cacheInvoice } from '../../queries/invoices';
-import {
-  isAccountedFor,
-  noteLastSale,
-  useLastSale,
-  useSales,
-  type LastSale,
-} from '../../queries/sales';
+import { useCacheInvoice } from '../../queries/invoices';
+import { isAccountedFor, useLastSale, useSales, type LastSale } from '../../queries/sales';
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
@@ -26,7 +20,7 @@ import { leftOver } from './left-over';
 import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
 import { texts } from './texts';
-import { closeSentForm, NEW_SALE, useSending, useTill } from './till';
+import { closeSentForm, NEW_SALE, useSending, useTill, useTillStore } from './till';
 
 export interface Issuing {
   /** False while the server is away, or the last sale is not accounted for. */
@@ -53,7 +47,9 @@ export function useIssuing(original: Invoice | undefined): Issuing {
   const isOpen = useIsOpen();
   const form = useSaleForm();
   const navigation = useAppNavigation();
+  const till = useTillStore();
   const sales = useSales();
+  const cacheInvoice = useCacheInvoice();
   const { features } = useHealth();
   const usualPayment = useUsualPayment();
   const awaitCustomer = usePendingLookUp();
@@ -61,7 +57,7 @@ export function useIssuing(original: Invoice | undefined): Issuing {
 
   async function acknowledge(invoice: Invoice): Promise<void> {
     await sales.acknowledge();
-    useTill.setState({ lastIssued: invoice });
+    till.setState({ lastIssued: invoice });
   }
 
   async function showResult(invoice: Invoice): Promise<void> {
@@ -72,21 +68,21 @@ export function useIssuing(original: Invoice | undefined): Issuing {
   }
 
   const send = useAction(async (request: InvoiceRequest) => {
-    const earlier = useTill.getState().sent;
+    const earlier = till.getState().sent;
     const sent = { formName };
     // A look-up may find the invoice first, and the till may have gone on to the next sale.
-    const isAwaited = (): boolean => useTill.getState().sent === sent;
-    useTill.setState({ sent, sending: true });
+    const isAwaited = (): boolean => till.getState().sent === sent;
+    till.setState({ sent, sending: true });
 
     const invoice = await sales.submit(request, formName).catch((error: unknown) => {
       if (!isAwaited()) throw error;
-      useTill.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
-      if (!isDefinite(error)) noteLastSale({ outcome: 'unknown' });
+      till.setState({ sent: isDefinite(error) ? earlier : sent, sending: false });
+      if (!isDefinite(error)) sales.note({ outcome: 'unknown' });
       if (isOpen.current) showRefusal(fieldErrors(error), request);
       throw error;
     });
     if (!isAwaited()) return;
-    closeSentForm(formName, invoice);
+    closeSentForm(till, formName, invoice);
     // If the cashier has gone elsewhere, the key stays, and the next look-up tells them.
     if (isOpen.current) await showResult(invoice);
   });
@@ -96,8 +92,8 @@ export function useIssuing(original: Invoice | undefined): Issuing {
   useLayoutEffect(() => {
     if (!found) return;
     const { invoice, formName: name = NEW_SALE } = found;
-    closeSentForm(name, invoice, (values) => leftOver(values, invoice, features));
-  }, [found, features]);
+    closeSentForm(till, name, invoice, (values) => leftOver(values, invoice, features));
+  }, [till, found, features]);
 
   const isHolding = useTill(({ holding }) => Boolean(holding));
   const busy = (useSending() && !isHolding) || send.busy;
@@ -108,9 +104,9 @@ export function useIssuing(original: Invoice | undefined): Issuing {
     const sale = checkedSale(form, features, toSubmit);
     if (!sale) return;
     if (awaitCustomer) {
-      useTill.setState({ sending: true });
+      till.setState({ sending: true });
       const answered = await awaitCustomer();
-      useTill.setState({ sending: false });
+      till.setState({ sending: false });
       if (!isOpen.current) return;
       if (!answered) return showNote({ text: t.customerUnread });
       const { totalAmount } = previewOf(form.getValues(), features).sale;

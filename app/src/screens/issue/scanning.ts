@@ -20,7 +20,7 @@ import { hasBarcodes } from './menu/products';
 import { ShownMenu } from './menu/steady-menu';
 import { dropUnknownCode, showUnknownCode } from './menu/unknown-codes';
 import { texts } from './texts';
-import { useTill } from './till';
+import { useTillStore } from './till';
 
 const FIGURE_FIELD = /\.(unitPrice|quantity)$/;
 const TEXT_FIELD = /(\.description|^remark|^orderId|^memberId)$/;
@@ -52,6 +52,7 @@ export function useCodes(): Codes {
   const notes = useCarrierNotes();
   const form = useSaleForm();
   const rules = useSaleRules();
+  const till = useTillStore();
   const addProduct = useAddProduct();
   const shown = use(ShownMenu);
   const latest = useMenu().data;
@@ -81,7 +82,7 @@ export function useCodes(): Codes {
       dropUnknownCode(form, tidyCode(code));
 
       // It may be this customer's or the next one's. A toast is still there over the result.
-      if (useTill.getState().sending) toast(t.scannedTooLate);
+      if (till.getState().sending) toast(t.scannedTooLate);
       else if (product) addProduct(product);
       else if (kind) takeCarrier(code, kind);
       return true;
@@ -112,6 +113,7 @@ export function useSaleScanner(): void {
   const { scansProducts, isProduct, take, refuse } = useCodes();
   const opensOnSearch = hasBarcodes(use(ShownMenu));
   const { hasScreenKeyboard } = useDevice();
+  const till = useTillStore();
   const typedInto = useRef<string>(undefined);
 
   useEffect(
@@ -126,7 +128,7 @@ export function useSaleScanner(): void {
   );
 
   const takeEarlierScan = useEffectEvent((code: string) => {
-    const { lastIssued, sending, reissues } = useTill.getState();
+    const { lastIssued, sending, reissues } = till.getState();
     if (!take(code)) return refuse(code);
     // A code that was not taken has had its own answer.
     if (sending || useFeedback.getState().note) return;

@@ -15,6 +15,8 @@ export const texts = defineTexts({
     memberChanged: (change: string) =>
       `Its address was changed (${change}). The new invoice goes to the carrier of the address on this form.`,
     noSuchInvoice: 'The invoice to issue again is not on this server.',
+    retired: 'This seller has been retired',
+    retiredHint: 'It issues nothing new. An administrator for all sellers can reinstate it.',
     readOnly: 'This key can only read',
     readOnlyHint: 'Ask an administrator for a cashier’s key.',
     clear: 'Clear',
@@ -123,6 +125,8 @@ export const texts = defineTexts({
     remarkCopied: (remark) => `備註也一併帶入：${remark}`,
     memberChanged: (change) => `信箱曾經更正（${change}），新發票會存入下方所填信箱的會員載具。`,
     noSuchInvoice: '這台伺服器上沒有要重開的那張發票。',
+    retired: '這個營業人已停用',
+    retiredHint: '無法開立新發票。可管理所有營業人的管理員能將它恢復使用。',
     readOnly: '這組金鑰只能查詢',
     readOnlyHint: '請向管理員索取收銀員金鑰。',
     clear: '清除',

@@ -1,7 +1,7 @@
 import type { DraftRequest } from '@einvoice/core/api/draft';
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
-import { create } from 'zustand';
-import { useStores } from '../../state';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { perSeller } from '../../state/per-seller';
 import type { SaleValues } from './values';
 
 /** What outlives the form. It is in memory only, since the device stores no sale's content. */
@@ -25,52 +25,59 @@ interface Till {
 
 export const NEW_SALE = 'new';
 
-export const useTill = create<Till>(() => ({
-  forms: {},
-  formKey: 0,
-  reissues: [],
-  reissuedAs: {},
-  sending: false,
-}));
+export type TillStore = StoreApi<Till>;
 
-useStores.subscribe(() => useTill.setState(useTill.getInitialState(), true));
+/** Each seller has its own, so that a switch neither moves nor loses a sale. */
+export const useTillStore = perSeller(() =>
+  createStore<Till>(() => ({
+    forms: {},
+    formKey: 0,
+    reissues: [],
+    reissuedAs: {},
+    sending: false,
+  })),
+);
+
+export const useTill = <Part>(select: (till: Till) => Part): Part =>
+  useStore(useTillStore(), select);
 
 /** The form takes no entries meanwhile, since they could not be on the invoice. */
 export const useSending = (): boolean => useTill(({ sending }) => sending);
 
-export const keepForm = (name: string, values: SaleValues): void =>
-  useTill.setState(({ forms }) => ({ forms: { ...forms, [name]: values } }));
+export const keepForm = (till: TillStore, name: string, values: SaleValues): void =>
+  till.setState(({ forms }) => ({ forms: { ...forms, [name]: values } }));
 
-export const startReissue = (id: string): void =>
-  useTill.setState(({ reissues }) => ({ reissues: [...without(reissues, id), id] }));
+export const startReissue = (till: TillStore, id: string): void =>
+  till.setState(({ reissues }) => ({ reissues: [...without(reissues, id), id] }));
 
 /** `next` is what the form then starts from. */
-export const closeForm = (name: string, next?: SaleValues): void =>
-  useTill.setState(({ forms, formKey, reissues }) => ({
+export const closeForm = (till: TillStore, name: string, next?: SaleValues): void =>
+  till.setState(({ forms, formKey, reissues }) => ({
     forms: { ...forms, [name]: next },
     formKey: formKey + 1,
     reissues: without(reissues, name),
   }));
 
 /** What is entered from now on is the next customer's, even if an unanswered sale had the same. */
-export function clearForm(name: string): void {
-  if (useTill.getState().sent?.formName === name) useTill.setState({ sent: undefined });
-  closeForm(name);
+export function clearForm(till: TillStore, name: string): void {
+  if (till.getState().sent?.formName === name) till.setState({ sent: undefined });
+  closeForm(till, name);
 }
 
 /** Closes, once, the form that this invoice was made from. `leftOver` saves what the next sale needs. */
 export function closeSentForm(
+  till: TillStore,
   name: string,
   { number }: InvoiceSummary,
   leftOver?: (values: SaleValues) => SaleValues,
 ): void {
-  const { sent, forms, reissuedAs } = useTill.getState();
-  useTill.setState({ sent: undefined, sending: false });
+  const { sent, forms, reissuedAs } = till.getState();
+  till.setState({ sent: undefined, sending: false });
   if (name === NEW_SALE) {
-    if (sent) closeForm(name, forms[name] && leftOver?.(forms[name]));
+    if (sent) closeForm(till, name, forms[name] && leftOver?.(forms[name]));
   } else if (reissuedAs[name] !== number) {
-    useTill.setState({ reissuedAs: { ...reissuedAs, [name]: number } });
-    closeForm(name);
+    till.setState({ reissuedAs: { ...reissuedAs, [name]: number } });
+    closeForm(till, name);
   }
 }
 

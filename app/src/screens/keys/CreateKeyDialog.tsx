@@ -3,7 +3,9 @@ import { Refusal } from '@einvoice/core/refusal';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
+import { useHealth } from '../../queries/health';
 import { useCreateKey } from '../../queries/keys';
+import { useSeveralSellers } from '../../state';
 import { ConfirmDialog, Field, Notice, optionsOf, Segmented, SwitchRow } from '../../ui';
 import { texts } from './texts';
 
@@ -19,7 +21,14 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
   const [name, setName] = useState('');
   const [role, setRole] = useState<Role>('cashier');
   const [ecpay, setEcpay] = useState(false);
-  const create = useCreateKey({ name: name.trim(), role, ecpay }, onCreated);
+  const [forAll, setForAll] = useState(false);
+  const several = useSeveralSellers();
+  const { sellerName } = useHealth();
+  // ECPay's calls name no seller, so they need one seller's key.
+  const create = useCreateKey(
+    { name: name.trim(), role, ...(forAll ? { allSellers: true } : { ecpay }) },
+    onCreated,
+  );
   const lacksSetting = create.error instanceof Refusal && create.error.code === 'setting_missing';
   const [nameError] = fieldErrors(create.error);
   return (
@@ -46,7 +55,21 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
         value={role}
         onChange={setRole}
       />
-      <SwitchRow label={t.ecpay} hint={t.ecpayHint} value={ecpay} onChange={setEcpay} />
+      {several && (
+        <Segmented
+          label={t.serves}
+          hint={forAll ? t.servesAll : t.servesOnly(sellerName)}
+          options={[
+            { value: false, label: t.thisSeller },
+            { value: true, label: t.allSellers },
+          ]}
+          value={forAll}
+          onChange={setForAll}
+        />
+      )}
+      {!forAll && (
+        <SwitchRow label={t.ecpay} hint={t.ecpayHint} value={ecpay} onChange={setEcpay} />
+      )}
       {lacksSetting && <Notice tone="bad" text={t.needsSecretKey} />}
     </ConfirmDialog>
   );

@@ -3,8 +3,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
-import { useCan } from '../../queries/health';
+import { useCan, useHealth } from '../../queries/health';
 import { useKeys } from '../../queries/keys';
+import { useSeveralSellers } from '../../state';
 import { Button, Card, ListRow, Loaded } from '../../ui';
 import { CreateKeyDialog } from './CreateKeyDialog';
 import { KeyRow } from './KeyRow';
@@ -21,6 +22,8 @@ type Open =
 export function KeysScreen(): ReactNode {
   const t = useTexts(texts);
   const isAdmin = useCan('admin');
+  const several = useSeveralSellers();
+  const { sellerName } = useHealth();
   const query = useKeys();
   const [open, setOpen] = useState<Open | null>(null);
   const close = (): void => setOpen(null);
@@ -49,12 +52,19 @@ export function KeysScreen(): ReactNode {
       <Loaded query={query}>
         {(items) => {
           const revoked = items.filter(({ revokedAt }) => revokedAt);
+          const live = items.filter(({ revokedAt }) => !revokedAt);
+          const forAll = live.filter(({ allSellers }) => several && allSellers);
           return (
             <>
-              <Card rows>
+              <Card rows title={several ? t.keysOf(sellerName) : undefined}>
                 <ListRow detail={t.intro} />
-                {items.filter(({ revokedAt }) => !revokedAt).map(row)}
+                {live.filter((key) => !forAll.includes(key)).map(row)}
               </Card>
+              {forAll.length > 0 && (
+                <Card rows title={t.keysForAll}>
+                  {forAll.map(row)}
+                </Card>
+              )}
               {revoked.length > 0 && (
                 <Card rows title={t.revokedKeys}>
                   {revoked.map(row)}

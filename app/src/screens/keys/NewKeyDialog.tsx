@@ -2,7 +2,8 @@ import type { NewKey } from '@einvoice/core/api/key';
 import { keyLink } from '@einvoice/core/connection';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
-import { useSession } from '../../state';
+import { useHealth } from '../../queries/health';
+import { useSession, useSeveralSellers } from '../../state';
 import { Button, Dialog, Notice, Text } from '../../ui';
 import { CopyField } from './CopyField';
 import { QrCode } from './QrCode';
@@ -18,6 +19,8 @@ export function NewKeyDialog({ newKey, onClose }: NewKeyDialogProps): ReactNode 
   const t = useTexts(texts);
   const words = useWords();
   const serverUrl = useSession().credentials?.serverUrl ?? '';
+  const several = useSeveralSellers();
+  const { sellerName } = useHealth();
   const [copied, setCopied] = useState<string | null>(null);
   const field = (label: string, value = ''): ReactNode => (
     <CopyField label={label} value={value} copied={copied} onCopied={setCopied} />
@@ -29,6 +32,7 @@ export function NewKeyDialog({ newKey, onClose }: NewKeyDialogProps): ReactNode 
       actions={<Button grow kind="main" label={words.done} onPress={onClose} />}
     >
       <Notice tone="warn" text={t.shownOnce} />
+      {several && <Text>{newKey.allSellers ? t.servesAll : t.servesOnly(sellerName)}</Text>}
       {merchantId ? (
         <>
           <Text>{t.ecpayNext}</Text>

@@ -10,10 +10,12 @@ import {
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
+import { useSeveralSellers } from '../../state';
 import { Card, Figure, ListRow, Stack, Text, useLayout } from '../../ui';
 
 const texts = defineTexts({
   en: {
+    Sellers: 'Each seller’s takings, alerts and numbers',
     DayClose: 'A day’s takings, for counting the drawer',
     Winners: 'Lottery winners to tell, and proofs to post',
     Imports: 'Invoices from a file of orders',
@@ -26,6 +28,7 @@ const texts = defineTexts({
     Settings: 'Connection, language, printer and lock',
   },
   zh: {
+    Sellers: '各營業人的營業額、提醒與剩餘號碼',
     DayClose: '每日營業額，結帳點鈔用',
     Winners: '通知中獎人、寄送證明聯',
     Imports: '用訂單檔批次開立發票',
@@ -43,6 +46,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const details: Partial<Record<Destination, string>> = useTexts(texts);
   const words = useWords();
   const { sellerName, sellerTaxId, features } = useHealth();
+  const several = useSeveralSellers();
   // A sidebar leaves nothing out, but a tablet may be turned on its side while this is open.
   const layout = useLayout() === 'phone' ? 'phone' : 'tablet';
   return (
@@ -53,7 +57,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           <Figure color="faded">{sellerTaxId}</Figure>
         </Stack>
       </Card>
-      {sectionsWith((to) => !isDestination(to, layout) && isOffered(to, features)).map(
+      {sectionsWith((to) => !isDestination(to, layout) && isOffered(to, features, several)).map(
         (section) => (
           <Card key={section[0]} rows>
             {section.map((to) => (

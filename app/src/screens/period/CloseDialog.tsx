@@ -1,5 +1,6 @@
 import type { PeriodReport } from '@einvoice/core/api/period';
 import type { ReactNode } from 'react';
+import { ForSeller } from '../../components/sellers/ForSeller';
 import { useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../queries/health';
 import { useClosePeriod } from '../../queries/periods';
@@ -32,6 +33,7 @@ export function CloseDialog({ report, onClose }: CloseDialogProps): ReactNode {
       onConfirm={closePeriod.run}
       onClose={onClose}
     >
+      <ForSeller />
       <Text>{t.closeText(reportsAll ? formatNumber(numbers.blank) : null)}</Text>
       {period >= currentPeriod && <Notice tone="warn" text={t.stillRunning} />}
       {tracksInDoubt > 0 && <Notice tone="warn" text={t.tracksInDoubt} />}

@@ -7,8 +7,9 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
-import { useToday } from '../../queries/health';
+import { useHealth, useToday } from '../../queries/health';
 import { useSaveExport } from '../../queries/periods';
+import { useSeller } from '../../state';
 import {
   Dialog,
   ErrorNotice,
@@ -44,6 +45,7 @@ export function ExportDialog({
   });
   const [byDays, setByDays] = useState(false);
   const save = useSaveExport();
+  const isBranch = useSeller(useHealth().sellerTaxId)?.isFirst === false;
   const unconfigured = save.error instanceof Refusal && save.error.code === 'setting_missing';
 
   function saveCsv(file: ExportFile): void {
@@ -64,7 +66,7 @@ export function ExportDialog({
       {save.busy && <Loading />}
       {save.savedAs !== null && <Notice tone="good" text={t.saved(save.savedAs)} />}
       {unconfigured ? (
-        <Notice tone="bad" text={t.needsRegistration} />
+        <Notice tone="bad" text={isBranch ? t.branchNeedsRegistration : t.needsRegistration} />
       ) : (
         <ErrorNotice error={save.error} />
       )}

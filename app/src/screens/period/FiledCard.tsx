@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
+import { ForSeller } from '../../components/sellers/ForSeller';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../queries/health';
 import { useFiling } from '../../queries/periods';
@@ -42,6 +43,7 @@ export function FiledCard({ report }: { report: PeriodReport }): ReactNode {
         <ConfirmButton
           icon={Check}
           label={t.mark}
+          preface={<ForSeller />}
           question={{ title: t.markTitle(name), text: t.markText }}
           onConfirm={() => filing.mark().then(() => toast(t.marked))}
         />
@@ -50,6 +52,7 @@ export function FiledCard({ report }: { report: PeriodReport }): ReactNode {
         <ConfirmButton
           kind="plain"
           label={t.unmark}
+          preface={<ForSeller />}
           question={{ title: t.unmarkTitle(name), text: t.unmarkText }}
           onConfirm={() => filing.unmark().then(() => toast(t.unmarked))}
         />

@@ -32,6 +32,8 @@ export const texts = defineTexts({
       'allowances.csv': { title: 'Allowances', detail: 'CSV for Excel' },
     },
     provisional: 'This period is not closed, so its figures may still change.',
+    branchNeedsRegistration:
+      'The filing file needs this seller’s tax registration number (稅籍編號). An administrator enters it under Sellers.',
     needsRegistration:
       'The filing file needs your tax registration number (稅籍編號). Set SELLER_TAX_REGISTRATION on the server and restart it.',
     saved: (name: string) => `Saved ${name}`,
@@ -64,6 +66,7 @@ export const texts = defineTexts({
       'allowances.csv': { title: '折讓明細', detail: '可用 Excel 開啟的 CSV' },
     },
     provisional: '這一期還沒有結算，數字可能還會變動。',
+    branchNeedsRegistration: '媒體申報檔需要這個營業人的稅籍編號，請管理員到「營業人」填寫。',
     needsRegistration:
       '媒體申報檔需要稅籍編號。請在伺服器設定 SELLER_TAX_REGISTRATION，再重新啟動。',
     saved: (name) => `已儲存 ${name}`,

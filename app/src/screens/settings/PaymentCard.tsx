@@ -6,6 +6,7 @@ import { useAction } from '../../queries/action';
 import { useDrawer } from '../../queries/drawer';
 import { useHealth } from '../../queries/health';
 import { savePreferences, usePreferences } from '../../state';
+import { useSaveEquipment } from '../../state/equipment';
 import { Card, ErrorNotice, optionsOf, Segmented, Select, SwitchRow } from '../../ui';
 import { texts } from './texts';
 
@@ -16,6 +17,12 @@ export function PaymentCard(): ReactNode {
   const drawer = useDrawer();
   const { printers } = useHealth().features;
   const save = useAction(savePreferences);
+  const saveEquipment = useSaveEquipment();
+  const chooseDrawer = useAction(async (chosen: string | null) => {
+    const saved = saveEquipment({ drawer: chosen });
+    // A drawer needs to know which sales are cash.
+    await Promise.all([saved, chosen !== null && savePreferences({ asksPayment: true })]);
+  });
   return (
     <Card title={t.payments}>
       <SwitchRow
@@ -40,14 +47,11 @@ export function PaymentCard(): ReactNode {
             ...printers.map((name) => ({ value: name, label: name })),
           ]}
           value={drawer}
-          // A drawer needs to know which sales are cash.
-          onChange={(chosen) =>
-            save.run({ drawer: chosen, asksPayment: asksPayment || chosen !== null })
-          }
+          onChange={chooseDrawer.run}
           hint={t.drawerHint}
         />
       )}
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={save.error ?? chooseDrawer.error} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useTexts, type Language } from '../../i18n';
 import { useAction } from '../../queries/action';
 import { useHealth, usePrinter } from '../../queries/health';
 import { savePreferences, usePreferences } from '../../state';
+import { useSaveEquipment } from '../../state/equipment';
 import { Card, ErrorNotice, Segmented, Select } from '../../ui';
 import { texts } from './texts';
 
@@ -12,6 +13,7 @@ export function PreferencesCard(): ReactNode {
   const printer = usePrinter();
   const { printers } = useHealth().features;
   const save = useAction(savePreferences);
+  const equip = useAction(useSaveEquipment());
   return (
     <Card title={t.thisDevice}>
       <Segmented<Language | null>
@@ -31,10 +33,10 @@ export function PreferencesCard(): ReactNode {
           ...printers.map((name) => ({ value: name, label: name })),
         ]}
         value={printer}
-        onChange={(chosen) => save.run({ printer: chosen })}
+        onChange={(chosen) => equip.run({ printer: chosen })}
         hint={printers.length === 0 ? t.noPrinters : undefined}
       />
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={save.error ?? equip.error} />
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCan, useHealth } from '../../queries/health';
+import { useCan, useHealth, useManagesSellers } from '../../queries/health';
 import { Card, ListRow, Text, ValueRow } from '../../ui';
 import { ConnectionCard } from './ConnectionCard';
 import { LockCard } from './LockCard';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const health = useHealth();
   const canIssue = useCan('cashier');
   const isAdmin = useCan('admin');
+  const managesSellers = useManagesSellers();
   return (
     <Screen title={words.destination.Settings} width="narrow">
       <ConnectionCard />
@@ -30,6 +32,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             detail={t.keysDetail}
             onPress={() => navigation.navigate('Keys')}
           />
+          {managesSellers && (
+            <ListRow
+              chevron
+              icon={Store}
+              title={words.destination.Sellers}
+              detail={t.sellersDetail}
+              onPress={() => navigation.navigate('Sellers', undefined, { pop: true })}
+            />
+          )}
         </Card>
       )}
       <PreferencesCard />

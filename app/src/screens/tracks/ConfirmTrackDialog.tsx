@@ -9,6 +9,7 @@ import {
   rangeSize,
 } from '@einvoice/core/tracks/track';
 import type { ReactNode } from 'react';
+import { ForSeller } from '../../components/sellers/ForSeller';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAddTrack } from '../../queries/tracks';
@@ -55,6 +56,7 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
       onConfirm={isHere ? leave : add.run}
       onClose={onClose}
     >
+      <ForSeller />
       {isUnusuallyLarge(track) && (
         <Notice tone="warn" title={tracks.warning.unusually_large} text={t.unusuallyLarge(size)} />
       )}

@@ -3,9 +3,10 @@ import { fieldErrors, isDefinite } from '../../../backend/errors';
 import { useTexts } from '../../../i18n';
 import { useAction, type Action } from '../../../queries/action';
 import { useHolds } from '../../../queries/holds';
+import { shownScope, useScope } from '../../../state/session';
 import { formatMoney, toast } from '../../../ui';
 import { showRefusal } from '../feedback';
-import { clearForm, NEW_SALE, useTill } from '../till';
+import { clearForm, NEW_SALE, useTillStore } from '../till';
 import { holdTexts } from './texts';
 
 interface Holding extends Action<DraftRequest> {
@@ -19,34 +20,36 @@ interface Holding extends Action<DraftRequest> {
  */
 export function useHolding(onFormFault?: () => void): Holding {
   const t = useTexts(holdTexts);
+  const till = useTillStore();
+  const scope = useScope();
   const { hold, endDoubt } = useHolds();
 
   async function release(): Promise<void> {
     await endDoubt();
-    useTill.setState({ holding: undefined, sending: false });
+    till.setState({ holding: undefined, sending: false });
   }
 
   async function letGo(): Promise<void> {
-    const { holding } = useTill.getState();
+    const { holding } = till.getState();
     await release();
-    if (holding) clearForm(NEW_SALE);
+    if (holding) clearForm(till, NEW_SALE);
   }
 
   const action = useAction(async (request: DraftRequest, key) => {
-    const earlier = useTill.getState().holding;
+    const earlier = till.getState().holding;
     const holding = earlier ?? { request, key };
-    useTill.setState({ holding, sending: true });
+    till.setState({ holding, sending: true });
     const draft = await hold(holding.request, holding.key).catch(async (error: unknown) => {
       // A refusal answers this try, and says nothing about an earlier one.
       if (earlier || !isDefinite(error)) throw error;
       await release();
       const faults = fieldErrors(error).filter(({ field }) => field !== 'issueAt');
       if (faults.length > 0) onFormFault?.();
-      showRefusal(faults, request);
+      if (scope === shownScope()) showRefusal(faults, request);
       throw error;
     });
     // Otherwise the cashier has let it go, and the form has the next sale.
-    if (useTill.getState().holding === holding) await letGo();
+    if (till.getState().holding === holding) await letGo();
     toast(t.held(formatMoney(draft.totalAmount)));
   });
   return { ...action, letGo };

@@ -1,0 +1,58 @@
+import type {
+  SellerChanges,
+  SellerOptions,
+  SellerProfile,
+  SellerRequest,
+} from '@einvoice/core/api/seller';
+import { FieldErrors } from '@einvoice/core/field-errors';
+import { readSeller } from '@einvoice/core/seller';
+import type { Control } from 'react-hook-form';
+
+export type TextName =
+  | 'taxId'
+  | 'name'
+  | 'address'
+  | 'qrAesKey'
+  | 'taxRegistration'
+  | 'headTaxId'
+  | 'memberCarrierType'
+  | 'linkingApiKey';
+
+/** A seller as it is typed. */
+export interface Draft extends Record<TextName, string>, Omit<SellerOptions, TextName> {
+  printers: string[];
+  dropsLinkingApiKey: boolean;
+}
+
+export type Checked = SellerChanges & Omit<SellerRequest, 'qrAesKey'>;
+
+export type SellerControl = Control<Draft, unknown, Checked>;
+
+/** A new seller starts as a branch of the first, with the same rules. */
+export function draftOf(first: SellerProfile, seller?: SellerProfile): Draft {
+  const { carrierCombinations, voidBeforePickup, voidUntil } = seller ?? first;
+  return {
+    taxId: seller?.taxId ?? '',
+    name: seller?.name ?? '',
+    address: seller?.address ?? '',
+    qrAesKey: '',
+    taxRegistration: seller?.taxRegistration ?? '',
+    headTaxId: seller ? (seller.headTaxId ?? '') : (first.headTaxId ?? first.taxId),
+    printers: seller?.printers ?? [],
+    ...{ carrierCombinations, voidBeforePickup, voidUntil },
+    zeroTaxReason: seller?.zeroTaxReason ?? null,
+    memberCarrierType: seller?.memberCarrierType ?? '',
+    linkingApiKey: '',
+    dropsLinkingApiKey: false,
+  };
+}
+
+/** The keys are never shown again, so an existing seller keeps one whose field is left empty. */
+export function check({ dropsLinkingApiKey, ...draft }: Draft, isNew: boolean): Checked {
+  const errors = new FieldErrors();
+  const qrAesKey = isNew ? draft.qrAesKey : draft.qrAesKey.trim() || undefined;
+  const linkingApiKey = dropsLinkingApiKey ? null : draft.linkingApiKey.trim() || undefined;
+  const checked = readSeller({ ...draft, qrAesKey, linkingApiKey }, errors);
+  errors.refuseAny();
+  return checked;
+}
