@@ -156,7 +156,7 @@ test('a 5xx says so, and trying again recovers', async () => {
   const { page, door, shop } = await openApp({ path: null });
   const tracks = JSON.stringify(await shop.get('/v1/tracks'));
   let broken = true;
-  door.mount(/^\/v1\/tracks/, (_request, reply) =>
+  door.mount(/^\/v1\/tracks(\?|$)/, (_request, reply) =>
     broken ? reply.writeHead(500).end() : reply.end(tracks),
   );
 
