@@ -2,11 +2,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { onDemand } from '../components/on-demand';
 import { useWords } from '../i18n';
-import { LockScreen } from '../screens/lock/LockScreen';
 import { useDevice } from '../state';
 import { returnAfter, useLock } from '../state/lock';
 import { Covered, Empty, useColors } from '../ui';
+import { ScreenBoundary } from './ScreenBoundary';
+
+const loadLockScreen = async () => (await import('../screens/lock/LockScreen')).LockScreen;
+const LockScreen = onDemand(loadLockScreen);
 
 /** Covers the app while it is locked or out of use. The app stays mounted, so no typing is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
@@ -14,7 +18,12 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const words = useWords();
   const { config, locked } = useLock();
   const away = useAway();
-  const covered = locked || (away && config !== null);
+  const hasLock = config !== null;
+  const covered = locked || (away && hasLock);
+  // The server may be away by the time that the app locks.
+  useEffect(() => {
+    if (hasLock) void loadLockScreen();
+  }, [hasLock]);
   return (
     <>
       <View aria-hidden={covered} collapsable={false} style={[styles.app, locked && styles.hidden]}>
@@ -22,7 +31,13 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       </View>
       {covered && (
         <SafeAreaView style={[StyleSheet.absoluteFill, { backgroundColor: colors.paper }]}>
-          {locked ? <LockScreen /> : <Empty icon={Lock} title={words.appName} />}
+          {locked ? (
+            <ScreenBoundary>
+              <LockScreen />
+            </ScreenBoundary>
+          ) : (
+            <Empty icon={Lock} title={words.appName} />
+          )}
         </SafeAreaView>
       )}
     </>
