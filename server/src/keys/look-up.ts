@@ -1,5 +1,6 @@
+import assert from 'node:assert';
 import { LRUCache } from 'lru-cache';
-import { forSellerWithId, type Context, type ServerContext } from '../context';
+import { forSeller, type Context, type ServerContext } from '../context';
 import { shareCommits } from '../db/shared-commits';
 import type { Caller } from '../http/access';
 import type { AllApiKeys, KeyRow } from '../store/api-keys';
@@ -24,13 +25,15 @@ export function createLookUp(
   const admitted = new LRUCache<string, Admission>({ max: MAX_KEYS, ttl: TRUSTED_MS });
   // Look-ups share one query, so a flood of wrong keys takes one connection and delays nobody.
   const findAndTouch = shareCommits<string, Admission | undefined>(async (values) => {
-    const keys = await server.store.transaction((trx) => use(trx.allSellers.apiKeys, values));
+    const [keys, sellers] = await server.store.transaction((trx) =>
+      Promise.all([use(trx.allSellers.apiKeys, values), trx.sellers.all()]),
+    );
     const found = new Map<string, Admission>();
     for (const key of keys) {
       found.set(key[column] ?? '', {
         key,
         caller: { name: key.name, role: key.role, allSellers: key.allSellers },
-        context: await forSellerWithId(server, key.sellerId),
+        context: forSeller(server, sellers.find(({ id }) => id === key.sellerId) ?? assert.fail()),
       });
     }
     for (const [value, admission] of found) admitted.set(value, admission);

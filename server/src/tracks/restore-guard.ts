@@ -3,7 +3,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import { wholeBooklets } from '@einvoice/core/tracks/ranges';
 import { nextBeforeSkips } from '@einvoice/core/tracks/skips';
 import { overlaps } from '@einvoice/core/tracks/track';
-import { forAllSellers, type Context, type ServerContext } from '../context';
+import { forAllSellers, onePerServer, type Context, type ServerContext } from '../context';
 import type { Tables } from '../store/store';
 import type { TrackRow } from '../store/tracks';
 import { isFileError } from '../turnkey/fs-errors';
@@ -60,7 +60,11 @@ interface RestoreGuard {
 // No restore is quicker than this, so a burst of sales need not read the marks for each one.
 const TRUSTED_MS = 100;
 
+/** The present run of commits and checks, of any sellers, in which no gap was as long as that. */
+const streakOf = onePerServer(() => ({ from: Infinity, until: -Infinity }));
+
 export function createRestoreGuard(context: Context): RestoreGuard {
+  const streak = streakOf(context);
   const noted = new Map<string, number>();
   let latest: TrackRow[] = [];
   let checkedAt = -Infinity;
@@ -72,10 +76,17 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     throw new Refusal('unavailable', 'The server cannot write to STATE_DIR.');
   }
 
-  const isCheckFresh = (): boolean => performance.now() - checkedAt < TRUSTED_MS;
+  const isCheckFresh = (): boolean =>
+    streak.from <= checkedAt && performance.now() - streak.until < TRUSTED_MS;
+
+  function prolongStreak(): void {
+    const now = performance.now();
+    if (now - streak.until >= TRUSTED_MS) streak.from = now;
+    streak.until = now;
+  }
 
   async function note(tracks: TrackRow[]): Promise<void> {
-    if (isCheckFresh()) checkedAt = performance.now();
+    prolongStreak();
     latest = tracks;
     for (const track of tracks) {
       const nextNo = nextBeforeSkips(track);
@@ -95,7 +106,8 @@ export function createRestoreGuard(context: Context): RestoreGuard {
     await refuseIfBehind(context, store).catch(refuseUnusable);
     // No new number is drawn while an earlier one has no mark.
     await note(latest);
-    checkedAt = performance.now();
+    prolongStreak();
+    checkedAt = streak.until;
   }
 
   return { check, isCheckFresh, note };

@@ -33,7 +33,6 @@ const laneOf = onePerServer(() => ({
   committing: 0,
   saveJointly: shareCommits<Call, SaveOutcome>(async (calls) => {
     const { context } = calls[0] ?? assert.fail();
-    if (calls.length > 1) noteRush(context);
     try {
       const joint = await context.store.allSellers.sales.saveUnchanged(calls);
       return (call) => outcomeOf(call, joint);
@@ -54,6 +53,7 @@ export function saveWithOthers(
   const lane = laneOf(context);
   // The joint statement checks no orders.
   const save = lane.committing > 0 && sales.freeOrders.length === 0 ? lane.saveJointly : saveAlone;
+  if (lane.committing > 1) noteRush(context);
   lane.committing += 1;
   return save({ context, sellerId: context.seller.id, tracks, sales }).finally(() => {
     lane.committing -= 1;

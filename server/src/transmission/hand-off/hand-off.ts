@@ -41,22 +41,20 @@ async function inRounds(
   server: ServerContext,
   sellers: SellerRow[],
   { signal }: Pass,
-  turn: (context: Context, hasBacklog: boolean) => Promise<boolean>,
+  turn: (context: Context) => Promise<boolean>,
 ): Promise<void> {
   const failures = new Map<number, unknown>();
-  let backlogged = new Set<number>();
   for (;;) {
-    const earlier = backlogged;
-    backlogged = new Set();
+    let more = false;
     for (const seller of sellers.filter(({ id }) => !failures.has(id))) {
       try {
-        const more = await turn(forSeller(server, seller), earlier.has(seller.id));
-        if (more) backlogged.add(seller.id);
+        if (await turn(forSeller(server, seller))) more = true;
       } catch (error) {
         failures.set(seller.id, error);
       }
+      if (signal.aborted) break;
     }
-    if (backlogged.size === 0 || signal.aborted) break;
+    if (!more || signal.aborted) break;
     sellers = await server.store.allSellers.busy.sending();
   }
   if (failures.size > 0) throw [...failures.values()][0];
@@ -77,9 +75,12 @@ export async function handOff(
   const unusable = await unusableSources(settings.turnkey.dir);
   const types = MESSAGE_TYPES.filter((type) => !unusable.has(type));
   if (hasLeftovers) await recoverStaged(server, types);
-  await inRounds(server, sellers, pass, async ({ seller }, hasBacklog) => {
-    if (!hasBacklog) return handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
-    if (pass.signal.aborted) return true;
+  let isBacklog = false;
+  await inRounds(server, sellers, pass, async ({ seller }) => {
+    if (!isBacklog) {
+      isBacklog = await handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
+      return isBacklog;
+    }
     await giveWayToSales(server);
     return worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
   });
