@@ -46,6 +46,7 @@ export async function openPlayground(port: number): Promise<Playground> {
     // Only now, or the alerts of the sample shop's past would be mailed too.
     await shop.restart({ ALERT_EMAIL: 'owner@example.com' });
     door.serverUrl = await shop.listen();
+    shop.turnkey.takeAnySender();
     shop.turnkey.start(TURNKEY_EVERY_MS);
     return shop;
   }

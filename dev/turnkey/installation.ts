@@ -15,6 +15,7 @@ export interface Installation {
   sellerTaxId: string;
   /** By a seller's tax ID: the party under which its messages go. Any other seller's are refused. */
   senders: Map<string, string>;
+  addsSenders: boolean;
   clock: () => Date;
   stamp: () => string;
   folders: Folders;
@@ -27,5 +28,5 @@ export async function install(options: TurnkeyOptions): Promise<Installation> {
   const folders = new Folders(dir);
   const tables = databaseUrl ? await openTables(databaseUrl, sellerTaxId, stamp) : null;
   const senders = new Map([[sellerTaxId, sellerTaxId]]);
-  return { sellerTaxId, senders, clock, stamp, folders, tables };
+  return { sellerTaxId, senders, addsSenders: false, clock, stamp, folders, tables };
 }

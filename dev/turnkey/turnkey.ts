@@ -108,6 +108,11 @@ export class Turnkey {
     this.site.senders.set(sellerTaxId, under);
   }
 
+  /** As if every seller had been set up as a sender of its own. */
+  takeAnySender(): void {
+    this.site.addsSenders = true;
+  }
+
   /** Reads what is in SRC and leaves it there. The next pass sends it, withdrawn or not. */
   readAhead(): void {
     this.upload.readAhead();

@@ -66,7 +66,9 @@ export class Upload {
     let fault = null;
     try {
       message = readMessage(type, bytes);
-      demand(this.site.senders.has(message.sellerId), '-003', '找不到送方繞送代碼');
+      const { senders, addsSenders } = this.site;
+      if (addsSenders) senders.set(message.sellerId, message.sellerId);
+      demand(senders.has(message.sellerId), '-003', '找不到送方繞送代碼');
       strike(this.refusals, message);
     } catch (error) {
       fault = faultOf(error);

@@ -4,24 +4,31 @@ import { transact } from './transaction';
 // These locks are shared by all servers. Each belongs to a transaction and not to a session, since
 // behind PgBouncer a connection has no session of its own.
 
-export type LockName =
-  | 'migrations'
-  | 'closing'
-  | 'delays'
-  | 'filing'
-  | 'menu'
-  | 'prints'
-  | 'sellers'
-  | 'tallies'
-  | 'tracks'
-  | 'verdicts'
-  | 'staging'
-  | 'linking'
-  | 'winners';
+/** Each seller has its own of these, so that none waits for another's work. */
+const SELLERS_LOCKS = [
+  'delays',
+  'filing',
+  'linking',
+  'menu',
+  'prints',
+  'tallies',
+  'verdicts',
+  'winners',
+] as const;
+
+/** These guard what sellers share, such as a range of numbers or the staging folder. */
+type SharedLock = 'closing' | 'migrations' | 'sellers' | 'staging' | 'tracks';
+
+export type LockName = (typeof SELLERS_LOCKS)[number] | SharedLock;
 
 /** Waits for the lock, and holds it until the transaction ends. */
-export async function takeLock(trx: Knex.Transaction, name: LockName): Promise<void> {
-  await trx.raw(`select pg_advisory_xact_lock(hashtext('${name}'))`);
+export async function takeLock(
+  trx: Knex.Transaction,
+  name: LockName,
+  sellerId?: number,
+): Promise<void> {
+  const key = SELLERS_LOCKS.some((own) => own === name) ? `${name} ${sellerId}` : name;
+  await trx.raw(`select pg_advisory_xact_lock(hashtext('${key}'))`);
 }
 
 /**

@@ -167,24 +167,28 @@ interface Access<Its> {
 export type SharedStore = SharedTables & Access<SharedTables>;
 export type Store = Tables & Access<Tables>;
 
-const inTransaction = (trx: Knex.Transaction): InTransaction => ({
-  lock: (name) => takeLock(trx, name),
+const inTransaction = (trx: Knex.Transaction, ownerId?: number): InTransaction => ({
+  lock: (name) => takeLock(trx, name, ownerId),
   connection: trx,
-  ofSeller: (sellerId) => ({ ...sellerTables(trx, sellerId), ...inTransaction(trx) }),
+  ofSeller: (sellerId) => ({ ...sellerTables(trx, sellerId), ...inTransaction(trx, sellerId) }),
 });
 
-function storeOver<Its>(database: Database, tablesOn: (db: Knex) => Its): Its & Access<Its> {
+function storeOver<Its>(
+  database: Database,
+  tablesOn: (db: Knex) => Its,
+  ownerId?: number,
+): Its & Access<Its> {
   const { db, longRunning } = database;
   return {
     ...tablesOn(db),
     transaction: (work, options) =>
-      transact(db, (trx) => work({ ...tablesOn(trx), ...inTransaction(trx) }), options),
+      transact(db, (trx) => work({ ...tablesOn(trx), ...inTransaction(trx, ownerId) }), options),
     snapshot: (read) => inSnapshot(db, (trx) => read(tablesOn(trx))),
     longSnapshot: (read) =>
       inSnapshot(longRunning, (trx) => Promise.race([read(tablesOn(trx)), untilCut(trx)])),
     unlessRunningElsewhere: (name, work) => unlessRunningElsewhere(db, name, work),
     ping: async () => void (await db.raw('select')),
-    ofSeller: (sellerId) => storeOver(database, (on) => sellerTables(on, sellerId)),
+    ofSeller: (sellerId) => storeOver(database, (on) => sellerTables(on, sellerId), sellerId),
   };
 }
 

@@ -31,7 +31,8 @@ async function turnkeysDatabase(moreSql = '') {
 function askerOf(url: string) {
   const tables = openTurnkeyTables(url);
   onTestFinished(() => tables.close());
-  return (taxId = '12345675') => tables.verdictsOn([taxId], [FILE], new Date('2027-01-14'));
+  return async (taxId = '12345675') =>
+    (await tables.verdictsOn([{ senders: [taxId], files: [FILE] }], new Date('2027-01-14')))[0];
 }
 
 it("gives no seller another's verdicts", async () => {

@@ -19,14 +19,18 @@ import {
 /** Turnkey's database cannot be reached or read. */
 export class TablesError extends Error {}
 
+/** One seller's files. */
+export interface Question {
+  files: OutboundFile[];
+  /** The tax IDs under which Turnkey may have sent them, the seller's own first. */
+  senders: string[];
+}
+
 export interface TurnkeyTables {
   /** Throws unless all three tables can be read. */
   check(): Promise<unknown>;
-  /**
-   * What Turnkey has concluded since that day about a seller's files and their documents.
-   * `senders` are the tax IDs under which it may have sent them, the seller's own first.
-   */
-  verdictsOn(senders: string[], files: OutboundFile[], since: Date): Promise<AnyVerdict[]>;
+  /** What Turnkey has concluded since that day about each seller's files and their documents. */
+  verdictsOn(questions: Question[], since: Date): Promise<AnyVerdict[][]>;
   close(): Promise<void>;
 }
 
@@ -35,6 +39,7 @@ interface LogRow {
   status: 'C' | 'E' | 'I';
   uuid: string | null;
   type: string | null;
+  party: string | null;
   time: string;
   identifier: string | null;
   filename: string | null;
@@ -42,24 +47,19 @@ interface LogRow {
 
 // A file that Turnkey could not read has no identifier, and one of its options drops the file names,
 // so rows are sought by both. A report names no document, so it is sought by its type.
-// A branch's report may be logged as sent by its head office.
 const VERDICTS = /* sql */ `
-  with named as (
+  with asked as (
+    select seqno, subseqno from turnkey_message_log
+    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = any ($4))
+    union
     select seqno, subseqno from turnkey_message_log_detail
     where process_dts >= $1 and right(filename, 40) = any ($3)
-  ), asked as (
-    select seqno, subseqno from turnkey_message_log
-    where message_dts >= $1 and (left(invoice_identifier, -8) = any ($2) or message_type = any ($5))
-    union table named
   ), concluded as (
     select * from asked join turnkey_message_log using (seqno, subseqno)
     where status in ('C', 'E', 'I') and in_out_bound is distinct from 'I'
-      and (coalesce(nullif(from_party_id, ''), $4) = $4
-        or (message_type = any ($5) and (seqno, subseqno) in (table named))
-        or (from_party_id = any ($6) and coalesce(message_type, '') <> all ($5)))
   )
   select seqno || '-' || subseqno as key, status, nullif(uuid, '') as uuid, message_type as type,
-    coalesce(message_dts, '') as time, invoice_identifier as identifier,
+    from_party_id as party, coalesce(message_dts, '') as time, invoice_identifier as identifier,
     (select min(filename) from turnkey_message_log_detail detail where task ilike 'UpCast'
       and (detail.seqno, detail.subseqno) = (concluded.seqno, concluded.subseqno)) as filename
   from concluded order by message_dts, seqno
@@ -109,6 +109,23 @@ function verdictOf(row: LogRow, logged: Rejection | null): AnyVerdict | [] {
   const identifier = row.identifier ?? '';
   const reference = identifier.slice(type.length, -8);
   return { ...verdict, type, reference, date: readDate(identifier.slice(-8)) };
+}
+
+const REPORTS: (string | null)[] = MESSAGE_TYPES.filter(isReport);
+
+const identifierOf = ({ type, reference }: OutboundFile): string => type + reference;
+const nameEndOf = ({ id }: OutboundFile): string => `${id}.xml`;
+
+/** Picks one seller's from the rows that were found for all. */
+function rowsFor({ files, senders }: Question, rows: LogRow[]): LogRow[] {
+  const [identifiers, nameEnds] = [new Set(files.map(identifierOf)), new Set(files.map(nameEndOf))];
+  return rows.filter(({ type, party, identifier, filename }) => {
+    const isOurFile = nameEnds.has(filename?.slice(-40) ?? '');
+    // Under another's tax ID, only its file's name says whose a report is.
+    if (REPORTS.includes(type)) return isOurFile || !party || party === senders[0];
+    if (party && !senders.includes(party)) return false;
+    return isOurFile || identifiers.has(identifier?.slice(0, -8) ?? '');
+  });
 }
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -164,19 +181,20 @@ export function openTurnkeyTables(url: string): TurnkeyTables {
       query(
         'select from turnkey_message_log, turnkey_message_log_detail, turnkey_sysevent_log limit 0',
       ),
-    async verdictsOn(senders, files, since) {
+    async verdictsOn(questions, since) {
+      const files = questions.flatMap((question) => question.files);
       const rows = await query<LogRow>(VERDICTS, [
         taiwanDate(since).replaceAll('-', ''),
-        files.map(({ type, reference }) => type + reference),
-        files.map(({ id }) => `${id}.xml`),
-        senders[0],
-        MESSAGE_TYPES.filter(isReport),
-        senders,
+        files.map(identifierOf),
+        files.map(nameEndOf),
+        REPORTS,
       ]);
       const loggedRejection = rejectionFinder(
         await eventsAbout(rows.filter(({ status }) => status !== 'C')),
       );
-      return rows.flatMap((row) => verdictOf(row, loggedRejection(row)));
+      return questions.map((question) =>
+        rowsFor(question, rows).flatMap((row) => verdictOf(row, loggedRejection(row))),
+      );
     },
     close: () => pool.end(),
   };

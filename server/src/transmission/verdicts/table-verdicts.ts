@@ -1,8 +1,8 @@
 import { DAY, HOUR, later } from '@einvoice/core/time';
-import type { Context, ServerContext } from '../../context';
+import { forSeller, type Context, type ServerContext } from '../../context';
 import { fileOf } from '../../outbox/attempts';
-import { eachSeller, type Pass } from '../../scheduler/job';
-import type { StagedFilter } from '../../store/messages/in-transit';
+import { eachInTurn, type Pass } from '../../scheduler/job';
+import type { StagedFilter, StagedMessage } from '../../store/messages/in-transit';
 import type { TurnkeyTables } from '../../turnkey/tables';
 import { sendersOf } from '../senders';
 import { withoutOthersReports } from './reports/taking';
@@ -13,35 +13,50 @@ import { applyVerdicts } from './verdicts';
 const ASKED_FIRST = 5000;
 const ASKED_LATER = 25_000;
 
-/** Asks about the oldest first, and goes on for as long as there is news. */
+/** A seller's next messages, in the order of staging. */
+interface Page {
+  context: Context;
+  messages: StagedMessage[];
+}
+
+/** Asks about all sellers at once, the oldest first. It goes on for as long as a seller has news. */
 async function askAbout(
-  context: Context,
+  sellers: Context[],
   tables: TurnkeyTables,
   filter: StagedFilter,
   pass: Pass,
 ): Promise<void> {
-  let after = 0;
-  while (!pass.signal.aborted) {
-    const limit = after === 0 ? ASKED_FIRST : ASKED_LATER;
-    const messages = await context.store.inTransit.stagedAfter(after, filter, limit);
-    const last = messages.at(-1);
-    if (!last) return;
-    const oldest = messages.reduce(
-      (at, { createdAt }) => (createdAt < at ? createdAt : at),
-      last.createdAt,
-    );
-    const verdicts = await tables.verdictsOn(
-      sendersOf(context),
-      messages.map(fileOf),
+  const failures: unknown[] = [];
+  let asked: Page[] = sellers.map((context) => ({ context, messages: [] }));
+  for (let size = ASKED_FIRST; !pass.signal.aborted; size = ASKED_LATER) {
+    const limit = Math.ceil(size / asked.length);
+    const next = await Array.fromAsync(asked, async ({ context, messages }) => {
+      const after = messages.at(-1)?.stagingOrder ?? 0;
+      return { context, messages: await context.store.inTransit.stagedAfter(after, filter, limit) };
+    });
+    const pages = next.filter(({ messages }) => messages.length > 0);
+    if (pages.length === 0) break;
+    const oldest = pages
+      .flatMap(({ messages }) => messages.map(({ createdAt }) => createdAt))
+      .reduce((one, other) => (one < other ? one : other));
+    const answers = await tables.verdictsOn(
+      pages.map(({ context, messages }) => ({
+        senders: sendersOf(context),
+        files: messages.map(fileOf),
+      })),
       later(oldest, -DAY),
     );
-    if (
-      (await applyVerdicts(context, await withoutOthersReports(context, verdicts))) === 0 &&
-      !pass.thorough
-    )
-      return;
-    after = last.stagingOrder;
+    asked = [];
+    for (const [index, page] of pages.entries()) {
+      try {
+        const verdicts = await withoutOthersReports(page.context, answers[index] ?? []);
+        if ((await applyVerdicts(page.context, verdicts)) > 0 || pass.thorough) asked.push(page);
+      } catch (error) {
+        failures.push(error);
+      }
+    }
   }
+  if (failures.length > 0) throw failures[0];
 }
 
 /** Takes verdicts and local reasons from Turnkey's database. */
@@ -53,10 +68,10 @@ export async function readTables(
   await tables.check();
   // A failure may be explained or reversed later, and Turnkey may have read a withdrawn file.
   const inDoubtSince = later(server.clock(), pass.thorough ? -7 * DAY : -HOUR);
-  const sellers = await server.store.allSellers.busy.awaitingVerdicts(inDoubtSince);
-  await eachSeller(server, sellers, async (context) => {
-    await askAbout(context, tables, { state: 'taken' }, pass);
-    if (pass.thorough) await askAbout(context, tables, { state: 'pending' }, pass);
-    await askAbout(context, tables, { inDoubtSince }, pass);
-  });
+  const busy = await server.store.allSellers.busy.awaitingVerdicts(inDoubtSince);
+  const sellers = busy.map((seller) => forSeller(server, seller));
+  const uncollected: StagedFilter[] = pass.thorough ? [{ state: 'pending' }] : [];
+  await eachInTurn<StagedFilter>([{ state: 'taken' }, ...uncollected, { inDoubtSince }], (filter) =>
+    askAbout(sellers, tables, filter, pass),
+  );
 }
