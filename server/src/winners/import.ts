@@ -53,6 +53,22 @@ async function saveRows(
   return { added, changed: changed.length - added };
 }
 
+/** By period. A list in which the seller has no winner concerns it only while it waits for one. */
+async function listsFor(
+  context: Context,
+  prizes: ListedPrize[],
+): Promise<Map<string, ListedPrize[]>> {
+  const { store, seller, clock } = context;
+  const listed = prizes.filter((prize) => isListFor(context, prize));
+  const drawn = [...byPeriod(listed).keys()].filter((period) => clock() >= drawAt(period));
+  const awaited = await store.draws.awaitedAmong(drawn);
+  return byPeriod(
+    listed.filter(
+      ({ sellerTaxId, period }) => sellerTaxId === seller.taxId || awaited.includes(period),
+    ),
+  );
+}
+
 /** Stores the seller's own rows, a few at a time. It is harmless to repeat, also after a crash. */
 export async function importPrizes(
   context: Context,
@@ -72,9 +88,9 @@ export async function importPrizes(
     }
   }
 
+  const lists = await listsFor(context, prizes);
   // Last, so that a list which was broken off still counts as missing.
   await countParts(context, prizes);
-  const lists = byPeriod(prizes.filter((prize) => isListFor(context, prize)));
   for (const [period, listed] of lists) {
     const listedAt = clock().toISOString();
     const hasMembers = listed.some(({ heldOn }) => heldOn === 'member');
