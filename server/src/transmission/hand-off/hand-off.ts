@@ -1,15 +1,14 @@
 import { extname } from 'node:path';
 import { MESSAGE_TYPES } from '@einvoice/core/api/message';
 import { Piscina } from 'piscina';
-import { forSeller, type Context, type ServerContext } from '../../context';
-import { giveWayToSales } from '../../invoices/issuing/rush';
+import type { ServerContext } from '../../context';
 import type { Pass } from '../../scheduler/job';
 import type { ServerSettings } from '../../settings';
-import type { SellerRow } from '../../store/sellers';
 import { isDatabaseBehind } from '../../tracks/restore-guard';
 import { stagedNames } from '../../turnkey/files';
 import { checkFolder, unusableSources } from '../../turnkey/folders';
 import { CHUNK_SIZE } from '../chunks';
+import { inRounds } from './rounds';
 import { handOffChunk, recoverStaged, type HandOffCommand } from './staging';
 
 /** So few are not worth a thread, and most shops never have more in one pass. */
@@ -33,33 +32,6 @@ export const createBacklogWorker = (settings: ServerSettings): BacklogWorker =>
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 192 },
   });
 
-/**
- * Sellers take turns, a chunk each, so that no backlog holds up another seller's sales. `turn` says
- * whether its seller has more. One whose turn fails is left for the next pass.
- */
-async function inRounds(
-  server: ServerContext,
-  sellers: SellerRow[],
-  { signal }: Pass,
-  turn: (context: Context) => Promise<boolean>,
-): Promise<void> {
-  const failures = new Map<number, unknown>();
-  for (;;) {
-    let more = false;
-    for (const seller of sellers.filter(({ id }) => !failures.has(id))) {
-      try {
-        if (await turn(forSeller(server, seller))) more = true;
-      } catch (error) {
-        failures.set(seller.id, error);
-      }
-      if (signal.aborted) break;
-    }
-    if (!more || signal.aborted) break;
-    sellers = await server.store.allSellers.busy.sending();
-  }
-  if (failures.size > 0) throw [...failures.values()][0];
-}
-
 export async function handOff(
   server: ServerContext,
   worker: BacklogWorker,
@@ -81,7 +53,6 @@ export async function handOff(
       isBacklog = await handOffChunk(server, { seller, types, size: TRICKLE, now: clock() });
       return isBacklog;
     }
-    await giveWayToSales(server);
     return worker.run({ seller, types, size: CHUNK_SIZE, now: clock() });
   });
   // Any folder but that of every shop's invoices is a trouble only once a message needs it.
