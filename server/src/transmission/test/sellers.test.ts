@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { goOnline, MEMBER } from '../../../../test/support/online';
 import { addBranch, BRANCH, seenWith, WITH_BRANCHES } from '../../../../test/support/sellers';
 import { openShop, sale } from '../../../../test/support/shop';
+import { JointSales } from '../../store/joint-sales';
 import { AFTER_DRAW, listXml, row, upload, winners } from '../../winners/test/support';
 import * as turnkey from './support';
 
@@ -186,7 +187,10 @@ it("lets sellers share a commit, in which one's lock, refusal or repeat touches 
     )
     .toHaveLength(1);
   const both = (...keys: string[]) => Promise.all([sell(branch, keys[0]), sell(other, keys[1])]);
+  const joint = vi.spyOn(JointSales.prototype, 'saveUnchanged');
+  onTestFinished(() => joint.mockRestore());
   expect(await both('2', '2')).toEqual(['CD10000001', 'EF10000001']);
+  expect(joint).toHaveLastResolvedWith(expect.objectContaining({ passedOver: [] }));
   expect(await both('2', '3')).toEqual(['CD10000001', 'EF10000002']);
   await shop.db('tracks').where({ prefix: 'CD' }).update({ state: 'stopped' });
   expect(await both('4', '4')).toEqual([409, 'EF10000003']);
@@ -207,4 +211,22 @@ it("lets sellers share a commit, in which one's lock, refusal or repeat touches 
     from invoices join messages on messages.invoice_id = invoices.id join events on events.invoice_id = invoices.id
     join submissions on submissions.invoice_id = invoices.id order by 1`);
   expect(owners.map(({ owners }) => owners)).toEqual(['AB1111', 'CD2222', 'EF3333', 'GH2222']);
+});
+
+it('finds just the sellers for whom a background job has work', async () => {
+  const { shop, branch } = await openChain();
+  const { busy } = shop.context.store.allSellers;
+  const found = async (...looks) =>
+    (await Promise.all(looks)).map((sellers) => sellers.map(({ id }) => id).join());
+  const inTransit = () =>
+    found(busy.sending(), busy.offering(), busy.awaitingVerdicts(new Date(0)));
+  shop.turnkey.addSender(BRANCH.taxId);
+
+  await branch.issue();
+  expect(await inTransit()).toEqual(['2', '', '']);
+  await shop.scheduler.run();
+  expect(await inTransit()).toEqual(['', '2', '2']);
+  await shop.transmit();
+  expect(await inTransit()).toEqual(['', '', '']);
+  expect(await found(busy.closing('202612'), busy.closing('202702'))).toEqual(['', '1,2,3']);
 });
