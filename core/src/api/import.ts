@@ -5,7 +5,9 @@ import type { Setback } from './problem';
 
 export type ImportState = 'reading' | 'needs_input' | 'previewed' | 'issuing' | 'done' | 'failed';
 
-export const ORDER_STATES = ['ready', 'skipped', 'faulty', 'issued'] as const;
+export const ORDER_STATES = ['ready', 'skipped', 'differing', 'faulty', 'issued'] as const;
+
+/** `differing`: it is skipped for its live invoice, but the file and that invoice disagree. */
 export type OrderState = (typeof ORDER_STATES)[number];
 
 /**
@@ -38,7 +40,7 @@ export interface ImportConfirmation {
   totalAmount?: number;
 }
 
-/** An import as lists give it. Its counts are of orders, and each order is in one of them. */
+/** An import as lists give it. Its counts are of orders. */
 export interface ImportSummary {
   id: string;
   name: string | null;
@@ -50,6 +52,8 @@ export interface ImportSummary {
   stopped: boolean;
   ready: number;
   skipped: number;
+  /** How many of the skipped ones differ from the invoice that they have. */
+  differing: number;
   faulty: number;
   issued: number;
   /** That of the orders which are ready or have been issued. */
@@ -74,6 +78,7 @@ export interface ImportOrder {
   orderId: string | null;
   state: OrderState;
   skipReason: SkipReason | null;
+  /** Its faults, or how it differs from its invoice. */
   errors: RowError[];
   /** What its invoice will say, with only the first 20 lines. */
   sale: Sale | null;

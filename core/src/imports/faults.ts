@@ -149,6 +149,22 @@ export const FAULTS = {
     '"{0}" shows a return or a refund. Issue what the buyer kept by hand or with our template.',
     '「{0}」表示有退貨或退款。請依買方實際保留的商品，手動開立或改用範本匯入。',
   ],
+
+  other_total: [
+    'amount_mismatch',
+    'The order comes to {0}, but its invoice is for {1}. If this is another order, give it a new number. If the order has changed, void the invoice and bring the file again.',
+    '這筆訂單是 {0} 元，已開立的發票卻是 {1} 元。若是另一筆訂單，請改用新的編號；若是訂單有變更，請作廢發票後重新匯入。',
+  ],
+  other_content: [
+    'duplicate',
+    'The invoice for this number has other goods or another buyer. If this is another order, give it a new number. If the order has changed, void the invoice and bring the file again.',
+    '這個編號已開立的發票，品項或買方與檔案不同。若是另一筆訂單，請改用新的編號；若是訂單有變更，請作廢發票後重新匯入。',
+  ],
+  called_off: [
+    'not_allowed',
+    'The file shows a cancellation or a refund, but the invoice for {0} still stands. If it covers what was paid back, void it or give an allowance.',
+    '檔案顯示訂單已取消或有退款，但 {0} 元的發票仍然有效。若發票包含退還的金額，請作廢或開立折讓。',
+  ],
 } satisfies Record<string, Wording>;
 
 export type Cause = keyof typeof FAULTS;

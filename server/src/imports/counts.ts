@@ -9,6 +9,7 @@ export type Counts = Pick<ImportRow, OrderState | 'totalAmount'>;
 export const noCounts = (): Counts => ({
   ready: 0,
   skipped: 0,
+  differing: 0,
   faulty: 0,
   issued: 0,
   totalAmount: 0,
@@ -27,8 +28,8 @@ export function count(
 
 export const withErrorsOf = (
   listed: ImportRow['errors'],
-  orders: Pick<OrderRow, 'errors'>[],
+  orders: Pick<OrderRow, 'state' | 'errors'>[],
 ): ImportRow['errors'] =>
-  [...listed, ...orders.flatMap(({ errors }) => errors)]
+  [...listed, ...orders.flatMap(({ state, errors }) => (state === 'faulty' ? errors : []))]
     .sort((a, b) => (a.row ?? 0) - (b.row ?? 0))
     .slice(0, ERRORS_LISTED);

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it, onTestFinished } from 'vitest';
 import { startCodeCheck } from '../../../dev/code-check';
-import { bring, confirm, orderFile, ordersOf } from '../../../test/support/imports';
+import { answer, bring, confirm, orderFile, ordersOf } from '../../../test/support/imports';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import { createServer } from '../server';
 import { alertOf, voidIt } from '../transmission/test/support';
@@ -68,13 +68,51 @@ it('previews without drawing a number, issues the ready orders, and says why the
     'OLD,AB10000000,略過',
     'HELD,,略過',
     'VOIDED,AB10000004,已開立',
-    'LATE,AB10000002,略過',
+    'LATE,AB10000002,與發票不符',
     "'=1+1,,資料有誤",
   ]);
   expect((await shop.call('DELETE', `/v1/imports/${done.id}`)).json().code).toBe(
     'import_not_ready',
   );
   expect(await shop.db('imports')).toMatchObject([{ bytes: null }]);
+});
+
+it('tells of skipped orders that are not what their invoices say', async () => {
+  const shop = await openShop();
+  const file = (...rows: string[]) =>
+    ['訂單編號,品名,數量,單價,買方信箱,訂單狀態', ...rows].join('\n');
+  const asked = await bring(
+    shop,
+    file(...[1, 2, 3, 4, 5, 6, 7, 8].map((id) => `${id},茶,2,100,a@example.com`)),
+  );
+  const first = await answer(shop, asked, { ...asked.file?.choices });
+  const next = file(
+    '1,茶,2,100,a@example.com',
+    '2,茶,3,100',
+    '3,餅,2,100',
+    '4,茶,2,100,b@example.com',
+    '5,茶,2,100,,已取消',
+    '6,茶,2,100,,部分退款',
+    '7,茶,2,100,,部分退款',
+    '8,茶,1,100',
+  );
+  const early = await bring(shop, next);
+  await confirm(shop, first);
+  for (const { invoiceId } of (await ordersOf(shop, first)).slice(-2))
+    await shop.post(`/v1/invoices/${invoiceId}/allowances`, { items: [{ seq: 1, amount: 100 }] });
+  const causesIn = async (found) =>
+    (await ordersOf(shop, found))
+      .map(({ state, errors }) => (state === 'differing' ? errors[0].cause : state))
+      .join();
+
+  const late = await bring(shop, next);
+  expect(late).toMatchObject({ ready: 0, skipped: 8, differing: 5, faulty: 0, errors: [] });
+  expect(await causesIn(late)).toBe(
+    'skipped,other_total,other_content,other_content,called_off,called_off,skipped,skipped',
+  );
+  expect(await confirm(shop, early)).toMatchObject({ state: 'done', issued: 0, differing: 3 });
+  const result = await shop.call('GET', `/v1/imports/${early.id}/result.csv`);
+  expect(result.body).toMatch(/2,AB10000001,與發票不符,.*300 元.*200 元/);
 });
 
 it('gives an order one invoice, though two servers issue two imports of it at once', async () => {

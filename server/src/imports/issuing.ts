@@ -11,7 +11,9 @@ import { isOwnFault, issueInvoice } from '../invoices/issuing/issue';
 import { eachInTurn, type Pass } from '../scheduler/job';
 import type { ImportHead } from '../store/imports/imports';
 import type { OrderOutcome, OrderRow } from '../store/imports/orders';
+import { IMPORT_KEY_PREFIX } from '../store/orders';
 import { count, withErrorsOf } from './counts';
+import { ifDiffering } from './order-uses';
 
 /** Progress is recorded, and a stop is noticed, after this many. */
 const ORDERS_PER_TURN = 400;
@@ -40,7 +42,7 @@ function outcomeOf({ position: row }: OrderRow, setback: Setback): OrderOutcome 
 /** Each order has its own idempotency key, so after a crash it gets the invoice that it had. */
 const keyOf = (from: ImportHead, { position }: OrderRow): Pick<Idempotency, 'caller' | 'key'> => ({
   caller: from.confirmedBy ?? assert.fail(),
-  key: `import:${from.id}:${position}`,
+  key: `${IMPORT_KEY_PREFIX}${from.id}:${position}`,
 });
 
 /** Of a stopped import, the orders that a crash has not left with an invoice. */
@@ -70,6 +72,18 @@ async function issueOrder(
   return { ...NOTHING, state: 'issued', invoiceId: invoice.id, invoiceNumber: invoice.number };
 }
 
+/** Compares those that have been invoiced since the preview with their invoices. */
+async function compared({ store }: Context, orders: OrderRow[]): Promise<OrderRow[]> {
+  const skipped = orders.filter(({ state }) => state === 'skipped');
+  const invoices = await store.orders.outlines(skipped.flatMap(({ invoiceId }) => invoiceId ?? []));
+  return orders.map((order) => {
+    const invoice = invoices.get(order.invoiceId);
+    return invoice
+      ? { ...order, ...ifDiffering({ ...order, row: order.position }, invoice) }
+      : order;
+  });
+}
+
 async function record(
   { store, clock }: Context,
   id: string,
@@ -78,8 +92,8 @@ async function record(
 ): Promise<void> {
   await store.transaction(async (trx) => {
     const before = await trx.imports.lock(id);
-    const { ready, skipped, faulty, issued, totalAmount } = before;
-    const counts = { ready, skipped, faulty, issued, totalAmount };
+    const { ready, skipped, differing, faulty, issued, totalAmount } = before;
+    const counts = { ready, skipped, differing, faulty, issued, totalAmount };
     const orders = await trx.importOrders.settle(id, settled);
     for (const order of orders) {
       count(counts, { ...order, state: 'ready' }, -1);
@@ -125,7 +139,7 @@ async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
       }
     },
   );
-  await record(context, from.id, settled, setbacks[0] ?? null);
+  await record(context, from.id, await compared(context, settled), setbacks[0] ?? null);
   return setbacks.length === 0;
 }
 

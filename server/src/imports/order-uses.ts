@@ -1,5 +1,7 @@
+import { differencesOf, type InvoiceOutline } from '@einvoice/core/imports/difference';
 import type { Context } from '../context';
 import type { ReadOrder } from '../order-files/reading';
+import type { OrderOutcome } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 
 const PADDED_LENGTH = 10;
@@ -25,4 +27,13 @@ export async function usesOf(
       found.find(({ invoice, draftId }) => invoice?.status === 'issued' || draftId) ?? found[0]
     );
   });
+}
+
+/** Overrides the outcome of an order that differs from its invoice. */
+export function ifDiffering(
+  order: ReadOrder,
+  invoice: InvoiceOutline | undefined,
+): Pick<OrderOutcome, 'state' | 'errors'> | null {
+  const errors = invoice ? differencesOf(order, invoice) : [];
+  return errors.length > 0 ? { state: 'differing', errors } : null;
 }

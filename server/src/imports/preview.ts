@@ -9,7 +9,7 @@ import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
 import { count, noCounts, withErrorsOf } from './counts';
-import { usesOf } from './order-uses';
+import { ifDiffering, usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;
 
@@ -55,10 +55,11 @@ async function readImport(
   async function take(read: ReadOrder[]): Promise<void> {
     signal.throwIfAborted();
     const uses = await usesOf(store, read);
-    const orders = read.map((order, at) => ({
-      importId: id,
-      ...preview(order, uses[at]),
-    }));
+    const invoices = await store.orders.outlines(uses.flatMap((use) => use?.invoice?.id ?? []));
+    const orders = read.map((order, at) => {
+      const shown = preview(order, uses[at]);
+      return { importId: id, ...shown, ...ifDiffering(order, invoices.get(shown.invoiceId)) };
+    });
     for (const order of orders) count(found, order);
     found.voidedBefore += orders.filter(({ voidedNumber }) => voidedNumber).length;
     found.errors = withErrorsOf(found.errors, orders);

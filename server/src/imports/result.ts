@@ -7,6 +7,7 @@ import type { OrderRow } from '../store/imports/orders';
 const STATES: Record<OrderState, string> = {
   ready: '尚未開立',
   skipped: '略過',
+  differing: '與發票不符',
   faulty: '資料有誤',
   issued: '已開立',
 };
@@ -23,7 +24,7 @@ const SKIPS: Record<SkipReason, string> = {
 };
 
 const why = ({ skipReason, errors }: OrderRow): string =>
-  skipReason
+  skipReason && errors.length === 0
     ? SKIPS[skipReason]
     : errors
         .map((error) => `第 ${error.row} 列 ${error.field}：${describeRowError(error, 'zh')}`)

@@ -1,3 +1,4 @@
+import type { InvoiceOutline } from '@einvoice/core/imports/difference';
 import { SellerTable, type Row } from './table';
 
 /** What an order has here: its newest live invoice or else a voided one, and a draft that is held. */
@@ -22,6 +23,22 @@ export const USES = /* sql */ `
   where invoice.id is not null or draft.id is not null
 `;
 
+const OUTLINES = /* sql */ `
+  select invoice.* from unnest(:ids::uuid[]) as asked, lateral (
+    select id, total_amount, buyer_tax_id, buyer_name, buyer_email, carrier_code, donation_code,
+      items -> 0 ->> 'description' as description,
+      starts_with(idempotency_key, :importPrefix) as is_imported,
+      (
+        select coalesce(sum(total_amount), 0)::bigint from allowances
+        where invoice_id = asked and status = 'issued'
+      ) as refunded_amount
+    from invoices where id = asked and seller_id = :sellerId limit 1
+  ) as invoice
+`;
+
+/** How the idempotency keys of imported invoices begin. */
+export const IMPORT_KEY_PREFIX = 'import:';
+
 /** An order has no table. It is what invoices and drafts name. */
 export class Orders extends SellerTable<'invoices'> {
   protected readonly name = 'invoices';
@@ -31,5 +48,13 @@ export class Orders extends SellerTable<'invoices'> {
     const orderIds = named.flatMap(({ orderId }) => orderId ?? []);
     const uses = orderIds.length > 0 ? await this.sql<OrderUse>(USES, { orderIds }) : [];
     return new Map(uses.map((use) => [use.orderId, use]));
+  }
+
+  /** By invoice ID. */
+  async outlines(ids: string[]): Promise<Map<string | null, InvoiceOutline>> {
+    if (ids.length === 0) return new Map();
+    const bindings = { ids, importPrefix: IMPORT_KEY_PREFIX };
+    const found = await this.sql<InvoiceOutline & { id: string }>(OUTLINES, bindings);
+    return new Map(found.map((invoice) => [invoice.id, invoice]));
   }
 }

@@ -10,13 +10,14 @@ import { previewTexts } from './preview-texts';
 export function Cautions({ found, brief }: { found: Import; brief?: boolean }): ReactNode {
   const t = useTexts(previewTexts);
   const navigation = useAppNavigation();
-  const { ready, faulty, voidedBefore, file } = found;
+  const { ready, faulty, differing, voidedBefore, file } = found;
   const left = useNumbersLeft() ?? Infinity;
   const say = (words: { title: string; text: string }): { title?: string; text: string } =>
     brief ? { text: words.title } : words;
   return (
     <>
       {faulty > 0 && <Notice tone="bad" {...say(t.faulty(formatNumber(faulty)))} />}
+      {differing > 0 && <Notice tone="bad" {...say(t.differing(formatNumber(differing)))} />}
       {left < ready && (
         <Notice tone="warn" {...say(t.fewNumbers(formatNumber(left), formatNumber(ready)))}>
           {!brief && <Button label={t.openTracks} onPress={() => navigation.navigate('Tracks')} />}

@@ -2,7 +2,7 @@ import type { ImportSummary } from '@einvoice/core/api/import';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { formatNumber, Stack, TotalRow, ValueRow } from '../../ui';
-import { statesIn } from './orders/states';
+import { countIn, needsLook, statesIn } from './orders/states';
 import { orderTexts } from './orders/texts';
 
 export function Counts({ found, total }: { found: ImportSummary; total: string }): ReactNode {
@@ -14,9 +14,9 @@ export function Counts({ found, total }: { found: ImportSummary; total: string }
           key={state}
           figure
           label={states[state]}
-          value={formatNumber(found[state])}
+          value={formatNumber(countIn(found, state))}
           bold={state === 'ready' || state === 'issued'}
-          color={state === 'faulty' ? 'bad' : undefined}
+          color={needsLook(state) ? 'bad' : undefined}
         />
       ))}
       <TotalRow label={total} amount={found.totalAmount} />

@@ -24,11 +24,11 @@ const LOOKS = {
 
 /** Its state as its user sees it. Only one that left no order behind is plainly done. */
 export function standingOf(found: ImportSummary): keyof typeof LOOKS {
-  const { state, stopped, failure, ready, faulty } = found;
+  const { state, stopped, failure, ready, faulty, differing } = found;
   if (stopped) return state === 'done' ? 'stopped' : 'stopping';
   if (state === 'issuing' && failure) return 'held_up';
   if (state === 'previewed' && ready === 0) return 'nothing_ready';
-  return state === 'done' && faulty > 0 ? 'done_in_part' : state;
+  return state === 'done' && faulty + differing > 0 ? 'done_in_part' : state;
 }
 
 export function ImportBadge({ found }: { found: ImportSummary }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { Figure, formatDateTime, formatMoney, formatNumber, ListRow, Row, Text } from '../../ui';
 import { ImportBadge } from './ImportBadge';
-import { statesIn } from './orders/states';
+import { countIn, needsLook, statesIn } from './orders/states';
 import { orderTexts } from './orders/texts';
 import { texts } from './texts';
 
@@ -33,8 +33,8 @@ export function ImportRow({ found, onPress }: ImportRowProps): ReactNode {
       <Row wrap>
         <ImportBadge found={found} />
         {statesIn(found).map((state) => (
-          <Text key={state} size="caption" color={state === 'faulty' ? 'bad' : 'faded'}>
-            {states[state]} {formatNumber(found[state])}
+          <Text key={state} size="caption" color={needsLook(state) ? 'bad' : 'faded'}>
+            {states[state]} {formatNumber(countIn(found, state))}
           </Text>
         ))}
       </Row>

@@ -13,6 +13,7 @@ import { Button, Card, FieldNote, formatNumber, LevelBar, ListRow, Notice } from
 import { Counts } from './Counts';
 import { Panes } from './Panes';
 import type { Preview } from './Preview';
+import { previewTexts } from './preview-texts';
 import { progressTexts } from './progress-texts';
 import { SaveResult } from './SaveResult';
 
@@ -70,7 +71,8 @@ function Done({ found }: { found: Import }): ReactNode {
   const t = useTexts(progressTexts);
   const navigation = useAppNavigation();
   const errorText = useErrorText();
-  const { issued, faulty, stopped, failure } = found;
+  const cautions = useTexts(previewTexts);
+  const { issued, faulty, differing, stopped, failure } = found;
   const waiting = useWaitingPrints()?.invoices ?? 0;
   return (
     <>
@@ -82,6 +84,7 @@ function Done({ found }: { found: Import }): ReactNode {
         )}
         {stopped && !failure && <Notice tone="warn" {...t.stopped} />}
         {faulty > 0 && <Notice tone="bad" {...t.faulty(formatNumber(faulty))} />}
+        {differing > 0 && <Notice tone="bad" {...cautions.differing(formatNumber(differing))} />}
       </Card>
       {issued > 0 && waiting > 0 && (
         <Card rows>

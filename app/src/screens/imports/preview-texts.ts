@@ -12,6 +12,10 @@ export const previewTexts = defineTexts({
       title: `${counted(count, 'faulty order')} will be left out`,
       text: 'Mend the rows and bring the whole file again. Orders that have an invoice by then are skipped.',
     }),
+    differing: (count: string) => ({
+      title: `${counted(count, 'order')} skipped for an invoice that says something else`,
+      text: 'An order number may have been used twice, or an order has changed since it was invoiced. Look at each of them.',
+    }),
     fewNumbers: (left: string, ready: string) => ({
       title: `${counted(left, 'invoice number')} left for ${counted(ready, 'order')}`,
       text: 'The import waits when they run out, and goes on once a track is added.',
@@ -56,6 +60,10 @@ export const previewTexts = defineTexts({
     faulty: (count) => ({
       title: `${count} 筆訂單資料有誤，這次不會開立`,
       text: '修正後把整個檔案再匯入一次即可，已開立的訂單會自動略過。',
+    }),
+    differing: (count) => ({
+      title: `${count} 筆訂單與先前開立的發票不符，已略過`,
+      text: '可能是訂單編號重複使用，或訂單在開立後有變更，請逐筆確認。',
     }),
     fewNumbers: (left, ready) => ({
       title: `有 ${ready} 筆訂單，但發票號碼只剩 ${left} 個`,

@@ -50,6 +50,7 @@ export const orders = /* sql */ `
     failure json,
     ready integer not null default 0,
     skipped integer not null default 0,
+    differing integer not null default 0,
     faulty integer not null default 0,
     issued integer not null default 0,
     voided_before integer not null default 0,

@@ -16,7 +16,7 @@ import {
 // prettier-ignore
 const HEAD_COLUMNS = [
   'id', 'sellerId', 'position', 'name', 'state', 'reading', 'createdAt', 'createdBy', 'confirmedBy', 'stopped',
-  'choices', 'failure', 'ready', 'skipped', 'faulty', 'issued', 'voidedBefore', 'totalAmount',
+  'choices', 'failure', 'ready', 'skipped', 'differing', 'faulty', 'issued', 'voidedBefore', 'totalAmount',
 ] as const;
 
 export type ImportHead = Pick<Row<'imports'>, (typeof HEAD_COLUMNS)[number]>;

@@ -78,7 +78,8 @@ function Standing({ order }: { order: ImportOrder }): ReactNode {
   return (
     <Row wrap>
       {state === 'issued' && <Badge label={t.states.issued} {...STATE_LOOKS.uploaded} />}
-      {skipReason && <Badge label={t.skipped[skipReason]} icon={Ban} />}
+      {state === 'skipped' && skipReason && <Badge label={t.skipped[skipReason]} icon={Ban} />}
+      {state === 'differing' && <Badge label={t.states.differing} {...STATE_LOOKS.failed} />}
       {state === 'ready' && voidedNumber && (
         <Badge label={t.voided(voidedNumber)} icon={CircleAlert} tone="warn" />
       )}

@@ -5,7 +5,13 @@ export const orderTexts = defineTexts({
   en: {
     orders: 'Orders',
     none: 'No orders here',
-    states: { ready: 'Ready', faulty: 'Faulty', skipped: 'Skipped', issued: 'Issued' },
+    states: {
+      ready: 'Ready',
+      faulty: 'Faulty',
+      differing: 'Differs from invoice',
+      skipped: 'Skipped',
+      issued: 'Issued',
+    },
     skipped: {
       invoiced: 'Skipped: already invoiced',
       held: 'Skipped: it has a draft',
@@ -30,7 +36,13 @@ export const orderTexts = defineTexts({
   zh: {
     orders: '訂單',
     none: '沒有訂單',
-    states: { ready: '待開立', faulty: '資料有誤', skipped: '略過', issued: '已開立' },
+    states: {
+      ready: '待開立',
+      faulty: '資料有誤',
+      differing: '與發票不符',
+      skipped: '略過',
+      issued: '已開立',
+    },
     skipped: {
       invoiced: '略過：先前已開立',
       held: '略過：已有暫存發票',

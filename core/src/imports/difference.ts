@@ -1,0 +1,49 @@
+import type { ImportOrder } from '../api/import';
+import type { Sale } from '../api/invoice';
+import type { RowError } from '../api/order-file';
+import { formatNumber } from '../text';
+import { fault, type Fault } from './row-errors';
+import { TEMPLATE_TITLES } from './template';
+
+const BUYER = ['buyerTaxId', 'buyerName', 'buyerEmail', 'carrierCode', 'donationCode'] as const;
+
+/** As much of a live invoice as tells whether an order in a file is the sale that it was issued for. */
+export interface InvoiceOutline extends Pick<Sale, 'totalAmount' | (typeof BUYER)[number]> {
+  /** That of its first line. */
+  description: string | undefined;
+  refundedAmount: number;
+  isImported: boolean;
+}
+
+/** With the `skipReason` that the file gives it. */
+type FiledOrder = Pick<ImportOrder, 'row' | 'sale' | 'skipReason' | 'errors'>;
+
+function compare({ sale, skipReason, errors }: FiledOrder, invoice: InvoiceOutline): Fault | null {
+  const { totalAmount, refundedAmount } = invoice;
+  if (!sale) {
+    const isCalledOff =
+      skipReason === 'cancelled' ||
+      skipReason === 'refunded' ||
+      errors.some(({ cause }) => cause === 'returned');
+    return isCalledOff && refundedAmount === 0
+      ? fault('called_off', formatNumber(totalAmount))
+      : null;
+  }
+  if (![totalAmount, totalAmount - refundedAmount].includes(sale.totalAmount))
+    return fault('other_total', formatNumber(sale.totalAmount), formatNumber(totalAmount));
+  // A cashier or a web shop may have worded the same sale in another way.
+  if (!invoice.isImported) return null;
+  const hasGoods =
+    refundedAmount > 0 || sale.items.some(({ description }) => description === invoice.description);
+  const hasBuyer = BUYER.every((field) => !sale[field] || sale[field] === invoice[field]);
+  return hasGoods && hasBuyer ? null : fault('other_content');
+}
+
+/**
+ * An order that has an invoice gets no other. If its number has been used twice, or it has changed
+ * since, skipping it in silence would leave a sale without the right invoice.
+ */
+export function differencesOf(order: FiledOrder, invoice: InvoiceOutline): RowError[] {
+  const found = compare(order, invoice);
+  return found ? [{ row: order.row, field: TEMPLATE_TITLES.orderId, ...found }] : [];
+}
