@@ -14,6 +14,8 @@ test('two imports that share an order give it one invoice', async () => {
     { state: 'done', issued: 3, skipped: 2, errors: [{ row: 6, code: 'invalid_checksum' }] },
     { state: 'done', issued: 4, skipped: 0, errors: [{ row: 6, field: '載具號碼' }] },
   ]);
+  expect((await demo.listImports({})).items.filter(({ differing }) => differing > 0)).toEqual([]);
+  expect((await demo.getImport({ id: 'sample-done' })).errors).toEqual([]);
   const { items } = await demo.listInvoices({ query: { q: 'WEB-1075' } });
   expect(items).toMatchObject([{ totalAmount: 950 }]);
 });

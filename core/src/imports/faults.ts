@@ -9,6 +9,11 @@ export const FAULTS = {
     'Cannot be read. Open it in a spreadsheet, and save it as XLSX or as CSV in UTF-8.',
     '無法讀取這個檔案。請用試算表開啟，另存為 XLSX 或 CSV UTF-8。',
   ],
+  pdf: [
+    'invalid_format',
+    'Is a PDF, not a spreadsheet. Export it as CSV or XLSX.',
+    '這是 PDF 檔，不是試算表。請改為匯出 CSV 或 XLSX。',
+  ],
   old_workbook: [
     'invalid_format',
     'Is in the old .xls format. Open it in a spreadsheet, and save it as XLSX.',
@@ -36,6 +41,11 @@ export const FAULTS = {
     'Needs a header row that names its columns, as our template has.',
     '找不到標題列。請比照範本，在資料上方加上欄位名稱。',
   ],
+  own_result: [
+    'not_allowed',
+    'Is the result of an import, which has no goods and no buyers. Mend the order file itself, and bring that.',
+    '這是匯入的結果清單，沒有品項與買方資料。請修正原本的訂單檔後再匯入。',
+  ],
   no_orders: ['required', 'Has no order below its header.', '標題列下方沒有任何訂單。'],
   several_sheets: [
     'too_many',
@@ -62,6 +72,11 @@ export const FAULTS = {
     'duplicate',
     '"{0}" is also the number of the invoice in row {1}.',
     '「{0}」與第 {1} 列的發票重複。',
+  ],
+  repeated_rows: [
+    'duplicate',
+    'The order starts again as in row {0}, as if it had been pasted twice. Delete the copy, or add the quantities up in one row.',
+    '這一列與第 {0} 列相同，訂單可能重複貼上了。請刪除重複的列；若確實多買，請把數量合併成一列。',
   ],
   too_many_lines: [
     'too_many',

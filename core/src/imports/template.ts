@@ -12,3 +12,13 @@ export const TEMPLATE_TITLES = {
   taxType: '課稅別',
   remark: '備註',
 };
+
+/** The columns of an import's result. */
+export const RESULT_TITLES = {
+  orderId: TEMPLATE_TITLES.orderId,
+  invoiceNumber: '發票號碼',
+  state: '結果',
+  reason: '原因',
+  total: '金額',
+  row: '列號',
+};

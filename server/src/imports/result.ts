@@ -1,6 +1,6 @@
 import type { OrderState, SkipReason } from '@einvoice/core/api/import';
 import { describeRowError } from '@einvoice/core/imports/row-errors';
-import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
+import { RESULT_TITLES } from '@einvoice/core/imports/template';
 import { asText, csv, type Columns } from '../spreadsheets/csv';
 import type { OrderRow } from '../store/imports/orders';
 
@@ -31,12 +31,12 @@ const why = ({ skipReason, errors }: OrderRow): string =>
         .join(' ');
 
 const COLUMNS: Columns<OrderRow> = {
-  [TEMPLATE_TITLES.orderId]: ({ orderId }) => asText(orderId),
-  發票號碼: ({ invoiceNumber }) => invoiceNumber,
-  結果: ({ state }) => STATES[state],
-  原因: why,
-  金額: ({ sale }) => sale?.totalAmount ?? null,
-  列號: ({ position }) => position,
+  [RESULT_TITLES.orderId]: ({ orderId }) => asText(orderId),
+  [RESULT_TITLES.invoiceNumber]: ({ invoiceNumber }) => invoiceNumber,
+  [RESULT_TITLES.state]: ({ state }) => STATES[state],
+  [RESULT_TITLES.reason]: why,
+  [RESULT_TITLES.total]: ({ sale }) => sale?.totalAmount ?? null,
+  [RESULT_TITLES.row]: ({ position }) => position,
 };
 
 export const resultCsv = (orders: AsyncIterable<OrderRow>): AsyncIterable<string> =>

@@ -8,9 +8,10 @@ import { shorten } from '@einvoice/core/imports/row-errors';
 import { asTitle, isSummary, tidyCell } from '../spreadsheets/cells';
 import { columnsOf } from './columns';
 import type { Layout } from './layouts/layout';
-import { guessMapping, isUsable, mapped } from './layouts/mapped';
+import { guessMapping, isUsable, mapped, type Mapping } from './layouts/mapped';
 import { own } from './layouts/own';
 import type { Reading, ReadingJob } from './job';
+import { standingOf } from './orders/words';
 import { headerHash, type Table } from './recognition';
 
 /** How a table is to be read, as far as its user has said. */
@@ -67,11 +68,22 @@ function describe(table: Table, layout: Layout, { amounts, columns }: ImportChoi
   };
 }
 
+/** A status may go by another title, and without it cancelled orders would be invoiced. */
+function suggestMapping(table: Table): Mapping {
+  const guessed = guessMapping(table.header.cells);
+  const status = sampleColumns(table).find(
+    ({ title, samples }) =>
+      /^(訂單|交易)(類型|狀[態況])/.test(title) &&
+      samples.some((sample) => standingOf(sample.toUpperCase()) !== 'unknown_status'),
+  );
+  return { ...(status && { status: status.title }), ...guessed };
+}
+
 function planMapping(table: Table, { choices, remembered }: ReadingJob): Plan {
   const kind = headerHash(table.header);
   // The amounts that were chosen for other columns say nothing about these.
   const said = choices.columns ? choices : { ...remembered.get(kind), ...choices };
-  const columns = said.columns ?? guessMapping(table.header.cells);
+  const columns = said.columns ?? suggestMapping(table);
   if (said.columns && isUsable(columns, table.header.cells)) {
     const layout = mapped(columns);
     return { layout, kind, file: describe(table, layout, said) };

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { RESULT_TITLES } from '@einvoice/core/imports/template';
 import { tidyMoney, tidyTitle } from '../spreadsheets/cells';
 import { badFile, isFilled, type Row, type Sheet } from '../spreadsheets/sheet';
 import { topRows } from '../spreadsheets/top-rows';
@@ -26,8 +27,10 @@ export interface Table {
 const LAYOUTS = [ecpay, amego, shopee, shopline, momo, own];
 
 /** The same for two headers with the same titles, in whatever order. */
-export const headerHash = ({ cells }: Row): string =>
+export const headerHash = ({ cells }: Pick<Row, 'cells'>): string =>
   hash('sha256', cells.map(tidyTitle).filter(Boolean).sort().join('\n'));
+
+const RESULT_HASH = headerHash({ cells: Object.values(RESULT_TITLES) });
 
 /** Any shop's export may have our four required titles. Its 運費 or 統編 must not be passed over. */
 function saysMoreThanOurs(header: string[]): boolean {
@@ -86,6 +89,8 @@ async function tableIn(sheet: Sheet): Promise<Table | undefined> {
   const top = await topRows(sheet);
   const tables: Table[] = [];
   for (const [at, header] of top.entries()) {
+    // Mapped like any other file, it would give invoices without their goods, tax IDs and carriers.
+    if (headerHash(header) === RESULT_HASH) throw badFile('own_result');
     if (isEzpayStart(header.cells)) return ezpayTable(sheet, top, header);
     const table = { sheet, header, layout: layoutOf(header.cells), rows: top.slice(at + 1) };
     if (table.layout) return table;

@@ -10,6 +10,8 @@ export interface Group {
   strayRow?: number;
   /** The first row of another group with the same order number. */
   twinRow?: number;
+  /** A row that repeats its first one, after other orders have come between. */
+  copyRow?: number;
   /** Whether its number seems to have lost its last digits, so that it may be several orders. */
   isRounded?: boolean;
 }
@@ -37,6 +39,8 @@ export class Groups {
     const key = this.#reader.keyOf(row);
     if (!key) return this.#addStray(row);
     let group = this.#byKey.get(key);
+    if (group && group !== this.#above && row.lines === group.rows[0].lines)
+      group.copyRow ??= row.number;
     if (group) group.rows.push(row);
     else this.#byKey.set(key, (group = this.#start(row)));
     if (this.#strayAbove) this.#suspect(group, this.#strayAbove);

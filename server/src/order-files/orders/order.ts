@@ -20,7 +20,8 @@ import type { Terms } from './terms';
 const SHOWN_ID_LENGTH = 120;
 
 /** Whether these rows are known to be one order, and all of it. */
-function checkRows(order: OrderCells, { strayRow, twinRow, isRounded }: Group): void {
+function checkRows(order: OrderCells, group: Group): void {
+  const { strayRow, twinRow, copyRow, isRounded } = group;
   const { reader, id } = order;
   const place = id ?? order.placeOf('orderId');
   if (!order.ofOrder(reader.key)) order.add(order.placeOf(reader.key), fault('no_order_id'));
@@ -28,6 +29,9 @@ function checkRows(order: OrderCells, { strayRow, twinRow, isRounded }: Group): 
   if (isRounded) order.add(place, fault('too_many_digits', place.text));
   if (strayRow) order.add(place, fault('stray_row', strayRow));
   if (twinRow) order.add(place, fault('repeated_order', place.text, twinRow));
+  // An order's total, where it has one, decides whether a line was really bought twice.
+  if (copyRow && order.everywhere('total').length === 0)
+    order.add({ ...place, row: copyRow }, fault('repeated_rows', group.rows[0].number));
   if (!reader.has('head')) return;
   const [head, second] = order.everywhere('head');
   if (!head) order.add(place, fault('no_head', place.text));

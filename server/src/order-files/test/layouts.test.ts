@@ -154,6 +154,12 @@ it('guesses the columns of other shops, also where there is only a total', async
     'P1: 杯 藍×2、盤 900 = 900 for /ABC1234',
     'P2: refunded',
   ]);
+  const typed = (...types: string[]) =>
+    briefs(
+      ['訂單編號,訂單類型,總金額', ...types.map((type, at) => `T${at},${type},30`)].join('\n'),
+    );
+  expect(await typed('已出貨', '已取消')).toEqual(['T0: 商品 30 = 30 for none', 'T1: cancelled']);
+  expect(await typed('預購')).toEqual(['T0: 商品 30 = 30 for none']);
   expect(await briefs('訂單編號,買家帳號,商品名稱,結帳總金額\nR1,a,杯,300\nR2,b,盤,')).toEqual([
     'R1: 杯 300 = 300 for none',
     'R2: 3 結帳總金額 unitPrice.required',

@@ -77,6 +77,8 @@ it('refuses a file as a whole, and says why', async () => {
     unreadable: workbook({ 訂單: rows }).subarray(0, 300),
     unpacks_too_large: inflated,
     old_workbook: old,
+    pdf: '%PDF-1.4\n1 0 obj',
+    own_result: '\uFEFF訂單編號,發票號碼,結果,原因,金額,列號\nA,,尚未開立,,1050,2',
     too_many_rows: manyOrders(100_001),
   };
   for (const [cause, file] of Object.entries(files)) {

@@ -129,6 +129,15 @@ it('leaves no order ready that may lack a line', async () => {
   ]);
 });
 
+it('does not double an order whose rows were pasted twice', async () => {
+  const pasted = ['A,茶,1,30', 'A,餅,1,20', 'B,茶,1,30'];
+  expect(await briefs(orderFile([...pasted, ...pasted, 'C,茶,1,30', 'C,茶,1,30']))).toEqual([
+    'A: 5 訂單編號 repeated_rows',
+    'B: 7 訂單編號 repeated_rows',
+    'C: 茶 30 + 茶 30 = 60 for none',
+  ]);
+});
+
 it('makes orders of a damaged file or refuses it, and can say each fault in Chinese', async () => {
   let faults = 0;
   for (const sample of Object.values(SAMPLES)) {
