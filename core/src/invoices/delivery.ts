@@ -34,6 +34,15 @@ const MAX_CARRIER_ID_LENGTH = 400;
 const MAX_MEMBER_ID_LENGTH = 100;
 const NEEDS_COMBINATIONS = "The server's setting CARRIER_COMBINATIONS=true allows it.";
 
+/** The rules for changing a sale. One that has a combination, as ECPay's interface allows, may keep it. */
+export function rulesForRevising(
+  sale: Pick<Sale, 'type' | 'carrierType' | 'donationCode'>,
+  rules: DeliveryRules,
+): DeliveryRules {
+  const isCombined = carrierOf(sale) && (sale.type === 'B2B' || sale.donationCode);
+  return isCombined ? { ...rules, carrierCombinations: true } : rules;
+}
+
 /** Letter case counts, since a shop's own system may tell two members apart by it. */
 export const readMemberId = (
   memberId: InvoiceRequest['memberId'],

@@ -1,5 +1,5 @@
 import { previewSale, type SaleRules } from '@einvoice/core/invoices/sale';
-import { startTransition, useLayoutEffect, useReducer, useState } from 'react';
+import { createContext, startTransition, use, useLayoutEffect, useReducer, useState } from 'react';
 import {
   set,
   useForm,
@@ -21,7 +21,13 @@ export const FIRST_PRICE = 'items.0.unitPrice';
 
 export const useSaleForm = (): SaleForm => useFormContext<SaleValues>();
 
-export const useSaleRules = (): SaleRules => useHealth().features;
+/** For a form whose rules are not simply the seller's. */
+export const OwnSaleRules = createContext<SaleRules | null>(null);
+
+export function useSaleRules(): SaleRules {
+  const { features } = useHealth();
+  return use(OwnSaleRules) ?? features;
+}
 
 export function useNewSaleForm(opening: () => SaleValues): SaleForm {
   const [defaultValues] = useState(opening);

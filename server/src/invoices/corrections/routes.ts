@@ -1,8 +1,10 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
+import { rulesForRevising } from '@einvoice/core/invoices/delivery';
 import { invalidInput, Refusal } from '@einvoice/core/refusal';
 import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../../context';
+import { featuresOf } from '../../features';
 import { idempotencyKeyOf, idempotencyOf, optionalIdempotencyOf } from '../../http/idempotency';
 import { waitIfLong } from '../../http/long-replies';
 import type { JsonStream, Routes } from '../../http/route';
@@ -65,8 +67,10 @@ export const correctionRoutes: Routes<'voidInvoice' | 'annulInvoice' | 'listInvo
       const key = idempotencyKeyOf(request);
       return changing(context, params.id, reply, async (invoiceId) => {
         const { reason } = body;
+        const invoice = await context.store.invoices.getHead(invoiceId);
+        const rules = rulesForRevising(invoice, featuresOf(context.settings));
         const corrected = body.corrected
-          ? await acceptRequest(context, body.corrected, key)
+          ? await acceptRequest(context, body.corrected, key, rules)
           : undefined;
         const idempotency = idempotencyOf(request, hashedAnnulment(reason, corrected));
         const { name: by, role } = caller;

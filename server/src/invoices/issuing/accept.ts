@@ -11,9 +11,10 @@ export async function acceptRequest(
   { settings, store }: Context,
   request: InvoiceRequest,
   key: Pick<Idempotency, 'caller' | 'key'>,
+  rules: SaleRules = featuresOf(settings),
 ): Promise<AcceptedSale> {
   try {
-    return acceptSale(request, featuresOf(settings));
+    return acceptSale(request, rules);
   } catch (refusal) {
     if (await isRepeat(store, key)) return acceptSale(request, ALL_ALLOWED);
     throw refusal;

@@ -1,10 +1,11 @@
+import { rulesForRevising } from '@einvoice/core/invoices/delivery';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { useTexts } from '../../../i18n';
 import { Loading, Notice } from '../../../ui';
-import { useNewSaleForm } from '../form';
+import { OwnSaleRules, useNewSaleForm, useSaleRules } from '../form';
 import { useMenuAwaited } from '../menu/steady-menu';
 import { SaleLayout } from '../SaleLayout';
 import { requestOf, valuesWithBuyer, type SaleValues } from '../values';
@@ -19,6 +20,14 @@ const asSent = (values: SaleValues): string => JSON.stringify(requestOf(values))
  * sale in hand, or come back as a new one.
  */
 export function RevisionEditor(revision: Revision): ReactNode {
+  return (
+    <OwnSaleRules value={rulesForRevising(revision.current, useSaleRules())}>
+      <Editor {...revision} />
+    </OwnSaleRules>
+  );
+}
+
+function Editor(revision: Revision): ReactNode {
   const t = useTexts(revisionTexts);
   const { current, title, explanation } = revision;
   const focused = useIsFocused();
