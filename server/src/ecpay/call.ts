@@ -53,7 +53,10 @@ export function defineCall<Data>(
   };
 }
 
-/** Written with hyphens or slashes, and perhaps with a time after it. */
-export const day = date.replace(/[ +T].*/s, '').replace(/\//g, '-');
+/** Written with hyphens or slashes, perhaps without leading zeros or with a time after it. */
+export const day = date
+  .replace(/[ +T].*/s, '')
+  .replace(/\//g, '-')
+  .replace(/\b\d\b/g, '0$&');
 
 export const wholeNumber = Joi.number().integer();

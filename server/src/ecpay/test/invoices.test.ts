@@ -118,6 +118,7 @@ it('gives an order one invoice for ever, and follows it through a reissue and a 
   });
 
   const invalid = { ...which, Reason: '取消訂單' };
+  expect(await codeOf('GetIssue', { ...which, InvoiceDate: '2027/1/1 上午 07:00:00' })).toBe(1);
   expect(await codeOf('GetInvalid', which)).toBe(2);
   expect(await codeOf('Invalid', { ...invalid, InvoiceDate: '2026-01-01' })).toBe(2);
   expect([await codeOf('Invalid', invalid), await codeOf('Invalid', invalid)]).toEqual([
