@@ -133,6 +133,13 @@ it('holds back an order that was invoiced by hand, or whose carrier has gone, an
   const second = await hold(shop, { issueAt, orderId: 'INSTALMENTS' });
   await shop.scheduler.run();
   const { number } = await shop.issue({ orderId: 'WEB-1' });
+  const warned = { warnings: ['order_already_invoiced'] };
+  expect(await read(shop, overtaken)).toMatchObject(warned);
+  const edit = sale({ issueAt, orderId: 'WEB-1', remark: '改寄公司' });
+  expect(await shop.ask('PUT', `/v1/drafts/${overtaken.id}`, edit)).toMatchObject(warned);
+  await shop.issue({ orderId: 'DEPOSIT' });
+  const balance = await hold(shop, { orderId: 'DEPOSIT' });
+  await shop.ask('PUT', `/v1/drafts/${balance.id}`, sale({ issueAt, orderId: 'DEPOSIT' }));
 
   await shop.restart({ MEMBER_CARRIER_TYPE: '' });
   shop.setTime('2027-01-16T00:00:00+08:00');
@@ -142,7 +149,7 @@ it('holds back an order that was invoiced by hand, or whose carrier has gone, an
     invoiceNumber: number,
   });
   expect((await read(shop, member)).failure).toMatchObject({ errors: [{ field: 'carrierType' }] });
-  expect((await read(shop, second)).state).toBe('issued');
+  for (const draft of [second, balance]) expect((await read(shop, draft)).state).toBe('issued');
   expect((await shop.post(`/v1/drafts/${overtaken.id}/issue`)).warnings).toEqual([
     'order_already_invoiced',
   ]);

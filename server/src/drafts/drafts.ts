@@ -1,4 +1,5 @@
 import type { Draft, DraftSummary } from '@einvoice/core/api/draft';
+import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
 import { checkHeld } from '@einvoice/core/drafts/draft';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { Refusal } from '@einvoice/core/refusal';
@@ -7,7 +8,7 @@ import type { Context } from '../context';
 import { fingerprint, saleFingerprint } from '../idempotency/fingerprint';
 import { verifyCodes } from '../invoices/issuing/code-check';
 import type { DraftHead, DraftRow } from '../store/drafts';
-import type { Transaction } from '../store/store';
+import type { Tables, Transaction } from '../store/store';
 
 export const toDraftSummary = (row: DraftHead): DraftSummary => ({
   id: row.id,
@@ -31,6 +32,19 @@ export type DraftContent = Pick<
   'sale' | 'items' | 'orderId' | 'description' | 'warnings' | 'issueAt' | 'extras'
 >;
 
+const ORDER_INVOICED = 'order_already_invoiced';
+
+export const isInvoiced = async (store: Tables, sale: Pick<Sale, 'orderId'>): Promise<boolean> =>
+  (await store.orders.uses([sale])).get(sale.orderId)?.invoice?.status === 'issued';
+
+/** Whether its order already had an invoice when the draft first named it. */
+export const wasWarned = ({ warnings }: DraftHead): boolean => warnings.includes(ORDER_INVOICED);
+
+export function withOrderWarning(warnings: InvoiceWarning[], applies: boolean): InvoiceWarning[] {
+  const others = warnings.filter((warning) => warning !== ORDER_INVOICED);
+  return applies ? [...others, ORDER_INVOICED] : others;
+}
+
 /** Makes the checks that core cannot. They may take seconds, so call it outside a transaction. */
 export async function draftContent(
   context: Context,
@@ -40,8 +54,7 @@ export async function draftContent(
   const { items, ...sale } = accepted.sale;
   const { orderId } = sale;
   const warnings = [...accepted.warnings, ...(await verifyCodes(context, accepted.sale, null))];
-  const use = (await context.store.orders.uses([sale])).get(orderId);
-  if (use?.invoice?.status === 'issued') warnings.push('order_already_invoiced');
+  if (await isInvoiced(context.store, sale)) warnings.push(ORDER_INVOICED);
   const description = items[0]?.description ?? '';
   return { sale, items, orderId, description, warnings, issueAt, extras: null };
 }
@@ -82,7 +95,12 @@ export async function changeDraft(
 ): Promise<void> {
   const draft = await trx.drafts.lock(id);
   checkHeld(draft);
-  await trx.drafts.update([{ ...changes, id, revision: draft.revision + 1, failure: null }]);
+  // The stored warning lets a second invoice through when it is due, and an edit is no consent to that.
+  const isSameOrder = 'orderId' in changes && changes.orderId === draft.orderId;
+  const kept = isSameOrder && { warnings: withOrderWarning(changes.warnings, wasWarned(draft)) };
+  await trx.drafts.update([
+    { ...changes, ...kept, id, revision: draft.revision + 1, failure: null },
+  ]);
 }
 
 export async function dropDraft({ clock }: Context, trx: Transaction, id: string): Promise<void> {

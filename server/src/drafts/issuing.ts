@@ -8,6 +8,7 @@ import { readInvoice } from '../invoices/replies';
 import { eachInTurn, type Pass } from '../scheduler/job';
 import type { DraftRow } from '../store/drafts';
 import type { OrderUse } from '../store/orders';
+import { wasWarned } from './drafts';
 
 const KEY_PREFIX = 'draft:';
 const DRAFTS_AT_ONCE = 100;
@@ -36,8 +37,8 @@ export async function issueDraft(context: Context, id: string, caller: string): 
 }
 
 /** If somebody has invoiced the order by hand meanwhile, a person must decide on a second invoice. */
-function checkNotOvertaken({ warnings }: DraftRow, use: OrderUse | undefined): void {
-  if (!use?.invoice || warnings.includes('order_already_invoiced')) return;
+function checkNotOvertaken(draft: DraftRow, use: OrderUse | undefined): void {
+  if (!use?.invoice || wasWarned(draft)) return;
   if (use.invoice.idempotencyKey.startsWith(KEY_PREFIX)) return;
   checkOrderIsFree({ ...use, draftId: null }, 'unless_voided');
 }

@@ -1,6 +1,7 @@
 import { DRAFT_STATES, type Draft, type DraftRequest } from '@einvoice/core/api/draft';
 import { acceptIssueAt } from '@einvoice/core/drafts/draft';
-import { acceptSale } from '@einvoice/core/invoices/sale';
+import { rulesForRevising } from '@einvoice/core/invoices/delivery';
+import { acceptSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
@@ -17,8 +18,10 @@ import {
   createDraft,
   draftContent,
   dropDraft,
+  isInvoiced,
   toDraft,
   toDraftSummary,
+  withOrderWarning,
   type DraftContent,
 } from './drafts';
 import { issueDraft } from './issuing';
@@ -31,14 +34,16 @@ const example: DraftRequest = {
   items: [{ description: '咖啡豆', quantity: 1, unitPrice: 420 }],
 };
 
-function accept(context: Context, request: DraftRequest): Promise<DraftContent> {
-  const accepted = acceptSale(request, featuresOf(context.settings));
-  return draftContent(context, accepted, acceptIssueAt(request, context.clock()));
+function accept(context: Context, request: DraftRequest, rules: SaleRules): Promise<DraftContent> {
+  return draftContent(context, acceptSale(request, rules), acceptIssueAt(request, context.clock()));
 }
 
+/** A held draft's order is looked up afresh, since somebody may have invoiced it meanwhile. */
 async function readDraft({ store }: Context, id: string, reply: FastifyReply): Promise<Draft> {
   await waitIfLong(reply, (await store.drafts.getHead(id)).itemsBytes);
-  return toDraft(await store.drafts.get(id));
+  const draft = toDraft(await store.drafts.get(id));
+  if (draft.state !== 'held') return draft;
+  return { ...draft, warnings: withOrderWarning(draft.warnings, await isInvoiced(store, draft)) };
 }
 
 export const draftRoutes: SectionRoutes<'Drafts'> = {
@@ -49,7 +54,7 @@ export const draftRoutes: SectionRoutes<'Drafts'> = {
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
       const maker = optionalIdempotencyOf(request, null) ?? { caller: request.caller.name };
-      const content = await accept(context, request.body);
+      const content = await accept(context, request.body, featuresOf(context.settings));
       const made = await context.store.transaction((trx) =>
         createDraft(context, trx, content, maker),
       );
@@ -75,7 +80,9 @@ export const draftRoutes: SectionRoutes<'Drafts'> = {
     example,
     options: { preValidation: limitLines },
     async handle(context, { params: { id }, body: request }, reply) {
-      const content = await accept(context, request);
+      const { sale } = await context.store.drafts.getHead(id);
+      const rules = rulesForRevising(sale, featuresOf(context.settings));
+      const content = await accept(context, request, rules);
       await context.store.transaction((trx) => changeDraft(trx, id, content));
       return readDraft(context, id, reply);
     },

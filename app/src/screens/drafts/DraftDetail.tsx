@@ -8,7 +8,7 @@ import { useDraft } from '../../queries/drafts';
 import { useCan } from '../../queries/health';
 import { Card, Fact, formatDateTime, Loaded, Notice, Rule } from '../../ui';
 import { DraftChanges } from './DraftChanges';
-import { useFailureText } from './failure';
+import { useCaution } from './failure';
 import { InvoiceButton } from './InvoiceButton';
 import { Standing } from './Standing';
 import { texts } from './texts';
@@ -53,11 +53,10 @@ export function DraftDetail({ id, pane }: { id: string; pane?: boolean }): React
 
 function Cautions({ draft }: { draft: Draft }): ReactNode {
   const t = useTexts(texts);
-  const failure = useFailureText(draft.failure);
+  const caution = useCaution(draft);
+  if (!caution) return null;
+  if (!draft.failure) return <Notice tone="warn" text={caution} />;
   // A restore takes its time away, so it is not tried again.
-  if (failure && !draft.issueAt) return <Notice tone="bad" text={failure} />;
-  if (failure)
-    return <Notice tone="bad" title={t.failedTitle} text={`${failure}\n${t.keepsTrying}`} />;
-  const isSecond = draft.state === 'held' && draft.warnings.includes('order_already_invoiced');
-  return isSecond && <Notice tone="warn" text={t.hadInvoice} />;
+  if (!draft.issueAt) return <Notice tone="bad" text={caution} />;
+  return <Notice tone="bad" title={t.failedTitle} text={`${caution}\n${t.keepsTrying}`} />;
 }

@@ -8,7 +8,7 @@ import { useCacheInvoice } from '../../queries/invoices';
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { Button, ConfirmDialog, formatMoney, Notice, Text, ValueRow } from '../../ui';
-import { useFailureText } from './failure';
+import { useCaution } from './failure';
 import { texts } from './texts';
 
 /** Leads to a draft's invoice, and first issues it if it is still held. */
@@ -17,7 +17,7 @@ export function InvoiceButton({ draft }: { draft: Draft }): ReactNode {
   const cacheInvoice = useCacheInvoice();
   const navigation = useAppNavigation();
   const reachable = useReachable();
-  const failure = useFailureText(draft.failure);
+  const caution = useCaution(draft);
   // The dialog stays when a poll finds the invoice first, so that a repeat still leads to its paper.
   const [asking, setAsking] = useState(false);
   const { invoiceId } = draft;
@@ -63,7 +63,7 @@ export function InvoiceButton({ draft }: { draft: Draft }): ReactNode {
             value={formatMoney(draft.totalAmount)}
           />
           <Text>{t.issueText}</Text>
-          {failure && !issue.error && <Notice tone="warn" text={failure} />}
+          {caution && !issue.error && <Notice tone="warn" text={caution} />}
         </ConfirmDialog>
       )}
     </>

@@ -1,3 +1,4 @@
+import type { Draft } from '@einvoice/core/api/draft';
 import type { Setback } from '@einvoice/core/api/problem';
 import { fromSetback } from '@einvoice/core/refusal';
 import { useErrorText, useFieldTexts, useTexts } from '../../i18n';
@@ -18,4 +19,11 @@ export function useFailureText(failure: Setback | null): string | null {
     return t.fault(term[fault.field], fieldTexts[fault.code]);
   }
   return errorText(fromSetback(failure));
+}
+
+/** What somebody should know before issuing it. */
+export function useCaution({ state, failure, warnings }: Draft): string | null {
+  const t = useTexts(texts);
+  const isSecond = state === 'held' && warnings.includes('order_already_invoiced');
+  return useFailureText(failure) ?? (isSecond ? t.hadInvoice : null);
 }

@@ -29,7 +29,7 @@ export const texts = defineTexts({
     orderInvoiced: (number: string) =>
       `Its order has been invoiced meanwhile, as ${number}. If that is the same sale, drop this draft.`,
     fault: (field: string, cause: string) => `${field}: ${cause}`,
-    hadInvoice: 'This order already had an invoice. If that is the same sale, drop this draft.',
+    hadInvoice: 'This order already has an invoice. If that is the same sale, drop this draft.',
     issueNow: 'Issue now',
     issueTitle: 'Issue this draft?',
     issueText: 'It gets the next invoice number, and today’s date.',
@@ -69,7 +69,7 @@ export const texts = defineTexts({
     orderInvoiced: (number) =>
       `這筆訂單已另外開立發票 ${number}。若是同一筆交易，請刪除這張暫存發票。`,
     fault: (field, cause) => `${field}：${cause}`,
-    hadInvoice: '這個訂單編號先前已開過發票。若是同一筆交易，請刪除這張暫存發票。',
+    hadInvoice: '這個訂單編號已經開過發票。若是同一筆交易，請刪除這張暫存發票。',
     issueNow: '立即開立',
     issueTitle: '要開立這張暫存發票嗎？',
     issueText: '將取用下一個發票號碼，發票日期為今天。',

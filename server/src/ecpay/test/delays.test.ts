@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { line, sale } from '../../../../test/support/shop';
 import { item, openEcpayShop, openSite, order } from './support';
 
 const delayed = (Tsr: string, rest = {}) =>
@@ -93,4 +94,22 @@ it('tells the shop of each outcome, only under CALLBACK_ORIGINS, until it acknow
     invoicecode: IIS_Random_Number,
   };
   expect(site.calls.slice(2, 4)).toEqual([told, told]);
+});
+
+it('lets our own API change and correct a sale without losing its carrier combination', async () => {
+  const { shop, ask } = await openEcpayShop();
+  const carried = { Print: 0, CarrierType: 3, CarrierNum: '/ABC+123' };
+  await ask('DelayIssue', delayed('A', carried));
+  await ask('DelayIssue', delayed('B', { ...carried, Donation: 1, LoveCode: '168001' }));
+  const [combined, plain] = (await shop.get('/v1/drafts')).items;
+  const codes = { carrierCode: '/ABC+123', donationCode: '168001' };
+  const costing = (price: number) => sale({ ...codes, items: [line(price)] });
+
+  expect((await shop.call('PUT', `/v1/drafts/${plain.id}`, costing(50))).statusCode).toBe(422);
+  await shop.ask('PUT', `/v1/drafts/${combined.id}`, costing(50));
+  const { id } = await shop.post(`/v1/drafts/${combined.id}/issue`);
+  await shop.transmit();
+  expect(
+    await shop.post(`/v1/invoices/${id}/annul`, { reason: '金額錯誤', corrected: costing(60) }),
+  ).toMatchObject({ ...codes, totalAmount: 60 });
 });

@@ -50,7 +50,8 @@ export function useHolding(onFormFault?: () => void): Holding {
     });
     // Otherwise the cashier has let it go, and the form has the next sale.
     if (till.getState().holding === holding) await letGo();
-    toast(t.held(formatMoney(draft.totalAmount)));
+    const isSecond = draft.warnings.includes('order_already_invoiced');
+    toast(isSecond ? t.heldButInvoiced : t.held(formatMoney(draft.totalAmount)));
   });
   return { ...action, letGo };
 }
