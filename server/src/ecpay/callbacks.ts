@@ -7,6 +7,7 @@ import type { Pass } from '../scheduler/job';
 import type { Schedule } from '../scheduler/scheduler';
 import type { DueCallback } from '../store/ecpay/callbacks';
 import { allowedAddress } from './callback-address';
+import { KEEPS_TRYING } from './faults';
 import { remainderOf } from './invoice-fields';
 
 const PATIENCE_MS = 10_000;
@@ -21,10 +22,7 @@ async function draftForm({ store }: Context, callback: DueCallback): Promise<For
   const form = { inv_mer_id: callback.merchantId, od_sob: orderId ?? '' };
   if (state === 'dropped') return { ...form, inv_error: '這張待開立的發票在 App 中被取消了。' };
   if (!invoiceId) {
-    return {
-      ...form,
-      inv_error: '發票暫時開不出來，原因請見 App 的「提醒」。伺服器會自動再試，請勿另外開立。',
-    };
+    return { ...form, inv_error: `發票暫時開不出來，原因請見 App 的「提醒」。${KEEPS_TRYING}` };
   }
   const { number, issuedAt, randomCode } = await store.invoices.getHead(invoiceId);
   return {

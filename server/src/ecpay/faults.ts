@@ -51,6 +51,8 @@ const OBSTACLES: Partial<Record<Obstacle, () => Fault>> = {
   original_mailed: conflict('證明聯已經寄給買方，不能註銷重開。請作廢後另開一張。'),
 };
 
+export const KEEPS_TRYING = '伺服器會自動再試，請勿另外開立。';
+
 const TRY_LATER = '系統忙碌，請稍後以相同的內容再試。';
 
 const MESSAGES: Partial<Record<ProblemCode, string>> = {

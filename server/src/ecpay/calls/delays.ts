@@ -1,3 +1,4 @@
+import { Refusal } from '@einvoice/core/refusal';
 import { DAY, later } from '@einvoice/core/time';
 import Joi from 'joi';
 import type { Context } from '../../context';
@@ -15,7 +16,7 @@ import type { DraftHead } from '../../store/drafts';
 import type { Transaction } from '../../store/store';
 import { defineCall, wholeNumber } from '../call';
 import { expectCallback } from '../callback-address';
-import { Fault } from '../faults';
+import { Fault, faultOf, KEEPS_TRYING } from '../faults';
 import { readExtras, readSale } from '../sale';
 import { saleShape, type SaleData } from '../sale-shape';
 
@@ -132,12 +133,16 @@ const TriggerIssue = defineCall<Named>('cashier', named, async ({ context, calle
     if (!draft) throw noSuchTsr();
     if (draft.state === 'issued') return draft.id;
     await checkOrder(trx, draft.orderId, draft);
-    if (draft.days === 0) return draft.id;
+    // Even if it is due at once: a shop triggers only once, so after a failure the scheduler takes over.
     if (!draft.issueAt) await changeDraft(trx, draft.id, { issueAt: inDays(context, draft.days) });
-    return null;
+    return draft.days === 0 ? draft.id : null;
   });
   if (!dueId) return { RtnCode: 4000003, RtnMsg: '已排定，延遲天數一到就會開立', Tsr };
-  await issueDraft(context, dueId, caller.name);
+  await issueDraft(context, dueId, caller.name).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    const { rtnCode, message } = faultOf(error);
+    throw new Fault(rtnCode, message + KEEPS_TRYING);
+  });
   return { RtnCode: 4000004, RtnMsg: '開立發票成功', Tsr };
 });
 

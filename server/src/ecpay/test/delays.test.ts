@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { line, sale } from '../../../../test/support/shop';
+import { alertOf } from '../../transmission/test/support';
 import { item, openEcpayShop, openSite, order } from './support';
 
 const delayed = (Tsr: string, rest = {}) =>
@@ -94,6 +95,20 @@ it('tells the shop of each outcome, only under CALLBACK_ORIGINS, until it acknow
     invoicecode: IIS_Random_Number,
   };
   expect(site.calls.slice(2, 4)).toEqual([told, told]);
+});
+
+it('keeps trying a trigger that found no number, with an alert', async () => {
+  const { shop, ask, codeOf } = await openEcpayShop();
+  await ask('DelayIssue', delayed('A'));
+  const [track] = (await shop.get('/v1/tracks')).items;
+  await shop.post(`/v1/tracks/${track.id}/stop`, { allocated: true });
+  expect(await codeOf('TriggerIssue', { Tsr: 'A' })).toBe(5070350);
+  await shop.scheduler.run();
+  expect(await alertOf(shop, 'drafts_failed')).toMatchObject({ count: 1 });
+
+  await shop.addTrack({ prefix: 'CD' });
+  await shop.scheduler.run();
+  expect(await ask('GetIssue', { RelateNumber: 'A' })).toMatchObject({ IIS_Number: 'CD10000000' });
 });
 
 it('lets our own API change and correct a sale without losing its carrier combination', async () => {
