@@ -124,7 +124,12 @@ it('lets our own API change and correct a sale without losing its carrier combin
   await shop.ask('PUT', `/v1/drafts/${combined.id}`, costing(50));
   const { id } = await shop.post(`/v1/drafts/${combined.id}/issue`);
   await shop.transmit();
-  expect(
-    await shop.post(`/v1/invoices/${id}/annul`, { reason: '金額錯誤', corrected: costing(60) }),
-  ).toMatchObject({ ...codes, totalAmount: 60 });
+  await shop.post(`/v1/invoices/${id}/annul`, { reason: '金額錯誤', corrected: costing(60) });
+  await shop.transmit();
+  await shop.transmit();
+  expect(await shop.invoice(id)).toMatchObject({
+    ...codes,
+    totalAmount: 60,
+    transmission: 'uploaded',
+  });
 });
