@@ -62,6 +62,13 @@ test('each seller keeps its own sale, through a switch, a lost reply, Back, a re
   await switcher(other, BRANCH).waitFor();
   await button(other, 'Printer: counter').waitFor();
 
+  // A new secret reaches the first tab too, and must not bring this tab's seller with it.
+  await button(other, /^Keys/).click();
+  await press(group(other, 'group admin'), 'Rotate');
+  await confirm(other, 'Rotate');
+  await confirm(other, 'Done');
+  await writesDone(other);
+
   await button(page, 'Submit').click();
   await see(page, 'AB10000000');
   await writesDone(page);
