@@ -69,7 +69,7 @@ export function SellerSwitch({ route }: { route: RouteName }): ReactNode {
         <Icon glyph={ChevronsUpDown} />
       </Tappable>
       {inSidebar && <Rule heavy />}
-      {urgent && (
+      {urgent && !isAboutAll(route) && (
         <Tappable
           fill="badWash"
           onPress={() =>
