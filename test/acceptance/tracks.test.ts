@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { accessibilityFaults, openApp } from '../support/browser';
+import { accessibilityFaults, connect, openApp } from '../support/browser';
 import { button, choose, field, see } from '../support/counter';
 import { confirm, expectText, group, openAppAs, press } from '../support/office';
+import { addBranch, addKeyForAll, BRANCH, WITH_BRANCHES } from '../support/sellers';
 
 const HEADER = '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號';
 
@@ -218,4 +219,35 @@ test('a cashier sees the tracks and cannot change them', async () => {
   await page.goto('/tracks');
   await group(page, 'AB10000000–AB10000499').waitFor();
   expect(await button(page, /Import|Add track|Delete|Set first/).count()).toBe(0);
+});
+
+test("a head office imports every seller's ranges, hands booklets to a branch and takes some back", async () => {
+  const { page, shop } = await openApp({
+    env: WITH_BRANCHES,
+    connected: false,
+    path: null,
+    track: false,
+  });
+  const branch = await addBranch(shop);
+  await connect(page, (await addKeyForAll(shop)).key);
+  await see(page, 'No invoices this period');
+  await page.goto('/tracks');
+
+  const months = '116/01 ~ 116/02';
+  await importRows(page, [row(months, 'CD', { endNo: 20000199 }), row(months, 'EF', BRANCH)]);
+  await expectText(group(page, 'Added')).toMatch(/CD.* 範例咖啡有限公司 .* EF.* 範例分店/);
+  await choose(page, 'No, only this server');
+  await confirm(page, 'Done');
+  await expect.poll(() => statesOf(branch)).toEqual(['active']);
+
+  await button(page, 'Hand to a branch').click();
+  await field(page, 'Booklets of 50 numbers').fill('5');
+  expect(await button(page, 'Hand over').isDisabled()).toBe(true);
+  await field(page, 'Booklets of 50 numbers').fill('3');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await button(page, 'Hand over').dblclick();
+  await press(group(page, '範例分店 CD20000050–CD20000199'), 'Take back');
+  await confirm(page, 'Take back');
+  await expectText(group(page, '範例分店 CD20000050–CD20000149')).toContain('Left 100 / 100');
+  expect((await numbersOf(shop)).blank).toBe(100);
 });

@@ -14,6 +14,7 @@ type If<Id extends OperationId, Row, Fields> = EndpointOf<Id> extends Row ? Fiel
 
 /** The parameters of the path, and whichever of a query, a body and an idempotency key it takes. */
 type Input<Id extends OperationId> = ParamsOf<Id> &
+  Pick<AnyInput, 'seller'> &
   If<Id, { query: string }, { query?: QueryOf<Id> }> &
   If<Id, { body: string } | { upload: string }, { body: BodyOf<Id, NamedFile> }> &
   If<Id, { idempotencyKey: string }, { key: string }>;
@@ -31,6 +32,8 @@ export interface AnyInput {
   query?: object;
   body?: object;
   key?: string;
+  /** A tax ID, for a call about another seller than the one that is shown. */
+  seller?: string;
   [pathParameter: string]: unknown;
 }
 

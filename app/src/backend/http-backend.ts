@@ -13,7 +13,7 @@ export const httpBackend = (
 ): Backend =>
   backendOf(async (id, input) => {
     const endpoint = ENDPOINTS[id];
-    const call = { ...callFor(endpoint, input), seller };
+    const call = { ...callFor(endpoint, input), seller: input.seller ?? seller };
     return readReply(endpoint, await callServer(credentials, call, onContact));
   });
 

@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type {
   BookletCount,
   Branch,
+  ImportedTrack,
   Track,
   TrackAssignment,
   TrackImport,
@@ -46,19 +47,24 @@ export function useImportTracks(onImported: (result: TrackImport) => void): Acti
 }
 
 /** It runs with the part of the track that is this server's. */
-export function useStartTrack(id: string, onDone: (started: Track) => void): Action<TrackStart> {
+export function useStartTrack(
+  { id, seller }: ImportedTrack,
+  onDone: (started: Track) => void,
+): Action<TrackStart> {
   const backend = useBackend();
   return useAction(
-    ({ firstNo, lastNo }) => backend.startTrack({ id, body: { firstNo, lastNo } }),
+    ({ firstNo, lastNo }) =>
+      backend.startTrack({ id, seller: seller?.taxId, body: { firstNo, lastNo } }),
     onDone,
   );
 }
 
 /** For tracks that no other system shares. */
-export function useStartWholeTracks(onDone: () => void): Action<Track[]> {
+export function useStartWholeTracks(onDone: () => void): Action<ImportedTrack[]> {
   const backend = useBackend();
   return useAction(async (tracks) => {
-    for (const { id } of tracks) await backend.startTrack({ id, body: {} });
+    for (const { id, seller } of tracks)
+      await backend.startTrack({ id, seller: seller?.taxId, body: {} });
   }, onDone);
 }
 

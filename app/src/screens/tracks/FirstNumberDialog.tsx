@@ -1,4 +1,4 @@
-import type { Track, TrackPart } from '@einvoice/core/api/track';
+import type { ImportedTrack, Track, TrackPart } from '@einvoice/core/api/track';
 import { eightDigits } from '@einvoice/core/invoice-number';
 import { checkPartChange, partChange } from '@einvoice/core/tracks/part-change';
 import { rangeLabel } from '@einvoice/core/tracks/track';
@@ -16,7 +16,7 @@ import { useStartPart } from './start-part';
 type PartForm = Record<keyof TrackPart, string>;
 
 interface FirstNumberDialogProps {
-  track: Track;
+  track: ImportedTrack;
   onClose: () => void;
 }
 
@@ -73,6 +73,7 @@ export function FirstNumberDialog({ track, onClose }: FirstNumberDialogProps): R
       onClose={onClose}
     >
       <Figure bold>{rangeLabel(track)}</Figure>
+      {track.seller && <Text bold>{track.seller.name}</Text>}
       {stopped && track.source === 'typed' && <Notice tone="warn" text={t.ifMistyped} />}
       <Text>{t.question}</Text>
       <TrackField {...shared} name="firstNo" label={t.firstNo} />

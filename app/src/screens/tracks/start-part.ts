@@ -7,9 +7,9 @@ import { toast } from '../../ui';
 import { partTexts } from './part-texts';
 
 /** Starts this server's part of a track, and says which number comes next. */
-export function useStartPart({ id }: Track, onDone: () => void): Action<Partial<TrackPart>> {
+export function useStartPart(track: Track, onDone: () => void): Action<Partial<TrackPart>> {
   const t = useTexts(partTexts);
-  return useStartTrack(id, ({ prefix, nextNo, remaining }) => {
+  return useStartTrack(track, ({ prefix, nextNo, remaining }) => {
     toast(remaining > 0 ? t.startsAt(invoiceNumber(prefix, nextNo)) : t.noneLeft);
     onDone();
   });
