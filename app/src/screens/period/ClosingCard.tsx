@@ -7,7 +7,18 @@ import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
-import { Badge, Button, Card, formatNumber, Notice, Stack, StateBadge, ValueRow } from '../../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  formatNumber,
+  Notice,
+  Row,
+  Stack,
+  StateBadge,
+  Text,
+  ValueRow,
+} from '../../ui';
 import { CloseDialog } from './CloseDialog';
 import { numberTexts } from './number-texts';
 
@@ -16,7 +27,7 @@ export function ClosingCard({ report }: { report: PeriodReport }): ReactNode {
   const navigation = useAppNavigation();
   const isAdmin = useCan('admin');
   const [asking, setAsking] = useState(false);
-  const { period, closedAt, closable, accountedFor, tracksInDoubt } = report;
+  const { period, closedAt, closable, accountedFor, tracksInDoubt, shareReports = [] } = report;
   const closed = closedAt !== null;
   const anyMissing = report.numbers.missing > 0;
   return (
@@ -60,14 +71,20 @@ export function ClosingCard({ report }: { report: PeriodReport }): ReactNode {
             value={<StateBadge state={state} />}
           />
         ))}
-        {report.shareReports?.map(({ id, sellerName, prefix, count, state }) => (
-          <ValueRow
-            key={id}
-            label={t.shareReport(sellerName, prefix, formatNumber(count))}
-            value={<StateBadge state={state} />}
-          />
-        ))}
       </Stack>
+      {shareReports.length > 0 && (
+        <Stack gap="xs">
+          <Text bold>{t.shareReports}</Text>
+          {shareReports.map(({ id, sellerName, prefix, count, state }) => (
+            <Row key={id} justify="space-between">
+              <Text color="faded" style={{ flexShrink: 1 }}>
+                {t.share(sellerName, prefix, formatNumber(count))}
+              </Text>
+              <StateBadge state={state} />
+            </Row>
+          ))}
+        </Stack>
+      )}
       {isAdmin && closable && (
         <Button icon={Lock} label={t.close} onPress={() => setAsking(true)} />
       )}

@@ -32,8 +32,8 @@ export const numberTexts = defineTexts({
     closableFrom: 'Can be closed from',
     blankReportDue: 'Blank report due',
     blankReport: (prefix: string, count: string) => `Blank report ${prefix} (${count})`,
-    shareReport: (seller: string, prefix: string, count: string) =>
-      `Share report ${prefix} (${count}): ${seller}`,
+    shareReports: 'Share reports',
+    share: (seller: string, prefix: string, count: string) => `${seller} ${prefix} (${count})`,
     close: 'Close period',
     closeTitle: (period: string) => `Close ${period}?`,
     closeText: (blank: string | null) =>
@@ -73,7 +73,8 @@ export const numberTexts = defineTexts({
     closableFrom: '可手動結算日',
     blankReportDue: '空白字軌申報期限',
     blankReport: (prefix, count) => `空白字軌 ${prefix}（${count} 號）`,
-    shareReport: (seller, prefix, count) => `分支機構配號 ${prefix}（${count} 號）：${seller}`,
+    shareReports: '分支機構配號',
+    share: (seller, prefix, count) => `${seller} ${prefix}（${count} 號）`,
     close: '結算這一期',
     closeTitle: (period) => `結算 ${period}？`,
     closeText: (blank) =>

@@ -32,11 +32,14 @@ export function HeldTrackRow({
         <TrackBadges track={track} />
       </Row>
       <LevelBar label={common.used} value={used} max={total} color={low ? 'warn' : 'ink'} />
-      <ValueRow
-        figure
-        label={t.left}
-        value={`${formatNumber(remaining)} / ${formatNumber(total)}`}
-      />
+      <Stack gap="none">
+        <ValueRow
+          figure
+          label={common.used}
+          value={`${formatNumber(used)} / ${formatNumber(total)}`}
+        />
+        <ValueRow figure label={t.left} value={formatNumber(remaining)} />
+      </Stack>
       <Row wrap justify="space-between">
         <Figure size="caption" color="faded">
           {rangeLabel(track)}
