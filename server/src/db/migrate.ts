@@ -15,12 +15,8 @@ import { sellers } from './migrations/010-sellers';
 import { upkeep } from './migrations/011-upkeep';
 import { counter } from './migrations/012-counter';
 import { online } from './migrations/013-online';
-import { orders } from './migrations/014-orders';
-import { outsideInvoices } from './migrations/015-outside-invoices';
-import { invoiceVersions } from './migrations/016-invoice-versions';
-import { ecpay } from './migrations/017-ecpay';
-import { branches } from './migrations/020-branches';
-import { shares } from './migrations/023-shares';
+import { moving } from './migrations/014-moving';
+import { branches } from './migrations/015-branches';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -38,12 +34,8 @@ const MIGRATIONS = Object.entries({
   '011-upkeep': upkeep,
   '012-counter': counter,
   '013-online': online,
-  '014-orders': orders,
-  '015-outside-invoices': outsideInvoices,
-  '016-invoice-versions': invoiceVersions,
-  '017-ecpay': ecpay,
-  '020-branches': branches,
-  '023-shares': shares,
+  '014-moving': moving,
+  '015-branches': branches,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

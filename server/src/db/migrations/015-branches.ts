@@ -1,4 +1,10 @@
-export const shares = /* sql */ `
+export const branches = /* sql */ `
+  -- The first seller's row has none of these, since the settings say them.
+  alter table sellers add column options json, add column secrets text, add column retired_at timestamptz;
+
+  -- Such a key is stored with the first seller's.
+  alter table api_keys add column all_sellers boolean not null default false;
+
   -- The range as the platform allocated it, where the track is only a part of that. The head office
   -- is set on its own track and on its branch's once booklets have passed between them.
   alter table tracks add column allotment json, add column head_tax_id text references sellers (tax_id),
