@@ -7,7 +7,7 @@ import { bring, orderFile } from '../support/imports';
 import { goOnline, issueWinner, MEMBER } from '../support/online';
 import { refundOutside } from '../support/outside';
 import { openPrintShop } from '../support/print-shop';
-import { BRANCH, WITH_BRANCHES } from '../support/sellers';
+import { addBranch, BRANCH, seenWith, WITH_BRANCHES } from '../support/sellers';
 import { sale, type TestShop } from '../support/shop';
 import { endpointsOf, OUTSIDE, send, type Endpoint, type Place } from './requests';
 import { BAD_VALUES, badValue, search } from './values';
@@ -33,7 +33,13 @@ async function idsFor(shop: TestShop, path: string) {
   }
   if (path.includes('tracks')) {
     const { count } = await shop.db('tracks').count().first();
-    return shop.addTrack({ period: addPeriods('202702', count), startNo: 0, endNo: 49 });
+    const track = await shop.addTrack({
+      period: addPeriods('202702', count),
+      startNo: 0,
+      endNo: 49,
+    });
+    if (!path.includes('take-back')) return track;
+    return shop.post(`/v1/tracks/${track.id}/assign`, { sellerTaxId: BRANCH.taxId, booklets: 1 });
   }
   if (path.includes('/winner/')) {
     const [winner] = (await shop.get('/v1/winners')).items;
@@ -96,6 +102,7 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
     });
     await shop.addTrack({ endNo: 10_099_999 });
     shop.turnkey.ledger.addSentElsewhere(OUTSIDE.invoice);
+    if (name === 'Tracks') await addBranch(shop);
     if (name === 'Sellers') shop.key = await shop.addKey('group', 'admin', { allSellers: true });
     const all = endpointsOf(await shop.get('/openapi.json'));
     const ids = OPERATION_IDS.filter((id) => ENDPOINTS[id].section === name);
@@ -108,6 +115,7 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
     await shop.transmit();
     const faulted = shop.turnkey.log.filter(({ fault }) => fault && fault.code !== PLANNED.code);
     expect(faulted).toEqual([]);
-    expect(await shop.get('/v1/transmission/summary')).toMatchObject({ pending: 0, taken: 0 });
+    const first = seenWith(shop, { 'x-seller': shop.env.SELLER_TAX_ID });
+    expect(await first.get('/v1/transmission/summary')).toMatchObject({ pending: 0, taken: 0 });
   });
 });

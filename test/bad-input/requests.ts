@@ -1,5 +1,6 @@
 import { winnerListParts } from '../../dev/turnkey/lottery';
 import { outsideRefund } from '../support/outside';
+import { BRANCH } from '../support/sellers';
 import { line, type TestShop } from '../support/shop';
 
 /** A value in a request, such as `['body', 'items', 0, 'quantity']`. */
@@ -24,6 +25,8 @@ const SOUND = {
   startNo: 0,
   endNo: 49,
   firstNo: 0,
+  sellerTaxId: BRANCH.taxId,
+  booklets: 1,
   printer: 'counter',
   recipient: '收件人',
   address: '臺北市範例路1號',
