@@ -3,7 +3,7 @@ import { ENDPOINTS, OPERATION_IDS, SECTIONS } from '@einvoice/core/api/endpoints
 import { addPeriods } from '@einvoice/core/period';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { bring, orderFile } from '../support/imports';
+import { bring, orderFile, upload } from '../support/imports';
 import { goOnline, issueWinner, MEMBER } from '../support/online';
 import { refundOutside } from '../support/outside';
 import { openPrintShop } from '../support/print-shop';
@@ -24,6 +24,8 @@ async function idsFor(shop: TestShop, path: string) {
   if (!path.includes('{id}')) return {};
   if (path.includes('products')) return shop.post('/v1/products', { name: '拿鐵', price: 105 });
   if (path.includes('drafts')) return shop.post('/v1/drafts', sale());
+  // Reading a file takes a thread, so only the calls that need a preview get one.
+  if (path.endsWith('/input')) return upload(shop, orderFile([]));
   if (path.includes('imports')) return bring(shop, orderFile([`${randomUUID()},拿鐵,1,105`]));
   if (path.includes('outside'))
     return { id: (await refundOutside(shop, { number: 'ZX30000002' })).invoiceId };
@@ -109,7 +111,10 @@ describe('bad input at every endpoint', { timeout: 300_000 }, () => {
     const endpoints = ids.map((id) => all.find(({ operationId }) => operationId === id));
     expect(endpoints).not.toEqual([]);
 
-    for (const endpoint of endpoints) await assail(shop, endpoint);
+    for (const endpoint of endpoints) {
+      await assail(shop, endpoint);
+      await shop.db('imports').where({ state: 'reading' }).delete();
+    }
 
     // What was odd but allowed must make messages that Turnkey takes.
     await shop.transmit();

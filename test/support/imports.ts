@@ -11,12 +11,12 @@ async function afterWork(shop: TestShop, { id }: Import): Promise<Import> {
   return shop.get(`/v1/imports/${id}`);
 }
 
+export const upload = (shop: TestShop, file: string | Buffer): Promise<Import> =>
+  shop.ask('POST', '/v1/imports', file, { 'content-type': 'application/octet-stream' });
+
 /** Uploads a file, and gives its import once it has been read. */
 export const bring = async (shop: TestShop, file: string | Buffer) =>
-  afterWork(
-    shop,
-    await shop.ask('POST', '/v1/imports', file, { 'content-type': 'application/octet-stream' }),
-  );
+  afterWork(shop, await upload(shop, file));
 
 export const answer = async (shop: TestShop, { id }: Import, input: object) =>
   afterWork(shop, await shop.post(`/v1/imports/${id}/input`, input));

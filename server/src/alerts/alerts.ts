@@ -1,4 +1,4 @@
-import { describeAlert } from '@einvoice/core/alerts/describe';
+import { describeAlert, type AlertFacts } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
 import type { AlertCheck } from './check';
@@ -12,18 +12,22 @@ import { acceptedAfterAll, differingDays, unknownNumbers } from './platform-aler
 import { turnkeyAlertsFor } from './turnkey-alerts';
 import { winnerAlerts } from './winner-alerts';
 
-const checksWith = (aboutTurnkey: AlertCheck): AlertCheck[] => [
+const isAboutFile = ({ kind }: AlertFacts): boolean => kind.endsWith('_unreadable');
+
+// An outage explains the late messages, so it comes before them. An unreadable file can wait.
+const checksWith = (aboutTurnkey: AlertFacts[]): AlertCheck[] => [
   databaseBehind,
   unclosedPeriods,
   trackAlerts,
   numbersMissing,
   draftsFailed,
   importsStalled,
-  aboutTurnkey,
+  async () => aboutTurnkey.filter((alert) => !isAboutFile(alert)),
   messageAlerts,
   acceptedAfterAll,
   differingDays,
   unknownNumbers,
+  async () => aboutTurnkey.filter(isAboutFile),
   winnerAlerts,
   mailAlerts,
   offersNotAgreed,
@@ -35,7 +39,7 @@ const checksWith = (aboutTurnkey: AlertCheck): AlertCheck[] => [
 export async function gatherAlerts(context: Context, aboutTurnkey: AlertCheck): Promise<Alert[]> {
   const alerts: Alert[] = [];
   // One after another, so that asking never takes the connections that sales need.
-  for (const check of checksWith(aboutTurnkey)) {
+  for (const check of checksWith(await aboutTurnkey(context))) {
     alerts.push(...(await check(context)).map(describeAlert));
   }
   const { critical = [], warning = [] } = Object.groupBy(alerts, ({ severity }) => severity);

@@ -135,22 +135,23 @@ it.for(['carries on', 'is stopped'])(
   'knows the invoices that a crash left unrecorded, and %s',
   async (then) => {
     const shop = await openShop({ env: { LOG_LEVEL: 'silent' } });
-    const preview = await bring(shop, manyOrders(450));
+    await shop.addTrack({ startNo: 10_000_500, endNo: 10_001_499 });
+    const preview = await bring(shop, manyOrders(1050));
     await shop.db.raw("alter table import_orders add constraint crash check (state <> 'issued')");
     expect(await confirm(shop, preview)).toMatchObject({ state: 'issuing', issued: 0 });
     const before = (await invoicedOrders(shop)).length;
     expect(before).toBeGreaterThan(0);
-    expect(before).toBeLessThan(450);
+    expect(before).toBeLessThan(1050);
 
     await shop.db.raw('alter table import_orders drop constraint crash');
     await shop.restart();
     if (then === 'is stopped') await shop.post(`/v1/imports/${preview.id}/stop`);
     await shop.scheduler.run();
-    const issued = then === 'is stopped' ? before : 450;
+    const issued = then === 'is stopped' ? before : 1050;
     expect(await read(shop, preview)).toMatchObject({
       state: 'done',
       issued,
-      skipped: 450 - issued,
+      skipped: 1050 - issued,
     });
     expect(await invoicedOrders(shop)).toEqual(
       Array.from({ length: issued }, (_, at) => `A-${at}`),

@@ -1,25 +1,24 @@
 import assert from 'node:assert';
 import type { Setback } from '@einvoice/core/api/problem';
-import { KEPT_DAYS } from '@einvoice/core/imports/limits';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import { toSetback } from '@einvoice/core/refusal';
-import { DAY, later } from '@einvoice/core/time';
 import pLimit from 'p-limit';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import type { Idempotency } from '../idempotency/once';
 import { isOwnFault, issueInvoice } from '../invoices/issuing/issue';
+import { isAnybodySelling } from '../invoices/issuing/rush';
 import { eachInTurn, type Pass } from '../scheduler/job';
 import type { ImportHead } from '../store/imports/imports';
 import type { OrderOutcome, OrderRow } from '../store/imports/orders';
 import { IMPORT_KEY_PREFIX } from '../store/orders';
-import { count, withErrorsOf } from './counts';
-import { ifDiffering } from './order-uses';
+import { recordProgress } from './progress';
 
 /** Progress is recorded, and a stop is noticed, after this many. */
-const ORDERS_PER_TURN = 400;
+const ORDERS_PER_TURN = 1000;
 
-/** A till's sale may have to wait for this many. */
-const ORDERS_AT_ONCE = 80;
+/** Few, if a till's sale would wait behind them, or if each may be a call to the tax authority. */
+const ordersAtOnce = (context: Context): number =>
+  isAnybodySelling(context) || context.settings.codeCheck ? 16 : 250;
 
 const NOTHING = { skipReason: null, errors: [], invoiceId: null, invoiceNumber: null };
 const TITLES: Partial<Record<string, string>> = TEMPLATE_TITLES;
@@ -63,54 +62,12 @@ async function issueOrder(
 ): Promise<OrderOutcome> {
   const key = keyOf(from, order);
   const sale = order.sale ?? assert.fail();
-  const accepted = { sale, warnings: [], backdate: null };
-  const { invoice } = await issueInvoice(context, {
-    ...accepted,
-    ...key,
-    oncePerOrder: 'unless_voided',
-  });
+  const { invoice } = await issueInvoice(
+    context,
+    { sale, warnings: [], backdate: null, ...key, oncePerOrder: 'unless_voided' },
+    { canWait: true },
+  );
   return { ...NOTHING, state: 'issued', invoiceId: invoice.id, invoiceNumber: invoice.number };
-}
-
-/** Compares those that have been invoiced since the preview with their invoices. */
-async function compared({ store }: Context, orders: OrderRow[]): Promise<OrderRow[]> {
-  const skipped = orders.filter(({ state }) => state === 'skipped');
-  const invoices = await store.orders.outlines(skipped.flatMap(({ invoiceId }) => invoiceId ?? []));
-  return orders.map((order) => {
-    const invoice = invoices.get(order.invoiceId);
-    return invoice
-      ? { ...order, ...ifDiffering({ ...order, row: order.position }, invoice) }
-      : order;
-  });
-}
-
-async function record(
-  { store, clock }: Context,
-  id: string,
-  settled: OrderRow[],
-  failure: Setback | null,
-): Promise<void> {
-  await store.transaction(async (trx) => {
-    const before = await trx.imports.lock(id);
-    const { ready, skipped, differing, faulty, issued, totalAmount } = before;
-    const counts = { ready, skipped, differing, faulty, issued, totalAmount };
-    const orders = await trx.importOrders.settle(id, settled);
-    for (const order of orders) {
-      count(counts, { ...order, state: 'ready' }, -1);
-      count(counts, order);
-    }
-    if (counts.faulty > faulty) {
-      const errors = withErrorsOf((await trx.imports.get(id)).errors, orders);
-      await trx.imports.update(id, { errors });
-    }
-    const expiresAt = later(clock(), KEPT_DAYS.done * DAY).toISOString();
-    await trx.imports.update(id, {
-      ...counts,
-      // After a restore, this warns whoever would bring the file again.
-      failure: before.failure?.code === 'maybe_issued' ? before.failure : failure,
-      ...(counts.ready === 0 && { state: 'done', expiresAt }),
-    });
-  });
 }
 
 /** Gives whether the import can go on. */
@@ -126,10 +83,12 @@ async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
     skipReason: 'stopped',
   }));
   const setbacks: Setback[] = [];
-  await pLimit(ORDERS_AT_ONCE).map(
+  const limit = pLimit(ordersAtOnce(context));
+  await limit.map(
     items.filter((order) => !stopped.includes(order)),
     async (order) => {
       if (setbacks.length > 0) return;
+      limit.concurrency = ordersAtOnce(context);
       try {
         settled.push({ ...order, ...(await issueOrder(context, from, order)) });
       } catch (error) {
@@ -139,7 +98,7 @@ async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
       }
     },
   );
-  await record(context, from.id, await compared(context, settled), setbacks[0] ?? null);
+  await recordProgress(context, from.id, settled, setbacks[0] ?? null);
   return setbacks.length === 0;
 }
 

@@ -9,7 +9,7 @@ import { RowReader } from './orders/row-reader';
 import { planReading } from './questions';
 import { findTable } from './recognition';
 
-const ROWS_AT_ONCE = 250;
+const ROWS_AT_ONCE = 600;
 
 /** All the reading of a file. The server leaves it to a thread, through `readOrderFile`. */
 export async function readOrders(job: ReadingJob, take: Take): Promise<Reading> {

@@ -13,7 +13,7 @@ import { buyerUrl } from '../buyer-link';
 import { readInvoice, type InvoiceReply } from '../replies';
 import { recordName, tryToCommit, type Commit, type QueuedSale } from './commit';
 import { prepareSale } from './prepare';
-import { noteRush } from './rush';
+import { noteRush, noteSelling } from './rush';
 
 const MAX_SALES_PER_COMMIT = 200;
 
@@ -88,7 +88,12 @@ export const isOwnFault = ({ code }: Setback): boolean =>
 const salesQueueOf = onePerSeller(createSalesQueue);
 
 /** The one way to issue an invoice. It answers only once the number is committed and marked. */
-export async function issueInvoice(context: Context, command: IssueCommand): Promise<Issued> {
+export async function issueInvoice(
+  context: Context,
+  command: IssueCommand,
+  { canWait = false } = {},
+): Promise<Issued> {
+  if (!canWait) noteSelling(context);
   const { sale, backdate, caller, key, oncePerOrder, draft, extras } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const prepared = await prepareSale(context, command, idempotency);

@@ -6,8 +6,17 @@ import { onePerServer, type ServerContext } from '../../context';
 
 const LASTS_MS = 100;
 const MAX_WAIT_MS = 1000;
+const SELLING_FOR_MS = 3000;
 
-const rushOf = onePerServer(() => ({ endsAt: 0 }));
+const rushOf = onePerServer(() => ({ endsAt: 0, sellingUntil: 0 }));
+
+/** For a sale whose caller waits for it, unlike an imported one. */
+export function noteSelling(context: ServerContext): void {
+  rushOf(context).sellingUntil = performance.now() + SELLING_FOR_MS;
+}
+
+export const isAnybodySelling = (context: ServerContext): boolean =>
+  performance.now() < rushOf(context).sellingUntil;
 
 export function noteRush(context: ServerContext): void {
   rushOf(context).endsAt = performance.now() + LASTS_MS;
