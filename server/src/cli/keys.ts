@@ -21,7 +21,8 @@ async function withStore<Result>(
   try {
     await migrate(database);
     const store = openStore(database);
-    const id = await sellerIdOf(store, seller);
+    // Until the first start, only the settings know the first seller's tax ID.
+    const id = await sellerIdOf(store, seller === process.env.SELLER_TAX_ID ? undefined : seller);
     return await work({ store: store.ofSeller(id), settings }, id);
   } finally {
     await database.close();

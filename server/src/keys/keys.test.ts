@@ -131,14 +131,16 @@ describe('wrong keys', () => {
 });
 
 it('manages keys from the command line, before the first start', { timeout: 120_000 }, async () => {
-  const { DATABASE_URL } = (await openPremises()).env;
+  const { DATABASE_URL, SELLER_TAX_ID } = (await openPremises()).env;
   const keys = (...args: string[]) => runCli({ DATABASE_URL }, 'keys', ...args);
   const json = async (...args: string[]) => JSON.parse((await keys(...args, '--json')).output);
 
   const created = await json('create', 'owner', '--role', 'admin');
   expect(created).toEqual({ name: 'owner', role: 'admin', key: expect.stringMatching(/^einv_/) });
   expect((await json('rotate', 'owner')).key).not.toBe(created.key);
-  expect(await keys('revoke', 'owner')).toEqual({ exitCode: 0, output: 'Revoked "owner".\n' });
+  const revoke = ['keys', 'revoke', 'owner', '--seller', SELLER_TAX_ID];
+  const revoked = await runCli({ DATABASE_URL, SELLER_TAX_ID }, ...revoke);
+  expect(revoked).toEqual({ exitCode: 0, output: 'Revoked "owner".\n' });
   expect(await keys('revoke', 'owner')).toEqual({ exitCode: 1, output: 'No such key.\n' });
   expect(await json('list')).toMatchObject([{ name: 'owner', revokedAt: expect.any(String) }]);
 });

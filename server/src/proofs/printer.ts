@@ -26,7 +26,7 @@ export interface PrinterLink {
 export function printerNamed(printers: Printer[], name: string): Printer {
   const printer = printers.find((candidate) => candidate.name === name);
   if (printer) return printer;
-  const message = "Must be a name from the server's PRINTERS setting.";
+  const message = "Must be a name from the server's PRINTERS setting that this shop may use.";
   throw invalidField('printer', 'invalid_choice', message);
 }
 
