@@ -1,7 +1,17 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp, type AppOptions } from '../support/browser';
-import { button, choose, field, invoicesOf, isInView, see, sell, text } from '../support/counter';
+import {
+  button,
+  choose,
+  field,
+  invoicesOf,
+  isInView,
+  scan,
+  see,
+  sell,
+  text,
+} from '../support/counter';
 import { storedNames, writesDone } from '../support/device-contents';
 import { confirm, download, expectText, group, press } from '../support/office';
 import { addBranch, addKeyForAll, BRANCH, WITH_BRANCHES } from '../support/sellers';
@@ -34,7 +44,13 @@ test('each seller keeps its own sale, through a switch, a lost reply, Back, a re
   await see(page, 'No invoices this period');
   await goTo(page, 'Issue');
   await field(page, 'Unit price').fill('105');
-  await switchTo(page, BRANCH);
+  // The branch's form waits for its menu, and a barcode is scanned meanwhile.
+  const scanned = Promise.withResolvers();
+  await page.route('**/v1/products*', (route) => scanned.promise.then(() => route.continue()));
+  await Promise.all([page.waitForRequest('**/v1/products*'), switchTo(page, BRANCH)]);
+  await scan(page, '/ABC1234');
+  scanned.resolve(null);
+  await see(page, /\/ABC1234$/);
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 
   // The branch's first try breaks only once the head office is shown, so the retry starts there.

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { KeyPress } from '../device/device';
 import { useAppNavigation } from '../navigation/routes';
+import { useLock } from '../state/lock';
 import { isDialogOpen } from '../ui';
 import { burstReader } from './burst';
 import { useInFront, useOnKey, type OnKey } from './keys';
@@ -34,7 +35,8 @@ let stopListening: () => void;
 function hear(press: KeyPress, isFormOnTop: () => boolean): boolean {
   if (press.command) return false;
   const step = read(press);
-  if (ahead && isFormOnTop()) ahead = withKey(ahead, press.key, step);
+  // What is typed under the lock is its passcode.
+  if (ahead && isFormOnTop() && !useLock.getState().locked) ahead = withKey(ahead, press.key, step);
   if (step.kind === 'start') {
     taken = false;
     receiver?.start();
@@ -46,7 +48,11 @@ function hear(press: KeyPress, isFormOnTop: () => boolean): boolean {
 }
 
 function listen(onKey: OnKey, isFormOnTop: () => boolean): () => void {
-  if (listeningScreens === 0) stopListening = onKey((press) => hear(press, isFormOnTop));
+  if (listeningScreens === 0) {
+    // After a switch of seller, the form that opens gets all that is scanned from now on, and no more.
+    ahead = NOTHING_AHEAD;
+    stopListening = onKey((press) => hear(press, isFormOnTop));
+  }
   listeningScreens += 1;
   return () => {
     listeningScreens -= 1;
@@ -68,7 +74,6 @@ function receive(next: Receiver): () => void {
   return () => {
     if (receiver !== next) return;
     receiver = undefined;
-    // What is typed over a form that is already open is the lock's passcode.
     if (!next.isForm) ahead = NOTHING_AHEAD;
   };
 }
