@@ -3,6 +3,7 @@ import { Refusal } from '@einvoice/core/refusal';
 import type { ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useFieldTexts, useTexts } from '../../i18n';
+import { useSeveralSellers } from '../../state';
 import { ErrorNotice, Notice, Text } from '../../ui';
 import { addTexts } from './add-texts';
 
@@ -10,13 +11,15 @@ import { addTexts } from './add-texts';
 export function ImportFailure({ error }: { error: Error }): ReactNode {
   const t = useTexts(addTexts);
   const otherTrack = error instanceof Refusal ? error.extras.otherTrack : undefined;
+  const errors = fieldErrors(error);
+  const lacksSeller = useSeveralSellers() && errors.some(({ code }) => code === 'other_seller');
   const causes = {
     ...useFieldTexts(),
     not_allowed: t.generalTaxOnly,
     ...(otherTrack && { duplicate: t.overlap(otherTrack) }),
+    ...(lacksSeller && { other_seller: t.unknownSeller }),
   };
   const columns: Record<string, string> = t.field;
-  const errors = fieldErrors(error);
   if (errors.length === 0) return <ErrorNotice error={error} />;
 
   function describe({ field, code }: FieldError): string {
@@ -25,10 +28,11 @@ export function ImportFailure({ error }: { error: Error }): ReactNode {
     return [t.row(row), columns[column], causes[code]].filter(Boolean).join(' · ');
   }
 
+  const advice = lacksSeller ? t.unknownSellerAdvice : t.importAdvice;
   return (
     <>
       <Notice tone="bad" title={t.notImported} text={errors.map(describe).join('\n')} />
-      <Text>{otherTrack ? t.overlapAdvice : t.importAdvice}</Text>
+      <Text>{otherTrack ? t.overlapAdvice : advice}</Text>
     </>
   );
 }

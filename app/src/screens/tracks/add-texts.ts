@@ -46,6 +46,9 @@ export const addTexts = defineTexts({
       'If that track was mistyped, delete or stop it as mistyped. Then import the file again.',
     notTrackFile: 'This is not the platform’s track file.',
     importAdvice: 'Download the track file (CSV) from the platform again, and import it unchanged.',
+    unknownSeller: 'No seller here has it',
+    unknownSellerAdvice:
+      'Add that branch under Sellers, or check its tax ID there. Then import the file again.',
   },
   zh: {
     title: '新增字軌',
@@ -89,5 +92,7 @@ export const addTexts = defineTexts({
     overlapAdvice: '那組字軌若是輸入錯誤，請先刪除或停用（選「輸入錯誤」），再重新匯入。',
     notTrackFile: '這不是平台的字軌檔。',
     importAdvice: '請重新從平台下載字軌檔（CSV），不要修改，直接匯入。',
+    unknownSeller: '還沒有這個營業人',
+    unknownSellerAdvice: '請先到「營業人」新增這家分店，或核對它的統一編號，再重新匯入。',
   },
 });
