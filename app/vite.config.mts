@@ -50,8 +50,10 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 900,
     rolldownOptions: {
-      // Otherwise all that ui/index.ts names is loaded at the start, used or not.
-      treeshake: { moduleSideEffects: [{ test: /app[\\/]src[\\/]ui[\\/]/, sideEffects: false }] },
+      // Otherwise all that these folders' index.ts name is loaded at the start, used or not.
+      treeshake: {
+        moduleSideEffects: [{ test: /app[\\/]src[\\/](ui|i18n)[\\/]/, sideEffects: false }],
+      },
     },
   },
 });

@@ -99,21 +99,27 @@ test('language and printer are kept, and the page declares its language', async 
   expect(await page.locator('html').getAttribute('lang')).toBe('en');
 });
 
-test('the app starts on at most 250 kB of gzipped script, all from its own server', async () => {
-  const { page, url } = await openApp({ size: 'desktop' });
-  const requested = new Set<string>();
-  page.on('request', (request) => requested.add(request.url()));
-  await page.reload();
-  await page.getByText('No invoices this period').waitFor();
+test.for([
+  { device: 'a connected device', connected: true, shown: 'No invoices this period' },
+  { device: 'a new device', connected: false, shown: 'Connect my server' },
+])(
+  '$device starts on at most 250 kB of gzipped script, all from its own server',
+  async ({ connected, shown }) => {
+    const { page, url } = await openApp({ size: 'desktop', connected, path: null });
+    const requested = new Set<string>();
+    page.on('request', (request) => requested.add(request.url()));
+    await page.goto('/');
+    await page.getByText(shown).waitFor();
 
-  let size = 0;
-  for (const script of [...requested].filter((address) => address.endsWith('.js'))) {
-    size += gzipSync(await (await fetch(script)).bytes()).length;
-  }
-  expect(size).toBeGreaterThan(100_000);
-  expect(size).toBeLessThanOrEqual(250_000);
-  expect([...requested].filter((address) => !address.startsWith(url))).toEqual([]);
-});
+    let size = 0;
+    for (const script of [...requested].filter((address) => address.endsWith('.js'))) {
+      size += gzipSync(await (await fetch(script)).bytes()).length;
+    }
+    expect(size).toBeGreaterThan(100_000);
+    expect(size).toBeLessThanOrEqual(250_000);
+    expect([...requested].filter((address) => !address.startsWith(url))).toEqual([]);
+  },
+);
 
 test('Back retraces the menu, also after a return to a screen that was open', async () => {
   const { page } = await openApp({ path: '/?type=B2B' });

@@ -1,13 +1,11 @@
 import type { Obstacle, PrinterFault } from '@einvoice/core/api/problem';
 import { Refusal } from '@einvoice/core/refusal';
-import { NeedsServer, NoAnswer, type Silence } from '../backend/errors';
-import { useFieldTexts } from './fields';
+import { failureText } from './failures';
+import { fieldTexts } from './fields';
 import { problemTexts } from './problems';
-import { useTexts, type Texts } from './texts';
+import { useLanguage, useTexts, type Language, type Texts } from './texts';
 
-type Cause = Obstacle | PrinterFault | Silence | 'needs_server' | 'unexpected';
-
-const texts: Texts<Record<Cause, string>> = {
+const texts: Texts<Record<Obstacle | PrinterFault, string>> = {
   en: {
     voided: 'It has already been voided.',
     period_over: 'Its period is over. A refund now takes an allowance.',
@@ -31,12 +29,6 @@ const texts: Texts<Record<Cause, string>> = {
     cover_open: 'The printer’s cover is open. Close it.',
     offline: 'The printer has stopped. Look for jammed paper, then turn it off and on.',
     busy: 'The printer is busy with earlier jobs. Try again in a moment.',
-    unreachable: 'Server unreachable',
-    tls: 'The secure connection failed: this device does not trust the server’s TLS certificate.',
-    unknown_outcome: 'The server did not answer, so this may or may not have gone through.',
-    not_our_server: 'Something answered at this address, but it is not an invoice server.',
-    needs_server: 'This needs your own server. The demo only has sample data.',
-    unexpected: 'Something went wrong on this device. Try again.',
   },
   zh: {
     voided: '已經作廢了。',
@@ -58,12 +50,6 @@ const texts: Texts<Record<Cause, string>> = {
     cover_open: '印表機的上蓋沒有關好，請蓋上。',
     offline: '印表機停止運作，請檢查是否卡紙，再重新開機。',
     busy: '印表機還在處理先前的列印，請稍候再試。',
-    unreachable: '無法連線到伺服器',
-    tls: '無法建立安全連線：這台裝置不信任伺服器的 TLS 憑證。',
-    unknown_outcome: '伺服器沒有回應，還不確定是否已經完成。',
-    not_our_server: '這個網址有回應，但不是發票伺服器。',
-    needs_server: '這項功能需要連接您自己的伺服器，示範模式只有範例資料。',
-    unexpected: '這台裝置發生問題，請再試一次。',
   },
 };
 
@@ -80,27 +66,20 @@ const aboutTexts: Texts<(number: string, text: string) => string> = {
 export const useObstacleTexts = (): Record<Obstacle, string> => useTexts(texts);
 
 /** Words any error that a backend or the device can throw. */
-export function useErrorText(): (error: unknown) => string {
-  const t = useTexts(texts);
-  const problems = useTexts(problemTexts);
-  const fields = useFieldTexts();
-  const overlap = useTexts(overlapTexts);
-  const about = useTexts(aboutTexts);
+export function errorText(error: unknown, language: Language): string {
+  if (!(error instanceof Refusal)) return failureText(error, language);
+  const { obstacle, printerFault, otherTrack, invoiceNumber, errors: [first] = [] } = error.extras;
+  const cause = obstacle ?? printerFault;
+  if (cause) {
+    const text = texts[language][cause];
+    return invoiceNumber ? aboutTexts[language](invoiceNumber, text) : text;
+  }
+  if (otherTrack) return overlapTexts[language](otherTrack);
+  const problem = problemTexts[language][error.code];
+  return first ? `${problem} ${fieldTexts[language][first.code]}` : problem;
+}
 
-  return (error) => {
-    if (error instanceof NoAnswer) return t[error.reason];
-    if (error instanceof NeedsServer) return t.needs_server;
-    if (!(error instanceof Refusal)) return t.unexpected;
-    const {
-      obstacle,
-      printerFault,
-      otherTrack,
-      invoiceNumber,
-      errors: [first] = [],
-    } = error.extras;
-    const cause = obstacle ?? printerFault;
-    if (cause) return invoiceNumber ? about(invoiceNumber, t[cause]) : t[cause];
-    if (otherTrack) return overlap(otherTrack);
-    return first ? `${problems[error.code]} ${fields[first.code]}` : problems[error.code];
-  };
+export function useErrorText(): (error: unknown) => string {
+  const language = useLanguage();
+  return (error) => errorText(error, language);
 }

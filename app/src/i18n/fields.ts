@@ -1,7 +1,7 @@
 import type { FieldCode } from '@einvoice/core/api/problem';
 import { useTexts, type Texts } from './texts';
 
-const fieldTexts: Texts<Record<FieldCode, string>> = {
+export const fieldTexts: Texts<Record<FieldCode, string>> = {
   en: {
     required: 'Required',
     unknown_field: 'The server does not know this field',

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NeedsServer, NoAnswer } from '../backend/errors';
-import { useErrorText } from '../i18n';
+import { useLoadedErrorText } from '../i18n';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -68,10 +68,10 @@ export function ErrorNotice({
   error: unknown;
   children?: ReactNode;
 }): ReactNode {
-  const errorText = useErrorText();
+  const text = useLoadedErrorText(error);
   if (!error) return null;
   return (
-    <Notice tone={isNoFailure(error) ? 'warn' : 'bad'} text={errorText(error)}>
+    <Notice tone={isNoFailure(error) ? 'warn' : 'bad'} text={text}>
       {children}
     </Notice>
   );

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { NeedsServer } from '../backend/errors';
-import { useErrorText, useWords } from '../i18n';
+import { useLoadedErrorText, useWords } from '../i18n';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { ErrorNotice } from './Notice';
@@ -50,10 +50,10 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
 
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const words = useWords();
-  const errorText = useErrorText();
-  if (error instanceof NeedsServer) return <Empty icon={Info} title={errorText(error)} />;
+  const text = useLoadedErrorText(error) ?? '';
+  if (error instanceof NeedsServer) return <Empty icon={Info} title={text} />;
   return (
-    <Empty icon={TriangleAlert} title={errorText(error)}>
+    <Empty icon={TriangleAlert} title={text}>
       <Button label={words.tryAgain} onPress={onRetry} />
     </Empty>
   );

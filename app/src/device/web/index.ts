@@ -7,7 +7,6 @@ import { onKey } from './keys';
 import { Navigator } from './Navigator';
 import { PdfView } from './PdfView';
 import { onPresence } from './presence';
-import { print } from './print';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
 import { watchForUpdates } from './updates';
@@ -27,7 +26,7 @@ export const webDevice: Device = {
   Navigator,
   Scanner,
   PdfView,
-  print,
+  print: async (pdf) => (await import('./print')).print(pdf),
   save,
   share,
   copy: (text) => navigator.clipboard.writeText(text),

@@ -1,4 +1,5 @@
 import type { DialogOutcome, NamedFile } from '../device';
+import { drawPages } from './pdf-pages';
 
 const SHEETS_ID = 'print-sheets';
 const CSS_PIXELS_PER_POINT = 96 / 72;
@@ -25,7 +26,6 @@ function exactSize(widthInPoints: number, heightInPoints: number): string {
 }
 
 async function drawSheets(pdf: NamedFile): Promise<HTMLElement> {
-  const { drawPages } = await import('./pdf-pages');
   const sheets = Object.assign(document.createElement('div'), { id: SHEETS_ID });
   const style = sheets.appendChild(document.createElement('style'));
   style.append(SHEETS_ALONE);

@@ -1,7 +1,7 @@
 import { kindOfCode } from '@einvoice/core/invoices/carrier';
 import { readProofBarcode, type ScannedProof } from '@einvoice/core/invoices/proof-barcode';
 import { findByBarcode } from '@einvoice/core/products/barcode';
-import { useErrorText, useTexts } from '../../i18n';
+import { loadErrorText, useLanguage, useTexts } from '../../i18n';
 import { useShortcut } from '../../keyboard/keys';
 import { useCan } from '../../queries/health';
 import { useFindInvoice } from '../../queries/invoices';
@@ -24,7 +24,7 @@ export function useCounterKeys({
   startSale,
 }: Destinations): (code: string) => boolean {
   const t = useTexts(listTexts);
-  const errorText = useErrorText();
+  const language = useLanguage();
   const findInvoice = useFindInvoice();
   const canIssue = useCan('cashier');
   const menu = useMenu().data;
@@ -39,7 +39,7 @@ export function useCounterKeys({
   return (code) => {
     const proof = readProofBarcode(code);
     if (proof) {
-      find(proof).catch((error: unknown) => toast(errorText(error)));
+      find(proof).catch(async (error: unknown) => toast(await loadErrorText(error, language)));
       return true;
     }
     if (!canIssue || !(kindOfCode(code) ?? findByBarcode(menu, code))) return false;
