@@ -62,7 +62,8 @@ export async function scan(picture: Picture) {
     (await readBarcodes(picture, { formats: [format] }))
       .sort((a, b) => a.position.topLeft.x - b.position.topLeft.x)
       .map(({ bytes }) => strictUtf8.decode(bytes));
-  return { barcodes: await read('Code39'), qrCodes: await read('QRCode') };
+  // Plain 'QRCode' includes Micro QR, which the reader now and then imagines among a code's modules.
+  return { barcodes: await read('Code39'), qrCodes: await read('QRCodeModel2') };
 }
 
 /** The stretches of rows that have ink, each with the blank rows above it. */
