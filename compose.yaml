@@ -1,4 +1,4 @@
-# Reads .env, which you copy from .env.example. See docs/install.md.
+# Reads .env, which you copy from .env.example. See docs/operators/install.md.
 name: einvoice
 
 x-service: &service

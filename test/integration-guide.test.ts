@@ -12,7 +12,7 @@ const run = (program: string, env: Record<string, string>) =>
 const promisedBy = (program: string) => program.match(/(?<=console\.log.* \/\/ ).*\n/g)?.join('');
 
 test("the guide's examples print what they say", async () => {
-  const examples = examplesIn('integration.md', 'js');
+  const examples = examplesIn('integrators/integration.md', 'js');
   const [till, receiver] = [examples.slice(0, -1).join('\n'), examples.at(-1)];
   const PORT = String(await freePort());
   const env = { WEBHOOK_URL: `http://127.0.0.1:${PORT}`, WEBHOOK_SECRET: newWebhookSecret() };
@@ -26,7 +26,7 @@ test("the guide's examples print what they say", async () => {
 
 test("each kind of sale in the guide's table is issued", async () => {
   const shop = await openOnlineShop();
-  const additions = manualPage('integration.md').match(/(?<=\| `){.*}(?=` +\|)/g);
+  const additions = manualPage('integrators/integration.md').match(/(?<=\| `){.*}(?=` +\|)/g);
 
   expect(additions).toHaveLength(10);
   for (const addition of additions) {

@@ -55,7 +55,7 @@ describe('settings', () => {
   });
 
   it('are each in the manual, once', () => {
-    const manual = manualPage('settings.md');
+    const manual = manualPage('operators/settings.md');
     const listed = manual.match(/(?<=^\| `)\w+/gm)?.filter((name) => name in VARIABLES);
     expect(listed?.sort()).toEqual(Object.keys(VARIABLES).sort());
   });

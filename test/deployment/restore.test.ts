@@ -7,7 +7,7 @@ import { sale } from '../support/shop';
 import { openSite } from './site';
 
 /** What the manual's commands run inside containers. The test starts and stops the server itself. */
-const [backUp, restore, reconcile] = examplesIn('backup.md', 'sh').map((commands) =>
+const [backUp, restore, reconcile] = examplesIn('operators/backup.md', 'sh').map((commands) =>
   commands.replace(/^docker compose (exec -T database |run --rm server |.*)/gm, ''),
 );
 

@@ -8,7 +8,7 @@ export const checkTurnkeyDatabase: Check = async function* ({ settings: { turnke
   if (!turnkey.databaseUrl) {
     yield warning(
       'Not set up, so most verdicts come only the next night.',
-      'Set TURNKEY_DATABASE_URL, as docs/turnkey.md describes.',
+      'Set TURNKEY_DATABASE_URL, as docs/operators/turnkey.md describes.',
     );
     return;
   }
