@@ -147,8 +147,9 @@ export interface InvoiceSummary extends Omit<Sale, 'items'> {
   deliveredByMail: boolean;
   warnings: InvoiceWarning[];
   /**
-   * The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer, so it
-   * changes when an address that was mailed is replaced, or a correction changes the buyer.
+   * The buyer's page, if the server has a `PUBLIC_URL`. Whoever has it can act as the buyer, so a
+   * read-only key does not get it. It changes when an address that was mailed is replaced, or a
+   * correction changes the buyer.
    */
   buyerUrl?: string;
 }

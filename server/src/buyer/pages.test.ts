@@ -122,3 +122,17 @@ it('limits each address to 60 requests a minute, which touches neither other buy
     (await shop.call('GET', '/v1/health', undefined, { authorization: 'Bearer x' })).statusCode,
   ).toBe(401);
 });
+
+it('keeps the link from a read-only key, which could otherwise act as the buyer', async () => {
+  const shop = await openShop({ env });
+  const { id, buyerUrl } = await shop.issue();
+  async function linksSeenBy(role) {
+    const headers = { authorization: `Bearer ${await shop.addKey(role, role)}` };
+    const get = (url) => shop.ask('GET', url, undefined, headers);
+    const lists = await Promise.all([get('/v1/invoices'), get('/v1/invoices?q=AB')]);
+    const seen = [await get(`/v1/invoices/${id}`), ...lists.flatMap(({ items }) => items)];
+    return seen.map((invoice) => invoice.buyerUrl);
+  }
+  expect(await linksSeenBy('cashier')).toEqual([buyerUrl, buyerUrl, buyerUrl]);
+  expect(await linksSeenBy('readonly')).toEqual([undefined, undefined, undefined]);
+});

@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
+import { roleAllows, type Role } from '@einvoice/core/api/key';
 import { notFound } from '@einvoice/core/refusal';
 import type { ServerContext } from '../context';
 import type { InvoiceHead } from '../store/invoices/columns';
@@ -45,6 +46,12 @@ export function buyerUrl(server: ServerContext, invoice: Linked): string | undef
   const { publicUrl } = server.settings;
   return publicUrl ? publicUrl + buyerPath(server, invoice) : undefined;
 }
+
+/** Whoever has the link can answer an offer or redirect a prize, which is more than reading. */
+export const asSeenBy = <Linking extends { buyerUrl?: string }>(
+  role: Role,
+  invoice: Linking,
+): Linking => (roleAllows(role, 'cashier') ? invoice : { ...invoice, buyerUrl: undefined });
 
 export function readToken(server: ServerContext, token: string): Linked {
   const plain = unwrapToken(server, token, TOKEN_LENGTH);

@@ -6,11 +6,13 @@ import { periodEnd, periodOfDate, periodStart } from '@einvoice/core/period';
 import { halfWidth } from '@einvoice/core/text';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
+import type { Caller } from '../http/access';
 import type { Days } from '../store/invoice-tallies';
 import type { InvoiceHead } from '../store/invoices/columns';
 import type { InvoiceFilter } from '../store/invoices/search';
 import { mapPage } from '../store/paging';
 import type { Store } from '../store/store';
+import { asSeenBy } from './buyer-link';
 import { toInvoiceSummary } from './replies';
 
 const EXACT_FILTERS = ['status', 'transmission', 'type', 'issuedBy'] as const;
@@ -22,6 +24,7 @@ function daysAsked({ period, from = '2000-01-01', to = '2999-12-31' }: InvoiceQu
   return [from > first ? from : first, to < last ? to : last];
 }
 
+/** `caller` is the asking key's name, to which an idempotency key belongs. */
 async function filterOf(store: Store, query: InvoiceQuery, caller: string): Promise<InvoiceFilter> {
   const { period, from, to, orderId, idempotencyKey: key } = query;
   const asked = EXACT_FILTERS.filter((name) => query[name]);
@@ -61,15 +64,15 @@ async function filterOf(store: Store, query: InvoiceQuery, caller: string): Prom
   return filter;
 }
 
-/** `caller` is the asking key's name, to which an idempotency key belongs. */
 export async function listInvoices(
   context: Context,
   query: InvoiceQuery,
-  caller: string,
+  caller: Caller,
 ): Promise<Page<InvoiceSummary>> {
   const { store } = context;
-  const toSummary = (row: InvoiceHead): InvoiceSummary => toInvoiceSummary(context, row);
-  const filter = await filterOf(store, query, caller);
+  const toSummary = (row: InvoiceHead): InvoiceSummary =>
+    asSeenBy(caller.role, toInvoiceSummary(context, row));
+  const filter = await filterOf(store, query, caller.name);
   if (!query.q?.trim()) return mapPage(await store.invoiceSearch.page(filter, query), toSummary);
 
   const [from, to] = daysAsked(query);

@@ -3,6 +3,7 @@ import { idempotencyKeyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { paging, queryText } from '../http/shapes';
+import { asSeenBy } from './buyer-link';
 import { correctionRoutes } from './corrections/routes';
 import { acceptRequest } from './issuing/accept';
 import { issueInvoice } from './issuing/issue';
@@ -29,15 +30,19 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
   listInvoices: {
     summary: 'List and search invoices',
     query: invoiceQuery,
-    handle: (context, { query, caller }) => listInvoices(context, query, caller.name),
+    handle: (context, { query, caller }) => listInvoices(context, query, caller),
   },
 
   getInvoice: {
     summary: 'Get an invoice with its lines and history',
-    async handle(context, { params }, reply) {
+    async handle(context, { params, caller }, reply) {
       const { store } = context;
       await waitIfLong(reply, await store.invoices.bytes(params.id));
-      return withAllowances(store, reply, await readInvoice(context, params.id));
+      const read = await readInvoice(context, params.id);
+      return withAllowances(store, reply, {
+        ...read,
+        invoice: asSeenBy(caller.role, read.invoice),
+      });
     },
   },
 
