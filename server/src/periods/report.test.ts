@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { line, openShop } from '../../../test/support/shop';
 
+const WAITS_FOR_LOCK = "datname = current_database() and wait_event_type = 'Lock'";
+
 describe('the period report', () => {
   it('counts live sales by Taiwan day, and taxes consumers once on their total', async () => {
     const shop = await openShop({ now: '2027-01-15T23:59:59+08:00' });
@@ -29,6 +31,23 @@ describe('the period report', () => {
     });
     await shop.context.store.allSellers.invoiceTallies.merge();
     expect(await shop.get('/v1/periods/202702')).toEqual(report);
+  });
+
+  it('keeps its figures when two servers merge the tallies at once', async () => {
+    const shop = await openShop();
+    const { store } = shop.context;
+    const mistaken = await shop.issue({ items: [line(100)] });
+    const waiting = () => shop.db('pg_stat_activity').whereRaw(WAITS_FOR_LOCK);
+    const { second } = await store.transaction(async (trx) => {
+      await trx.allSellers.invoiceTallies.merge();
+      // The second merge gets only these differences, which come to no invoice but to NT$200.
+      await shop.db('invoices').where({ id: mistaken.id }).update({ totalAmount: 300 });
+      const merging = store.allSellers.invoiceTallies.merge();
+      await expect.poll(waiting).toHaveLength(1);
+      return { second: merging };
+    });
+    await second;
+    expect((await shop.get('/v1/periods/202702')).sales.totalAmount).toBe(300);
   });
 
   it('keeps tracks of one prefix apart', async () => {

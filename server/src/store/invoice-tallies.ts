@@ -104,7 +104,10 @@ export class InvoiceTallies extends SellerTable<'invoiceTallies'> {
 export class AllInvoiceTallies extends SharedTable<'invoiceTallies'> {
   protected readonly name = 'invoiceTallies';
 
-  /** Folds the rows of differences together, so that reading them stays quick. */
+  /**
+   * Folds the rows of differences together, so that reading them stays quick. Beside another server's
+   * merge it gets only some of a day's rows, whose sums matter even if their count comes to nothing.
+   */
   async merge(): Promise<void> {
     await this.sql(`
       with parts as (
@@ -116,7 +119,7 @@ export class AllInvoiceTallies extends SharedTable<'invoiceTallies'> {
         from parts group by seller_id, ${GROUP}
       )
       insert into invoice_tallies (seller_id, ${GROUP}, ${FIGURES}, first_position, last_position, merged)
-      select * from sums where count <> 0
+      select * from sums where (${FIGURES}) <> (0, 0, 0, 0, 0, 0)
     `);
   }
 }
