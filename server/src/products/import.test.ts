@@ -106,3 +106,15 @@ it('refuses a workbook that is broken, or far larger than it looks', async () =>
   ];
   for (const file of files) expect(await faults(file)).toEqual(['file invalid_format']);
 });
+
+it('changes the namesake that agrees with the row, wherever it stands on the menu', async () => {
+  const { shop, send, menu } = await setUp();
+  for (const rest of [{ barcode: '4710001' }, {}, { group: '冰' }]) {
+    await shop.post('/v1/products', { name: '紅茶', price: 30, ...rest });
+  }
+  const [bottled, plain, iced] = await menu();
+  await send('品名,售價,分類,條碼\n紅茶,35,冰,');
+  expect(await menu()).toEqual([bottled, plain, { ...iced, price: 35 }]);
+  await send('品名,售價,分類,條碼\n紅茶,25,,');
+  expect(await menu()).toEqual([bottled, { ...plain, price: 25 }, { ...iced, price: 35 }]);
+});

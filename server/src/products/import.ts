@@ -27,22 +27,28 @@ function checkRepeats(listed: ListedProduct[], errors: FieldErrors): void {
 const mayBeSame = (a: ProductDetails, b: ProductDetails): boolean =>
   !(a.barcode && b.barcode) && (!a.group || !b.group || a.group === b.group);
 
-/** Which product each row is about: by barcode, or else by name. */
+const isSame = (a: ProductDetails, b: ProductDetails): boolean =>
+  a.barcode === b.barcode && a.group === b.group;
+
+/** Which product each row is about: by barcode, or else by name. The surest matches are made first. */
 function match(listed: ListedProduct[], menu: Product[]): Map<ListedProduct, Product> {
   const byCode = new Map(menu.filter(codeOf).map((product) => [codeOf(product), product]));
   const listedCodes = new Set(listed.map(({ product }) => codeOf(product)).filter(Boolean));
   const others = menu.filter((product) => !listedCodes.has(codeOf(product)));
   const byName = Map.groupBy(others, ({ name }) => name);
 
-  function takeByName(product: ProductDetails): Product | undefined {
+  function takeByName(product: ProductDetails, fits: typeof isSame): Product | undefined {
     const namesakes = byName.get(product.name) ?? [];
-    const at = namesakes.findIndex((known) => mayBeSame(known, product));
+    const at = namesakes.findIndex((known) => fits(known, product));
     return at < 0 ? undefined : namesakes.splice(at, 1)[0];
   }
 
+  const sure = listed.map(
+    ({ product }) => byCode.get(codeOf(product)) ?? takeByName(product, isSame),
+  );
   const matches = new Map<ListedProduct, Product>();
-  for (const entry of listed) {
-    const known = byCode.get(codeOf(entry.product)) ?? takeByName(entry.product);
+  for (const [at, entry] of listed.entries()) {
+    const known = sure[at] ?? takeByName(entry.product, mayBeSame);
     if (known) matches.set(entry, known);
   }
   return matches;
