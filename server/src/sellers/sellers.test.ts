@@ -214,3 +214,18 @@ it('is managed from the command line, which also recovers from a lost SECRET_KEY
   await shop.restart(renewed);
   expect(await cli('doctor')).toMatch(RegExp(`reads them all.*Tracks +${taxId}: `, 's'));
 });
+
+it('lets no branch be a head office', async () => {
+  const shop = await openShop({ env });
+  const group = await addKeyForAll(shop);
+  const faultOf = async (method, url, body) => (await group.call(method, url, body)).json().errors;
+  const refused = [{ field: 'headTaxId', code: 'not_allowed' }];
+  const third = { ...BRANCH, taxId: '04595252', headTaxId: BRANCH.taxId };
+  await group.post('/v1/sellers', BRANCH);
+  expect(await faultOf('POST', '/v1/sellers', third)).toMatchObject(refused);
+
+  await group.call('PUT', PATH, { headTaxId: null });
+  await group.post('/v1/sellers', third);
+  expect(await faultOf('PUT', PATH, { headTaxId: HEAD })).toMatchObject(refused);
+  expect(await faultOf('PUT', PATH, { name: '範例總店' })).toBeUndefined();
+});

@@ -1,9 +1,9 @@
 import assert from 'node:assert';
 import type { SellerChanges, SellerProfile, SellerRequest } from '@einvoice/core/api/seller';
 import { FieldErrors } from '@einvoice/core/field-errors';
-import { notFound, Refusal } from '@einvoice/core/refusal';
+import { invalidField, notFound, Refusal } from '@einvoice/core/refusal';
 import { MAX_SELLERS, readSeller } from '@einvoice/core/seller';
-import type { Context, ServerContext } from '../context';
+import { forSeller, type Context, type ServerContext } from '../context';
 import { readSecrets, sealSecrets, type SellerSecrets } from '../seller-settings';
 import type { Settings } from '../settings';
 import { FIRST_SELLER_ID, type SellerRow } from '../store/sellers';
@@ -44,19 +44,42 @@ function checkMeans(environment: Settings, given: SellerChanges, errors: FieldEr
   }
 }
 
+type NewSeller = Omit<SellerRow, 'id' | 'retiredAt'>;
+
 function toRow(
   environment: Settings,
   { taxId, name, address, qrAesKey, linkingApiKey, ...options }: Required<SellerRequest>,
-): Omit<SellerRow, 'id' | 'retiredAt'> {
+): NewSeller {
   const headTaxId = options.headTaxId === taxId ? null : options.headTaxId;
   const secrets = sealSecrets(environment, taxId, { qrAesKey, linkingApiKey });
   return { taxId, name, address, options: { ...options, headTaxId }, secrets };
 }
 
-export async function addSeller(
-  { store, environment }: ServerContext,
-  request: SellerRequest,
-): Promise<SellerRow> {
+/** The platform knows only head offices and their branches, so a branch can have none of its own. */
+function checkHeadOffice(
+  server: ServerContext,
+  { taxId, options }: NewSeller,
+  all: SellerRow[],
+): void {
+  const headTaxId = options?.headTaxId;
+  if (!headTaxId) return;
+  const branches = all
+    .map((row) => forSeller(server, row).seller)
+    .filter((seller) => seller.headTaxId && seller.headTaxId !== seller.taxId);
+  if (branches.some((branch) => branch.taxId === headTaxId)) {
+    throw invalidField(
+      'headTaxId',
+      'not_allowed',
+      'That seller is a branch. Name its head office.',
+    );
+  }
+  if (branches.some((branch) => branch.headTaxId === taxId)) {
+    throw invalidField('headTaxId', 'not_allowed', 'This seller is the head office of others.');
+  }
+}
+
+export async function addSeller(server: ServerContext, request: SellerRequest): Promise<SellerRow> {
+  const { store, environment } = server;
   const errors = new FieldErrors();
   const given = readSeller(request, errors);
   checkMeans(environment, given, errors);
@@ -77,13 +100,14 @@ export async function addSeller(
     if (others.length >= MAX_SELLERS) {
       throw new Refusal('too_large', `A server can have at most ${MAX_SELLERS} sellers.`);
     }
+    checkHeadOffice(server, row, others);
     await trx.sellers.add(row);
     return (await trx.sellers.find(row.taxId)) ?? assert.fail();
   });
 }
 
 /** Does the work on a seller other than the first, while no other seller is added or changed. */
-export const withFurtherSeller = <Result>(
+const withFurtherSeller = <Result>(
   { store }: ServerContext,
   taxId: string,
   work: (trx: SharedTables, row: SellerRow) => Promise<Result>,
@@ -125,7 +149,7 @@ export async function changeSeller(
   const given = readSeller(changes, errors);
   checkMeans(environment, given, errors);
   errors.refuseAny();
-  return withFurtherSeller(server, taxId, (trx, row) => {
+  return withFurtherSeller(server, taxId, async (trx, row) => {
     const { name, address, options } = row;
     const before = {
       taxId,
@@ -134,7 +158,9 @@ export async function changeSeller(
       ...(options ?? assert.fail()),
       ...secretsBefore(environment, row, given),
     };
-    return trx.sellers.update(row.id, toRow(environment, { ...before, ...given }));
+    const changed = toRow(environment, { ...before, ...given });
+    if (given.headTaxId) checkHeadOffice(server, changed, await trx.sellers.all());
+    return trx.sellers.update(row.id, changed);
   });
 }
 

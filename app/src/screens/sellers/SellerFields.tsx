@@ -54,7 +54,7 @@ export function SellerFields({ control, isNew, focus }: SellerFieldsProps): Reac
           {...field('headTaxId')}
           keypad="digits"
           hint={head ? t.branchOf(head.name) : t.headHint}
-          causes={{ invalid_format: t.digits(8) }}
+          causes={{ invalid_format: t.digits(8), not_allowed: t.branchOfBranch }}
         />
       </Card>
       <Printers control={control} />
