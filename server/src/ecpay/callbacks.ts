@@ -1,3 +1,4 @@
+import { text } from 'node:stream/consumers';
 import { DRAFT_STATES } from '@einvoice/core/api/draft';
 import { taiwanDate, taiwanDateTime, taiwanTime } from '@einvoice/core/time';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
@@ -63,7 +64,7 @@ async function deliver(server: ServerContext, callback: DueCallback): Promise<vo
     patienceMs: PATIENCE_MS,
     body: new URLSearchParams(form),
   });
-  const answer = await response.text();
+  const answer = await text(response.body);
   if (!response.ok) throw new Error(`${name} answered ${response.status}`);
   // Shops acknowledge only an invoice. One notes a failure and answers `0|`, and would note each repeat.
   if (form.invoicenumber && !answer.includes('1|OK'))

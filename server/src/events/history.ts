@@ -1,7 +1,7 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { Context } from '../context';
 import type { Mailing } from '../db/column-types';
-import type { Transaction } from '../store/store';
+import type { Tables } from '../store/store';
 import type { NewRow } from '../store/table';
 
 export type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
@@ -37,6 +37,6 @@ export function eventRows({ settings }: Context, drafts: EventDraft[]): NewRow<'
 
 export const recordEvents = (
   context: Context,
-  trx: Transaction,
+  store: Tables,
   drafts: EventDraft[],
-): Promise<void> => trx.events.add(eventRows(context, drafts));
+): Promise<void> => store.events.add(eventRows(context, drafts));

@@ -22,7 +22,8 @@ export async function checkRepeat(
   repeat: Idempotency,
 ): Promise<void> {
   if (first.fingerprint === repeat.fingerprint) return;
-  const { number, isOutside } = await store.allSellers.invoices.identifyEither(first.invoiceId);
+  const identify = await store.allSellers.invoices.identifyEither([first]);
+  const { number, isOutside } = identify(first.invoiceId);
   throw new Refusal(
     'idempotency_key_reused',
     `This Idempotency-Key was used for a different request, about invoice ${number}.`,

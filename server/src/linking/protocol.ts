@@ -1,4 +1,5 @@
 import { createHmac, randomBytes } from 'node:crypto';
+import { json } from 'node:stream/consumers';
 import type { Platform } from '@einvoice/core/api/terms';
 import { postTo } from '../http/outbound';
 import type { LinkingSettings, Settings } from '../settings';
@@ -135,10 +136,9 @@ export async function objectionTo(api: Api, token: string): Promise<string | nul
   const response = await postTo(endpoint(api, 'carrierJsonPost'), {
     name: 'LINKING_API_URL',
     patienceMs: PATIENCE_MS,
-    headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ token, nonce }),
   });
-  const reply = (await response.json().catch(() => null)) as TokenReply | null;
+  const reply = (await json(response.body).catch(() => null)) as TokenReply | null;
   if (reply?.token_flag === 'N') return String(reply.err_msg);
   if (response.ok && reply?.nonce === nonce) return null;
   throw new Error(`LINKING_API_URL gave HTTP ${response.status}, without our nonce.`);

@@ -37,6 +37,8 @@ export function openMailer({ smtpUrl, from }: MailSettings): Mailer {
         subject: conceal(subjectOf(marked)),
         text: conceal(textPart(marked)),
         html: conceal(htmlPart(marked)),
+        // It suits Chinese, and takes less of the processor than weighing each part's characters.
+        textEncoding: 'base64',
         messageId: `<${id}${domain}>`,
         headers: { 'auto-submitted': 'auto-generated' },
       });

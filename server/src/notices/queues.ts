@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Job, JobResult } from 'pg-boss';
 import type { ServerContext } from '../context';
 import { joining, openBoss } from '../db/job-queue';
@@ -28,11 +29,15 @@ export interface Try {
   isLast: boolean;
 }
 
-interface Channel<Notice> {
+interface Channel<Notice, Known = unknown> {
   name: string;
-  /** How many deliveries may be under way, and so how many a crash can repeat. */
+  /** How many deliveries may be under way. */
   atOnce: number;
-  deliver(notice: Notice, attempt: Try): Promise<void>;
+  /** How many leave the queue together, and so how many a crash can repeat. By default, `atOnce`. */
+  batchSize?: number;
+  /** Reads what a whole batch's deliveries need to know. */
+  lookUp?(notices: Notice[]): Promise<Known>;
+  deliver(notice: Notice, attempt: Try, known: Known): Promise<void>;
   /** Whether later notices may pass this one. */
   givesWay?(notice: Notice): boolean;
   close?(): void;
@@ -43,7 +48,9 @@ export type Enqueue<Notice> = (trx: InTransaction, notices: Notice[]) => Promise
 
 /** Queues in the database, which deliver each notice at least once. */
 export interface NoticeQueues {
-  open<Notice extends object>(channel: Channel<Notice>): Promise<Enqueue<Notice>>;
+  open<Notice extends object, Known = unknown>(
+    channel: Channel<Notice, Known>,
+  ): Promise<Enqueue<Notice>>;
   start(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -54,12 +61,16 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
   boss.on('error', (err) => log.error({ err }, 'The notice queue failed'));
   await boss.start();
   const channels: Channel<object>[] = [];
+  let isStopping = false;
 
-  async function attempt(channel: Channel<object>, job: Job): Promise<JobResult> {
+  async function attempt(channel: Channel<object>, job: Job, known: unknown): Promise<JobResult> {
     const { id, data, retryCount } = job;
     const isLast = retryCount >= RETRIES.retryLimit;
+    await giveWayToSales(server);
+    // The rest of a batch goes back, since one that outlasts the stop would be repeated whole.
+    if (isStopping && !isLast) return { id, status: 'failed' };
     try {
-      await channel.deliver(data, { id, isFirst: retryCount === 0, isLast });
+      await channel.deliver(data, { id, isFirst: retryCount === 0, isLast }, known);
       return { id, status: 'completed' };
     } catch (err) {
       const final = (err instanceof Undelivered && err.final) || isLast;
@@ -74,14 +85,14 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
     boss.work(
       channel.name,
       {
-        batchSize: channel.atOnce,
+        batchSize: channel.batchSize ?? channel.atOnce,
         burstWhenBatchFull: true,
         perJobResults: true,
         pollingIntervalSeconds: 1,
       },
       async (jobs: Job[]) => {
-        await giveWayToSales(server);
-        return Promise.all(jobs.map((job) => attempt(channel, job)));
+        const known = await channel.lookUp?.(jobs.map(({ data }) => data));
+        return pLimit(channel.atOnce).map(jobs, (job) => attempt(channel, job, known));
       },
     );
 
@@ -98,6 +109,7 @@ export async function openQueues(server: ServerContext): Promise<NoticeQueues> {
       await Promise.all(channels.map(work));
     },
     async stop() {
+      isStopping = true;
       await boss.stop({ timeout: STOP_MS });
       for (const channel of channels) channel.close?.();
       await close();

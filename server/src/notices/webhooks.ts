@@ -1,20 +1,18 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { WebhookPayload } from '@einvoice/core/api/webhook';
-import pLimit from 'p-limit';
 import { Webhook } from 'standardwebhooks';
 import type { ServerContext } from '../context';
 import { toEvent } from '../events/history';
 import { postTo } from '../http/outbound';
 import type { WebhookSettings } from '../settings';
-import type { SharedStore } from '../store/store';
+import type { Identify } from '../store/invoices/invoices';
 import { Undelivered, type NoticeQueues, type Try } from './queues';
 import type { Subscriber } from './relay';
 
 const PATIENCE_MS = 10_000;
 
-async function payloadOf(store: SharedStore, event: StatusEvent): Promise<WebhookPayload> {
-  const { number, orderId, sellerTaxId, isOutside } =
-    await store.allSellers.invoices.identifyEither(event.invoiceId);
+function payloadOf(event: StatusEvent, identify: Identify): WebhookPayload {
+  const { number, orderId, sellerTaxId, isOutside } = identify(event.invoiceId);
   return {
     type: `${event.subject}.${event.to}`,
     timestamp: event.at,
@@ -32,10 +30,10 @@ async function call(url: string, headers: Record<string, string>, body: string):
   const response = await postTo(url, {
     name: 'WEBHOOK_URL',
     patienceMs: PATIENCE_MS,
-    headers: { 'content-type': 'application/json', ...headers },
+    headers,
     body,
   });
-  await response.body?.cancel();
+  response.body.resume();
   if (!response.ok) throw new Undelivered(`WEBHOOK_URL answered ${response.status}`);
 }
 
@@ -46,11 +44,9 @@ export async function useWebhooks(
   { url, secret }: WebhookSettings,
 ): Promise<Subscriber> {
   const signer = new Webhook(secret);
-  // So that a backlog takes only one of the connections that sales need.
-  const oneAtATime = pLimit(1);
 
-  async function deliver(event: StatusEvent, { id }: Try): Promise<void> {
-    const body = JSON.stringify(await oneAtATime(payloadOf, store, event));
+  async function deliver(event: StatusEvent, { id }: Try, identify: Identify): Promise<void> {
+    const body = JSON.stringify(payloadOf(event, identify));
     const now = clock();
     const headers = {
       'webhook-id': id,
@@ -60,8 +56,14 @@ export async function useWebhooks(
     await call(url, headers, body);
   }
 
-  // A whole list of winners comes at once.
-  const givesWay = ({ subject }: StatusEvent): boolean => subject === 'prize';
-  const enqueue = await queues.open({ name: 'webhooks', atOnce: 16, deliver, givesWay });
+  const enqueue = await queues.open<StatusEvent, Identify>({
+    name: 'webhooks',
+    atOnce: 16,
+    batchSize: 256,
+    lookUp: (events) => store.allSellers.invoices.identifyEither(events),
+    deliver,
+    // A whole list of winners comes at once.
+    givesWay: ({ subject }) => subject === 'prize',
+  });
   return (trx, events) => enqueue(trx, events.map(toEvent));
 }

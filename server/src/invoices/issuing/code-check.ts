@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { json } from 'node:stream/consumers';
 import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
 import { FieldErrors } from '@einvoice/core/field-errors';
 import type { Context } from '../../context';
@@ -44,7 +45,7 @@ async function post({ url, appId }: Service, { form }: Question): Promise<Reply>
     patienceMs: PATIENCE_MS,
     body: new URLSearchParams({ version: '1.0', ...form, TxID: String(randomInt(1e9)), appId }),
   });
-  const reply = (await response.json().catch(() => null)) as Reply | null;
+  const reply = (await json(response.body).catch(() => null)) as Reply | null;
   if (response.ok && reply?.code) return reply;
   throw new Error(`CODE_CHECK_URL gave HTTP ${response.status}, without the check's reply.`);
 }

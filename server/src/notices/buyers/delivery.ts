@@ -6,6 +6,7 @@ import { forSellerWithId, type Context, type ServerContext } from '../../context
 import { invoiceOf } from '../../outbox/documents';
 import { titleOf, type Drawing } from '../../proofs/paper';
 import { rendererOf } from '../../proofs/renderer';
+import type { Identify } from '../../store/invoices/invoices';
 import type { Mail, Mailer } from '../mailer';
 import type { Enqueue, NoticeQueues, Try } from '../queues';
 import type { Subscriber } from '../relay';
@@ -13,14 +14,15 @@ import { notTaken, SMTP_CONNECTIONS } from '../smtp';
 import { composeAllowanceMail, composeMail, type BuyerMail } from './compose';
 import { asFormerBuyerKnewIt } from './former-buyer';
 import { buyerNoticesOf, isOvertaken, type BuyerNotice } from './notices';
-import { outcomeOf, recordOutcome } from './outcome';
+import { isRoutine, outcomeOf, recordOutcome, recordSent } from './outcome';
 
 async function prepare(
   server: ServerContext,
   notice: BuyerNotice,
+  identify: Identify,
 ): Promise<{ context: Context; invoice: InvoiceHeading; mail: BuyerMail | null }> {
   const { invoiceId, allowanceId, became } = notice;
-  const { sellerId, isOutside } = await server.store.allSellers.invoices.identifyEither(invoiceId);
+  const { sellerId, isOutside } = identify(invoiceId);
   const context = await forSellerWithId(server, sellerId);
   if (isOutside && allowanceId) {
     // An outside invoice has no page, and no news but of its allowances.
@@ -60,8 +62,12 @@ export async function useBuyerMail(
   // So that a backlog takes only one of the connections that sales need.
   const oneAtATime = pLimit(1);
 
-  async function deliver(notice: BuyerNotice, { id, isFirst, isLast }: Try): Promise<void> {
-    const { context, invoice, mail } = await oneAtATime(prepare, server, notice);
+  async function deliver(
+    notice: BuyerNotice,
+    { id, isFirst, isLast }: Try,
+    identify: Identify,
+  ): Promise<void> {
+    const { context, invoice, mail } = await oneAtATime(prepare, server, notice, identify);
     const to = recipientsOf(invoice, notice);
     if (!mail || to.length === 0) return;
     const isRetry = !isFirst || notice.retry;
@@ -79,25 +85,32 @@ export async function useBuyerMail(
     const outcome = outcomeOf(notice, to, receipt, isLast);
     const { sent, refused, deferred, retries } = outcome;
     if (sent.length + refused.length + deferred.length === 0) throw notTaken(receipt.rejections);
-    const recorded = context.store.transaction(async (trx) => {
-      await recordOutcome(context, trx, notice, outcome, mail);
-      await enqueue(trx, retries);
-    });
-    await recorded.catch((err: Error) => {
+    try {
+      if (await isRoutine(context, notice, receipt, mail))
+        return await recordSent(context, notice, sent);
+      await context.store.transaction(async (trx) => {
+        await recordOutcome(context, trx, notice, outcome, mail);
+        await enqueue(trx, retries);
+      });
+    } catch (err) {
       if (sent.length === 0) throw err;
       // Trying again would send it again.
       server.log.error({ err, notice: id }, 'A mail was sent, but its history does not say so');
-    });
+    }
   }
 
+  const lookUp = (notices: BuyerNotice[]): Promise<Identify> =>
+    server.store.allSellers.invoices.identifyEither(notices);
   const tellBuyers = await queues.open({
     name: 'buyer-mail',
     atOnce: SMTP_CONNECTIONS,
+    batchSize: 4 * SMTP_CONNECTIONS,
+    lookUp,
     deliver,
     close: () => mailer.close(),
   });
   // A long list then holds up no other mail, and two notices of one prize cannot both leave.
-  const tellWinners = await queues.open({ name: 'winner-mail', atOnce: 1, deliver });
+  const tellWinners = await queues.open({ name: 'winner-mail', atOnce: 1, lookUp, deliver });
 
   const enqueue: Enqueue<BuyerNotice> = async (trx, notices) => {
     const isWin = ({ became }: BuyerNotice): boolean => became === 'won' || became === 'changed';

@@ -57,6 +57,28 @@ export function outcomeOf(
   };
 }
 
+/** Whether a line in the history is all there is to record, which needs no lock and no transaction. */
+export async function isRoutine(
+  { store }: Context,
+  { invoiceId }: BuyerNotice,
+  { rejections }: Receipt,
+  { deliversVersion, prizeTerms }: BuyerMail,
+): Promise<boolean> {
+  if (rejections.length > 0 || deliversVersion !== undefined || prizeTerms) return false;
+  return (await store.mailRefusals.addressesOf(invoiceId)).length === 0;
+}
+
+export function recordSent(
+  context: Context,
+  { invoiceId, allowanceId }: BuyerNotice,
+  sent: string[],
+): Promise<void> {
+  const at = context.clock().toISOString();
+  return recordEvents(context, context.store, [
+    { invoiceId, allowanceId, at, subject: 'mail', to: 'sent', note: joinEmails(sent) },
+  ]);
+}
+
 export async function recordOutcome(
   context: Context,
   trx: Transaction,

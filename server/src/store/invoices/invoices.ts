@@ -1,3 +1,4 @@
+import { notFound } from '@einvoice/core/refusal';
 import type { SoldItem } from '@einvoice/core/api/invoice';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
@@ -182,24 +183,32 @@ export class Invoices extends SellerTable<'invoices'> {
 
 const IDENTIFY_EITHER = /* sql */ `
   select found.*, tax_id as seller_tax_id from (
-    select seller_id, number, order_id, false as is_outside from invoices where id = :id
+    select id, seller_id, number, order_id, false as is_outside from invoices where id = any (:ids)
     union all
-    select seller_id, number, sale ->> 'orderId', true from outside_invoices where id = :id
+    select id, seller_id, number, sale ->> 'orderId', true from outside_invoices where id = any (:ids)
   ) as found join sellers on sellers.id = seller_id
 `;
 
-type Identity = Pick<InvoiceRow, 'sellerId' | 'number' | 'orderId'> & {
+type Identity = Pick<InvoiceRow, 'id' | 'sellerId' | 'number' | 'orderId'> & {
   sellerTaxId: string;
   isOutside: boolean;
 };
+
+export type Identify = (invoiceId: string) => Identity;
 
 /** A queued notice or a buyer's link names only its invoice. */
 export class AllInvoices extends SharedTable<'invoices'> {
   protected readonly name = 'invoices';
 
   /** Finds an outside invoice too. */
-  identifyEither(id: string): Promise<Identity> {
-    return only(this.sql<Identity>(IDENTIFY_EITHER, { id }), 'invoice');
+  async identifyEither(about: { invoiceId: string }[]): Promise<Identify> {
+    const ids = about.map(({ invoiceId }) => invoiceId);
+    const found = await this.sql<Identity>(IDENTIFY_EITHER, { ids });
+    return (invoiceId) => {
+      const identity = found.find(({ id }) => id === invoiceId);
+      if (!identity) throw notFound('invoice');
+      return identity;
+    };
   }
 
   identify(id: string): Promise<Pick<InvoiceRow, 'sellerId' | 'linkVersion'>> {
