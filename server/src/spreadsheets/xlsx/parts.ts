@@ -1,3 +1,5 @@
+import { StringDecoder } from 'node:string_decoder';
+import { crc32 } from 'node:zlib';
 import { sum } from '@einvoice/core/money';
 import { SaxesParser } from 'saxes';
 import { fromBufferPromise } from 'yauzl';
@@ -40,10 +42,15 @@ export async function openParts(file: Buffer, maxMegabytes: number): Promise<Par
       const item = listener.close(localName(name), attributes, text);
       if (item !== undefined) items.push(item);
     });
-    for await (const piece of (await zip.openReadStreamPromise(entry)).setEncoding('utf8')) {
-      parser.write(piece as string);
+    const decoder = new StringDecoder();
+    let checksum = 0;
+    for await (const piece of await zip.openReadStreamPromise(entry)) {
+      checksum = crc32(piece as Buffer, checksum);
+      parser.write(decoder.write(piece as Buffer));
       yield* items.splice(0);
     }
+    // Yauzl leaves this check to us. A damaged part can still be sound XML, with other figures in it.
+    if (checksum !== entry.crc32) throw badFile('unreadable');
     parser.close();
   };
 }
