@@ -5,10 +5,9 @@ import { Folders } from '../../dev/turnkey/folders';
 import { allocationFile, processResult, summaryResults } from '../../dev/turnkey/results';
 import { openShop, type TestShop } from '../support/shop';
 import { TRACK_FILE } from './requests';
-import { BAD_TEXTS, damaged, search } from './values';
+import { damaged, search, withOneFieldBad, XML_FIELD } from './values';
 
 const MEGABYTE = 2 ** 20;
-const XML_FIELD = /(?<=>)[^<\n]+(?=<\/)/g;
 const filled = (unit: string, bytes: number) => unit.repeat(bytes / Buffer.byteLength(unit));
 
 describe('a track file', () => {
@@ -76,11 +75,8 @@ describe("a file in Turnkey's results", { timeout: 180_000 }, () => {
     async (kind) => {
       const { shop, sound } = await openWaitingShop();
       const { text } = sound[kind];
-      const oneFieldBad = [...text.matchAll(XML_FIELD)].flatMap(({ index, 0: field }) =>
-        BAD_TEXTS.map((bad) => text.slice(0, index) + bad + text.slice(index + field.length)),
-      );
       const generated = await fc.sample(damaged(text, XML_FIELD), search(200));
-      await expectHarmless(shop, kind, [...oneFieldBad, ...generated]);
+      await expectHarmless(shop, kind, [...withOneFieldBad(text, XML_FIELD), ...generated]);
     },
   );
 

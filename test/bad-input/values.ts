@@ -24,6 +24,14 @@ export const badText = fc.oneof(
 
 export const badValue = fc.oneof(fc.constantFrom(...BAD_VALUES), badText, fc.jsonValue());
 
+export const XML_FIELD = /(?<=>)[^<\n]+(?=<\/)/g;
+
+/** The file with each bad text in each of its fields, one at a time. */
+export const withOneFieldBad = (text: string, field: RegExp) =>
+  [...text.matchAll(field)].flatMap(({ index, 0: sound }) =>
+    BAD_TEXTS.map((bad) => text.slice(0, index) + bad + text.slice(index + sound.length)),
+  );
+
 /** A sound file with some fields replaced, and now and then with bytes cut out or put in. */
 export function damaged(text: string, field: RegExp) {
   const count = text.match(field).length;
