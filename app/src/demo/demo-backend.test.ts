@@ -99,9 +99,12 @@ test('other writes say that they need a server', async () => {
 
 test('the menu can be changed, and a business sale leaves a customer', async () => {
   const demo = demoAt();
-  const { id } = await demo.addProduct({ body: { name: '貝果', price: '60', barcode: '4710001' } });
+  const { id } = await demo.addProduct({
+    body: { name: '貝果', price: '60', barcode: '4710001' },
+    key: '1',
+  });
   await expect(
-    demo.addProduct({ body: { name: '吐司', price: 1, barcode: '4710001' } }),
+    demo.addProduct({ body: { name: '吐司', price: 1, barcode: '4710001' }, key: '2' }),
   ).rejects.toThrow('貝果');
   await demo.orderProducts({ body: { ids: [id] } });
   expect((await demo.listProducts({})).items[0]).toMatchObject({ name: '貝果', price: 60 });

@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import type { Product, ProductDetails, ProductImport } from '@einvoice/core/api/product';
 import { byGroup } from '@einvoice/core/products/menu';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { v4 as uuid } from 'uuid';
 import type { Backend } from '../backend/backend';
 import type { NamedFile } from '../device/device';
 import { useDevice } from '../state';
@@ -49,8 +50,9 @@ async function gatherGroups(backend: Backend): Promise<number> {
 async function addProduct(
   { backend, amendMenu }: MenuWriter,
   body: ProductDetails,
+  key: string,
 ): Promise<Product> {
-  const added = await backend.addProduct({ body });
+  const added = await backend.addProduct({ body, key });
   amendMenu((menu) => [...without(menu, added.id), added]);
   return added;
 }
@@ -84,8 +86,10 @@ export function useSaveProduct(
   onDone: (saved: Product) => void,
 ): Action<ProductDetails> {
   const writer = useMenuWriter();
-  return useAction((details) => {
-    const saving = former ? changeProduct(writer, former, details) : addProduct(writer, details);
+  return useAction((details, key) => {
+    const saving = former
+      ? changeProduct(writer, former, details)
+      : addProduct(writer, details, key);
     return saving.finally(writer.rereadLater);
   }, onDone);
 }
@@ -110,7 +114,8 @@ export const useAllSoldItems = (): UseQueryResult<SoldItem[]> =>
 /** It skips names that the menu has, so that a second try after a broken one adds nothing twice. */
 async function addMissing(backend: Backend, products: ProductDetails[]): Promise<void> {
   const names = new Set((await backend.listProducts({})).items.map(({ name }) => name));
-  for (const body of products) if (!names.has(body.name)) await backend.addProduct({ body });
+  for (const body of products)
+    if (!names.has(body.name)) await backend.addProduct({ body, key: uuid() });
 }
 
 export function useAddProducts(onDone: () => void): Action<ProductDetails[]> {

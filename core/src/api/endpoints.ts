@@ -203,7 +203,7 @@ export const ENDPOINTS = {
   },
   addProduct: {
     method: 'POST', path: '/products', role: 'admin', section: 'Products',
-    body: 'ProductRequest', reply: 'Product', status: 201,
+    body: 'ProductRequest', reply: 'Product', status: 201, idempotencyKey: 'optional',
   },
   changeProduct: {
     method: 'PUT', path: '/products/:id', role: 'admin', section: 'Products',

@@ -1,5 +1,6 @@
 import type { Sale } from '@einvoice/core/api/invoice';
 import type { BlankNumbers, Share } from '@einvoice/core/api/period';
+import type { Product } from '@einvoice/core/api/product';
 import type { SellerOptions } from '@einvoice/core/api/seller';
 import type { NumberRange, Track } from '@einvoice/core/api/track';
 
@@ -49,6 +50,9 @@ export type MessageContent = { reason: string } | BlankReport | Share;
 export type Outcome = 'accepted' | 'rejected' | 'refused';
 
 export type TroubleKind = 'turnkey_folder_unusable' | 'turnkey_database_unreachable';
+
+/** What a request that is about no invoice has made. A draft is read afresh for each repeat. */
+export type KeptResult = Track | Product | { draftId: string };
 
 /** A row as JSON, which only SQL reads. */
 export type RowCopy = Record<string, unknown>;

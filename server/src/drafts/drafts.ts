@@ -2,10 +2,8 @@ import type { Draft, DraftSummary } from '@einvoice/core/api/draft';
 import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
 import { checkHeld } from '@einvoice/core/drafts/draft';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
-import { Refusal } from '@einvoice/core/refusal';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
-import { fingerprint, saleFingerprint } from '../idempotency/fingerprint';
 import { verifyCodes } from '../invoices/issuing/code-check';
 import type { DraftHead, DraftRow } from '../store/drafts';
 import type { Tables, Transaction } from '../store/store';
@@ -59,32 +57,22 @@ export async function draftContent(
   return { sale, items, orderId, description, warnings, issueAt, extras: null };
 }
 
-/** With an idempotency key, a repeat gets the first draft as it now stands. */
+/** Gives its id. */
 export async function createDraft(
   { clock }: Context,
   trx: Transaction,
   content: DraftContent,
-  { caller, key }: { caller: string; key?: string },
-): Promise<{ id: string; replayed: boolean }> {
-  const sale = saleFingerprint({ ...content.sale, items: content.items });
-  const asked = fingerprint('/v1/drafts', {}, [sale, content.issueAt]);
-  const first = key ? await trx.drafts.madeWith(caller, key) : undefined;
-  if (first?.fingerprint === asked) return { id: first.id, replayed: true };
-  if (first) {
-    const detail = `This Idempotency-Key was used for a different draft, ${first.id}.`;
-    throw new Refusal('idempotency_key_reused', detail, { draftId: first.id });
-  }
+  createdBy: string,
+): Promise<string> {
   const id = uuid();
   await trx.drafts.add({
     ...content,
     id,
     state: 'held',
     createdAt: clock().toISOString(),
-    createdBy: caller,
-    idempotencyKey: key ?? null,
-    fingerprint: asked,
+    createdBy,
   });
-  return { id, replayed: false };
+  return id;
 }
 
 /** Changes its content, or only its time. */

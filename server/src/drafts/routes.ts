@@ -10,6 +10,8 @@ import { optionalIdempotencyOf } from '../http/idempotency';
 import { waitIfLong } from '../http/long-replies';
 import type { SectionRoutes } from '../http/route';
 import { identifier, oneOf, optionalText, paging, type Shape } from '../http/shapes';
+import { saleFingerprint } from '../idempotency/fingerprint';
+import { onceWithResult } from '../idempotency/kept-results';
 import { limitLines, saleBody } from '../invoices/shapes';
 import { withAllowances } from '../invoices/with-allowances';
 import { mapPage } from '../store/paging';
@@ -53,13 +55,16 @@ export const draftRoutes: SectionRoutes<'Drafts'> = {
     example,
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
-      const maker = optionalIdempotencyOf(request, null) ?? { caller: request.caller.name };
       const content = await accept(context, request.body, featuresOf(context.settings));
-      const made = await context.store.transaction((trx) =>
-        createDraft(context, trx, content, maker),
+      const sale = saleFingerprint({ ...content.sale, items: content.items });
+      const idempotency = optionalIdempotencyOf(request, [sale, content.issueAt]);
+      const { result, replayed } = await context.store.transaction((trx) =>
+        onceWithResult(trx, idempotency, async () => ({
+          draftId: await createDraft(context, trx, content, request.caller.name),
+        })),
       );
-      if (made.replayed) reply.status(200);
-      return readDraft(context, made.id, reply);
+      if (replayed) reply.status(200);
+      return readDraft(context, result.draftId, reply);
     },
   },
 

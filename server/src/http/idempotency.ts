@@ -21,7 +21,7 @@ export const idempotencyOf = (request: FastifyRequest, tidiedBody: unknown): Ide
   fingerprint: fingerprint(request.routeOptions.url ?? '', request.params, tidiedBody),
 });
 
-/** For voids, where a key is honoured but not required. */
+/** For the calls where a key is honoured but not required. */
 export const optionalIdempotencyOf = (
   request: FastifyRequest,
   body: unknown,

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { AnnulRequest, Line, Sale } from '@einvoice/core/api/invoice';
+import type { ProductDetails } from '@einvoice/core/api/product';
 import type { VoidRequest } from '@einvoice/core/api/terms';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 
@@ -70,6 +71,19 @@ export const hashedAnnulment = (
 ): Record<keyof AnnulRequest, unknown> => ({
   reason,
   corrected: corrected && hashedSale(corrected.sale, corrected.backdate),
+});
+
+export const hashedProduct = (
+  { name, price, taxType, unit, barcode, group }: ProductDetails,
+  order: number | null = null,
+): Record<keyof ProductDetails | 'order', unknown> => ({
+  name,
+  price,
+  taxType,
+  unit,
+  barcode,
+  group,
+  order,
 });
 
 /** The same for a sale by whichever way it comes in. */

@@ -1,4 +1,4 @@
-import type { Product, ProductRequest } from '@einvoice/core/api/product';
+import type { Product, ProductDetails, ProductRequest } from '@einvoice/core/api/product';
 import { acceptProduct, barcodeTaken, MAX_PRODUCTS } from '@einvoice/core/products/product';
 import { invalidField } from '@einvoice/core/refusal';
 import { v7 as uuid } from 'uuid';
@@ -34,18 +34,20 @@ async function refuseTakenBarcode(
   if (holder && holder.id !== id.toLowerCase()) throw barcodeTaken(holder);
 }
 
-export function addProduct(store: Store, request: ProductRequest): Promise<Product> {
-  const details = acceptProduct(request);
-  return editMenu(store, async (trx) => {
-    const { count, lastOrder } = await trx.products.extent();
-    if (count >= MAX_PRODUCTS) {
-      throw invalidField('name', 'too_many', `A menu holds at most ${MAX_PRODUCTS} products.`);
-    }
-    const product = { id: uuid(), ...details, order: request.order ?? lastOrder + 1 };
-    await refuseTakenBarcode(trx, product.id, product.barcode);
-    await trx.products.add([product]);
-    return product;
-  });
+/** Without an `order`, it goes last. */
+export async function addProduct(
+  trx: Transaction,
+  details: ProductDetails,
+  order?: number | null,
+): Promise<Product> {
+  const { count, lastOrder } = await trx.products.extent();
+  if (count >= MAX_PRODUCTS) {
+    throw invalidField('name', 'too_many', `A menu holds at most ${MAX_PRODUCTS} products.`);
+  }
+  const product = { id: uuid(), ...details, order: order ?? lastOrder + 1 };
+  await refuseTakenBarcode(trx, product.id, product.barcode);
+  await trx.products.add([product]);
+  return product;
 }
 
 export function changeProduct(store: Store, id: string, request: ProductRequest): Promise<Product> {

@@ -57,3 +57,15 @@ it('names each bad field, and gives a barcode to one product only', async () => 
     { field: 'barcode', code: 'duplicate' },
   ]);
 });
+
+it('adds a product once for an idempotency key', async () => {
+  const shop = await openShop();
+  const add = (price) =>
+    shop.call('POST', '/v1/products', { name: '拿鐵', price }, { 'idempotency-key': '1' });
+  expect((await add(-1)).statusCode).toBe(422);
+  const replies = await Promise.all([add(105), add('105.0')]);
+  expect(replies.map(({ statusCode }) => statusCode).sort()).toEqual([200, 201]);
+  expect(replies[1].json()).toEqual(replies[0].json());
+  expect((await add(110)).json().code).toBe('idempotency_key_reused');
+  expect((await shop.get('/v1/products')).items).toEqual([replies[0].json()]);
+});

@@ -1,10 +1,13 @@
 import type { ProductRequest } from '@einvoice/core/api/product';
 import { TAX_TYPES } from '@einvoice/core/api/terms';
-import { MAX_PRODUCTS } from '@einvoice/core/products/product';
+import { acceptProduct, MAX_PRODUCTS } from '@einvoice/core/products/product';
 import Joi from 'joi';
 import { asAttachment } from '../http/attachment';
+import { optionalIdempotencyOf } from '../http/idempotency';
 import type { SectionRoutes } from '../http/route';
 import { decimal, oneOf, optionalText, text, uuid, type Shape } from '../http/shapes';
+import { hashedProduct } from '../idempotency/fingerprint';
+import { onceWithResult } from '../idempotency/kept-results';
 import { importMenu } from './import';
 import { addProduct, changeProduct, editMenu, toProduct } from './menu';
 import { MAX_FILE_BYTES, menuCsv, readMenu } from './spreadsheet';
@@ -40,7 +43,16 @@ export const productRoutes: SectionRoutes<'Products'> = {
     summary: 'Add a product',
     body,
     example,
-    handle: ({ store }, request) => addProduct(store, request.body),
+    async handle({ store }, request, reply) {
+      const details = acceptProduct(request.body);
+      const { order } = request.body;
+      const idempotency = optionalIdempotencyOf(request, hashedProduct(details, order));
+      const { result, replayed } = await editMenu(store, (trx) =>
+        onceWithResult(trx, idempotency, () => addProduct(trx, details, order)),
+      );
+      if (replayed) reply.status(200);
+      return result;
+    },
   },
 
   changeProduct: {

@@ -9,7 +9,7 @@ export type DraftRow = Row<'drafts'>;
 
 // prettier-ignore
 const HEAD_COLUMNS = [
-  'id', 'sellerId', 'position', 'state', 'revision', 'createdAt', 'createdBy', 'fingerprint', 'issueAt',
+  'id', 'sellerId', 'position', 'state', 'revision', 'createdAt', 'createdBy', 'issueAt',
   'failure', 'closedAt', 'invoiceId', 'invoiceNumber', 'orderId', 'description', 'sale', 'warnings', 'itemsBytes',
 ] as const;
 
@@ -44,10 +44,6 @@ export class Drafts extends SellerTable<'drafts'> {
       .whereIn('id', [...revisions.keys()])
       .orderBy('position');
     return drafts.filter(({ id, revision }) => revisions.get(id) === revision);
-  }
-
-  madeWith(createdBy: string, idempotencyKey: string): Promise<DraftHead | undefined> {
-    return this.#heads().where({ createdBy, idempotencyKey }).first();
   }
 
   page({ state, orderId, failed, ...paging }: DraftQuery): Promise<Page<DraftHead>> {

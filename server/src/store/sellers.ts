@@ -29,7 +29,7 @@ const HANDED_OVER = /* sql */ `
 const RECORDS = ['tracks', 'allowances', 'drafts', 'imports', 'products', 'customers'];
 // prettier-ignore
 const INCIDENTALS = [
-  'api_keys', 'closed_periods', 'draws', 'filings', 'handovers', 'import_choices', 'linking_tokens', 'mail_delays', 'mailed_alerts',
+  'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'kept_results', 'linking_tokens', 'mail_delays', 'mailed_alerts',
 ];
 
 export class Sellers extends SharedTable<'sellers'> {

@@ -22,7 +22,6 @@ import { EcpayInvoices } from './ecpay/invoices';
 import { AllEvents, Events } from './events';
 import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
-import { Handovers } from './handovers';
 import { IdempotencyRecords } from './idempotency-records';
 import { RememberedChoices } from './imports/choices';
 import { AllImports, Imports } from './imports/imports';
@@ -34,6 +33,7 @@ import { AllInvoices, Invoices } from './invoices/invoices';
 import { InvoiceSearch } from './invoices/search';
 import { InvoiceVersions } from './invoices/versions';
 import { JointSales } from './joint-sales';
+import { KeptResults } from './kept-results';
 import { AllLinkingTokens, LinkingTokens } from './linking-tokens';
 import { LostNumbers } from './lost-numbers';
 import { MailDelays } from './mail-delays';
@@ -104,7 +104,6 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   events: new Events(db, sellerId),
   filings: new Filings(db, sellerId),
   foreignNumbers: new ForeignNumbers(db, sellerId),
-  handovers: new Handovers(db, sellerId),
   idempotencyRecords: new IdempotencyRecords(db, sellerId),
   importChoices: new RememberedChoices(db, sellerId),
   importOrders: new ImportOrders(db, sellerId),
@@ -115,6 +114,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   invoiceSearch: new InvoiceSearch(db, sellerId),
   invoiceTallies: new InvoiceTallies(db, sellerId),
   invoiceVersions: new InvoiceVersions(db, sellerId),
+  keptResults: new KeptResults(db, sellerId),
   linkingTokens: new LinkingTokens(db, sellerId),
   lostNumbers: new LostNumbers(db, sellerId),
   mailDelays: new MailDelays(db, sellerId),

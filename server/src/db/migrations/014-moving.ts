@@ -8,8 +8,6 @@ export const moving = /* sql */ `
     revision integer not null default 0,
     created_at timestamptz not null,
     created_by text not null,
-    idempotency_key text,
-    fingerprint text,
     issue_at timestamptz,
     failure json,
     closed_at timestamptz,
@@ -21,8 +19,7 @@ export const moving = /* sql */ `
     extras json,
     warnings json not null,
     items json not null,
-    items_bytes integer generated always as (octet_length(items::text)) stored,
-    unique (idempotency_key, created_by, seller_id)
+    items_bytes integer generated always as (octet_length(items::text)) stored
   );
   create index drafts_in_order on drafts (seller_id, position);
   create index drafts_by_state on drafts (state, seller_id, position);

@@ -12,13 +12,13 @@ export const branches = /* sql */ `
     add column share_sealed boolean not null default false;
   create index tracks_assigned on tracks (head_tax_id, period) where source = 'assigned';
 
-  -- The idempotency records of booklets that were handed over or taken back.
-  create table handovers (
+  -- The idempotency records of requests about no invoice: drafts, products and moves of booklets.
+  create table kept_results (
     seller_id integer not null references sellers,
     caller text not null,
     key text not null,
     fingerprint text not null,
-    reply json not null,
+    result json not null,
     primary key (seller_id, caller, key)
   );
 

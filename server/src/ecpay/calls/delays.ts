@@ -96,7 +96,7 @@ const DelayIssue = defineCall<Delay>('cashier', delayShape, async (asking, data)
     await trx.lock('delays');
     await checkOrder(trx, content.orderId);
     if (await lockDelay(trx, tsr)) throw new Fault(5070357, 'Tsr 重覆，每張發票要用不同的 Tsr。');
-    const { id } = await createDraft(context, trx, content, { caller: caller.name });
+    const id = await createDraft(context, trx, content, caller.name);
     await trx.ecpayDelays.save({ tsr, draftId: id, days });
     await expectCallback(asking, trx, id, 'NotifyURL', data.NotifyURL);
   });

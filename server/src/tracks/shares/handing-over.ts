@@ -4,6 +4,7 @@ import { tidyCode } from '@einvoice/core/text';
 import { assignObstacle, lastBooklets } from '@einvoice/core/tracks/booklets';
 import type { Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../../context';
+import { onceWithResult } from '../../idempotency/kept-results';
 import type { Idempotency } from '../../idempotency/once';
 import type { Transaction } from '../../store/store';
 import type { TrackRow } from '../../store/tracks';
@@ -27,17 +28,8 @@ async function moveOnce(
   }
   return context.store.transaction(async (trx) => {
     await trx.lock('tracks');
-    const first = idempotency && (await trx.handovers.find(idempotency.caller, idempotency.key));
-    if (first) {
-      if (first.fingerprint === idempotency.fingerprint) return first.reply;
-      throw new Refusal(
-        'idempotency_key_reused',
-        'This Idempotency-Key was used for a different request.',
-      );
-    }
-    const reply = toTrack(await move(trx), context.clock());
-    if (idempotency) await trx.handovers.add({ ...idempotency, reply });
-    return reply;
+    const moved = async (): Promise<Track> => toTrack(await move(trx), context.clock());
+    return (await onceWithResult(trx, idempotency, moved)).result;
   });
 }
 
