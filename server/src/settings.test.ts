@@ -54,8 +54,8 @@ describe('settings', () => {
     );
   });
 
-  it('are each in the manual, once', () => {
-    const manual = manualPage('operators/settings.md');
+  it.each(['settings.md', 'settings.zh-TW.md'])('are each in %s, once', (page) => {
+    const manual = manualPage(`operators/${page}`);
     const listed = manual.match(/(?<=^\| `)\w+/gm)?.filter((name) => name in VARIABLES);
     expect(listed?.sort()).toEqual(Object.keys(VARIABLES).sort());
   });
