@@ -1,4 +1,6 @@
-import type { CustomerDetails, CustomerRequest } from './api/customer';
+import type { Customer, CustomerDetails, CustomerRequest } from './api/customer';
+import type { Sale } from './api/invoice';
+import type { Product } from './api/product';
 import { FieldErrors } from './field-errors';
 import { joinEmails, readBuyer, splitEmails } from './invoices/buyer';
 import { invalidInput } from './refusal';
@@ -41,5 +43,29 @@ export function acceptCustomer(taxId: string, request: CustomerRequest): Custome
     emails: splitEmails(buyer.buyerEmail),
     address: buyer.buyerAddress,
     pricesIncludeTax: request.pricesIncludeTax ?? false,
+  };
+}
+
+/**
+ * The customer as a business invoice leaves it. The database's trigger `note_customer` does the same
+ * within the sale's own statement, and a test holds the two together.
+ */
+export function customerAfter(
+  known: Customer | undefined,
+  sale: Sale & { buyerTaxId: string },
+  menu: Pick<Product, 'name' | 'price'>[],
+): Customer {
+  // A sale at the menu's prices includes tax whoever buys, so it says nothing of the customer's basis.
+  const isAtMenuPrices = sale.items.some(({ description, unitPrice }) =>
+    menu.some(({ name, price }) => name === description && price === Number(unitPrice)),
+  );
+  return {
+    taxId: sale.buyerTaxId,
+    name: sale.buyerName ?? known?.name ?? null,
+    emails: sale.buyerEmail ? splitEmails(sale.buyerEmail) : (known?.emails ?? []),
+    address: sale.buyerAddress ?? known?.address ?? null,
+    pricesIncludeTax:
+      sale.pricesIncludeTax && (!known || known.pricesIncludeTax || !isAtMenuPrices),
+    correctedAt: known?.correctedAt ?? null,
   };
 }

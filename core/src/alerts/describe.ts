@@ -51,3 +51,8 @@ export function describeAlert({ cause, since = '', ...facts }: AlertFacts): Aler
     ...(difference && { difference }),
   };
 }
+
+export const criticalFirst = (alerts: Alert[]): Alert[] => [
+  ...alerts.filter(({ severity }) => severity === 'critical'),
+  ...alerts.filter(({ severity }) => severity !== 'critical'),
+];

@@ -32,8 +32,10 @@ export const acceptRefund = (sale: RefundedSale, request: AllowanceRequest): Ref
   refundFrom(balanceOf(sale), request);
 
 /** Checks and prices a refund, or refuses it. */
-export function refundFrom(balance: Balance, request: AllowanceRequest): Refund {
-  const { refund, errors } = previewRefund(balance, request);
+export const refundFrom = (balance: Balance, request: AllowanceRequest): Refund =>
+  acceptPreview(previewRefund(balance, request));
+
+export function acceptPreview({ refund, errors }: ReturnType<typeof previewRefund>): Refund {
   if (errors.length === 0) return refund;
   const refusal = invalidInput(errors);
   // Asking for too much is a conflict, not bad input: another till may have just been quicker.

@@ -1,5 +1,5 @@
 import type { Refund } from '../api/allowance';
-import type { Offer } from '../api/offer';
+import type { Offer, OfferState } from '../api/offer';
 import { Refusal } from '../refusal';
 import { HOUR, later, type Instant } from '../time';
 import { priceRefund } from './allowance';
@@ -22,4 +22,16 @@ export function agreedRefund(balance: Balance, offer: Refund): Refund {
     throw new Refusal('allowance_exceeds_remaining', 'Its lines have been refunded since.');
   }
   return priceRefund(balance, offer.items);
+}
+
+/** False if it has had this very answer already. Refuses an offer that has closed in another way. */
+export function takesAnswer(
+  offer: Pick<Offer, 'state' | 'expiresAt'>,
+  to: OfferState,
+  now: Instant,
+): boolean {
+  if (offer.state === to) return false;
+  if (isWaiting(offer, now)) return true;
+  const state = offer.state === 'waiting' ? 'expired' : offer.state;
+  throw new Refusal('offer_closed', `This offer no longer waits: its state is "${state}".`);
 }

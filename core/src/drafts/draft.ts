@@ -1,4 +1,5 @@
 import type { DraftSchedule, DraftSummary } from '../api/draft';
+import type { InvoiceWarning } from '../api/invoice';
 import { FieldErrors } from '../field-errors';
 import { invalidField, Refusal } from '../refusal';
 import { DAY, dayStart, isDate, later } from '../time';
@@ -28,4 +29,9 @@ export function checkHeld({
     const detail = `This draft has been issued, as invoice ${invoiceNumber}.`;
     throw new Refusal('draft_closed', detail, { invoiceId, invoiceNumber });
   }
+}
+
+export function withOrderWarning(warnings: InvoiceWarning[], applies: boolean): InvoiceWarning[] {
+  const others = warnings.filter((warning) => warning !== 'order_already_invoiced');
+  return applies ? [...others, 'order_already_invoiced'] : others;
 }

@@ -1,9 +1,12 @@
 import type { InvoiceSummary } from '../api/invoice';
-import type { Print } from '../api/print';
+import { roleAllows, type Role } from '../api/key';
+import type { Print, PrintBatch } from '../api/print';
 import type { Winner } from '../api/winner';
-import { Refusal } from '../refusal';
+import { tidyNumber } from '../invoice-number';
+import { invalidField, Refusal } from '../refusal';
 import { HOUR, later, type Instant } from '../time';
 import { isOwedProof } from '../winners/duties';
+import { refuseObstacle } from './voiding';
 
 /** About 16 metres of paper, and a few minutes of a printer's time. */
 export const MAX_BATCH_SIZE = 100;
@@ -37,3 +40,41 @@ export const awaitsBatch = ({ needsProof, postTo }: Winner): boolean =>
 
 export const nothingToPrint = (): Refusal =>
   new Refusal('nothing_to_print', 'Nothing is waiting to be printed.');
+
+export interface Canceller {
+  name: string;
+  role: Role;
+  confirmed: boolean;
+}
+
+export function checkCancellation(
+  print: Print,
+  winner: Pick<Winner, 'postedAt'> | undefined,
+  { name, role, confirmed }: Canceller,
+  now: Instant,
+): void {
+  if (!isOwnPrint(print, name, now)) {
+    if (!roleAllows(role, 'admin')) refuseObstacle('forbidden', 'not_own_print');
+    if (!confirmed) refuseObstacle('print_not_allowed', 'not_own_print');
+  }
+  const isClaimable = print.forPrize && print.copy === 'original';
+  if (isClaimable && winner?.postedAt) refuseObstacle('print_not_allowed', 'posted');
+}
+
+type Numbered = Print & { number: string };
+
+/** `prints` are in the order of printing, with the cancelled ones. */
+export function batchOf(id: string, prints: [Numbered, ...Numbered[]]): PrintBatch {
+  const [{ printer, printedBy, createdAt }] = prints;
+  const live = prints.filter(({ state }) => state !== 'cancelled');
+  const state = live.at(-1)?.state ?? 'cancelled';
+  return { id, printer, state, printedBy, createdAt, numbers: live.map(({ number }) => number) };
+}
+
+/** A batch's prints from the invoice with that number on. Without a number, all of them. */
+export function printsFrom<Item extends Numbered>(prints: Item[], from: string | null): Item[] {
+  const start =
+    from === null ? 0 : prints.map(({ number }) => number).lastIndexOf(tidyNumber(from));
+  if (start >= 0) return prints.slice(start);
+  throw invalidField('from', 'invalid_choice', "Must be one of the batch's numbers.");
+}

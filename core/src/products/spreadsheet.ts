@@ -1,5 +1,6 @@
 import type { ProductDetails } from '../api/product';
 import type { TaxType } from '../api/terms';
+import { asText, type Columns } from '../spreadsheets/columns';
 
 /** The titles by which a menu's columns are known. Our own file has the first of each. */
 export const PRODUCT_TITLES = {
@@ -41,4 +42,13 @@ export const TAX_TYPE_NAMES: Record<TaxType, string> = {
   taxable: '應稅',
   zero: '零稅率',
   exempt: '免稅',
+};
+
+export const MENU_COLUMNS: Columns<ProductDetails> = {
+  [PRODUCT_TITLES.name[0]]: ({ name }) => asText(name),
+  [PRODUCT_TITLES.price[0]]: ({ price }) => price,
+  [PRODUCT_TITLES.taxType[0]]: ({ taxType }) => TAX_TYPE_NAMES[taxType],
+  [PRODUCT_TITLES.unit[0]]: ({ unit }) => unit,
+  [PRODUCT_TITLES.barcode[0]]: ({ barcode }) => asText(barcode),
+  [PRODUCT_TITLES.group[0]]: ({ group }) => asText(group),
 };

@@ -1,6 +1,6 @@
 import type { NumberRange, Track } from '../api/track';
 import { periodOf } from '../period';
-import { invalidField } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 import type { Instant } from '../time';
 import { subtract } from './ranges';
 import { BOOKLET, rangeSize } from './track';
@@ -53,4 +53,14 @@ export function lastBooklets(track: Stock, booklets: number): NumberRange {
     throw invalidField('booklets', 'too_large', `The track ends in ${spare} unused booklet(s).`);
   }
   return { startNo: run.endNo + 1 - booklets * BOOKLET, endNo: run.endNo };
+}
+
+const MISTYPED = 'This track was stopped as one that the platform never allocated.';
+
+export function checkAssignable(
+  track: Pick<Track, 'source' | 'period'> & { allocated: boolean },
+  now: Instant,
+): void {
+  const obstacle = track.allocated ? assignObstacle(track, now) : MISTYPED;
+  if (obstacle) throw new Refusal('assign_not_allowed', obstacle);
 }

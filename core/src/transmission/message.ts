@@ -1,4 +1,5 @@
 import type { Message, MessageState, MessageType } from '../api/message';
+import { Refusal } from '../refusal';
 import { addDays, dayStart, HOUR, later, MINUTE, taiwanDate, type Instant } from '../time';
 import { isReport } from './message-kinds';
 
@@ -53,3 +54,11 @@ export const verdictDueAt = (type: MessageType, takenAt: Instant, hasDatabase: b
   hasDatabase || isReport(type)
     ? later(takenAt, 2 * HOUR)
     : summaryDueAt(taiwanDate(later(takenAt, SENDING_DELAY)));
+
+export function checkResend(message: Pick<Message, 'state' | 'verdictDueAt'>, now: Instant): void {
+  if (canResend(message, now)) return;
+  throw new Refusal(
+    'resend_not_allowed',
+    `A message can be resent once it has failed or its verdict is overdue. This one is ${message.state}.`,
+  );
+}

@@ -1,5 +1,6 @@
 import type { Message, Settlement } from '../api/message';
 import { checkText } from '../field-errors';
+import { Refusal } from '../refusal';
 import { characterCount } from '../text';
 import { isAnnulment, isIssue, issuesInvoice } from './message-kinds';
 
@@ -35,3 +36,8 @@ export function settleObstacle(message: Link, as: Settlement['as'], chain: Link[
 /** How an administrator may settle it by hand. */
 export const settlementsOf = (message: Link, chain: Link[]): Settlement['as'][] =>
   (['uploaded', 'abandoned'] as const).filter((as) => !settleObstacle(message, as, chain));
+
+export function checkSettle(message: Link, as: Settlement['as'], chain: Link[]): void {
+  const obstacle = settleObstacle(message, as, chain);
+  if (obstacle) throw new Refusal('settle_not_allowed', obstacle);
+}

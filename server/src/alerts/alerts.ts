@@ -1,4 +1,4 @@
-import { describeAlert, type AlertFacts } from '@einvoice/core/alerts/describe';
+import { criticalFirst, describeAlert, type AlertFacts } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
 import type { AlertCheck } from './check';
@@ -42,8 +42,7 @@ export async function gatherAlerts(context: Context, aboutTurnkey: AlertCheck): 
   for (const check of checksWith(await aboutTurnkey(context))) {
     alerts.push(...(await check(context)).map(describeAlert));
   }
-  const { critical = [], warning = [] } = Object.groupBy(alerts, ({ severity }) => severity);
-  return [...critical, ...warning];
+  return criticalFirst(alerts);
 }
 
 /** All that needs attention now, as far as the caller may know of it. */

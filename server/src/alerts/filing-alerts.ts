@@ -1,7 +1,7 @@
 import type { AlertFacts } from '@einvoice/core/alerts/describe';
 import { filingDueAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
-import { filingDifference } from '@einvoice/core/periods/filing';
+import { changedAfterFiling } from '@einvoice/core/periods/filing-mark';
 import { readFigures } from '../filing/filing';
 import { FIRST_SELLER_ID } from '../store/sellers';
 import type { AlertCheck } from './check';
@@ -22,15 +22,7 @@ export const filingSetting: AlertCheck = async ({ store, clock, settings, seller
 export const filedPeriodsChanged: AlertCheck = async ({ store }) => {
   const alerts: AlertFacts[] = [];
   for (const { period, changes } of await store.filings.changed()) {
-    if (!changes) continue;
-    alerts.push({
-      // With the count in its id, a further change is mailed too.
-      id: `filed_period_changed:${period}:${changes.count}`,
-      kind: 'filed_period_changed',
-      period,
-      count: changes.count,
-      difference: filingDifference(changes.before, await readFigures(store, period)),
-    });
+    if (changes) alerts.push(changedAfterFiling(period, changes, await readFigures(store, period)));
   }
   return alerts;
 };

@@ -1,23 +1,19 @@
 import type { AlertFacts } from '@einvoice/core/alerts/describe';
+import { shortagesAmong, waitingTracks } from '@einvoice/core/alerts/tracks';
 import { blankReportDueAt, closesAt } from '@einvoice/core/deadline';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
 import { isClockBehind } from '@einvoice/core/invoices/issuing';
-import { total } from '@einvoice/core/money';
-import { addPeriods, periodEnd, periodOf } from '@einvoice/core/period';
-import { DAY, later, taiwanDate } from '@einvoice/core/time';
+import { addPeriods, periodOf } from '@einvoice/core/period';
+import { taiwanDate } from '@einvoice/core/time';
 import { countNumbers } from '@einvoice/core/tracks/ranges';
-import { isLow, rangeLabel, trackLevel } from '@einvoice/core/tracks/track';
+import { rangeLabel } from '@einvoice/core/tracks/track';
 import { duePeriods } from '../periods/closing';
 import { labelPeriodQuickly, missingNumbers, type TrackNumbers } from '../periods/numbers';
 import type { TrackRow } from '../store/tracks';
-import { hasNumbers } from '../tracks/numbering';
 import { lastRecovered } from '../tracks/recovered';
 import { findMarksAhead } from '../tracks/restore-guard';
 import { trustedNow } from '../tracks/trusted-time';
 import type { AlertCheck } from './check';
-
-// The platform allocates a period's numbers on the 18th of the month before it.
-const NEXT_PERIOD_NOTICE = 10 * DAY;
 
 export const databaseBehind: AlertCheck = async (context) =>
   (await findMarksAhead(context)).slice(0, 1).map(({ prefix, highestNo }) => ({
@@ -74,51 +70,8 @@ export const numbersMissing: AlertCheck = ({ store: outside, clock }) =>
     return alerts;
   });
 
-const activeIn = (tracks: TrackRow[], period: string): TrackRow[] =>
-  tracks.filter((track) => track.period === period && track.state === 'active');
-
 const clockBehind = (latestEntry: Date | null, now: Date): AlertFacts | [] =>
   isClockBehind(now, latestEntry) ? { kind: 'clock_behind' } : [];
-
-/** Judged over the whole period: a track that runs out is no trouble if another follows it. */
-function supply(tracks: TrackRow[], now: Date): AlertFacts | [] {
-  const period = periodOf(now);
-  const levels = activeIn(tracks, period)
-    .map((track) => trackLevel(track, now))
-    .filter((level) => level.remaining > 0);
-  const remaining = total(levels, 'remaining');
-  const size = total(levels, 'total');
-  if (remaining === 0) return { kind: 'no_numbers', period };
-  return isLow({ remaining, total: size }) ? { kind: 'numbers_low', period, count: remaining } : [];
-}
-
-function nextPeriod(tracks: TrackRow[], now: Date): AlertFacts | [] {
-  const period = addPeriods(periodOf(now), 1);
-  const beginsAt = periodEnd(periodOf(now));
-  const supplied = activeIn(tracks, period).some(hasNumbers);
-  if (supplied || later(now, NEXT_PERIOD_NOTICE) < beginsAt) return [];
-  return {
-    kind: 'no_track_next_period',
-    period,
-    dueAt: later(beginsAt, -1000).toISOString(),
-  };
-}
-
-/** One is critical if its period has no other numbers to sell from, now or soon. */
-const waitingTracks = (tracks: TrackRow[], shortages: AlertFacts[]): AlertFacts[] =>
-  tracks
-    .filter(({ state }) => state === 'waiting')
-    .map((track) => ({
-      id: `track_needs_first_number:${track.id}`,
-      kind: 'track_needs_first_number',
-      severity: shortages.some(
-        ({ kind, period }) => kind !== 'numbers_low' && period === track.period,
-      )
-        ? 'critical'
-        : 'warning',
-      period: track.period,
-      subject: rangeLabel(track),
-    }));
 
 /** One for all the booklets of a period and prefix, since one import completes them. */
 const incompleteTracks = (booklets: TrackRow[]): AlertFacts[] =>
@@ -135,7 +88,7 @@ const incompleteTracks = (booklets: TrackRow[]): AlertFacts[] =>
 export const trackAlerts: AlertCheck = async ({ store, clock, seller }) => {
   const now = clock();
   const tracks = await store.tracks.activeOrWaiting();
-  const shortages = seller.retiredAt ? [] : [supply(tracks, now), nextPeriod(tracks, now)].flat();
+  const shortages = seller.retiredAt ? [] : shortagesAmong(tracks, now);
   return [
     clockBehind(await store.tracks.latestEntryAt(periodOf(now)), now),
     // Starting a track that waits cures a shortage, so nobody should fetch new numbers first.

@@ -1,36 +1,15 @@
 import type { AlertFacts } from '@einvoice/core/alerts/describe';
-import {
-  claimsEndAt,
-  lastSecondOfDay,
-  winnerListLateAt,
-  winnerNoticeDueAt,
-} from '@einvoice/core/deadline';
+import { dueByNotice, lateIfAddressedBy, unpostedProofs } from '@einvoice/core/alerts/winners';
+import { claimsEndAt, winnerListLateAt, winnerNoticeDueAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
-import { DAY, dayStart, later, latest, taiwanDate } from '@einvoice/core/time';
+import { DAY, later, latest, taiwanDate } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { WinnerTally } from '../store/draws';
 import type { AlertCheck } from './check';
 
-const NOTICE_NEAR = 3 * DAY;
-const TIME_TO_POST = 3 * DAY;
-/** A letter must still arrive, and its winner get to a bank. */
-const CLAIM_END_NEAR = 14 * DAY;
 const UNKNOWN_SHOWN_FOR = 7 * DAY;
 
 type DrawCheck = (context: Context, tally: WinnerTally) => Promise<AlertFacts[]>;
-
-/** With an id of its own, it is mailed once more. */
-const critical = (alert: AlertFacts): AlertFacts => ({
-  ...alert,
-  id: `${alert.kind}:${alert.period}:critical`,
-  severity: 'critical',
-});
-
-function dueByNotice(facts: AlertFacts & { period: string }, now: Date): AlertFacts {
-  const dueAt = winnerNoticeDueAt(facts.period);
-  const alert = { ...facts, dueAt: dueAt.toISOString() };
-  return later(now, NOTICE_NEAR) > dueAt ? critical(alert) : alert;
-}
 
 const missingLists: AlertCheck = async ({ store, clock }) => {
   const now = clock();
@@ -61,15 +40,8 @@ const notPosted: DrawCheck = async ({ store, clock }, { period, claimUntil, toPr
   const unposted = toPrint + toPost;
   if (unposted === 0) return [];
   const now = clock();
-  const dueAt = lastSecondOfDay(dayStart(claimUntil));
-  const alert = { kind: 'proofs_not_posted', period, dueAt: dueAt.toISOString() } as const;
-  if (later(now, CLAIM_END_NEAR) <= dueAt) {
-    const count = await store.winners.countAddressed(period, later(now, -TIME_TO_POST));
-    return count ? [{ ...alert, count }] : [];
-  }
-  // Those who have given no address now count too, but the seller can only remind them.
-  const all = { ...alert, count: unposted };
-  return [(await store.winners.countAddressed(period, now)) ? critical(all) : all];
+  const late = await store.winners.countAddressed(period, lateIfAddressedBy(claimUntil, now));
+  return unpostedProofs({ period, claimUntil, unposted, late }, now);
 };
 
 /** Nothing that is done here can clear it, so it ends with the time for telling the winners. */

@@ -1,6 +1,7 @@
-import { allowanceObstacle, priceRefund, refundFrom } from '@einvoice/core/allowances/allowance';
+import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import { isWaiting } from '@einvoice/core/allowances/offer';
 import { afterRefund, openingBalance, type Balance } from '@einvoice/core/allowances/refundable';
+import { refundBesideOffers } from '@einvoice/core/allowances/reserved';
 import type { AllowanceRequest, Refund } from '@einvoice/core/api/allowance';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { refuseObstacle } from '@einvoice/core/invoices/voiding';
@@ -22,7 +23,6 @@ export async function afterAllowances(
 export const readBalance = (trx: Transaction, invoice: InvoiceDocument): Promise<Balance> =>
   afterAllowances(trx, invoice.id, openingBalance(invoice));
 
-/** What waiting offers have reserved cannot be refunded, but only real allowances bear on the tax. */
 export async function checkAndPrice(
   trx: Transaction,
   invoice: InvoiceDocument,
@@ -35,6 +35,5 @@ export async function checkAndPrice(
   for await (const offer of trx.offers.each({ invoiceId: invoice.id, state: 'waiting' })) {
     if (isWaiting(offer, now)) unreserved = afterRefund(unreserved, offer);
   }
-  const refund = refundFrom(unreserved, requestFor(unreserved));
-  return unreserved === balance ? refund : priceRefund(balance, refund.items);
+  return refundBesideOffers({ balance, unreserved }, requestFor(unreserved));
 }

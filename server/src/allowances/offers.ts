@@ -1,6 +1,6 @@
 import { allowanceObstacle } from '@einvoice/core/allowances/allowance';
 import { acceptNotes } from '@einvoice/core/allowances/notes';
-import { agreedRefund, isWaiting, offerExpiresAt } from '@einvoice/core/allowances/offer';
+import { agreedRefund, offerExpiresAt, takesAnswer } from '@einvoice/core/allowances/offer';
 import type { Refund } from '@einvoice/core/api/allowance';
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Offer, OfferRequest, OfferState } from '@einvoice/core/api/offer';
@@ -110,11 +110,7 @@ async function answer(
   by?: string,
 ): Promise<boolean> {
   const offer = await lockOffer(trx, id);
-  if (offer.state === to) return false;
-  if (!isWaiting(offer, context.clock())) {
-    const state = offer.state === 'waiting' ? 'expired' : offer.state;
-    throw new Refusal('offer_closed', `This offer no longer waits: its state is "${state}".`);
-  }
+  if (!takesAnswer(offer, to, context.clock())) return false;
   await close(context, trx, offer, to, by);
   return true;
 }

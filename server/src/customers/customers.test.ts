@@ -1,3 +1,4 @@
+import { customerAfter } from '@einvoice/core/customer';
 import { expect, it } from 'vitest';
 import { line, openShop } from '../../../test/support/shop';
 
@@ -96,4 +97,16 @@ it('corrects and deletes a customer, and leaves its invoices alone', async () =>
   expect((await shop.call('DELETE', path)).statusCode).toBe(404);
   expect(await find()).toEqual([]);
   expect((await shop.invoice(invoice.id)).buyerName).toBe(known.name);
+});
+
+it("keeps a customer as core's rule says", async () => {
+  const { shop, find } = await setUp();
+  const menu = [await shop.post('/v1/products', { name: '貝果', price: 60 })];
+  const atMenuPrice = { pricesIncludeTax: true, items: [line(60, { description: '貝果' })] };
+  const gross = { pricesIncludeTax: true, buyerName: '新名稱', buyerEmail: 'new@example.com' };
+  for (const changes of [atMenuPrice, gross, atMenuPrice, { buyerAddress: '新地址' }]) {
+    const [before] = await find();
+    const invoice = await shop.issue({ ...business, ...changes });
+    expect(await find()).toEqual([customerAfter(before, invoice, menu)]);
+  }
 });

@@ -1,6 +1,6 @@
 import type { Draft, DraftSummary } from '@einvoice/core/api/draft';
-import type { InvoiceWarning, Sale } from '@einvoice/core/api/invoice';
-import { checkHeld } from '@einvoice/core/drafts/draft';
+import type { Sale } from '@einvoice/core/api/invoice';
+import { checkHeld, withOrderWarning } from '@einvoice/core/drafts/draft';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
@@ -37,11 +37,6 @@ export const isInvoiced = async (store: Tables, sale: Pick<Sale, 'orderId'>): Pr
 
 /** Whether its order already had an invoice when the draft first named it. */
 export const wasWarned = ({ warnings }: DraftHead): boolean => warnings.includes(ORDER_INVOICED);
-
-export function withOrderWarning(warnings: InvoiceWarning[], applies: boolean): InvoiceWarning[] {
-  const others = warnings.filter((warning) => warning !== ORDER_INVOICED);
-  return applies ? [...others, ORDER_INVOICED] : others;
-}
 
 /** Makes the checks that core cannot. They may take seconds, so call it outside a transaction. */
 export async function draftContent(

@@ -1,5 +1,5 @@
 import { DRAFT_STATES, type Draft, type DraftRequest } from '@einvoice/core/api/draft';
-import { acceptIssueAt } from '@einvoice/core/drafts/draft';
+import { acceptIssueAt, withOrderWarning } from '@einvoice/core/drafts/draft';
 import { rulesForRevising } from '@einvoice/core/invoices/delivery';
 import { acceptSale, type SaleRules } from '@einvoice/core/invoices/sale';
 import type { FastifyReply } from 'fastify';
@@ -23,7 +23,6 @@ import {
   isInvoiced,
   toDraft,
   toDraftSummary,
-  withOrderWarning,
   type DraftContent,
 } from './drafts';
 import { issueDraft } from './issuing';

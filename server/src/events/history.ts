@@ -1,24 +1,10 @@
-import type { StatusEvent } from '@einvoice/core/api/event';
+import { toEvent, type NewEvent } from '@einvoice/core/invoices/history';
 import type { Context } from '../context';
 import type { Mailing } from '../db/column-types';
 import type { Tables } from '../store/store';
 import type { NewRow } from '../store/table';
 
-export type EventDraft = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> &
-  Partial<Omit<StatusEvent, 'consent'>> & { consent?: string | null; mailing?: Mailing | null };
-
-/** From a draft, or from a stored row. */
-export const toEvent = (event: EventDraft): StatusEvent => ({
-  invoiceId: event.invoiceId,
-  allowanceId: event.allowanceId ?? null,
-  at: event.at,
-  subject: event.subject,
-  from: event.from ?? null,
-  to: event.to,
-  note: event.note ?? null,
-  consent: event.consent ?? undefined,
-  by: event.by ?? null,
-});
+export type EventDraft = NewEvent & { mailing?: Mailing | null };
 
 /** A webhook for each mail that was sent or put off would double a sale's notices, and ask nothing of anybody. */
 const isNews = ({ subject, to }: EventDraft): boolean =>

@@ -2,7 +2,7 @@ import type { FilingFigures } from '@einvoice/core/api/period';
 import { isFiled } from '@einvoice/core/deadline';
 import { periodOf } from '@einvoice/core/period';
 import { filingFigures } from '@einvoice/core/periods/filing';
-import { Refusal } from '@einvoice/core/refusal';
+import { acknowledged, checkEnded, markedFiled } from '@einvoice/core/periods/filing-mark';
 import type { Context } from '../context';
 import type { Filing } from '../store/filings';
 import type { Tables, Transaction } from '../store/store';
@@ -35,26 +35,17 @@ const editFiling = (
 ): Promise<void> =>
   store.transaction(async (trx) => {
     const now = clock();
-    if (period >= periodOf(now)) {
-      throw new Refusal(
-        'period_not_over',
-        `Period ${period} has not ended, so it cannot have been filed.`,
-      );
-    }
+    checkEnded(period, now);
     const filing = await lockFiling(trx, period, now);
     await trx.filings.save({ ...filing, ...edit(filing, now) });
   });
 
-/** Marking it again changes nothing. */
 export const markFiled = (context: Context, period: string): Promise<void> =>
-  editFiling(context, period, ({ filedAt }, now) => ({ filedAt: filedAt ?? now.toISOString() }));
+  editFiling(context, period, markedFiled);
 
 /** For a mark made by mistake. Changes that have been noted still wait to be acknowledged. */
 export const unmarkFiled = (context: Context, period: string): Promise<void> =>
   editFiling(context, period, () => ({ filedAt: null }));
 
-/** Does nothing if there have been more changes than the administrator has seen. */
 export const acknowledgeChanges = (context: Context, period: string, seen: number): Promise<void> =>
-  editFiling(context, period, ({ changes }) =>
-    changes && changes.count > seen ? {} : { changes: null },
-  );
+  editFiling(context, period, (filing) => acknowledged(filing, seen));

@@ -1,7 +1,9 @@
 import { buffer } from 'node:stream/consumers';
-import type { ImportConfirmation, ImportInput, ImportState } from '@einvoice/core/api/import';
+import type { ImportConfirmation, ImportInput } from '@einvoice/core/api/import';
+import { noCounts } from '@einvoice/core/imports/counts';
 import { KEPT_DAYS } from '@einvoice/core/imports/limits';
-import { invalidField, Refusal } from '@einvoice/core/refusal';
+import { checkStep, choicesAfter, takesConfirmation } from '@einvoice/core/imports/steps';
+import { invalidField } from '@einvoice/core/refusal';
 import { DAY, later } from '@einvoice/core/time';
 import pLimit from 'p-limit';
 import { v7 as uuid } from 'uuid';
@@ -9,7 +11,6 @@ import type { Context, ServerContext } from '../context';
 import { unlockWorkbook } from '../order-files/reading';
 import { wake, type Schedule } from '../scheduler/scheduler';
 import type { ImportHead } from '../store/imports/imports';
-import { noCounts } from './counts';
 import { issueImports } from './issuing';
 import { previewImports } from './preview';
 
@@ -35,11 +36,6 @@ export function importSchedules(server: ServerContext): Schedule[] {
     },
     { name: ISSUING, everyMs, jobs: [(pass) => issueImports(server, pass)] },
   ];
-}
-
-export function checkState({ state }: ImportHead, allowed: ImportState[], step: string): void {
-  if (allowed.includes(state)) return;
-  throw new Refusal('import_not_ready', `An import whose state is "${state}" cannot be ${step}.`);
 }
 
 export async function createImport(
@@ -77,7 +73,7 @@ export async function answerImport(
   const unlocked = file?.needs === 'password' && (await unlock(context, id, password ?? ''));
   await context.store.transaction(async (trx) => {
     const before = await trx.imports.lock(id);
-    checkState(before, ['reading', 'needs_input', 'previewed'], 'read again');
+    checkStep(before, 'read again');
     if (unlocked) await trx.imports.replaceBytes(id, unlocked);
     await trx.imports.update(id, {
       ...noCounts(),
@@ -86,8 +82,7 @@ export async function answerImport(
       file: null,
       state: 'reading',
       reading: before.reading + 1,
-      // Other columns may bring other amounts, so those are asked about again.
-      choices: choices.columns ? choices : { ...before.choices, ...choices },
+      choices: choicesAfter(before.choices, choices),
     });
   });
   wake(context, PREVIEWING);
@@ -101,11 +96,7 @@ export async function confirmImport(
 ): Promise<void> {
   await context.store.transaction(async (trx) => {
     const before = await trx.imports.lock(id);
-    if (before.confirmedBy && !before.stopped) return;
-    checkState(before, ['previewed'], 'confirmed');
-    const { ready = before.ready, totalAmount = before.totalAmount } = shown;
-    if (ready !== before.ready || totalAmount !== before.totalAmount)
-      throw new Refusal('import_not_ready', 'The preview has another count or total now.');
+    if (!takesConfirmation(before, shown)) return;
     await trx.imports.update(id, { state: 'issuing', confirmedBy, expiresAt: null });
     await trx.imports.replaceBytes(id, null);
   });
@@ -117,7 +108,7 @@ export async function stopImport(context: Context, id: string): Promise<void> {
   await context.store.transaction(async (trx) => {
     const before = await trx.imports.lock(id);
     if (before.state === 'done') return;
-    checkState(before, ['issuing'], 'stopped');
+    checkStep(before, 'stopped');
     await trx.imports.update(id, { stopped: true });
   });
   wake(context, ISSUING);
@@ -125,10 +116,6 @@ export async function stopImport(context: Context, id: string): Promise<void> {
 
 export const discardImport = ({ store }: Context, id: string): Promise<void> =>
   store.transaction(async (trx) => {
-    checkState(
-      await trx.imports.lock(id),
-      ['reading', 'needs_input', 'previewed', 'failed'],
-      'discarded',
-    );
+    checkStep(await trx.imports.lock(id), 'discarded');
     await trx.imports.delete(id);
   });

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { count, noCounts } from '@einvoice/core/imports/counts';
 import { Refusal } from '@einvoice/core/refusal';
 import { forSellerWithId, type Context, type ServerContext } from '../context';
 import { featuresOf } from '../features';
@@ -8,7 +9,7 @@ import type { ImportHead, ImportRow } from '../store/imports/imports';
 import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
-import { count, noCounts, withErrorsOf } from './counts';
+import { withErrorsOf } from './counts';
 import { ifDiffering, usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;

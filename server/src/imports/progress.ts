@@ -1,9 +1,10 @@
 import type { Setback } from '@einvoice/core/api/problem';
+import { count } from '@einvoice/core/imports/counts';
 import { KEPT_DAYS } from '@einvoice/core/imports/limits';
 import { DAY, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { OrderRow } from '../store/imports/orders';
-import { count, withErrorsOf } from './counts';
+import { withErrorsOf } from './counts';
 import { ifDiffering } from './order-uses';
 
 /** Compares those that have been invoiced since the preview with their invoices. */

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { ORDER_STATES, type Import } from '@einvoice/core/api/import';
 import { AMOUNT_PARTS, ORDER_FIELDS } from '@einvoice/core/api/order-file';
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
+import { checkStep } from '@einvoice/core/imports/steps';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import Joi from 'joi';
 import type { Context } from '../context';
@@ -11,14 +12,7 @@ import { oneOf, paging, queryText } from '../http/shapes';
 import { withUpload } from '../http/upload';
 import { csv } from '../spreadsheets/csv';
 import { mapPage } from '../store/paging';
-import {
-  answerImport,
-  checkState,
-  confirmImport,
-  createImport,
-  discardImport,
-  stopImport,
-} from './imports';
+import { answerImport, confirmImport, createImport, discardImport, stopImport } from './imports';
 import { toImport, toImportOrder, toImportSummary } from './replies';
 import { resultCsv } from './result';
 
@@ -118,7 +112,7 @@ export const importRoutes: SectionRoutes<'Imports'> = {
   getImportResult: {
     summary: 'Get each order with its invoice number, or why it has none',
     async handle({ store }, { params: { id } }, reply) {
-      checkState(await store.imports.getHead(id), ['previewed', 'issuing', 'done'], 'exported');
+      checkStep(await store.imports.getHead(id), 'exported');
       return asAttachment(reply, 'result.csv', resultCsv(store.importOrders.each(id)));
     },
   },

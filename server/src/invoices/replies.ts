@@ -1,11 +1,11 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { Amounts, Invoice, InvoiceSummary } from '@einvoice/core/api/invoice';
 import type { Winner } from '@einvoice/core/api/winner';
+import { toEvent } from '@einvoice/core/invoices/history';
 import { awaitsPrint } from '@einvoice/core/invoices/issuing';
 import { dutiesOf } from '@einvoice/core/winners/duties';
 import type { Context } from '../context';
 import type { SaleHead } from '../db/column-types';
-import { toEvent } from '../events/history';
 import type { AllowanceRow } from '../store/allowances';
 import type { InvoiceHead } from '../store/invoices/columns';
 import type { WinnerRow } from '../store/winners';

@@ -1,15 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { ApiKey, KeyRequest, NewKey } from '@einvoice/core/api/key';
-import { checkText } from '@einvoice/core/field-errors';
-import { invalidField, Refusal } from '@einvoice/core/refusal';
-import { characterCount } from '@einvoice/core/text';
+import { acceptKeyName, checkOtherAdmin, keyNameTaken } from '@einvoice/core/keys';
 import type { Keyring } from '../encryption';
 import type { Caller } from '../http/access';
 import type { ApiKeys, KeyRow, WhichKey } from '../store/api-keys';
 import type { Store, Transaction } from '../store/store';
 import { renewCredentials } from './ecpay-credentials';
-
-const MAX_NAME_LENGTH = 60;
 
 const newSecret = (): string => `einv_${randomBytes(24).toString('hex')}`;
 
@@ -49,15 +45,7 @@ export async function createKey(
   now: Date,
 ): Promise<NewKey> {
   const { role, ecpay, allSellers } = request;
-  const name = request.name.trim();
-  checkText('name', name, MAX_NAME_LENGTH, characterCount);
-  if (ecpay && allSellers) {
-    throw invalidField(
-      'ecpay',
-      'not_allowed',
-      "ECPay's calls name no seller, so they need one seller's key.",
-    );
-  }
+  const name = acceptKeyName(request);
 
   const key = newSecret();
   const row = { name, role, secretHash: hashSecret(key), createdAt: now.toISOString() };
@@ -69,9 +57,7 @@ export async function createKey(
       ? trx.allSellers.apiKeys.isLive(name)
       : trx.keysForAll.isLive({ name }));
     const added = !clashes && (await keys.add(row));
-    if (!added) {
-      throw new Refusal('key_name_taken', `A key named "${name}" exists. Rotate or revoke it.`);
-    }
+    if (!added) throw keyNameTaken(name);
     return {
       ...toNewKey(added, key),
       ...(ecpay && (await renewCredentials(keys, settings, added))),
@@ -121,11 +107,6 @@ export const revokeKey = (
     const keys = await keysWith(trx, which, caller);
     const admins = await keys.lockAdmins();
     const { id, allSellers } = await keys.lockLive(which);
-    if (allSellers === caller?.allSellers && admins.every((admin) => admin.id === id)) {
-      throw new Refusal(
-        'last_admin_key',
-        "This is the last administrator's key. Make another first.",
-      );
-    }
+    if (allSellers === caller?.allSellers) checkOtherAdmin(id, admins);
     await keys.update(id, { revokedAt: now.toISOString() });
   });

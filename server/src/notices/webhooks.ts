@@ -1,8 +1,8 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { WebhookPayload } from '@einvoice/core/api/webhook';
+import { toEvent } from '@einvoice/core/invoices/history';
 import { Webhook } from 'standardwebhooks';
 import type { ServerContext } from '../context';
-import { toEvent } from '../events/history';
 import { postTo } from '../http/outbound';
 import type { WebhookSettings } from '../settings';
 import type { Identify } from '../store/invoices/invoices';

@@ -1,7 +1,6 @@
 import assert from 'node:assert';
 import type { VoidRequest } from '@einvoice/core/api/terms';
-import { uploadDueAt } from '@einvoice/core/deadline';
-import { latest } from '@einvoice/core/time';
+import { messageAbout, voidSteps } from '@einvoice/core/invoices/corrections';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
 import { noteChange } from '../filing/filing';
@@ -14,37 +13,25 @@ export async function markVoided(
   context: Context,
   trx: Transaction,
   document: Document,
-  { reason, consent = null, by }: VoidRequest & { by: string | null },
+  request: VoidRequest & { by: string | null },
 ): Promise<void> {
   const { status, period, issuedAt } = await readDocument(trx, document);
   if (status === 'voided') return;
   await noteChange(trx, period, context.clock());
-  // Whatever the clock says, a void is never dated before its document.
-  const at = latest(context.clock(), issuedAt).toISOString();
-  await updateDocument(trx, document, {
-    status: 'voided',
-    voidReason: reason,
-    voidConsent: consent,
-    voidedAt: at,
-  });
-  const subject = document.allowanceId ? 'allowance' : 'invoice';
-  if (subject === 'invoice') await trx.winners.update(document.invoiceId, { claim: 'voided' });
-  await recordEvents(context, trx, [
-    { ...document, at, subject, from: 'issued', to: 'voided', note: reason, consent, by },
-  ]);
+  const { changes, event } = voidSteps({ ...document, issuedAt }, request, context.clock());
+  await updateDocument(trx, document, changes);
+  if (!document.allowanceId) await trx.winners.update(document.invoiceId, { claim: 'voided' });
+  await recordEvents(context, trx, [event]);
 }
 
 /** Tells the platform of a void, with the reason and the time that our books have for it. */
 export async function queueVoid(trx: Transaction, document: Document): Promise<void> {
   const { number, voidReason, voidedAt } = await readDocument(trx, document);
   assert(voidReason && voidedAt, `${number} is not voided`);
-  const invoice = await invoiceOf(trx, document);
+  const { type } = await invoiceOf(trx, document);
   await queueMessage(trx, {
-    ...document,
+    ...messageAbout({ ...document, number, type }, voidedAt),
     type: document.allowanceId ? 'G0501' : 'F0501',
-    reference: number,
     content: { reason: voidReason },
-    createdAt: voidedAt,
-    dueAt: uploadDueAt(invoice.type, voidedAt).toISOString(),
   });
 }

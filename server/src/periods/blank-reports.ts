@@ -1,12 +1,13 @@
 import type { BlankNumbers } from '@einvoice/core/api/period';
 import type { NumberRange } from '@einvoice/core/api/track';
+import { blankNumbers } from '@einvoice/core/periods/closing';
 import { splitAtBooklets, subtract, wholeBooklets } from '@einvoice/core/tracks/ranges';
 import type { Context } from '../context';
 import { changeStates } from '../outbox/states';
 import type { MessageRow } from '../store/messages/messages';
 import type { Transaction } from '../store/store';
 import { assignerOf } from '../tracks/replies';
-import { blankNumbers, labelPeriod } from './numbers';
+import { labelPeriod } from './numbers';
 import { isUnderWay, queueReport } from './report-messages';
 
 const MAX_RANGES = 10_000;

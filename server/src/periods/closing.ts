@@ -1,7 +1,6 @@
-import { closableFrom, closesAt } from '@einvoice/core/deadline';
+import { closesAt } from '@einvoice/core/deadline';
 import { addPeriods, periodOf } from '@einvoice/core/period';
-import { Refusal } from '@einvoice/core/refusal';
-import { taiwanDate } from '@einvoice/core/time';
+import { checkClosable } from '@einvoice/core/periods/closing';
 import type { Context, ServerContext } from '../context';
 import { eachSeller, type Pass } from '../scheduler/job';
 import type { Tables, Transaction } from '../store/store';
@@ -11,9 +10,6 @@ import { trustedNow } from '../tracks/trusted-time';
 import { reportBlanks } from './blank-reports';
 import { reportShares } from './share-reports';
 import { rebuildTallies } from './tallies';
-
-export const mayClose = ({ settings, clock }: Context, period: string): boolean =>
-  settings.platform === 'test' || clock() >= closableFrom(period);
 
 /** One at a time, or two could report the same numbers. */
 export const whileClosing = (
@@ -27,10 +23,7 @@ export const whileClosing = (
 
 /** Closing again seals and reports only what has been added since. */
 export async function closePeriod(context: Context, period: string): Promise<void> {
-  if (!mayClose(context, period)) {
-    const from = taiwanDate(closableFrom(period));
-    throw new Refusal('period_not_closable', `Period ${period} can be closed from ${from}.`);
-  }
+  checkClosable(period, context.settings.platform, context.clock());
   if (await rebuildTallies(context, period)) {
     context.log.error(
       { period },

@@ -1,4 +1,3 @@
-import type { BlankNumbers } from '@einvoice/core/api/period';
 import {
   labelTrack,
   rangesLabelled,
@@ -6,7 +5,7 @@ import {
   type NumberRecords,
 } from '@einvoice/core/tracks/labels';
 import { countNumbers, merge } from '@einvoice/core/tracks/ranges';
-import { allocationOf, overlaps, within, type Allocation } from '@einvoice/core/tracks/track';
+import { allocationOf, overlaps, type Allocation } from '@einvoice/core/tracks/track';
 import type { Tables } from '../store/store';
 import type { TrackRow } from '../store/tracks';
 
@@ -70,22 +69,6 @@ export async function labelPeriodQuickly(store: Tables, period: string): Promise
     labelled.push({ track, ranges: labelTrack(track, { ...records, invoices }) });
   }
   return labelled;
-}
-
-/** By prefix. What a track has not drawn is left out unless it `isFinal`. */
-export function blankNumbers(
-  tracks: TrackNumbers[],
-  isFinal: (track: TrackRow) => boolean,
-): BlankNumbers[] {
-  const blanks = new Map<string, BlankNumbers>();
-  for (const { track, ranges } of tracks) {
-    const { period, prefix, startNo, endNo, nextNo } = track;
-    const part = { startNo, endNo: isFinal(track) ? endNo : nextNo - 1 };
-    const earlier = blanks.get(prefix)?.ranges ?? [];
-    const blank = within(rangesLabelled(ranges, 'blank'), part);
-    blanks.set(prefix, { period, prefix, ranges: merge([...earlier, ...blank]) });
-  }
-  return [...blanks.values()];
 }
 
 export const missingNumbers = (tracks: TrackNumbers[]): (Allocation & { trackId: string })[] =>

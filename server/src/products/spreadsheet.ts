@@ -1,28 +1,22 @@
 import type { ProductDetails } from '@einvoice/core/api/product';
 import type { TaxType } from '@einvoice/core/api/terms';
 import { FieldErrors } from '@einvoice/core/field-errors';
+import type { ListedProduct } from '@einvoice/core/products/import';
 import { MAX_PRODUCTS, readProduct } from '@einvoice/core/products/product';
 import {
+  MENU_COLUMNS,
   PRODUCT_TITLES as TITLES,
-  TAX_TYPE_NAMES,
   VARIANT_TITLES,
 } from '@einvoice/core/products/spreadsheet';
 import { invalidField } from '@einvoice/core/refusal';
 import { isRounded, taxTypeNamed, tidyMoney } from '../spreadsheets/cells';
-import { asText, csv, type Columns } from '../spreadsheets/csv';
+import { csv } from '../spreadsheets/csv';
 import { readSheet, type SheetRow } from '../spreadsheets/reading';
 
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
 type Field = keyof ProductDetails;
 type MenuRow = SheetRow<Field | 'variant'>;
-
-export interface ListedProduct {
-  row: number;
-  product: ProductDetails;
-  /** The fields whose columns the file has. */
-  given: Field[];
-}
 
 function readTaxType(cell: string, errors: FieldErrors): TaxType | undefined {
   const taxType = taxTypeNamed(cell);
@@ -92,14 +86,5 @@ export async function readMenu(file: Buffer): Promise<ListedProduct[]> {
   return listed;
 }
 
-const COLUMNS: Columns<ProductDetails> = {
-  [TITLES.name[0]]: ({ name }) => asText(name),
-  [TITLES.price[0]]: ({ price }) => price,
-  [TITLES.taxType[0]]: ({ taxType }) => TAX_TYPE_NAMES[taxType],
-  [TITLES.unit[0]]: ({ unit }) => unit,
-  [TITLES.barcode[0]]: ({ barcode }) => asText(barcode),
-  [TITLES.group[0]]: ({ group }) => asText(group),
-};
-
 export const menuCsv = (products: ProductDetails[]): AsyncIterable<string> =>
-  csv(COLUMNS, products);
+  csv(MENU_COLUMNS, products);

@@ -1,11 +1,12 @@
 import type { PeriodReport } from '@einvoice/core/api/period';
+import { asText, type Columns } from '@einvoice/core/spreadsheets/columns';
 import { Zip, ZipDeflate } from 'fflate';
 import type { Context } from '../context';
 import { download } from '../periods/exports/downloads';
 import { filerOf, filingFile } from '../periods/exports/filing-file';
 import { periodReport } from '../periods/report';
 import { SPREADSHEETS } from '../periods/routes';
-import { asText, csv, type Columns } from '../spreadsheets/csv';
+import { csv } from '../spreadsheets/csv';
 
 type ZippedFile = [name: string, content: AsyncIterable<string | Buffer>];
 type Standing = Context & { report: PeriodReport };

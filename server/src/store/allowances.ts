@@ -1,11 +1,11 @@
+import type { TransmissionCopy } from '@einvoice/core/transmission/chain';
 import { issuedOn } from './days';
 import type { Days } from './invoice-tallies';
 import type { ExportedInvoice } from './invoices/exports';
-import type { TransmissionCopy } from './invoices/invoices';
 import type { Changes } from './query';
-import { TableWithLines } from './with-lines';
 import type { SellerDetails } from './sellers';
 import { only, STREAMING, type NewRow, type Row } from './table';
+import { TableWithLines } from './with-lines';
 
 export type AllowanceRow = Row<'allowances'>;
 

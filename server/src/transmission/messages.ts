@@ -6,10 +6,8 @@ import {
   type MessageType,
 } from '@einvoice/core/api/message';
 import type { Page } from '@einvoice/core/api/page';
-import { ADVICE, adviceKey } from '@einvoice/core/transmission/error-advice';
-import { verdictDueAt } from '@einvoice/core/transmission/message';
 import { issuesInvoice } from '@einvoice/core/transmission/message-kinds';
-import { settlementsOf } from '@einvoice/core/transmission/settlement';
+import { toMessage } from '@einvoice/core/transmission/record';
 import type { Context } from '../context';
 import type { MessageRow } from '../store/messages/messages';
 import { mapPage } from '../store/paging';
@@ -18,32 +16,7 @@ import { xmlWriter } from './hand-off/message-xml';
 
 export const OTHER_TYPES = MESSAGE_TYPES.filter((type) => !issuesInvoice(type));
 
-/** `chain` is all the messages about its invoice. */
-function toMessage({ settings }: Context, row: MessageRow, chain: MessageRow[]): Message {
-  const advice = adviceKey(row.rejectCode);
-  const due = verdictDueAt(row.type, row.updatedAt, settings.turnkey.databaseUrl !== null);
-  return {
-    id: row.id,
-    type: row.type,
-    state: row.state,
-    reference: row.reference,
-    shareOf: row.content && 'parts' in row.content ? row.content.sellerTaxId : undefined,
-    invoiceId: row.invoiceId,
-    allowanceId: row.allowanceId,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-    dueAt: row.dueAt,
-    waiting: row.waiting,
-    rejectCode: row.rejectCode,
-    rejectReason: row.rejectReason,
-    settledBy: row.settledBy,
-    note: row.note,
-    verdictDueAt: row.state === 'taken' ? due.toISOString() : null,
-    reason: row.content && 'reason' in row.content ? row.content.reason : null,
-    settlements: settlementsOf(row, chain),
-    ...(advice && { advice: ADVICE[advice] }),
-  };
-}
+const hasDatabase = ({ settings }: Context): boolean => settings.turnkey.databaseUrl !== null;
 
 function typesOf(type: MessageQuery['type']): readonly MessageType[] {
   if (type === 'others') return OTHER_TYPES;
@@ -57,7 +30,9 @@ export async function listMessages(context: Context, query: MessageQuery): Promi
   const page = await messages.page(filter, query);
   const related = await messages.about(page.items.map((row) => row.invoiceId));
   const chains = Map.groupBy(related, (row) => row.invoiceId);
-  return mapPage(page, (row) => toMessage(context, row, chains.get(row.invoiceId) ?? []));
+  return mapPage(page, (row) =>
+    toMessage(row, chains.get(row.invoiceId) ?? [], hasDatabase(context)),
+  );
 }
 
 export async function getMessage(
@@ -66,7 +41,7 @@ export async function getMessage(
   store: Tables = context.store,
 ): Promise<Message> {
   const row = await store.messages.get(id);
-  return toMessage(context, row, await store.messages.about([row.invoiceId]));
+  return toMessage(row, await store.messages.about([row.invoiceId]), hasDatabase(context));
 }
 
 /** What Turnkey was given last, or until then, what it would be given now. */

@@ -1,8 +1,7 @@
 import type { ResendReport, ResendRequest, Settlement } from '@einvoice/core/api/message';
-import { Refusal } from '@einvoice/core/refusal';
 import { isDuplicate } from '@einvoice/core/transmission/error-advice';
-import { canResend } from '@einvoice/core/transmission/message';
-import { checkNote, settleObstacle } from '@einvoice/core/transmission/settlement';
+import { checkResend } from '@einvoice/core/transmission/message';
+import { checkNote, checkSettle } from '@einvoice/core/transmission/settlement';
 import type { Context } from '../context';
 import { changeStates } from '../outbox/states';
 import { correctionTime } from '../tracks/clock-check';
@@ -18,12 +17,7 @@ export async function resendMessage(
 ): Promise<void> {
   await context.store.transaction(async (trx) => {
     const message = await trx.messages.lockOne(id);
-    if (!canResend(await getMessage(context, id, trx), context.clock())) {
-      throw new Refusal(
-        'resend_not_allowed',
-        `A message can be resent once it has failed or its verdict is overdue. This one is ${message.state}.`,
-      );
-    }
+    checkResend(await getMessage(context, id, trx), context.clock());
     await restate(context, trx, [message], reason);
     await changeStates(context, trx, [{ message, to: 'pending', by, reason }]);
   });
@@ -60,8 +54,7 @@ export async function settleMessage(
   checkNote(note);
   await context.store.transaction(async (trx) => {
     const message = await trx.messages.lockOne(id);
-    const obstacle = settleObstacle(message, as, await trx.messages.about([message.invoiceId]));
-    if (obstacle) throw new Refusal('settle_not_allowed', obstacle);
+    checkSettle(message, as, await trx.messages.about([message.invoiceId]));
     // Abandoning is a void, so it too is refused while the clock is set back.
     if (as === 'abandoned') await correctionTime(trx, context.clock);
     await changeStates(context, trx, [{ message, to: as, note, by }]);

@@ -1,7 +1,7 @@
 import type { Draw } from '@einvoice/core/api/winner';
 import { drawAt, winnerNoticeDueAt } from '@einvoice/core/deadline';
-import { Refusal } from '@einvoice/core/refusal';
 import { taiwanDate } from '@einvoice/core/time';
+import { checkDrawn } from '@einvoice/core/winners/last-draw';
 import type { Context } from '../context';
 import { tasksIn } from './list';
 
@@ -31,10 +31,7 @@ export async function readDraw({ store, clock }: Context, period: string): Promi
  * What comes after all is still read.
  */
 export async function confirmNoWinners({ store, clock }: Context, period: string): Promise<void> {
-  if (clock() < drawAt(period)) {
-    const day = taiwanDate(drawAt(period));
-    throw new Refusal('period_not_over', `This period's lottery is not drawn until ${day}.`);
-  }
+  checkDrawn(period, clock());
   const listedAt = clock().toISOString();
   await store.draws.waiveMissingRows(period);
   await store.draws.note({ period, listedAt, membersListedAt: listedAt, checkedAt: listedAt });

@@ -1,5 +1,5 @@
-import { previewRefund, priceRefund } from '@einvoice/core/allowances/allowance';
-import { afterRefund, balanceOf } from '@einvoice/core/allowances/refundable';
+import { balanceOf } from '@einvoice/core/allowances/refundable';
+import { balancesOf, previewBesideOffers } from '@einvoice/core/allowances/reserved';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -31,12 +31,11 @@ export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactN
   const [chosen, setChosen] = useState<Entry[] | null>(null);
   const [agreement, setAgreement] = useState(NO_AGREEMENT);
   const balance = useMemo(() => balanceOf(invoice), [invoice]);
-  const unreserved = offers.filter(useIsWaiting()).reduce(afterRefund, balance);
-  const { lines } = unreserved;
+  const balances = balancesOf(balance, offers.filter(useIsWaiting()));
+  const { lines } = balances.unreserved;
   const request = toRequest(chosen ?? fullEntries(lines));
-  const preview = previewRefund(unreserved, request);
-  // Only real allowances bear on the tax.
-  const refund = priceRefund(balance, preview.refund.items);
+  const preview = previewBesideOffers(balances, request);
+  const { refund } = preview;
   const isSound = preview.errors.length === 0 && errorsOf(agreement).length === 0;
   const { way } = agreement;
   const send = useRefund(invoice, onDone);

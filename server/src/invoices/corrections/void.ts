@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Role } from '@einvoice/core/api/key';
 import type { VoidRequest } from '@einvoice/core/api/terms';
+import { isWithdrawable } from '@einvoice/core/invoices/corrections';
 import { acceptVoid, refuseObstacle, voidObstacle } from '@einvoice/core/invoices/voiding';
-import { isAnnulment } from '@einvoice/core/transmission/message-kinds';
 import type { Clock, Context } from '../../context';
 import { lockFiling } from '../../filing/filing';
 import { once, type Idempotency } from '../../idempotency/once';
@@ -34,10 +34,6 @@ export const lockWithAllowances = async (
   hasOffer: await trx.offers.anyWaiting(id, clock()),
 });
 
-/** If so, the platform knows its number, whatever becomes of the reissue. */
-const wasAnnulled = async (trx: Transaction, invoiceId: string): Promise<boolean> =>
-  (await trx.messages.about([invoiceId])).some(({ type }) => isAnnulment(type));
-
 export async function voidInvoice(context: Context, correction: Correction): Promise<void> {
   const { store, clock, settings, log } = context;
   const { invoiceId, role, idempotency } = correction;
@@ -53,8 +49,7 @@ export async function voidInvoice(context: Context, correction: Correction): Pro
       refuseObstacle('void_not_allowed', voidObstacle(invoice, now, terms));
       const withdrawable =
         settings.voidBeforePickup === 'withdraw' &&
-        invoice.transmission === 'pending' &&
-        !(await wasAnnulled(trx, invoiceId));
+        isWithdrawable(invoice, await trx.messages.about([invoiceId]));
       await markVoided(context, trx, document, { ...notes, by: correction.by });
       if (withdrawable) await beginWithdrawal(context, trx, invoiceId);
       else await queueVoid(trx, document);

@@ -1,6 +1,7 @@
 import type { StatusEvent } from '@einvoice/core/api/event';
 import type { InvoiceDocument } from '@einvoice/core/api/invoice';
 import { uploadDueAt } from '@einvoice/core/deadline';
+import { toEvent } from '@einvoice/core/invoices/history';
 import { newInvoice } from '@einvoice/core/invoices/issuing';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { addPeriods, periodOf } from '@einvoice/core/period';
@@ -9,7 +10,7 @@ import { latest } from '@einvoice/core/time';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../../context';
 import type { SaleExtras } from '../../db/column-types';
-import { eventRows, toEvent } from '../../events/history';
+import { eventRows } from '../../events/history';
 import type { Idempotency } from '../../idempotency/once';
 import { messageRow, type MessageDraft } from '../../outbox/queue';
 import type { DraftChange } from '../../store/drafts';

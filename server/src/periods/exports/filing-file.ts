@@ -1,3 +1,4 @@
+import { blankNumbers } from '@einvoice/core/periods/closing';
 import {
   allowanceRecords,
   blankRecords,
@@ -8,10 +9,10 @@ import {
 } from '@einvoice/core/periods/filing-record';
 import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
+import { inGroups } from '../../spreadsheets/row-groups';
 import { FIRST_SELLER_ID } from '../../store/sellers';
 import type { Tables } from '../../store/store';
-import { blankNumbers, labelPeriod } from '../numbers';
-import { inGroups } from '../../spreadsheets/row-groups';
+import { labelPeriod } from '../numbers';
 
 export function filerOf({ seller, settings: { taxRegistration } }: Context): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };

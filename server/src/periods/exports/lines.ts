@@ -1,69 +1,13 @@
-import type { Line } from '@einvoice/core/api/invoice';
-import { grossLines, netLines } from '@einvoice/core/invoices/pricing';
-import { taiwanDate, taiwanTime } from '@einvoice/core/time';
-import { TAX_TYPE_NAMES } from '../../proofs/layout/wording';
-import { asText, csv, type Columns } from '../../spreadsheets/csv';
-import type { ItemisedInvoice } from '../../store/invoices/exports';
+import { LINE_COLUMNS, lineRows, type LineRow } from '@einvoice/core/spreadsheets/lines';
+import { csv } from '../../spreadsheets/csv';
 import type { Tables } from '../../store/store';
 import { invoicesIn, type Scope } from './scope';
-import { paymentCell, STATUSES } from './wording';
 
-/** A line with its share of the invoice's sales (`net`) and of its total (`gross`). */
-interface Row {
-  invoice: ItemisedInvoice;
-  line: Line;
-  net: number;
-  gross: number;
-}
-
-type Cell = Columns<Row>[string];
-
-// A voided invoice's lines count as 0, so that any sum by item or by customer is of live sales.
-const live =
-  (cell: Cell): Cell =>
-  (row) =>
-    row.invoice.status === 'issued' ? cell(row) : 0;
-
-const voided =
-  (cell: Cell): Cell =>
-  (row) =>
-    row.invoice.status === 'voided' ? cell(row) : null;
-
-const COLUMNS: Columns<Row> = {
-  '發票號碼 Invoice number': ({ invoice }) => invoice.number,
-  '日期 Date': ({ invoice }) => taiwanDate(invoice.issuedAt),
-  '時間 Time': ({ invoice }) => taiwanTime(invoice.issuedAt),
-  '狀態 Status': ({ invoice }) => STATUSES[invoice.status],
-  '類型 Type': ({ invoice }) => invoice.type,
-  '買方統編 Buyer tax ID': ({ invoice }) => asText(invoice.buyerTaxId),
-  '買方名稱 Buyer name': ({ invoice }) => asText(invoice.buyerName),
-  '序號 Line': ({ line }) => line.seq,
-  '品名 Item': ({ line }) => asText(line.description),
-  '數量 Quantity': live(({ line }) => line.quantity),
-  '單位 Unit': ({ line }) => asText(line.unit),
-  '單價 Unit price': ({ line }) => Number(line.unitPrice),
-  '單價基準 Price basis': ({ invoice }) =>
-    invoice.pricesIncludeTax ? '含稅 with tax' : '未稅 before tax',
-  '課稅別 Tax type': ({ line }) => `${TAX_TYPE_NAMES[line.taxType]} ${line.taxType}`,
-  '未稅金額 Amount before tax': live(({ net }) => net),
-  '稅額 Tax': live(({ net, gross }) => gross - net),
-  '含稅金額 Amount with tax': live(({ gross }) => gross),
-  '作廢數量 Voided quantity': voided(({ line }) => line.quantity),
-  '作廢含稅金額 Voided amount with tax': voided(({ gross }) => gross),
-  '訂單編號 Order ID': ({ invoice }) => asText(invoice.orderId),
-  '開立者 Issued by': ({ invoice }) => asText(invoice.issuedBy),
-  '付款方式 Payment': ({ invoice }) => paymentCell(invoice.payment),
-};
-
-async function* rowsIn(store: Tables, scope: Scope): AsyncIterable<Row> {
+async function* rowsIn(store: Tables, scope: Scope): AsyncIterable<LineRow> {
   for await (const invoice of store.invoiceExports.streamItemised(await invoicesIn(store, scope))) {
-    const { items, pricesIncludeTax } = invoice;
-    const [net, gross] = pricesIncludeTax ? [netLines(invoice), items] : [items, grossLines(items)];
-    for (const [at, line] of items.entries()) {
-      yield { invoice, line, net: net[at]?.amount ?? 0, gross: gross[at]?.amount ?? 0 };
-    }
+    yield* lineRows(invoice);
   }
 }
 
 export const linesCsv = (store: Tables, scope: Scope): AsyncIterable<string> =>
-  csv(COLUMNS, rowsIn(store, scope));
+  csv(LINE_COLUMNS, rowsIn(store, scope));

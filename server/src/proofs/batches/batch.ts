@@ -1,4 +1,5 @@
 import type { BatchKind, PrintBatch } from '@einvoice/core/api/print';
+import { batchOf } from '@einvoice/core/invoices/prints';
 import { notFound } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
 import { checkRepeat, type Idempotency } from '../../idempotency/once';
@@ -56,11 +57,7 @@ export async function printsOf(
 export const isLive = ({ state }: PrintRecord): boolean => state !== 'cancelled';
 
 export async function readBatch(store: Tables, id: string): Promise<PrintBatch> {
-  const prints = await printsOf(store, id);
-  const [{ printer, printedBy, createdAt }] = prints;
-  const live = prints.filter(isLive);
-  const state = live.at(-1)?.state ?? 'cancelled';
-  return { id, printer, state, printedBy, createdAt, numbers: live.map(({ number }) => number) };
+  return batchOf(id, await printsOf(store, id));
 }
 
 /** The batch that this idempotency key has made, if any. */

@@ -1,8 +1,8 @@
 import type { PrintBatch } from '@einvoice/core/api/print';
-import { tidyNumber } from '@einvoice/core/invoice-number';
-import { invalidField, Refusal } from '@einvoice/core/refusal';
+import { printsFrom, type Canceller } from '@einvoice/core/invoices/prints';
+import { Refusal } from '@einvoice/core/refusal';
 import type { Context } from '../../context';
-import { cancelPrint, type Canceller } from '../cancellation';
+import { cancelPrint } from '../cancellation';
 import { lockInvoices, printsOf, readBatch, type NumberedPrint } from './batch';
 
 /** One print can hold up a hundred, so its refusal says which it is. */
@@ -21,11 +21,7 @@ export const cancelBatch = (
 ): Promise<PrintBatch> =>
   context.store.transaction(async (trx) => {
     const prints = await printsOf(trx, id);
-    const start =
-      from === null ? 0 : prints.findLastIndex(({ number }) => number === tidyNumber(from));
-    if (start === -1)
-      throw invalidField('from', 'invalid_choice', "Must be one of the batch's numbers.");
-    const failed = prints.slice(start);
+    const failed = printsFrom(prints, from);
     await lockInvoices(
       trx,
       failed.map(({ invoiceId }) => invoiceId),

@@ -1,12 +1,12 @@
 import type { PaymentTakings, TakingsFigures } from '@einvoice/core/api/takings';
 import { hyphenated } from '@einvoice/core/invoice-number';
+import { PAYMENT_NAMES } from '@einvoice/core/invoices/payment';
 import { formatNumber } from '@einvoice/core/text';
 import { taiwanDateTime } from '@einvoice/core/time';
 import type { DayClosePaper } from '../paper';
 import { block, mm, type Block } from './block';
 import { heading, markFrame, pair, paragraph, rule, tail, type Slip } from './roll';
 import { bold } from './text';
-import { PAYMENT_NAMES } from './wording';
 
 const counted = (label: string, count: number, amount: number): Block[] =>
   pair(`${label} ${formatNumber(count)} 張`, formatNumber(amount));

@@ -1,5 +1,5 @@
 import type { AllowanceLine, RefundKind } from '@einvoice/core/api/allowance';
-import type { InvoiceSummary, Line, Payment, Sale } from '@einvoice/core/api/invoice';
+import type { InvoiceSummary, Line, Sale } from '@einvoice/core/api/invoice';
 import { hyphenated } from '@einvoice/core/invoice-number';
 import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import { formatNumber } from '@einvoice/core/text';
@@ -10,8 +10,6 @@ export const TAX_TYPE_NAMES: Record<Sale['taxType'], string> = {
   exempt: '免稅',
   mixed: '混合稅率',
 };
-
-export const PAYMENT_NAMES: Record<Payment, string> = { cash: '現金', card: '刷卡', other: '其他' };
 
 const REFUND_KIND_NAMES: Record<RefundKind, string> = { return: '退貨', price_cut: '折價' };
 

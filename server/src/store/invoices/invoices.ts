@@ -1,5 +1,6 @@
 import { notFound } from '@einvoice/core/refusal';
 import type { SoldItem } from '@einvoice/core/api/invoice';
+import type { TransmissionCopy } from '@einvoice/core/transmission/chain';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
 import { runsOf, type NumberRun } from '../number-runs';
@@ -7,12 +8,6 @@ import type { Changes } from '../query';
 import type { SellerDetails } from '../sellers';
 import { only, SellerTable, SharedTable, WHOLE_PERIOD, type NewRow } from '../table';
 import { HEAD_COLUMNS, type InvoiceHead, type InvoiceRow } from './columns';
-
-/** What the invoice says of its messages, so that lists need no join. */
-export type TransmissionCopy = Pick<
-  InvoiceRow,
-  'id' | 'transmission' | 'voidTransmission' | 'rejectCode' | 'rejectReason'
->;
 
 const DROPPED = /* sql */ `
   select number, exists (

@@ -1,3 +1,4 @@
+import type { OpenGroup } from '@einvoice/core/alerts/messages';
 import { MESSAGE_STATES, type MessageState, type MessageType } from '@einvoice/core/api/message';
 import type { Page } from '@einvoice/core/api/page';
 import { OPEN_STATES } from '@einvoice/core/transmission/message';
@@ -11,14 +12,6 @@ export interface MessageFilter {
   states: readonly MessageState[];
   types: readonly MessageType[];
   invoiceId?: string;
-}
-
-/** Open messages that stand alike, and have done since the same minute. */
-export interface OpenGroup extends Pick<MessageRow, 'state' | 'type' | 'dueAt'> {
-  offered: boolean;
-  deadline: 'missed' | 'near' | null;
-  since: string;
-  count: number;
 }
 
 const OPEN_GROUPS = /* sql */ `

@@ -1,7 +1,7 @@
 import type { BookletCount, Track, TrackAssignment } from '@einvoice/core/api/track';
 import { invalidField, notFound, Refusal } from '@einvoice/core/refusal';
 import { tidyCode } from '@einvoice/core/text';
-import { assignObstacle, lastBooklets } from '@einvoice/core/tracks/booklets';
+import { checkAssignable, lastBooklets } from '@einvoice/core/tracks/booklets';
 import type { Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../../context';
 import { onceWithResult } from '../../idempotency/kept-results';
@@ -47,8 +47,6 @@ async function lockForMove(trx: Transaction, found: TrackRow | undefined): Promi
   return track;
 }
 
-const MISTYPED = 'This track was stopped as one that the platform never allocated.';
-
 /** Hands whole booklets from the unused end of a head office's track to one of its branches. */
 export async function assignBooklets(
   context: Context,
@@ -61,8 +59,7 @@ export async function assignBooklets(
     const now = context.clock();
     const track = await lockForMove(trx, await trx.tracks.find(id));
     if (track.deleted) throw notFound('track');
-    const obstacle = track.allocated ? assignObstacle(track, now) : MISTYPED;
-    if (obstacle) throw new Refusal('assign_not_allowed', obstacle);
+    checkAssignable(track, now);
     // The answer is the same whether or not such a seller is on this server.
     if (!branch) {
       throw invalidField('sellerTaxId', 'invalid_choice', 'Must be a branch of this head office.');

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import type { NumberRange } from '@einvoice/core/api/track';
+import { slice } from '@einvoice/core/tracks/changes';
 import { within, type Allocation } from '@einvoice/core/tracks/track';
 import type { Allotment } from '../../db/column-types';
 import type { Transaction } from '../../store/store';
@@ -17,20 +18,6 @@ export interface Origin {
 
 export const allotmentOf = ({ allotment, startNo, endNo, source }: TrackRow): Allotment =>
   allotment ?? { startNo, endNo, source };
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
-
-type Slice = Pick<TrackRow, 'startNo' | 'endNo' | 'firstNo' | 'nextNo' | 'lastNo' | 'foreign'>;
-
-const slice = (track: TrackRow, startNo: number, endNo: number): Slice => ({
-  startNo,
-  endNo,
-  firstNo: clamp(track.firstNo, startNo, endNo + 1),
-  nextNo: clamp(track.nextNo, startNo, endNo + 1),
-  lastNo: clamp(track.lastNo, startNo - 1, endNo),
-  foreign: within(track.foreign, { startNo, endNo }),
-});
 
 /** The track keeps what lies before the range. What lies after it becomes a track of its own. */
 export async function cutOut(trx: Transaction, track: TrackRow, cut: NumberRange): Promise<void> {

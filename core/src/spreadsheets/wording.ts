@@ -1,6 +1,6 @@
-import type { Payment } from '@einvoice/core/api/invoice';
-import type { MessageState } from '@einvoice/core/api/message';
-import { PAYMENT_NAMES } from '../../proofs/layout/wording';
+import type { Payment } from '../api/invoice';
+import type { MessageState } from '../api/message';
+import { PAYMENT_NAMES } from '../invoices/payment';
 
 // A cell gives the Chinese word, and then the API's.
 
