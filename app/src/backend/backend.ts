@@ -21,10 +21,7 @@ type Input<Id extends OperationId> = ParamsOf<Id> &
 
 type Operation<Id extends OperationId> = (input: Input<Id>) => Promise<ReplyOf<Id, NamedFile>>;
 
-/**
- * A method for each of core's `ENDPOINTS`. A call rejects with core's `Refusal`, a `NoAnswer` or,
- * in the demo, `NeedsServer`.
- */
+/** A method for each of core's `ENDPOINTS`. A call rejects with core's `Refusal` or a `NoAnswer`. */
 export type Backend = { [Id in OperationId]: Operation<Id> };
 
 /** What any operation may be given. */

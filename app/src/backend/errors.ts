@@ -17,14 +17,9 @@ export class NoAnswer extends Error {
   }
 }
 
-/** The demo's answer to whatever only a real server can do. */
-export class NeedsServer extends Error {
-  override name = 'NeedsServer';
-}
-
 /** Whether a failed write is known to have changed nothing. */
 export const isDefinite = (error: unknown): boolean =>
-  error instanceof NeedsServer || (error instanceof Refusal && PROBLEM_STATUS[error.code] < 500);
+  error instanceof Refusal && PROBLEM_STATUS[error.code] < 500;
 
 /** Whether the API key was turned away. The server limits the rate of nothing but wrong keys. */
 export const isKeyRefusal = (error: unknown): boolean =>

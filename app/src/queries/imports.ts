@@ -10,9 +10,9 @@ import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
 import { Refusal } from '@einvoice/core/refusal';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { NamedFile } from '../device/device';
-import { useDevice, useIsDemo } from '../state';
+import { useDevice } from '../state';
 import { useAction, type Action } from './action';
+import { usePickFile } from './pick-file';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 /** One that waits for its user is followed too, since another device may answer it. */
@@ -24,9 +24,6 @@ const POLL_MS: Record<ImportState, number | false> = {
   done: false,
   failed: false,
 };
-
-/** The demo reads no file, and takes its own sample in place of this. */
-const NO_FILE: NamedFile = { name: '', mimeType: '', bytes: new Uint8Array() };
 
 function useKeep(): (found: Import) => void {
   const queryClient = useQueryClient();
@@ -64,12 +61,11 @@ export function useUploadOrders(
 ): Action & { fileName: string | null } {
   const backend = useBackend();
   const keep = useKeep();
-  const device = useDevice();
-  const demo = useIsDemo();
+  const pickFile = usePickFile();
   const [fileName, setFileName] = useState<string | null>(null);
   const action = useAction(async () => {
     setFileName(null);
-    const file = demo ? NO_FILE : await device.pickFile(MAX_ORDER_FILE_MEGABYTES);
+    const file = await pickFile(MAX_ORDER_FILE_MEGABYTES);
     if (!file) return;
     setFileName(file.name);
     const made = await backend.createImport({ query: { name: file.name }, body: file });

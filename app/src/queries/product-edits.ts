@@ -8,6 +8,7 @@ import type { Backend } from '../backend/backend';
 import type { NamedFile } from '../device/device';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
+import { usePickFile } from './pick-file';
 import { MENU_KEY } from './products';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -130,9 +131,9 @@ export interface ImportPreview extends ProductImport {
 /** Asks for a spreadsheet, and finds out what importing it would do. */
 export function usePreviewImport(onPreview: (preview: ImportPreview) => void): Action {
   const backend = useBackend();
-  const device = useDevice();
+  const pickFile = usePickFile();
   return useAction(async () => {
-    const file = await device.pickFile();
+    const file = await pickFile();
     if (!file) return;
     onPreview({
       file,

@@ -11,9 +11,9 @@ import type {
   TrackStart,
 } from '@einvoice/core/api/track';
 import { total } from '@einvoice/core/money';
-import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { useCan, useHealth } from './health';
+import { usePickFile } from './pick-file';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 export const useTracks = (): PagedQuery<Track> =>
@@ -39,9 +39,9 @@ export function useAddTrack(track: TrackRequest, onDone: () => void): Action {
 /** Asks for the platform's file. The tracks that it adds wait until they are started. */
 export function useImportTracks(onImported: (result: TrackImport) => void): Action {
   const backend = useBackend();
-  const device = useDevice();
+  const pickFile = usePickFile();
   return useAction(async () => {
-    const file = await device.pickFile();
+    const file = await pickFile();
     if (file) onImported(await backend.importTracks({ query: { wait: true }, body: file }));
   });
 }

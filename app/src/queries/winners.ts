@@ -8,9 +8,9 @@ import type {
 import { lastDrawnPeriod } from '@einvoice/core/winners/last-draw';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { useHealth } from './health';
+import { usePickFile } from './pick-file';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 /** The latest period that has been drawn, or has winners. */
@@ -36,10 +36,10 @@ export function useImportWinners(
   onImported: (result: WinnerImport) => void,
 ): Action & { fileName: string } {
   const backend = useBackend();
-  const device = useDevice();
+  const pickFile = usePickFile();
   const [fileName, setFileName] = useState('');
   const action = useAction(async () => {
-    const file = await device.pickFile();
+    const file = await pickFile();
     setFileName(file?.name ?? '');
     if (file) onImported(await backend.importWinners({ body: file }));
   });

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { NeedsServer, NoAnswer } from '../backend/errors';
+import { NoAnswer } from '../backend/errors';
 import { useLoadedErrorText } from '../i18n';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './Stack';
@@ -58,7 +58,7 @@ export function Notice({ tone = 'plain', icon, title, text, children }: NoticePr
 }
 
 const isNoFailure = (error: unknown): boolean =>
-  error instanceof NeedsServer || (error instanceof NoAnswer && error.reason === 'unknown_outcome');
+  error instanceof NoAnswer && error.reason === 'unknown_outcome';
 
 /** Draws nothing while there is no error. */
 export function ErrorNotice({

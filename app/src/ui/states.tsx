@@ -1,8 +1,6 @@
-import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { NeedsServer } from '../backend/errors';
 import { useLoadedErrorText, useWords } from '../i18n';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -51,7 +49,7 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const words = useWords();
   const text = useLoadedErrorText(error) ?? '';
-  if (error instanceof NeedsServer) return <Empty icon={Info} title={text} />;
+
   return (
     <Empty icon={TriangleAlert} title={text}>
       <Button label={words.tryAgain} onPress={onRetry} />

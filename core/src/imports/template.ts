@@ -1,3 +1,5 @@
+import type { Columns } from '../spreadsheets/columns';
+
 /** The columns of our own template. The first four are required. */
 export const TEMPLATE_TITLES = {
   orderId: '訂單編號',
@@ -22,3 +24,8 @@ export const RESULT_TITLES = {
   total: '金額',
   row: '列號',
 };
+
+/** The template has no sample row, since one that was left in would become an invoice. */
+export const TEMPLATE_COLUMNS: Columns<never> = Object.fromEntries(
+  Object.values(TEMPLATE_TITLES).map((title) => [title, String]),
+);

@@ -57,9 +57,6 @@ function match(listed: ListedProduct[], menu: Product[]): Map<ListedProduct, Pro
   return matches;
 }
 
-
-
-
 /** A column that the file lacks stays as it is. */
 function updated(known: Product, { product, given }: ListedProduct): Product {
   const changed = given.filter((field) => field !== 'barcode' || codeOf(known) !== codeOf(product));

@@ -3,7 +3,7 @@ import { ORDER_STATES, type Import } from '@einvoice/core/api/import';
 import { AMOUNT_PARTS, ORDER_FIELDS } from '@einvoice/core/api/order-file';
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
 import { checkStep } from '@einvoice/core/imports/steps';
-import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
+import { TEMPLATE_COLUMNS } from '@einvoice/core/imports/template';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { asAttachment } from '../http/attachment';
@@ -48,13 +48,7 @@ export const importRoutes: SectionRoutes<'Imports'> = {
   getImportTemplate: {
     summary: 'Get our template for order files',
     handle(_context, _request, reply) {
-      // It has no sample row, since one that was left in would become an invoice.
-      const titles = Object.values(TEMPLATE_TITLES);
-      return asAttachment(
-        reply,
-        'orders.csv',
-        csv(Object.fromEntries(titles.map((title) => [title, String])), []),
-      );
+      return asAttachment(reply, 'orders.csv', csv(TEMPLATE_COLUMNS, []));
     },
   },
 

@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useUploadOrders } from '../../queries/imports';
-import { useIsDemo } from '../../state';
+import { usePickLabel } from '../../queries/pick-file';
 import { Button, ErrorNotice, FieldNote, Notice, toast } from '../../ui';
 import type { ButtonProps } from '../../ui/Button';
 import { texts } from './texts';
@@ -19,7 +19,7 @@ interface ChooseFileProps extends Pick<ButtonProps, 'kind' | 'label'> {
 export function ChooseFile({ kind, label, onUploaded }: ChooseFileProps): ReactNode {
   const t = useTexts(texts);
   const navigation = useAppNavigation();
-  const demo = useIsDemo();
+  const pickLabel = usePickLabel(label);
   // Somebody who has gone on to a sale during a long upload is not pulled away from it.
   const upload = useUploadOrders((id) =>
     navigation.isFocused() ? onUploaded(id) : toast(t.arrived),
@@ -27,13 +27,7 @@ export function ChooseFile({ kind, label, onUploaded }: ChooseFileProps): ReactN
   if (!useCan('cashier')) return <FieldNote hint={t.onlyLooks} />;
   return (
     <>
-      <Button
-        kind={kind}
-        icon={FileUp}
-        label={demo ? t.trySample : label}
-        busy={upload.busy}
-        onPress={upload.run}
-      />
+      <Button kind={kind} icon={FileUp} label={pickLabel} busy={upload.busy} onPress={upload.run} />
       {upload.busy && upload.fileName !== null && <Notice text={t.sending(upload.fileName)} />}
       <UploadFault error={upload.error} />
     </>

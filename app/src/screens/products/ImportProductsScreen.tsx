@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useTexts, useWords } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePickLabel } from '../../queries/pick-file';
 import {
   useExportProducts,
   useImportProducts,
@@ -24,6 +25,7 @@ export function ImportProductsScreen({ navigation }: ScreenProps<'ImportProducts
   const isEmpty = useMenu().data?.length === 0;
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [finished, setFinished] = useState(false);
+  const pickLabel = usePickLabel(t.choose);
   const choose = usePreviewImport(setPreview);
   const download = useExportProducts();
   const confirm = useImportProducts(() => {
@@ -70,7 +72,7 @@ export function ImportProductsScreen({ navigation }: ScreenProps<'ImportProducts
         <Button
           kind="main"
           icon={FileUp}
-          label={t.choose}
+          label={pickLabel}
           busy={choose.busy}
           onPress={choose.run}
         />

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { NeedsServer } from '../../backend/errors';
 import { useBiometricsAvailable } from '../../components/lock/biometrics';
 import { PasscodeCheck } from '../../components/lock/PasscodeCheck';
 import { lockTexts } from '../../components/lock/texts';
@@ -87,14 +86,14 @@ function BiometricSwitch({ enabled }: { enabled: boolean }): ReactNode {
   const [declined, setDeclined] = useState(false);
 
   const toggle = useAction(async (wanted: boolean) => {
-    // An enrolment lives on the device, where the demo must leave nothing.
-    if (demo) throw new NeedsServer();
     const biometricEnabled = wanted && (await biometrics.enrol(t.biometricPrompt));
     if (!biometricEnabled) await biometrics.forget();
     await changeLock({ biometricEnabled });
     setDeclined(wanted && !biometricEnabled);
   });
 
+  // An enrolment lives on the device, where the demo must leave nothing.
+  if (demo) return null;
   return (
     <>
       <SwitchRow

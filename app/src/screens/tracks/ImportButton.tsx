@@ -2,6 +2,7 @@ import type { Track, TrackImport } from '@einvoice/core/api/track';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useTexts, useWords } from '../../i18n';
+import { usePickLabel } from '../../queries/pick-file';
 import { useImportTracks } from '../../queries/tracks';
 import { Button, Dialog } from '../../ui';
 import { addTexts } from './add-texts';
@@ -16,6 +17,7 @@ export function ImportButton(): ReactNode {
   const [result, setResult] = useState<TrackImport | null>(null);
   const [[toAsk, ...toAskLater], setToAsk] = useState<Track[]>([]);
 
+  const pickLabel = usePickLabel(t.import);
   const importFile = useImportTracks(setResult);
 
   return (
@@ -24,7 +26,7 @@ export function ImportButton(): ReactNode {
         grow
         kind="main"
         icon={FileUp}
-        label={t.import}
+        label={pickLabel}
         busy={importFile.busy}
         onPress={importFile.run}
       />

@@ -3,6 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useTexts, useWords } from '../../i18n';
+import { usePickLabel } from '../../queries/pick-file';
 import { useImportWinners } from '../../queries/winners';
 import { Button, Dialog, ErrorNotice, FieldNote, formatNumber, Notice, ValueRow } from '../../ui';
 import { texts } from './texts';
@@ -16,6 +17,7 @@ export function UploadList({
   const t = useTexts(texts);
   const words = useWords();
   const [result, setResult] = useState<WinnerImport | null>(null);
+  const pickLabel = usePickLabel(t.upload);
   const upload = useImportWinners((read) => {
     setResult(read);
     onRead(read.periods.at(-1));
@@ -28,7 +30,13 @@ export function UploadList({
 
   return (
     <>
-      <Button kind="plain" icon={FileUp} label={t.upload} busy={upload.busy} onPress={upload.run} />
+      <Button
+        kind="plain"
+        icon={FileUp}
+        label={pickLabel}
+        busy={upload.busy}
+        onPress={upload.run}
+      />
       {(result ?? upload.error) && (
         <Dialog
           title={t.uploaded}
