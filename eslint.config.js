@@ -10,7 +10,7 @@ import typescript from 'typescript-eslint';
 const PROJECT_ROWS = [['dev', 'test', 'bench'], ['server/src', 'app/src'], ['core/src']];
 const SERVER_ROWS = [
   ['main.ts', 'server.ts', 'cli', 'operations'],
-  ['ecpay'],
+  ['ecpay', 'setup', 'doctor'],
   ['buyer', 'linking', 'sellers'],
   ['transmission', 'periods', 'takings', 'alerts', 'notices'],
   ['proofs', 'allowances', 'winners', 'drafts', 'imports'],

@@ -45,17 +45,15 @@ function contextOf(
   return { ...server, settings, seller, store: server.store.ofSeller(seller.id) };
 }
 
-/** Our own environment describes it, even if another process has stored other details since. */
+/**
+ * Our own environment describes it, even if another process has stored other details since. It lacks
+ * the owner's answer about withdrawal, so whatever voids takes its context from `forSeller`.
+ */
 export const forFirstSeller = (server: ServerContext): Context =>
   contextOf(server, server.environment, { id: FIRST_SELLER_ID, retiredAt: null });
 
 export const forSeller = (server: ServerContext, row: SellerRow): Context =>
-  row.id === FIRST_SELLER_ID
-    ? forFirstSeller(server)
-    : contextOf(server, settingsOf(server.environment, row), {
-        id: row.id,
-        retiredAt: row.retiredAt,
-      });
+  contextOf(server, settingsOf(server.environment, row), { id: row.id, retiredAt: row.retiredAt });
 
 export const forSellerWithId = async (server: ServerContext, id: number): Promise<Context> =>
   id === FIRST_SELLER_ID

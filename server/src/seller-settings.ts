@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { decryptSecret, encryptSecret, type Keyring } from './encryption';
 import type { Settings } from './settings';
-import type { SellerRow } from './store/sellers';
+import { FIRST_SELLER_ID, type SellerRow } from './store/sellers';
 
 export interface SellerSecrets {
   qrAesKey: string;
@@ -14,8 +14,15 @@ export const sealSecrets = (keyring: Keyring, taxId: string, secrets: SellerSecr
 export const readSecrets = (keyring: Keyring, { taxId, secrets }: SellerRow): SellerSecrets =>
   JSON.parse(decryptSecret(keyring, `seller ${taxId}`, secrets ?? '')) as SellerSecrets;
 
-/** The settings of a seller other than the first: the environment's, with what its row says in their place. */
+/** The environment describes the first seller, and leaves the owner one question if it is silent on it. */
+const settingsOfFirst = (environment: Settings, { withdrawalAnswer }: SellerRow): Settings =>
+  withdrawalAnswer && !environment.isVoidBeforePickupSet
+    ? { ...environment, voidBeforePickup: withdrawalAnswer }
+    : environment;
+
+/** A seller's settings: the environment's, with what its row says in their place. */
 export function settingsOf(environment: Settings, row: SellerRow): Settings {
+  if (row.id === FIRST_SELLER_ID) return settingsOfFirst(environment, row);
   const { printers, ...options } = row.options ?? assert.fail();
   const { pageUrl, api } = environment.linking;
   return {

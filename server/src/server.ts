@@ -42,6 +42,7 @@ import { createScheduler, type Schedule, type Scheduler } from './scheduler/sche
 import { sellerRoutes } from './sellers/routes';
 import { checkSecretKey } from './sellers/secret-key';
 import type { Settings } from './settings';
+import { setupRoutes } from './setup/routes';
 import { takingsRoutes } from './takings/routes';
 import { trackRoutes } from './tracks/routes';
 import { followClock } from './tracks/trusted-time';
@@ -83,6 +84,7 @@ const ROUTES: Routes = {
   ...sellerRoutes,
   ...healthRoutes,
   ...alertRoutes,
+  ...setupRoutes,
   ...keyRoutes,
 };
 

@@ -61,6 +61,10 @@ export interface ServerSettings {
   codeCheck: { url: string; appId: string } | null;
   mail: MailSettings | null;
   webhook: WebhookSettings | null;
+  /** Caddy's own variables, which Compose gives the server too. Only `doctor` looks at them. */
+  caddy: { siteAddress?: string; buyerAddress?: string; shopNetworks?: string };
+  /** If not, the first seller's owner may choose in the app. */
+  isVoidBeforePickupSet: boolean;
 }
 
 /** All that holds for one seller. The environment gives those of the first. */
@@ -294,6 +298,7 @@ export function readSettings(environment: Environment): Settings {
     },
     carrierCombinations: env.CARRIER_COMBINATIONS,
     voidBeforePickup: env.VOID_BEFORE_PICKUP,
+    isVoidBeforePickupSet: Boolean(environment.VOID_BEFORE_PICKUP?.trim()),
     voidUntil: env.VOID_UNTIL,
     codeCheck: env.CODE_CHECK_URL
       ? { url: env.CODE_CHECK_URL, appId: env.CODE_CHECK_APP_ID }
@@ -304,5 +309,10 @@ export function readSettings(environment: Environment): Settings {
     webhook: env.WEBHOOK_URL ? { url: env.WEBHOOK_URL, secret: env.WEBHOOK_SECRET } : null,
     callbackOrigins: env.CALLBACK_ORIGINS ?? [],
     printers: env.PRINTERS ?? [],
+    caddy: {
+      siteAddress: environment.SITE_ADDRESS,
+      buyerAddress: environment.BUYER_ADDRESS,
+      shopNetworks: environment.SHOP_NETWORKS,
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { CERTIFICATE_ALERTS } from './certificate-kinds';
 import { counted, type AlertDefinition } from './definition';
 import { MAIL_ALERTS } from './mail-kinds';
 import { OFFER_ALERTS } from './offer-kinds';
@@ -301,6 +302,7 @@ export const ALERT_KINDS = {
       action: '請可管理所有營業人的管理員，到「營業人」填入 9 碼的稅籍編號。',
     },
   },
+  ...CERTIFICATE_ALERTS,
   ...MAIL_ALERTS,
   ...OFFER_ALERTS,
   ...ORDER_ALERTS,

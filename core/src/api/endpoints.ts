@@ -547,6 +547,22 @@ export const ENDPOINTS = {
     method: 'GET', path: '/alerts', role: 'readonly', section: 'Server',
     pageOf: 'Alert',
   },
+  getSetup: {
+    method: 'GET', path: '/setup', role: 'admin', section: 'Server',
+    reply: 'Setup',
+  },
+  changeSetup: {
+    method: 'PUT', path: '/setup', role: 'admin', section: 'Server',
+    body: 'SetupChanges', status: 204,
+  },
+  sendTestMail: {
+    method: 'POST', path: '/setup/test-mail', role: 'admin', section: 'Server',
+    reply: 'TestMail',
+  },
+  getCheckup: {
+    method: 'GET', path: '/checkup', role: 'admin', section: 'Server',
+    reply: 'Checkup',
+  },
   listKeys: {
     method: 'GET', path: '/keys', role: 'admin', section: 'Server',
     query: 'PageQuery', pageOf: 'ApiKey',

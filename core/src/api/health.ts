@@ -18,6 +18,9 @@ export interface Features {
   printers: string[];
 }
 
+/** The parts of the app that a shop may never need. */
+export type OptionalPart = 'drafts' | 'imports' | 'products' | 'customers';
+
 export interface Health {
   sellerTaxId: string;
   sellerName: string;
@@ -33,4 +36,8 @@ export interface Health {
   /** Only for a key that serves all sellers. */
   allSellers?: true;
   features: Features;
+  /** Those of which the seller has a record: for customers, one saved by hand. Release 0.1.0 did not say. */
+  inUse?: OptionalPart[];
+  /** Only for an administrator, while the first-day checklist has open steps and is not dismissed. */
+  setupOffered?: true;
 }

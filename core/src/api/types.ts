@@ -65,6 +65,7 @@ import type {
   ProductRequest,
 } from './product';
 import type { SellerChanges, SellerOverview, SellerProfile, SellerRequest } from './seller';
+import type { Checkup, Setup, SetupChanges, TestMail } from './setup';
 import type {
   Takings,
   TakingsPrintRequest,
@@ -101,6 +102,7 @@ export interface ApiTypes {
   AllowanceRequest: AllowanceRequest;
   ApiKey: ApiKey;
   AnnulRequest: AnnulRequest;
+  Checkup: Checkup;
   Customer: Customer;
   CustomerQuery: CustomerQuery;
   CustomerRequest: CustomerRequest;
@@ -164,12 +166,15 @@ export interface ApiTypes {
   SellerProfile: SellerProfile;
   SellerRequest: SellerRequest;
   Settlement: Settlement;
+  Setup: Setup;
+  SetupChanges: SetupChanges;
   SoldItem: SoldItem;
   SoldItemQuery: SoldItemQuery;
   Takings: Takings;
   TakingsPrintRequest: TakingsPrintRequest;
   TakingsQuery: TakingsQuery;
   TakingsSlipQuery: TakingsSlipQuery;
+  TestMail: TestMail;
   Till: Till;
   TillQuery: TillQuery;
   BookletCount: BookletCount;

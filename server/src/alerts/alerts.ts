@@ -1,6 +1,7 @@
 import { criticalFirst, describeAlert, type AlertFacts } from '@einvoice/core/alerts/describe';
 import type { Alert } from '@einvoice/core/api/alert';
 import type { Context } from '../context';
+import { certificateExpiry } from './certificate-alerts';
 import type { AlertCheck } from './check';
 import { filedPeriodsChanged, filingSetting } from './filing-alerts';
 import { mailAlerts } from './mail-alerts';
@@ -23,6 +24,7 @@ const checksWith = (aboutTurnkey: AlertFacts[]): AlertCheck[] => [
   draftsFailed,
   importsStalled,
   async () => aboutTurnkey.filter((alert) => !isAboutFile(alert)),
+  certificateExpiry,
   messageAlerts,
   acceptedAfterAll,
   differingDays,

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { numbersCommand, talliesCommand } from './books';
-import { doctorCommand } from './doctor/command';
+import { doctorCommand } from './doctor';
 import { exitWith } from './exit';
 import { keysCommand } from './keys';
 import { restoreCommand } from './restore/command';

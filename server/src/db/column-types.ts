@@ -27,6 +27,7 @@ export type { OutsideInvoiceHead, OutsideSale } from '@einvoice/core/api/outside
 export type { FilingFigures } from '@einvoice/core/api/period';
 export type { Print } from '@einvoice/core/api/print';
 export type { Setback } from '@einvoice/core/api/problem';
+export type { SkippableStep } from '@einvoice/core/api/setup';
 export type { DocumentStatus, Platform, TaxType } from '@einvoice/core/api/terms';
 export type { NumberRange, Track, TrackState } from '@einvoice/core/api/track';
 export type { Claim, PostalAddress } from '@einvoice/core/api/winner';
@@ -73,4 +74,7 @@ export interface SaleExtras {
   /** One for each line. */
   remarks?: string[];
 }
+
+export type VoidBeforePickup = SellerOptions['voidBeforePickup'];
+
 export type StoredOptions = SellerOptions & { printers: string[] };

@@ -17,6 +17,7 @@ import { counter } from './migrations/012-counter';
 import { online } from './migrations/013-online';
 import { moving } from './migrations/014-moving';
 import { branches } from './migrations/015-branches';
+import { setup } from './migrations/016-setup';
 import { readFacts, unmetRequirements } from './requirements';
 
 // A released migration is never edited: a change is a new one at the end.
@@ -36,6 +37,7 @@ const MIGRATIONS = Object.entries({
   '013-online': online,
   '014-moving': moving,
   '015-branches': branches,
+  '016-setup': setup,
 });
 
 const migrationSource: Knex.MigrationSource<[name: string, sql: string]> = {

@@ -127,6 +127,10 @@ const WHO_MAY = {
     POST /v1/products/order
     PUT /v1/products/:id
     DELETE /v1/products/:id
+    GET /v1/setup
+    PUT /v1/setup
+    POST /v1/setup/test-mail
+    GET /v1/checkup
     GET /v1/keys
     POST /v1/keys
     POST /v1/keys/:id/rotate

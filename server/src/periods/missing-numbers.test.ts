@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { runCli } from '../../../test/support/processes';
 import { openShop, type TestShop } from '../../../test/support/shop';
-import { examine } from '../cli/doctor/doctor';
+import { examine } from '../doctor/doctor';
 import { alertOf, refund, transmitTimes } from '../transmission/test/support';
 import { settleMissingNumbers } from './missing-numbers';
 

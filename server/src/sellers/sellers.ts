@@ -4,7 +4,7 @@ import { FieldErrors } from '@einvoice/core/field-errors';
 import { invalidField, notFound, Refusal } from '@einvoice/core/refusal';
 import { MAX_SELLERS, readSeller } from '@einvoice/core/seller';
 import { forSeller, type Context, type ServerContext } from '../context';
-import { readSecrets, sealSecrets, type SellerSecrets } from '../seller-settings';
+import { readSecrets, sealSecrets, settingsOf, type SellerSecrets } from '../seller-settings';
 import type { Settings } from '../settings';
 import { FIRST_SELLER_ID, type SellerRow } from '../store/sellers';
 import type { SharedTables } from '../store/store';
@@ -44,7 +44,7 @@ function checkMeans(environment: Settings, given: SellerChanges, errors: FieldEr
   }
 }
 
-type NewSeller = Omit<SellerRow, 'id' | 'retiredAt'>;
+type NewSeller = Omit<SellerRow, 'id' | 'retiredAt' | 'withdrawalAnswer'>;
 
 function toRow(
   environment: Settings,
@@ -84,7 +84,8 @@ export async function addSeller(server: ServerContext, request: SellerRequest): 
   const given = readSeller(request, errors);
   checkMeans(environment, given, errors);
   errors.refuseAny();
-  const { carrierCombinations, voidBeforePickup, voidUntil } = environment;
+  const first = settingsOf(environment, await store.sellers.get(FIRST_SELLER_ID));
+  const { carrierCombinations, voidBeforePickup, voidUntil } = first;
   const row = toRow(environment, {
     ...{ carrierCombinations, voidBeforePickup, voidUntil },
     ...{ taxRegistration: null, headTaxId: null, zeroTaxReason: null },

@@ -34,6 +34,10 @@ export class InstallationTable extends SharedTable<'installation'> {
     return only(this.rows().select('linkKey', 'carrierKey'), 'installation');
   }
 
+  async noteAlertMailReached(addresses: string | null): Promise<void> {
+    await this.rows().update({ alertMailReached: addresses });
+  }
+
   /** The latest time that has surely come: the one on record, or that of an accepted invoice. */
   async trustedTime(): Promise<Date | null> {
     const [row] = await this.sql<{ trusted: string | null }>(TRUSTED_TIME);

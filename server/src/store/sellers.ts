@@ -30,6 +30,7 @@ const RECORDS = ['tracks', 'allowances', 'drafts', 'imports', 'products', 'custo
 // prettier-ignore
 const INCIDENTALS = [
   'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'kept_results', 'linking_tokens', 'mail_delays', 'mailed_alerts',
+  'setups',
 ];
 
 export class Sellers extends SharedTable<'sellers'> {

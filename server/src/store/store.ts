@@ -51,6 +51,7 @@ import { ResultFiles } from './result-files';
 import { Sales } from './sales';
 import { Sellers } from './sellers';
 import { SendingDays } from './sending-days';
+import { Setups } from './setups';
 import { DayTakings } from './takings';
 import { AllTracks, Tracks } from './tracks';
 import { Troubles } from './troubles';
@@ -128,6 +129,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   products: new Products(db, sellerId),
   sales: new Sales(db, sellerId),
   sendingDays: new SendingDays(db, sellerId),
+  setups: new Setups(db, sellerId),
   takings: new DayTakings(db, sellerId),
   tracks: new Tracks(db, sellerId),
   uploadTallies: new UploadTallies(db, sellerId),

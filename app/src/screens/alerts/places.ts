@@ -65,6 +65,8 @@ const PLACE_OF: Record<AlertKind, Place | null> = {
   drafts_failed: 'drafts',
   mail_refused: 'refusedMail',
   mail_delayed: null,
+  certificate_expiring: null,
+  certificate_expired: null,
   winner_list_missing: 'winners',
   winner_list_unreadable: 'winners',
   winners_not_notified: 'winnersToTell',

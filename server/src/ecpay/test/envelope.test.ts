@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { encrypt, envelopeOf, readData } from '../../../../dev/ecpay-client';
 import { runCli } from '../../../../test/support/processes';
 import { openShop } from '../../../../test/support/shop';
-import { examine } from '../../cli/doctor/doctor';
+import { examine } from '../../doctor/doctor';
 import { createServer } from '../../server';
 import { readSettings } from '../../settings';
 import { CALLS } from '../calls/calls';

@@ -72,7 +72,7 @@ async function openClient(shop) {
 it('describes what every call really takes and gives', async () => {
   const env = { EINVOICE_PLATFORM: 'test', SELLER_TAX_REGISTRATION: '123456789' };
   const shop = await openPrintShop({
-    env: { ...env, ...WITH_BRANCHES, ...(await goOnline()).env },
+    env: { ...env, ...WITH_BRANCHES, ...(await goOnline()).env, ALERT_EMAIL: 'a@example.com' },
   });
   shop.key = await shop.addKey('group', 'admin', { allSellers: true });
   const { call, untried } = await openClient(shop);
@@ -174,6 +174,8 @@ it('describes what every call really takes and gives', async () => {
   await call('deleteProduct', product);
   await call('deleteCustomer', await call('saveCustomer', { taxId: '04595252' }, { emails: [] }));
 
+  await call('changeSetup', {}, { certificateExpiresOn: '2028-03-15' });
+  await call('sendTestMail');
   await call('createKey', {}, { name: 'till', role: 'cashier' });
   await call('rotateKey', await newest('listKeys'));
   await call('revokeKey', await newest('listKeys'));

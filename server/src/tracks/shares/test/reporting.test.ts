@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { hasAuthority, schemaErrors } from '../../../../../test/support/authority';
 import { addBranch, BRANCH } from '../../../../../test/support/sellers';
 import { openShop } from '../../../../../test/support/shop';
-import { examine } from '../../../cli/doctor/doctor';
+import { examine } from '../../../doctor/doctor';
 import { alertOf, source, transmitTimes } from '../../../transmission/test/support';
 import { HEAD, openChain, PERIOD, rangesOf, SECOND } from './support';
 

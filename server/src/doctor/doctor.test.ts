@@ -2,14 +2,14 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { HOUR, later } from '@einvoice/core/time';
 import { expect, it, onTestFinished } from 'vitest';
-import { startCodeCheck } from '../../../../dev/code-check';
-import { goOnline } from '../../../../test/support/online';
-import { openPrintShop } from '../../../../test/support/print-shop';
-import { openPremises, runCli } from '../../../../test/support/processes';
-import { openMailSink } from '../../../../test/support/receivers';
-import { openDatabase } from '../../db/database';
-import { readSettings } from '../../settings';
-import { sourceDir } from '../../turnkey/folders';
+import { startCodeCheck } from '../../../dev/code-check';
+import { goOnline } from '../../../test/support/online';
+import { openPrintShop } from '../../../test/support/print-shop';
+import { openPremises, runCli } from '../../../test/support/processes';
+import { openMailSink } from '../../../test/support/receivers';
+import { openDatabase } from '../db/database';
+import { readSettings } from '../settings';
+import { sourceDir } from '../turnkey/folders';
 import { examine } from './doctor';
 
 async function setUp() {
@@ -124,7 +124,7 @@ it("doubts Caddy's variables, and asks only for the mail setting that is missing
   const online = { ...(await openPremises()).env, ...(await goOnline()).env };
   const env = { ...online, SITE_ADDRESS: '192.168.1.10', BUYER_ADDRESS: '' };
   const caddy = async (more = {}) =>
-    (await examine(readSettings(env), () => new Date(), { ...env, ...more })).Caddy;
+    (await examine(readSettings({ ...env, ...more }), () => new Date())).Caddy;
   const BUYER_ADDRESS = 'Invoice.shop.example';
 
   expect(await caddy({ SITE_ADDRESS: '' })).toEqual([]);

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
-import { readSettings } from '../../settings';
-import { examine } from './doctor';
+import { examine } from '../doctor/doctor';
+import { readSettings } from '../settings';
 
 const LABELS = { ok: 'ok', warning: 'warning', fault: 'FAULT' };
 
@@ -10,7 +10,7 @@ const row = (label: string, topic: string, text: string): string =>
 export const doctorCommand = new Command('doctor')
   .description('check the set-up and say how to mend it, changing nothing')
   .action(async () => {
-    const report = await examine(readSettings(process.env), () => new Date(), process.env);
+    const report = await examine(readSettings(process.env), () => new Date());
     for (const [topic, findings] of Object.entries(report)) {
       for (const { verdict, text, remedy } of findings) {
         console.log(row(LABELS[verdict], topic, text));

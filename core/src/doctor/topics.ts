@@ -1,0 +1,20 @@
+/** What `doctor` looks at. */
+export const TOPICS = {
+  settings: { en: 'Settings', zh: '設定' },
+  database: { en: 'Database', zh: '資料庫' },
+  clock: { en: 'Clock', zh: '伺服器時間' },
+  stored_secrets: { en: 'Stored secrets', zh: '加密保存的金鑰' },
+  sellers: { en: 'Sellers', zh: '營業人' },
+  tracks: { en: 'Tracks', zh: '字軌' },
+  books: { en: 'Books', zh: '帳務數字' },
+  ecpay: { en: "ECPay's interface", zh: '綠界相容介面' },
+  own_folders: { en: 'Own folders', zh: '伺服器的資料夾' },
+  turnkey_folder: { en: "Turnkey's folder", zh: 'Turnkey 的資料夾' },
+  turnkey_database: { en: "Turnkey's database", zh: 'Turnkey 的資料庫' },
+  mail: { en: 'Mail', zh: '郵件' },
+  buyer_pages: { en: "Buyers' pages", zh: '買方查詢頁' },
+  caddy: { en: 'Caddy', zh: 'Caddy' },
+  member_carrier: { en: 'Member carrier', zh: '會員載具' },
+  code_check: { en: 'Code check', zh: '手機條碼與捐贈碼驗證' },
+  printers: { en: 'Printers', zh: '印表機' },
+};
