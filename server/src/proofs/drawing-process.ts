@@ -17,6 +17,8 @@ export interface DrawingProcess {
   isRunning(): boolean;
   /** Drawings that are under way together alternate, page by page. */
   draw(drawing: Drawing): Promise<Drawn>;
+  /** Its resident memory, as of its last answer. */
+  megabytes(): number;
   stop(): void;
 }
 
@@ -35,7 +37,7 @@ const FRUGAL = {
  * It sends a file part by part. Tinypool sends a result whole, and its copies of a long document
  * take five times the file's size.
  */
-export function startDrawingProcess(): DrawingProcess {
+export function startDrawingProcess(onEnd: () => void): DrawingProcess {
   const child = fork(WORKER, {
     execArgv: [...process.execArgv, ...SMALL_HEAP],
     env: { ...process.env, ...FRUGAL },
@@ -43,14 +45,17 @@ export function startDrawingProcess(): DrawingProcess {
   });
   const waiting = new Map<number, PromiseWithResolvers<Drawn> & { parts: Buffer[] }>();
   let lastId = 0;
+  let megabytes = 0;
 
   function failAll(error: unknown): void {
     for (const { reject } of waiting.values()) reject(error);
     child.kill('SIGKILL');
+    onEnd();
   }
   child.on('error', failAll);
   child.on('exit', (code, signal) => failAll(new Error(`Drawing ended with ${signal ?? code}`)));
-  child.on('message', (answer: Answer) => {
+  child.on('message', (answer: Answer & { megabytes: number }) => {
+    ({ megabytes } = answer);
     const task = waiting.get(answer.id);
     if ('part' in answer) return void task?.parts.push(answer.part);
     waiting.delete(answer.id);
@@ -60,6 +65,7 @@ export function startDrawingProcess(): DrawingProcess {
 
   return {
     isRunning: () => child.connected && !child.killed,
+    megabytes: () => megabytes,
     draw(drawing) {
       const task = Promise.withResolvers<Drawn>();
       waiting.set(++lastId, { ...task, parts: [] });

@@ -3,7 +3,9 @@ import type { Answer, Task } from './drawing-process';
 import { StripTooLong } from './layout/slips';
 
 const send = (answer: Answer): Promise<unknown> =>
-  new Promise((sent) => process.send?.(answer, sent));
+  new Promise((sent) =>
+    process.send?.({ ...answer, megabytes: process.memoryUsage.rss() / 2 ** 20 }, sent),
+  );
 
 async function work({ id, drawing }: Task): Promise<void> {
   try {

@@ -5,8 +5,12 @@ import { onePerServer } from '../context';
 import { busy } from '../http/problems';
 import { startDrawingProcess, type DrawingProcess } from './drawing-process';
 import type { Drawing } from './paper';
+import { rehearsal } from './rehearsal';
 
-const IDLE_MS = 30_000;
+/** Over weeks, rare characters fill a process's caches. */
+const MAX_GROWTH_MB = 40;
+/** So that a process that cannot start does not keep the machine busy. */
+const RESTART_MS = 5000;
 
 /** Runs only at the head of the queue, so that the queue holds no invoices in memory. */
 type Load = () => Drawing | Promise<Drawing>;
@@ -15,6 +19,8 @@ export interface Renderer {
   render(load: Load): Promise<Buffer>;
   /** Spares a long file the second copy that joining it would make. */
   renderParts(load: Load): Promise<Buffer[]>;
+  /** From now on a process stands ready, since starting one takes as long as fifty proofs. */
+  keepReady(): void;
   close(): Promise<void>;
 }
 
@@ -32,29 +38,44 @@ function isLong({ form, paper }: Drawing): boolean {
 }
 
 /**
- * Draws in a process that comes and goes with the demand, so that no proof holds up a sale.
+ * Draws in another process, so that no proof holds up a sale.
  * Long documents have a queue of their own, and the counter's proofs pass them.
  */
 function createRenderer(): Renderer {
   const quick = createQueue(200);
   const slow = createQueue(3);
   let worker: DrawingProcess | undefined;
-  let ending: NodeJS.Timeout | undefined;
-  let idleMs = IDLE_MS;
+  let maxMegabytes: number | undefined;
+  let isKeptReady = false;
+  let isClosed = false;
   let underWay = 0;
 
+  function getReady(): void {
+    if (!isKeptReady || isClosed || worker?.isRunning()) return;
+    // A real proof will meet the same failure, and report it.
+    for (const drawing of rehearsal()) draw(drawing).catch(() => {});
+  }
+
+  /** A process that has grown large makes way for a new one. */
+  function pause(): void {
+    if (!worker?.isRunning()) return;
+    maxMegabytes ??= worker.megabytes() + MAX_GROWTH_MB;
+    if (!isClosed && worker.megabytes() <= maxMegabytes) return;
+    worker.stop();
+    getReady();
+  }
+
   async function draw(drawing: Drawing): Promise<Buffer[]> {
-    clearTimeout(ending);
     if (!worker?.isRunning()) {
-      worker = startDrawingProcess();
-      idleMs = IDLE_MS;
+      worker = startDrawingProcess(() => setTimeout(getReady, RESTART_MS).unref());
+      maxMegabytes = undefined;
     }
-    // A long document leaves the process large, so it ends at its first pause.
-    if (isLong(drawing)) idleMs = 0;
+    // Its size at its first pause is taken as usual, which it is not after a long document.
+    if (isLong(drawing)) maxMegabytes ??= 0;
     underWay += 1;
     const parts = await worker.draw(drawing).finally(() => {
       underWay -= 1;
-      if (underWay === 0) ending = setTimeout(() => worker?.stop(), idleMs).unref();
+      if (underWay === 0) pause();
     });
     if (parts) return parts;
     throw new Refusal('too_large', 'This is longer than a roll of paper. Use the PDF.');
@@ -71,9 +92,13 @@ function createRenderer(): Renderer {
   return {
     renderParts,
     render: async (load) => Buffer.concat(await renderParts(load)),
+    keepReady() {
+      isKeptReady = true;
+      getReady();
+    },
     close() {
-      idleMs = 0;
-      if (underWay === 0) worker?.stop();
+      isClosed = true;
+      if (underWay === 0) pause();
       return Promise.resolve();
     },
   };
