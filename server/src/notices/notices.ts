@@ -30,6 +30,7 @@ export async function useNotices(app: FastifyInstance, server: ServerContext): P
     {
       name: 'notices',
       everyMs: RELAY_EVERY_MS,
+      hasWork: () => server.store.allSellers.events.isAnyAwaiting(),
       jobs: [(pass) => relayEvents(server, subscribers, pass)],
     },
   ];

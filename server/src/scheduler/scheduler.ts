@@ -12,6 +12,8 @@ export interface Schedule {
   name: string;
   everyMs: number;
   jobs: Job[];
+  /** One query that can spare a frequent schedule its lock and its transactions. */
+  hasWork?: () => Promise<boolean>;
 }
 
 export interface Scheduler {
@@ -31,7 +33,7 @@ export const wake = (context: ServerContext, name: string): void =>
 /** Gives a function that makes one pass. That gives false if another server was making one. */
 function passMaker(
   { log, store }: ServerContext,
-  { name, jobs }: Schedule,
+  { name, jobs, hasWork }: Schedule,
 ): (pass: Pass) => Promise<boolean> {
   const oneAtATime = pLimit(1);
   async function runJobs(pass: Pass): Promise<void> {
@@ -42,7 +44,11 @@ function passMaker(
       });
     }
   }
-  return (pass) => oneAtATime(() => store.unlessRunningElsewhere(name, () => runJobs(pass)));
+  return (pass) =>
+    oneAtATime(async () => {
+      if (hasWork && !(await hasWork())) return true;
+      return store.unlessRunningElsewhere(name, () => runJobs(pass));
+    });
 }
 
 export function createScheduler(server: ServerContext, schedules: Schedule[]): Scheduler {

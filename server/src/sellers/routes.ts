@@ -6,6 +6,7 @@ import {
   type SellerProfile,
 } from '@einvoice/core/api/seller';
 import Joi from 'joi';
+import pLimit from 'p-limit';
 import { forAllSellers, forSeller, type Context } from '../context';
 import type { Caller } from '../http/access';
 import { asAttachment, GET_ONLY } from '../http/attachment';
@@ -53,8 +54,8 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
   getSellersOverview: {
     summary: "Get each seller's takings, alerts, numbers left and periods",
     handle: async (context, { caller }) => ({
-      // One after another, so that asking never takes the connections that sales need.
-      items: await Array.fromAsync(await visibleTo(context, caller), overviewOf),
+      // Only a few at once, so that asking leaves the connections that sales need.
+      items: await pLimit(3).map(await visibleTo(context, caller), overviewOf),
       nextCursor: null,
     }),
   },

@@ -52,6 +52,11 @@ export class Events extends SellerTable<'events'> {
   }
 }
 
+// The order keeps it on the index, even when the statistics are those of a backlog.
+const FIRST_AWAITING = /* sql */ `
+  select from events where awaits_notices order by subject = 'prize', position limit 1
+`;
+
 // No index begins with the position, so the locked rows are found again by their place in the table.
 const TAKE_AWAITING = /* sql */ `
   with taken as (
@@ -74,6 +79,10 @@ export type AwaitingEvent = EventRow & { hasBuyerEmail: boolean };
 /** All sellers' notices leave through the same queues. */
 export class AllEvents extends SharedTable<'events'> {
   protected readonly name = 'events';
+
+  async isAnyAwaiting(): Promise<boolean> {
+    return (await this.sql(FIRST_AWAITING)).length > 0;
+  }
 
   /**
    * The oldest that await their notices, but prizes last, since a whole list comes at once.
