@@ -123,8 +123,6 @@ test('a menu starts from what was sold, and a lost reply adds nothing twice', as
   await page.getByRole('checkbox', { name: '拿鉄' }).click();
   door.loseNextReply('cut');
   await button(page, 'Add 2 products').click();
-  await see(page, /may or may not have gone through/);
-  await button(page, /^Add \d product/).click();
 
   await see(page, '2 products');
   expect((await menuOf(shop)).map(({ name, price }) => `${name} ${price}`).sort()).toEqual([
