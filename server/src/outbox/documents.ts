@@ -18,14 +18,14 @@ export async function lockEither(trx: Transaction, id: string): Promise<InvoiceH
   return own ?? null;
 }
 
-/** For an allowance, it is the invoice as it was when that was given. */
+/** The invoice as it was when an allowance was given, or in the version that a message is about. */
 export async function invoiceOf(
   store: Tables,
-  { invoiceId, allowanceId }: Document,
+  { invoiceId, allowanceId, ...message }: Document & { versionId?: string | null },
 ): Promise<InvoiceHeading> {
-  if (!allowanceId) return store.invoices.getHead(invoiceId);
-  const { outsideInvoice, versionId } = await store.allowances.getHead(allowanceId);
-  if (outsideInvoice) return outsideHeading(outsideInvoice);
+  const allowance = allowanceId ? await store.allowances.getHead(allowanceId) : null;
+  if (allowance?.outsideInvoice) return outsideHeading(allowance.outsideInvoice);
+  const { versionId } = allowance ?? message;
   const [earlier] = versionId ? await store.invoiceVersions.heads([versionId]) : [];
   return asOf(await store.invoices.getHead(invoiceId), earlier);
 }

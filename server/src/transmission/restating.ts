@@ -22,7 +22,7 @@ async function restateCancellation(
   clock: Clock,
   newReason?: string,
 ): Promise<void> {
-  const { id, invoiceId, allowanceId, content } = message;
+  const { id, invoiceId, allowanceId, versionId, content } = message;
   if (!invoiceId || !content || !('reason' in content)) {
     if (newReason === undefined) return;
     throw invalidField('reason', 'not_allowed', 'Only a void or an annulment has a reason.');
@@ -32,7 +32,7 @@ async function restateCancellation(
 
   const document = { invoiceId, allowanceId };
   const { issuedAt } = await readDocument(trx, document);
-  const { type } = await invoiceOf(trx, document);
+  const { type } = await invoiceOf(trx, { ...document, versionId });
   // A right time seems to lie ahead too, if it is the clock that has been set back since.
   const isAhead = new Date(message.createdAt) > clock();
   const createdAt = latest(
