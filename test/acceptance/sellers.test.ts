@@ -36,6 +36,16 @@ async function openGroup({ role, ...options }: AppOptions) {
   return { ...app, all: await addKeyForAll(app.shop, role) };
 }
 
+test("a branch's own key is not told to change the server's settings for its filing file", async () => {
+  const { page, shop } = await openApp({ env: WITH_BRANCHES, connected: false, path: null });
+  const branch = await addBranch(shop, { taxRegistration: null });
+  await connect(page, branch.key);
+  await page.goto('/periods');
+  await button(page, 'Export for the bookkeeper').click();
+  await button(page, /^Filing file/).click();
+  await see(page, /An administrator enters it under Sellers/);
+});
+
 test('each seller keeps its own sale, through a switch, a lost reply, Back, a reload and a second tab', async () => {
   const { page, shop, all } = await openGroup({ size: 'desktop' });
   const branch = await addBranch(shop, { printers: ['counter'] });

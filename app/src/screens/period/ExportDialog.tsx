@@ -7,9 +7,8 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts, useWords } from '../../i18n';
-import { useHealth, useToday } from '../../queries/health';
+import { useToday } from '../../queries/health';
 import { useSaveExport } from '../../queries/periods';
-import { useSeller } from '../../state';
 import {
   Dialog,
   ErrorNotice,
@@ -45,8 +44,10 @@ export function ExportDialog({
   });
   const [byDays, setByDays] = useState(false);
   const save = useSaveExport();
-  const isBranch = useSeller(useHealth().sellerTaxId)?.isFirst === false;
-  const unconfigured = save.error instanceof Refusal && save.error.code === 'setting_missing';
+  const unconfigured =
+    save.error instanceof Refusal && save.error.code === 'setting_missing' && save.error;
+  // The first seller has the number in the server's settings, and any other in a field of its own.
+  const isBranch = unconfigured && unconfigured.extras.errors?.[0]?.field === 'taxRegistration';
 
   function saveCsv(file: ExportFile): void {
     if (!byDays) return save.run({ file, period });

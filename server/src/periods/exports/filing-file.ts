@@ -16,11 +16,14 @@ import { labelPeriod } from '../numbers';
 
 export function filerOf({ seller, settings: { taxRegistration } }: Context): Filer {
   if (taxRegistration) return { taxId: seller.taxId, taxRegistration };
-  const setting =
-    seller.id === FIRST_SELLER_ID ? 'SELLER_TAX_REGISTRATION' : "this seller's taxRegistration";
+  const isFirst = seller.id === FIRST_SELLER_ID;
+  const setting = isFirst ? 'SELLER_TAX_REGISTRATION' : "this seller's taxRegistration";
   throw new Refusal(
     'setting_missing',
     `The filing file needs ${setting}, your 9-digit tax registration number.`,
+    isFirst
+      ? {}
+      : { errors: [{ field: 'taxRegistration', code: 'required', message: 'Is required.' }] },
   );
 }
 
