@@ -1,4 +1,5 @@
 import { notFound } from '@einvoice/core/refusal';
+import { MINUTE } from '@einvoice/core/time';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { sendProblem } from './problems';
@@ -17,7 +18,8 @@ export function createApp({ log, settings }: ServerContext): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 60_000,
+    // For a request to arrive whole. An order file of 20 MB needs that on a slow line.
+    requestTimeout: 5 * MINUTE,
     frameworkErrors: sendProblem,
   });
   app.setErrorHandler(sendProblem);
