@@ -36,6 +36,7 @@ export function fakeDevice(overrides: Partial<Device> = {}) {
       watchers.add(watcher);
       return () => watchers.delete(watcher);
     },
+    askBeforeUnload: () => () => {},
     hasScreenKeyboard: true,
     onKey: null,
     ...overrides,

@@ -13,16 +13,18 @@ export const expiryFault = (expiresOn: string, today: string): FieldCode | null 
   expiresOn > addDays(today, LONGEST_LIFE_DAYS) ? 'too_large' : null;
 
 /** Each stage has an id of its own, so that each is mailed. */
-export function certificateAlert(expiresOn: string, now: Instant): AlertFacts | null {
+export function certificateAlerts(expiresOn: string | null, now: Instant): AlertFacts[] {
   const today = taiwanDate(now);
-  if (addDays(today, CERTIFICATE_WARNING_DAYS) < expiresOn) return null;
+  if (!expiresOn || addDays(today, CERTIFICATE_WARNING_DAYS) < expiresOn) return [];
   const kind = today > expiresOn ? 'certificate_expired' : 'certificate_expiring';
   const severity = addDays(today, CRITICAL_DAYS) < expiresOn ? 'warning' : 'critical';
-  return {
-    id: `${kind}:${expiresOn}:${severity}`,
-    kind,
-    severity,
-    subject: expiresOn,
-    dueAt: lastSecondOfDay(dayStart(expiresOn)).toISOString(),
-  };
+  return [
+    {
+      id: `${kind}:${expiresOn}:${severity}`,
+      kind,
+      severity,
+      subject: expiresOn,
+      dueAt: lastSecondOfDay(dayStart(expiresOn)).toISOString(),
+    },
+  ];
 }

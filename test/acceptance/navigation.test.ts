@@ -30,23 +30,26 @@ test('the menu, Back, Forward and reload keep address and screen together', asyn
   await expectScreen(page, 'Invoices', '/');
 });
 
-test('at each width, whatever the menu has no room for is under More', async () => {
-  const { page } = await openApp({ size: 'desktop', path: '/more' });
+test('at each width, whatever is unused or has no room in the menu is under More', async () => {
+  const { page, shop } = await openApp({ size: 'desktop', path: '/more' });
   const links = page.getByRole('navigation').getByRole('link');
   const rows = page.getByRole('main').getByRole('button');
   const namesOf = async (items: Locator) =>
     (await items.allInnerTexts()).map((text) => text.split('\n')[0]).sort();
   await expectScreen(page, 'More', '/more');
-  const all = await namesOf(links);
-  expect(all).toEqual(expect.arrayContaining(['Day’s close', 'Products', 'Customers']));
+  expect(await namesOf(rows)).toEqual(['Customers', 'Drafts', 'Imports', 'Products']);
+  const all = await namesOf(links.or(rows));
 
+  await shop.post('/v1/products', { name: '拿鐵', price: 105 });
+  await page.reload();
+  await expect.poll(() => namesOf(rows)).toEqual(['Customers', 'Drafts', 'Imports']);
   for (const [width, inMenu] of [
-    [820, 8],
+    [820, 7],
     [375, 5],
   ]) {
     await page.setViewportSize({ width, height: 700 });
     await expect.poll(() => links.count()).toBe(inMenu);
-    await expect.poll(() => namesOf(links.or(rows))).toEqual([...all, 'More'].sort());
+    await expect.poll(() => namesOf(links.or(rows))).toEqual(all);
   }
   await rows.filter({ hasText: 'Day’s close' }).click();
   await expectScreen(page, 'Day’s close', '/day-close');

@@ -37,6 +37,8 @@ export const DEMO_SCREENS = [
   '/periods',
   '/settings',
   '/settings/keys',
+  '/settings/setup',
+  '/settings/setup/checkup',
   '/more',
   '/issue',
 ];

@@ -103,6 +103,8 @@ export interface Device {
   claim: (name: string) => Promise<boolean>;
   /** Returns the function that stops listening. */
   onPresence: (listener: (presence: Presence) => void) => () => void;
+  /** Has a browser ask before a reload or a close, whenever the test holds. Returns the undoing. */
+  askBeforeUnload: (hasUnsaved: () => boolean) => () => void;
   /** Whether a field that takes the focus may bring up a keyboard on the screen. */
   hasScreenKeyboard: boolean;
   /**

@@ -1,18 +1,14 @@
-import type { Features } from '@einvoice/core/api/health';
+import type { Health, OptionalPart } from '@einvoice/core/api/health';
 import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
-/**
- * The whole business, the counter's work, orders that await their invoices, what needs watching,
- * the lists that speed up a sale, and the occasional.
- */
+/** The whole business, the day's work, what needs watching, the occasional, and the rest. */
 const SECTIONS = [
   ['Sellers'],
-  ['Invoices', 'Issue', 'DayClose', 'Allowances'],
-  ['Imports', 'Drafts'],
+  ['Invoices', 'Issue', 'Drafts', 'Imports', 'Allowances', 'DayClose'],
   ['Transmission', 'Alerts', 'Winners'],
-  ['Products', 'Customers'],
-  ['Tracks', 'Period', 'Settings', 'More'],
+  ['Products', 'Customers', 'Tracks', 'Period'],
+  ['Settings', 'More'],
 ] as const;
 
 export type Destination = (typeof SECTIONS)[number][number];
@@ -22,18 +18,32 @@ const BOTTOM_BAR: Destination[] = ['Invoices', 'Issue', 'Transmission', 'Alerts'
 const IN_MENU: Record<Layout, string[]> = {
   phone: BOTTOM_BAR,
   tablet: [...BOTTOM_BAR, 'DayClose', 'Products', 'Customers'],
-  desktop: SECTIONS.flat().filter((to) => to !== 'More'),
+  desktop: SECTIONS.flat(),
 };
 
+/** These wait under More until the shop uses them. */
+const OPTIONAL: Partial<Record<string, OptionalPart>> = {
+  Drafts: 'drafts',
+  Imports: 'imports',
+  Products: 'products',
+  Customers: 'customers',
+};
+
+/** Whether the menu has room for it at this width. */
 export const isDestination = (route: string, layout: Layout): route is Destination =>
   IN_MENU[layout].includes(route);
+
+export function isInMenu(to: Destination, layout: Layout, { inUse = [] }: Health): boolean {
+  const part = OPTIONAL[to];
+  return isDestination(to, layout) && (!part || inUse.includes(part));
+}
 
 /** Only a shop with a member carrier has winners to look after. */
 export const isOffered = (
   to: Destination,
-  { memberCarrier }: Features,
+  { features }: Health,
   severalSellers: boolean,
-): boolean => (to !== 'Winners' || memberCarrier) && (to !== 'Sellers' || severalSellers);
+): boolean => (to !== 'Winners' || features.memberCarrier) && (to !== 'Sellers' || severalSellers);
 
 export const sectionsWith = (wanted: (to: Destination) => boolean): Destination[][] =>
   SECTIONS.map((section) => section.filter(wanted)).filter((section) => section.length > 0);
@@ -65,6 +75,8 @@ export const PARENTS: Partial<Record<RouteName, RouteName>> = {
   AddSeller: 'Sellers',
   EditSeller: 'Sellers',
   Keys: 'Settings',
+  Setup: 'Settings',
+  Checkup: 'Setup',
   Connection: 'Settings',
 };
 

@@ -60,6 +60,8 @@ export type Routes = {
   EditSeller: { taxId: string };
   Settings: undefined;
   Keys: undefined;
+  Setup: undefined;
+  Checkup: undefined;
   More: undefined;
 };
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   destinationOf,
-  isDestination,
+  isInMenu,
   isOffered,
   sectionsWith,
   type Destination,
@@ -18,14 +18,21 @@ export function Menu({ route, heading }: { route: RouteName; heading?: ReactNode
   const colors = useColors();
   const layout = useLayout();
   const canIssue = useCan('cashier');
-  const { features } = useHealth();
+  const health = useHealth();
   const several = useSeveralSellers();
+  const offered = (to: Destination): boolean => isOffered(to, health, several);
+  const hasMore = sectionsWith((to) => offered(to) && !isInMenu(to, layout, health)).length > 0;
   const sections = sectionsWith(
     (to) =>
-      isDestination(to, layout) && isOffered(to, features, several) && (to !== 'Issue' || canIssue),
+      offered(to) &&
+      isInMenu(to, layout, health) &&
+      (to !== 'Issue' || canIssue) &&
+      (to !== 'More' || hasMore),
   );
+  const shown = destinationOf(route, layout);
+  const current = isInMenu(shown, layout, health) ? shown : 'More';
   const item = (to: Destination): ReactNode => (
-    <MenuItem key={to} to={to} current={to === destinationOf(route, layout)} />
+    <MenuItem key={to} to={to} current={to === current} />
   );
 
   return (

@@ -41,6 +41,7 @@ const imports = () => import('../screens/imports');
 const products = () => import('../screens/products');
 const sellers = () => import('../screens/sellers');
 const customers = () => import('../screens/customers');
+const setup = () => import('../screens/setup');
 
 const welcome = screen('Welcome', () => import('../screens/welcome/WelcomeScreen'));
 
@@ -86,6 +87,8 @@ const shopScreens = (
     {screen('EditSeller', sellers)}
     {screen('Settings', () => import('../screens/settings/SettingsScreen'))}
     {screen('Keys', () => import('../screens/keys/KeysScreen'))}
+    {screen('Setup', setup)}
+    {screen('Checkup', setup)}
     {screen('More', () => import('../screens/more/MoreScreen'))}
   </>
 );

@@ -52,6 +52,8 @@ const screens = {
   EditSeller: 'sellers/:taxId/edit',
   Settings: 'settings',
   Keys: 'settings/keys',
+  Setup: 'settings/setup',
+  Checkup: 'settings/setup/checkup',
   More: 'more',
 } satisfies Record<RouteName, unknown>;
 

@@ -43,7 +43,8 @@ export function healthAt(
     withdrawal: seller.voidBeforePickup === 'withdraw',
   };
   const sellerRetired = seller.retiredAt !== null || undefined;
-  return { ...health, sellerTaxId: seller.taxId, sellerName: seller.name, sellerRetired, features };
+  const { setupOffered, ...shared } = health;
+  return { ...shared, sellerTaxId: seller.taxId, sellerName: seller.name, sellerRetired, features };
 }
 
 // A seller has one server on each platform, whatever address it has moved to.

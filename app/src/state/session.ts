@@ -25,6 +25,8 @@ export interface Session {
 interface SessionState {
   session: Session | null;
   contact: Contact;
+  /** When the server last fell silent, in milliseconds by the device's clock. */
+  silentSince: number;
   /** As last saved. Empty unless the key is for all sellers. */
   sellers: SellerProfile[];
   /** Where the screens start after a change of seller. Null is wherever the address leads. */
@@ -34,6 +36,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
   contact: 'answered',
+  silentSince: 0,
   sellers: [],
   opening: null,
 }));
@@ -90,7 +93,8 @@ export function noteContact(credentials: Credentials, contact: Contact): void {
   const before = useSessionStore.getState();
   // A reply may come after its session has ended, or after a later call was refused.
   if (before.session?.credentials !== credentials || before.contact === 'key_refused') return;
-  useSessionStore.setState({ contact });
+  const fallsSilent = contact === 'silent' && before.contact !== 'silent';
+  useSessionStore.setState({ contact, silentSince: fallsSilent ? Date.now() : before.silentSince });
   if (before.contact === 'silent' && contact === 'answered')
     void queryClientOf(shownScope()).invalidateQueries();
 }

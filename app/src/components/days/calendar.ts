@@ -25,10 +25,10 @@ export function weeksOf(month: string): (string | null)[][] {
   );
 }
 
-const WITH_SEPARATORS = /^(\d{3,4})[-/.](\d\d?)[-/.](\d\d?)$/;
+const WITH_SEPARATORS = /^(?:民國|西元)? *(\d{3,4}) *[-/.年] *(\d\d?) *[-/.月] *(\d\d?) *[日號]?$/;
 const DIGITS_ONLY = /^(1\d\d|\d{4})(\d\d)(\d\d)$/;
 
-/** Takes a Western or an ROC year: `2027-01-05`, `2027/1/5`, `116.1.5` or `1160105`. */
+/** Takes a Western or an ROC year: `2027-01-05`, `2027/1/5`, `116.1.5`, `民國116年1月5日` or `1160105`. */
 export function readTypedDay(typed: string): string | null {
   const text = tidyCode(typed);
   const [, year, month, day] = WITH_SEPARATORS.exec(text) ?? DIGITS_ONLY.exec(text) ?? [];

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
+import { useDevice } from '../../state';
 import { useLock } from '../../state/lock';
 import { Covered } from '../../ui';
 import { DiscardDialog } from './DiscardDialog';
@@ -29,6 +30,8 @@ export function LeaveGuard({ title, unsaved = false, finished }: LeaveGuardProps
   const active = unsaved && !finished;
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
   useEffect(() => (active ? noteUnsaved(title) : undefined), [active, title]);
+  const { askBeforeUnload } = useDevice();
+  useEffect(() => askBeforeUnload(() => active), [askBeforeUnload, active]);
 
   const focused = useIsFocused();
   useEffect(() => {

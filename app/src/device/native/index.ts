@@ -40,6 +40,8 @@ export const nativeDevice: Device = {
   claim: async () => true,
   onSecretsChange: () => () => {},
   onPresence,
+  // iOS ends an app without asking it.
+  askBeforeUnload: () => () => {},
   hasScreenKeyboard: true,
   onKey: null,
 };

@@ -9,6 +9,7 @@ import { PdfView } from './PdfView';
 import { onPresence } from './presence';
 import { Scanner } from './Scanner';
 import { secrets, storage } from './stores';
+import { askBeforeUnload } from './unload';
 import { watchForUpdates } from './updates';
 import { onSecretsChange, runExclusive } from './windows';
 
@@ -33,6 +34,7 @@ export const webDevice: Device = {
   pickFile,
   claim,
   onPresence,
+  askBeforeUnload,
   hasScreenKeyboard: matchMedia('(pointer: coarse)').matches,
   onKey,
 };

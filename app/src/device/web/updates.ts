@@ -1,6 +1,7 @@
 import { MINUTE } from '@einvoice/core/time';
 import { registerSW } from 'virtual:pwa-register';
 import type { Updates } from '../device';
+import { reloadUnasked } from './unload';
 
 const CHECK_MS = 15 * MINUTE;
 
@@ -19,5 +20,5 @@ export const watchForUpdates = (): Updates => ({
       onNeedReload: resolve,
     });
   }),
-  restart: () => location.reload(),
+  restart: reloadUnasked,
 });

@@ -1,6 +1,7 @@
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
 import { taiwanDate } from '@einvoice/core/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -87,7 +88,7 @@ function LiveInvoices({
 }): ReactNode {
   const t = useTexts(listTexts);
   const words = useWords();
-  const { currentPeriod } = useHealth();
+  const { currentPeriod, setupOffered } = useHealth();
   const asked = queryOf(filter, currentPeriod);
   const narrowed = isNarrowed(filter);
   const usual = !narrowed && asked.period === currentPeriod;
@@ -134,6 +135,7 @@ function LiveInvoices({
           periodIsEmpty ? (
             <Empty icon={ReceiptText} title={t.empty}>
               {issueButton}
+              {setupOffered && <SetupButton kind="outline" />}
             </Empty>
           ) : (
             <NoMatch filter={asked} onFilter={onFilter} />
@@ -141,8 +143,18 @@ function LiveInvoices({
         }
       />
       {!usual && !saved && <FilterBar asked={asked} onClear={onClear} />}
+      {setupOffered && usual && !saved && Boolean(list.query.data?.length) && (
+        <SetupButton kind="plain" />
+      )}
     </Screen>
   );
+}
+
+function SetupButton({ kind }: { kind: 'outline' | 'plain' }): ReactNode {
+  const t = useTexts(listTexts);
+  const navigation = useAppNavigation();
+  const open = (): void => navigation.navigate('Setup');
+  return <Button kind={kind} icon={ListChecks} label={t.finishSetup} onPress={open} />;
 }
 
 function NoMatch({ filter, onFilter }: FilterProps): ReactNode {

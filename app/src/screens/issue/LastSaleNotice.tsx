@@ -1,17 +1,18 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { NoAnswer } from '../../backend/errors';
-import { useTexts, useWords } from '../../i18n';
+import { useTexts } from '../../i18n';
+import { useHolds } from '../../queries/holds';
 import { useReachable } from '../../state';
 import { Button, ErrorNotice, formatMoney, Notice } from '../../ui';
 import type { Issuing } from './issuing';
+import { OutageNotice } from './OutageNotice';
 import { texts } from './texts';
 
 /** Says what became of the last submit, and never calls an unknown outcome a failure. */
 export function LastSaleNotice({ issuing }: { issuing: Issuing }): ReactNode {
   const t = useTexts(texts);
-  const words = useWords();
+  const holdInDoubt = useHolds().inDoubt;
   const reachable = useReachable();
   const { lastSale, error, busy, openLastSale, startAnother } = issuing;
 
@@ -36,7 +37,9 @@ export function LastSaleNotice({ issuing }: { issuing: Issuing }): ReactNode {
   }
   return (
     <>
-      {!reachable && !busy && <Notice tone="bad" icon={CloudOff} text={words.unreachable} />}
+      {!reachable && !busy && (
+        <OutageNotice inDoubt={lastSale?.outcome === 'unknown' || holdInDoubt} />
+      )}
       {!(error instanceof NoAnswer) && <ErrorNotice error={error} />}
       {lastSale?.outcome === 'unknown' && (
         <Notice tone="warn" title={t.unknown} text={t.unknownHint} />

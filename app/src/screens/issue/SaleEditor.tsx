@@ -7,6 +7,7 @@ import { withoutCustomer } from './customer/filling';
 import { useNewSaleForm } from './form';
 import { IssueCheckout } from './IssueCheckout';
 import { ReissueNotice } from './ReissueNotice';
+import { useReloadGuard } from './reload-guard';
 import { SaleLayout } from './SaleLayout';
 import { texts } from './texts';
 import {
@@ -54,6 +55,7 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   const formName = original?.id ?? NEW_SALE;
   const form = useNewSaleForm(() => openingValues(till, { original, day }));
   const { subscribe } = form;
+  useReloadGuard();
 
   useLayoutEffect(
     () =>

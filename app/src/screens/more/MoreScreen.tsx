@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { defineTexts, useTexts, useWords } from '../../i18n';
-import {
-  isDestination,
-  isOffered,
-  sectionsWith,
-  type Destination,
-} from '../../navigation/destinations';
+import { isInMenu, isOffered, sectionsWith, type Destination } from '../../navigation/destinations';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import type { ScreenProps } from '../../navigation/routes';
 import { useHealth } from '../../queries/health';
 import { useSeveralSellers } from '../../state';
-import { Card, Figure, ListRow, Stack, Text, useLayout } from '../../ui';
+import { Card, Figure, ListRow, Stack, Text, useLayout, type Layout } from '../../ui';
 
 const texts = defineTexts({
   en: {
@@ -45,10 +40,14 @@ const texts = defineTexts({
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const details: Partial<Record<Destination, string>> = useTexts(texts);
   const words = useWords();
-  const { sellerName, sellerTaxId, features } = useHealth();
+  const health = useHealth();
+  const { sellerName, sellerTaxId } = health;
   const several = useSeveralSellers();
-  // A sidebar leaves nothing out, but a tablet may be turned on its side while this is open.
-  const layout = useLayout() === 'phone' ? 'phone' : 'tablet';
+  const layout = useLayout();
+  const leftOutOf = (menu: Layout): Destination[][] =>
+    sectionsWith((to) => !isInMenu(to, menu, health) && isOffered(to, health, several));
+  // A sidebar may leave nothing out, and a tablet may be turned on its side while this is open.
+  const sections = leftOutOf(leftOutOf(layout).length > 0 ? layout : 'tablet');
   return (
     <Screen title={words.destination.More} width="narrow">
       <Card>
@@ -57,22 +56,20 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           <Figure color="faded">{sellerTaxId}</Figure>
         </Stack>
       </Card>
-      {sectionsWith((to) => !isDestination(to, layout) && isOffered(to, features, several)).map(
-        (section) => (
-          <Card key={section[0]} rows>
-            {section.map((to) => (
-              <ListRow
-                key={to}
-                chevron
-                icon={DESTINATION_ICONS[to]}
-                title={words.destination[to]}
-                detail={details[to]}
-                onPress={() => navigation.navigate(to)}
-              />
-            ))}
-          </Card>
-        ),
-      )}
+      {sections.map((section) => (
+        <Card key={section[0]} rows>
+          {section.map((to) => (
+            <ListRow
+              key={to}
+              chevron
+              icon={DESTINATION_ICONS[to]}
+              title={words.destination[to]}
+              detail={details[to]}
+              onPress={() => navigation.navigate(to)}
+            />
+          ))}
+        </Card>
+      ))}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
@@ -31,6 +32,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             title={t.keys}
             detail={t.keysDetail}
             onPress={() => navigation.navigate('Keys')}
+          />
+          <ListRow
+            chevron
+            icon={ListChecks}
+            title={words.setup}
+            detail={t.setupDetail}
+            onPress={() => navigation.navigate('Setup')}
           />
           {managesSellers && (
             <ListRow

@@ -1,0 +1,2 @@
+export { CheckupScreen } from './CheckupScreen';
+export { SetupScreen } from './SetupScreen';
