@@ -1,7 +1,7 @@
 import type { FieldErrors } from './field-errors';
 import { characterCount } from './text';
 
-export const MAX_CONSENT_LENGTH = 200;
+const MAX_CONSENT_LENGTH = 200;
 
 /** How the buyer agreed to a void or an allowance. The seller must keep that for five years. */
 export const readConsent = (

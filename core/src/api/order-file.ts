@@ -1,17 +1,8 @@
 import type { FieldCode } from './problem';
 
 /** Whose template or export a file is. `mapped` is any other, once its columns have been named. */
-export const ORDER_LAYOUTS = [
-  'own',
-  'ecpay',
-  'ezpay',
-  'amego',
-  'shopee',
-  'shopline',
-  'momo',
-  'mapped',
-] as const;
-export type OrderLayout = (typeof ORDER_LAYOUTS)[number];
+export type OrderLayout =
+  'own' | 'ecpay' | 'ezpay' | 'amego' | 'shopee' | 'shopline' | 'momo' | 'mapped';
 
 /** What a column of any other file may hold. It needs `orderId`, and `unitPrice`, `amount` or `total`. */
 // prettier-ignore

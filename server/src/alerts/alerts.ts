@@ -13,7 +13,8 @@ import { acceptedAfterAll, differingDays, unknownNumbers } from './platform-aler
 import { turnkeyAlertsFor } from './turnkey-alerts';
 import { winnerAlerts } from './winner-alerts';
 
-const isAboutFile = ({ kind }: AlertFacts): boolean => kind.endsWith('_unreadable');
+const isAboutFile = ({ kind }: AlertFacts): boolean =>
+  kind === 'result_unreadable' || kind === 'winner_list_unreadable';
 
 // An outage explains the late messages, so it comes before them. An unreadable file can wait.
 const checksWith = (aboutTurnkey: AlertFacts[]): AlertCheck[] => [

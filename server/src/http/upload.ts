@@ -1,14 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, type FileHandle } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { checkFileSize } from '@einvoice/core/file-size';
 import { Refusal } from '@einvoice/core/refusal';
 import pLimit from 'p-limit';
 import { onePerServer, type ServerContext } from '../context';
 import { busy } from './problems';
+import { openTemporaryFile } from './temporary-file';
 
 const MAX_IN_HAND = 4;
 
@@ -38,17 +36,10 @@ export async function withUpload<Result>(
   checkFileSize(Number(request.headers['content-length'] ?? 0), maxMegabytes);
   if (inHand.activeCount >= MAX_IN_HAND) throw busy();
   return inHand(async () => {
-    const path = join(tmpdir(), `einvoice-upload-${randomUUID()}`);
-    const file = await open(path, 'ax+', 0o600);
-    try {
-      // A file without a name goes when it is closed, even by a crash.
-      await unlink(path);
-      await receive(request, file, maxMegabytes).catch((error: Error) => {
-        throw request.errored ? new Refusal('malformed_request', 'The upload broke off.') : error;
-      });
-      return await reading(read, () => file.createReadStream({ start: 0, autoClose: false }));
-    } finally {
-      await file.close();
-    }
+    await using file = await openTemporaryFile();
+    await receive(request, file, maxMegabytes).catch((error: Error) => {
+      throw request.errored ? new Refusal('malformed_request', 'The upload broke off.') : error;
+    });
+    return await reading(read, () => file.createReadStream({ start: 0, autoClose: false }));
   });
 }

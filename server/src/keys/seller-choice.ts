@@ -2,6 +2,7 @@ import { SELLER_HEADER } from '@einvoice/core/api/seller';
 import { notFound, Refusal } from '@einvoice/core/refusal';
 import type { FastifyRequest } from 'fastify';
 import { forAllSellers, onePerServer, type Context, type ServerContext } from '../context';
+import type { Caller } from '../http/access';
 import { TRUSTED_MS, type Admission } from './look-up';
 
 interface Known {
@@ -24,6 +25,10 @@ function recentSellers(server: ServerContext): Promise<Context[]> {
   }
   return known.sellers;
 }
+
+/** For a request that is about all the sellers that its key may see. */
+export const visibleSellers = async (context: Context, caller: Caller): Promise<Context[]> =>
+  caller.allSellers ? forAllSellers(context) : [context];
 
 export const needsAllSellers = (): Refusal =>
   new Refusal('forbidden', 'This needs a key for all sellers.');

@@ -7,12 +7,11 @@ import {
 } from '@einvoice/core/api/seller';
 import Joi from 'joi';
 import pLimit from 'p-limit';
-import { forAllSellers, forSeller, type Context } from '../context';
-import type { Caller } from '../http/access';
+import { forSeller, type Context } from '../context';
 import { asAttachment, GET_ONLY } from '../http/attachment';
 import type { SectionRoutes } from '../http/route';
 import { oneOf, optionalText, text, type Shape } from '../http/shapes';
-import { forgetSellers } from '../keys/seller-choice';
+import { forgetSellers, visibleSellers } from '../keys/seller-choice';
 import type { SellerRow } from '../store/sellers';
 import { overviewOf } from './overview';
 import { periodFiles } from './period-files';
@@ -33,9 +32,6 @@ const changes: Shape<SellerChanges> = {
   printers: Joi.array().items(text).max(1000).unique(),
 };
 
-const visibleTo = async (context: Context, caller: Caller): Promise<Context[]> =>
-  caller.allSellers ? forAllSellers(context) : [context];
-
 async function profile(context: Context, change: Promise<SellerRow>): Promise<SellerProfile> {
   const row = await change;
   forgetSellers(context);
@@ -46,7 +42,7 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
   listSellers: {
     summary: 'List the sellers that the key may see',
     handle: async (context, { caller }) => ({
-      items: (await visibleTo(context, caller)).map(toSellerProfile),
+      items: (await visibleSellers(context, caller)).map(toSellerProfile),
       nextCursor: null,
     }),
   },
@@ -55,7 +51,7 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
     summary: "Get each seller's takings, alerts, numbers left and periods",
     handle: async (context, { caller }) => ({
       // Only a few at once, so that asking leaves the connections that sales need.
-      items: await pLimit(3).map(await visibleTo(context, caller), overviewOf),
+      items: await pLimit(3).map(await visibleSellers(context, caller), overviewOf),
       nextCursor: null,
     }),
   },
@@ -64,7 +60,7 @@ export const sellerRoutes: SectionRoutes<'Sellers'> = {
     summary: "Export every seller's filing file and spreadsheets for a period",
     options: GET_ONLY,
     async handle(context, { caller, params: { period } }, reply) {
-      const files = periodFiles(await visibleTo(context, caller), period);
+      const files = periodFiles(await visibleSellers(context, caller), period);
       return asAttachment(reply, `sellers-${period}.zip`, files);
     },
   },

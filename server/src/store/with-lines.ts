@@ -24,8 +24,8 @@ export abstract class TableWithLines<
     const sized = await readPage(rows.select('id', 'position', 'itemsBytes'), paging);
     const { items, nextCursor } = withinBytes(sized);
     await beforeReading?.(total(items, 'itemsBytes'));
-    const refunds = await this.withIds(items.map(({ id }) => id));
-    return { items: paging.oldestFirst ? refunds : refunds.reverse(), nextCursor };
+    const whole = await this.withIds(items.map(({ id }) => id));
+    return { items: paging.oldestFirst ? whole : whole.reverse(), nextCursor };
   }
 
   /** Oldest first. */

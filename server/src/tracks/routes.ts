@@ -1,8 +1,8 @@
 import Joi from 'joi';
-import { forAllSellers } from '../context';
 import { optionalIdempotencyOf } from '../http/idempotency';
 import type { SectionRoutes } from '../http/route';
 import { paging, period, text } from '../http/shapes';
+import { visibleSellers } from '../keys/seller-choice';
 import { mapPage } from '../store/paging';
 import { deleteTrack, startTrack, stopTrack } from './changes';
 import { MAX_CSV_BYTES, readTrackCsv } from './csv';
@@ -59,8 +59,7 @@ export const trackRoutes: SectionRoutes<'Tracks'> = {
     options: { bodyLimit: MAX_CSV_BYTES },
     async handle(context, { body, query, caller }) {
       const rows = readTrackCsv(body ?? Buffer.alloc(0));
-      const visible = caller.allSellers ? await forAllSellers(context) : [context];
-      const sellers = visible.map(({ seller }) => seller);
+      const sellers = (await visibleSellers(context, caller)).map(({ seller }) => seller);
       return importTracks(context, rows, 'csv', { ...query, sellers });
     },
   },

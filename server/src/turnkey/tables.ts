@@ -3,6 +3,7 @@ import { taiwanDate } from '@einvoice/core/time';
 import { isMessageType, isReport } from '@einvoice/core/transmission/message-kinds';
 import { OWN_REASONS } from '@einvoice/core/transmission/reasons';
 import pg from 'pg';
+import type { Outcome } from '../db/column-types';
 import { rejectionFinder, type TurnkeyEvent } from './events';
 import { attemptIdIn, type OutboundFile } from './folders';
 import {
@@ -13,7 +14,6 @@ import {
   readTime,
   type AnyVerdict,
   type Rejection,
-  type Outcome,
 } from './verdict';
 
 /** Turnkey's database cannot be reached or read. */

@@ -1,8 +1,6 @@
 import type { MessageType } from '@einvoice/core/api/message';
 import { isDate } from '@einvoice/core/time';
-
-/** `rejected`: by the platform. `refused`: by Turnkey, so never sent. */
-export type Outcome = 'accepted' | 'rejected' | 'refused';
+import type { Outcome } from '../db/column-types';
 
 export interface Rejection {
   code: string | null;

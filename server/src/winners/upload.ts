@@ -3,9 +3,10 @@ import type { WinnerImport } from '@einvoice/core/api/winner';
 import { total } from '@einvoice/core/money';
 import { invalidField } from '@einvoice/core/refusal';
 import type { ListedPrize } from '@einvoice/core/winners/claim';
-import { forAllSellers, type Context } from '../context';
+import type { Context } from '../context';
 import type { Caller } from '../http/access';
 import { withUpload } from '../http/upload';
+import { visibleSellers } from '../keys/seller-choice';
 import { readSource } from '../turnkey/inbox/inbox';
 import { Unreadable } from '../turnkey/inbox/unreadable';
 import type { Source } from '../turnkey/inbox/xml';
@@ -29,7 +30,7 @@ async function readList(source: Source): Promise<ListedPrize[]> {
 /** A seller's own key stores, and is told of, that seller's rows alone. */
 async function importList(context: Context, source: Source, caller: Caller): Promise<WinnerImport> {
   const prizes = await readList(source);
-  const sellers = caller.allSellers ? await forAllSellers(context) : [context];
+  const sellers = await visibleSellers(context, caller);
   const results = await Array.fromAsync(sellers, (seller) =>
     importPrizes(seller, prizes, caller.name),
   );

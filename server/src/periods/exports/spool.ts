@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, type FileHandle } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import type { FileHandle } from 'node:fs/promises';
 import { Duplex } from 'node:stream';
+import { openTemporaryFile } from '../../http/temporary-file';
 
 type Done = (error?: Error | null) => void;
 
@@ -19,11 +17,7 @@ export class Spool extends Duplex {
   private readerWaits = false;
 
   static async open(): Promise<Spool> {
-    const path = join(tmpdir(), `einvoice-export-${randomUUID()}`);
-    const file = await open(path, 'ax+', 0o600);
-    // A file without a name goes when it is closed, even by a crash.
-    await unlink(path);
-    return new Spool(file);
+    return new Spool(await openTemporaryFile());
   }
 
   private constructor(file: FileHandle) {

@@ -1,4 +1,5 @@
 import type { DayCounts } from '@einvoice/core/api/message';
+import { isInvoiceNumber } from '@einvoice/core/invoice-number';
 import { periodOf, periodOfDate } from '@einvoice/core/period';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import { isAboutInvoice, issuesInvoice } from '@einvoice/core/transmission/message-kinds';
@@ -94,7 +95,7 @@ export async function noteForeignNumbers(
 ): Promise<void> {
   const now = clock();
   const named = verdicts.flatMap(({ type, reference: number, date, outcome }) => {
-    if (!isAboutInvoice(type) || !number || !/^[A-Z]{2}\d{8}$/.test(number)) return [];
+    if (!isAboutInvoice(type) || !number || !isInvoiceNumber(number)) return [];
     const period = date ? periodOfDate(date) : periodOf(batch.sentAt ?? now);
     if (predatesUs && period < periodOf(now)) return [];
     // Only an issue's own date is sure to give its period.

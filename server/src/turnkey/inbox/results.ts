@@ -1,5 +1,6 @@
 import { MESSAGE_TYPES, type DayCounts, type MessageType } from '@einvoice/core/api/message';
 import { isReport, MESSAGE_KINDS } from '@einvoice/core/transmission/message-kinds';
+import type { Outcome } from '../../db/column-types';
 import {
   batchIdOf,
   joinRejections,
@@ -9,7 +10,6 @@ import {
   type Batch,
   type BatchVerdict,
   type Rejection,
-  type Outcome,
 } from '../verdict';
 import { find, findAll, textOf, type Element } from './element';
 import { Unreadable } from './unreadable';
