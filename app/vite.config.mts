@@ -32,6 +32,8 @@ const installable = VitePWA({
   },
   workbox: {
     globPatterns: ['**/*.{html,js,mjs,wasm,svg,png,pdf}'],
+    // A shop's devices have no use for demo mode's papers.
+    globIgnores: ['assets/*-{pdf,png}-*.js'],
     navigateFallbackDenylist: [SERVER_PATHS],
     skipWaiting: true,
     clientsClaim: true,

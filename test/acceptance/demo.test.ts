@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
-import { button, field, see, sell, text } from '../support/counter';
+import { button, choose, field, see, sell, text } from '../support/counter';
 import { DEMO_SCREENS, startDemo, visit } from '../support/demo';
 import { storedNames } from '../support/device-contents';
 
@@ -46,3 +47,55 @@ test.for(['phone', 'desktop'] as const)(
     expect(await text(page, /DM-?41200012/).count()).toBe(0);
   },
 );
+
+test("the demo's actions work without a server", async () => {
+  const { page, url } = await openApp({ size: 'desktop', connected: false });
+  const requested: string[] = [];
+  page.on('request', (request) => requested.push(request.url().replace(url, '')));
+  await startDemo(page);
+
+  const dialog = page.getByRole('dialog');
+  const press = (name: string | RegExp) => button(page, name).first().click();
+  const confirm = (name: string | RegExp) => dialog.getByRole('button', { name }).last().click();
+  async function saved(pressing: () => Promise<void>) {
+    const [download] = await Promise.all([page.waitForEvent('download'), pressing()]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  await visit(page, '/transmission');
+  await press('Resend');
+  await button(page, 'Resend').waitFor({ state: 'hidden' });
+
+  await visit(page, '/tracks');
+  await press('Try a sample file');
+  await dialog.getByText(/52300000/).waitFor();
+  await choose(page, 'No, only this server');
+  await confirm(/^(Continue|Done)$/);
+  await press('Stop');
+  await confirm('Stop track');
+  await see(page, 'Track stopped');
+
+  await visit(page, '/settings/keys');
+  await press('Create a key');
+  await field(page, 'Name').fill('Kiosk');
+  await confirm(/^Create$/);
+  await dialog.getByText(/^einv_sample/).waitFor();
+  await confirm('Done');
+
+  await visit(page, '/products/import');
+  await press('Try a sample file');
+  await press(/^Import 3/);
+  await see(page, '冷萃咖啡');
+
+  await visit(page, '/invoices/sample-4/proof');
+  expect(await saved(() => press('Save PDF'))).toMatch(/^%PDF/);
+  await visit(page, '/imports/sample-done');
+  expect(await saved(() => press(/result/i))).toContain('已開立');
+
+  await visit(page, '/periods');
+  await press('Export for the bookkeeper');
+  expect(await saved(() => confirm(/^Filing file/))).toMatch(/^([ -~]{81}\r\n)+$/);
+  expect(await saved(() => confirm(/^Invoices/))).toMatch(/^\uFEFF發票號碼[^]*DM41200011/);
+
+  expect(requested.filter((address) => !OWN_FILE.test(address))).toEqual([]);
+});

@@ -78,3 +78,16 @@ export function printsFrom<Item extends Numbered>(prints: Item[], from: string |
   if (start >= 0) return prints.slice(start);
   throw invalidField('from', 'invalid_choice', "Must be one of the batch's numbers.");
 }
+
+/** What a new or cancelled print adds to the history, and changes about its winner. */
+export function printSteps({ copy, forPrize, state, createdAt }: Print): {
+  step: { from?: string; to: string };
+  winner: Pick<Winner, 'printedAt' | 'slipIsOutdated'> | null;
+} {
+  const isLive = state !== 'cancelled';
+  const isClaimable = forPrize && copy === 'original';
+  return {
+    step: isLive ? { to: copy } : { from: copy, to: state },
+    winner: isClaimable ? { printedAt: isLive ? createdAt : null, slipIsOutdated: false } : null,
+  };
+}

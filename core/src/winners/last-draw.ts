@@ -1,4 +1,5 @@
-import { drawAt } from '../deadline';
+import type { Draw } from '../api/winner';
+import { drawAt, winnerNoticeDueAt } from '../deadline';
 import { addPeriods, periodOf } from '../period';
 import { Refusal } from '../refusal';
 import { taiwanDate, type Instant } from '../time';
@@ -13,3 +14,9 @@ export function checkDrawn(period: string, now: Date): void {
   const day = taiwanDate(drawAt(period));
   throw new Refusal('period_not_over', `This period's lottery is not drawn until ${day}.`);
 }
+
+export const drawDates = (period: string): Pick<Draw, 'period' | 'drawnOn' | 'noticeDueAt'> => ({
+  period,
+  drawnOn: taiwanDate(drawAt(period)),
+  noticeDueAt: winnerNoticeDueAt(period).toISOString(),
+});

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@einvoice/core/api/page';
 import type { Print } from '@einvoice/core/api/print';
-import { isPrintForPrize } from '@einvoice/core/invoices/prints';
+import { isPrintForPrize, printSteps } from '@einvoice/core/invoices/prints';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
 import { recordEvents } from '../events/history';
@@ -44,20 +44,17 @@ export async function listPrints(
 export async function announce(
   context: Context,
   trx: Transaction,
-  { invoiceId, allowanceId, copy, forPrize, state, printer, createdAt }: PrintRecord,
+  print: PrintRecord,
   by: string,
 ): Promise<void> {
-  const isLive = state !== 'cancelled';
+  const { invoiceId, allowanceId, copy, state, printer } = print;
+  const { step, winner } = printSteps(print);
   if (copy === 'original' && !allowanceId) {
-    const printed = isLive || (await trx.prints.hasOriginal({ invoiceId, allowanceId }));
+    const printed =
+      state !== 'cancelled' || (await trx.prints.hasOriginal({ invoiceId, allowanceId }));
     await trx.invoices.update(invoiceId, { printed });
-    if (forPrize)
-      await trx.winners.update(invoiceId, {
-        printedAt: isLive ? createdAt : null,
-        slipIsOutdated: false,
-      });
   }
-  const step = isLive ? { to: copy } : { from: copy, to: state };
+  if (winner) await trx.winners.update(invoiceId, winner);
   const at = context.clock().toISOString();
   await recordEvents(context, trx, [
     { invoiceId, allowanceId, at, subject: 'print', ...step, note: printer, by },

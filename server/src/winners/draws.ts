@@ -1,7 +1,6 @@
 import type { Draw } from '@einvoice/core/api/winner';
-import { drawAt, winnerNoticeDueAt } from '@einvoice/core/deadline';
 import { taiwanDate } from '@einvoice/core/time';
-import { checkDrawn } from '@einvoice/core/winners/last-draw';
+import { checkDrawn, drawDates } from '@einvoice/core/winners/last-draw';
 import type { Context } from '../context';
 import { tasksIn } from './list';
 
@@ -15,9 +14,7 @@ export async function readDraw({ store, clock }: Context, period: string): Promi
   );
   const tally = tallies.find((each) => each.period === period);
   return {
-    period,
-    drawnOn: taiwanDate(drawAt(period)),
-    noticeDueAt: winnerNoticeDueAt(period).toISOString(),
+    ...drawDates(period),
     listedAt: draw?.listedAt ?? null,
     awaitsList: awaited.length > 0,
     winners: tally?.winners ?? 0,

@@ -9,6 +9,9 @@ import { CopyField } from './CopyField';
 import { QrCode } from './QrCode';
 import { texts } from './texts';
 
+/** The demo has no server, so its sample keys come with an address that leads nowhere. */
+const DEMO_URL = 'https://invoice.example';
+
 interface NewKeyDialogProps {
   newKey: NewKey;
   onClose: () => void;
@@ -18,7 +21,7 @@ export function NewKeyDialog({ newKey, onClose }: NewKeyDialogProps): ReactNode 
   const { name, key, merchantId, hashKey, hashIV } = newKey;
   const t = useTexts(texts);
   const words = useWords();
-  const serverUrl = useSession().credentials?.serverUrl ?? '';
+  const serverUrl = useSession().credentials?.serverUrl ?? DEMO_URL;
   const several = useSeveralSellers();
   const { sellerName } = useHealth();
   const [copied, setCopied] = useState<string | null>(null);
