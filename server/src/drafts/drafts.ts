@@ -4,6 +4,7 @@ import { checkHeld, withOrderWarning } from '@einvoice/core/drafts/draft';
 import type { AcceptedSale } from '@einvoice/core/invoices/sale';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '../context';
+import { extrasAfter } from '../invoices/extras';
 import { verifyCodes } from '../invoices/issuing/code-check';
 import type { DraftHead, DraftRow } from '../store/drafts';
 import type { Tables, Transaction } from '../store/store';
@@ -81,8 +82,11 @@ export async function changeDraft(
   // The stored warning lets a second invoice through when it is due, and an edit is no consent to that.
   const isSameOrder = 'orderId' in changes && changes.orderId === draft.orderId;
   const kept = isSameOrder && { warnings: withOrderWarning(changes.warnings, wasWarned(draft)) };
+  const carried = 'items' in changes && {
+    extras: changes.extras ?? extrasAfter(await trx.drafts.get(id), changes),
+  };
   await trx.drafts.update([
-    { ...changes, ...kept, id, revision: draft.revision + 1, failure: null },
+    { ...changes, ...kept, ...carried, id, revision: draft.revision + 1, failure: null },
   ]);
 }
 

@@ -133,3 +133,33 @@ it('lets our own API change and correct a sale without losing its carrier combin
     transmission: 'uploaded',
   });
 });
+
+it('keeps the phone and each line’s remark through our own API’s change and correction', async () => {
+  const { shop, ask } = await openEcpayShop();
+  const Items = [
+    item(60, { ItemName: '紅茶', ItemRemark: '少冰' }),
+    item(45, { ItemName: '綠茶', ItemRemark: '無糖' }),
+  ];
+  await ask('DelayIssue', delayed('A', { SalesAmount: 105, Items, CustomerPhone: '0912345678' }));
+  const [draft] = (await shop.get('/v1/drafts')).items;
+  const selling = (orderId: string, ...names: string[]) =>
+    sale({ orderId, items: names.map((description) => line(50, { description })) });
+  async function told(RelateNumber: string) {
+    const { IIS_Customer_Phone, Items } = await ask('GetIssue', { RelateNumber });
+    return [IIS_Customer_Phone, ...Items.map(({ ItemRemark }) => ItemRemark)];
+  }
+
+  await shop.ask('PUT', `/v1/drafts/${draft.id}`, selling('A', '蛋糕', '綠茶', '紅茶'));
+  const { id } = await shop.post(`/v1/drafts/${draft.id}/issue`);
+  expect(await told('A')).toEqual(['0912345678', '', '無糖', '少冰']);
+
+  async function correct(corrected: object) {
+    await shop.transmit();
+    await shop.transmit();
+    await shop.post(`/v1/invoices/${id}/annul`, { reason: '內容錯誤', corrected });
+  }
+  await correct(selling('A', '紅茶', '紅茶'));
+  expect(await told('A')).toEqual(['0912345678', '少冰', '']);
+  await correct(selling('B', '紅茶'));
+  expect(await told('B')).toEqual(['', '']);
+});

@@ -4,6 +4,7 @@ import { v7 as uuid } from 'uuid';
 import type { SaleExtras } from '../../db/column-types';
 import type { VersionRow } from '../../store/invoices/versions';
 import type { Transaction } from '../../store/store';
+import { extrasAfter } from '../extras';
 import { randomCode } from '../issuing/random-code';
 import { toSaleHead } from '../replies';
 
@@ -20,7 +21,7 @@ export async function replaceContent(
   trx: Transaction,
   replacement: Replacement,
   { sale, warnings }: AcceptedSale,
-  extras: SaleExtras | null = null,
+  extras?: SaleExtras | null,
 ): Promise<void> {
   const old = await trx.invoices.get(replacement.invoiceId);
   await trx.invoiceVersions.add({
@@ -39,7 +40,7 @@ export async function replaceContent(
     ...sale,
     id: old.id,
     warnings,
-    extras,
+    extras: extras ?? extrasAfter(old, sale),
     version: old.version + 1,
     randomCode: randomCode(old.randomCode),
     linkVersion: old.linkVersion + Number(hasNewBuyer),
