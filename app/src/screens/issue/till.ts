@@ -1,5 +1,6 @@
 import type { DraftRequest } from '@einvoice/core/api/draft';
 import type { InvoiceSummary } from '@einvoice/core/api/invoice';
+import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { perSeller } from '../../state/per-seller';
 import type { SaleValues } from './values';
@@ -27,16 +28,25 @@ export const NEW_SALE = 'new';
 
 export type TillStore = StoreApi<Till>;
 
-/** Each seller has its own, so that a switch neither moves nor loses a sale. */
-export const useTillStore = perSeller(() =>
+export const newTill = (): TillStore =>
   createStore<Till>(() => ({
     forms: {},
     formKey: 0,
     reissues: [],
     reissuedAs: {},
     sending: false,
-  })),
-);
+  }));
+
+/** Each seller has its own, so that a switch neither moves nor loses a sale. */
+const useSellersTill = perSeller(newTill);
+
+/** For a form that has nothing to do with the sale in hand. */
+export const OwnTill = createContext<TillStore | null>(null);
+
+export function useTillStore(): TillStore {
+  const sellers = useSellersTill();
+  return use(OwnTill) ?? sellers;
+}
 
 export const useTill = <Part>(select: (till: Till) => Part): Part =>
   useStore(useTillStore(), select);

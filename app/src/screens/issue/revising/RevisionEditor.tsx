@@ -8,6 +8,7 @@ import { Loading, Notice } from '../../../ui';
 import { OwnSaleRules, useNewSaleForm, useSaleRules } from '../form';
 import { useMenuAwaited } from '../menu/steady-menu';
 import { SaleLayout } from '../SaleLayout';
+import { newTill, OwnTill } from '../till';
 import { requestOf, valuesWithBuyer, type SaleValues } from '../values';
 import type { Revision } from './revision';
 import { RevisionCheckout } from './RevisionCheckout';
@@ -16,13 +17,16 @@ import { revisionTexts } from './texts';
 const asSent = (values: SaleValues): string => JSON.stringify(requestOf(values));
 
 /**
- * Its values live and end with its screen. The till never has them, so they cannot take the place of a
- * sale in hand, or come back as a new one.
+ * Its values live and end with its screen. It has an empty till of its own, so a sale in hand
+ * that awaits its reply does not freeze it.
  */
 export function RevisionEditor(revision: Revision): ReactNode {
+  const [till] = useState(newTill);
   return (
     <OwnSaleRules value={rulesForRevising(revision.current, useSaleRules())}>
-      <Editor {...revision} />
+      <OwnTill value={till}>
+        <Editor {...revision} />
+      </OwnTill>
     </OwnSaleRules>
   );
 }
