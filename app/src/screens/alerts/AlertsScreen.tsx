@@ -32,10 +32,11 @@ export function AlertsScreen(): ReactNode {
         {(alerts) => {
           // An old all-clear says nothing about a server that no longer answers.
           if (alerts.length === 0) return !query.error && <AllClear />;
+          const forOthers = alerts.filter((alert) => !roleAllows(role, roleFor(alert)));
           return (
             <>
-              {alerts.some((alert) => !roleAllows(role, roleFor(alert))) && (
-                <Notice text={t.tellAdmin} />
+              {forOthers.length > 0 && (
+                <Notice text={forOthers.length === alerts.length ? t.tellAdmin : t.someNeedAdmin} />
               )}
               {alerts.map((alert) => (
                 <AlertCard key={alert.id} alert={alert} place={placeOf(alert, alerts)} />

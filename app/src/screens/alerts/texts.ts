@@ -7,6 +7,7 @@ export const texts = defineTexts({
     allClearText: 'Nothing has failed, no deadline is near, and there are numbers to issue.',
     checkedAt: (time: string) => `Checked at ${time}`,
     tellAdmin: 'Only an administrator can put these right. Let one know.',
+    someNeedAdmin: 'Some of these only an administrator can put right. Let one know.',
     clearsItself: 'An alert clears by itself once its cause is gone.',
     othersClear:
       'A change to a filed period has to be acknowledged. Other alerts clear by themselves.',
@@ -36,6 +37,7 @@ export const texts = defineTexts({
     allClearText: '沒有上傳失敗或即將逾期的資料，發票號碼也足夠。',
     checkedAt: (time) => `${time} 檢查`,
     tellAdmin: '請通知管理員處理以下問題。',
+    someNeedAdmin: '其中有些問題只有管理員能處理，請通知管理員。',
     clearsItself: '問題排除後，提醒會自動消失。',
     othersClear: '申報後的變動須由管理員確認，其他提醒會在問題排除後自動消失。',
     go: {
