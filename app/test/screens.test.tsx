@@ -3,6 +3,7 @@ import { addPeriods } from '@einvoice/core/period';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
+import { NoAnswer } from '../src/backend/errors';
 import type { Device, ScannerProps } from '../src/device/device';
 import { queryClientOf } from '../src/state/query-client';
 import { useSessionStore } from '../src/state/session';
@@ -13,6 +14,28 @@ async function openDemo(device: Partial<Device> = {}) {
   await launch(fakeDevice(device));
   await press('button', /Look around/);
   await heading('Invoices');
+  const { session } = useSessionStore.getState();
+  if (!session) throw new Error('The demo has not started.');
+  return session;
+}
+
+async function ringUp(price: string) {
+  await press('link', 'Issue');
+  await press('button', 'Type an amount or a tax ID');
+  await fireEvent.changeText(await screen.findByLabelText('Unit price'), price);
+}
+
+/** As a swipe does, which needs no Back button. */
+async function goBack() {
+  const top = screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1);
+  await act(() => top?.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+}
+
+async function startRefund() {
+  await ringUp('105');
+  await press('button', 'Submit');
+  await press('button', 'Give allowance');
+  await fireEvent.changeText(await screen.findByLabelText('Reason'), 'Cold');
 }
 
 test('a sale with a scanned carrier goes from the form to its proof and its void', async () => {
@@ -21,9 +44,7 @@ test('a sale with a scanned carrier goes from the form to its proof and its void
     return null;
   }
   await openDemo({ Scanner });
-  await press('link', 'Issue');
-  await press('button', 'Type an amount or a tax ID');
-  await fireEvent.changeText(await screen.findByLabelText('Unit price'), '105');
+  await ringUp('105');
   await press('button', 'Scan a code');
   await press('button', 'Submit');
   await heading('Invoice issued');
@@ -71,9 +92,7 @@ test.each([
 });
 
 test('an alert of missing numbers leads to its period, and no other period shows any', async () => {
-  await openDemo();
-  const { session } = useSessionStore.getState();
-  if (!session) throw new Error('The demo has not started.');
+  const session = await openDemo();
   const { backend } = session;
   const { getPeriod } = backend;
   const period = addPeriods(session.health.currentPeriod, -1);
@@ -94,6 +113,82 @@ test('an alert of missing numbers leads to its period, and no other period shows
   await press('button', 'Next period');
   await heading('Where every number stands');
   expect(screen.queryByText(/missing/i)).toBeNull();
+});
+
+test.each([
+  ['customer', 'Name', /Customers/, /\d{8}/],
+  ['track', 'Prefix', /Tracks/, /Add/],
+  ['refund', 'Reason', null, null],
+])(
+  'a %s that is being typed outlasts an interruption, and Back asks',
+  async (_, label, list, row) => {
+    await openDemo();
+    if (list && row) {
+      await press('link', /More/);
+      await press('button', list);
+      await press('button', row);
+    } else {
+      await startRefund();
+    }
+    await fireEvent.changeText(await screen.findByLabelText(label), 'AB');
+
+    await press('link', /Alerts/);
+    await heading('Alerts');
+    await act(() => queryClientOf('').removeQueries({ type: 'inactive' }));
+    await goBack();
+
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue('AB');
+    await press('button', 'Back');
+    await heading('Discard your changes?');
+  },
+);
+
+test('an allowance that is answered late leaves the next sale on the screen', async () => {
+  const { backend } = await openDemo();
+  const { giveAllowance } = backend;
+  let answer = () => {};
+  backend.giveAllowance = (input) =>
+    new Promise((resolve) => (answer = () => resolve(giveAllowance(input))));
+  await startRefund();
+  await press('button', /^Give allowance ·/);
+  await ringUp('300');
+
+  await act(async () => answer());
+  await screen.findByText('Allowance given');
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('300');
+});
+
+test('a hold that gets no answer does not freeze the form that changes a draft', async () => {
+  const { backend } = await openDemo();
+  const { createDraft } = backend;
+  backend.createDraft = async (input) => {
+    await createDraft(input);
+    throw new NoAnswer('unknown_outcome');
+  };
+  await ringUp('317');
+  await press('button', 'Order ID, unit and more');
+  await press('button', 'Hold as a draft');
+  await press('button', 'Hold');
+  await screen.findByText('The last sale may have been held');
+
+  await press('link', /More/);
+  await press('button', /Drafts/);
+  await press('button', /NT\$317/);
+  await press('button', 'Change content');
+  await heading('Change draft');
+  expect(screen.getByLabelText('Remark').props.readOnly).toBe(false);
+});
+
+test('a cashier is not told that only an administrator can mend a failed draft', async () => {
+  const { backend, health } = await openDemo();
+  const kinds = ['drafts_failed', 'messages_failed'] as const;
+  const items = kinds.map((kind) => describeAlert({ kind, count: 1 }));
+  backend.listAlerts = async () => ({ items, nextCursor: null });
+  backend.getHealth = async () => ({ ...health, role: 'cashier' });
+  await act(() => queryClientOf('').invalidateQueries());
+
+  await press('link', /Alerts/);
+  expect(await screen.findByText(/^Some of these only an administrator/)).toBeVisible();
 });
 
 test('a Chinese phone gets Chinese, from Welcome to Connection Setup', async () => {

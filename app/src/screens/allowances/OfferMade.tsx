@@ -8,6 +8,7 @@ import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, Loading, Notice, toast } from '../../ui';
 import { refundTexts } from './refund-texts';
+import { useShowAllowance } from './showing';
 
 interface OfferMadeProps {
   id: string;
@@ -23,11 +24,11 @@ export function OfferMade({ id, invoice, offers }: OfferMadeProps): ReactNode {
   const focused = useIsFocused();
   const state = offers.find((offer) => offer.id === id)?.state;
 
+  const agreed = state === 'agreed';
   useEffect(() => {
-    if (state !== 'agreed' || !focused) return;
-    toast(t.agreed);
-    navigation.replace('Allowance', { id });
-  }, [state, focused, id, navigation, t]);
+    if (agreed && focused) toast(t.agreed);
+  }, [agreed, focused, t]);
+  useShowAllowance(agreed ? id : undefined);
 
   const done = <Button kind="main" label={words.done} onPress={() => navigation.goBack()} />;
   return (

@@ -3,9 +3,10 @@ import { balancesOf, previewBesideOffers } from '@einvoice/core/allowances/reser
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
 import { useMemo, useState, type ReactNode } from 'react';
+import { isDefinite } from '../../backend/errors';
+import { FormScreen } from '../../components/form/FormScreen';
 import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
-import { Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import { useRefund, type RefundWay } from '../../queries/allowances';
 import { useIsWaiting } from '../../queries/offers';
@@ -38,7 +39,10 @@ export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactN
   const { refund } = preview;
   const isSound = preview.errors.length === 0 && errorsOf(agreement).length === 0;
   const { way } = agreement;
+  const notes = notesOf(agreement);
+  const hasEntries = Boolean(chosen?.length || notes.reason || notes.consent);
   const send = useRefund(invoice, onDone);
+  const mayBeGiven = send.busy || (send.error !== null && !isDefinite(send.error));
 
   const footer = (
     <>
@@ -48,12 +52,19 @@ export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactN
         label={`${t.submit[way]} · ${formatMoney(refund.totalAmount)}`}
         disabled={!isSound || !reachable}
         busy={send.busy}
-        onPress={() => send.run({ way, body: { ...request, ...notesOf(agreement) } })}
+        onPress={() => send.run({ way, body: { ...request, ...notes } })}
       />
     </>
   );
   return (
-    <Screen title={t.title} subtitle={invoice.number} width="narrow" footer={footer}>
+    <FormScreen
+      role="cashier"
+      title={t.title}
+      subtitle={invoice.number}
+      unsaved={hasEntries && !mayBeGiven}
+      finished={false}
+      footer={footer}
+    >
       <InvoiceOffers invoice={invoice} offers={offers} />
       <InvoiceAllowances title={t.earlier} allowances={invoice.allowances} />
       <Card>
@@ -62,6 +73,6 @@ export function RefundForm({ invoice, offers, onDone }: RefundFormProps): ReactN
         <RefundTotals refund={refund} />
       </Card>
       <AgreementCard agreement={agreement} onChange={setAgreement} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -9,22 +9,25 @@ import { InvoiceAllowances } from '../../components/InvoiceAllowances';
 import { InvoiceOffers } from '../../components/offers/InvoiceOffers';
 import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { refundCount, type RefundWay } from '../../queries/allowances';
 import { useCan } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
+import { useLastRead } from '../../queries/last-read';
 import { useInvoiceOffers, useIsWaiting } from '../../queries/offers';
-import { Button, Empty, Notice, toast } from '../../ui';
+import { Button, Empty, Loading, Notice, toast } from '../../ui';
 import { useRecentFrom } from './just-given';
 import { OfferMade } from './OfferMade';
 import { RefundForm } from './RefundForm';
 import { refundTexts } from './refund-texts';
+import { useShowAllowance } from './showing';
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const t = useTexts(refundTexts);
   const { id } = route.params;
   const query = useInvoice(id);
-  if (query.data) return <WithOffers key={id} invoice={query.data} />;
+  const invoice = useLastRead(id, query.data);
+  if (invoice) return <WithOffers key={id} invoice={invoice} />;
   return <LoadingScreen title={t.title} query={query} />;
 }
 
@@ -38,7 +41,6 @@ function WithOffers({ invoice }: { invoice: Invoice }): ReactNode {
 /** Opens the form only once the cashier has seen every allowance and offer that the invoice has had. */
 function Refund({ invoice, offers }: { invoice: Invoice; offers: Offer[] }): ReactNode {
   const t = useTexts(refundTexts);
-  const navigation = useAppNavigation();
   const waiting = offers.filter(useIsWaiting());
   const obstacle = useObstacle(invoice, waiting);
   const { allowances } = invoice;
@@ -50,14 +52,17 @@ function Refund({ invoice, offers }: { invoice: Invoice; offers: Offer[] }): Rea
   const count = refundCount(invoice);
   const [seen, setSeen] = useState(count - justGiven.length - justOffered.length);
   const [offerId, setOfferId] = useState<string>();
+  const [givenId, setGivenId] = useState<string>();
+  useShowAllowance(givenId);
   const unseen = count > seen;
 
   function showResult(id: string, way: RefundWay): void {
     if (way === 'offer') return setOfferId(id);
     toast(t.given);
-    navigation.replace('Allowance', { id });
+    setGivenId(id);
   }
 
+  if (givenId) return <Loading />;
   if (offerId) return <OfferMade id={offerId} invoice={invoice} offers={offers} />;
   if (!obstacle && !unseen) {
     return <RefundForm invoice={invoice} offers={offers} onDone={showResult} />;

@@ -5,6 +5,7 @@ import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCustomer } from '../../queries/customers';
+import { useLastRead } from '../../queries/last-read';
 import { Empty } from '../../ui';
 import { CustomerForm } from './CustomerForm';
 import { texts } from './texts';
@@ -15,8 +16,9 @@ export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactNode {
   const t = useTexts(texts);
   const { taxId } = route.params;
   const query = useCustomer(taxId);
-  if (query.data === undefined) return <LoadingScreen title={t.edit} query={query} />;
-  return <Editor key={taxId} found={query.data} />;
+  const found = useLastRead(taxId, query.data);
+  if (found === undefined) return <LoadingScreen title={t.edit} query={query} />;
+  return <Editor key={taxId} found={found} />;
 }
 
 function Editor({ found }: { found: Customer | null }): ReactNode {

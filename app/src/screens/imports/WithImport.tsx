@@ -5,6 +5,7 @@ import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { DESTINATION_ICONS } from '../../navigation/icons';
 import { useImport } from '../../queries/imports';
+import { useLastRead } from '../../queries/last-read';
 import { Empty, ErrorNotice } from '../../ui';
 import { texts } from './texts';
 
@@ -18,8 +19,9 @@ export function WithImport({ id, children }: WithImportProps): ReactNode {
   const t = useTexts(texts);
   const title = useWords().destination.Imports;
   const query = useImport(id);
-  if (query.data === undefined) return <LoadingScreen title={title} query={query} />;
-  if (query.data === null) {
+  const found = useLastRead(id, query.data);
+  if (found === undefined) return <LoadingScreen title={title} query={query} />;
+  if (found === null) {
     return (
       <Screen title={title}>
         <Empty icon={DESTINATION_ICONS.Imports} title={t.gone} text={t.kept(KEPT_DAYS)} />
@@ -28,7 +30,7 @@ export function WithImport({ id, children }: WithImportProps): ReactNode {
   }
   return (
     <Fragment key={id}>
-      {children(query.data)}
+      {children(found)}
       <ErrorNotice error={query.error} />
     </Fragment>
   );

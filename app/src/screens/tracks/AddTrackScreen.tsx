@@ -1,6 +1,7 @@
 import { addPeriods } from '@einvoice/core/period';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import { useTexts, useWords } from '../../i18n';
 import { useCan, useHealth } from '../../queries/health';
@@ -23,7 +24,8 @@ export function AddTrackScreen(): ReactNode {
   const isAdmin = useCan('admin');
   const { currentPeriod, serverTime } = useHealth();
   const [toConfirm, setToConfirm] = useState<TypedTrack | null>(null);
-  const { control, handleSubmit, setValue } = useForm({
+  const [finished, setFinished] = useState(false);
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
       period: currentPeriod,
       prefix: '',
@@ -84,7 +86,14 @@ export function AddTrackScreen(): ReactNode {
         )}
         <TrackField {...shared} name="lastNo" label={part.lastNo} hint={t.lastNoHint} />
       </Card>
-      {toConfirm && <ConfirmTrackDialog track={toConfirm} onClose={() => setToConfirm(null)} />}
+      {toConfirm && (
+        <ConfirmTrackDialog
+          track={toConfirm}
+          onAdded={() => setFinished(true)}
+          onClose={() => setToConfirm(null)}
+        />
+      )}
+      <LeaveGuard title={t.title} unsaved={formState.isDirty} finished={finished} />
     </Screen>
   );
 }

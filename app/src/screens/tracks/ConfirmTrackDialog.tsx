@@ -11,7 +11,6 @@ import {
 import type { ReactNode } from 'react';
 import { ForSeller } from '../../components/sellers/ForSeller';
 import { useTexts, useWords } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
 import { useAddTrack } from '../../queries/tracks';
 import { ConfirmDialog, formatNumber, Notice, Stack, Text, toast, ValueRow } from '../../ui';
 import { addTexts } from './add-texts';
@@ -21,15 +20,19 @@ import { texts } from './texts';
 
 interface ConfirmTrackDialogProps {
   track: TypedTrack;
+  onAdded: () => void;
   onClose: () => void;
 }
 
-export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps): ReactNode {
+export function ConfirmTrackDialog({
+  track,
+  onAdded,
+  onClose,
+}: ConfirmTrackDialogProps): ReactNode {
   const t = useTexts(addTexts);
   const tracks = useTexts(texts);
   const part = useTexts(partTexts);
   const words = useWords();
-  const navigation = useAppNavigation();
   const { period, prefix, startNo, endNo, firstNo, lastNo } = track;
   const elsewhere = outsidePart(track);
   const size = formatNumber(rangeSize(track));
@@ -37,7 +40,7 @@ export function ConfirmTrackDialog({ track, onClose }: ConfirmTrackDialogProps):
 
   function leave(): void {
     onClose();
-    navigation.popTo('Tracks');
+    onAdded();
   }
 
   const add = useAddTrack(track, () => {

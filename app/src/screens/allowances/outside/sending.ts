@@ -1,13 +1,13 @@
 import type { Allowance } from '@einvoice/core/api/allowance';
 import type { OutsideAllowanceRequest } from '@einvoice/core/api/outside-invoice';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTexts } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
 import type { Action } from '../../../queries/action';
 import { useOutsideRefund } from '../../../queries/outside-invoices';
 import { toast } from '../../../ui';
 import { useRecentFrom } from '../just-given';
 import { refundTexts } from '../refund-texts';
+import { useShowAllowance } from '../showing';
 
 interface Sending {
   send: Action<OutsideAllowanceRequest>;
@@ -20,7 +20,6 @@ interface Sending {
 /** Gives the allowance that follows these earlier ones of its invoice, and then shows it. */
 export function useSending(earlier: Allowance[]): Sending {
   const t = useTexts(refundTexts);
-  const navigation = useAppNavigation();
   const recentFrom = useRecentFrom();
   const [givenId, setGivenId] = useState<string>();
   const [sentPlace, setSentPlace] = useState(Infinity);
@@ -29,10 +28,7 @@ export function useSending(earlier: Allowance[]): Sending {
     toast(t.given);
     setGivenId(id);
   });
-  // In an effect, so that the form no longer asks before it is left.
-  useEffect(() => {
-    if (givenId) navigation.replace('Allowance', { id: givenId });
-  }, [givenId, navigation]);
+  useShowAllowance(givenId);
 
   const place = earlier.length + 1;
   const last = earlier.filter(({ status }) => status === 'issued').at(-1);

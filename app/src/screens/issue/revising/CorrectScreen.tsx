@@ -8,8 +8,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useCorrectContent } from '../../../queries/corrections';
 import { useCan, useHealth } from '../../../queries/health';
 import { useInvoice } from '../../../queries/invoices';
+import { useLastRead } from '../../../queries/last-read';
 import { RevisionEditor } from './RevisionEditor';
-import { useRevised } from './revised';
 import { revisionTexts } from './texts';
 
 export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactNode {
@@ -18,7 +18,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactNode {
   const { serverTime } = useHealth();
   const { id } = route.params;
   const query = useInvoice(id);
-  const invoice = useRevised(id, query.data);
+  const invoice = useLastRead(id, query.data);
   const correct = useCorrectContent(id);
 
   if (!useCan('admin')) return <ForbiddenScreen title={t.name} />;

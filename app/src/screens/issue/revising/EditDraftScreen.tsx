@@ -5,9 +5,9 @@ import { useTexts } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDraft, useDraftWrites } from '../../../queries/drafts';
 import { useCan, useHealth } from '../../../queries/health';
+import { useLastRead } from '../../../queries/last-read';
 import { formatDateTime } from '../../../ui';
 import { draftRequestOf } from '../values';
-import { useRevised } from './revised';
 import { RevisionEditor } from './RevisionEditor';
 import { revisionTexts } from './texts';
 
@@ -16,7 +16,7 @@ export function EditDraftScreen({ route }: ScreenProps<'EditDraft'>): ReactNode 
   const { serverTime } = useHealth();
   const { id } = route.params;
   const query = useDraft(id);
-  const draft = useRevised(id, query.data);
+  const draft = useLastRead(id, query.data);
   const { change } = useDraftWrites(id);
 
   if (!useCan('cashier')) return <ForbiddenScreen title={t.title} />;
