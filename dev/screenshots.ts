@@ -35,6 +35,7 @@ const browser = await launchChromium();
 /** Three weeks of sales, with one rejection on the last day. */
 async function trade(): Promise<Invoice[]> {
   await shop.ask('POST', '/v1/tracks/import', TRACK_FILE, { 'content-type': 'text/csv' });
+  await shop.call('PUT', '/v1/setup', { dismissed: true });
   const invoices: Invoice[] = [];
   for (let day = 0; day < DAYS; day += 1) {
     now = later(OPENING, day * DAY);

@@ -12,10 +12,14 @@ const LONGEST_LIFE_DAYS = 11 * 366;
 export const expiryFault = (expiresOn: string, today: string): FieldCode | null =>
   expiresOn > addDays(today, LONGEST_LIFE_DAYS) ? 'too_large' : null;
 
+/** Whether its date is known, and is not yet near. */
+export const isCertificateSafe = (expiresOn: string | null, now: Instant): boolean =>
+  expiresOn !== null && addDays(taiwanDate(now), CERTIFICATE_WARNING_DAYS) < expiresOn;
+
 /** Each stage has an id of its own, so that each is mailed. */
 export function certificateAlerts(expiresOn: string | null, now: Instant): AlertFacts[] {
   const today = taiwanDate(now);
-  if (!expiresOn || addDays(today, CERTIFICATE_WARNING_DAYS) < expiresOn) return [];
+  if (!expiresOn || isCertificateSafe(expiresOn, now)) return [];
   const kind = today > expiresOn ? 'certificate_expired' : 'certificate_expiring';
   const severity = addDays(today, CRITICAL_DAYS) < expiresOn ? 'warning' : 'critical';
   return [

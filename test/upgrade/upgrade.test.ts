@@ -47,6 +47,8 @@ async function expectOldAnswers(shop: TestShop) {
 describe('a shop that version 0.1.0 left', () => {
   it('keeps its keys, replays its calls, and has the same records, figures and exports', async () => {
     const shop = await (await restoreReleasedShop()).upgrade();
+    // It has had its first day.
+    expect(await shop.get('/v1/health')).not.toHaveProperty('setupOffered');
     // The first is the one that every test's shop is given.
     expect((await shop.get('/v1/keys')).items.slice(1)).toMatchObject(calls.keyList);
     const statusFor = async (name: string) =>

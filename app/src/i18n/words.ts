@@ -75,7 +75,7 @@ const words = defineTexts({
     refresh: '重新整理',
     tryAgain: '再試一次',
     loadMore: '載入更多',
-    setup: '開始使用',
+    setup: '開店設定',
     loading: '載入中',
     exitDemo: '結束示範',
     unreachable: '無法連線到伺服器',

@@ -11,7 +11,7 @@ export const CERTIFICATE_ALERTS = {
     zh: {
       title: () => 'Turnkey 的憑證即將到期',
       action:
-        '憑證到期後就無法上傳。請申請新憑證，到平台登錄並在 Turnkey 更換，再到「開始使用」填入新的到期日。',
+        '憑證到期後就無法上傳。請申請新憑證，到平台登錄並在 Turnkey 更換，再到「開店設定」填入新的到期日。',
     },
     detail: ({ subject }) => `Its last day is ${subject}.`,
   },
@@ -25,7 +25,7 @@ export const CERTIFICATE_ALERTS = {
     zh: {
       title: () => 'Turnkey 的憑證已過期',
       action:
-        '發票仍可開立，但無法上傳。請到平台登錄新憑證，在 Turnkey 更換後重送失敗的資料，再到「開始使用」填入新的到期日。',
+        '發票仍可開立，但無法上傳。請到平台登錄新憑證，在 Turnkey 更換後重送失敗的資料，再到「開店設定」填入新的到期日。',
     },
     detail: ({ subject }) => `Its last day was ${subject}.`,
   },

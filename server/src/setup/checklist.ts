@@ -1,4 +1,5 @@
 import type { Setup, SetupStep } from '@einvoice/core/api/setup';
+import { isCertificateSafe } from '@einvoice/core/certificate';
 import { forAllSellers, forSeller, type Context } from '../context';
 import { findingsInTime } from '../doctor/checkup';
 import { turnkeyFolderFaults } from '../doctor/folders';
@@ -31,7 +32,7 @@ function stepsOf(
     printer: progress.hasPrinted,
     alertMail: Boolean(alertsTo) && alertsTo === progress.alertMailReached,
     withdrawal: isWithdrawalSet(context) || progress.withdrawalAnswer !== null,
-    certificate: progress.certificateExpiresOn !== null,
+    certificate: isCertificateSafe(progress.certificateExpiresOn, context.clock()),
   };
   const skipped: SetupStep[] = progress.skipped;
   return (Object.keys(done) as SetupStep[])
@@ -47,7 +48,12 @@ export async function isChecklistOffered(context: Context, caller: Caller): Prom
   if (caller.role !== 'admin' || context.seller.retiredAt) return false;
   const progress = await context.store.setups.progress();
   if (progress.dismissed) return false;
-  return stepsOf(context, caller, progress, true).some(({ state }) => state === 'open');
+  // A certificate that nears its end years later is an alert's business.
+  const isRenewal = (step: SetupStep): boolean =>
+    step === 'certificate' && progress.certificateExpiresOn !== null;
+  return stepsOf(context, caller, progress, true).some(
+    ({ step, state }) => state === 'open' && !isRenewal(step),
+  );
 }
 
 export async function readChecklist(asked: Context, caller: Caller): Promise<Setup> {

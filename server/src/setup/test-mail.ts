@@ -23,7 +23,7 @@ const contentOf = (context: Context): MailContent => ({
     paragraph('warn', `確認碼：${mailCodeOf(context)}`),
     paragraph(
       'words',
-      '請到電子發票 App 的「開始使用」輸入確認碼。上傳失敗、號碼不足等提醒，之後都會寄到這個信箱。',
+      '請到電子發票 App 的「開店設定」輸入確認碼。上傳失敗、號碼不足等提醒，之後都會寄到這個信箱。',
       '如果這封信在垃圾郵件匣，請將它標示為非垃圾郵件。',
     ),
     paragraph('small', 'Enter this code in the app’s setup checklist, to show that alerts arrive.'),

@@ -16,10 +16,16 @@ test('months step across a year and a short month', () => {
   expect(monthBefore('2027-01')).toBe('2026-12');
 });
 
-test.each(['2027-01-05', ' 2027/1/5', '20270105', '116.1.5', '1160105', '１１６／０１／０５'])(
-  '%s is 5 January 2027',
-  (typed) => expect(readTypedDay(typed)).toBe('2027-01-05'),
-);
+test.each([
+  '2027-01-05',
+  ' 2027/1/5',
+  '20270105',
+  '116.1.5',
+  '1160105',
+  '１１６／０１／０５',
+  '民國 116 年 1 月 5 日',
+  '2027年1月5日',
+])('%s is 5 January 2027', (typed) => expect(readTypedDay(typed)).toBe('2027-01-05'));
 
 test.each(['', '2027-02-29', '2027-13-01', '1/5', '2027011', '2021101', '1999-01-01', 'today'])(
   '"%s" is no day',

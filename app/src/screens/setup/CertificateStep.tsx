@@ -13,16 +13,15 @@ import { texts } from './texts';
 
 export function CertificateStep({ setup, state }: StepProps): ReactNode {
   const t = useTexts(texts).certificate;
-  const today = useToday();
   const [asking, setAsking] = useState(false);
   const date = setup.certificateExpiresOn;
-  const hasExpired = date !== null && date < today;
+  const isDue = state === 'open';
   const given = (day: string): string =>
-    hasExpired ? t.expired(day) : t.done(day, CERTIFICATE_WARNING_DAYS);
+    isDue ? t.renew(day) : t.done(day, CERTIFICATE_WARNING_DAYS);
   return (
-    <Step state={hasExpired ? 'open' : state} title={t.title} text={date ? given(date) : t.open}>
+    <Step state={state} title={t.title} text={date ? given(date) : t.open}>
       <Button
-        kind={date && !hasExpired ? 'plain' : 'outline'}
+        kind={date && !isDue ? 'plain' : 'outline'}
         label={date ? t.change : t.give}
         onPress={() => setAsking(true)}
       />

@@ -1,5 +1,7 @@
 import { VOID_BEFORE_PICKUP } from '@einvoice/core/api/seller';
 import type { Setup } from '@einvoice/core/api/setup';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { ForSeller } from '../../components/sellers/ForSeller';
@@ -7,7 +9,18 @@ import { useTexts } from '../../i18n';
 import { useAction } from '../../queries/action';
 import { useChangeSetup } from '../../queries/setup';
 import { useDevice } from '../../state';
-import { Button, Choices, ConfirmDialog, ErrorNotice, Notice, Text } from '../../ui';
+import {
+  Button,
+  ConfirmDialog,
+  ErrorNotice,
+  FieldNote,
+  Icon,
+  Notice,
+  Row,
+  Stack,
+  Tappable,
+  Text,
+} from '../../ui';
 import { Step, type StepProps } from './Step';
 import { withdrawalTexts } from './withdrawal-texts';
 
@@ -64,15 +77,38 @@ function QuestionDialog({
         />
       </Notice>
       <ErrorNotice error={copy.error} />
-      <Choices<Answer | null>
-        label={t.title}
-        options={VOID_BEFORE_PICKUP.map((value) => ({ value, ...t.options[value] }))}
-        value={answer}
-        onChange={setAnswer}
-      />
+      <Stack role="radiogroup" aria-label={t.title} gap="none">
+        {VOID_BEFORE_PICKUP.map((way) => (
+          <AnswerRow key={way} way={way} chosen={way === answer} onPress={() => setAnswer(way)} />
+        ))}
+      </Stack>
       <Text size="caption" color="faded">
         {t.eitherWay}
       </Text>
     </ConfirmDialog>
+  );
+}
+
+/** It has a radio's ring, since rows with no mark on any of them would not look like a choice. */
+function AnswerRow({
+  way,
+  chosen,
+  onPress,
+}: {
+  way: Answer;
+  chosen: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { label, detail } = useTexts(withdrawalTexts).options[way];
+  return (
+    <Tappable role="radio" aria-checked={chosen} onPress={onPress}>
+      <Row padding="sm" gap="md">
+        <Icon glyph={chosen ? CircleDot : Circle} />
+        <Stack gap="none" grow>
+          <Text bold={chosen}>{label}</Text>
+          <FieldNote hint={detail} />
+        </Stack>
+      </Row>
+    </Tappable>
   );
 }

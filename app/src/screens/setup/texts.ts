@@ -73,7 +73,7 @@ export const texts = defineTexts({
       open: 'Uploads stop when it expires. Give the date, and you are warned in time.',
       done: (date: string, days: number) =>
         `It expires on ${date}. Alerts begin ${days} days before.`,
-      expired: (date: string) => `It expired on ${date}. Renew it, and give the new date.`,
+      renew: (date: string) => `Its last day is ${date}. Renew it, and give the new date.`,
       give: 'Give the expiry date',
       change: 'Change the date',
       where:
@@ -157,7 +157,7 @@ export const texts = defineTexts({
       title: 'Turnkey 的憑證',
       open: '憑證到期就無法上傳。填入到期日，系統會提前提醒。',
       done: (date, days) => `${date} 到期，到期前 ${days} 天開始提醒。`,
-      expired: (date) => `已於 ${date} 到期。請更換憑證，再填入新的到期日。`,
+      renew: (date) => `有效期限至 ${date}。請更換憑證，再填入新的到期日。`,
       give: '填入到期日',
       change: '修改到期日',
       where:
