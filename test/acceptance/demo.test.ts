@@ -85,7 +85,7 @@ test("the demo's actions work without a server", async () => {
   await visit(page, '/products/import');
   await press('Try a sample file');
   await press(/^Import 3/);
-  await see(page, '冷萃咖啡');
+  await see(page, '18 products');
 
   await visit(page, '/invoices/sample-4/proof');
   expect(await saved(() => press('Save PDF'))).toMatch(/^%PDF/);
