@@ -11,9 +11,9 @@ import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { winnerTexts } from './texts';
 
-type Draft = Record<keyof PostalAddress, string>;
+type AddressValues = Record<keyof PostalAddress, string>;
 
-const resolver = resolverOf((draft: Draft) => acceptAddress(draft));
+const resolver = resolverOf((values: AddressValues) => acceptAddress(values));
 
 interface AddressDialogProps {
   id: string;
@@ -32,7 +32,7 @@ export function AddressDialog({ id, winner, onClose }: AddressDialogProps): Reac
   const save = useSaveAddress(id, onClose);
   const failure = useServerErrors(setError, save.error);
   const submit = (): Promise<void> => handleSubmit((checked) => save.run(checked))();
-  const before = (next: keyof Draft) =>
+  const before = (next: keyof AddressValues) =>
     ({ control, enterKeyHint: 'next', onSubmitEditing: () => setFocus(next) }) as const;
 
   return (

@@ -16,10 +16,10 @@ import { Button, Card, ErrorNotice, FieldNote, Notice, Segmented, toast } from '
 import { texts } from './texts';
 
 /** A customer as it is typed. */
-type Draft = Record<'taxId' | 'name' | 'emails' | 'address', string> &
+type CustomerValues = Record<'taxId' | 'name' | 'emails' | 'address', string> &
   Pick<Customer, 'pricesIncludeTax'>;
 
-const draftOf = (customer: Partial<Customer> = {}): Draft => ({
+const valuesOf = (customer: Partial<Customer> = {}): CustomerValues => ({
   taxId: customer.taxId ?? '',
   name: customer.name ?? '',
   emails: joinEmails(customer.emails ?? []),
@@ -27,7 +27,7 @@ const draftOf = (customer: Partial<Customer> = {}): Draft => ({
   pricesIncludeTax: customer.pricesIncludeTax ?? false,
 });
 
-const resolver = resolverOf(({ taxId, name, emails, address, pricesIncludeTax }: Draft) =>
+const resolver = resolverOf(({ taxId, name, emails, address, pricesIncludeTax }: CustomerValues) =>
   acceptCustomer(taxId, {
     name: name.trim(),
     emails: splitEmails(emails),
@@ -41,7 +41,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
   const t = useTexts(texts);
   const term = useTexts(terms);
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: draftOf(customer),
+    defaultValues: valuesOf(customer),
     resolver,
   });
   const basis = useController({ control, name: 'pricesIncludeTax' }).field;
@@ -59,7 +59,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
   const save = useSaveCustomer(customer?.taxId, () => finish(t.saved));
   const failure = useServerErrors(setError, save.error);
   const submit = (): Promise<void> => handleSubmit((checked) => save.run(checked))();
-  const before = (next: keyof Draft) =>
+  const before = (next: keyof CustomerValues) =>
     ({ control, enterKeyHint: 'next', onSubmitEditing: () => setFocus(next) }) as const;
 
   const deleteButton = customer && (

@@ -11,10 +11,10 @@ import { useTexts, useWords } from '../../i18n';
 import { KeyCatcher } from '../../keyboard/relays';
 import { useKeyboardScanner } from '../../keyboard/scanner';
 import { Card, optionsOf, Row, Segmented, Stack, Text } from '../../ui';
-import { namesakeOf, type Draft, type Form } from './draft';
 import { formTexts } from './form-texts';
 import { GroupChips } from './GroupChips';
 import { texts } from './texts';
+import { namesakeOf, type ProductValues, type Form } from './values';
 
 interface ProductFieldsProps {
   form: Form;
@@ -42,8 +42,8 @@ export function ProductFields({
   const holder = others.find((other) => other.barcode === code);
   const taken = holder && t.barcodeTaken(holder.name);
 
-  function enter(entries: Partial<Draft>): void {
-    for (const [field, value] of Object.entries(entries) as [keyof Draft, string][]) {
+  function enter(entries: Partial<ProductValues>): void {
+    for (const [field, value] of Object.entries(entries) as [keyof ProductValues, string][]) {
       form.setValue(field, value, { shouldDirty: true });
       form.clearErrors(field);
     }
@@ -57,7 +57,7 @@ export function ProductFields({
   }
 
   /** A scan is the barcode, whichever field its keys fell into. It never saves. */
-  function takeCode(scanned: string, before?: Draft): true {
+  function takeCode(scanned: string, before?: ProductValues): true {
     enter({ ...before, barcode: scanned });
     goToMissing();
     return true;

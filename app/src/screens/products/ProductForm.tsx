@@ -8,15 +8,15 @@ import { useTexts, useWords } from '../../i18n';
 import { useDeleteProduct, useSaveProduct } from '../../queries/product-edits';
 import { Button, ConfirmDialog, ErrorNotice, Row, Text, toast } from '../../ui';
 import { ProductFields } from './ProductFields';
-import { draftOf, namesakeOf, resolver, type Draft } from './draft';
 import { formTexts } from './form-texts';
 import { texts } from './texts';
+import { valuesOf, namesakeOf, resolver, type ProductValues } from './values';
 
 interface ProductFormProps {
   menu: Product[];
   /** Left out for a new one. */
   product?: Product;
-  start: Draft;
+  start: ProductValues;
 }
 
 export function ProductForm({ menu, product, start }: ProductFormProps): ReactNode {
@@ -36,7 +36,7 @@ export function ProductForm({ menu, product, start }: ProductFormProps): ReactNo
     if (!addsAnother) return setFinished(true);
     form.setFocus('name');
     // Products are mostly entered a group at a time.
-    form.reset(draftOf({ group, unit, taxType }), { keepFieldsRef: true });
+    form.reset(valuesOf({ group, unit, taxType }), { keepFieldsRef: true });
   });
   const failure = useServerErrors(form.setError, save.error);
 

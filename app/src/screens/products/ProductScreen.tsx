@@ -6,16 +6,16 @@ import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMenu } from '../../queries/products';
 import { Empty } from '../../ui';
-import { draftOf } from './draft';
 import { formTexts } from './form-texts';
 import { ProductForm } from './ProductForm';
 import { texts } from './texts';
+import { valuesOf } from './values';
 
 export function AddProductScreen({ route }: ScreenProps<'AddProduct'>): ReactNode {
   const t = useTexts(texts);
   const query = useMenu();
   if (!query.data) return <LoadingScreen title={t.add} query={query} />;
-  return <ProductForm menu={query.data} start={draftOf(route.params ?? {})} />;
+  return <ProductForm menu={query.data} start={valuesOf(route.params ?? {})} />;
 }
 
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
@@ -30,7 +30,7 @@ function Editor({ id, menu }: { id: string; menu: Product[] }): ReactNode {
   const t = useTexts(formTexts);
   // The form stays as it is when the menu is read again.
   const [product] = useState(() => menu.find((each) => each.id === id));
-  if (product) return <ProductForm menu={menu} product={product} start={draftOf(product)} />;
+  if (product) return <ProductForm menu={menu} product={product} start={valuesOf(product)} />;
   return (
     <Screen title={t.edit}>
       <Empty icon={SearchX} title={t.gone} />

@@ -6,8 +6,8 @@ import { FormField } from '../../components/form/FormField';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { Card, Fold, optionsOf, Segmented, Select, SwitchRow } from '../../ui';
-import type { Draft, SellerControl } from './draft';
 import { formTexts } from './form-texts';
+import type { SellerValues, SellerControl } from './values';
 
 interface RareFieldsProps {
   control: SellerControl;
@@ -20,10 +20,10 @@ interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
-function useChoice<Name extends keyof Draft>(
+function useChoice<Name extends keyof SellerValues>(
   control: SellerControl,
   name: Name,
-): Choice<Draft[Name]> {
+): Choice<SellerValues[Name]> {
   const { value, onChange } = useController({ control, name }).field;
   return { label: useTexts(formTexts).label[name], value, onChange };
 }

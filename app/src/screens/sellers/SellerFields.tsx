@@ -5,8 +5,8 @@ import { FormField } from '../../components/form/FormField';
 import { useFieldTexts, useTexts } from '../../i18n';
 import { useSeller, useSellers } from '../../state';
 import { Card, FieldNote, SwitchRow } from '../../ui';
-import type { SellerControl, TextName } from './draft';
 import { formTexts } from './form-texts';
+import type { SellerControl, TextName } from './values';
 
 interface SellerFieldsProps {
   control: SellerControl;

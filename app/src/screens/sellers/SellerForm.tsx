@@ -12,30 +12,36 @@ import { useManagesSellers } from '../../queries/health';
 import { useSellerWrites } from '../../queries/sellers';
 import { useSellers } from '../../state';
 import { Button, ErrorNotice, Loading, Notice, toast } from '../../ui';
-import { check, draftOf, type Checked, type Draft } from './draft';
 import { formTexts } from './form-texts';
 import { RareFields } from './RareFields';
 import { SellerFields } from './SellerFields';
 import { texts } from './texts';
 import { WithSeller } from './WithSeller';
+import { check, valuesOf, type Checked, type SellerValues } from './values';
 
 export function AddSellerScreen(): ReactNode {
   const t = useTexts(texts);
   const [first] = useSellers();
   if (!useManagesSellers()) return <ForbiddenScreen title={t.add} />;
-  return first ? <SellerForm opening={draftOf(first)} /> : <Loading />;
+  return first ? <SellerForm opening={valuesOf(first)} /> : <Loading />;
 }
 
 export const EditSellerScreen = ({ route }: ScreenProps<'EditSeller'>): ReactNode => (
   <WithSeller taxId={route.params.taxId}>
     {(seller) => (
-      <SellerForm key={seller.taxId} seller={seller} opening={draftOf(seller, seller)} />
+      <SellerForm key={seller.taxId} seller={seller} opening={valuesOf(seller, seller)} />
     )}
   </WithSeller>
 );
 
 /** Without a seller, it adds one. */
-function SellerForm({ seller, opening }: { seller?: SellerProfile; opening: Draft }): ReactNode {
+function SellerForm({
+  seller,
+  opening,
+}: {
+  seller?: SellerProfile;
+  opening: SellerValues;
+}): ReactNode {
   const t = useTexts(texts);
   const { needsSecretKey } = useTexts(formTexts);
   const navigation = useAppNavigation();
@@ -43,7 +49,7 @@ function SellerForm({ seller, opening }: { seller?: SellerProfile; opening: Draf
   const writes = useSellerWrites();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: opening,
-    resolver: resolverOf((draft: Draft) => check(draft, !seller)),
+    resolver: resolverOf((values: SellerValues) => check(values, !seller)),
   });
   const [saved, setSaved] = useState<SellerProfile | null>(null);
 

@@ -6,11 +6,11 @@ import { useTexts } from '../../../i18n';
 import { terms } from '../../../i18n/terms';
 import { useHealth } from '../../../queries/health';
 import { Fold, optionsOf } from '../../../ui';
-import { DraftChoice } from './choices';
-import type { DraftControl } from './draft';
+import { FormChoice } from './choices';
 import { outsideTexts } from './texts';
+import type { OutsideControl } from './values';
 
-export function BuyerFields({ control }: { control: DraftControl }): ReactNode {
+export function BuyerFields({ control }: { control: OutsideControl }): ReactNode {
   const t = useTexts(outsideTexts);
   const term = useTexts(terms);
   const { mail } = useHealth().features;
@@ -19,7 +19,7 @@ export function BuyerFields({ control }: { control: DraftControl }): ReactNode {
   const optional = { control, placeholder: t.optional };
   return (
     <>
-      <DraftChoice
+      <FormChoice
         control={control}
         name="type"
         label={t.buyer}
@@ -42,7 +42,7 @@ export function BuyerFields({ control }: { control: DraftControl }): ReactNode {
         />
         {isBusiness && <FormField {...optional} name="buyerAddress" label={term.buyerAddress} />}
         <FormField {...optional} name="orderId" label={term.orderId} />
-        <DraftChoice
+        <FormChoice
           control={control}
           name="payment"
           label={term.payment}

@@ -11,13 +11,13 @@ import { useObstacleTexts } from '../../../i18n/errors';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useNumberedInvoice } from '../../../queries/numbered-invoice';
 import { Button, Notice } from '../../../ui';
-import type { DraftControl } from './draft';
 import { outsideTexts } from './texts';
+import type { OutsideControl } from './values';
 
 type Named = Pick<OutsideSale, 'number' | 'date'>;
 
 interface NumberFieldsProps {
-  control: DraftControl;
+  control: OutsideControl;
   typed: Named;
   /** The date that the number has for its live allowances. */
   enteredDate?: string;

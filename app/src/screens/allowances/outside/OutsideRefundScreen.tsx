@@ -14,7 +14,6 @@ import { refundTexts } from '../refund-texts';
 import { RefundLines } from '../RefundLines';
 import { SendingNotice } from '../SendingNotice';
 import { BuyerFields } from './BuyerFields';
-import { draftOf, requestFor } from './draft';
 import { useInvoiceForm } from './form';
 import { NumberFields } from './NumberFields';
 import { Particulars } from './OutsideInvoiceCard';
@@ -22,6 +21,7 @@ import { useChosenRefund } from './refund';
 import { useSending } from './sending';
 import { SoldLinesCard } from './SoldLinesCard';
 import { outsideTexts } from './texts';
+import { valuesOf, requestFor } from './values';
 
 /** An allowance on an invoice that another system issued. */
 export function OutsideRefundScreen(): ReactNode {
@@ -93,7 +93,7 @@ export function OutsideRefundScreen(): ReactNode {
             <Button
               label={t.fillIn}
               onPress={() =>
-                form.reset(draftOf({ ...known, date: typed.date }), { keepDefaultValues: true })
+                form.reset(valuesOf({ ...known, date: typed.date }), { keepDefaultValues: true })
               }
             />
           </Notice>

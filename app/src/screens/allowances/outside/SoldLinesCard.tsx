@@ -20,12 +20,12 @@ import {
   Ruled,
   Stack,
 } from '../../../ui';
-import { DraftChoice, DraftSwitch } from './choices';
-import { NEW_LINE, type DraftControl } from './draft';
+import { FormChoice, FormSwitch } from './choices';
 import { outsideTexts } from './texts';
+import { NEW_LINE, type OutsideControl } from './values';
 
 interface SoldLinesCardProps {
-  control: DraftControl;
+  control: OutsideControl;
   sale: OutsideSale;
   errors: FieldError[];
 }
@@ -40,7 +40,7 @@ export function SoldLinesCard({ control, sale, errors }: SoldLinesCardProps): Re
     name: 'pricesIncludeTax' | 'customsClearance',
     word: (value: boolean) => string,
   ): ReactNode => (
-    <DraftChoice
+    <FormChoice
       control={control}
       name={name}
       label={term[name]}
@@ -64,8 +64,8 @@ export function SoldLinesCard({ control, sale, errors }: SoldLinesCardProps): Re
       <FieldNote error={sumError && fieldTexts[sumError.code]} />
       <Button icon={Plus} label={t.addLine} onPress={() => append(NEW_LINE)} />
       <Stack gap="none">
-        <DraftSwitch control={control} name="hasTaxTypes" label={t.hasTaxTypes} />
-        <DraftSwitch control={control} name="hasRefunds" label={t.hasRefunds} />
+        <FormSwitch control={control} name="hasTaxTypes" label={t.hasTaxTypes} />
+        <FormSwitch control={control} name="hasRefunds" label={t.hasRefunds} />
       </Stack>
       {sale.items.some(({ taxType }) => taxType === 'zero') &&
         yesOrNo('customsClearance', term.customs)}
@@ -83,7 +83,7 @@ export function SoldLinesCard({ control, sale, errors }: SoldLinesCardProps): Re
 }
 
 interface SoldLineProps {
-  control: DraftControl;
+  control: OutsideControl;
   index: number;
   onRemove?: () => void;
 }
@@ -124,7 +124,7 @@ function SoldLine({ control, index, onRemove }: SoldLineProps): ReactNode {
         />
       </Row>
       {hasTaxTypes && (
-        <DraftChoice
+        <FormChoice
           hideLabel
           control={control}
           name={`${path}.taxType`}

@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 import { useController, type Path, type PathValue } from 'react-hook-form';
 import { useFieldTexts } from '../../../i18n';
 import { Segmented, SwitchRow } from '../../../ui';
-import type { Draft, DraftControl } from './draft';
+import type { OutsideValues, OutsideControl } from './values';
 
 interface Props<Name> {
-  control: DraftControl;
+  control: OutsideControl;
   name: Name;
   label: string;
 }
 
-export function DraftChoice<Name extends Path<Draft>>({
+export function FormChoice<Name extends Path<OutsideValues>>({
   control,
   name,
   ...choice
 }: Props<Name> & {
-  options: { value: PathValue<Draft, Name>; label: string }[];
+  options: { value: PathValue<OutsideValues, Name>; label: string }[];
   hideLabel?: boolean;
 }): ReactNode {
   const { required } = useFieldTexts();
@@ -30,7 +30,7 @@ export function DraftChoice<Name extends Path<Draft>>({
   );
 }
 
-export function DraftSwitch({
+export function FormSwitch({
   control,
   name,
   label,

@@ -4,20 +4,22 @@ import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { resolverOf } from '../../../components/form/errors';
 import { useHealth } from '../../../queries/health';
-import { draftOf, readDraft, type Draft } from './draft';
+import { valuesOf, requestOf, type OutsideValues } from './values';
 
 /** The outside invoice that is being typed, and what the server's rules make of it so far. */
 export function useInvoiceForm(): ReturnType<typeof previewOutsideSale> & {
-  form: UseFormReturn<Draft, unknown, OutsideSale>;
+  form: UseFormReturn<OutsideValues, unknown, OutsideSale>;
 } {
   const { serverTime } = useHealth();
   const form = useForm({
-    defaultValues: draftOf(),
-    resolver: resolverOf((draft: Draft) => acceptOutsideSale(readDraft(draft), serverTime, '')),
+    defaultValues: valuesOf(),
+    resolver: resolverOf((values: OutsideValues) =>
+      acceptOutsideSale(requestOf(values), serverTime, ''),
+    ),
   });
   const { control, trigger, formState } = form;
   const { isSubmitted } = formState;
-  const request = useWatch({ control, compute: readDraft });
+  const request = useWatch({ control, compute: requestOf });
   // One field can mend another's error, as a price does the total's.
   useEffect(() => {
     if (isSubmitted) void trigger();

@@ -8,11 +8,13 @@ import { resolverOf } from '../../components/form/errors';
 import { formatMoney } from '../../ui';
 
 /** A product as it is typed. */
-export type Draft = Record<Exclude<keyof ProductDetails, 'taxType'>, string> & { taxType: TaxType };
+export type ProductValues = Record<Exclude<keyof ProductDetails, 'taxType'>, string> & {
+  taxType: TaxType;
+};
 
-export type Form = UseFormReturn<Draft, unknown, ProductDetails>;
+export type Form = UseFormReturn<ProductValues, unknown, ProductDetails>;
 
-export const draftOf = (product: Partial<ProductDetails>): Draft => ({
+export const valuesOf = (product: Partial<ProductDetails>): ProductValues => ({
   name: product.name ?? '',
   price: String(product.price ?? ''),
   taxType: product.taxType ?? 'taxable',
@@ -21,8 +23,8 @@ export const draftOf = (product: Partial<ProductDetails>): Draft => ({
   group: product.group ?? '',
 });
 
-export const resolver = resolverOf((draft: Draft) =>
-  acceptProduct({ ...draft, price: tidyFigure(draft.price) }),
+export const resolver = resolverOf((values: ProductValues) =>
+  acceptProduct({ ...values, price: tidyFigure(values.price) }),
 );
 
 /** Describes the product that has this name already, if one has. */

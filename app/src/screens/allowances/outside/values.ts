@@ -14,7 +14,7 @@ type TypedLine = Record<'description' | 'quantity' | 'unitPrice' | 'refundedAmou
 type BuyerField = 'buyerTaxId' | 'buyerName' | 'buyerEmail' | 'buyerAddress';
 
 /** An outside invoice as it is typed. What a switch hides is kept here, and left out of the request. */
-export interface Draft
+export interface OutsideValues
   extends
     Record<'number' | 'date' | 'totalAmount' | 'orderId' | BuyerField, string>,
     Pick<OutsideSale, 'type' | 'pricesIncludeTax' | 'customsClearance' | 'payment'> {
@@ -23,7 +23,7 @@ export interface Draft
   hasTaxTypes: boolean;
 }
 
-export type DraftControl = Control<Draft, unknown, OutsideSale>;
+export type OutsideControl = Control<OutsideValues, unknown, OutsideSale>;
 
 export const NEW_LINE: TypedLine = {
   description: '',
@@ -33,7 +33,7 @@ export const NEW_LINE: TypedLine = {
   taxType: 'taxable',
 };
 
-export const draftOf = (sale: Partial<OutsideSale> = {}): Draft => ({
+export const valuesOf = (sale: Partial<OutsideSale> = {}): OutsideValues => ({
   number: sale.number ?? '',
   date: sale.date ?? '',
   type: sale.type ?? 'B2C',
@@ -54,8 +54,12 @@ export const draftOf = (sale: Partial<OutsideSale> = {}): Draft => ({
   hasTaxTypes: sale.items?.some(({ taxType }) => taxType !== 'taxable') ?? false,
 });
 
-export function readDraft({ hasRefunds, hasTaxTypes, ...draft }: Draft): OutsideInvoiceRequest {
-  const items = draft.items.map((line) => ({
+export function requestOf({
+  hasRefunds,
+  hasTaxTypes,
+  ...values
+}: OutsideValues): OutsideInvoiceRequest {
+  const items = values.items.map((line) => ({
     description: line.description.trim(),
     quantity: tidyFigure(line.quantity),
     unitPrice: tidyFigure(line.unitPrice),
@@ -64,13 +68,13 @@ export function readDraft({ hasRefunds, hasTaxTypes, ...draft }: Draft): Outside
   }));
   const isZeroRated = items.some(({ taxType }) => taxType === 'zero');
   return {
-    ...draft,
-    ...(draft.type === 'B2C' && { buyerTaxId: null, buyerAddress: null, pricesIncludeTax: true }),
-    number: tidyNumber(draft.number),
-    date: readTypedDay(draft.date) ?? '',
+    ...values,
+    ...(values.type === 'B2C' && { buyerTaxId: null, buyerAddress: null, pricesIncludeTax: true }),
+    number: tidyNumber(values.number),
+    date: readTypedDay(values.date) ?? '',
     items,
-    customsClearance: isZeroRated ? draft.customsClearance : null,
-    totalAmount: typedAmount(draft.totalAmount),
+    customsClearance: isZeroRated ? values.customsClearance : null,
+    totalAmount: typedAmount(values.totalAmount),
   };
 }
 

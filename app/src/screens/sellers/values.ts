@@ -19,17 +19,17 @@ export type TextName =
   | 'linkingApiKey';
 
 /** A seller as it is typed. */
-export interface Draft extends Record<TextName, string>, Omit<SellerOptions, TextName> {
+export interface SellerValues extends Record<TextName, string>, Omit<SellerOptions, TextName> {
   printers: string[];
   dropsLinkingApiKey: boolean;
 }
 
 export type Checked = SellerChanges & Omit<SellerRequest, 'qrAesKey'>;
 
-export type SellerControl = Control<Draft, unknown, Checked>;
+export type SellerControl = Control<SellerValues, unknown, Checked>;
 
 /** A new seller starts as a branch of the first, with the same rules. */
-export function draftOf(first: SellerProfile, seller?: SellerProfile): Draft {
+export function valuesOf(first: SellerProfile, seller?: SellerProfile): SellerValues {
   const { carrierCombinations, voidBeforePickup, voidUntil } = seller ?? first;
   return {
     taxId: seller?.taxId ?? '',
@@ -48,11 +48,11 @@ export function draftOf(first: SellerProfile, seller?: SellerProfile): Draft {
 }
 
 /** The keys are never shown again, so an existing seller keeps one whose field is left empty. */
-export function check({ dropsLinkingApiKey, ...draft }: Draft, isNew: boolean): Checked {
+export function check({ dropsLinkingApiKey, ...values }: SellerValues, isNew: boolean): Checked {
   const errors = new FieldErrors();
-  const qrAesKey = isNew ? draft.qrAesKey : draft.qrAesKey.trim() || undefined;
-  const linkingApiKey = dropsLinkingApiKey ? null : draft.linkingApiKey.trim() || undefined;
-  const checked = readSeller({ ...draft, qrAesKey, linkingApiKey }, errors);
+  const qrAesKey = isNew ? values.qrAesKey : values.qrAesKey.trim() || undefined;
+  const linkingApiKey = dropsLinkingApiKey ? null : values.linkingApiKey.trim() || undefined;
+  const checked = readSeller({ ...values, qrAesKey, linkingApiKey }, errors);
   errors.refuseAny();
   return checked;
 }
