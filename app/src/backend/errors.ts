@@ -1,4 +1,4 @@
-import { PROBLEM_STATUS, type FieldError } from '@einvoice/core/api/problem';
+import { PROBLEM_STATUS, type FieldError, type ProblemCode } from '@einvoice/core/api/problem';
 import { Refusal } from '@einvoice/core/refusal';
 
 /**
@@ -17,13 +17,16 @@ export class NoAnswer extends Error {
   }
 }
 
+export const isRefused = (error: unknown, code: ProblemCode): boolean =>
+  error instanceof Refusal && error.code === code;
+
 /** Whether a failed write is known to have changed nothing. */
 export const isDefinite = (error: unknown): boolean =>
   error instanceof Refusal && PROBLEM_STATUS[error.code] < 500;
 
 /** Whether the API key was turned away. The server limits the rate of nothing but wrong keys. */
 export const isKeyRefusal = (error: unknown): boolean =>
-  error instanceof Refusal && ['unauthorized', 'rate_limited'].includes(error.code);
+  isRefused(error, 'unauthorized') || isRefused(error, 'rate_limited');
 
 export const fieldErrors = (error: unknown): FieldError[] =>
   error instanceof Refusal ? (error.extras.errors ?? []) : [];

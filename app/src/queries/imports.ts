@@ -7,9 +7,9 @@ import type {
   OrderState,
 } from '@einvoice/core/api/import';
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
-import { Refusal } from '@einvoice/core/refusal';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { isRefused } from '../backend/errors';
 import { useDevice } from '../state';
 import { useAction, type Action } from './action';
 import { usePickFile } from './pick-file';
@@ -34,7 +34,7 @@ export const useImports = (): PagedQuery<ImportSummary> =>
   usePagedQuery(['imports'], (backend, cursor) => backend.listImports({ query: { cursor } }));
 
 function nullIfGone(error: unknown): null {
-  if (error instanceof Refusal && error.code === 'not_found') return null;
+  if (isRefused(error, 'not_found')) return null;
   throw error;
 }
 

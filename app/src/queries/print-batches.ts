@@ -4,10 +4,9 @@ import type {
   PrintBatchCancellation,
   WaitingPrints,
 } from '@einvoice/core/api/print';
-import { Refusal } from '@einvoice/core/refusal';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { isDefinite, isKeyRefusal } from '../backend/errors';
+import { isDefinite, isKeyRefusal, isRefused } from '../backend/errors';
 import type { DialogOutcome } from '../device/device';
 import { readJson, useDevice } from '../state';
 import { useSellerStorage, type SellerStorage } from '../state/per-seller';
@@ -39,8 +38,7 @@ const readJob = (storage: SellerStorage, of: BatchKind): Promise<BatchJob | null
   readJson(storage, nameFor(of));
 
 const printedNothing = (error: unknown): boolean =>
-  (isDefinite(error) && !isKeyRefusal(error)) ||
-  (error instanceof Refusal && error.code === 'printer_unreachable');
+  (isDefinite(error) && !isKeyRefusal(error)) || isRefused(error, 'printer_unreachable');
 
 /** Whether it must be settled before the next, which would take its place. */
 export const isUnanswered = (job: BatchJob | null): boolean =>

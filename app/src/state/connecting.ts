@@ -1,7 +1,6 @@
 import type { Health } from '@einvoice/core/api/health';
 import type { Credentials } from '@einvoice/core/connection';
-import { Refusal } from '@einvoice/core/refusal';
-import { NoAnswer } from '../backend/errors';
+import { isRefused, NoAnswer } from '../backend/errors';
 import { httpBackend } from '../backend/http-backend';
 import type { Device } from '../device/device';
 import { connect } from './connection';
@@ -13,7 +12,7 @@ async function meet(credentials: Credentials): Promise<Connection> {
   try {
     return { ...credentials, health: await backend.getHealth({}), sellers: [] };
   } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'seller_required')) throw error;
+    if (!isRefused(error, 'seller_required')) throw error;
   }
   const { items: sellers } = await backend.listSellers({});
   const shown = useSessionStore.getState().session?.health.sellerTaxId;

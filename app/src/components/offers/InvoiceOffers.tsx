@@ -1,8 +1,8 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer } from '@einvoice/core/api/offer';
 import { joinEmails } from '@einvoice/core/invoices/buyer';
-import { Refusal } from '@einvoice/core/refusal';
 import type { ReactNode } from 'react';
+import { isRefused } from '../../backend/errors';
 import { useTexts } from '../../i18n';
 import { useCan, useHealth } from '../../queries/health';
 import { useIsWaiting, useWithdrawOffer } from '../../queries/offers';
@@ -31,7 +31,7 @@ export function InvoiceOffers({
 
   // The dialog goes with the offer, so it cannot say this itself.
   function sayIfTooLate(error: unknown): void {
-    if (!(error instanceof Refusal && error.code === 'offer_closed')) throw error;
+    if (!isRefused(error, 'offer_closed')) throw error;
     toast(t.tooLate);
   }
 

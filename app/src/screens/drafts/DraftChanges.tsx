@@ -1,6 +1,6 @@
 import type { Draft } from '@einvoice/core/api/draft';
-import { Refusal } from '@einvoice/core/refusal';
 import { useState, type ReactNode } from 'react';
+import { isRefused } from '../../backend/errors';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { ScheduleDialog } from '../../components/drafts/ScheduleDialog';
 import { useErrorText, useTexts, useWords } from '../../i18n';
@@ -23,7 +23,7 @@ export function DraftChanges({ draft: { id, issueAt } }: { draft: Draft }): Reac
 
   // These dialogs go once the draft is closed, so they cannot say so themselves.
   function sayIfClosed(error: unknown): never {
-    if (error instanceof Refusal && error.code === 'draft_closed') toast(errorText(error));
+    if (isRefused(error, 'draft_closed')) toast(errorText(error));
     throw error;
   }
 

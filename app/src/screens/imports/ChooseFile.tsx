@@ -1,8 +1,7 @@
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
-import { Refusal } from '@einvoice/core/refusal';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { fieldErrors, NoAnswer } from '../../backend/errors';
+import { fieldErrors, isRefused, NoAnswer } from '../../backend/errors';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
@@ -37,7 +36,7 @@ export function ChooseFile({ kind, label, onUploaded }: ChooseFileProps): ReactN
 function UploadFault({ error }: { error: Error | null }): ReactNode {
   const t = useTexts(texts);
   if (error instanceof NoAnswer) return <Notice tone="warn" {...t.unanswered} />;
-  if (error instanceof Refusal && error.code === 'too_large')
+  if (isRefused(error, 'too_large'))
     return <Notice tone="bad" text={t.tooLarge(MAX_ORDER_FILE_MEGABYTES)} />;
   if (fieldErrors(error).some(({ field }) => field === 'file'))
     return <Notice tone="bad" text={t.emptyFile} />;

@@ -1,6 +1,6 @@
 import type { Invoice } from '@einvoice/core/api/invoice';
-import { Refusal } from '@einvoice/core/refusal';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { isRefused } from '../../backend/errors';
 import { defineTexts, useErrorText, useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDrawer, useOpenDrawer } from '../../queries/drawer';
@@ -32,7 +32,7 @@ export function AutoDrawer({ invoiceId }: { invoiceId: string }): ReactNode {
 
   if (!open.error || drawer === null) return null;
   const retry = <Button label={t.open} onPress={() => open.run(drawer)} />;
-  if (open.error instanceof Refusal && open.error.code === 'print_outcome_unknown') {
+  if (isRefused(open.error, 'print_outcome_unknown')) {
     return (
       <Notice tone="warn" text={t.unconfirmed}>
         {retry}

@@ -1,8 +1,8 @@
-import { Refusal } from '@einvoice/core/refusal';
 import { useIsFocused } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { isRefused } from '../../backend/errors';
 import { LoadingScreen, Screen } from '../../components/Screen';
 import { useTexts } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -74,7 +74,7 @@ function Reissue({ id }: { id: string }): ReactNode {
   const lastSale = useLastSaleTime();
   const { serverTime } = useHealth();
   // A mistyped address must not stand before every new sale.
-  const unknown = query.error instanceof Refusal && query.error.code === 'not_found';
+  const unknown = isRefused(query.error, 'not_found');
   useEffect(() => {
     if (!unknown) return;
     toast(t.noSuchInvoice);

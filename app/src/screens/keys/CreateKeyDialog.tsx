@@ -1,7 +1,6 @@
 import { ROLES, type NewKey, type Role } from '@einvoice/core/api/key';
-import { Refusal } from '@einvoice/core/refusal';
 import { useState, type ReactNode } from 'react';
-import { fieldErrors } from '../../backend/errors';
+import { fieldErrors, isRefused } from '../../backend/errors';
 import { useFieldTexts, useTexts, useWords } from '../../i18n';
 import { useHealth } from '../../queries/health';
 import { useCreateKey } from '../../queries/keys';
@@ -29,7 +28,7 @@ export function CreateKeyDialog({ onCreated, onClose }: CreateKeyDialogProps): R
     { name: name.trim(), role, ...(forAll ? { allSellers: true } : { ecpay }) },
     onCreated,
   );
-  const lacksSetting = create.error instanceof Refusal && create.error.code === 'setting_missing';
+  const lacksSetting = isRefused(create.error, 'setting_missing');
   const [nameError] = fieldErrors(create.error);
   return (
     <ConfirmDialog

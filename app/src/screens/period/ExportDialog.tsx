@@ -1,11 +1,11 @@
 import type { ExportFile } from '@einvoice/core/api/export';
 import type { PeriodReport } from '@einvoice/core/api/period';
 import { periodEnd, periodStart } from '@einvoice/core/period';
-import { Refusal } from '@einvoice/core/refusal';
 import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { fieldErrors, isRefused } from '../../backend/errors';
 import { useTexts, useWords } from '../../i18n';
 import { useToday } from '../../queries/health';
 import { useSaveExport } from '../../queries/periods';
@@ -44,10 +44,9 @@ export function ExportDialog({
   });
   const [byDays, setByDays] = useState(false);
   const save = useSaveExport();
-  const unconfigured =
-    save.error instanceof Refusal && save.error.code === 'setting_missing' && save.error;
+  const unconfigured = isRefused(save.error, 'setting_missing');
   // The first seller has the number in the server's settings, and any other in a field of its own.
-  const isBranch = unconfigured && unconfigured.extras.errors?.[0]?.field === 'taxRegistration';
+  const isBranch = fieldErrors(save.error)[0]?.field === 'taxRegistration';
 
   function saveCsv(file: ExportFile): void {
     if (!byDays) return save.run({ file, period });

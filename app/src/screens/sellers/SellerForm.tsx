@@ -1,8 +1,8 @@
 import type { SellerProfile } from '@einvoice/core/api/seller';
-import { Refusal } from '@einvoice/core/refusal';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { isRefused } from '../../backend/errors';
 import { resolverOf, useServerErrors } from '../../components/form/errors';
 import { ForbiddenScreen, FormScreen } from '../../components/form/FormScreen';
 import { useTexts } from '../../i18n';
@@ -65,7 +65,7 @@ function SellerForm({
   }, [navigation, added]);
 
   const failure = useServerErrors(setError, save.error);
-  const lacksSetting = failure instanceof Refusal && failure.code === 'setting_missing';
+  const lacksSetting = isRefused(failure, 'setting_missing');
   const footer = (
     <>
       {lacksSetting ? <Notice tone="bad" {...needsSecretKey} /> : <ErrorNotice error={failure} />}

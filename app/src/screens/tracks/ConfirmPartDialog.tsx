@@ -1,9 +1,9 @@
 import type { Track, TrackPart } from '@einvoice/core/api/track';
 import { invoiceNumber } from '@einvoice/core/invoice-number';
-import { Refusal } from '@einvoice/core/refusal';
 import { partChange } from '@einvoice/core/tracks/part-change';
 import { rangeLabel } from '@einvoice/core/tracks/track';
 import { useState, type ReactNode } from 'react';
+import { isRefused } from '../../backend/errors';
 import { useTexts } from '../../i18n';
 import { useHealth } from '../../queries/health';
 import { ConfirmDialog, Figure, Notice, Stack, ValueRow } from '../../ui';
@@ -29,7 +29,7 @@ export function ConfirmPartDialog({
   // Counted once: after a lost reply, the track may already show the change.
   const [{ firstNo, lastNo, givenUp, takenBack }] = useState(partChange(track, part));
   const givenUpText = track.period < useHealth().currentPeriod ? t.givenUpLateText : t.givenUpText;
-  const overtaken = start.error instanceof Refusal && start.error.code === 'track_in_use';
+  const overtaken = isRefused(start.error, 'track_in_use');
   return (
     <ConfirmDialog
       destructive={givenUp > 0}
