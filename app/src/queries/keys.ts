@@ -6,13 +6,11 @@ import { useDevice, useSession } from '../state';
 import { amendConnection } from '../state/connection';
 import { useAction, type Action } from './action';
 import { useCan, useHealth } from './health';
-import { useBackend, useServerQuery } from './server-query';
+import { readAllPages, useBackend, useServerQuery } from './server-query';
 
 /** The oldest key of all may still be live, so no page can wait until it is scrolled to. */
-async function readAllKeys(backend: Backend, cursor?: string): Promise<ApiKey[]> {
-  const { items, nextCursor } = await backend.listKeys({ query: { cursor, limit: MAX_PAGE_SIZE } });
-  return nextCursor ? [...items, ...(await readAllKeys(backend, nextCursor))] : items;
-}
+const readAllKeys = (backend: Backend): Promise<ApiKey[]> =>
+  readAllPages((cursor) => backend.listKeys({ query: { cursor, limit: MAX_PAGE_SIZE } }));
 
 /** The role is in the query key, so an administrator's list goes when a lesser key connects. */
 export const useKeys = (): UseQueryResult<ApiKey[]> =>

@@ -3,24 +3,25 @@ import type { StatusEvent } from '@einvoice/core/api/event';
 import type { Invoice } from '@einvoice/core/api/invoice';
 import type { Offer, OfferQuery } from '@einvoice/core/api/offer';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import type { Backend } from '../backend/backend';
 import { useHealth } from './health';
-import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
+import {
+  readAllPages,
+  useBackend,
+  usePagedQuery,
+  useServerQuery,
+  type PagedQuery,
+} from './server-query';
 
 export const offerEvents = ({ events }: Invoice): StatusEvent[] =>
   events.filter(({ subject }) => subject === 'offer');
-
-async function readAll(backend: Backend, query: OfferQuery): Promise<Offer[]> {
-  const { items, nextCursor: cursor } = await backend.listOffers({ query });
-  return cursor ? [...items, ...(await readAll(backend, { ...query, cursor }))] : items;
-}
 
 /** Newest first. They are read only when the invoice's history shows a new step of one. */
 export function useInvoiceOffers(invoice: Invoice): UseQueryResult<Offer[]> {
   const steps = offerEvents(invoice).length;
   return useServerQuery(
     ['invoice-offers', invoice.id, steps],
-    (backend) => readAll(backend, { invoiceId: invoice.id }),
+    (backend) =>
+      readAllPages((cursor) => backend.listOffers({ query: { invoiceId: invoice.id, cursor } })),
     steps > 0 ? { placeholderData: keepPreviousData } : { initialData: [], staleTime: 'static' },
   );
 }

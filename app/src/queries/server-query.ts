@@ -24,6 +24,15 @@ export function useServerQuery<Data>(
   return useQuery({ queryKey, queryFn: () => read(backend), subscribed, ...options });
 }
 
+/** For a list that is needed whole. */
+export async function readAllPages<Item>(
+  read: (cursor?: string) => Promise<Page<Item>>,
+  cursor?: string,
+): Promise<Item[]> {
+  const { items, nextCursor } = await read(cursor);
+  return nextCursor ? [...items, ...(await readAllPages(read, nextCursor))] : items;
+}
+
 /** Its data is the items of all pages so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 

@@ -12,7 +12,7 @@ export { Icon, type Glyph } from './Icon';
 export { LevelBar } from './LevelBar';
 export { ListRow } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
-export { optionsOf, type Option } from './options';
+export { booleanOptions, optionsOf, type Option } from './options';
 export { PagedList } from './PagedList';
 export { ReasonDialog } from './ReasonDialog';
 export { Rule } from './Rule';

@@ -18,3 +18,6 @@ export const optionsOf = <Value extends string | number>(
   values: readonly Value[],
   labels: Record<NoInfer<Value>, string>,
 ): Option<Value>[] => values.map((value) => ({ value, label: labels[value] }));
+
+export const booleanOptions = (labelOf: (value: boolean) => string): Option<boolean>[] =>
+  [false, true].map((value) => ({ value, label: labelOf(value) }));

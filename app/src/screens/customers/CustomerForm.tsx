@@ -12,7 +12,16 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { useCustomer, useDeleteCustomer, useSaveCustomer } from '../../queries/customers';
-import { Button, Card, ErrorNotice, FieldNote, Notice, Segmented, toast } from '../../ui';
+import {
+  booleanOptions,
+  Button,
+  Card,
+  ErrorNotice,
+  FieldNote,
+  Notice,
+  Segmented,
+  toast,
+} from '../../ui';
 import { texts } from './texts';
 
 /** A customer as it is typed. */
@@ -115,7 +124,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
         <FormField control={control} name="address" label={t.address} onSubmitEditing={submit} />
         <Segmented
           label={term.pricesIncludeTax}
-          options={[false, true].map((value) => ({ value, label: term.priceBasis(value) }))}
+          options={booleanOptions(term.priceBasis)}
           value={basis.value}
           onChange={basis.onChange}
         />

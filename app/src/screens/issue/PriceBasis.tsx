@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTexts } from '../../i18n';
 import { terms } from '../../i18n/terms';
 import { savePreferences } from '../../state';
-import { Segmented, space, Text } from '../../ui';
+import { booleanOptions, Segmented, space, Text } from '../../ui';
 import { useKnownCustomer } from './customer/look-up';
 import type { SaleValues } from './values';
 import { Entries } from './Entries';
@@ -49,7 +49,7 @@ export function PriceBasis(): ReactNode {
       <Segmented
         hideLabel
         label={term.pricesIncludeTax}
-        options={[false, true].map((value) => ({ value, label: term.priceBasis(value) }))}
+        options={booleanOptions(term.priceBasis)}
         value={withTax}
         onChange={choose}
       />

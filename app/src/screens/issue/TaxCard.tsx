@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTexts, useWords } from '../../i18n';
 import { terms } from '../../i18n/terms';
-import { Card, optionsOf, Segmented } from '../../ui';
+import { booleanOptions, Card, optionsOf, Segmented } from '../../ui';
 import type { SaleValues } from './values';
 import { EmailField, useIsMember } from './EmailField';
 import { SaleChoice, SaleField } from './fields';
@@ -42,7 +42,7 @@ export function TaxCard({
           <SaleChoice
             name="customsClearance"
             label={term.customsClearance}
-            options={[false, true].map((value) => ({ value, label: term.customs(value) }))}
+            options={booleanOptions(term.customs)}
           />
           <SaleChoice
             inDialog

@@ -61,7 +61,7 @@ export function previewOf(values: SaleValues, rules: SaleRules): ReturnType<type
   return { ...preview, errors };
 }
 
-export const saleResolver =
+const saleResolver =
   (rules: SaleRules): Resolver<SaleValues> =>
   (values) => {
     const { errors } = previewOf(values, rules);

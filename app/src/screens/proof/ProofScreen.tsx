@@ -9,7 +9,7 @@ import { useCan, useHealth } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useProofPreview } from '../../queries/prints';
 import { useIsDemo } from '../../state';
-import { Loaded, Notice, Segmented, Stack, useColors, useLayout } from '../../ui';
+import { Loaded, Notice, optionsOf, Segmented, Stack, useColors, useLayout } from '../../ui';
 import { DOCUMENTS, nextCopy, type ProofDocument } from './documents';
 import { ProofActions } from './ProofActions';
 import { texts } from './texts';
@@ -57,7 +57,7 @@ function Proof({ invoice, first }: { invoice: Invoice; first: ProofDocument }): 
           <Segmented
             hideLabel
             label={t.document}
-            options={DOCUMENTS[invoice.type].map((value) => ({ value, label: t.documents[value] }))}
+            options={optionsOf(DOCUMENTS[invoice.type], t.documents)}
             value={document}
             onChange={setDocument}
             hint={document === 'detail' ? undefined : t.nextCopy[copy]}

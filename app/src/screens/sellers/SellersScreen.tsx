@@ -1,4 +1,5 @@
 import type { SellerOverview } from '@einvoice/core/api/seller';
+import { total } from '@einvoice/core/money';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
@@ -65,16 +66,15 @@ function Standings({ sellers }: { sellers: SellerOverview[] }): ReactNode {
   const t = useTexts(texts);
   const { open, question } = useSwitching();
   const { found, field } = useSellerSearch(sellers);
-  const sum = (figure: 'count' | 'totalAmount'): number =>
-    sellers.reduce((total, { today }) => total + today[figure], 0);
+  const todays = sellers.map(({ today }) => today);
   const urgent = found.filter(({ alerts }) => alerts.critical > 0);
   return (
     <>
       <Card>
         <ValueRow
           bold
-          label={t.todayInAll(sum('count'))}
-          value={<Figure size="total">{formatMoney(sum('totalAmount'))}</Figure>}
+          label={t.todayInAll(total(todays, 'count'))}
+          value={<Figure size="total">{formatMoney(total(todays, 'totalAmount'))}</Figure>}
         />
         {field()}
       </Card>

@@ -9,6 +9,7 @@ import { FormField } from '../../../components/form/FormField';
 import { useFieldTexts, useTexts, useWords } from '../../../i18n';
 import { terms } from '../../../i18n/terms';
 import {
+  booleanOptions,
   Button,
   Card,
   FieldNote,
@@ -40,12 +41,7 @@ export function SoldLinesCard({ control, sale, errors }: SoldLinesCardProps): Re
     name: 'pricesIncludeTax' | 'customsClearance',
     word: (value: boolean) => string,
   ): ReactNode => (
-    <FormChoice
-      control={control}
-      name={name}
-      label={term[name]}
-      options={[false, true].map((value) => ({ value, label: word(value) }))}
-    />
+    <FormChoice control={control} name={name} label={term[name]} options={booleanOptions(word)} />
   );
   return (
     <Card title={t.lines}>
