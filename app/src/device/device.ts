@@ -69,7 +69,7 @@ export interface Addresses {
 export interface Device {
   /** For the connection and the lock. */
   secrets: Store;
-  /** For preferences and the last list page. */
+  /** For preferences, the last list page, and the idempotency keys of unanswered writes. */
   storage: Store;
   /** Runs the task once no other is running, in this window or another. Calls cannot be nested. */
   runExclusive: <Result>(task: () => Promise<Result>) => Promise<Result>;

@@ -30,7 +30,7 @@ export function Checkout({ label, action, asksPayment, children }: CheckoutProps
   const { bar, narrow, submitRef } = use(CheckoutPlace);
   const { stopped, note } = useFeedback();
   const { sale, backdate, errors } = previewOf(useValuesAfterKey(), useSaleRules());
-  // Submit follows the tax ID at once, where the sums wait for the key to show.
+  // The sums are redrawn a moment after each key, but a bad checksum must disable Submit at once.
   useWatch({ name: 'buyerTaxId' });
   const badChecksum = errors.some(({ code }) => code === 'invalid_checksum');
   useShortcut('Command+Enter', action.submit);

@@ -74,6 +74,7 @@ export const LineFields = memo(function LineFields({
               name={`items.${index}.unitPrice`}
               label={withTax ? t.priceWithTax : t.unitPrice}
               format={discount ? t.discountAmount : undefined}
+              // The format shows only as an error.
               hint={undefined}
               keypad="decimal"
               autoFocus={autoFocus}

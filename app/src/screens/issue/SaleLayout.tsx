@@ -33,7 +33,7 @@ interface SaleLayoutProps extends Pick<HeaderProps, 'title' | 'subtitle' | 'acti
   footer: ReactNode;
 }
 
-/** The fields of a sale, whatever is to become of it. Only one may be mounted at a time. */
+/** The fields of a sale, whatever is to become of it. Mount one at a time: they share `useFeedback`. */
 export function SaleLayout({
   form,
   notice,

@@ -34,7 +34,7 @@ export function useNewSaleForm(opening: () => SaleValues): SaleForm {
   return useForm({ defaultValues, mode: 'all', resolver: saleResolver(useSaleRules()) });
 }
 
-/** For sums. Unlike `useWatch`, it lets a key show before anything is worked out from it. */
+/** For sums. Unlike `useWatch`, it redraws only after the typed character has shown. */
 export function useValuesAfterKey(name?: FieldPath<SaleValues>): SaleValues {
   const { subscribe, getValues } = useSaleForm();
   const [, redraw] = useReducer((count: number) => count + 1, 0);

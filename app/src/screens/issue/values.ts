@@ -49,7 +49,7 @@ export interface SaleValues extends BuyerDetails {
   donationCode: string;
   /** A consumer's carrier choice while the buyer is a business, which cannot have it. */
   setAside: { carrierType: CarrierType; donationCode: string } | null;
-  /** Counts only for a business buyer with a mobile barcode. Otherwise the carrier choice decides. */
+  /** Counts only where `mayAlsoPrint` holds. Otherwise the carrier choice decides. */
   printProof: boolean;
   taxType: Sale['taxType'];
   customsClearance: boolean | null;

@@ -51,7 +51,7 @@ function Lottery({ period, task, onChange }: LotteryProps): ReactNode {
   const draw = useDraw(period);
   const winners = useWinners({ period, task });
   const unreadable = useAlerts().data?.find(({ kind }) => kind === 'winner_list_unreadable');
-  // Mail goes out a moment after it is asked for, and only the draw's counts are polled.
+  // A long list is polled less often than the draw's counts, and must not lag behind them.
   const { refetch } = winners;
   useEffect(() => void refetch({ cancelRefetch: false }), [draw.data, refetch]);
 

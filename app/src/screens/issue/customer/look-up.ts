@@ -33,8 +33,8 @@ export function useCustomerFilling(): void {
 }
 
 /**
- * While a look-up has no answer, gives the function that waits briefly for one and fills the form.
- * That says whether one came. If none did, the next submit goes without.
+ * While a look-up has no answer, gives a function that waits briefly for one and fills the form.
+ * It resolves to false if none came, and the next submit then goes without.
  */
 export function usePendingLookUp(): (() => Promise<boolean>) | undefined {
   const form = useSaleForm();
