@@ -64,7 +64,7 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     forbidden: '這組金鑰沒有此權限，請洽管理員。',
     not_found: '查無這筆資料。',
     idempotency_key_reused: '上一次其實已經送出成功，但內容不同，請先確認。',
-    no_numbers_available: '沒有可用的發票號碼，請到「字軌」新增或起用本期字軌。',
+    no_numbers_available: '沒有可用的發票號碼，請到「字軌」新增或啟用本期字軌。',
     clock_behind: '伺服器時間比上一張發票或結算時間還早，請校正時間後再試。',
     database_behind: '資料庫缺少已開立的發票，已暫停開立，請查看「提醒」。',
     void_not_allowed: '已無法作廢。',

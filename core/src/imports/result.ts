@@ -24,7 +24,7 @@ const SKIPS: Record<SkipReason, string> = {
   cancelled: '訂單已取消',
   unpaid: '訂單尚未付款',
   refunded: '訂單已全額退款',
-  marketplace: '由平台開立',
+  marketplace: '由電商平台開立',
   invoiced_elsewhere: '已在其他系統開立',
 };
 

@@ -51,7 +51,7 @@ export const refundTexts = defineTexts({
     remains: (remaining, paid) => `實付 ${paid}，可折讓 ${remaining}`,
     kind: '折讓方式',
     kinds: KINDS.zh,
-    kindHints: { return: '買受人退回商品。', price_cut: '商品不退回，只退還部分金額。' },
+    kindHints: { return: '買方退回商品。', price_cut: '商品不退回，只退還部分金額。' },
     typeAmount: '請填合計金額',
     quantity: '數量',
     amount: '折讓金額（含稅）',

@@ -77,7 +77,7 @@ export const texts = defineTexts({
     void: '作廢',
     voidNeedsAdmin: (period) => `${period}已申報或已過申報期限，這張折讓單只有管理員可以作廢。`,
     voidTitle: '作廢折讓單',
-    voidText: '作廢後，這筆金額會重新計入銷售額。請先取得買受人同意，並收回折讓單。',
+    voidText: '作廢後，這筆金額會重新計入銷售額。請先取得買方同意，並收回折讓單。',
     voided: '已作廢折讓單',
   },
 });

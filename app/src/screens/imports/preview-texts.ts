@@ -53,7 +53,7 @@ export const previewTexts = defineTexts({
   },
   zh: {
     total: '開立總額',
-    notYet: '尚未配號。',
+    notYet: '尚未使用發票號碼。',
     dated: (today) => `發票日期是今天（${today}），不是訂單日期。`,
     final: '開立之後只能逐張作廢。',
     nothingReady: { title: '沒有可開立的訂單', text: '原因請見各筆訂單。' },

@@ -164,7 +164,7 @@ export const texts = defineTexts({
     alsoDonate: '選填，存入載具並捐贈',
     notForBusiness: (carrier) => `打統編的發票不能使用${carrier}。`,
     notACarrier: '這不是載具條碼或捐贈碼。',
-    carrierOrDonation: '載具與捐贈不能並用，以最後掃描的為準。',
+    carrierOrDonation: '載具與捐贈不能併用，以最後掃描的為準。',
     carrierNotAllowed: '不能使用這種載具組合，請重新選擇載具。',
     needsCombinations: '伺服器設定 CARRIER_COMBINATIONS=true 後即可使用。',
     scannedTooLate: '發票已經送出，剛才掃的條碼不在這張發票上。',

@@ -50,7 +50,7 @@ export const orderTexts = defineTexts({
       cancelled: '略過：訂單已取消',
       unpaid: '略過：尚未付款',
       refunded: '略過：已退款',
-      marketplace: '略過：由平台開立',
+      marketplace: '略過：由電商平台開立',
       invoiced_elsewhere: '略過：已在其他系統開立',
     },
     voided: (number) => `原發票 ${number} 已作廢`,
