@@ -90,7 +90,9 @@ it("gives a business its own A4 forms unmarked, reaches no other invoice's, and 
   const offer = await shop.post(`/v1/invoices/${invoice.id}/offers`, REFUND);
   const before = await shop.invoice(invoice.id);
 
-  const a4 = String(await pdfText((await visit(shop, invoice, '/a4.pdf')).rawPayload));
+  const { headers, rawPayload } = await visit(shop, invoice, '/a4.pdf');
+  expect(headers['content-type']).toBe('application/pdf');
+  const a4 = String(await pdfText(rawPayload));
   expect(a4).toContain(invoice.number);
   expect(a4).not.toMatch(/副本|預覽|補印/);
   const form = `/allowances/${allowance.id}/a4.pdf`;

@@ -47,7 +47,7 @@ export function useInvoicePages(pages: FastifyInstance, server: ServerContext): 
     const allowance = allowanceId && (await allowances.getHead(allowanceId));
     const isOwn = !allowance || (allowance.invoiceId === invoiceId && !allowance.versionId);
     if (!isOwn || (await invoices.getHead(invoiceId)).type !== 'B2B') throw notFound('A4 form');
-    return fileReply(context, reply, async () =>
+    return fileReply(context, reply.type('application/pdf'), async () =>
       buyersA4(context, {
         invoice: await invoices.get(invoiceId),
         allowance: allowanceId ? await allowances.get(allowanceId) : undefined,
