@@ -2,6 +2,7 @@ import type { Finding } from '@einvoice/core/api/setup';
 import { fault } from '@einvoice/core/doctor/describe';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import type { PrinterQueue } from '../proofs/printer-queue';
 import type { Settings } from '../settings';
 
 /** What is examined. It is less than a context, since opening one migrates and stamps. */
@@ -9,6 +10,8 @@ export type Subject = Pick<ServerContext, 'clock' | 'store' | 'environment'> & {
   /** Those of the seller who asks, or else the environment's. */
   settings: Settings;
   database: Database;
+  /** A running server's own, so that no check gets in the way of a print. */
+  printerQueue: PrinterQueue;
   /** The only seller to look at. Without it, all are looked at. */
   sellerId?: number;
 };

@@ -4,6 +4,7 @@ import { fault } from '@einvoice/core/doctor/describe';
 import { LRUCache } from 'lru-cache';
 import { onePerServer, type Context } from '../context';
 import { openDatabase } from '../db/database';
+import { printerQueueOf } from '../proofs/printer-queue';
 import { openStore } from '../store/store';
 import { findingsOf } from './check';
 import { concealIn } from './conceal';
@@ -26,7 +27,8 @@ async function runChecks(context: Context, includesServer: boolean): Promise<Che
   // Connections of its own, so that it never takes those that sales need.
   const database = openDatabase(settings.databaseUrl);
   const store = openStore(database);
-  const subject = { settings, environment, clock, database, store, sellerId: seller.id };
+  const [printerQueue, sellerId] = [printerQueueOf(context), seller.id];
+  const subject = { settings, environment, clock, database, store, printerQueue, sellerId };
   const topics = await Promise.all(
     EXAMINATIONS.filter(([, { slow, ofSeller }]) => !slow && (ofSeller || includesServer)).map(
       async ([topic, { check }]) => {

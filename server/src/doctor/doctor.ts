@@ -2,6 +2,7 @@ import type { Finding, Topic } from '@einvoice/core/api/setup';
 import { TOPICS } from '@einvoice/core/doctor/topics';
 import type { Clock } from '../context';
 import { openDatabase } from '../db/database';
+import { createPrinterQueue } from '../proofs/printer-queue';
 import type { Settings } from '../settings';
 import { openStore } from '../store/store';
 import { checkBooks, checkTracks } from './books';
@@ -50,7 +51,8 @@ export async function examine(
   clock: Clock,
 ): Promise<Record<string, Finding[]>> {
   const database = openDatabase(settings.databaseUrl);
-  const subject = { settings, environment: settings, clock, database, store: openStore(database) };
+  const [store, printerQueue] = [openStore(database), createPrinterQueue()];
+  const subject = { settings, environment: settings, clock, database, store, printerQueue };
   const report: Record<string, Finding[]> = {};
   try {
     for (const [topic, { check, needsDatabase }] of EXAMINATIONS) {

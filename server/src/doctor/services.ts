@@ -29,13 +29,13 @@ export const checkCodeCheck: Check = async function* ({ settings: { codeCheck } 
   yield cause ? fault('code_check_failed', { cause }) : ok('code_check_ready');
 };
 
-export const checkPrinters: Check = async function* ({ settings: { printers } }) {
+export const checkPrinters: Check = async function* ({ settings: { printers }, printerQueue }) {
   if (printers.length === 0) yield ok('printers_unset');
   // All at once, since each that is switched off takes seconds.
   yield* printers.map(async (printer) => {
     const { name, host, port } = printer;
     try {
-      (await openPrinter(printer)).close();
+      await printerQueue(printer, async () => (await openPrinter(printer)).close());
       return ok('printer_ready', { name });
     } catch (error) {
       const { message, extras } = error as Partial<Refusal> & Error;

@@ -8,10 +8,10 @@ const MAX_WAIT_MS = 6000;
 /** A long job can ask whether another waits behind it, and make way. */
 type Job<Result> = (isAwaited: () => boolean) => Promise<Result>;
 
-type PrinterQueue = <Result>(printer: Printer, job: Job<Result>) => Promise<Result>;
+export type PrinterQueue = <Result>(printer: Printer, job: Job<Result>) => Promise<Result>;
 
 /** A printer takes one connection at a time. A job that would wait long for it is refused. */
-function createPrinterQueue(): PrinterQueue {
+export function createPrinterQueue(): PrinterQueue {
   const lastInLine = new Map<string, Promise<unknown>>();
 
   return (printer, job) => {

@@ -3,6 +3,7 @@ import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { wordingsOf } from '@einvoice/core/doctor/describe';
 import { describe, expect, it } from 'vitest';
+import { openPrintShop } from '../../../test/support/print-shop';
 import { openMailSink } from '../../../test/support/receivers';
 import {
   addBranch,
@@ -12,6 +13,7 @@ import {
   WITH_BRANCHES,
 } from '../../../test/support/sellers';
 import { openShop, sale } from '../../../test/support/shop';
+import { printerQueueOf } from '../proofs/printer-queue';
 import { sourceDir } from '../turnkey/folders';
 
 const ALERT_EMAIL = 'owner@example.com';
@@ -192,6 +194,20 @@ describe('the checkup', () => {
     expect(JSON.stringify(checkup)).not.toContain(password);
     expect(wordingsOf(about('tracks')).zh[0]).toContain('沒有可用的發票號碼');
     expect(wordingsOf(about('database')).zh[0]).toContain('連線正常');
+  });
+
+  it('waits its turn at a printer, which takes one connection at a time', async () => {
+    const shop = await openPrintShop();
+    const [counter] = shop.context.environment.printers;
+
+    const { asking } = await printerQueueOf(shop.context)(counter, async (isAwaited) => {
+      const asking = shop.get('/v1/checkup');
+      await expect.poll(() => isAwaited() || shop.printer.connections > 0).toBe(true);
+      expect(shop.printer.connections).toBe(0);
+      return { asking };
+    });
+    const { findings } = (await asking).topics.find(({ topic }) => topic === 'printers');
+    expect(findings).toMatchObject([{ code: 'printer_ready' }]);
   });
 
   it("tells one seller's key nothing of the server or of other sellers", async () => {
