@@ -2,7 +2,7 @@ import { hideIfDonated } from '@einvoice/core/invoices/donation';
 import type { Context } from '../context';
 import { html, Html } from '../html/html';
 import { buyerPath } from '../invoices/buyer-link';
-import { carrierIdOf } from '../invoices/member-carrier';
+import { isOnBuyersCarrier } from '../invoices/member-carrier';
 import { facts, invoiceFacts, lineFact, totalFacts, voidFacts, whereItIs } from '../notices/facts';
 import type { InvoiceRow } from '../store/invoices/columns';
 import { sellerAsIssued } from '../store/sellers';
@@ -47,11 +47,9 @@ export async function invoicePage(
   const winner = await store.winners.ofInvoice(invoiceId);
   const path = buyerPath(context, invoice);
   const mayLink =
-    invoice.carrierType === 'member' &&
     invoice.type === 'B2C' &&
     settings.memberCarrierType !== null &&
-    // Otherwise its address has been corrected, and the carrier is still the mistyped one's.
-    carrierIdOf(context, invoice) === invoice.carrierCode;
+    isOnBuyersCarrier(context, invoice);
   const body = html`${[
     winner && prizeSection(winner, path, clock(), entry),
     await offerSections(context, invoice, path),

@@ -9,7 +9,7 @@ import type { ImportHead, ImportRow } from '../store/imports/imports';
 import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
-import { withErrorsOf } from './counts';
+import { withErrorsOf } from './errors';
 import { ifDiffering, usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;

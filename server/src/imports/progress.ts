@@ -4,7 +4,7 @@ import { KEPT_DAYS } from '@einvoice/core/imports/limits';
 import { DAY, later } from '@einvoice/core/time';
 import type { Context } from '../context';
 import type { OrderRow } from '../store/imports/orders';
-import { withErrorsOf } from './counts';
+import { withErrorsOf } from './errors';
 import { ifDiffering } from './order-uses';
 
 /** Compares those that have been invoiced since the preview with their invoices. */

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { ORDER_STATES, type Import } from '@einvoice/core/api/import';
 import { AMOUNT_PARTS, ORDER_FIELDS } from '@einvoice/core/api/order-file';
 import { MAX_ORDER_FILE_MEGABYTES } from '@einvoice/core/imports/limits';
+import { RESULT_COLUMNS } from '@einvoice/core/imports/result';
 import { checkStep } from '@einvoice/core/imports/steps';
 import { TEMPLATE_COLUMNS } from '@einvoice/core/imports/template';
 import Joi from 'joi';
@@ -14,7 +15,6 @@ import { csv } from '../spreadsheets/csv';
 import { mapPage } from '../store/paging';
 import { answerImport, confirmImport, createImport, discardImport, stopImport } from './imports';
 import { toImport, toImportOrder, toImportSummary } from './replies';
-import { resultCsv } from './result';
 
 const readImport = async ({ store }: Context, id: string): Promise<Import> =>
   toImport(await store.imports.get(id));
@@ -107,7 +107,7 @@ export const importRoutes: SectionRoutes<'Imports'> = {
     summary: 'Get each order with its invoice number, or why it has none',
     async handle({ store }, { params: { id } }, reply) {
       checkStep(await store.imports.getHead(id), 'exported');
-      return asAttachment(reply, 'result.csv', resultCsv(store.importOrders.each(id)));
+      return asAttachment(reply, 'result.csv', csv(RESULT_COLUMNS, store.importOrders.each(id)));
     },
   },
 };

@@ -26,6 +26,13 @@ export function carrierIdOf(
     .toUpperCase();
 }
 
+/** Not once its address has been corrected, since it stays on the mistyped address's carrier. */
+export const isOnBuyersCarrier = (
+  context: Context,
+  invoice: Member & Pick<Sale, 'carrierType' | 'carrierCode'>,
+): boolean =>
+  invoice.carrierType === 'member' && carrierIdOf(context, invoice) === invoice.carrierCode;
+
 export const withMemberCarrier = (context: Context, sale: Sale): Sale =>
   sale.carrierType === 'member'
     ? {

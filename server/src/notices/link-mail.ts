@@ -5,7 +5,7 @@ import type { Enqueue, NoticeQueues } from './queues';
 import { notTaken } from './smtp';
 
 /** Mail that carries one link to a buyer, and belongs to no invoice's history. */
-export interface LinkMail {
+interface LinkMail {
   sellerId: number;
   to: string;
   /** Follows the seller's name. */

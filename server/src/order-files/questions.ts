@@ -15,7 +15,7 @@ import { standingOf } from './orders/words';
 import { headerHash, type Table } from './recognition';
 
 /** How a table is to be read, as far as its user has said. */
-export interface Plan extends Reading {
+interface Plan extends Reading {
   /** Null until its columns are known. */
   layout: Layout | null;
 }

@@ -18,7 +18,7 @@ export function rehearsal(): Drawing[] {
     idempotencyKey: '',
     randomCode: '0000',
   });
-  const seller = { taxId: '00000000', name: '營業人', address: '地址', phone: null };
+  const seller = { taxId: '00000000', name: '營業人', address: '地址' };
   const qrAesKey = '0'.repeat(32);
   return FORMATS.map((format) => ({
     format,

@@ -15,7 +15,7 @@ const RESTART_MS = 5000;
 /** Runs only at the head of the queue, so that the queue holds no invoices in memory. */
 type Load = () => Drawing | Promise<Drawing>;
 
-export interface Renderer {
+interface Renderer {
   render(load: Load): Promise<Buffer>;
   /** Spares a long file the second copy that joining it would make. */
   renderParts(load: Load): Promise<Buffer[]>;
@@ -56,8 +56,8 @@ function createRenderer(): Renderer {
     for (const drawing of rehearsal()) draw(drawing).catch(() => {});
   }
 
-  /** A process that has grown large makes way for a new one. */
-  function pause(): void {
+  /** Ends the process if the server is closing, or replaces it if it has grown large. */
+  function whenIdle(): void {
     if (!worker?.isRunning()) return;
     maxMegabytes ??= worker.megabytes() + MAX_GROWTH_MB;
     if (!isClosed && worker.megabytes() <= maxMegabytes) return;
@@ -70,12 +70,12 @@ function createRenderer(): Renderer {
       worker = startDrawingProcess(() => setTimeout(getReady, RESTART_MS).unref());
       maxMegabytes = undefined;
     }
-    // Its size at its first pause is taken as usual, which it is not after a long document.
+    // Its size when it is first idle counts as normal. After a long document it is not, so it is replaced.
     if (isLong(drawing)) maxMegabytes ??= 0;
     underWay += 1;
     const parts = await worker.draw(drawing).finally(() => {
       underWay -= 1;
-      if (underWay === 0) pause();
+      if (underWay === 0) whenIdle();
     });
     if (parts) return parts;
     throw new Refusal('too_large', 'This is longer than a roll of paper. Use the PDF.');
@@ -98,7 +98,7 @@ function createRenderer(): Renderer {
     },
     close() {
       isClosed = true;
-      if (underWay === 0) pause();
+      if (underWay === 0) whenIdle();
       return Promise.resolve();
     },
   };

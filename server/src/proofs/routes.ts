@@ -1,10 +1,9 @@
 import type { OperationWith } from '@einvoice/core/api/operation';
 import { Refusal } from '@einvoice/core/refusal';
-import Joi from 'joi';
 import type { Context } from '../context';
 import { idempotencyOf } from '../http/idempotency';
 import type { RequestTo, Route, SectionRoutes } from '../http/route';
-import { paging, text, uuid } from '../http/shapes';
+import { optionalFlag, optionalText, paging, uuid } from '../http/shapes';
 import type { Document } from '../outbox/documents';
 import { batchRoutes } from './batches/routes';
 import { cancelPrint } from './cancellation';
@@ -66,7 +65,7 @@ const fileRoute = (kind: Kind, form: Form, format: Format): Route<FileId> => ({
 
 const printRoute = (kind: Kind, form: Form): Route<'printInvoice' | 'printAllowance'> => ({
   summary: `Record or send a print of an ${kind}'s ${FORM_NAMES[form]}`,
-  body: { printer: text.allow(null), detail: Joi.boolean().allow(null) },
+  body: { printer: optionalText, detail: optionalFlag },
   example: {},
   async handle(context, request, reply) {
     const { params, body } = request;
@@ -102,7 +101,7 @@ export const proofRoutes: SectionRoutes<'Proofs'> = {
 
   cancelPrint: {
     summary: 'Cancel a print of which no paper came out',
-    body: { confirm: Joi.boolean().allow(null) },
+    body: { confirm: optionalFlag },
     example: {},
     async handle(context, { params, caller, body }) {
       const canceller = { ...caller, confirmed: body.confirm === true };

@@ -2,7 +2,7 @@ import { declared } from '@einvoice/core/invoices/pricing';
 import { proofBarcode } from '@einvoice/core/invoices/proof-barcode';
 import type { Context } from '../../context';
 import { queryText } from '../../http/shapes';
-import { qrHead, qrTexts } from '../../proofs/codes/qr-text';
+import { qrHead, qrTexts, SMALLEST_QR_BYTES } from '../../proofs/codes/qr-text';
 import type { AllowanceHead } from '../../store/allowances';
 import type { InvoiceHead } from '../../store/invoices/columns';
 import { NO_TAX_ID } from '../buyer';
@@ -11,9 +11,6 @@ import { badInput, Fault } from '../faults';
 import { findInvoice, inTurn, noSuchInvoice, type WhichInvoice } from '../find';
 import { describeInvoices, timeOrNone, uploadFields } from '../invoice-fields';
 import { toItems } from '../items';
-
-/** What a QR code of version 6 holds, the smallest that the authority allows. */
-const QR_BYTES = 134;
 
 type Asked = Partial<WhichInvoice> & { RelateNumber?: string };
 
@@ -35,7 +32,7 @@ const GetIssue = defineCall<Asked>('readonly', shape, async (asking, data) => {
   const invoice = await store.invoices.get((await findAsked(asking, data)).id);
   const [described] = await describeInvoices(asking, [invoice]);
   const head = qrHead(invoice, seller.taxId, settings.qrAesKey);
-  const { left, right } = qrTexts(head, declared(invoice).items, QR_BYTES);
+  const { left, right } = qrTexts(head, declared(invoice).items, SMALLEST_QR_BYTES);
   return {
     ...described,
     Items: toItems(invoice.items, invoice.extras?.remarks),

@@ -4,7 +4,7 @@ import type { InvoiceHeading } from '@einvoice/core/invoices/heading';
 import { isBuyersPrize } from '@einvoice/core/winners/duties';
 import type { Context } from '../../context';
 import { buyerUrl } from '../../invoices/buyer-link';
-import { carrierIdOf } from '../../invoices/member-carrier';
+import { isOnBuyersCarrier } from '../../invoices/member-carrier';
 import { buyersA4, type Drawing } from '../../proofs/paper';
 import type { InvoiceRow } from '../../store/invoices/columns';
 import { sellerAsIssued } from '../../store/sellers';
@@ -32,9 +32,7 @@ export interface BuyerMail {
 
 async function sequelOf(context: Context, invoice: InvoiceRow, isResent: boolean): Promise<Sequel> {
   const { store } = context;
-  // An address's carrier does not follow a correction.
-  const canLink =
-    invoice.carrierType === 'member' && carrierIdOf(context, invoice) === invoice.carrierCode;
+  const canLink = isOnBuyersCarrier(context, invoice);
   if (!isResent) return { canLink, refunded: 0 };
   let refunded = 0;
   const allowances = store.allowances.each({ invoiceId: invoice.id, status: 'issued' });

@@ -10,6 +10,9 @@ const UNUSED_SELLER_AREA = '**********';
 const UTF_8 = 1;
 const RIGHT_START = '**';
 
+/** What a QR code of version 6 holds, the smallest that the authority allows. */
+export const SMALLEST_QR_BYTES = 134;
+
 function verification({ number, randomCode }: InvoiceDocument, aesKey: string): string {
   const cipher = createCipheriv('aes-128-cbc', Buffer.from(aesKey, 'hex'), IV);
   return Buffer.concat([cipher.update(number + randomCode), cipher.final()]).toString('base64');

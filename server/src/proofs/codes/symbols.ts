@@ -2,7 +2,7 @@ import type { Line } from '@einvoice/core/api/invoice';
 import bwipjs from 'bwip-js/node';
 import QRCode from 'qrcode';
 import type { Box } from '../layout/block';
-import { qrTexts } from './qr-text';
+import { qrTexts, SMALLEST_QR_BYTES } from './qr-text';
 
 /** A code in whole dots, with its corner at the origin. */
 interface Figure {
@@ -23,7 +23,7 @@ export function code39(text: string, height: number): Figure {
 }
 
 // Both come to 2 cm at level L. The coarse one scans more easily, and the fine one holds more.
-const COARSE = { version: 6, moduleDots: 4, capacity: 134 };
+const COARSE = { version: 6, moduleDots: 4, capacity: SMALLEST_QR_BYTES };
 const FINE = { version: 9, moduleDots: 3, capacity: 230 };
 
 function qrCode(text: string, { version, moduleDots }: typeof COARSE): Figure {

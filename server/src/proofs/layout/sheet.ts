@@ -13,7 +13,7 @@ import { bold, place, type Span } from './text';
 // The parts that every A4 form is made of.
 
 const SHEET = { width: mm(210), height: mm(297), left: mm(15), top: mm(15) };
-export const WIDTH = SHEET.width - 2 * SHEET.left;
+const WIDTH = SHEET.width - 2 * SHEET.left;
 const STAMP_WIDTH = 460;
 
 const FIELDS = columns([1080, 'left'], [360, 'right']);

@@ -3,6 +3,7 @@ import type { OrderRow } from '../store/imports/orders';
 
 const ERRORS_LISTED = 1000;
 
+/** An import lists the first faults of its orders, by row. */
 export const withErrorsOf = (
   listed: ImportRow['errors'],
   orders: Pick<OrderRow, 'state' | 'errors'>[],
