@@ -9,7 +9,7 @@ export const counter = /* sql */ `
     if exists (
       select from invoices where order_id = new.order_id and seller_id = new.seller_id and status = 'issued'
     ) then
-      new.warnings := new.warnings::jsonb || '"order_already_invoiced"';
+      new.warnings := (new.warnings::jsonb - 'order_already_invoiced') || '"order_already_invoiced"';
     end if;
     return new;
   end $$;

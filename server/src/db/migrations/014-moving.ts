@@ -144,8 +144,8 @@ export const moving = /* sql */ `
   create trigger note_corrected_customer after update of version on invoices for each row
     when (new.type = 'B2B') execute function note_customer();
   -- Not for a live invoice that keeps its order, which would find itself.
-  create trigger warn_of_corrected_order before update of version on invoices for each row
-    when (new.order_id is distinct from old.order_id or old.status = 'voided')
+  create trigger warn_of_corrected_order before update of version, status on invoices for each row
+    when (new.status = 'issued' and (new.order_id is distinct from old.order_id or old.status = 'voided'))
     execute function warn_of_order();
 
   -- The second holds HashKey and HashIV, encrypted with SECRET_KEY.

@@ -17,6 +17,18 @@ const correct = (shop: TestShop, id: string, rest = {}, key: string = crypto.ran
     )
     .then((reply) => reply.json());
 
+it('warns when an annulment revives an invoice whose order has another by now', async () => {
+  const shop = await openShop();
+  const { id } = await shop.issue({ orderId: 'WEB-1' });
+  await shop.transmit();
+  await turnkey.voidIt(shop, id);
+  await shop.issue({ orderId: 'WEB-1' });
+  expect(await shop.post(`/v1/invoices/${id}/annul`, { reason: '誤作廢' })).toMatchObject({
+    status: 'issued',
+    warnings: ['order_already_invoiced'],
+  });
+});
+
 describe('an annulment with corrected content', () => {
   it("keeps a consumer's deadline for the annulment when that is resent", async () => {
     const shop = await openShop();
