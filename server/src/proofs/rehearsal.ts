@@ -3,6 +3,8 @@ import { acceptSale } from '@einvoice/core/invoices/sale';
 import type { Drawing, Format } from './paper';
 
 const FORMATS: Format[] = ['pdf', 'png', 'escpos'];
+/** After a single round, the next proof still takes about half as long again. */
+const ROUNDS = 3;
 
 /** Proofs that nobody sees. Drawing them loads and compiles all that a customer's proof will need. */
 export function rehearsal(): Drawing[] {
@@ -20,9 +22,11 @@ export function rehearsal(): Drawing[] {
   });
   const seller = { taxId: '00000000', name: '營業人', address: '地址' };
   const qrAesKey = '0'.repeat(32);
-  return FORMATS.map((format) => ({
-    format,
-    form: 'proof',
-    paper: { invoice, seller, qrAesKey, marks: [], copy: 'original', detail: true },
-  }));
+  return Array.from({ length: ROUNDS }, () => FORMATS)
+    .flat()
+    .map((format) => ({
+      format,
+      form: 'proof',
+      paper: { invoice, seller, qrAesKey, marks: [], copy: 'original', detail: true },
+    }));
 }

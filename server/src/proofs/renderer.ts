@@ -8,7 +8,7 @@ import type { Drawing } from './paper';
 import { rehearsal } from './rehearsal';
 
 /** Over weeks, rare characters fill a process's caches. */
-const MAX_GROWTH_MB = 40;
+const MAX_GROWTH_MB = 25;
 /** So that a process that cannot start does not keep the machine busy. */
 const RESTART_MS = 5000;
 
