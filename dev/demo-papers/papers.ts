@@ -19,7 +19,7 @@ import type {
   Paper,
 } from '@einvoice/server/proofs/paper';
 
-export const PAPERS_DIR = new URL('../app/src/demo/papers/', import.meta.url);
+export const PAPERS_DIR = new URL('../../app/src/demo/papers/', import.meta.url);
 
 const MARKS = ['樣張'];
 const issuedAt = '2027-01-15T02:00:00.000Z';
@@ -128,7 +128,7 @@ function messages(): Record<string, string> {
 }
 
 /** What each file of demo mode's papers holds, by its name. The server's own code makes them all. */
-export async function sampleFiles(): Promise<Record<string, object>> {
+export async function demoPapers(): Promise<Record<string, object>> {
   const files: Record<string, object> = { 'messages.json': messages() };
   for (const [name, content, formats] of PAPERS) {
     for (const format of formats) {
