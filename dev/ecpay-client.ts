@@ -17,7 +17,7 @@ export const envelopeOf = (credentials: EcpayCredentials, data: object, now: Dat
   ),
 });
 
-/** Like two of the open-source clients, it leaves a `+` as it is. */
+/** It does not read `+` as a space, since some open-source clients for ECPay do not. */
 export function readData(
   { hashKey, hashIV }: EcpayCredentials,
   data: string,

@@ -2,7 +2,7 @@ import { html, type Html } from '@einvoice/server/html/html';
 
 export type Fields = Record<string, string>;
 
-export const SAMPLE_BARCODE = '/ABC+123';
+const SAMPLE_BARCODE = '/ABC+123';
 
 export const page = (title: string, body: Html): Html =>
   html`<!doctype html>

@@ -72,9 +72,15 @@ export class Ledger {
       date,
       time: '12:00:00',
       buyerId: buyerTaxId || '0000000000',
-      ...{ salesAmount: totalAmount - taxAmount, zeroRatedAmount: 0, exemptAmount: 0 },
-      ...{ taxAmount, totalAmount, refunded: 0 },
-      ...{ donated: false, printed: true, checksum: 0 },
+      salesAmount: totalAmount - taxAmount,
+      zeroRatedAmount: 0,
+      exemptAmount: 0,
+      taxAmount,
+      totalAmount,
+      refunded: 0,
+      donated: false,
+      printed: true,
+      checksum: 0,
     });
   }
 

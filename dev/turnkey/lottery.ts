@@ -7,7 +7,7 @@ import { chunks } from './records';
 import type { Delivery } from './results';
 import { compactDate, dayOf, hourOf } from './time';
 
-export const ROWS_PER_PART = 9999;
+const ROWS_PER_PART = 9999;
 
 /** Mobile barcodes, citizen certificates and cards. Any other type is a seller's member carrier. */
 const COMMON_CARRIERS = ['3J0002', 'CQ0001', '1K0001', '1H0001', '2G0001', 'EK0002', 'EK0004'];

@@ -103,7 +103,7 @@ export class Turnkey {
     this.download.namesParties = on;
   }
 
-  /** Takes a further seller's messages, and sends them as its own or as another party's. */
+  /** Stops refusing a seller's files. They go in its own batches, or in those of `under`. */
   addSender(sellerTaxId: string, { under = sellerTaxId } = {}): void {
     this.site.senders.set(sellerTaxId, under);
   }

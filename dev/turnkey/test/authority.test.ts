@@ -17,9 +17,9 @@ describe.skipIf(!hasAuthority)("against the authority's files", () => {
       sample('F0401-KZ10000002-b2b.xml').replace('KZ10000002', 'KZ10000003'),
       sample('F0401-KZ10000012-b2c-printed.xml').replace('KZ10000012', 'KZ10000013'),
     );
-    const names = readdirSync(authorityPath('messages')).filter((name) => !/^E0401/.test(name));
+    const names = readdirSync(authorityPath('messages'));
 
-    expect(await send(...names.sort().map(sample))).toEqual(Array(12).fill('accepted'));
+    expect(await send(...names.sort().map(sample))).toEqual(Array(13).fill('accepted'));
   });
 
   test('writes files that fit the schemas', async () => {
