@@ -7,7 +7,8 @@ import { queryClientOf } from '../src/state/query-client';
 jest.setTimeout(120_000);
 
 // Lists and queries redraw on timers. Fake ones fire only while a test waits, and so inside act().
-jest.useFakeTimers();
+// The date is fixed, since the demo's shop depends on it.
+jest.useFakeTimers({ now: new Date('2027-01-15T10:00:00+08:00') });
 
 afterEach(async () => {
   await cleanup();

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { accessibilityFaults, openApp } from '../support/browser';
+import { accessibilityFaults } from '../support/browser';
 import { button } from '../support/counter';
-import { DEMO_SCREENS, startDemo, visit } from '../support/demo';
+import { DEMO_SCREENS, openWelcome, startDemo, visit } from '../support/demo';
 
 const smallTargets = (page: Page) =>
   page
@@ -34,8 +34,7 @@ test.for([
   'every screen is accessible on a %s, %s, in %s',
   { timeout: 180_000 },
   async ([size, colorScheme, locale]) => {
-    const { page } = await openApp({ size, colorScheme, locale, connected: false });
-    await page.waitForURL('/welcome');
+    const { page } = await openWelcome({ size, colorScheme, locale });
     for (const path of ['/connect', '/welcome']) await expectAccessible(page, path);
     await startDemo(page);
     for (const path of DEMO_SCREENS) await expectAccessible(page, path);
@@ -65,7 +64,7 @@ test.for([
   'dialogs and the lock’s settings are accessible on a %s, %s',
   { timeout: 180_000 },
   async ([size, colorScheme]) => {
-    const { page } = await openApp({ size, colorScheme, connected: false });
+    const { page } = await openWelcome({ size, colorScheme });
     const dialog = page.getByRole('dialog');
     await startDemo(page);
 

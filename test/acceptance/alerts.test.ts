@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
 import { takeFiles } from '../../server/src/transmission/test/support';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, see, text } from '../support/counter';
-import { confirm, openAppAs } from '../support/office';
-
-const openAlerts = (page) => page.getByRole('link', { name: 'Alerts' }).click();
+import { button, goTo, see, text } from '../support/counter';
+import { confirm } from '../support/office';
 
 test('a failure’s alert shows its deadline, leads to the resend and then clears', async () => {
   const { page, shop } = await openApp({ path: null });
@@ -19,7 +17,7 @@ test('a failure’s alert shows its deadline, leads to the resend and then clear
 
   await button(page, 'See what failed').click();
   await button(page, 'Resend').click();
-  await openAlerts(page);
+  await goTo(page, 'Alerts');
   await see(page, 'SELLER_TAX_REGISTRATION');
   await text(page, '1 upload failed').waitFor({ state: 'detached' });
 });
@@ -49,7 +47,7 @@ test('a missed deadline leads to the message that Turnkey lost, ready to resend'
 });
 
 test('a file that cannot be used says why, and a cashier learns whom to tell', async () => {
-  const { page, shop } = await openAppAs('cashier', { path: null });
+  const { page, shop } = await openApp({ role: 'cashier', path: null });
   const range = { period: '202702', prefix: 'AB', startNo: 10_000_000, endNo: 10_000_049 };
   shop.turnkey.allocate([range]);
   await shop.transmit();
@@ -71,7 +69,7 @@ test('a track from Turnkey waits for its first free number, and then all is well
   await button(page, 'Set first free number').click();
   await confirm(page, 'Confirm');
   await see(page, 'The track starts at CD00000000');
-  await openAlerts(page);
+  await goTo(page, 'Alerts');
   await see(page, 'All is well');
   expect(await accessibilityFaults(page)).toEqual([]);
 });

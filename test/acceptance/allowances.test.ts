@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
-import { button, choose, field, see, seeValue } from '../support/counter';
-import { confirm, download, openAppAs } from '../support/office';
+import { button, choose, field, goTo, see, seeValue } from '../support/counter';
+import { confirm, download } from '../support/office';
 import { pdfText } from '../support/paper';
 import { BUSINESS } from '../support/print-shop';
 import { line } from '../support/shop';
@@ -154,7 +154,7 @@ test('the slip and the A4 form are viewed and saved, and the slip goes to the ch
   const { number } = await refundCake(shop, BUSINESS);
   await button(page, /^Printer/).click();
   await choose(page, 'counter');
-  await page.getByRole('link', { name: 'Allowances' }).click();
+  await goTo(page, 'Allowances');
   await button(page, new RegExp(`^${number}`)).click();
 
   await button(page, 'Print the slip on counter').click();
@@ -198,7 +198,7 @@ test('voiding an earlier period’s allowance warns that its return changes', as
 });
 
 test('a cashier is told why a filed period’s allowance cannot be voided', async () => {
-  const { page, shop } = await openAppAs('cashier', { path: null });
+  const { page, shop } = await openApp({ role: 'cashier', path: null });
   const { id } = await refundCake(shop);
   shop.setTime('2027-06-01T10:00:00+08:00');
   await page.goto(`/allowances/${id}`);
@@ -207,7 +207,7 @@ test('a cashier is told why a filed period’s allowance cannot be voided', asyn
 });
 
 test('a read-only key can neither give nor void an allowance', async () => {
-  const { page, shop } = await openAppAs('readonly', { path: null });
+  const { page, shop } = await openApp({ role: 'readonly', path: null });
   const { id, invoiceId } = await refundCake(shop);
   await page.goto(`/allowances/${id}`);
   await button(page, 'View slip').waitFor();

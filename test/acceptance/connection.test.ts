@@ -1,9 +1,8 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp, openSite } from '../support/browser';
-import { button, field, see } from '../support/counter';
+import { button, field, goTo, see } from '../support/counter';
 import { storedNames } from '../support/device-contents';
-import { openAppAs } from '../support/office';
 import { withoutPolls } from '../support/polls';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -87,7 +86,7 @@ test('a revoked key opens Connection Setup, and a new key leads back', async () 
   await withoutPolls(page, async () => {
     await see(page, 'No invoices this period');
     ({ key } = await shop.post(`/v1/keys/${items.find(({ name }) => name === 'till').id}/rotate`));
-    await page.getByRole('link', { name: 'Tracks' }).click();
+    await goTo(page, 'Tracks');
   });
   await heading(page, 'Connection Setup').waitFor();
   await page.getByText('no longer accepts this device’s key').waitFor();
@@ -100,7 +99,7 @@ test('a revoked key opens Connection Setup, and a new key leads back', async () 
 });
 
 test('a revoked device stops calling, and its open dialog waits behind Connection Setup', async () => {
-  const { page, shop } = await openAppAs('cashier', { path: null });
+  const { page, shop } = await openApp({ role: 'cashier', path: null });
   await page.clock.install();
   await page.goto(`/invoices/${(await shop.issue()).id}`);
   await button(page, 'Void').click();
@@ -123,7 +122,7 @@ test('a revoked device stops calling, and its open dialog waits behind Connectio
 });
 
 test('a revoked key is known for one where wrong keys are being limited, and a banner leads back', async () => {
-  const { page, shop, url } = await openAppAs('cashier');
+  const { page, shop, url } = await openApp({ role: 'cashier' });
   const guess = () => fetch(`${url}/v1/health`, { headers: { authorization: 'Bearer wrong' } });
   while ((await guess()).status !== 429);
   const { id } = (await shop.get('/v1/keys')).items.find(({ name }) => name === 'cashier');
@@ -142,13 +141,13 @@ test('another shop at the same address starts on its own list, with nothing of t
   await withoutPolls(page, async () => {
     await field(page, 'Unit price').fill('105');
     door.serverUrl = live.door.serverUrl;
-    await page.getByRole('link', { name: 'Alerts' }).click();
+    await goTo(page, 'Alerts');
   });
 
   await page.getByLabel('API key').fill(live.shop.key);
   await button(page, 'Test').click();
   await see(page, 'No invoices this period');
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, field, invoicesOf, see, seeValue, submit } from '../support/counter';
+import { button, field, goTo, invoicesOf, see, seeValue, submit } from '../support/counter';
 import { confirm, expectText } from '../support/office';
 import { line } from '../support/shop';
 
@@ -16,10 +16,9 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
     payment: 'card',
   });
   await shop.transmit();
-  const go = (name: string) => page.getByRole('link', { name, exact: true }).click();
 
   await field(page, 'Unit price').fill('777');
-  await go('Invoices');
+  await goTo(page, 'Invoices');
   await button(page, RegExp(`^${number}`)).click();
   await button(page, 'Annul and reissue').click();
   await button(page, 'Correct the content').click();
@@ -32,7 +31,7 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
   await button(page, 'Keep these details').click();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await go('Issue');
+  await goTo(page, 'Issue');
   await see(page, 'NT$777');
   await page.goBack();
   await button(page, 'Review changes').click();
@@ -60,7 +59,7 @@ test('a correction shows what changes, keeps both versions, and leaves the sale 
       payment: 'card',
     },
   ]);
-  await go('Issue');
+  await goTo(page, 'Issue');
   expect(await submit(page, shop)).toMatchObject({ type: 'B2C', totalAmount: 777, orderId: null });
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, see, seeValue, text } from '../support/counter';
+import { button, choose, goTo, see, seeValue, text } from '../support/counter';
 import { expectText, group } from '../support/office';
 import { line, sale } from '../support/shop';
 
@@ -44,7 +44,7 @@ test('a day is closed for all tills or one, and printed through the device or th
   await choose(page, 'All tills');
   await seeValue(page, 'Voided × 1', 'NT$50');
 
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await goTo(page, 'Settings');
   await button(page, /^Printer/).click();
   await choose(page, 'counter');
   await page.goBack();

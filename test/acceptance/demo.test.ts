@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { openApp } from '../support/browser';
 import { button, choose, field, see, sell, text } from '../support/counter';
-import { DEMO_SCREENS, startDemo, visit } from '../support/demo';
+import { DEMO_SCREENS, openWelcome, startDemo, visit } from '../support/demo';
 import { storedNames } from '../support/device-contents';
 
 // The app's own code and icons, and data that it made in memory.
@@ -11,7 +10,7 @@ const OWN_FILE = /^(\/assets\/|\/icon|\/manifest|blob:)/;
 test.for(['phone', 'desktop'] as const)(
   'check 11 on a %s: the demo leaves nothing behind',
   async (size) => {
-    const { page, url } = await openApp({ size, connected: false });
+    const { page, url } = await openWelcome({ size });
     const requested: string[] = [];
     page.on('request', (request) => requested.push(request.url().replace(url, '')));
     await startDemo(page);
@@ -49,7 +48,7 @@ test.for(['phone', 'desktop'] as const)(
 );
 
 test("the demo's actions work without a server", async () => {
-  const { page, url } = await openApp({ size: 'desktop', connected: false });
+  const { page, url } = await openWelcome({ size: 'desktop' });
   const requested: string[] = [];
   page.on('request', (request) => requested.push(request.url().replace(url, '')));
   await startDemo(page);

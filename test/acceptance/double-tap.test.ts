@@ -1,7 +1,7 @@
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
-import { button, field, focusOn, invoicesOf, see, submit, type } from '../support/counter';
+import { button, field, focusOn, goTo, invoicesOf, see, submit, type } from '../support/counter';
 import { confirm } from '../support/office';
 
 /** Taps one spot twice. The page's clock stands still while `firstTapShows` is awaited. */
@@ -35,7 +35,7 @@ test('the second half of a double tap presses nothing that the first has brought
   await doubleTap(button(page, 'Remove line 2'), () => see(page, 'NT$240'));
 
   // Next sale is where Submit will be, under the sale that has waited for this reissue.
-  await page.getByRole('link', { name: 'Invoices' }).click();
+  await goTo(page, 'Invoices');
   await button(page, /^AB10000000/).click();
   await button(page, 'Void and reissue').click();
   await confirm(page, 'Void and reissue');

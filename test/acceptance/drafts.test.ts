@@ -1,11 +1,9 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, invoicesOf, see } from '../support/counter';
+import { button, choose, field, goTo, invoicesOf, see } from '../support/counter';
 import { confirm } from '../support/office';
 import { sale } from '../support/shop';
-
-const go = (page: Page, name: string) => page.getByRole('link', { name, exact: true }).click();
 
 async function startHolding(page: Page, price: string) {
   await field(page, 'Unit price').fill(price);
@@ -17,7 +15,7 @@ test('a sale is held for a time, changed beside another sale, and issued with it
   const { page, shop, printer } = await openApp({ size: 'desktop', path: '/settings' });
   await button(page, /^Printer/).click();
   await choose(page, 'counter');
-  await go(page, 'Issue');
+  await goTo(page, 'Issue');
   await startHolding(page, '300');
   await choose(page, 'At a set time');
   await field(page, 'Day').fill('1160115');
@@ -29,7 +27,7 @@ test('a sale is held for a time, changed beside another sale, and issued with it
   await see(page, /^Held under Drafts/);
   await field(page, 'Unit price').fill('777');
 
-  await go(page, 'Drafts');
+  await goTo(page, 'Drafts');
   await button(page, /NT\$300/).click();
   await button(page, 'Change content').click();
   await field(page, 'Unit price').fill('350');

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, field, see, sell, text } from '../support/counter';
+import { button, field, goTo, see, sell, text } from '../support/counter';
 import { openMailSink } from '../support/receivers';
 
 const step = (page: Page, name: string) => page.getByRole('group', { name, exact: true }).waitFor();
@@ -109,11 +109,11 @@ test('a browser asks before a reload loses the sale in hand, from any screen', a
   });
   await field(page, 'Unit price').click();
   await page.keyboard.type('105');
-  await page.getByRole('link', { name: 'Alerts' }).click();
+  await goTo(page, 'Alerts');
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await expect.poll(() => asked).toEqual(['beforeunload']);
 
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   expect(await field(page, 'Unit price').inputValue()).toBe('105');
   await button(page, 'Submit').click();
   await see(page, 'Invoice issued');

@@ -1,24 +1,14 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { encrypt } from 'officecrypto-tool';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp, openPage } from '../support/browser';
 import { button, choose, invoicesOf, see, seeValue } from '../support/counter';
 import { bring, orderFile } from '../support/imports';
-import { confirm, download } from '../support/office';
-import { scratchFolder } from '../support/scratch';
+import { chooseFile, confirm, download } from '../support/office';
 import { workbook } from '../support/workbook';
 
-async function chooseFile(page: Page, name: string, content: string | Buffer) {
-  const path = join(scratchFolder(), name);
-  await writeFile(path, content);
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, /^Choose an(other| order) file$/).click(),
-  ]);
-  await chooser.setFiles(path);
-}
+const chooseOrders = (page: Page, name: string, content: string | Buffer) =>
+  chooseFile(page, /^Choose an(other| order) file$/, name, content);
 
 const reach = (page: Page, name: string) =>
   page.getByRole('heading', { level: 1, name, exact: true }).waitFor();
@@ -39,12 +29,12 @@ test('a file becomes invoices once, through lost replies, a reload and a track t
 
   const posts: string[] = [];
   page.on('request', (request) => request.method() === 'POST' && posts.push(request.url()));
-  await chooseFile(page, 'video.mov', Buffer.alloc(20 * 2 ** 20 + 1));
+  await chooseOrders(page, 'video.mov', Buffer.alloc(20 * 2 ** 20 + 1));
   await see(page, /^This file is larger than 20 MB/);
   expect(posts).toEqual([]);
 
   door.loseNextReply('cut');
-  await chooseFile(page, '一月訂單.csv', file);
+  await chooseOrders(page, '一月訂單.csv', file);
   await see(page, 'The server did not answer');
   await button(page, /^一月訂單/).click();
   await seeValue(page, 'To invoice', 'NT$400');
@@ -84,7 +74,7 @@ test('a file becomes invoices once, through lost replies, a reload and a track t
   await button(page, 'Print all (3)').waitFor();
 
   await page.goto('/imports');
-  await chooseFile(page, 'again.csv', file);
+  await chooseOrders(page, 'again.csv', file);
   await see(page, 'Nothing to issue');
   expect(await button(page, /^Issue \d/).count()).toBe(0);
   await button(page, 'Discard').click();
@@ -106,9 +96,9 @@ test('an unknown file is unlocked and matched, and its choices are changed from 
     await button(page, 'Continue').click();
   }
 
-  await chooseFile(page, 'empty.csv', orderFile([]));
+  await chooseOrders(page, 'empty.csv', orderFile([]));
   await see(page, 'Has no order below its header.');
-  await chooseFile(page, 'group.xlsx', encrypt(workbook({ orders }), { password: '012345' }));
+  await chooseOrders(page, 'group.xlsx', encrypt(workbook({ orders }), { password: '012345' }));
   const password = page.getByLabel('Password', { exact: true });
   await password.fill('12345');
   await password.press('Enter');

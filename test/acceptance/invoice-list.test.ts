@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, scan, see, seeValue } from '../support/counter';
+import { button, choose, field, goTo, scan, see, seeValue } from '../support/counter';
 import { confirm } from '../support/office';
 import { withoutPolls } from '../support/polls';
 import { line, sale } from '../support/shop';
@@ -91,7 +91,7 @@ test('a sale is found by its day, amount and till, and the tab leads back to it'
 
   await button(page, /^AB10000000/).click();
   await seeValue(page, 'Till', 'kiosk');
-  await page.getByRole('link', { name: 'Invoices' }).click();
+  await goTo(page, 'Invoices');
   await see(page, summary);
   await page.reload();
   await see(page, summary);

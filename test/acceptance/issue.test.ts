@@ -4,6 +4,7 @@ import {
   button,
   choose,
   field,
+  goTo,
   invoicesOf,
   lastInvoice,
   priceField,
@@ -167,14 +168,14 @@ test('a half-typed sale survives a look at another screen, and removing a line',
   await button(page, 'Remove line 2').click();
   await see(page, 'NT$53');
   expect(await field(page, 'Unit price', 7).inputValue()).toBe('9');
-  await page.getByRole('link', { name: 'Invoices' }).click();
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Invoices');
+  await goTo(page, 'Issue');
   await see(page, 'NT$53');
 
   await button(page, 'Clear').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
-  await page.getByRole('link', { name: 'Invoices' }).click();
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Invoices');
+  await goTo(page, 'Issue');
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
 
@@ -182,7 +183,7 @@ test('a half-typed sale does not outlive the demo', async () => {
   const { page } = await openApp({ connected: false });
   const openForm = async () => {
     await button(page, /^Look around/).click();
-    await page.getByRole('link', { name: 'Issue' }).click();
+    await goTo(page, 'Issue');
   };
   await openForm();
   await (await priceField(page)).fill('105');

@@ -6,6 +6,7 @@ import {
   choose,
   field,
   focusOn,
+  goTo,
   invoicesOf,
   lastInvoice,
   scan,
@@ -90,7 +91,7 @@ test('a donation code is never a price, and no key is lost between screens', asy
     items: [{ description: '10234', amount: 60 }],
   });
 
-  await page.getByRole('link', { name: 'Invoices' }).click();
+  await goTo(page, 'Invoices');
   await page.getByRole('searchbox').click();
   await scan(page, '1001');
   expect(await page.getByRole('searchbox').inputValue()).toBe('1001');

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { envelopeOf } from '../../dev/ecpay-client';
 import { accessibilityFaults, openApp } from '../support/browser';
 import { button, choose, field, see } from '../support/counter';
-import { confirm, expectText, group, openAppAs, press } from '../support/office';
+import { confirm, expectText, group, press } from '../support/office';
 import { pngPicture, scan } from '../support/paper';
 
 async function scanKey(page) {
@@ -118,7 +118,7 @@ test('rotating this device’s own key does not lock it out, even if a reply is 
 });
 
 test('a cashier who follows a link to the keys is turned away', async () => {
-  const { page } = await openAppAs('cashier', { path: null });
+  const { page } = await openApp({ role: 'cashier', path: null });
   await page.goto('/settings/keys');
   await see(page, 'This key does not have permission. Ask an administrator.');
   expect(await button(page, 'Create a key').count()).toBe(0);

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, type AppOptions } from '../support/browser';
-import { button, scan } from '../support/counter';
+import { button, goTo, scan } from '../support/counter';
 import {
   guessWrong,
   leaveFor,
@@ -87,7 +87,7 @@ test("a customer's barcode scanned at the lock does not spoil the passcode", asy
 test('a half-typed sale survives the lock, and takes none of the passcode’s keys', async () => {
   const { page, shop } = await openWithLock({ size: 'desktop' });
   const price = page.getByRole('textbox', { name: 'Unit price' });
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   await price.fill('105');
 
   await leaveFor(page, 61);

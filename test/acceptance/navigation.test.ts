@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import type { Locator, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp } from '../support/browser';
+import { goTo } from '../support/counter';
 import { writesDone } from '../support/device-contents';
 
 async function expectScreen(page: Page, title: string, path: string) {
@@ -12,9 +13,9 @@ async function expectScreen(page: Page, title: string, path: string) {
 
 test('the menu, Back, Forward and reload keep address and screen together', async () => {
   const { page } = await openApp({ size: 'desktop' });
-  await page.getByRole('link', { name: 'Tracks' }).click();
+  await goTo(page, 'Tracks');
   await expectScreen(page, 'Tracks', '/tracks');
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await goTo(page, 'Settings');
   await expectScreen(page, 'Settings', '/settings');
   expect(await page.locator('[aria-current=page]').innerText()).toBe('Settings');
 
@@ -81,7 +82,7 @@ test('an address that leads nowhere opens Welcome or the list', async () => {
 test('a read-only key is not offered Issue or Keys', async () => {
   const { page, shop } = await openApp({ connected: false, size: 'desktop' });
   await connect(page, await shop.addKey('books', 'readonly'));
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await goTo(page, 'Settings');
   await page.getByText('books · Read only').waitFor();
 
   expect(await page.getByRole('link', { name: 'Issue' }).count()).toBe(0);
@@ -134,7 +135,7 @@ test('Back retraces the menu, also after a return to a screen that was open', as
     ['Invoices', '/?type=B2B'],
   ];
   for (const [name, path] of visits.slice(1)) {
-    await page.getByRole('link', { name }).click();
+    await goTo(page, name);
     await expectScreen(page, name, path);
   }
   for (const [name, path] of visits.toReversed().slice(1)) {
@@ -150,7 +151,7 @@ test('Back retraces the menu, also after a return to a screen that was open', as
 test('Back closes a dialog, also when its screen stays in the stack', async () => {
   const { page } = await openApp({ size: 'desktop' });
   for (const name of ['Settings', 'Tracks', 'Settings']) {
-    await page.getByRole('link', { name }).click();
+    await goTo(page, name);
     await expectScreen(page, name, `/${name.toLowerCase()}`);
   }
   await page.getByRole('switch', { name: 'Passcode lock' }).click();

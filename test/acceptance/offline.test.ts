@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp, openAppBehindCaddy } from '../support/browser';
 import { hasCaddy } from '../support/caddy';
-import { button, field, invoicesOf, see, sell, text } from '../support/counter';
+import { button, field, goTo, invoicesOf, see, sell, text } from '../support/counter';
 import { writesDone } from '../support/device-contents';
 
 const firstRow = (page) => button(page, /^AB10000000/);
-const goTo = (page, name: string) => page.getByRole('link', { name }).click();
 const installed = (page) => page.evaluate(() => navigator.serviceWorker.ready);
 
 test('offline, the list gives the time and date at which its rows were read, also after a restart', async () => {

@@ -5,6 +5,7 @@ import {
   choose,
   field,
   focusOn,
+  goTo,
   invoicesOf,
   scan,
   see,
@@ -116,10 +117,10 @@ test('a reply that comes after the cashier has left is shown on their return', a
   const app = await openTill();
   const { page } = app;
   await sellUnanswered(app);
-  await page.getByRole('link', { name: 'Invoices' }).click();
+  await goTo(page, 'Invoices');
   await Promise.all([page.waitForResponse(ISSUING), page.clock.fastForward(15_000)]);
 
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   await button(page, 'Open that invoice').click();
   await button(page, 'Next sale').click();
   expect(await field(page, 'Unit price').inputValue()).toBe('');
@@ -181,8 +182,8 @@ test('after leaving during a slow submit, the next sale starts blank', async () 
   const { page, shop } = app;
   await enterBuyer(page);
   await sellUnanswered(app);
-  await page.getByRole('link', { name: 'Alerts' }).click();
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Alerts');
+  await goTo(page, 'Issue');
   await button(page, 'This is a new sale').click();
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 
@@ -293,6 +294,6 @@ test('an unanswered sale is still looked up after the server has moved', async (
   await button(page, 'Test').click();
   await see(page, /^Connected to/);
 
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   await see(page, WAS_ISSUED);
 });

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, see, seeValue } from '../support/counter';
-import { confirm, download, expectText, group, openAppAs } from '../support/office';
+import { button, choose, field, goTo, see, seeValue } from '../support/counter';
+import { confirm, download, expectText, group } from '../support/office';
 import { line } from '../support/shop';
 
 test('the bookkeeper reads the figures and saves the exports, of the period or of some days', async () => {
   const env = { SELLER_TAX_REGISTRATION: '123456789' };
-  const { page, shop } = await openAppAs('readonly', { size: 'desktop', env, path: null });
+  const { page, shop } = await openApp({ role: 'readonly', size: 'desktop', env, path: null });
   await shop.issue();
   shop.setTime('2027-02-03T10:00:00+08:00');
   await shop.issue({ items: [line(2100), line(50, { taxType: 'exempt' })] });
@@ -97,7 +97,7 @@ test('a period is corrected until it is marked as filed, and a later change is a
   await see(page, /The return will need correcting/);
   await field(page, 'Reason').fill('退錯品項');
   await confirm(page, 'Void allowance');
-  await page.getByRole('link', { name: 'Alerts' }).click();
+  await goTo(page, 'Alerts');
   await seeValue(page, 'Change in sales, before tax', '+NT$20');
   await button(page, 'See what changed').click();
   await expectText(group(page, 'Box 17').first()).toContain('40 → 20');

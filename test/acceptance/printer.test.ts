@@ -1,7 +1,17 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openApp } from '../support/browser';
-import { button, choose, field, lastInvoice, scan, see, sell, submit } from '../support/counter';
+import {
+  button,
+  choose,
+  field,
+  goTo,
+  lastInvoice,
+  scan,
+  see,
+  sell,
+  submit,
+} from '../support/counter';
 import { confirm } from '../support/office';
 
 async function openWithPrinter() {
@@ -12,7 +22,7 @@ async function openWithPrinter() {
 }
 
 async function sellOnPaper(page: Page) {
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   await sell(page, '105');
 }
 

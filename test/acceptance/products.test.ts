@@ -1,8 +1,18 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, focusOn, isInView, scan, see, type } from '../support/counter';
-import { confirm, download, expectText } from '../support/office';
+import {
+  button,
+  choose,
+  field,
+  focusOn,
+  goTo,
+  isInView,
+  scan,
+  see,
+  type,
+} from '../support/counter';
+import { chooseFile, confirm, download, expectText } from '../support/office';
 import { BUSINESS } from '../support/print-shop';
 import { line, type TestShop } from '../support/shop';
 
@@ -11,17 +21,8 @@ const BARCODE = '47100884';
 const menuOf = async (shop: TestShop) => (await shop.get('/v1/products')).items;
 const namesOf = async (shop: TestShop) => (await menuOf(shop)).map(({ name }) => name);
 
-async function chooseFile(page: Page, rows: string[]) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'menu.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(rows.join('\r\n')),
-  });
-}
+const chooseMenu = (page: Page, rows: string[]) =>
+  chooseFile(page, 'Choose a file', 'menu.csv', rows.join('\r\n'));
 
 test('products are added in a row by keyboard and scanner, and no slip adds a wrong one', async () => {
   const { page, shop } = await openApp({ size: 'desktop', path: '/products' });
@@ -58,8 +59,8 @@ test('products are added in a row by keyboard and scanner, and no slip adds a wr
   await page.goBack();
   await confirm(page, 'Keep editing');
   await page.waitForURL('/products/new');
-  await page.getByRole('link', { name: 'Settings' }).click();
-  await page.getByRole('link', { name: 'Products' }).click();
+  await goTo(page, 'Settings');
+  await goTo(page, 'Products');
   await confirm(page, 'Keep editing');
   expect(await field(page, 'Name').inputValue()).toBe('latte');
   await button(page, 'Back').click();
@@ -134,13 +135,13 @@ test('a menu starts from what was sold, and a lost reply adds nothing twice', as
 test('a spreadsheet of 2,000 is corrected, previewed, imported, searched and exported', async () => {
   const { page, shop } = await openApp({ size: 'tablet', path: '/products' });
   await button(page, 'Import a spreadsheet').click();
-  await chooseFile(page, ['品名,售價', '拿鐵,時價', ',50']);
+  await chooseMenu(page, ['品名,售價', '拿鐵,時價', ',50']);
   await expectText(page.getByRole('alert')).toContain(
     'Row 2 · Price with tax · Must be a number Row 3 · Name · Required',
   );
 
   const rows = Array.from({ length: 2000 }, (_, at) => `Item ${at + 1},${at + 1}`);
-  await chooseFile(page, ['name,price', ...rows]);
+  await chooseMenu(page, ['name,price', ...rows]);
   await see(page, '2,000 new · 0 changed · 0 unchanged');
   expect(await menuOf(shop)).toEqual([]);
   await button(page, 'Import 2,000 products').click();

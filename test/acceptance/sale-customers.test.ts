@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, focusOn, see, submit, type } from '../support/counter';
+import { button, choose, field, focusOn, goTo, see, submit, type } from '../support/counter';
 import { confirm } from '../support/office';
 import { line } from '../support/shop';
 
@@ -25,6 +25,7 @@ async function giveTaxId(page, taxId = DESIGNER.buyerTaxId) {
 test('a tax ID or a name fills in a customer, whose price basis applies to typed prices', async () => {
   const { page, shop } = await openApp({ path: null });
   await shop.issue(DESIGNER);
+  await page.clock.install();
   await page.goto('/issue');
 
   await field(page, 'Unit price').fill('1000');
@@ -60,9 +61,12 @@ test('a tax ID or a name fills in a customer, whose price basis applies to typed
   await button(page, 'Next sale').click();
   await field(page, 'Unit price').fill('300');
   await giveTaxId(page);
+  // A submit waits two seconds for the look-up, which a busy machine could overrun.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
   await button(page, 'Submit').click();
   lookUp.resolve(undefined);
   await see(page, /^This customer’s price basis has changed the total/);
+  await page.clock.resume();
   expect(await submit(page, shop)).toMatchObject({ ...DESIGNER, totalAmount: 300 });
 
   lookUp = Promise.withResolvers<undefined>();
@@ -98,8 +102,8 @@ test('a monthly invoice is issued again with its own order and date, and its rep
 
   await page.goto(`/issue?from=${id}`);
   await see(page, /^That invoice stays valid/);
-  await page.getByRole('link', { name: 'Invoices' }).click();
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Invoices');
+  await goTo(page, 'Issue');
   await seeIn(page, 'Unit price', '');
 
   await page.goto(`/issue?from=${id}`);

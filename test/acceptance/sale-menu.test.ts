@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, focusOn, scan, see, submit, type } from '../support/counter';
+import { button, choose, field, focusOn, goTo, scan, see, submit, type } from '../support/counter';
 
 const MENU = [
   { name: '拿鐵', price: 105, group: '咖啡', unit: '杯' },
@@ -167,8 +167,8 @@ test('a mistaken tap leaves a customer before tax, and an amount left in the sea
   await page.getByRole('searchbox').fill('150');
   await button(page, 'Submit').click();
   await see(page, '150 is not on the menu');
-  await page.getByRole('link', { name: 'Products' }).click();
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Products');
+  await goTo(page, 'Issue');
   await button(page, 'Leave out 150').click();
   expect(await submit(page, shop)).toMatchObject({ totalAmount: 1050, pricesIncludeTax: false });
 });

@@ -5,6 +5,7 @@ import {
   button,
   choose,
   field,
+  goTo,
   invoicesOf,
   isInView,
   scan,
@@ -26,8 +27,6 @@ async function switchTo(page: Page, seller) {
   await press(page.getByRole('dialog'), new RegExp(`^${seller.name}`));
   await switcher(page, seller).waitFor();
 }
-
-const goTo = (page: Page, name: string) => page.getByRole('link', { name, exact: true }).click();
 
 const totalsOf = async (shop) => (await invoicesOf(shop)).map(({ totalAmount }) => totalAmount);
 

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { connect, openApp } from '../support/browser';
-import { button, field, invoicesOf, see } from '../support/counter';
+import { button, field, goTo, invoicesOf, see } from '../support/counter';
 import { storedNames } from '../support/device-contents';
 import {
   guessWrong,
@@ -70,7 +70,7 @@ test('after Disconnect no tab sells, writes to the device or remembers its sale'
   expect(await storedNames(page)).toEqual([]);
 
   await connect(page, shop.key);
-  await till.getByRole('link', { name: 'Issue' }).click();
+  await goTo(till, 'Issue');
   expect(await field(till, 'Unit price').inputValue()).toBe('');
 });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { accessibilityFaults, connect, openApp } from '../support/browser';
 import { button, choose, field, see } from '../support/counter';
-import { confirm, expectText, group, openAppAs, press } from '../support/office';
+import { chooseFile, confirm, expectText, group, press } from '../support/office';
 import { addBranch, addKeyForAll, BRANCH, WITH_BRANCHES } from '../support/sellers';
 
 const HEADER = '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號';
@@ -9,14 +9,8 @@ const HEADER = '營業人統編,發票類別代號,發票類別,發票期別,發
 const row = (months: string, prefix: string, { taxId = '12345675', endNo = 20000099 } = {}) =>
   `${taxId},07,一般稅額計算,${months},${prefix},20000000,${endNo}`;
 
-async function importRows(page, rows: string[]) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Import CSV').click(),
-  ]);
-  const buffer = Buffer.from([HEADER, ...rows].join('\r\n'));
-  await chooser.setFiles({ name: 'invnoapply.csv', mimeType: 'text/csv', buffer });
-}
+const importRows = (page, rows: string[]) =>
+  chooseFile(page, 'Import CSV', 'invnoapply.csv', [HEADER, ...rows].join('\r\n'));
 
 const numbersOf = async (shop) => (await shop.get('/v1/periods/202702')).numbers;
 
@@ -215,7 +209,7 @@ test('stopping or deleting a typed track asks whether it was allocated, and a st
 });
 
 test('a cashier sees the tracks and cannot change them', async () => {
-  const { page } = await openAppAs('cashier', { path: null });
+  const { page } = await openApp({ role: 'cashier', path: null });
   await page.goto('/tracks');
   await group(page, 'AB10000000–AB10000499').waitFor();
   expect(await button(page, /Import|Add track|Delete|Set first/).count()).toBe(0);

@@ -10,8 +10,8 @@ import {
   voidIt,
 } from '../../server/src/transmission/test/support';
 import { accessibilityFaults, openApp } from '../support/browser';
-import { button, choose, field, see } from '../support/counter';
-import { confirm, download, expectText, group, openAppAs, press } from '../support/office';
+import { button, choose, field, goTo, see } from '../support/counter';
+import { confirm, download, expectText, group, press } from '../support/office';
 
 const NO_CERTIFICATE = { code: 'E0310', reason: '軟體憑證未登錄' };
 const DUPLICATE = { code: 'E1003', reason: 'B2C 發票重覆開立' };
@@ -29,7 +29,7 @@ test.each(['phone', 'desktop'] as const)(
     const { page, shop } = await openApp({ size });
     await issueRejected(shop);
     await shop.issue();
-    await page.getByRole('link', { name: 'Transmission' }).click();
+    await goTo(page, 'Transmission');
 
     await expectText(group(page, 'Invoices')).toBe('1 Pending 0 Taken 0 Uploaded 1 Failed');
     await expectText(group(page, 'Invoice AB10000000')).toMatch(
@@ -213,7 +213,7 @@ test('a day that does not match says which side has more, or that its summary is
 });
 
 test('a cashier reads a failure and cannot resend or settle it', async () => {
-  const { page, shop } = await openAppAs('cashier', { path: null });
+  const { page, shop } = await openApp({ role: 'cashier', path: null });
   await issueRejected(shop, { code: 'E7777', reason: '不明的錯誤' });
   await page.goto('/transmission');
   await see(page, /^E7777 · .*不明的錯誤$/);

@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { openPage, openSite } from '../support/browser';
-import { button, see } from '../support/counter';
+import { button, goTo, see } from '../support/counter';
 import { plant } from '../support/device-contents';
 import { unlock } from '../support/lock';
 import { sale } from '../support/shop';
@@ -23,8 +23,8 @@ test('all that version 0.1.0 left in a browser still opens', async () => {
   await button(page, /^AB10000000.*Pending/).waitFor();
 
   door.offline = false;
-  await page.getByRole('link', { name: 'Issue' }).click();
+  await goTo(page, 'Issue');
   await see(page, /^The last sale was issued: AB10000001/);
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await goTo(page, 'Settings');
   await button(page, 'Printer: counter').waitFor();
 });

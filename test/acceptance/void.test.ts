@@ -4,6 +4,7 @@ import {
   button,
   choose,
   field,
+  goTo,
   lastInvoice,
   scan,
   see,
@@ -114,15 +115,14 @@ test("a reissue keeps a consumer's name and address apart from a business's", as
 
 test('a reissue survives a look at the list, and a voided invoice of any period has one', async () => {
   const { page, shop } = await openApp({ path: '/issue' });
-  const open = (name: string) => page.getByRole('link', { name }).click();
   const { id } = await shop.issue({ items: [line(200), line(-20, { description: '折扣' })] });
   await field(page, 'Unit price').fill('75');
-  await open('Invoices');
+  await goTo(page, 'Invoices');
   await button(page, /^AB10000000/).click();
   await correct(page, 'Void and reissue');
   await field(page, 'Unit price', 1).fill('30');
-  await open('Invoices');
-  await open('Issue');
+  await goTo(page, 'Invoices');
+  await goTo(page, 'Issue');
   await see(page, 'NT$170');
 
   await button(page, 'Clear').click();
@@ -140,17 +140,16 @@ test('a reissue survives a look at the list, and a voided invoice of any period 
 
 test("a barcode that came too late reaches the reissue, and not the next customer's sale", async () => {
   const { page, shop } = await openApp({ path: '/issue' });
-  const openList = () => page.getByRole('link', { name: 'Invoices' }).click();
   await field(page, 'Unit price').fill('105');
   await submit(page, shop);
   await scan(page, '/ABC+123');
   await see(page, 'The scanned code is on this sale');
-  await openList();
+  await goTo(page, 'Invoices');
   await button(page, /^AB10000000/).click();
   await correct(page, 'Void and reissue');
   await see(page, 'Issuing AB10000000 again (NT$105)');
 
-  await openList();
+  await goTo(page, 'Invoices');
   await button(page, /^AB10000000/).waitFor();
   await scan(page, '/ABC+123');
   await see(page, 'The scanned code is on this reissue');
@@ -171,7 +170,7 @@ test('a reissue of a sale that has an invoice says so', async () => {
   await page.goto(`/issue?from=${id}`);
   await submit(page, shop);
 
-  await page.getByRole('link', { name: 'Invoices' }).click();
+  await goTo(page, 'Invoices');
   await button(page, /^AB10000000/).click();
   await button(page, 'Issue again').click();
   await see(page, 'It has already been issued again, as AB10000001.');

@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 import { UNKNOWN_ADDRESS } from '../../dev/mail-sink';
 import { winnerListParts } from '../../dev/turnkey/lottery';
 import { openApp } from '../support/browser';
-import { button, field, see, seeValue } from '../support/counter';
-import { confirm, download, expectText, group, press } from '../support/office';
+import { button, field, goTo, see, seeValue } from '../support/counter';
+import { chooseFile, confirm, download, expectText, group, press } from '../support/office';
 import { goOnline } from '../support/online';
 import { pdfText } from '../support/paper';
 
@@ -18,13 +18,7 @@ function listOf(invoices: Invoice[]) {
   return winnerListParts({ sellerTaxId: '12345675', period: '202702', type: 'A', winners })[0];
 }
 
-async function upload(page: Page, text: string) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Upload list').click(),
-  ]);
-  await chooser.setFiles({ name: 'list.xml', mimeType: 'text/xml', buffer: Buffer.from(text) });
-}
+const upload = (page: Page, xml: string) => chooseFile(page, 'Upload list', 'list.xml', xml);
 
 test('a list is uploaded, and its winner is told and gets one original by post', async () => {
   const { env } = await goOnline();
@@ -39,7 +33,7 @@ test('a list is uploaded, and its winner is told and gets one original by post',
   const invoice = await shop.issue({ memberId: 'M-1' });
   await shop.runUntil('2027-03-29T10:00:00+08:00');
   await page.goto('/');
-  await page.getByRole('link', { name: 'Winners' }).click();
+  await goTo(page, 'Winners');
   await see(page, 'The list of winners has not come');
   await button(page, 'Nobody has won').click();
   await confirm(page, 'Nobody has won');

@@ -17,6 +17,9 @@ export const field = (page: Page, name: string, line = 0) =>
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).last().click();
 
+/** Follows a link of the app's menu. */
+export const goTo = (page: Page, name: string) => page.getByRole('link', { name }).click();
+
 export const focusOn = (page: Page, label: string) =>
   page.locator(`:focus[aria-label="${label}"]`).waitFor();
 

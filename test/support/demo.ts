@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { openApp, type PageOptions } from './browser';
 import { button } from './counter';
 
 /** An address for each screen of a shop, with ids from the demo's dataset. */
@@ -42,6 +43,18 @@ export const DEMO_SCREENS = [
   '/more',
   '/issue',
 ];
+
+/**
+ * A new device at Welcome. The demo dates its shop by the device's clock, and its alerts, winners
+ * and buttons follow from the date, so the clock starts on a day that the tests know.
+ */
+export async function openWelcome(options: PageOptions) {
+  const app = await openApp({ ...options, connected: false, path: null });
+  await app.page.clock.install({ time: '2027-01-15T10:00:00+08:00' });
+  await app.page.goto('/');
+  await app.page.waitForURL('/welcome');
+  return app;
+}
 
 export async function startDemo(page: Page) {
   await button(page, /^(Look around|先逛逛)/).click();

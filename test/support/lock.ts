@@ -23,7 +23,7 @@ export async function guessWrong(page: Page, answer: string) {
   await page.getByText(answer).waitFor();
 }
 
-/** The page's clock stands still between calls. */
+/** Moves the page's clock on. From the first call, it stands still between calls. */
 export async function pass(page: Page, seconds: number) {
   await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + seconds * 1000);
 }

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import type { Role } from '@einvoice/core/api/key';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
-import { openApp, type AppOptions } from './browser';
+import { scratchFolder } from './scratch';
 
 /** A track, message, key or other block that has a name of its own. */
 export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
@@ -16,7 +16,21 @@ export const confirm = (page: Page, name: string) => press(page.getByRole('dialo
 export const expectText = (locator: Locator) =>
   expect.poll(async () => (await locator.innerText()).replace(/\s+/g, ' '));
 
-export const openAppAs = (role: Role, options: AppOptions = {}) => openApp({ ...options, role });
+/** Presses a button that asks for a file, and gives it this one. */
+export async function chooseFile(
+  page: Page,
+  opener: string | RegExp,
+  name: string,
+  content: string | Buffer,
+) {
+  const path = join(scratchFolder(), name);
+  await writeFile(path, content);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page.locator('body'), opener),
+  ]);
+  await chooser.setFiles(path);
+}
 
 export async function download(page: Page, name: string | RegExp) {
   const [file] = await Promise.all([
