@@ -11,19 +11,26 @@ export const serverUrl =
   process.env.DATABASE_URL ??
   `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres`;
 
-async function administer(statement: string): Promise<void> {
-  const client = new pg.Client(serverUrl);
+/** Runs SQL on a connection of its own, so that no setting that it changes outlasts it. */
+export async function runSql<Row extends object>(url: string, text: string): Promise<Row[]> {
+  const client = new pg.Client(url);
   try {
     await client.connect();
-    await client.query(statement);
+    return (await client.query<Row>(text)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+async function administer(statement: string): Promise<void> {
+  try {
+    await runSql(serverUrl, statement);
   } catch (cause) {
     throw new Error(
       'Cannot make a database on PostgreSQL. Set DATABASE_URL to a user who may create ' +
         'databases, such as DATABASE_URL=postgres://postgres:password@localhost:5432/postgres',
       { cause },
     );
-  } finally {
-    await client.end();
   }
 }
 

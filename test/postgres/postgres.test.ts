@@ -4,9 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { periodOf } from '@einvoice/core/period';
 import { taiwanDate } from '@einvoice/core/time';
 import { createServer } from '@einvoice/server/server';
-import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/database';
+import { createDatabase, dropDatabase, runSql } from '../../dev/database';
 import { openDatabaseProxy } from '../faults/rig/database-proxy';
 import { freePort, launch } from '../support/launch';
 import { openPremises, runCli, startServer } from '../support/processes';
@@ -15,17 +14,11 @@ import { openMailSink, openWebhookReceiver } from '../support/receivers';
 import { scratchFolder } from '../support/scratch';
 import { openShop, sale } from '../support/shop';
 
-async function run(url: string, statement: string) {
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
 async function databaseWith(...defaults: string[]) {
   const { url, drop } = await createDatabase('plain');
   onTestFinished(drop);
   for (const setting of defaults) {
-    await run(url, `alter database ${new URL(url).pathname.slice(1)} set ${setting}`);
+    await runSql(url, `alter database ${new URL(url).pathname.slice(1)} set ${setting}`);
   }
   return url;
 }
@@ -132,7 +125,7 @@ describe('the server and doctor refuse', () => {
   it('a database that is not UTF-8', async () => {
     const url = await databaseWith();
     const name = `${new URL(url).pathname.slice(1)}_tw`;
-    await run(url, `create database ${name} template template0 encoding 'EUC_TW' locale 'C'`);
+    await runSql(url, `create database ${name} template template0 encoding 'EUC_TW' locale 'C'`);
     const other = Object.assign(new URL(url), { pathname: name }).href;
     onTestFinished(() => dropDatabase(other));
     await expectRefusal(other, "The database's encoding is EUC_TW, not UTF8.");

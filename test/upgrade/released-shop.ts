@@ -1,8 +1,7 @@
 import { mkdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import { createDatabase } from '../../dev/database';
+import { createDatabase, runSql } from '../../dev/database';
 import { scratchFolder } from '../support/scratch';
 import { openShop } from '../support/shop';
 import calls from './0.1.0/calls.json' with { type: 'json' };
@@ -26,11 +25,7 @@ export const oldOrder = (name: string) => oldInvoices.find(({ orderId }) => orde
 export async function restoreReleasedShop() {
   const database = await createDatabase('released');
   onTestFinished(database.drop);
-  async function sql(text: string) {
-    const client = new pg.Client(database.url);
-    await client.connect();
-    return (await client.query(text).finally(() => client.end())).rows;
-  }
+  const sql = (text: string) => runSql(database.url, text);
   await sql(DUMP + REDATE_QUEUES);
 
   const dir = scratchFolder();
