@@ -67,9 +67,10 @@ export function startDrawingProcess(onEnd: () => void): DrawingProcess {
     isRunning: () => child.connected && !child.killed,
     megabytes: () => megabytes,
     draw(drawing) {
+      // This throws if the process could not be started, and then no task is left waiting.
+      child.send({ id: ++lastId, drawing } satisfies Task);
       const task = Promise.withResolvers<Drawn>();
-      waiting.set(++lastId, { ...task, parts: [] });
-      child.send({ id: lastId, drawing } satisfies Task);
+      waiting.set(lastId, { ...task, parts: [] });
       return task.promise;
     },
     stop: () => void child.kill('SIGKILL'),

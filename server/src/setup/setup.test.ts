@@ -82,6 +82,10 @@ describe('the checklist', () => {
     const timedOut = [{ verdict: 'fault', code: expect.stringMatching(/unreadable|timed_out/) }];
     expect(setup.folderFaults).toMatchObject(timedOut);
     expect(topics.find(({ topic }) => topic === 'turnkey_folder').findings).toMatchObject(timedOut);
+    // The watchdog is the whole process's, so it must have recovered before the next test.
+    await expect
+      .poll(async () => (await shop.get('/v1/setup')).folderFaults)
+      .toMatchObject([{ code: 'turnkey_subfolder_missing' }]);
   });
 
   it('tells the health reply which optional parts are in use', async () => {
