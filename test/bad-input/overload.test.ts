@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { request, type ClientRequest } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { createStaff } from '../faults/clients/staff';
 import { openRig } from '../faults/rig/rig';
 import { MAX_MEGABYTES } from '../faults/run';
 import { bundleServer } from '../faults/server/bundle';
-import { createStaff } from '../faults/staff';
 import { jsonHeaders } from '../support/processes';
 import { scratchFolder } from '../support/scratch';
 import { line, sale } from '../support/shop';
@@ -37,14 +37,17 @@ const bundle = await bundleServer(scratchFolder(afterAll));
 
 /** One real server process. */
 async function openServer() {
-  const rig = await openRig(1, bundle);
+  const rig = await openRig(1, { bundle });
   onTestFinished(() => rig[Symbol.asyncDispose]());
   const staff = createStaff(rig, 10_000);
   await staff.restock();
 
   /** A sale whose headers are sent. Without a length, its body is chunked. */
   function begin(length?: number) {
-    const headers = { ...jsonHeaders(rig.key), ...(length && { 'content-length': length }) };
+    const headers = {
+      ...jsonHeaders(rig.sellers[0].key),
+      ...(length && { 'content-length': length }),
+    };
     const sent = request(`${rig.fleet.urlOf(0)}/v1/invoices`, { method: 'POST', headers });
     sent.on('error', () => {}).flushHeaders();
     return sent;

@@ -6,7 +6,7 @@ import { untilSale, type Fault } from './fault';
 /** Sales go on, at the time of the last one. */
 const slightlyBack: Fault = async (scene) => {
   await untilSale(scene);
-  const { total } = scene.staff.newOrder();
+  const { total } = scene.staff.newPurchase('till');
   scene.setServersBehind(2 * MINUTE);
   const sold = await untilSale(scene, (sale) => sale.total > total);
   scene.setServersBehind(0);

@@ -1,3 +1,4 @@
+import type { Link, Moment } from '../rig/database-proxy';
 import { until } from '../waiting';
 import { TRANSACTIONS, type Fault } from './fault';
 
@@ -14,6 +15,48 @@ const loseReply =
     link?.cut();
     return link;
   };
+
+/**
+ * In the middle of a sale, some connections go silent. It counts if the servers give them all up,
+ * and every seller sells again, before any is cut.
+ */
+const silence =
+  (
+    when: Moment['when'],
+    isStruck: (link: Link, ofSale: Link) => boolean,
+    how: 'silence' | 'vanish',
+  ): Fault =>
+  async ({ proxy, fleet, staff, sellers }) => {
+    const ofSale = await proxy.holdAt({ when, sends: TRANSACTIONS['a sale'] });
+    if (!ofSale) return null;
+    // A server that is starting waits for its migrations as long as they take.
+    const links = [...proxy.links].filter(
+      (link) => link === ofSale || (fleet.urlOf(link.server) && isStruck(link, ofSale)),
+    );
+    for (const link of links) link[how]();
+    try {
+      const givenUp = await until(() => links.every((link) => link.isGivenUp()));
+      await Promise.all(sellers.map((seller) => staff.sell(staff.newOrder(seller))));
+      return givenUp;
+    } finally {
+      for (const link of links) link.cut();
+    }
+  };
+
+const ofSameServer = (link: Link, ofSale: Link) => link.server === ofSale.server;
+
+export const DATABASE_SILENCES: Record<string, Fault> = {
+  "database: a server's connections silent before a sale's commit": silence(
+    'before',
+    ofSameServer,
+    'silence',
+  ),
+  "database: every connection silent, as in a failover, after a sale's commit": silence(
+    'after',
+    () => true,
+    'vanish',
+  ),
+};
 
 export const DATABASE_FAULTS: Record<string, Fault> = {
   'database: every connection cut': cutAll,

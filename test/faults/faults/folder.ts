@@ -1,5 +1,6 @@
 import { mkdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
+import { hang } from '../../support/hang';
 import { until } from '../waiting';
 import { saleOnOffer, untilAlert, untilSale, type Fault, type Scene } from './fault';
 
@@ -49,4 +50,9 @@ export const FOLDER_FAULTS: Record<string, Fault> = {
   'folder: full (injected ENOSPC after half a file)': (scene) =>
     outage(scene, 'ENOSPC', scene.fleet.arm('full')),
   'folder: a file withdrawn after Turnkey has read it': voidAsTurnkeyReads,
+};
+
+export const FOLDER_SILENCES: Record<string, Fault> = {
+  'folder: hung': (scene) =>
+    outage(scene, 'not answered', hang(join(scene.dir, 'einvoice-stamp.json'))),
 };

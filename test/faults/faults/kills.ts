@@ -27,8 +27,10 @@ const atRandom: Fault = async ({ fleet, random }) => {
   return fleet.kill(random.pick(fleet.all));
 };
 
+export const RANDOM_KILL = 'kill -9 at a random moment';
+
 export const KILLS: Record<string, Fault> = {
-  'kill -9 at a random moment': atRandom,
+  [RANDOM_KILL]: atRandom,
   'kill -9 in a sale: number drawn, not committed': atCommit('before', 'a sale'),
   'kill -9 in a sale: committed, not answered': atCommit('after', 'a sale'),
   'kill -9 in hand-off: file half written': atDisk('die writing'),
@@ -42,4 +44,10 @@ export const KILLS: Record<string, Fault> = {
   'kill -9 in withdrawal: intent committed, file not moved': atDisk('die before withdrawal'),
   'kill -9 in withdrawal: file moved, not committed': atDisk('die after withdrawal'),
   'kill -9 in withdrawal: committed, not answered': atCommit('after', 'a withdrawal'),
+  'kill -9 in a draft: issued, not answered': atCommit('after', "a draft's invoice"),
+  'kill -9 in an import: preview not committed': atCommit('before', "an import's preview"),
+  'kill -9 in an import: some orders issued, none noted': atCommit('after', 'an imported invoice'),
+  'kill -9 in ECPay: Issue committed, not answered': atCommit('after', "ECPay's Issue"),
+  'kill -9 in ECPay: Allowance committed, not answered': atCommit('after', "ECPay's Allowance"),
+  'kill -9 in notices: events taken, not committed': atCommit('before', 'the queuing of notices'),
 };

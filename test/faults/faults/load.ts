@@ -8,7 +8,7 @@ const BURST = 6;
 const overload: Fault = ({ staff, client, fleet }) =>
   until(async () => {
     const [server] = fleet.listening();
-    const orders = Array.from({ length: BURST }, staff.newOrder);
+    const orders = Array.from({ length: BURST }, () => staff.newOrder());
     const replies = await Promise.all(
       orders.map((order) => client.attempt({ ...order, body: order.body + PADDING, server })),
     );

@@ -2,14 +2,14 @@ import { connect, createServer, type Socket } from 'node:net';
 import { listenOnLoopback } from '../../../dev/loopback';
 import { until } from '../waiting';
 
-/** Just before a commit reaches PostgreSQL, or before its reply reaches the server. */
+/** Just before a commit reaches PostgreSQL, before its reply reaches the server, or at the statement itself. */
 export interface Moment {
-  when: 'before' | 'after';
+  when: 'before' | 'after' | 'at';
   /** Tells the transaction by something that it sends. */
   sends: RegExp;
 }
 
-interface Link {
+export interface Link {
   /** The index of the server that opened it. */
   server?: number;
   /** Nothing more passes either way. */
@@ -17,6 +17,10 @@ interface Link {
   cut(): void;
   /** Holds it, and lets neither end hear that the other has hung up. */
   silence(): void;
+  /** Silences it and ends its session, as when PostgreSQL's machine dies. */
+  vanish(): void;
+  /** Whether the server has hung up. */
+  isGivenUp(): boolean;
 }
 
 type Trap = Moment & { caught?: Link };
@@ -29,14 +33,21 @@ export async function openDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
   const links = new Set<Link>();
   const traps = new Set<Trap>();
+  let isDown = false;
 
   function accept(near: Socket) {
+    if (isDown) return void near.resetAndDestroy();
     const far = connect({ host: hostname, port: Number(port || 5432), noDelay: true });
     let silent = false;
     const link: Link = {
       held: false,
       cut: () => [near, far].forEach((end) => end.destroy()),
       silence: () => void (silent = link.held = true),
+      vanish() {
+        link.silence();
+        far.destroy();
+      },
+      isGivenUp: () => near.closed,
     };
     /** The traps that the transaction under way has walked into. */
     const entered = new Set<Trap>();
@@ -51,6 +62,7 @@ export async function openDatabaseProxy(databaseUrl: string) {
       if (traps.size === 0) return;
       const text = bytes.toString('latin1');
       for (const trap of traps) if (trap.sends.test(text)) entered.add(trap);
+      spring('at');
       // Outside a transaction, a statement is its own commit.
       if (!inTransaction || text.includes('COMMIT')) spring('before');
     }
@@ -89,6 +101,12 @@ export async function openDatabaseProxy(databaseUrl: string) {
       url.host = `127.0.0.1:${ownPort}`;
       url.searchParams.set('application_name', `server-${server}`);
       return url.href;
+    },
+    /** Resets every connection, until the function that it gives is called. */
+    goDown() {
+      isDown = true;
+      for (const link of links) link.cut();
+      return () => void (isDown = false);
     },
     /** Holds the next connection that comes to this moment. The caller must end it. */
     async holdAt(moment: Moment) {

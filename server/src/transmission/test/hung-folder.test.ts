@@ -1,21 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { closeSync, mkdirSync, openSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
+import { hang } from '../../../../test/support/hang';
 import { runCli } from '../../../../test/support/processes';
 import { openShop } from '../../../../test/support/shop';
 import { alertOf, inFolder, QUIET, states, voidIt } from './support';
-
-/** Opening a named pipe waits for a writer, as a call on a dead share waits for its server. */
-function hang(path: string) {
-  renameSync(path, `${path}.kept`);
-  execFileSync('mkfifo', [path]);
-  return () => {
-    const writer = openSync(path, 'r+');
-    renameSync(`${path}.kept`, path);
-    closeSync(writer);
-  };
-}
 
 describe("Turnkey's folder", () => {
   it('stops no sale, void, start or doctor while it hangs, and is caught up with afterwards', async () => {

@@ -1,11 +1,11 @@
 import { periodOf } from '@einvoice/core/period';
 import { taiwanDateTime } from '@einvoice/core/time';
-import type { InvoiceEntry, Ledger } from '../../dev/turnkey/ledger';
-import { numbersIn } from '../../dev/turnkey/platform';
-import type { LogEntry } from '../../dev/turnkey/records';
-import { dashedDate } from '../../dev/turnkey/time';
-import type { Books } from './books';
-import type { Journal, Sale } from './journal';
+import type { InvoiceEntry, Ledger } from '../../../dev/turnkey/ledger';
+import { numbersIn } from '../../../dev/turnkey/platform';
+import type { LogEntry } from '../../../dev/turnkey/records';
+import { isReport } from '../../../dev/turnkey/reports';
+import { dashedDate } from '../../../dev/turnkey/time';
+import { statusOf, type Journal, type Sale } from '../journal';
 
 /** What the stand-in Turnkey collected, and what its platform holds. */
 export interface Records {
@@ -13,7 +13,7 @@ export interface Records {
   ledger: Ledger;
 }
 
-function* checkUnique(sales: Sale[]) {
+export function* checkUnique(sales: Sale[]) {
   const [numbers, totals] = [new Set<string>(), new Set<number>()];
   for (const { number, total } of sales) {
     if (numbers.has(number)) yield `${number} was given to two sales`;
@@ -23,30 +23,23 @@ function* checkUnique(sales: Sale[]) {
   }
 }
 
-const statusOf = ({ corrections }: Sale) => (corrections?.at(-1) === 'F0501' ? 'voided' : 'issued');
-
-function* checkBooks(sales: Sale[], books: Books) {
-  const unlisted = new Map(sales.map((sale) => [sale.id, sale]));
-  for (const { id, number, status } of books) {
-    const sale = unlisted.get(id);
-    unlisted.delete(id);
-    if (sale?.number !== number) yield `${number} is in the books, and no client was given it`;
-    else if (status !== statusOf(sale)) yield `${number} is wrongly ${status} in the books`;
-  }
-  for (const { number } of unlisted.values()) yield `${number} is not in the books`;
-}
-
-function* checkTracks({ tracks, sales }: Journal, ledger: Ledger) {
+export function* checkTracks({ tracks, sales }: Journal, ledger: Ledger) {
   const unplaced = new Map(sales.map((sale) => [sale.number, sale]));
-  for (const [period, ranges] of Map.groupBy(tracks, (track) => track.period)) {
+  const holdings = Map.groupBy(tracks, ({ period, seller }) => `${period} ${seller.taxId}`);
+  for (const ranges of holdings.values()) {
+    const [{ period, seller }] = ranges;
     const numbers = ranges.flatMap((track) => numbersIn(track.prefix, track));
     const lastSold = numbers.findLastIndex((number) => unplaced.has(number));
     let latest = 0;
     for (const [index, number] of numbers.entries()) {
       const sale = unplaced.get(number);
-      const state = ledger.numbers(period).get(number)?.state ?? 'missing';
+      const held = ledger.numbers(period).get(number);
+      const state = held?.state ?? 'missing';
       unplaced.delete(number);
+      const holder = held?.state === 'blank' ? held.branchId : held?.sellerId;
+      if (held && holder !== seller.taxId) yield `${number} is ${holder}'s on the platform`;
       if (sale) {
+        if (sale.seller !== seller) yield `${number} is from another seller's booklet`;
         if (periodOf(new Date(sale.issuedAt)) !== period) yield `${number} is outside its period`;
         if (sale.issuedAt < latest) yield `${number} is dated before the number below it`;
         latest = sale.issuedAt;
@@ -64,7 +57,7 @@ function collectedChains(sales: Sale[], log: Records['log']) {
   const refunded = sales.filter(({ allowanceNumber }) => allowanceNumber);
   const invoiceOf = new Map(refunded.map((sale) => [sale.allowanceNumber, sale.number]));
   const chains = new Map<string, string>();
-  for (const { type, reference } of log.filter(({ type }) => type !== 'E0402')) {
+  for (const { type, reference } of log.filter(({ type }) => !isReport(type))) {
     const number = invoiceOf.get(reference) ?? reference;
     chains.set(number, chains.has(number) ? `${chains.get(number)} ${type}` : type);
   }
@@ -86,7 +79,7 @@ const isSameSale = (held: InvoiceEntry, { total, randomCode, issuedAt }: Sale) =
   held.randomCode === randomCode &&
   `${dashedDate(held.date)} ${held.time}` === taiwanDateTime(new Date(issuedAt));
 
-function* checkMessages(sales: Sale[], { log, ledger }: Records) {
+export function* checkMessages(sales: Sale[], { log, ledger }: Records) {
   for (const { file, verdict, fault } of log) {
     if (verdict !== 'accepted') yield `${file} was ${verdict}: ${fault?.reason}`;
   }
@@ -103,11 +96,3 @@ function* checkMessages(sales: Sale[], { log, ledger }: Records) {
   }
   for (const [reference, chain] of chains) yield `No client asked for ${chain} about ${reference}`;
 }
-
-/** Whatever was lost, repeated or out of order, once every period is closed. */
-export const check = (journal: Journal, books: Books, records: Records) => [
-  ...checkUnique(journal.sales),
-  ...checkBooks(journal.sales, books),
-  ...checkMessages(journal.sales, records),
-  ...checkTracks(journal, records.ledger),
-];
