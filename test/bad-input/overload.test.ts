@@ -133,11 +133,11 @@ describe('more load than the server can take', { timeout: 180_000 }, () => {
   });
 
   it('stays small while it gives, lists and sends the longest allowances', async () => {
-    const { db, fleet, key, expectUnharmed } = await openServer();
+    const { db, fleet, sellers, expectUnharmed } = await openServer();
     const call = (path: string, body?: string) =>
       fetch(`${fleet.urlOf(0)}/v1/${path}`, {
         method: body ? 'POST' : 'GET',
-        headers: jsonHeaders(key),
+        headers: jsonHeaders(sellers[0].key),
         body,
       });
     const ask = async (path: string, body?: object) =>
