@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { until } from '../waiting';
 import type { Rig } from './rig';
 
+const RESULTS = 'ProcessResult/';
 const EVERY_MS = 400;
 const MAX_UNREAD = 2;
 const MAX_WAIT_MS = 5000;
@@ -15,12 +16,15 @@ export function keepTurnkeyRunning({ turnkey, folders, db }: Rig) {
   const unpack = folders.unpack.bind(folders);
   folders.unpack = (file) => {
     unpack(file);
-    delivered.add(file.path);
+    // The servers do not read all of the other files.
+    if (file.path.startsWith(RESULTS)) delivered.add(file.path);
   };
   let isRunning = true;
 
   async function isTimeForMore() {
-    const [{ count: read }] = await db('resultFiles').count();
+    const [{ count: read }] = await db('resultFiles')
+      .where('path', 'like', `%/${RESULTS}%`)
+      .count();
     return !isRunning || delivered.size - read <= MAX_UNREAD;
   }
 
