@@ -7,19 +7,26 @@ import { TEMPLATE_TITLES } from './template';
 
 const BUYER = ['buyerTaxId', 'buyerName', 'buyerEmail', 'carrierCode', 'donationCode'] as const;
 
-/** As much of a live invoice as tells whether an order in a file is the sale that it was issued for. */
-export interface InvoiceOutline extends Pick<Sale, 'totalAmount' | (typeof BUYER)[number]> {
+interface Content extends Pick<Sale, 'totalAmount' | (typeof BUYER)[number]> {
   /** That of its first line. */
   description: string | undefined;
+}
+
+/** As much of a live invoice as tells whether an order in a file is the sale that it was issued for. */
+export interface InvoiceOutline extends Content {
   refundedAmount: number;
   isImported: boolean;
+  /** What it said when it was issued, if it has been corrected since. */
+  firstVersion?: Content | null;
+  /** The buyer's addresses that the staff have replaced. */
+  formerEmails?: string[];
 }
 
 /** With the `skipReason` that the file gives it. */
 type FiledOrder = Pick<ImportOrder, 'row' | 'sale' | 'skipReason' | 'errors'>;
 
 function compare({ sale, skipReason, errors }: FiledOrder, invoice: InvoiceOutline): Fault | null {
-  const { totalAmount, refundedAmount } = invoice;
+  const { totalAmount, refundedAmount, formerEmails = [] } = invoice;
   if (!sale) {
     const isCalledOff =
       skipReason === 'cancelled' ||
@@ -35,15 +42,20 @@ function compare({ sale, skipReason, errors }: FiledOrder, invoice: InvoiceOutli
   if (!invoice.isImported) return null;
   const hasGoods =
     refundedAmount > 0 || sale.items.some(({ description }) => description === invoice.description);
-  const hasBuyer = BUYER.every((field) => !sale[field] || sale[field] === invoice[field]);
+  const hasFormerEmail = formerEmails.some((email) => email === sale.buyerEmail);
+  const buyer = hasFormerEmail ? { ...invoice, buyerEmail: sale.buyerEmail } : invoice;
+  const hasBuyer = BUYER.every((field) => !sale[field] || sale[field] === buyer[field]);
   return hasGoods && hasBuyer ? null : fault('other_content');
 }
 
 /**
  * An order that has an invoice gets no other. If its number has been used twice, or it has changed
  * since, skipping it in silence would leave a sale without the right invoice.
+ *
+ * A slip that was mended here is still in the shop's next export. That is no difference, since
+ * voiding the invoice and importing again would bring the slip back.
  */
 export function differencesOf(order: FiledOrder, invoice: InvoiceOutline): RowError[] {
-  const found = compare(order, invoice);
+  const found = compare(order, { ...invoice, ...invoice.firstVersion }) && compare(order, invoice);
   return found ? [{ row: order.row, field: TEMPLATE_TITLES.orderId, ...found }] : [];
 }

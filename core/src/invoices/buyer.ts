@@ -48,9 +48,12 @@ export function acceptMailRequest(
   throw invalidField('to', 'required', 'Is required, since the invoice has no e-mail address.');
 }
 
+/** In a note of the history, it stands between an address and its replacement. */
+export const EMAIL_CHANGE = ' → ';
+
 /** For the history, which alone keeps an address that was replaced. */
 export const mailRequestNote = (before: string | null, after: string): string =>
-  before && before !== after ? `${before} → ${after}` : after;
+  before && before !== after ? before + EMAIL_CHANGE + after : after;
 
 function readEmails(
   field: string,

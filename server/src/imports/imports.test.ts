@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it, onTestFinished } from 'vitest';
 import { startCodeCheck } from '../../../dev/code-check';
+import { startMailSink } from '../../../dev/mail-sink';
 import { answer, bring, confirm, orderFile, ordersOf } from '../../../test/support/imports';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
 import { createServer } from '../server';
@@ -113,6 +114,27 @@ it('tells of skipped orders that are not what their invoices say', async () => {
   expect(await confirm(shop, early)).toMatchObject({ state: 'done', issued: 0, differing: 3 });
   const result = await shop.call('GET', `/v1/imports/${early.id}/result.csv`);
   expect(result.body).toMatch(/2,AB10000001,與發票不符,.*300 元.*200 元/);
+});
+
+it('sees no difference where the file still has a slip that was mended here', async () => {
+  const sink = await startMailSink();
+  onTestFinished(() => sink.close());
+  const shop = await openShop({ env: sink.env });
+  const file = (email: string) =>
+    `訂單編號,品名,數量,單價,買方信箱\n1,茶,1,100,${email}\n2,茶,1,100,${email}`;
+  const first = await confirm(shop, await bring(shop, file('slip@example.com')));
+  const [mailed, corrected] = (await ordersOf(shop, first)).map(({ invoiceId }) => invoiceId);
+  await shop.transmit();
+  const buyerEmail = 'right@example.com';
+  await shop.call('POST', `/v1/invoices/${mailed}/mail`, { to: buyerEmail });
+  const items = [{ description: '餅', quantity: 1, unitPrice: 90 }];
+  await shop.ask('POST', `/v1/invoices/${corrected}/annul`, {
+    reason: '打錯',
+    corrected: { type: 'B2C', orderId: '2', buyerEmail, items },
+  });
+
+  expect(await bring(shop, file('slip@example.com'))).toMatchObject({ skipped: 2, differing: 0 });
+  expect(await bring(shop, file('other@example.com'))).toMatchObject({ skipped: 2, differing: 2 });
 });
 
 it('gives an order one invoice, though two servers issue two imports of it at once', async () => {

@@ -1,4 +1,5 @@
 import type { InvoiceOutline } from '@einvoice/core/imports/difference';
+import { EMAIL_CHANGE } from '@einvoice/core/invoices/buyer';
 import { SellerTable, type Row } from './table';
 
 /** What an order has here: its newest live invoice or else a voided one, and a draft that is held. */
@@ -31,7 +32,15 @@ const OUTLINES = /* sql */ `
       (
         select coalesce(sum(total_amount), 0)::bigint from allowances
         where invoice_id = asked and status = 'issued'
-      ) as refunded_amount
+      ) as refunded_amount,
+      (
+        select sale::jsonb || jsonb_build_object('description', items -> 0 ->> 'description')
+        from invoice_versions where invoice_id = asked order by version limit 1
+      ) as first_version,
+      array(
+        select split_part(note, :emailChange, 1) from events
+        where invoice_id = asked and subject = 'mail' and "to" = 'requested'
+      ) as former_emails
     from invoices where id = asked and seller_id = :sellerId limit 1
   ) as invoice
 `;
@@ -53,7 +62,7 @@ export class Orders extends SellerTable<'invoices'> {
   /** By invoice ID. */
   async outlines(ids: string[]): Promise<Map<string | null, InvoiceOutline>> {
     if (ids.length === 0) return new Map();
-    const bindings = { ids, importPrefix: IMPORT_KEY_PREFIX };
+    const bindings = { ids, importPrefix: IMPORT_KEY_PREFIX, emailChange: EMAIL_CHANGE };
     const found = await this.sql<InvoiceOutline & { id: string }>(OUTLINES, bindings);
     return new Map(found.map((invoice) => [invoice.id, invoice]));
   }
