@@ -164,6 +164,11 @@ export const FAULTS = {
     '"{0}" shows a return or a refund. Issue what the buyer kept by hand or with our template.',
     '「{0}」表示有退貨或退款。請依買方實際保留的商品，手動開立或改用範本匯入。',
   ],
+  asked_in_note: [
+    'required',
+    '"{0}" seems to give a tax ID or a mobile barcode. Add a column 買方統編 or 載具號碼 and put it there, or else clear the note.',
+    '「{0}」似乎留了統編或手機條碼。請加上「買方統編」或「載具號碼」欄並填入；不需要的話，請清空備註。',
+  ],
 
   other_total: [
     'amount_mismatch',

@@ -15,6 +15,8 @@ export type Field =
   | 'carrierType'
   /** Free words on the kind of invoice that the buyer wants. */
   | 'wish'
+  /** What the buyer wrote to the seller. It is not put on the invoice. */
+  | 'buyerNote'
   | 'isDonated'
   | 'isPrinted'
   /** The tax type of lines that have none. */

@@ -12,6 +12,7 @@ export const shopee: Layout = {
     issuer: ISSUER_TITLES,
     invoiceNumber: ['發票號碼'],
     memberId: ['買家帳號'],
+    buyerNote: ['買家備註'],
     description: ['商品名稱'],
     variant: ['商品選項名稱'],
     quantity: ['數量'],

@@ -1,9 +1,18 @@
 import type { CarrierType, InvoiceRequest } from '@einvoice/core/api/invoice';
+import { fault } from '@einvoice/core/imports/row-errors';
 import { CARRIERS } from '@einvoice/core/invoices/carrier';
 import type { Field } from '../layouts/layout';
 import type { OrderCells } from './order-cells';
 import type { Terms } from './terms';
-import { carrierNamed, FOR_BUSINESS, FOR_CONSUMER, NO, YES } from './words';
+import {
+  carrierNamed,
+  FOR_BUSINESS,
+  FOR_CONSUMER,
+  NO,
+  NOTED_BARCODE,
+  NOTED_TAX_ID,
+  YES,
+} from './words';
 
 type Delivery = Pick<
   InvoiceRequest,
@@ -81,9 +90,20 @@ function readDelivery(
   return { carrierType: 'none', donationCode };
 }
 
+/** Shopee has no column for a tax ID or a carrier, so buyers write them in a note. A person must read it. */
+function checkNote(order: OrderCells): void {
+  const [note] = order.everywhere('buyerNote');
+  const isAnswered = (['buyerTaxId', 'carrierCode'] as const).some(
+    (field) => order.everywhere(field).length > 0,
+  );
+  if (note && !isAnswered && (NOTED_TAX_ID.test(note.value) || NOTED_BARCODE.test(note.value)))
+    order.add(note, fault('asked_in_note', note.text));
+}
+
 /** Who gets the invoice, and how. */
 export function readBuyer(order: OrderCells, terms: Terms): Omit<InvoiceRequest, 'items'> {
   const read = (field: Field): string | undefined => order.ofOrder(field)?.value;
+  checkNote(order);
   const buyerTaxId = read('buyerTaxId');
   const stated = read('type') ?? read('wish') ?? '';
   const isBusiness = FOR_BUSINESS.test(stated) || (buyerTaxId && !FOR_CONSUMER.test(stated));

@@ -52,3 +52,7 @@ export const carrierNamed = (words: string): CarrierType | undefined =>
 
 export const FOR_BUSINESS = /B2B|三聯|公司/;
 export const FOR_CONSUMER = /B2C|二聯/;
+
+/** How buyers ask in a note, as in `請打統編 04595252` or `載具 /ABC1234`. */
+export const NOTED_TAX_ID = /^(?=.*統一?編).*(?<!\d)\d{8}(?!\d)/;
+export const NOTED_BARCODE = /^(?=.*(載具|條碼)).*\/[0-9A-Z.+-]{7}(?![0-9A-Z])/;

@@ -147,6 +147,28 @@ it('invoices no order that is unpaid, returned, in doubt or not ours to invoice'
   ]);
 });
 
+it('stops at a tax ID or a barcode in a Shopee buyer’s note, until a column has it', async () => {
+  const file = [
+    '訂單編號,商品總價,商品名稱,商品活動價格,數量,買家備註,買方統編,載具號碼',
+    'A,300,茶,300,1,請打統編：０４５９５２５２,,',
+    'B,300,茶,300,1,"04595252\n統一編號如上",,',
+    'C,300,茶,300,1,載具 /abc1234 謝謝,,',
+    'D,300,茶,300,1,請打統編 04595252,04595252,',
+    'E,300,茶,300,1,載具 /ABC1234,,/ABC1234',
+    'F,300,茶,300,1,不用統編，到貨請打 0912345678,,',
+    'G,300,茶,300,1,20270115 前送到,,',
+  ].join('\n');
+  expect(await briefs(file)).toEqual([
+    'A: 2 買家備註 asked_in_note',
+    'B: 3 買家備註 asked_in_note',
+    'C: 4 買家備註 asked_in_note',
+    'D: 茶 300 = 300 for 04595252',
+    'E: 茶 300 = 300 for /ABC1234',
+    'F: 茶 300 = 300 for none',
+    'G: 茶 300 = 300 for none',
+  ]);
+});
+
 it('guesses the columns of other shops, also where there is only a total', async () => {
   const pinkoi =
     '\uFEFF訂單編號,購買品項,商品規格,數量,總金額,電子發票載具,統編,全額退款,已完成退款\nP1,杯,藍,2,900,/ABC1234,,否,\nP1,盤,,1,900,/ABC1234,,否,\nP2,杯,,1,300,,,是,';
