@@ -8,6 +8,7 @@ test('the bookkeeper reads the figures and saves the exports, of the period or o
   const env = { SELLER_TAX_REGISTRATION: '123456789' };
   const { page, shop } = await openApp({ role: 'readonly', size: 'desktop', env, path: null });
   await shop.issue();
+  await shop.addTrack({ prefix: 'CD', firstNo: 10_000_003 });
   shop.setTime('2027-02-03T10:00:00+08:00');
   await shop.issue({ items: [line(2100), line(50, { taxType: 'exempt' })] });
   shop.setTime('2027-03-03T10:00:00+08:00');
@@ -22,6 +23,7 @@ test('the bookkeeper reads the figures and saves the exports, of the period or o
   await expectText(group(page, 'Box 6')).toBe('6 Tax 105');
   await seeValue(page, 'Exempt sales', '50');
   await see(page, 'File form 403 instead');
+  await see(page, /^Numbers used by another system, .* restored: 3\./);
   expect(await button(page, 'Close period').count()).toBe(0);
   expect(await accessibilityFaults(page)).toEqual([]);
 

@@ -28,6 +28,8 @@ const SUMMARY: Columns<Standing> = {
   ),
   '免稅銷售額 Exempt sales': ({ report }) => report.filing.exemptSales,
   '免稅折讓 Exempt allowances': ({ report }) => report.filing.exemptAllowances,
+  '未計入的號碼（其他系統使用或還原時遺失） Numbers used elsewhere': ({ report }) =>
+    report.numbers.elsewhere,
 };
 
 async function* filesOf(sellers: Context[], period: string): AsyncGenerator<ZippedFile> {

@@ -1,4 +1,4 @@
-import type { FilingFigures } from '@einvoice/core/api/period';
+import type { PeriodReport } from '@einvoice/core/api/period';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n';
 import {
@@ -17,7 +17,7 @@ import { SECTIONS, UNBOXED, type Box } from './boxes';
 import { BoxRow } from './BoxRow';
 import { filingTexts } from './texts';
 
-export function FilingCard({ filing }: { filing: FilingFigures }): ReactNode {
+export function FilingCard({ report: { filing, numbers } }: { report: PeriodReport }): ReactNode {
   const t = useTexts(filingTexts);
   const row = (box: Box, bold = false): ReactNode => (
     <BoxRow key={box} box={box} bold={bold}>
@@ -29,6 +29,13 @@ export function FilingCard({ filing }: { filing: FilingFigures }): ReactNode {
   return (
     <Card title={t.title}>
       {filing.form === '403' && <Notice tone="warn" title={t.form403} text={t.form403Text} />}
+      {numbers.elsewhere > 0 && (
+        <Notice
+          tone="warn"
+          title={t.leftOut}
+          text={t.leftOutText(formatNumber(numbers.elsewhere))}
+        />
+      )}
       <Ruled>
         {SECTIONS.map(({ name, boxes }) => (
           <Stack key={name} gap="xs">

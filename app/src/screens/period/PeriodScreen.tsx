@@ -87,7 +87,7 @@ function Report({ report }: { report: PeriodReport }): ReactNode {
       <SalesCard report={report} />
       <Stack style={sideBySide && { flexDirection: 'row' }}>
         <Stack grow={sideBySide}>
-          <FilingCard filing={report.filing} />
+          <FilingCard report={report} />
         </Stack>
         <Stack grow={sideBySide}>
           <NumbersCard report={report} />
