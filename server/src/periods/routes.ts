@@ -26,21 +26,33 @@ const attach = async (
   text: Export,
 ): Promise<Readable> => asAttachment(reply, name, await download(context, text));
 
+/** A sheet's rows do not say whose they are, so among several sellers its name does. */
+async function sheetName(
+  { store, seller }: Context,
+  of: Spreadsheet,
+  span: string,
+): Promise<string> {
+  const hasOthers = (await store.sellers.all()).length > 1;
+  return hasOthers ? `${seller.taxId}-${of}-${span}.csv` : `${of}-${span}.csv`;
+}
+
 const periodSpreadsheet = (of: Spreadsheet): Route<`getPeriods${Capitalize<Spreadsheet>}Csv`> => ({
   summary: `Export a period's ${of} for a spreadsheet`,
   options: GET_ONLY,
-  handle: (context, { params: { period } }, reply) =>
-    attach(context, reply, `${of}-${period}.csv`, (store) => SPREADSHEETS[of](store, { period })),
+  async handle(context, { params: { period } }, reply) {
+    const text: Export = (store) => SPREADSHEETS[of](store, { period });
+    return attach(context, reply, await sheetName(context, of, period), text);
+  },
 });
 
 const rangeSpreadsheet = (of: Spreadsheet): Route<OperationWith<{ query: 'ExportRange' }>> => ({
   summary: `Export the ${of} of up to ${MAX_EXPORT_DAYS} days for a spreadsheet`,
   options: GET_ONLY,
   query: { from: date.required(), to: date.required() },
-  handle(context, { query: { from, to } }, reply) {
+  async handle(context, { query: { from, to } }, reply) {
     checkExportRange({ from, to }).refuseAny();
     const text: Export = (store) => SPREADSHEETS[of](store, { days: [from, to] });
-    return attach(context, reply, `${of}-${from}-to-${to}.csv`, text);
+    return attach(context, reply, await sheetName(context, of, `${from}-to-${to}`), text);
   },
 });
 

@@ -162,7 +162,7 @@ it("gives a bookkeeper every seller's standing, and all their files at once", as
     await addKeyForAll(shop, 'readonly'),
     await addBranch(shop, { name: '=分店' }),
   ];
-  await branch.post('/v1/tracks', TRACK);
+  await branch.post('/v1/tracks', { ...TRACK, firstNo: TRACK.startNo + 2 });
   await Promise.all([shop.issue(), branch.issue({ items: [line(2100)] })]);
 
   expect((await bookkeeper.get('/v1/sellers/overview')).items).toMatchObject([
@@ -183,12 +183,18 @@ it("gives a bookkeeper every seller's standing, and all their files at once", as
     (await bookkeeper.call('GET', '/v1/sellers/periods/202702/files.zip')).rawPayload,
   );
   expect(Object.keys(files)).toHaveLength(8);
-  expect(strFromU8(files['04595257/04595257.TXT'])).toMatch(/^35987654321.*04595257CD20000000/);
+  expect(strFromU8(files['04595257/04595257.TXT'])).toMatch(/^35987654321.*04595257CD20000002/);
   expect(strFromU8(files[`${HEAD}/invoices-202702.csv`])).toContain('AB10000000');
   expect(parse(files['summary-202702.csv'], { columns: true, bom: true })).toMatchObject([
     { '媒體申報檔 Filing file': expect.stringContaining('缺少稅籍編號'), '代號 Box 6': '5' },
-    { '營業人 Seller': "'=分店", '代號 Box 6': '100' },
+    {
+      '營業人 Seller': "'=分店",
+      '代號 Box 6': '100',
+      '未計入的號碼（其他系統使用或還原時遺失） Numbers used elsewhere': '2',
+    },
   ]);
+  const { headers } = await branch.call('GET', '/v1/periods/202702/invoices.csv');
+  expect(headers['content-disposition']).toContain('"04595257-invoices-202702.csv"');
 });
 
 it('is managed from the command line, which also recovers from a lost SECRET_KEY', async () => {
