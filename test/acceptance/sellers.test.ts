@@ -228,3 +228,17 @@ test('a bookkeeper’s phone meets a new branch, hears of its trouble and downlo
   const { bytes } = await download(page, 'Download');
   for (const { taxId } of [HEAD, BRANCH]) expect(bytes.toString('latin1')).toContain(taxId);
 });
+
+test('the warning of a branch without numbers goes as soon as it is handed some', async () => {
+  const { page, shop, all } = await openGroup({ size: 'desktop' });
+  await addBranch(shop);
+  await connect(page, all.key);
+  await goTo(page, 'Tracks');
+  const warning = button(page, 'Urgent at another seller');
+  await warning.waitFor();
+
+  await button(page, 'Hand to a branch').click();
+  await field(page, 'Booklets of 50 numbers').fill('5');
+  await confirm(page, 'Hand over');
+  await warning.waitFor({ state: 'detached' });
+});

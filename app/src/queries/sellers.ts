@@ -27,9 +27,12 @@ export function useOverview(maxAgeMs: number, subscribed = true): UseQueryResult
   );
 }
 
+export const rereadOverview = (): void =>
+  void allSellersClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
+
 /** Resolves once the device has the new list. */
 export function rereadSellers(): Promise<void> {
-  void allSellersClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
+  rereadOverview();
   return allSellersClient.invalidateQueries({ queryKey: SELLERS_KEY });
 }
 

@@ -14,6 +14,7 @@ import { total } from '@einvoice/core/money';
 import { useAction, type Action } from './action';
 import { useCan, useHealth } from './health';
 import { usePickFile } from './pick-file';
+import { rereadOverview } from './sellers';
 import { useBackend, usePagedQuery, useServerQuery, type PagedQuery } from './server-query';
 
 export const useTracks = (): PagedQuery<Track> =>
@@ -96,11 +97,17 @@ export function useBranches(): Branch[] {
 
 export function useAssignBooklets(id: string, onDone: () => void): Action<TrackAssignment> {
   const backend = useBackend();
-  return useAction((body, key) => backend.assignBooklets({ id, body, key }), onDone);
+  return useAction(
+    (body, key) => backend.assignBooklets({ id, body, key }).finally(rereadOverview),
+    onDone,
+  );
 }
 
 /** `id` is the branch's track's. */
 export function useTakeBackBooklets(id: string, onDone: () => void): Action<BookletCount> {
   const backend = useBackend();
-  return useAction((body, key) => backend.takeBackBooklets({ id, body, key }), onDone);
+  return useAction(
+    (body, key) => backend.takeBackBooklets({ id, body, key }).finally(rereadOverview),
+    onDone,
+  );
 }
