@@ -91,6 +91,28 @@ test('"Void and reissue" takes a late tax ID without changing the total', async 
   expect(await field(page, 'Unit price').inputValue()).toBe('');
 });
 
+test('a late answer to "Void and reissue" leaves the next sale alone, and the reissue waits', async () => {
+  const { page, shop } = await openApp({ path: null });
+  const { id } = await shop.issue({ items: [line(200)] });
+  const arrival = Promise.withResolvers<undefined>();
+  await page.route('**/void', (route) => arrival.promise.then(() => route.continue()));
+  await page.goto(`/invoices/${id}`);
+  await button(page, 'Void and reissue').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Void and reissue' }).click();
+  await button(page, 'Cancel').click();
+  await goTo(page, 'Issue');
+  await field(page, 'Unit price').fill('75');
+
+  arrival.resolve(undefined);
+  await see(page, 'AB10000000 (NT$200) is voided, and not yet issued again');
+  expect(await submit(page, shop)).toMatchObject({ totalAmount: 75 });
+  await goTo(page, 'Issue');
+  await button(page, 'Reissue').click();
+  await see(page, 'Issuing AB10000000 again (NT$200)');
+  expect(await button(page, 'Reissue').count()).toBe(0);
+  expect(await submit(page, shop)).toMatchObject({ totalAmount: 200 });
+});
+
 test("a reissue keeps a consumer's name and address apart from a business's", async () => {
   const { page, shop } = await openApp({ path: null });
   const home = { buyerName: '收件者', buyerAddress: '臺北市範例路 9 號' };

@@ -10,6 +10,7 @@ import { useHealth } from '../../queries/health';
 import { useCorrectInvoice } from '../../queries/invoices';
 import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
+import { oweReissue, useOwedReissues } from '../../state/owed-reissues';
 import { Button, formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
 import { detailTexts } from './detail-texts';
 
@@ -26,6 +27,7 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const words = useWords();
   const navigation = useAppNavigation();
   const offline = !useReachable();
+  const owed = useOwedReissues();
   const { currentPeriod } = useHealth();
   const { id, period } = invoice;
   // Another device may mark it while this is open.
@@ -43,7 +45,10 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', (corrected) => {
     toast(resultOf(corrected));
     onClose();
-    if (kind === 'reissue') navigation.navigate('Issue', { from: id }, { pop: true });
+    if (kind !== 'reissue') return;
+    // Somebody who has gone on to a sale would submit the reissue in its place.
+    if (navigation.isFocused()) navigation.navigate('Issue', { from: id }, { pop: true });
+    else oweReissue(owed, corrected);
   });
 
   const Asking = kind === 'annul' ? ReasonDialog : VoidDialog;

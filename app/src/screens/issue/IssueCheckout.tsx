@@ -6,6 +6,7 @@ import { Checkout } from './Checkout';
 import { HoldNotice } from './holding/HoldNotice';
 import { useIssuing } from './issuing';
 import { LastSaleNotice } from './LastSaleNotice';
+import { OwedReissues } from './OwedReissues';
 import { texts } from './texts';
 
 export function IssueCheckout({ original }: { original?: Invoice }): ReactNode {
@@ -16,6 +17,7 @@ export function IssueCheckout({ original }: { original?: Invoice }): ReactNode {
     <Checkout label={t.submit} action={issuing} asksPayment={asksPayment}>
       <LastSaleNotice issuing={issuing} />
       <HoldNotice />
+      <OwedReissues />
     </Checkout>
   );
 }

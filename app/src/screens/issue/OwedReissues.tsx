@@ -1,0 +1,39 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useTexts } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { dropOwedReissue, useOwedReissues } from '../../state/owed-reissues';
+import { Button, formatMoney, IconButton } from '../../ui';
+import { CheckoutNote } from './CheckoutNote';
+import { Entries } from './Entries';
+import { texts } from './texts';
+
+/** A voided sale has no invoice until it is reissued, so it stays in sight beside the sale in hand. */
+export function OwedReissues(): ReactNode {
+  const t = useTexts(texts);
+  const navigation = useAppNavigation();
+  const owed = useOwedReissues();
+  const { invoices } = useStore(owed);
+  return invoices.map(({ id, number, totalAmount }) => (
+    <Entries key={id}>
+      <CheckoutNote
+        text={t.reissueOwed(number, formatMoney(totalAmount))}
+        trailing={
+          <>
+            <Button
+              kind="plain"
+              label={t.reissueNow}
+              onPress={() => navigation.navigate('Issue', { from: id }, { pop: true })}
+            />
+            <IconButton
+              icon={X}
+              label={t.doNotReissue(number)}
+              onPress={() => dropOwedReissue(owed, id)}
+            />
+          </>
+        }
+      />
+    </Entries>
+  ));
+}
