@@ -29,6 +29,9 @@ test("a new shop's empty list leads to a checklist, which is offered until it is
   await field(page, 'Six-digit code').fill('1');
   await inDialog(page, 'Confirm').click();
   await see(page, 'That is not the code in the test mail.');
+  // A mail may come after the dialog has been closed.
+  await inDialog(page, 'Cancel').click();
+  await button(page, 'Enter the code').click();
   const { text: mail } = sink.mails.find(({ subject }) => subject.includes('測試信'));
   await field(page, 'Six-digit code').fill(/確認碼：(\d+)/.exec(mail)[1]);
   await page.keyboard.press('Enter');
@@ -62,11 +65,16 @@ test("doctor's findings come in the app's language, and a cashier is offered non
   await button(owner.page, /項正常$/).click();
   await see(owner.page, /^PostgreSQL \d+ 連線正常。$/);
 
-  const { page } = await openApp({ role: 'cashier' });
+  const { page, shop } = await openApp({ role: 'cashier' });
   await see(page, 'No invoices this period');
   expect(await button(page, 'Finish setting up').count()).toBe(0);
   await page.goto('/settings/setup');
   await see(page, 'This is for an administrator');
+
+  await shop.call('PUT', '/v1/setup', { certificateExpiresOn: '2027-01-20' });
+  await page.goto('/alerts');
+  await see(page, 'Turnkey’s certificate is about to expire');
+  expect(await button(page, 'Give the new date').count()).toBe(0);
 });
 
 test.each([

@@ -10,6 +10,7 @@ import { Failure } from '../../components/Failure';
 import { FilingDifferenceRows } from '../../components/FilingDifferenceRows';
 import { useTexts, useWords } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useCan } from '../../queries/health';
 import { Badge, Button, Card, Figure, formatNumber, Heading, Row, Stack, Text } from '../../ui';
 import { InvoiceButton } from './InvoiceButton';
 import { linkTo, type Place } from './places';
@@ -43,6 +44,8 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
   const sent = { title: () => alert.message, action: alert.action };
   const { title, action } = useTexts<AlertWording>(ALERT_KINDS[kind] ?? { en: sent, zh: sent });
   const detail = detailOf(alert);
+  // The other places show something to every key.
+  const mayGo = useCan('admin') || place !== 'setup';
   return (
     <Card>
       <Row wrap>
@@ -70,7 +73,7 @@ export function AlertCard({ alert, place }: { alert: Alert; place: Place | null 
         />
       ))}
       {place === 'invoice' && <InvoiceButton alert={alert} />}
-      {place && place !== 'invoice' && (
+      {place && place !== 'invoice' && mayGo && (
         <Row>
           <Button
             icon={ArrowRight}

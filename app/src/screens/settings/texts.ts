@@ -51,7 +51,7 @@ export const texts = defineTexts({
     automatic: '跟隨系統',
     printer: '印表機',
     printDialog: '系統列印視窗',
-    noPrinters: '在伺服器的 PRINTERS 設定加入熱感印表機後，就能在這裡選用。',
+    noPrinters: '在伺服器的 PRINTERS 設定加入熱感式印表機後，就能在這裡選用。',
     payments: '這台裝置的收款',
     asksPayment: '記錄付款方式',
     asksPaymentHint: '在開立按鈕旁選擇現金、刷卡或其他，日結會分別加總。',

@@ -1,4 +1,3 @@
-import type { TestMail } from '@einvoice/core/api/setup';
 import { useState, type ReactNode } from 'react';
 import { fieldErrors } from '../../backend/errors';
 import { useTexts } from '../../i18n';
@@ -10,17 +9,21 @@ import { texts } from './texts';
 export function MailStep({ setup, state }: StepProps): ReactNode {
   const t = useTexts(texts).alertMail;
   const { alertsTo } = setup;
-  const [outcome, setOutcome] = useState<TestMail | null>(null);
-  const send = useSendTestMail(setOutcome);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [asksCode, setAsksCode] = useState(false);
+  const send = useSendTestMail((outcome) => {
+    setFailure(outcome.failure);
+    setAsksCode(outcome.failure === null);
+  });
   const open = alertsTo ? t.open(alertsTo) : t.unset;
   const text = { done: t.done(alertsTo ?? ''), skipped: t.skipped, open }[state];
   const details = (
     <>
-      {outcome?.failure ? <Notice tone="bad" title={t.notSent} text={outcome.failure} /> : null}
+      {failure && state === 'open' ? (
+        <Notice tone="bad" title={t.notSent} text={`${t.notSentHint}\n${failure}`} />
+      ) : null}
       <ErrorNotice error={send.error} />
-      {outcome?.failure === null && alertsTo && (
-        <CodeDialog sentTo={alertsTo} onClose={() => setOutcome(null)} />
-      )}
+      {asksCode && alertsTo && <CodeDialog sentTo={alertsTo} onClose={() => setAsksCode(false)} />}
     </>
   );
   return (
@@ -28,7 +31,10 @@ export function MailStep({ setup, state }: StepProps): ReactNode {
       {state !== 'done' && (
         <>
           {state === 'open' && alertsTo && (
-            <Button label={t.send} busy={send.busy} onPress={() => send.run()} />
+            <>
+              <Button label={t.send} busy={send.busy} onPress={() => send.run()} />
+              <Button kind="plain" label={t.enterCode} onPress={() => setAsksCode(true)} />
+            </>
           )}
           <SkipButton step="alertMail" setup={setup} />
         </>
