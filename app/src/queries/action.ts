@@ -1,9 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isDefinite, isKeyRefusal } from '../backend/errors';
+import { defineTexts, loadErrorText, useLanguage } from '../i18n';
 import { shownScope, useScope } from '../state/session';
-import { dismissToast } from '../ui/Toast';
+import { dismissToast, toast } from '../ui/Toast';
+
+const texts = defineTexts({
+  en: { lateFailure: (reason: string) => `Check your last action. ${reason}` },
+  zh: { lateFailure: (reason) => `請確認上一個操作：${reason}` },
+});
 
 export interface Action<Input = void> {
   run: (input: Input) => void;
@@ -25,10 +31,21 @@ export function useAction<Input = void, Result = unknown>(
   const scope = useScope();
   const key = useRef<string | null>(null);
   const running = useRef(false);
+  const language = useLanguage();
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) => perform(input, (key.current ??= uuid())),
     onSuccess: (result, input) => void onDone?.(result, input),
+    async onError(failure) {
+      // A dialog that was closed while it waited can no longer show its error.
+      if (isMounted.current) return;
+      toast(texts[language].lateFailure(await loadErrorText(failure, language)));
+    },
     onSettled(_result, failure) {
       running.current = false;
       // Its news must not show under another seller's name.

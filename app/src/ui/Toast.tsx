@@ -9,7 +9,7 @@ const SHOWN_MS = 5_000;
 const useToast = create<{ text: string | null }>(() => ({ text: null }));
 const useFooterHeight = create(() => 0);
 
-/** Says that something worked. An error belongs beside its cause, where it stays. */
+/** Says that something worked. An error belongs beside its cause, if that is still on screen. */
 export function toast(text: string): void {
   useToast.setState({ text });
   AccessibilityInfo.announceForAccessibility(text);
