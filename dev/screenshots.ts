@@ -34,7 +34,6 @@ const browser = await launchChromium();
 
 /** Three weeks of sales, with one rejection on the last day. */
 async function trade(): Promise<Invoice[]> {
-  await shop.ask('POST', '/v1/tracks/import', TRACK_FILE, { 'content-type': 'text/csv' });
   await shop.call('PUT', '/v1/setup', { dismissed: true });
   const invoices: Invoice[] = [];
   for (let day = 0; day < DAYS; day += 1) {
@@ -113,6 +112,14 @@ async function ringUp(page: Page): Promise<void> {
 }
 
 try {
+  await shop.ask('POST', '/v1/tracks/import', TRACK_FILE, { 'content-type': 'text/csv' });
+  const firstDay = await connect(await shop.listen(), DESKTOP);
+  await shoot(firstDay, 'setup', '/settings/setup');
+  await firstDay.close();
+  await shop.call('PUT', '/v1/setup', { dismissed: true });
+  // A server that listens runs its own polls, which would race with the weeks that follow.
+  await shop.restart();
+
   const [, business, , carried, printed] = await trade();
   const url = await shop.listen();
   const desktop = await connect(url, DESKTOP);
