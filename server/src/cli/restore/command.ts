@@ -4,8 +4,10 @@ import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
 import { forAllSellers, type Context } from '../../context';
 import { withContext } from '../with-context';
+import { lostDocuments, type LostDocument } from './lost-documents';
 import { reconcile, type Reconciliation } from './reconcile';
 import { numbersBySeller, traceMissingSellers, type MissingSeller } from './sellers';
+import { countsOf, writeSpreadsheet } from './spreadsheet';
 import { findUnknownFiles, recoveredDir, type UnknownFile } from './unknown-files';
 
 const section = (title: string, lines: string[]): string =>
@@ -13,7 +15,7 @@ const section = (title: string, lines: string[]): string =>
 
 const filesSection = (files: UnknownFile[]): string =>
   section(
-    'Written after the backup, and missing from your figures. Give them to your bookkeeper:',
+    'Written after the backup, and missing from your figures:',
     files.map(({ type, reference, fate }) => `${type} ${reference}: ${fate}`),
   );
 
@@ -45,6 +47,19 @@ const describeMissing = ({ taxId, files, lastNumbers }: MissingSeller): string =
   section('The last numbers that it gave out:', lastNumbers) +
   filesSection(files);
 
+async function spreadsheetSection(
+  context: Context,
+  taxId: string,
+  rows: LostDocument[],
+): Promise<string> {
+  if (rows.length === 0) return '';
+  const path = await writeSpreadsheet(context, taxId, rows);
+  return section('Amounts to add by hand. Give this spreadsheet to your bookkeeper:', [
+    path,
+    ...countsOf(rows),
+  ]);
+}
+
 /** Each seller's part of the report, as soon as its work is done. */
 async function* reconcileAll(first: Context, through: string[]): AsyncIterable<string> {
   const lastUsed = await numbersBySeller(first, through);
@@ -52,10 +67,14 @@ async function* reconcileAll(first: Context, through: string[]): AsyncIterable<s
   const sellers = await forAllSellers(first);
   for (const context of sellers) {
     const { id, taxId, name } = context.seller;
-    const part = describe(await reconcile(context, lastUsed.get(id), found));
+    const result = await reconcile(context, lastUsed.get(id), found);
+    const lost = await lostDocuments(context.store, result.files, result.untraced);
+    const part = describe(result) + (await spreadsheetSection(context, taxId, lost));
     if (part) yield sellers.length > 1 ? `Seller ${taxId} ${name}\n\n${part}` : part;
   }
-  yield* (await traceMissingSellers(first, found)).map(describeMissing);
+  for (const missing of await traceMissingSellers(first, found)) {
+    yield describeMissing(missing) + (await spreadsheetSection(first, missing.taxId, missing.lost));
+  }
 }
 
 export const restoreCommand = new Command('restore').description('recover from a restored backup');

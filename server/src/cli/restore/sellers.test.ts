@@ -31,7 +31,9 @@ it('reconciles every seller, and keeps the numbers of one that the backup lacks 
   expect(output.split('Seller ').slice(1)).toEqual([
     expect.stringMatching(/^12345675[^]*F0401 AB10000000/),
     expect.stringMatching(/^04595257 範例分店[^]*CD10000004/),
-    expect.stringMatching(/^50000005 is not in the backup[^]*F0401 EF10000001/),
+    expect.stringMatching(
+      /^50000005 is not in the backup[^]*F0401 EF10000001[^]*lost-50000005.*\s+Invoice \(2\)/,
+    ),
   ]);
   expect([(await shop.issue()).number, (await branch.issue()).number]).toEqual([
     'AB10000001',

@@ -6,6 +6,7 @@ import type { Context, ServerContext } from '../../context';
 import { SetupError } from '../../settings';
 import { FIRST_SELLER_ID } from '../../store/sellers';
 import { reaches, readMarks, sellersWithMarks, writeMark, type Mark } from '../../tracks/marks';
+import { lostDocuments, type LostDocument } from './lost-documents';
 import { marksIn } from './reconcile';
 import { recoverFiles, type FoundFiles, type UnknownFile } from './unknown-files';
 
@@ -30,6 +31,7 @@ export interface MissingSeller {
   files: UnknownFile[];
   /** The highest number that it gave out from each range. */
   lastNumbers: string[];
+  lost: LostDocument[];
 }
 
 /** No seller has this id, so its store is empty. */
@@ -62,7 +64,12 @@ async function traceSeller(
   for (const mark of implied) await writeMark(context, mark);
   await refuseIfAnothers(context, marks);
   const lastNumbers = marks.map(({ prefix, highestNo }) => invoiceNumber(prefix, highestNo));
-  return { taxId, files, lastNumbers: [...new Set(lastNumbers)].sort() };
+  const traced = new Set(
+    files.filter(({ type }) => issuesInvoice(type)).map(({ reference }) => reference),
+  );
+  const last = new Set(lastNumbers.sort());
+  const lost = await lostDocuments(context.store, files, [...last.difference(traced)]);
+  return { taxId, files, lastNumbers: [...last], lost };
 }
 
 export async function traceMissingSellers(
