@@ -23,7 +23,11 @@ test('a cashier goes from the alert to refused mail, corrects one address and gi
   await button(page, 'See those invoices').click();
   await button(page, /^AB10000000/).click();
   await button(page, 'Correct the address').click();
+  const staysInCarrier = page.getByText(/stays in the old address’s member carrier/);
+  await field(page, 'Buyer e-mail').fill(`${UNKNOWN_ADDRESS.toUpperCase()}, copy@example.com`);
+  expect(await staysInCarrier.count()).toBe(0);
   await sendTo('buyer@');
+  await staysInCarrier.waitFor();
   await see(page, 'Not in the right format');
   await sendTo(MEMBER.buyerEmail);
   await expectText(group(page, MEMBER.buyerEmail)).toContain('Sent');
@@ -38,7 +42,9 @@ test('a cashier goes from the alert to refused mail, corrects one address and gi
   await button(page, 'Clear filters').click();
   await button(page, /^AB10000002/).click();
   await button(page, 'Send by mail').click();
-  await sendTo('late@example.com');
+  await field(page, 'Buyer e-mail').fill('late@example.com');
+  expect(await staysInCarrier.count()).toBe(0);
+  await confirm(page, 'Send');
   await expect
     .poll(() => sink.mails.flatMap(({ recipients }) => recipients))
     .toEqual([MEMBER.buyerEmail, 'late@example.com']);

@@ -10,6 +10,7 @@ import { useIsDemo } from '../../state';
 import { Field, Notice, toast } from '../../ui';
 import { FormDialog } from '../form/FormDialog';
 import { addressLine } from '../winners/address-line';
+import { CarrierNotice } from './CarrierNotice';
 import { mailTexts } from './texts';
 
 export function MailDialog({
@@ -60,6 +61,7 @@ export function MailDialog({
         onChangeText={edit}
         onSubmitEditing={blank ? undefined : send}
       />
+      <CarrierNotice id={invoice.id} address={address} />
       {winner?.postedAt && (
         <Notice
           tone="warn"

@@ -17,6 +17,10 @@ export const mailTexts = defineTexts({
     },
     endsOldLink:
       'If the old address was mailed, correcting it ends that link, and removes any postal address given through it.',
+    staysInCarrier: 'The invoice stays in the old address’s member carrier',
+    correctionMoves:
+      'Only a correction moves it. Ask an administrator to press “Annul and reissue”, then “Correct the content”, within this period.',
+    tooLateToMove: 'Only a correction could move it, and its period is over.',
     originalGone: 'The only original has already gone',
     postedTo: (whom: string) =>
       `It was posted to ${whom}. A new e-mail address does not change that.`,
@@ -49,6 +53,10 @@ export const mailTexts = defineTexts({
       notAllowed: '店家自己的郵件伺服器拒絕寄出，買方的信箱不一定有誤。',
     },
     endsOldLink: '如果已寄信到原信箱，更正後原本的連結會失效，透過該連結填寫的收件地址也會移除。',
+    staysInCarrier: '發票仍會存在原信箱的會員載具',
+    correctionMoves:
+      '只有更正內容才能改存到新信箱的載具。請管理員在本期內按「註銷重開」，再按「更正內容」。',
+    tooLateToMove: '只有更正內容才能改存到新信箱的載具，但這張發票的期別已經結束，無法更正。',
     originalGone: '唯一的證明聯正本已經交出',
     postedTo: (whom) => `已寄給：${whom}。更正信箱不會改變這筆寄送。`,
     postedWithoutAddress: '已標記寄出，但目前沒有收件地址。先前填過的地址，請查看異動紀錄。',
