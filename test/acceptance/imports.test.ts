@@ -5,6 +5,7 @@ import { accessibilityFaults, connect, openApp, openPage } from '../support/brow
 import { button, choose, invoicesOf, see, seeValue } from '../support/counter';
 import { bring, orderFile } from '../support/imports';
 import { chooseFile, confirm, download } from '../support/office';
+import { goOnline } from '../support/online';
 import { workbook } from '../support/workbook';
 
 const chooseOrders = (page: Page, name: string, content: string | Buffer) =>
@@ -124,6 +125,30 @@ test('an unknown file is unlocked and matched, and its choices are changed from 
   await button(page, 'Continue').click();
   await see(page, 'Left off: shipping');
   await button(page, /^G-1 NT\$500/).waitFor();
+});
+
+test('a preview follows a track that starts elsewhere, and mail takes the place of paper', async () => {
+  const { env } = await goOnline();
+  const { page, shop } = await openApp({ env, track: false, path: null });
+  const file =
+    '訂單編號,品名,數量,單價,買方統編,買方信箱\nB-1,拿鐵,1,105,04595257,firm@example.com';
+  const { id } = await bring(shop, file);
+  await page.goto(`/imports/${id}`);
+  await button(page, /^B-1.*A4 by e-mail/).waitFor();
+  const shortage = page.getByText('0 invoice numbers left for 1 order');
+  await shortage.waitFor();
+  await shop.addTrack();
+  await shortage.waitFor({ state: 'detached' });
+
+  // This one waits to be printed, but it is not the import's.
+  await shop.issue();
+  await shop.post(`/v1/imports/${id}/issue`);
+  await expect
+    .poll(() => shop.get(`/v1/imports/${id}`))
+    .toMatchObject({ state: 'done', awaitsPrint: false });
+  await page.reload();
+  await see(page, '1 invoice issued');
+  expect(await button(page, /^Print those that need paper/).count()).toBe(0);
 });
 
 test('a read-only key follows an import that another device confirms and stops', async () => {

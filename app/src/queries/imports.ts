@@ -38,10 +38,14 @@ function nullIfGone(error: unknown): null {
   throw error;
 }
 
+/** Another device may print what it issued, and mail may yet take the place of paper. */
+const pollMs = ({ state, awaitsPrint }: Import): number | false =>
+  awaitsPrint ? 5_000 : POLL_MS[state];
+
 /** Null once it has been discarded, or has expired. */
 export const useImport = (id: string): UseQueryResult<Import | null> =>
   useServerQuery(['import', id], (backend) => backend.getImport({ id }).catch(nullIfGone), {
-    refetchInterval: ({ state: { data } }) => (data ? POLL_MS[data.state] : false),
+    refetchInterval: ({ state: { data } }) => (data ? pollMs(data) : false),
   });
 
 /** Orders change only while they are issued, so at other times each page is read just once. */

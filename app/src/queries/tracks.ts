@@ -22,14 +22,18 @@ export const useTracks = (): PagedQuery<Track> =>
     backend.listTracks({ query: { cursor, limit: MAX_PAGE_SIZE } }),
   );
 
-/** How many more invoices this period's tracks can number. */
+/** How many more invoices this period's tracks can number. Any device may start a track. */
 export function useNumbersLeft(): number | undefined {
   const period = useHealth().currentPeriod;
-  return useServerQuery(['numbers-left', period], async (backend) => {
-    const { items } = await backend.listTracks({ query: { period, limit: MAX_PAGE_SIZE } });
-    const active = items.filter(({ state }) => state === 'active');
-    return total(active, 'remaining');
-  }).data;
+  return useServerQuery(
+    ['numbers-left', period],
+    async (backend) => {
+      const { items } = await backend.listTracks({ query: { period, limit: MAX_PAGE_SIZE } });
+      const active = items.filter(({ state }) => state === 'active');
+      return total(active, 'remaining');
+    },
+    { refetchInterval: 5_000 },
+  ).data;
 }
 
 export function useAddTrack(track: TrackRequest, onDone: () => void): Action {

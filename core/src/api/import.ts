@@ -70,6 +70,8 @@ export interface Import extends ImportSummary {
   file: OrderFile | null;
   /** The first 1,000. The faulty orders and the result have them all. */
   errors: RowError[];
+  /** Whether it is done, and one of the invoices that it issued has yet to be printed. */
+  awaitsPrint: boolean;
 }
 
 export interface ImportOrder {

@@ -22,10 +22,11 @@ export const toImportSummary = (row: ImportHead): ImportSummary => ({
   failure: row.failure,
 });
 
-export const toImport = (row: ImportRow): Import => ({
+export const toImport = (row: ImportRow, awaitsPrint: boolean): Import => ({
   ...toImportSummary(row),
   file: row.file,
   errors: row.errors,
+  awaitsPrint,
 });
 
 export const toImportOrder = ({ sale, ...row }: OrderRow): ImportOrder => ({

@@ -16,8 +16,10 @@ import { mapPage } from '../store/paging';
 import { answerImport, confirmImport, createImport, discardImport, stopImport } from './imports';
 import { toImport, toImportOrder, toImportSummary } from './replies';
 
-const readImport = async ({ store }: Context, id: string): Promise<Import> =>
-  toImport(await store.imports.get(id));
+async function readImport({ store }: Context, id: string): Promise<Import> {
+  const row = await store.imports.get(id);
+  return toImport(row, row.state === 'done' && (await store.importOrders.anyAwaitsPrint(id)));
+}
 
 export const importRoutes: SectionRoutes<'Imports'> = {
   createImport: {

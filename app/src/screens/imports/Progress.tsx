@@ -8,7 +8,6 @@ import { useErrorText, useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCan } from '../../queries/health';
 import { useEndImport } from '../../queries/imports';
-import { useWaitingPrints } from '../../queries/print-batches';
 import { Button, Card, FieldNote, formatNumber, LevelBar, ListRow, Notice } from '../../ui';
 import { Counts } from './Counts';
 import { Panes } from './Panes';
@@ -73,7 +72,6 @@ function Done({ found }: { found: Import }): ReactNode {
   const errorText = useErrorText();
   const cautions = useTexts(previewTexts);
   const { issued, faulty, differing, stopped, failure } = found;
-  const waiting = useWaitingPrints()?.invoices ?? 0;
   return (
     <>
       <Card>
@@ -86,7 +84,7 @@ function Done({ found }: { found: Import }): ReactNode {
         {faulty > 0 && <Notice tone="bad" {...t.faulty(formatNumber(faulty))} />}
         {differing > 0 && <Notice tone="bad" {...cautions.differing(formatNumber(differing))} />}
       </Card>
-      {issued > 0 && waiting > 0 && (
+      {found.awaitsPrint && (
         <Card rows>
           <ListRow
             chevron

@@ -39,6 +39,13 @@ const SETTLE = /* sql */ `
   returning import_orders.position
 `;
 
+const AWAITING_PRINT = /* sql */ `
+  select invoices.id from import_orders join invoices on invoices.id = invoice_id
+  where import_id = :importId and import_orders.state = 'issued' and invoices.seller_id = :sellerId
+    and print_proof and not printed and not delivered_by_mail and status = 'issued'
+  limit 1
+`;
+
 export class ImportOrders extends SellerTable<'importOrders'> {
   protected readonly name = 'importOrders';
 
@@ -51,6 +58,10 @@ export class ImportOrders extends SellerTable<'importOrders'> {
 
   each(importId: string): AsyncIterable<OrderRow> {
     return eachItem((cursor) => this.page(importId, { cursor, limit: 500 }));
+  }
+
+  async anyAwaitsPrint(importId: string): Promise<boolean> {
+    return (await this.sql(AWAITING_PRINT, { importId })).length > 0;
   }
 
   add(orders: NewRow<'importOrders'>[]): Promise<void> {

@@ -27,6 +27,7 @@ export const orderTexts = defineTexts({
     noOrderId: 'No order ID',
     goesTo: 'Invoice goes to',
     paper: 'Paper',
+    mailed: 'A4 by e-mail',
     comma: ', ',
     moreLines: (count: string) => `and ${counted(count, 'more line')}`,
     firstLines: (shown: number, all: string) =>
@@ -58,6 +59,7 @@ export const orderTexts = defineTexts({
     noOrderId: '沒有訂單編號',
     goesTo: '發票形式',
     paper: '紙本',
+    mailed: '以電子郵件寄送 A4',
     comma: '、',
     moreLines: (count) => `另有 ${count} 個品項`,
     firstLines: (shown, all) => `共 ${all} 個品項，這裡只列出前 ${shown} 個，總計包含全部品項。`,
