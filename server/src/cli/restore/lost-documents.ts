@@ -67,14 +67,15 @@ const wasHanded = ({ fate }: UnknownFile): boolean => fate === 'handed to Turnke
 async function follow(store: Store, files: UnknownFile[]): Promise<LostDocument[]> {
   const rows: LostDocument[] = [];
   let standing: Standing;
-  for (const file of files) {
+  for (const [at, file] of files.entries()) {
     const { type, reference: number, copy } = file;
     const document = await readDocument(type, copy).catch(unlessDamaged);
     const row = { type, number, file, document };
+    const wasSentLater = files.slice(at + 1).some((each) => each.type === type && wasHanded(each));
     if (!document) {
       rows.push({ ...row, finding: 'damaged' });
-    } else if (!wasHanded(file) && files.some((each) => each.type === type && wasHanded(each))) {
-      // It was sent again, and that file's row has the amounts.
+    } else if (!wasHanded(file) && wasSentLater) {
+      // The later file's row has the amounts.
       rows.push({ ...row, finding: 'counted' });
     } else {
       const { finding, sums } = judge(
