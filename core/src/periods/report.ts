@@ -15,7 +15,7 @@ import { filingFigures, type FiledAmounts, type FiledSales } from './filing';
 import type { FilingMark } from './filing-mark';
 import { addCounts, trackStanding, type Transmitted } from './standing';
 
-/** Invoices of one day and track that stand alike, added up. */
+/** The sum of those invoices of one day and track that have the same type and states. */
 type Tally = FiledSales & Transmitted & { day: string; trackId: string | null };
 
 /** All that is on record about a period. */
@@ -25,7 +25,8 @@ export interface Books {
   refunds: (FiledAmounts & { count: number })[];
   tracks: TrackLabels[];
   reports: ReportStanding[];
-  shareReports: ShareStanding[];
+  /** Left out if no range has been split, and empty until the shares are reported. */
+  shareReports?: ShareStanding[];
   /** Whether the platform has each share's report. */
   sharesConfirmed: boolean;
   closedAt?: string;
@@ -93,7 +94,7 @@ export function reportFrom(
     tracks,
     tracksInDoubt: inDoubt.length,
     blankReports: reports,
-    ...(shareReports.length > 0 && { shareReports }),
+    ...(shareReports && { shareReports }),
     accountedFor: settled && numbers.unconfirmed === 0 && numbers.missing === 0 && reported,
   };
 }

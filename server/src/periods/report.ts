@@ -15,7 +15,7 @@ async function readBooks(context: Context, store: Tables, period: string): Promi
     store.closedPeriods.closedAt(period),
     store.filings.of(period),
   ]);
-  const shareReports = shareStandings(shares);
+  const shareReports = shares.length > 0 ? shareStandings(shares) : undefined;
   const sharesConfirmed = shares.every(({ message }) => message?.state === 'uploaded');
   return { tallies, refunds, tracks, reports, shareReports, sharesConfirmed, closedAt, filing };
 }

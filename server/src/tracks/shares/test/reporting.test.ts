@@ -40,6 +40,7 @@ describe('closing a shared range', () => {
     await assign(1, track, SECOND.taxId);
     await Promise.all([head.issue(), branch.issue()]);
     await head.transmit();
+    expect(await head.get(PERIOD)).toHaveProperty('shareReports', []);
 
     await head.runUntil(FIFTH);
     head.turnkey.rejectNext({ type: 'E0401', code: 'E9998', reason: '查無分支機構' });
