@@ -2,7 +2,7 @@ import type { Health, OptionalPart } from '@einvoice/core/api/health';
 import type { Layout } from '../ui/theme';
 import type { RouteName } from './routes';
 
-/** The whole business, the day's work, what needs watching, the occasional, and the rest. */
+/** The menu's sections: the whole business, the day's work, what needs watching, the occasional, and the rest. */
 const SECTIONS = [
   ['Sellers'],
   ['Invoices', 'Issue', 'Drafts', 'Imports', 'Allowances', 'DayClose'],

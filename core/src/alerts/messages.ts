@@ -9,8 +9,7 @@ export const DEADLINE_NEAR = DAY;
 const COLLECTED_WITHIN = HOUR;
 export const FAILURES_NAMED = 5;
 
-/** Open messages that stand alike. */
-/** Open messages that stand alike, and have done since the same minute. */
+/** Open messages of one state, type and deadline, which last changed in the same minute. */
 export interface OpenGroup extends Pick<Message, 'state' | 'type' | 'dueAt'> {
   offered: boolean;
   deadline: 'missed' | 'near' | null;

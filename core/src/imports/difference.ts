@@ -52,8 +52,8 @@ function compare({ sale, skipReason, errors }: FiledOrder, invoice: InvoiceOutli
  * An order that has an invoice gets no other. If its number has been used twice, or it has changed
  * since, skipping it in silence would leave a sale without the right invoice.
  *
- * A slip that was mended here is still in the shop's next export. That is no difference, since
- * voiding the invoice and importing again would bring the slip back.
+ * A mistake that was corrected here is still in the shop's next export. So a file may also agree with
+ * the invoice's first version: voiding the invoice and importing again would bring the mistake back.
  */
 export function differencesOf(order: FiledOrder, invoice: InvoiceOutline): RowError[] {
   const found = compare(order, { ...invoice, ...invoice.firstVersion }) && compare(order, invoice);

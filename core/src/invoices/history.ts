@@ -5,7 +5,7 @@ export type NewEvent = Pick<StatusEvent, 'invoiceId' | 'at' | 'subject' | 'to'> 
   Partial<Omit<StatusEvent, 'consent'>> &
   Pick<VoidRequest, 'consent'>;
 
-/** From a draft, or from a stored row. */
+/** The API's form of an event, which may be a new one or a stored row. */
 export const toEvent = (event: NewEvent): StatusEvent => ({
   invoiceId: event.invoiceId,
   allowanceId: event.allowanceId ?? null,

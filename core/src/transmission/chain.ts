@@ -7,7 +7,7 @@ import type { MessageRecord } from './record';
 
 type Link = MessageRecord & { invoiceId: string };
 
-/** What an invoice or an allowance repeats of its messages. */
+/** The states of its messages that an invoice or an allowance copies, so that lists need no join. */
 export type TransmissionCopy = Pick<
   InvoiceSummary,
   'id' | 'transmission' | 'voidTransmission' | 'rejectCode' | 'rejectReason'
