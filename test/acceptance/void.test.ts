@@ -106,6 +106,9 @@ test('a late answer to "Void and reissue" leaves the next sale alone, and the re
   arrival.resolve(undefined);
   await see(page, 'AB10000000 (NT$200) is voided, and not yet issued again');
   expect(await submit(page, shop)).toMatchObject({ totalAmount: 75 });
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
   await goTo(page, 'Issue');
   await button(page, 'Reissue').click();
   await see(page, 'Issuing AB10000000 again (NT$200)');
