@@ -166,8 +166,8 @@ export const FAULTS = {
   ],
   asked_in_note: [
     'required',
-    '"{0}" seems to give a tax ID or a mobile barcode. Add a column 買方統編 or 載具號碼 and put it there, or else clear the note.',
-    '「{0}」似乎留了統編或手機條碼。請加上「買方統編」或「載具號碼」欄並填入；不需要的話，請清空備註。',
+    '"{0}" seems to ask for a tax ID, a carrier or a donation. Add a column 買方統編, 載具號碼 or 捐贈碼 and put it there, or else clear the note.',
+    '「{0}」似乎要打統編、存載具或捐贈。請加上「買方統編」、「載具號碼」或「捐贈碼」欄並填入；不需要的話，請清空備註。',
   ],
 
   other_total: [

@@ -4,15 +4,7 @@ import { CARRIERS } from '@einvoice/core/invoices/carrier';
 import type { Field } from '../layouts/layout';
 import type { OrderCells } from './order-cells';
 import type { Terms } from './terms';
-import {
-  carrierNamed,
-  FOR_BUSINESS,
-  FOR_CONSUMER,
-  NO,
-  NOTED_BARCODE,
-  NOTED_TAX_ID,
-  YES,
-} from './words';
+import { asksAboutInvoice, carrierNamed, FOR_BUSINESS, FOR_CONSUMER, NO, YES } from './words';
 
 type Delivery = Pick<
   InvoiceRequest,
@@ -90,13 +82,13 @@ function readDelivery(
   return { carrierType: 'none', donationCode };
 }
 
-/** Shopee has no column for a tax ID or a carrier, so buyers write them in a note. A person must read it. */
+/** Shopee has no column for a tax ID, a carrier or a donation, so buyers write them in a note. A person must read it. */
 function checkNote(order: OrderCells): void {
   const [note] = order.everywhere('buyerNote');
-  const isAnswered = (['buyerTaxId', 'carrierCode'] as const).some(
+  const isAnswered = (['buyerTaxId', 'carrierCode', 'donationCode'] as const).some(
     (field) => order.everywhere(field).length > 0,
   );
-  if (note && !isAnswered && (NOTED_TAX_ID.test(note.value) || NOTED_BARCODE.test(note.value)))
+  if (note && !isAnswered && asksAboutInvoice(note.value))
     order.add(note, fault('asked_in_note', note.text));
 }
 

@@ -1,4 +1,5 @@
 import type { CarrierType } from '@einvoice/core/api/invoice';
+import { isTaxId } from '@einvoice/core/tax-id';
 
 // What we take the words in shops' exports to mean. Few of them are documented, so this is the
 // place to mend when a real file says something else. They are matched in upper case.
@@ -53,6 +54,13 @@ export const carrierNamed = (words: string): CarrierType | undefined =>
 export const FOR_BUSINESS = /B2B|三聯|公司/;
 export const FOR_CONSUMER = /B2C|二聯/;
 
-/** How buyers ask in a note, as in `請打統編 04595252` or `載具 /ABC1234`. */
-export const NOTED_TAX_ID = /^(?=.*統一?編).*(?<!\d)\d{8}(?!\d)/;
-export const NOTED_BARCODE = /^(?=.*(載具|條碼)).*\/[0-9A-Z.+-]{7}(?![0-9A-Z])/;
+const DECLINED =
+  /(不用|不需要?|不必|不要|免|無|沒有)(打|開立?)?(統一?編號?|抬頭|載具|三聯式?|捐贈)/g;
+const ASKED =
+  /[統统]一?[編编]|[抬台]頭|三聯|載具|载具|手機條碼|愛心碼|捐贈|(?<![0-9A-Z/])\/[0-9A-Z.+-]{7}(?![0-9A-Z])/;
+/** One in five days passes a tax ID's checksum, so what reads as a day is left out. */
+const EIGHT_DIGITS = /(?<![0-9A-Z-])(?!20[2-9]\d[01]\d[0-3]\d)\d{8}(?![0-9A-Z])/g;
+
+/** Whether a buyer's note may say who gets the invoice. A false alarm costs less than a wrong invoice. */
+export const asksAboutInvoice = (note: string): boolean =>
+  ASKED.test(note.replaceAll(DECLINED, '')) || (note.match(EIGHT_DIGITS) ?? []).some(isTaxId);

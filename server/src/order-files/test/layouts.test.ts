@@ -169,6 +169,29 @@ it('stops at a tax ID or a barcode in a Shopee buyer’s note, until a column ha
   ]);
 });
 
+it.each([
+  ['抬頭：範例設計有限公司 04595252', true],
+  ['請開三聯式發票', true],
+  ['04595252', true],
+  ['统编04595252', true],
+  ['統編 0459-5252', true],
+  ['統編0459525', true],
+  ['/abc1234', true],
+  ['發票存 /ABC1234 謝謝', true],
+  ['手機載具 ABC1234', true],
+  ['不用統編，愛心碼 8999', true],
+  ['不需要打統編', false],
+  ['20270116 前送到', false],
+  ['電話 02-04595252', false],
+  ['照 https://example.com/a/abcdefg1 的顏色', false],
+  ['請用紙箱，謝謝', false],
+])('a Shopee buyer’s note “%s” stops the order: %s', async (note, stops) => {
+  const file = `訂單編號,商品總價,商品名稱,商品活動價格,數量,買家備註\nA,300,茶,300,1,${note}`;
+  expect(await briefs(file)).toEqual([
+    stops ? 'A: 2 買家備註 asked_in_note' : 'A: 茶 300 = 300 for none',
+  ]);
+});
+
 it('guesses the columns of other shops, also where there is only a total', async () => {
   const pinkoi =
     '\uFEFF訂單編號,購買品項,商品規格,數量,總金額,電子發票載具,統編,全額退款,已完成退款\nP1,杯,藍,2,900,/ABC1234,,否,\nP1,盤,,1,900,/ABC1234,,否,\nP2,杯,,1,300,,,是,';
