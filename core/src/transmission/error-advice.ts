@@ -3,7 +3,7 @@ export const ADVICE = {
   platform_fault:
     'The platform had a fault of its own. Look the document up there: settle it as uploaded if it is there, and resend it if not.',
   duplicate_message:
-    'The platform already has this message. Do not resend. If its copy matches yours, settle this as uploaded. If it is another sale, abandon yours and issue it again.',
+    'The platform already has this message. Do not resend. If its copy matches yours, settle this as uploaded. If it is an invoice for another sale, abandon yours and issue it again.',
   duplicate_number:
     'The platform already has an invoice with this number. Do not resend or void. Find out which system used the number. If it is another sale, abandon yours and issue it again.',
   exchange_mode:
@@ -27,7 +27,7 @@ export type AdviceKey = keyof typeof ADVICE;
 export const ADVICE_ZH: Record<AdviceKey, string> = {
   platform_fault: '平台本身發生錯誤。請先到平台查詢：查得到就手動結案為已上傳，查不到再重送。',
   duplicate_message:
-    '平台已經收過這筆資料，請勿重送。平台上的內容若相同，請手動結案為已上傳；若是另一筆交易，請放棄上傳並重新開立。',
+    '平台已經收過這筆資料，請勿重送。平台上的內容若相同，請手動結案為已上傳；若是另一筆交易的發票，請放棄上傳並重新開立。',
   duplicate_number:
     '平台上已經有同號的發票，請勿重送或作廢，先查明是哪一套系統用了這個號碼。若是另一筆交易，請放棄上傳並重新開立。',
   exchange_mode: 'Turnkey 以交換模式送出了這筆資料。請改為存證（B2SSTORAGE）後重送。',
