@@ -1,9 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isDefinite, isKeyRefusal } from '../backend/errors';
 import { defineTexts, loadErrorText, useLanguage } from '../i18n';
 import { shownScope, useScope } from '../state/session';
+import { useIsMounted } from '../ui/mounted';
 import { dismissToast, toast } from '../ui/Toast';
 
 const texts = defineTexts({
@@ -32,11 +33,7 @@ export function useAction<Input = void, Result = unknown>(
   const key = useRef<string | null>(null);
   const running = useRef(false);
   const language = useLanguage();
-  const isMounted = useRef(true);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+  const isMounted = useIsMounted();
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) => perform(input, (key.current ??= uuid())),

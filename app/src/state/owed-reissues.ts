@@ -4,11 +4,16 @@ import { perSeller } from './per-seller';
 
 type OwedReissues = StoreApi<{ invoices: InvoiceSummary[] }>;
 
-/** Invoices whose "Void and reissue" was answered only after the cashier had gone on to something else. */
+/**
+ * Invoices whose "Void and reissue" did not lead on to the form. Either the answer came after its
+ * dialog was closed, or none came, and the invoice is here as it was before.
+ */
 export const useOwedReissues = perSeller((): OwedReissues => createStore(() => ({ invoices: [] })));
-
-export const oweReissue = (owed: OwedReissues, invoice: InvoiceSummary): void =>
-  owed.setState(({ invoices }) => ({ invoices: [...invoices, invoice] }));
 
 export const dropOwedReissue = (owed: OwedReissues, id: string): void =>
   owed.setState(({ invoices }) => ({ invoices: invoices.filter((other) => other.id !== id) }));
+
+export function oweReissue(owed: OwedReissues, invoice: InvoiceSummary): void {
+  dropOwedReissue(owed, invoice.id);
+  owed.setState(({ invoices }) => ({ invoices: [...invoices, invoice] }));
+}

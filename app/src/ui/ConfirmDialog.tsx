@@ -28,7 +28,8 @@ export function ConfirmDialog({
   const words = useWords();
   const actions = (
     <>
-      <Button grow label={words.cancel} onPress={onClose} />
+      {/* What has been sent cannot be called back. */}
+      <Button grow label={button.busy ? words.close : words.cancel} onPress={onClose} />
       <Button grow kind="main" label={confirmLabel} onPress={onConfirm} {...button} />
     </>
   );

@@ -12,6 +12,7 @@ import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
 import { oweReissue, useOwedReissues } from '../../state/owed-reissues';
 import { Button, formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
+import { useIsMounted } from '../../ui/mounted';
 import { detailTexts } from './detail-texts';
 
 export type Correction = 'void' | 'reissue' | 'annul';
@@ -28,6 +29,7 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const navigation = useAppNavigation();
   const offline = !useReachable();
   const owed = useOwedReissues();
+  const isOpen = useIsMounted();
   const { currentPeriod } = useHealth();
   const { id, period } = invoice;
   // Another device may mark it while this is open.
@@ -42,13 +44,18 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
     return voidTransmission ? t.voidQueued : t.voided;
   }
 
-  const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', (corrected) => {
+  function finish(corrected: Invoice): void {
     toast(resultOf(corrected));
-    onClose();
+    const isAwaited = isOpen.current && navigation.isFocused();
+    if (isOpen.current) onClose();
     if (kind !== 'reissue') return;
     // Somebody who has gone on to a sale would submit the reissue in its place.
-    if (navigation.isFocused()) navigation.navigate('Issue', { from: id }, { pop: true });
+    if (isAwaited) navigation.navigate('Issue', { from: id }, { pop: true });
     else oweReissue(owed, corrected);
+  }
+
+  const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', finish, () => {
+    if (kind === 'reissue') oweReissue(owed, invoice);
   });
 
   const Asking = kind === 'annul' ? ReasonDialog : VoidDialog;

@@ -15,17 +15,28 @@ export function OwedReissues(): ReactNode {
   const navigation = useAppNavigation();
   const owed = useOwedReissues();
   const { invoices } = useStore(owed);
-  return invoices.map(({ id, number, totalAmount }) => (
+  return invoices.map(({ id, number, totalAmount, status }) => (
     <Entries key={id}>
       <CheckoutNote
-        text={t.reissueOwed(number, formatMoney(totalAmount))}
+        text={(status === 'voided' ? t.reissueOwed : t.voidUnanswered)(
+          number,
+          formatMoney(totalAmount),
+        )}
         trailing={
           <>
-            <Button
-              kind="plain"
-              label={t.reissueNow}
-              onPress={() => navigation.navigate('Issue', { from: id }, { pop: true })}
-            />
+            {status === 'voided' ? (
+              <Button
+                kind="plain"
+                label={t.reissueNow}
+                onPress={() => navigation.navigate('Issue', { from: id }, { pop: true })}
+              />
+            ) : (
+              <Button
+                kind="plain"
+                label={t.checkVoid}
+                onPress={() => navigation.navigate('Invoice', { id })}
+              />
+            )}
             <IconButton
               icon={X}
               label={t.doNotReissue(number)}

@@ -11,6 +11,9 @@ export const texts = defineTexts({
     reissueOwed: (number: string, total: string) =>
       `${number} (${total}) is voided, and not yet issued again`,
     reissueNow: 'Reissue',
+    voidUnanswered: (number: string, total: string) =>
+      `${number} (${total}) may be voided, and is not yet issued again`,
+    checkVoid: 'Check',
     doNotReissue: (number: string) => `Do not reissue ${number}`,
     alreadyReissued: (number: string) => `It has already been issued again, as ${number}.`,
     staysValid: 'That invoice stays valid. This is a new sale, with its own date and order ID.',
@@ -125,6 +128,8 @@ export const texts = defineTexts({
     reissuingHint: '請先開立或清除，再結下一筆。',
     reissueOwed: (number, total) => `${number}（${total}）已作廢，還沒重開`,
     reissueNow: '重開',
+    voidUnanswered: (number, total) => `${number}（${total}）可能已作廢，還沒重開`,
+    checkVoid: '查看',
     doNotReissue: (number) => `不重開 ${number}`,
     alreadyReissued: (number) => `這張已經重開過，新號碼是 ${number}。`,
     staysValid: '原發票仍然有效。這是新的一筆交易，不沿用原本的日期與訂單編號。',
