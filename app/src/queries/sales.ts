@@ -1,4 +1,4 @@
-import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
+import type { Invoice, IssueRequest } from '@einvoice/core/api/invoice';
 import { MAX_PAGE_SIZE } from '@einvoice/core/api/page';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
@@ -58,7 +58,7 @@ export const useLastSaleTime = (): UseQueryResult<string | null> =>
   );
 
 interface Sales {
-  submit: (request: InvoiceRequest, formName: string) => Promise<Invoice>;
+  submit: (request: IssueRequest, formName: string) => Promise<Invoice>;
   /** The cashier has seen the invoice, so the next sale gets a new idempotency key. */
   acknowledge: () => Promise<void>;
   note: (lastSale: LastSale) => void;
@@ -84,7 +84,7 @@ export function useSales(): Sales {
 async function submitSale(
   backend: Backend,
   slot: Slot<SaleKey>,
-  request: InvoiceRequest,
+  request: IssueRequest,
   sender: Pick<SaleKey, 'issuedBy' | 'formName'>,
 ): Promise<Invoice> {
   const held = (await slot.read()) ?? { key: uuid(), inDoubt: false };

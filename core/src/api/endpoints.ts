@@ -55,7 +55,7 @@ export interface Endpoint {
 export const ENDPOINTS = {
   issueInvoice: {
     method: 'POST', path: '/invoices', role: 'cashier', section: 'Invoices',
-    body: 'InvoiceRequest', reply: 'Invoice', status: 201, idempotencyKey: 'required',
+    body: 'IssueRequest', reply: 'Invoice', status: 201, idempotencyKey: 'required',
   },
   listInvoices: {
     method: 'GET', path: '/invoices', role: 'readonly', section: 'Invoices',

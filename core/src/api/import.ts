@@ -11,12 +11,14 @@ export const ORDER_STATES = ['ready', 'skipped', 'differing', 'faulty', 'issued'
 export type OrderState = (typeof ORDER_STATES)[number];
 
 /**
- * `invoiced` and `held`: it has a live invoice or a draft here. `stopped`: the import was stopped
- * before its turn. The others are what the file says of it.
+ * `invoiced` and `held`: it has a live invoice or a draft here. `lost`: it was imported before, and a
+ * restored backup lacks its invoice. `stopped`: the import was stopped before its turn. The others are
+ * what the file says of it.
  */
 export type SkipReason =
   | 'invoiced'
   | 'held'
+  | 'lost'
   | 'stopped'
   | 'cancelled'
   | 'unpaid'

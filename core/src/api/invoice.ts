@@ -67,6 +67,11 @@ export interface InvoiceRequest {
   issuedAt?: string | null;
 }
 
+export interface IssueRequest extends InvoiceRequest {
+  /** The id of the voided invoice that this one takes the place of. Each can be replaced once. */
+  replaces?: string | null;
+}
+
 export interface Line {
   seq: number;
   description: string;
@@ -159,6 +164,11 @@ export interface InvoiceDocument extends InvoiceSummary {
   items: Line[];
 }
 
+export interface Replacement {
+  id: string;
+  number: string;
+}
+
 export interface Invoice extends InvoiceDocument {
   /** Oldest first. */
   events: StatusEvent[];
@@ -166,6 +176,8 @@ export interface Invoice extends InvoiceDocument {
   allowances: Allowance[];
   /** Only if it has won in the lottery. */
   winner?: Winner;
+  /** Only if it was voided, and a later invoice named it in `replaces`. */
+  replacement?: Replacement;
 }
 
 export interface AnnulRequest extends CorrectionRequest {

@@ -125,6 +125,8 @@ export interface PeriodReport {
   /** Live allowances given in this period. */
   allowances: { count: number; totalAmount: number };
   filing: FilingFigures;
+  /** Only if a restored backup has lost invoices, voids or allowances that the figures should hold. */
+  incomplete?: true;
   numbers: NumberCounts;
   tracks: TrackStanding[];
   /** Tracks that wait for their first free number, or to be imported again after a restore. */

@@ -18,6 +18,7 @@ export const PROBLEM_STATUS = {
   draft_closed: 409,
   maybe_issued: 409,
   order_taken: 409,
+  already_replaced: 409,
   import_not_ready: 409,
   proof_not_owed: 409,
   nothing_to_print: 409,
@@ -110,7 +111,7 @@ export type PrinterFault = 'out_of_paper' | 'cover_open' | 'offline' | 'busy';
 export interface ProblemExtras {
   errors?: FieldError[];
   obstacle?: Obstacle;
-  /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch, or with `own_invoice`: the one in the way. */
+  /** With `idempotency_key_reused`: the invoice that the key was first used for. For a batch, or with `own_invoice` or `already_replaced`: the one in the way. */
   invoiceId?: string;
   invoiceNumber?: string;
   /** With `idempotency_key_reused`: the draft that the key was first used for. */

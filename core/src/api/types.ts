@@ -17,7 +17,7 @@ import type {
   AnnulRequest,
   Invoice,
   InvoiceQuery,
-  InvoiceRequest,
+  IssueRequest,
   InvoiceSummary,
   InvoiceVersion,
   MailRequest,
@@ -124,7 +124,7 @@ export interface ApiTypes {
   ImportSummary: ImportSummary;
   Invoice: Invoice;
   InvoiceQuery: InvoiceQuery;
-  InvoiceRequest: InvoiceRequest;
+  IssueRequest: IssueRequest;
   InvoiceSummary: InvoiceSummary;
   InvoiceVersion: InvoiceVersion;
   KeyRequest: KeyRequest;

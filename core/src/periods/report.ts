@@ -31,6 +31,7 @@ export interface Books {
   sharesConfirmed: boolean;
   closedAt?: string;
   filing: FilingMark;
+  isIncomplete?: boolean;
 }
 
 const dailySales = (live: Tally[]): DailySales[] =>
@@ -90,6 +91,7 @@ export function reportFrom(
     },
     allowances: { count: total(refunds, 'count'), totalAmount: total(refunds, 'totalAmount') },
     filing: filingFigures(live, refunds),
+    ...(books.isIncomplete && { incomplete: true }),
     numbers,
     tracks,
     tracksInDoubt: inDoubt.length,

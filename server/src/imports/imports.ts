@@ -12,6 +12,7 @@ import { unlockWorkbook } from '../order-files/reading';
 import { wake, type Schedule } from '../scheduler/scheduler';
 import type { ImportHead } from '../store/imports/imports';
 import { issueImports } from './issuing';
+import { pruneJournal } from './journal';
 import { previewImports } from './preview';
 
 // A request only moves an import to its next state. The work is done by these two schedules, which
@@ -30,7 +31,9 @@ export function importSchedules(server: ServerContext): Schedule[] {
       jobs: [
         (pass) => previewImports(server, pass),
         async ({ thorough }) => {
-          if (thorough) await store.allSellers.imports.deleteExpired(clock());
+          if (!thorough) return;
+          await store.allSellers.imports.deleteExpired(clock());
+          await pruneJournal(server);
         },
       ],
     },

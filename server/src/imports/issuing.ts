@@ -11,6 +11,7 @@ import { eachInTurn, type Pass } from '../scheduler/job';
 import type { ImportHead } from '../store/imports/imports';
 import type { OrderOutcome, OrderRow } from '../store/imports/orders';
 import { IMPORT_KEY_PREFIX } from '../store/orders';
+import { noteImported } from './journal';
 import { recordProgress } from './progress';
 
 /** Progress is recorded, and a stop is noticed, after this many. */
@@ -98,6 +99,7 @@ async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
       }
     },
   );
+  await noteImported(context, settled);
   await recordProgress(context, from.id, settled, setbacks[0] ?? null);
   return setbacks.length === 0;
 }

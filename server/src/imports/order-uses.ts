@@ -29,6 +29,16 @@ export async function usesOf(
   });
 }
 
+/** The number of each order's invoice, if a restored backup has lost it. */
+export async function lostNumbersOf(
+  store: Context['store'],
+  orders: ReadOrder[],
+): Promise<(string | undefined)[]> {
+  const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
+  const numbers = await store.lostOrders.numbersOf(spellings.flat());
+  return spellings.map((ids) => ids.map((id) => numbers.get(id)).find(Boolean));
+}
+
 /** Overrides the outcome of an order that differs from its invoice. */
 export function ifDiffering(
   order: ReadOrder,

@@ -117,10 +117,11 @@ export const toWinner = (row: WinnerRow, invoice: InvoiceHead | undefined, now: 
 export async function readInvoice(context: Context, id: string): Promise<InvoiceReply> {
   const { store, clock } = context;
   const row = await store.invoices.get(id);
-  const [events, allowances, winner] = await Promise.all([
+  const [events, allowances, winner, replacement] = await Promise.all([
     store.events.of(id),
     store.allowances.headsOf(id),
     store.winners.ofInvoice(id),
+    row.status === 'voided' ? store.invoices.replacementOf(id) : undefined,
   ]);
   return {
     invoice: {
@@ -128,6 +129,7 @@ export async function readInvoice(context: Context, id: string): Promise<Invoice
       items: row.items,
       events: events.map(toEvent),
       winner: winner && toWinner(winner, row, clock()),
+      replacement,
     },
     hasAllowances: allowances.length > 0,
   };

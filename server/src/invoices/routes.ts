@@ -7,21 +7,24 @@ import { asSeenBy } from './buyer-link';
 import { correctionRoutes } from './corrections/routes';
 import { acceptRequest } from './issuing/accept';
 import { issueInvoice } from './issuing/issue';
+import { checkReplacing } from './issuing/replacing';
 import { listInvoices } from './list';
 import { readInvoice } from './replies';
-import { invoiceBody, invoiceQuery, limitLines } from './shapes';
+import { invoiceQuery, issueBody, limitLines } from './shapes';
 import { withAllowances } from './with-allowances';
 
 export const invoiceRoutes: SectionRoutes<'Invoices'> = {
   issueInvoice: {
     summary: 'Issue an invoice',
-    body: invoiceBody,
+    body: issueBody,
     example: { type: 'B2C', items: [{ description: '拿鐵', quantity: 1, unitPrice: 105 }] },
     options: { preValidation: limitLines },
     async handle(context, request, reply) {
       const key = idempotencyKeyOf(request);
       const accepted = await acceptRequest(context, request.body, key);
-      const issued = await issueInvoice(context, { ...accepted, ...key });
+      const { replaces } = request.body;
+      if (replaces) await checkReplacing(context, replaces, key);
+      const issued = await issueInvoice(context, { ...accepted, ...key, replaces });
       if (issued.replayed) reply.status(200);
       return withAllowances(context.store, reply, issued);
     },

@@ -5,6 +5,7 @@ import {
   ZERO_TAX_REASONS,
   type InvoiceQuery,
   type InvoiceRequest,
+  type IssueRequest,
   type LineRequest,
 } from '@einvoice/core/api/invoice';
 import { MESSAGE_STATES } from '@einvoice/core/api/message';
@@ -23,6 +24,7 @@ import {
   period,
   queryText,
   text,
+  uuid,
   type Shape,
 } from '../http/shapes';
 import { shapeRefusal } from '../http/validation';
@@ -62,6 +64,8 @@ export const saleBody: Shape<Omit<InvoiceRequest, 'issuedAt'>> = {
 };
 
 export const invoiceBody: Shape<InvoiceRequest> = { ...saleBody, issuedAt: optionalText };
+
+export const issueBody: Shape<IssueRequest> = { ...invoiceBody, replaces: uuid.allow(null) };
 
 const lineCount = Joi.object({ items: Joi.array().max(MAX_LINES) }).unknown();
 

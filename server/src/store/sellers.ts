@@ -29,8 +29,8 @@ const HANDED_OVER = /* sql */ `
 const RECORDS = ['tracks', 'allowances', 'drafts', 'imports', 'products', 'customers'];
 // prettier-ignore
 const INCIDENTALS = [
-  'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'kept_results', 'linking_tokens', 'mail_delays', 'mailed_alerts',
-  'setups',
+  'api_keys', 'closed_periods', 'draws', 'filings', 'import_choices', 'incomplete_periods', 'kept_results', 'linking_tokens',
+  'mail_delays', 'mailed_alerts', 'setups',
 ];
 
 export class Sellers extends SharedTable<'sellers'> {

@@ -24,8 +24,10 @@ import { Filings } from './filings';
 import { ForeignNumbers } from './foreign-numbers';
 import { IdempotencyRecords } from './idempotency-records';
 import { RememberedChoices } from './imports/choices';
+import { LostOrders } from './imports/lost-orders';
 import { AllImports, Imports } from './imports/imports';
 import { ImportOrders } from './imports/orders';
+import { IncompletePeriods } from './incomplete-periods';
 import { InstallationTable } from './installation';
 import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
 import { InvoiceExports } from './invoices/exports';
@@ -109,6 +111,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   importChoices: new RememberedChoices(db, sellerId),
   importOrders: new ImportOrders(db, sellerId),
   imports: new Imports(db, sellerId),
+  incompletePeriods: new IncompletePeriods(db, sellerId),
   inTransit: new MessagesInTransit(db, sellerId),
   invoiceExports: new InvoiceExports(db, sellerId),
   invoices: new Invoices(db, sellerId),
@@ -118,6 +121,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   keptResults: new KeptResults(db, sellerId),
   linkingTokens: new LinkingTokens(db, sellerId),
   lostNumbers: new LostNumbers(db, sellerId),
+  lostOrders: new LostOrders(db, sellerId),
   mailDelays: new MailDelays(db, sellerId),
   mailedAlerts: new MailedAlerts(db, sellerId),
   mailRefusals: new MailRefusals(db, sellerId),

@@ -1,6 +1,7 @@
 import { skipsAt } from '@einvoice/core/tracks/skips';
 import { BOOKLET, rangeSize, within, type Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
+import { importedUnder } from '../imports/journal';
 import type { Transaction } from '../store/store';
 import { allOf, insertTrack } from './adding';
 import { markOf, reaches, writeMark, type Mark } from './marks';
@@ -64,6 +65,16 @@ async function pauseIssuing(trx: Transaction, now: Date): Promise<Paused> {
   };
 }
 
+/** No import invoices these orders again, not even one that was previewed before the backup. */
+async function noteLostOrders(
+  context: Context,
+  trx: Transaction,
+  lost: Allocation[],
+): Promise<void> {
+  for await (const orders of importedUnder(context, lost)) await trx.lostOrders.add(orders);
+  await trx.imports.previewAgain();
+}
+
 /** Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank. */
 export async function skipLostNumbers(
   context: Context,
@@ -76,8 +87,9 @@ export async function skipLostNumbers(
       made.push(...(await skipThrough(trx, mark)));
     }
     const skipped = made.flatMap((passage) => passage.skipped);
-    const paused = skipped.length > 0 ? await pauseIssuing(trx, context.clock()) : null;
-    return { passages: made, skipped, paused };
+    if (skipped.length === 0) return { passages: made, skipped, paused: null };
+    await noteLostOrders(context, trx, skipped);
+    return { passages: made, skipped, paused: await pauseIssuing(trx, context.clock()) };
   });
   // STATE_DIR may have been lost, and it is what keeps a first free number from going back too far.
   for (const { mark } of passages) await writeMark(context, mark);

@@ -1,4 +1,4 @@
-import type { Invoice } from '@einvoice/core/api/invoice';
+import type { Invoice, Replacement } from '@einvoice/core/api/invoice';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { Failure } from '../../components/Failure';
@@ -44,12 +44,13 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
   const navigation = useAppNavigation();
   const query = useInvoice(id);
   const reachable = useReachable();
+  const replacement = query.data?.replacement;
   // Beside Next sale, it would be pressed by mistake.
   const canIssueAgain = useCan('cashier') && (!nextSale || query.data?.status === 'voided');
 
   const footer = (query.data || nextSale) && (
     <Row wrap align="stretch">
-      {canIssueAgain && (
+      {canIssueAgain && !replacement && (
         <Button
           label={t.issueAgain}
           disabled={!reachable}
@@ -87,6 +88,16 @@ export function InvoiceDetail({ id, pane, nextSale }: InvoiceDetailProps): React
   );
 }
 
+function ReissuedAs({ id, number }: Replacement): ReactNode {
+  const t = useTexts(detailTexts);
+  const navigation = useAppNavigation();
+  return (
+    <Notice text={t.reissuedAs(number)}>
+      <Button label={t.openReplacement} onPress={() => navigation.navigate('Invoice', { id })} />
+    </Notice>
+  );
+}
+
 function Cards({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTexts(detailTexts);
   const { messageType } = useWords();
@@ -107,6 +118,7 @@ function Cards({ invoice }: { invoice: Invoice }): ReactNode {
       {invoice.warnings.map((warning) => (
         <Notice key={warning} tone="warn" text={t.warnings[warning]} />
       ))}
+      {invoice.replacement && <ReissuedAs {...invoice.replacement} />}
       <MailRefusal invoice={invoice} />
       {invoice.winner && <WinnerCard winner={invoice.winner} />}
       <InvoiceCard invoice={invoice} />

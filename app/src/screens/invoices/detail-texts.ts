@@ -46,6 +46,8 @@ export const detailTexts = defineTexts({
     heldByOffer:
       'It cannot be voided or annulled while an allowance waits for the buyer. Withdraw that first.',
     issueAgain: 'Issue again',
+    reissuedAs: (number: string) => `It has been issued again, as ${number}.`,
+    openReplacement: 'Open the new invoice',
     corrections: { void: 'Void', reissue: 'Void and reissue', annul: 'Annul and reissue' },
     consequences: {
       void: 'The sale is cancelled for good, and its number is not used again.',
@@ -112,6 +114,8 @@ export const detailTexts = defineTexts({
     refund: '開立折讓',
     heldByOffer: '有折讓正在等買方同意，撤回後才能作廢或註銷。',
     issueAgain: '再開一張',
+    reissuedAs: (number) => `這張已經重開，新號碼是 ${number}。`,
+    openReplacement: '查看新發票',
     corrections: { void: '作廢', reissue: '作廢重開', annul: '註銷重開' },
     consequences: {
       void: '作廢後無法復原，這個號碼也不會再使用。',

@@ -19,7 +19,8 @@ function changeOfMember({ carrierType, memberId, events }: Invoice): string | nu
 /** Keeps a reissue from being taken for the next customer's sale, or from being made twice. */
 export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const t = useTexts(texts);
-  const reissuedAs = useTill((till) => till.reissuedAs[original.id]);
+  const reissuedAs =
+    useTill((till) => till.reissuedAs[original.id]) ?? original.replacement?.number;
   const valid = original.status === 'issued';
   const title = (valid ? t.repeating : t.reissuing)(
     original.number,

@@ -1,5 +1,5 @@
-import type { Invoice, InvoiceRequest } from '@einvoice/core/api/invoice';
-import { use, useLayoutEffect, useRef, type RefObject } from 'react';
+import type { Invoice, IssueRequest } from '@einvoice/core/api/invoice';
+import { use, useLayoutEffect } from 'react';
 import { fieldErrors, isDefinite } from '../../backend/errors';
 import { useTexts } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,6 +10,7 @@ import { isAccountedFor, useLastSale, useSales, type LastSale } from '../../quer
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
 import { useUsualPayment } from '../../state/preferences';
+import { useIsMounted } from '../../ui/mounted';
 import { CheckoutPlace } from './checkout-place';
 import { checkedSale } from './checks';
 import { usePendingLookUp } from './customer/look-up';
@@ -44,7 +45,7 @@ export function useIssuing(original: Invoice | undefined): Issuing {
   const t = useTexts(texts);
   const formName = original?.id ?? NEW_SALE;
   const { toSubmit } = use(CheckoutPlace);
-  const isOpen = useIsOpen();
+  const isOpen = useIsMounted();
   const form = useSaleForm();
   const navigation = useAppNavigation();
   const till = useTillStore();
@@ -67,7 +68,7 @@ export function useIssuing(original: Invoice | undefined): Issuing {
     await acknowledge(invoice);
   }
 
-  const send = useAction(async (request: InvoiceRequest) => {
+  const send = useAction(async (request: IssueRequest) => {
     const earlier = till.getState().sent;
     const sent = { formName };
     // A look-up may find the invoice first, and the till may have gone on to the next sale.
@@ -113,7 +114,8 @@ export function useIssuing(original: Invoice | undefined): Issuing {
       if (totalAmount !== sale.totalAmount) return showNote({ text: t.totalChanged });
     }
     const values = form.getValues();
-    send.run(requestOf({ ...values, payment: values.payment ?? usualPayment }));
+    const request = requestOf({ ...values, payment: values.payment ?? usualPayment });
+    send.run(original?.status === 'voided' ? { ...request, replaces: original.id } : request);
   }
 
   return {
@@ -129,14 +131,4 @@ export function useIssuing(original: Invoice | undefined): Issuing {
       void acknowledge(invoice).then(send.reset);
     },
   };
-}
-
-/** Whether this form is still on the screen. */
-function useIsOpen(): RefObject<boolean> {
-  const isOpen = useRef(false);
-  useLayoutEffect(() => {
-    isOpen.current = true;
-    return () => void (isOpen.current = false);
-  }, []);
-  return isOpen;
 }

@@ -21,6 +21,7 @@ import {
   Stack,
 } from '../../ui';
 import { DayRangeFields, useDayRange } from './DayRangeFields';
+import { LeftOut } from './LeftOut';
 import { texts } from './texts';
 
 const CSV_FILES: ExportFile[] = ['invoices.csv', 'lines.csv', 'allowances.csv'];
@@ -30,12 +31,10 @@ interface ExportDialogProps {
   onClose: () => void;
 }
 
-export function ExportDialog({
-  report: { period, closedAt },
-  onClose,
-}: ExportDialogProps): ReactNode {
+export function ExportDialog({ report, onClose }: ExportDialogProps): ReactNode {
   const t = useTexts(texts);
   const words = useWords();
+  const { period, closedAt } = report;
   const today = useToday();
   const lastDay = taiwanDate(later(periodEnd(period), -DAY));
   const range = useDayRange({
@@ -86,6 +85,7 @@ export function ExportDialog({
       />
       {byDays && <DayRangeFields range={range} />}
       {!byDays && closedAt === null && <Notice text={t.provisional} />}
+      <LeftOut report={report} />
       <View style={{ marginHorizontal: -space.lg }}>
         <Ruled>
           {!byDays && (

@@ -15,10 +15,12 @@ import {
 } from '../../ui';
 import { SECTIONS, UNBOXED, type Box } from './boxes';
 import { BoxRow } from './BoxRow';
+import { LeftOut } from './LeftOut';
 import { filingTexts } from './texts';
 
-export function FilingCard({ report: { filing, numbers } }: { report: PeriodReport }): ReactNode {
+export function FilingCard({ report }: { report: PeriodReport }): ReactNode {
   const t = useTexts(filingTexts);
+  const { filing } = report;
   const row = (box: Box, bold = false): ReactNode => (
     <BoxRow key={box} box={box} bold={bold}>
       <Figure selectable bold={bold}>
@@ -29,13 +31,7 @@ export function FilingCard({ report: { filing, numbers } }: { report: PeriodRepo
   return (
     <Card title={t.title}>
       {filing.form === '403' && <Notice tone="warn" title={t.form403} text={t.form403Text} />}
-      {numbers.elsewhere > 0 && (
-        <Notice
-          tone="warn"
-          title={t.leftOut}
-          text={t.leftOutText(formatNumber(numbers.elsewhere))}
-        />
-      )}
+      <LeftOut report={report} />
       <Ruled>
         {SECTIONS.map(({ name, boxes }) => (
           <Stack key={name} gap="xs">

@@ -91,9 +91,12 @@ export const filingTexts = defineTexts({
     exemptAllowances: 'Exempt allowances',
     form403: 'File form 403 instead',
     form403Text: 'Form 401 has no place for exempt sales. Tell your bookkeeper.',
+    incomplete: 'A restored backup lacks documents of this period',
+    incompleteText:
+      'Ask whoever restored it for the spreadsheet of lost invoices, voids and allowances.',
     leftOut: 'Some sales may be missing here',
     leftOutText: (count: string) =>
-      `Numbers used by another system, or lost when a backup was restored: ${count}. Their sales are in neither these figures nor the exports. Add them to the return.`,
+      `Numbers used by another system, or lost when a backup was restored: ${count}. Their sales are in neither the figures nor the exports. Add them to the return.`,
     note: 'Consumer tax is worked out once, on the period’s total. Purchases and paper invoices are not included.',
   },
   zh: {
@@ -113,9 +116,11 @@ export const filingTexts = defineTexts({
     exemptAllowances: '免稅退回及折讓',
     form403: '請改用 403 申報書',
     form403Text: '401 申報書沒有免稅銷售額的欄位，請告知記帳士。',
+    incomplete: '還原的備份少了本期的部分單據',
+    incompleteText: '請向還原備份的人索取試算表，上面列有遺失的發票、作廢與折讓。',
     leftOut: '可能還有銷售額沒有計入',
     leftOutText: (count) =>
-      `有 ${count} 個號碼由其他系統使用，或發票在還原備份時遺失。這些銷售額不在以下數字與匯出的檔案裡，申報時請另外併入。`,
+      `有 ${count} 個號碼由其他系統使用，或發票在還原備份時遺失。這些銷售額不在申報數字與匯出的檔案裡，申報時請另外併入。`,
     note: '開給消費者的發票，以全期總額一次計算稅額。不含進項與紙本發票。',
   },
 });

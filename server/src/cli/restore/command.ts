@@ -4,7 +4,7 @@ import { rangeLabel } from '@einvoice/core/tracks/track';
 import { Command } from 'commander';
 import { forAllSellers, type Context } from '../../context';
 import { withContext } from '../with-context';
-import { lostDocuments, type LostDocument } from './lost-documents';
+import { lostDocuments, periodsLacking, type LostDocument } from './lost-documents';
 import { reconcile, type Reconciliation } from './reconcile';
 import { numbersBySeller, traceMissingSellers, type MissingSeller } from './sellers';
 import { countsOf, writeSpreadsheet } from './spreadsheet';
@@ -69,6 +69,7 @@ async function* reconcileAll(first: Context, through: string[]): AsyncIterable<s
     const { id, taxId, name } = context.seller;
     const result = await reconcile(context, lastUsed.get(id), found);
     const lost = await lostDocuments(context.store, result.files, result.untraced);
+    await context.store.incompletePeriods.add(periodsLacking(lost));
     const part = describe(result) + (await spreadsheetSection(context, taxId, lost));
     if (part) yield sellers.length > 1 ? `Seller ${taxId} ${name}\n\n${part}` : part;
   }

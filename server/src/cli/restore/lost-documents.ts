@@ -117,3 +117,12 @@ export async function lostDocuments(
   }));
   return [...rows.flat(), ...missing];
 }
+
+/** The periods whose figures lack any of these. A void counts in the period of what it voids. */
+export const periodsLacking = (rows: LostDocument[]): string[] => [
+  ...new Set(
+    rows.flatMap(({ finding, document }) =>
+      document && finding !== 'counted' ? periodOfDate(document.date) : [],
+    ),
+  ),
+];

@@ -2,7 +2,7 @@ import { glob, readFile, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
 import { backUp } from '../../../../test/support/backup';
-import { bring, orderFile } from '../../../../test/support/imports';
+import { bring, confirm, orderFile, ordersOf } from '../../../../test/support/imports';
 import { refundOutside } from '../../../../test/support/outside';
 import { openShop, sale } from '../../../../test/support/shop';
 import { alertOf, transmitTimes } from '../../transmission/test/support';
@@ -68,6 +68,42 @@ it('lets no draft or import be issued a second time', async () => {
     failure: { code: 'maybe_issued' },
   });
   expect(await alertOf(shop, 'drafts_failed')).toMatchObject({ count: 1 });
+});
+
+it('skips the orders that were imported after the backup, when their file comes again', async () => {
+  const shop = await openShop();
+  await confirm(shop, await bring(shop, orderFile(['A-1,拿鐵,1,105'])));
+  const rows = ['A-1,拿鐵,1,105', '007,拿鐵,2,105'];
+  const early = await bring(shop, orderFile(rows));
+  const restore = await backUp(shop);
+  await confirm(shop, early);
+  await confirm(shop, await bring(shop, orderFile(['A-3,拿鐵,3,105'])));
+  await restore();
+  await reconcile(shop.context);
+
+  const again = await bring(
+    shop,
+    orderFile([rows[0], '7,拿鐵,2,105', 'A-3,拿鐵,3,105', 'A-4,茶,1,50']),
+  );
+  expect(await shop.get(`/v1/imports/${early.id}`)).toMatchObject({ ready: 0, skipped: 2 });
+  expect(await ordersOf(shop, await confirm(shop, again))).toMatchObject([
+    { orderId: 'A-1', skipReason: 'invoiced', invoiceNumber: 'AB10000000' },
+    { orderId: '7', skipReason: 'lost', invoiceNumber: 'AB10000001', invoiceId: null },
+    { orderId: 'A-3', skipReason: 'lost', invoiceNumber: 'AB10000002' },
+    { orderId: 'A-4', state: 'issued', invoiceNumber: 'AB10000003' },
+  ]);
+});
+
+it('keeps the notes of imported orders for 90 days', async () => {
+  const shop = await openShop();
+  await confirm(shop, await bring(shop, orderFile(['A-1,拿鐵,1,105'])));
+  const notesOn = async (day: string) => {
+    shop.setTime(`${day}T09:00:00+08:00`);
+    await shop.scheduler.run();
+    return Array.fromAsync(glob('*/imported/*', { cwd: shop.context.settings.stateDir }));
+  };
+  expect(await notesOn('2027-04-15')).toHaveLength(1);
+  expect(await notesOn('2027-04-16')).toEqual([]);
 });
 
 it('does not send again what was pending in the backup and has gone since', async () => {

@@ -44,4 +44,11 @@ export const upkeep = /* sql */ `
   update result_files set unread_kind = 'unnoted'
   where problem is null and path !~* 'ProcessResult|SummaryResult|E0501';
   create index on result_files (unread_kind) where unread_kind is not null;
+
+  -- Periods that lack documents which a restored backup has lost.
+  create table incomplete_periods (
+    seller_id integer not null references sellers,
+    period text not null,
+    primary key (seller_id, period)
+  );
 `;

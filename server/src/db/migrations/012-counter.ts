@@ -3,6 +3,10 @@ export const counter = /* sql */ `
   create index invoices_by_order on invoices (order_id, seller_id, position) where order_id is not null;
   create index invoices_by_amount on invoices (total_amount, seller_id, position);
 
+  -- The voided invoice that this one was issued in place of.
+  alter table invoices add column replaces uuid;
+  create index invoices_replacing on invoices (replaces) where replaces is not null;
+
   -- As a trigger, it also sees the earlier invoices of the same statement.
   create function warn_of_order() returns trigger language plpgsql as $$
   begin

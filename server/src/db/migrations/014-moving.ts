@@ -76,6 +76,14 @@ export const moving = /* sql */ `
   );
   create index import_orders_by_state on import_orders (import_id, state, position);
 
+  -- Imported orders whose invoices were lost with a restored backup.
+  create table lost_orders (
+    seller_id integer not null references sellers,
+    order_id text not null,
+    invoice_number text not null,
+    primary key (seller_id, order_id)
+  );
+
   create table import_choices (
     seller_id integer not null references sellers,
     -- A known layout's name, or a hash of any other file's header.

@@ -27,6 +27,7 @@ import { randomCode } from './random-code';
 export interface QueuedSale extends AcceptedSale, Conditions {
   idempotency: Idempotency;
   extras?: SaleExtras | null;
+  replaces?: string | null;
 }
 
 interface NewInvoice {
@@ -132,10 +133,11 @@ export async function tryToCommit(
     keys: sales.map(({ idempotency }) => idempotency),
     freeOrders: gate.presumedFree,
     drawn: [...book.drawn],
-    invoices: [...commit.invoices].map(([{ extras }, { invoice }]) => ({
+    invoices: [...commit.invoices].map(([{ extras, replaces }, { invoice }]) => ({
       sellerName,
       sellerAddress,
       extras,
+      replaces,
       ...invoice,
     })),
     records: [...commit.invoices].map(([queued, { invoice }]) => recordOf(queued, invoice)),

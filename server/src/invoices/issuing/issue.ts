@@ -94,9 +94,9 @@ export async function issueInvoice(
   { canWait = false } = {},
 ): Promise<Issued> {
   if (!canWait) noteSelling(context);
-  const { sale, backdate, caller, key, oncePerOrder, draft, extras } = command;
+  const { sale, backdate, caller, key, oncePerOrder, draft, extras, replaces } = command;
   const idempotency = { caller, key, fingerprint: saleFingerprint(sale, backdate) };
   const prepared = await prepareSale(context, command, idempotency);
   const enqueue = salesQueueOf(context);
-  return enqueue({ ...prepared, idempotency, oncePerOrder, draft, extras, context });
+  return enqueue({ ...prepared, idempotency, oncePerOrder, draft, extras, replaces, context });
 }

@@ -37,6 +37,11 @@ const START_READING = /* sql */ `
   returning reading, choices
 `;
 
+const PREVIEW_AGAIN = /* sql */ `
+  update imports set state = 'reading', reading = reading + 1
+  where seller_id = :sellerId and state in ('reading', 'previewed')
+`;
+
 export class Imports extends SellerTable<'imports'> {
   protected readonly name = 'imports';
 
@@ -91,6 +96,11 @@ export class Imports extends SellerTable<'imports'> {
   /** Gives how many were being issued. */
   stopAll(failure: Setback): Promise<number> {
     return this.rows().where({ state: 'issuing' }).update({ stopped: true, failure });
+  }
+
+  /** Has every unconfirmed file read again. A reading that is under way is overtaken. */
+  async previewAgain(): Promise<void> {
+    await this.sql(PREVIEW_AGAIN);
   }
 
   async replaceBytes(id: string, bytes: Buffer | null): Promise<void> {
