@@ -48,7 +48,7 @@ test("a new shop's empty list leads to a checklist, which is offered until it is
   await button(page, 'Give the expiry date').click();
   await field(page, 'Expiry date').fill('119/2/30');
   await page.keyboard.press('Enter');
-  await see(page, /^Enter a date such as/);
+  await see(page, /^Enter a real date/);
   await field(page, 'Expiry date').fill('119/3/15');
   await inDialog(page, 'Save').click();
   await see(page, /^It expires on 2030-03-15/);
