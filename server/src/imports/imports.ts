@@ -11,8 +11,8 @@ import type { Context, ServerContext } from '../context';
 import { unlockWorkbook } from '../order-files/reading';
 import { wake, type Schedule } from '../scheduler/scheduler';
 import type { ImportHead } from '../store/imports/imports';
+import { pruneJournal } from '../tracks/import-journal';
 import { issueImports } from './issuing';
-import { pruneJournal } from './journal';
 import { previewImports } from './preview';
 
 // A request only moves an import to its next state. The work is done by these two schedules, which

@@ -11,7 +11,7 @@ import { eachInTurn, type Pass } from '../scheduler/job';
 import type { ImportHead } from '../store/imports/imports';
 import type { OrderOutcome, OrderRow } from '../store/imports/orders';
 import { IMPORT_KEY_PREFIX } from '../store/orders';
-import { noteImported } from './journal';
+import { noteImported } from '../tracks/import-journal';
 import { recordProgress } from './progress';
 
 /** Progress is recorded, and a stop is noticed, after this many. */

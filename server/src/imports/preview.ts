@@ -21,13 +21,8 @@ function preview(
   lostNumber?: string,
 ): PreviewedOrder {
   const live = use?.invoice?.status === 'issued' ? use.invoice : null;
-  const skipReason = live
-    ? 'invoiced'
-    : lostNumber
-      ? 'lost'
-      : use?.draftId
-        ? 'held'
-        : read.skipReason;
+  const invoiced = live ? 'invoiced' : lostNumber ? 'lost' : null;
+  const skipReason = invoiced ?? (use?.draftId ? 'held' : read.skipReason);
   const state = skipReason ? 'skipped' : sale ? 'ready' : 'faulty';
   return {
     position: row,

@@ -1,9 +1,9 @@
 import { skipsAt } from '@einvoice/core/tracks/skips';
 import { BOOKLET, rangeSize, within, type Allocation } from '@einvoice/core/tracks/track';
 import type { Context } from '../context';
-import { importedUnder } from '../imports/journal';
 import type { Transaction } from '../store/store';
 import { allOf, insertTrack } from './adding';
+import { importedUnder } from './import-journal';
 import { markOf, reaches, writeMark, type Mark } from './marks';
 
 /** The part of a marked track that the database has no track for, if its highest number is there. */

@@ -54,8 +54,10 @@ export const carrierNamed = (words: string): CarrierType | undefined =>
 export const FOR_BUSINESS = /B2B|三聯|公司/;
 export const FOR_CONSUMER = /B2C|二聯/;
 
+/** As in `不用打統編`, which asks for nothing. */
 const DECLINED =
   /(不用|不需要?|不必|不要|免|無|沒有)(打|開立?)?(統一?編號?|抬頭|載具|三聯式?|捐贈)/g;
+/** The usual words, or a mobile barcode by itself. */
 const ASKED =
   /[統统]一?[編编]|[抬台]頭|三聯|載具|载具|手機條碼|愛心碼|捐贈|(?<![0-9A-Z/])\/[0-9A-Z.+-]{7}(?![0-9A-Z])/;
 /** One in five days passes a tax ID's checksum, so what reads as a day is left out. */
