@@ -9,7 +9,6 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { isDefinite } from '../backend/errors';
 import { useAction, type Action } from './action';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -58,16 +57,11 @@ export function useCorrectInvoice(
   id: string,
   how: 'void' | 'annul',
   onDone: (corrected: Invoice) => void,
-  onUnanswered: () => void,
 ): Action<VoidRequest> {
   const backend = useBackend();
   const cacheInvoice = useCacheInvoice();
   return useAction(
-    (body, key) =>
-      backend[`${how}Invoice`]({ id, body, key }).catch((error: unknown) => {
-        if (!isDefinite(error)) onUnanswered();
-        throw error;
-      }),
+    (body, key) => backend[`${how}Invoice`]({ id, body, key }),
     (corrected) => {
       cacheInvoice(corrected);
       onDone(corrected);

@@ -10,19 +10,14 @@ import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
 import { withErrorsOf } from './errors';
-import { ifDiffering, lostNumbersOf, usesOf } from './order-uses';
+import { ifDiffering, usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;
 
 /** An order that has its invoice is skipped even if its rows are faulty, since nobody need mend them. */
-function preview(
-  { row, orderId, sale, ...read }: ReadOrder,
-  use?: OrderUse,
-  lostNumber?: string,
-): PreviewedOrder {
+function preview({ row, orderId, sale, ...read }: ReadOrder, use?: OrderUse): PreviewedOrder {
   const live = use?.invoice?.status === 'issued' ? use.invoice : null;
-  const invoiced = live ? 'invoiced' : lostNumber ? 'lost' : null;
-  const skipReason = invoiced ?? (use?.draftId ? 'held' : read.skipReason);
+  const skipReason = live ? 'invoiced' : use?.draftId ? 'held' : read.skipReason;
   const state = skipReason ? 'skipped' : sale ? 'ready' : 'faulty';
   return {
     position: row,
@@ -32,7 +27,7 @@ function preview(
     errors: skipReason ? [] : read.errors,
     sale,
     invoiceId: live?.id ?? null,
-    invoiceNumber: live?.number ?? lostNumber ?? null,
+    invoiceNumber: live?.number ?? null,
     voidedNumber: state === 'ready' ? (use?.invoice?.number ?? null) : null,
   };
 }
@@ -61,10 +56,9 @@ async function readImport(
   async function take(read: ReadOrder[]): Promise<void> {
     signal.throwIfAborted();
     const uses = await usesOf(store, read);
-    const lostNumbers = await lostNumbersOf(store, read);
     const invoices = await store.orders.outlines(uses.flatMap((use) => use?.invoice?.id ?? []));
     const orders = read.map((order, at) => {
-      const shown = preview(order, uses[at], lostNumbers[at]);
+      const shown = preview(order, uses[at]);
       return { importId: id, ...shown, ...ifDiffering(order, invoices.get(shown.invoiceId)) };
     });
     for (const order of orders) count(found, order);

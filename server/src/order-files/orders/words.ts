@@ -54,15 +54,21 @@ export const carrierNamed = (words: string): CarrierType | undefined =>
 export const FOR_BUSINESS = /B2B|三聯|公司/;
 export const FOR_CONSUMER = /B2C|二聯/;
 
-/** As in `不用打統編`, which asks for nothing. */
-const DECLINED =
-  /(不用|不需要?|不必|不要|免|無|沒有)(打|開立?)?(統一?編號?|抬頭|載具|三聯式?|捐贈)/g;
-/** The usual words, or a mobile barcode by itself. */
-const ASKED =
-  /[統统]一?[編编]|[抬台]頭|三聯|載具|载具|手機條碼|愛心碼|捐贈|(?<![0-9A-Z/])\/[0-9A-Z.+-]{7}(?![0-9A-Z])/;
+const REQUEST = '(統一?編號?|抬頭|載具|三聯式?|捐贈?)';
+const REQUESTS = `${REQUEST}([跟和與或、]${REQUEST})*`;
+/** As in `不用打統編` or `統編：無`, which ask for nothing. `需不需要` and the like are questions. */
+const DECLINED = new RegExp(
+  `(?<![用需要有])(不用|[不無]需要?|不必|不要|免|無|沒有)(打|開立?)?${REQUESTS}|${REQUESTS}[: ]*(不用|不需要|免|無)(?![\\p{L}\\d])`,
+  'gu',
+);
+const ASKED = /[統统]一?[編编]|[抬台]頭|三聯|公司(戶|發票)|報帳|[載载]具|條碼|憑證|愛心碼|捐/;
+/** A mobile barcode, or a citizen certificate's number. */
+const CARRIER_CODE = /(?<![0-9A-Z/])(\/[0-9A-Z.+-]{7}|[A-Z]{2}\d{14})(?![0-9A-Z])/;
 /** One in five days passes a tax ID's checksum, so what reads as a day is left out. */
-const EIGHT_DIGITS = /(?<![0-9A-Z-])(?!20[2-9]\d[01]\d[0-3]\d)\d{8}(?![0-9A-Z])/g;
+const EIGHT_DIGITS = /(?<![\d-])(?!20[2-9]\d[01]\d[0-3]\d)\d{8}(?![0-9A-Z])/g;
 
 /** Whether a buyer's note may say who gets the invoice. A false alarm costs less than a wrong invoice. */
 export const asksAboutInvoice = (note: string): boolean =>
-  ASKED.test(note.replaceAll(DECLINED, '')) || (note.match(EIGHT_DIGITS) ?? []).some(isTaxId);
+  ASKED.test(note.replaceAll(DECLINED, '')) ||
+  CARRIER_CODE.test(note) ||
+  (note.match(EIGHT_DIGITS) ?? []).some(isTaxId);
