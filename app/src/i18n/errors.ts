@@ -19,6 +19,7 @@ const texts: Texts<Record<Obstacle | PrinterFault, string>> = {
     entered_differently: 'An earlier allowance has other details for this invoice.',
     not_uploaded: 'The platform has not confirmed it yet.',
     original_printed: 'Its original has been printed. Void it and issue a new invoice.',
+    replaced: 'It has been issued again, so its sale would have two invoices. Correct the new one.',
     original_mailed: 'The buyer has been mailed its original. Void it and issue a new invoice.',
     filing_over:
       'Its period has been filed, or is past its filing date. Only an administrator can void it.',
@@ -42,6 +43,7 @@ const texts: Texts<Record<Obstacle | PrinterFault, string>> = {
     entered_differently: '發票內容與先前折讓時填寫的不同。',
     not_uploaded: '財政部平台還沒有確認。',
     original_printed: '證明聯正本已列印，請作廢後另開新發票。',
+    replaced: '這張已經重開，恢復的話同一筆交易會有兩張發票。請改為更正新的那一張。',
     original_mailed: '證明聯已寄給買方，請作廢後另開新發票。',
     filing_over: '這一期已申報或已過申報期限，只有管理員可以作廢。',
     not_own_print: '這是其他裝置列印的，或已超過一小時，只有管理員可以取消。',

@@ -9,6 +9,8 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { isDefinite } from '../backend/errors';
+import { useOwedReissues } from '../state/owed-reissues';
 import { useAction, type Action } from './action';
 import { useBackend, useServerQuery } from './server-query';
 
@@ -55,13 +57,26 @@ export function useFindInvoice(): (proof: ScannedProof) => Promise<InvoiceSummar
 
 export function useCorrectInvoice(
   id: string,
-  how: 'void' | 'annul',
+  how: 'void' | 'reissue' | 'annul',
   onDone: (corrected: Invoice) => void,
 ): Action<VoidRequest> {
   const backend = useBackend();
   const cacheInvoice = useCacheInvoice();
+  const owed = useOwedReissues();
+
+  /** The reissue is noted first, since the void may happen without our ever hearing of it. */
+  async function voidToReissue(body: VoidRequest, key: string): Promise<Invoice> {
+    // A refusal answers this try, and says nothing about an earlier one.
+    const isFirstTry = !owed.store.getState().ids.includes(id);
+    await owed.add(id);
+    return backend.voidInvoice({ id, body, key }).catch(async (error: unknown) => {
+      if (isFirstTry && isDefinite(error)) await owed.drop(id);
+      throw error;
+    });
+  }
+
   return useAction(
-    (body, key) => backend[`${how}Invoice`]({ id, body, key }),
+    how === 'reissue' ? voidToReissue : (body, key) => backend[`${how}Invoice`]({ id, body, key }),
     (corrected) => {
       cacheInvoice(corrected);
       onDone(corrected);

@@ -176,7 +176,7 @@ export interface Invoice extends InvoiceDocument {
   allowances: Allowance[];
   /** Only if it has won in the lottery. */
   winner?: Winner;
-  /** Only if it was voided, and a later invoice named it in `replaces`. */
+  /** Only if it was voided and issued again: by name in `replaces`, or for the same order. */
   replacement?: Replacement;
 }
 

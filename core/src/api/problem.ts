@@ -101,6 +101,7 @@ export type Obstacle =
   | 'not_uploaded'
   | 'original_printed'
   | 'original_mailed'
+  | 'replaced'
   | 'filing_over'
   | 'not_own_print'
   | 'posted';

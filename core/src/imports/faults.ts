@@ -185,6 +185,11 @@ export const FAULTS = {
     'The file shows a cancellation or a refund, but the invoice for {0} still stands. If it covers what was paid back, void it or give an allowance.',
     '檔案顯示訂單已取消或有退款，但 {0} 元的發票仍然有效。若發票包含退還的金額，請作廢或開立折讓。',
   ],
+  lost_in_doubt: [
+    'not_allowed',
+    'This order had invoice {0}, which a restored backup lacks. It may have been voided, or never uploaded. Look on the platform. If the order has no valid invoice there, issue it by hand or give it a new number.',
+    '這筆訂單開過發票 {0}，但發票在還原備份時遺失，可能已作廢或沒有上傳。請到平台查詢；這筆訂單若沒有有效的發票，請手動開立，或改用新的編號匯入。',
+  ],
 } satisfies Record<string, Wording>;
 
 export type Cause = keyof typeof FAULTS;

@@ -20,7 +20,7 @@ const STATES: Record<OrderState, string> = {
 const SKIPS: Record<SkipReason, string> = {
   invoiced: '先前已開立',
   held: '已有暫存發票',
-  lost: '先前已開立，但還原的備份裡沒有這張發票',
+  lost: '已開立，但發票在還原備份時遺失',
   stopped: '匯入已停止',
   cancelled: '訂單已取消',
   unpaid: '訂單尚未付款',

@@ -1,6 +1,6 @@
 import type { Allowance } from '../api/allowance';
 import type { Features } from '../api/health';
-import type { InvoiceSummary } from '../api/invoice';
+import type { InvoiceSummary, Replacement } from '../api/invoice';
 import { roleAllows, type Role } from '../api/key';
 import type { Obstacle, ProblemCode, ProblemExtras } from '../api/problem';
 import type { VoidRequest } from '../api/terms';
@@ -17,6 +17,7 @@ type Correctable = Pick<InvoiceSummary, 'status' | 'period' | 'transmission'> & 
   allowances: Pick<Allowance, 'status'>[];
   /** Whether an allowance waits for the buyer. */
   hasOffer?: boolean;
+  replacement?: Replacement;
 };
 
 /** Refuses what MIG would not take as the reason for a void or an annulment. */
@@ -60,8 +61,12 @@ export function voidObstacle(
   return lateObstacle(invoice.period, now, terms) ?? allowanceInTheWay(invoice);
 }
 
-/** Annulling clears the platform's record, so there must be one. A voided invoice qualifies. */
+/**
+ * Annulling clears the platform's record, so there must be one. A voided invoice qualifies, unless it
+ * has been issued again: its sale would then have two.
+ */
 export function annulObstacle(invoice: Correctable, now: Instant): Obstacle | null {
+  if (invoice.replacement) return 'replaced';
   if (invoice.transmission !== 'uploaded') return 'not_uploaded';
   return invoice.period === periodOf(now) ? allowanceInTheWay(invoice) : 'period_over';
 }
@@ -100,6 +105,7 @@ const EXPLANATIONS: Record<Obstacle, string> = {
   not_uploaded: 'The platform has not confirmed it yet.',
   original_printed:
     'Its original has been printed. Void it and issue a new invoice, or cancel the print if no paper came out.',
+  replaced: 'It has been issued again, so its sale would have two invoices. Correct the new one.',
   original_mailed: 'The buyer has been mailed its original. Void it and issue a new invoice.',
   filing_over:
     "Its period's tax return is filed or past due, so only an administrator may void it.",

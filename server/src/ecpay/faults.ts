@@ -48,6 +48,7 @@ const OBSTACLES: Partial<Record<Obstacle, () => Fault>> = {
   period_filed: conflict('這張發票的期別已經申報，請改開折讓單。'),
   not_uploaded: conflict('平台尚未確認這張發票，上傳完成後才能註銷重開。'),
   original_printed: conflict('證明聯正本已經印出，不能註銷重開。請作廢後另開一張。'),
+  replaced: conflict('這張發票作廢後已經重開，不能註銷重開。'),
   original_mailed: conflict('證明聯已經寄給買方，不能註銷重開。請作廢後另開一張。'),
 };
 

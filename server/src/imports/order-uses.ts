@@ -1,7 +1,10 @@
 import { differencesOf, type InvoiceOutline } from '@einvoice/core/imports/difference';
+import { fault } from '@einvoice/core/imports/row-errors';
+import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import type { Context } from '../context';
 import type { ReadOrder } from '../order-files/reading';
-import type { OrderOutcome } from '../store/imports/orders';
+import type { LostOrder } from '../store/imports/lost-orders';
+import type { OrderOutcome, OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 
 const PADDED_LENGTH = 10;
@@ -29,14 +32,26 @@ export async function usesOf(
   });
 }
 
-/** The number of each order's invoice, if a restored backup has lost it. */
-export async function lostNumbersOf(
+/** Each order's invoice, if a restored backup has lost it. */
+export async function lossesOf(
   store: Context['store'],
   orders: ReadOrder[],
-): Promise<(string | undefined)[]> {
+): Promise<(LostOrder | undefined)[]> {
   const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
-  const numbers = await store.lostOrders.numbersOf(spellings.flat());
-  return spellings.map((ids) => ids.map((id) => numbers.get(id)).find(Boolean));
+  const lost = await store.lostOrders.among(spellings.flat());
+  return spellings.map((ids) => ids.map((id) => lost.get(id)).find(Boolean));
+}
+
+/** Overrides the outcome of an order that is ready only because a restore has lost its invoice. */
+export function ifLost(
+  { position: row, state }: Pick<OrderRow, 'position' | 'state'>,
+  lost: LostOrder | undefined,
+): Partial<OrderRow> | null {
+  if (!lost || state !== 'ready') return null;
+  const { invoiceNumber, stands } = lost;
+  if (stands) return { state: 'skipped', skipReason: 'lost', invoiceNumber, voidedNumber: null };
+  const error = { row, field: TEMPLATE_TITLES.orderId, ...fault('lost_in_doubt', invoiceNumber) };
+  return { state: 'faulty', errors: [error], sale: null, voidedNumber: null };
 }
 
 /** Overrides the outcome of an order that differs from its invoice. */

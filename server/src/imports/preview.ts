@@ -10,7 +10,7 @@ import type { OrderRow } from '../store/imports/orders';
 import type { OrderUse } from '../store/orders';
 import type { Transaction } from '../store/store';
 import { withErrorsOf } from './errors';
-import { ifDiffering, usesOf } from './order-uses';
+import { ifDiffering, ifLost, lossesOf, usesOf } from './order-uses';
 
 type PreviewedOrder = Omit<OrderRow, 'importId' | 'sellerId'>;
 
@@ -56,10 +56,13 @@ async function readImport(
   async function take(read: ReadOrder[]): Promise<void> {
     signal.throwIfAborted();
     const uses = await usesOf(store, read);
+    const losses = await lossesOf(store, read);
     const invoices = await store.orders.outlines(uses.flatMap((use) => use?.invoice?.id ?? []));
     const orders = read.map((order, at) => {
       const shown = preview(order, uses[at]);
-      return { importId: id, ...shown, ...ifDiffering(order, invoices.get(shown.invoiceId)) };
+      const overridden =
+        ifLost(shown, losses[at]) ?? ifDiffering(order, invoices.get(shown.invoiceId));
+      return { importId: id, ...shown, ...overridden };
     });
     for (const order of orders) count(found, order);
     found.voidedBefore += orders.filter(({ voidedNumber }) => voidedNumber).length;

@@ -121,7 +121,7 @@ export async function readInvoice(context: Context, id: string): Promise<Invoice
     store.events.of(id),
     store.allowances.headsOf(id),
     store.winners.ofInvoice(id),
-    row.status === 'voided' ? store.invoices.replacementOf(id) : undefined,
+    store.replacements.of(row),
   ]);
   return {
     invoice: {

@@ -7,7 +7,6 @@ import { asSeenBy } from './buyer-link';
 import { correctionRoutes } from './corrections/routes';
 import { acceptRequest } from './issuing/accept';
 import { issueInvoice } from './issuing/issue';
-import { checkReplacing } from './issuing/replacing';
 import { listInvoices } from './list';
 import { readInvoice } from './replies';
 import { invoiceQuery, issueBody, limitLines } from './shapes';
@@ -22,8 +21,7 @@ export const invoiceRoutes: SectionRoutes<'Invoices'> = {
     async handle(context, request, reply) {
       const key = idempotencyKeyOf(request);
       const accepted = await acceptRequest(context, request.body, key);
-      const { replaces } = request.body;
-      if (replaces) await checkReplacing(context, replaces, key);
+      const replaces = request.body.replaces?.toLowerCase();
       const issued = await issueInvoice(context, { ...accepted, ...key, replaces });
       if (issued.replayed) reply.status(200);
       return withAllowances(context.store, reply, issued);

@@ -32,6 +32,7 @@ import { InstallationTable } from './installation';
 import { AllInvoiceTallies, InvoiceTallies } from './invoice-tallies';
 import { InvoiceExports } from './invoices/exports';
 import { AllInvoices, Invoices } from './invoices/invoices';
+import { Replacements } from './invoices/replacements';
 import { InvoiceSearch } from './invoices/search';
 import { InvoiceVersions } from './invoices/versions';
 import { JointSales } from './joint-sales';
@@ -131,6 +132,7 @@ const sellerTables = (db: Knex, sellerId: number) => ({
   outsideInvoices: new OutsideInvoices(db, sellerId),
   prints: new Prints(db, sellerId),
   products: new Products(db, sellerId),
+  replacements: new Replacements(db, sellerId),
   sales: new Sales(db, sellerId),
   sendingDays: new SendingDays(db, sellerId),
   setups: new Setups(db, sellerId),

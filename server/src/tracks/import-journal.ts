@@ -6,11 +6,13 @@ import { DAY, later, taiwanDate } from '@einvoice/core/time';
 import type { Allocation } from '@einvoice/core/tracks/track';
 import { v7 as uuid } from 'uuid';
 import type { Context, ServerContext } from '../context';
-import type { InvoicedOrder } from '../store/imports/lost-orders';
+import type { LostOrder } from '../store/imports/lost-orders';
 import type { OrderRow } from '../store/imports/orders';
 
 // A restored database forgets which orders were imported after its backup, and the XML names no
 // order. So they are also noted in STATE_DIR, or the same file would invoice them again.
+
+type InvoicedOrder = Omit<LostOrder, 'stands'>;
 
 const journalDir = ({ settings, installation }: ServerContext): string =>
   join(settings.stateDir, installation.id, 'imported');

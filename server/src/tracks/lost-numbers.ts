@@ -70,15 +70,24 @@ async function noteLostOrders(
   context: Context,
   trx: Transaction,
   lost: Allocation[],
+  standing: Set<string>,
 ): Promise<void> {
-  for await (const orders of importedUnder(context, lost)) await trx.lostOrders.add(orders);
+  for await (const orders of importedUnder(context, lost)) {
+    await trx.lostOrders.add(
+      orders.map((order) => ({ ...order, stands: standing.has(order.invoiceNumber) })),
+    );
+  }
   await trx.imports.previewAgain();
 }
 
-/** Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank. */
+/**
+ * Moves the tracks past their marks. The numbers passed are never drawn, nor reported as blank.
+ * `standing` are those whose invoices are known to have been sent, and not voided.
+ */
 export async function skipLostNumbers(
   context: Context,
   marks: Mark[],
+  standing: Set<string>,
 ): Promise<{ skipped: Allocation[]; paused: Paused | null }> {
   const { passages, ...outcome } = await context.store.transaction(async (trx) => {
     const made: Passage[] = [];
@@ -88,7 +97,7 @@ export async function skipLostNumbers(
     }
     const skipped = made.flatMap((passage) => passage.skipped);
     if (skipped.length === 0) return { passages: made, skipped, paused: null };
-    await noteLostOrders(context, trx, skipped);
+    await noteLostOrders(context, trx, skipped, standing);
     return { passages: made, skipped, paused: await pauseIssuing(trx, context.clock()) };
   });
   // STATE_DIR may have been lost, and it is what keeps a first free number from going back too far.

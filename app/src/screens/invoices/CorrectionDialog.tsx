@@ -10,7 +10,6 @@ import { useHealth } from '../../queries/health';
 import { useCorrectInvoice } from '../../queries/invoices';
 import { useVoidTerms } from '../../queries/periods';
 import { useReachable } from '../../state';
-import { oweReissue, useOwedReissues } from '../../state/owed-reissues';
 import { Button, formatMoney, Notice, ReasonDialog, Text, toast, ValueRow } from '../../ui';
 import { useIsMounted } from '../../ui/mounted';
 import { detailTexts } from './detail-texts';
@@ -28,7 +27,6 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
   const words = useWords();
   const navigation = useAppNavigation();
   const offline = !useReachable();
-  const owed = useOwedReissues();
   const isOpen = useIsMounted();
   const { currentPeriod } = useHealth();
   const { id, period } = invoice;
@@ -44,18 +42,13 @@ export function CorrectionDialog({ kind, invoice, onClose }: CorrectionDialogPro
     return voidTransmission ? t.voidQueued : t.voided;
   }
 
-  function finish(corrected: Invoice): void {
+  const correct = useCorrectInvoice(id, kind, (corrected) => {
     toast(resultOf(corrected));
-    const isAwaited = isOpen.current && navigation.isFocused();
-    if (isOpen.current) onClose();
-    if (kind !== 'reissue') return;
-    // Somebody who has gone on to a sale would submit the reissue in its place.
-    if (isAwaited) navigation.navigate('Issue', { from: id }, { pop: true });
-    else oweReissue(owed, corrected);
-  }
-
-  const correct = useCorrectInvoice(id, kind === 'annul' ? 'annul' : 'void', finish, () => {
-    if (kind === 'reissue') oweReissue(owed, invoice);
+    // Somebody who has gone on to a sale would submit the reissue in its place. A note offers it there.
+    if (!isOpen.current) return;
+    onClose();
+    if (kind === 'reissue' && navigation.isFocused())
+      navigation.navigate('Issue', { from: id }, { pop: true });
   });
 
   const Asking = kind === 'annul' ? ReasonDialog : VoidDialog;

@@ -17,7 +17,7 @@ export function IssueCheckout({ original }: { original?: Invoice }): ReactNode {
     <Checkout label={t.submit} action={issuing} asksPayment={asksPayment}>
       <LastSaleNotice issuing={issuing} />
       <HoldNotice />
-      <OwedReissues />
+      <OwedReissues inHand={original?.status === 'voided' ? original.id : undefined} />
     </Checkout>
   );
 }

@@ -9,7 +9,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useCan, useHealth } from '../../queries/health';
 import { useInvoice } from '../../queries/invoices';
 import { useLastSaleTime } from '../../queries/sales';
-import { dropOwedReissue, useOwedReissues } from '../../state/owed-reissues';
 import { Empty, Loading, toast } from '../../ui';
 import { dayToKeep } from './earlier-days';
 import { isBlank } from './line-values';
@@ -52,7 +51,6 @@ export function IssueScreen(props: ScreenProps<'Issue'>): ReactNode {
 /** The address starts a reissue, and then follows the till, so that a reload finds it again. */
 function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): string | undefined {
   const till = useTillStore();
-  const owed = useOwedReissues();
   const from = route.params?.from;
   const unfinished = useTill(({ reissues }) => reissues.at(-1));
 
@@ -61,8 +59,7 @@ function useUnfinishedReissue({ route, navigation }: ScreenProps<'Issue'>): stri
     // A barcode that came too late for this invoice has started a sale. The next customer would get it.
     if (till.getState().forms[NEW_SALE]?.items.every(isBlank)) closeForm(till, NEW_SALE);
     startReissue(till, from);
-    dropOwedReissue(owed, from);
-  }, [till, owed, from]);
+  }, [till, from]);
   useLayoutEffect(() => {
     const latest = till.getState().reissues.at(-1);
     if (latest !== from) navigation.setParams({ from: latest });

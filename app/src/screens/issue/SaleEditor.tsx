@@ -2,6 +2,7 @@ import type { Invoice } from '@einvoice/core/api/invoice';
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { useTexts } from '../../i18n';
+import { useOwedReissues } from '../../state/owed-reissues';
 import { formatMoney } from '../../ui';
 import { withoutCustomer } from './customer/filling';
 import { useNewSaleForm } from './form';
@@ -79,7 +80,7 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
           ? t.replaces(original.number)
           : last && t.last(last.number, formatMoney(last.totalAmount))
       }
-      actions={<ClearButton formName={formName} />}
+      actions={<ClearButton original={original} />}
       notice={original && <ReissueNotice original={original} />}
       replaced={original?.status === 'voided' ? original : undefined}
       details={{ isNew: true, mayHold: !original }}
@@ -88,17 +89,24 @@ export function SaleEditor({ original, day }: SaleEditorProps): ReactNode {
   );
 }
 
-function ClearButton({ formName }: { formName: string }): ReactNode {
+function ClearButton({ original }: Pick<SaleEditorProps, 'original'>): ReactNode {
   const t = useTexts(texts);
   const till = useTillStore();
-  const text = formName === NEW_SALE ? t.clearText : t.clearReissueText;
+  const owed = useOwedReissues();
+  const text = original && !original.replacement ? t.clearReissueText : t.clearText;
+
+  function clear(): void {
+    clearForm(till, original?.id ?? NEW_SALE);
+    if (original?.status === 'voided') void owed.drop(original.id);
+  }
+
   return (
     <ConfirmButton
       kind="plain"
       label={t.clear}
       disabled={useSending()}
       question={{ title: t.clearTitle, text, destructive: true }}
-      onConfirm={() => clearForm(till, formName)}
+      onConfirm={clear}
     />
   );
 }

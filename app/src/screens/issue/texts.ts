@@ -11,8 +11,8 @@ export const texts = defineTexts({
     reissueOwed: (number: string, total: string) =>
       `${number} (${total}) is voided, and not yet issued again`,
     reissueNow: 'Reissue',
-    voidUnanswered: (number: string, total: string) =>
-      `${number} (${total}) may be voided, and is not yet issued again`,
+    voidOwed: (number: string, total: string) =>
+      `${number} (${total}) is to be voided and reissued, but is still valid`,
     checkVoid: 'Check',
     doNotReissue: (number: string) => `Do not reissue ${number}`,
     alreadyReissued: (number: string) => `It has already been issued again, as ${number}.`,
@@ -128,7 +128,7 @@ export const texts = defineTexts({
     reissuingHint: '請先開立或清除，再結下一筆。',
     reissueOwed: (number, total) => `${number}（${total}）已作廢，還沒重開`,
     reissueNow: '重開',
-    voidUnanswered: (number, total) => `${number}（${total}）可能已作廢，還沒重開`,
+    voidOwed: (number, total) => `${number}（${total}）要作廢重開，但還沒作廢`,
     checkVoid: '查看',
     doNotReissue: (number) => `不重開 ${number}`,
     alreadyReissued: (number) => `這張已經重開過，新號碼是 ${number}。`,

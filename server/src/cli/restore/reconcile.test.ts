@@ -78,6 +78,7 @@ it('skips the orders that were imported after the backup, when their file comes 
   const restore = await backUp(shop);
   await confirm(shop, early);
   await confirm(shop, await bring(shop, orderFile(['A-3,拿鐵,3,105'])));
+  await shop.transmit();
   await restore();
   await reconcile(shop.context);
 
@@ -91,6 +92,31 @@ it('skips the orders that were imported after the backup, when their file comes 
     { orderId: '7', skipReason: 'lost', invoiceNumber: 'AB10000001', invoiceId: null },
     { orderId: 'A-3', skipReason: 'lost', invoiceNumber: 'AB10000002' },
     { orderId: 'A-4', state: 'issued', invoiceNumber: 'AB10000003' },
+  ]);
+});
+
+it('leaves an order to a person, if its lost invoice was voided or has no file', async () => {
+  const shop = await openShop();
+  const restore = await backUp(shop);
+  const file = orderFile(['VOIDED,拿鐵,1,105', 'UNSENT,拿鐵,2,105']);
+  const [voided] = await ordersOf(shop, await confirm(shop, await bring(shop, file)));
+  await shop.transmit();
+  await shop.post(`/v1/invoices/${voided.invoiceId}/void`, { reason: '打錯' });
+  await shop.transmit();
+  await restore();
+  for await (const path of glob(`${shop.env.TURNKEY_DIR}/UpCast/**/F0401-AB10000001*`))
+    await rm(path);
+  await reconcile(shop.context);
+
+  const doubt = { state: 'faulty', errors: [{ cause: 'lost_in_doubt' }] };
+  expect(await ordersOf(shop, await bring(shop, file))).toMatchObject([doubt, doubt]);
+  await shop.issue({
+    orderId: 'UNSENT',
+    items: [{ description: '拿鐵', quantity: 2, unitPrice: 105 }],
+  });
+  expect(await ordersOf(shop, await bring(shop, file))).toMatchObject([
+    doubt,
+    { skipReason: 'invoiced' },
   ]);
 });
 

@@ -56,6 +56,16 @@ const numbersOf = (range: Allocation): string[] =>
     invoiceNumber(range.prefix, range.startNo + index),
   );
 
+/** The numbers of the invoices that went to Turnkey, and of which no void was written. */
+function standingAmong(files: UnknownFile[]): Set<string> {
+  const numbers = (some: UnknownFile[]): Set<string> =>
+    new Set(some.map(({ reference }) => reference));
+  const sent = files.filter(
+    ({ type, fate }) => issuesInvoice(type) && fate === 'handed to Turnkey',
+  );
+  return numbers(sent).difference(numbers(files.filter(({ type }) => type === 'F0501')));
+}
+
 /** Brings a restored database past every number that was given out after its backup. */
 export async function reconcile(
   context: Context,
@@ -74,7 +84,7 @@ export async function reconcile(
   const sold = await marksIn(invoices);
   const moved = await restoreShares(context, sold);
   const marks = [...(await findMarksAhead(context)), ...sold, ...stated];
-  const { skipped, paused } = await skipLostNumbers(context, marks);
+  const { skipped, paused } = await skipLostNumbers(context, marks, standingAmong(files));
   const traced = new Set(invoices.map(({ reference }) => reference));
   return {
     skipped,

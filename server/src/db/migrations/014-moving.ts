@@ -81,7 +81,9 @@ export const moving = /* sql */ `
     seller_id integer not null references sellers,
     order_id text not null,
     invoice_number text not null,
-    primary key (seller_id, order_id)
+    -- Whether Turnkey's files show that it was sent, and not voided.
+    stands boolean not null,
+    primary key (seller_id, order_id, invoice_number)
   );
 
   create table import_choices (

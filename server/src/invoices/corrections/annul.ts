@@ -32,7 +32,8 @@ export async function annulInvoice(context: Context, annulment: Annulment): Prom
     const invoice = await lockWithAllowances(trx, invoiceId, context.clock);
     await once(trx, idempotency, invoiceId, async () => {
       const now = await correctionTime(trx, context.clock);
-      const { at, clearing, reissue, events } = annulmentSteps(invoice, annulment, now);
+      const standing = { ...invoice, replacement: await trx.replacements.of(invoice) };
+      const { at, clearing, reissue, events } = annulmentSteps(standing, annulment, now);
       await queueMessage(trx, clearing);
       if (corrected) {
         const replacement = { invoiceId, replacedAt: at, replacedBy: by, reason };

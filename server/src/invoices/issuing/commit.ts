@@ -27,7 +27,6 @@ import { randomCode } from './random-code';
 export interface QueuedSale extends AcceptedSale, Conditions {
   idempotency: Idempotency;
   extras?: SaleExtras | null;
-  replaces?: string | null;
 }
 
 interface NewInvoice {

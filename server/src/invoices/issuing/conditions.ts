@@ -1,4 +1,5 @@
 import type { Sale } from '@einvoice/core/api/invoice';
+import { checkReplaceable } from '@einvoice/core/invoices/replacing';
 import { Refusal } from '@einvoice/core/refusal';
 import type { KnownSeller } from '../../context';
 import type { DraftRevision } from '../../store/drafts';
@@ -14,6 +15,8 @@ export interface Conditions {
   oncePerOrder?: OncePerOrder;
   /** The draft that it was read from, which is marked as issued in the same commit. */
   draft?: DraftRevision;
+  /** The voided invoice that it takes the place of, which no other may have taken. */
+  replaces?: string | null;
 }
 
 type Conditional = Conditions & { sale: Sale };
@@ -38,8 +41,8 @@ export function checkOrderIsFree(use: OrderUse | undefined, rule: OncePerOrder):
 
 /**
  * Reads what the conditions of one commit's sales depend on. Drafts are locked, so they need a
- * transaction. Orders do not: any new invoice changes its track, and the commit then starts over.
- * A quick attempt leaves the orders to the commit's own statement, which saves a round trip.
+ * transaction. Orders and replacements do not: any new invoice changes its track, and the commit then
+ * starts over. A quick attempt leaves the orders to the commit's own statement, which saves a round trip.
  */
 export async function openGate(
   seller: KnownSeller,
@@ -53,20 +56,24 @@ export async function openGate(
   const revisions = new Map(held.map(({ id, revision }) => [id, revision]));
   const orders = sales.flatMap(({ sale, oncePerOrder }) => (oncePerOrder ? sale : []));
   const uses = await store.orders.uses(isQuick ? [] : orders);
+  const originals = await store.replacements.find(sales.flatMap(({ replaces }) => replaces ?? []));
 
   return {
     presumedFree: isQuick ? orders.flatMap(({ orderId }) => orderId ?? []) : [],
-    check({ sale, oncePerOrder, draft }) {
+    check({ sale, oncePerOrder, draft, replaces }) {
       if (seller.retiredAt)
         throw new Refusal('seller_retired', `The seller ${seller.taxId} has been retired.`);
       if (oncePerOrder) checkOrderIsFree(uses.get(sale.orderId), oncePerOrder);
+      if (replaces) checkReplaceable(originals.get(replaces));
       if (draft && revisions.get(draft.id) !== draft.revision) {
         throw new Refusal('draft_closed', 'This draft has just been changed, issued or dropped.');
       }
     },
-    note({ sale: { orderId }, draft }, invoice) {
+    note({ sale: { orderId }, draft, replaces }, invoice) {
       if (orderId) uses.set(orderId, { orderId, invoice, draftId: null });
       if (draft) revisions.delete(draft.id);
+      if (replaces)
+        originals.set(replaces, { id: replaces, status: 'voided', replacement: invoice });
     },
   };
 }

@@ -1,18 +1,18 @@
 import { SellerTable, type NewRow } from '../table';
 
-export type InvoicedOrder = NewRow<'lostOrders'>;
+export type LostOrder = NewRow<'lostOrders'>;
 
-/** Imported orders whose invoices were lost with a restored backup. The platform still has those. */
+/** Imported orders whose invoices were lost with a restored backup. */
 export class LostOrders extends SellerTable<'lostOrders'> {
   protected readonly name = 'lostOrders';
 
-  async add(orders: InvoicedOrder[]): Promise<void> {
-    if (orders.length > 0) await this.upsert(orders, ['sellerId', 'orderId']).ignore();
+  async add(orders: LostOrder[]): Promise<void> {
+    if (orders.length > 0) await this.upsert(orders).ignore();
   }
 
-  /** The invoices' numbers, by order ID. */
-  async numbersOf(orderIds: (string | null)[]): Promise<Map<string | null, string>> {
-    const found = await this.rows().whereRaw('order_id = any (?)', [orderIds]);
-    return new Map(found.map(({ orderId, invoiceNumber }) => [orderId, invoiceNumber]));
+  /** By order ID. Of an order's several invoices, it gives one that stands. */
+  async among(orderIds: (string | null)[]): Promise<Map<string | null, LostOrder>> {
+    const found = await this.rows().whereRaw('order_id = any (?)', [orderIds]).orderBy('stands');
+    return new Map(found.map((order) => [order.orderId, order]));
   }
 }

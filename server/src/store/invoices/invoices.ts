@@ -1,5 +1,5 @@
 import { notFound } from '@einvoice/core/refusal';
-import type { Replacement, SoldItem } from '@einvoice/core/api/invoice';
+import type { SoldItem } from '@einvoice/core/api/invoice';
 import type { TransmissionCopy } from '@einvoice/core/transmission/chain';
 import { DUPLICATE_CODES } from '@einvoice/core/transmission/error-advice';
 import { DROPPED_STATES } from '@einvoice/core/transmission/message';
@@ -88,10 +88,6 @@ export class Invoices extends SellerTable<'invoices'> {
     return this.rows()
       .whereRaw('id = any (?)', [ids])
       .select(...HEAD_COLUMNS);
-  }
-
-  replacementOf(id: string): Promise<Replacement | undefined> {
-    return this.rows().where({ replaces: id }).select('id', 'number').first();
   }
 
   /** Whatever changes an invoice, its allowances, its messages or its prints takes this lock first. */

@@ -15,7 +15,7 @@ export const orderTexts = defineTexts({
     skipped: {
       invoiced: 'Skipped: already invoiced',
       held: 'Skipped: it has a draft',
-      lost: 'Skipped: invoiced before a restore',
+      lost: 'Skipped: invoiced, then lost in a restore',
       stopped: 'Skipped: the import was stopped',
       cancelled: 'Skipped: cancelled',
       unpaid: 'Skipped: not paid',
@@ -48,7 +48,7 @@ export const orderTexts = defineTexts({
     skipped: {
       invoiced: '略過：先前已開立',
       held: '略過：已有暫存發票',
-      lost: '略過：還原備份前已開立',
+      lost: '略過：已開立，但發票在還原時遺失',
       stopped: '略過：匯入已停止',
       cancelled: '略過：訂單已取消',
       unpaid: '略過：尚未付款',
