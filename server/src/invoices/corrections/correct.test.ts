@@ -17,12 +17,15 @@ const correct = (shop: TestShop, id: string, rest = {}, key: string = crypto.ran
     )
     .then((reply) => reply.json());
 
-it('warns when an annulment revives an invoice whose order has another by now', async () => {
+it('warns when an annulment revives an invoice whose order has another part by now', async () => {
   const shop = await openShop();
   const { id } = await shop.issue({ orderId: 'WEB-1' });
   await shop.transmit();
   await turnkey.voidIt(shop, id);
-  await shop.issue({ orderId: 'WEB-1' });
+  await shop.issue({
+    orderId: 'WEB-1',
+    items: [{ description: '運費', quantity: 1, unitPrice: 60 }],
+  });
   expect(await shop.post(`/v1/invoices/${id}/annul`, { reason: '誤作廢' })).toMatchObject({
     status: 'issued',
     warnings: ['order_already_invoiced'],
