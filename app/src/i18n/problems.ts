@@ -75,7 +75,7 @@ export const problemTexts: Texts<Record<ProblemCode, string>> = {
     offer_closed: '這筆折讓已不在等候中。',
     draft_closed: '這張暫存發票已經開立或刪除。',
     maybe_issued: '資料庫曾從備份還原，這筆資料可能在備份之後已經開立。請先到平台查詢。',
-    already_replaced: '這張作廢的發票已經重開過了，請按「清除」。',
+    already_replaced: '這張已經重開過了，請按「清除」。',
     order_taken: '這筆訂單已有發票或暫存發票。',
     import_not_ready: '這次匯入的狀態已經改變，請重新查看。',
     proof_not_owed: '沒有待寄出的證明聯。',

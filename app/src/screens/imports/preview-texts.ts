@@ -10,7 +10,7 @@ export const previewTexts = defineTexts({
     nothingReady: { title: 'Nothing to issue', text: 'No order is ready. Each one says why.' },
     faulty: (count: string) => ({
       title: `${counted(count, 'faulty order')} will be left out`,
-      text: 'Mend the rows and bring the whole file again. Orders that have an invoice by then are skipped.',
+      text: 'Do as each order says, and bring the whole file again. Orders that have an invoice by then are skipped.',
     }),
     differing: (count: string) => ({
       title: `${counted(count, 'order')} skipped for an invoice that says something else`,
@@ -59,7 +59,7 @@ export const previewTexts = defineTexts({
     nothingReady: { title: '沒有可開立的訂單', text: '原因請見各筆訂單。' },
     faulty: (count) => ({
       title: `${count} 筆訂單資料有誤，這次不會開立`,
-      text: '修正後把整個檔案再匯入一次即可，已開立的訂單會自動略過。',
+      text: '請依各筆訂單的說明處理，再匯入整個檔案，已開立的訂單會自動略過。',
     }),
     differing: (count) => ({
       title: `${count} 筆訂單與先前開立的發票不符，已略過`,

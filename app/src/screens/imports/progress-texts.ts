@@ -21,7 +21,7 @@ export const progressTexts = defineTexts({
     },
     faulty: (count: string) => ({
       title: `${counted(count, 'faulty order')} got no invoice`,
-      text: 'Mend the rows and bring the whole file again. No order is issued twice.',
+      text: 'Do as each order says, and bring the whole file again. No order is issued twice.',
     }),
     print: {
       title: 'Print those that need paper',
@@ -48,7 +48,7 @@ export const progressTexts = defineTexts({
     },
     faulty: (count) => ({
       title: `${count} 筆訂單資料有誤，沒有開立`,
-      text: '修正後把整個檔案再匯入一次即可，不會重複開立。',
+      text: '請依各筆訂單的說明處理，再匯入整個檔案，不會重複開立。',
     }),
     print: { title: '列印需要紙本的發票', detail: '查看所有待列印的發票' },
     download: '下載結果',

@@ -10,7 +10,6 @@ import { Button, formatMoney, IconButton } from '../../ui';
 import { CheckoutNote } from './CheckoutNote';
 import { Entries } from './Entries';
 import { texts } from './texts';
-import { useTill } from './till';
 
 /** A voided sale has no invoice until it is reissued, so it stays in sight beside the sale in hand. */
 export function OwedReissues({ inHand }: { inHand?: string }): ReactNode {
@@ -23,9 +22,7 @@ function OwedReissue({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();
   const owed = useOwedReissues();
   const { data: invoice, error } = useInvoice(id);
-  const isReissuedHere = useTill(({ reissuedAs }) => id in reissuedAs);
-  const isReissued = invoice?.status === 'voided' && (isReissuedHere || !!invoice.replacement);
-  const isSettled = isReissued || isRefused(error, 'not_found');
+  const isSettled = Boolean(invoice?.replacement) || isRefused(error, 'not_found');
   useEffect(() => {
     if (isSettled) void owed.drop(id);
   }, [isSettled, owed, id]);

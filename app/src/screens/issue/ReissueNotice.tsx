@@ -19,9 +19,10 @@ function changeOfMember({ carrierType, memberId, events }: Invoice): string | nu
 /** Keeps a reissue from being taken for the next customer's sale, or from being made twice. */
 export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const t = useTexts(texts);
-  const reissuedAs =
-    useTill((till) => till.reissuedAs[original.id]) ?? original.replacement?.number;
   const valid = original.status === 'issued';
+  // A repeat of a valid invoice is another sale, and does not replace it once it is voided.
+  const repeatedAs = useTill((till) => till.reissuedAs[original.id]);
+  const reissuedAs = valid ? repeatedAs : original.replacement?.number;
   const title = (valid ? t.repeating : t.reissuing)(
     original.number,
     formatMoney(original.totalAmount),

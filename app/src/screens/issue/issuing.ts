@@ -9,6 +9,7 @@ import { useCacheInvoice } from '../../queries/invoices';
 import { isAccountedFor, useLastSale, useSales, type LastSale } from '../../queries/sales';
 import { useReachable } from '../../state';
 import { oweDrawer } from '../../state/drawer';
+import { useOwedReissues } from '../../state/owed-reissues';
 import { useUsualPayment } from '../../state/preferences';
 import { useIsMounted } from '../../ui/mounted';
 import { CheckoutPlace } from './checkout-place';
@@ -50,6 +51,7 @@ export function useIssuing(original: Invoice | undefined): Issuing {
   const navigation = useAppNavigation();
   const till = useTillStore();
   const sales = useSales();
+  const owed = useOwedReissues();
   const cacheInvoice = useCacheInvoice();
   const { features } = useHealth();
   const usualPayment = useUsualPayment();
@@ -82,6 +84,7 @@ export function useIssuing(original: Invoice | undefined): Issuing {
       if (isOpen.current) showRefusal(fieldErrors(error), request);
       throw error;
     });
+    if (request.replaces) void owed.drop(request.replaces);
     if (!isAwaited()) return;
     closeSentForm(till, formName, invoice);
     // If the cashier has gone elsewhere, the key stays, and the next look-up tells them.

@@ -126,7 +126,7 @@ export const texts = defineTexts({
     reissuing: (number, total) => `正在重開 ${number}（${total}）`,
     repeating: (number, total) => `依 ${number}（${total}）再開一張`,
     reissuingHint: '請先開立或清除，再結下一筆。',
-    reissueOwed: (number, total) => `${number}（${total}）已作廢，還沒重開`,
+    reissueOwed: (number, total) => `${number}（${total}）已作廢，待重開`,
     reissueNow: '重開',
     voidOwed: (number, total) => `${number}（${total}）要作廢重開，但還沒作廢`,
     checkVoid: '查看',
