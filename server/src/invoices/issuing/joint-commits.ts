@@ -51,8 +51,9 @@ export function saveWithOthers(
   sales: NumberedSales,
 ): Promise<SaveOutcome> {
   const lane = laneOf(context);
-  // The joint statement checks no orders.
-  const save = lane.committing > 0 && sales.freeOrders.length === 0 ? lane.saveJointly : saveAlone;
+  // The joint statement checks no orders, and needs something to insert.
+  const canJoin = sales.freeOrders.length === 0 && sales.invoices.length > 0;
+  const save = lane.committing > 0 && canJoin ? lane.saveJointly : saveAlone;
   if (lane.committing > 1) noteRush(context);
   lane.committing += 1;
   return save({ context, sellerId: context.seller.id, tracks, sales }).finally(() => {
