@@ -14,12 +14,15 @@ import { IMPORT_KEY_PREFIX } from '../store/orders';
 import { noteImported } from '../tracks/import-journal';
 import { recordProgress } from './progress';
 
-/** Progress is recorded, and a stop is noticed, after this many. */
-const ORDERS_PER_TURN = 1000;
-
 /** Few, if a till's sale would wait behind them, or if each may be a call to the tax authority. */
 const ordersAtOnce = (context: Context): number =>
   isAnybodySelling(context) || context.settings.codeCheck ? 16 : 250;
+
+/**
+ * Progress is recorded, and a stop is noticed, after this many. A crash repeats the turn, so a slow
+ * import has short ones.
+ */
+const ordersPerTurn = (context: Context): number => Math.min(1000, 8 * ordersAtOnce(context));
 
 const NOTHING = { skipReason: null, errors: [], invoiceId: null, invoiceNumber: null };
 const TITLES: Partial<Record<string, string>> = TEMPLATE_TITLES;
@@ -75,7 +78,7 @@ async function issueOrder(
 async function issueSome(context: Context, from: ImportHead): Promise<boolean> {
   const { items } = await context.store.importOrders.page(from.id, {
     state: 'ready',
-    limit: ORDERS_PER_TURN,
+    limit: ordersPerTurn(context),
   });
   const stopped = await calledOff(context, from, items);
   const settled = stopped.map((order): OrderRow => ({

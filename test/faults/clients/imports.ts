@@ -31,10 +31,11 @@ async function bring(scene: Scene, seller: Party, file: string): Promise<ImportO
   await Promise.all([1, 2].map(() => client.insist({ path: `${path}/issue`, body: '{}', seller })));
   await untilPast('issuing');
 
-  const { state, code } = await client.get(path, seller);
+  const { state, code, ready, issued, failure } = await client.get(path, seller);
   // The leap to a period's end has made the preview expire.
   if (code === 'not_found') return bring(scene, seller, file);
-  assert(state === 'done', `Import ${upload.body.id} stayed ${state}`);
+  const standing = JSON.stringify({ ready, issued, failure });
+  assert(state === 'done', `Import ${upload.body.id} stayed ${state}: ${standing}`);
   staff.done.add('imports, each confirmed twice');
   return Array.fromAsync(client.each<ImportOrder>(`${path}/orders`, seller));
 }
