@@ -31,7 +31,7 @@ const repeatAll = (
 ) =>
   Promise.all(
     steps.map(async (step) => {
-      while (!isDone() && failures.size === 0) await step().catch((e) => failures.add(e.message));
+      while (!isDone() && failures.size === 0) await step().catch((e) => failures.add(e.stack));
     }),
   );
 

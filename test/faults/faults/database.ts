@@ -30,8 +30,9 @@ const silence =
     const ofSale = await proxy.holdAt({ when, sends: TRANSACTIONS['a sale'] });
     if (!ofSale) return null;
     // A server that is starting waits for its migrations as long as they take.
+    const listening = fleet.listening();
     const links = [...proxy.links].filter(
-      (link) => link === ofSale || (fleet.urlOf(link.server) && isStruck(link, ofSale)),
+      (link) => link === ofSale || (listening.includes(link.server) && isStruck(link, ofSale)),
     );
     for (const link of links) link[how]();
     try {
