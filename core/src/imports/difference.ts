@@ -25,17 +25,18 @@ export interface InvoiceOutline extends Content {
 /** With the `skipReason` that the file gives it. */
 type FiledOrder = Pick<ImportOrder, 'row' | 'sale' | 'skipReason' | 'errors'>;
 
-function compare({ sale, skipReason, errors }: FiledOrder, invoice: InvoiceOutline): Fault | null {
+export const isCalledOff = ({ skipReason, errors }: FiledOrder): boolean =>
+  skipReason === 'cancelled' ||
+  skipReason === 'refunded' ||
+  errors.some(({ cause }) => cause === 'returned');
+
+function compare(order: FiledOrder, invoice: InvoiceOutline): Fault | null {
+  const { sale } = order;
   const { totalAmount, refundedAmount, formerEmails = [] } = invoice;
-  if (!sale) {
-    const isCalledOff =
-      skipReason === 'cancelled' ||
-      skipReason === 'refunded' ||
-      errors.some(({ cause }) => cause === 'returned');
-    return isCalledOff && refundedAmount === 0
+  if (!sale)
+    return isCalledOff(order) && refundedAmount === 0
       ? fault('called_off', formatNumber(totalAmount))
       : null;
-  }
   if (![totalAmount, totalAmount - refundedAmount].includes(sale.totalAmount))
     return fault('other_total', formatNumber(sale.totalAmount), formatNumber(totalAmount));
   // A cashier or a web shop may have worded the same sale in another way.

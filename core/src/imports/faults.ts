@@ -185,6 +185,11 @@ export const FAULTS = {
     'The file shows a cancellation or a refund, but the invoice for {0} still stands. If it covers what was paid back, void it or give an allowance.',
     '檔案顯示訂單已取消或有退款，但 {0} 元的發票仍然有效。若發票包含退還的金額，請作廢或開立折讓。',
   ],
+  lost_called_off: [
+    'not_allowed',
+    'The file shows a cancellation or a refund, but this order has invoice {0}, which a restored backup lacks. It cannot be voided or refunded here. If it covers what was paid back, tell your bookkeeper.',
+    '檔案顯示訂單已取消或有退款，但這筆訂單開過發票 {0}，而發票在還原備份時遺失，無法在這裡作廢或折讓。若發票包含退還的金額，請告知記帳人員。',
+  ],
   lost_in_doubt: [
     'not_allowed',
     'This order had invoice {0}, which a restored backup lacks. It may have been voided, or never uploaded. Look on the platform. If the order has no valid invoice there, issue it by hand or give it a new number.',

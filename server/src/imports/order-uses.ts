@@ -1,4 +1,6 @@
-import { differencesOf, type InvoiceOutline } from '@einvoice/core/imports/difference';
+import type { RowError } from '@einvoice/core/api/order-file';
+import { differencesOf, isCalledOff, type InvoiceOutline } from '@einvoice/core/imports/difference';
+import type { Cause } from '@einvoice/core/imports/faults';
 import { fault } from '@einvoice/core/imports/row-errors';
 import { TEMPLATE_TITLES } from '@einvoice/core/imports/template';
 import type { Context } from '../context';
@@ -17,41 +19,59 @@ function spellingsOf(orderId: string | null): (string | null)[] {
   return [...new Set([orderId, ...Array.from({ length }, (_, zeros) => '0'.repeat(zeros) + bare)])];
 }
 
-/** What each order has here, under any spelling of its number. */
+/** What each order has in a table, under any spelling of its number. */
+async function lookUp<Found>(
+  orders: ReadOrder[],
+  among: (orderIds: (string | null)[]) => Promise<Map<string | null, Found>>,
+): Promise<Found[][]> {
+  const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
+  const found = await among(spellings.flat());
+  return spellings.map((ids) => ids.flatMap((id) => found.get(id) ?? []));
+}
+
+/** Each order's invoice or draft. A live one comes before a voided one. */
 export async function usesOf(
   store: Context['store'],
   orders: ReadOrder[],
 ): Promise<(OrderUse | undefined)[]> {
-  const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
-  const uses = await store.orders.uses(spellings.flat().map((orderId) => ({ orderId })));
-  return spellings.map((ids) => {
-    const found = ids.flatMap((id) => uses.get(id) ?? []);
-    return (
-      found.find(({ invoice, draftId }) => invoice?.status === 'issued' || draftId) ?? found[0]
-    );
-  });
+  const uses = await lookUp(orders, (ids) =>
+    store.orders.uses(ids.map((orderId) => ({ orderId }))),
+  );
+  return uses.map(
+    (found) =>
+      found.find(({ invoice, draftId }) => invoice?.status === 'issued' || draftId) ?? found[0],
+  );
 }
 
-/** Each order's invoice, if a restored backup has lost it. */
+/** Each order's invoice, if a restored backup has lost it. One that stands comes first. */
 export async function lossesOf(
   store: Context['store'],
   orders: ReadOrder[],
 ): Promise<(LostOrder | undefined)[]> {
-  const spellings = orders.map(({ orderId }) => spellingsOf(orderId));
-  const lost = await store.lostOrders.among(spellings.flat());
-  return spellings.map((ids) => ids.map((id) => lost.get(id)).find(Boolean));
+  const losses = await lookUp(orders, (ids) => store.lostOrders.among(ids));
+  return losses.map((found) => found.find(({ stands }) => stands) ?? found[0]);
 }
 
-/** Overrides the outcome of an order that is ready only because a restore has lost its invoice. */
+/** Overrides the outcome of an order whose invoice a restore has lost, unless it has another by now. */
 export function ifLost(
-  { position: row, state }: Pick<OrderRow, 'position' | 'state'>,
+  order: ReadOrder,
+  { state, skipReason }: Pick<OrderRow, 'state' | 'skipReason'>,
   lost: LostOrder | undefined,
 ): Partial<OrderRow> | null {
-  if (!lost || state !== 'ready') return null;
+  if (!lost || skipReason === 'invoiced' || skipReason === 'held') return null;
   const { invoiceNumber, stands } = lost;
-  if (stands) return { state: 'skipped', skipReason: 'lost', invoiceNumber, voidedNumber: null };
-  const error = { row, field: TEMPLATE_TITLES.orderId, ...fault('lost_in_doubt', invoiceNumber) };
-  return { state: 'faulty', errors: [error], sale: null, voidedNumber: null };
+  const errorsOf = (cause: Cause): RowError[] => [
+    { row: order.row, field: TEMPLATE_TITLES.orderId, ...fault(cause, invoiceNumber) },
+  ];
+  if (stands) {
+    const outcome = isCalledOff(order)
+      ? { state: 'differing' as const, errors: errorsOf('lost_called_off') }
+      : { state: 'skipped' as const, errors: [] };
+    return { ...outcome, skipReason: 'lost', invoiceNumber, voidedNumber: null };
+  }
+  return state === 'ready'
+    ? { state: 'faulty', errors: errorsOf('lost_in_doubt'), sale: null, voidedNumber: null }
+    : null;
 }
 
 /** Overrides the outcome of an order that differs from its invoice. */

@@ -61,7 +61,7 @@ async function readImport(
     const orders = read.map((order, at) => {
       const shown = preview(order, uses[at]);
       const overridden =
-        ifLost(shown, losses[at]) ?? ifDiffering(order, invoices.get(shown.invoiceId));
+        ifLost(order, shown, losses[at]) ?? ifDiffering(order, invoices.get(shown.invoiceId));
       return { importId: id, ...shown, ...overridden };
     });
     for (const order of orders) count(found, order);

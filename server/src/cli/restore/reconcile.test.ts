@@ -2,7 +2,7 @@ import { glob, readFile, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../../../dev/database';
 import { backUp } from '../../../../test/support/backup';
-import { bring, confirm, orderFile, ordersOf } from '../../../../test/support/imports';
+import { answer, bring, confirm, orderFile, ordersOf } from '../../../../test/support/imports';
 import { refundOutside } from '../../../../test/support/outside';
 import { openShop, sale } from '../../../../test/support/shop';
 import { alertOf, transmitTimes } from '../../transmission/test/support';
@@ -92,6 +92,26 @@ it('skips the orders that were imported after the backup, when their file comes 
     { orderId: '7', skipReason: 'lost', invoiceNumber: 'AB10000001', invoiceId: null },
     { orderId: 'A-3', skipReason: 'lost', invoiceNumber: 'AB10000002' },
     { orderId: 'A-4', state: 'issued', invoiceNumber: 'AB10000003' },
+  ]);
+});
+
+it('points out a cancelled order whose lost invoice still stands', async () => {
+  const shop = await openShop();
+  const restore = await backUp(shop);
+  const preview = async (...rows) => {
+    const asked = await bring(shop, ['訂單編號,品名,數量,單價,訂單狀態', ...rows].join('\n'));
+    return answer(shop, asked, { ...asked.file?.choices });
+  };
+  await confirm(shop, await preview('A-1,拿鐵,1,105,已完成', 'A-2,茶,1,50,已完成'));
+  await shop.transmit();
+  await restore();
+  await reconcile(shop.context);
+
+  const rows = ['A-1,拿鐵,1,105,已取消', 'A-2,茶,一,50,已完成', 'A-3,茶,1,50,已取消'];
+  expect(await ordersOf(shop, await preview(...rows))).toMatchObject([
+    { state: 'differing', invoiceNumber: 'AB10000000', errors: [{ cause: 'lost_called_off' }] },
+    { state: 'skipped', skipReason: 'lost', errors: [] },
+    { state: 'skipped', skipReason: 'cancelled' },
   ]);
 });
 
