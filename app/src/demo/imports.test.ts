@@ -20,6 +20,22 @@ test('two imports that share an order give it one invoice', async () => {
   expect(items).toMatchObject([{ totalAmount: 950 }]);
 });
 
+test('an order that is imported again replaces its voided invoice', async () => {
+  jest.useFakeTimers();
+  const demo = openDemo();
+  const importFile = async () => {
+    const body = { name: '', mimeType: '', bytes: new Uint8Array() };
+    await demo.issueImport({ id: (await demo.createImport({ body })).id });
+    jest.runAllTimers();
+    return (await demo.listInvoices({ query: { q: 'WEB-1075' } })).items[0];
+  };
+  const { id } = await importFile();
+  await demo.voidInvoice({ id, body: { reason: '打錯' } });
+  const { number } = await importFile();
+
+  expect(await demo.getInvoice({ id })).toMatchObject({ replacement: { number } });
+});
+
 test('the answers about a file decide its total', async () => {
   const demo = openDemo();
   const id = 'sample-locked';

@@ -21,7 +21,7 @@ export function ReissueNotice({ original }: { original: Invoice }): ReactNode {
   const t = useTexts(texts);
   const valid = original.status === 'issued';
   // A repeat of a valid invoice is another sale, and does not replace it once it is voided.
-  const repeatedAs = useTill((till) => till.reissuedAs[original.id]);
+  const repeatedAs = useTill((till) => till.lastCopies[original.id]);
   const reissuedAs = valid ? repeatedAs : original.replacement?.number;
   const title = (valid ? t.repeating : t.reissuing)(
     original.number,

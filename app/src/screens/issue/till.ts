@@ -13,8 +13,8 @@ interface Till {
   formKey: number;
   /** The invoices whose reissue is unfinished. The last one comes before any new sale. */
   reissues: string[];
-  /** The number that each invoice was last issued again under. */
-  reissuedAs: Record<string, string | undefined>;
+  /** The number of the last invoice that was made from each one, as a repeat or a reissue. */
+  lastCopies: Record<string, string | undefined>;
   /** The submit that may have made an invoice. */
   sent?: { formName: string };
   /** The new sale, from when it is sent to be held until the server has answered. */
@@ -33,7 +33,7 @@ export const newTill = (): TillStore =>
     forms: {},
     formKey: 0,
     reissues: [],
-    reissuedAs: {},
+    lastCopies: {},
     sending: false,
   }));
 
@@ -81,12 +81,12 @@ export function closeSentForm(
   { number }: InvoiceSummary,
   leftOver?: (values: SaleValues) => SaleValues,
 ): void {
-  const { sent, forms, reissuedAs } = till.getState();
+  const { sent, forms, lastCopies } = till.getState();
   till.setState({ sent: undefined, sending: false });
   if (name === NEW_SALE) {
     if (sent) closeForm(till, name, forms[name] && leftOver?.(forms[name]));
-  } else if (reissuedAs[name] !== number) {
-    till.setState({ reissuedAs: { ...reissuedAs, [name]: number } });
+  } else if (lastCopies[name] !== number) {
+    till.setState({ lastCopies: { ...lastCopies, [name]: number } });
     closeForm(till, name);
   }
 }
