@@ -4,6 +4,7 @@ import { startCodeCheck } from '../../../dev/code-check';
 import { startMailSink } from '../../../dev/mail-sink';
 import { answer, bring, confirm, orderFile, ordersOf } from '../../../test/support/imports';
 import { openShop, sale, type TestShop } from '../../../test/support/shop';
+import { noteSelling } from '../invoices/issuing/rush';
 import { createServer } from '../server';
 import { alertOf, voidIt } from '../transmission/test/support';
 import { issueImports } from './issuing';
@@ -181,6 +182,18 @@ it.for(['carries on', 'is stopped'])(
     expect((await ordersOf(shop, preview))[0].invoiceNumber).toBe('AB10000000');
   },
 );
+
+it('has little to repeat after a crash, while tills slow it down', async () => {
+  const shop = await openShop({ env: { LOG_LEVEL: 'silent' } });
+  const preview = await bring(shop, manyOrders(200));
+  await shop.db.raw("alter table import_orders add constraint crash check (state <> 'issued')");
+  noteSelling(shop.context);
+  const tills = setInterval(() => noteSelling(shop.context), 50);
+  onTestFinished(() => clearInterval(tills));
+
+  expect(await confirm(shop, preview)).toMatchObject({ state: 'issuing', issued: 0 });
+  expect(await invoicedOrders(shop)).toHaveLength(128);
+});
 
 it('waits with an alert when the numbers run out, and goes on by itself', async () => {
   const shop = await openShop({ track: false });
